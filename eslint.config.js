@@ -1,0 +1,79 @@
+import javascript from '@eslint/js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import reactHooks from 'eslint-plugin-react-hooks';
+import importSort from 'eslint-plugin-simple-import-sort';
+import typescript from 'typescript-eslint';
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**'];
+
+/** Forbids `workspace` to import `forbiddenWorkspaces`, by package name or by relative path. */
+function restrictImports(workspace, forbiddenWorkspaces, extraPatterns = []) {
+  const regex = `^(@daylark/|(\\.\\./)+)(${forbiddenWorkspaces.join('|')})(/|$)`;
+  const message = 'Imports point one way: dev to mobile and server, and those two to core.';
+  return {
+    files: [`${workspace}/**`],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [{ regex, message }, ...extraPatterns] }],
+    },
+  };
+}
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    '**/.cache/',
+    'mobile/{ios,android}/',
+    'test-results/',
+    'playwright-report/',
+  ]),
+  javascript.configs.recommended,
+  typescript.configs.recommended,
+  {
+    plugins: { 'simple-import-sort': importSort },
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      'simple-import-sort/imports': 'error',
+      'simple-import-sort/exports': 'error',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    extends: [typescript.configs.recommendedTypeCheckedOnly],
+    languageOptions: {
+      parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
+    },
+    rules: {
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {
+    rules: {
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+  {
+    files: ['mobile/**/*.{ts,tsx}', 'dev/app/**/*.{ts,tsx}'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['mobile/**/*.js'],
+    languageOptions: { sourceType: 'commonjs', globals: { jest: 'readonly', process: 'readonly' } },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  restrictImports(
+    'core',
+    ['server', 'mobile', 'dev'],
+    [{ regex: '^(node:|react)', message: 'core has no I/O and no React.' }],
+  ),
+  restrictImports('server', ['mobile', 'dev']),
+  restrictImports('mobile', ['server', 'dev']),
+);
