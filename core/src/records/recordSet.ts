@@ -1,0 +1,92 @@
+import type { Calendar, CalendarAccount, CalendarEvent } from '../schemas/entities/calendar.ts';
+import type { Area, Board, Goal, Task } from '../schemas/entities/life.ts';
+import type { Block, DailyPlan } from '../schemas/entities/plan.ts';
+import type { User } from '../schemas/entities/user.ts';
+
+/** The record type of each entity in the change feed. */
+export type EntityMap = {
+  user: User;
+  calendarAccount: CalendarAccount;
+  calendar: Calendar;
+  event: CalendarEvent;
+  area: Area;
+  board: Board;
+  goal: Goal;
+  task: Task;
+  dailyPlan: DailyPlan;
+  block: Block;
+};
+
+export type EntityName = keyof EntityMap;
+
+export type RecordTable<Entity extends EntityName> = ReadonlyMap<string, EntityMap[Entity]>;
+
+/** One user's records by id: all of them in the app, and those that a rule reads on the server. */
+export type RecordSet = { readonly [Entity in EntityName]: RecordTable<Entity> };
+
+/** A whole record after a write; `record` is null after a deletion. */
+export type RecordChange<Entity extends EntityName = EntityName> = {
+  [Name in Entity]: { entity: Name; id: string; record: EntityMap[Name] | null };
+}[Entity];
+
+export type ChangePage = { changes: RecordChange[]; cursor: string; hasMore: boolean };
+
+export const EMPTY_RECORD_SET: RecordSet = {
+  user: new Map(),
+  calendarAccount: new Map(),
+  calendar: new Map(),
+  event: new Map(),
+  area: new Map(),
+  board: new Map(),
+  goal: new Map(),
+  task: new Map(),
+  dailyPlan: new Map(),
+  block: new Map(),
+};
+
+/** Referenced entities precede the entities that reference them. */
+export const ENTITY_NAMES = Object.keys(EMPTY_RECORD_SET) as EntityName[];
+
+/** Copies only the tables that `changes` touch, so the others keep their identity. */
+export function applyChanges(records: RecordSet, changes: readonly RecordChange[]): RecordSet {
+  if (changes.length === 0) return records;
+  const changedTables: Partial<Record<EntityName, Map<string, unknown>>> = {};
+  for (const { entity, id, record } of changes) {
+    const table = (changedTables[entity] ??= new Map<string, unknown>(records[entity]));
+    if (record) table.set(id, record);
+    else table.delete(id);
+  }
+  return { ...records, ...changedTables } as RecordSet;
+}
+
+export function toUpsert<Entity extends EntityName>(
+  entity: Entity,
+  record: EntityMap[Entity],
+): RecordChange<Entity> {
+  return { entity, id: record.id, record };
+}
+
+export function toDeletion<Entity extends EntityName>(
+  entity: Entity,
+  id: string,
+): RecordChange<Entity> {
+  return { entity, id, record: null };
+}
+
+export function getUser(records: Pick<RecordSet, 'user'>): User {
+  const [user] = records.user.values();
+  if (!user) throw new Error('records.user is empty; expected exactly one user.');
+  return user;
+}
+
+/** Filters a table without copying its values into an intermediate array. */
+export function filterRecords<Value>(
+  table: ReadonlyMap<string, Value>,
+  predicate: (record: Value) => boolean,
+): Value[] {
+  const matches: Value[] = [];
+  table.forEach((record) => {
+    if (predicate(record)) matches.push(record);
+  });
+  return matches;
+}

@@ -1,0 +1,72 @@
+import type { DayWindow, Instant, LocalDate } from '../../time/types.ts';
+
+/** In the order that new areas take them. The app maps each to a legible colour for its theme. */
+export const AREA_COLORS = [
+  '#6FC6FF',
+  '#D5B0FF',
+  '#5BE3A5',
+  '#FFA3C7',
+  '#FFC25C',
+  '#AEBBFF',
+] as const;
+
+export const AREA_ICONS = [
+  'personal',
+  'work',
+  'school',
+  'health',
+  'people',
+  'home',
+  'money',
+  'travel',
+  'creative',
+  'reading',
+] as const;
+export type AreaIcon = (typeof AREA_ICONS)[number];
+
+export const GOAL_STATUSES = ['active', 'paused', 'done'] as const;
+export type GoalStatus = (typeof GOAL_STATUSES)[number];
+
+export const TASK_STATUSES = ['todo', 'scheduled', 'done'] as const;
+export type TaskStatus = (typeof TASK_STATUSES)[number];
+
+export type Area = {
+  id: string;
+  userId: string;
+  name: string;
+  /** `#RRGGBB`. */
+  color: string;
+  icon: AreaIcon;
+  order: number;
+};
+
+export type Board = { id: string; areaId: string; name: string; order: number };
+
+export type Goal = {
+  id: string;
+  boardId: string;
+  title: string;
+  weeklyTargetMin: number;
+  sessionMin: number;
+  /** An empty list means the user's working hours. */
+  windows: DayWindow[];
+  deadline: LocalDate | null;
+  status: GoalStatus;
+  createdAt: Instant;
+};
+
+export type Task = {
+  id: string;
+  boardId: string;
+  goalId: string | null;
+  title: string;
+  notes: string | null;
+  due: Instant | LocalDate | null;
+  /** Daily plans before this date omit the task. */
+  startDate: LocalDate | null;
+  estimateMin: number | null;
+  status: TaskStatus;
+  sourceImportId: string | null;
+  createdAt: Instant;
+  completedAt: Instant | null;
+};

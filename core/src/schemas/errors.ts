@@ -1,0 +1,38 @@
+/** The HTTP status of each error code. The app words an error for users from its code. */
+export const ERROR_STATUSES = {
+  invalid_input: 400,
+  unauthorized: 401,
+  invalid_code: 401,
+  invalid_identity_token: 401,
+  pro_required: 402,
+  read_only: 403,
+  not_found: 404,
+  already_exists: 409,
+  invalid_state: 409,
+  last_board: 409,
+  plan_stale: 409,
+  slot_taken: 409,
+  cursor_expired: 410,
+  payload_too_large: 413,
+  idempotency_key_reused: 422,
+  rate_limited: 429,
+  internal_error: 500,
+  service_unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+export type ErrorBody = { error: { code: ErrorCode; message: string; field?: string } };
+
+/** A refusal that is safe to return to the caller. `field` is the path of the invalid input. */
+export class DomainError extends Error {
+  readonly code: ErrorCode;
+  readonly field: string | undefined;
+
+  constructor(code: ErrorCode, message: string, field?: string) {
+    super(message);
+    this.name = 'DomainError';
+    this.code = code;
+    this.field = field;
+  }
+}

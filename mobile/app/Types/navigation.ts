@@ -1,0 +1,32 @@
+import type { CalendarEvent, Goal, LocalDate, Task } from '@daylark/core';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Home: undefined;
+  Calendar: { date?: LocalDate } | undefined;
+  Share: undefined;
+  Life: undefined;
+};
+
+/** An editor opens the record with the given id, or a new one prefilled from `initialFields`. */
+export type RootStackParamList = {
+  SignIn: { code?: string } | undefined;
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  PlanReview: { date?: LocalDate } | undefined;
+  EventEditor: { eventId?: string; initialFields?: Partial<CalendarEvent> } | undefined;
+  TaskEditor: { taskId?: string; initialFields?: Partial<Task> } | undefined;
+  GoalEditor: { goalId?: string; initialFields?: Partial<Goal> } | undefined;
+  Settings: undefined;
+};
+
+export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
+
+export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
