@@ -1,0 +1,32 @@
+import type { Clock } from './Services/clock';
+import type { Connectivity } from './Services/connectivity';
+import type { Device } from './Services/device';
+import type { Identity } from './Services/identity';
+import type { KeyValueStorage } from './Services/keyValueStorage';
+import type { Push } from './Services/push';
+import type { TokenStore } from './Services/tokenStore';
+
+export type * from './Services/clock';
+export type * from './Services/connectivity';
+export type * from './Services/device';
+export type * from './Services/identity';
+export type * from './Services/keyValueStorage';
+export type * from './Services/push';
+export type * from './Services/subscription';
+export type * from './Services/tokenStore';
+
+/** Everything outside the JavaScript process. The entry point passes it to `App`. */
+export type Services = {
+  /** The API's origin, without a trailing slash. */
+  apiUrl: string;
+  clock: Clock;
+  /** Data that exists only on this device: edit queues and preferences. */
+  storage: KeyValueStorage;
+  /** Data that the server can send again. The app clears all of its keys on sign-out. */
+  cacheStorage: KeyValueStorage;
+  tokenStore: TokenStore;
+  connectivity: Connectivity;
+  identity: Identity;
+  push: Push;
+  device: Device;
+};
