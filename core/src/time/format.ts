@@ -1,0 +1,133 @@
+import { countDaysBetween, getWeekday } from './dates.ts';
+import type { ClockFormat, Interval, LocalDate, TimeRange, WallTime, Weekday } from './types.ts';
+import { getUtcOffsetMin, toWallTime } from './zones.ts';
+
+export type TimeFormatOptions = { timeZone: string; clockFormat: ClockFormat };
+
+export const WEEKDAY_NAMES: Readonly<Record<Weekday, string>> = {
+  mon: 'Monday',
+  tue: 'Tuesday',
+  wed: 'Wednesday',
+  thu: 'Thursday',
+  fri: 'Friday',
+  sat: 'Saturday',
+  sun: 'Sunday',
+};
+
+export const MONTH_NAMES = [
+  'January',
+  'February',
+  'March',
+  'April',
+  'May',
+  'June',
+  'July',
+  'August',
+  'September',
+  'October',
+  'November',
+  'December',
+] as const;
+
+const RELATIVE_DATE_NAMES = new Map([
+  [-1, 'Yesterday'],
+  [0, 'Today'],
+  [1, 'Tomorrow'],
+]);
+
+type DateParts = { weekday: string; day: number; month: string; year: string };
+
+function getDateParts(date: LocalDate): DateParts {
+  return {
+    weekday: WEEKDAY_NAMES[getWeekday(date)],
+    day: Number(date.slice(8, 10)),
+    month: MONTH_NAMES[Number(date.slice(5, 7)) - 1] ?? '',
+    year: date.slice(0, 4),
+  };
+}
+
+function getMeridiem(wallTime: WallTime): string {
+  return wallTime < '12:00' ? 'AM' : 'PM';
+}
+
+function formatTwelveHourDigits(wallTime: WallTime): string {
+  return `${Number(wallTime.slice(0, 2)) % 12 || 12}:${wallTime.slice(3, 5)}`;
+}
+
+/** `14:30` or `2:30 PM`. */
+export function formatWallTime(wallTime: WallTime, clockFormat: ClockFormat): string {
+  if (clockFormat === '24h') return wallTime;
+  return `${formatTwelveHourDigits(wallTime)} ${getMeridiem(wallTime)}`;
+}
+
+export function formatTime(time: number, { timeZone, clockFormat }: TimeFormatOptions): string {
+  return formatWallTime(toWallTime(time, timeZone), clockFormat);
+}
+
+/** `10:00–11:00`; on the 12-hour clock, `10:00–11:00 AM` or `11:00 AM–1:00 PM`. */
+export function formatWallTimeRange(
+  { start, end }: TimeRange,
+  clockFormat: ClockFormat,
+): string {
+  const sharesMeridiem =
+    clockFormat === '12h' && start < end && getMeridiem(start) === getMeridiem(end);
+  const startText = sharesMeridiem
+    ? formatTwelveHourDigits(start)
+    : formatWallTime(start, clockFormat);
+  return `${startText}–${formatWallTime(end, clockFormat)}`;
+}
+
+export function formatTimeRange(
+  interval: Interval,
+  { timeZone, clockFormat }: TimeFormatOptions,
+): string {
+  const start = toWallTime(interval.start, timeZone);
+  const end = toWallTime(interval.end, timeZone);
+  return formatWallTimeRange({ start, end }, clockFormat);
+}
+
+/** `Tue 11 May`. */
+export function formatDate(date: LocalDate): string {
+  const { weekday, day, month } = getDateParts(date);
+  return `${weekday.slice(0, 3)} ${day} ${month.slice(0, 3)}`;
+}
+
+/** `Tuesday 11 May`. */
+export function formatLongDate(date: LocalDate): string {
+  const { weekday, day, month } = getDateParts(date);
+  return `${weekday} ${day} ${month}`;
+}
+
+/** `May 2027`. */
+export function formatMonth(date: LocalDate): string {
+  const { month, year } = getDateParts(date);
+  return `${month} ${year}`;
+}
+
+/** `Today`, `Tomorrow`, `Yesterday` or `Tue 11 May`, with the year when it differs from today's. */
+export function formatRelativeDate(date: LocalDate, today: LocalDate): string {
+  const relativeName = RELATIVE_DATE_NAMES.get(countDaysBetween(today, date));
+  if (relativeName) return relativeName;
+  const { year } = getDateParts(date);
+  return today.startsWith(year) ? formatDate(date) : `${formatDate(date)} ${year}`;
+}
+
+/** `45 min`, `1h` or `5h 30m`. */
+export function formatDuration(durationMin: number): string {
+  const roundedMin = Math.round(durationMin);
+  const hours = Math.floor(roundedMin / 60);
+  const minutes = roundedMin % 60;
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours}h` : `${hours}h ${minutes}m`;
+}
+
+/** `GMT`, `GMT-4` or `GMT+5:30`, for the offset in force at `time`. */
+export function formatUtcOffset(time: number, timeZone: string): string {
+  const offsetMin = Math.round(getUtcOffsetMin(time, timeZone));
+  if (offsetMin === 0) return 'GMT';
+  const sign = offsetMin > 0 ? '+' : '-';
+  const hours = Math.floor(Math.abs(offsetMin) / 60);
+  const minutes = Math.abs(offsetMin) % 60;
+  const minuteText = minutes === 0 ? '' : `:${String(minutes).padStart(2, '0')}`;
+  return `GMT${sign}${hours}${minuteText}`;
+}
