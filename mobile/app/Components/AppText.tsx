@@ -1,0 +1,24 @@
+import { type TextVariant, type ThemeColor, TYPOGRAPHY } from '@Constants/Theme';
+import { useTheme } from '@Hooks/useTheme';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+export type AppTextProps = TextProps & { variant?: TextVariant; color?: ThemeColor };
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { getColor } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      {...textProps}
+      style={[styles[variant], { color: getColor(color) }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create(TYPOGRAPHY);

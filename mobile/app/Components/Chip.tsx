@@ -1,0 +1,66 @@
+import { FONTS, RADIUS, SIZES, SPACING } from '@Constants/Theme';
+import { useControlColor } from '@Hooks/useControlColor';
+import { useTheme } from '@Hooks/useTheme';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+type ChipProps = {
+  label: string;
+  'aria-label'?: string;
+  icon?: IconName;
+  selected?: boolean;
+  /** Defaults to `radio` when `selected` is given, else `button`. Multi-select uses `checkbox`. */
+  role?: 'button' | 'radio' | 'checkbox';
+  disabled?: boolean;
+  onPress: () => void;
+};
+
+export function Chip({
+  label,
+  'aria-label': accessibleName = label,
+  icon,
+  selected,
+  role = selected === undefined ? 'button' : 'radio',
+  disabled,
+  onPress,
+}: ChipProps): ReactElement {
+  const { colors } = useTheme();
+  const controlColor = useControlColor();
+  const color = selected ? 'onPrimary' : 'text';
+
+  return (
+    <Touchable
+      role={role}
+      aria-label={accessibleName}
+      aria-checked={role === 'button' ? undefined : Boolean(selected)}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      <View style={[styles.pill, { backgroundColor: selected ? colors.primary : controlColor }]}>
+        {icon && <Icon name={icon} size={16} color={color} />}
+        <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: SIZES.touchTarget, maxWidth: 260, paddingVertical: SPACING.xs },
+  pill: {
+    minHeight: SIZES.chip,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.pill,
+  },
+  label: { flexShrink: 1, fontFamily: FONTS.semiBold },
+});

@@ -1,0 +1,101 @@
+import { SPACING } from '@Constants/Theme';
+import { useBottomInset } from '@Hooks/useBottomInset';
+import { useTheme } from '@Hooks/useTheme';
+import { createThemedStyles } from '@Utils/createThemedStyles';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BackButton } from './BackButton';
+import { ScreenHeader } from './ScreenHeader';
+
+type ScreenProps = {
+  title: string;
+  isTab?: boolean;
+  /** Defaults to the Back button on a stack screen; `null` leaves the side empty. */
+  left?: ReactNode;
+  right?: ReactNode;
+  /** Pinned below the content and above the keyboard. */
+  footer?: ReactNode;
+  /**
+   * When false, children fill the screen without padding and extend under the tab bar, so a
+   * list pads its own content with `SPACING.screen` and `useBottomInset`.
+   */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  refreshing?: boolean;
+  onRefresh?: () => void;
+  children: ReactNode;
+};
+
+export function Screen({
+  title,
+  isTab = false,
+  left = isTab ? null : <BackButton />,
+  right,
+  footer,
+  scroll = true,
+  scrollRef,
+  refreshing = false,
+  onRefresh,
+  children,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset(isTab);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar and the tab bar, so their inset is not added to its height.
+      keyboardVerticalOffset={SPACING.md - bottomInset}
+      style={[
+        styles.screen,
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      <ScreenHeader title={title} left={left} right={right} />
+      {scroll ? (
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          showsVerticalScrollIndicator={false}
+          contentContainerStyle={[
+            styles.scrollContent,
+            { paddingBottom: footer ? SPACING.lg : bottomInset },
+          ]}
+          refreshControl={
+            onRefresh && (
+              <RefreshControl
+                refreshing={refreshing}
+                onRefresh={onRefresh}
+                tintColor={colors.textMuted}
+                colors={[colors.primary]}
+              />
+            )
+          }
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.fixedContent}>{children}</View>
+      )}
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  scrollContent: {
+    flexGrow: 1,
+    gap: SPACING.md,
+    paddingTop: SPACING.xs,
+    paddingHorizontal: SPACING.screen,
+  },
+  fixedContent: { flex: 1 },
+  footer: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingHorizontal: SPACING.screen },
+}));

@@ -1,0 +1,39 @@
+import { THEME_MODES, type ThemeMode } from '@Constants/Theme';
+import type { Services } from '@Types/services';
+import { createPalette, type Palette } from '@Utils/createPalette';
+import { createContext, type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { useColorScheme } from 'react-native';
+
+export type Theme = Palette & { mode: ThemeMode; setMode: (mode: ThemeMode) => void };
+
+export type ThemeProviderProps = { storage: Services['storage']; children: ReactNode };
+
+export const THEME_MODE_STORAGE_KEY = 'themeMode';
+
+const DARK_PALETTE = createPalette(true);
+const LIGHT_PALETTE = createPalette(false);
+
+export const ThemeContext = createContext<Theme | null>(null);
+
+export function ThemeProvider({ storage, children }: ThemeProviderProps): ReactElement {
+  const [mode, setMode] = useState<ThemeMode>(() => {
+    const storedMode = storage.getString(THEME_MODE_STORAGE_KEY);
+    return THEME_MODES.find((candidate) => candidate === storedMode) ?? 'dark';
+  });
+  const systemScheme = useColorScheme();
+  const isDark = (mode === 'system' ? systemScheme : mode) !== 'light';
+
+  const theme = useMemo<Theme>(
+    () => ({
+      ...(isDark ? DARK_PALETTE : LIGHT_PALETTE),
+      mode,
+      setMode: (nextMode) => {
+        setMode(nextMode);
+        storage.set(THEME_MODE_STORAGE_KEY, nextMode);
+      },
+    }),
+    [isDark, mode, storage],
+  );
+
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
