@@ -1,0 +1,24 @@
+import type { RecordSet } from '../records/recordSet.ts';
+import { mergeIntervals } from '../time/intervals.ts';
+import type { Interval } from '../time/types.ts';
+import { MINUTE_MS } from '../time/units.ts';
+import { listOccurrences } from './occurrences.ts';
+import { BUFFER_MIN } from './openSlots.ts';
+
+/** The busy time that overlaps `range`: sorted and merged, but not clipped to the range. */
+export function getBusyIntervals(records: RecordSet, range: Interval): Interval[] {
+  return mergeIntervals(listOccurrences(records, range).filter(({ busy }) => busy));
+}
+
+/**
+ * The time that planning and slot searches avoid. It includes intervals up to `bufferMin` outside
+ * `range`, because their buffers extend into it.
+ */
+export function getUnavailableIntervals(
+  records: RecordSet,
+  options: { range: Interval; now: number; bufferMin?: number },
+): Interval[] {
+  const { range, bufferMin = BUFFER_MIN } = options;
+  const bufferMs = bufferMin * MINUTE_MS;
+  return getBusyIntervals(records, { start: range.start - bufferMs, end: range.end + bufferMs });
+}

@@ -1,0 +1,66 @@
+import { getUser, type RecordSet } from '../records/recordSet.ts';
+import type { CalendarEvent } from '../schemas/entities/calendar.ts';
+import type { Block } from '../schemas/entities/plan.ts';
+import { toInterval } from '../time/intervals.ts';
+import type { Interval } from '../time/types.ts';
+import { toEpoch } from '../time/zones.ts';
+import { selectNearRange } from './rangeIndex.ts';
+
+/** An event, a block, or a block together with the event written for it. */
+export type Occurrence = Interval & {
+  /** The event's id, or the block's when it has no event. */
+  id: string;
+  /** Whether the time is taken, after the calendar's `affectsAvailability` is applied. */
+  busy: boolean;
+  /** Null for a block whose event is absent, as after its calendar is disconnected. */
+  event: CalendarEvent | null;
+  block: Block | null;
+};
+
+/** An all-day event covers its dates from midnight to midnight in `timeZone`. */
+export function getEventInterval(
+  event: Pick<CalendarEvent, 'start' | 'end' | 'allDay'>,
+  timeZone: string,
+): Interval {
+  if (!event.allDay) return toInterval(event);
+  return {
+    start: toEpoch(event.start, '00:00', timeZone),
+    end: toEpoch(event.end, '00:00', timeZone),
+  };
+}
+
+/** Unlike `intervalsOverlap`, includes an empty interval at the start of `range`. */
+function isInRange({ start, end }: Interval, range: Interval): boolean {
+  return start < range.end && (end > range.start || start === range.start);
+}
+
+function isEventBusy(records: RecordSet, event: CalendarEvent): boolean {
+  return event.busy && (records.calendar.get(event.calendarId)?.affectsAvailability ?? true);
+}
+
+/** The events and accepted blocks in `range`, unsorted. A block takes its event's times. */
+export function listOccurrences(records: RecordSet, range: Interval): Occurrence[] {
+  const { timeZone } = getUser(records);
+  const occurrences: Occurrence[] = [];
+  const blocksByEventId = new Map<string, Block>();
+
+  for (const block of selectNearRange(records.block, range)) {
+    if (block.status === 'proposed' || block.status === 'dismissed') continue;
+    if (block.eventId && records.event.has(block.eventId)) {
+      blocksByEventId.set(block.eventId, block);
+    } else {
+      const { start, end } = toInterval(block);
+      const busy = block.status === 'approved';
+      occurrences.push({ start, end, id: block.id, busy, event: null, block });
+    }
+  }
+
+  for (const event of selectNearRange(records.event, range)) {
+    const { start, end } = getEventInterval(event, timeZone);
+    const block = blocksByEventId.get(event.id) ?? null;
+    const busy = block?.status === 'approved' || isEventBusy(records, event);
+    occurrences.push({ start, end, id: event.id, busy, event, block });
+  }
+
+  return occurrences.filter((occurrence) => isInRange(occurrence, range));
+}

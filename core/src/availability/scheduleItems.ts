@@ -1,0 +1,109 @@
+import type { RecordSet } from '../records/recordSet.ts';
+import type { Calendar } from '../schemas/entities/calendar.ts';
+import { AREA_COLORS } from '../schemas/entities/life.ts';
+import { intervalsOverlap } from '../time/intervals.ts';
+import type { Interval } from '../time/types.ts';
+import { getBlockSubject } from './blockSubject.ts';
+import { listOccurrences, type Occurrence } from './occurrences.ts';
+
+export type ScheduleItem = Occurrence & {
+  title: string;
+  allDay: boolean;
+  /** False on a hidden calendar. A hidden item can still be busy. */
+  visible: boolean;
+  /** The area's colour for a block, and the calendar's for an event. */
+  color: string;
+};
+
+function getCalendar(records: RecordSet, { event }: Occurrence): Calendar | undefined {
+  return event ? records.calendar.get(event.calendarId) : undefined;
+}
+
+function toScheduleItem(records: RecordSet, occurrence: Occurrence): ScheduleItem {
+  const { start, end, id, busy, event, block } = occurrence;
+  const calendar = getCalendar(records, occurrence);
+  const subject = block && getBlockSubject(records, block);
+  return {
+    start,
+    end,
+    id,
+    busy,
+    event,
+    block,
+    title: event?.title ?? subject?.title ?? '',
+    allDay: event?.allDay ?? false,
+    visible: calendar?.visible ?? true,
+    color: subject?.area?.color ?? calendar?.color ?? AREA_COLORS[0],
+  };
+}
+
+/** Among mirrored copies a block ranks highest, then a provider's copy, then a writable one. */
+function getCopyRank(records: RecordSet, item: ScheduleItem): number {
+  const calendar = getCalendar(records, item);
+  const account = calendar?.accountId ? records.calendarAccount.get(calendar.accountId) : undefined;
+  const isProviderCopy = account !== undefined && account.provider !== 'device';
+  return (item.block ? 4 : 0) + (isProviderCopy ? 2 : 0) + (calendar?.writable ? 1 : 0);
+}
+
+/** Equal events on one calendar are distinct events, so that the user can see and delete each. */
+function isMirroredCopy(first: ScheduleItem, second: ScheduleItem): boolean {
+  return (
+    first.start === second.start &&
+    first.end === second.end &&
+    first.title === second.title &&
+    first.event?.calendarId !== second.event?.calendarId
+  );
+}
+
+function mergeCopies(records: RecordSet, first: ScheduleItem, second: ScheduleItem): ScheduleItem {
+  const isSecondPreferred = getCopyRank(records, second) > getCopyRank(records, first);
+  const [preferred, other] = isSecondPreferred ? [second, first] : [first, second];
+  return {
+    ...preferred,
+    busy: preferred.busy || other.busy,
+    visible: preferred.visible || other.visible,
+    color: preferred.visible ? preferred.color : other.color,
+  };
+}
+
+function compareItems(first: ScheduleItem, second: ScheduleItem): number {
+  if (first.start !== second.start) return first.start - second.start;
+  if (first.end !== second.end) return second.end - first.end;
+  if (first.title !== second.title) return first.title < second.title ? -1 : 1;
+  return first.id < second.id ? -1 : 1;
+}
+
+/**
+ * What a calendar shows in `range`, by start and then longest first. A block and its event are one
+ * item, and so are the copies of an event on several calendars.
+ */
+export function listScheduleItems(records: RecordSet, range: Interval): ScheduleItem[] {
+  const sortedItems = listOccurrences(records, range)
+    .map((occurrence) => toScheduleItem(records, occurrence))
+    .sort(compareItems);
+  const items: ScheduleItem[] = [];
+  for (const item of sortedItems) {
+    const previousItem = items[items.length - 1];
+    if (previousItem && isMirroredCopy(previousItem, item)) {
+      items[items.length - 1] = mergeCopies(records, previousItem, item);
+    } else {
+      items.push(item);
+    }
+  }
+  return items;
+}
+
+/** The busy items that overlap `interval`, including those on hidden calendars. */
+export function findConflicts(
+  records: RecordSet,
+  interval: Interval,
+  { ignoredEventId }: { ignoredEventId?: string | null } = {},
+): ScheduleItem[] {
+  return listScheduleItems(records, interval).filter(
+    (item) =>
+      item.busy &&
+      item.id !== ignoredEventId &&
+      item.start < item.end &&
+      intervalsOverlap(item, interval),
+  );
+}
