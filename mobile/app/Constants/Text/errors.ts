@@ -1,0 +1,28 @@
+import type { ErrorCode } from '@daylark/core';
+
+export const ERROR_TEXT = {
+  network: 'Can’t reach Daylark. Check your connection and try again.',
+  unknown: 'Something went wrong. Please try again.',
+  crashTitle: 'Something went wrong',
+  crashText: 'Everything you saved is safe.',
+  tryAgain: 'Try again',
+};
+
+export const ERROR_CODE_TEXT: Partial<Record<ErrorCode, string>> = {
+  invalid_input: 'Some of the details aren’t valid.',
+  unauthorized: 'Please sign in again.',
+  invalid_code: 'This link has expired or was already used. Ask for a new one.',
+  invalid_identity_token: 'We couldn’t confirm that account. Sign in by e-mail instead.',
+  pro_required: 'This needs Daylark Pro.',
+  read_only: 'This calendar can’t be changed from Daylark.',
+  not_found: 'It, or the place it belongs to, has been deleted.',
+  already_exists: 'This is already saved.',
+  invalid_state: 'This has changed in the meantime.',
+  last_board: 'Keep at least one board for your tasks.',
+  plan_stale: 'Your day has changed since this plan was drafted.',
+  slot_taken: 'That time is no longer free.',
+  payload_too_large: 'That’s too large to send.',
+  rate_limited: 'Too many tries. Wait a few minutes and try again.',
+  internal_error: 'Something went wrong on our side. Please try again.',
+  service_unavailable: 'Daylark is unavailable right now. Try again in a moment.',
+};

@@ -1,0 +1,153 @@
+import type { AxiosInstance } from 'axios';
+
+import type { Clock, Services, Session } from '../Types/services';
+import { createApiClient } from './apiClient';
+import { clearRecordCache, createRecordCache } from './recordCache';
+import {
+  type AppStore,
+  connectivityChanged,
+  createAppStore,
+  preferencesChanged,
+  sessionEnded,
+  sessionReceived,
+} from './store';
+import { startSyncEngine, type SyncEngine } from './syncEngine';
+import { createUserStorage, type UserStorage } from './userStorage';
+
+/** A session with less than this left is refreshed. It must be below the session's lifetime. */
+const REFRESH_THRESHOLD_MS = 21 * 24 * 60 * 60 * 1000;
+
+export type ClientOptions = Pick<
+  Services,
+  'apiUrl' | 'storage' | 'cacheStorage' | 'tokenStore' | 'connectivity'
+> & { clock: Pick<Clock, 'now'>; createId: () => string };
+
+export type Client = SyncEngine & {
+  store: AppStore;
+  api: AxiosInstance;
+  /** Restores the stored session and its cache, and starts syncing. */
+  start: () => Promise<void>;
+  /** Cancels requests and timers, and leaves everything stored in place. */
+  stop: () => void;
+  setForeground: (isForeground: boolean) => void;
+  signIn: (session: Session) => Promise<void>;
+  /** Revokes the session and erases the user's cache, queue and preferences. */
+  signOut: () => Promise<void>;
+  setPreference: (key: string, value: unknown) => void;
+};
+
+type ActiveUser = { engine: SyncEngine; userStorage: UserStorage; controller: AbortController };
+
+/** The app's data layer. It imports neither React nor React Native, so it also runs in Node. */
+export function createClient(options: ClientOptions): Client {
+  const { apiUrl, storage, cacheStorage, tokenStore, connectivity, clock, createId } = options;
+  const store = createAppStore();
+  const api = createApiClient({
+    apiUrl,
+    createId,
+    getToken: () => store.getState().auth.session?.token,
+    onUnauthorized: expireSession,
+  });
+  let activeUser: ActiveUser | null = null;
+  let isForeground = true;
+  let unsubscribeConnectivity: (() => void) | null = null;
+
+  function getActiveUser(): ActiveUser {
+    if (!activeUser) throw new Error('The client has no session; call signIn first.');
+    return activeUser;
+  }
+
+  async function requestSync(): Promise<void> {
+    await activeUser?.engine.requestSync();
+  }
+
+  function activateUser(session: Session): void {
+    deactivateUser();
+    const controller = new AbortController();
+    const userStorage = createUserStorage(storage, session.userId);
+    const engine = startSyncEngine({
+      api,
+      store,
+      clock,
+      createId,
+      cache: createRecordCache(cacheStorage, session.userId),
+      storedQueue: userStorage.editQueue,
+      isForeground: () => isForeground,
+      refreshSession: () => refreshSession(controller.signal),
+      signal: controller.signal,
+    });
+    activeUser = { engine, userStorage, controller };
+    store.dispatch(preferencesChanged(userStorage.preferences.load()));
+    store.dispatch(sessionReceived(session));
+    void requestSync();
+  }
+
+  function deactivateUser(): void {
+    activeUser?.controller.abort();
+    activeUser = null;
+  }
+
+  async function refreshSession(signal: AbortSignal): Promise<void> {
+    const { session } = store.getState().auth;
+    if (!session || Date.parse(session.expiresAt) - clock.now() > REFRESH_THRESHOLD_MS) return;
+    const { data } = await api.post<Session>('/v1/auth/sessions/refresh', {}, { signal });
+    if (signal.aborted) return;
+    store.dispatch(sessionReceived(data));
+    await tokenStore.saveSession(data);
+  }
+
+  function expireSession(): void {
+    deactivateUser();
+    store.dispatch(sessionEnded('expired'));
+    void tokenStore.clearSession();
+  }
+
+  return {
+    store,
+    api,
+    requestSync,
+    submitEdits: (edits) => getActiveUser().engine.submitEdits(edits),
+    retryEdit: (key) => getActiveUser().engine.retryEdit(key),
+    discardEdit: (key) => getActiveUser().engine.discardEdit(key),
+    async start() {
+      unsubscribeConnectivity = connectivity.subscribe((isConnected) => {
+        store.dispatch(connectivityChanged(isConnected));
+        if (isConnected) void requestSync();
+      });
+      // An unreadable keychain, as after a restore to another phone, means signing in again.
+      const session = await tokenStore.loadSession().catch(() => null);
+      if (!unsubscribeConnectivity) return;
+      if (session) activateUser(session);
+      else store.dispatch(sessionEnded('signedOut'));
+    },
+    stop() {
+      unsubscribeConnectivity?.();
+      unsubscribeConnectivity = null;
+      deactivateUser();
+    },
+    setForeground(nextIsForeground) {
+      isForeground = nextIsForeground;
+      if (isForeground) void requestSync();
+    },
+    async signIn(session) {
+      await tokenStore.saveSession(session);
+      activateUser(session);
+    },
+    async signOut() {
+      const { userStorage } = getActiveUser();
+      await tokenStore.clearSession();
+      // Signing out works offline too; the unrevoked session then lapses at its expiry.
+      api.delete('/v1/auth/sessions/current').catch(() => undefined);
+      deactivateUser();
+      userStorage.editQueue.clear();
+      userStorage.preferences.clear();
+      clearRecordCache(cacheStorage);
+      store.dispatch(sessionEnded('signedOut'));
+    },
+    setPreference(key, value) {
+      const preferences = { ...store.getState().preferences, [key]: value };
+      activeUser?.userStorage.preferences.save(preferences);
+      store.dispatch(preferencesChanged(preferences));
+    },
+  };
+}

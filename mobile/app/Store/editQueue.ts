@@ -1,0 +1,91 @@
+import type { Edit, EntityName, RecordChange, RecordSet } from '@daylark/core';
+
+import type { ApiError } from './apiError';
+
+export type QueuedEdit = {
+  /** Sent as the `Idempotency-Key` of every attempt. */
+  key: string;
+  edit: Edit;
+  /** Epoch milliseconds. Every local replay uses it as `now`, so the result is stable. */
+  queuedAt: number;
+  /** Names the edited record if the edit fails, when the record may no longer exist. */
+  subject: { entity: EntityName | null; title: string | null };
+  createdIds: string[];
+  /** The parents that the edit moves a record out of. */
+  previousParentIds: string[];
+  /** The keys of earlier edits that must succeed before this one is sent. */
+  dependencyKeys: string[];
+  /** The server's refusal; null while the edit is pending. */
+  error: ApiError | null;
+};
+
+export type EditQueue = readonly QueuedEdit[];
+
+type QueuedEditInput = Pick<QueuedEdit, 'key' | 'edit' | 'queuedAt'> & {
+  /** The records before the edit. */
+  records: RecordSet;
+  changes: readonly RecordChange[];
+  queue: EditQueue;
+};
+
+export function createQueuedEdit(input: QueuedEditInput): QueuedEdit {
+  const { key, edit, queuedAt, records, changes, queue } = input;
+  const editJson = JSON.stringify(edit);
+  // If a move out of a parent fails, deleting that parent would delete the moved record too.
+  const dependencies = listPendingEdits(queue).filter(
+    ({ createdIds, previousParentIds }) =>
+      createdIds.some((id) => editJson.includes(id)) || previousParentIds.includes(edit.id),
+  );
+  return {
+    key,
+    edit,
+    queuedAt,
+    subject: getSubject(edit, records, changes),
+    createdIds: changes.filter(({ entity, id }) => !records[entity].has(id)).map(({ id }) => id),
+    previousParentIds: changes.flatMap((change) => listPreviousParentIds(records, change)),
+    dependencyKeys: dependencies.map((dependency) => dependency.key),
+    error: null,
+  };
+}
+
+/** The edits to show and send: those that have not failed and do not depend on a failed one. */
+export function listPendingEdits(queue: EditQueue): EditQueue {
+  const failedKeys = queue.filter(({ error }) => error).map(({ key }) => key);
+  return omitWithDependents(queue, failedKeys);
+}
+
+/** Removes the edits with `keys` and all that depend on them, directly or transitively. */
+export function omitWithDependents(queue: EditQueue, keys: readonly string[]): EditQueue {
+  if (keys.length === 0) return queue;
+  const omittedKeys = new Set(keys);
+  for (const { key, dependencyKeys } of queue) {
+    if (dependencyKeys.some((dependencyKey) => omittedKeys.has(dependencyKey))) {
+      omittedKeys.add(key);
+    }
+  }
+  return queue.filter(({ key }) => !omittedKeys.has(key));
+}
+
+function getSubject(
+  edit: Edit,
+  records: RecordSet,
+  changes: readonly RecordChange[],
+): QueuedEdit['subject'] {
+  const ownChanges = changes.filter(({ id }) => id === edit.id);
+  for (const { entity, id, record: changedRecord } of ownChanges) {
+    const record = changedRecord ?? records[entity].get(id);
+    if (!record || entity === 'user') continue;
+    if ('title' in record) return { entity, title: record.title };
+    if ('name' in record) return { entity, title: record.name };
+  }
+  return { entity: ownChanges[0]?.entity ?? null, title: null };
+}
+
+function listPreviousParentIds(records: RecordSet, change: RecordChange): string[] {
+  const previousFields: Record<string, unknown> = records[change.entity].get(change.id) ?? {};
+  return Object.entries(change.record ?? {}).flatMap(([name, value]) => {
+    const previousValue = previousFields[name];
+    const isMoved = name.endsWith('Id') && previousValue !== value;
+    return isMoved && typeof previousValue === 'string' ? [previousValue] : [];
+  });
+}

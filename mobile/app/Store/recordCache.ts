@@ -1,0 +1,99 @@
+import { applyChanges, EMPTY_RECORD_SET, type RecordChange, type RecordSet } from '@daylark/core';
+
+import type { KeyValueStorage } from '../Types/Services/keyValueStorage';
+
+/** Increment it when a record's shape changes: a cache of another version is downloaded again. */
+const FORMAT_VERSION = 1;
+const MANIFEST_KEY = 'manifest';
+const BUCKET_KEY_PREFIX = 'bucket:';
+
+type Manifest = {
+  formatVersion: number;
+  userId: string;
+  cursor: string;
+  /** A write-ahead log: changes up to `cursor` that the buckets may not hold yet. */
+  journal: readonly RecordChange[];
+};
+
+/** `isSnapshot` means that `changes` holds every record, not a difference. */
+export type ChangeBatch = { changes: RecordChange[]; cursor: string; isSnapshot: boolean };
+
+export type CachedRecords = { records: RecordSet; cursor: string | null };
+
+export type RecordCache = { load: () => CachedRecords; save: (batch: ChangeBatch) => void };
+
+export function createRecordCache(storage: KeyValueStorage, userId: string): RecordCache {
+  function readBucket(key: string): RecordChange[] {
+    return JSON.parse(storage.getString(key) ?? '[]') as RecordChange[];
+  }
+
+  function writeBuckets(changes: readonly RecordChange[]): void {
+    const changesByBucket = new Map<string, RecordChange[]>();
+    for (const change of changes) {
+      // The last two digits of a UUID spread the records evenly over 256 buckets.
+      const key = BUCKET_KEY_PREFIX + change.id.slice(-2);
+      const bucket = changesByBucket.get(key) ?? readBucket(key);
+      bucket.push(change);
+      changesByBucket.set(key, bucket);
+    }
+    changesByBucket.forEach((bucket, key) => {
+      storage.set(key, JSON.stringify(compactChanges(bucket)));
+    });
+  }
+
+  function writeManifest(cursor: string, journal: readonly RecordChange[]): void {
+    const manifest: Manifest = { formatVersion: FORMAT_VERSION, userId, cursor, journal };
+    storage.set(MANIFEST_KEY, JSON.stringify(manifest));
+  }
+
+  function commitChanges(cursor: string, changes: readonly RecordChange[]): void {
+    writeBuckets(changes);
+    writeManifest(cursor, []);
+  }
+
+  function readRecords(): CachedRecords | null {
+    const manifest = JSON.parse(storage.getString(MANIFEST_KEY) ?? 'null') as Manifest | null;
+    if (manifest?.formatVersion !== FORMAT_VERSION || manifest.userId !== userId) return null;
+    if (manifest.journal.length > 0) commitChanges(manifest.cursor, manifest.journal);
+    const bucketKeys = storage.getAllKeys().filter((key) => key.startsWith(BUCKET_KEY_PREFIX));
+    const records = applyChanges(EMPTY_RECORD_SET, bucketKeys.flatMap(readBucket));
+    return { records, cursor: manifest.cursor };
+  }
+
+  return {
+    load() {
+      try {
+        const cachedRecords = readRecords();
+        if (cachedRecords) return cachedRecords;
+      } catch {
+        // An unreadable cache is treated as a missing one.
+      }
+      clearRecordCache(storage);
+      return { records: EMPTY_RECORD_SET, cursor: null };
+    },
+    save({ changes, cursor, isSnapshot }) {
+      // A difference is useless without the records that a failed write dropped.
+      if (!isSnapshot && storage.getString(MANIFEST_KEY) === undefined) return;
+      try {
+        if (isSnapshot) clearRecordCache(storage);
+        else writeManifest(cursor, changes);
+        commitChanges(cursor, changes);
+      } catch {
+        // The storage is full. The app continues from memory and downloads again at next launch.
+        clearRecordCache(storage);
+      }
+    },
+  };
+}
+
+export function clearRecordCache(storage: KeyValueStorage): void {
+  // The manifest goes first, so that an interruption cannot leave a cursor without its records.
+  storage.remove(MANIFEST_KEY);
+  storage.getAllKeys().forEach((key) => storage.remove(key));
+}
+
+/** Keeps the last change of each record, and none for a deleted record. */
+function compactChanges(changes: readonly RecordChange[]): RecordChange[] {
+  const lastChanges = new Map(changes.map((change) => [change.entity + change.id, change]));
+  return [...lastChanges.values()].filter(({ record }) => record);
+}
