@@ -1,1 +1,10 @@
-export {};
+export * from './applyEdit.ts';
+export * from './defaults.ts';
+export * from './defineEdit.ts';
+export * from './editContext.ts';
+export * from './registry.ts';
+export { assertSlotsFree, getEnclosingInterval } from './rules/availability.ts';
+export { syncBlockWithEvent } from './rules/blocks.ts';
+export { insertEvent } from './rules/events.ts';
+export { insertTask } from './rules/tasks.ts';
+export * from './toHttpRequest.ts';

@@ -8,7 +8,7 @@ export function parseInput<Schema extends AnySchema>(
   value: unknown,
 ): InferType<Schema> {
   try {
-    return schema.validateSync(value, { stripUnknown: true }) as InferType<Schema>;
+    return schema.validateSync(value, { stripUnknown: true });
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
     const field = error.path || 'body';

@@ -1,0 +1,35 @@
+import type { EntityName, RecordChange, RecordSet } from '../records/index.ts';
+import { createObjectSchema, DomainError, parseInput, requiredIdSchema } from '../schemas/index.ts';
+import { type EditDefinition, isCreateDefinition } from './defineEdit.ts';
+import { EditContext } from './editContext.ts';
+import { type Edit, EDIT_DEFINITIONS, type EditType } from './registry.ts';
+
+export type UnparsedEdit = { type: EditType; id: unknown; fields: unknown };
+
+const targetSchema = createObjectSchema({ id: requiredIdSchema });
+
+/** Validates and normalizes `id` and `fields`, and drops the fields that a client may not set. */
+export function parseEdit({ type, id, fields }: UnparsedEdit): Edit {
+  const definition: EditDefinition = EDIT_DEFINITIONS[type];
+  if (!isCreateDefinition(definition) && !requiredIdSchema.isValidSync(id)) {
+    throw new DomainError('not_found', `id: no ${definition.entity} has this id.`, 'id');
+  }
+  const parsedFields: unknown = parseInput(definition.schema, fields);
+  return { type, id: parseInput(targetSchema, { id }).id, fields: parsedFields } as Edit;
+}
+
+/**
+ * Returns every change that `edit` makes to `records` at `now` (epoch milliseconds), or throws a
+ * DomainError. The app runs it for the optimistic view and the server under the user's lock.
+ */
+export function applyEdit(records: RecordSet, edit: Edit, now: number): RecordChange[] {
+  const { type, id, fields } = parseEdit(edit);
+  const definition: EditDefinition = EDIT_DEFINITIONS[type];
+  const context = new EditContext(records, now);
+  definition.applyRule(context, id, fields);
+  return context.listChanges();
+}
+
+export function getEditEntity({ type }: Pick<Edit, 'type'>): EntityName {
+  return EDIT_DEFINITIONS[type].entity;
+}

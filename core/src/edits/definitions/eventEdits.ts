@@ -1,0 +1,82 @@
+import {
+  type CalendarEvent,
+  DomainError,
+  emptySchema,
+  eventSchema,
+  eventTimesSchema,
+  eventUpdateSchema,
+  parseInput,
+} from '../../schemas/index.ts';
+import { defineEdit } from '../defineEdit.ts';
+import type { EditContext } from '../editContext.ts';
+import { syncBlockWithEvent } from '../rules/blocks.ts';
+import {
+  assertCalendarWritable,
+  insertEvent,
+  normalizeEventTimes,
+  patchEvent,
+} from '../rules/events.ts';
+
+function getWritableEvent(context: EditContext, id: string): CalendarEvent {
+  const event = context.getRecord('event', id);
+  assertCalendarWritable(context, event.calendarId);
+  return event;
+}
+
+function changeCalendar(context: EditContext, id: string, calendarId: string): void {
+  const event = context.getRecord('event', id);
+  if (calendarId === event.calendarId) return;
+  assertCalendarWritable(context, calendarId);
+  // A copy would lose the attendees, description and recurrence, which only the provider stores.
+  if (event.source === 'provider') {
+    const message = 'calendarId: This event can’t move to another calendar.';
+    throw new DomainError('invalid_input', message, 'calendarId');
+  }
+  patchEvent(context, event, { calendarId, externalId: null });
+}
+
+function changeTimes(context: EditContext, id: string, fields: Partial<CalendarEvent>): void {
+  const event = context.getRecord('event', id);
+  const { start = event.start, end = event.end, allDay } = fields;
+  if (start === event.start && end === event.end && allDay !== !event.allDay) return;
+  const times = normalizeEventTimes(parseInput(eventTimesSchema, { start, end, allDay }));
+  patchEvent(context, event, times);
+  syncBlockWithEvent(context, id);
+}
+
+const createEvent = defineEdit({
+  entity: 'event',
+  method: 'POST',
+  path: '/v1/events',
+  schema: eventSchema,
+  applyRule(context, id, fields) {
+    // A block's id is reserved for the event that its approval writes.
+    context.assertIdUnused('block', id);
+    insertEvent(context, id, fields);
+  },
+});
+
+const updateEvent = defineEdit({
+  entity: 'event',
+  method: 'PATCH',
+  path: '/v1/events/:id',
+  schema: eventUpdateSchema,
+  applyRule(context, id, { start, end, allDay, calendarId, ...fields }) {
+    patchEvent(context, getWritableEvent(context, id), fields);
+    if (calendarId) changeCalendar(context, id, calendarId);
+    changeTimes(context, id, { start, end, allDay });
+  },
+});
+
+const deleteEvent = defineEdit({
+  entity: 'event',
+  method: 'DELETE',
+  path: '/v1/events/:id',
+  schema: emptySchema,
+  applyRule(context, id) {
+    context.deleteRecord('event', getWritableEvent(context, id).id);
+    syncBlockWithEvent(context, id);
+  },
+});
+
+export const eventEdits = { createEvent, updateEvent, deleteEvent };

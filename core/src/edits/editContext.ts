@@ -1,0 +1,116 @@
+import {
+  applyChanges,
+  type EntityMap,
+  type EntityName,
+  filterRecords,
+  type RecordChange,
+  type RecordSet,
+} from '../records/index.ts';
+import { DomainError } from '../schemas/errors.ts';
+import { type Instant, toInstant } from '../time/index.ts';
+
+/** Records by id; null marks a deletion. */
+type WriteTable<Entity extends EntityName> = Map<string, EntityMap[Entity] | null>;
+
+function isSameRecord(left: object | null | undefined, right: object | null): boolean {
+  if (!left || !right) return !left && !right;
+  return JSON.stringify(left) === JSON.stringify({ ...left, ...right });
+}
+
+/** Collects one edit's writes over a RecordSet. Reads see earlier writes; no table is copied. */
+export class EditContext {
+  /** Epoch milliseconds. */
+  readonly now: number;
+  readonly nowInstant: Instant;
+  /** The records before the edit. */
+  readonly initialRecords: RecordSet;
+  private readonly writes = new Map<EntityName, WriteTable<EntityName>>();
+
+  constructor(records: RecordSet, now: number) {
+    this.initialRecords = records;
+    this.now = now;
+    this.nowInstant = toInstant(now);
+  }
+
+  findRecord<Entity extends EntityName>(
+    entity: Entity,
+    id: string | null | undefined,
+  ): EntityMap[Entity] | undefined {
+    if (id == null) return undefined;
+    const written = this.getWriteTable(entity).get(id);
+    return written === undefined ? this.initialRecords[entity].get(id) : (written ?? undefined);
+  }
+
+  /** Throws `not_found` naming `field`, the input that held `id`. */
+  getRecord<Entity extends EntityName>(
+    entity: Entity,
+    id: string,
+    field = 'id',
+  ): EntityMap[Entity] {
+    const record = this.findRecord(entity, id);
+    if (!record) throw new DomainError('not_found', `${field}: no ${entity} has id ${id}.`, field);
+    return record;
+  }
+
+  listRecords<Entity extends EntityName>(
+    entity: Entity,
+    predicate: (record: EntityMap[Entity]) => boolean = () => true,
+  ): EntityMap[Entity][] {
+    const writeTable = this.getWriteTable(entity);
+    const matches = filterRecords<EntityMap[Entity]>(
+      this.initialRecords[entity],
+      (record) => predicate(record) && !writeTable.has(record.id),
+    );
+    writeTable.forEach((record) => {
+      if (record && predicate(record)) matches.push(record);
+    });
+    return matches;
+  }
+
+  assertIdUnused(entity: EntityName, id: string): void {
+    if (this.findRecord(entity, id)) {
+      throw new DomainError('already_exists', `id: ${entity} ${id} already exists.`, 'id');
+    }
+  }
+
+  insertRecord<Entity extends EntityName>(entity: Entity, record: EntityMap[Entity]): void {
+    this.assertIdUnused(entity, record.id);
+    this.getWriteTable(entity).set(record.id, record);
+  }
+
+  updateRecord<Entity extends EntityName>(
+    entity: Entity,
+    id: string,
+    fields: Partial<EntityMap[Entity]>,
+  ): EntityMap[Entity] {
+    const record = { ...this.getRecord(entity, id), ...fields };
+    this.getWriteTable(entity).set(id, record);
+    return record;
+  }
+
+  deleteRecord(entity: EntityName, id: string): void {
+    this.getWriteTable(entity).set(id, null);
+  }
+
+  /** One change for each record that differs from its initial state. */
+  listChanges(): RecordChange[] {
+    const changes: RecordChange[] = [];
+    this.writes.forEach((writeTable, entity) => {
+      writeTable.forEach((record, id) => {
+        if (isSameRecord(this.initialRecords[entity].get(id), record)) return;
+        changes.push({ entity, id, record } as RecordChange);
+      });
+    });
+    return changes;
+  }
+
+  /** Copies the written tables, so call it outside loops. */
+  toRecordSet(): RecordSet {
+    return applyChanges(this.initialRecords, this.listChanges());
+  }
+
+  private getWriteTable<Entity extends EntityName>(entity: Entity): WriteTable<Entity> {
+    if (!this.writes.has(entity)) this.writes.set(entity, new Map());
+    return this.writes.get(entity) as WriteTable<Entity>;
+  }
+}

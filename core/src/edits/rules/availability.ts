@@ -1,0 +1,47 @@
+import { getUnavailableIntervals } from '../../availability/index.ts';
+import { DomainError } from '../../schemas/index.ts';
+import {
+  type Instant,
+  type Interval,
+  intervalsOverlap,
+  MINUTE_MS,
+  toInterval,
+} from '../../time/index.ts';
+import type { EditContext } from '../editContext.ts';
+
+type Slot = { start: Instant; end: Instant };
+
+/** How long after its start a slot can still be confirmed. */
+const START_GRACE_MS = 10 * MINUTE_MS;
+
+/** The smallest interval that contains all of `slots`, which must not be empty. */
+export function getEnclosingInterval(slots: readonly Slot[]): Interval {
+  return slots
+    .map((slot) => toInterval(slot))
+    .reduce((range, { start, end }) => ({
+      start: Math.min(range.start, start),
+      end: Math.max(range.end, end),
+    }));
+}
+
+/** Whether none of `slots` is past, overlaps unavailable time or overlaps another of them. */
+export function areSlotsFree(context: EditContext, slots: readonly Slot[]): boolean {
+  const { now } = context;
+  const range = getEnclosingInterval(slots);
+  const unavailableIntervals = getUnavailableIntervals(context.toRecordSet(), { range, now });
+  const intervals = slots
+    .map((slot) => toInterval(slot))
+    .sort((left, right) => left.start - right.start);
+  return intervals.every(
+    (interval, index) =>
+      interval.end > now &&
+      interval.start >= (intervals[index - 1]?.end ?? now - START_GRACE_MS) &&
+      !unavailableIntervals.some((unavailable) => intervalsOverlap(interval, unavailable)),
+  );
+}
+
+export function assertSlotsFree(context: EditContext, slots: readonly Slot[], field: string): void {
+  if (!areSlotsFree(context, slots)) {
+    throw new DomainError('slot_taken', `${field}: a slot is past or no longer free.`, field);
+  }
+}

@@ -1,0 +1,123 @@
+import {
+  type Block,
+  type CalendarEvent,
+  DomainError,
+  type Goal,
+  type Task,
+} from '../../schemas/index.ts';
+import { intervalsOverlap, toInterval } from '../../time/index.ts';
+import type { EditContext } from '../editContext.ts';
+import { insertEvent, patchEvent } from './events.ts';
+
+/** The task or goal that a block gives time to. */
+export function findSubject(context: EditContext, block: Block): Task | Goal | undefined {
+  return context.findRecord('task', block.taskId) ?? context.findRecord('goal', block.goalId);
+}
+
+export function getOpenSubject(context: EditContext, block: Block): Task | Goal {
+  const subject = findSubject(context, block);
+  if (!subject || subject.status === 'done') {
+    const message = `The task or goal of block ${block.id} is done or deleted.`;
+    throw new DomainError('invalid_state', message);
+  }
+  return subject;
+}
+
+export function listSubjectBlocks(
+  context: EditContext,
+  field: 'taskId' | 'goalId',
+  subjectId: string,
+): Block[] {
+  return context.listRecords('block', (block) => block[field] === subjectId);
+}
+
+/** Consequences skip an event whose calendar has become read-only, since no write can reach it. */
+export function findWritableEvent(context: EditContext, block: Block): CalendarEvent | undefined {
+  const event = context.findRecord('event', block.eventId);
+  return context.findRecord('calendar', event?.calendarId)?.writable ? event : undefined;
+}
+
+/** An open task is `scheduled` exactly while it has an approved block that has not ended. */
+export function syncTaskStatus(context: EditContext, taskId: string | null): void {
+  const task = context.findRecord('task', taskId);
+  if (!task || task.status === 'done') return;
+  const isScheduled = listSubjectBlocks(context, 'taskId', task.id).some((block) =>
+    isUpcoming(context, block),
+  );
+  context.updateRecord('task', task.id, { status: isScheduled ? 'scheduled' : 'todo' });
+}
+
+/** Whether `block` is approved and has not ended. */
+export function isUpcoming(context: EditContext, block: Block): boolean {
+  return block.status === 'approved' && block.end > context.nowInstant;
+}
+
+export function overlapsProposedBlock(context: EditContext, block: Block): boolean {
+  return context
+    .listRecords('block', ({ planId, status }) => planId === block.planId && status === 'proposed')
+    .some((proposed) => intervalsOverlap(toInterval(proposed), toInterval(block)));
+}
+
+/** Writes the block's event, under the block's id, to the default calendar. */
+export function approveBlock(context: EditContext, block: Block): void {
+  const { title } = getOpenSubject(context, block);
+  insertEvent(context, block.id, { title, start: block.start, end: block.end });
+  context.updateRecord('block', block.id, { status: 'approved', eventId: block.id });
+  syncTaskStatus(context, block.taskId);
+}
+
+function deleteBlockEvent(context: EditContext, block: Block): void {
+  const event = findWritableEvent(context, block);
+  if (event) context.deleteRecord('event', event.id);
+}
+
+function markDismissed(context: EditContext, block: Block): void {
+  context.updateRecord('block', block.id, { status: 'dismissed', eventId: null });
+  syncTaskStatus(context, block.taskId);
+}
+
+export function dismissBlock(context: EditContext, block: Block): void {
+  deleteBlockEvent(context, block);
+  markDismissed(context, block);
+}
+
+export function renameFutureEvents(context: EditContext, blocks: Block[], title: string): void {
+  for (const block of blocks) {
+    const event = findWritableEvent(context, block);
+    if (event && event.end > context.nowInstant) patchEvent(context, event, { title });
+  }
+}
+
+/**
+ * Prepares the deletion of tasks or goals. A block whose event has ended stays as history, with
+ * `field` cleared; every other block is deleted with its event.
+ */
+export function removeSubjectBlocks(
+  context: EditContext,
+  field: 'taskId' | 'goalId',
+  subjectIds: ReadonlySet<string | null>,
+): void {
+  for (const block of context.listRecords('block', (record) => subjectIds.has(record[field]))) {
+    const event = context.findRecord('event', block.eventId);
+    if (event && event.end <= context.nowInstant) {
+      context.updateRecord('block', block.id, { [field]: null });
+    } else {
+      deleteBlockEvent(context, block);
+      context.deleteRecord('block', block.id);
+    }
+  }
+}
+
+/** Moves or dismisses the block of an event that was moved or deleted, here or at its provider. */
+export function syncBlockWithEvent(context: EditContext, eventId: string): void {
+  const [block] = context.listRecords('block', (record) => record.eventId === eventId);
+  if (!block) return;
+  const event = context.findRecord('event', eventId);
+  // A block needs a time of day, so an event that becomes all-day continues without it.
+  if (!event || event.allDay) return markDismissed(context, block);
+
+  const isRescheduled = block.status === 'missed' && event.end > context.nowInstant;
+  const status = isRescheduled ? 'approved' : block.status;
+  context.updateRecord('block', block.id, { start: event.start, end: event.end, status });
+  syncTaskStatus(context, block.taskId);
+}

@@ -1,0 +1,72 @@
+import type { Block } from '../../schemas/index.ts';
+import { type Instant, MINUTE_MS, toInstant } from '../../time/index.ts';
+import type { EditContext } from '../editContext.ts';
+import { areSlotsFree } from './availability.ts';
+import { approveBlock, dismissBlock, findWritableEvent, overlapsProposedBlock } from './blocks.ts';
+import { patchEvent } from './events.ts';
+
+function getCurrentMinute({ now }: EditContext): Instant {
+  return toInstant(now - (now % MINUTE_MS));
+}
+
+/** In time order, so that the result does not depend on the order of the table. */
+function listUnendedBlocks(context: EditContext, blocks: Block[]): Block[] {
+  return blocks
+    .filter(({ end }) => end > context.nowInstant)
+    .sort((left, right) => (left.start + left.id < right.start + right.id ? -1 : 1));
+}
+
+/** A running block's event ends now. The block keeps its own end, which `reopenBlock` restores. */
+export function completeBlock(context: EditContext, block: Block): void {
+  const event = findWritableEvent(context, block);
+  const end = getCurrentMinute(context);
+  if (event && event.start < end && end < event.end) patchEvent(context, event, { end });
+  context.updateRecord('block', block.id, { status: 'completed' });
+}
+
+/** Reverses `completeBlock`. The block is missed if it has ended or its remainder was taken. */
+export function reopenBlock(context: EditContext, block: Block): void {
+  const event = findWritableEvent(context, block);
+  const wasShortened = event !== undefined && event.end < block.end;
+  const canResume =
+    block.end > context.nowInstant &&
+    (!wasShortened || areSlotsFree(context, [{ start: context.nowInstant, end: block.end }]));
+  if (canResume && wasShortened) patchEvent(context, event, { end: block.end });
+  context.updateRecord('block', block.id, { status: canResume ? 'approved' : 'missed' });
+}
+
+/**
+ * Frees the future `blocks` of a finished task or goal. Those that the user had dismissed are
+ * deleted, so the dismissed ones that remain are exactly what `restoreBlocks` must bring back.
+ */
+export function releaseBlocks(context: EditContext, blocks: Block[]): void {
+  for (const block of listUnendedBlocks(context, blocks)) {
+    if (block.status === 'dismissed') {
+      context.deleteRecord('block', block.id);
+    } else if (block.status === 'approved' && block.start < getCurrentMinute(context)) {
+      completeBlock(context, block);
+    } else if (block.status === 'approved' || block.status === 'proposed') {
+      dismissBlock(context, block);
+    }
+  }
+}
+
+function restoreReleasedBlock(context: EditContext, block: Block): void {
+  const isDraft = context.findRecord('dailyPlan', block.planId)?.status === 'draft';
+  const canRestore =
+    !context.findRecord('event', block.id) &&
+    !(isDraft && overlapsProposedBlock(context, block)) &&
+    areSlotsFree(context, [block]);
+  // A block left dismissed would keep its task or goal out of that day's next draft.
+  if (!canRestore) context.deleteRecord('block', block.id);
+  else if (isDraft) context.updateRecord('block', block.id, { status: 'proposed' });
+  else approveBlock(context, block);
+}
+
+/** Reverses `releaseBlocks` for each block whose time is still free. */
+export function restoreBlocks(context: EditContext, blocks: Block[]): void {
+  for (const block of listUnendedBlocks(context, blocks)) {
+    if (block.status === 'completed') reopenBlock(context, block);
+    if (block.status === 'dismissed') restoreReleasedBlock(context, block);
+  }
+}

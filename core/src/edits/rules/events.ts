@@ -1,0 +1,52 @@
+import type { InferType } from 'yup';
+
+import { type CalendarEvent, DomainError, type eventSchema } from '../../schemas/index.ts';
+import { addDays, isLocalDate } from '../../time/index.ts';
+import { getDefaultCalendar } from '../defaults.ts';
+import type { EditContext } from '../editContext.ts';
+
+type EventInput = InferType<typeof eventSchema>;
+type TimeField = 'start' | 'end' | 'allDay';
+
+/** An all-day `end` equal to its `start` means one day. */
+export function normalizeEventTimes({
+  start,
+  end,
+  allDay = isLocalDate(start),
+}: Pick<EventInput, TimeField>): Pick<CalendarEvent, TimeField> {
+  return { start, end: allDay && end === start ? addDays(start, 1) : end, allDay };
+}
+
+export function assertCalendarWritable(context: EditContext, calendarId: string): void {
+  if (!context.getRecord('calendar', calendarId, 'calendarId').writable) {
+    const message = `calendarId: calendar ${calendarId} is read-only.`;
+    throw new DomainError('read_only', message, 'calendarId');
+  }
+}
+
+export function insertEvent(context: EditContext, id: string, fields: EventInput): void {
+  const calendarId = fields.calendarId ?? getDefaultCalendar(context.initialRecords).id;
+  assertCalendarWritable(context, calendarId);
+  context.insertRecord('event', {
+    id,
+    calendarId,
+    externalId: null,
+    title: fields.title,
+    ...normalizeEventTimes(fields),
+    location: fields.location ?? null,
+    busy: fields.busy ?? true,
+    source: 'app',
+    updatedAt: context.nowInstant,
+  });
+}
+
+/** Writes nothing, and so keeps `updatedAt`, when no value in `fields` differs. */
+export function patchEvent(
+  context: EditContext,
+  event: CalendarEvent,
+  fields: Partial<CalendarEvent>,
+): void {
+  const fieldNames = Object.keys(fields) as (keyof CalendarEvent)[];
+  if (fieldNames.every((name) => fields[name] === event[name])) return;
+  context.updateRecord('event', event.id, { ...fields, updatedAt: context.nowInstant });
+}

@@ -1,0 +1,60 @@
+import type { InferType } from 'yup';
+
+import type { Task, taskSchema, TaskStatus } from '../../schemas/index.ts';
+import { getDefaultBoard } from '../defaults.ts';
+import type { EditContext } from '../editContext.ts';
+import { dismissBlock, isUpcoming, listSubjectBlocks, syncTaskStatus } from './blocks.ts';
+import { releaseBlocks, restoreBlocks } from './completion.ts';
+
+type TaskInput = InferType<typeof taskSchema> & Partial<Pick<Task, 'sourceImportId'>>;
+
+export function assertParentsExist(
+  context: EditContext,
+  { boardId, goalId }: Pick<TaskInput, 'boardId' | 'goalId'>,
+): void {
+  if (boardId) context.getRecord('board', boardId, 'boardId');
+  if (goalId) context.getRecord('goal', goalId, 'goalId');
+}
+
+/** Without a `boardId` the task joins its goal's board, else the default board. */
+export function insertTask(context: EditContext, id: string, fields: TaskInput): void {
+  assertParentsExist(context, fields);
+  const goal = context.findRecord('goal', fields.goalId);
+  const isDone = fields.status === 'done';
+  context.insertRecord('task', {
+    id,
+    boardId: fields.boardId ?? goal?.boardId ?? getDefaultBoard(context.initialRecords).id,
+    goalId: fields.goalId ?? null,
+    title: fields.title,
+    notes: fields.notes ?? null,
+    due: fields.due ?? null,
+    startDate: fields.startDate ?? null,
+    estimateMin: fields.estimateMin ?? null,
+    status: isDone ? 'done' : 'todo',
+    sourceImportId: fields.sourceImportId ?? null,
+    createdAt: context.nowInstant,
+    completedAt: isDone ? context.nowInstant : null,
+  });
+}
+
+export function unscheduleTask(context: EditContext, taskId: string): void {
+  for (const block of listSubjectBlocks(context, 'taskId', taskId)) {
+    if (isUpcoming(context, block)) dismissBlock(context, block);
+  }
+}
+
+/** Finishes, reopens or unschedules a task. Only its blocks can make it `scheduled`. */
+export function setTaskStatus(context: EditContext, task: Task, status: TaskStatus): void {
+  if (status === task.status) return;
+  const blocks = listSubjectBlocks(context, 'taskId', task.id);
+  if (status === 'done') {
+    context.updateRecord('task', task.id, { status, completedAt: context.nowInstant });
+    releaseBlocks(context, blocks);
+  } else if (task.status === 'done') {
+    context.updateRecord('task', task.id, { status: 'todo', completedAt: null });
+    restoreBlocks(context, blocks);
+  } else if (status === 'todo') {
+    unscheduleTask(context, task.id);
+  }
+  syncTaskStatus(context, task.id);
+}

@@ -1,0 +1,62 @@
+import type { TestContext, ValidationError } from 'yup';
+
+import { isLocalDate } from '../time/index.ts';
+import { INPUT_LIMITS } from './limits.ts';
+import {
+  booleanSchema,
+  createObjectSchema,
+  createOptionalTextSchema,
+  idSchema,
+  titleSchema,
+} from './primitives.ts';
+import { dateOrInstantSchema } from './timeSchemas.ts';
+
+export const END_BEFORE_START_MESSAGE = 'The end must be after the start.';
+
+export const calendarSchema = createObjectSchema({
+  visible: booleanSchema,
+  affectsAvailability: booleanSchema,
+  isDefaultWrite: booleanSchema,
+});
+
+const eventTimesShape = {
+  start: dateOrInstantSchema.required('Choose a start.'),
+  end: dateOrInstantSchema.required('Choose an end.'),
+  allDay: booleanSchema,
+};
+
+const eventShape = {
+  title: titleSchema,
+  ...eventTimesShape,
+  calendarId: idSchema,
+  location: createOptionalTextSchema(INPUT_LIMITS.locationLength),
+  busy: booleanSchema,
+};
+
+/** An omitted `allDay` follows the form of `start`. */
+function validateEventTimes(
+  { start, end, allDay }: { start?: unknown; end?: unknown; allDay?: unknown },
+  { createError }: TestContext,
+): true | ValidationError {
+  // yup runs an object's tests beside its fields' tests, which report malformed values themselves.
+  if (
+    !eventTimesShape.start.isValidSync(start) ||
+    !eventTimesShape.end.isValidSync(end) ||
+    !eventTimesShape.allDay.isValidSync(allDay)
+  ) {
+    return true;
+  }
+  const isAllDay = allDay ?? isLocalDate(start);
+  const message = isAllDay ? 'Choose a date without a time.' : 'Choose a date and a time.';
+  if (isLocalDate(start) !== isAllDay) return createError({ path: 'start', message });
+  if (isLocalDate(end) !== isAllDay) return createError({ path: 'end', message });
+  const isOrdered = isAllDay ? end >= start : end > start;
+  return isOrdered || createError({ path: 'end', message: END_BEFORE_START_MESSAGE });
+}
+
+export const eventTimesSchema = createObjectSchema(eventTimesShape).test(validateEventTimes);
+
+export const eventSchema = createObjectSchema(eventShape).test(validateEventTimes);
+
+/** The update rule checks the times with `eventTimesSchema`, after merging them into the event. */
+export const eventUpdateSchema = createObjectSchema(eventShape).partial();
