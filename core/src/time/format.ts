@@ -65,10 +65,7 @@ export function formatTime(time: number, { timeZone, clockFormat }: TimeFormatOp
 }
 
 /** `10:00–11:00`; on the 12-hour clock, `10:00–11:00 AM` or `11:00 AM–1:00 PM`. */
-export function formatWallTimeRange(
-  { start, end }: TimeRange,
-  clockFormat: ClockFormat,
-): string {
+export function formatWallTimeRange({ start, end }: TimeRange, clockFormat: ClockFormat): string {
   const sharesMeridiem =
     clockFormat === '12h' && start < end && getMeridiem(start) === getMeridiem(end);
   const startText = sharesMeridiem

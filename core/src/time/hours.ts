@@ -18,6 +18,9 @@ import { resolveLocalTime, toLocalDate, toLocalEpochDay } from './zones.ts';
 /** One day's working hours; `date` is the date on which they start. */
 export type WorkPeriod = Interval & { date: LocalDate };
 
+/** The fields of a `User` that define a working day. */
+export type WorkSettings = { timeZone: string; workStart: WallTime; workEnd: WallTime };
+
 export const DAY_WINDOW_RANGES: Readonly<Record<DayWindow, TimeRange>> = {
   morning: { start: '08:00', end: '12:00' },
   afternoon: { start: '12:00', end: '17:00' },
@@ -99,4 +102,23 @@ export function expandWeeklyHours(
     }
   }
   return mergeIntervals(intervals);
+}
+
+/**
+ * The time during which `date` is "today". It is the calendar day, except that hours which cross
+ * midnight belong to the date on which they start.
+ */
+export function getWorkDayInterval(date: LocalDate, user: WorkSettings): Interval {
+  const getEnd = (epochDay: number): number =>
+    Math.max(
+      resolveLocalTime(epochDay + 1, 0, user.timeZone),
+      resolveTimeRange(epochDay, getWorkHours(user), user.timeZone).end,
+    );
+  const epochDay = toEpochDay(date);
+  return { start: getEnd(epochDay - 1), end: getEnd(epochDay) };
+}
+
+/** The date of the user's current working period. */
+export function getWorkDate(now: number, user: WorkSettings): LocalDate {
+  return getWorkPeriod({ now, timeZone: user.timeZone, workHours: getWorkHours(user) }).date;
 }

@@ -1,0 +1,74 @@
+import { filterRecords, getUser, type RecordSet } from '../records/recordSet.ts';
+import type { Task } from '../schemas/entities/life.ts';
+import { isDateOnly } from '../time/dates.ts';
+import { getWorkDate, getWorkDayInterval, type WorkSettings } from '../time/hours.ts';
+import { toInstant } from '../time/intervals.ts';
+import type { Instant, LocalDate } from '../time/types.ts';
+import { getDayInterval, toLocalDate } from '../time/zones.ts';
+
+export type Due = Instant;
+
+/** Epoch milliseconds. A date-only due date lasts until that day ends in `timeZone`. */
+export function getDueTime(due: Due, timeZone: string): number {
+  return isDateOnly(due) ? getDayInterval(due, timeZone).end : Date.parse(due);
+}
+
+export function getDueDate(due: Due, timeZone: string): LocalDate {
+  return isDateOnly(due) ? due : toLocalDate(Date.parse(due), timeZone);
+}
+
+export function isTaskOverdue(
+  { due, status }: Pick<Task, 'due' | 'status'>,
+  { now, timeZone }: { now: number; timeZone: string },
+): boolean {
+  return status !== 'done' && due !== null && getDueTime(due, timeZone) <= now;
+}
+
+/** Returns a test for "due on or before `date`" that only compares strings. */
+export function createDueByPredicate(
+  date: LocalDate,
+  user: WorkSettings,
+): (task: Pick<Task, 'due'>) => boolean {
+  const dayEnd = toInstant(getWorkDayInterval(date, user).end);
+  return ({ due }) => due !== null && (isDateOnly(due) ? due <= date : due < dayEnd);
+}
+
+/** Oldest first. The id breaks ties, so the app and the server agree on the order. */
+export function compareByCreation(
+  first: { id: string; createdAt: Instant },
+  second: { id: string; createdAt: Instant },
+): number {
+  if (first.createdAt !== second.createdAt) return first.createdAt < second.createdAt ? -1 : 1;
+  return first.id < second.id ? -1 : 1;
+}
+
+/** Sorts a copy by due time, with undated tasks last. Equal tasks keep their order. */
+export function sortByDue<Value extends { due?: Due | null }>(
+  tasks: readonly Value[],
+  timeZone: string,
+): Value[] {
+  // Many tasks share a due date, so each distinct one is resolved and sorted once.
+  const dueTimes = new Map<Due, number>();
+  const tasksByDueTime = new Map<number, Value[]>();
+  for (const task of tasks) {
+    let dueTime = Infinity;
+    if (task.due) {
+      dueTime = dueTimes.get(task.due) ?? getDueTime(task.due, timeZone);
+      dueTimes.set(task.due, dueTime);
+    }
+    const group = tasksByDueTime.get(dueTime);
+    if (group) group.push(task);
+    else tasksByDueTime.set(dueTime, [task]);
+  }
+  return [...tasksByDueTime.keys()]
+    .sort((first, second) => first - second)
+    .flatMap((dueTime) => tasksByDueTime.get(dueTime) ?? []);
+}
+
+/** The unfinished tasks that are due today or overdue, by due time and then oldest first. */
+export function listOpenTasks(records: Pick<RecordSet, 'user' | 'task'>, now: number): Task[] {
+  const user = getUser(records);
+  const isDue = createDueByPredicate(getWorkDate(now, user), user);
+  const tasks = filterRecords(records.task, (task) => task.status !== 'done' && isDue(task));
+  return sortByDue(tasks.sort(compareByCreation), user.timeZone);
+}

@@ -1,0 +1,78 @@
+import { getBusyIntervals } from '../availability/busyIntervals.ts';
+import { filterRecords, getUser, type RecordSet } from '../records/recordSet.ts';
+import type { Block } from '../schemas/entities/plan.ts';
+import { getWeekStart } from '../time/dates.ts';
+import { getWorkDate } from '../time/hours.ts';
+import { intervalsOverlap, toInterval } from '../time/intervals.ts';
+import { MINUTE_MS } from '../time/units.ts';
+import { type Due, getDueTime } from './dueDates.ts';
+import { getGoalProgress } from './goalProgress.ts';
+
+/** How long after its start a proposed block can still be approved. */
+export const APPROVAL_GRACE_MIN = 10;
+
+export type BlockReason =
+  /** The task was already overdue when the plan was drafted. */
+  | { type: 'overdue'; due: Due }
+  /** `isLate` is true if the block ends after the due time. */
+  | { type: 'due'; due: Due; isLate: boolean }
+  | { type: 'noDueDate' }
+  | { type: 'goalBehind'; remainingMin: number }
+  /** The goal's weekly target is covered. */
+  | { type: 'goalSession' };
+
+export function getBlockReason(records: RecordSet, block: Block): BlockReason {
+  const user = getUser(records);
+  const { start, end } = toInterval(block);
+  const plan = block.planId ? records.dailyPlan.get(block.planId) : undefined;
+
+  if (block.taskId) {
+    const due = records.task.get(block.taskId)?.due;
+    if (!due) return { type: 'noDueDate' };
+    const dueTime = getDueTime(due, user.timeZone);
+    const draftTime = plan ? Date.parse(plan.generatedAt) : start;
+    if (dueTime <= draftTime) return { type: 'overdue', due };
+    return { type: 'due', due, isLate: end > dueTime };
+  }
+
+  const goal = block.goalId ? records.goal.get(block.goalId) : undefined;
+  const weekStart = getWeekStart(plan?.date ?? getWorkDate(start, user));
+  const remainingMin = goal ? getGoalProgress(records, goal, weekStart).remainingMin : 0;
+  return remainingMin > 0 ? { type: 'goalBehind', remainingMin } : { type: 'goalSession' };
+}
+
+/** Whether the task was finished or scheduled, or the goal was stopped, since drafting. */
+function isBlockObsolete(records: RecordSet, { taskId, goalId }: Block): boolean {
+  const task = taskId ? records.task.get(taskId) : undefined;
+  if (task) return task.status !== 'todo';
+  const goal = goalId ? records.goal.get(goalId) : undefined;
+  return goal !== undefined && goal.status !== 'active';
+}
+
+/**
+ * A draft is stale, and must be drafted again before approval, if a proposed block overlaps busy
+ * time or another proposed block, began more than `APPROVAL_GRACE_MIN` ago, or is obsolete.
+ */
+export function isPlanStale(
+  records: RecordSet,
+  { planId, now }: { planId: string; now: number },
+): boolean {
+  const blocks = filterRecords(
+    records.block,
+    (block) => block.status === 'proposed' && block.planId === planId,
+  );
+  if (blocks.length === 0) return false;
+  if (blocks.some((block) => isBlockObsolete(records, block))) return true;
+
+  const intervals = blocks.map(toInterval);
+  const range = {
+    start: Math.min(...intervals.map(({ start }) => start)),
+    end: Math.max(...intervals.map(({ end }) => end)),
+  };
+  if (range.start < now - APPROVAL_GRACE_MIN * MINUTE_MS) return true;
+
+  const takenIntervals = [...getBusyIntervals(records, range), ...intervals];
+  return intervals.some((interval) =>
+    takenIntervals.some((other) => other !== interval && intervalsOverlap(interval, other)),
+  );
+}
