@@ -1,0 +1,99 @@
+import { number, object, string, type StringSchema, ValidationError } from 'yup';
+
+const ROLES = ['all', 'api', 'worker'] as const;
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
+
+/** `.env.example` describes the setting behind each field. */
+export type Config = {
+  role: (typeof ROLES)[number];
+  host: string;
+  port: number;
+  databaseUrl: string;
+  databasePoolSize: number;
+  workerConcurrency: number;
+  /** Has no trailing slash. */
+  publicUrl: string;
+  /** Ends in a slash, so that an app path can be appended. */
+  appUrl: string;
+  smtpUrl: string;
+  mailFrom: string;
+  corsOrigins: string[];
+  trustedProxyCount: number;
+  rateLimitMultiplier: number;
+  appleClientIds: string[];
+  googleClientIds: string[];
+  logLevel: (typeof LOG_LEVELS)[number];
+};
+
+export type Environment = Record<string, string | undefined>;
+
+/** A start-up failure whose message tells the operator what to change. */
+export class ConfigError extends Error {}
+
+function createUrlSchema(...protocols: string[]): StringSchema<string> {
+  return string()
+    .required('${path} is not set')
+    .test(
+      'url',
+      `\${path} must be a URL that starts with ${protocols.map((name) => `${name}//`).join(' or ')}`,
+      (value) => !value || (URL.canParse(value) && protocols.includes(new URL(value).protocol)),
+    );
+}
+
+const integerSchema = number().typeError('${path} must be an integer').integer();
+
+const environmentSchema = object({
+  ROLE: string().oneOf(ROLES).default('all'),
+  HOST: string().default('127.0.0.1'),
+  PORT: integerSchema.min(0).max(65_535).default(4000),
+  DATABASE_URL: createUrlSchema('postgres:', 'postgresql:'),
+  DATABASE_POOL_SIZE: integerSchema.min(3).default(10),
+  WORKER_CONCURRENCY: integerSchema.min(1).default(5),
+  PUBLIC_URL: createUrlSchema('https:', 'http:'),
+  APP_URL: string()
+    .matches(/^[a-z][a-z\d+.-]*:\/\//, '${path} must start with a scheme, as daylark:// does')
+    .default('daylark://'),
+  SMTP_URL: createUrlSchema('smtps:', 'smtp:'),
+  MAIL_FROM: string().required('${path} is not set'),
+  CORS_ORIGINS: string().default(''),
+  TRUSTED_PROXY_COUNT: integerSchema.min(0).default(0),
+  RATE_LIMIT_MULTIPLIER: integerSchema.min(1).default(1),
+  APPLE_CLIENT_IDS: string().default(''),
+  GOOGLE_CLIENT_IDS: string().default(''),
+  LOG_LEVEL: string().oneOf(LOG_LEVELS).default('info'),
+});
+
+function splitList(text: string): string[] {
+  return text.split(/[\s,]+/).filter(Boolean);
+}
+
+/** Throws one ConfigError that names every missing or invalid setting. Empty means unset. */
+export function parseConfig(environment: Environment): Config {
+  const definedEntries = Object.entries(environment).filter(([, value]) => value);
+  try {
+    const settings = environmentSchema.validateSync(Object.fromEntries(definedEntries), {
+      abortEarly: false,
+    });
+    return {
+      role: settings.ROLE,
+      host: settings.HOST,
+      port: settings.PORT,
+      databaseUrl: settings.DATABASE_URL,
+      databasePoolSize: settings.DATABASE_POOL_SIZE,
+      workerConcurrency: settings.WORKER_CONCURRENCY,
+      publicUrl: settings.PUBLIC_URL.replace(/\/+$/, ''),
+      appUrl: settings.APP_URL.replace(/\/?$/, '/'),
+      smtpUrl: settings.SMTP_URL,
+      mailFrom: settings.MAIL_FROM,
+      corsOrigins: splitList(settings.CORS_ORIGINS),
+      trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
+      rateLimitMultiplier: settings.RATE_LIMIT_MULTIPLIER,
+      appleClientIds: splitList(settings.APPLE_CLIENT_IDS),
+      googleClientIds: splitList(settings.GOOGLE_CLIENT_IDS),
+      logLevel: settings.LOG_LEVEL,
+    };
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    throw new ConfigError(['Invalid settings (see .env.example):', ...error.errors].join('\n  '));
+  }
+}

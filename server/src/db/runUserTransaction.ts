@@ -1,0 +1,104 @@
+import { DomainError, type EntityName, type RecordChange, type User } from '@daylark/core';
+import { eq, sql } from 'drizzle-orm';
+
+import type { Dependencies } from '../dependencies.ts';
+import { checkpoints } from '../features/changes/tables.ts';
+import { users } from '../features/users/tables.ts';
+import { enqueueJob, type JobOptions } from '../jobs/enqueueJob.ts';
+import type { RecordTransition } from './changeListener.ts';
+import type { Queryable } from './database.ts';
+import { getEntityTable } from './entityTables.ts';
+import { selectRecordsById } from './records.ts';
+import { writeChanges } from './writeChanges.ts';
+
+export type UserTransaction = {
+  db: Queryable;
+  /** Reflects the changes saved so far. */
+  user: User;
+  /** Epoch milliseconds, read once the lock is held. */
+  now: number;
+  /** Writes records and tombstones, then calls the change listeners. A record's last change wins. */
+  saveChanges: (changes: readonly RecordChange[], options?: { origin?: string }) => Promise<void>;
+  enqueueJob: (name: string, payload: object, options?: JobOptions) => Promise<void>;
+};
+
+/** `database` may be an open transaction, in which case the user transaction is a savepoint. */
+export type TransactionDependencies = Pick<Dependencies, 'clock' | 'features'> & {
+  database: Queryable;
+};
+
+async function lockUser(db: Queryable, userId: string): Promise<User> {
+  const [user] = await db
+    .select(getEntityTable('user').recordColumns)
+    .from(users)
+    .where(eq(users.id, userId))
+    .for('no key update');
+  if (!user) throw new DomainError('not_found', `User ${userId} does not exist.`);
+  return user as User;
+}
+
+async function incrementChangeVersion(db: Queryable, userId: string): Promise<number> {
+  const { rows } = await db.execute<{ change_version: string }>(sql`
+    with superseded as (
+      insert into ${checkpoints} (user_id, id, version)
+      select id, checkpoint_id, change_version from ${users} where id = ${userId}
+    )
+    update ${users} set change_version = change_version + 1, checkpoint_id = default
+    where id = ${userId} returning change_version`);
+  return Number(rows[0]?.change_version);
+}
+
+async function loadTransitions(
+  { db, user }: UserTransaction,
+  entity: EntityName,
+  changes: RecordChange[],
+): Promise<RecordTransition[]> {
+  const entityChanges = changes.filter((change) => change.entity === entity);
+  const ids = entityChanges.map(({ id }) => id);
+  const previousRecords = await selectRecordsById(db, entity, user.id, ids);
+  return entityChanges
+    .map(({ id, record }) => ({ id, record, previous: previousRecords.get(id) ?? null }))
+    .filter(({ previous, record }) => previous ?? record);
+}
+
+/**
+ * Runs `callback` while holding the lock on the user's row, which serializes the user's writes
+ * and orders the change feed. `callback` must query only `tx.db` and make no network call.
+ */
+export function runUserTransaction<Result>(
+  { database, clock, features }: TransactionDependencies,
+  userId: string,
+  callback: (tx: UserTransaction) => Promise<Result>,
+): Promise<Result> {
+  const listeners = features.flatMap((feature) => feature.changeListeners ?? []);
+  return database.transaction(async (db) => {
+    let version: number | undefined;
+    const tx: UserTransaction = {
+      db,
+      user: await lockUser(db, userId),
+      now: clock.now(),
+      enqueueJob: (name, payload, options) => enqueueJob(db, name, payload, options),
+      async saveChanges(allChanges, { origin } = {}) {
+        if (allChanges.length === 0) return;
+        const changesByKey = new Map(
+          allChanges.map((change) => [change.entity + change.id, change]),
+        );
+        const changes = [...changesByKey.values()];
+        const transitionsByEntity: Partial<Record<EntityName, RecordTransition[]>> = {};
+        for (const { entity } of listeners) {
+          transitionsByEntity[entity] ??= await loadTransitions(tx, entity, changes);
+        }
+
+        version ??= await incrementChangeVersion(db, userId);
+        await writeChanges({ db, userId, version }, changes);
+        tx.user = changes.find((change) => change.entity === 'user')?.record ?? tx.user;
+
+        for (const listener of listeners) {
+          const transitions = transitionsByEntity[listener.entity];
+          if (transitions?.length) await listener.handleChanges(tx, transitions, origin);
+        }
+      },
+    };
+    return callback(tx);
+  });
+}

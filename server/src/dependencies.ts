@@ -1,0 +1,40 @@
+import type { Logger } from 'pino';
+
+import { createIdentityProviders, type IdentityProviders } from './adapters/identity.ts';
+import { createSmtpMailer, type Mailer } from './adapters/smtp.ts';
+import type { Config } from './config.ts';
+import { createDatabase, type Database } from './db/database.ts';
+import type { Feature } from './features/feature.ts';
+import { FEATURES } from './features/index.ts';
+import { createLogger } from './logger.ts';
+
+/** `now` returns epoch milliseconds. */
+export type Clock = { now: () => number };
+
+export type Dependencies = {
+  config: Config;
+  database: Database;
+  clock: Clock;
+  mailer: Mailer;
+  logger: Logger;
+  identityProviders: IdentityProviders;
+  features: readonly Feature[];
+};
+
+/** Returns the production adapters for `config`, except those in `overrides`. */
+export function createDependencies(
+  config: Config,
+  overrides: Partial<Omit<Dependencies, 'config' | 'database'>> = {},
+): Dependencies {
+  const logger = overrides.logger ?? createLogger(config.logLevel);
+  return {
+    config,
+    logger,
+    database: createDatabase(config, logger),
+    clock: { now: Date.now },
+    mailer: createSmtpMailer(config),
+    identityProviders: createIdentityProviders(config),
+    features: FEATURES,
+    ...overrides,
+  };
+}

@@ -1,0 +1,14 @@
+import { authFeature } from './auth/index.ts';
+import { changesFeature } from './changes/index.ts';
+import { editsFeature } from './edits/index.ts';
+import type { Feature } from './feature.ts';
+import { healthFeature } from './health/index.ts';
+import { plansFeature } from './plans/index.ts';
+
+export const FEATURES: readonly Feature[] = [
+  healthFeature,
+  authFeature,
+  changesFeature,
+  editsFeature,
+  plansFeature,
+];

@@ -1,0 +1,26 @@
+import { CLOCK_FORMATS, TIERS, WEEKDAYS } from '@daylark/core';
+import { bigint, boolean, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+
+import { instant } from '../../db/columnTypes.ts';
+
+export const users = pgTable('users', {
+  id: uuid().primaryKey(),
+  /** The `changeVersion` at the last write of the user record itself. */
+  version: bigint({ mode: 'number' }).notNull().default(0),
+  /** Increases with each transaction that changes any of the user's records. */
+  changeVersion: bigint({ mode: 'number' }).notNull().default(0),
+  /** The random id of the current `changeVersion`; see `checkpoints`. */
+  checkpointId: uuid().notNull().defaultRandom(),
+  email: text().notNull().unique(),
+  name: text(),
+  timeZone: text().notNull(),
+  workStart: text().notNull(),
+  workEnd: text().notNull(),
+  planTime: text().notNull(),
+  tier: text({ enum: TIERS }).notNull(),
+  onboarded: boolean().notNull(),
+  clockFormat: text({ enum: CLOCK_FORMATS }).notNull(),
+  dailyTaskCapMin: integer(),
+  planNotificationDays: text({ enum: WEEKDAYS }).array().notNull(),
+  createdAt: instant().notNull(),
+});

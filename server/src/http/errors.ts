@@ -1,0 +1,71 @@
+import { DomainError, ERROR_STATUSES, type ErrorBody } from '@daylark/core';
+import type { ErrorRequestHandler, RequestHandler } from 'express';
+import type { Logger } from 'pino';
+
+import { getSqlState } from '../db/database.ts';
+import { RateLimitError } from './rateLimiter.ts';
+
+/** The shape of the errors that Express and its body parser raise. */
+type HttpError = Error & { status: number; type?: string; limit?: number };
+
+export function toErrorResult({ code, message, field }: DomainError): {
+  status: number;
+  body: ErrorBody;
+} {
+  return { status: ERROR_STATUSES[code], body: { error: { code, message, field } } };
+}
+
+function isClientHttpError(error: unknown): error is HttpError {
+  // `status` alone would also match an upstream API's refusal, which is not the caller's fault.
+  return (
+    error instanceof URIError ||
+    (error instanceof Error && 'expose' in error && error.expose === true)
+  );
+}
+
+/** The parser's own messages quote the body, so they are neither returned nor logged. */
+function translateHttpError(error: HttpError): DomainError {
+  if (error.status === 413) {
+    return new DomainError('payload_too_large', `body: exceeds ${error.limit} bytes.`, 'body');
+  }
+  return error.name === 'URIError'
+    ? new DomainError('invalid_input', 'path: has invalid percent-encoding.', 'path')
+    : new DomainError('invalid_input', 'body: must be a JSON object in UTF-8.', 'body');
+}
+
+/** Clients retry a 5xx, so a value or state that PostgreSQL will always reject must be a 4xx. */
+function translateUnexpectedError(error: unknown): DomainError {
+  switch (getSqlState(error)?.slice(0, 2)) {
+    case '22': // data exception
+      return new DomainError('invalid_input', 'A value is malformed or out of range.');
+    case '23': // integrity constraint violation
+      return new DomainError('invalid_state', 'The request conflicts with existing records.');
+    case '53': // insufficient resources
+    case '57': // operator intervention
+      return new DomainError('service_unavailable', 'The database is unavailable.');
+    default:
+      return new DomainError('internal_error', 'The server failed to handle the request.');
+  }
+}
+
+export const rejectUnknownRoute: RequestHandler = (request) => {
+  throw new DomainError('not_found', `No route matches ${request.method} ${request.path}.`);
+};
+
+export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+  const toDomainError = (error: unknown): DomainError => {
+    if (error instanceof DomainError) return error;
+    if (isClientHttpError(error)) return translateHttpError(error);
+    logger.error({ err: error }, 'Request failed');
+    return translateUnexpectedError(error);
+  };
+  return (error: unknown, _request, response, _next) => {
+    const { status, body } = toErrorResult(toDomainError(error));
+    if (response.headersSent) {
+      response.destroy();
+      return;
+    }
+    if (error instanceof RateLimitError) response.set('Retry-After', String(error.retryAfterSec));
+    response.status(status).json(body);
+  };
+}

@@ -1,0 +1,45 @@
+import { DomainError } from '@daylark/core';
+import express, { type RequestHandler } from 'express';
+
+const MAX_BODY_BYTES = 1024 * 1024;
+const MAX_DEPTH = 16;
+
+/** PostgreSQL stores neither a NUL character nor an unpaired surrogate. */
+const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u;
+
+function createInputError(path: string[], problem: string): DomainError {
+  const field = path.join('').replace(/^\./, '') || 'body';
+  return new DomainError('invalid_input', `${field}: ${problem}.`, field);
+}
+
+function validateValue(value: unknown, path: string[]): void {
+  if (typeof value === 'string' && UNSTORABLE_CHARACTER.test(value)) {
+    throw createInputError(path, 'contains a NUL character or an unpaired surrogate');
+  }
+  if (typeof value !== 'object' || value === null) return;
+  if (path.length >= MAX_DEPTH) throw createInputError(path, `exceeds ${MAX_DEPTH} nested levels`);
+  for (const [key, child] of Object.entries(value)) {
+    const childPath = [...path, Array.isArray(value) ? `[${key}]` : `.${key}`];
+    // yup looks fields up on a plain object, and throws a TypeError for a key such as `constructor`.
+    if (key in Object.prototype) throw createInputError(childPath, 'is a reserved name');
+    validateValue(child, childPath);
+  }
+}
+
+const validateBody: RequestHandler = (request, _response, next) => {
+  // Treating an unparsed body as empty would report success for an update that changed nothing.
+  const hasContent = Number(request.headers['content-length']) > 0;
+  if (request.body === undefined && hasContent && !request.is(['multipart', 'urlencoded'])) {
+    throw createInputError([], 'must be sent as application/json');
+  }
+  request.body ??= {};
+  if (Array.isArray(request.body)) throw createInputError([], 'must be a JSON object');
+  validateValue(request.body, []);
+  next();
+};
+
+/** Afterwards `request.body` is an object, empty if none was sent, whose strings are storable. */
+export const parseJsonBody: RequestHandler[] = [
+  express.json({ limit: MAX_BODY_BYTES }),
+  validateBody,
+];

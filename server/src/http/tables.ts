@@ -1,0 +1,25 @@
+import { bigint, index, integer, json, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+
+import { DATABASE_NOW, instant } from '../db/columnTypes.ts';
+import { createUserIdColumn } from '../db/userColumns.ts';
+import type { WriteResult } from './handleWrite.ts';
+
+export const idempotencyKeys = pgTable(
+  'idempotency_keys',
+  {
+    userId: createUserIdColumn(),
+    key: text().notNull(),
+    requestHash: text().notNull(),
+    result: json().$type<WriteResult>().notNull(),
+    createdAt: instant().notNull().default(DATABASE_NOW),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.key] }), index().on(table.createdAt)],
+);
+
+/** rate-limiter-flexible fixes the names and the order of these columns. */
+export const rateLimits = pgTable('rate_limits', {
+  key: text().primaryKey(),
+  points: integer().notNull().default(0),
+  /** Epoch milliseconds. */
+  expire: bigint({ mode: 'number' }),
+});

@@ -1,0 +1,43 @@
+import { toInstant } from '@daylark/core';
+import { sql } from 'drizzle-orm';
+
+import type { Queryable } from '../db/database.ts';
+
+export type JobOptions = {
+  /** Replaces a waiting job that has the same key. */
+  jobKey?: string;
+  /** Epoch milliseconds on the database's clock. The default is now. */
+  runAt?: number;
+  /** The default is 25, with exponential backoff. */
+  maxAttempts?: number;
+  /** Lower numbers run first. The default is 0. */
+  priority?: number;
+};
+
+export type JobRequest = JobOptions & { name: string; payload: object };
+
+/** Enqueues `jobs` in one statement. Inside a transaction, they exist only if it commits. */
+export async function enqueueJobs(db: Queryable, jobs: readonly JobRequest[]): Promise<void> {
+  if (jobs.length === 0) return;
+  const jobSpecs = jobs.map((job) => ({
+    identifier: job.name,
+    payload: job.payload,
+    job_key: job.jobKey,
+    run_at: job.runAt === undefined ? undefined : toInstant(job.runAt),
+    max_attempts: job.maxAttempts,
+    priority: job.priority,
+  }));
+  await db.execute(sql`
+    select count(*) from graphile_worker.add_jobs(array(
+      select json_populate_recordset(null::graphile_worker.job_spec, ${JSON.stringify(jobSpecs)})
+    ))`);
+}
+
+export function enqueueJob(
+  db: Queryable,
+  name: string,
+  payload: object,
+  options?: JobOptions,
+): Promise<void> {
+  return enqueueJobs(db, [{ ...options, name, payload }]);
+}
