@@ -1,0 +1,79 @@
+import { emailSchema, isTimeZone, parseInput, TIERS, toInstant } from '@daylark/core';
+import { IDENTITY_PROVIDER_NAMES } from '@daylark/server/src/adapters/identity.ts';
+import type { Dependencies } from '@daylark/server/src/dependencies.ts';
+import { type Response, Router } from 'express';
+import { object, string } from 'yup';
+
+import { createDevSession } from './createDevSession.ts';
+import type { DevClock } from './devClock.ts';
+import type { FakeIdentityIssuer } from './fakeIdentityIssuer.ts';
+import { runPeriodicJobs } from './jobControl.ts';
+import type { Inbox } from './startInbox.ts';
+
+export const KEY_SET_PATH = '/dev/identity-keys';
+
+export type StandIns = { clock: DevClock; inbox: Inbox; identityIssuer: FakeIdentityIssuer };
+
+const sessionSchema = object({
+  email: emailSchema,
+  timeZone: string().test(
+    'zone',
+    'must be an IANA time zone',
+    (name) => name === undefined || isTimeZone(name),
+  ),
+  tier: string().oneOf(TIERS),
+});
+
+const clockSchema = object({
+  now: string()
+    .strict()
+    .defined()
+    .nullable()
+    .test(
+      'instant',
+      'must be an ISO 8601 instant or null',
+      (now) => now === null || !isNaN(Date.parse(now)),
+    ),
+});
+
+const identityTokenSchema = object({
+  provider: string().oneOf(IDENTITY_PROVIDER_NAMES).required(),
+  email: emailSchema,
+  nonce: string().required(),
+});
+
+export function createDevRouter(
+  dependencies: Dependencies,
+  { clock, inbox, identityIssuer }: StandIns,
+): Router {
+  const router = Router();
+  const sendTime = (response: Response): Response =>
+    response.json({ now: clock.isFrozen() ? toInstant(clock.now()) : null });
+
+  router.post('/dev/sessions', async (request, response) => {
+    response.json(await createDevSession(dependencies, parseInput(sessionSchema, request.body)));
+  });
+
+  router.get('/dev/clock', (_request, response) => sendTime(response));
+
+  router.put('/dev/clock', async (request, response) => {
+    clock.setTime(parseInput(clockSchema, request.body).now);
+    await runPeriodicJobs(dependencies);
+    sendTime(response);
+  });
+
+  router.get('/dev/inbox', async (_request, response) => {
+    response.json(await inbox.listMessages());
+  });
+
+  router.get(KEY_SET_PATH, async (_request, response) => {
+    response.json(await identityIssuer.getKeySet());
+  });
+
+  router.post('/dev/identity-tokens', async (request, response) => {
+    const { provider, ...claims } = parseInput(identityTokenSchema, request.body);
+    response.json({ identityToken: await identityIssuer.signToken(provider, claims) });
+  });
+
+  return router;
+}
