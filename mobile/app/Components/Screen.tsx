@@ -3,10 +3,11 @@ import { useBottomInset } from '@Hooks/useBottomInset';
 import { useTheme } from '@Hooks/useTheme';
 import { createThemedStyles } from '@Utils/createThemedStyles';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackButton } from './BackButton';
+import { KeyboardSafeView } from './KeyboardSafeView';
 import { ScreenHeader } from './ScreenHeader';
 
 type ScreenProps = {
@@ -46,10 +47,8 @@ export function Screen({
   const bottomInset = useBottomInset(isTab);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      // The keyboard covers the home bar and the tab bar, so their inset is not added to its height.
-      keyboardVerticalOffset={SPACING.md - bottomInset}
+    <KeyboardSafeView
+      isTab={isTab}
       style={[
         styles.screen,
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
@@ -84,7 +83,7 @@ export function Screen({
       {footer ? (
         <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>
       ) : null}
-    </KeyboardAvoidingView>
+    </KeyboardSafeView>
   );
 }
 

@@ -1,0 +1,89 @@
+import { AppText } from '@Components/AppText';
+import { Chip } from '@Components/Chip';
+import { ChipRow } from '@Components/ChipRow';
+import { IconButton } from '@Components/IconButton';
+import { MonthGrid } from '@Components/MonthGrid';
+import { Sheet } from '@Components/Sheet';
+import { FIELDS_TEXT } from '@Constants/Text/controls';
+import {
+  addDays,
+  addMonths,
+  formatMonth,
+  getWeekStart,
+  type LocalDate,
+  WEEK_DAY_COUNT,
+} from '@daylark/core';
+import { useSheetDraft } from '@Hooks/useSheetDraft';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { PickerSheetProps } from './types';
+
+type DateSheetProps = PickerSheetProps<LocalDate> & { today: LocalDate; minDate?: LocalDate };
+
+const TEXT = FIELDS_TEXT.date;
+
+export function DateSheet({
+  visible,
+  onClose,
+  title = TEXT.title,
+  value,
+  today,
+  minDate,
+  onSelect,
+}: DateSheetProps): ReactElement {
+  const [month, setMonth] = useSheetDraft(visible, value ?? today);
+  const shortcuts = [
+    { label: TEXT.today, date: today },
+    { label: TEXT.tomorrow, date: addDays(today, 1) },
+    { label: TEXT.nextWeek, date: addDays(getWeekStart(today), WEEK_DAY_COUNT) },
+  ].filter(({ date }) => minDate === undefined || date >= minDate);
+
+  function selectDate(date: LocalDate): void {
+    onClose();
+    onSelect(date);
+  }
+
+  return (
+    <Sheet visible={visible} onClose={onClose} title={title}>
+      <ChipRow>
+        {shortcuts.map(({ label, date }) => (
+          <Chip
+            key={label}
+            role="button"
+            label={label}
+            selected={date === value}
+            onPress={() => selectDate(date)}
+          />
+        ))}
+      </ChipRow>
+      <View style={styles.monthRow}>
+        <IconButton
+          icon="chevron-left"
+          label={TEXT.previousMonth}
+          onPress={() => setMonth(addMonths(month, -1))}
+        />
+        <AppText variant="bodyStrong" aria-live="polite" style={styles.month}>
+          {formatMonth(month)}
+        </AppText>
+        <IconButton
+          icon="chevron-right"
+          label={TEXT.nextMonth}
+          onPress={() => setMonth(addMonths(month, 1))}
+        />
+      </View>
+      <MonthGrid
+        month={month}
+        today={today}
+        selectedDate={value}
+        minDate={minDate}
+        onSelect={selectDate}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  monthRow: { flexDirection: 'row', alignItems: 'center' },
+  month: { flex: 1, textAlign: 'center' },
+});

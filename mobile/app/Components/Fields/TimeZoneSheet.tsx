@@ -1,0 +1,92 @@
+import { EmptyState } from '@Components/EmptyState';
+import { OptionRow } from '@Components/OptionRow';
+import { Sheet } from '@Components/Sheet';
+import { FIELDS_TEXT } from '@Constants/Text/controls';
+import { SPACING } from '@Constants/Theme';
+import { formatUtcOffset } from '@daylark/core';
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { searchTimeZones, type TimeZoneOption } from '@Utils/timeZones';
+import { type ReactElement, useMemo, useState } from 'react';
+import { type ListRenderItemInfo, StyleSheet } from 'react-native';
+
+import { TextField } from './TextField';
+import type { PickerSheetProps } from './types';
+
+type TimeZoneSheetProps = PickerSheetProps<string> & {
+  /** The epoch milliseconds at which UTC offsets are shown. */
+  now: number;
+};
+
+const TEXT = FIELDS_TEXT.timeZone;
+
+function TimeZoneSearch({
+  value,
+  now,
+  onSelect,
+}: Pick<TimeZoneSheetProps, 'value' | 'now' | 'onSelect'>): ReactElement {
+  const [query, setQuery] = useState('');
+  const options = useMemo(() => searchTimeZones(query, value), [query, value]);
+
+  return (
+    <>
+      <TextField
+        label={TEXT.search}
+        placeholder={TEXT.placeholder}
+        value={query}
+        onChange={setQuery}
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={100}
+        style={styles.search}
+      />
+      <BottomSheetFlatList
+        data={options}
+        keyExtractor={(option: TimeZoneOption) => option.timeZone}
+        renderItem={({ item }: ListRenderItemInfo<TimeZoneOption>) => (
+          <OptionRow
+            option={{
+              label: item.city,
+              subtitle: item.region,
+              detail: formatUtcOffset(now, item.timeZone),
+            }}
+            selected={item.timeZone === value}
+            onPress={() => onSelect(item.timeZone)}
+          />
+        )}
+        ListEmptyComponent={
+          <EmptyState pose="listening" title={TEXT.emptyTitle} text={TEXT.emptyText} />
+        }
+        enableFooterMarginAdjustment
+        initialNumToRender={12}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+      />
+    </>
+  );
+}
+
+export function TimeZoneSheet({
+  visible,
+  onClose,
+  title = TEXT.title,
+  value,
+  now,
+  onSelect,
+}: TimeZoneSheetProps): ReactElement {
+  function selectTimeZone(timeZone: string): void {
+    onClose();
+    onSelect(timeZone);
+  }
+
+  return (
+    <Sheet visible={visible} onClose={onClose} title={title} scroll={false}>
+      <TimeZoneSearch value={value} now={now} onSelect={selectTimeZone} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.md },
+  list: { paddingHorizontal: SPACING.screen },
+});

@@ -1,0 +1,127 @@
+import { COMPACT_FONT_SCALE, FONTS, RADIUS, SIZES, SPACING } from '@Constants/Theme';
+import {
+  addDays,
+  formatLongDate,
+  getWeekStart,
+  listDates,
+  type LocalDate,
+  WEEK_DAY_COUNT,
+  WEEKDAY_NAMES,
+  WEEKDAYS,
+} from '@daylark/core';
+import { createThemedStyles } from '@Utils/createThemedStyles';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+type MonthGridProps = {
+  /** Any date in the month to show. */
+  month: LocalDate;
+  today: LocalDate;
+  selectedDate: LocalDate | null;
+  /** Earlier dates are disabled. */
+  minDate?: LocalDate;
+  /** The accessible name of a day; defaults to 'Tuesday 11 May'. */
+  getDayLabel?: (date: LocalDate) => string;
+  /** Content below a day's number, such as event markers. */
+  renderDayDetail?: (date: LocalDate) => ReactNode;
+  onSelect: (date: LocalDate) => void;
+};
+
+/** Always six, so that controls around the grid stay in position from month to month. */
+const WEEK_COUNT = 6;
+
+/** The dates that MonthGrid shows for `month`, one Monday-first list per week. */
+export function listMonthGridWeeks(month: LocalDate): LocalDate[][] {
+  const firstDate = getWeekStart(`${month.slice(0, 7)}-01`);
+  return Array.from({ length: WEEK_COUNT }, (_, weekIndex) =>
+    listDates(addDays(firstDate, weekIndex * WEEK_DAY_COUNT), WEEK_DAY_COUNT),
+  );
+}
+
+export function MonthGrid({
+  month,
+  today,
+  selectedDate,
+  minDate,
+  getDayLabel = formatLongDate,
+  renderDayDetail,
+  onSelect,
+}: MonthGridProps): ReactElement {
+  const styles = useStyles();
+
+  function renderDay(date: LocalDate): ReactElement {
+    const isSelected = date === selectedDate;
+    const isInMonth = date.startsWith(month.slice(0, 7));
+    const textColor = isInMonth ? 'text' : 'textMuted';
+    return (
+      <Touchable
+        key={date}
+        role="radio"
+        aria-label={getDayLabel(date)}
+        aria-checked={isSelected}
+        disabled={minDate !== undefined && date < minDate}
+        onPress={() => onSelect(date)}
+        style={styles.cell}
+      >
+        <View
+          style={[styles.day, date === today && styles.today, isSelected && styles.selectedDay]}
+        >
+          <AppText
+            color={isSelected ? 'onPrimary' : textColor}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={isInMonth ? styles.dayNumber : styles.adjacentDayNumber}
+          >
+            {Number(date.slice(8))}
+          </AppText>
+        </View>
+        {renderDayDetail?.(date)}
+      </Touchable>
+    );
+  }
+
+  return (
+    <View>
+      <View aria-hidden style={styles.week}>
+        {WEEKDAYS.map((weekday) => (
+          <AppText
+            key={weekday}
+            variant="caption"
+            color="textMuted"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.weekday}
+          >
+            {WEEKDAY_NAMES[weekday].slice(0, 3)}
+          </AppText>
+        ))}
+      </View>
+      {listMonthGridWeeks(month).map((dates) => (
+        <View key={dates[0]} style={styles.week}>
+          {dates.map(renderDay)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  // The negative margin keeps seven 44-point targets on a screen 320 points wide.
+  week: { flexDirection: 'row', marginHorizontal: -10 },
+  weekday: { flex: 1, paddingBottom: SPACING.xs, textAlign: 'center' },
+  cell: { flex: 1, minHeight: SIZES.touchTarget, alignItems: 'center', paddingVertical: 3 },
+  day: {
+    width: 38,
+    height: 38,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderColor: 'transparent',
+    borderRadius: RADIUS.pill,
+  },
+  today: { borderColor: colors.primaryText },
+  selectedDay: { borderColor: colors.primary, backgroundColor: colors.primary },
+  dayNumber: { fontFamily: FONTS.semiBold },
+  adjacentDayNumber: { fontSize: 14 },
+}));

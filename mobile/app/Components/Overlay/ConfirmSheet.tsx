@@ -1,0 +1,47 @@
+import { AppText } from '@Components/AppText';
+import { Button } from '@Components/Button';
+import { Sheet } from '@Components/Sheet';
+import { CONTROLS_TEXT } from '@Constants/Text/controls';
+import type { ReactElement } from 'react';
+
+export type ConfirmOptions = {
+  title: string;
+  text: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+};
+
+type ConfirmSheetProps = {
+  options: ConfirmOptions | null;
+  onResolve: (isConfirmed: boolean) => void;
+};
+
+export function ConfirmSheet({ options, onResolve }: ConfirmSheetProps): ReactElement {
+  return (
+    <Sheet
+      visible={options !== null}
+      onClose={() => onResolve(false)}
+      title={options?.title}
+      headerRight={false}
+      footer={
+        options && (
+          <>
+            <Button
+              label={options.confirmLabel}
+              variant={options.destructive ? 'danger' : 'primary'}
+              onPress={() => onResolve(true)}
+            />
+            <Button
+              label={options.cancelLabel ?? CONTROLS_TEXT.cancel}
+              variant="secondary"
+              onPress={() => onResolve(false)}
+            />
+          </>
+        )
+      }
+    >
+      <AppText color="textMuted">{options?.text}</AppText>
+    </Sheet>
+  );
+}

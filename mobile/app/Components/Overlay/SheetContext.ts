@@ -1,0 +1,23 @@
+import { createContext, type ReactNode } from 'react';
+
+export type SheetProps = {
+  visible: boolean;
+  /** Requests closing. The sheet stays open until `visible` becomes false. */
+  onClose: () => void;
+  title?: string;
+  /** The accessible name of a sheet that has no `title`. */
+  label?: string;
+  /** Replaces the Close button. */
+  headerRight?: ReactNode;
+  /** Pinned below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** When false, the sheet takes its full height without padding, for a BottomSheetFlatList. */
+  scroll?: boolean;
+  children?: ReactNode;
+};
+
+/**
+ * BottomSheet takes its handle, footer and backdrop as component types. They read the sheet's
+ * props from this context, so their identity is stable and they do not remount on each render.
+ */
+export const SheetContext = createContext<SheetProps>({ visible: false, onClose: () => undefined });

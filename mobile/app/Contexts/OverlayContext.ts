@@ -1,0 +1,12 @@
+import type { ConfirmOptions } from '@Components/Overlay/ConfirmSheet';
+import { createContext, type Dispatch, type SetStateAction } from 'react';
+
+/** `overlayIds` lists the open sheets, the topmost last. */
+type OverlayStack = { overlayIds: string[]; setOverlayIds: Dispatch<SetStateAction<string[]>> };
+
+/** Resolves to false when the user cancels, or when a later request replaces this one. */
+export type Confirm = (options: ConfirmOptions) => Promise<boolean>;
+
+export const OverlayContext = createContext<OverlayStack | null>(null);
+
+export const ConfirmContext = createContext<Confirm | null>(null);

@@ -1,0 +1,39 @@
+import { QuickAddSheet } from '@Components/QuickAddSheet';
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { CalendarScreen } from '@Screens/Calendar/CalendarScreen';
+import { HomeScreen } from '@Screens/Home/HomeScreen';
+import { LifeScreen } from '@Screens/Life/LifeScreen';
+import type { TabParamList } from '@Types/navigation';
+import { type ReactElement, useState } from 'react';
+
+import { LarkButton } from './TabBar/LarkButton';
+import { TabBar } from './TabBar/TabBar';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const SCREEN_OPTIONS = { headerShown: false, lazy: true, freezeOnBlur: true };
+
+/** Holds the sheet's state, so that opening it does not re-render the navigator. */
+function LarkAction(): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <LarkButton onPress={() => setIsOpen(true)} />
+      <QuickAddSheet visible={isOpen} onClose={() => setIsOpen(false)} />
+    </>
+  );
+}
+
+function renderTabBar(props: BottomTabBarProps): ReactElement {
+  return <TabBar {...props} centerButton={<LarkAction />} />;
+}
+
+export function MainTabs(): ReactElement {
+  return (
+    <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Calendar" component={CalendarScreen} />
+      <Tab.Screen name="Life" component={LifeScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,76 @@
+import { SPACING, TAB_BAR } from '@Constants/Theme';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { TabParamList } from '@Types/navigation';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { TabBarBackground } from './TabBarBackground';
+import { TabButton } from './TabButton';
+
+type TabBarProps = BottomTabBarProps & { centerButton: ReactNode };
+
+type TabRoute = BottomTabBarProps['state']['routes'][number];
+
+/** Floats over the screens; the routes are split between the two sides of `centerButton`. */
+export function TabBar({ state, navigation, insets, centerButton }: TabBarProps): ReactElement {
+  const [width, setWidth] = useState(useSafeAreaFrame().width);
+  const height = TAB_BAR.height + insets.bottom;
+  const leftTabCount = Math.ceil(state.routes.length / 2);
+
+  function renderTab(route: TabRoute): ReactElement {
+    const isSelected = route === state.routes[state.index];
+
+    function handlePress(): void {
+      const event = navigation.emit({
+        type: 'tabPress',
+        target: route.key,
+        canPreventDefault: true,
+      });
+      if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name, route.params);
+    }
+
+    return (
+      <TabButton
+        key={route.key}
+        name={route.name as keyof TabParamList}
+        selected={isSelected}
+        onPress={handlePress}
+      />
+    );
+  }
+
+  return (
+    <View
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      style={[styles.container, { height: height + TAB_BAR.overhang }]}
+    >
+      <View style={[styles.bar, { height }]}>
+        <TabBarBackground width={width} height={height} />
+        <View role="tablist" style={styles.tabs}>
+          <View style={styles.side}>{state.routes.slice(0, leftTabCount).map(renderTab)}</View>
+          <View style={styles.side}>{state.routes.slice(leftTabCount).map(renderTab)}</View>
+        </View>
+      </View>
+      {centerButton}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  bar: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  tabs: {
+    flexDirection: 'row',
+    gap: TAB_BAR.buttonSize + SPACING.xl,
+    paddingHorizontal: SPACING.xs,
+  },
+  side: { flex: 1, flexDirection: 'row' },
+});

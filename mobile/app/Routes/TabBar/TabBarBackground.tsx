@@ -1,0 +1,29 @@
+import { useTheme } from '@Hooks/useTheme';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+type TabBarBackgroundProps = { width: number; height: number };
+
+const CORNER_RADIUS = 20;
+const NOTCH_HALF_WIDTH = 56;
+
+/** A relative path: a shoulder, an arc concentric with the Lark button, and a second shoulder. */
+const NOTCH_PATH = 'c10 0 14.6 4 17.4 12.4a40 40 0 0 0 77.2 0c2.8-8.4 7.4-12.4 17.4-12.4';
+
+export function TabBarBackground({ width, height }: TabBarBackgroundProps): ReactElement {
+  const { colors } = useTheme();
+  const path = [
+    `M0 ${height}V${CORNER_RADIUS}Q0 0 ${CORNER_RADIUS} 0`,
+    `H${width / 2 - NOTCH_HALF_WIDTH}${NOTCH_PATH}`,
+    `H${width - CORNER_RADIUS}Q${width} 0 ${width} ${CORNER_RADIUS}V${height}Z`,
+  ].join('');
+
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Svg width={width} height={height}>
+        <Path d={path} fill={colors.tabBar} />
+      </Svg>
+    </View>
+  );
+}

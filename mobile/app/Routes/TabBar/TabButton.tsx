@@ -1,0 +1,55 @@
+import { AppText } from '@Components/AppText';
+import { Icon, type IconName } from '@Components/Icon';
+import { Touchable } from '@Components/Touchable';
+import { TABS_TEXT } from '@Constants/Text/tabs';
+import { FONTS, SPACING, TAB_BAR } from '@Constants/Theme';
+import type { TabParamList } from '@Types/navigation';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+type TabButtonProps = { name: keyof TabParamList; selected: boolean; onPress: () => void };
+
+const TAB_ICONS: Record<keyof TabParamList, { active: IconName; inactive: IconName }> = {
+  Home: { active: 'home-variant', inactive: 'home-variant-outline' },
+  Calendar: { active: 'calendar-blank', inactive: 'calendar-blank-outline' },
+  Share: { active: 'send', inactive: 'send-outline' },
+  Life: { active: 'view-grid', inactive: 'view-grid-outline' },
+};
+
+export function TabButton({ name, selected, onPress }: TabButtonProps): ReactElement {
+  const color = selected ? 'onTabBar' : 'onTabBarMuted';
+  const label = TABS_TEXT.labels[name];
+  return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={selected}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <Icon name={TAB_ICONS[name][selected ? 'active' : 'inactive']} size={25} color={color} />
+      <AppText
+        variant="caption"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
+        style={[styles.label, selected && styles.selectedLabel]}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: {
+    flex: 1,
+    height: TAB_BAR.height,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xxs,
+  },
+  label: { fontSize: 12.5, lineHeight: 16 },
+  selectedLabel: { fontFamily: FONTS.semiBold },
+});

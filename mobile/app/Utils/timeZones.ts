@@ -1,0 +1,162 @@
+import { FIELDS_TEXT } from '@Constants/Text/controls';
+import { type RawTimeZone, rawTimeZones } from '@vvo/tzdb';
+
+export type TimeZoneOption = { timeZone: string; city: string; region: string };
+
+type Zone = Pick<
+  RawTimeZone,
+  | 'name'
+  | 'group'
+  | 'alternativeName'
+  | 'countryName'
+  | 'countryCode'
+  | 'mainCities'
+  | 'abbreviation'
+  | 'dstAbbreviation'
+>;
+
+type SearchEntry = {
+  zone: Zone;
+  cities: { name: string; searchText: string }[];
+  /** The country's names and the zone's abbreviations, as search text. */
+  keywords: string[];
+  searchText: string;
+};
+
+/** Listed first among equal matches, so that "Pacific" or "EST" leads with the usual city. */
+const COMMON_TIME_ZONES = new Set([
+  'America/Los_Angeles',
+  'America/Denver',
+  'America/Chicago',
+  'America/New_York',
+  'America/Sao_Paulo',
+  'Europe/London',
+  'Europe/Berlin',
+  'Europe/Paris',
+  'Africa/Lagos',
+  'Asia/Dubai',
+  'Asia/Kolkata',
+  'Asia/Shanghai',
+  'Asia/Singapore',
+  'Asia/Tokyo',
+  'Australia/Sydney',
+  'UTC',
+]);
+
+const COUNTRY_ALIASES: Partial<Record<string, string[]>> = {
+  AE: ['UAE'],
+  GB: ['UK', 'Britain', 'England', 'Scotland', 'Wales'],
+  US: ['US', 'USA'],
+};
+
+/** Frequently searched cities that are not among the four largest of their zone in tzdb. */
+const EXTRA_CITIES: Partial<Record<string, string[]>> = {
+  'America/Los_Angeles': ['San Francisco', 'Seattle', 'Portland', 'Las Vegas'],
+  'America/Chicago': ['Austin', 'Minneapolis', 'Nashville'],
+  'America/New_York': ['Boston', 'Washington', 'Miami', 'Atlanta', 'Philadelphia'],
+  'Asia/Kolkata': ['New Delhi', 'Bangalore', 'Chennai', 'Pune'],
+  'Europe/London': ['Manchester', 'Edinburgh'],
+};
+
+const ZONES: Zone[] = [
+  ...rawTimeZones,
+  {
+    name: 'UTC',
+    group: ['UTC', 'Etc/UTC', 'GMT', 'Etc/GMT'],
+    alternativeName: FIELDS_TEXT.timeZone.universal,
+    countryName: '',
+    countryCode: '',
+    mainCities: [],
+    abbreviation: 'UTC',
+  },
+];
+
+let searchEntries: SearchEntry[] | undefined;
+
+/** Lower-case words without diacritics, each after a space, so `includes` matches word prefixes. */
+function toSearchText(text: string): string {
+  const letters = text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]|[.'’]/g, '')
+    .toLowerCase();
+  return ` ${letters.replace(/[\s,/_-]+/g, ' ').trim()}`;
+}
+
+/** 'America/New_York' gives 'New York'. */
+export function getTimeZoneCity(timeZone: string): string {
+  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replace(/_/g, ' ');
+}
+
+function createSearchEntry(zone: Zone): SearchEntry {
+  // Aliases outside the zone's own area, such as 'US/Pacific', do not name a city.
+  const areaPrefix = `${zone.name.split('/')[0]}/`;
+  const cityNames = new Set([
+    getTimeZoneCity(zone.name),
+    ...zone.mainCities,
+    ...(EXTRA_CITIES[zone.name] ?? []),
+    ...zone.group.filter((alias) => alias.startsWith(areaPrefix)).map(getTimeZoneCity),
+  ]);
+  const keywords = [
+    zone.countryName,
+    zone.abbreviation,
+    zone.dstAbbreviation ?? '',
+    ...(COUNTRY_ALIASES[zone.countryCode] ?? []),
+  ].filter(Boolean);
+  return {
+    zone,
+    cities: [...cityNames]
+      .filter(Boolean)
+      .map((name) => ({ name, searchText: toSearchText(name) })),
+    keywords: keywords.map(toSearchText),
+    searchText: toSearchText(
+      [...cityNames, ...keywords, zone.alternativeName, zone.name].join(' '),
+    ),
+  };
+}
+
+function createOption(
+  zone: Zone,
+  timeZone: string,
+  city = getTimeZoneCity(timeZone),
+): TimeZoneOption {
+  return {
+    timeZone,
+    city,
+    region: [zone.countryName, zone.alternativeName].filter(Boolean).join(' · '),
+  };
+}
+
+/**
+ * The zones in which every word of `query` begins a word of a city, country or zone name, best
+ * match first. `selectedTimeZone` keeps its own IANA name, and leads the list for an empty query.
+ */
+export function searchTimeZones(query: string, selectedTimeZone: string | null): TimeZoneOption[] {
+  searchEntries ??= ZONES.map(createSearchEntry);
+  const queryText = toSearchText(query);
+  const words = queryText.match(/ \S+/g) ?? [];
+
+  return searchEntries
+    .filter(({ searchText }) => words.every((word) => searchText.includes(word)))
+    .map(({ zone, cities, keywords }) => {
+      const isSelected = selectedTimeZone !== null && zone.group.includes(selectedTimeZone);
+      const city =
+        words.length > 0
+          ? cities.find(
+              ({ searchText }) => searchText.includes(queryText) || queryText.includes(searchText),
+            )
+          : undefined;
+      const isKeywordMatch = keywords.includes(queryText);
+      const isExactMatch =
+        words.length > 0 ? isKeywordMatch || city?.searchText === queryText : isSelected;
+      return {
+        option: createOption(
+          zone,
+          isSelected ? selectedTimeZone : zone.name,
+          isKeywordMatch ? undefined : city?.name,
+        ),
+        score: (isExactMatch ? 4 : 0) + (COMMON_TIME_ZONES.has(zone.name) ? 2 : 0) + (city ? 1 : 0),
+      };
+    })
+    .sort((first, second) => second.score - first.score)
+    .map(({ option }) => option);
+}
