@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { ApiError } from './apiError';
-import { type EditQueue, omitWithDependents, type QueuedEdit } from './editQueue';
+import { type EditQueue, listPendingEdits, omitWithDependents, type QueuedEdit } from './editQueue';
 import type { RootState } from './store';
 
 export type SyncState = 'synced' | 'pending' | 'failed';
@@ -21,6 +21,10 @@ export function selectEditQueue(state: RootState): EditQueue {
   return state.replica.editQueue;
 }
 
+export function selectPendingEditCount(state: RootState): number {
+  return listPendingEdits(selectEditQueue(state)).length;
+}
+
 export const selectFailedEdits = createSelector(selectEditQueue, (queue) => {
   const failedEdits = queue.flatMap(({ error, ...queuedEdit }): FailedEdit[] => {
     if (!error) return [];
@@ -37,6 +41,10 @@ export function selectSyncState(state: RootState, recordId: string): SyncState {
 
 export function selectIsOnline({ sync }: RootState): boolean {
   return sync.isConnected && sync.failure !== 'network';
+}
+
+export function selectIsSyncInterrupted({ sync }: RootState): boolean {
+  return !sync.isConnected || sync.failure !== null;
 }
 
 export function selectAppPhase({ auth, replica }: RootState): AppPhase {

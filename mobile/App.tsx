@@ -1,0 +1,19 @@
+import { ErrorBoundary } from '@Components/ErrorBoundary';
+import { DataProvider } from '@Contexts/DataProvider';
+import { UiProvider } from '@Contexts/UiProvider';
+import { Routes } from '@Routes/Routes';
+import type { Services } from '@Types/services';
+import type { ReactElement } from 'react';
+
+export function App({ services }: { services: Services }): ReactElement {
+  // DataProvider is outermost because sheets render their content in UiProvider's portal.
+  return (
+    <DataProvider services={services}>
+      <UiProvider storage={services.storage}>
+        <ErrorBoundary>
+          <Routes />
+        </ErrorBoundary>
+      </UiProvider>
+    </DataProvider>
+  );
+}

@@ -1,0 +1,83 @@
+import { AppText } from '@Components/AppText';
+import { Button } from '@Components/Button';
+import { Card } from '@Components/Card';
+import { Icon } from '@Components/Icon';
+import { SYNC_TEXT } from '@Constants/Text/sync';
+import { SPACING } from '@Constants/Theme';
+import { useConfirm } from '@Hooks/useConfirm';
+import { useFailedEdits } from '@Hooks/useFailedEdits';
+import { useRecordTable } from '@Hooks/useRecordTable';
+import { useNavigation } from '@react-navigation/native';
+import type { FailedEdit } from '@Store/selectors';
+import type { RootNavigation } from '@Types/navigation';
+import { getApiErrorText } from '@Utils/getErrorText';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+type FailedEditCardProps = { failedEdit: FailedEdit; remainingCount: number };
+
+export function FailedEditCard({ failedEdit, remainingCount }: FailedEditCardProps): ReactElement {
+  const { key, edit, subject, error, dependentCount } = failedEdit;
+  const navigation = useNavigation<RootNavigation>();
+  const confirm = useConfirm();
+  const plans = useRecordTable('dailyPlan');
+  const { retryEdit, discardEdit } = useFailedEdits();
+  const formatTitle = edit.type.startsWith('delete')
+    ? SYNC_TEXT.deleteFailed
+    : SYNC_TEXT.saveFailed;
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: SYNC_TEXT.discardTitle,
+      text: SYNC_TEXT.discardText(dependentCount),
+      confirmLabel: SYNC_TEXT.discardConfirm,
+      destructive: true,
+    });
+    if (isConfirmed) discardEdit(key);
+  }
+
+  // A stale approval can never succeed; the server has left a fresh draft in its place.
+  function reviewFreshPlan(): void {
+    discardEdit(key);
+    navigation.navigate('PlanReview', { date: plans.get(edit.id)?.date });
+  }
+
+  return (
+    <Card color="error">
+      <View role="alert" style={styles.summary}>
+        <Icon name="alert-circle-outline" color="error" />
+        <View style={styles.text}>
+          <AppText variant="bodyStrong" numberOfLines={3}>
+            {formatTitle(SYNC_TEXT.subject(subject.entity, subject.title))}
+          </AppText>
+          <AppText variant="label" color="textMuted">
+            {getApiErrorText(error)}
+            {dependentCount > 0 && ` ${SYNC_TEXT.dependents(dependentCount)}`}
+          </AppText>
+        </View>
+      </View>
+      <View style={styles.actions}>
+        <AppText variant="caption" color="textMuted" style={styles.text}>
+          {remainingCount > 0 && SYNC_TEXT.moreFailures(remainingCount)}
+        </AppText>
+        <Button
+          size="small"
+          variant="secondary"
+          label={SYNC_TEXT.discard}
+          onPress={() => void confirmDiscard()}
+        />
+        {error.code === 'plan_stale' ? (
+          <Button size="small" label={SYNC_TEXT.reviewPlan} onPress={reviewFreshPlan} />
+        ) : (
+          <Button size="small" label={SYNC_TEXT.retry} onPress={() => retryEdit(key)} />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', gap: SPACING.sm },
+  text: { flex: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginTop: SPACING.xs },
+});

@@ -1,0 +1,21 @@
+export const SIGN_IN_TEXT = {
+  appName: 'Daylark',
+  tagline: 'Find the time that’s really free, and start each day with a plan.',
+  emailLabel: 'E-mail',
+  emailPlaceholder: 'you@example.com',
+  sendLink: 'Send my link',
+  noPassword: 'No password needed. New here? This creates your account.',
+  or: 'or',
+  providers: { apple: 'Continue with Apple', google: 'Continue with Google' },
+  sessionExpired: 'Please sign in again. Your changes are safe on this phone.',
+  linkSentTitle: 'Check your inbox',
+  linkSentText: (email: string) =>
+    `We sent a link to ${email}. Open it on this phone within 15 minutes.`,
+  resendLink: 'Send it again',
+  linkResent: 'A new link is on its way.',
+  changeEmail: 'Use a different address',
+  redeemTitle: 'One more tap',
+  redeemText: 'Continue if you asked for this link to sign in on this phone.',
+  redeem: 'Sign in',
+  requestNewLink: 'Get a new link',
+};

@@ -1,0 +1,39 @@
+import type { EntityName } from '@daylark/core';
+
+export function formatChangeCount(count: number): string {
+  return count === 1 ? '1 change' : `${count} changes`;
+}
+
+const SUBJECT_NAMES: Partial<Record<EntityName, string>> = {
+  user: 'your settings',
+  dailyPlan: 'your plan',
+  block: 'a change to your plan',
+};
+
+export const SYNC_TEXT = {
+  pending: 'Pending',
+  failed: 'Not saved',
+  offline: 'You’re offline.',
+  serverFailure: 'Daylark can’t sync right now.',
+  nothingQueued: 'You can keep planning.',
+  queued: (count: number) => `${formatChangeCount(count)} will sync later.`,
+  syncNow: 'Sync now',
+  saveFailed: (subject: string) => `Couldn’t save ${subject}`,
+  deleteFailed: (subject: string) => `Couldn’t delete ${subject}`,
+  subject: (entity: EntityName | null, title: string | null) =>
+    title ? `“${title}”` : ((entity && SUBJECT_NAMES[entity]) ?? 'a change'),
+  dependents: (count: number) => `It holds up ${formatChangeCount(count)} made after it.`,
+  moreFailures: (count: number) => `${count} more after this`,
+  retry: 'Retry',
+  reviewPlan: 'Review plan',
+  discard: 'Discard',
+  discardTitle: 'Discard this change?',
+  discardText: (dependentCount: number) =>
+    dependentCount === 0
+      ? 'It hasn’t been saved, so it will be gone for good.'
+      : `It will be gone for good, along with ${formatChangeCount(dependentCount)} made after it.`,
+  discardConfirm: 'Discard change',
+  downloading: 'Getting your day ready…',
+  downloadFailedTitle: 'Can’t load your account',
+  downloadFailedText: 'Daylark needs a connection this once. After that it works offline too.',
+};

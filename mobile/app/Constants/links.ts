@@ -1,0 +1,2 @@
+/** Must match `scheme` in app.json. */
+export const APP_URL = 'daylark://';

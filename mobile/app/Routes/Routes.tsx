@@ -1,0 +1,60 @@
+import { PlainScreen } from '@Components/PlainScreen';
+import { useAppSelector } from '@Hooks/useAppSelector';
+import { useNavigationTheme } from '@Hooks/useNavigationTheme';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { DownloadScreen } from '@Screens/Download/DownloadScreen';
+import { EventEditorScreen } from '@Screens/EventEditor/EventEditorScreen';
+import { GoalEditorScreen } from '@Screens/GoalEditor/GoalEditorScreen';
+import { OnboardingScreen } from '@Screens/Onboarding/OnboardingScreen';
+import { PlanReviewScreen } from '@Screens/PlanReview/PlanReviewScreen';
+import { SettingsScreen } from '@Screens/Settings/SettingsScreen';
+import { SignInScreen } from '@Screens/SignIn/SignInScreen';
+import { TaskEditorScreen } from '@Screens/TaskEditor/TaskEditorScreen';
+import { type AppPhase, selectAppPhase } from '@Store/selectors';
+import type { RootStackParamList } from '@Types/navigation';
+import { type ReactElement, useState } from 'react';
+
+import { LINKING } from './linking';
+import { MainTabs } from './MainTabs';
+import { PushLinkHandler } from './PushLinkHandler';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function Routes(): ReactElement {
+  const phase = useAppSelector(selectAppPhase);
+  // The navigator mounts after these phases, so that a launch link finds its screen registered.
+  if (phase === 'starting') return <PlainScreen />;
+  if (phase === 'downloading') return <DownloadScreen />;
+  return <RootStack phase={phase} />;
+}
+
+function RootStack({ phase }: { phase: AppPhase }): ReactElement {
+  const theme = useNavigationTheme();
+  const [isNavigatorReady, setIsNavigatorReady] = useState(false);
+
+  return (
+    <NavigationContainer
+      linking={LINKING}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={() => setIsNavigatorReady(true)}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {phase === 'signedOut' && <Stack.Screen name="SignIn" component={SignInScreen} />}
+        {phase === 'onboarding' && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
+        {phase === 'ready' && (
+          <>
+            <Stack.Screen name="Tabs" component={MainTabs} />
+            <Stack.Screen name="PlanReview" component={PlanReviewScreen} />
+            <Stack.Screen name="EventEditor" component={EventEditorScreen} />
+            <Stack.Screen name="TaskEditor" component={TaskEditorScreen} />
+            <Stack.Screen name="GoalEditor" component={GoalEditorScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+          </>
+        )}
+      </Stack.Navigator>
+      {phase === 'ready' && isNavigatorReady && <PushLinkHandler />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,36 @@
+import { APP_URL } from '@Constants/links';
+import { isLocalDate } from '@daylark/core';
+import type { LinkingOptions } from '@react-navigation/native';
+import type { RootStackParamList } from '@Types/navigation';
+
+const DATE_PARAMS = { parse: { date: (text: string) => (isLocalDate(text) ? text : undefined) } };
+
+/** `initialFields` is an object that only the app passes, so a link neither carries nor sets it. */
+const EDITOR_PARAMS = {
+  parse: { initialFields: () => undefined },
+  stringify: { initialFields: () => '' },
+};
+
+export const LINKING: LinkingOptions<RootStackParamList> = {
+  prefixes: [APP_URL],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      SignIn: 'sign-in',
+      Onboarding: 'onboarding',
+      Tabs: {
+        screens: {
+          Home: '',
+          Calendar: { path: 'calendar', ...DATE_PARAMS },
+          Share: 'share',
+          Life: 'life',
+        },
+      },
+      PlanReview: { path: 'plan', ...DATE_PARAMS },
+      EventEditor: { path: 'event', ...EDITOR_PARAMS },
+      TaskEditor: { path: 'task', ...EDITOR_PARAMS },
+      GoalEditor: { path: 'goal', ...EDITOR_PARAMS },
+      Settings: 'settings',
+    },
+  },
+};

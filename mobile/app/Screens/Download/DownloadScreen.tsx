@@ -1,0 +1,38 @@
+import { Button } from '@Components/Button';
+import { EmptyState } from '@Components/EmptyState';
+import { LoadingState } from '@Components/LoadingState';
+import { PlainScreen } from '@Components/PlainScreen';
+import { ERROR_TEXT } from '@Constants/Text/errors';
+import { SETTINGS_TEXT } from '@Constants/Text/settings';
+import { SYNC_TEXT } from '@Constants/Text/sync';
+import { useAppSelector } from '@Hooks/useAppSelector';
+import { useSignOut } from '@Hooks/useSignOut';
+import { useSync } from '@Hooks/useSync';
+import { selectIsSyncInterrupted } from '@Store/selectors';
+import type { ReactElement } from 'react';
+
+/** Shown while a signed-in user has no cache on this device. */
+export function DownloadScreen(): ReactElement {
+  const isInterrupted = useAppSelector(selectIsSyncInterrupted);
+  const { pullChanges, isSyncing } = useSync();
+  const signOut = useSignOut();
+
+  return (
+    <PlainScreen>
+      {isInterrupted && !isSyncing ? (
+        <>
+          <EmptyState
+            pose="sleeping"
+            title={SYNC_TEXT.downloadFailedTitle}
+            text={SYNC_TEXT.downloadFailedText}
+            actionLabel={ERROR_TEXT.tryAgain}
+            onAction={() => void pullChanges()}
+          />
+          <Button variant="text" label={SETTINGS_TEXT.signOut} onPress={signOut} />
+        </>
+      ) : (
+        <LoadingState text={SYNC_TEXT.downloading} />
+      )}
+    </PlainScreen>
+  );
+}

@@ -1,0 +1,71 @@
+import { Button } from '@Components/Button';
+import { IconButton } from '@Components/IconButton';
+import { CONTROLS_TEXT } from '@Constants/Text/controls';
+import { ONBOARDING_TEXT } from '@Constants/Text/onboarding';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { OnboardingPage } from './Components/OnboardingPage';
+import { PageDots } from './Components/PageDots';
+import { RoundButton } from './Components/RoundButton';
+import { useOnboardingSettings } from './hooks/useOnboardingSettings';
+import { usePager } from './hooks/usePager';
+import { ONBOARDING_PAGES } from './pages';
+import { useStyles } from './styles';
+
+export function OnboardingScreen(): ReactElement {
+  const styles = useStyles();
+  const { finishOnboarding, ...settingsProps } = useOnboardingSettings();
+  const { pageIndex, pageWidth, showPage, scrollViewProps } = usePager();
+  const isLastPage = pageIndex === ONBOARDING_PAGES.length - 1;
+
+  return (
+    <SafeAreaView style={styles.screen}>
+      <View style={styles.header}>
+        {pageIndex > 0 && (
+          <IconButton
+            icon="chevron-left"
+            label={CONTROLS_TEXT.back}
+            onPress={() => showPage(pageIndex - 1)}
+          />
+        )}
+        <Button
+          variant="text"
+          label={ONBOARDING_TEXT.skip}
+          onPress={finishOnboarding}
+          style={styles.skipButton}
+        />
+      </View>
+      <ScrollView
+        horizontal
+        pagingEnabled
+        bounces={false}
+        showsHorizontalScrollIndicator={false}
+        {...scrollViewProps}
+      >
+        {ONBOARDING_PAGES.map((page, index) => (
+          <OnboardingPage
+            key={page.title}
+            page={page}
+            width={pageWidth}
+            isCurrent={index === pageIndex}
+            {...settingsProps}
+          />
+        ))}
+      </ScrollView>
+      <View style={styles.footer}>
+        <PageDots pageIndex={pageIndex} pageCount={ONBOARDING_PAGES.length} />
+        {isLastPage ? (
+          <RoundButton icon="check" label={ONBOARDING_TEXT.finish} onPress={finishOnboarding} />
+        ) : (
+          <RoundButton
+            icon="arrow-right"
+            label={ONBOARDING_TEXT.next}
+            onPress={() => showPage(pageIndex + 1)}
+          />
+        )}
+      </View>
+    </SafeAreaView>
+  );
+}

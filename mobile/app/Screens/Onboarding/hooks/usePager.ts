@@ -1,0 +1,46 @@
+import { type Ref, useCallback, useEffect, useRef, useState } from 'react';
+import { BackHandler, Platform, type ScrollView, type ScrollViewProps } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+export type Pager = {
+  pageIndex: number;
+  pageWidth: number;
+  showPage: (index: number) => void;
+  scrollViewProps: ScrollViewProps & { ref: Ref<ScrollView> };
+};
+
+/** `pageIndex` follows the scroll offset, so swiping and the buttons cannot disagree. */
+export function usePager(): Pager {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const animated = !useReducedMotion();
+  const [pageWidth, setPageWidth] = useState(useSafeAreaFrame().width);
+  const [pageIndex, setPageIndex] = useState(0);
+
+  const showPage = useCallback(
+    (index: number) => scrollViewRef.current?.scrollTo({ x: index * pageWidth, animated }),
+    [pageWidth, animated],
+  );
+
+  useEffect(() => {
+    if (Platform.OS !== 'android' || pageIndex === 0) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      showPage(pageIndex - 1);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [pageIndex, showPage]);
+
+  return {
+    pageIndex,
+    pageWidth,
+    showPage,
+    scrollViewProps: {
+      ref: scrollViewRef,
+      scrollEventThrottle: 16,
+      onLayout: ({ nativeEvent }) => setPageWidth(nativeEvent.layout.width),
+      onScroll: ({ nativeEvent }) =>
+        setPageIndex(Math.round(nativeEvent.contentOffset.x / pageWidth)),
+    },
+  };
+}

@@ -1,0 +1,37 @@
+import type { LarkHeroProps } from '@Components/LarkHero';
+import { ClockFields } from '@Components/UserSettings/ClockFields';
+import { NotificationPermission } from '@Components/UserSettings/NotificationPermission';
+import { TimeSettingField } from '@Components/UserSettings/TimeSettingField';
+import { WorkHoursFields } from '@Components/UserSettings/WorkHoursFields';
+import { ONBOARDING_TEXT } from '@Constants/Text/onboarding';
+import type { UserSettingsProps } from '@Types/userSettings';
+import type { ComponentType } from 'react';
+
+export type OnboardingPageConfig = LarkHeroProps & { Controls: ComponentType<UserSettingsProps> };
+
+export const ONBOARDING_PAGES: readonly OnboardingPageConfig[] = [
+  {
+    ...ONBOARDING_TEXT.timeZone,
+    pose: 'default',
+    icons: ['earth', 'clock-outline', 'map-marker-outline'],
+    Controls: ClockFields,
+  },
+  {
+    ...ONBOARDING_TEXT.workHours,
+    pose: 'listening',
+    icons: ['briefcase-outline', 'school-outline', 'run'],
+    Controls: WorkHoursFields,
+  },
+  {
+    ...ONBOARDING_TEXT.planTime,
+    pose: 'sleeping',
+    icons: ['weather-sunset-up', 'coffee-outline', 'format-list-checks'],
+    Controls: (props) => <TimeSettingField name="planTime" {...props} />,
+  },
+  {
+    ...ONBOARDING_TEXT.notifications,
+    pose: 'celebrating',
+    icons: ['bell-outline', 'calendar-check-outline', 'check'],
+    Controls: NotificationPermission,
+  },
+];

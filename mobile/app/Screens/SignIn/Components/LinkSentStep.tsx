@@ -1,0 +1,38 @@
+import { Banner } from '@Components/Banner';
+import { Button } from '@Components/Button';
+import { LarkHero } from '@Components/LarkHero';
+import { SIGN_IN_TEXT } from '@Constants/Text/signIn';
+import { showNotice } from '@Utils/showNotice';
+import type { ReactElement } from 'react';
+
+import { useSignIn } from '../hooks/useSignIn';
+
+type LinkSentStepProps = { email: string; onRestart: () => void };
+
+export function LinkSentStep({ email, onRestart }: LinkSentStepProps): ReactElement {
+  const { activeMethod, errorText, sendLink } = useSignIn();
+
+  async function resendLink(): Promise<void> {
+    if (await sendLink(email)) showNotice({ text: SIGN_IN_TEXT.linkResent, tone: 'success' });
+  }
+
+  return (
+    <>
+      <LarkHero
+        pose="default"
+        icons={['email-outline', 'link-variant', 'send-outline']}
+        title={SIGN_IN_TEXT.linkSentTitle}
+        text={SIGN_IN_TEXT.linkSentText(email)}
+      />
+      {errorText ? <Banner tone="error" text={errorText} /> : null}
+      <Button
+        variant="secondary"
+        icon="refresh"
+        label={SIGN_IN_TEXT.resendLink}
+        loading={activeMethod !== null}
+        onPress={() => void resendLink()}
+      />
+      <Button variant="text" label={SIGN_IN_TEXT.changeEmail} onPress={onRestart} />
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { AppText } from '@Components/AppText';
+import { Banner } from '@Components/Banner';
+import { Button } from '@Components/Button';
+import { LarkHero } from '@Components/LarkHero';
+import { SIGN_IN_TEXT } from '@Constants/Text/signIn';
+import { useServices } from '@Hooks/useServices';
+import { useSession } from '@Hooks/useSession';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useSignIn } from '../hooks/useSignIn';
+import { useStyles } from '../styles';
+import { EmailForm } from './EmailForm';
+
+type WelcomeStepProps = { initialEmail: string; onLinkSent: (email: string) => void };
+
+export function WelcomeStep({ initialEmail, onLinkSent }: WelcomeStepProps): ReactElement {
+  const styles = useStyles();
+  const { providers } = useServices().identity;
+  const { status } = useSession();
+  const { activeMethod, errorText, sendLink, signInWithProvider } = useSignIn();
+
+  async function submitEmail(email: string): Promise<void> {
+    if (await sendLink(email)) onLinkSent(email);
+  }
+
+  return (
+    <>
+      <LarkHero
+        pose="default"
+        icons={['calendar-blank-outline', 'flag-outline', 'check']}
+        title={SIGN_IN_TEXT.appName}
+        text={SIGN_IN_TEXT.tagline}
+      />
+      {errorText ? (
+        <Banner tone="error" text={errorText} />
+      ) : (
+        status === 'expired' && <Banner tone="info" text={SIGN_IN_TEXT.sessionExpired} />
+      )}
+      <EmailForm
+        initialEmail={initialEmail}
+        isSending={activeMethod === 'email'}
+        onSubmit={submitEmail}
+      />
+      {providers.length > 0 && (
+        <View style={styles.divider}>
+          <View style={styles.dividerLine} />
+          <AppText variant="caption" color="textMuted">
+            {SIGN_IN_TEXT.or}
+          </AppText>
+          <View style={styles.dividerLine} />
+        </View>
+      )}
+      {providers.map((provider) => (
+        <Button
+          key={provider}
+          variant="secondary"
+          icon={provider}
+          label={SIGN_IN_TEXT.providers[provider]}
+          loading={activeMethod === provider}
+          onPress={() => void signInWithProvider(provider)}
+        />
+      ))}
+      <AppText variant="caption" color="textMuted" style={styles.footnote}>
+        {SIGN_IN_TEXT.noPassword}
+      </AppText>
+    </>
+  );
+}

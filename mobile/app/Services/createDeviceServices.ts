@@ -1,0 +1,26 @@
+import type { Services } from '@Types/services';
+
+import { deviceClock } from './clock';
+import { createConnectivity } from './connectivity';
+import { device } from './device';
+import { createIdentity } from './identity';
+import { createKeyValueStorage } from './keyValueStorage';
+import { createPush } from './push';
+import { secureTokenStore } from './tokenStore';
+
+export function createDeviceServices(): Services {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built.');
+
+  return {
+    apiUrl,
+    clock: deviceClock,
+    storage: createKeyValueStorage('storage'),
+    cacheStorage: createKeyValueStorage('cache'),
+    tokenStore: secureTokenStore,
+    connectivity: createConnectivity(),
+    identity: createIdentity({ apiUrl, googleClientId: process.env.EXPO_PUBLIC_GOOGLE_CLIENT_ID }),
+    push: createPush(),
+    device,
+  };
+}

@@ -1,0 +1,60 @@
+import { APP_URL } from '@Constants/links';
+import type { Identity, IdentityProviderName } from '@Types/services';
+import { AppleAuthenticationScope, signInAsync } from 'expo-apple-authentication';
+import { AuthRequest, Prompt, ResponseType } from 'expo-auth-session';
+import { discovery as googleDiscovery } from 'expo-auth-session/providers/google';
+import { openAuthSessionAsync } from 'expo-web-browser';
+import { Platform } from 'react-native';
+
+type IdentityOptions = { apiUrl: string; googleClientId?: string };
+
+export function createIdentity({ apiUrl, googleClientId = '' }: IdentityOptions): Identity {
+  const providers: IdentityProviderName[] = [];
+  if (Platform.OS === 'ios') providers.push('apple');
+  if (googleClientId) providers.push('google');
+
+  return {
+    providers,
+    requestIdentityToken: (provider, nonce) =>
+      provider === 'apple'
+        ? requestAppleToken(nonce)
+        : requestGoogleToken(apiUrl, googleClientId, nonce),
+  };
+}
+
+async function requestAppleToken(nonce: string): Promise<string | null> {
+  try {
+    const requestedScopes = [AppleAuthenticationScope.EMAIL];
+    const { identityToken } = await signInAsync({ requestedScopes, nonce });
+    if (!identityToken) throw new Error('The Apple credential has no identityToken.');
+    return identityToken;
+  } catch (error) {
+    if ((error as { code?: string }).code === 'ERR_REQUEST_CANCELED') return null;
+    throw error;
+  }
+}
+
+/** Google refuses a custom-scheme redirect on Android, so the API relays its answer to the app. */
+async function requestGoogleToken(
+  apiUrl: string,
+  clientId: string,
+  nonce: string,
+): Promise<string | null> {
+  const request = new AuthRequest({
+    clientId,
+    redirectUri: `${apiUrl}/v1/auth/google/callback`,
+    responseType: ResponseType.IdToken,
+    scopes: ['openid', 'email'],
+    prompt: Prompt.SelectAccount,
+    usePKCE: false,
+    extraParams: { nonce, response_mode: 'form_post' },
+  });
+  const authUrl = await request.makeAuthUrlAsync(googleDiscovery);
+  const browserResult = await openAuthSessionAsync(authUrl, `${APP_URL}google-sign-in`);
+  if (browserResult.type !== 'success') return null;
+
+  const result = request.parseReturnUrl(browserResult.url);
+  if (result.type === 'success' && result.params.id_token) return result.params.id_token;
+  if (result.type === 'error' && result.params.error === 'access_denied') return null;
+  throw new Error(`Google sign-in returned no id_token (result type "${result.type}").`);
+}

@@ -1,0 +1,16 @@
+import type { Session, TokenStore } from '@Types/services';
+import * as SecureStore from 'expo-secure-store';
+
+const SESSION_KEY = 'session';
+
+// The system can launch the app while the phone is locked.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const secureTokenStore: TokenStore = {
+  async loadSession() {
+    const json = await SecureStore.getItemAsync(SESSION_KEY, OPTIONS);
+    return json ? (JSON.parse(json) as Session) : null;
+  },
+  saveSession: (session) => SecureStore.setItemAsync(SESSION_KEY, JSON.stringify(session), OPTIONS),
+  clearSession: () => SecureStore.deleteItemAsync(SESSION_KEY, OPTIONS),
+};

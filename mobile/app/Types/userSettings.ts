@@ -1,0 +1,12 @@
+import type { User } from '@daylark/core';
+
+export type UserSettings = Pick<
+  User,
+  'timeZone' | 'clockFormat' | 'workStart' | 'workEnd' | 'planTime'
+>;
+
+/** The props of a group of fields that Onboarding and Settings share. */
+export type UserSettingsProps = {
+  settings: UserSettings;
+  onChange: (changedSettings: Partial<UserSettings>) => void;
+};
