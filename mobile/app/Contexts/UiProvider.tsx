@@ -3,7 +3,7 @@ import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { FamiljenGrotesk_400Regular } from '@expo-google-fonts/familjen-grotesk/400Regular';
 import { FamiljenGrotesk_500Medium } from '@expo-google-fonts/familjen-grotesk/500Medium';
 import { FamiljenGrotesk_600SemiBold } from '@expo-google-fonts/familjen-grotesk/600SemiBold';
-import { usePaperTheme } from '@Hooks/useLibraryThemes';
+import { usePaperTheme } from '@Hooks/usePaperTheme';
 import { createThemedStyles } from '@Utils/createThemedStyles';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
