@@ -1,4 +1,5 @@
 import { ErrorBoundary } from '@Components/ErrorBoundary';
+import { PushScheduler } from '@Components/PushScheduler';
 import { DataProvider } from '@Contexts/DataProvider';
 import { UiProvider } from '@Contexts/UiProvider';
 import { Routes } from '@Routes/Routes';
@@ -12,6 +13,7 @@ export function App({ services }: { services: Services }): ReactElement {
       <UiProvider storage={services.storage}>
         <ErrorBoundary>
           <Routes />
+          <PushScheduler />
         </ErrorBoundary>
       </UiProvider>
     </DataProvider>

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@daylark/core';
 import type { AxiosInstance } from 'axios';
 
 import type { Clock, Services, Session } from '../Types/services';
@@ -15,7 +16,7 @@ import { startSyncEngine, type SyncEngine } from './syncEngine';
 import { createUserStorage, type UserStorage } from './userStorage';
 
 /** A session with less than this left is refreshed. It must be below the session's lifetime. */
-const REFRESH_THRESHOLD_MS = 21 * 24 * 60 * 60 * 1000;
+const REFRESH_THRESHOLD_MS = 60 * DAY_MS;
 
 export type ClientOptions = Pick<
   Services,

@@ -1,4 +1,4 @@
-import type { Edit, EntityName, RecordChange, RecordSet } from '@daylark/core';
+import type { Edit, RecordChange, RecordSet } from '@daylark/core';
 
 import type { ApiError } from './apiError';
 
@@ -9,7 +9,7 @@ export type QueuedEdit = {
   /** Epoch milliseconds. Every local replay uses it as `now`, so the result is stable. */
   queuedAt: number;
   /** Names the edited record if the edit fails, when the record may no longer exist. */
-  subject: { entity: EntityName | null; title: string | null };
+  title: string | null;
   createdIds: string[];
   /** The parents that the edit moves a record out of. */
   previousParentIds: string[];
@@ -40,7 +40,7 @@ export function createQueuedEdit(input: QueuedEditInput): QueuedEdit {
     key,
     edit,
     queuedAt,
-    subject: getSubject(edit, records, changes),
+    title: findTitle(edit.id, records, changes),
     createdIds: changes.filter(({ entity, id }) => !records[entity].has(id)).map(({ id }) => id),
     previousParentIds: changes.flatMap((change) => listPreviousParentIds(records, change)),
     dependencyKeys: dependencies.map((dependency) => dependency.key),
@@ -66,19 +66,18 @@ export function omitWithDependents(queue: EditQueue, keys: readonly string[]): E
   return queue.filter(({ key }) => !omittedKeys.has(key));
 }
 
-function getSubject(
-  edit: Edit,
+function findTitle(
+  id: string,
   records: RecordSet,
   changes: readonly RecordChange[],
-): QueuedEdit['subject'] {
-  const ownChanges = changes.filter(({ id }) => id === edit.id);
-  for (const { entity, id, record: changedRecord } of ownChanges) {
-    const record = changedRecord ?? records[entity].get(id);
-    if (!record || entity === 'user') continue;
-    if ('title' in record) return { entity, title: record.title };
-    if ('name' in record) return { entity, title: record.name };
+): string | null {
+  for (const change of changes) {
+    if (change.id !== id || change.entity === 'user') continue;
+    const record = change.record ?? records[change.entity].get(id);
+    if (record && 'title' in record) return record.title;
+    if (record && 'name' in record) return record.name;
   }
-  return { entity: ownChanges[0]?.entity ?? null, title: null };
+  return null;
 }
 
 function listPreviousParentIds(records: RecordSet, change: RecordChange): string[] {

@@ -4,6 +4,7 @@ import { Card } from '@Components/Card';
 import { Icon } from '@Components/Icon';
 import { SYNC_TEXT } from '@Constants/Text/sync';
 import { SPACING } from '@Constants/Theme';
+import { getEditEntity } from '@daylark/core';
 import { useConfirm } from '@Hooks/useConfirm';
 import { useFailedEdits } from '@Hooks/useFailedEdits';
 import { useRecordTable } from '@Hooks/useRecordTable';
@@ -17,7 +18,7 @@ import { StyleSheet, View } from 'react-native';
 type FailedEditCardProps = { failedEdit: FailedEdit; remainingCount: number };
 
 export function FailedEditCard({ failedEdit, remainingCount }: FailedEditCardProps): ReactElement {
-  const { key, edit, subject, error, dependentCount } = failedEdit;
+  const { key, edit, title, error, dependentCount } = failedEdit;
   const navigation = useNavigation<RootNavigation>();
   const confirm = useConfirm();
   const plans = useRecordTable('dailyPlan');
@@ -48,7 +49,7 @@ export function FailedEditCard({ failedEdit, remainingCount }: FailedEditCardPro
         <Icon name="alert-circle-outline" color="error" />
         <View style={styles.text}>
           <AppText variant="bodyStrong" numberOfLines={3}>
-            {formatTitle(SYNC_TEXT.subject(subject.entity, subject.title))}
+            {formatTitle(SYNC_TEXT.subject(getEditEntity(edit), title))}
           </AppText>
           <AppText variant="label" color="textMuted">
             {getApiErrorText(error)}

@@ -1,0 +1,67 @@
+import {
+  addDays,
+  draftPlanForDate,
+  filterRecords,
+  getUser,
+  getWeekday,
+  listDates,
+  type LocalDate,
+  type RecordSet,
+  toEpoch,
+  toLocalDate,
+} from '@daylark/core';
+
+/** How many days the notifications continue after the app was last open. */
+const SCHEDULED_DAY_COUNT = 8;
+
+/** `deliverAt` is epoch milliseconds. */
+export type PlanAnnouncement = { date: LocalDate; deliverAt: number };
+
+export type PlanAnnouncements = { delivered: PlanAnnouncement[]; upcoming: PlanAnnouncement[] };
+
+type AnnouncementOptions = {
+  now: number;
+  /** Both lists of the previous result. Those that are due by `now` count as delivered. */
+  previousAnnouncements: readonly PlanAnnouncement[];
+};
+
+/** At most one announcement for each date, and none for an empty or approved plan. */
+export function getPlanAnnouncements(
+  records: RecordSet,
+  { now, previousAnnouncements }: AnnouncementOptions,
+): PlanAnnouncements {
+  const { timeZone, planNotificationDays } = getUser(records);
+  const today = toLocalDate(now, timeZone);
+  // Yesterday's is kept because a change of zone can make that date today again.
+  const delivered = previousAnnouncements.filter(
+    ({ date, deliverAt }) => deliverAt <= now && date >= addDays(today, -1),
+  );
+  const upcoming = listDates(today, SCHEDULED_DAY_COUNT)
+    .filter((date) => planNotificationDays.includes(getWeekday(date)))
+    .filter((date) => !delivered.some((announcement) => announcement.date === date))
+    .flatMap((date) => {
+      const deliverAt = getDeliveryTime(records, date, now);
+      return deliverAt === null ? [] : [{ date, deliverAt }];
+    });
+  return { delivered, upcoming };
+}
+
+function getDeliveryTime(records: RecordSet, date: LocalDate, now: number): number | null {
+  const { planTime, timeZone } = getUser(records);
+  const [plan] = filterRecords(records.dailyPlan, (dailyPlan) => dailyPlan.date === date);
+  if (plan && plan.status !== 'draft') return null;
+
+  // The app may be closed at planTime, so it predicts the server's draft with the same function.
+  const draftTime = toEpoch(date, planTime, timeZone);
+  if (draftTime > now) {
+    return draftPlanForDate(records, { now: draftTime, date }).blocks.length > 0 ? draftTime : null;
+  }
+
+  if (!plan?.announcedAt) return null;
+  const remainingBlocks = filterRecords(
+    records.block,
+    ({ planId, status, end }) =>
+      planId === plan.id && status === 'proposed' && Date.parse(end) > now,
+  );
+  return remainingBlocks.length > 0 ? now : null;
+}
