@@ -1,6 +1,6 @@
 import { PlainScreen } from '@Components/PlainScreen';
 import { useAppSelector } from '@Hooks/useAppSelector';
-import { useNavigationTheme } from '@Hooks/useLibraryThemes';
+import { useNavigationTheme } from '@Hooks/useNavigationTheme';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { DownloadScreen } from '@Screens/Download/DownloadScreen';
