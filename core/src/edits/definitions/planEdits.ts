@@ -1,6 +1,6 @@
+import { isPlanStale } from '../../planning/index.ts';
 import { DomainError, planApprovalSchema } from '../../schemas/index.ts';
 import { defineEdit } from '../defineEdit.ts';
-import { areSlotsFree } from '../rules/availability.ts';
 import { approveBlock, findSubject } from '../rules/blocks.ts';
 
 const approvePlan = defineEdit({
@@ -11,17 +11,15 @@ const approvePlan = defineEdit({
   applyRule(context, id, { revision }) {
     const plan = context.getRecord('dailyPlan', id);
     if (plan.status === 'approved') return;
-    const blocks = context.listRecords('block', ({ planId }) => planId === id);
-    const proposals = blocks.filter(({ status }) => status === 'proposed');
     if (
       plan.status === 'expired' ||
       (revision !== undefined && revision !== plan.revision) ||
-      (proposals.length > 0 && !areSlotsFree(context, proposals))
+      isPlanStale(context.initialRecords, { planId: id, now: context.now })
     ) {
       throw new DomainError('plan_stale', `The draft of plan ${id} is out of date.`);
     }
 
-    for (const block of blocks) {
+    for (const block of context.listRecords('block', ({ planId }) => planId === id)) {
       if (block.status === 'proposed') {
         approveBlock(context, block);
       } else if (block.status === 'dismissed' && findSubject(context, block)?.status === 'done') {

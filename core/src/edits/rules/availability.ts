@@ -1,4 +1,5 @@
 import { getUnavailableIntervals } from '../../availability/index.ts';
+import { APPROVAL_GRACE_MIN } from '../../planning/index.ts';
 import { DomainError } from '../../schemas/index.ts';
 import {
   type Instant,
@@ -11,8 +12,7 @@ import type { EditContext } from '../editContext.ts';
 
 type Slot = { start: Instant; end: Instant };
 
-/** How long after its start a slot can still be confirmed. */
-const START_GRACE_MS = 10 * MINUTE_MS;
+const START_GRACE_MS = APPROVAL_GRACE_MIN * MINUTE_MS;
 
 /** The smallest interval that contains all of `slots`, which must not be empty. */
 export function getEnclosingInterval(slots: readonly Slot[]): Interval {

@@ -52,8 +52,10 @@ export function releaseBlocks(context: EditContext, blocks: Block[]): void {
 }
 
 function restoreReleasedBlock(context: EditContext, block: Block): void {
-  const isDraft = context.findRecord('dailyPlan', block.planId)?.status === 'draft';
+  const planStatus = context.findRecord('dailyPlan', block.planId)?.status;
+  const isDraft = planStatus === 'draft';
   const canRestore =
+    planStatus !== 'expired' &&
     !context.findRecord('event', block.id) &&
     !(isDraft && overlapsProposedBlock(context, block)) &&
     areSlotsFree(context, [block]);
