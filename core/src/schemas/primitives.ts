@@ -12,9 +12,6 @@ import {
 
 import { INPUT_LIMITS } from './limits.ts';
 
-/** By default yup casts 5 to '5' and 'true' to true; `strict()` would also disable trimming. */
-const WITHOUT_COERCION = { coerce: false };
-
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 /** With the `u` flag a surrogate pair is one code point, so only lone surrogates match. */
 const LONE_SURROGATE_PATTERN = /[\ud800-\udfff]/u;
@@ -24,10 +21,15 @@ const EMAIL_SEGMENTS_PATTERN = /^[^.@]+(\.[^.@]+)*@[^.@]+(\.[^.@]+)+$/;
 const EMAIL_MESSAGE = 'Enter a valid e-mail address.';
 const OPTION_MESSAGE = 'Choose one of the options.';
 
+/** Reverts yup's cast of 5 to '5' or 'true' to true; `strict()` would also disable trimming. */
+function revertCoercion(_coercedValue: unknown, originalValue: unknown): unknown {
+  return originalValue;
+}
+
 /** Applies `normalize` to strings and leaves other types for the type check to refuse. */
 export function createStringSchema(normalize = (text: string): string => text): StringSchema {
   return string()
-    .clone(WITHOUT_COERCION)
+    .transform(revertCoercion)
     .typeError('This must be text.')
     .nonNullable('This can’t be empty.')
     .transform((value: unknown) => (typeof value === 'string' ? normalize(value.trim()) : value));
@@ -60,7 +62,7 @@ export function createOptionalTextSchema(
 export function createIntegerSchema(range: { min: number; max: number }, unit = ''): NumberSchema {
   const rangeMessage = `Choose between ${range.min} and ${`${range.max} ${unit}`.trim()}.`;
   return number()
-    .clone(WITHOUT_COERCION)
+    .transform(revertCoercion)
     .typeError('Enter a number.')
     .nonNullable('Enter a number.')
     .integer('Enter a whole number.')
@@ -90,24 +92,16 @@ export function createEnumListSchema<Value extends string>(
     .test('members', OPTION_MESSAGE, (list) => !list || list.every(isMember));
 }
 
-/** yup looks input keys up in a plain object, so a key such as `constructor` makes it throw. */
-function omitPrototypeKeys(value: unknown): unknown {
-  if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
-  return Object.fromEntries(Object.entries(value).filter(([key]) => !(key in Object.prototype)));
-}
-
 export function createObjectSchema<Shape extends ObjectShape>(
   shape: Shape,
 ): ReturnType<typeof object<object, Shape>> {
-  return object<object, Shape>(shape)
-    .typeError('This must be a JSON object.')
-    .transform(omitPrototypeKeys);
+  return object<object, Shape>(shape).typeError('This must be a JSON object.');
 }
 
 export const emptySchema = createObjectSchema({});
 
 export const booleanSchema = boolean()
-  .clone(WITHOUT_COERCION)
+  .transform(revertCoercion)
   .typeError('This must be true or false.')
   .nonNullable('This must be true or false.');
 
