@@ -1,0 +1,13 @@
+import type { EditLoaders } from '../recordLoader.ts';
+import { calendarLoaders } from './calendarLoaders.ts';
+import { lifeLoaders } from './lifeLoaders.ts';
+import { planLoaders } from './planLoaders.ts';
+
+/** Fails to compile when an edit in core's registry has no loader. */
+export const EDIT_LOADERS: EditLoaders = {
+  // Every RecordLoader starts with the user.
+  updateUser: () => undefined,
+  ...calendarLoaders,
+  ...lifeLoaders,
+  ...planLoaders,
+};

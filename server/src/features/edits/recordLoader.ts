@@ -1,0 +1,64 @@
+import {
+  applyChanges,
+  type Edit,
+  type EditType,
+  EMPTY_RECORD_SET,
+  type EntityMap,
+  type EntityName,
+  type RecordChange,
+  type RecordSet,
+  toUpsert,
+} from '@daylark/core';
+import { type SQL, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+
+import { getEntityTable } from '../../db/entityTables.ts';
+import { selectRecords } from '../../db/records.ts';
+import type { UserTransaction } from '../../db/runUserTransaction.ts';
+
+/** For each edit, loads every record that its rule reads. Loading more is safe; less is not. */
+export type EditLoaders = {
+  [Type in EditType]: (loader: RecordLoader, edit: Edit<Type>) => Promise<unknown> | void;
+};
+
+type OptionalIds = readonly (string | null | undefined)[];
+
+/** Accumulates the user and the results of successive queries into one partial RecordSet. */
+export class RecordLoader {
+  readonly tx: UserTransaction;
+  records: RecordSet;
+
+  constructor(tx: UserTransaction) {
+    this.tx = tx;
+    this.records = applyChanges(EMPTY_RECORD_SET, [toUpsert('user', tx.user)]);
+  }
+
+  /** Without `condition`, loads all of the user's records of `entity`. */
+  async loadRecords<Entity extends EntityName>(
+    entity: Entity,
+    condition?: SQL,
+  ): Promise<EntityMap[Entity][]> {
+    const rows = await selectRecords(this.tx.db, entity, this.tx.user.id, condition);
+    const upserts = rows.map((row) => toUpsert(entity, row) as RecordChange);
+    this.records = applyChanges(this.records, upserts);
+    return rows;
+  }
+
+  /** Loads the records whose `column` holds one of `ids`. Without any id it runs no query. */
+  async loadByColumn<Entity extends EntityName>(
+    entity: Entity,
+    column: PgColumn,
+    ids: OptionalIds,
+  ): Promise<EntityMap[Entity][]> {
+    const presentIds = ids.filter((id) => id != null);
+    if (presentIds.length === 0) return [];
+    return this.loadRecords(entity, sql`${column} = any(${sql.param(presentIds)})`);
+  }
+
+  loadByIds<Entity extends EntityName>(
+    entity: Entity,
+    ids: OptionalIds,
+  ): Promise<EntityMap[Entity][]> {
+    return this.loadByColumn(entity, getEntityTable(entity).table.id, ids);
+  }
+}
