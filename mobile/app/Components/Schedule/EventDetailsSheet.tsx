@@ -1,0 +1,110 @@
+import { Button } from '@Components/Button';
+import { useConfirmDeletion } from '@Components/Editor/useConfirmDeletion';
+import { Sheet } from '@Components/Sheet';
+import { SCHEDULE_TEXT as TEXT } from '@Constants/Text/schedule';
+import { SPACING } from '@Constants/Theme';
+import type { Block, BlockStatus } from '@daylark/core';
+import { useRecordTable } from '@Hooks/useRecordTable';
+import { useSubmitEdit } from '@Hooks/useSubmitEdit';
+import { useNavigation } from '@react-navigation/native';
+import type { RootNavigation } from '@Types/navigation';
+import { showNotice } from '@Utils/showNotice';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { EventDetails } from './EventDetails';
+import { getItemDeletion } from './getItemDeletion';
+import { useScheduleItem } from './useScheduleItem';
+
+type EventDetailsSheetProps = {
+  /** A ScheduleItem's id; null closes the sheet. */
+  eventId: string | null;
+  onClose: () => void;
+};
+
+export function EventDetailsSheet({ eventId, onClose }: EventDetailsSheetProps): ReactElement {
+  const navigation = useNavigation<RootNavigation>();
+  const calendars = useRecordTable('calendar');
+  const submitEdit = useSubmitEdit();
+  const confirmDeletion = useConfirmDeletion();
+  const item = useScheduleItem(eventId);
+  const { block, event } = item ?? {};
+  const calendar = event ? calendars.get(event.calendarId) : undefined;
+  const isWritable = calendar?.writable ?? true;
+  const isDone = block?.status === 'completed';
+
+  function openEditor(): void {
+    onClose();
+    navigation.navigate('EventEditor', { eventId: event?.id });
+  }
+
+  function openSubject(): void {
+    onClose();
+    if (block?.taskId) navigation.navigate('TaskEditor', { taskId: block.taskId });
+    else if (block?.goalId) navigation.navigate('GoalEditor', { goalId: block.goalId });
+  }
+
+  function toggleDone({ id }: Block): void {
+    const setStatus = (status: BlockStatus): boolean =>
+      submitEdit({ type: 'updateBlock', id, fields: { status } });
+    if (isDone) {
+      setStatus('approved');
+    } else if (setStatus('completed')) {
+      onClose();
+      showNotice({
+        text: TEXT.markedDone,
+        actionLabel: TEXT.undo,
+        onAction: () => setStatus('approved'),
+      });
+    }
+  }
+
+  const footer = item && (block || isWritable) && (
+    <View style={styles.footer}>
+      {isWritable && (
+        <Button
+          variant="danger"
+          icon="trash-can-outline"
+          label={TEXT.delete}
+          onPress={() => void confirmDeletion(getItemDeletion(item), onClose)}
+          style={styles.halfButton}
+        />
+      )}
+      {isWritable && event && (
+        <Button
+          variant={block ? 'secondary' : 'primary'}
+          icon="pencil-outline"
+          label={TEXT.edit}
+          onPress={openEditor}
+          style={styles.halfButton}
+        />
+      )}
+      {block && (
+        <Button
+          variant={isDone ? 'secondary' : 'primary'}
+          icon={isDone ? 'undo' : 'check'}
+          label={isDone ? TEXT.markNotDone : TEXT.markDone}
+          onPress={() => toggleDone(block)}
+          style={styles.fullButton}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <Sheet
+      visible={item !== undefined}
+      onClose={onClose}
+      title={block ? TEXT.blockTitle : TEXT.eventTitle}
+      footer={footer}
+    >
+      {item && <EventDetails item={item} calendar={calendar} onOpenSubject={openSubject} />}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  halfButton: { flexGrow: 1, flexBasis: '40%' },
+  fullButton: { width: '100%' },
+});

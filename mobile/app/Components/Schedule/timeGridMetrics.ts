@@ -1,0 +1,23 @@
+import type { GridRange } from './timeGridLayout';
+
+export const HOUR_HEIGHT = 64;
+
+/** The width of the hour labels to the left of the columns. */
+export const GUTTER_WIDTH = 60;
+
+/** The shortest tile that holds one line of text. */
+export const MIN_TILE_MIN = 20;
+
+export type GridFrame = { top: number; height: number };
+
+export function toPoints(gridMin: number): number {
+  return (gridMin / 60) * HOUR_HEIGHT;
+}
+
+export function toFrame({ startMin, endMin }: GridRange): GridFrame {
+  return { top: toPoints(startMin), height: toPoints(endMin - startMin) };
+}
+
+export function toPercent(fraction: number): `${number}%` {
+  return `${fraction * 100}%`;
+}

@@ -1,0 +1,34 @@
+import { AppText } from '@Components/AppText';
+import type { OverlayContext } from '@Components/Schedule/DayColumn';
+import { toPoints } from '@Components/Schedule/timeGridMetrics';
+import { CALENDAR_TEXT } from '@Constants/Text/calendar';
+import { COMPACT_FONT_SCALE } from '@Constants/Theme';
+import { formatDuration, getDurationMin, type Interval } from '@daylark/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useStyles } from '../styles';
+
+type FreeTimeOverlayProps = Pick<OverlayContext, 'getFrame'> & { intervals: readonly Interval[] };
+
+const MIN_LABELLED_HEIGHT = toPoints(30);
+
+/** Labels the free intervals between a day's items. */
+export function FreeTimeOverlay({ intervals, getFrame }: FreeTimeOverlayProps): ReactNode {
+  const styles = useStyles();
+  return intervals
+    .filter((interval) => getFrame(interval).height >= MIN_LABELLED_HEIGHT)
+    .map((interval) => (
+      <View key={interval.start} style={[styles.freeInterval, getFrame(interval)]}>
+        <View style={styles.freeLine} />
+        <AppText
+          variant="caption"
+          color="success"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.freeLabel}
+        >
+          {CALENDAR_TEXT.freeTime(formatDuration(getDurationMin(interval)))}
+        </AppText>
+      </View>
+    ));
+}
