@@ -1,0 +1,58 @@
+import { AppText } from '@Components/AppText';
+import { Chip } from '@Components/Chip';
+import { ChipRow } from '@Components/ChipRow';
+import { SCHEDULING_TEXT as TEXT } from '@Constants/Text/scheduling';
+import { SPACING } from '@Constants/Theme';
+import { formatTime, type LocalDate, type TaskSlot, type TimeFormatOptions } from '@daylark/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatSlot, formatSlotDate } from './formatSlot';
+
+type TaskSlotPickerProps = {
+  slots: readonly TaskSlot[];
+  selectedSlot: TaskSlot;
+  today: LocalDate;
+  timeFormat: TimeFormatOptions;
+  onSelect: (slot: TaskSlot) => void;
+};
+
+export function TaskSlotPicker(props: TaskSlotPickerProps): ReactElement {
+  const { slots, selectedSlot, today, timeFormat, onSelect } = props;
+  const getDateText = (slot: TaskSlot): string => formatSlotDate(slot, today, timeFormat.timeZone);
+
+  function renderChip(slot: TaskSlot): ReactElement {
+    const slotText = formatSlot(slot, today, timeFormat);
+    return (
+      <Chip
+        key={slot.start}
+        label={formatTime(slot.start, timeFormat)}
+        aria-label={slot.isAfterDue ? TEXT.afterDueLabel(slotText) : slotText}
+        icon={slot.isAfterDue ? 'alert-outline' : undefined}
+        selected={slot === selectedSlot}
+        onPress={() => onSelect(slot)}
+      />
+    );
+  }
+
+  return (
+    <View role="radiogroup" aria-label={TEXT.otherTimes}>
+      <AppText variant="label" color="textMuted">
+        {TEXT.otherTimes}
+      </AppText>
+      {[...new Set(slots.map(getDateText))].map((dateText) => (
+        <View key={dateText} style={styles.day}>
+          <AppText variant="bodyStrong" style={styles.date}>
+            {dateText}
+          </AppText>
+          <ChipRow>{slots.filter((slot) => getDateText(slot) === dateText).map(renderChip)}</ChipRow>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  date: { flexGrow: 1 },
+});

@@ -1,0 +1,41 @@
+function formatSessionCount(count: number): string {
+  return count === 1 ? '1 session' : `${count} sessions`;
+}
+
+export const SCHEDULING_TEXT = {
+  findTime: 'Find time',
+  scheduleIt: 'Schedule it',
+  consent: 'Nothing is saved until you confirm.',
+  remaining: (title: string, duration: string): string => `${duration} to go for “${title}”`,
+  thisWeek: 'This week',
+  nextWeek: 'Next week',
+  addSessions: (count: number): string =>
+    count === 0 ? 'Pick a session' : `Add ${formatSessionCount(count)}`,
+  sessionsAdded: (count: number): string => `${formatSessionCount(count)} added to your calendar`,
+  noFreeTime: 'No free time that fits',
+  shorterSessionsFit: 'Shorter sessions still fit this week:',
+  shorterSession: (duration: string): string => `${duration} sessions`,
+  usingShorterSessions: (duration: string): string => `Showing ${duration} sessions, just this once.`,
+  restoreSession: (duration: string): string => `Back to ${duration}`,
+  nextWeekFits: 'This week is full, but next week has room.',
+  nothingFits: 'Try other times of day, shorter sessions or a later deadline.',
+  shortfall: (duration: string): string => `${duration} of this week’s target still has no time.`,
+  targetMet: {
+    title: 'This week is covered',
+    text: 'Your sessions already reach the weekly target. Raise it to add more.',
+  },
+  pastDeadline: {
+    title: 'The deadline has passed',
+    text: 'Move or clear the deadline to find more time for this goal.',
+  },
+  ok: 'OK',
+  earliestSlot: 'Your earliest free time',
+  otherTimes: 'Pick a time',
+  assumedEstimate: (duration: string): string => `No estimate yet, so this takes ${duration}`,
+  afterDue: 'This time is after the task is due.',
+  afterDueLabel: (slot: string): string => `${slot}, after it’s due`,
+  confirmSlot: 'Add to calendar',
+  scheduled: (slot: string): string => `Scheduled: ${slot}`,
+  noTaskSlot: (duration: string, dayCount: number): string =>
+    `Your working hours have no ${duration} gap in the next ${dayCount} days. Try a shorter estimate.`,
+} as const;

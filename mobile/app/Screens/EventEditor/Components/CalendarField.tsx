@@ -1,0 +1,31 @@
+import { SelectField } from '@Components/Fields/SelectField';
+import { EVENT_EDITOR_TEXT as TEXT } from '@Constants/Text/editors';
+import { filterRecords } from '@daylark/core';
+import { useRecordTable } from '@Hooks/useRecordTable';
+import type { ReactElement } from 'react';
+
+type CalendarFieldProps = {
+  value: string;
+  /** True for a provider's event, which cannot move to another calendar. */
+  isFixed: boolean;
+  error?: string;
+  onChange: (calendarId: string) => void;
+};
+
+export function CalendarField({ isFixed, ...fieldProps }: CalendarFieldProps): ReactElement {
+  const options = filterRecords(
+    useRecordTable('calendar'),
+    ({ id, writable }) => id === fieldProps.value || (writable && !isFixed),
+  )
+    .sort((first, second) => first.name.localeCompare(second.name))
+    .map(({ id, name, color }) => ({ value: id, label: name, color }));
+
+  return (
+    <SelectField
+      label={TEXT.calendar}
+      hint={isFixed ? TEXT.fixedCalendar : undefined}
+      options={options}
+      {...fieldProps}
+    />
+  );
+}

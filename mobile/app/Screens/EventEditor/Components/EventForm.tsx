@@ -1,0 +1,46 @@
+import { EditorFrame } from '@Components/Editor/EditorFrame';
+import { TextField } from '@Components/Fields/TextField';
+import { getItemDeletion } from '@Components/Schedule/getItemDeletion';
+import { useScheduleItem } from '@Components/Schedule/useScheduleItem';
+import { SwitchRow } from '@Components/SwitchRow';
+import { EVENT_EDITOR_TEXT as TEXT } from '@Constants/Text/editors';
+import type { CalendarEvent } from '@daylark/core';
+import type { ReactElement } from 'react';
+
+import { useEventForm } from '../hooks/useEventForm';
+import { CalendarField } from './CalendarField';
+import { ConflictBanner } from './ConflictBanner';
+import { EventTimeFields } from './EventTimeFields';
+
+type EventFormProps = { event: CalendarEvent | undefined; initialFields?: Partial<CalendarEvent> };
+
+export function EventForm({ event, initialFields }: EventFormProps): ReactElement {
+  const form = useEventForm(event, initialFields);
+  const { values, getFieldProps } = form;
+  const block = useScheduleItem(event?.id)?.block ?? null;
+
+  return (
+    <EditorFrame form={form} text={TEXT} deletion={event && getItemDeletion({ ...event, block })}>
+      <EventTimeFields form={form} />
+      {values.busy && <ConflictBanner eventId={form.id} times={values} />}
+      <TextField
+        label={TEXT.location}
+        placeholder={TEXT.locationPlaceholder}
+        returnKeyType="done"
+        {...getFieldProps('location')}
+        value={values.location ?? ''}
+      />
+      <CalendarField isFixed={event?.source === 'provider'} {...getFieldProps('calendarId')} />
+      {/* An approved block is always busy. */}
+      {!block && (
+        <SwitchRow
+          icon="minus-circle-outline"
+          title={TEXT.busy}
+          subtitle={values.busy ? TEXT.busyOn : TEXT.busyOff}
+          value={values.busy}
+          onChange={(busy) => form.setFields({ busy })}
+        />
+      )}
+    </EditorFrame>
+  );
+}

@@ -1,0 +1,51 @@
+import {
+  addDays,
+  type CalendarEvent,
+  countDaysBetween,
+  HOUR_MS,
+  isDateOnly,
+  type LocalDate,
+  MINUTE_MS,
+  toEpoch,
+  toInstant,
+  toLocalDate,
+  toWallTime,
+} from '@daylark/core';
+
+export type EventTimes = Pick<CalendarEvent, 'start' | 'end' | 'allDay'>;
+
+const START_STEP_MS = 30 * MINUTE_MS;
+
+/** Defaults to the next half hour, and to a length of one hour or one day. */
+export function completeTimes(times: Partial<EventTimes>, now: number): EventTimes {
+  const start = times.start ?? toInstant(Math.ceil(now / START_STEP_MS) * START_STEP_MS);
+  const allDay = isDateOnly(start);
+  const end = times.end ?? (allDay ? addDays(start, 1) : toInstant(Date.parse(start) + HOUR_MS));
+  return { start, end, allDay };
+}
+
+/** Keeps the event's length. */
+export function moveStart(times: EventTimes, start: EventTimes['start']): EventTimes {
+  const { allDay } = times;
+  if (allDay) return { allDay, start, end: addDays(start, countDaysBetween(times.start, times.end)) };
+  const durationMs = Date.parse(times.end) - Date.parse(times.start);
+  // An end before the start stays, so that an earlier start can correct it.
+  return { allDay, start, end: durationMs > 0 ? toInstant(Date.parse(start) + durationMs) : times.end };
+}
+
+/** Covers every date that the timed event `times` touches. */
+export function toAllDayTimes(times: EventTimes, timeZone: string): EventTimes {
+  const start = Date.parse(times.start);
+  const lastDate = toLocalDate(Math.max(start, Date.parse(times.end) - 1), timeZone);
+  return { allDay: true, start: toLocalDate(start, timeZone), end: addDays(lastDate, 1) };
+}
+
+/** Gives the all-day event `times` the wall-clock times of the timed event `template`. */
+export function toTimedTimes(times: EventTimes, template: EventTimes, timeZone: string): EventTimes {
+  const startTime = toWallTime(Date.parse(template.start), timeZone);
+  const endTime = toWallTime(Date.parse(template.end), timeZone);
+  const endDate: LocalDate = endTime === '00:00' ? times.end : addDays(times.end, -1);
+  const start = toEpoch(times.start, startTime, timeZone);
+  const end = toEpoch(endDate, endTime, timeZone);
+  return { allDay: false, start: toInstant(start), end: toInstant(end > start ? end : start + HOUR_MS) };
+}
