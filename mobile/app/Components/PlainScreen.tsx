@@ -2,8 +2,10 @@ import { SPACING } from '@Constants/Theme';
 import { useBottomInset } from '@Hooks/useBottomInset';
 import { createThemedStyles } from '@Utils/createThemedStyles';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { KeyboardSafeView } from './KeyboardSafeView';
 
 /** A scrolling screen with no header. Unlike `Screen`, it also works outside the navigator. */
 export function PlainScreen({ children }: PropsWithChildren): ReactElement {
@@ -12,7 +14,7 @@ export function PlainScreen({ children }: PropsWithChildren): ReactElement {
   const paddingBottom = useBottomInset();
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop }]}>
+    <KeyboardSafeView style={[styles.screen, { paddingTop }]}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
@@ -20,7 +22,7 @@ export function PlainScreen({ children }: PropsWithChildren): ReactElement {
       >
         {children}
       </ScrollView>
-    </KeyboardAvoidingView>
+    </KeyboardSafeView>
   );
 }
 

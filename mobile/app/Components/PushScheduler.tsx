@@ -23,10 +23,13 @@ export function PushScheduler(): null {
   const records = useRecords();
 
   useEffect(() => {
+    async function replaceMessages(): Promise<void> {
+      await push.schedule(phase === 'ready' ? createPlanMessages(client, clock.now()) : []);
+    }
+
     function scheduleMessages(): void {
-      const messages = phase === 'ready' ? createPlanMessages(client, clock.now()) : [];
       // The system refuses without permission. Granting it changes AppState, which reschedules.
-      push.schedule(messages).catch(() => undefined);
+      replaceMessages().catch((error) => console.warn('Scheduling notifications failed.', error));
     }
 
     if (phase === 'signedOut') scheduleMessages();

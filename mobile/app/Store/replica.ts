@@ -7,6 +7,7 @@ import {
 } from '@daylark/core';
 
 import { createQueuedEdit, type EditQueue, listPendingEdits, type QueuedEdit } from './editQueue';
+import { createRecordDraft } from './recordDraft';
 
 /** One user's data on this device. `records` and `pendingIds` derive from the other two fields. */
 export type Replica = {
@@ -18,14 +19,14 @@ export type Replica = {
 };
 
 export function createReplica(serverRecords: RecordSet, editQueue: EditQueue): Replica {
-  let records = serverRecords;
+  const draft = createRecordDraft(serverRecords);
   const pendingIds = new Set<string>();
   for (const queuedEdit of listPendingEdits(editQueue)) {
-    const changes = replayEdit(records, queuedEdit);
-    records = applyChanges(records, changes);
+    const changes = replayEdit(draft.getView(), queuedEdit);
+    draft.applyChanges(changes);
     listEditedIds(queuedEdit.edit, changes).forEach((id) => pendingIds.add(id));
   }
-  return { serverRecords, editQueue, records, pendingIds };
+  return { serverRecords, editQueue, records: draft.toRecordSet(), pendingIds };
 }
 
 /** Applies one more edit without replaying the queue. Throws a `DomainError` if a rule refuses. */

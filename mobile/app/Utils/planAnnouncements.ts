@@ -7,12 +7,15 @@ import {
   listDates,
   type LocalDate,
   type RecordSet,
+  type Task,
   toEpoch,
   toLocalDate,
 } from '@daylark/core';
 
 /** How many days the notifications continue after the app was last open. */
 const SCHEDULED_DAY_COUNT = 8;
+
+const TASK_SAMPLE_SIZE = 20;
 
 /** `deliverAt` is epoch milliseconds. */
 export type PlanAnnouncement = { date: LocalDate; deliverAt: number };
@@ -53,9 +56,7 @@ function getDeliveryTime(records: RecordSet, date: LocalDate, now: number): numb
 
   // The app may be closed at planTime, so it predicts the server's draft with the same function.
   const draftTime = toEpoch(date, planTime, timeZone);
-  if (draftTime > now) {
-    return draftPlanForDate(records, { now: draftTime, date }).blocks.length > 0 ? draftTime : null;
-  }
+  if (draftTime > now) return willDraftBlocks(records, date, draftTime) ? draftTime : null;
 
   if (!plan?.announcedAt) return null;
   const remainingBlocks = filterRecords(
@@ -64,4 +65,16 @@ function getDeliveryTime(records: RecordSet, date: LocalDate, now: number): numb
       planId === plan.id && status === 'proposed' && Date.parse(end) > now,
   );
   return remainingBlocks.length > 0 ? now : null;
+}
+
+/** If a sample of the tasks gives a block, all of them do, so the full draft is rarely needed. */
+function willDraftBlocks(records: RecordSet, date: LocalDate, now: number): boolean {
+  const sampledTasks = new Map<string, Task>();
+  for (const task of records.task.values()) {
+    if (sampledTasks.size === TASK_SAMPLE_SIZE) break;
+    if (task.status === 'todo' && task.estimateMin !== null) sampledTasks.set(task.id, task);
+  }
+  return [{ ...records, task: sampledTasks }, records].some(
+    (candidate) => draftPlanForDate(candidate, { now, date }).blocks.length > 0,
+  );
 }
