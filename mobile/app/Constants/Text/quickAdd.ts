@@ -1,0 +1,17 @@
+export const QUICK_ADD_TEXT = {
+  title: 'Quick add',
+  titleLabel: 'What needs doing?',
+  titlePlaceholder: 'Book the dentist',
+  due: 'Due',
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  noDate: 'No date',
+  estimate: 'Takes',
+  addTask: 'Add task',
+  added: (boardName: string): string => `Task added to ${boardName}`,
+  open: 'Open',
+  editorsLabel: 'Or add it with all the details',
+  newEvent: 'New event',
+  newTask: 'New task',
+  newGoal: 'New goal',
+} as const;

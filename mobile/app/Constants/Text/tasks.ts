@@ -1,0 +1,10 @@
+export const TASKS_TEXT = {
+  due: (when: string): string => `Due ${when}`,
+  dayAtTime: (day: string, time: string): string => `${day} at ${time}`,
+  overdueSince: (when: string): string => `Overdue since ${when}`,
+  wasDue: (when: string): string => `Was due ${when}`,
+  scheduled: 'Scheduled',
+  markDone: (title: string): string => `Mark ${title} done`,
+  done: 'Task done',
+  undo: 'Undo',
+} as const;
