@@ -1,0 +1,44 @@
+import { EmptyState } from '@Components/EmptyState';
+import { PLAN_TEXT } from '@Constants/Text/plan';
+import { addDays } from '@daylark/core';
+import { useNow } from '@Hooks/useNow';
+import { useNavigation } from '@react-navigation/native';
+import type { RootNavigation } from '@Types/navigation';
+import type { ReactElement } from 'react';
+
+import type { PlanReview } from '../hooks/usePlanReview';
+
+const TEXT = PLAN_TEXT.empty;
+
+type EmptyPlanProps = { review: PlanReview; onQuickAdd: () => void };
+
+/** A plan that was drafted and holds no block. */
+export function EmptyPlan({ review, onQuickAdd }: EmptyPlanProps): ReactElement {
+  const navigation = useNavigation<RootNavigation>();
+  const now = useNow();
+  const { period } = review.freeTime;
+  const hasUnplannedEntries = review.unplannedEntries.length > 0;
+
+  if (now >= period.end) {
+    return (
+      <EmptyState
+        compact={hasUnplannedEntries}
+        pose="sleeping"
+        title={TEXT.dayOverTitle}
+        text={TEXT.dayOverText}
+        actionLabel={TEXT.planTomorrow}
+        onAction={() => navigation.navigate('PlanReview', { date: addDays(period.date, 1) })}
+      />
+    );
+  }
+  if (hasUnplannedEntries)
+    return <EmptyState compact title={TEXT.noBlocksTitle} text={TEXT.noBlocksText} />;
+  return (
+    <EmptyState
+      title={TEXT.noItemsTitle}
+      text={TEXT.noItemsText}
+      actionLabel={TEXT.addItem}
+      onAction={onQuickAdd}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import { Button } from '@Components/Button';
+import { Card } from '@Components/Card';
+import { Screen } from '@Components/Screen';
+import { SuccessView } from '@Components/SuccessView';
+import { PLAN_TEXT } from '@Constants/Text/plan';
+import {
+  type Block,
+  type DailyPlan,
+  formatTimeRange,
+  getDefaultCalendar,
+  toInterval,
+} from '@daylark/core';
+import { useRecords } from '@Hooks/useRecords';
+import { useSyncState } from '@Hooks/useSyncState';
+import { useTheme } from '@Hooks/useTheme';
+import { useUser } from '@Hooks/useUser';
+import { useNavigation } from '@react-navigation/native';
+import type { RootNavigation } from '@Types/navigation';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { getBlockAppearance } from '../getBlockAppearance';
+import { styles } from '../styles';
+import { TimelineRow } from './TimelineRow';
+
+const TEXT = PLAN_TEXT.success;
+
+type PlanSuccessProps = { title: string; plan: DailyPlan; blocks: Block[] };
+
+export function PlanSuccess({ title, plan, blocks }: PlanSuccessProps): ReactElement {
+  const navigation = useNavigation<RootNavigation>();
+  const records = useRecords();
+  const user = useUser();
+  const { getAccent } = useTheme();
+  const isQueued = useSyncState(plan.id) === 'pending';
+  const text = isQueued
+    ? TEXT.queued(blocks.length)
+    : TEXT.saved(blocks.length, getDefaultCalendar(records).name);
+
+  return (
+    <Screen
+      title={title}
+      footer={
+        <View style={styles.actions}>
+          <Button
+            variant="secondary"
+            label={TEXT.viewCalendar}
+            onPress={() =>
+              navigation.popTo('Tabs', { screen: 'Calendar', params: { date: plan.date } })
+            }
+            style={styles.secondaryAction}
+          />
+          <Button
+            label={TEXT.done}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
+            style={styles.primaryAction}
+          />
+        </View>
+      }
+    >
+      <SuccessView title={TEXT.title} text={text}>
+        <Card style={styles.approvedBlocks}>
+          {blocks.map((block) => {
+            const { color, ...appearance } = getBlockAppearance(records, block);
+            const time = formatTimeRange(toInterval(block), user);
+            return (
+              <TimelineRow
+                key={block.id}
+                {...appearance}
+                time={time}
+                accentColor={getAccent(color)}
+              />
+            );
+          })}
+        </Card>
+      </SuccessView>
+    </Screen>
+  );
+}

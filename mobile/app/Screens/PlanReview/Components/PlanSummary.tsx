@@ -1,0 +1,62 @@
+import { AppText } from '@Components/AppText';
+import { FreeBusyBar } from '@Components/FreeBusyBar';
+import { Lark } from '@Components/Lark';
+import { PLAN_TEXT } from '@Constants/Text/plan';
+import { SPACING } from '@Constants/Theme';
+import { formatDuration, toInterval } from '@daylark/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { PlanReview } from '../hooks/usePlanReview';
+import { sumBlockMinutes } from '../hooks/useStoredPlan';
+
+const TEXT = PLAN_TEXT.summary;
+
+export function PlanSummary({ review }: { review: PlanReview }): ReactElement {
+  const { plan, proposedBlocks, acceptedBlocks, meetingCount, freeTime, isApproving } = review;
+  const blocks = [...acceptedBlocks, ...proposedBlocks];
+  const isApproved = plan?.status === 'approved' && !isApproving;
+  const [title, text] =
+    blocks.length > 0
+      ? [TEXT.title(blocks.length, meetingCount), isApproved ? TEXT.approved : TEXT.draft]
+      : [TEXT.noSelectionTitle, TEXT.noSelectionText];
+
+  return (
+    <View style={styles.summary}>
+      <View style={styles.headline}>
+        <Lark pose={isApproved ? 'celebrating' : 'default'} size={62} />
+        <View style={styles.text}>
+          <AppText variant="bodyStrong">{title}</AppText>
+          <AppText variant="label" color="textMuted">
+            {text}
+          </AppText>
+        </View>
+      </View>
+      <FreeBusyBar
+        range={freeTime.period}
+        freeIntervals={freeTime.freeIntervals}
+        highlightedIntervals={blocks.map(toInterval)}
+      />
+      <View style={styles.legend}>
+        <AppText variant="caption" color="primaryText">
+          {TEXT.planned(formatDuration(sumBlockMinutes(blocks)))}
+        </AppText>
+        <AppText variant="caption" color="success">
+          {TEXT.free(formatDuration(freeTime.freeMin))}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: 6 },
+  headline: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginBottom: SPACING.xs,
+  },
+  text: { flex: 1, gap: SPACING.xxs },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+});

@@ -1,0 +1,40 @@
+import { EventDetailsSheet } from '@Components/Schedule/EventDetailsSheet';
+import { formatItemTime } from '@Components/Schedule/formatScheduleItem';
+import { useUser } from '@Hooks/useUser';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import type { PlanReview } from '../hooks/usePlanReview';
+import { styles } from '../styles';
+import { BlockCard } from './BlockCard';
+import { TimelineRow } from './TimelineRow';
+
+export function PlanTimeline({ review }: { review: PlanReview }): ReactElement {
+  const user = useUser();
+  const [openEventId, setOpenEventId] = useState<string | null>(null);
+
+  return (
+    <>
+      <View role="list" style={styles.section}>
+        {review.timeline.map((entry) => (
+          <View key={entry.id} role="listitem">
+            {'block' in entry ? (
+              <BlockCard
+                block={entry.block}
+                onToggle={review.setBlockIncluded}
+                onOpen={setOpenEventId}
+              />
+            ) : (
+              <TimelineRow
+                icon="calendar-blank-outline"
+                time={formatItemTime(entry.item, user)}
+                title={entry.item.title}
+              />
+            )}
+          </View>
+        ))}
+      </View>
+      <EventDetailsSheet eventId={openEventId} onClose={() => setOpenEventId(null)} />
+    </>
+  );
+}

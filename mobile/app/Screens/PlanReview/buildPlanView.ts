@@ -1,0 +1,102 @@
+import {
+  type Block,
+  computeFreeTime,
+  type FreeTime,
+  getBusyIntervals,
+  getPlanRange,
+  getUser,
+  getWorkHours,
+  type Goal,
+  type Interval,
+  intervalsOverlap,
+  listScheduleItems,
+  listUnplannedItems,
+  type LocalDate,
+  type RecordSet,
+  type ScheduleItem,
+  type Task,
+  toInterval,
+  type UnplannedCause,
+} from '@daylark/core';
+
+import type { StoredPlan } from './hooks/useStoredPlan';
+
+export type TimelineEntry = { id: string; start: number } & (
+  { block: Block } | { item: ScheduleItem }
+);
+
+export type PlanSubject = { type: 'task'; record: Task } | { type: 'goal'; record: Goal };
+
+export type UnplannedEntry = PlanSubject & { cause: UnplannedCause | 'dismissed' };
+
+export type PlanView = {
+  /** The plan's blocks and the busy items around them, in time order. Empty without a block. */
+  timeline: TimelineEntry[];
+  meetingCount: number;
+  /** What remains free once the proposed blocks are approved. */
+  freeTime: FreeTime;
+  unplannedEntries: UnplannedEntry[];
+};
+
+/** The task or goal with the given id, if it still needs time. */
+function findOpenSubject(
+  records: RecordSet,
+  { taskId, goalId }: Partial<Pick<Block, 'taskId' | 'goalId'>>,
+): PlanSubject | undefined {
+  const task = taskId ? records.task.get(taskId) : undefined;
+  if (task) return task.status === 'todo' ? { type: 'task', record: task } : undefined;
+  const goal = goalId ? records.goal.get(goalId) : undefined;
+  return goal?.status === 'active' ? { type: 'goal', record: goal } : undefined;
+}
+
+export function buildPlanView(
+  records: RecordSet,
+  { plan, proposedBlocks, acceptedBlocks, dismissedBlocks }: StoredPlan,
+  { date, now }: { date: LocalDate; now: number },
+): PlanView {
+  const user = getUser(records);
+  const day = { date, timeZone: user.timeZone, workHours: getWorkHours(user) };
+  const busyIntervals = [
+    ...getBusyIntervals(records, getPlanRange(day)),
+    ...proposedBlocks.map(toInterval),
+  ];
+  const freeTime = computeFreeTime({ ...day, now, busyIntervals });
+
+  // A dismissed block keeps its toggle only while its time is free; afterwards it is unplanned.
+  const omittedBlocks = dismissedBlocks.filter(
+    (block) => plan?.status === 'draft' && findOpenSubject(records, block),
+  );
+  const isRestorable = (block: Block): boolean =>
+    !busyIntervals.some((interval) => intervalsOverlap(interval, toInterval(block)));
+  const blocks = [...acceptedBlocks, ...proposedBlocks, ...omittedBlocks.filter(isRestorable)];
+  const blockEntries = blocks.map((block) => ({ id: block.id, ...toInterval(block), block }));
+
+  const range: Interval = {
+    start: Math.min(
+      Math.max(now, freeTime.period.start),
+      ...blockEntries.map(({ start }) => start),
+    ),
+    end: Math.max(freeTime.period.end, ...blockEntries.map(({ end }) => end)),
+  };
+  const busyItems = (blocks.length > 0 ? listScheduleItems(records, range) : []).filter(
+    ({ busy, block }) => busy && block?.planId !== plan?.id,
+  );
+  const itemEntries = busyItems.map((item) => ({ id: item.id, start: item.start, item }));
+
+  const unplannedItems = [
+    ...listUnplannedItems(records, { now, date }),
+    ...omittedBlocks
+      .filter((block) => !isRestorable(block))
+      .map((block) => ({ ...block, cause: 'dismissed' as const })),
+  ];
+
+  return {
+    timeline: [...itemEntries, ...blockEntries].sort((first, second) => first.start - second.start),
+    meetingCount: busyItems.filter(({ block }) => block === null).length,
+    freeTime,
+    unplannedEntries: unplannedItems.flatMap((item) => {
+      const subject = findOpenSubject(records, item);
+      return subject ? [{ ...subject, cause: item.cause }] : [];
+    }),
+  };
+}

@@ -1,0 +1,63 @@
+import { type Block, isPlanStale } from '@daylark/core';
+import { useFailedEdits } from '@Hooks/useFailedEdits';
+import { useRecords } from '@Hooks/useRecords';
+import { useServices } from '@Hooks/useServices';
+import { useSubmitEdit } from '@Hooks/useSubmitEdit';
+import { useSync } from '@Hooks/useSync';
+import { useEffectEvent, useLayoutEffect, useState } from 'react';
+
+import type { StoredPlan } from './useStoredPlan';
+
+export type PlanApproval = {
+  approvePlan: () => void;
+  /** True until the server has answered or proved unreachable. */
+  isApproving: boolean;
+  /** The blocks that this screen approved; null before approval and after a refusal. */
+  approvedBlocks: Block[] | null;
+};
+
+/** `onStale` runs when this device or the server refuses an approval as out of date. */
+export function usePlanApproval(
+  { plan, proposedBlocks }: StoredPlan,
+  onStale: () => void,
+): PlanApproval {
+  const { clock } = useServices();
+  const records = useRecords();
+  const submitEdit = useSubmitEdit();
+  const { pullChanges, isSyncing } = useSync();
+  const { failedEdits, discardEdit } = useFailedEdits();
+  const [submittedBlocks, setSubmittedBlocks] = useState<Block[] | null>(null);
+
+  // Retrying a stale approval cannot succeed, so a fresh draft replaces the failed edit.
+  const staleEditKey = failedEdits.find(
+    ({ edit, error }) => edit.id === plan?.id && error.code === 'plan_stale',
+  )?.key;
+  const replaceStaleEdit = useEffectEvent((key: string) => {
+    discardEdit(key);
+    setSubmittedBlocks(null);
+    onStale();
+  });
+  useLayoutEffect(() => {
+    if (staleEditKey) replaceStaleEdit(staleEditKey);
+  }, [staleEditKey]);
+
+  function approvePlan(): void {
+    if (!plan) return;
+    const { id, revision } = plan;
+    if (
+      isPlanStale(records, { planId: id, now: clock.now() }) ||
+      !submitEdit({ type: 'approvePlan', id, fields: { revision } })
+    ) {
+      onStale();
+      return;
+    }
+    setSubmittedBlocks(proposedBlocks);
+    void pullChanges();
+  }
+
+  return {
+    approvePlan,
+    isApproving: isSyncing,
+    approvedBlocks: !isSyncing && plan?.status === 'approved' ? submittedBlocks : null,
+  };
+}
