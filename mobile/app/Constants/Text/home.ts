@@ -1,0 +1,64 @@
+import { formatCount } from '@Utils/formatCount';
+
+export const HOME_TEXT = {
+  title: 'Daylark',
+  settings: 'Settings',
+  darkTheme: 'Dark theme',
+  today: 'Today',
+  quickAdd: 'Quick add',
+  undo: 'Undo',
+  freeTime: {
+    ringLabel: (freeMin: number, totalMin: number): string =>
+      `${formatCount(freeMin, 'free minute')} left today, out of ${totalMin}`,
+    ringCaption: (total: string): string => `free of ${total}`,
+    longestStretch: 'Longest free stretch',
+    restOfToday: 'The rest of today',
+    fullyBooked: 'Fully booked',
+    dayOver: 'That’s it for today',
+    freeTomorrow: (duration: string): string => `${duration} free tomorrow`,
+    bookedTomorrow: 'Tomorrow is full',
+    sendOpenTimes: 'Send open times',
+  },
+  plan: {
+    today: { draft: 'Today’s plan', start: 'Plan my day' },
+    tomorrow: { draft: 'Tomorrow’s plan', start: 'Plan tomorrow' },
+    draftSummary: (blockCount: number, duration: string): string =>
+      `${formatCount(blockCount, 'block')} · ${duration} · ready to review`,
+    approvedSummary: (doneCount: number, blockCount: number): string =>
+      `Approved · ${doneCount} of ${formatCount(blockCount, 'block')} done`,
+    invitation: 'Fit tasks and goals around meetings',
+  },
+  agenda: {
+    now: 'Now',
+    upNext: 'Up next',
+    startsIn: (duration: string): string => `in ${duration}`,
+    remaining: (duration: string): string => `${duration} left`,
+    markDone: 'Mark done',
+    markedDone: 'Marked done',
+    emptyTitle: 'Nothing coming up',
+    emptyText: 'Your calendar is clear through tomorrow.',
+    addEvent: 'Add an event',
+  },
+  session: {
+    question: 'Did this session happen?',
+    confirm: 'Mark done',
+    skip: 'Skipped it',
+    skipped: 'Session skipped',
+  },
+  tasks: {
+    title: 'Still open',
+    count: (taskCount: number): string => formatCount(taskCount, 'task'),
+    emptyTitle: 'Nothing due today',
+    emptyText: 'Add a task and Lark will find time for it.',
+    add: 'Add a task',
+  },
+  timeZone: {
+    title: (deviceZone: string): string => `Your phone is on ${deviceZone} time`,
+    text: (deviceTime: string, userZone: string, userTime: string): string =>
+      `It’s ${deviceTime} here. Daylark plans in ${userZone} time, where it’s ${userTime}.`,
+    accept: 'Switch',
+    acceptLabel: (zone: string): string => `Switch to ${zone} time`,
+    decline: 'Not now',
+    switched: (zone: string): string => `Now planning in ${zone} time`,
+  },
+} as const;

@@ -1,0 +1,72 @@
+import { IconButton } from '@Components/IconButton';
+import { ItemCard } from '@Components/ItemCard';
+import { EventDetailsSheet } from '@Components/Schedule/EventDetailsSheet';
+import { SectionHeader } from '@Components/SectionHeader';
+import { HOME_TEXT } from '@Constants/Text/home';
+import { formatDuration, formatRelativeDate, MINUTE_MS, toLocalDate } from '@daylark/core';
+import { useNow } from '@Hooks/useNow';
+import { useUser } from '@Hooks/useUser';
+import { useNavigation } from '@react-navigation/native';
+import type { RootNavigation } from '@Types/navigation';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { useAgenda } from '../hooks/useAgenda';
+import { styles } from '../styles';
+import { AgendaItemCard } from './AgendaItemCard';
+import { CurrentItemCard } from './CurrentItemCard';
+
+const TEXT = HOME_TEXT.agenda;
+
+function formatCountdown(start: number, now: number, timeZone: string): string {
+  const date = toLocalDate(start, timeZone);
+  const today = toLocalDate(now, timeZone);
+  return date === today
+    ? TEXT.startsIn(formatDuration(Math.ceil((start - now) / MINUTE_MS)))
+    : formatRelativeDate(date, today);
+}
+
+export function Agenda(): ReactElement {
+  const navigation = useNavigation<RootNavigation>();
+  const now = useNow();
+  const { timeZone } = useUser();
+  const { currentItem, nextItem } = useAgenda();
+  const [openEventId, setOpenEventId] = useState<string | null>(null);
+
+  return (
+    <>
+      {currentItem && (
+        <View role="region" aria-label={TEXT.now} style={styles.section}>
+          <SectionHeader title={TEXT.now} />
+          <CurrentItemCard item={currentItem} onOpen={setOpenEventId} />
+        </View>
+      )}
+      <View role="region" aria-label={TEXT.upNext} style={styles.section}>
+        <SectionHeader title={TEXT.upNext} />
+        {nextItem ? (
+          <AgendaItemCard
+            item={nextItem}
+            countdown={formatCountdown(nextItem.start, now, timeZone)}
+            dashed={nextItem.block !== null}
+            onOpen={setOpenEventId}
+          />
+        ) : (
+          <ItemCard
+            color="accentBlue"
+            icon="calendar-check"
+            title={TEXT.emptyTitle}
+            caption={TEXT.emptyText}
+            right={
+              <IconButton
+                icon="plus"
+                label={TEXT.addEvent}
+                onPress={() => navigation.navigate('EventEditor')}
+              />
+            }
+          />
+        )}
+      </View>
+      <EventDetailsSheet eventId={openEventId} onClose={() => setOpenEventId(null)} />
+    </>
+  );
+}

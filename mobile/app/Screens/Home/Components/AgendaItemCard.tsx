@@ -1,0 +1,61 @@
+import { AppText } from '@Components/AppText';
+import { Icon } from '@Components/Icon';
+import { ItemCard } from '@Components/ItemCard';
+import { formatItemTime } from '@Components/Schedule/formatScheduleItem';
+import { SyncMarker } from '@Components/Sync/SyncMarker';
+import { AREA_ICON_NAMES } from '@Constants/areaIcons';
+import { SPACING } from '@Constants/Theme';
+import { getBlockSubject, type ScheduleItem } from '@daylark/core';
+import { useRecords } from '@Hooks/useRecords';
+import { useUser } from '@Hooks/useUser';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+type AgendaItemCardProps = {
+  item: ScheduleItem;
+  countdown: string | null;
+  dashed?: boolean;
+  onOpen: (eventId: string) => void;
+};
+
+export function AgendaItemCard({
+  item,
+  countdown,
+  dashed,
+  onOpen,
+}: AgendaItemCardProps): ReactElement {
+  const records = useRecords();
+  const user = useUser();
+  const area = item.block && getBlockSubject(records, item.block).area;
+
+  return (
+    <ItemCard
+      color={item.color}
+      icon={area ? AREA_ICON_NAMES[area.icon] : 'calendar-blank'}
+      title={item.title}
+      subtitle={formatItemTime(item, user)}
+      caption={item.event?.location ?? undefined}
+      dashed={dashed}
+      onPress={() => onOpen(item.id)}
+      right={
+        <View style={styles.status}>
+          {countdown ? (
+            <View style={styles.countdown}>
+              <Icon name="timer-outline" size={16} color="textMuted" />
+              <AppText variant="label" color="textMuted" style={styles.countdownText}>
+                {countdown}
+              </AppText>
+            </View>
+          ) : null}
+          <SyncMarker recordId={item.id} />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { alignItems: 'flex-end', gap: SPACING.xs },
+  countdown: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  countdownText: { flexShrink: 1 },
+});

@@ -1,0 +1,102 @@
+import { AppText } from '@Components/AppText';
+import { Card } from '@Components/Card';
+import { FreeBusyBar } from '@Components/FreeBusyBar';
+import { Icon } from '@Components/Icon';
+import { Touchable } from '@Components/Touchable';
+import { HOME_TEXT } from '@Constants/Text/home';
+import { COMPACT_FONT_SCALE, FONTS, SIZES, SPACING } from '@Constants/Theme';
+import {
+  formatDuration,
+  formatTime,
+  formatTimeRange,
+  type FreeTime,
+  getDurationMin,
+  type TimeFormatOptions,
+} from '@daylark/core';
+import { useUser } from '@Hooks/useUser';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { FreeTimeRing } from './FreeTimeRing';
+
+const TEXT = HOME_TEXT.freeTime;
+const MAX_RING_SIZE = 134;
+const RING_WIDTH_RATIO = 0.36;
+
+type FreeTimeCardProps = {
+  today: FreeTime;
+  /** Set after working hours, when it replaces today's details beside the ring. */
+  tomorrow: FreeTime | null;
+  onShare: () => void;
+};
+
+type Headline = { label: string; value: string };
+
+function getTodayHeadline(freeTime: FreeTime, options: TimeFormatOptions): Headline {
+  if (freeTime.freeMin === 0) return { label: TEXT.restOfToday, value: TEXT.fullyBooked };
+  const longestInterval = freeTime.freeIntervals.reduce((longest, interval) =>
+    getDurationMin(interval) > getDurationMin(longest) ? interval : longest,
+  );
+  return { label: TEXT.longestStretch, value: formatTimeRange(longestInterval, options) };
+}
+
+function getTomorrowHeadline({ freeMin }: FreeTime): Headline {
+  const value = freeMin > 0 ? TEXT.freeTomorrow(formatDuration(freeMin)) : TEXT.bookedTomorrow;
+  return { label: TEXT.dayOver, value };
+}
+
+export function FreeTimeCard({ today, tomorrow, onShare }: FreeTimeCardProps): ReactElement {
+  const user = useUser();
+  const { width } = useWindowDimensions();
+  const ringSize = Math.min(MAX_RING_SIZE, Math.round(width * RING_WIDTH_RATIO));
+  const { label, value } = tomorrow ? getTomorrowHeadline(tomorrow) : getTodayHeadline(today, user);
+  const { period, freeIntervals } = tomorrow ?? today;
+
+  return (
+    <Card style={styles.card}>
+      <FreeTimeRing freeMin={today.freeMin} totalMin={today.totalMin} size={ringSize} />
+      <View style={styles.details}>
+        <AppText variant="caption" color="textMuted">
+          {label}
+        </AppText>
+        <AppText variant="bodyStrong" style={styles.value}>
+          {value}
+        </AppText>
+        <FreeBusyBar range={period} freeIntervals={freeIntervals} />
+        <View style={styles.axis}>
+          {(['start', 'end'] as const).map((edge) => (
+            <AppText
+              key={edge}
+              variant="caption"
+              color="textMuted"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
+              {formatTime(period[edge], user)}
+            </AppText>
+          ))}
+        </View>
+        <Touchable onPress={() => onShare()} style={styles.shareButton}>
+          <Icon name="send-outline" size={17} color="primaryText" />
+          <AppText variant="label" color="primaryText" style={styles.shareLabel}>
+            {TEXT.sendOpenTimes}
+          </AppText>
+        </Touchable>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: 14 },
+  details: { flex: 1, paddingTop: SPACING.xs },
+  value: { marginTop: SPACING.xxs, marginBottom: 10 },
+  axis: { flexDirection: 'row', justifyContent: 'space-between', marginTop: SPACING.xs },
+  shareButton: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    marginBottom: -SPACING.sm,
+  },
+  shareLabel: { flexShrink: 1, fontFamily: FONTS.semiBold },
+});

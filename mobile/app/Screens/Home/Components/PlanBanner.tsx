@@ -1,0 +1,59 @@
+import { AppText } from '@Components/AppText';
+import { Card } from '@Components/Card';
+import { Icon } from '@Components/Icon';
+import { Lark } from '@Components/Lark';
+import { HOME_TEXT } from '@Constants/Text/home';
+import { SPACING } from '@Constants/Theme';
+import { formatDuration, type LocalDate } from '@daylark/core';
+import { useNavigation } from '@react-navigation/native';
+import type { StoredPlan } from '@Screens/PlanReview/hooks/useStoredPlan';
+import type { RootNavigation } from '@Types/navigation';
+import { createThemedStyles } from '@Utils/createThemedStyles';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+const TEXT = HOME_TEXT.plan;
+
+type PlanBannerProps = { day: 'today' | 'tomorrow'; date: LocalDate; storedPlan: StoredPlan };
+
+function formatSummary({ proposedBlocks, proposedMin, acceptedBlocks }: StoredPlan): string {
+  if (proposedBlocks.length > 0) {
+    return TEXT.draftSummary(proposedBlocks.length, formatDuration(proposedMin));
+  }
+  if (acceptedBlocks.length === 0) return TEXT.invitation;
+  const doneCount = acceptedBlocks.filter(({ status }) => status === 'completed').length;
+  return TEXT.approvedSummary(doneCount, acceptedBlocks.length);
+}
+
+export function PlanBanner({ day, date, storedPlan }: PlanBannerProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation<RootNavigation>();
+  const isPending = storedPlan.proposedBlocks.length > 0;
+  const isApproved = !isPending && storedPlan.acceptedBlocks.length > 0;
+  const titleColor = isApproved ? 'text' : 'onPrimary';
+  const detailColor = isApproved ? 'textMuted' : 'onPrimary';
+
+  return (
+    <Card
+      onPress={() => navigation.navigate('PlanReview', { date })}
+      style={[styles.card, !isApproved && styles.primaryCard]}
+    >
+      <Lark pose={isApproved ? 'celebrating' : 'default'} size={46} />
+      <View style={styles.text}>
+        <AppText variant="bodyStrong" color={titleColor}>
+          {isPending ? TEXT[day].draft : TEXT[day].start}
+        </AppText>
+        <AppText variant="caption" color={detailColor}>
+          {formatSummary(storedPlan)}
+        </AppText>
+      </View>
+      <Icon name="chevron-right" size={24} color={detailColor} />
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingRight: SPACING.sm },
+  primaryCard: { backgroundColor: colors.primary },
+  text: { flex: 1, gap: 1 },
+}));

@@ -1,0 +1,102 @@
+import { EmptyState } from '@Components/EmptyState';
+import { IconButton } from '@Components/IconButton';
+import { QuickAddSheet } from '@Components/QuickAddSheet';
+import { Screen } from '@Components/Screen';
+import { SectionHeader } from '@Components/SectionHeader';
+import { SyncBanner } from '@Components/Sync/SyncBanner';
+import { TaskRow } from '@Components/Tasks/TaskRow';
+import { HOME_TEXT } from '@Constants/Text/home';
+import type { Task } from '@daylark/core';
+import { useBottomInset } from '@Hooks/useBottomInset';
+import { useSync } from '@Hooks/useSync';
+import { useTheme } from '@Hooks/useTheme';
+import { useNavigation } from '@react-navigation/native';
+import type { RootNavigation } from '@Types/navigation';
+import { type ReactElement, useState } from 'react';
+import { FlatList, RefreshControl, View } from 'react-native';
+
+import { Agenda } from './Components/Agenda';
+import { DateHeader } from './Components/DateHeader';
+import { DayOverview } from './Components/DayOverview';
+import { SessionPrompt } from './Components/SessionPrompt';
+import { ThemeSwitch } from './Components/ThemeSwitch';
+import { TimeZonePrompt } from './Components/TimeZonePrompt';
+import { useOpenTasks } from './hooks/useOpenTasks';
+import { styles } from './styles';
+
+function renderTask({ item }: { item: Task }): ReactElement {
+  return <TaskRow task={item} />;
+}
+
+function TaskSeparator(): ReactElement {
+  return <View style={styles.separator} />;
+}
+
+export function HomeScreen(): ReactElement {
+  const navigation = useNavigation<RootNavigation>();
+  const { colors } = useTheme();
+  const bottomInset = useBottomInset(true);
+  const { pullChanges, isSyncing } = useSync();
+  const tasks = useOpenTasks();
+  const [isQuickAddVisible, setIsQuickAddVisible] = useState(false);
+  const openQuickAdd = (): void => setIsQuickAddVisible(true);
+
+  return (
+    <Screen
+      isTab
+      scroll={false}
+      title={HOME_TEXT.title}
+      left={
+        <IconButton
+          icon="cog-outline"
+          label={HOME_TEXT.settings}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+      right={<ThemeSwitch />}
+    >
+      <FlatList
+        data={tasks}
+        renderItem={renderTask}
+        initialNumToRender={6}
+        windowSize={5}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
+        refreshControl={
+          <RefreshControl
+            refreshing={isSyncing}
+            onRefresh={() => void pullChanges()}
+            tintColor={colors.textMuted}
+            colors={[colors.primary]}
+          />
+        }
+        ItemSeparatorComponent={TaskSeparator}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <SyncBanner />
+            <DateHeader onQuickAdd={openQuickAdd} />
+            <TimeZonePrompt />
+            <DayOverview />
+            <Agenda />
+            <SessionPrompt />
+            <SectionHeader
+              title={HOME_TEXT.tasks.title}
+              right={tasks.length > 0 ? HOME_TEXT.tasks.count(tasks.length) : null}
+            />
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            compact
+            pose="sleeping"
+            title={HOME_TEXT.tasks.emptyTitle}
+            text={HOME_TEXT.tasks.emptyText}
+            actionLabel={HOME_TEXT.tasks.add}
+            onAction={openQuickAdd}
+          />
+        }
+      />
+      <QuickAddSheet visible={isQuickAddVisible} onClose={() => setIsQuickAddVisible(false)} />
+    </Screen>
+  );
+}
