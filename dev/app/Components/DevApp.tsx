@@ -1,0 +1,23 @@
+import { App } from '@daylark/mobile/App';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { DevProps } from '../devEnvironment';
+import { useObservable } from '../state/observable';
+import { DevProviders } from './DevProviders';
+import { PushNotification } from './PushNotification';
+
+/** The app, under the overlays that stand in for the system's user interface. */
+export const DevApp = memo(function DevApp({ environment }: DevProps): ReactElement {
+  const restartCount = useObservable(environment.restartCount);
+  return (
+    <View style={styles.container}>
+      <App key={restartCount} services={environment.services} />
+      <DevProviders environment={environment}>
+        <PushNotification environment={environment} />
+      </DevProviders>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ container: { flex: 1, overflow: 'hidden' } });

@@ -1,0 +1,18 @@
+import type { Session, TokenStore } from '@Types/services';
+
+import { STORAGE_KEYS } from '../state/storageKeys';
+
+export const browserTokenStore: TokenStore = {
+  loadSession() {
+    const json = localStorage.getItem(STORAGE_KEYS.session);
+    return Promise.resolve(json === null ? null : (JSON.parse(json) as Session));
+  },
+  saveSession(session) {
+    localStorage.setItem(STORAGE_KEYS.session, JSON.stringify(session));
+    return Promise.resolve();
+  },
+  clearSession() {
+    localStorage.removeItem(STORAGE_KEYS.session);
+    return Promise.resolve();
+  },
+};

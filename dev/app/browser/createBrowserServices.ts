@@ -1,0 +1,23 @@
+import type { PlatformServices } from '../devEnvironment';
+import { loadBrowserCacheStorage } from './browserCacheStorage';
+import { browserConnectivity } from './browserConnectivity';
+import { browserDevice } from './browserDevice';
+import { browserStorage } from './browserStorage';
+import { browserTokenStore } from './browserTokenStore';
+
+/** The API listens on the port before the page's, so one build works on any pair of ports. */
+function getApiUrl(): string {
+  const { protocol, hostname, port } = window.location;
+  return `${protocol}//${hostname}:${Number(port) - 1}`;
+}
+
+export async function createBrowserServices(): Promise<PlatformServices> {
+  return {
+    apiUrl: getApiUrl(),
+    storage: browserStorage,
+    cacheStorage: await loadBrowserCacheStorage(),
+    tokenStore: browserTokenStore,
+    connectivity: browserConnectivity,
+    device: browserDevice,
+  };
+}

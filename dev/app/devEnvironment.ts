@@ -1,0 +1,55 @@
+import type { Services } from '@Types/services';
+import axios, { type AxiosInstance } from 'axios';
+
+import { createDevClock, type DevClock } from './fakes/devClock';
+import { createFakeIdentity } from './fakes/fakeIdentity';
+import { createFakePush, type FakePush } from './fakes/fakePush';
+import { createSwitchedConnectivity } from './fakes/switchedConnectivity';
+import { createObservable, type Observable } from './state/observable';
+import {
+  createStoredObservable,
+  type ObservableStorage,
+  observeStorage,
+} from './state/observableStorage';
+import { observeTokenStore } from './state/observeTokenStore';
+import { STORAGE_KEYS } from './state/storageKeys';
+
+/** The services that are real on a phone and have stand-ins in a browser. The rest are faked. */
+export type PlatformServices = Omit<Services, 'clock' | 'identity' | 'push'>;
+
+/** The services that the app receives, and the controls that the dev panel has over them. */
+export type DevEnvironment = {
+  services: Services & { clock: DevClock; push: FakePush; storage: ObservableStorage };
+  /** A client for the `/dev` routes. It has no session and ignores `isOffline`. */
+  api: AxiosInstance;
+  isOffline: Observable<boolean>;
+  isSignedOut: Observable<boolean>;
+  /** The app is remounted whenever this changes. */
+  restartCount: Observable<number>;
+};
+
+export type DevProps = { environment: DevEnvironment };
+
+export function createDevEnvironment(platformServices: PlatformServices): DevEnvironment {
+  const api = axios.create({ baseURL: platformServices.apiUrl });
+  const storage = observeStorage(platformServices.storage);
+  const clock = createDevClock(api, storage);
+  const isOffline = createStoredObservable<boolean>(storage, STORAGE_KEYS.isOffline, false);
+  const isSignedOut = createObservable(false);
+
+  return {
+    api,
+    isOffline,
+    isSignedOut,
+    restartCount: createStoredObservable<number>(storage, STORAGE_KEYS.restartCount, 0),
+    services: {
+      ...platformServices,
+      storage,
+      clock,
+      connectivity: createSwitchedConnectivity(platformServices.connectivity, isOffline, clock),
+      tokenStore: observeTokenStore(platformServices.tokenStore, isSignedOut),
+      identity: createFakeIdentity(api),
+      push: createFakePush(clock, storage),
+    },
+  };
+}

@@ -1,0 +1,8 @@
+/** Keys of JSON values in the app's storage. Browser tests write them to localStorage. */
+export const STORAGE_KEYS = {
+  session: 'dev:session',
+  frozenTime: 'dev:frozenTime',
+  isOffline: 'dev:isOffline',
+  pushPermission: 'dev:pushPermission',
+  restartCount: 'dev:restartCount',
+} as const;
