@@ -230,8 +230,13 @@ CREATE INDEX "goals_user_id_version_id_index" ON "goals" USING btree ("user_id",
 CREATE INDEX "goals_board_id_index" ON "goals" USING btree ("board_id");--> statement-breakpoint
 CREATE INDEX "tasks_user_id_version_id_index" ON "tasks" USING btree ("user_id","version","id");--> statement-breakpoint
 CREATE INDEX "tasks_board_id_index" ON "tasks" USING btree ("board_id");--> statement-breakpoint
+CREATE INDEX "tasks_goal_id_index" ON "tasks" USING btree ("goal_id");--> statement-breakpoint
 CREATE INDEX "blocks_user_id_version_id_index" ON "blocks" USING btree ("user_id","version","id");--> statement-breakpoint
 CREATE INDEX "blocks_user_id_end_index" ON "blocks" USING btree ("user_id","end");--> statement-breakpoint
+CREATE INDEX "blocks_task_id_index" ON "blocks" USING btree ("task_id");--> statement-breakpoint
+CREATE INDEX "blocks_goal_id_index" ON "blocks" USING btree ("goal_id");--> statement-breakpoint
+CREATE INDEX "blocks_event_id_index" ON "blocks" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "blocks_plan_id_index" ON "blocks" USING btree ("plan_id");--> statement-breakpoint
 CREATE INDEX "blocks_approved_end_index" ON "blocks" USING btree ("end") WHERE status = 'approved';--> statement-breakpoint
 CREATE INDEX "daily_plans_user_id_version_id_index" ON "daily_plans" USING btree ("user_id","version","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "daily_plans_user_id_date_index" ON "daily_plans" USING btree ("user_id","date");--> statement-breakpoint

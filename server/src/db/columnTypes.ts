@@ -1,4 +1,4 @@
-import type { Instant, LocalDate } from '@daylark/core';
+import type { Instant } from '@daylark/core';
 import { sql } from 'drizzle-orm';
 import { customType } from 'drizzle-orm/pg-core';
 
@@ -11,6 +11,6 @@ export const instant = customType<{ data: Instant; driverData: string }>({
 });
 
 /** An instant or a zoneless date. Byte order is time order, hence the "C" collation. */
-export const instantOrDate = customType<{ data: Instant | LocalDate }>({
+export const instantOrDate = customType<{ data: string }>({
   dataType: () => 'text COLLATE "C"',
 });

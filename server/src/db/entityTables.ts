@@ -9,28 +9,24 @@ import { users } from '../features/users/tables.ts';
 
 type SyncedTable = PgTable & { id: PgColumn; version: PgColumn; userId?: PgColumn };
 
-type EntityTable<Row> = {
-  table: SyncedTable & { $inferSelect: Row };
+type EntityTable<Field extends PropertyKey> = {
+  table: SyncedTable;
   ownerColumn: PgColumn;
   /** The columns that clients receive, by field name. */
-  recordColumns: Record<string, PgColumn>;
+  recordColumns: Record<Field, PgColumn>;
 };
 
 function defineEntityTable<Table extends SyncedTable, Omitted extends keyof Table['$inferSelect']>(
   table: Table,
   serverOnlyFields: Omitted[],
-): EntityTable<Omit<Table['$inferSelect'], Omitted>> {
-  const omittedFields = new Set<PropertyKey>(serverOnlyFields);
-  const columnEntries = Object.entries<PgColumn>(getTableColumns<PgTable>(table));
-  return {
-    table,
-    ownerColumn: table.userId ?? table.id,
-    recordColumns: Object.fromEntries(columnEntries.filter(([field]) => !omittedFields.has(field))),
-  };
+): EntityTable<Exclude<keyof Table['$inferSelect'], Omitted>> {
+  const recordColumns: Record<PropertyKey, PgColumn> = { ...getTableColumns<PgTable>(table) };
+  for (const field of serverOnlyFields) delete recordColumns[field];
+  return { table, ownerColumn: table.userId ?? table.id, recordColumns };
 }
 
 /** Fails to compile when a table lacks a field of its entity's record type. */
-export const ENTITY_TABLES: { [Entity in EntityName]: EntityTable<EntityMap[Entity]> } = {
+export const ENTITY_TABLES: { [Entity in EntityName]: EntityTable<keyof EntityMap[Entity]> } = {
   user: defineEntityTable(users, ['version', 'changeVersion', 'checkpointId']),
   calendarAccount: defineEntityTable(calendarAccounts, ['version']),
   calendar: defineEntityTable(calendars, ['version', 'userId']),
@@ -43,6 +39,6 @@ export const ENTITY_TABLES: { [Entity in EntityName]: EntityTable<EntityMap[Enti
   block: defineEntityTable(blocks, ['version']),
 };
 
-export function getEntityTable(entity: EntityName): EntityTable<object> {
+export function getEntityTable(entity: EntityName): EntityTable<'id'> {
   return ENTITY_TABLES[entity];
 }

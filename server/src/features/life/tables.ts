@@ -67,5 +67,5 @@ export const tasks = pgTable(
     createdAt: instant().notNull(),
     completedAt: instant(),
   },
-  (table) => [createSyncIndex(table), index().on(table.boardId)],
+  (table) => [createSyncIndex(table), index().on(table.boardId), index().on(table.goalId)],
 );

@@ -39,6 +39,10 @@ export const blocks = pgTable(
   (table) => [
     createSyncIndex(table),
     index().on(table.userId, table.end),
+    index().on(table.taskId),
+    index().on(table.goalId),
+    index().on(table.eventId),
+    index().on(table.planId),
     index('blocks_approved_end_index')
       .on(table.end)
       .where(sql`status = 'approved'`),
