@@ -1,8 +1,17 @@
-import { emailSchema, isTimeZone, parseInput, TIERS, toInstant } from '@daylark/core';
+import {
+  createEnumSchema,
+  createObjectSchema,
+  createStringSchema,
+  emailSchema,
+  instantSchema,
+  parseInput,
+  TIERS,
+  timeZoneSchema,
+  toInstant,
+} from '@daylark/core';
 import { IDENTITY_PROVIDER_NAMES } from '@daylark/server/src/adapters/identity.ts';
 import type { Dependencies } from '@daylark/server/src/dependencies.ts';
 import { type Response, Router } from 'express';
-import { object, string } from 'yup';
 
 import { createDevSession } from './createDevSession.ts';
 import type { DevClock } from './devClock.ts';
@@ -14,32 +23,18 @@ export const KEY_SET_PATH = '/dev/identity-keys';
 
 export type StandIns = { clock: DevClock; inbox: Inbox; identityIssuer: FakeIdentityIssuer };
 
-const sessionSchema = object({
+const sessionSchema = createObjectSchema({
   email: emailSchema,
-  timeZone: string().test(
-    'zone',
-    'must be an IANA time zone',
-    (name) => name === undefined || isTimeZone(name),
-  ),
-  tier: string().oneOf(TIERS),
+  timeZone: timeZoneSchema,
+  tier: createEnumSchema(TIERS),
 });
 
-const clockSchema = object({
-  now: string()
-    .strict()
-    .defined()
-    .nullable()
-    .test(
-      'instant',
-      'must be an ISO 8601 instant or null',
-      (now) => now === null || !isNaN(Date.parse(now)),
-    ),
-});
+const clockSchema = createObjectSchema({ now: instantSchema.defined().nullable() });
 
-const identityTokenSchema = object({
-  provider: string().oneOf(IDENTITY_PROVIDER_NAMES).required(),
+const identityTokenSchema = createObjectSchema({
+  provider: createEnumSchema(IDENTITY_PROVIDER_NAMES).required(),
   email: emailSchema,
-  nonce: string().required(),
+  nonce: createStringSchema().required(),
 });
 
 export function createDevRouter(

@@ -3,3 +3,4 @@ import { fileURLToPath } from 'node:url';
 // The bundle gives every module the URL of dist/main.js, so paths relative to import.meta.url
 // agree between source and bundle only in a file directly under src/.
 export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
+export const ASSETS_DIRECTORY = fileURLToPath(new URL('../assets', import.meta.url));

@@ -1,7 +1,6 @@
-import { DomainError } from '@daylark/core';
+import { DomainError, INPUT_LIMITS } from '@daylark/core';
 import express, { type RequestHandler } from 'express';
 
-const MAX_BODY_BYTES = 1024 * 1024;
 const MAX_DEPTH = 16;
 
 /** PostgreSQL stores neither a NUL character nor an unpaired surrogate. */
@@ -19,17 +18,14 @@ function validateValue(value: unknown, path: string[]): void {
   if (typeof value !== 'object' || value === null) return;
   if (path.length >= MAX_DEPTH) throw createInputError(path, `exceeds ${MAX_DEPTH} nested levels`);
   for (const [key, child] of Object.entries(value)) {
-    const childPath = [...path, Array.isArray(value) ? `[${key}]` : `.${key}`];
-    // yup looks fields up on a plain object, and throws a TypeError for a key such as `constructor`.
-    if (key in Object.prototype) throw createInputError(childPath, 'is a reserved name');
-    validateValue(child, childPath);
+    validateValue(child, [...path, Array.isArray(value) ? `[${key}]` : `.${key}`]);
   }
 }
 
 const validateBody: RequestHandler = (request, _response, next) => {
   // Treating an unparsed body as empty would report success for an update that changed nothing.
   const hasContent = Number(request.headers['content-length']) > 0;
-  if (request.body === undefined && hasContent && !request.is(['multipart', 'urlencoded'])) {
+  if (request.body === undefined && hasContent && !request.is('multipart')) {
     throw createInputError([], 'must be sent as application/json');
   }
   request.body ??= {};
@@ -40,6 +36,6 @@ const validateBody: RequestHandler = (request, _response, next) => {
 
 /** Afterwards `request.body` is an object, empty if none was sent, whose strings are storable. */
 export const parseJsonBody: RequestHandler[] = [
-  express.json({ limit: MAX_BODY_BYTES }),
+  express.json({ limit: INPUT_LIMITS.jsonBodyBytes }),
   validateBody,
 ];

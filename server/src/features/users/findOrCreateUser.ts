@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   AREA_COLORS,
+  DEFAULT_BOARD_NAME,
   type RecordChange,
   toInstant,
   toUpsert,
@@ -49,7 +50,7 @@ function createDefaultRecords(userId: string): RecordChange[] {
       icon: 'personal',
       order: 0,
     }),
-    toUpsert('board', { id: randomUUID(), areaId, name: 'Inbox', order: 0 }),
+    toUpsert('board', { id: randomUUID(), areaId, name: DEFAULT_BOARD_NAME, order: 0 }),
   ];
 }
 

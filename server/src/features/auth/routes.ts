@@ -1,0 +1,86 @@
+import {
+  createEnumSchema,
+  createObjectSchema,
+  createTextSchema,
+  emailSchema,
+  parseInput,
+} from '@daylark/core';
+import { Router } from 'express';
+
+import { IDENTITY_PROVIDER_NAMES } from '../../adapters/identity.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { getSession } from '../../http/authentication.ts';
+import { createRateLimiter } from '../../http/rateLimiter.ts';
+import { issueNonce, signInWithIdentityToken } from './identitySignIn.ts';
+import { redeemMagicLink, requestMagicLink } from './magicLinks.ts';
+import { deleteSession, refreshSession } from './sessions.ts';
+import { serveSignInPage } from './signInPage.ts';
+
+const MAX_CREDENTIAL_LENGTH = 8192;
+
+// One IP address can be a whole campus, so its limits are the wider ones.
+const LINKS_PER_EMAIL = { name: 'magic-link-email', maxRequests: 5, windowMin: 15 };
+const LINKS_PER_IP = { name: 'magic-link-ip', maxRequests: 60, windowMin: 15 };
+const SIGN_INS_PER_IP = { name: 'sign-in-ip', maxRequests: 200, windowMin: 15 };
+const REFRESHES_PER_USER = { name: 'refresh-user', maxRequests: 60, windowMin: 15 };
+
+const credentialSchema = createTextSchema(MAX_CREDENTIAL_LENGTH).required('This can’t be empty.');
+const magicLinkSchema = createObjectSchema({ email: emailSchema });
+const codeSchema = createObjectSchema({ code: credentialSchema });
+const identitySchema = createObjectSchema({
+  provider: createEnumSchema(IDENTITY_PROVIDER_NAMES).required(),
+  identityToken: credentialSchema,
+  nonce: credentialSchema,
+});
+
+export function createSignInRouter(dependencies: Dependencies): Router {
+  const limitLinksByEmail = createRateLimiter(dependencies, LINKS_PER_EMAIL);
+  const limitLinksByIp = createRateLimiter(dependencies, LINKS_PER_IP);
+  const limitSignInsByIp = createRateLimiter(dependencies, SIGN_INS_PER_IP);
+  const router = Router();
+
+  router.post('/v1/auth/magic-links', async (request, response) => {
+    const { email } = parseInput(magicLinkSchema, request.body);
+    await limitLinksByIp(request.ip);
+    await limitLinksByEmail(email);
+    await requestMagicLink(dependencies, email);
+    response.status(202).json({});
+  });
+
+  router.get('/sign-in', serveSignInPage(dependencies));
+
+  router.post('/v1/auth/nonces', async (request, response) => {
+    await limitSignInsByIp(request.ip);
+    response.status(201).json({ nonce: await issueNonce(dependencies) });
+  });
+
+  router.post('/v1/auth/sessions', async (request, response) => {
+    await limitSignInsByIp(request.ip);
+    const grant =
+      'provider' in request.body
+        ? await signInWithIdentityToken(dependencies, parseInput(identitySchema, request.body))
+        : await redeemMagicLink(dependencies, parseInput(codeSchema, request.body).code);
+    response.status(201).json(grant);
+  });
+
+  return router;
+}
+
+export function createSessionRouter(dependencies: Dependencies): Router {
+  const { clock, database } = dependencies;
+  const limitRefreshesByUser = createRateLimiter(dependencies, REFRESHES_PER_USER);
+  const router = Router();
+
+  router.post('/v1/auth/sessions/refresh', async (request, response) => {
+    const session = getSession(request);
+    await limitRefreshesByUser(session.userId);
+    response.json(await refreshSession(database, session, clock.now()));
+  });
+
+  router.delete('/v1/auth/sessions/current', async (request, response) => {
+    await deleteSession(database, getSession(request));
+    response.status(204).end();
+  });
+
+  return router;
+}
