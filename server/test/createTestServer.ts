@@ -19,6 +19,10 @@ type TestServerOptions = Pick<DevServerOptions, 'settings' | 'overrides'> & {
 export type TestServer = Awaited<ReturnType<typeof createTestServer>>;
 export type TestUser = Awaited<ReturnType<TestServer['createUser']>>;
 
+export function createTestDatabaseUrl() {
+  return getDatabaseUrl(`daylark_test_${randomUUID().replaceAll('-', '')}`);
+}
+
 /**
  * Starts the API, the worker and an SMTP inbox on free ports, with a new database on the server at
  * DATABASE_URL. The clock is frozen, and periodic jobs run only through `runPeriodicJobs`.
@@ -28,7 +32,7 @@ export async function createTestServer({
   settings,
   overrides,
 }: TestServerOptions = {}) {
-  const databaseUrl = getDatabaseUrl(`daylark_test_${randomUUID().replaceAll('-', '')}`);
+  const databaseUrl = createTestDatabaseUrl();
   const server = await startDevServer({
     port: 0,
     databaseUrl,
