@@ -22,7 +22,9 @@ export function formatItemTime(
   }
   if (item.allDay) return `${formatDate(firstDate)} – ${formatDate(lastDate)}`;
   return [item.start, item.end]
-    .map((time) => `${formatDate(toLocalDate(time, options.timeZone))} ${formatTime(time, options)}`)
+    .map(
+      (time) => `${formatDate(toLocalDate(time, options.timeZone))} ${formatTime(time, options)}`,
+    )
     .join(' – ');
 }
 

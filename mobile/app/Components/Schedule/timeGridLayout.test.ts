@@ -1,4 +1,10 @@
-import { fromGridMin, getGridDay, layoutAllDayBars, layoutTiles, toGridMin } from './timeGridLayout';
+import {
+  fromGridMin,
+  getGridDay,
+  layoutAllDayBars,
+  layoutTiles,
+  toGridMin,
+} from './timeGridLayout';
 
 const NEW_YORK = 'America/New_York';
 const UTC_DAY = getGridDay('2027-05-11', 'UTC');

@@ -23,7 +23,12 @@ export type GridDay = Interval & { date: LocalDate; clockChange: ClockChange | n
 export type GridTile<Item> = GridRange & { item: Item; left: number; width: number };
 
 /** `endIndex` is exclusive. */
-export type AllDayBar<Item> = { item: Item; startIndex: number; endIndex: number; rowIndex: number };
+export type AllDayBar<Item> = {
+  item: Item;
+  startIndex: number;
+  endIndex: number;
+  rowIndex: number;
+};
 
 function findClockChange(day: Interval, timeZone: string): ClockChange | null {
   const shiftMin = DAY_MIN - getDurationMin(day);

@@ -1,9 +1,4 @@
-import {
-  getEventInterval,
-  getUser,
-  listScheduleItems,
-  type ScheduleItem,
-} from '@daylark/core';
+import { getEventInterval, getUser, listScheduleItems, type ScheduleItem } from '@daylark/core';
 import { useRecords } from '@Hooks/useRecords';
 import { useMemo } from 'react';
 

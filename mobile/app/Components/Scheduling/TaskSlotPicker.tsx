@@ -45,7 +45,9 @@ export function TaskSlotPicker(props: TaskSlotPickerProps): ReactElement {
           <AppText variant="bodyStrong" style={styles.date}>
             {dateText}
           </AppText>
-          <ChipRow>{slots.filter((slot) => getDateText(slot) === dateText).map(renderChip)}</ChipRow>
+          <ChipRow>
+            {slots.filter((slot) => getDateText(slot) === dateText).map(renderChip)}
+          </ChipRow>
         </View>
       ))}
     </View>

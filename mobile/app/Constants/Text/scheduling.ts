@@ -15,7 +15,8 @@ export const SCHEDULING_TEXT = {
   noFreeTime: 'No free time that fits',
   shorterSessionsFit: 'Shorter sessions still fit this week:',
   shorterSession: (duration: string): string => `${duration} sessions`,
-  usingShorterSessions: (duration: string): string => `Showing ${duration} sessions, just this once.`,
+  usingShorterSessions: (duration: string): string =>
+    `Showing ${duration} sessions, just this once.`,
   restoreSession: (duration: string): string => `Back to ${duration}`,
   nextWeekFits: 'This week is full, but next week has room.',
   nothingFits: 'Try other times of day, shorter sessions or a later deadline.',

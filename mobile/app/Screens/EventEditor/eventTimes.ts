@@ -27,10 +27,15 @@ export function completeTimes(times: Partial<EventTimes>, now: number): EventTim
 /** Keeps the event's length. */
 export function moveStart(times: EventTimes, start: EventTimes['start']): EventTimes {
   const { allDay } = times;
-  if (allDay) return { allDay, start, end: addDays(start, countDaysBetween(times.start, times.end)) };
+  if (allDay)
+    return { allDay, start, end: addDays(start, countDaysBetween(times.start, times.end)) };
   const durationMs = Date.parse(times.end) - Date.parse(times.start);
   // An end before the start stays, so that an earlier start can correct it.
-  return { allDay, start, end: durationMs > 0 ? toInstant(Date.parse(start) + durationMs) : times.end };
+  return {
+    allDay,
+    start,
+    end: durationMs > 0 ? toInstant(Date.parse(start) + durationMs) : times.end,
+  };
 }
 
 /** Covers every date that the timed event `times` touches. */
@@ -41,11 +46,19 @@ export function toAllDayTimes(times: EventTimes, timeZone: string): EventTimes {
 }
 
 /** Gives the all-day event `times` the wall-clock times of the timed event `template`. */
-export function toTimedTimes(times: EventTimes, template: EventTimes, timeZone: string): EventTimes {
+export function toTimedTimes(
+  times: EventTimes,
+  template: EventTimes,
+  timeZone: string,
+): EventTimes {
   const startTime = toWallTime(Date.parse(template.start), timeZone);
   const endTime = toWallTime(Date.parse(template.end), timeZone);
   const endDate: LocalDate = endTime === '00:00' ? times.end : addDays(times.end, -1);
   const start = toEpoch(times.start, startTime, timeZone);
   const end = toEpoch(endDate, endTime, timeZone);
-  return { allDay: false, start: toInstant(start), end: toInstant(end > start ? end : start + HOUR_MS) };
+  return {
+    allDay: false,
+    start: toInstant(start),
+    end: toInstant(end > start ? end : start + HOUR_MS),
+  };
 }

@@ -39,7 +39,11 @@ export function LifeScreen(): ReactElement {
       <SectionHeader
         title={TEXT.goals}
         right={
-          <IconButton icon="plus" label={TEXT.addGoal} onPress={() => navigation.navigate('GoalEditor')} />
+          <IconButton
+            icon="plus"
+            label={TEXT.addGoal}
+            onPress={() => navigation.navigate('GoalEditor')}
+          />
         }
       />
       {goals.map((goal) => (
@@ -50,11 +54,17 @@ export function LifeScreen(): ReactElement {
           onFindTime={() => setFindTimeGoalId(goal.id)}
         />
       ))}
-      {goals.length === 0 && <EmptyState compact title={TEXT.noGoalsTitle} text={TEXT.noGoalsText} />}
+      {goals.length === 0 && (
+        <EmptyState compact title={TEXT.noGoalsTitle} text={TEXT.noGoalsText} />
+      )}
       <SectionHeader
         title={TEXT.tasks}
         right={
-          <IconButton icon="plus" label={TEXT.addTask} onPress={() => navigation.navigate('TaskEditor')} />
+          <IconButton
+            icon="plus"
+            label={TEXT.addTask}
+            onPress={() => navigation.navigate('TaskEditor')}
+          />
         }
       />
     </View>

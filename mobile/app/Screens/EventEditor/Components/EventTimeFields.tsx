@@ -48,7 +48,12 @@ export function EventTimeFields({ form }: { form: EditorForm<EventValues> }): Re
 
   return (
     <>
-      <SwitchRow icon="weather-sunny" title={TEXT.allDay} value={values.allDay} onChange={setAllDay} />
+      <SwitchRow
+        icon="weather-sunny"
+        title={TEXT.allDay}
+        value={values.allDay}
+        onChange={setAllDay}
+      />
       {values.allDay ? (
         <FieldRow>
           <DateField label={TEXT.startDate} today={today} {...startProps} />

@@ -35,7 +35,9 @@ export function useEventForm(
     },
     // A provider's event may have no length, so times are checked only when they change.
     schema: lazy(({ start, end }: EventTimes) =>
-      start === event?.start && end === event.end ? eventUpdateSchema.shape({ title: titleSchema }) : eventSchema,
+      start === event?.start && end === event.end
+        ? eventUpdateSchema.shape({ title: titleSchema })
+        : eventSchema,
     ),
     coupledFields: ['start', 'end', 'allDay'],
     toCreateEdit: (id, fields) => ({ type: 'createEvent', id, fields }),

@@ -73,7 +73,11 @@ export function GoalForm({ goal, initialFields }: GoalFormProps): ReactElement {
       />
       {goal && (
         <FieldFrame label={TEXT.status} hint={TEXT.statusHints[values.status]}>
-          <SegmentedControl label={TEXT.status} options={STATUS_OPTIONS} {...getFieldProps('status')} />
+          <SegmentedControl
+            label={TEXT.status}
+            options={STATUS_OPTIONS}
+            {...getFieldProps('status')}
+          />
         </FieldFrame>
       )}
       <FindTimeSheet

@@ -30,7 +30,8 @@ export function TaskForm({ task, initialFields }: TaskFormProps): ReactElement {
   const [isScheduling, setIsScheduling] = useState(false);
   const isDone = values.status === 'done';
   const openStatus = task?.status === 'scheduled' ? 'scheduled' : 'todo';
-  const startsAfterDue = due !== null && startDate !== null && startDate > getDueDate(due, timeZone);
+  const startsAfterDue =
+    due !== null && startDate !== null && startDate > getDueDate(due, timeZone);
 
   return (
     <EditorFrame
