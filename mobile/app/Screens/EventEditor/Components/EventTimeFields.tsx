@@ -8,7 +8,6 @@ import { EVENT_EDITOR_TEXT as TEXT } from '@Constants/Text/editors';
 import {
   addDays,
   formatDuration,
-  type LocalDate,
   MINUTE_MS,
   toInstant,
   toLocalDate,
@@ -43,7 +42,7 @@ export function EventTimeFields({ form }: { form: EditorForm<EventValues> }): Re
   const startProps = {
     value: values.start,
     error: getError('start'),
-    onChange: (start: string) => setFields(moveStart(values, start)),
+    onChange: (start: string | null) => start && setFields(moveStart(values, start)),
   };
 
   return (
@@ -63,7 +62,7 @@ export function EventTimeFields({ form }: { form: EditorForm<EventValues> }): Re
             minDate={values.start}
             value={addDays(values.end, -1)}
             error={getError('end')}
-            onChange={(lastDate: LocalDate) => setFields({ end: addDays(lastDate, 1) })}
+            onChange={(lastDate) => lastDate && setFields({ end: addDays(lastDate, 1) })}
           />
         </FieldRow>
       ) : (

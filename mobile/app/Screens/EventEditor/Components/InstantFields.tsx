@@ -43,14 +43,14 @@ export function InstantFields(props: InstantFieldsProps): ReactElement {
         value={date}
         today={today}
         minDate={minDate}
-        onChange={(nextDate: LocalDate) => changeValue(nextDate, time)}
+        onChange={(nextDate) => changeValue(nextDate ?? date, time)}
       />
       <TimeField
         label={timeLabel}
         value={time}
         clockFormat={clockFormat}
         error={error}
-        onChange={(nextTime: WallTime) => changeValue(date, nextTime)}
+        onChange={(nextTime) => changeValue(date, nextTime ?? time)}
       />
     </FieldRow>
   );
