@@ -5,12 +5,31 @@ import type { Logger } from 'pino';
 
 import type { Config } from '../config.ts';
 
+const CASING = 'snake_case';
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
 /** The pool or an open transaction. */
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
+
+/**
+ * Drizzle's pool transaction never releases a client whose BEGIN fails, so each dropped connection
+ * would shrink the pool permanently. This one checks the client out and releases it itself.
+ */
+function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
+  const databasesByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
+  return async (callback, options) => {
+    const client = await pool.connect();
+    try {
+      const database = databasesByClient.get(client) ?? drizzle({ client, casing: CASING });
+      databasesByClient.set(client, database);
+      return await database.transaction(callback, options);
+    } finally {
+      client.release();
+    }
+  };
+}
 
 export function createDatabase(config: Config, logger: Logger): Database {
   const pool = new pg.Pool({
@@ -24,7 +43,9 @@ export function createDatabase(config: Config, logger: Logger): Database {
   // An 'error' event with no listener ends the process, and the pool covers idle clients only.
   pool.on('error', logError);
   pool.on('connect', (client) => client.on('error', logError));
-  return drizzle({ client: pool, casing: 'snake_case' });
+  return Object.assign(drizzle({ client: pool, casing: CASING }), {
+    transaction: createTransactionRunner(pool),
+  });
 }
 
 /** Returns the SQLSTATE of a failed query, or undefined for any other error. */

@@ -57,6 +57,18 @@ test('concurrent transactions of one user lose no update', async () => {
   expect((await user.getRecords()).user.get(user.userId).dailyTaskCapMin).toBe(20);
 });
 
+test('a connection that drops before BEGIN is returned to the pool', async () => {
+  const pool = dependencies.database.$client;
+  for (let count = 0; count <= pool.options.max; count += 1) {
+    const client = await pool.connect();
+    await client.end();
+    vi.spyOn(pool, 'connect').mockResolvedValueOnce(client);
+    await expect(user.saveChanges([])).rejects.toThrow('begin');
+  }
+
+  expect((await user.getRecords()).area.size).toBe(1);
+});
+
 test('a listener receives the previous record, the new record and the origin', async () => {
   const created = createAreaChange(user.userId);
   const { id } = created;

@@ -7,7 +7,7 @@ import { users } from '../features/users/tables.ts';
 import { enqueueJob, type JobOptions } from '../jobs/enqueueJob.ts';
 import type { RecordTransition } from './changeListener.ts';
 import type { Queryable } from './database.ts';
-import { getEntityTable } from './entityTables.ts';
+import { ENTITY_TABLES } from './entityTables.ts';
 import { selectRecordsById } from './records.ts';
 import { writeChanges } from './writeChanges.ts';
 
@@ -29,12 +29,12 @@ export type TransactionDependencies = Pick<Dependencies, 'clock' | 'features'> &
 
 async function lockUser(db: Queryable, userId: string): Promise<User> {
   const [user] = await db
-    .select(getEntityTable('user').recordColumns)
+    .select(ENTITY_TABLES.user.recordColumns)
     .from(users)
     .where(eq(users.id, userId))
     .for('no key update');
   if (!user) throw new DomainError('not_found', `User ${userId} does not exist.`);
-  return user as User;
+  return user;
 }
 
 async function incrementChangeVersion(db: Queryable, userId: string): Promise<number> {
