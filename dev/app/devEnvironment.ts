@@ -26,6 +26,8 @@ export type DevEnvironment = {
   isSignedOut: Observable<boolean>;
   /** The app is remounted whenever this changes. */
   restartCount: Observable<number>;
+  /** Makes the app fetch what a panel control has changed on the server. */
+  requestAppSync: () => void;
 };
 
 export type DevProps = { environment: DevEnvironment };
@@ -36,17 +38,28 @@ export function createDevEnvironment(platformServices: PlatformServices): DevEnv
   const clock = createDevClock(api, storage);
   const isOffline = createStoredObservable<boolean>(storage, STORAGE_KEYS.isOffline, false);
   const isSignedOut = createObservable(false);
+  const syncRequestCount = createStoredObservable<number>(
+    storage,
+    STORAGE_KEYS.syncRequestCount,
+    0,
+  );
+  const syncTriggers = [clock, syncRequestCount];
 
   return {
     api,
     isOffline,
     isSignedOut,
     restartCount: createStoredObservable<number>(storage, STORAGE_KEYS.restartCount, 0),
+    requestAppSync: () => syncRequestCount.setValue(syncRequestCount.getValue() + 1),
     services: {
       ...platformServices,
       storage,
       clock,
-      connectivity: createSwitchedConnectivity(platformServices.connectivity, isOffline, clock),
+      connectivity: createSwitchedConnectivity(
+        platformServices.connectivity,
+        isOffline,
+        syncTriggers,
+      ),
       tokenStore: observeTokenStore(platformServices.tokenStore, isSignedOut),
       identity: createFakeIdentity(api),
       push: createFakePush(clock, storage),

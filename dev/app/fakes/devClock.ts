@@ -7,6 +7,7 @@ import { createStoredObservable, type ObservableStorage } from '../state/observa
 import { STORAGE_KEYS } from '../state/storageKeys';
 
 const POLL_INTERVAL_MS = 3_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 type ClockState = { now: Instant | null };
 
@@ -19,16 +20,17 @@ export type DevClock = Clock & {
   followServer: () => Promise<void>;
 };
 
+function parseFrozenTime({ now }: ClockState): number | null {
+  return now === null ? null : Date.parse(now);
+}
+
 export function createDevClock(api: AxiosInstance, storage: ObservableStorage): DevClock {
   const frozenTime = createStoredObservable<number | null>(storage, STORAGE_KEYS.frozenTime, null);
 
-  function saveState({ now }: ClockState): void {
-    frozenTime.setValue(now === null ? null : Date.parse(now));
-  }
-
   async function followServer(): Promise<void> {
     try {
-      saveState((await api.get<ClockState>('/dev/clock', { timeout: POLL_INTERVAL_MS })).data);
+      const { data } = await api.get<ClockState>('/dev/clock', { timeout: REQUEST_TIMEOUT_MS });
+      frozenTime.setValue(parseFrozenTime(data));
     } catch {
       // The last reading stays in effect while the server is unreachable.
     }
@@ -42,7 +44,8 @@ export function createDevClock(api: AxiosInstance, storage: ObservableStorage): 
     subscribe: frozenTime.subscribe,
     async setServerTime(time) {
       const now = time === null ? null : toInstant(time);
-      saveState((await api.put<ClockState>('/dev/clock', { now })).data);
+      const { data } = await api.put<ClockState>('/dev/clock', { now });
+      frozenTime.setValue(parseFrozenTime(data));
     },
   };
 }

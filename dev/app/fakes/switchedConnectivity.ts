@@ -1,21 +1,22 @@
-import type { Clock, Connectivity } from '@Types/services';
+import type { Connectivity } from '@Types/services';
 
 import type { Observable } from '../state/observable';
 
-/** Reports `connectivity`, except that there is no connection while `isOffline` is set. */
+/**
+ * Reports `connectivity`, except that there is no connection while `isOffline` is set. A change in
+ * one of `syncTriggers` repeats the report, which makes the app sync.
+ */
 export function createSwitchedConnectivity(
   connectivity: Connectivity,
   isOffline: Observable<boolean>,
-  clock: Clock,
+  syncTriggers: Pick<Observable<unknown>, 'subscribe'>[],
 ): Connectivity {
   return {
     subscribe(listener) {
       let isDeviceConnected = true;
       const reportState = (): void => listener(isDeviceConnected && !isOffline.getValue());
       const subscriptions = [
-        isOffline.subscribe(reportState),
-        // A report makes the app sync, which fetches the results of the jobs that a clock change ran.
-        clock.subscribe(reportState),
+        ...[isOffline, ...syncTriggers].map(({ subscribe }) => subscribe(reportState)),
         connectivity.subscribe((isConnected) => {
           isDeviceConnected = isConnected;
           reportState();

@@ -32,7 +32,8 @@ export function ClockSection({ environment }: DevProps): ReactElement {
   const { runAction, isRunning, errorText } = useDevAction();
   const settings = getDeviceSettings(environment);
   const today = toLocalDate(now, settings.timeZone);
-  const setTime = (time: number | null): void => runAction(() => clock.setServerTime(time));
+  const setTime = (time: number | null): void =>
+    runAction(() => clock.setServerTime(time).then(environment.requestAppSync));
 
   const presets = [
     { label: '−1h', time: now - HOUR_MS },

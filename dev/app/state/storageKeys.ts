@@ -5,4 +5,5 @@ export const STORAGE_KEYS = {
   isOffline: 'dev:isOffline',
   pushPermission: 'dev:pushPermission',
   restartCount: 'dev:restartCount',
+  syncRequestCount: 'dev:syncRequestCount',
 } as const;

@@ -13,6 +13,22 @@ export const PHONE_CONTEXT_OPTIONS = {
   reducedMotion: 'reduce',
 } satisfies BrowserContextOptions;
 
+const DISABLED_FEATURES = [
+  // Each new context would render these hidden pages, at about a second of CPU time.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This list replaces Playwright's, so it repeats the entries that affect input or use the network.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 function findChromium(): string {
   const executablePath = (process.env.PATH ?? '')
     .split(delimiter)
@@ -28,6 +44,7 @@ export function getLaunchOptions(): LaunchOptions {
     args: [
       '--disable-background-networking',
       '--disable-component-update',
+      `--disable-features=${DISABLED_FEATURES.join()}`,
       '--disable-gpu',
       '--disable-quic',
       '--disable-sync',

@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { randomInt, randomUUID } from 'node:crypto';
+import { createInterface } from 'node:readline';
 
 import { type HttpServer, startHttpServer } from '@daylark/server/src/http/httpServer.ts';
 import express from 'express';
@@ -46,7 +47,11 @@ export async function startTestServers(): Promise<TestServers> {
   const apiProcess = spawn(process.execPath, ['--import', 'tsx', 'dev/scripts/startServer.ts'], {
     cwd: REPOSITORY_DIRECTORY,
     env: { ...process.env, PORT: String(webServer.apiPort), DATABASE_URL: databaseUrl },
-    stdio: ['ignore', 'inherit', 'inherit'],
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  // Forwards the JSON log records and omits the start-up banner.
+  createInterface(apiProcess.stdout).on('line', (line) => {
+    if (line.startsWith('{')) console.log(line);
   });
   process.once('exit', () => apiProcess.kill());
   await waitForUrl(`${apiUrl}/healthz`, apiProcess);
