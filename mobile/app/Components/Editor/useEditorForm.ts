@@ -29,7 +29,11 @@ export type EditorForm<Values> = {
   getError: (name: keyof Values) => string | undefined;
   getFieldProps: <Name extends keyof Values>(
     name: Name,
-  ) => { value: Values[Name]; error: string | undefined; onChange: (value: Values[Name] | null) => void };
+  ) => {
+    value: Values[Name];
+    error: string | undefined;
+    onChange: (value: Values[Name] | null) => void;
+  };
   /** Shows every error and resolves to whether there is none. */
   validate: () => Promise<boolean>;
   save: () => Promise<void>;

@@ -89,7 +89,7 @@ export function EventDetails({ item, calendar, onOpenSubject }: EventDetailsProp
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  card: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
   cardText: { flex: 1 },
   rows: { paddingHorizontal: SPACING.xs },
 });

@@ -3,18 +3,17 @@ import { useConfirmDeletion } from '@Components/Editor/useConfirmDeletion';
 import { Sheet } from '@Components/Sheet';
 import { SCHEDULE_TEXT as TEXT } from '@Constants/Text/schedule';
 import { SPACING } from '@Constants/Theme';
-import type { Block, BlockStatus } from '@daylark/core';
+import type { Block } from '@daylark/core';
 import { useRecordTable } from '@Hooks/useRecordTable';
-import { useSubmitEdit } from '@Hooks/useSubmitEdit';
 import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';
-import { showNotice } from '@Utils/showNotice';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EventDetails } from './EventDetails';
 import { getItemDeletion } from './getItemDeletion';
 import { useScheduleItem } from './useScheduleItem';
+import { useSetBlockStatus } from './useSetBlockStatus';
 
 type EventDetailsSheetProps = {
   /** A ScheduleItem's id; null closes the sheet. */
@@ -25,7 +24,7 @@ type EventDetailsSheetProps = {
 export function EventDetailsSheet({ eventId, onClose }: EventDetailsSheetProps): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const calendars = useRecordTable('calendar');
-  const submitEdit = useSubmitEdit();
+  const setBlockStatus = useSetBlockStatus();
   const confirmDeletion = useConfirmDeletion();
   const item = useScheduleItem(eventId);
   const { block, event } = item ?? {};
@@ -44,19 +43,9 @@ export function EventDetailsSheet({ eventId, onClose }: EventDetailsSheetProps):
     else if (block?.goalId) navigation.navigate('GoalEditor', { goalId: block.goalId });
   }
 
-  function toggleDone({ id }: Block): void {
-    const setStatus = (status: BlockStatus): boolean =>
-      submitEdit({ type: 'updateBlock', id, fields: { status } });
-    if (isDone) {
-      setStatus('approved');
-    } else if (setStatus('completed')) {
-      onClose();
-      showNotice({
-        text: TEXT.markedDone,
-        actionLabel: TEXT.undo,
-        onAction: () => setStatus('approved'),
-      });
-    }
+  function toggleDone(currentBlock: Block): void {
+    if (isDone) setBlockStatus(currentBlock, 'approved');
+    else if (setBlockStatus(currentBlock, 'completed', TEXT.markedDone)) onClose();
   }
 
   const footer = item && (block || isWritable) && (

@@ -18,11 +18,14 @@ type GridScrollOptions = { date: LocalDate; items: ScheduleItem[]; now: number; 
 /** A whole hour shortly before now; on another date, before the first item or the start of work. */
 function getScrollTime({ date, items, now, user }: GridScrollOptions): WallTime {
   const day = getDayInterval(date, user.timeZone);
-  const firstItem = items.find((item) => !spansWholeDay(item) && item.start >= day.start);
+  // An item that began on the previous day is located by its end.
+  const itemTimes = items
+    .filter((item) => !spansWholeDay(item))
+    .map((item) => (item.start < day.start ? item.end : item.start));
   const focusTime =
     now >= day.start && now < day.end
       ? now
-      : Math.min(firstItem?.start ?? day.end, toEpoch(date, user.workStart, user.timeZone));
+      : Math.min(...itemTimes, toEpoch(date, user.workStart, user.timeZone));
   const hour = Math.floor(toMinuteOfDay(toWallTime(focusTime, user.timeZone)) / 60);
   return fromMinuteOfDay(Math.max(0, hour - 1) * 60);
 }

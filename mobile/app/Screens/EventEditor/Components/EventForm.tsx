@@ -18,10 +18,11 @@ export function EventForm({ event, initialFields }: EventFormProps): ReactElemen
   const form = useEventForm(event, initialFields);
   const { values, getFieldProps } = form;
   const block = useScheduleItem(event?.id)?.block ?? null;
+  const busyText = values.allDay ? TEXT.busyAllDay : TEXT.busyOn;
 
   return (
     <EditorFrame form={form} text={TEXT} deletion={event && getItemDeletion({ ...event, block })}>
-      <EventTimeFields form={form} />
+      <EventTimeFields form={form} canBeAllDay={!block} />
       {values.busy && <ConflictBanner eventId={form.id} times={values} />}
       <TextField
         label={TEXT.location}
@@ -36,7 +37,7 @@ export function EventForm({ event, initialFields }: EventFormProps): ReactElemen
         <SwitchRow
           icon="minus-circle-outline"
           title={TEXT.busy}
-          subtitle={values.busy ? TEXT.busyOn : TEXT.busyOff}
+          subtitle={values.busy ? busyText : TEXT.busyOff}
           value={values.busy}
           onChange={(busy) => form.setFields({ busy })}
         />

@@ -5,13 +5,7 @@ import type { EditorForm } from '@Components/Editor/useEditorForm';
 import { DateField } from '@Components/Fields/DateField';
 import { SwitchRow } from '@Components/SwitchRow';
 import { EVENT_EDITOR_TEXT as TEXT } from '@Constants/Text/editors';
-import {
-  addDays,
-  formatDuration,
-  MINUTE_MS,
-  toInstant,
-  toLocalDate,
-} from '@daylark/core';
+import { addDays, formatDuration, MINUTE_MS, toInstant, toLocalDate } from '@daylark/core';
 import { useNow } from '@Hooks/useNow';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
@@ -21,9 +15,11 @@ import { completeTimes, moveStart, toAllDayTimes, toTimedTimes } from '../eventT
 import type { EventValues } from '../hooks/useEventForm';
 import { InstantFields } from './InstantFields';
 
+type EventTimeFieldsProps = { form: EditorForm<EventValues>; canBeAllDay: boolean };
+
 const DURATION_PRESETS_MIN = [15, 30, 60, 90, 120];
 
-export function EventTimeFields({ form }: { form: EditorForm<EventValues> }): ReactElement {
+export function EventTimeFields({ form, canBeAllDay }: EventTimeFieldsProps): ReactElement {
   const { values, setFields, getError } = form;
   const { timeZone } = useUser();
   const today = useToday();
@@ -47,12 +43,14 @@ export function EventTimeFields({ form }: { form: EditorForm<EventValues> }): Re
 
   return (
     <>
-      <SwitchRow
-        icon="weather-sunny"
-        title={TEXT.allDay}
-        value={values.allDay}
-        onChange={setAllDay}
-      />
+      {canBeAllDay && (
+        <SwitchRow
+          icon="weather-sunny"
+          title={TEXT.allDay}
+          value={values.allDay}
+          onChange={setAllDay}
+        />
+      )}
       {values.allDay ? (
         <FieldRow>
           <DateField label={TEXT.startDate} today={today} {...startProps} />

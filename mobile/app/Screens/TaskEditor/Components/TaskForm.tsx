@@ -19,7 +19,7 @@ import { ScheduledBlocks } from './ScheduledBlocks';
 
 type TaskFormProps = { task: Task | undefined; initialFields?: Partial<Task> };
 
-const ESTIMATE_PRESETS_MIN = [15, 30, 45, 60, 90, 120];
+const ESTIMATE_PRESETS_MIN = [15, 30, 45, 60, 120];
 
 export function TaskForm({ task, initialFields }: TaskFormProps): ReactElement {
   const form = useTaskForm(task, initialFields);
