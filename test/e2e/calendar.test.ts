@@ -1,0 +1,137 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, test } from './support/index.ts';
+
+function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+function seedEvents(...events) {
+  return (account) =>
+    Promise.all(events.map(([title, start, end]) => account.createEvent({ title, start, end })));
+}
+
+async function getCenterY(locator) {
+  const { y, height } = await locator.boundingBox();
+  return y + height / 2;
+}
+
+function getHourLineY(page, time) {
+  return getCenterY(page.getByText(time, { exact: true }));
+}
+
+test('overlapping events sit side by side under the all-day row and the now line', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({
+    path: '/calendar',
+    seed: seedEvents(
+      ['Lab', '2027-05-11T10:00+01:00', '2027-05-11T11:30+01:00'],
+      ['Call', '2027-05-11T11:00+01:00', '2027-05-11T12:00+01:00'],
+      ['Birthday', '2027-05-11', '2027-05-12'],
+    ),
+  });
+  await expect(page.getByRole('group', { name: 'All-day events' })).toContainText('Birthday');
+  await expect(getButton(page, 'Call, 11:00–12:00')).toBeInViewport();
+  const lab = await getButton(page, 'Lab, 10:00–11:30').boundingBox();
+  const call = await getButton(page, 'Call, 11:00–12:00').boundingBox();
+  expect(call.x).toBeCloseTo(lab.x + lab.width, 0);
+  expect(call.y).toBeCloseTo(await getHourLineY(page, '11:00'), 0);
+  const nowY = await getCenterY(page.getByRole('img', { name: 'Now, 09:00' }));
+  expect(nowY).toBeCloseTo(await getHourLineY(page, '09:00'), 0);
+});
+
+test('the arrows, the week strip, the date picker and Today change the day', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({
+    path: '/calendar',
+    seed: seedEvents(['Night train', '2027-05-11T22:00+01:00', '2027-05-12T07:00+01:00']),
+  });
+  const train = getButton(page, 'Night train, Tue 11 May 22:00 – Wed 12 May 07:00');
+  await getButton(page, 'Next day').click();
+  await expect(page.getByRole('radio', { name: 'Wednesday 12 May' })).toBeChecked();
+  await expect(train).toBeInViewport();
+
+  await page.getByRole('radio', { name: 'Thursday 13 May' }).click();
+  await expect(page.getByText('Nothing on this day')).toBeVisible();
+
+  await getButton(page, 'Pick a date').click();
+  await getButton(page, 'Next month').click();
+  await page.getByRole('radio', { name: 'Tuesday 1 June' }).click();
+  await expect(page.getByRole('heading', { name: 'June 2027' })).toBeVisible();
+  await getButton(page, 'Previous day').click();
+  await expect(page.getByRole('heading', { name: 'Mon 31 May' })).toBeVisible();
+
+  await getButton(page, 'Go to today').click();
+  await expect(page.getByRole('radio', { name: 'Tuesday 11 May' })).toBeChecked();
+  await expect(train).toBeVisible();
+});
+
+for (const { date, offset, notice } of [
+  { date: '2027-03-28', offset: '+01:00', notice: 'Clocks go forward' },
+  { date: '2027-10-31', offset: '+00:00', notice: 'Clocks go back' },
+]) {
+  test(`an event on the DST day ${date} lines up with its hour`, async ({ page, openApp }) => {
+    await openApp({
+      path: `/calendar?date=${date}`,
+      seed: seedEvents(['Brunch', `${date}T11:00${offset}`, `${date}T12:00${offset}`]),
+    });
+    const brunch = getButton(page, 'Brunch, 11:00–12:00');
+    await expect(brunch).toBeInViewport();
+    expect((await brunch.boundingBox()).y).toBeCloseTo(await getHourLineY(page, '11:00'), 0);
+    await expect(page.getByText(notice)).toBeVisible();
+  });
+}
+
+test('a long press on empty space creates an event at that time', async ({ page, openApp }) => {
+  await openApp({ path: '/calendar?date=2027-05-13' });
+  await expect(page.getByText('13:00', { exact: true })).toBeInViewport();
+  await page.mouse.click(220, (await getHourLineY(page, '13:00')) - 10, { delay: 900 });
+  await page.getByRole('textbox', { name: 'Title' }).fill('Lunch');
+  await getButton(page, 'Save').click();
+  const column = page.getByRole('group', { name: 'Thursday 13 May' });
+  await expect(getButton(column, 'Lunch, 12:30–13:30')).toBeInViewport();
+});
+
+test('deleting an event asks first', async ({ page, openApp }) => {
+  const account = await openApp({
+    path: '/calendar',
+    seed: seedEvents(['Lab', '2027-05-11T10:00+01:00', '2027-05-11T11:00+01:00']),
+  });
+  await getButton(page, 'Lab, 10:00–11:00').click();
+  const details = page.getByRole('dialog', { name: 'Event', exact: true });
+  await getButton(details, 'Delete').click();
+  await getButton(page, 'Cancel').click();
+  expect(await account.listRecords('event')).toHaveLength(1);
+
+  await getButton(details, 'Delete').click();
+  await getButton(page.getByRole('dialog', { name: 'Delete this event?' }), 'Delete').click();
+  await expect(page.getByText('No events · 8h free')).toBeVisible();
+  await expect.poll(() => account.listRecords('event')).toEqual([]);
+});
+
+test('Mark done completes a goal block, and Undo reopens it', async ({ page, openApp }) => {
+  const block = {
+    id: randomUUID(),
+    start: '2027-05-11T09:00+01:00',
+    end: '2027-05-11T10:00+01:00',
+  };
+  const account = await openApp({
+    path: '/calendar',
+    seed: async (account) => {
+      const goal = await account.createGoal({ title: 'Run' });
+      await account.submitEdit('scheduleBlocks', { goalId: goal.id, blocks: [block] }, block.id);
+    },
+  });
+  await getButton(page, 'Run, 09:00–10:00, Planned').click();
+  await getButton(page, 'Mark done').click();
+  await expect(getButton(page, 'Run, 09:00–10:00, Done')).toBeVisible();
+  await expect.poll(() => account.listRecords('block')).toMatchObject([{ status: 'completed' }]);
+
+  await getButton(page, 'Undo').click();
+  await expect(getButton(page, 'Run, 09:00–10:00, Planned')).toBeVisible();
+  await expect.poll(() => account.listRecords('block')).toMatchObject([{ status: 'approved' }]);
+});
