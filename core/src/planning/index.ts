@@ -4,6 +4,7 @@ export * from './dueDates.ts';
 export * from './goalProgress.ts';
 export * from './goalSessions.ts';
 export { getPlanRange } from './planDay.ts';
+export * from './planDraftTime.ts';
 export * from './planForDate.ts';
 export * from './planReview.ts';
 export * from './taskSlots.ts';

@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import { date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { instant } from '../../db/columnTypes.ts';
-import { createSyncColumns, createSyncIndex } from '../../db/userColumns.ts';
+import { createSyncColumns, createSyncIndex, createUserIdColumn } from '../../db/userColumns.ts';
 
 export const dailyPlans = pgTable(
   'daily_plans',
@@ -47,4 +47,17 @@ export const blocks = pgTable(
       .on(table.end)
       .where(sql`status = 'approved'`),
   ],
+);
+
+/** When each user's plans next need the scheduled job, so that finding due users is one index scan. */
+export const planSchedules = pgTable(
+  'plan_schedules',
+  {
+    userId: createUserIdColumn().primaryKey(),
+    /** The date whose plan the job drafted last. */
+    draftedDate: date(),
+    updatedAt: instant().notNull(),
+    nextRunAt: instant().notNull(),
+  },
+  (table) => [index().on(table.nextRunAt), index().on(table.updatedAt)],
 );

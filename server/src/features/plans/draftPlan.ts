@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  type Block,
+  type DailyPlan,
+  draftPlanForDate,
+  filterRecords,
+  type LocalDate,
+  type PlannedBlock,
+  type RecordChange,
+  toDeletion,
+  toInstant,
+  toInstantRange,
+  toUpsert,
+} from '@daylark/core';
+
+import type { UserTransaction } from '../../db/runUserTransaction.ts';
+import { loadPlanningRecords } from './loadPlanningRecords.ts';
+import { hasApprovedBlock } from './planBlocks.ts';
+import { settleUserBlocks } from './settleUserBlocks.ts';
+
+function toProposedBlock(plan: DailyPlan, plannedBlock: PlannedBlock): Block {
+  return {
+    id: randomUUID(),
+    userId: plan.userId,
+    planId: plan.id,
+    taskId: plannedBlock.taskId ?? null,
+    goalId: plannedBlock.goalId ?? null,
+    eventId: null,
+    ...toInstantRange(plannedBlock),
+    status: 'proposed',
+  };
+}
+
+function getContentKey({ taskId, goalId, start, end }: Block): string {
+  return [taskId, goalId, start, end].join();
+}
+
+/** A block that is in both lists keeps its id, so a queued dismissal of it still applies. */
+function diffProposals(storedBlocks: Block[], draftedBlocks: Block[]): RecordChange[] {
+  const storedKeys = new Set(storedBlocks.map(getContentKey));
+  const draftedKeys = new Set(draftedBlocks.map(getContentKey));
+  return [
+    ...storedBlocks
+      .filter((block) => !draftedKeys.has(getContentKey(block)))
+      .map(({ id }) => toDeletion('block', id)),
+    ...draftedBlocks
+      .filter((block) => !storedKeys.has(getContentKey(block)))
+      .map((block) => toUpsert('block', block)),
+  ];
+}
+
+/**
+ * Creates or refreshes the draft for `date` from the current time and data. An approved plan
+ * becomes a draft again only if there is more to propose. A scheduled run leaves an approved plan
+ * unchanged, and releases a non-empty draft for announcement once.
+ */
+export async function draftPlan(
+  tx: UserTransaction,
+  date: LocalDate,
+  { isScheduled = false } = {},
+): Promise<DailyPlan> {
+  await settleUserBlocks(tx);
+  const records = await loadPlanningRecords(tx, date);
+  const [storedPlan] = records.dailyPlan.values();
+  if (isScheduled && storedPlan?.status === 'approved') return storedPlan;
+
+  const nowInstant = toInstant(tx.now);
+  const previousPlan: DailyPlan = storedPlan ?? {
+    id: randomUUID(),
+    userId: tx.user.id,
+    date,
+    status: 'draft',
+    revision: 0,
+    generatedAt: nowInstant,
+    announcedAt: null,
+  };
+  const storedBlocks = filterRecords(records.block, ({ planId }) => planId === previousPlan.id);
+  const { blocks } = draftPlanForDate(records, { now: tx.now, date });
+  const blockChanges = diffProposals(
+    storedBlocks.filter(({ status }) => status === 'proposed'),
+    blocks.map((block) => toProposedBlock(previousPlan, block)),
+  );
+
+  const isEmpty = blocks.length === 0;
+  const plan: DailyPlan = {
+    ...previousPlan,
+    status: isEmpty && hasApprovedBlock(storedBlocks) ? 'approved' : 'draft',
+    revision: previousPlan.revision + (blockChanges.length > 0 ? 1 : 0),
+    generatedAt: nowInstant,
+    announcedAt: previousPlan.announcedAt ?? (isScheduled && !isEmpty ? nowInstant : null),
+  };
+  await tx.saveChanges([toUpsert('dailyPlan', plan), ...blockChanges]);
+  return plan;
+}

@@ -1,0 +1,41 @@
+import {
+  getDateRangeInterval,
+  getPlanRange,
+  getWeekStart,
+  getWorkHours,
+  type LocalDate,
+  type RecordSet,
+} from '@daylark/core';
+import { eq, or } from 'drizzle-orm';
+
+import { overlapsRange } from '../../db/overlapsRange.ts';
+import type { UserTransaction } from '../../db/runUserTransaction.ts';
+import { loadUnavailableTime } from '../edits/loaders/loadUnavailableTime.ts';
+import { RecordLoader } from '../edits/recordLoader.ts';
+import { goals, tasks } from '../life/tables.ts';
+import { blocks, dailyPlans } from './tables.ts';
+
+/** Sunday's working hours may end on the following Monday. */
+const WEEK_SPAN_DAY_COUNT = 8;
+
+/** Loads the records that `draftPlanForDate` reads for `date`. */
+export async function loadPlanningRecords(
+  tx: UserTransaction,
+  date: LocalDate,
+): Promise<RecordSet> {
+  const { timeZone } = tx.user;
+  const loader = new RecordLoader(tx);
+  const [plan] = await loader.loadRecords('dailyPlan', eq(dailyPlans.date, date));
+  const week = getDateRangeInterval(getWeekStart(date), WEEK_SPAN_DAY_COUNT, timeZone);
+  await loader.loadRecords(
+    'block',
+    or(overlapsRange(blocks, week), plan && eq(blocks.planId, plan.id)),
+  );
+  await loader.loadRecords('task', eq(tasks.status, 'todo'));
+  await loader.loadRecords('goal', eq(goals.status, 'active'));
+  await loadUnavailableTime(
+    loader,
+    getPlanRange({ date, timeZone, workHours: getWorkHours(tx.user) }),
+  );
+  return loader.records;
+}
