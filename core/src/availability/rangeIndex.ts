@@ -5,10 +5,10 @@ import { DAY_MS } from '../time/units.ts';
 /** `start` and `end` are dates or instants, which both sort as strings. */
 type Bounds = { start: string; end: string };
 
-/** The records that start in one month, with bounds that cover all of them. */
+/** The records that start on one UTC date, with bounds that cover all of them. */
 type Bucket<Value> = Bounds & { values: Value[] };
 
-const MONTH_KEY_LENGTH = 'YYYY-MM'.length;
+const DATE_KEY_LENGTH = 'YYYY-MM-DD'.length;
 
 /** Later instants have a signed six-digit year and do not sort as strings. */
 const MAX_SORTABLE_TIME = Date.UTC(10_000, 0, 1) - 1;
@@ -19,13 +19,13 @@ const bucketCache = new WeakMap<object, Bucket<Bounds>[]>();
 function buildBuckets(table: ReadonlyMap<string, Bounds>): Bucket<Bounds>[] {
   const buckets = new Map<string, Bucket<Bounds>>();
   table.forEach((value) => {
-    const monthKey = value.start.slice(0, MONTH_KEY_LENGTH);
-    const bucket = buckets.get(monthKey);
+    const dateKey = value.start.slice(0, DATE_KEY_LENGTH);
+    const bucket = buckets.get(dateKey);
     if (bucket) {
       bucket.values.push(value);
       if (value.end > bucket.end) bucket.end = value.end;
     } else {
-      buckets.set(monthKey, { start: monthKey, end: value.end, values: [value] });
+      buckets.set(dateKey, { start: dateKey, end: value.end, values: [value] });
     }
   });
   return [...buckets.values()];

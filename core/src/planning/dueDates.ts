@@ -42,27 +42,33 @@ export function compareByCreation(
   return first.id < second.id ? -1 : 1;
 }
 
+/** Groups tasks by ascending due time, which is `Infinity` if undated. A group keeps its order. */
+export function groupByDueTime<Value extends { due?: Due | null }>(
+  tasks: readonly Value[],
+  timeZone: string,
+): DueGroup<Value>[] {
+  // Many tasks share a due date, so each distinct one is resolved and sorted once.
+  const groupsByDue = new Map<Value['due'], DueGroup<Value>>();
+  const groupsByDueTime = new Map<number, DueGroup<Value>>();
+  for (const task of tasks) {
+    let group = groupsByDue.get(task.due);
+    if (!group) {
+      const dueTime = task.due ? getDueTime(task.due, timeZone) : Infinity;
+      group = groupsByDueTime.get(dueTime) ?? { dueTime, tasks: [] };
+      groupsByDueTime.set(dueTime, group);
+      groupsByDue.set(task.due, group);
+    }
+    group.tasks.push(task);
+  }
+  return [...groupsByDueTime.values()].sort((first, second) => first.dueTime - second.dueTime);
+}
+
 /** Sorts a copy by due time, with undated tasks last. Equal tasks keep their order. */
 export function sortByDue<Value extends { due?: Due | null }>(
   tasks: readonly Value[],
   timeZone: string,
 ): Value[] {
-  // Many tasks share a due date, so each distinct one is resolved and sorted once.
-  const dueTimes = new Map<Due, number>();
-  const tasksByDueTime = new Map<number, Value[]>();
-  for (const task of tasks) {
-    let dueTime = Infinity;
-    if (task.due) {
-      dueTime = dueTimes.get(task.due) ?? getDueTime(task.due, timeZone);
-      dueTimes.set(task.due, dueTime);
-    }
-    const group = tasksByDueTime.get(dueTime);
-    if (group) group.push(task);
-    else tasksByDueTime.set(dueTime, [task]);
-  }
-  return [...tasksByDueTime.keys()]
-    .sort((first, second) => first - second)
-    .flatMap((dueTime) => tasksByDueTime.get(dueTime) ?? []);
+  return groupByDueTime(tasks, timeZone).flatMap((group) => group.tasks);
 }
 
 /** The unfinished tasks that are due today or overdue, by due time and then oldest first. */
