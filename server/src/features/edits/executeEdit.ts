@@ -19,7 +19,8 @@ export type EditResult<Type extends EditType> = Type extends `delete${string}`
   ? undefined
   : EntityMap[EditEntity<Type>];
 
-async function loadEditRecords<Type extends EditType>(
+/** `edit` must come from `parseEdit`, because loaders put its ids and times into queries. */
+export async function loadEditRecords<Type extends EditType>(
   tx: UserTransaction,
   edit: Edit<Type>,
 ): Promise<RecordSet> {
@@ -33,7 +34,6 @@ export async function executeEdit<Input extends Edit>(
   tx: UserTransaction,
   edit: Input,
 ): Promise<EditResult<Input['type']>> {
-  // Loaders put ids and times into queries, so validation precedes them.
   const parsedEdit = parseEdit(edit);
   const records = await loadEditRecords(tx, parsedEdit);
   const changes = applyEdit(records, parsedEdit, tx.now);
