@@ -1,7 +1,7 @@
 import { getWorkPeriod } from '../time/hours.ts';
 import type { DayWindow, Interval, LocalDate, TimeRange } from '../time/types.ts';
 import { DayLayout } from './dayLayout.ts';
-import { type Due, getDueTime, sortByDue } from './dueDates.ts';
+import { type Due, groupByDueTime } from './dueDates.ts';
 import { findDayIntervals } from './planDay.ts';
 
 export type PlanTask = { id: string; estimateMin?: number | null; due?: Due | null };
@@ -58,15 +58,16 @@ export function draftDailyPlan(options: DailyPlanOptions): PlanDraft {
   const unplannedItems: UnplannedItem[] = [];
 
   let remainingCapMin = options.taskCapMin ?? Infinity;
-  for (const { id: taskId, estimateMin, due } of sortByDue(tasks, timeZone)) {
-    if (!estimateMin || estimateMin > remainingCapMin) {
-      unplannedItems.push({ taskId, cause: estimateMin ? 'taskCap' : 'noEstimate' });
-      continue;
+  for (const { dueTime, tasks: dueTasks } of groupByDueTime(tasks, timeZone)) {
+    for (const { id: taskId, estimateMin } of dueTasks) {
+      if (!estimateMin || estimateMin > remainingCapMin) {
+        unplannedItems.push({ taskId, cause: estimateMin ? 'taskCap' : 'noEstimate' });
+        continue;
+      }
+      const request = { durationMin: estimateMin, openIntervals: workIntervals, dueTime };
+      if (layout.addItem({ taskId }, request)) remainingCapMin -= estimateMin;
+      else unplannedItems.push({ taskId, cause: 'noFreeTime' });
     }
-    const dueTime = due ? getDueTime(due, timeZone) : Infinity;
-    const request = { durationMin: estimateMin, openIntervals: workIntervals, dueTime };
-    if (layout.addItem({ taskId }, request)) remainingCapMin -= estimateMin;
-    else unplannedItems.push({ taskId, cause: 'noFreeTime' });
   }
 
   const goalsBehind = goals

@@ -8,6 +8,8 @@ import { getDayInterval, toLocalDate } from '../time/zones.ts';
 
 export type Due = Instant;
 
+type DueGroup<Value> = { dueTime: number; tasks: Value[] };
+
 /** Epoch milliseconds. A date-only due date lasts until that day ends in `timeZone`. */
 export function getDueTime(due: Due, timeZone: string): number {
   return isDateOnly(due) ? getDayInterval(due, timeZone).end : Date.parse(due);

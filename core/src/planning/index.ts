@@ -1,4 +1,5 @@
 export * from './blockStatus.ts';
+export { sumBlockMinutes } from './bookedBlocks.ts';
 export * from './dailyPlan.ts';
 export * from './dueDates.ts';
 export * from './goalProgress.ts';
