@@ -6,7 +6,8 @@ import { toInstant } from '../time/intervals.ts';
 import type { Instant, LocalDate } from '../time/types.ts';
 import { getDayInterval, toLocalDate } from '../time/zones.ts';
 
-export type Due = Instant;
+/** An instant, or a date for a task that has no due time. */
+export type Due = NonNullable<Task['due']>;
 
 type DueGroup<Value> = { dueTime: number; tasks: Value[] };
 

@@ -1,0 +1,67 @@
+import { describe, expect, it } from 'vitest';
+
+import {
+  buildBlock,
+  buildGoal,
+  buildInstantRange,
+  buildRecords,
+  buildTask,
+  buildTime,
+} from '../../test/builders.ts';
+import { getGoalProgress, listUnmarkedSessions, settleBlocks } from './index.ts';
+
+describe('settleBlocks', () => {
+  function listStatusChanges(time, status, otherBlocks = []) {
+    const records = buildRecords({
+      task: [buildTask({ id: 'a', status })],
+      block: [buildBlock({ taskId: 'a' }), ...otherBlocks],
+    });
+    return settleBlocks(records, buildTime(time)).map(
+      ({ entity, record }) => `${entity} ${record.status}`,
+    );
+  }
+
+  it('leaves a block approved until it ends', () => {
+    expect(listStatusChanges('10:59', 'scheduled')).toEqual([]);
+  });
+
+  it('completes the block of a finished task', () => {
+    expect(listStatusChanges('11:00', 'done')).toEqual(['block completed']);
+  });
+
+  it('returns the task of a missed block to todo', () => {
+    expect(listStatusChanges('11:00', 'scheduled')).toEqual(['block missed', 'task todo']);
+  });
+
+  it('keeps a task scheduled while it has a later block', () => {
+    const laterBlock = buildBlock({ taskId: 'a', ...buildInstantRange('14:00-15:00') });
+    expect(listStatusChanges('11:00', 'scheduled', [laterBlock])).toEqual(['block missed']);
+  });
+});
+
+describe('goal sessions', () => {
+  const goal = buildGoal({ weeklyTargetMin: 240 });
+  const buildSession = (id, status, date) =>
+    buildBlock({ id, status, goalId: goal.id, ...buildInstantRange('10:00-11:00', date) });
+  const records = buildRecords({
+    goal: [goal],
+    block: [
+      buildSession('lastWeek', 'missed', '2027-05-09'),
+      buildSession('done', 'completed', '2027-05-10'),
+      buildSession('missed', 'missed', '2027-05-11'),
+      buildSession('ended', 'approved', '2027-05-12'),
+      buildSession('future', 'approved', '2027-05-16'),
+      buildSession('nextWeek', 'approved', '2027-05-17'),
+    ],
+  });
+
+  it("counts the week's completed and approved minutes, but not missed ones", () => {
+    const progress = getGoalProgress(records, goal, '2027-05-10');
+    expect(progress).toEqual({ doneMin: 60, scheduledMin: 120, remainingMin: 60 });
+  });
+
+  it("lists this week's sessions that ended unmarked, latest first", () => {
+    const sessions = listUnmarkedSessions(records, buildTime('12:00', '2027-05-12'));
+    expect(sessions.map(({ id }) => id)).toEqual(['ended', 'missed']);
+  });
+});

@@ -1,0 +1,169 @@
+import { describe, expect, it } from 'vitest';
+
+import {
+  buildBlock,
+  buildDailyPlan,
+  buildEvent,
+  buildGoal,
+  buildInstantRange,
+  buildRecords,
+  buildTask,
+  buildTime,
+  TEST_DATE,
+} from '../../test/builders.ts';
+import { formatDatedHours, formatHours } from '../../test/formatIntervals.ts';
+import { draftPlanForDate, getBlockReason, isPlanStale, listUnplannedItems } from './index.ts';
+
+const options = { now: buildTime('07:00'), date: TEST_DATE };
+const plan = buildDailyPlan();
+
+const buildProposedBlock = (fields) =>
+  buildBlock({ status: 'proposed', planId: plan.id, ...fields });
+
+function draftLines(lists) {
+  const { blocks } = draftPlanForDate(buildRecords(lists), options);
+  return blocks.map((block) => `${formatHours(block)} ${block.taskId ?? block.goalId}`);
+}
+
+describe('draftPlanForDate', () => {
+  const twoGaps = {
+    user: { workEnd: '13:30' },
+    event: [buildEvent(buildInstantRange('11:10-12:50'))],
+  };
+
+  it('plans tasks by due date, undated ones oldest first, then goals furthest behind first', () => {
+    const task = [
+      buildTask({ id: 'new', createdAt: '2027-05-01T00:00:00.000Z' }),
+      buildTask({ id: 'old' }),
+      buildTask({ id: 'due', due: '2027-06-01' }),
+    ];
+    const goal = [buildGoal({ id: 'run' }), buildGoal({ id: 'study', weeklyTargetMin: 300 })];
+    expect(draftLines({ task, goal })).toEqual([
+      '09:00-10:00 due',
+      '10:15-11:15 old',
+      '11:30-12:30 new',
+      '12:45-13:45 study',
+      '14:00-15:00 run',
+    ]);
+  });
+
+  it('moves a short task to a short gap so that a long task fits', () => {
+    const task = [
+      buildTask({ id: 'a', estimateMin: 30 }),
+      buildTask({ id: 'b', estimateMin: 120 }),
+    ];
+    expect(draftLines({ ...twoGaps, task })).toEqual(['09:00-11:00 b', '13:00-13:30 a']);
+  });
+
+  it('omits a task that fits only by making an earlier one late', () => {
+    const task = [
+      buildTask({ id: 'a', estimateMin: 30, due: '2027-05-11T11:00:00.000Z' }),
+      buildTask({ id: 'b', estimateMin: 120 }),
+    ];
+    expect(draftLines({ ...twoGaps, task })).toEqual(['09:00-09:30 a']);
+  });
+
+  it('omits tasks that are done, scheduled, not started or dismissed', () => {
+    const task = [
+      buildTask({ status: 'done' }),
+      buildTask({ status: 'scheduled' }),
+      buildTask({ startDate: '2027-05-12' }),
+      buildTask({ id: 'dismissed' }),
+      buildTask({ id: 'open', startDate: TEST_DATE }),
+    ];
+    const block = [buildBlock({ taskId: 'dismissed', status: 'dismissed', planId: plan.id })];
+    expect(draftLines({ task, block, dailyPlan: [plan] })).toEqual(['09:00-10:00 open']);
+  });
+
+  it('plans a goal in its window unless it is paused, expired, on target or booked that day', () => {
+    const goal = [
+      buildGoal({ status: 'paused' }),
+      buildGoal({ deadline: '2027-05-10' }),
+      buildGoal({ id: 'met', weeklyTargetMin: 60 }),
+      buildGoal({ id: 'booked' }),
+      buildGoal({ id: 'evening', windows: ['evening'] }),
+    ];
+    const block = [
+      buildBlock({ goalId: 'booked' }),
+      buildBlock({ goalId: 'met', ...buildInstantRange('10:00-11:00', '2027-05-16') }),
+    ];
+    expect(draftLines({ goal, block })).toEqual(['17:00-18:00 evening']);
+  });
+
+  it('counts tasks that are already booked toward the daily cap', () => {
+    const task = [buildTask({ id: 'a' }), buildTask({ id: 'b', estimateMin: 30 })];
+    const block = [buildBlock({ taskId: 'booked' })];
+    expect(draftLines({ user: { dailyTaskCapMin: 90 }, task, block })).toEqual(['09:00-09:30 b']);
+  });
+
+  it.each([
+    ['2027-05-10', 'Tue 11 May 02:00-03:00'],
+    ['2027-05-11', 'Tue 11 May 22:00-23:00'],
+    ['2027-05-12', 'Wed 12 May 22:00-23:00'],
+  ])('plans only the overnight hours that start on %s', (date, expected) => {
+    const records = buildRecords({
+      user: { workStart: '22:00', workEnd: '06:00' },
+      task: [buildTask()],
+    });
+    const { blocks } = draftPlanForDate(records, { now: buildTime('02:00'), date });
+    expect(blocks.map(formatDatedHours)).toEqual([expected]);
+  });
+});
+
+describe('listUnplannedItems', () => {
+  it('gives the cause for each omitted item that is due or behind', () => {
+    const records = buildRecords({
+      user: { dailyTaskCapMin: 180, workEnd: '12:00' },
+      dailyPlan: [plan],
+      block: [buildProposedBlock({ taskId: 'a' })],
+      goal: [buildGoal({ id: 'run', sessionMin: 240 })],
+      task: [
+        buildTask({ id: 'a', due: TEST_DATE }),
+        buildTask({ id: 'b', due: TEST_DATE }),
+        buildTask({ id: 'c', due: TEST_DATE, estimateMin: null }),
+        buildTask({ id: 'd', due: TEST_DATE, estimateMin: 90 }),
+        buildTask({ id: 'e', due: '2027-05-12', estimateMin: null }),
+      ],
+    });
+    expect(listUnplannedItems(records, options)).toEqual([
+      { taskId: 'b', cause: 'notDrafted' },
+      { taskId: 'c', cause: 'noEstimate' },
+      { taskId: 'd', cause: 'taskCap' },
+      { goalId: 'run', cause: 'noFreeTime' },
+    ]);
+  });
+});
+
+describe('isPlanStale', () => {
+  const block = buildProposedBlock({ taskId: 'a' });
+
+  it.each([
+    [false, 'began 10 minutes ago', '10:10', {}],
+    [true, 'began 11 minutes ago', '10:11', {}],
+    [false, 'adjoins an event', '08:00', { event: [buildEvent(buildInstantRange('11:00-12:00'))] }],
+    [true, 'overlaps an event', '08:00', { event: [buildEvent(buildInstantRange('10:59-12:00'))] }],
+    [true, 'overlaps a proposed block', '08:00', { block: [block, buildProposedBlock({})] }],
+    [true, 'has a finished task', '08:00', { task: [buildTask({ id: 'a', status: 'done' })] }],
+  ])('is %s when a block %s', (expected, _condition, time, lists) => {
+    const records = buildRecords({ task: [buildTask({ id: 'a' })], block: [block], ...lists });
+    expect(isPlanStale(records, { planId: plan.id, now: buildTime(time) })).toBe(expected);
+  });
+});
+
+describe('getBlockReason', () => {
+  it.each([
+    [null, { type: 'noDueDate' }],
+    ['2027-05-10', { type: 'overdue' }],
+    ['2027-05-11', { type: 'due', isLate: false }],
+    ['2027-05-11T09:30:00.000Z', { type: 'due', isLate: true }],
+  ])('explains a task due %s as %o', (due, expected) => {
+    const records = buildRecords({ dailyPlan: [plan], task: [buildTask({ id: 'a', due })] });
+    expect(getBlockReason(records, buildProposedBlock({ taskId: 'a' }))).toMatchObject(expected);
+  });
+
+  it('gives the minutes by which a goal is behind', () => {
+    const records = buildRecords({ goal: [buildGoal({ id: 'run' })] });
+    const reason = getBlockReason(records, buildProposedBlock({ goalId: 'run' }));
+    expect(reason).toEqual({ type: 'goalBehind', remainingMin: 120 });
+  });
+});

@@ -1,0 +1,96 @@
+import { describe, expect, it } from 'vitest';
+
+import {
+  buildBlock,
+  buildEvent,
+  buildGoal,
+  buildInstantRange,
+  buildRecords,
+  buildTask,
+  buildTime,
+} from '../../test/builders.ts';
+import { formatDatedHours } from '../../test/formatIntervals.ts';
+import { proposeGoalSessions, proposeTaskSlots } from './index.ts';
+
+const SUNDAY_AFTERNOON = buildTime('16:15', '2027-05-16');
+
+describe('proposeGoalSessions', () => {
+  function proposeSessions(fields, { now = buildTime('07:00'), block = [] } = {}) {
+    const goal = buildGoal({ id: 'run', ...fields });
+    const proposal = proposeGoalSessions(buildRecords({ block }), { goal, now });
+    return { ...proposal, lines: proposal.sessions.map(formatDatedHours) };
+  }
+
+  it("covers the target with the earliest slot of each day in the goal's window", () => {
+    const { lines } = proposeSessions({ windows: ['evening'] });
+    expect(lines).toEqual(['Tue 11 May 17:00-18:00', 'Wed 12 May 17:00-18:00']);
+  });
+
+  it('joins adjacent windows', () => {
+    const fields = { windows: ['afternoon', 'morning'], weeklyTargetMin: 60 };
+    const { lines } = proposeSessions(fields, { now: buildTime('11:20') });
+    expect(lines).toEqual(['Tue 11 May 11:30-12:30']);
+  });
+
+  it('subtracts approved minutes and prefers a day with no session', () => {
+    const { lines } = proposeSessions({}, { block: [buildBlock({ goalId: 'run' })] });
+    expect(lines).toEqual(['Wed 12 May 09:00-10:00']);
+  });
+
+  it('uses a day again only when the days before the deadline run out', () => {
+    const { lines } = proposeSessions({ weeklyTargetMin: 180, deadline: '2027-05-12' });
+    expect(lines).toEqual([
+      'Tue 11 May 09:00-10:00',
+      'Tue 11 May 10:15-11:15',
+      'Wed 12 May 09:00-10:00',
+    ]);
+  });
+
+  it('offers next week and shorter sessions when nothing fits this week', () => {
+    expect(proposeSessions({}, { now: SUNDAY_AFTERNOON })).toMatchObject({
+      outcome: 'noFreeTime',
+      lines: ['Mon 17 May 09:00-10:00', 'Tue 18 May 09:00-10:00'],
+      sessions: [{ isNextWeek: true }, { isNextWeek: true }],
+      shorterSessionMins: [45, 30, 15],
+    });
+  });
+
+  it('does not propose a confirmed overflow again', () => {
+    const block = [
+      buildBlock({ goalId: 'run', ...buildInstantRange('09:00-11:00', '2027-05-17') }),
+    ];
+    expect(proposeSessions({}, { now: SUNDAY_AFTERNOON, block }).lines).toEqual([]);
+  });
+
+  it.each([
+    ['targetMet', { weeklyTargetMin: 60 }],
+    ['pastDeadline', { deadline: '2027-05-10' }],
+  ])('proposes nothing with the outcome %s', (outcome, fields) => {
+    const proposal = proposeSessions(fields, { block: [buildBlock({ goalId: 'run' })] });
+    expect(proposal).toMatchObject({ outcome, sessions: [] });
+  });
+});
+
+describe('proposeTaskSlots', () => {
+  const task = buildTask({ due: '2027-05-11' });
+  const now = buildTime('09:05');
+
+  it('proposes the earliest slot, then alternatives, and flags those after the due date', () => {
+    const slots = proposeTaskSlots(buildRecords({ event: [buildEvent()] }), { task, now });
+    expect(slots.slice(0, 3).map((slot) => [formatDatedHours(slot), slot.isAfterDue])).toEqual([
+      ['Tue 11 May 11:15-12:15', false],
+      ['Tue 11 May 14:15-15:15', false],
+      ['Wed 12 May 09:00-10:00', true],
+    ]);
+  });
+
+  it.each([
+    ['2027-05-24', 2],
+    ['2027-05-25', 0],
+  ])('searches 14 days: busy until %s leaves %i slots', (end, slotCount) => {
+    const records = buildRecords({
+      event: [buildEvent({ allDay: true, start: '2027-04-01', end })],
+    });
+    expect(proposeTaskSlots(records, { task, now })).toHaveLength(slotCount);
+  });
+});
