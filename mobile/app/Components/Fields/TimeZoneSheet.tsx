@@ -56,7 +56,6 @@ function TimeZoneSearch({
         ListEmptyComponent={
           <EmptyState pose="listening" title={TEXT.emptyTitle} text={TEXT.emptyText} />
         }
-        enableFooterMarginAdjustment
         initialNumToRender={12}
         windowSize={5}
         keyboardShouldPersistTaps="handled"

@@ -17,7 +17,7 @@ export type SheetProps = {
 };
 
 /**
- * BottomSheet takes its handle, footer and backdrop as component types. They read the sheet's
+ * BottomSheet takes its handle and backdrop as component types. They read the sheet's
  * props from this context, so their identity is stable and they do not remount on each render.
  */
 export const SheetContext = createContext<SheetProps>({ visible: false, onClose: () => undefined });

@@ -1,14 +1,16 @@
 import { KeyboardSafeView } from '@Components/KeyboardSafeView';
-import { ANIMATION_DURATION_MS, SPACING } from '@Constants/Theme';
+import { ANIMATION_DURATION_MS, SIZES, SPACING } from '@Constants/Theme';
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useBottomInset } from '@Hooks/useBottomInset';
 import { useOverlay } from '@Hooks/useOverlay';
+import { createThemedStyles } from '@Utils/createThemedStyles';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SheetContext, type SheetProps } from './SheetContext';
-import { SheetBackdrop, SheetBackground, SheetFooter, SheetHeader } from './SheetParts';
+import { SheetBackdrop, SheetBackground, SheetHeader } from './SheetParts';
 
 const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS, easing: Easing.out(Easing.cubic) };
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
@@ -17,10 +19,15 @@ const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 const PAN_THRESHOLD: [number, number] = [-8, 8];
 
 export function SheetOverlay(props: SheetProps): ReactElement {
-  const { visible, onClose, title, label = title, scroll = true, children } = props;
+  const { visible, onClose, title, label = title, scroll = true, footer, children } = props;
+  const styles = useStyles();
+  const bottomInset = useBottomInset();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const [swipeCount, setSwipeCount] = useState(0);
+  // The initial value is one row of buttons, so most sheets open after a single layout pass.
+  const [footerHeight, setFooterHeight] = useState(SPACING.sm + SIZES.button + bottomInset);
+  const contentPaddingBottom = SPACING.sm + (footer ? footerHeight : bottomInset);
   const isTopmost = useOverlay(visible, onClose);
 
   useEffect(() => {
@@ -55,25 +62,38 @@ export function SheetOverlay(props: SheetProps): ReactElement {
             animationConfigs={ANIMATION_CONFIG}
             enableDynamicSizing={scroll}
             enablePanDownToClose
+            // Over-drag adds padding below the screen, which a browser scrolls to on focus.
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
             snapPoints={scroll ? undefined : FULL_HEIGHT_SNAP_POINTS}
             topInset={insets.top + SPACING.xl}
             backdropComponent={SheetBackdrop}
             backgroundComponent={SheetBackground}
             handleComponent={SheetHeader}
-            footerComponent={SheetFooter}
             onClose={handleSwipeClose}
           >
             {scroll ? (
               <BottomSheetScrollView
-                enableFooterMarginAdjustment
                 keyboardShouldPersistTaps="handled"
                 showsVerticalScrollIndicator={false}
               >
-                <View style={styles.content}>{children}</View>
+                <View style={[styles.content, { paddingBottom: contentPaddingBottom }]}>
+                  {children}
+                </View>
               </BottomSheetScrollView>
             ) : (
-              children
+              <View style={[styles.container, { paddingBottom: contentPaddingBottom }]}>
+                {children}
+              </View>
             )}
+            {footer ? (
+              <View
+                onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+                style={[styles.footer, { paddingBottom: bottomInset }]}
+              >
+                {footer}
+              </View>
+            ) : null}
           </BottomSheet>
         </View>
       </KeyboardSafeView>
@@ -81,13 +101,22 @@ export function SheetOverlay(props: SheetProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   container: { flex: 1 },
   closing: { pointerEvents: 'none' },
   content: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.screen,
     paddingTop: SPACING.xs,
-    paddingBottom: SPACING.sm,
   },
-});
+  footer: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    gap: SPACING.sm,
+    paddingTop: SPACING.sm,
+    paddingHorizontal: SPACING.screen,
+    backgroundColor: colors.sheet,
+  },
+}));

@@ -5,10 +5,7 @@ import { RADIUS, SIZES, SPACING } from '@Constants/Theme';
 import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
-  BottomSheetFooter,
-  type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
-import { useBottomInset } from '@Hooks/useBottomInset';
 import { createThemedStyles } from '@Utils/createThemedStyles';
 import { type ReactElement, useContext } from 'react';
 import { Pressable, View } from 'react-native';
@@ -62,18 +59,6 @@ export function SheetHeader(): ReactElement {
   );
 }
 
-export function SheetFooter({ animatedFooterPosition }: BottomSheetFooterProps): ReactElement {
-  const styles = useStyles();
-  const { footer } = useContext(SheetContext);
-  const paddingBottom = useBottomInset();
-
-  return (
-    <BottomSheetFooter animatedFooterPosition={animatedFooterPosition}>
-      <View style={footer ? [styles.footer, { paddingBottom }] : { paddingBottom }}>{footer}</View>
-    </BottomSheetFooter>
-  );
-}
-
 const useStyles = createThemedStyles(({ colors }) => ({
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
   background: {
@@ -100,10 +85,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: SPACING.xs,
   },
   title: { flex: 1 },
-  footer: {
-    gap: SPACING.sm,
-    paddingTop: SPACING.sm,
-    paddingHorizontal: SPACING.screen,
-    backgroundColor: colors.sheet,
-  },
 }));
