@@ -5,9 +5,13 @@ import { HomeScreen } from '@Screens/Home/HomeScreen';
 import { LifeScreen } from '@Screens/Life/LifeScreen';
 import type { TabParamList } from '@Types/navigation';
 import { type ReactElement, useState } from 'react';
+import { enableScreens } from 'react-native-screens';
 
 import { LarkButton } from './TabBar/LarkButton';
 import { TabBar } from './TabBar/TabBar';
+
+// Already the default on phones. In a browser it removes blurred tabs from the focus order.
+enableScreens();
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
