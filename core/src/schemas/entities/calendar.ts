@@ -1,4 +1,7 @@
-import type { Instant, LocalDate } from '../../time/types.ts';
+import type { Instant } from '../../time/types.ts';
+
+/** An `Instant` or a `LocalDate`. */
+export type InstantOrDate = string;
 
 export const CALENDAR_PROVIDERS = ['google', 'outlook', 'device'] as const;
 export type CalendarProvider = (typeof CALENDAR_PROVIDERS)[number];
@@ -38,9 +41,9 @@ export type CalendarEvent = {
   externalId: string | null;
   title: string;
   /** A date when `allDay` is true, otherwise an instant. */
-  start: Instant | LocalDate;
+  start: InstantOrDate;
   /** Exclusive: a one-day event ends on the following date. */
-  end: Instant | LocalDate;
+  end: InstantOrDate;
   allDay: boolean;
   location: string | null;
   busy: boolean;

@@ -1,4 +1,5 @@
 import type { DayWindow, Instant, LocalDate } from '../../time/types.ts';
+import type { InstantOrDate } from './calendar.ts';
 
 /** In the order that new areas take them. The app maps each to a legible colour for its theme. */
 export const AREA_COLORS = [
@@ -61,7 +62,7 @@ export type Task = {
   goalId: string | null;
   title: string;
   notes: string | null;
-  due: Instant | LocalDate | null;
+  due: InstantOrDate | null;
   /** Daily plans before this date omit the task. */
   startDate: LocalDate | null;
   estimateMin: number | null;
