@@ -39,7 +39,7 @@ const PRESS_STEP_MIN = 30;
 const NOW_DOT_SIZE = 10;
 
 /** The smallest fraction of the grid's width at which a tile shows its time. */
-const MIN_DETAILED_WIDTH = 1 / 3;
+const MIN_DETAILED_WIDTH = 1 / 2;
 
 export function DayColumn({
   day,
