@@ -183,6 +183,29 @@ test.describe('task editor', () => {
       { title: 'Budget', status: 'scheduled' },
     ]);
   });
+
+  test('Unschedule frees the time of a scheduled task', async ({ page, openApp }) => {
+    const account = await openApp({
+      path: '/life',
+      seed: (account) => account.createTask({ title: 'Budget' }),
+    });
+    await clickButton(page, /^Budget/);
+    await clickButton(page, 'Schedule it');
+    await clickButton(page, 'Add to calendar');
+    await expect.poll(() => listBlockStarts(account)).toEqual(['2027-05-11T08:00:00.000Z']);
+
+    await clickButton(page, /^Budget/);
+    await clickButton(page, 'Unschedule');
+    await expect.poll(() => account.listRecords('task')).toMatchObject([{ status: 'todo' }]);
+    expect(await account.listRecords('event')).toEqual([]);
+  });
+
+  test('a link to a missing task offers the way back', async ({ page, openApp }) => {
+    await openApp({ path: '/task?taskId=00000000-0000-4000-8000-000000000000' });
+    await expect(page.getByText('This is no longer here')).toBeVisible();
+    await clickButton(page, 'Go back');
+    await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+  });
 });
 
 test.describe('event editor', () => {
