@@ -5,16 +5,16 @@ import { loadRecords } from '@daylark/server/src/db/records.ts';
 import { runUserTransaction } from '@daylark/server/src/db/runUserTransaction.ts';
 import type { Dependencies } from '@daylark/server/src/dependencies.ts';
 import type { SessionGrant } from '@daylark/server/src/features/auth/sessions.ts';
+import { draftPlan } from '@daylark/server/src/features/plans/draftPlan.ts';
 
 import { createDevSession } from '../createDevSession.ts';
 import { SampleContext } from './sampleContext.ts';
 import { chooseSampleDay } from './sampleDay.ts';
 import { seedCalendars } from './seedCalendars.ts';
 import { seedLife } from './seedLife.ts';
-import { seedPlan } from './seedPlan.ts';
 
 /** Each seeder sees the records of those before it. */
-const SEEDERS: ((context: SampleContext) => void)[] = [seedCalendars, seedLife, seedPlan];
+const SEEDERS: ((context: SampleContext) => void)[] = [seedCalendars, seedLife];
 
 /** Creates a new account whose week surrounds the current time, and signs in to it. */
 export async function createSampleAccount(
@@ -32,6 +32,7 @@ export async function createSampleAccount(
     const context = new SampleContext(records, tx.now, planDate);
     for (const seedRecords of SEEDERS) seedRecords(context);
     await tx.saveChanges(context.changes);
+    await draftPlan(tx, planDate);
   });
   return { ...(await createDevSession(dependencies, { email, tier })), email };
 }

@@ -1,11 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  addDays,
+  DAY_MS,
   type EditFields,
   getDefaultBoard,
+  getUser,
   getWeekday,
   listDates,
   type LocalDate,
+  MINUTE_MS,
+  toLocalDate,
   type Weekday,
 } from '@daylark/core';
 
@@ -110,6 +115,7 @@ function addGoals(context: SampleContext, boardIds: BoardIds): void {
 }
 
 function addTasks(context: SampleContext, boardIds: BoardIds): void {
+  const today = toLocalDate(context.now, getUser(context.records).timeZone);
   const isMorning = context.now < Date.parse(context.getInstant(context.planDate, '12:00'));
   const eveningDue = context.getInstant(context.planDate, isMorning ? '18:00' : '23:59');
 
@@ -118,7 +124,8 @@ function addTasks(context: SampleContext, boardIds: BoardIds): void {
     title: string,
     fields: Partial<EditFields<'createTask'>> = {},
   ): string {
-    const now = Date.parse(context.getInstant(context.getDate(-7), '09:00'));
+    // Distinct creation times give the tasks the same order in every sample account.
+    const now = context.now - 7 * DAY_MS + context.records.task.size * MINUTE_MS;
     return context.addEdit('createTask', { ...fields, title, boardId: boardIds[board] }, { now });
   }
 
@@ -138,7 +145,7 @@ function addTasks(context: SampleContext, boardIds: BoardIds): void {
   }
 
   addTask('launch', 'Send the budget draft', {
-    due: context.getDate(-1),
+    due: addDays(today, -1),
     estimateMin: 45,
     notes: 'Add the research costs, then send it to Priya.',
   });
@@ -147,7 +154,7 @@ function addTasks(context: SampleContext, boardIds: BoardIds): void {
     estimateMin: 90,
     notes: 'Chapter 6, questions 1 to 12.',
   });
-  addTask('inbox', 'Renew passport', { due: context.planDate });
+  addTask('inbox', 'Renew passport', { due: today });
   addTask('friends', 'Plan a weekend by the sea');
   addTask('fitness', 'Buy new running shoes');
   addUpcomingTask('friends', 'Print photos for Mum', 30, 3);

@@ -1,0 +1,65 @@
+import { getUser, toWallTime } from '@daylark/core';
+import { afterAll, expect, test } from 'vitest';
+
+import { createTestServer } from '../../../server/test/createTestServer.ts';
+
+const server = await createTestServer();
+afterAll(server.stop);
+
+async function createSample(now: string, body: object) {
+  server.clock.setTime(now);
+  const response = await server.client.post('/dev/sample-accounts').send(body).expect(201);
+  const user = server.createClient(response.body);
+  const records = await user.getRecords();
+  const [plan] = records.dailyPlan.values();
+  const blocks = [...records.block.values()].sort((left, right) =>
+    left.start.localeCompare(right.start),
+  );
+  return { user, records, plan, blocks: blocks.filter(({ status }) => status === 'proposed') };
+}
+
+test('a Tuesday morning has four areas, four calendars and a plan of three blocks', async () => {
+  const { records, blocks } = await createSample('2027-05-11T09:00:00+05:30', {
+    timeZone: 'Asia/Kolkata',
+  });
+
+  const listNames = (table) => [...table.values()].map(({ name }) => name).sort();
+  expect(listNames(records.area)).toEqual(['Health', 'Personal', 'School', 'Work']);
+  expect(listNames(records.calendar)).toEqual(['Daylark', 'Family', 'University', 'Work']);
+  expect(
+    blocks.map(({ start, taskId, goalId }) => [
+      toWallTime(Date.parse(start), 'Asia/Kolkata'),
+      (records.task.get(taskId) ?? records.goal.get(goalId)).title,
+    ]),
+  ).toEqual([
+    ['09:00', 'Send the budget draft'],
+    ['11:15', 'Statistics problem set'],
+    ['15:45', 'Run'],
+  ]);
+});
+
+test.each([
+  ['2027-03-08T00:10:00-05:00', '2027-03-08'],
+  ['2027-03-08T08:30:00-05:00', '2027-03-08'],
+  ['2027-03-09T10:59:00-05:00', '2027-03-09'],
+  ['2027-03-09T13:59:00-05:00', '2027-03-09'],
+  ['2027-03-09T16:59:00-05:00', '2027-03-09'],
+  ['2027-03-09T18:59:00-05:00', '2027-03-09'],
+  ['2027-03-10T20:20:00-05:00', '2027-03-11'],
+  ['2027-03-12T23:50:00-05:00', '2027-03-13'],
+  ['2027-03-13T13:00:00-05:00', '2027-03-13'],
+  ['2027-03-14T03:00:00-04:00', '2027-03-14'],
+  ['2027-03-14T22:00:00-04:00', '2027-03-15'],
+])('at %s the sample has a plan for %s that can be approved', async (now, expectedDate) => {
+  const { user, plan, blocks } = await createSample(now, { timeZone: 'America/New_York' });
+
+  expect(plan).toMatchObject({ date: expectedDate, status: 'draft' });
+  expect(blocks.length).toBeGreaterThanOrEqual(2);
+  await user.client.post(`/v1/plans/${plan.id}/approve`).send({}).expect(200);
+});
+
+test('the sample can be on the free tier', async () => {
+  const { records } = await createSample('2027-05-11T09:00:00Z', { tier: 'free' });
+
+  expect(getUser(records).tier).toBe('free');
+});
