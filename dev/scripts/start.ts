@@ -9,6 +9,14 @@ import { spawnExpo } from './expoCli.ts';
 
 const DEFAULT_PORT = 4000;
 
+/** Makes Metro build the page's bundle now, so that the first visit does not wait on a blank page. */
+async function buildWebBundle(appUrl: string): Promise<void> {
+  const html = await (await fetch(`${appUrl}/?platform=web`)).text();
+  const bundlePath = /<script src="([^"]+)"/.exec(html)?.[1];
+  if (!bundlePath) throw new Error(`The page at ${appUrl} has no script element.`);
+  await (await fetch(new URL(bundlePath, appUrl))).arrayBuffer();
+}
+
 await runService(async () => {
   const port = Number(process.env.PORT || DEFAULT_PORT);
   const appPort = port + 1;
@@ -31,13 +39,18 @@ await runService(async () => {
   await waitForUrl(`${appUrl}/status`, expo);
   expo.on('exit', () => process.emit('SIGTERM'));
 
-  console.log(`
+  const readyText = `
   Daylark is ready. Open ${appUrl}
-  The first page load builds the app, which can take a minute.
 
   API         ${server.url}
   Mail inbox  ${server.inbox.url}
-`);
+`;
+  console.log('Building the app. The first run takes about a minute.');
+  // Not awaited, so that a signal during the build stops the services at once.
+  buildWebBundle(appUrl).then(
+    () => console.log(readyText),
+    (error: Error) => console.error(`The app's build did not finish: ${error.message}`),
+  );
 
   return {
     async stop() {
