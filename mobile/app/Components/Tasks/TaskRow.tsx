@@ -33,11 +33,8 @@ export const TaskRow = memo(function TaskRow({ task }: { task: Task }): ReactEle
   const isOverdue = isTaskOverdue(task, { now, timeZone: user.timeZone });
   const formatDueLabel = isOverdue ? TASKS_TEXT.wasDue : TASKS_TEXT.due;
   const dueText = task.due && formatDueLabel(formatShortDue(task.due, today, user));
-  const details = [
-    area?.name,
-    task.estimateMin && formatDuration(task.estimateMin),
-    task.status === 'scheduled' && TASKS_TEXT.scheduled,
-  ]
+  const estimateText = task.estimateMin && formatDuration(task.estimateMin);
+  const details = [area?.name, task.status === 'scheduled' ? TASKS_TEXT.scheduled : estimateText]
     .filter(Boolean)
     .join(SEPARATOR);
 

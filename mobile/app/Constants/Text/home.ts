@@ -6,7 +6,6 @@ export const HOME_TEXT = {
   darkTheme: 'Dark theme',
   today: 'Today',
   quickAdd: 'Quick add',
-  undo: 'Undo',
   freeTime: {
     ringLabel: (freeMin: number, totalMin: number): string =>
       `${formatCount(freeMin, 'free minute')} left today, out of ${totalMin}`,

@@ -77,8 +77,8 @@ export function HomeScreen(): ReactElement {
             <DateHeader onQuickAdd={openQuickAdd} />
             <TimeZonePrompt />
             <DayOverview />
-            <Agenda />
             <SessionPrompt />
+            <Agenda />
             <SectionHeader
               title={HOME_TEXT.tasks.title}
               right={tasks.length > 0 ? HOME_TEXT.tasks.count(tasks.length) : null}

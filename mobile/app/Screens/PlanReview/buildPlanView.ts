@@ -1,5 +1,6 @@
 import {
   type Block,
+  BUFFER_MIN,
   computeFreeTime,
   type FreeTime,
   getBusyIntervals,
@@ -12,6 +13,8 @@ import {
   listScheduleItems,
   listUnplannedItems,
   type LocalDate,
+  mergeIntervals,
+  MINUTE_MS,
   type RecordSet,
   type ScheduleItem,
   type Task,
@@ -66,8 +69,9 @@ export function buildPlanView(
   const omittedBlocks = dismissedBlocks.filter(
     (block) => plan?.status === 'draft' && findOpenSubject(records, block),
   );
+  const bufferedIntervals = mergeIntervals(busyIntervals, BUFFER_MIN * MINUTE_MS);
   const isRestorable = (block: Block): boolean =>
-    !busyIntervals.some((interval) => intervalsOverlap(interval, toInterval(block)));
+    !bufferedIntervals.some((interval) => intervalsOverlap(interval, toInterval(block)));
   const blocks = [...acceptedBlocks, ...proposedBlocks, ...omittedBlocks.filter(isRestorable)];
   const blockEntries = blocks.map((block) => ({ id: block.id, ...toInterval(block), block }));
 

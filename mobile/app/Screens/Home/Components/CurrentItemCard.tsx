@@ -2,6 +2,7 @@ import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { Card } from '@Components/Card';
 import { ProgressBar } from '@Components/ProgressBar';
+import { useSetBlockStatus } from '@Components/Schedule/useSetBlockStatus';
 import { HOME_TEXT } from '@Constants/Text/home';
 import { SPACING } from '@Constants/Theme';
 import { DAY_MS, formatDuration, MINUTE_MS, type ScheduleItem } from '@daylark/core';
@@ -9,14 +10,13 @@ import { useNow } from '@Hooks/useNow';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useBlockActions } from '../hooks/useBlockActions';
 import { AgendaItemCard } from './AgendaItemCard';
 
 type CurrentItemCardProps = { item: ScheduleItem; onOpen: (eventId: string) => void };
 
 export function CurrentItemCard({ item, onOpen }: CurrentItemCardProps): ReactElement {
   const now = useNow();
-  const { completeBlock } = useBlockActions();
+  const setBlockStatus = useSetBlockStatus();
   const { block, color, start, end, allDay } = item;
   const hasProgress = !allDay && end - now <= DAY_MS;
 
@@ -36,7 +36,7 @@ export function CurrentItemCard({ item, onOpen }: CurrentItemCardProps): ReactEl
               size="small"
               icon="check"
               label={HOME_TEXT.agenda.markDone}
-              onPress={() => completeBlock(block)}
+              onPress={() => setBlockStatus(block, 'completed', HOME_TEXT.agenda.markedDone)}
             />
           )}
         </View>

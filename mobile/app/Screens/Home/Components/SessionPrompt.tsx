@@ -1,4 +1,5 @@
 import { Button } from '@Components/Button';
+import { useSetBlockStatus } from '@Components/Schedule/useSetBlockStatus';
 import { HOME_TEXT } from '@Constants/Text/home';
 import {
   formatRelativeDate,
@@ -14,7 +15,6 @@ import { useUser } from '@Hooks/useUser';
 import { getBlockAppearance } from '@Screens/PlanReview/getBlockAppearance';
 import { type ReactElement, useMemo } from 'react';
 
-import { useBlockActions } from '../hooks/useBlockActions';
 import { PromptCard } from './PromptCard';
 
 const TEXT = HOME_TEXT.session;
@@ -25,7 +25,7 @@ export function SessionPrompt(): ReactElement | null {
   const user = useUser();
   const now = useNow();
   const today = useToday();
-  const { completeBlock, skipBlock } = useBlockActions();
+  const setBlockStatus = useSetBlockStatus();
   const [block] = useMemo(() => listUnmarkedSessions(records, now), [records, now]);
   if (!block) return null;
 
@@ -41,8 +41,18 @@ export function SessionPrompt(): ReactElement | null {
       subtitle={title}
       caption={`${day} · ${formatTimeRange(interval, user)}`}
     >
-      <Button size="small" variant="secondary" label={TEXT.skip} onPress={() => skipBlock(block)} />
-      <Button size="small" icon="check" label={TEXT.confirm} onPress={() => completeBlock(block)} />
+      <Button
+        size="small"
+        variant="secondary"
+        label={TEXT.skip}
+        onPress={() => setBlockStatus(block, 'dismissed', TEXT.skipped)}
+      />
+      <Button
+        size="small"
+        icon="check"
+        label={TEXT.confirm}
+        onPress={() => setBlockStatus(block, 'completed', HOME_TEXT.agenda.markedDone)}
+      />
     </PromptCard>
   );
 }

@@ -1,4 +1,5 @@
 import { EmptyState } from '@Components/EmptyState';
+import { LoadingState } from '@Components/LoadingState';
 import { PLAN_TEXT } from '@Constants/Text/plan';
 import { addDays } from '@daylark/core';
 import { useNow } from '@Hooks/useNow';
@@ -16,17 +17,16 @@ type EmptyPlanProps = { review: PlanReview; onQuickAdd: () => void };
 export function EmptyPlan({ review, onQuickAdd }: EmptyPlanProps): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const now = useNow();
-  const { period } = review.freeTime;
+  const { period, freeMin } = review.freeTime;
   const hasUnplannedEntries = review.unplannedEntries.length > 0;
 
-  if (now >= period.end) {
+  if (review.isDrafting) return <LoadingState text={PLAN_TEXT.drafting} />;
+  if (freeMin === 0) {
     return (
       <EmptyState
         compact={hasUnplannedEntries}
         pose="sleeping"
-        title={TEXT.dayOverTitle}
-        text={TEXT.dayOverText}
-        actionLabel={TEXT.planTomorrow}
+        {...(now >= period.end ? TEXT.dayOver : TEXT.fullyBooked)}
         onAction={() => navigation.navigate('PlanReview', { date: addDays(period.date, 1) })}
       />
     );

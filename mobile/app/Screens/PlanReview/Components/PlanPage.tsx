@@ -41,7 +41,7 @@ export function PlanPage({ title, date }: { title: string; date: LocalDate }): R
       ) : (
         <EmptyPlan review={review} onQuickAdd={() => setIsQuickAddVisible(true)} />
       )}
-      <UnplannedSection review={review} />
+      {(hasBlocks || !review.isDrafting) && <UnplannedSection review={review} />}
       <QuickAddSheet visible={isQuickAddVisible} onClose={() => setIsQuickAddVisible(false)} />
     </Screen>
   );

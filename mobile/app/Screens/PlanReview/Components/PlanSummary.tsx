@@ -3,12 +3,11 @@ import { FreeBusyBar } from '@Components/FreeBusyBar';
 import { Lark } from '@Components/Lark';
 import { PLAN_TEXT } from '@Constants/Text/plan';
 import { SPACING } from '@Constants/Theme';
-import { formatDuration, toInterval } from '@daylark/core';
+import { formatDuration, sumBlockMinutes, toInterval } from '@daylark/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PlanReview } from '../hooks/usePlanReview';
-import { sumBlockMinutes } from '../hooks/useStoredPlan';
 
 const TEXT = PLAN_TEXT.summary;
 

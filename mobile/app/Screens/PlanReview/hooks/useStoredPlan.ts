@@ -4,8 +4,7 @@ import {
   type DailyPlan,
   filterRecords,
   type LocalDate,
-  getDurationMin,
-  toInterval,
+  sumBlockMinutes,
 } from '@daylark/core';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useMemo } from 'react';
@@ -19,10 +18,6 @@ export type StoredPlan = {
   acceptedBlocks: Block[];
   dismissedBlocks: Block[];
 };
-
-export function sumBlockMinutes(blocks: readonly Block[]): number {
-  return blocks.reduce((sum, block) => sum + getDurationMin(toInterval(block)), 0);
-}
 
 export function useStoredPlan(date: LocalDate): StoredPlan {
   const planTable = useRecordTable('dailyPlan');
