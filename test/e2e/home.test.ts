@@ -1,0 +1,218 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, reloadApp, test } from './support/index.ts';
+
+const toInstant = (time, date = '2027-05-11') => `${date}T${time}:00+01:00`;
+const toRange = (start, end, date) => ({
+  start: toInstant(start, date),
+  end: toInstant(end, date),
+});
+const getRing = (page) => page.getByRole('img', { name: /free minutes? left today/ });
+const getButton = (page, name) => page.getByRole('button', { name });
+
+async function scheduleBlock(account, subject, range) {
+  const id = randomUUID();
+  await account.submitEdit('scheduleBlocks', { ...subject, blocks: [{ id, ...range }] }, id);
+}
+
+async function listStatuses(account, entity) {
+  return (await account.listRecords(entity)).map(({ status }) => status);
+}
+
+test('acceptance 1: a fresh account shows the remaining working minutes and a task prompt', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ now: toInstant('13:15') });
+
+  await expect(getRing(page)).toHaveAccessibleName('225 free minutes left today, out of 480');
+  await expect(page.getByText('13:15–17:00')).toBeVisible();
+  await expect(getButton(page, 'Plan my day')).toBeVisible();
+  await expect(page.getByText('Nothing due today')).toBeVisible();
+  await getButton(page, 'Add a task').click();
+  await expect(page.getByRole('dialog', { name: 'Quick add' })).toBeVisible();
+});
+
+test('acceptance 2: an event from 10:00 to 11:00 leaves 420 free minutes and is next', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({
+    seed: (account) =>
+      account.createEvent({ title: 'Design review', ...toRange('10:00', '11:00') }),
+  });
+
+  await expect(getRing(page)).toHaveAccessibleName('420 free minutes left today, out of 480');
+  await expect(page.getByText('11:00–17:00')).toBeVisible();
+  await expect(page.getByRole('region', { name: 'Up next' })).toContainText(
+    /Design review.*10:00–11:00.*in 1h/,
+  );
+});
+
+test('lists overdue tasks before those due today, and finishing one can be undone', async ({
+  page,
+  openApp,
+}) => {
+  const account = await openApp({
+    async seed(account) {
+      await account.createTask({ title: 'Problem set', due: toInstant('18:00'), estimateMin: 90 });
+      await account.createTask({ title: 'Budget', due: '2027-05-10' });
+      await account.createTask({ title: 'Passport', due: '2027-05-12' });
+    },
+  });
+  await expect(getButton(page, /Budget|Problem set|Passport/)).toHaveText([
+    /^BudgetWas due yesterday · Personal/,
+    /^Problem setDue 18:00 · Personal · 1h 30m/,
+  ]);
+
+  await page.getByRole('checkbox', { name: 'Mark Budget done' }).click();
+  await expect(page.getByText('1 task', { exact: true })).toBeVisible();
+  await expect.poll(() => listStatuses(account, 'task')).toContain('done');
+
+  await getButton(page, 'Undo').click();
+  await expect(page.getByText('2 tasks')).toBeVisible();
+  await expect.poll(() => listStatuses(account, 'task')).toEqual(['todo', 'todo', 'todo']);
+});
+
+test('quick add refuses a blank title, keeps an unsaved one, and saves one task', async ({
+  page,
+  openApp,
+}) => {
+  const account = await openApp();
+  const sheet = page.getByRole('dialog', { name: 'Quick add' });
+  const titleField = sheet.getByRole('textbox', { name: 'What needs doing?' });
+
+  await getButton(page, 'Quick add').click();
+  await titleField.fill('   ');
+  await getButton(sheet, 'Add task').click();
+  await expect(sheet.getByText('Add a title.')).toBeVisible();
+
+  await titleField.fill(' Call the bank ');
+  await getButton(sheet, 'Close').click();
+  await getButton(page, 'Quick add').click();
+  await expect(titleField).toHaveValue(' Call the bank ');
+
+  await sheet.getByRole('radio', { name: '30 min' }).click();
+  await getButton(sheet, 'Add task').dblclick();
+  await expect
+    .poll(() => account.listRecords('task'))
+    .toMatchObject([{ title: 'Call the bank', due: '2027-05-11', estimateMin: 30 }]);
+  await expect(page.getByText('Due today · Personal · 30 min')).toHaveCount(1);
+});
+
+test('quick add carries the typed title into an editor', async ({ page, openApp }) => {
+  await openApp();
+  await getButton(page, 'Quick add').click();
+  await page.getByRole('textbox', { name: 'What needs doing?' }).fill('Learn Spanish');
+  await getButton(page, 'New goal').click();
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Learn Spanish');
+});
+
+test('marking the current block done finishes its task and frees its remaining time', async ({
+  page,
+  openApp,
+  api,
+}) => {
+  const account = await openApp({
+    async seed(account) {
+      const task = await account.createTask({ title: 'Essay', estimateMin: 60 });
+      await scheduleBlock(account, { taskId: task.id }, toRange('09:00', '10:00'));
+    },
+  });
+  await api.setClock(toInstant('09:20'));
+
+  const currentBlock = page.getByRole('region', { name: 'Now' });
+  await expect(currentBlock).toContainText(/Essay.*40 min left/);
+  await getButton(currentBlock, 'Mark done').click();
+
+  await expect(currentBlock).toBeHidden();
+  await expect(getRing(page)).toHaveAccessibleName(/^460 free minutes/);
+  await expect.poll(() => listStatuses(account, 'task')).toEqual(['done']);
+});
+
+for (const [answer, expectedStatus] of [
+  ['Mark done', 'completed'],
+  ['Skipped it', 'dismissed'],
+]) {
+  test(`answering "${answer}" about an unmarked goal session makes it ${expectedStatus}`, async ({
+    page,
+    openApp,
+    api,
+  }) => {
+    const account = await openApp({
+      async seed(account) {
+        const goal = await account.createGoal({
+          title: 'Run',
+          weeklyTargetMin: 120,
+          sessionMin: 60,
+        });
+        await scheduleBlock(account, { goalId: goal.id }, toRange('09:00', '10:00'));
+      },
+    });
+    await api.setClock(toInstant('10:30'));
+
+    const prompt = page.getByRole('group', { name: 'Did this session happen?' });
+    await expect(prompt).toContainText(/Run.*Today · 09:00–10:00/);
+    await getButton(prompt, answer).click();
+
+    await expect(prompt).toBeHidden();
+    await expect.poll(() => listStatuses(account, 'block')).toContain(expectedStatus);
+  });
+}
+
+test('after working hours the ring reads zero and Home offers to plan tomorrow', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({
+    now: toInstant('19:00'),
+    async seed(account) {
+      await account.createEvent({ title: 'Workshop', ...toRange('09:00', '10:30', '2027-05-12') });
+      await account.createTask({ title: 'Essay', estimateMin: 60 });
+    },
+  });
+
+  await expect(getRing(page)).toHaveAccessibleName('0 free minutes left today, out of 480');
+  await expect(page.getByText('6h 30m free tomorrow')).toBeVisible();
+  await getButton(page, 'Plan tomorrow').click();
+
+  await expect(page.getByRole('heading', { name: 'Tomorrow’s plan' })).toBeVisible();
+  await expect(page.getByRole('listitem')).toHaveText([/Workshop/, /Essay10:45–11:45/]);
+});
+
+test('the chosen theme survives a restart', async ({ page, openApp }) => {
+  await openApp();
+  const themeSwitch = page.getByRole('switch', { name: 'Dark theme' });
+  await themeSwitch.uncheck();
+  await reloadApp(page);
+  await expect(themeSwitch).toHaveAttribute('aria-checked', 'false');
+});
+
+test.describe('on a device in New York', () => {
+  test.use({ timezoneId: 'America/New_York' });
+
+  test('Home follows the account’s zone until the user switches', async ({ page, openApp }) => {
+    const account = await openApp({ now: toInstant('15:00'), timeZone: 'Europe/London' });
+    await expect(getRing(page)).toHaveAccessibleName(/^120 free minutes/);
+
+    await getButton(page, 'Switch to New York time').click();
+    await expect(getRing(page)).toHaveAccessibleName(/^420 free minutes/);
+    await expect
+      .poll(() => account.listRecords('user'))
+      .toMatchObject([{ timeZone: 'America/New_York' }]);
+  });
+
+  test('a declined zone offer stays hidden after a restart', async ({ page, openApp }) => {
+    await openApp({ timeZone: 'Europe/London' });
+    await getButton(page, 'Not now').click();
+    await reloadApp(page);
+    await expect(getRing(page)).toBeVisible();
+    await expect(page.getByText('Your phone is on New York time')).toBeHidden();
+  });
+
+  test('an alias of the device’s zone gets no offer', async ({ page, openApp }) => {
+    await openApp({ timeZone: 'US/Eastern' });
+    await expect(getRing(page)).toBeVisible();
+    await expect(page.getByText('Your phone is on New York time')).toBeHidden();
+  });
+});
