@@ -7,7 +7,7 @@ import type { Dependencies } from './dependencies.ts';
 import { requireSession } from './http/authentication.ts';
 import { createErrorHandler, rejectUnknownRoute } from './http/errors.ts';
 import { logRequests } from './http/logRequests.ts';
-import { parseJsonBody } from './http/parseJsonBody.ts';
+import { parseJsonBody, rejectUnknownContentType } from './http/parseJsonBody.ts';
 
 const PREFLIGHT_MAX_AGE_SEC = 7200;
 
@@ -39,7 +39,7 @@ export function createApp(dependencies: Dependencies): Express {
   for (const { createPublicRouter } of features) {
     if (createPublicRouter) app.use(createPublicRouter(dependencies));
   }
-  app.use('/v1', requireSession(dependencies));
+  app.use('/v1', requireSession(dependencies), rejectUnknownContentType);
   for (const { createPrivateRouter } of features) {
     if (createPrivateRouter) app.use(createPrivateRouter(dependencies));
   }

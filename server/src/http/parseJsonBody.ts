@@ -23,11 +23,6 @@ function validateValue(value: unknown, path: string[]): void {
 }
 
 const validateBody: RequestHandler = (request, _response, next) => {
-  // Treating an unparsed body as empty would report success for an update that changed nothing.
-  const hasContent = Number(request.headers['content-length']) > 0;
-  if (request.body === undefined && hasContent && !request.is('multipart')) {
-    throw createInputError([], 'must be sent as application/json');
-  }
   request.body ??= {};
   if (Array.isArray(request.body)) throw createInputError([], 'must be a JSON object');
   validateValue(request.body, []);
@@ -39,3 +34,12 @@ export const parseJsonBody: RequestHandler[] = [
   express.json({ limit: INPUT_LIMITS.jsonBodyBytes }),
   validateBody,
 ];
+
+/** Treating an unparsed body as empty would report success for an update that changed nothing. */
+export const rejectUnknownContentType: RequestHandler = (request, _response, next) => {
+  // `is` returns null for a request that has no body.
+  if (request.is(['json', 'multipart']) === false && request.get('Content-Length') !== '0') {
+    throw createInputError([], 'must be sent as application/json');
+  }
+  next();
+};

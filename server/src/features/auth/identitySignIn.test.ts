@@ -111,3 +111,12 @@ test('a provider without a client id accepts no token', async () => {
     field: 'provider',
   });
 });
+
+test('Google’s form post is relayed to the app with only the known fields', async () => {
+  await server.client
+    .post('/v1/auth/google/callback')
+    .type('form')
+    .send({ id_token: 'a.b.c', state: 'x&y', authuser: '0' })
+    .expect(303)
+    .expect('Location', 'daylark://google-sign-in#id_token=a.b.c&state=x%26y');
+});

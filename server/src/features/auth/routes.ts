@@ -11,6 +11,7 @@ import { IDENTITY_PROVIDER_NAMES } from '../../adapters/identity.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getSession } from '../../http/authentication.ts';
 import { createRateLimiter } from '../../http/rateLimiter.ts';
+import { relayGoogleCallback } from './googleCallback.ts';
 import { issueNonce, signInWithIdentityToken } from './identitySignIn.ts';
 import { redeemMagicLink, requestMagicLink } from './magicLinks.ts';
 import { deleteSession, refreshSession } from './sessions.ts';
@@ -53,6 +54,8 @@ export function createSignInRouter(dependencies: Dependencies): Router {
     await limitSignInsByIp(request.ip);
     response.status(201).json({ nonce: await issueNonce(dependencies) });
   });
+
+  router.post('/v1/auth/google/callback', relayGoogleCallback(dependencies.config));
 
   router.post('/v1/auth/sessions', async (request, response) => {
     await limitSignInsByIp(request.ip);
