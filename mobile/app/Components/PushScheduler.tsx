@@ -1,4 +1,5 @@
 import { NOTIFICATIONS_TEXT } from '@Constants/Text/notifications';
+import { getUser, toLocalDate } from '@daylark/core';
 import { useAppSelector } from '@Hooks/useAppSelector';
 import { useClient } from '@Hooks/useClient';
 import { useRecords } from '@Hooks/useRecords';
@@ -48,6 +49,7 @@ export function PushScheduler(): null {
 /** Also stores the announcements, so that a restart does not repeat a delivered one. */
 function createPlanMessages(client: Client, now: number): ScheduledPushMessage[] {
   const { replica, preferences } = client.store.getState();
+  const { timeZone } = getUser(replica.records);
   const { delivered, upcoming } = getPlanAnnouncements(replica.records, {
     now,
     previousAnnouncements: (preferences[ANNOUNCEMENTS_PREFERENCE_KEY] ?? []) as PlanAnnouncement[],
@@ -55,7 +57,10 @@ function createPlanMessages(client: Client, now: number): ScheduledPushMessage[]
   client.setPreference(ANNOUNCEMENTS_PREFERENCE_KEY, [...delivered, ...upcoming]);
   return upcoming.map(({ date, deliverAt }) => ({
     id: `plan:${date}`,
-    title: NOTIFICATIONS_TEXT.planTitle,
+    title:
+      toLocalDate(deliverAt, timeZone) < date
+        ? NOTIFICATIONS_TEXT.tomorrowPlanTitle
+        : NOTIFICATIONS_TEXT.planTitle,
     body: NOTIFICATIONS_TEXT.planBody,
     path: `plan?date=${date}`,
     deliverAt,

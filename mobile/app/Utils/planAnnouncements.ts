@@ -2,13 +2,13 @@ import {
   addDays,
   draftPlanForDate,
   filterRecords,
+  getPlanDraftTime,
   getUser,
   getWeekday,
   listDates,
   type LocalDate,
   type RecordSet,
   type Task,
-  toEpoch,
   toLocalDate,
 } from '@daylark/core';
 
@@ -17,7 +17,7 @@ const SCHEDULED_DAY_COUNT = 8;
 
 const TASK_SAMPLE_SIZE = 20;
 
-/** `deliverAt` is epoch milliseconds. */
+/** `date` is the plan's; `deliverAt` is epoch milliseconds, and can be on the evening before. */
 export type PlanAnnouncement = { date: LocalDate; deliverAt: number };
 
 export type PlanAnnouncements = { delivered: PlanAnnouncement[]; upcoming: PlanAnnouncement[] };
@@ -50,12 +50,11 @@ export function getPlanAnnouncements(
 }
 
 function getDeliveryTime(records: RecordSet, date: LocalDate, now: number): number | null {
-  const { planTime, timeZone } = getUser(records);
   const [plan] = filterRecords(records.dailyPlan, (dailyPlan) => dailyPlan.date === date);
   if (plan && plan.status !== 'draft') return null;
 
   // The app may be closed at planTime, so it predicts the server's draft with the same function.
-  const draftTime = toEpoch(date, planTime, timeZone);
+  const draftTime = getPlanDraftTime(date, getUser(records));
   if (draftTime > now) return willDraftBlocks(records, date, draftTime) ? draftTime : null;
 
   if (!plan?.announcedAt) return null;

@@ -17,6 +17,6 @@ export const ONBOARDING_TEXT = {
   },
   notifications: {
     title: 'Know when it’s ready',
-    text: 'I’ll tell you once when there’s a plan to look at, and not when there isn’t.',
+    text: 'One nudge a day, and only when there’s a plan to look at.',
   },
 };

@@ -1,4 +1,4 @@
-import { formatChangeCount } from './sync';
+import { formatCount } from '@Utils/formatCount';
 
 export const SETTINGS_TEXT = {
   title: 'Settings',
@@ -16,6 +16,6 @@ export const SETTINGS_TEXT = {
   signOut: 'Sign out',
   signOutTitle: 'Sign out and lose changes?',
   signOutText: (count: number) =>
-    `You have ${formatChangeCount(count)} saved only on this phone. Stay signed in to sync first.`,
+    `You have ${formatCount(count, 'change')} saved only on this phone. Stay signed in to sync first.`,
   signOutConfirm: 'Sign out anyway',
 };

@@ -4,7 +4,7 @@ export const SIGN_IN_TEXT = {
   emailLabel: 'E-mail',
   emailPlaceholder: 'you@example.com',
   sendLink: 'Send my link',
-  noPassword: 'No password needed. New here? This creates your account.',
+  newAccountHint: 'New here? Signing in creates your account.',
   or: 'or',
   providers: { apple: 'Continue with Apple', google: 'Continue with Google' },
   sessionExpired: 'Please sign in again. Your changes are safe on this phone.',

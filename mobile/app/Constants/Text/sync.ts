@@ -1,8 +1,5 @@
 import type { EntityName } from '@daylark/core';
-
-export function formatChangeCount(count: number): string {
-  return count === 1 ? '1 change' : `${count} changes`;
-}
+import { formatCount } from '@Utils/formatCount';
 
 const SUBJECT_NAMES: Partial<Record<EntityName, string>> = {
   user: 'your settings',
@@ -16,13 +13,13 @@ export const SYNC_TEXT = {
   offline: 'You’re offline.',
   serverFailure: 'Daylark can’t sync right now.',
   nothingQueued: 'You can keep planning.',
-  queued: (count: number) => `${formatChangeCount(count)} will sync later.`,
+  queued: (count: number) => `${formatCount(count, 'change')} will sync later.`,
   syncNow: 'Sync now',
   saveFailed: (subject: string) => `Couldn’t save ${subject}`,
   deleteFailed: (subject: string) => `Couldn’t delete ${subject}`,
-  subject: (entity: EntityName | null, title: string | null) =>
-    title ? `“${title}”` : ((entity && SUBJECT_NAMES[entity]) ?? 'a change'),
-  dependents: (count: number) => `It holds up ${formatChangeCount(count)} made after it.`,
+  subject: (entity: EntityName, title: string | null) =>
+    title ? `“${title}”` : (SUBJECT_NAMES[entity] ?? 'a change'),
+  dependents: (count: number) => `It holds up ${formatCount(count, 'change')} made after it.`,
   moreFailures: (count: number) => `${count} more after this`,
   retry: 'Retry',
   reviewPlan: 'Review plan',
@@ -31,7 +28,7 @@ export const SYNC_TEXT = {
   discardText: (dependentCount: number) =>
     dependentCount === 0
       ? 'It hasn’t been saved, so it will be gone for good.'
-      : `It will be gone for good, along with ${formatChangeCount(dependentCount)} made after it.`,
+      : `It will be gone for good, along with ${formatCount(dependentCount, 'change')} made after it.`,
   discardConfirm: 'Discard change',
   downloading: 'Getting your day ready…',
   downloadFailedTitle: 'Can’t load your account',

@@ -17,7 +17,7 @@ import { useStyles } from './styles';
 export function OnboardingScreen(): ReactElement {
   const styles = useStyles();
   const { finishOnboarding, ...settingsProps } = useOnboardingSettings();
-  const { pageIndex, pageWidth, showPage, scrollViewProps } = usePager();
+  const { pageIndex, pageSize, showPage, scrollViewProps } = usePager();
   const isLastPage = pageIndex === ONBOARDING_PAGES.length - 1;
 
   return (
@@ -48,7 +48,7 @@ export function OnboardingScreen(): ReactElement {
           <OnboardingPage
             key={page.title}
             page={page}
-            width={pageWidth}
+            size={pageSize}
             isCurrent={index === pageIndex}
             {...settingsProps}
           />

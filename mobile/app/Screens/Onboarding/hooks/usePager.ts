@@ -3,9 +3,12 @@ import { BackHandler, Platform, type ScrollView, type ScrollViewProps } from 're
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+/** `height` is unknown until the first layout. */
+export type PageSize = { width: number; height?: number };
+
 export type Pager = {
   pageIndex: number;
-  pageWidth: number;
+  pageSize: PageSize;
   showPage: (index: number) => void;
   scrollViewProps: ScrollViewProps & { ref: Ref<ScrollView> };
 };
@@ -14,12 +17,12 @@ export type Pager = {
 export function usePager(): Pager {
   const scrollViewRef = useRef<ScrollView>(null);
   const animated = !useReducedMotion();
-  const [pageWidth, setPageWidth] = useState(useSafeAreaFrame().width);
+  const [pageSize, setPageSize] = useState<PageSize>({ width: useSafeAreaFrame().width });
   const [pageIndex, setPageIndex] = useState(0);
 
   const showPage = useCallback(
-    (index: number) => scrollViewRef.current?.scrollTo({ x: index * pageWidth, animated }),
-    [pageWidth, animated],
+    (index: number) => scrollViewRef.current?.scrollTo({ x: index * pageSize.width, animated }),
+    [pageSize.width, animated],
   );
 
   useEffect(() => {
@@ -33,14 +36,15 @@ export function usePager(): Pager {
 
   return {
     pageIndex,
-    pageWidth,
+    pageSize,
     showPage,
     scrollViewProps: {
       ref: scrollViewRef,
       scrollEventThrottle: 16,
-      onLayout: ({ nativeEvent }) => setPageWidth(nativeEvent.layout.width),
+      onLayout: ({ nativeEvent: { layout } }) =>
+        setPageSize({ width: layout.width, height: layout.height }),
       onScroll: ({ nativeEvent }) =>
-        setPageIndex(Math.round(nativeEvent.contentOffset.x / pageWidth)),
+        setPageIndex(Math.round(nativeEvent.contentOffset.x / pageSize.width)),
     },
   };
 }

@@ -62,7 +62,7 @@ export function WelcomeStep({ initialEmail, onLinkSent }: WelcomeStepProps): Rea
         />
       ))}
       <AppText variant="caption" color="textMuted" style={styles.footnote}>
-        {SIGN_IN_TEXT.noPassword}
+        {SIGN_IN_TEXT.newAccountHint}
       </AppText>
     </>
   );
