@@ -1,0 +1,85 @@
+import { toUpsert } from '@daylark/core';
+import { expect, test } from 'vitest';
+
+import { createRecords, createTaskChange, TASK_ID, USER_ID } from '../../../mobile/test/records';
+import { getPlanAnnouncements } from '../../../mobile/app/Utils/planAnnouncements';
+
+const BEFORE_PLAN_TIME = '2027-05-11T05:00:00.000Z';
+const AFTER_PLAN_TIME = '2027-05-11T06:30:00.000Z';
+const DELIVERED_TODAY = [{ date: '2027-05-11', deliverAt: Date.parse('2027-05-11T06:00:00Z') }];
+const NEXT_TUESDAY = '2027-05-18T06:00:00.000Z';
+
+function createPlanChanges(status) {
+  return [
+    createTaskChange(),
+    toUpsert('dailyPlan', {
+      id: 'plan',
+      userId: USER_ID,
+      date: '2027-05-11',
+      status,
+      revision: 1,
+      generatedAt: '2027-05-11T06:00:00.000Z',
+      announcedAt: '2027-05-11T06:00:00.000Z',
+    }),
+    toUpsert('block', {
+      id: 'block',
+      userId: USER_ID,
+      goalId: null,
+      taskId: TASK_ID,
+      eventId: null,
+      start: '2027-05-11T08:00:00.000Z',
+      end: '2027-05-11T08:30:00.000Z',
+      status: 'proposed',
+      planId: 'plan',
+    }),
+  ];
+}
+
+function listDeliveryTimes(
+  now,
+  { user = {}, changes = [createTaskChange()], previousAnnouncements = [] },
+) {
+  const records = createRecords({ planNotificationDays: ['tue'], ...user }, changes);
+  const { upcoming } = getPlanAnnouncements(records, {
+    now: Date.parse(now),
+    previousAnnouncements,
+  });
+  return upcoming.map(({ deliverAt }) => new Date(deliverAt).toISOString());
+}
+
+test('announces at planTime on the chosen weekdays, across a DST change', () => {
+  const user = { planNotificationDays: ['sat', 'mon'] };
+  expect(listDeliveryTimes('2027-03-26T12:00:00Z', { user })).toEqual([
+    '2027-03-27T07:00:00.000Z',
+    '2027-03-29T06:00:00.000Z',
+  ]);
+});
+
+test('announces on the evening before when planTime is after working hours', () => {
+  const user = { planNotificationDays: ['wed'], planTime: '20:00' };
+  expect(listDeliveryTimes(BEFORE_PLAN_TIME, { user })).toEqual(['2027-05-11T19:00:00.000Z']);
+});
+
+test('does not announce a plan that would be empty', () => {
+  const changes = [createTaskChange({ estimateMin: null })];
+  expect(listDeliveryTimes(BEFORE_PLAN_TIME, { changes })).toEqual([]);
+});
+
+test('does not announce a date that was approved in advance', () => {
+  const changes = createPlanChanges('approved');
+  expect(listDeliveryTimes(BEFORE_PLAN_TIME, { changes })).toEqual([NEXT_TUESDAY]);
+});
+
+test('announces at once a draft that the device did not predict', () => {
+  const changes = createPlanChanges('draft');
+  expect(listDeliveryTimes(AFTER_PLAN_TIME, { changes })).toEqual([AFTER_PLAN_TIME, NEXT_TUESDAY]);
+});
+
+test.each([
+  ['the server’s draft arrives', { changes: createPlanChanges('draft') }, NEXT_TUESDAY],
+  ['planTime moves later', { user: { planTime: '08:30' } }, '2027-05-18T07:30:00.000Z'],
+])('does not announce a date again when %s', (_description, options, expectedTime) => {
+  expect(
+    listDeliveryTimes(AFTER_PLAN_TIME, { ...options, previousAnnouncements: DELIVERED_TODAY }),
+  ).toEqual([expectedTime]);
+});

@@ -1,0 +1,52 @@
+import { afterAll, beforeAll, expect, test } from 'vitest';
+
+import { createTestServer, type TestServer } from '../../../server/test/createTestServer.ts';
+import { listTaskTitles, startTestDevice, toSession } from './testDevice.ts';
+
+let server: TestServer;
+beforeAll(async () => void (server = await createTestServer()));
+afterAll(() => server.stop());
+
+test('after a 401 only the same user sees and sends the queue', async () => {
+  const ada = await server.createUser({ email: 'ada@example.com' });
+  const device = await startTestDevice(server, ada);
+  await ada.client.delete('/v1/auth/sessions/current');
+  device.submitEdit('createTask', { title: 'Private' });
+  await device.requestSync();
+  expect(device.getState().auth).toEqual({ status: 'expired', session: null });
+
+  const ben = await server.createUser();
+  await device.getClient().signIn(toSession(ben));
+  expect(device.getRecords().user.size).toBe(0);
+  await device.requestSync();
+  expect(listTaskTitles(device.getRecords())).toEqual([]);
+  expect(listTaskTitles(await ben.getRecords())).toEqual([]);
+  await device.getClient().signOut();
+
+  const adaAgain = await server.createUser({ email: 'ada@example.com' });
+  await device.getClient().signIn(toSession(adaAgain));
+  await device.requestSync();
+  expect(listTaskTitles(await adaAgain.getRecords())).toEqual(['Private']);
+});
+
+test('a session near its expiry is refreshed and stored', async () => {
+  const user = await server.createUser();
+  const device = await startTestDevice(server, { ...user, expiresAt: '2027-05-20T00:00:00.000Z' });
+  const session = await device.services.tokenStore.loadSession();
+  expect(session.token).not.toBe(user.token);
+  expect(session.expiresAt).toBe('2027-08-09T09:00:00.000Z');
+  expect(device.getState().sync.failure).toBeNull();
+});
+
+test('signing out revokes the session and erases what the device stored', async () => {
+  const user = await server.createUser();
+  const device = await startTestDevice(server, user);
+  device.getClient().setPreference('greeting', 'Hi');
+  device.submitEdit('createTask', { title: 'In flight' });
+  await device.getClient().signOut();
+
+  await expect.poll(async () => (await user.client.get('/v1/changes')).status).toBe(401);
+  expect(device.services.storage.getAllKeys()).toEqual([]);
+  expect(device.services.cacheStorage.getAllKeys()).toEqual([]);
+  expect(await device.services.tokenStore.loadSession()).toBeNull();
+});

@@ -1,0 +1,154 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
+
+import { expect, pickTime, reloadApp, setOffline, test } from './support/index.ts';
+import { quickAddTask } from './support/quickAdd.ts';
+
+function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+async function requestLink(page: Page, email: string) {
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
+  await getButton(page, 'Send my link').click();
+}
+
+/** Returns the deep link that the e-mailed page opens. */
+async function redeemLink(page: Page, api, email: string) {
+  const [link] = /http\S+/.exec((await api.waitForMessage(email)).text);
+  await page.goto(link);
+  const appLink = await page.getByRole('link').getAttribute('href');
+  await page.getByRole('link', { name: 'Open Daylark' }).click();
+  await getButton(page, 'Sign in').click();
+  return appLink;
+}
+
+async function showNextPage(page: Page, title: string) {
+  await getButton(page, 'Next').click();
+  await expect(page.getByRole('heading', { name: title })).toBeVisible();
+}
+
+test.describe('a new user in Tokyo', () => {
+  test.use({ timezoneId: 'Asia/Tokyo', locale: 'en-US' });
+
+  test('signs in through the e-mailed link and completes onboarding', async ({
+    page,
+    openApp,
+    api,
+  }) => {
+    const email = `${randomUUID()}@example.com`;
+    await openApp({ signedIn: false });
+    await requestLink(page, ` ${email.toUpperCase()} `);
+    await expect(page.getByText(`We sent a link to ${email}.`)).toBeVisible();
+    await redeemLink(page, api, email);
+
+    await expect(page.getByRole('button', { name: /^Time zone, .*Tokyo/ })).toBeVisible();
+    await page.getByRole('radio', { name: '24-hour' }).click();
+    await showNextPage(page, 'When is your day?');
+    await pickTime(page, 'Day ends', '18:30');
+    await expect(page.getByText('9h 30m to plan each day')).toBeVisible();
+    await showNextPage(page, 'Wake up to a plan');
+    await pickTime(page, 'Draft my plan at', '06:30');
+    await showNextPage(page, 'Know when it’s ready');
+    await getButton(page, 'Turn on notifications').click();
+    await expect(page.getByText('Notifications are on.')).toBeVisible();
+    await getButton(page, 'Start planning').click();
+
+    await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+    await getButton(page, 'Settings').click();
+    await expect(page.getByText(email)).toBeVisible();
+    const account = await api.createAccount({ email, timeZone: 'Asia/Tokyo' });
+    await expect
+      .poll(() => account.listRecords('user'))
+      .toMatchObject([
+        { clockFormat: '24h', workStart: '09:00', workEnd: '18:30', planTime: '06:30' },
+      ]);
+  });
+
+  for (const provider of ['Apple', 'Google']) {
+    test(`signs in with ${provider}, and skipping keeps the device’s zone and clock`, async ({
+      page,
+      openApp,
+    }) => {
+      await openApp({ signedIn: false });
+      await getButton(page, `Continue with ${provider}`).click();
+      const userResponse = page.waitForResponse(
+        (response) => response.request().method() === 'PATCH',
+      );
+      await getButton(page, 'Skip').click();
+
+      await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+      expect(await (await userResponse).json()).toMatchObject({
+        email: `${provider.toLowerCase()}.user@example.com`,
+        timeZone: 'Asia/Tokyo',
+        clockFormat: '12h',
+        onboarded: true,
+      });
+    });
+  }
+});
+
+test('a mistyped address or a lost connection keeps what was typed', async ({ page, openApp }) => {
+  await openApp({ signedIn: false });
+  await requestLink(page, 'ada@');
+  await expect(page.getByText(/valid e-mail/)).toBeVisible();
+
+  await setOffline(page, true);
+  await requestLink(page, 'ada@example.com');
+  await expect(page.getByText('Can’t reach Daylark.')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'E-mail' })).toHaveValue('ada@example.com');
+});
+
+test('a used link is refused and offers a new one', async ({ page, openApp, api }) => {
+  const { email } = await openApp({ signedIn: false });
+  await requestLink(page, email);
+  const appLink = await redeemLink(page, api, email);
+  await getButton(page, 'Settings').click();
+  await getButton(page, 'Sign out').click();
+  await expect(getButton(page, 'Send my link')).toBeVisible();
+
+  await page.goto(appLink);
+  await getButton(page, 'Sign in').click();
+  await expect(page.getByRole('alert')).toContainText('This link has expired or was already used.');
+  await getButton(page, 'Get a new link').click();
+  await expect(getButton(page, 'Send my link')).toBeVisible();
+});
+
+test('an expired session returns to Sign-in and keeps the queue', async ({
+  page,
+  openApp,
+  api,
+}) => {
+  const expiredAccount = await openApp();
+  const { email } = expiredAccount;
+  await setOffline(page, true);
+  await quickAddTask(page, 'Book the dentist');
+  await expiredAccount.sendRequest('DELETE', '/v1/auth/sessions/current');
+  await setOffline(page, false);
+  await expect(page.getByText('Your changes are safe on this phone.')).toBeVisible();
+
+  await requestLink(page, email);
+  await redeemLink(page, api, email);
+  await expect(page.getByRole('checkbox', { name: 'Book the dentist' })).toBeVisible();
+  const account = await api.createAccount({ email });
+  await expect
+    .poll(() => account.listRecords('task'))
+    .toMatchObject([{ title: 'Book the dentist' }]);
+});
+
+test('signing out with a pending edit asks first', async ({ page, openApp }) => {
+  await openApp({ path: '/settings' });
+  await setOffline(page, true);
+  await page.getByRole('radio', { name: '12-hour' }).click();
+  await getButton(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText('1 change saved only on this phone');
+  await getButton(page, 'Cancel').click();
+  await expect(page.getByRole('radio', { name: '12-hour' })).toBeChecked();
+
+  await getButton(page, 'Sign out').click();
+  await getButton(page, 'Sign out anyway').click();
+  await expect(getButton(page, 'Send my link')).toBeVisible();
+  await reloadApp(page);
+  await expect(getButton(page, 'Send my link')).toBeVisible();
+});
