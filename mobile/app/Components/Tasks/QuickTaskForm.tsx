@@ -100,7 +100,7 @@ export function QuickTaskForm({
 
 const styles = StyleSheet.create({
   form: { gap: SPACING.md },
-  group: { flexDirection: 'row', gap: SPACING.sm },
-  groupLabel: { minWidth: 42, paddingTop: SPACING.md },
-  options: { flex: 1 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  groupLabel: { minWidth: 42 },
+  options: { maxWidth: '100%' },
 });

@@ -9,7 +9,7 @@ export const HOME_TEXT = {
   freeTime: {
     ringLabel: (freeMin: number, totalMin: number): string =>
       `${formatCount(freeMin, 'free minute')} left today, out of ${totalMin}`,
-    ringCaption: (total: string): string => `free of ${total}`,
+    ringCaption: (total: string): string => `free of ${total.replace(' ', '\u00A0')}`,
     longestStretch: 'Longest free stretch',
     restOfToday: 'The rest of today',
     fullyBooked: 'Fully booked',

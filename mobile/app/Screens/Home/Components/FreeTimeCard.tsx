@@ -21,7 +21,7 @@ import { FreeTimeRing } from './FreeTimeRing';
 
 const TEXT = HOME_TEXT.freeTime;
 const MAX_RING_SIZE = 134;
-const RING_WIDTH_RATIO = 0.36;
+const RING_WIDTH_RATIO = 0.34;
 
 type FreeTimeCardProps = {
   today: FreeTime;
@@ -87,7 +87,7 @@ export function FreeTimeCard({ today, tomorrow, onShare }: FreeTimeCardProps): R
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: 14 },
+  card: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingVertical: 14 },
   details: { flex: 1, paddingTop: SPACING.xs },
   value: { marginTop: SPACING.xxs, marginBottom: 10 },
   axis: { flexDirection: 'row', justifyContent: 'space-between', marginTop: SPACING.xs },

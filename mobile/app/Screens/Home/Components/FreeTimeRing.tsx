@@ -54,7 +54,12 @@ export const FreeTimeRing = memo(function FreeTimeRing({
       </View>
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.label]}>
         <RollingDuration durationMin={freeMin} fontSize={Math.round(size * FONT_RATIO)} />
-        <AppText variant="caption" color="textMuted" allowFontScaling={false}>
+        <AppText
+          variant="caption"
+          color="textMuted"
+          allowFontScaling={false}
+          style={styles.caption}
+        >
           {HOME_TEXT.freeTime.ringCaption(formatDuration(totalMin))}
         </AppText>
       </View>
@@ -64,5 +69,6 @@ export const FreeTimeRing = memo(function FreeTimeRing({
 
 const styles = StyleSheet.create({
   arc: { transform: [{ rotate: '-90deg' }] },
+  caption: { maxWidth: '70%', lineHeight: 15, textAlign: 'center' },
   label: { alignItems: 'center', justifyContent: 'center' },
 });
