@@ -78,6 +78,7 @@ h1 {
   justify-items: center;
   margin: auto 0;
   padding-bottom: 72px;
+  text-wrap: balance;
   text-align: center;
 }
 
