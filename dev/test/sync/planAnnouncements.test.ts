@@ -1,8 +1,8 @@
 import { toUpsert } from '@daylark/core';
 import { expect, test } from 'vitest';
 
-import { createRecords, createTaskChange, TASK_ID, USER_ID } from '../../../mobile/test/records';
 import { getPlanAnnouncements } from '../../../mobile/app/Utils/planAnnouncements';
+import { createRecords, createTaskChange, TASK_ID, USER_ID } from '../../../mobile/test/records';
 
 const BEFORE_PLAN_TIME = '2027-05-11T05:00:00.000Z';
 const AFTER_PLAN_TIME = '2027-05-11T06:30:00.000Z';

@@ -1,0 +1,47 @@
+import type { RecordChange } from '@daylark/core';
+import { act, render } from '@testing-library/react-native';
+
+import { App } from '../App';
+import { createRecordCache } from '../app/Store/recordCache';
+import type { Services } from '../app/Types/services';
+import { createMemoryServices } from './memoryServices';
+import { USER_ID } from './records';
+
+/** Tuesday, 09:00 in London. */
+const NOW = Date.parse('2027-05-11T08:00:00Z');
+
+/** Renders the app offline: signed in with `changes` in its cache, or signed out without them. */
+export function renderApp(changes?: RecordChange[]) {
+  const session = { token: 'token', userId: USER_ID, expiresAt: '9000-01-01T00:00:00.000Z' };
+  const memoryServices = createMemoryServices(changes ? session : null);
+  memoryServices.connectivity.setConnected(false);
+  if (changes) {
+    const cache = createRecordCache(memoryServices.cacheStorage, USER_ID);
+    cache.save({ changes, cursor: 'cursor', isSnapshot: true });
+  }
+
+  let pushListener: ((path: string) => void) | null = null;
+  const services: Services = {
+    ...memoryServices,
+    apiUrl: 'http://api.invalid',
+    clock: { now: () => NOW, subscribe: () => jest.fn() },
+    identity: { providers: ['apple', 'google'], requestIdentityToken: async () => null },
+    push: {
+      getPermission: async () => 'undetermined',
+      register: async () => 'granted',
+      schedule: jest.fn(async () => undefined),
+      receive(listener) {
+        pushListener = listener;
+        return () => void (pushListener = null);
+      },
+    },
+    device: {
+      getTimeZone: () => 'Europe/London',
+      getClockFormat: () => '24h',
+      openSettings: jest.fn(),
+    },
+  };
+  render(<App services={services} />);
+
+  return { services, tapNotification: (path: string) => act(async () => pushListener?.(path)) };
+}
