@@ -1,5 +1,4 @@
 import { addDays, getEpochDayWeekday, toEpochDay } from './dates.ts';
-import { mergeIntervals } from './intervals.ts';
 import {
   DAY_WINDOWS,
   type DayWindow,
@@ -85,7 +84,7 @@ export function getWindowRanges(windows: readonly DayWindow[]): TimeRange[] {
   return ranges;
 }
 
-/** The sorted, disjoint parts of `range` that lie inside `weeklyHours`. */
+/** The parts of `range` that lie inside `weeklyHours`. They are not merged. */
 export function expandWeeklyHours(
   weeklyHours: WeeklyHours,
   range: Interval,
@@ -101,7 +100,7 @@ export function expandWeeklyHours(
       intervals.push({ start: Math.max(start, range.start), end: Math.min(end, range.end) });
     }
   }
-  return mergeIntervals(intervals);
+  return intervals.filter(({ start, end }) => start < end);
 }
 
 /**

@@ -21,31 +21,30 @@ export function intervalsOverlap(first: Interval, second: Interval): boolean {
   return first.start < second.end && second.start < first.end;
 }
 
-function sortByStart(intervals: readonly Interval[]): readonly Interval[] {
-  let previousStart = -Infinity;
-  for (const { start } of intervals) {
-    if (start < previousStart) return [...intervals].sort((a, b) => a.start - b.start);
-    previousStart = start;
-  }
-  return intervals;
-}
-
 /**
  * Returns sorted, disjoint intervals. It drops empty intervals, extends the others by `paddingMs`
  * on both sides, and joins those that overlap or are adjacent.
  */
 export function mergeIntervals(intervals: readonly Interval[], paddingMs = 0): Interval[] {
+  // A union does not depend on which start belongs to which end, so the two are sorted separately
+  // in typed arrays, which is faster than sorting objects with a comparator.
+  const nonEmptyIntervals = intervals.filter(({ start, end }) => start < end);
+  const starts = new Float64Array(nonEmptyIntervals.length);
+  const ends = new Float64Array(nonEmptyIntervals.length);
+  nonEmptyIntervals.forEach(({ start, end }, index) => {
+    starts[index] = start - paddingMs;
+    ends[index] = end + paddingMs;
+  });
+  starts.sort();
+  ends.sort();
+
   const merged: Interval[] = [];
-  let current: Interval | undefined;
-  for (const interval of sortByStart(intervals)) {
-    if (interval.end <= interval.start) continue;
-    const start = interval.start - paddingMs;
-    const end = interval.end + paddingMs;
-    if (current && start <= current.end) {
-      if (end > current.end) current.end = end;
-    } else {
-      current = { start, end };
-      merged.push(current);
+  let firstIndex = 0;
+  for (let index = 0; index < ends.length; index += 1) {
+    const end = ends[index] as number;
+    if (index === ends.length - 1 || end < (starts[index + 1] as number)) {
+      merged.push({ start: starts[firstIndex] as number, end });
+      firstIndex = index + 1;
     }
   }
   return merged;

@@ -1,7 +1,15 @@
 import type { WallTime } from './types.ts';
 
+const ZERO_CHAR_CODE = '0'.charCodeAt(0);
+
+/** Allocates no substring, because slot searches parse the hours of every day. */
+function parseTwoDigits(text: string, index: number): number {
+  const tens = text.charCodeAt(index) - ZERO_CHAR_CODE;
+  return tens * 10 + text.charCodeAt(index + 1) - ZERO_CHAR_CODE;
+}
+
 export function toMinuteOfDay(wallTime: WallTime): number {
-  return Number(wallTime.slice(0, 2)) * 60 + Number(wallTime.slice(3, 5));
+  return parseTwoDigits(wallTime, 0) * 60 + parseTwoDigits(wallTime, 3);
 }
 
 export function fromMinuteOfDay(minuteOfDay: number): WallTime {

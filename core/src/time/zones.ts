@@ -1,13 +1,15 @@
 import moment from 'moment-timezone';
 
 import { fromEpochDay, toEpochDay } from './dates.ts';
-import { findPartitionIndex } from './findPartitionIndex.ts';
 import type { Interval, LocalDate, WallTime } from './types.ts';
 import { DAY_MS, MINUTE_MS } from './units.ts';
 import { fromMinuteOfDay, toMinuteOfDay } from './wallTimes.ts';
 
-/** `offsetsMs[index]` is the offset east of UTC that applies before `untils[index]`. */
-type ZoneRules = { untils: readonly number[]; offsetsMs: readonly number[] };
+/**
+ * `offsetsMs[index]` is the offset east of UTC that applies before the instant `untils[index]`,
+ * and to wall-clock times before `localUntils[index]`.
+ */
+type ZoneRules = { untils: Float64Array; localUntils: Float64Array; offsetsMs: number[] };
 
 const zoneRulesCache = new Map<string, ZoneRules>();
 let timeZoneNames: ReadonlySet<string> | undefined;
@@ -19,7 +21,13 @@ function getZoneRules(timeZone: string): ZoneRules {
     if (!zone) throw new RangeError(`timeZone "${timeZone}" is not an IANA time zone name.`);
     // moment-timezone stores minutes west of UTC. Subtracting from 0 avoids negative zero.
     const offsetsMs = zone.offsets.map((offset) => 0 - Math.round(offset * MINUTE_MS));
-    rules = { untils: zone.untils, offsetsMs };
+    const untils = new Float64Array(zone.untils);
+    // Both a skipped and a repeated time take the offset that precedes their transition, so an
+    // offset applies until the later of the transition's two wall-clock readings.
+    const localUntils = untils.map(
+      (until, index) => until + Math.max(...offsetsMs.slice(index, index + 2)),
+    );
+    rules = { untils, localUntils, offsetsMs };
     zoneRulesCache.set(timeZone, rules);
   }
   return rules;
@@ -30,9 +38,21 @@ export function isTimeZone(name: string): boolean {
   return timeZoneNames.has(name);
 }
 
+/** Binary search for the first of the ascending `untils` after `time`; the last is `Infinity`. */
+function findPeriodIndex(untils: Float64Array, time: number): number {
+  let low = 0;
+  let high = untils.length - 1;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if ((untils[middle] as number) <= time) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
 function getUtcOffsetMs(time: number, timeZone: string): number {
   const { untils, offsetsMs } = getZoneRules(timeZone);
-  return offsetsMs[findPartitionIndex(untils, (until) => until <= time)] ?? 0;
+  return offsetsMs[findPeriodIndex(untils, time)] as number;
 }
 
 /** Minutes east of UTC at `time`. */
@@ -56,15 +76,9 @@ export function toWallTime(time: number, timeZone: string): WallTime {
 
 /** The numeric form of `toEpoch`. `minuteOfDay` may exceed one day. */
 export function resolveLocalTime(epochDay: number, minuteOfDay: number, timeZone: string): number {
-  const { untils, offsetsMs } = getZoneRules(timeZone);
+  const { localUntils, offsetsMs } = getZoneRules(timeZone);
   const localTime = epochDay * DAY_MS + minuteOfDay * MINUTE_MS;
-  // Both a skipped and a repeated time take the offset that precedes their transition, so an
-  // offset applies until the later of the transition's two wall-clock readings.
-  const index = findPartitionIndex(untils, (until, untilIndex) => {
-    const offsetMs = Math.max(offsetsMs[untilIndex] ?? 0, offsetsMs[untilIndex + 1] ?? 0);
-    return until + offsetMs <= localTime;
-  });
-  return localTime - (offsetsMs[index] ?? 0);
+  return localTime - (offsetsMs[findPeriodIndex(localUntils, localTime)] as number);
 }
 
 /** A time that DST skips moves forward by the gap; a repeated one takes its first occurrence. */
