@@ -22,7 +22,7 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
         screens: {
           Home: '',
           Calendar: { path: 'calendar', ...DATE_PARAMS },
-          Share: 'share',
+          Share: { path: 'share', ...DATE_PARAMS },
           Life: 'life',
         },
       },
@@ -30,6 +30,9 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
       EventEditor: { path: 'event', ...EDITOR_PARAMS },
       TaskEditor: { path: 'task', ...EDITOR_PARAMS },
       GoalEditor: { path: 'goal', ...EDITOR_PARAMS },
+      Offers: 'offers',
+      Offer: 'offer',
+      OfferSent: 'offer-sent',
       Settings: 'settings',
     },
   },

@@ -8,7 +8,8 @@ import type {
 export type TabParamList = {
   Home: undefined;
   Calendar: { date?: LocalDate } | undefined;
-  Share: undefined;
+  /** `offerId` refills that offer with fresh times; `date` searches that day. */
+  Share: { offerId?: string; date?: LocalDate } | undefined;
   Life: undefined;
 };
 
@@ -21,6 +22,9 @@ export type RootStackParamList = {
   EventEditor: { eventId?: string; initialFields?: Partial<CalendarEvent> } | undefined;
   TaskEditor: { taskId?: string; initialFields?: Partial<Task> } | undefined;
   GoalEditor: { goalId?: string; initialFields?: Partial<Goal> } | undefined;
+  Offers: undefined;
+  Offer: { offerId: string };
+  OfferSent: { offerId: string; method: 'share' | 'copy' };
   Settings: undefined;
 };
 
