@@ -1,5 +1,6 @@
 export * from './availability/index.ts';
 export * from './edits/index.ts';
+export * from './offers/index.ts';
 export * from './planning/index.ts';
 export * from './records/index.ts';
 export * from './schemas/index.ts';

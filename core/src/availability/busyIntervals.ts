@@ -1,3 +1,4 @@
+import { listHolds } from '../offers/holds.ts';
 import type { RecordSet } from '../records/recordSet.ts';
 import { mergeIntervals } from '../time/intervals.ts';
 import type { Interval } from '../time/types.ts';
@@ -11,14 +12,19 @@ export function getBusyIntervals(records: RecordSet, range: Interval): Interval[
 }
 
 /**
- * The time that planning and slot searches avoid. It includes intervals up to `bufferMin` outside
- * `range`, because their buffers extend into it.
+ * The time that planning and slot searches avoid: busy time, and the holds of every offer except
+ * `ignoredOfferId`. It includes intervals up to `bufferMin` outside `range`, because their buffers
+ * extend into it.
  */
 export function getUnavailableIntervals(
   records: RecordSet,
-  options: { range: Interval; now: number; bufferMin?: number },
+  options: { range: Interval; now: number; bufferMin?: number; ignoredOfferId?: string | null },
 ): Interval[] {
-  const { range, bufferMin = BUFFER_MIN } = options;
+  const { range, now, bufferMin = BUFFER_MIN, ignoredOfferId } = options;
   const bufferMs = bufferMin * MINUTE_MS;
-  return getBusyIntervals(records, { start: range.start - bufferMs, end: range.end + bufferMs });
+  const bufferedRange = { start: range.start - bufferMs, end: range.end + bufferMs };
+  const holds = listHolds(records, { range: bufferedRange, now }).filter(
+    ({ offer }) => offer.id !== ignoredOfferId,
+  );
+  return mergeIntervals([...getBusyIntervals(records, bufferedRange), ...holds]);
 }

@@ -1,5 +1,11 @@
 import type { RecordSet } from '../records/index.ts';
-import { AREA_COLORS, type Board, type Calendar, DomainError } from '../schemas/index.ts';
+import {
+  AREA_COLORS,
+  type Board,
+  type Calendar,
+  DomainError,
+  type SlotOffer,
+} from '../schemas/index.ts';
 
 export const DEFAULT_BOARD_NAME = 'Inbox';
 
@@ -44,4 +50,9 @@ export function getNextAreaColor(records: Pick<RecordSet, 'area'>): string {
   const areas = [...records.area.values()];
   const countUses = (color: string): number => areas.filter((area) => area.color === color).length;
   return AREA_COLORS.reduce((best, color) => (countUses(color) < countUses(best) ? color : best));
+}
+
+/** The title of the event for an offer that is accepted without one. */
+export function getDefaultOfferTitle({ label }: Pick<SlotOffer, 'label'>): string {
+  return label ? `Meeting with ${label}` : 'Meeting';
 }

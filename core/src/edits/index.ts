@@ -6,5 +6,6 @@ export * from './registry.ts';
 export { assertSlotsFree, getEnclosingInterval } from './rules/availability.ts';
 export { syncBlockWithEvent } from './rules/blocks.ts';
 export { insertEvent } from './rules/events.ts';
+export { closeOfferOfEvent } from './rules/offers.ts';
 export { insertTask } from './rules/tasks.ts';
 export * from './toHttpRequest.ts';

@@ -3,6 +3,7 @@ import { blockEdits } from './definitions/blockEdits.ts';
 import { boardEdits } from './definitions/boardEdits.ts';
 import { eventEdits } from './definitions/eventEdits.ts';
 import { goalEdits } from './definitions/goalEdits.ts';
+import { offerEdits } from './definitions/offerEdits.ts';
 import { planEdits } from './definitions/planEdits.ts';
 import { settingsEdits } from './definitions/settingsEdits.ts';
 import { taskEdits } from './definitions/taskEdits.ts';
@@ -16,6 +17,7 @@ export const EDIT_DEFINITIONS = {
   ...taskEdits,
   ...blockEdits,
   ...planEdits,
+  ...offerEdits,
 };
 
 type EditDefinitions = typeof EDIT_DEFINITIONS;

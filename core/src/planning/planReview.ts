@@ -1,4 +1,4 @@
-import { getBusyIntervals } from '../availability/busyIntervals.ts';
+import { getUnavailableIntervals } from '../availability/busyIntervals.ts';
 import { filterRecords, getUser, type RecordSet } from '../records/recordSet.ts';
 import type { Block } from '../schemas/entities/plan.ts';
 import { getWeekStart } from '../time/dates.ts';
@@ -51,7 +51,7 @@ function isBlockObsolete(records: RecordSet, { taskId, goalId }: Block): boolean
 
 /**
  * A draft is stale, and must be drafted again before approval, if a proposed block overlaps busy
- * time or another proposed block, began more than `APPROVAL_GRACE_MIN` ago, or is obsolete.
+ * time, a hold or another proposed block, began more than `APPROVAL_GRACE_MIN` ago, or is obsolete.
  */
 export function isPlanStale(
   records: RecordSet,
@@ -71,7 +71,7 @@ export function isPlanStale(
   };
   if (range.start < now - APPROVAL_GRACE_MIN * MINUTE_MS) return true;
 
-  const takenIntervals = [...getBusyIntervals(records, range), ...intervals];
+  const takenIntervals = [...getUnavailableIntervals(records, { range, now }), ...intervals];
   return intervals.some((interval) =>
     takenIntervals.some((other) => other !== interval && intervalsOverlap(interval, other)),
   );

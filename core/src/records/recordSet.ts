@@ -1,5 +1,6 @@
 import type { Calendar, CalendarAccount, CalendarEvent } from '../schemas/entities/calendar.ts';
 import type { Area, Board, Goal, Task } from '../schemas/entities/life.ts';
+import type { SlotOffer } from '../schemas/entities/offer.ts';
 import type { Block, DailyPlan } from '../schemas/entities/plan.ts';
 import type { User } from '../schemas/entities/user.ts';
 
@@ -15,6 +16,7 @@ export type EntityMap = {
   task: Task;
   dailyPlan: DailyPlan;
   block: Block;
+  slotOffer: SlotOffer;
 };
 
 export type EntityName = keyof EntityMap;
@@ -42,6 +44,7 @@ export const EMPTY_RECORD_SET: RecordSet = {
   task: new Map(),
   dailyPlan: new Map(),
   block: new Map(),
+  slotOffer: new Map(),
 };
 
 /** Referenced entities precede the entities that reference them. */

@@ -44,6 +44,8 @@ export const INPUT_LIMITS = {
   assistantTextLength: 1000,
   shareRangeDays: 60,
   slotsPerMessage: 30,
+  slotDurationMin: { min: 1, max: 24 * 60 },
+  offerMessageLength: 10_000,
   syncMonthsBack: 3,
   syncMonthsAhead: 12,
 } as const;

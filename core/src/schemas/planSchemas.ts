@@ -1,7 +1,3 @@
-import { array } from 'yup';
-
-import { getDurationMin, toInterval } from '../time/index.ts';
-import { END_BEFORE_START_MESSAGE } from './calendarSchemas.ts';
 import { BLOCK_STATUSES } from './entities/plan.ts';
 import { INPUT_LIMITS } from './limits.ts';
 import {
@@ -11,37 +7,18 @@ import {
   idSchema,
   requiredIdSchema,
 } from './primitives.ts';
-import { instantSchema } from './timeSchemas.ts';
+import { createSlotListSchema, slotShape, validateSlotTimes } from './slotSchemas.ts';
 
 const MAX_INT32 = 2 ** 31 - 1;
-const NO_BLOCK_MESSAGE = 'Choose at least one time.';
 
-const boundSchema = instantSchema.required('Choose a time.');
-
-const newBlockSchema = createObjectSchema({
-  id: requiredIdSchema,
-  start: boundSchema,
-  end: boundSchema,
-}).test(({ start, end }, { path, createError }) => {
-  if (!boundSchema.isValidSync(start) || !boundSchema.isValidSync(end)) return true;
-  if (end <= start) return createError({ path: `${path}.end`, message: END_BEFORE_START_MESSAGE });
-  return (
-    getDurationMin(toInterval({ start, end })) <= INPUT_LIMITS.blockDurationMin ||
-    createError({
-      path: `${path}.end`,
-      message: `A block lasts at most ${INPUT_LIMITS.blockDurationMin / 60} hours.`,
-    })
-  );
-});
+const newBlockSchema = createObjectSchema({ id: requiredIdSchema, ...slotShape }).test(
+  validateSlotTimes,
+);
 
 export const blockScheduleSchema = createObjectSchema({
   taskId: idSchema.nullable(),
   goalId: idSchema.nullable(),
-  blocks: array(newBlockSchema)
-    .typeError('This must be a list.')
-    .required(NO_BLOCK_MESSAGE)
-    .min(1, NO_BLOCK_MESSAGE)
-    .max(INPUT_LIMITS.blocksPerRequest, `Choose at most ${INPUT_LIMITS.blocksPerRequest} times.`),
+  blocks: createSlotListSchema(newBlockSchema, INPUT_LIMITS.blocksPerRequest),
 }).test(
   ({ taskId, goalId }, { createError }) =>
     (taskId == null) !== (goalId == null) ||

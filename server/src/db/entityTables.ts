@@ -4,6 +4,7 @@ import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
 import { calendarAccounts, calendars, events } from '../features/calendars/tables.ts';
 import { areas, boards, goals, tasks } from '../features/life/tables.ts';
+import { slotOffers } from '../features/offers/tables.ts';
 import { blocks, dailyPlans } from '../features/plans/tables.ts';
 import { users } from '../features/users/tables.ts';
 
@@ -37,6 +38,7 @@ export const ENTITY_TABLES: { [Entity in EntityName]: EntityTable<keyof EntityMa
   task: defineEntityTable(tasks, ['version', 'userId']),
   dailyPlan: defineEntityTable(dailyPlans, ['version']),
   block: defineEntityTable(blocks, ['version']),
+  slotOffer: defineEntityTable(slotOffers, ['version']),
 };
 
 export function getEntityTable(entity: EntityName): EntityTable<'id'> {

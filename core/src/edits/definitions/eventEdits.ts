@@ -16,6 +16,7 @@ import {
   normalizeEventTimes,
   patchEvent,
 } from '../rules/events.ts';
+import { closeOfferOfEvent } from '../rules/offers.ts';
 
 function getWritableEvent(context: EditContext, id: string): CalendarEvent {
   const event = context.getRecord('event', id);
@@ -76,6 +77,7 @@ const deleteEvent = defineEdit({
   applyRule(context, id) {
     context.deleteRecord('event', getWritableEvent(context, id).id);
     syncBlockWithEvent(context, id);
+    closeOfferOfEvent(context, id);
   },
 });
 

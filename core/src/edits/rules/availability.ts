@@ -12,7 +12,7 @@ import type { EditContext } from '../editContext.ts';
 
 type Slot = { start: Instant; end: Instant };
 
-const START_GRACE_MS = APPROVAL_GRACE_MIN * MINUTE_MS;
+export const START_GRACE_MS = APPROVAL_GRACE_MIN * MINUTE_MS;
 
 /** The smallest interval that contains all of `slots`, which must not be empty. */
 export function getEnclosingInterval(slots: readonly Slot[]): Interval {

@@ -5,6 +5,7 @@ const SUBJECT_NAMES: Partial<Record<EntityName, string>> = {
   user: 'your settings',
   dailyPlan: 'your plan',
   block: 'a change to your plan',
+  slotOffer: 'the times you sent',
 };
 
 export const SYNC_TEXT = {

@@ -1,3 +1,4 @@
+import { slotOffers } from '../../offers/tables.ts';
 import { blocks } from '../../plans/tables.ts';
 import type { EditLoaders, RecordLoader } from '../recordLoader.ts';
 import { loadOpenBlocks } from './blockRelations.ts';
@@ -18,5 +19,8 @@ export const calendarLoaders = {
     await loader.loadByIds('block', [id]);
   },
   updateEvent: loadEventWithBlock,
-  deleteEvent: loadEventWithBlock,
+  async deleteEvent(loader, { id }): Promise<void> {
+    await loadEventWithBlock(loader, { id });
+    await loader.loadByColumn('slotOffer', slotOffers.eventId, [id]);
+  },
 } satisfies Partial<EditLoaders>;

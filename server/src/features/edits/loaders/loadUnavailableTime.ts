@@ -1,9 +1,18 @@
-import { BUFFER_MIN, type Interval, MINUTE_MS } from '@daylark/core';
+import { BUFFER_MIN, type Interval, MINUTE_MS, toInstant } from '@daylark/core';
+import { and, eq, gt } from 'drizzle-orm';
 
 import { overlapsRange } from '../../../db/overlapsRange.ts';
 import { events } from '../../calendars/tables.ts';
+import { slotOffers } from '../../offers/tables.ts';
 import { blocks } from '../../plans/tables.ts';
 import type { RecordLoader } from '../recordLoader.ts';
+
+/** Loads what `getBusyIntervals` reads for the same `range`. */
+export async function loadBusyTime(loader: RecordLoader, range: Interval): Promise<void> {
+  await loader.loadRecords('calendar');
+  await loader.loadRecords('event', overlapsRange(events, range));
+  await loader.loadRecords('block', overlapsRange(blocks, range));
+}
 
 /** Loads what `getUnavailableIntervals` reads for the same `range` and `bufferMin`. */
 export async function loadUnavailableTime(
@@ -12,8 +21,9 @@ export async function loadUnavailableTime(
   bufferMin = BUFFER_MIN,
 ): Promise<void> {
   const bufferMs = bufferMin * MINUTE_MS;
-  const bufferedRange = { start: range.start - bufferMs, end: range.end + bufferMs };
-  await loader.loadRecords('calendar');
-  await loader.loadRecords('event', overlapsRange(events, bufferedRange));
-  await loader.loadRecords('block', overlapsRange(blocks, bufferedRange));
+  await loadBusyTime(loader, { start: range.start - bufferMs, end: range.end + bufferMs });
+  await loader.loadRecords(
+    'slotOffer',
+    and(eq(slotOffers.status, 'open'), gt(slotOffers.holdUntil, toInstant(loader.tx.now))),
+  );
 }

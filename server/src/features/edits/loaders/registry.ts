@@ -1,6 +1,7 @@
 import type { EditLoaders } from '../recordLoader.ts';
 import { calendarLoaders } from './calendarLoaders.ts';
 import { lifeLoaders } from './lifeLoaders.ts';
+import { offerLoaders } from './offerLoaders.ts';
 import { planLoaders } from './planLoaders.ts';
 
 /** Fails to compile when an edit in core's registry has no loader. */
@@ -10,4 +11,5 @@ export const EDIT_LOADERS: EditLoaders = {
   ...calendarLoaders,
   ...lifeLoaders,
   ...planLoaders,
+  ...offerLoaders,
 };

@@ -1,0 +1,58 @@
+import { filterRecords, type RecordSet } from '../records/recordSet.ts';
+import type { SlotOffer } from '../schemas/entities/offer.ts';
+import { addDays, getWeekday } from '../time/dates.ts';
+import { intervalsOverlap, toInstant } from '../time/intervals.ts';
+import type { Interval } from '../time/types.ts';
+import { HOUR_MS } from '../time/units.ts';
+import { getDayInterval, toLocalDate } from '../time/zones.ts';
+import { listOfferLines } from './offerSlots.ts';
+
+export const HOLD_HOURS = 48;
+
+export type Hold = Interval & { offer: SlotOffer };
+export type OfferedSlot = Hold & { isHeld: boolean };
+
+type OfferRecords = Pick<RecordSet, 'slotOffer'>;
+type OfferSearch = { range: Interval; now: number };
+
+/** `HOLD_HOURS` after `sentTime`, not counting Saturdays and Sundays in `timeZone`. Epoch ms. */
+export function getHoldExpiry(sentTime: number, timeZone: string): number {
+  let remainingMs = HOLD_HOURS * HOUR_MS;
+  for (let date = toLocalDate(sentTime, timeZone); ; date = addDays(date, 1)) {
+    if (['sat', 'sun'].includes(getWeekday(date))) continue;
+    const day = getDayInterval(date, timeZone);
+    const expiry = Math.max(sentTime, day.start) + remainingMs;
+    if (expiry <= day.end) return expiry;
+    remainingMs = expiry - day.end;
+  }
+}
+
+export function isOfferHeld({ status, holdUntil }: SlotOffer, now: number): boolean {
+  return status === 'open' && holdUntil !== null && Date.parse(holdUntil) > now;
+}
+
+/** The lines of open offers that overlap `range` and have not ended, held or not, by start. */
+export function listOfferedSlots(
+  records: OfferRecords,
+  { range, now }: OfferSearch,
+): OfferedSlot[] {
+  const nowInstant = toInstant(now);
+  const currentOffers = filterRecords(
+    records.slotOffer,
+    ({ status, slots }) => status === 'open' && slots.some(({ end }) => end > nowInstant),
+  );
+  return currentOffers
+    .flatMap((offer) => {
+      const isHeld = isOfferHeld(offer, now);
+      return listOfferLines(offer)
+        .filter((line) => line.end > now && intervalsOverlap(line, range))
+        .map((line) => ({ ...line, offer, isHeld }));
+    })
+    .sort(
+      (first, second) => first.start - second.start || (first.offer.id < second.offer.id ? -1 : 1),
+    );
+}
+
+export function listHolds(records: OfferRecords, search: OfferSearch): Hold[] {
+  return listOfferedSlots(records, search).filter(({ isHeld }) => isHeld);
+}

@@ -1,0 +1,3 @@
+export * from './holds.ts';
+export * from './offerOptions.ts';
+export * from './offerSlots.ts';

@@ -1,0 +1,36 @@
+import { generateSlots } from '../availability/openSlots.ts';
+import type { SlotOffer } from '../schemas/entities/offer.ts';
+import { mergeIntervals, toInterval } from '../time/intervals.ts';
+import type { Interval } from '../time/types.ts';
+import { MINUTE_MS } from '../time/units.ts';
+
+/** Sorts by start. Of several slots with one start, the last remains. */
+function sortDistinctSlots(slots: readonly Interval[]): Interval[] {
+  const slotsByStart = new Map(slots.map((slot) => [slot.start, slot]));
+  return [...slotsByStart.values()].sort((first, second) => first.start - second.start);
+}
+
+function containsInterval(outer: Interval, inner: Interval): boolean {
+  return outer.start <= inner.start && inner.end <= outer.end;
+}
+
+/** The interval of each line of the offer's message, in time order. */
+export function listOfferLines({ slots, isJoined }: SlotOffer): Interval[] {
+  const intervals = slots.map(toInterval);
+  return isJoined ? mergeIntervals(intervals) : sortDistinctSlots(intervals);
+}
+
+/** The slots of one line: for a joined range, its picks and every quarter hour that fits. */
+export function listLineSlots(offer: SlotOffer, line: Interval): Interval[] {
+  if (!offer.isJoined) return [line];
+  const picks = offer.slots.map(toInterval).filter((pick) => containsInterval(line, pick));
+  return sortDistinctSlots([...generateSlots([line], offer.durationMin), ...picks]);
+}
+
+/** The slot that accepting `start` takes. A joined range offers every start whose slot fits. */
+export function findOfferedSlot(offer: SlotOffer, start: number): Interval | undefined {
+  const pick = sortDistinctSlots(offer.slots.map(toInterval)).find((slot) => slot.start === start);
+  if (pick || !offer.isJoined) return pick;
+  const slot = { start, end: start + offer.durationMin * MINUTE_MS };
+  return listOfferLines(offer).some((line) => containsInterval(line, slot)) ? slot : undefined;
+}
