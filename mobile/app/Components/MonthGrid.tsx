@@ -21,8 +21,11 @@ type MonthGridProps = {
   month: LocalDate;
   today: LocalDate;
   selectedDate: LocalDate | null;
-  /** Earlier dates are disabled. */
+  /** Makes the selection a range from `selectedDate` to this date, inclusive. */
+  lastSelectedDate?: LocalDate | null;
+  /** Dates before `minDate` or after `maxDate` are disabled. */
   minDate?: LocalDate;
+  maxDate?: LocalDate;
   /** The accessible name of a day; defaults to 'Tuesday 11 May'. */
   getDayLabel?: (date: LocalDate) => string;
   /** Content below a day's number, such as event markers. */
@@ -45,7 +48,9 @@ export function MonthGrid({
   month,
   today,
   selectedDate,
+  lastSelectedDate = selectedDate,
   minDate,
+  maxDate,
   getDayLabel = formatLongDate,
   renderDayDetail,
   onSelect,
@@ -53,7 +58,12 @@ export function MonthGrid({
   const styles = useStyles();
 
   function renderDay(date: LocalDate): ReactElement {
-    const isSelected = date === selectedDate;
+    const isSelected = date === selectedDate || date === lastSelectedDate;
+    const isInRange =
+      selectedDate !== null &&
+      lastSelectedDate !== null &&
+      date >= selectedDate &&
+      date <= lastSelectedDate;
     const isInMonth = date.startsWith(month.slice(0, 7));
     const textColor = isInMonth ? 'text' : 'textMuted';
     return (
@@ -61,11 +71,20 @@ export function MonthGrid({
         key={date}
         role="radio"
         aria-label={getDayLabel(date)}
-        aria-checked={isSelected}
-        disabled={minDate !== undefined && date < minDate}
+        aria-checked={isInRange}
+        disabled={date < (minDate ?? date) || date > (maxDate ?? date)}
         onPress={() => onSelect(date)}
         style={styles.cell}
       >
+        {isInRange && (
+          <View
+            style={[
+              styles.rangeFill,
+              date === selectedDate && styles.rangeStart,
+              date === lastSelectedDate && styles.rangeEnd,
+            ]}
+          />
+        )}
         <View
           style={[styles.day, date === today && styles.today, isSelected && styles.selectedDay]}
         >
@@ -106,7 +125,7 @@ export function MonthGrid({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, getTint }) => ({
   // The negative margin keeps seven 44-point targets on a screen 320 points wide.
   week: { flexDirection: 'row', marginHorizontal: -10 },
   weekday: { flex: 1, paddingBottom: SPACING.xs, textAlign: 'center' },
@@ -120,6 +139,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: 'transparent',
     borderRadius: RADIUS.pill,
   },
+  rangeFill: {
+    position: 'absolute',
+    top: 3,
+    left: 0,
+    right: 0,
+    height: 38,
+    backgroundColor: getTint('primaryText', 0.2),
+  },
+  rangeStart: { left: '50%' },
+  rangeEnd: { right: '50%' },
   today: { borderColor: colors.primaryText },
   selectedDay: { borderColor: colors.primary, backgroundColor: colors.primary },
   dayNumber: { fontFamily: FONTS.semiBold },

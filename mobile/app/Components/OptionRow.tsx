@@ -21,6 +21,8 @@ type OptionRowProps = {
   option: OptionContent;
   /** When undefined, the row is an action (a button) and not a choice (a radio). */
   selected?: boolean;
+  /** Multi-select uses `checkbox`. */
+  role?: 'radio' | 'checkbox';
   onPress: () => void;
 };
 
@@ -28,7 +30,12 @@ export function getOptionIcon({ icon, color }: OptionContent): IconName | undefi
   return icon ?? (color ? 'circle' : undefined);
 }
 
-export function OptionRow({ option, selected, onPress }: OptionRowProps): ReactElement {
+export function OptionRow({
+  option,
+  selected,
+  role = 'radio',
+  onPress,
+}: OptionRowProps): ReactElement {
   const styles = useStyles();
   const { getAccent } = useTheme();
   const { label, subtitle, color, detail } = option;
@@ -36,7 +43,7 @@ export function OptionRow({ option, selected, onPress }: OptionRowProps): ReactE
 
   return (
     <Touchable
-      role={isAction ? 'button' : 'radio'}
+      role={isAction ? 'button' : role}
       aria-checked={selected}
       onPress={() => onPress()}
       style={[styles.row, selected && styles.selectedRow]}

@@ -1,22 +1,13 @@
-import { AppText } from '@Components/AppText';
 import { Chip } from '@Components/Chip';
 import { ChipRow } from '@Components/ChipRow';
-import { IconButton } from '@Components/IconButton';
 import { MonthGrid } from '@Components/MonthGrid';
 import { Sheet } from '@Components/Sheet';
 import { FIELDS_TEXT } from '@Constants/Text/controls';
-import {
-  addDays,
-  addMonths,
-  formatMonth,
-  getWeekStart,
-  type LocalDate,
-  WEEK_DAY_COUNT,
-} from '@daylark/core';
+import { addDays, getWeekStart, type LocalDate, WEEK_DAY_COUNT } from '@daylark/core';
 import { useSheetDraft } from '@Hooks/useSheetDraft';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { MonthStepper } from './MonthStepper';
 import type { PickerSheetProps } from './types';
 
 type DateSheetProps = PickerSheetProps<LocalDate> & { today: LocalDate; minDate?: LocalDate };
@@ -57,21 +48,7 @@ export function DateSheet({
           />
         ))}
       </ChipRow>
-      <View style={styles.monthRow}>
-        <IconButton
-          icon="chevron-left"
-          label={TEXT.previousMonth}
-          onPress={() => setMonth(addMonths(month, -1))}
-        />
-        <AppText variant="bodyStrong" aria-live="polite" style={styles.month}>
-          {formatMonth(month)}
-        </AppText>
-        <IconButton
-          icon="chevron-right"
-          label={TEXT.nextMonth}
-          onPress={() => setMonth(addMonths(month, 1))}
-        />
-      </View>
+      <MonthStepper month={month} onChange={setMonth} />
       <MonthGrid
         month={month}
         today={today}
@@ -82,8 +59,3 @@ export function DateSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  monthRow: { flexDirection: 'row', alignItems: 'center' },
-  month: { flex: 1, textAlign: 'center' },
-});

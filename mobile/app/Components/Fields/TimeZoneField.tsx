@@ -30,7 +30,7 @@ export function TimeZoneField({
           title={fieldProps.label}
           value={value}
           now={now}
-          onSelect={onChange}
+          onSelect={(timeZone) => onChange(timeZone)}
         />
       )}
     />

@@ -1,3 +1,4 @@
+import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
 import { OptionRow } from '@Components/OptionRow';
 import { Sheet } from '@Components/Sheet';
@@ -12,9 +13,13 @@ import { type ListRenderItemInfo, StyleSheet } from 'react-native';
 import { TextField } from './TextField';
 import type { PickerSheetProps } from './types';
 
-type TimeZoneSheetProps = PickerSheetProps<string> & {
+type TimeZoneSheetProps = Omit<PickerSheetProps<string>, 'onSelect'> & {
   /** The epoch milliseconds at which UTC offsets are shown. */
   now: number;
+  /** `city` is the one that the search matched, which may not be the one in the zone's name. */
+  onSelect: (timeZone: string, city: string) => void;
+  /** Adds a Remove button while `value` is set. */
+  onClear?: () => void;
 };
 
 const TEXT = FIELDS_TEXT.timeZone;
@@ -50,7 +55,7 @@ function TimeZoneSearch({
               detail: formatUtcOffset(now, item.timeZone),
             }}
             selected={item.timeZone === value}
-            onPress={() => onSelect(item.timeZone)}
+            onPress={() => onSelect(item.timeZone, item.city)}
           />
         )}
         ListEmptyComponent={
@@ -72,14 +77,31 @@ export function TimeZoneSheet({
   value,
   now,
   onSelect,
+  onClear,
 }: TimeZoneSheetProps): ReactElement {
-  function selectTimeZone(timeZone: string): void {
+  function selectTimeZone(timeZone: string, city: string): void {
     onClose();
-    onSelect(timeZone);
+    onSelect(timeZone, city);
+  }
+
+  function clearTimeZone(): void {
+    onClose();
+    onClear?.();
   }
 
   return (
-    <Sheet visible={visible} onClose={onClose} title={title} scroll={false}>
+    <Sheet
+      visible={visible}
+      onClose={onClose}
+      title={title}
+      scroll={false}
+      headerRight={
+        onClear &&
+        value !== null && (
+          <Button variant="text" size="small" label={TEXT.remove} onPress={clearTimeZone} />
+        )
+      }
+    >
       <TimeZoneSearch value={value} now={now} onSelect={selectTimeZone} />
     </Sheet>
   );

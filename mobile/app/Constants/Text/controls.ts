@@ -20,6 +20,14 @@ export const FIELDS_TEXT = {
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
   },
+  dateRange: {
+    title: 'Which days?',
+    thisWeekend: 'This weekend',
+    formatNextDays: (dayCount: number) => `Next ${dayCount} days`,
+    firstDateHint: 'Tap one day, or the first and the last.',
+    formatLastDateHint: (maxDayCount: number) => `Add a last day, for up to ${maxDayCount} days.`,
+    formatConfirm: (dates: string) => `Show ${dates}`,
+  },
   time: {
     title: 'Pick a time',
     hour: 'Hour',
@@ -41,6 +49,7 @@ export const FIELDS_TEXT = {
     title: 'Time zone',
     search: 'Search by city or country',
     placeholder: 'Lisbon, India, Pacific…',
+    remove: 'Remove',
     universal: 'Coordinated Universal Time',
     emptyTitle: 'No place by that name',
     emptyText: 'Try the country, or a big city nearby.',

@@ -1,0 +1,17 @@
+import { formatDate, type LocalDate } from '@daylark/core';
+
+/** `lastDate` is inclusive. */
+export type DateRange = { firstDate: LocalDate; lastDate: LocalDate };
+
+/** `15 May`. */
+export function formatDayAndMonth(date: LocalDate): string {
+  return formatDate(date).slice('Mon '.length);
+}
+
+/** `Sat 15 May`, `15–20 May` or `28 May – 3 Jun`. */
+export function formatDateRange({ firstDate, lastDate }: DateRange): string {
+  if (firstDate === lastDate) return formatDate(firstDate);
+  return lastDate.startsWith(firstDate.slice(0, 7))
+    ? `${Number(firstDate.slice(8))}–${formatDayAndMonth(lastDate)}`
+    : `${formatDayAndMonth(firstDate)} – ${formatDayAndMonth(lastDate)}`;
+}
