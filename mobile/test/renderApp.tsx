@@ -40,6 +40,8 @@ export function renderApp(changes?: RecordChange[]) {
       getClockFormat: () => '24h',
       openSettings: jest.fn(),
     },
+    share: { shareText: jest.fn(async () => 'shared' as const) },
+    clipboard: { copyText: jest.fn(async () => undefined) },
   };
   render(<App services={services} />);
 

@@ -6,6 +6,7 @@ import type { DevProps } from '../devEnvironment';
 import { useObservable } from '../state/observable';
 import { DevProviders } from './DevProviders';
 import { PushNotification } from './PushNotification';
+import { ShareSheet } from './ShareSheet';
 
 /** The app, under the overlays that stand in for the system's user interface. */
 export const DevApp = memo(function DevApp({ environment }: DevProps): ReactElement {
@@ -14,6 +15,7 @@ export const DevApp = memo(function DevApp({ environment }: DevProps): ReactElem
     <View style={styles.container}>
       <App key={restartCount} services={environment.services} />
       <DevProviders environment={environment}>
+        <ShareSheet />
         <PushNotification environment={environment} />
       </DevProviders>
     </View>

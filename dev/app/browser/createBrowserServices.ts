@@ -1,7 +1,9 @@
 import type { PlatformServices } from '../devEnvironment';
 import { loadBrowserCacheStorage } from './browserCacheStorage';
+import { browserClipboard } from './browserClipboard';
 import { browserConnectivity } from './browserConnectivity';
 import { browserDevice } from './browserDevice';
+import { browserShare } from './browserShare';
 import { browserStorage } from './browserStorage';
 import { browserTokenStore } from './browserTokenStore';
 
@@ -19,5 +21,7 @@ export async function createBrowserServices(): Promise<PlatformServices> {
     tokenStore: browserTokenStore,
     connectivity: browserConnectivity,
     device: browserDevice,
+    share: browserShare,
+    clipboard: browserClipboard,
   };
 }

@@ -5,6 +5,7 @@ import { AccountSection } from './AccountSection';
 import { ClockSection } from './ClockSection';
 import { InboxSection } from './InboxSection';
 import { PhoneSection } from './PhoneSection';
+import { SharingSection } from './SharingSection';
 
 type PanelSection = { title: string; Content: ComponentType<DevProps> };
 
@@ -13,4 +14,5 @@ export const PANEL_SECTIONS: PanelSection[] = [
   { title: 'Inbox', Content: InboxSection },
   { title: 'Clock', Content: ClockSection },
   { title: 'Phone', Content: PhoneSection },
+  { title: 'Sharing', Content: SharingSection },
 ];

@@ -5,5 +5,7 @@ export const STORAGE_KEYS = {
   isOffline: 'dev:isOffline',
   pushPermission: 'dev:pushPermission',
   restartCount: 'dev:restartCount',
+  sharePlatform: 'dev:sharePlatform',
+  copiedText: 'dev:copiedText',
   syncRequestCount: 'dev:syncRequestCount',
 } as const;

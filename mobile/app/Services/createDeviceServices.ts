@@ -1,11 +1,13 @@
 import type { Services } from '@Types/services';
 
+import { clipboard } from './clipboard';
 import { deviceClock } from './clock';
 import { createConnectivity } from './connectivity';
 import { device } from './device';
 import { createIdentity } from './identity';
 import { createKeyValueStorage } from './keyValueStorage';
 import { createPush } from './push';
+import { share } from './share';
 import { secureTokenStore } from './tokenStore';
 
 export function createDeviceServices(): Services {
@@ -22,5 +24,7 @@ export function createDeviceServices(): Services {
     identity: createIdentity({ apiUrl, googleClientId: process.env.EXPO_PUBLIC_GOOGLE_CLIENT_ID }),
     push: createPush(),
     device,
+    share,
+    clipboard,
   };
 }

@@ -1,17 +1,21 @@
+import type { Clipboard } from './Services/clipboard';
 import type { Clock } from './Services/clock';
 import type { Connectivity } from './Services/connectivity';
 import type { Device } from './Services/device';
 import type { Identity } from './Services/identity';
 import type { KeyValueStorage } from './Services/keyValueStorage';
 import type { Push } from './Services/push';
+import type { Share } from './Services/share';
 import type { TokenStore } from './Services/tokenStore';
 
+export type * from './Services/clipboard';
 export type * from './Services/clock';
 export type * from './Services/connectivity';
 export type * from './Services/device';
 export type * from './Services/identity';
 export type * from './Services/keyValueStorage';
 export type * from './Services/push';
+export type * from './Services/share';
 export type * from './Services/subscription';
 export type * from './Services/tokenStore';
 
@@ -29,4 +33,6 @@ export type Services = {
   identity: Identity;
   push: Push;
   device: Device;
+  share: Share;
+  clipboard: Clipboard;
 };

@@ -3,6 +3,7 @@ export { DEFAULT_TIME_ZONE } from './browserOptions.ts';
 export { test } from './fixtures.ts';
 export * from './network.ts';
 export * from './pickers.ts';
+export * from './shareSheet.ts';
 export type { TestAccount } from './testAccount.ts';
 export type { TestApi } from './testApi.ts';
 export { expect } from '@playwright/test';
