@@ -21,6 +21,10 @@ export function intervalsOverlap(first: Interval, second: Interval): boolean {
   return first.start < second.end && second.start < first.end;
 }
 
+export function containsInterval(outer: Interval, inner: Interval): boolean {
+  return outer.start <= inner.start && inner.end <= outer.end;
+}
+
 /**
  * Returns sorted, disjoint intervals. It drops empty intervals, extends the others by `paddingMs`
  * on both sides, and joins those that overlap or are adjacent.

@@ -1,0 +1,8 @@
+export * from './pickChecks.ts';
+export * from './preselection.ts';
+export * from './queryChanges.ts';
+export { overlapsNight } from './slotCost.ts';
+export * from './slotDays.ts';
+export * from './slotMessage.ts';
+export * from './slotQuery.ts';
+export * from './types.ts';

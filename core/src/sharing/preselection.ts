@@ -1,0 +1,32 @@
+import { countDaysBetween } from '../time/dates.ts';
+import type { Interval } from '../time/types.ts';
+import { MINUTE_MS } from '../time/units.ts';
+import { selectSpreadSlots } from './slotSpread.ts';
+import type { ShareSlot, SlotDay, SlotSearch } from './types.ts';
+
+export const PRESELECTED_SLOT_COUNT = 3;
+/** The least time from now to a slot that Daylark proposes. The user can pick an earlier one. */
+export const MIN_NOTICE_MIN = 60;
+
+export function isPreselectable(slot: ShareSlot): boolean {
+  return slot.isProposable && !slot.isRecipientNight;
+}
+
+/**
+ * The slots that a new message starts with, in time order. The result is empty, although `days`
+ * has slots, when each of them is too soon, held, or in the recipient's night.
+ */
+export function preselectSlots(days: readonly SlotDay[], { now }: SlotSearch): Interval[] {
+  const [firstDay] = days;
+  if (!firstDay) return [];
+  // `days` may have been listed before `now`.
+  const earliestStart = now + MIN_NOTICE_MIN * MINUTE_MS;
+  const candidates = days.flatMap(({ date, slots }) => {
+    const dayOffset = countDaysBetween(firstDay.date, date);
+    return slots
+      .filter((slot) => isPreselectable(slot) && slot.start >= earliestStart)
+      .map((slot) => ({ slot, dayOffset }));
+  });
+  const slots = selectSpreadSlots(candidates, PRESELECTED_SLOT_COUNT);
+  return slots.map(({ start, end }) => ({ start, end }));
+}

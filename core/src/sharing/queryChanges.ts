@@ -1,0 +1,118 @@
+import { getUser, type RecordSet } from '../records/recordSet.ts';
+import { INPUT_LIMITS } from '../schemas/limits.ts';
+import { addDays, countDaysBetween } from '../time/dates.ts';
+import { getWorkDate } from '../time/hours.ts';
+import type { DayWindow, LocalDate } from '../time/types.ts';
+import { WEEK_DAY_COUNT } from '../time/units.ts';
+import { isPreselectable } from './preselection.ts';
+import { listSlotDays } from './slotDays.ts';
+import {
+  createCustomRange,
+  getRangeBounds,
+  isWeekendOnlyRange,
+  SLOT_DURATION_PRESETS,
+} from './slotQuery.ts';
+import {
+  SLOT_RANGE_PRESETS,
+  type SlotDay,
+  type SlotQuery,
+  type SlotRange,
+  type SlotSearch,
+} from './types.ts';
+
+/** Apart from `type`, each variant holds the one field of `SlotQuery` that it replaces. */
+export type QueryChange =
+  | { type: 'range'; range: SlotRange }
+  | { type: 'duration'; durationMin: number }
+  | { type: 'windows'; windows: DayWindow[] }
+  | { type: 'weekends'; includesWeekends: true };
+
+export type QuerySuggestion = {
+  change: QueryChange;
+  query: SlotQuery;
+  /** The number of slots that `listSlotDays` lists for `query`. */
+  slotCount: number;
+};
+
+const WINDOW_ALTERNATIVES: readonly DayWindow[][] = [[], ['evening'], ['morning'], ['afternoon']];
+
+function hasPreselectableSlot({ slots }: SlotDay): boolean {
+  return slots.some(isPreselectable);
+}
+
+/** The first of `changes` that gives a preselection. */
+function findSuggestion(
+  records: RecordSet,
+  search: SlotSearch,
+  changes: readonly QueryChange[],
+): QuerySuggestion | null {
+  for (const change of changes) {
+    const { type, ...fields } = change;
+    const query = { ...search.query, ...fields };
+    const days = listSlotDays(records, { ...search, query });
+    if (days.some(hasPreselectableSlot)) {
+      return { change, query, slotCount: days.reduce((sum, day) => sum + day.slots.length, 0) };
+    }
+  }
+  return null;
+}
+
+/** A custom weekend moves to the next weekend, and a weekday search never moves to a weekend. */
+function listNextRanges({ range, includesWeekends }: SlotQuery, today: LocalDate): SlotRange[] {
+  const isWeekendOnly = isWeekendOnlyRange(range, today);
+  if (range.preset === 'custom') {
+    if (!isWeekendOnly) return [];
+    const dayCount = countDaysBetween(range.firstDate, range.lastDate) + 1;
+    return [createCustomRange(addDays(range.firstDate, WEEK_DAY_COUNT), dayCount)];
+  }
+  return SLOT_RANGE_PRESETS.slice(SLOT_RANGE_PRESETS.indexOf(range.preset) + 1)
+    .map((preset) => ({ preset }))
+    .filter((next) => includesWeekends || isWeekendOnly || !isWeekendOnlyRange(next, today));
+}
+
+/** The seven days from the first date after the searched range that has a slot; empty if none has. */
+function listFirstOpenWeek(records: RecordSet, search: SlotSearch, today: LocalDate): SlotRange[] {
+  const { lastDate } = getRangeBounds(search.query.range, today);
+  const firstDate = lastDate < today ? today : addDays(lastDate, 1);
+  const range = createCustomRange(firstDate, INPUT_LIMITS.shareRangeDays);
+  const days = listSlotDays(records, { ...search, query: { ...search.query, range } });
+  const openDay = days.find(hasPreselectableSlot);
+  return openDay ? [createCustomRange(openDay.date, WEEK_DAY_COUNT)] : [];
+}
+
+function suggestRange(
+  records: RecordSet,
+  search: SlotSearch,
+  today: LocalDate,
+): QuerySuggestion | null {
+  const toChange = (range: SlotRange): QueryChange => ({ type: 'range', range });
+  return (
+    findSuggestion(records, search, listNextRanges(search.query, today).map(toChange)) ??
+    findSuggestion(records, search, listFirstOpenWeek(records, search, today).map(toChange))
+  );
+}
+
+/**
+ * Single changes for a query that gives no preselection, at most one of each type. Each is verified
+ * by running its search: `preselectSlots` returns at least one slot for the suggested query.
+ */
+export function suggestQueryChanges(records: RecordSet, search: SlotSearch): QuerySuggestion[] {
+  const { query, now } = search;
+  const today = getWorkDate(now, getUser(records));
+  const durationChanges = SLOT_DURATION_PRESETS.filter((preset) => preset < query.durationMin)
+    .reverse()
+    .map((durationMin): QueryChange => ({ type: 'duration', durationMin }));
+  const windowChanges = WINDOW_ALTERNATIVES.filter(
+    (windows) => windows.join() !== query.windows.join(),
+  ).map((windows): QueryChange => ({ type: 'windows', windows }));
+  const weekendChanges: QueryChange[] =
+    query.includesWeekends || isWeekendOnlyRange(query.range, today)
+      ? []
+      : [{ type: 'weekends', includesWeekends: true }];
+  return [
+    suggestRange(records, search, today),
+    findSuggestion(records, search, durationChanges),
+    findSuggestion(records, search, windowChanges),
+    findSuggestion(records, search, weekendChanges),
+  ].filter((suggestion) => suggestion !== null);
+}
