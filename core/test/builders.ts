@@ -160,6 +160,22 @@ export const buildBlock = createBuilder<'block'>({
   planId: null,
 });
 
+export const buildSlotOffer = createBuilder<'slotOffer'>({
+  userId: USER_ID,
+  label: null,
+  slots: [buildInstantRange('10:00-10:30')],
+  durationMin: 30,
+  isJoined: false,
+  windows: [],
+  includesWeekends: false,
+  recipientTimeZone: null,
+  message: 'Tue 11 May, 10:00–10:30 (GMT+1)',
+  status: 'open',
+  holdUntil: '2027-05-13T06:00:00.000Z',
+  eventId: null,
+  sentAt: '2027-05-11T06:00:00.000Z',
+});
+
 type RecordLists = { [Entity in Exclude<EntityName, 'user'>]?: EntityMap[Entity][] };
 
 /** The records of a new account, with `user` fields overridden and the listed records added. */

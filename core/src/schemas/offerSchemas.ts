@@ -58,4 +58,5 @@ export const offerAcceptanceSchema = createObjectSchema({
   eventId: requiredIdSchema,
   start: slotShape.start,
   title: createOptionalTextSchema(INPUT_LIMITS.titleLength),
+  acceptedAt: instantSchema,
 });

@@ -40,7 +40,7 @@ export function createQueuedEdit(input: QueuedEditInput): QueuedEdit {
     key,
     edit,
     queuedAt,
-    title: findTitle(edit.id, records, changes),
+    title: findTitle(edit, records, changes),
     createdIds: changes.filter(({ entity, id }) => !records[entity].has(id)).map(({ id }) => id),
     previousParentIds: changes.flatMap((change) => listPreviousParentIds(records, change)),
     dependencyKeys: dependencies.map((dependency) => dependency.key),
@@ -67,10 +67,11 @@ export function omitWithDependents(queue: EditQueue, keys: readonly string[]): E
 }
 
 function findTitle(
-  id: string,
+  edit: Edit,
   records: RecordSet,
   changes: readonly RecordChange[],
 ): string | null {
+  const id = edit.type === 'acceptSlotOffer' ? edit.fields.eventId : edit.id;
   for (const change of changes) {
     if (change.id !== id || change.entity === 'user') continue;
     const record = change.record ?? records[change.entity].get(id);

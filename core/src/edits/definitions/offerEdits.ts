@@ -73,7 +73,7 @@ const acceptSlotOffer = defineEdit({
   method: 'POST',
   path: '/v1/slot-offers/:id/accept',
   schema: offerAcceptanceSchema,
-  applyRule(context, id, { eventId, start, title }) {
+  applyRule(context, id, { eventId, start, title, acceptedAt }) {
     const offer = context.getRecord('slotOffer', id);
     if (offer.status === 'accepted') {
       // A second device reports the same answer under its own `eventId`.
@@ -81,7 +81,7 @@ const acceptSlotOffer = defineEdit({
       if (eventId === offer.eventId || start === acceptedStart) return;
       throw createAcceptedError(id);
     }
-    const slot = getAcceptableSlot(context, offer, start);
+    const slot = getAcceptableSlot(context, offer, { start, acceptedAt });
     context.assertIdUnused('block', eventId);
     insertEvent(context, eventId, {
       title: title ?? getDefaultOfferTitle(offer),

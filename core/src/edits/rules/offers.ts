@@ -5,18 +5,21 @@ import type { Instant, Interval } from '../../time/index.ts';
 import type { EditContext } from '../editContext.ts';
 import { START_GRACE_MS } from './availability.ts';
 
-/** Holds are not checked: of two recipients who were offered one time, the first answer takes it. */
+/**
+ * Holds are not checked: of two recipients who were offered one time, the first answer takes it.
+ * The slot is past relative to `acceptedAt`, so a wait in the edit queue does not lose the event.
+ */
 export function getAcceptableSlot(
   context: EditContext,
   offer: SlotOffer,
-  start: Instant,
+  { start, acceptedAt = context.nowInstant }: { start: Instant; acceptedAt?: Instant },
 ): Interval {
   const slot = findOfferedSlot(offer, Date.parse(start));
   if (!slot) {
     const message = `start: slotOffer ${offer.id} has no slot that starts at ${start}.`;
     throw new DomainError('invalid_state', message, 'start');
   }
-  const isPast = slot.start < context.now - START_GRACE_MS || slot.end <= context.now;
+  const isPast = slot.start < Date.parse(acceptedAt) - START_GRACE_MS;
   if (isPast || findConflicts(context.initialRecords, slot).length > 0) {
     throw new DomainError('slot_taken', 'start: the slot is past or no longer free.', 'start');
   }
