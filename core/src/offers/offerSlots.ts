@@ -1,6 +1,6 @@
 import { generateSlots } from '../availability/openSlots.ts';
 import type { SlotOffer } from '../schemas/entities/offer.ts';
-import { mergeIntervals, toInterval } from '../time/intervals.ts';
+import { containsInterval, mergeIntervals, toInterval } from '../time/intervals.ts';
 import type { Interval } from '../time/types.ts';
 import { MINUTE_MS } from '../time/units.ts';
 
@@ -8,10 +8,6 @@ import { MINUTE_MS } from '../time/units.ts';
 function sortDistinctSlots(slots: readonly Interval[]): Interval[] {
   const slotsByStart = new Map(slots.map((slot) => [slot.start, slot]));
   return [...slotsByStart.values()].sort((first, second) => first.start - second.start);
-}
-
-function containsInterval(outer: Interval, inner: Interval): boolean {
-  return outer.start <= inner.start && inner.end <= outer.end;
 }
 
 /** The interval of each line of the offer's message, in time order. */
