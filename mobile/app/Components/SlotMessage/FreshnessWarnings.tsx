@@ -1,0 +1,33 @@
+import { SLOT_MESSAGE_TEXT } from '@Constants/Text/slotMessage';
+import { useIsOnline } from '@Hooks/useIsOnline';
+import type { ReactElement } from 'react';
+
+import { useFreshness } from './hooks/useFreshness';
+import { StatusLine } from './StatusLine';
+
+const TEXT = SLOT_MESSAGE_TEXT.freshness;
+
+/** One line for each reason why the cache may lack events. */
+export function FreshnessWarnings(): ReactElement {
+  const isOnline = useIsOnline();
+  const { ageMs, isInterrupted, failingAccounts } = useFreshness();
+  return (
+    <>
+      {isInterrupted && (
+        <StatusLine
+          icon="cloud-off-outline"
+          color="warning"
+          text={TEXT.formatInterruption(isOnline, ageMs)}
+        />
+      )}
+      {failingAccounts.map(({ id, provider, status }) => (
+        <StatusLine
+          key={id}
+          icon="calendar-alert"
+          color="warning"
+          text={TEXT.formatAccountWarning(provider, status === 'needsReauth')}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import { Button } from '@Components/Button';
+import { Sheet } from '@Components/Sheet';
+import { SLOT_MESSAGE_TEXT as TEXT } from '@Constants/Text/slotMessage';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { actionStyles } from './actionStyles';
+import { FreshnessBadge } from './FreshnessBadge';
+import { FreshnessWarnings } from './FreshnessWarnings';
+import { getProblemKey, type PickProblems } from './hooks/usePickProblems';
+import type { MessageSender } from './hooks/useSendMessage';
+import { MessageBubble } from './MessageBubble';
+import { PickProblemCard } from './PickProblemCard';
+
+type MessageSheetProps = {
+  visible: boolean;
+  onClose: () => void;
+  text: string;
+  pickProblems: PickProblems;
+  sender: MessageSender;
+  /** The option rows. */
+  children: ReactNode;
+};
+
+function ReplaceButton({ problems, replacePicks }: PickProblems): ReactElement {
+  const isSingle = problems.length === 1;
+  if (problems.every(({ replacement }) => !replacement)) {
+    const label = isSingle ? TEXT.problems.remove : TEXT.problems.removeAll;
+    return <Button label={label} onPress={replacePicks} />;
+  }
+  const label = isSingle ? TEXT.problems.replace : TEXT.problems.replaceAll;
+  return <Button icon="swap-horizontal" label={label} onPress={replacePicks} />;
+}
+
+function SendButtons({ pendingMethod, sendMessage }: MessageSender): ReactElement {
+  return (
+    <View style={actionStyles.row}>
+      <Button
+        variant="secondary"
+        icon="content-copy"
+        label={TEXT.copy}
+        loading={pendingMethod === 'copy'}
+        onPress={() => void sendMessage('copy')}
+        style={actionStyles.secondary}
+      />
+      <Button
+        icon="send"
+        label={TEXT.send}
+        loading={pendingMethod === 'share'}
+        onPress={() => void sendMessage('share')}
+        style={actionStyles.primary}
+      />
+    </View>
+  );
+}
+
+export function MessageSheet({
+  visible,
+  onClose,
+  text,
+  pickProblems,
+  sender,
+  children,
+}: MessageSheetProps): ReactElement {
+  const { problems, removePick, keepPick } = pickProblems;
+  const hasProblems = problems.length > 0;
+
+  return (
+    <Sheet
+      visible={visible}
+      onClose={onClose}
+      title={TEXT.title}
+      headerRight={
+        <View style={styles.badge}>
+          <FreshnessBadge problemCount={problems.length} />
+        </View>
+      }
+      footer={
+        <>
+          <FreshnessWarnings />
+          {hasProblems ? <ReplaceButton {...pickProblems} /> : <SendButtons {...sender} />}
+        </>
+      }
+    >
+      {problems.map((problem) => (
+        <PickProblemCard
+          key={getProblemKey(problem)}
+          problem={problem}
+          onRemove={() => removePick(problem)}
+          onKeep={() => keepPick(problem)}
+        />
+      ))}
+      <MessageBubble text={text} />
+      {!hasProblems && children}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ badge: { maxWidth: '56%' } });

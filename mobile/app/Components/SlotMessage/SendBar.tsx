@@ -1,0 +1,113 @@
+import { Button } from '@Components/Button';
+import { TimeZoneSheet } from '@Components/Fields/TimeZoneSheet';
+import { SLOT_MESSAGE_TEXT as TEXT } from '@Constants/Text/slotMessage';
+import type { Interval } from '@daylark/core';
+import { useClient } from '@Hooks/useClient';
+import { useNow } from '@Hooks/useNow';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { actionStyles } from './actionStyles';
+import { FreshnessWarnings } from './FreshnessWarnings';
+import { HoldLine } from './HoldLine';
+import { useMessageDraft } from './hooks/useMessageDraft';
+import { usePickProblems } from './hooks/usePickProblems';
+import { useSendMessage } from './hooks/useSendMessage';
+import { MessageOptionRows } from './MessageOptionRows';
+import { MessageSheet } from './MessageSheet';
+import { StatusLine } from './StatusLine';
+import type { SlotSelection } from './types';
+
+type SendBarProps = SlotSelection & {
+  onPicksChange: (picks: Interval[]) => void;
+  onRecipientTimeZoneChange: (timeZone: string | null) => void;
+  /** Called when the user leaves the success screen without undoing the send. */
+  onSent: () => void;
+};
+
+/** The footer of the Share screen, with the message sheet and the send flow. */
+export function SendBar({
+  onPicksChange,
+  onRecipientTimeZoneChange,
+  onSent,
+  ...selection
+}: SendBarProps): ReactElement {
+  const { picks, query } = selection;
+  const now = useNow();
+  const { requestSync } = useClient();
+  const [isPreviewOpen, setIsPreviewOpen] = useState(false);
+  const [isZoneSheetOpen, setIsZoneSheetOpen] = useState(false);
+  const draft = useMessageDraft(selection);
+  const pickProblems = usePickProblems(selection, onPicksChange);
+  const sender = useSendMessage({
+    selection,
+    draft,
+    validatePicks: pickProblems.validatePicks,
+    onInvalid: () => setIsPreviewOpen(true),
+    onDelivered: () => setIsPreviewOpen(false),
+    onSent,
+  });
+  const problemCount = pickProblems.problems.length;
+  const isEmpty = picks.length === 0;
+  if (isEmpty && isPreviewOpen) setIsPreviewOpen(false);
+
+  function openPreview(): void {
+    setIsPreviewOpen(true);
+    void requestSync();
+  }
+
+  return (
+    <>
+      <FreshnessWarnings />
+      {problemCount > 0 ? (
+        <StatusLine
+          icon="alert-outline"
+          color="warning"
+          text={TEXT.problems.formatHint(problemCount)}
+        />
+      ) : (
+        <HoldLine picks={picks} holdsSlots={draft.settings.holdsSlots} />
+      )}
+      <View style={actionStyles.row}>
+        <Button
+          variant="secondary"
+          icon="message-text-outline"
+          label={TEXT.preview}
+          disabled={isEmpty}
+          onPress={openPreview}
+          style={actionStyles.secondary}
+        />
+        <Button
+          icon="send"
+          label={TEXT.formatSendLabel(picks.length)}
+          disabled={isEmpty}
+          loading={sender.pendingMethod === 'share'}
+          onPress={() => void sender.sendMessage('share')}
+          style={actionStyles.primary}
+        />
+      </View>
+      <MessageSheet
+        visible={isPreviewOpen}
+        onClose={() => setIsPreviewOpen(false)}
+        text={draft.text}
+        pickProblems={pickProblems}
+        sender={sender}
+      >
+        <MessageOptionRows
+          draft={draft}
+          recipientTimeZone={query.recipientTimeZone}
+          onEditTimeZone={() => setIsZoneSheetOpen(true)}
+        />
+      </MessageSheet>
+      <TimeZoneSheet
+        visible={isZoneSheetOpen}
+        onClose={() => setIsZoneSheetOpen(false)}
+        title={TEXT.options.zone}
+        value={query.recipientTimeZone}
+        now={picks[0]?.start ?? now}
+        onSelect={onRecipientTimeZoneChange}
+        onClear={() => onRecipientTimeZoneChange(null)}
+      />
+    </>
+  );
+}

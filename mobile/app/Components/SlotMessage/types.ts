@@ -1,0 +1,10 @@
+import type { Interval, SlotQuery } from '@daylark/core';
+
+export type SendMethod = 'share' | 'copy';
+
+export type SlotSelection = {
+  picks: readonly Interval[];
+  query: SlotQuery;
+  /** The offer that is being sent again. */
+  offerId?: string;
+};

@@ -1,0 +1,108 @@
+import { type CalendarProvider, DAY_MS, HOLD_HOURS, HOUR_MS, MINUTE_MS } from '@daylark/core';
+import { formatCount } from '@Utils/formatCount';
+
+const CALENDAR_NAMES: Record<CalendarProvider, string> = {
+  google: 'Google Calendar',
+  outlook: 'Outlook',
+  device: 'Your phone’s calendar',
+};
+
+function formatAge(ageMs: number): string {
+  if (ageMs < MINUTE_MS) return 'just now';
+  if (ageMs < HOUR_MS) return `${Math.floor(ageMs / MINUTE_MS)} min ago`;
+  if (ageMs < DAY_MS) return `${formatCount(Math.floor(ageMs / HOUR_MS), 'hour')} ago`;
+  return `${formatCount(Math.floor(ageMs / DAY_MS), 'day')} ago`;
+}
+
+function formatTimesPhrase(count: number): string {
+  return count === 1 ? 'this time' : 'these times';
+}
+
+export const SLOT_MESSAGE_TEXT = {
+  title: 'Your message',
+  preview: 'Preview',
+  copy: 'Copy',
+  send: 'Send',
+  formatSendLabel: (count: number) => (count === 0 ? 'Send' : `Send ${formatCount(count, 'slot')}`),
+  noPicks: 'Pick at least one time to send',
+  formatGreeting: (lineCount: number) =>
+    lineCount === 1 ? 'Would this work for you?' : 'Would any of these work for you?',
+  failures: {
+    share: 'Couldn’t open the share sheet. Try Copy in Preview.',
+    copy: 'Couldn’t copy your message. Try again.',
+  },
+  hold: {
+    title: 'Hold these times',
+    subtitle: `Out of your plans for ${HOLD_HOURS} weekday hours`,
+    formatOn: (count: number, expiry: string | null) =>
+      `Sending holds ${formatTimesPhrase(count)} ${expiry ? `until ${expiry}` : 'for you'}`,
+    formatOff: (count: number) => `Sending won’t hold ${formatTimesPhrase(count)}`,
+  },
+  options: {
+    wording: 'Greeting and sign-off',
+    greeting: 'Greeting',
+    noGreeting: 'No greeting',
+    signOff: 'Sign-off',
+    noSignOff: 'No sign-off',
+    wordingHint: 'Both are saved for your next message.',
+    resetWording: 'Reset wording',
+    addZone: 'Add their time zone',
+    zone: 'Their time zone',
+    recipientTime: 'Show their time too',
+    twelveHourClock: '12-hour clock',
+    join: 'Join back-to-back times',
+  },
+  freshness: {
+    unchecked: 'Free at your last sync',
+    formatCurrent: (ageMs: number) => `Still free, checked ${formatAge(ageMs)}`,
+    formatCached: (ageMs: number) => `Free as of ${formatAge(ageMs)}`,
+    formatInterruption: (isOnline: boolean, ageMs: number | null) =>
+      `${isOnline ? 'Can’t sync' : 'Offline'} · ${
+        ageMs === null ? 'using your saved calendar' : `calendar last checked ${formatAge(ageMs)}`
+      }`,
+    formatAccountWarning: (provider: CalendarProvider, needsReauth: boolean) =>
+      `${CALENDAR_NAMES[provider]} ${
+        needsReauth ? 'needs reconnecting' : 'isn’t syncing'
+      }, so new events may be missing`,
+  },
+  problems: {
+    formatSummary: (count: number) =>
+      `${formatCount(count, 'time')} ${count === 1 ? 'isn’t' : 'aren’t'} free`,
+    formatHint: (count: number) =>
+      count === 1
+        ? '1 time isn’t free. Swap it before you send'
+        : `${count} times aren’t free. Swap them before you send`,
+    past: 'This time has passed',
+    formatConflict: (title: string | undefined) => (title ? `Taken by “${title}”` : 'Now taken'),
+    replacement: 'Nearest free time',
+    noReplacement: 'No other free time fits',
+    remove: 'Leave it out',
+    removeAll: 'Leave them out',
+    keep: 'Keep anyway',
+    replace: 'Use the nearest free time',
+    replaceAll: 'Use the nearest free times',
+  },
+  sent: {
+    screenTitle: 'Share slots',
+    titles: { share: 'On its way!', copy: 'Copied!' },
+    texts: {
+      share: 'When they answer, open the offer on Home and tap the time they picked.',
+      copy: 'Paste it into any chat or e-mail. The offer waits on Home for their answer.',
+    },
+    times: 'Offered times',
+    formatMore: (count: number) => `and ${count} more`,
+    formatHeld: (expiry: string | null) =>
+      expiry ? `Held until ${expiry}` : 'Held, so nothing gets planned over them',
+    notHeld: 'Not held, so your plans can use them',
+    label: 'Who did it go to?',
+    labelPlaceholder: 'Add a name (only you see it)',
+    sendAnother: 'Send times to someone else',
+    undo: 'Undo',
+    done: 'Done',
+    deleted: 'Undone. Nothing is held.',
+    restored: 'Undone. The offer has its earlier times.',
+    missingTitle: 'This offer is gone',
+    missingText: 'It was undone or deleted.',
+    missingAction: 'Pick new times',
+  },
+};

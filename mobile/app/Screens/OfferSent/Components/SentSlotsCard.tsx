@@ -1,0 +1,69 @@
+import { AppText } from '@Components/AppText';
+import { Card } from '@Components/Card';
+import { formatHoldExpiry } from '@Components/SlotMessage/formatHoldExpiry';
+import { SwitchRow } from '@Components/SwitchRow';
+import { SLOT_MESSAGE_TEXT } from '@Constants/Text/slotMessage';
+import {
+  formatDate,
+  formatTimeRange,
+  getHoldExpiry,
+  isOfferHeld,
+  listOfferLines,
+  type SlotOffer,
+  toInstant,
+  toLocalDate,
+} from '@daylark/core';
+import { useNow } from '@Hooks/useNow';
+import { useSubmitEdit } from '@Hooks/useSubmitEdit';
+import { useUser } from '@Hooks/useUser';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useStyles } from '../styles';
+
+const TEXT = SLOT_MESSAGE_TEXT.sent;
+const MAX_ROW_COUNT = 4;
+
+export function SentSlotsCard({ offer }: { offer: SlotOffer }): ReactElement {
+  const styles = useStyles();
+  const user = useUser();
+  const now = useNow();
+  const submitEdit = useSubmitEdit();
+  const lines = listOfferLines(offer);
+  const visibleLines = lines.length > MAX_ROW_COUNT ? lines.slice(0, MAX_ROW_COUNT - 1) : lines;
+  const isHeld = isOfferHeld(offer, now);
+  const expiry = offer.holdUntil && formatHoldExpiry(Date.parse(offer.holdUntil), lines, user);
+
+  function setHold(isOn: boolean): void {
+    const holdUntil = isOn ? toInstant(getHoldExpiry(now, user.timeZone)) : null;
+    submitEdit({ type: 'updateSlotOffer', id: offer.id, fields: { holdUntil } });
+  }
+
+  return (
+    <Card label={TEXT.times} style={styles.card}>
+      {visibleLines.map((line) => (
+        <View key={`${line.start}-${line.end}`} style={styles.slot}>
+          <AppText variant="label">{formatDate(toLocalDate(line.start, user.timeZone))}</AppText>
+          <AppText variant="label" color="primaryText">
+            {formatTimeRange(line, user)}
+          </AppText>
+        </View>
+      ))}
+      {lines.length > visibleLines.length && (
+        <AppText variant="label" color="textMuted">
+          {TEXT.formatMore(lines.length - visibleLines.length)}
+        </AppText>
+      )}
+      <View style={styles.hold}>
+        <SwitchRow
+          icon={isHeld ? 'lock-clock' : 'lock-open-variant-outline'}
+          iconColor={isHeld ? 'success' : 'textMuted'}
+          title={SLOT_MESSAGE_TEXT.hold.title}
+          subtitle={isHeld ? TEXT.formatHeld(expiry) : TEXT.notHeld}
+          value={isHeld}
+          onChange={setHold}
+        />
+      </View>
+    </Card>
+  );
+}

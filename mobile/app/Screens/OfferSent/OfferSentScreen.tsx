@@ -1,0 +1,77 @@
+import { Button } from '@Components/Button';
+import { EmptyState } from '@Components/EmptyState';
+import { TextField } from '@Components/Fields/TextField';
+import { Screen } from '@Components/Screen';
+import { actionStyles } from '@Components/SlotMessage/actionStyles';
+import { SuccessView } from '@Components/SuccessView';
+import { SyncMarker } from '@Components/Sync/SyncMarker';
+import { SLOT_MESSAGE_TEXT } from '@Constants/Text/slotMessage';
+import { INPUT_LIMITS } from '@daylark/core';
+import type { ScreenProps } from '@Types/navigation';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { SentSlotsCard } from './Components/SentSlotsCard';
+import { useSentOffer } from './hooks/useSentOffer';
+
+const TEXT = SLOT_MESSAGE_TEXT.sent;
+
+export function OfferSentScreen({ navigation, route }: ScreenProps<'OfferSent'>): ReactElement {
+  const { offerId, method } = route.params;
+  const { offer, label, setLabel, saveLabel, undoSend } = useSentOffer(offerId);
+  const openShare = (): void => navigation.popTo('Tabs', { screen: 'Share' });
+
+  if (!offer) {
+    return (
+      <Screen title={TEXT.screenTitle}>
+        <EmptyState
+          title={TEXT.missingTitle}
+          text={TEXT.missingText}
+          actionLabel={TEXT.missingAction}
+          onAction={openShare}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title={TEXT.screenTitle}
+      right={<SyncMarker recordId={offerId} />}
+      footer={
+        <View style={actionStyles.row}>
+          {undoSend && (
+            <Button
+              variant="secondary"
+              icon="undo"
+              label={TEXT.undo}
+              onPress={undoSend}
+              style={actionStyles.secondary}
+            />
+          )}
+          <Button
+            label={TEXT.done}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
+            style={actionStyles.primary}
+          />
+        </View>
+      }
+    >
+      <SuccessView title={TEXT.titles[method]} text={TEXT.texts[method]}>
+        <SentSlotsCard offer={offer} />
+        <TextField
+          label={TEXT.label}
+          placeholder={TEXT.labelPlaceholder}
+          value={label}
+          maxLength={INPUT_LIMITS.personNameLength}
+          autoCapitalize="words"
+          autoCorrect={false}
+          enterKeyHint="done"
+          onChange={setLabel}
+          onBlur={saveLabel}
+        />
+        <Button variant="text" size="small" label={TEXT.sendAnother} onPress={openShare} />
+      </SuccessView>
+    </Screen>
+  );
+}
