@@ -1,6 +1,7 @@
 import { EmptyState } from '@Components/EmptyState';
 import { DateSheet } from '@Components/Fields/DateSheet';
 import { IconButton } from '@Components/IconButton';
+import { HoldOverlay } from '@Components/Offers/HoldOverlay';
 import { DayStrip } from '@Components/Schedule/DayStrip';
 import { EventDetailsSheet } from '@Components/Schedule/EventDetailsSheet';
 import { TimeGrid } from '@Components/Schedule/TimeGrid';
@@ -20,7 +21,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { RefreshControl, View } from 'react-native';
 
 import { DayBar } from './Components/DayBar';
-import { FreeTimeOverlay } from './Components/FreeTimeOverlay';
+import { FREE_LABEL_WIDTH, FreeTimeOverlay } from './Components/FreeTimeOverlay';
 import { useDaySchedule } from './hooks/useDaySchedule';
 import { useGridScroll } from './hooks/useGridScroll';
 import { useSelectedDate } from './hooks/useSelectedDate';
@@ -37,7 +38,7 @@ export function CalendarScreen(): ReactElement {
   const { pullChanges, isSyncing } = useSync();
   const [date, selectDate] = useSelectedDate();
   const dates = useMemo(() => [date], [date]);
-  const { weekDates, colorsByDate, items, freeTime } = useDaySchedule(date, now);
+  const { weekDates, colorsByDate, items, holds, freeTime } = useDaySchedule(date, now);
   const gridScroll = useGridScroll({ date, items, now, user });
   const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
   const [openItemId, setOpenItemId] = useState<string | null>(null);
@@ -90,9 +91,14 @@ export function CalendarScreen(): ReactElement {
         bottomInset={bottomInset}
         onPressItem={(item) => setOpenItemId(item.id)}
         onLongPressTime={createEventAt}
-        renderOverlay={({ getFrame }) =>
-          freeTime && <FreeTimeOverlay intervals={freeTime.freeIntervals} getFrame={getFrame} />
-        }
+        renderOverlay={({ day, getFrame }) => (
+          <>
+            {freeTime && <FreeTimeOverlay intervals={freeTime.freeIntervals} getFrame={getFrame} />}
+            {holds.length > 0 && (
+              <HoldOverlay day={day} holds={holds} leftInset={FREE_LABEL_WIDTH} />
+            )}
+          </>
+        )}
         refreshControl={
           <RefreshControl
             refreshing={isSyncing}
@@ -102,7 +108,7 @@ export function CalendarScreen(): ReactElement {
           />
         }
       />
-      {items.length === 0 && (
+      {items.length === 0 && holds.length === 0 && (
         <View style={[styles.emptyState, { bottom: bottomInset }]}>
           <EmptyState compact pose="sleeping" title={TEXT.emptyTitle} text={TEXT.emptyText} />
         </View>

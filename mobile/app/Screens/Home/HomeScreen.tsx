@@ -16,8 +16,10 @@ import { type ReactElement, useState } from 'react';
 import { FlatList, RefreshControl, View } from 'react-native';
 
 import { Agenda } from './Components/Agenda';
+import { AwaitingOffers } from './Components/AwaitingOffers';
 import { DateHeader } from './Components/DateHeader';
 import { DayOverview } from './Components/DayOverview';
+import { OfferConflictPrompt } from './Components/OfferConflictPrompt';
 import { SessionPrompt } from './Components/SessionPrompt';
 import { ThemeSwitch } from './Components/ThemeSwitch';
 import { TimeZonePrompt } from './Components/TimeZonePrompt';
@@ -77,8 +79,10 @@ export function HomeScreen(): ReactElement {
             <DateHeader onQuickAdd={openQuickAdd} />
             <TimeZonePrompt />
             <DayOverview />
+            <OfferConflictPrompt />
             <SessionPrompt />
             <Agenda />
+            <AwaitingOffers />
             <SectionHeader
               title={HOME_TEXT.tasks.title}
               right={tasks.length > 0 ? HOME_TEXT.tasks.count(tasks.length) : null}

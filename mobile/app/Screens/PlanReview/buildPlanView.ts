@@ -8,8 +8,10 @@ import {
   getUser,
   getWorkHours,
   type Goal,
+  type Hold,
   type Interval,
   intervalsOverlap,
+  listHolds,
   listScheduleItems,
   listUnplannedItems,
   type LocalDate,
@@ -25,7 +27,7 @@ import {
 import type { StoredPlan } from './hooks/useStoredPlan';
 
 export type TimelineEntry = { id: string; start: number } & (
-  { block: Block } | { item: ScheduleItem }
+  { block: Block } | { item: ScheduleItem } | { hold: Hold }
 );
 
 export type PlanSubject = { type: 'task'; record: Task } | { type: 'goal'; record: Goal };
@@ -33,7 +35,7 @@ export type PlanSubject = { type: 'task'; record: Task } | { type: 'goal'; recor
 export type UnplannedEntry = PlanSubject & { cause: UnplannedCause | 'dismissed' };
 
 export type PlanView = {
-  /** The plan's blocks and the busy items around them, in time order. Empty without a block. */
+  /** The plan's blocks and the busy items and holds around them, in time order. Empty without a block. */
   timeline: TimelineEntry[];
   meetingCount: number;
   /** What remains free once the proposed blocks are approved. */
@@ -69,7 +71,8 @@ export function buildPlanView(
   const omittedBlocks = dismissedBlocks.filter(
     (block) => plan?.status === 'draft' && findOpenSubject(records, block),
   );
-  const bufferedIntervals = mergeIntervals(busyIntervals, BUFFER_MIN * MINUTE_MS);
+  const holds = listHolds(records, { range: getPlanRange(day), now });
+  const bufferedIntervals = mergeIntervals([...busyIntervals, ...holds], BUFFER_MIN * MINUTE_MS);
   const isRestorable = (block: Block): boolean =>
     !bufferedIntervals.some((interval) => intervalsOverlap(interval, toInterval(block)));
   const blocks = [...acceptedBlocks, ...proposedBlocks, ...omittedBlocks.filter(isRestorable)];
@@ -86,6 +89,9 @@ export function buildPlanView(
     ({ busy, block }) => busy && block?.planId !== plan?.id,
   );
   const itemEntries = busyItems.map((item) => ({ id: item.id, start: item.start, item }));
+  const holdEntries = holds
+    .filter((hold) => blocks.length > 0 && intervalsOverlap(hold, range))
+    .map((hold) => ({ id: `${hold.offer.id}-${hold.start}`, start: hold.start, hold }));
 
   const unplannedItems = [
     ...listUnplannedItems(records, { now, date }),
@@ -95,7 +101,9 @@ export function buildPlanView(
   ];
 
   return {
-    timeline: [...itemEntries, ...blockEntries].sort((first, second) => first.start - second.start),
+    timeline: [...itemEntries, ...holdEntries, ...blockEntries].sort(
+      (first, second) => first.start - second.start,
+    ),
     meetingCount: busyItems.filter(({ block }) => block === null).length,
     freeTime,
     unplannedEntries: unplannedItems.flatMap((item) => {

@@ -11,6 +11,9 @@ import { useStyles } from '../styles';
 
 type FreeTimeOverlayProps = Pick<OverlayContext, 'getFrame'> & { intervals: readonly Interval[] };
 
+/** The width, in points, that the longest label needs. */
+export const FREE_LABEL_WIDTH = 96;
+
 const MIN_LABELLED_HEIGHT = toPoints(30);
 
 /** Labels the free intervals between a day's items. */

@@ -8,7 +8,9 @@ import {
   getWeekStart,
   getWorkHours,
   getWorkPeriodOnDate,
+  type Hold,
   listDates,
+  listHolds,
   listScheduleItems,
   type LocalDate,
   type ScheduleItem,
@@ -23,6 +25,7 @@ type DaySchedule = {
   /** The distinct item colours of each date in the week. */
   colorsByDate: Map<LocalDate, string[]>;
   items: ScheduleItem[];
+  holds: Hold[];
   /** Null once the date's working hours have ended. */
   freeTime: FreeTime | null;
 };
@@ -53,6 +56,11 @@ export function useDaySchedule(date: LocalDate, now: number): DaySchedule {
 
   const items = useMemo(() => filterByDate(weekItems, date, timeZone), [weekItems, date, timeZone]);
 
+  const holds = useMemo(
+    () => listHolds(records, { range: getDayInterval(date, timeZone), now }),
+    [records, date, timeZone, now],
+  );
+
   const freeTime = useMemo(() => {
     const hours = { timeZone: user.timeZone, workHours: getWorkHours(user) };
     const period = getWorkPeriodOnDate({ date, ...hours });
@@ -61,5 +69,5 @@ export function useDaySchedule(date: LocalDate, now: number): DaySchedule {
     return computeFreeTime({ ...hours, now: Math.max(now, period.start), busyIntervals });
   }, [records, user, date, now]);
 
-  return { ...week, items, freeTime };
+  return { ...week, items, holds, freeTime };
 }

@@ -11,6 +11,7 @@ import { useEventForm } from '../hooks/useEventForm';
 import { CalendarField } from './CalendarField';
 import { ConflictBanner } from './ConflictBanner';
 import { EventTimeFields } from './EventTimeFields';
+import { OfferedTimeBanner } from './OfferedTimeBanner';
 
 type EventFormProps = { event: CalendarEvent | undefined; initialFields?: Partial<CalendarEvent> };
 
@@ -24,6 +25,7 @@ export function EventForm({ event, initialFields }: EventFormProps): ReactElemen
     <EditorFrame form={form} text={TEXT} deletion={event && getItemDeletion({ ...event, block })}>
       <EventTimeFields form={form} canBeAllDay={!block} />
       {values.busy && <ConflictBanner eventId={form.id} times={values} />}
+      {values.busy && <OfferedTimeBanner times={values} />}
       <TextField
         label={TEXT.location}
         placeholder={TEXT.locationPlaceholder}

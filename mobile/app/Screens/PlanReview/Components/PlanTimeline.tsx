@@ -1,5 +1,8 @@
+import { HOLD_ICON } from '@Components/Offers/offerPhase';
 import { EventDetailsSheet } from '@Components/Schedule/EventDetailsSheet';
 import { formatItemTime } from '@Components/Schedule/formatScheduleItem';
+import { OFFERS_TEXT } from '@Constants/Text/offers';
+import { formatTimeRange } from '@daylark/core';
 import { useUser } from '@Hooks/useUser';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
@@ -18,13 +21,21 @@ export function PlanTimeline({ review }: { review: PlanReview }): ReactElement {
       <View role="list" style={styles.section}>
         {review.timeline.map((entry) => (
           <View key={entry.id} role="listitem">
-            {'block' in entry ? (
+            {'block' in entry && (
               <BlockCard
                 block={entry.block}
                 onToggle={review.setBlockIncluded}
                 onOpen={setOpenEventId}
               />
-            ) : (
+            )}
+            {'hold' in entry && (
+              <TimelineRow
+                icon={HOLD_ICON}
+                time={formatTimeRange(entry.hold, user)}
+                title={OFFERS_TEXT.heldFor(entry.hold.offer.label)}
+              />
+            )}
+            {'item' in entry && (
               <TimelineRow
                 icon="calendar-blank-outline"
                 time={formatItemTime(entry.item, user)}

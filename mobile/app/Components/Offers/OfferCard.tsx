@@ -1,0 +1,60 @@
+import { Card } from '@Components/Card';
+import { Icon } from '@Components/Icon';
+import { ItemCard } from '@Components/ItemCard';
+import { formatSlot } from '@Components/Scheduling/formatSlot';
+import { SyncMarker } from '@Components/Sync/SyncMarker';
+import { OFFERS_TEXT as TEXT } from '@Constants/Text/offers';
+import { getEventInterval, type SlotOffer } from '@daylark/core';
+import { useNow } from '@Hooks/useNow';
+import { useRecordTable } from '@Hooks/useRecordTable';
+import { useToday } from '@Hooks/useToday';
+import { useUser } from '@Hooks/useUser';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatHold, formatOfferCaption } from './formatOffer';
+import { getOfferPhase, PHASE_APPEARANCES } from './offerPhase';
+import { OptionPills } from './OptionPills';
+import { useOfferNavigation } from './useOfferNavigation';
+import { useOfferOptions } from './useOfferOptions';
+
+export function OfferCard({ offer }: { offer: SlotOffer }): ReactElement {
+  const user = useUser();
+  const now = useNow();
+  const today = useToday();
+  const events = useRecordTable('event');
+  const options = useOfferOptions(offer);
+  const { openOffer } = useOfferNavigation();
+  const phase = getOfferPhase(offer, now);
+  const appearance = PHASE_APPEARANCES[phase];
+
+  function formatSubtitle(): string {
+    if (phase === 'awaiting') return formatHold(offer, now, user) ?? TEXT.notHeld;
+    const event = offer.eventId ? events.get(offer.eventId) : undefined;
+    if (!event) return TEXT.phase[phase];
+    const slot = formatSlot(getEventInterval(event, user.timeZone), today, user);
+    return `${TEXT.phase[phase]} · ${slot}`;
+  }
+
+  return (
+    <Card color={appearance.color} onPress={() => openOffer(offer.id)} style={styles.card}>
+      <ItemCard
+        {...appearance}
+        title={offer.label ?? TEXT.unlabelled(options.length)}
+        subtitle={formatSubtitle()}
+        caption={formatOfferCaption(offer, now, user)}
+        right={
+          <View style={styles.status}>
+            <Icon name="chevron-right" color="textMuted" />
+            <SyncMarker recordId={offer.id} />
+          </View>
+        }
+      />
+      {phase === 'awaiting' && (
+        <OptionPills options={options.filter(({ status }) => status !== 'past')} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { padding: 0 }, status: { alignItems: 'flex-end' } });

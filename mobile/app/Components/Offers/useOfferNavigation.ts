@@ -1,0 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
+import type { RootNavigation } from '@Types/navigation';
+
+type OfferNavigation = Record<'openOffer' | 'resendOffer', (offerId: string) => void>;
+
+export function useOfferNavigation(): OfferNavigation {
+  const navigation = useNavigation<RootNavigation>();
+  return {
+    openOffer: (offerId) => navigation.navigate('Offer', { offerId }),
+    resendOffer: (offerId) => navigation.popTo('Tabs', { screen: 'Share', params: { offerId } }),
+  };
+}

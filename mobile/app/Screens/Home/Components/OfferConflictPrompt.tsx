@@ -1,0 +1,41 @@
+import { Button } from '@Components/Button';
+import { formatConflicts } from '@Components/Offers/formatOffer';
+import { useOfferNavigation } from '@Components/Offers/useOfferNavigation';
+import { formatSlot } from '@Components/Scheduling/formatSlot';
+import { OFFERS_TEXT } from '@Constants/Text/offers';
+import { useToday } from '@Hooks/useToday';
+import { useUser } from '@Hooks/useUser';
+import type { ReactElement } from 'react';
+
+import { useOfferConflict } from '../hooks/useOfferConflict';
+import { PromptCard } from './PromptCard';
+
+const TEXT = OFFERS_TEXT.home;
+
+export function OfferConflictPrompt(): ReactElement | null {
+  const user = useUser();
+  const today = useToday();
+  const { openOffer, resendOffer } = useOfferNavigation();
+  const conflict = useOfferConflict();
+  if (!conflict) return null;
+  const { offer, option, freeOptionCount, dismissConflict } = conflict;
+
+  return (
+    <PromptCard
+      color="warning"
+      icon="calendar-alert"
+      title={TEXT.warning(offer.label, option.status === 'free')}
+      subtitle={formatSlot(option, today, user)}
+      caption={TEXT.warningDetail(formatConflicts(option.conflicts) ?? '', freeOptionCount)}
+      onPress={() => openOffer(offer.id)}
+    >
+      <Button size="small" variant="secondary" label={TEXT.dismiss} onPress={dismissConflict} />
+      <Button
+        size="small"
+        icon="send-outline"
+        label={OFFERS_TEXT.sendAgain}
+        onPress={() => resendOffer(offer.id)}
+      />
+    </PromptCard>
+  );
+}

@@ -1,0 +1,103 @@
+import { AppText } from '@Components/AppText';
+import { Banner } from '@Components/Banner';
+import { Card } from '@Components/Card';
+import { Chip } from '@Components/Chip';
+import { ChipRow } from '@Components/ChipRow';
+import { FieldFrame } from '@Components/Fields/FieldFrame';
+import { TextField } from '@Components/Fields/TextField';
+import { formatConflicts, formatRecipients } from '@Components/Offers/formatOffer';
+import { useOverlappingOffers } from '@Components/Offers/useOverlappingOffers';
+import { FreshnessBadge } from '@Components/SlotMessage/FreshnessBadge';
+import { FreshnessWarnings } from '@Components/SlotMessage/FreshnessWarnings';
+import { StatusLine } from '@Components/SlotMessage/StatusLine';
+import { OFFERS_TEXT } from '@Constants/Text/offers';
+import {
+  formatLongDate,
+  formatTime,
+  formatTimeRange,
+  getDefaultCalendar,
+  INPUT_LIMITS,
+  type OfferOption,
+  type SlotOffer,
+  toLocalDate,
+} from '@daylark/core';
+import { useRecords } from '@Hooks/useRecords';
+import { useUser } from '@Hooks/useUser';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Acceptance } from '../hooks/useAcceptance';
+import { styles } from '../styles';
+import { RecipientTime } from './RecipientTime';
+
+const TEXT = OFFERS_TEXT.accept;
+
+type AcceptFormProps = { offer: SlotOffer; option: OfferOption; acceptance: Acceptance };
+
+export function AcceptForm({ offer, option, acceptance }: AcceptFormProps): ReactElement {
+  const records = useRecords();
+  const user = useUser();
+  const selection = acceptance.slot ?? option;
+  const otherRecipients = formatRecipients(useOverlappingOffers(selection, offer.id));
+  const isFree = selection.status === 'free';
+  const conflict = formatConflicts(selection.conflicts);
+
+  return (
+    <>
+      <Card dashed color={isFree ? 'primaryText' : 'warning'} style={styles.optionCard}>
+        <AppText variant="label" color="textMuted">
+          {formatLongDate(toLocalDate(selection.start, user.timeZone))}
+        </AppText>
+        <AppText variant="display" style={!isFree && styles.unavailableTime}>
+          {formatTimeRange(selection, user)}
+        </AppText>
+        <View style={styles.notes}>
+          {isFree &&
+            (acceptance.isChecking ? (
+              <StatusLine icon="sync" text={TEXT.checking} />
+            ) : (
+              <FreshnessBadge problemCount={0} />
+            ))}
+          <RecipientTime slot={selection} timeZone={offer.recipientTimeZone} />
+        </View>
+      </Card>
+      {!isFree && <Banner tone="error" text={conflict ? TEXT.taken(conflict) : TEXT.past} />}
+      {option.status === 'free' && (
+        <>
+          {acceptance.isRange && (
+            <FieldFrame label={TEXT.start}>
+              <ChipRow>
+                {option.freeSlots.map((slot) => (
+                  <Chip
+                    key={slot.start}
+                    label={formatTime(slot.start, user)}
+                    selected={slot.start === acceptance.slot?.start}
+                    onPress={() => acceptance.selectSlot(slot)}
+                  />
+                ))}
+              </ChipRow>
+            </FieldFrame>
+          )}
+          <TextField
+            selectTextOnFocus
+            label={TEXT.eventTitle}
+            placeholder={acceptance.defaultTitle}
+            hint={TEXT.destination(getDefaultCalendar(records).name)}
+            returnKeyType="done"
+            maxLength={INPUT_LIMITS.titleLength}
+            value={acceptance.title}
+            onChange={acceptance.setTitle}
+          />
+        </>
+      )}
+      {isFree && acceptance.slot && otherRecipients ? (
+        <Banner
+          tone="info"
+          icon="account-multiple-outline"
+          text={TEXT.alsoOffered(otherRecipients)}
+        />
+      ) : null}
+      {isFree && <FreshnessWarnings />}
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { Card } from '@Components/Card';
+import { formatHold } from '@Components/Offers/formatOffer';
+import { HOLD_ICON } from '@Components/Offers/offerPhase';
+import { SwitchRow } from '@Components/SwitchRow';
+import { OFFERS_TEXT } from '@Constants/Text/offers';
+import type { SlotOffer } from '@daylark/core';
+import { useNow } from '@Hooks/useNow';
+import { useUser } from '@Hooks/useUser';
+import type { ReactElement } from 'react';
+
+import { useOfferActions } from '../hooks/useOfferActions';
+import { styles } from '../styles';
+
+const TEXT = OFFERS_TEXT.hold;
+
+export function HoldCard({ offer }: { offer: SlotOffer }): ReactElement {
+  const { setHeld } = useOfferActions(offer);
+  const holdText = formatHold(offer, useNow(), useUser());
+
+  return (
+    <Card style={styles.settingsCard}>
+      <SwitchRow
+        icon={HOLD_ICON}
+        title={TEXT.title}
+        subtitle={holdText ?? (offer.holdUntil ? TEXT.expired : TEXT.released)}
+        value={holdText !== null}
+        onChange={setHeld}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,106 @@
+import { Banner } from '@Components/Banner';
+import { Button } from '@Components/Button';
+import { IconButton } from '@Components/IconButton';
+import { getOfferPhase } from '@Components/Offers/offerPhase';
+import { useOfferNavigation } from '@Components/Offers/useOfferNavigation';
+import { useOfferOptions } from '@Components/Offers/useOfferOptions';
+import { useScheduleItem } from '@Components/Schedule/useScheduleItem';
+import { Screen } from '@Components/Screen';
+import { SectionHeader } from '@Components/SectionHeader';
+import { MessageBubble } from '@Components/SlotMessage/MessageBubble';
+import { SyncBanner } from '@Components/Sync/SyncBanner';
+import { OFFERS_TEXT } from '@Constants/Text/offers';
+import type { SlotOffer } from '@daylark/core';
+import { useNow } from '@Hooks/useNow';
+import { useSync } from '@Hooks/useSync';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useAcceptance } from '../hooks/useAcceptance';
+import { useOfferActions } from '../hooks/useOfferActions';
+import { styles } from '../styles';
+import { AcceptSheet } from './AcceptSheet';
+import { BookedEventCard } from './BookedEventCard';
+import { ConfirmationButton } from './ConfirmationButton';
+import { HoldCard } from './HoldCard';
+import { OfferHeader } from './OfferHeader';
+import { OptionCard } from './OptionCard';
+
+const TEXT = OFFERS_TEXT.offer;
+
+type OfferDetailsProps = { offer: SlotOffer; onAccepted: (eventId: string) => void };
+
+export function OfferDetails({ offer, onAccepted }: OfferDetailsProps): ReactElement {
+  const { pullChanges, isSyncing } = useSync();
+  const { resendOffer } = useOfferNavigation();
+  const { closeOffer, reopenOffer, deleteOffer } = useOfferActions(offer);
+  const options = useOfferOptions(offer);
+  const acceptance = useAcceptance(offer, options, onAccepted);
+  const bookedItem = useScheduleItem(offer.eventId);
+  const phase = getOfferPhase(offer, useNow());
+  const isAwaiting = phase === 'awaiting';
+  const hasFreeOption = options.some(({ status }) => status === 'free');
+  const canAccept = isAwaiting && hasFreeOption;
+
+  const footer = phase !== 'accepted' && (
+    <View style={styles.actions}>
+      {isAwaiting && (
+        <Button variant="secondary" label={TEXT.close} onPress={closeOffer} style={styles.action} />
+      )}
+      {phase === 'closed' && hasFreeOption && (
+        <Button
+          variant="secondary"
+          label={TEXT.reopen}
+          onPress={reopenOffer}
+          style={styles.action}
+        />
+      )}
+      <Button
+        variant={canAccept ? 'secondary' : 'primary'}
+        icon="send-outline"
+        label={OFFERS_TEXT.sendAgain}
+        onPress={() => resendOffer(offer.id)}
+        style={styles.action}
+      />
+    </View>
+  );
+
+  return (
+    <Screen
+      title={TEXT.title}
+      right={<IconButton icon="trash-can-outline" label={TEXT.delete} onPress={deleteOffer} />}
+      footer={footer}
+      refreshing={isSyncing}
+      onRefresh={() => void pullChanges()}
+    >
+      <SyncBanner />
+      <OfferHeader offer={offer} />
+      {bookedItem ? (
+        <View style={styles.section}>
+          <SectionHeader title={TEXT.booking} />
+          <BookedEventCard item={bookedItem} />
+          <ConfirmationButton offer={offer} slot={bookedItem} />
+        </View>
+      ) : (
+        <View style={styles.section}>
+          {isAwaiting && !hasFreeOption && <Banner tone="warning" text={TEXT.noneFree} />}
+          <SectionHeader title={canAccept ? TEXT.question : TEXT.offeredTimes} />
+          {options.map((option) => (
+            <OptionCard
+              key={option.start}
+              offer={offer}
+              option={option}
+              onPick={acceptance.openForm}
+            />
+          ))}
+        </View>
+      )}
+      {isAwaiting && <HoldCard offer={offer} />}
+      <View style={styles.section}>
+        <SectionHeader title={TEXT.message} />
+        <MessageBubble text={offer.message} />
+      </View>
+      <AcceptSheet offer={offer} acceptance={acceptance} />
+    </Screen>
+  );
+}

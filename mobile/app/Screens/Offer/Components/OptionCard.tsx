@@ -1,0 +1,83 @@
+import { AppText } from '@Components/AppText';
+import { Button } from '@Components/Button';
+import { Card } from '@Components/Card';
+import { formatConflicts, formatRecipients } from '@Components/Offers/formatOffer';
+import { useOverlappingOffers } from '@Components/Offers/useOverlappingOffers';
+import { formatSlot } from '@Components/Scheduling/formatSlot';
+import { StatusLine } from '@Components/SlotMessage/StatusLine';
+import { OFFERS_TEXT } from '@Constants/Text/offers';
+import {
+  formatDate,
+  formatTimeRange,
+  type OfferOption,
+  type SlotOffer,
+  toLocalDate,
+} from '@daylark/core';
+import { useToday } from '@Hooks/useToday';
+import { useUser } from '@Hooks/useUser';
+import type { ComponentProps, ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { styles } from '../styles';
+import { RecipientTime } from './RecipientTime';
+
+const TEXT = OFFERS_TEXT.option;
+
+type OptionCardProps = {
+  offer: SlotOffer;
+  option: OfferOption;
+  onPick: (option: OfferOption) => void;
+};
+
+function getStatusProps({ status, conflicts }: OfferOption): ComponentProps<typeof StatusLine> {
+  if (status === 'past') return { icon: 'history', text: TEXT.status.past };
+  const conflict = formatConflicts(conflicts);
+  if (!conflict) return { icon: 'check-circle', color: 'success', text: TEXT.status.free };
+  const text = status === 'free' ? TEXT.partlyTakenBy(conflict) : TEXT.takenBy(conflict);
+  return { icon: 'alert', color: 'warning', text };
+}
+
+export function OptionCard({ offer, option, onPick }: OptionCardProps): ReactElement {
+  const user = useUser();
+  const label = formatSlot(option, useToday(), user);
+  const otherRecipients = formatRecipients(useOverlappingOffers(option, offer.id));
+  const canPick = offer.status === 'open' && option.status === 'free';
+
+  return (
+    <Card
+      label={label}
+      color={option.status === 'taken' ? 'warning' : undefined}
+      style={styles.optionCard}
+    >
+      <View style={styles.optionRow}>
+        <View>
+          <AppText variant="label" color="textMuted">
+            {formatDate(toLocalDate(option.start, user.timeZone))}
+          </AppText>
+          <AppText
+            variant="heading"
+            color={option.status === 'free' ? 'text' : 'textMuted'}
+            style={option.status !== 'free' && styles.unavailableTime}
+          >
+            {formatTimeRange(option, user)}
+          </AppText>
+        </View>
+        {canPick && (
+          <Button
+            size="small"
+            label={TEXT.pick}
+            aria-label={TEXT.pickLabel(label)}
+            onPress={() => onPick(option)}
+          />
+        )}
+      </View>
+      <View style={styles.notes}>
+        <StatusLine {...getStatusProps(option)} />
+        <RecipientTime slot={option} timeZone={offer.recipientTimeZone} />
+        {canPick && otherRecipients ? (
+          <StatusLine icon="account-multiple-outline" text={TEXT.alsoOffered(otherRecipients)} />
+        ) : null}
+      </View>
+    </Card>
+  );
+}

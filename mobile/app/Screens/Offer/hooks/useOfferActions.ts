@@ -1,0 +1,65 @@
+import { useConfirmDeletion } from '@Components/Editor/useConfirmDeletion';
+import { OFFERS_TEXT } from '@Constants/Text/offers';
+import { type EditFields, getHoldExpiry, type SlotOffer, toInstant } from '@daylark/core';
+import { useServices } from '@Hooks/useServices';
+import { useSubmitEdit } from '@Hooks/useSubmitEdit';
+import { useUser } from '@Hooks/useUser';
+import { useNavigation } from '@react-navigation/native';
+import { showNotice } from '@Utils/showNotice';
+
+const TEXT = OFFERS_TEXT.offer;
+
+type OfferActions = {
+  setLabel: (label: string) => boolean;
+  setHeld: (isHeld: boolean) => void;
+  closeOffer: () => void;
+  reopenOffer: () => void;
+  undoAcceptance: () => void;
+  deleteOffer: () => void;
+};
+
+export function useOfferActions({ id, eventId }: SlotOffer): OfferActions {
+  const navigation = useNavigation();
+  const { clock } = useServices();
+  const { timeZone } = useUser();
+  const submitEdit = useSubmitEdit();
+  const confirmDeletion = useConfirmDeletion();
+
+  function updateOffer(fields: EditFields<'updateSlotOffer'>): boolean {
+    return submitEdit({ type: 'updateSlotOffer', id, fields });
+  }
+
+  return {
+    setLabel: (label) => updateOffer({ label: label.trim() || null }),
+    setHeld(isHeld) {
+      updateOffer({ holdUntil: isHeld ? toInstant(getHoldExpiry(clock.now(), timeZone)) : null });
+    },
+    closeOffer() {
+      if (!updateOffer({ status: 'closed' })) return;
+      showNotice({
+        text: TEXT.closed,
+        actionLabel: TEXT.undo,
+        onAction: () => updateOffer({ status: 'open' }),
+      });
+    },
+    reopenOffer: () => updateOffer({ status: 'open' }),
+    undoAcceptance() {
+      if (!eventId) return;
+      submitEdit([
+        { type: 'deleteEvent', id: eventId, fields: {} },
+        { type: 'updateSlotOffer', id, fields: { status: 'open' } },
+      ]);
+    },
+    deleteOffer() {
+      void confirmDeletion(
+        {
+          edit: { type: 'deleteSlotOffer', id, fields: {} },
+          title: TEXT.deleteTitle,
+          text: eventId ? TEXT.deleteAcceptedText : TEXT.deleteText,
+          deletedText: TEXT.deleted,
+        },
+        () => navigation.goBack(),
+      );
+    },
+  };
+}

@@ -1,0 +1,74 @@
+import { EmptyState } from '@Components/EmptyState';
+import { OfferCard } from '@Components/Offers/OfferCard';
+import { Screen } from '@Components/Screen';
+import { SectionHeader } from '@Components/SectionHeader';
+import { SyncBanner } from '@Components/Sync/SyncBanner';
+import { OFFERS_TEXT } from '@Constants/Text/offers';
+import type { SlotOffer } from '@daylark/core';
+import { useBottomInset } from '@Hooks/useBottomInset';
+import { useSync } from '@Hooks/useSync';
+import { useTheme } from '@Hooks/useTheme';
+import type { ScreenProps } from '@Types/navigation';
+import type { ReactElement } from 'react';
+import { RefreshControl, SectionList, View } from 'react-native';
+
+import { type OfferSection, useOfferSections } from './hooks/useOfferSections';
+import { styles } from './styles';
+
+const TEXT = OFFERS_TEXT.history;
+
+function renderOffer({ item }: { item: SlotOffer }): ReactElement {
+  return (
+    <View style={styles.row}>
+      <OfferCard offer={item} />
+    </View>
+  );
+}
+
+function renderSectionHeader({ section }: { section: OfferSection }): ReactElement {
+  return (
+    <View style={styles.row}>
+      <SectionHeader title={section.title} right={String(section.data.length)} />
+    </View>
+  );
+}
+
+export function OffersScreen({ navigation }: ScreenProps<'Offers'>): ReactElement {
+  const { colors } = useTheme();
+  const bottomInset = useBottomInset();
+  const { pullChanges, isSyncing } = useSync();
+  const sections = useOfferSections();
+
+  return (
+    <Screen scroll={false} title={TEXT.title}>
+      <SectionList
+        sections={sections}
+        renderItem={renderOffer}
+        renderSectionHeader={renderSectionHeader}
+        stickySectionHeadersEnabled={false}
+        initialNumToRender={10}
+        windowSize={5}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
+        refreshControl={
+          <RefreshControl
+            refreshing={isSyncing}
+            onRefresh={() => void pullChanges()}
+            tintColor={colors.textMuted}
+            colors={[colors.primary]}
+          />
+        }
+        ListHeaderComponent={<SyncBanner style={styles.row} />}
+        ListEmptyComponent={
+          <EmptyState
+            pose="listening"
+            title={TEXT.emptyTitle}
+            text={TEXT.emptyText}
+            actionLabel={TEXT.emptyAction}
+            onAction={() => navigation.popTo('Tabs', { screen: 'Share' })}
+          />
+        }
+      />
+    </Screen>
+  );
+}
