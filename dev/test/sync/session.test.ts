@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { createTestServer, type TestServer } from '../../../server/test/createTestServer.ts';
-import { listTaskTitles, startTestDevice, toSession } from './testDevice.ts';
+import { createNetworkError, listTaskTitles, startTestDevice, toSession } from './testDevice.ts';
 
 let server: TestServer;
 beforeAll(async () => void (server = await createTestServer()));
@@ -36,6 +36,16 @@ test('a session near its expiry is refreshed and stored', async () => {
   expect(session.token).not.toBe(user.token);
   expect(session.expiresAt).toBe('2027-08-09T09:00:00.000Z');
   expect(device.getState().sync.failure).toBeNull();
+});
+
+test('the time of the last sync survives a restart, and another user does not inherit it', async () => {
+  const device = await startTestDevice(server, await server.createUser());
+  device.setInterceptor((config) => Promise.reject(createNetworkError(config)));
+  await device.restart();
+  expect(device.getState().sync.lastSyncAt).toBe(Date.parse('2027-05-11T09:00:00Z'));
+
+  await device.getClient().signIn(toSession(await server.createUser()));
+  expect(device.getState().sync.lastSyncAt).toBeNull();
 });
 
 test('signing out revokes the session and erases what the device stored', async () => {

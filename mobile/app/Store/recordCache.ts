@@ -5,6 +5,7 @@ import type { KeyValueStorage } from '../Types/Services/keyValueStorage';
 /** Increment it when a record's shape changes: a cache of another version is downloaded again. */
 const FORMAT_VERSION = 1;
 const MANIFEST_KEY = 'manifest';
+const SYNC_TIME_KEY = 'syncTime';
 const BUCKET_KEY_PREFIX = 'bucket:';
 
 type Manifest = {
@@ -20,7 +21,13 @@ export type ChangeBatch = { changes: RecordChange[]; cursor: string; isSnapshot:
 
 export type CachedRecords = { records: RecordSet; cursor: string | null };
 
-export type RecordCache = { load: () => CachedRecords; save: (batch: ChangeBatch) => void };
+export type RecordCache = {
+  load: () => CachedRecords;
+  save: (batch: ChangeBatch) => void;
+  /** When the records were last known to be current, in epoch milliseconds. Call after `load`. */
+  loadSyncTime: () => number | null;
+  saveSyncTime: (time: number) => void;
+};
 
 export function createRecordCache(storage: KeyValueStorage, userId: string): RecordCache {
   function readBucket(key: string): RecordChange[] {
@@ -81,6 +88,14 @@ export function createRecordCache(storage: KeyValueStorage, userId: string): Rec
       } catch {
         // The storage is full. The app continues from memory and downloads again at next launch.
         clearRecordCache(storage);
+      }
+    },
+    loadSyncTime: () => Number(storage.getString(SYNC_TIME_KEY)) || null,
+    saveSyncTime(time) {
+      try {
+        storage.set(SYNC_TIME_KEY, String(time));
+      } catch {
+        // The storage is full. The previous value overstates the cache's age, which is safe.
       }
     },
   };

@@ -22,7 +22,7 @@ export type SyncStatus = {
   isConnected: boolean;
   /** Why the latest sync cycle failed; null when it succeeded. */
   failure: 'network' | 'server' | null;
-  /** Epoch milliseconds of the latest successful cycle since launch. */
+  /** Epoch milliseconds of the latest successful cycle, including those before this launch. */
   lastSyncAt: number | null;
 };
 
@@ -62,6 +62,9 @@ const syncSlice = createSlice({
       state.failure = null;
       state.lastSyncAt = payload;
     },
+    syncTimeRestored(state, { payload }: PayloadAction<number | null>) {
+      state.lastSyncAt = payload;
+    },
     syncFailed(state, { payload }: PayloadAction<'network' | 'server'>) {
       state.failure = payload;
     },
@@ -69,7 +72,8 @@ const syncSlice = createSlice({
   extraReducers: (builder) =>
     builder.addCase(sessionEnded, (state) => ({ ...state, failure: null, lastSyncAt: null })),
 });
-export const { connectivityChanged, syncSucceeded, syncFailed } = syncSlice.actions;
+export const { connectivityChanged, syncSucceeded, syncTimeRestored, syncFailed } =
+  syncSlice.actions;
 
 const preferencesSlice = createSlice({
   name: 'preferences',

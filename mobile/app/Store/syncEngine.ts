@@ -8,7 +8,13 @@ import { type EditQueue, listPendingEdits, omitWithDependents, type QueuedEdit }
 import { createEditSender } from './editSender';
 import type { RecordCache } from './recordCache';
 import { appendEdit, createReplica, type Replica } from './replica';
-import { type AppStore, replicaChanged, syncFailed, syncSucceeded } from './store';
+import {
+  type AppStore,
+  replicaChanged,
+  syncFailed,
+  syncSucceeded,
+  syncTimeRestored,
+} from './store';
 import { createSyncScheduler } from './syncScheduler';
 import type { StoredValue } from './userStorage';
 
@@ -88,13 +94,18 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
     acceptedKeys.clear();
   }
 
+  function recordSuccess(time: number): void {
+    cache.saveSyncTime(time);
+    store.dispatch(syncSucceeded(time));
+  }
+
   async function runCycle(): Promise<boolean> {
     if (signal.aborted || !store.getState().sync.isConnected) return true;
     try {
       await options.refreshSession();
       await pushEdits();
       await pullChanges();
-      if (!signal.aborted) store.dispatch(syncSucceeded(clock.now()));
+      if (!signal.aborted) recordSuccess(clock.now());
       return true;
     } catch (error) {
       if (!signal.aborted) store.dispatch(syncFailed(isNetworkError(error) ? 'network' : 'server'));
@@ -103,6 +114,7 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
   }
 
   store.dispatch(replicaChanged(createReplica(cached.records, storedQueue.load())));
+  store.dispatch(syncTimeRestored(cache.loadSyncTime()));
 
   return {
     requestSync,
