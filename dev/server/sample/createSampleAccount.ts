@@ -12,9 +12,10 @@ import { SampleContext } from './sampleContext.ts';
 import { chooseSampleDay } from './sampleDay.ts';
 import { seedCalendars } from './seedCalendars.ts';
 import { seedLife } from './seedLife.ts';
+import { seedOffers } from './seedOffers.ts';
 
 /** Each seeder sees the records of those before it. */
-const SEEDERS: ((context: SampleContext) => void)[] = [seedCalendars, seedLife];
+const SEEDERS: ((context: SampleContext) => void)[] = [seedCalendars, seedLife, seedOffers];
 
 /** Creates a new account whose week surrounds the current time, and signs in to it. */
 export async function createSampleAccount(

@@ -1,4 +1,10 @@
-import { getUser, toWallTime } from '@daylark/core';
+import {
+  getUser,
+  isOfferHeld,
+  listAwaitingOffers,
+  listOfferOptions,
+  toWallTime,
+} from '@daylark/core';
 import { afterAll, expect, test } from 'vitest';
 
 import { createTestServer } from '../../../server/test/createTestServer.ts';
@@ -57,6 +63,20 @@ test.each([
   expect(blocks.length).toBeGreaterThanOrEqual(2);
   await user.client.post(`/v1/plans/${plan.id}/approve`).send({}).expect(200);
 });
+
+test.each(['2027-05-11T09:00:00Z', '2027-05-13T22:00:00Z', '2027-05-16T12:00:00Z'])(
+  'at %s the sample has an accepted offer, and a held one whose slots are all free',
+  async (instant) => {
+    const { records } = await createSample(instant, { timeZone: 'UTC' });
+    const now = Date.parse(instant);
+    const [offer] = listAwaitingOffers(records, now);
+    const listStatuses = (items) => [...items].map(({ status }) => status).sort();
+
+    expect(listStatuses(records.slotOffer.values())).toEqual(['accepted', 'open']);
+    expect(isOfferHeld(offer, now)).toBe(true);
+    expect(listStatuses(listOfferOptions(records, offer, now))).toEqual(['free', 'free', 'free']);
+  },
+);
 
 test('the sample can be on the free tier', async () => {
   const { records } = await createSample('2027-05-11T09:00:00Z', { tier: 'free' });
