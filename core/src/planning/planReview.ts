@@ -51,7 +51,8 @@ function isBlockObsolete(records: RecordSet, { taskId, goalId }: Block): boolean
 
 /**
  * A draft is stale, and must be drafted again before approval, if a proposed block overlaps busy
- * time, a hold or another proposed block, began more than `APPROVAL_GRACE_MIN` ago, or is obsolete.
+ * time, a hold or another proposed block, began more than `APPROVAL_GRACE_MIN` ago, or is
+ * obsolete.
  */
 export function isPlanStale(
   records: RecordSet,

@@ -38,6 +38,10 @@ function assertInvariants(records: RecordSet, now: number) {
     if (taskId) expect(records.task.has(taskId)).toBe(true);
     if (goalId) expect(records.goal.has(goalId)).toBe(true);
   }
+  for (const { status, eventId } of records.slotOffer.values()) {
+    if (status === 'accepted') expect(records.event.has(eventId)).toBe(true);
+    else expect(eventId).toBeNull();
+  }
   for (const task of records.task.values()) {
     const approved = blocks.filter(
       ({ taskId, status }) => taskId === task.id && status === 'approved',

@@ -35,6 +35,10 @@ const EDIT_WEIGHTS = {
   scheduleBlocks: 8,
   updateBlock: 14,
   approvePlan: 2,
+  createSlotOffer: 4,
+  updateSlotOffer: 2,
+  deleteSlotOffer: 1,
+  acceptSlotOffer: 4,
 } satisfies Partial<Record<EditType, number>>;
 
 type GeneratedType = keyof typeof EDIT_WEIGHTS;
@@ -118,6 +122,31 @@ export function resolveEditStep(
     },
     updateBlock: () => [pickId('block'), { status: pickItem(BLOCK_STATUSES) }],
     approvePlan: () => [pickId('dailyPlan')],
+    createSlotOffer: () => [
+      createTestId(),
+      {
+        slots: [pickSlot(), pickSlot()],
+        durationMin: 30,
+        isJoined: pickItem([true, false]),
+        message: title,
+        holdUntil: pickSlot().end,
+      },
+    ],
+    updateSlotOffer: () => [
+      pickId('slotOffer'),
+      pickItem([
+        { holdUntil: null },
+        { status: 'open' },
+        { status: 'closed' },
+        { slots: [pickSlot()] },
+      ]),
+    ],
+    deleteSlotOffer: () => [pickId('slotOffer')],
+    acceptSlotOffer: () => {
+      const id = pickId('slotOffer');
+      const { start } = pickItem(records.slotOffer.get(id)?.slots ?? []) ?? pickSlot();
+      return [id, { eventId: createTestId(), start }];
+    },
   };
   return generators[type]();
 }
