@@ -9,6 +9,7 @@ export type SlotCandidate = { slot: ShareSlot; dayOffset: number };
 const SAME_TIME_OF_DAY_MS = 30 * MINUTE_MS;
 const SIMILAR_TIME_OF_DAY_MS = 3 * HOUR_MS;
 /** Two slots that are close on one day give the recipient almost no choice. */
+const MIN_GAP_MS = 30 * MINUTE_MS;
 const SAME_DAY_SIMILARITY_FACTOR = 4;
 
 function getSimilarityCost(first: SlotCandidate, second: SlotCandidate): number {
@@ -18,12 +19,13 @@ function getSimilarityCost(first: SlotCandidate, second: SlotCandidate): number 
     COSTS.similarTimeOfDay * Math.max(0, 1 - distanceMs / SIMILAR_TIME_OF_DAY_MS) +
     (distanceMs < SAME_TIME_OF_DAY_MS ? COSTS.sameTimeOfDay : 0);
   if (first.dayOffset !== second.dayOffset) return cost;
-  return COSTS.sameDay + cost * SAME_DAY_SIMILARITY_FACTOR;
+  const gapMs = Math.max(first.slot.start - second.slot.end, second.slot.start - first.slot.end);
+  const adjacencyCost = gapMs < MIN_GAP_MS ? COSTS.adjacentSlot : 0;
+  return COSTS.sameDay + adjacencyCost + cost * SAME_DAY_SIMILARITY_FACTOR;
 }
 
 function getCandidateCost(candidate: SlotCandidate, selection: readonly SlotCandidate[]): number {
-  let cost =
-    candidate.slot.cost + Math.min(COSTS.maxDelay, candidate.dayOffset * COSTS.delayPerDay);
+  let cost = candidate.slot.cost + candidate.dayOffset * COSTS.delayPerDay;
   for (const selected of selection) cost += getSimilarityCost(candidate, selected);
   return cost;
 }
