@@ -1,0 +1,152 @@
+import { describe, expect, it } from 'vitest';
+
+import {
+  buildBlock,
+  buildInstantRange,
+  buildRecords,
+  buildTime,
+  TEST_DATE,
+} from '../../test/builders.ts';
+import { formatDatedHours, formatHours } from '../../test/formatIntervals.ts';
+import {
+  buildAbsence,
+  buildEvents,
+  buildHeldOffer,
+  buildSearch,
+  FRIDAY,
+  SATURDAY,
+  THURSDAY,
+  TODAY_RANGE,
+  TOMORROW_RANGE,
+  WEDNESDAY,
+} from '../../test/slotSearch.ts';
+import type { RecordSet } from '../records/recordSet.ts';
+import { toInstantRange } from '../time/intervals.ts';
+import { createCustomRange, listSlotDays, preselectSlots, type SlotQuery } from './index.ts';
+
+function getPicks(records: RecordSet, query: Partial<SlotQuery> = {}, now?: number) {
+  const search = buildSearch(query, now);
+  return preselectSlots(listSlotDays(records, search), search);
+}
+
+describe('preselectSlots', () => {
+  it('takes the edges of the next three days in an empty calendar', () => {
+    expect(getPicks(buildRecords()).map(formatDatedHours)).toEqual([
+      'Wed 12 May 09:00-09:30',
+      'Thu 13 May 16:30-17:00',
+      'Fri 14 May 09:00-09:30',
+    ]);
+  });
+
+  it('prefers round times beside events, at different times of day', () => {
+    const event = [
+      ...buildEvents(WEDNESDAY, '09:00-09:30', '11:30-14:00', '15:30-17:00'),
+      ...buildEvents(THURSDAY, '09:00-11:00', '13:00-14:30'),
+      ...buildEvents(FRIDAY, '12:00-13:30'),
+    ];
+    expect(getPicks(buildRecords({ event })).map(formatDatedHours)).toEqual([
+      'Wed 12 May 10:00-10:30',
+      'Thu 13 May 15:00-15:30',
+      'Fri 14 May 09:00-09:30',
+    ]);
+  });
+
+  it('takes the first free days of a long range', () => {
+    const records = buildRecords({ event: [buildAbsence(27)] });
+    const picks = getPicks(records, { range: createCustomRange(TEST_DATE, 60) });
+    expect(picks.map(formatDatedHours)).toEqual([
+      'Mon 7 Jun 09:00-09:30',
+      'Tue 8 Jun 16:30-17:00',
+      'Wed 9 Jun 09:00-09:30',
+    ]);
+  });
+
+  it('does not skip weeks for a rounder time', () => {
+    const event = [buildAbsence(27), ...buildEvents('2027-07-05', '09:00-13:45')];
+    const picks = getPicks(buildRecords({ event }), { range: createCustomRange(TEST_DATE, 60) });
+    expect(picks.map(formatDatedHours).at(-1)).toBe('Wed 9 Jun 09:00-09:30');
+  });
+
+  it('spreads over the hours of a single day', () => {
+    expect(getPicks(buildRecords(), { range: TOMORROW_RANGE }).map(formatHours)).toEqual([
+      '09:00-09:30',
+      '13:30-14:00',
+      '16:30-17:00',
+    ]);
+  });
+
+  it('uses today when the other days are too few', () => {
+    const picks = getPicks(buildRecords({ event: [buildAbsence(4, FRIDAY)] }));
+    expect(picks.map((pick) => formatDatedHours(pick).slice(0, 3))).toEqual(['Tue', 'Wed', 'Thu']);
+  });
+
+  it('starts at least an hour from now', () => {
+    const listHours = (wallTime: string) =>
+      getPicks(buildRecords(), { range: TODAY_RANGE }, buildTime(wallTime)).map(formatHours);
+    expect(listHours('15:30')).toEqual(['16:30-17:00']);
+    expect(listHours('15:31')).toEqual([]);
+  });
+
+  it('gives up round times when only quarter hours fit three slots', () => {
+    const records = buildRecords({ event: buildEvents(WEDNESDAY, '09:00-14:00', '16:00-17:00') });
+    expect(getPicks(records, { range: TOMORROW_RANGE }).map(formatHours)).toEqual([
+      '14:15-14:45',
+      '14:45-15:15',
+      '15:15-15:45',
+    ]);
+  });
+
+  it('returns fewer slots rather than overlapping ones', () => {
+    const picks = getPicks(buildRecords(), {
+      range: createCustomRange(SATURDAY, 1),
+      windows: ['evening'],
+      durationMin: 90,
+    });
+    expect(picks.map(formatHours)).toEqual(['17:00-18:30', '19:30-21:00']);
+  });
+
+  it("stays close to the recipient's day across eight time zones", () => {
+    const picks = getPicks(buildRecords(), { recipientTimeZone: 'America/Los_Angeles' });
+    expect(picks.map(formatHours)).toEqual(['16:30-17:00', '16:30-17:00', '16:00-16:30']);
+  });
+
+  it("returns nothing when every slot is in the recipient's night", () => {
+    expect(getPicks(buildRecords(), { recipientTimeZone: 'Pacific/Honolulu' })).toEqual([]);
+  });
+
+  it('gives a second recipient different times', () => {
+    const slots = getPicks(buildRecords()).map(toInstantRange);
+    const records = buildRecords({ slotOffer: [{ ...buildHeldOffer(WEDNESDAY), slots }] });
+    expect(getPicks(records).map(formatDatedHours)).toEqual([
+      'Wed 12 May 10:00-10:30',
+      'Thu 13 May 15:30-16:00',
+      'Fri 14 May 16:30-17:00',
+    ]);
+  });
+
+  it('never takes a held time, and takes a released one only as a last resort', () => {
+    const event = buildEvents(WEDNESDAY, '09:40-15:50');
+    const heldOffer = buildHeldOffer(WEDNESDAY, '09:00-09:30');
+    const releasedOffer = { ...heldOffer, holdUntil: null };
+    const listHours = (records: RecordSet) =>
+      getPicks(records, { range: TOMORROW_RANGE }).map(formatHours);
+
+    expect(listHours(buildRecords({ event, slotOffer: [heldOffer] }))).toEqual([
+      '16:00-16:30',
+      '16:30-17:00',
+    ]);
+    expect(listHours(buildRecords({ event, slotOffer: [releasedOffer] }))).toContain('09:00-09:30');
+    expect(listHours(buildRecords({ slotOffer: [releasedOffer] }))).not.toContain('09:00-09:30');
+  });
+
+  it("avoids the blocks of today's draft plan unless they fill the day", () => {
+    const listHours = (hours: string) => {
+      const block = [buildBlock({ ...buildInstantRange(hours), status: 'proposed' })];
+      return getPicks(buildRecords({ block }), { range: TODAY_RANGE }, buildTime('07:00')).map(
+        formatHours,
+      );
+    };
+    expect(listHours('09:00-13:30')).toEqual(['13:30-14:00', '15:30-16:00', '16:30-17:00']);
+    expect(listHours('09:00-17:00')).toEqual(['09:00-09:30', '13:30-14:00', '16:30-17:00']);
+  });
+});
