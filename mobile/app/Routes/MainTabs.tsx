@@ -3,6 +3,7 @@ import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigat
 import { CalendarScreen } from '@Screens/Calendar/CalendarScreen';
 import { HomeScreen } from '@Screens/Home/HomeScreen';
 import { LifeScreen } from '@Screens/Life/LifeScreen';
+import { ShareScreen } from '@Screens/Share/ShareScreen';
 import type { TabParamList } from '@Types/navigation';
 import { type ReactElement, useState } from 'react';
 import { enableScreens } from 'react-native-screens';
@@ -37,6 +38,7 @@ export function MainTabs(): ReactElement {
     <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Calendar" component={CalendarScreen} />
+      <Tab.Screen name="Share" component={ShareScreen} />
       <Tab.Screen name="Life" component={LifeScreen} />
     </Tab.Navigator>
   );

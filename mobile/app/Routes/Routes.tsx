@@ -6,6 +6,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { DownloadScreen } from '@Screens/Download/DownloadScreen';
 import { EventEditorScreen } from '@Screens/EventEditor/EventEditorScreen';
 import { GoalEditorScreen } from '@Screens/GoalEditor/GoalEditorScreen';
+import { OfferScreen } from '@Screens/Offer/OfferScreen';
+import { OffersScreen } from '@Screens/Offers/OffersScreen';
+import { OfferSentScreen } from '@Screens/OfferSent/OfferSentScreen';
 import { OnboardingScreen } from '@Screens/Onboarding/OnboardingScreen';
 import { PlanReviewScreen } from '@Screens/PlanReview/PlanReviewScreen';
 import { SettingsScreen } from '@Screens/Settings/SettingsScreen';
@@ -50,6 +53,9 @@ function RootStack({ phase }: { phase: AppPhase }): ReactElement {
             <Stack.Screen name="EventEditor" component={EventEditorScreen} />
             <Stack.Screen name="TaskEditor" component={TaskEditorScreen} />
             <Stack.Screen name="GoalEditor" component={GoalEditorScreen} />
+            <Stack.Screen name="Offers" component={OffersScreen} />
+            <Stack.Screen name="Offer" component={OfferScreen} />
+            <Stack.Screen name="OfferSent" component={OfferSentScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
           </>
         )}

@@ -1,7 +1,4 @@
-import { formatDate, type LocalDate } from '@daylark/core';
-
-/** `lastDate` is inclusive. */
-export type DateRange = { firstDate: LocalDate; lastDate: LocalDate };
+import { type DateBounds, formatDate, type LocalDate } from '@daylark/core';
 
 /** `15 May`. */
 export function formatDayAndMonth(date: LocalDate): string {
@@ -9,7 +6,7 @@ export function formatDayAndMonth(date: LocalDate): string {
 }
 
 /** `Sat 15 May`, `15–20 May` or `28 May – 3 Jun`. */
-export function formatDateRange({ firstDate, lastDate }: DateRange): string {
+export function formatDateRange({ firstDate, lastDate }: DateBounds): string {
   if (firstDate === lastDate) return formatDate(firstDate);
   return lastDate.startsWith(firstDate.slice(0, 7))
     ? `${Number(firstDate.slice(8))}–${formatDayAndMonth(lastDate)}`

@@ -5,21 +5,21 @@ import { ChipRow } from '@Components/ChipRow';
 import { MonthGrid } from '@Components/MonthGrid';
 import { Sheet } from '@Components/Sheet';
 import { CONTROLS_TEXT, FIELDS_TEXT } from '@Constants/Text/controls';
-import { addDays, getWeekStart, type LocalDate, WEEKDAYS } from '@daylark/core';
+import { addDays, type DateBounds, getWeekStart, type LocalDate, WEEKDAYS } from '@daylark/core';
 import { useSheetDraft } from '@Hooks/useSheetDraft';
-import { type DateRange, formatDateRange } from '@Utils/dateRange';
+import { formatDateRange } from '@Utils/dateRange';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MonthStepper } from './MonthStepper';
 import type { PickerSheetProps } from './types';
 
-type DateRangeSheetProps = PickerSheetProps<DateRange> & { today: LocalDate; maxDayCount: number };
+type DateRangeSheetProps = PickerSheetProps<DateBounds> & { today: LocalDate; maxDayCount: number };
 
 const TEXT = FIELDS_TEXT.dateRange;
 const SHORTCUT_DAY_COUNTS = [14, 30];
 
-function listShortcuts(today: LocalDate, maxDayCount: number): (DateRange & { label: string })[] {
+function listShortcuts(today: LocalDate, maxDayCount: number): (DateBounds & { label: string })[] {
   const saturday = addDays(getWeekStart(today), WEEKDAYS.indexOf('sat'));
   const dayCounts = [...SHORTCUT_DAY_COUNTS.filter((count) => count < maxDayCount), maxDayCount];
   return [
@@ -57,7 +57,7 @@ export function DateRangeSheet({
     setAnchorDate(completesRange ? null : date);
   }
 
-  function confirmRange(selectedRange: DateRange): void {
+  function confirmRange(selectedRange: DateBounds): void {
     onClose();
     onSelect(selectedRange);
   }

@@ -1,7 +1,7 @@
 import { Chip } from '@Components/Chip';
 import { ChipRow } from '@Components/ChipRow';
 import { FieldFrame } from '@Components/Fields/FieldFrame';
-import type { IconName } from '@Components/Icon';
+import { WINDOW_ICONS } from '@Constants/dayWindows';
 import { GOAL_EDITOR_TEXT as TEXT } from '@Constants/Text/editors';
 import {
   DAY_WINDOWS,
@@ -18,12 +18,6 @@ type WindowsFieldProps = {
   value: DayWindow[];
   error?: string;
   onChange: (windows: DayWindow[]) => void;
-};
-
-const WINDOW_ICONS: Record<DayWindow, IconName> = {
-  morning: 'weather-sunset-up',
-  afternoon: 'weather-sunny',
-  evening: 'weather-night',
 };
 
 export function WindowsField({ value, error, onChange }: WindowsFieldProps): ReactElement {

@@ -1,0 +1,67 @@
+import { Button } from '@Components/Button';
+import { SHARE_TEXT as TEXT } from '@Constants/Text/share';
+import { SPACING } from '@Constants/Theme';
+import type { LocalDate } from '@daylark/core';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import type { PickerDay } from '../pickerDays';
+import { DaySection } from './DaySection';
+import { PickerNotices } from './PickerNotices';
+import type { PickerViewProps } from './types';
+
+export function DayList({ picker, onAddTime }: PickerViewProps): ReactElement {
+  const { days, slotCount, canPreselect, search } = picker;
+  const { range } = search.query;
+  const listRef = useRef<FlatList<PickerDay>>(null);
+  const [expandedDates, setExpandedDates] = useState<readonly LocalDate[]>([]);
+
+  // A new range starts at its first day, and "No free time that fits" is at the top.
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [range, canPreselect]);
+
+  function toggleExpanded(date: LocalDate): void {
+    setExpandedDates((dates) =>
+      dates.includes(date) ? dates.filter((other) => other !== date) : [...dates, date],
+    );
+  }
+
+  return (
+    <FlatList
+      ref={listRef}
+      data={slotCount > 0 ? days : days.filter((day) => day.picks.length > 0)}
+      keyExtractor={(day) => day.date}
+      renderItem={({ item: day }) => (
+        <DaySection
+          picker={picker}
+          day={day}
+          isExpanded={expandedDates.includes(day.date)}
+          onToggleExpanded={toggleExpanded}
+          onAddTime={onAddTime}
+        />
+      )}
+      ListHeaderComponent={<PickerNotices picker={picker} />}
+      ListFooterComponent={
+        <Button
+          variant="text"
+          size="small"
+          icon="plus"
+          label={TEXT.addTime.open}
+          onPress={onAddTime}
+        />
+      }
+      initialNumToRender={5}
+      maxToRenderPerBatch={5}
+      windowSize={3}
+      showsVerticalScrollIndicator={false}
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  content: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.sm },
+});

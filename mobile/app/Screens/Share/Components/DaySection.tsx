@@ -1,0 +1,100 @@
+import { Button } from '@Components/Button';
+import { FreeBusyBar } from '@Components/FreeBusyBar';
+import { SHARE_TEXT } from '@Constants/Text/share';
+import { SPACING } from '@Constants/Theme';
+import { formatDate, formatLongDate, type LocalDate } from '@daylark/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  COLUMN_COUNT,
+  groupSlotsByHour,
+  listAllSlots,
+  listCollapsedSlots,
+  type PickerDay,
+  startsOnQuarterHour,
+} from '../pickerDays';
+import { DayHeading } from './DayHeading';
+import { OfferNotes } from './OfferNotes';
+import { SlotCell } from './SlotCell';
+import type { PickerViewProps } from './types';
+
+type DaySectionProps = PickerViewProps & {
+  day: PickerDay;
+  isExpanded: boolean;
+  onToggleExpanded: (date: LocalDate) => void;
+};
+
+const TEXT = SHARE_TEXT.day;
+
+export function DaySection({
+  picker,
+  day,
+  isExpanded,
+  onToggleExpanded,
+  onAddTime,
+}: DaySectionProps): ReactElement {
+  const { format, search, selection, actions } = picker;
+  const allSlots = listAllSlots(day);
+  const slots = isExpanded ? allSlots : listCollapsedSlots(day, selection.pinnedStarts);
+  const cells = isExpanded
+    ? [
+        ...groupSlotsByHour(slots, format.timeZone).flat(),
+        ...slots.filter((slot) => !startsOnQuarterHour(slot)),
+      ]
+    : slots;
+  const dateText = formatDate(day.date);
+
+  function renderAction(
+    label: string,
+    accessibleName: string,
+    onPress: (date: LocalDate) => void,
+  ): ReactElement {
+    return (
+      <View style={styles.cell}>
+        <Button
+          variant="text"
+          size="small"
+          label={label}
+          aria-label={accessibleName}
+          onPress={() => onPress(day.date)}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <View role="group" aria-label={formatLongDate(day.date)} style={styles.section}>
+      <DayHeading day={day} search={search} today={format.today} />
+      <FreeBusyBar
+        range={day.range}
+        freeIntervals={day.freeIntervals}
+        highlightedIntervals={day.picks}
+      />
+      <View style={styles.grid}>
+        {cells.map((slot, index) => (
+          <View key={slot?.start ?? index} style={styles.cell}>
+            {slot && <SlotCell slot={slot} format={format} onToggle={actions.togglePick} />}
+          </View>
+        ))}
+        {isExpanded && renderAction(TEXT.other, TEXT.otherLabel(dateText), onAddTime)}
+        {isExpanded
+          ? renderAction(TEXT.fewer, TEXT.fewerLabel(dateText), onToggleExpanded)
+          : slots.length < allSlots.length &&
+            renderAction(TEXT.more, TEXT.moreLabel(dateText), onToggleExpanded)}
+      </View>
+      <OfferNotes slots={slots} format={format} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.sm, paddingBottom: SPACING.lg },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: SPACING.sm,
+    marginHorizontal: -SPACING.xs,
+  },
+  cell: { width: `${100 / COLUMN_COUNT}%`, paddingHorizontal: SPACING.xs },
+});

@@ -1,0 +1,108 @@
+import { Button } from '@Components/Button';
+import { Chip } from '@Components/Chip';
+import { OptionRow } from '@Components/OptionRow';
+import { Sheet } from '@Components/Sheet';
+import { SwitchRow } from '@Components/SwitchRow';
+import { WINDOW_ICONS } from '@Constants/dayWindows';
+import { CONTROLS_TEXT } from '@Constants/Text/controls';
+import { SHARE_TEXT } from '@Constants/Text/share';
+import { SPACING } from '@Constants/Theme';
+import {
+  DAY_WINDOW_RANGES,
+  DAY_WINDOWS,
+  type DayWindow,
+  formatWallTimeRange,
+  getWorkDate,
+  getWorkHours,
+  isWeekendOnlyRange,
+} from '@daylark/core';
+import { useUser } from '@Hooks/useUser';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatWindows } from '../formatPicker';
+import type { SlotPicker } from '../hooks/useSlotPicker';
+
+const TEXT = SHARE_TEXT.filters;
+
+export function HoursFilter({ picker }: { picker: SlotPicker }): ReactElement {
+  const user = useUser();
+  const [isOpen, setIsOpen] = useState(false);
+  const { search, slotCount, actions } = picker;
+  const { range, windows, includesWeekends } = search.query;
+  const isWeekendOnly = isWeekendOnlyRange(range, getWorkDate(search.now, user));
+  const label = includesWeekends
+    ? TEXT.withWeekends(formatWindows(windows))
+    : formatWindows(windows);
+
+  function toggleWindow(toggled: DayWindow): void {
+    actions.updateQuery({
+      windows: DAY_WINDOWS.filter((name) => windows.includes(name) !== (name === toggled)),
+    });
+  }
+
+  return (
+    <>
+      <Chip
+        role="button"
+        icon="weather-sunset"
+        label={label}
+        aria-label={`${TEXT.hours}, ${label}`}
+        selected={includesWeekends || windows.length > 0}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet
+        visible={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={TEXT.hoursTitle}
+        footer={
+          <Button
+            label={slotCount > 0 ? TEXT.showSlots(slotCount) : CONTROLS_TEXT.done}
+            onPress={() => setIsOpen(false)}
+          />
+        }
+      >
+        <View style={styles.options}>
+          <OptionRow
+            role="checkbox"
+            option={{
+              icon: 'briefcase-outline',
+              label: TEXT.workHours,
+              detail: formatWallTimeRange(getWorkHours(user), user.clockFormat),
+            }}
+            selected={windows.length === 0}
+            onPress={() => actions.updateQuery({ windows: [] })}
+          />
+          {DAY_WINDOWS.map((name) => (
+            <OptionRow
+              key={name}
+              role="checkbox"
+              option={{
+                icon: WINDOW_ICONS[name],
+                label: TEXT.windows[name],
+                detail: formatWallTimeRange(DAY_WINDOW_RANGES[name], user.clockFormat),
+              }}
+              selected={windows.includes(name)}
+              onPress={() => toggleWindow(name)}
+            />
+          ))}
+        </View>
+        <View style={styles.weekends}>
+          <SwitchRow
+            icon="calendar-weekend-outline"
+            title={TEXT.weekends}
+            subtitle={isWeekendOnly ? TEXT.weekendOnlyRange : undefined}
+            value={includesWeekends || isWeekendOnly}
+            disabled={isWeekendOnly}
+            onChange={(value) => actions.updateQuery({ includesWeekends: value })}
+          />
+        </View>
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { gap: SPACING.xs },
+  weekends: { paddingHorizontal: SPACING.md },
+});

@@ -1,0 +1,105 @@
+import { AppText } from '@Components/AppText';
+import { Button } from '@Components/Button';
+import { Icon } from '@Components/Icon';
+import { Touchable } from '@Components/Touchable';
+import { SHARE_TEXT } from '@Constants/Text/share';
+import { COMPACT_FONT_SCALE, FONTS, RADIUS, SIZES, SPACING } from '@Constants/Theme';
+import { createThemedStyles } from '@Utils/createThemedStyles';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { formatShortSlot, formatSlotLabel } from '../formatPicker';
+import type { SlotPicker } from '../hooks/useSlotPicker';
+import type { PickerSlot } from '../pickerDays';
+
+const TEXT = SHARE_TEXT.picks;
+
+/** Every pick, including those that the filters or the scroll position hide. */
+export function PickList({ picker }: { picker: SlotPicker }): ReactElement | null {
+  const styles = useStyles();
+  const { pickedSlots, slotCount, canPreselect, format, actions } = picker;
+
+  function renderPick(slot: PickerSlot): ReactElement {
+    const color = slot.problem ? 'error' : 'primaryText';
+    return (
+      <Touchable
+        key={slot.start}
+        aria-label={TEXT.remove(formatSlotLabel(slot, format))}
+        onPress={() => actions.togglePick(slot)}
+        style={styles.target}
+      >
+        <View style={[styles.pick, slot.problem && styles.invalidPick]}>
+          {slot.problem && <Icon name="alert-circle" size={14} color={color} />}
+          <AppText
+            variant="caption"
+            color={color}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.pickText}
+          >
+            {formatShortSlot(slot, format)}
+          </AppText>
+          <Icon name="close" size={13} color={color} />
+        </View>
+      </Touchable>
+    );
+  }
+
+  if (pickedSlots.length === 0) {
+    if (slotCount === 0) return null;
+    return (
+      <View style={styles.row}>
+        <AppText variant="caption" color="textMuted" style={styles.hint}>
+          {TEXT.empty}
+        </AppText>
+        {canPreselect && (
+          <Button
+            variant="text"
+            size="small"
+            icon="creation"
+            label={TEXT.suggest}
+            onPress={actions.preselectPicks}
+          />
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <View role="group" aria-label={TEXT.title} style={styles.row}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.picks}
+      >
+        {pickedSlots.map(renderPick)}
+      </ScrollView>
+      <Button variant="text" size="small" label={TEXT.clear} onPress={actions.clearPicks} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, getTint }) => ({
+  row: {
+    minHeight: SIZES.touchTarget + 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: SPACING.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  hint: { flex: 1, paddingLeft: SPACING.screen },
+  picks: { gap: 6, paddingLeft: SPACING.screen },
+  target: { minHeight: SIZES.touchTarget, justifyContent: 'center' },
+  pick: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 3,
+    paddingVertical: 5,
+    paddingLeft: 9,
+    paddingRight: 6,
+    borderRadius: RADIUS.pill,
+    backgroundColor: getTint('primaryText'),
+  },
+  invalidPick: { backgroundColor: getTint('error') },
+  pickText: { fontFamily: FONTS.semiBold, fontSize: 13, letterSpacing: 0 },
+}));

@@ -1,0 +1,75 @@
+import { IconButton } from '@Components/IconButton';
+import { Screen } from '@Components/Screen';
+import { SendBar } from '@Components/SlotMessage/SendBar';
+import { SHARE_TEXT as TEXT } from '@Constants/Text/share';
+import type { LocalDate } from '@daylark/core';
+import { usePreference } from '@Hooks/usePreference';
+import { useNavigation } from '@react-navigation/native';
+import type { RootNavigation } from '@Types/navigation';
+import { type ReactElement, useState } from 'react';
+
+import { AddTimeSheet } from './Components/AddTimeSheet';
+import { DayList } from './Components/DayList';
+import { FilterBar } from './Components/FilterBar';
+import { PickList } from './Components/PickList';
+import { Timeline } from './Components/Timeline';
+import { useShareRoute } from './hooks/useShareRoute';
+import { useSlotPicker } from './hooks/useSlotPicker';
+
+export function ShareScreen(): ReactElement {
+  const navigation = useNavigation<RootNavigation>();
+  const picker = useSlotPicker();
+  const { actions, search, selection } = picker;
+  const [showsTimeline, setShowsTimeline] = usePreference('shareShowsTimeline', false);
+  // The date on which the "Add a time" sheet opens; null while it is closed.
+  const [addTimeDate, setAddTimeDate] = useState<LocalDate | null>(null);
+  const firstDate = picker.days[0]?.date ?? picker.format.today;
+  const SlotView = showsTimeline && picker.slotCount > 0 ? Timeline : DayList;
+  useShareRoute(actions);
+
+  function openAddTime(date = firstDate): void {
+    setAddTimeDate(date);
+  }
+
+  return (
+    <Screen
+      isTab
+      scroll={false}
+      title={TEXT.title}
+      left={
+        <IconButton
+          icon="history"
+          label={TEXT.history}
+          onPress={() => navigation.navigate('Offers')}
+        />
+      }
+      right={
+        <IconButton
+          icon={showsTimeline ? 'format-list-bulleted' : 'view-week-outline'}
+          label={showsTimeline ? TEXT.showList : TEXT.showTimeline}
+          onPress={() => setShowsTimeline(!showsTimeline)}
+        />
+      }
+      footer={
+        <SendBar
+          picks={selection.picks}
+          query={search.query}
+          offerId={picker.refilledOffer?.id}
+          onPicksChange={actions.setPicks}
+          onRecipientTimeZoneChange={actions.setRecipientZone}
+          onSent={actions.resetDraft}
+        />
+      }
+    >
+      <FilterBar picker={picker} onAddTime={openAddTime} />
+      <SlotView picker={picker} onAddTime={openAddTime} />
+      <PickList picker={picker} />
+      <AddTimeSheet
+        visible={addTimeDate !== null}
+        initialDate={addTimeDate ?? firstDate}
+        picker={picker}
+        onClose={() => setAddTimeDate(null)}
+      />
+    </Screen>
+  );
+}

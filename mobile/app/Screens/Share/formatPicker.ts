@@ -1,0 +1,75 @@
+import { SHARE_TEXT as TEXT } from '@Constants/Text/share';
+import {
+  countDaysBetween,
+  DAY_WINDOWS,
+  type DayWindow,
+  formatDate,
+  formatTime,
+  formatTimeRange,
+  getWeekday,
+  type Interval,
+  type LocalDate,
+  type SlotRange,
+  type TimeFormatOptions,
+  toLocalDate,
+  WEEK_DAY_COUNT,
+  WEEKDAY_NAMES,
+} from '@daylark/core';
+import { formatDateRange, formatDayAndMonth } from '@Utils/dateRange';
+
+import type { PickerSlot } from './pickerDays';
+
+export type SlotFormat = TimeFormatOptions & {
+  recipientTimeZone: string | null;
+  today: LocalDate;
+  /** Whether a cell is too narrow for an icon beside a 12-hour time or a weekday. */
+  isNarrow: boolean;
+};
+
+function formatWeekday(date: LocalDate): string {
+  return WEEKDAY_NAMES[getWeekday(date)].slice(0, 3);
+}
+
+export function formatRange(range: SlotRange): string {
+  return range.preset === 'custom' ? formatDateRange(range) : TEXT.filters.ranges[range.preset];
+}
+
+export function formatWindows(windows: readonly DayWindow[]): string {
+  if (windows.length === 0) return TEXT.filters.workHours;
+  if (windows.length === DAY_WINDOWS.length) return TEXT.filters.allWindows;
+  return windows.map((name) => TEXT.filters.windows[name]).join(', ');
+}
+
+/** `08:00`, or `Thu 01:00` when the recipient's date differs; null without a recipient zone. */
+export function formatRecipientTime(time: number, format: SlotFormat): string | null {
+  const { recipientTimeZone: timeZone, clockFormat } = format;
+  if (timeZone === null) return null;
+  const date = toLocalDate(time, timeZone);
+  const timeText = formatTime(time, { timeZone, clockFormat });
+  return date === toLocalDate(time, format.timeZone)
+    ? timeText
+    : `${formatWeekday(date)} ${timeText}`;
+}
+
+/** `Wed 12 May, 10:00–10:30`, followed by everything else that the slot's cell shows. */
+export function formatSlotLabel(slot: PickerSlot, format: SlotFormat): string {
+  const recipientTime = formatRecipientTime(slot.start, format);
+  return [
+    formatDate(toLocalDate(slot.start, format.timeZone)),
+    formatTimeRange(slot, format),
+    recipientTime && TEXT.slot.recipientTime(recipientTime),
+    slot.isRecipientNight && TEXT.slot.recipientNight,
+    slot.offer && TEXT.slot.offeredTo(slot.offer.label),
+    slot.problem && TEXT.slot.problems[slot.problem],
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+/** `Wed 10:00` within a week from today, else `24 May 10:00`. */
+export function formatShortSlot({ start }: Interval, format: SlotFormat): string {
+  const date = toLocalDate(start, format.timeZone);
+  const dayOffset = countDaysBetween(format.today, date);
+  const isWithinWeek = dayOffset >= 0 && dayOffset < WEEK_DAY_COUNT;
+  return `${isWithinWeek ? formatWeekday(date) : formatDayAndMonth(date)} ${formatTime(start, format)}`;
+}

@@ -1,0 +1,103 @@
+import {
+  getSlotStatus,
+  type Interval,
+  isPreselectable,
+  listOfferedSlots,
+  listSlotDays,
+  overlapsNight,
+  type RecordSet,
+  type SlotOffer,
+  type SlotSearch,
+} from '@daylark/core';
+import { useNow } from '@Hooks/useNow';
+import { useRecords } from '@Hooks/useRecords';
+import { useToday } from '@Hooks/useToday';
+import { useUser } from '@Hooks/useUser';
+import { getTimeZoneCity } from '@Utils/timeZones';
+import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import type { SlotFormat } from '../formatPicker';
+import { groupPicksByDay, type PickerDay, type PickerSlot } from '../pickerDays';
+import { createPreselection, type Selection } from '../shareDraft';
+import { type DraftActions, useShareDraft } from './useShareDraft';
+
+export type SlotPicker = {
+  search: SlotSearch;
+  days: PickerDay[];
+  slotCount: number;
+  canPreselect: boolean;
+  selection: Selection;
+  /** `selection.picks`, checked against the current records. */
+  pickedSlots: PickerSlot[];
+  /** The offer that is being sent again. */
+  refilledOffer: SlotOffer | null;
+  recipientCity: string | null;
+  format: SlotFormat;
+  actions: DraftActions;
+};
+
+const NARROW_WINDOW_WIDTH = 360;
+
+export function describePick(records: RecordSet, pick: Interval, search: SlotSearch): PickerSlot {
+  const { query, now, offerId } = search;
+  const { status } = getSlotStatus(records, pick, now);
+  const offeredSlot = listOfferedSlots(records, { range: pick, now }).find(
+    ({ offer }) => offer.id !== offerId,
+  );
+  return {
+    ...pick,
+    offer: offeredSlot?.offer ?? null,
+    isRecipientNight: overlapsNight(pick, query.recipientTimeZone),
+    isPicked: true,
+    problem: status === 'free' ? undefined : status,
+  };
+}
+
+export function useSlotPicker(): SlotPicker {
+  const records = useRecords();
+  const now = useNow();
+  const today = useToday();
+  const { timeZone, clockFormat } = useUser();
+  const { width, fontScale } = useWindowDimensions();
+  const [draft, actions] = useShareDraft();
+  const { query, refill } = draft;
+  const { recipientTimeZone } = query;
+  const refilledOffer = (refill && records.slotOffer.get(refill.offerId)) ?? null;
+  const offerId = refilledOffer?.id;
+  const isNarrow = width / fontScale < NARROW_WINDOW_WIDTH;
+
+  const search = useMemo(() => ({ query, now, offerId }), [query, now, offerId]);
+  const slotDays = useMemo(() => listSlotDays(records, search), [records, search]);
+
+  // The preselection is stored, so that a sync marks a taken pick instead of replacing it.
+  const selection = draft.selection ?? createPreselection(slotDays, search, refilledOffer);
+  if (!draft.selection) actions.setSelection(selection);
+
+  const { picks } = selection;
+  const pickedSlots = useMemo(
+    () => picks.map((pick) => describePick(records, pick, search)),
+    [picks, records, search],
+  );
+  const days = useMemo(
+    () => groupPicksByDay(slotDays, pickedSlots, timeZone),
+    [slotDays, pickedSlots, timeZone],
+  );
+  const format = useMemo(
+    () => ({ timeZone, clockFormat, recipientTimeZone, today, isNarrow }),
+    [timeZone, clockFormat, recipientTimeZone, today, isNarrow],
+  );
+
+  return {
+    search,
+    days,
+    slotCount: slotDays.reduce((count, day) => count + day.slots.length, 0),
+    canPreselect: slotDays.some((day) => day.slots.some(isPreselectable)),
+    selection,
+    pickedSlots,
+    refilledOffer,
+    recipientCity: recipientTimeZone && (draft.recipientCity ?? getTimeZoneCity(recipientTimeZone)),
+    format,
+    actions,
+  };
+}

@@ -1,0 +1,110 @@
+import {
+  DEFAULT_SLOT_QUERY,
+  getWeekday,
+  type Interval,
+  intervalsOverlap,
+  MINUTE_MS,
+  preselectSlots,
+  type SlotDay,
+  type SlotOffer,
+  type SlotQuery,
+  type SlotSearch,
+  toInterval,
+  toLocalDate,
+} from '@daylark/core';
+
+export type Selection = {
+  /** In time order. Each lasts the query's `durationMin`, so `start` identifies a pick. */
+  picks: readonly Interval[];
+  /** The start of each current or removed pick. Its cell stays visible, so no toggle moves a row. */
+  pinnedStarts: ReadonlySet<number>;
+  /** Whether the user has edited `picks`. Only the user replaces a manual selection. */
+  isManual: boolean;
+};
+
+/** The state of one unsent message. */
+export type ShareDraft = {
+  query: SlotQuery;
+  /** Null until the preselection for `query` is computed. */
+  selection: Selection | null;
+  /** The city by which the user found `query.recipientTimeZone`. */
+  recipientCity: string | null;
+  /** Set by "Send again"; `previousDraft` is restored when that ends. */
+  refill: { offerId: string; previousDraft: ShareDraft } | null;
+};
+
+export function createSlot(start: number, durationMin: number): Interval {
+  return { start, end: start + durationMin * MINUTE_MS };
+}
+
+export function createSelection(slots: readonly Interval[], isManual: boolean): Selection {
+  const picksByStart = new Map(slots.map(({ start, end }) => [start, { start, end }]));
+  const picks = [...picksByStart.values()].sort((first, second) => first.start - second.start);
+  return { picks, pinnedStarts: new Set(picksByStart.keys()), isManual };
+}
+
+export function createDraft(durationMin: number): ShareDraft {
+  const query = { ...DEFAULT_SLOT_QUERY, durationMin };
+  return { query, selection: null, recipientCity: null, refill: null };
+}
+
+export function listManualPicks({ selection }: ShareDraft): readonly Interval[] {
+  return selection?.isManual ? selection.picks : [];
+}
+
+export function applyPicks(draft: ShareDraft, picks: readonly Interval[]): ShareDraft {
+  const selection = createSelection(picks, true);
+  const pinnedStarts = new Set([
+    ...(draft.selection?.pinnedStarts ?? []),
+    ...selection.pinnedStarts,
+  ]);
+  return { ...draft, selection: { ...selection, pinnedStarts } };
+}
+
+/** Manual picks keep their starts and take the new duration; a preselection is discarded. */
+export function applyQueryChanges(draft: ShareDraft, changes: Partial<SlotQuery>): ShareDraft {
+  const query = { ...draft.query, ...changes };
+  const picks = listManualPicks(draft).map(({ start }) => createSlot(start, query.durationMin));
+  return { ...draft, query, selection: picks.length > 0 ? createSelection(picks, true) : null };
+}
+
+export function discardPreselection(draft: ShareDraft): ShareDraft {
+  return listManualPicks(draft).length > 0 ? draft : { ...draft, selection: null };
+}
+
+export function createRefillDraft(
+  draft: ShareDraft,
+  offer: SlotOffer,
+  timeZone: string,
+): ShareDraft {
+  const { durationMin, windows, recipientTimeZone } = offer;
+  // A weekend-only range gives weekend slots while `includesWeekends` is false.
+  const includesWeekends =
+    offer.includesWeekends ||
+    offer.slots.some(({ start }) =>
+      ['sat', 'sun'].includes(getWeekday(toLocalDate(Date.parse(start), timeZone))),
+    );
+  return {
+    query: { ...DEFAULT_SLOT_QUERY, durationMin, windows, includesWeekends, recipientTimeZone },
+    selection: null,
+    recipientCity: null,
+    refill: { offerId: offer.id, previousDraft: draft.refill?.previousDraft ?? draft },
+  };
+}
+
+/** Avoids the times that `previousOffer` already proposed, unless no other time fits. */
+export function createPreselection(
+  days: readonly SlotDay[],
+  search: SlotSearch,
+  previousOffer: SlotOffer | null,
+): Selection {
+  const previousSlots = previousOffer?.slots.map(toInterval) ?? [];
+  const freshDays = days.map((day) => ({
+    ...day,
+    slots: day.slots.filter(
+      (slot) => !previousSlots.some((other) => intervalsOverlap(other, slot)),
+    ),
+  }));
+  const freshSlots = preselectSlots(freshDays, search);
+  return createSelection(freshSlots.length > 0 ? freshSlots : preselectSlots(days, search), false);
+}
