@@ -107,7 +107,12 @@ describe('preselectSlots', () => {
 
   it("stays close to the recipient's day across eight time zones", () => {
     const picks = getPicks(buildRecords(), { recipientTimeZone: 'America/Los_Angeles' });
-    expect(picks.map(formatHours)).toEqual(['16:30-17:00', '16:30-17:00', '16:00-16:30']);
+    expect(picks.map(formatHours)).toEqual(['16:30-17:00', '16:00-16:30', '16:30-17:00']);
+  });
+
+  it('splits a stretch rather than offer three times within one hour of the day', () => {
+    const picks = getPicks(buildRecords(), { recipientTimeZone: 'America/New_York' });
+    expect(picks.map(formatHours)).toEqual(['16:30-17:00', '16:00-16:30', '14:00-14:30']);
   });
 
   it("returns nothing when every slot is in the recipient's night", () => {
@@ -146,7 +151,7 @@ describe('preselectSlots', () => {
         formatHours,
       );
     };
-    expect(listHours('09:00-13:30')).toEqual(['13:30-14:00', '15:30-16:00', '16:30-17:00']);
+    expect(listHours('09:00-13:30')).toEqual(['13:30-14:00', '15:00-15:30', '16:30-17:00']);
     expect(listHours('09:00-17:00')).toEqual(['09:00-09:30', '13:30-14:00', '16:30-17:00']);
   });
 });

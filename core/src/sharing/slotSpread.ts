@@ -15,10 +15,11 @@ const SAME_DAY_SIMILARITY_FACTOR = 4;
 function getSimilarityCost(first: SlotCandidate, second: SlotCandidate): number {
   const remainderMs = Math.abs(first.slot.start - second.slot.start) % DAY_MS;
   const distanceMs = Math.min(remainderMs, DAY_MS - remainderMs);
+  const dayDistance = Math.abs(first.dayOffset - second.dayOffset);
   const cost =
     COSTS.similarTimeOfDay * Math.max(0, 1 - distanceMs / SIMILAR_TIME_OF_DAY_MS) +
-    (distanceMs < SAME_TIME_OF_DAY_MS ? COSTS.sameTimeOfDay : 0);
-  if (first.dayOffset !== second.dayOffset) return cost;
+    (distanceMs < SAME_TIME_OF_DAY_MS ? COSTS.sameTimeOfDay / Math.max(1, dayDistance) : 0);
+  if (dayDistance > 0) return cost;
   const gapMs = Math.max(first.slot.start - second.slot.end, second.slot.start - first.slot.end);
   const adjacencyCost = gapMs < MIN_GAP_MS ? COSTS.adjacentSlot : 0;
   return COSTS.sameDay + adjacencyCost + cost * SAME_DAY_SIMILARITY_FACTOR;
