@@ -34,6 +34,7 @@ export const SHARE_TEXT = {
     over: 'Over for today',
     full: 'Fully booked',
     noRoom: (duration: string) => `No room for ${duration}`,
+    onlyAtNight: 'Only free during their night',
     more: 'More',
     moreLabel: (date: string) => `More times, ${date}`,
     fewer: 'Fewer',
@@ -67,6 +68,7 @@ export const SHARE_TEXT = {
     outsidePicks: (pickCount: number) =>
       `Keeping ${formatCount(pickCount, 'pick')} from other days`,
     startOver: 'Start over',
+    clocksChange: 'The clocks change during these days. Their times allow for it.',
     sameClock: (city: string) => `${city} is on the same time as you`,
     ahead: (city: string, duration: string) => `${city} is ${duration} ahead of you`,
     behind: (city: string, duration: string) => `${city} is ${duration} behind you`,
@@ -74,7 +76,7 @@ export const SHARE_TEXT = {
   noFit: {
     title: 'No free time that fits',
     causes: {
-      busy: (duration: string) => `There is no gap of ${duration} in these hours.`,
+      busy: (duration: string) => `Not enough room for ${duration}.`,
       over: () => 'These hours are already over.',
       night: () => 'Your free times are all at night for them.',
       reserved: () => 'What is left is very soon, or held for someone else.',

@@ -24,7 +24,7 @@ export function ShareScreen(): ReactElement {
   // The date on which the "Add a time" sheet opens; null while it is closed.
   const [addTimeDate, setAddTimeDate] = useState<LocalDate | null>(null);
   const firstDate = picker.days[0]?.date ?? picker.format.today;
-  const SlotView = showsTimeline && picker.slotCount > 0 ? Timeline : DayList;
+  const SlotView = showsTimeline && picker.days.length > 0 ? Timeline : DayList;
   useShareRoute(actions);
 
   function openAddTime(date = firstDate): void {

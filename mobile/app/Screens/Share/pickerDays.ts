@@ -47,14 +47,16 @@ export function listAllSlots({ slots, picks }: PickerDay): PickerSlot[] {
   return [...slotsByStart.values()].sort(compareStarts);
 }
 
-/** Every pinned slot, each in place of the nearest featured slot while one is left. */
+/** The featured slots outside the recipient's night; each pinned slot replaces the nearest one. */
 export function listCollapsedSlots(
   day: PickerDay,
   pinnedStarts: ReadonlySet<number>,
 ): PickerSlot[] {
   const slots = listAllSlots(day);
   if (slots.length <= COLUMN_COUNT) return slots;
-  const featuredStarts = day.featuredSlots.map(({ start }) => start);
+  const featuredStarts = day.featuredSlots
+    .filter((slot) => !slot.isRecipientNight)
+    .map(({ start }) => start);
   const fillerStarts = featuredStarts.filter((start) => !pinnedStarts.has(start));
   for (const { start } of slots) {
     if (!pinnedStarts.has(start) || featuredStarts.includes(start)) continue;
@@ -72,19 +74,4 @@ export function getHourStart(time: number, timeZone: string): number {
 
 export function startsOnQuarterHour({ start }: Interval): boolean {
   return start % QUARTER_HOUR_MS === 0;
-}
-
-/** One row for each hour that has a slot, with a column for each quarter hour; null is a gap. */
-export function groupSlotsByHour(
-  slots: readonly PickerSlot[],
-  timeZone: string,
-): (PickerSlot | null)[][] {
-  const rows = new Map<number, (PickerSlot | null)[]>();
-  for (const slot of slots.filter(startsOnQuarterHour)) {
-    const hourStart = getHourStart(slot.start, timeZone);
-    const row = rows.get(hourStart) ?? Array<PickerSlot | null>(COLUMN_COUNT).fill(null);
-    row[(slot.start - hourStart) / QUARTER_HOUR_MS] = slot;
-    rows.set(hourStart, row);
-  }
-  return [...rows.values()];
 }

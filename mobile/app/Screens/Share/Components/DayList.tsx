@@ -11,8 +11,9 @@ import { PickerNotices } from './PickerNotices';
 import type { PickerViewProps } from './types';
 
 export function DayList({ picker, onAddTime }: PickerViewProps): ReactElement {
-  const { days, slotCount, canPreselect, search } = picker;
+  const { days, canPreselect, search } = picker;
   const { range } = search.query;
+  const isSingleDay = days.length === 1;
   const listRef = useRef<FlatList<PickerDay>>(null);
   const [expandedDates, setExpandedDates] = useState<readonly LocalDate[]>([]);
 
@@ -30,14 +31,14 @@ export function DayList({ picker, onAddTime }: PickerViewProps): ReactElement {
   return (
     <FlatList
       ref={listRef}
-      data={slotCount > 0 ? days : days.filter((day) => day.picks.length > 0)}
+      data={days}
       keyExtractor={(day) => day.date}
       renderItem={({ item: day }) => (
         <DaySection
           picker={picker}
           day={day}
-          isExpanded={expandedDates.includes(day.date)}
-          onToggleExpanded={toggleExpanded}
+          isExpanded={isSingleDay || expandedDates.includes(day.date)}
+          onToggleExpanded={isSingleDay ? undefined : toggleExpanded}
           onAddTime={onAddTime}
         />
       )}

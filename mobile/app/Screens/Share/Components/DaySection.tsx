@@ -6,15 +6,9 @@ import { formatDate, formatLongDate, type LocalDate } from '@daylark/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  COLUMN_COUNT,
-  groupSlotsByHour,
-  listAllSlots,
-  listCollapsedSlots,
-  type PickerDay,
-  startsOnQuarterHour,
-} from '../pickerDays';
+import { COLUMN_COUNT, listAllSlots, listCollapsedSlots, type PickerDay } from '../pickerDays';
 import { DayHeading } from './DayHeading';
+import { NoteLine } from './NoteLine';
 import { OfferNotes } from './OfferNotes';
 import { SlotCell } from './SlotCell';
 import type { PickerViewProps } from './types';
@@ -22,7 +16,7 @@ import type { PickerViewProps } from './types';
 type DaySectionProps = PickerViewProps & {
   day: PickerDay;
   isExpanded: boolean;
-  onToggleExpanded: (date: LocalDate) => void;
+  onToggleExpanded?: (date: LocalDate) => void;
 };
 
 const TEXT = SHARE_TEXT.day;
@@ -37,12 +31,6 @@ export function DaySection({
   const { format, search, selection, actions } = picker;
   const allSlots = listAllSlots(day);
   const slots = isExpanded ? allSlots : listCollapsedSlots(day, selection.pinnedStarts);
-  const cells = isExpanded
-    ? [
-        ...groupSlotsByHour(slots, format.timeZone).flat(),
-        ...slots.filter((slot) => !startsOnQuarterHour(slot)),
-      ]
-    : slots;
   const dateText = formatDate(day.date);
 
   function renderAction(
@@ -72,16 +60,25 @@ export function DaySection({
         highlightedIntervals={day.picks}
       />
       <View style={styles.grid}>
-        {cells.map((slot, index) => (
-          <View key={slot?.start ?? index} style={styles.cell}>
-            {slot && <SlotCell slot={slot} format={format} onToggle={actions.togglePick} />}
+        {slots.length === 0 && allSlots.length > 0 && (
+          <View style={styles.nightNote}>
+            <NoteLine icon="moon-waning-crescent" text={TEXT.onlyAtNight} />
+          </View>
+        )}
+        {slots.map((slot) => (
+          <View key={slot.start} style={styles.cell}>
+            <SlotCell slot={slot} format={format} onToggle={actions.togglePick} />
           </View>
         ))}
-        {isExpanded && renderAction(TEXT.other, TEXT.otherLabel(dateText), onAddTime)}
-        {isExpanded
-          ? renderAction(TEXT.fewer, TEXT.fewerLabel(dateText), onToggleExpanded)
-          : slots.length < allSlots.length &&
-            renderAction(TEXT.more, TEXT.moreLabel(dateText), onToggleExpanded)}
+        {isExpanded && onToggleExpanded && (
+          <>
+            {renderAction(TEXT.other, TEXT.otherLabel(dateText), onAddTime)}
+            {renderAction(TEXT.fewer, TEXT.fewerLabel(dateText), onToggleExpanded)}
+          </>
+        )}
+        {slots.length < allSlots.length &&
+          onToggleExpanded &&
+          renderAction(TEXT.more, TEXT.moreLabel(dateText), onToggleExpanded)}
       </View>
       <OfferNotes slots={slots} format={format} />
     </View>
@@ -96,5 +93,6 @@ const styles = StyleSheet.create({
     rowGap: SPACING.sm,
     marginHorizontal: -SPACING.xs,
   },
+  nightNote: { flex: 1, justifyContent: 'center', paddingLeft: SPACING.xs },
   cell: { width: `${100 / COLUMN_COUNT}%`, paddingHorizontal: SPACING.xs },
 });

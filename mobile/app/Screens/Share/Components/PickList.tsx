@@ -5,8 +5,9 @@ import { Touchable } from '@Components/Touchable';
 import { SHARE_TEXT } from '@Constants/Text/share';
 import { COMPACT_FONT_SCALE, FONTS, RADIUS, SIZES, SPACING } from '@Constants/Theme';
 import { createThemedStyles } from '@Utils/createThemedStyles';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { formatShortSlot, formatSlotLabel } from '../formatPicker';
 import type { SlotPicker } from '../hooks/useSlotPicker';
@@ -18,6 +19,18 @@ const TEXT = SHARE_TEXT.picks;
 export function PickList({ picker }: { picker: SlotPicker }): ReactElement | null {
   const styles = useStyles();
   const { pickedSlots, slotCount, canPreselect, format, actions } = picker;
+  const scrollRef = useRef<ScrollView>(null);
+  const previousStartsRef = useRef<readonly number[]>([]);
+  const animated = !useReducedMotion();
+
+  function scrollToAddedPick(contentWidth: number): void {
+    const starts = pickedSlots.map(({ start }) => start);
+    const index = starts.findIndex((start) => !previousStartsRef.current.includes(start));
+    previousStartsRef.current = starts;
+    if (index === -1) return;
+    const pickWidth = contentWidth / starts.length;
+    scrollRef.current?.scrollTo({ x: Math.max(0, index - 1) * pickWidth, animated });
+  }
 
   function renderPick(slot: PickerSlot): ReactElement {
     const color = slot.problem ? 'error' : 'primaryText';
@@ -67,6 +80,8 @@ export function PickList({ picker }: { picker: SlotPicker }): ReactElement | nul
   return (
     <View role="group" aria-label={TEXT.title} style={styles.row}>
       <ScrollView
+        ref={scrollRef}
+        onContentSizeChange={scrollToAddedPick}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.picks}

@@ -11,7 +11,8 @@ export function Timeline({ picker, onAddTime }: PickerViewProps): ReactElement |
   const day =
     days.find(({ date }) => date === selectedDate) ??
     days.find(({ picks }) => picks.length > 0) ??
-    days.find(({ slots }) => slots.length > 0);
+    days.find(({ slots }) => slots.length > 0) ??
+    days[0];
   if (!day) return null;
   // The default date is stored, so that removing its last pick does not switch the day.
   if (day.date !== selectedDate) setSelectedDate(day.date);

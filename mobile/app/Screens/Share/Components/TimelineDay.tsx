@@ -1,12 +1,12 @@
 import { Button } from '@Components/Button';
+import { FreeBusyBar } from '@Components/FreeBusyBar';
 import { AllDayRow } from '@Components/Schedule/AllDayRow';
 import { GUTTER_WIDTH } from '@Components/Schedule/timeGridMetrics';
 import { SHARE_TEXT as TEXT } from '@Constants/Text/share';
 import { SPACING } from '@Constants/Theme';
 import { isPreselectable } from '@daylark/core';
-import { createThemedStyles } from '@Utils/createThemedStyles';
 import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useTimelineLayout } from '../hooks/useTimelineLayout';
 import { listAllSlots, type PickerDay } from '../pickerDays';
@@ -24,7 +24,6 @@ export function TimelineDay({
   day,
   onAddTime,
 }: PickerViewProps & { day: PickerDay }): ReactElement {
-  const styles = useStyles();
   const { search, canPreselect, format, actions } = picker;
   const { axis, tiles, allDayItems } = useTimelineLayout(day, format.timeZone);
   const scrollRef = useRef<ScrollView>(null);
@@ -49,6 +48,11 @@ export function TimelineDay({
     <>
       <View style={styles.heading}>
         <DayHeading day={day} search={search} today={format.today} />
+        <FreeBusyBar
+          range={day.range}
+          freeIntervals={day.freeIntervals}
+          highlightedIntervals={day.picks}
+        />
         <OfferNotes slots={slots} format={format} />
       </View>
       <AllDayRow days={[axis]} items={allDayItems} timeFormat={format} />
@@ -84,9 +88,9 @@ export function TimelineDay({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  heading: { paddingHorizontal: SPACING.screen, paddingVertical: 6 },
-  scrollView: { flex: 1, borderTopWidth: 1, borderTopColor: colors.border },
+const styles = StyleSheet.create({
+  heading: { gap: 6, paddingHorizontal: SPACING.screen, paddingVertical: 6 },
+  scrollView: { flex: 1 },
   content: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
   notices: { paddingHorizontal: SPACING.screen },
   grid: {
@@ -95,4 +99,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginRight: SPACING.screen,
     paddingLeft: GUTTER_WIDTH,
   },
-}));
+});
