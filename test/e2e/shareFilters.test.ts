@@ -1,0 +1,140 @@
+import { completeShare, expect, reloadApp, test } from './support/index.ts';
+import {
+  expectPicks,
+  getButton,
+  getSlot,
+  listPicks,
+  selectDuration,
+  selectRadio,
+  selectRecipientCity,
+  toggleHours,
+} from './support/sharePicker.ts';
+
+function getDayHeadings(page) {
+  return page.getByRole('group').getByRole('heading');
+}
+
+test('each range lists its weekdays, and weekends only when switched on', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ path: '/share' });
+  const headings = getDayHeadings(page);
+  await expect(headings).toHaveText([
+    'Today',
+    'Wed 12 May',
+    'Thu 13 May',
+    'Fri 14 May',
+    'Mon 17 May',
+  ]);
+  await selectRadio(page, 'Today');
+  await expect(headings).toHaveText(['Today']);
+  await selectRadio(page, 'Tomorrow');
+  await expect(headings).toHaveText(['Wed 12 May']);
+  await selectRadio(page, 'Next week');
+  const weekdays = ['Mon 17 May', 'Tue 18 May', 'Wed 19 May', 'Thu 20 May', 'Fri 21 May'];
+  await expect(headings).toHaveText(weekdays);
+  await toggleHours(page, 'Include weekends');
+  await expect(headings).toHaveText([...weekdays, 'Sat 22 May', 'Sun 23 May']);
+});
+
+test('a custom range ends at most 60 days after it starts', async ({ page, openApp }) => {
+  await openApp({ path: '/share' });
+  await selectRadio(page, 'Pick dates');
+  await selectRadio(page, 'Wednesday 12 May');
+  await getButton(page, 'Next month').click();
+  await getButton(page, 'Next month').click();
+  await expect(page.getByRole('radio', { name: 'Sunday 11 July' })).toBeDisabled();
+  await expect(page.getByText('Add a last day, for up to 60 days.')).toBeVisible();
+  await selectRadio(page, 'Saturday 10 July');
+  await getButton(page, 'Show 12 May – 10 Jul').click();
+  await expect(page.getByRole('radio', { name: '12 May – 10 Jul' })).toBeChecked();
+});
+
+test('a Saturday evening with a custom duration needs no weekends switch', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ path: '/share' });
+  await selectRadio(page, 'Pick dates');
+  await selectRadio(page, 'Saturday 15 May');
+  await getButton(page, 'Show Sat 15 May').click();
+  await toggleHours(page, 'Evening');
+  await selectDuration(page, 'Another length');
+  await selectRadio(page, '2h');
+  await getButton(page, 'Done').click();
+  await expectPicks(page, ['Sat 15 May, 17:00–19:00', 'Sat 15 May, 19:00–21:00']);
+});
+
+test('the duration is remembered, while hours, weekends and zone reset', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ path: '/share' });
+  await selectDuration(page, '45 min');
+  await toggleHours(page, 'Evening', 'Include weekends');
+  await selectRecipientCity(page, 'Boston');
+  await getButton(page, 'Send 3 slots').click();
+  await completeShare(page);
+  await getButton(page, 'Send times to someone else').click();
+
+  await expect(getButton(page, 'Hours, Work hours')).toBeVisible();
+  await expect(getButton(page, 'Their zone')).toBeVisible();
+  await expect(getButton(page, 'Length, 45 min')).toBeVisible();
+  await reloadApp(page);
+  await expect(getButton(page, 'Length, 45 min')).toBeVisible();
+});
+
+test('a recipient zone adds their time and keeps the preselection out of their night', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ path: '/share?date=2027-05-12' });
+  await selectRecipientCity(page, 'San Francisco');
+  await expect(page.getByText('San Francisco is 8h behind you')).toBeVisible();
+  await expect(getSlot(page, '09:00–09:30, 01:00 their time, Night for them')).toContainText(
+    '01:00',
+  );
+  const daytimePick = expect.stringMatching(/, 0[78]:\d\d their time$/);
+  expect(await listPicks(page)).toEqual([daytimePick, daytimePick, daytimePick]);
+
+  await getButton(page, 'Try evening').click();
+  await expect(getSlot(page, '18:00–18:30, 10:00 their time')).toBeVisible();
+
+  await selectRecipientCity(page, 'Tokyo');
+  await expect(getSlot(page, '18:00–18:30, Thu 02:00 their time')).toBeVisible();
+  await expect(page.getByText('Your free times are all at night for them.')).toBeVisible();
+  await expectPicks(page, []);
+
+  await getButton(page, 'Their zone, Tokyo').click();
+  await getButton(page, 'Remove').click();
+  await expect(getButton(page, 'Send 3 slots')).toBeVisible();
+  await expect(getSlot(page, 'their time')).toHaveCount(0);
+});
+
+for (const change of ['Try next week', 'Make it 15 min', 'Try evening', 'Include weekends']) {
+  test(`"${change}" gives slots in a fully booked week`, async ({ page, openApp }) => {
+    await openApp({
+      path: '/share',
+      seed: (account) =>
+        account
+          .createEvent({
+            title: 'Fair',
+            start: '2027-05-11T09:00:00+01:00',
+            end: '2027-05-14T16:30:00+01:00',
+          })
+          .then(() =>
+            account.createEvent({
+              title: 'Offsite',
+              start: '2027-05-17T09:00:00+01:00',
+              end: '2027-05-17T17:00:00+01:00',
+            }),
+          ),
+    });
+    const card = page.getByRole('group', { name: 'No free time that fits' });
+    await expect(getButton(page, 'Send')).toBeDisabled();
+    await card.getByRole('button', { name: change }).click();
+    await expect(card).toBeHidden();
+    await expect(getButton(page, /^Send \d slots?$/)).toBeEnabled();
+  });
+}

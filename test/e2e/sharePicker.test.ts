@@ -1,0 +1,206 @@
+import { completeShare, expect, pickDate, pickTime, syncApp, test } from './support/index.ts';
+import {
+  expectPicks,
+  getButton,
+  getSlot,
+  listPicks,
+  selectDuration,
+  selectRadio,
+  toggleHours,
+} from './support/sharePicker.ts';
+
+const WEDNESDAY_PATH = '/share?date=2027-05-12';
+
+function buildWednesdaySlot(start, end) {
+  return { start: `2027-05-12T${start}:00+01:00`, end: `2027-05-12T${end}:00+01:00` };
+}
+
+function createDentistEvent(account) {
+  return account.createEvent({ title: 'Dentist', ...buildWednesdaySlot('10:00', '16:00') });
+}
+
+function createOffer(account, fields = {}) {
+  return account.submitEdit('createSlotOffer', {
+    label: 'Sam',
+    slots: [buildWednesdaySlot('09:00', '09:30')],
+    durationMin: 30,
+    message: 'Wed 12 May, 09:00–09:30 (GMT+1)',
+    holdUntil: '2027-05-13T09:00:00+01:00',
+    ...fields,
+  });
+}
+
+async function pickOnly(page, slotName) {
+  await getButton(page, 'Clear').click();
+  await getSlot(page, slotName).click();
+}
+
+test('three slots on different days are preselected and visible in the list', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ path: '/share' });
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(3);
+  const dates = (await listPicks(page)).map((label) => label.split(',')[0]);
+  expect(dates).toEqual(['Wed 12 May', 'Thu 13 May', 'Fri 14 May']);
+});
+
+test('a toggle moves no cell, and More reaches every slot of a day', async ({ page, openApp }) => {
+  await openApp({ path: '/share' });
+  const cells = page.getByRole('group', { name: 'Friday 14 May' }).getByRole('checkbox');
+  await expect(cells).toHaveCount(3);
+  const listLabels = () => cells.evaluateAll((elements) => elements.map((cell) => cell.ariaLabel));
+  const initialLabels = await listLabels();
+  for (const cell of await cells.all()) {
+    await cell.click();
+    expect(await listLabels()).toEqual(initialLabels);
+  }
+
+  await getButton(page, 'More times, Fri 14 May').click();
+  await expect(cells).toHaveCount(31);
+  await getSlot(page, 'Fri 14 May, 12:45–').click();
+  await getButton(page, 'Fewer times, Fri 14 May').click();
+  await expect(cells).toHaveCount(4);
+  await expect(getSlot(page, 'Fri 14 May, 12:45–')).toBeChecked();
+});
+
+test('the timeline shows the same selection and every slot beside the events', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ path: '/share', seed: createDentistEvent });
+  await pickOnly(page, 'Wed 12 May, 09:15–');
+  await getButton(page, 'Show timeline').click();
+  await expect(page.getByLabel('Dentist, 10:00–16:00')).toBeVisible();
+  await expect(page.getByRole('checkbox')).toHaveText([/09:00/, /09:15/, /16:15/, /16:30/]);
+  await expect(getSlot(page, 'Wed 12 May, 09:15–')).toBeChecked();
+
+  await selectRadio(page, 'Thursday 13 May');
+  await getSlot(page, 'Thu 13 May, 13:45–').click();
+  await getButton(page, 'Show list').click();
+  await expect(getSlot(page, 'Thu 13 May, 13:45–')).toBeChecked();
+  await expectPicks(page, ['Wed 12 May, 09:15–09:45', 'Thu 13 May, 13:45–14:15']);
+});
+
+test('manual picks survive every filter, and Start over can be undone', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ path: WEDNESDAY_PATH });
+  await pickOnly(page, 'Wed 12 May, 11:00–');
+  await toggleHours(page, 'Evening');
+  await expect(getSlot(page, 'Wed 12 May, 11:00–')).toBeChecked();
+  await selectRadio(page, 'Next week');
+  await expect(page.getByText('Keeping 1 pick from other days')).toBeVisible();
+  await selectDuration(page, '1h');
+  await expect(page.getByText('Your picks now last 1h')).toBeVisible();
+  await expectPicks(page, ['Wed 12 May, 11:00–12:00']);
+
+  await getButton(page, 'Start over').click();
+  await expect(getButton(page, 'Send 3 slots')).toBeVisible();
+  await getButton(page, 'Undo').click();
+  await expectPicks(page, ['Wed 12 May, 11:00–12:00']);
+});
+
+test('a sync marks a taken pick and keeps it, also across tabs', async ({ page, openApp }) => {
+  const account = await openApp({ path: WEDNESDAY_PATH });
+  await pickOnly(page, 'Wed 12 May, 11:00–');
+  await createDentistEvent(account);
+  await syncApp(page);
+  await expect(getSlot(page, 'Wed 12 May, 11:00–')).toContainText('Taken');
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await page.getByRole('tab', { name: 'Share' }).click();
+  await expectPicks(page, ['Wed 12 May, 11:00–11:30, Taken']);
+});
+
+test('an unedited preselection is renewed on return from another tab', async ({
+  page,
+  openApp,
+}) => {
+  const account = await openApp({ path: WEDNESDAY_PATH });
+  await expect(getButton(page, 'Send 3 slots')).toBeVisible();
+  await account.createEvent({ title: 'Workshop', ...buildWednesdaySlot('09:00', '16:15') });
+  await syncApp(page);
+  await expect(getSlot(page, 'Taken').first()).toBeVisible();
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await page.getByRole('tab', { name: 'Share' }).click();
+  await expectPicks(page, ['Wed 12 May, 16:30–17:00']);
+});
+
+test('a slot that is held for someone else says so and is not preselected', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ path: WEDNESDAY_PATH, seed: createOffer });
+  const slot = getSlot(page, 'Wed 12 May, 09:00–09:30, Offered to Sam');
+  await expect(slot).toContainText('Offered');
+  await expect(slot).not.toBeChecked();
+  await expect(page.getByText('09:00–09:30 · Offered to Sam')).toBeVisible();
+  await slot.click();
+  await expect(slot).toBeChecked();
+});
+
+test('a time added by hand may be any free time, and a taken one names its conflict', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ path: '/share', seed: createDentistEvent });
+  await getButton(page, 'Clear').click();
+  await getButton(page, 'Add a time').click();
+  await pickTime(page, 'Starts', '08:00');
+  await expect(page.getByRole('alert')).toContainText('That time has passed.');
+  await pickDate(page, 'Day', '2027-05-12');
+  await pickTime(page, 'Starts', '15:30');
+  await expect(page.getByRole('alert')).toContainText('Taken by Dentist (10:00–16:00).');
+  await expect(getButton(page, 'Add this time')).toBeDisabled();
+  await getButton(page, 'Use Wed 16:15 instead').click();
+  await getButton(page, 'Add this time').click();
+
+  await getButton(page, 'Add a time').click();
+  await pickDate(page, 'Day', '2027-05-30');
+  await pickTime(page, 'Starts', '22:10');
+  await getButton(page, 'Add this time').click();
+  await expectPicks(page, ['Wed 12 May, 16:15–16:45', 'Sun 30 May, 22:10–22:40']);
+});
+
+test('the 31st pick is refused with the limit', async ({ page, openApp }) => {
+  await openApp({ path: WEDNESDAY_PATH });
+  await getButton(page, 'Clear').click();
+  for (const cell of await page.getByRole('checkbox').all()) await cell.click();
+  await expect(page.getByText('A message holds up to 30 times. Remove one first.')).toBeVisible();
+  await expect(getSlot(page, 'Wed 12 May, 16:30–')).not.toBeChecked();
+  await expect(getButton(page, 'Send 30 slots')).toBeEnabled();
+});
+
+test('Send again refills the offer with other times, then restores the unsent picks', async ({
+  page,
+  openApp,
+}) => {
+  const account = await openApp({
+    path: WEDNESDAY_PATH,
+    seed: (seededAccount) =>
+      createOffer(seededAccount, {
+        slots: [buildWednesdaySlot('17:00', '18:00')],
+        durationMin: 60,
+        windows: ['evening'],
+      }),
+  });
+  await pickOnly(page, 'Wed 12 May, 11:00–');
+  await getButton(page, 'History').click();
+  await getButton(page, /Sam/).click();
+  await getButton(page, 'Send again').click();
+
+  await expect(page.getByText('Fresh times for Sam')).toBeVisible();
+  await expect(getButton(page, 'Length, 1h')).toBeVisible();
+  await expect(getButton(page, 'Hours, Evening')).toBeVisible();
+  await expect(getSlot(page, 'Offered to')).toHaveCount(0);
+  expect(await listPicks(page)).not.toContain('Wed 12 May, 17:00–18:00');
+  await getButton(page, 'Send 3 slots').click();
+  const message = await completeShare(page);
+  await expect
+    .poll(() => account.listRecords('slotOffer'))
+    .toMatchObject([{ label: 'Sam', message }]);
+
+  await getButton(page, 'Send times to someone else').click();
+  await expectPicks(page, ['Wed 12 May, 11:00–11:30']);
+});

@@ -1,0 +1,45 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+/** `name` is the start of a cell's label, such as `Wed 12 May, 10:00–`. */
+export function getSlot(page: Page, name: string): Locator {
+  return page.getByRole('checkbox', { name });
+}
+
+/** The labels of the picks, in time order. */
+export function listPicks(page: Page): Promise<string[]> {
+  return getButton(page, /^Remove /).evaluateAll((buttons) =>
+    buttons.map((button) => (button.ariaLabel ?? '').replace('Remove ', '')),
+  );
+}
+
+export async function expectPicks(page: Page, expectedLabels: string[]): Promise<void> {
+  await expect.poll(() => listPicks(page)).toEqual(expectedLabels);
+}
+
+export async function selectRadio(page: Page, name: string): Promise<void> {
+  await page.getByRole('radio', { name, exact: true }).click();
+}
+
+export async function selectDuration(page: Page, name: string): Promise<void> {
+  await getButton(page, /^Length, /).click();
+  await selectRadio(page, name);
+}
+
+/** Toggles each named window or switch in the hours sheet. */
+export async function toggleHours(page: Page, ...names: string[]): Promise<void> {
+  await getButton(page, /^Hours, /).click();
+  for (const name of names) {
+    await page.getByRole('checkbox', { name }).or(page.getByRole('switch', { name })).click();
+  }
+  await getButton(page, 'Close').click();
+}
+
+export async function selectRecipientCity(page: Page, city: string): Promise<void> {
+  await getButton(page, /^Their zone/).click();
+  await page.getByRole('textbox').fill(city);
+  await page.getByRole('radio', { name: city }).first().click();
+}
