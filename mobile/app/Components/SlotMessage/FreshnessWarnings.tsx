@@ -10,14 +10,14 @@ const TEXT = SLOT_MESSAGE_TEXT.freshness;
 /** One line for each reason why the cache may lack events. */
 export function FreshnessWarnings(): ReactElement {
   const isOnline = useIsOnline();
-  const { ageMs, isInterrupted, failingAccounts } = useFreshness();
+  const { ageMs, isStale, failingAccounts } = useFreshness();
   return (
     <>
-      {isInterrupted && (
+      {isStale && (
         <StatusLine
           icon="cloud-off-outline"
           color="warning"
-          text={TEXT.formatInterruption(isOnline, ageMs)}
+          text={TEXT.formatCacheAge(isOnline, ageMs)}
         />
       )}
       {failingAccounts.map(({ id, provider, status }) => (

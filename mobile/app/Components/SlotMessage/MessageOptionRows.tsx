@@ -1,7 +1,6 @@
 import { ListRow } from '@Components/ListRow';
 import { SwitchRow } from '@Components/SwitchRow';
 import { SLOT_MESSAGE_TEXT } from '@Constants/Text/slotMessage';
-import { getTimeZoneCity } from '@Utils/timeZones';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -10,7 +9,10 @@ import { WordingEditor } from './WordingEditor';
 
 type MessageOptionRowsProps = {
   draft: MessageDraft;
-  recipientTimeZone: string | null;
+  /** Null when no recipient zone is set. */
+  recipientCity: string | null;
+  /** How many picks overlap the recipient's night. */
+  nightPickCount: number;
   onEditTimeZone: () => void;
 };
 
@@ -18,20 +20,24 @@ const TEXT = SLOT_MESSAGE_TEXT.options;
 
 export function MessageOptionRows({
   draft,
-  recipientTimeZone,
+  recipientCity,
+  nightPickCount,
   onEditTimeZone,
 }: MessageOptionRowsProps): ReactElement {
   const { settings, updateSettings } = draft;
+  const hasNightPicks = nightPickCount > 0;
   return (
     <View>
       <WordingEditor draft={draft} />
       <ListRow
-        icon="earth"
-        title={recipientTimeZone ? TEXT.zone : TEXT.addZone}
-        value={recipientTimeZone ? getTimeZoneCity(recipientTimeZone) : undefined}
+        icon={hasNightPicks ? 'weather-night' : 'earth'}
+        iconColor={hasNightPicks ? 'warning' : undefined}
+        subtitle={hasNightPicks ? TEXT.formatNightWarning(nightPickCount) : undefined}
+        title={recipientCity ? TEXT.zone : TEXT.addZone}
+        value={recipientCity ?? undefined}
         onPress={onEditTimeZone}
       />
-      {recipientTimeZone ? (
+      {recipientCity ? (
         <SwitchRow
           icon="account-clock-outline"
           title={TEXT.recipientTime}

@@ -1,9 +1,10 @@
 import { Button } from '@Components/Button';
 import { TimeZoneSheet } from '@Components/Fields/TimeZoneSheet';
 import { SLOT_MESSAGE_TEXT as TEXT } from '@Constants/Text/slotMessage';
-import type { Interval } from '@daylark/core';
+import { type Interval, overlapsNight } from '@daylark/core';
 import { useClient } from '@Hooks/useClient';
 import { useNow } from '@Hooks/useNow';
+import { getTimeZoneCity } from '@Utils/timeZones';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
@@ -19,20 +20,24 @@ import { StatusLine } from './StatusLine';
 import type { SlotSelection } from './types';
 
 type SendBarProps = SlotSelection & {
+  /** The city that the user chose the zone by. Defaults to the city in the zone's name. */
+  recipientCity?: string | null;
   onPicksChange: (picks: Interval[]) => void;
-  onRecipientTimeZoneChange: (timeZone: string | null) => void;
+  onRecipientTimeZoneChange: (timeZone: string | null, city?: string) => void;
   /** Called when the user leaves the success screen without undoing the send. */
   onSent: () => void;
 };
 
 /** The footer of the Share screen, with the message sheet and the send flow. */
 export function SendBar({
+  recipientCity,
   onPicksChange,
   onRecipientTimeZoneChange,
   onSent,
   ...selection
 }: SendBarProps): ReactElement {
   const { picks, query } = selection;
+  const { recipientTimeZone } = query;
   const now = useNow();
   const { requestSync } = useClient();
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
@@ -95,7 +100,8 @@ export function SendBar({
       >
         <MessageOptionRows
           draft={draft}
-          recipientTimeZone={query.recipientTimeZone}
+          recipientCity={recipientTimeZone && (recipientCity ?? getTimeZoneCity(recipientTimeZone))}
+          nightPickCount={picks.filter((pick) => overlapsNight(pick, recipientTimeZone)).length}
           onEditTimeZone={() => setIsZoneSheetOpen(true)}
         />
       </MessageSheet>
@@ -103,7 +109,7 @@ export function SendBar({
         visible={isZoneSheetOpen}
         onClose={() => setIsZoneSheetOpen(false)}
         title={TEXT.options.zone}
-        value={query.recipientTimeZone}
+        value={recipientTimeZone}
         now={picks[0]?.start ?? now}
         onSelect={onRecipientTimeZoneChange}
         onClear={() => onRecipientTimeZoneChange(null)}

@@ -33,9 +33,9 @@ export const SLOT_MESSAGE_TEXT = {
   },
   hold: {
     title: 'Hold these times',
-    subtitle: `Out of your plans for ${HOLD_HOURS} weekday hours`,
+    subtitle: `Kept out of your plans for ${HOLD_HOURS / 24} weekdays`,
     formatOn: (count: number, expiry: string | null) =>
-      `Sending holds ${formatTimesPhrase(count)} ${expiry ? `until ${expiry}` : 'for you'}`,
+      `Sending holds ${count === 1 ? 'it' : 'these'} ${expiry ? `until ${expiry}` : 'for you'}`,
     formatOff: (count: number) => `Sending won’t hold ${formatTimesPhrase(count)}`,
   },
   options: {
@@ -48,18 +48,18 @@ export const SLOT_MESSAGE_TEXT = {
     resetWording: 'Reset wording',
     addZone: 'Add their time zone',
     zone: 'Their time zone',
+    formatNightWarning: (count: number) => `${formatCount(count, 'time')} at night for them`,
     recipientTime: 'Show their time too',
     twelveHourClock: '12-hour clock',
     join: 'Join back-to-back times',
   },
   freshness: {
-    unchecked: 'Free at your last sync',
+    unchecked: 'Free at last sync',
     formatCurrent: (ageMs: number) => `Still free, checked ${formatAge(ageMs)}`,
-    formatCached: (ageMs: number) => `Free as of ${formatAge(ageMs)}`,
-    formatInterruption: (isOnline: boolean, ageMs: number | null) =>
-      `${isOnline ? 'Can’t sync' : 'Offline'} · ${
-        ageMs === null ? 'using your saved calendar' : `calendar last checked ${formatAge(ageMs)}`
-      }`,
+    formatCacheAge: (isOnline: boolean, ageMs: number | null) => {
+      const age = ageMs === null ? 'a while ago' : formatAge(ageMs);
+      return `${isOnline ? 'Calendar' : 'Offline · calendar'} last checked ${age}`;
+    },
     formatAccountWarning: (provider: CalendarProvider, needsReauth: boolean) =>
       `${CALENDAR_NAMES[provider]} ${
         needsReauth ? 'needs reconnecting' : 'isn’t syncing'
@@ -70,8 +70,8 @@ export const SLOT_MESSAGE_TEXT = {
       `${formatCount(count, 'time')} ${count === 1 ? 'isn’t' : 'aren’t'} free`,
     formatHint: (count: number) =>
       count === 1
-        ? '1 time isn’t free. Swap it before you send'
-        : `${count} times aren’t free. Swap them before you send`,
+        ? '1 time isn’t free. Swap it in Preview'
+        : `${count} times aren’t free. Swap them in Preview`,
     past: 'This time has passed',
     formatConflict: (title: string | undefined) => (title ? `Taken by “${title}”` : 'Now taken'),
     replacement: 'Nearest free time',
@@ -86,8 +86,14 @@ export const SLOT_MESSAGE_TEXT = {
     screenTitle: 'Share slots',
     titles: { share: 'On its way!', copy: 'Copied!' },
     texts: {
-      share: 'When they answer, open the offer on Home and tap the time they picked.',
-      copy: 'Paste it into any chat or e-mail. The offer waits on Home for their answer.',
+      share: 'When they answer, confirm their pick from Home.',
+      copy: 'Paste your message into any chat or e-mail.',
+    },
+    offlineTitles: { share: 'Shared!', copy: 'Copied!' },
+    offlineText: 'You’re offline, so check that your message goes out.',
+    formatHoldState: (isHeld: boolean, count: number) => {
+      if (!isHeld) return 'Nothing is held.';
+      return count === 1 ? 'Your time is held.' : 'Your times are held.';
     },
     times: 'Offered times',
     formatMore: (count: number) => `and ${count} more`,

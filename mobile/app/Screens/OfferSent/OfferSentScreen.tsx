@@ -6,7 +6,9 @@ import { actionStyles } from '@Components/SlotMessage/actionStyles';
 import { SuccessView } from '@Components/SuccessView';
 import { SyncMarker } from '@Components/Sync/SyncMarker';
 import { SLOT_MESSAGE_TEXT } from '@Constants/Text/slotMessage';
-import { INPUT_LIMITS } from '@daylark/core';
+import { INPUT_LIMITS, isOfferHeld } from '@daylark/core';
+import { useIsOnline } from '@Hooks/useIsOnline';
+import { useNow } from '@Hooks/useNow';
 import type { ScreenProps } from '@Types/navigation';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -19,6 +21,8 @@ const TEXT = SLOT_MESSAGE_TEXT.sent;
 export function OfferSentScreen({ navigation, route }: ScreenProps<'OfferSent'>): ReactElement {
   const { offerId, method } = route.params;
   const { offer, label, setLabel, saveLabel, undoSend } = useSentOffer(offerId);
+  const now = useNow();
+  const isOnline = useIsOnline();
   const openShare = (): void => navigation.popTo('Tabs', { screen: 'Share' });
 
   if (!offer) {
@@ -33,6 +37,9 @@ export function OfferSentScreen({ navigation, route }: ScreenProps<'OfferSent'>)
       </Screen>
     );
   }
+
+  const holdState = TEXT.formatHoldState(isOfferHeld(offer, now), offer.slots.length);
+  const nextStep = isOnline ? TEXT.texts[method] : TEXT.offlineText;
 
   return (
     <Screen
@@ -57,7 +64,10 @@ export function OfferSentScreen({ navigation, route }: ScreenProps<'OfferSent'>)
         </View>
       }
     >
-      <SuccessView title={TEXT.titles[method]} text={TEXT.texts[method]}>
+      <SuccessView
+        title={isOnline ? TEXT.titles[method] : TEXT.offlineTitles[method]}
+        text={`${holdState} ${nextStep}`}
+      >
         <SentSlotsCard offer={offer} />
         <TextField
           label={TEXT.label}
