@@ -27,10 +27,10 @@ export function OfferCard({ offer }: { offer: SlotOffer }): ReactElement {
   const { openOffer } = useOfferNavigation();
   const phase = getOfferPhase(offer, now);
   const appearance = PHASE_APPEARANCES[phase];
+  const event = offer.eventId ? events.get(offer.eventId) : undefined;
 
   function formatSubtitle(): string {
     if (phase === 'awaiting') return formatHold(offer, now, user) ?? TEXT.notHeld;
-    const event = offer.eventId ? events.get(offer.eventId) : undefined;
     if (!event) return TEXT.phase[phase];
     const slot = formatSlot(getEventInterval(event, user.timeZone), today, user);
     return `${TEXT.phase[phase]} · ${slot}`;
@@ -40,7 +40,7 @@ export function OfferCard({ offer }: { offer: SlotOffer }): ReactElement {
     <Card color={appearance.color} onPress={() => openOffer(offer.id)} style={styles.card}>
       <ItemCard
         {...appearance}
-        title={offer.label ?? TEXT.unlabelled(options.length)}
+        title={offer.label ?? event?.title ?? TEXT.unlabelled(options.length)}
         subtitle={formatSubtitle()}
         caption={formatOfferCaption(offer, now, user)}
         right={
@@ -51,7 +51,10 @@ export function OfferCard({ offer }: { offer: SlotOffer }): ReactElement {
         }
       />
       {phase === 'awaiting' && (
-        <OptionPills options={options.filter(({ status }) => status !== 'past')} />
+        <OptionPills
+          durationMin={offer.durationMin}
+          options={options.filter(({ status }) => status !== 'past')}
+        />
       )}
     </Card>
   );

@@ -2,7 +2,13 @@ import { AppText } from '@Components/AppText';
 import { Icon } from '@Components/Icon';
 import { OFFERS_TEXT as TEXT } from '@Constants/Text/offers';
 import { FONTS, RADIUS, SPACING } from '@Constants/Theme';
-import { formatTime, type OfferOption, toLocalDate } from '@daylark/core';
+import {
+  formatTime,
+  formatTimeRange,
+  getDurationMin,
+  type OfferOption,
+  toLocalDate,
+} from '@daylark/core';
 import { useUser } from '@Hooks/useUser';
 import { createThemedStyles } from '@Utils/createThemedStyles';
 import type { ReactElement } from 'react';
@@ -13,17 +19,22 @@ import { getShortDateParts } from './formatOffer';
 const MAX_PILL_COUNT = 5;
 const STATUS_COLORS = { free: 'text', taken: 'warning', past: 'textMuted' } as const;
 
-/** The starts of an offer's first options. One that is no longer free is struck through. */
-export function OptionPills({ options }: { options: readonly OfferOption[] }): ReactElement {
+type OptionPillsProps = { options: readonly OfferOption[]; durationMin: number };
+
+/** An offer's first options. One that is no longer free is struck through. */
+export function OptionPills({ options, durationMin }: OptionPillsProps): ReactElement {
   const styles = useStyles();
   const user = useUser();
   const hiddenCount = options.length - MAX_PILL_COUNT;
 
   return (
     <View style={styles.row}>
-      {options.slice(0, MAX_PILL_COUNT).map(({ start, status }) => {
+      {options.slice(0, MAX_PILL_COUNT).map((option) => {
+        const { start, status } = option;
+        const isRange = getDurationMin(option) > durationMin;
+        const time = isRange ? formatTimeRange(option, user) : formatTime(start, user);
         const { weekday, day } = getShortDateParts(toLocalDate(start, user.timeZone));
-        const text = `${weekday} ${day}, ${formatTime(start, user)}`;
+        const text = `${weekday} ${day}, ${time}`;
         return (
           <View key={start} style={styles.pill}>
             {status === 'taken' && <Icon name="alert-outline" size={13} color="warning" />}

@@ -11,7 +11,7 @@ export const OFFERS_TEXT = {
   held: (expiry: string | null): string =>
     expiry ? `Held until ${expiry}` : 'Held for their answer',
   notHeld: 'Not held',
-  heldFor: (label: string | null): string => (label ? `Held for ${label}` : 'Held for an answer'),
+  heldFor: (label: string | null): string => (label ? `Held for ${label}` : 'Held time'),
   moreTimes: (timeCount: number): string => `+${timeCount} more`,
   names: formatOthers,
   someoneElse: 'someone else',

@@ -12,14 +12,14 @@ export const styles = StyleSheet.create({
     columnGap: SPACING.md,
   },
   settingsCard: { paddingVertical: SPACING.xs },
-  optionCard: { gap: SPACING.xs },
-  optionRow: {
+  optionCard: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
+    gap: SPACING.sm,
   },
+  // Takes the spare width while the button fits beside it; a wrapped button fills its own line.
+  optionText: { flexGrow: 1000, flexShrink: 1, flexBasis: 160 },
   unavailableTime: { textDecorationLine: 'line-through' },
-  notes: { alignItems: 'flex-start', gap: SPACING.xs },
+  notes: { alignItems: 'flex-start', gap: SPACING.xs, marginTop: SPACING.xs },
 });

@@ -9,6 +9,7 @@ import {
   getWorkHours,
   getWorkPeriodOnDate,
   type Hold,
+  type Interval,
   listDates,
   listHolds,
   listScheduleItems,
@@ -20,9 +21,11 @@ import { useRecords } from '@Hooks/useRecords';
 import { useUser } from '@Hooks/useUser';
 import { useMemo } from 'react';
 
+const HOLD_DOT_COLOR = 'textMuted';
+
 type DaySchedule = {
   weekDates: LocalDate[];
-  /** The distinct item colours of each date in the week. */
+  /** The distinct colours of the items and holds of each date in the week. */
   colorsByDate: Map<LocalDate, string[]>;
   items: ScheduleItem[];
   holds: Hold[];
@@ -30,7 +33,11 @@ type DaySchedule = {
   freeTime: FreeTime | null;
 };
 
-function filterByDate(items: ScheduleItem[], date: LocalDate, timeZone: string): ScheduleItem[] {
+function filterByDate<Item extends Interval>(
+  items: Item[],
+  date: LocalDate,
+  timeZone: string,
+): Item[] {
   const day = getDayInterval(date, timeZone);
   return items.filter((item) => isOnDay(item, day));
 }
@@ -41,25 +48,24 @@ export function useDaySchedule(date: LocalDate, now: number): DaySchedule {
   const { timeZone } = user;
   const weekStart = getWeekStart(date);
 
-  const { weekItems, ...week } = useMemo(() => {
+  const { weekItems, weekHolds, ...week } = useMemo(() => {
     const range = getDateRangeInterval(weekStart, WEEK_DAY_COUNT, timeZone);
     const weekItems = listScheduleItems(records, range).filter((item) => item.visible);
+    const weekHolds = listHolds(records, { range, now });
     const weekDates = listDates(weekStart, WEEK_DAY_COUNT);
     const colorsByDate = new Map(
       weekDates.map((weekDate) => {
         const colors = filterByDate(weekItems, weekDate, timeZone).map((item) => item.color);
+        if (filterByDate(weekHolds, weekDate, timeZone).length > 0) colors.push(HOLD_DOT_COLOR);
         return [weekDate, [...new Set(colors)]];
       }),
     );
-    return { weekItems, weekDates, colorsByDate };
-  }, [records, weekStart, timeZone]);
+    return { weekItems, weekHolds, weekDates, colorsByDate };
+  }, [records, weekStart, timeZone, now]);
 
   const items = useMemo(() => filterByDate(weekItems, date, timeZone), [weekItems, date, timeZone]);
 
-  const holds = useMemo(
-    () => listHolds(records, { range: getDayInterval(date, timeZone), now }),
-    [records, date, timeZone, now],
-  );
+  const holds = filterByDate(weekHolds, date, timeZone);
 
   const freeTime = useMemo(() => {
     const hours = { timeZone: user.timeZone, workHours: getWorkHours(user) };

@@ -44,11 +44,11 @@ export function AcceptForm({ offer, option, acceptance }: AcceptFormProps): Reac
 
   return (
     <>
-      <Card dashed color={isFree ? 'primaryText' : 'warning'} style={styles.optionCard}>
+      <Card dashed color={isFree ? 'primaryText' : 'warning'}>
         <AppText variant="label" color="textMuted">
           {formatLongDate(toLocalDate(selection.start, user.timeZone))}
         </AppText>
-        <AppText variant="display" style={!isFree && styles.unavailableTime}>
+        <AppText variant="title" style={!isFree && styles.unavailableTime}>
           {formatTimeRange(selection, user)}
         </AppText>
         <View style={styles.notes}>

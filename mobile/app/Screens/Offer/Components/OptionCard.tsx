@@ -49,35 +49,34 @@ export function OptionCard({ offer, option, onPick }: OptionCardProps): ReactEle
       color={option.status === 'taken' ? 'warning' : undefined}
       style={styles.optionCard}
     >
-      <View style={styles.optionRow}>
-        <View>
-          <AppText variant="label" color="textMuted">
-            {formatDate(toLocalDate(option.start, user.timeZone))}
-          </AppText>
-          <AppText
-            variant="heading"
-            color={option.status === 'free' ? 'text' : 'textMuted'}
-            style={option.status !== 'free' && styles.unavailableTime}
-          >
-            {formatTimeRange(option, user)}
-          </AppText>
+      <View style={styles.optionText}>
+        <AppText variant="label" color="textMuted">
+          {formatDate(toLocalDate(option.start, user.timeZone))}
+        </AppText>
+        <AppText
+          variant="heading"
+          color={option.status === 'free' ? 'text' : 'textMuted'}
+          style={option.status !== 'free' && styles.unavailableTime}
+        >
+          {formatTimeRange(option, user)}
+        </AppText>
+        <View style={styles.notes}>
+          <StatusLine {...getStatusProps(option)} />
+          <RecipientTime slot={option} timeZone={offer.recipientTimeZone} />
+          {canPick && otherRecipients ? (
+            <StatusLine icon="account-multiple-outline" text={TEXT.alsoOffered(otherRecipients)} />
+          ) : null}
         </View>
-        {canPick && (
-          <Button
-            size="small"
-            label={TEXT.pick}
-            aria-label={TEXT.pickLabel(label)}
-            onPress={() => onPick(option)}
-          />
-        )}
       </View>
-      <View style={styles.notes}>
-        <StatusLine {...getStatusProps(option)} />
-        <RecipientTime slot={option} timeZone={offer.recipientTimeZone} />
-        {canPick && otherRecipients ? (
-          <StatusLine icon="account-multiple-outline" text={TEXT.alsoOffered(otherRecipients)} />
-        ) : null}
-      </View>
+      {canPick && (
+        <Button
+          size="small"
+          label={TEXT.pick}
+          aria-label={TEXT.pickLabel(label)}
+          onPress={() => onPick(option)}
+          style={styles.action}
+        />
+      )}
     </Card>
   );
 }
