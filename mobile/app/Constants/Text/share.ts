@@ -63,7 +63,7 @@ export const SHARE_TEXT = {
   },
   notices: {
     refill: (label: string | null) =>
-      label ? `Fresh times for ${label}` : 'Fresh times to send again',
+      `Fresh times${label ? ` for ${label}` : ''}. Sending replaces the earlier ones.`,
     cancelRefill: 'Cancel',
     outsidePicks: (pickCount: number) =>
       `Keeping ${formatCount(pickCount, 'pick')} from other days`,

@@ -55,6 +55,7 @@ export function ShareScreen(): ReactElement {
           picks={selection.picks}
           query={search.query}
           offerId={picker.refilledOffer?.id}
+          recipientCity={picker.recipientCity}
           onPicksChange={actions.setPicks}
           onRecipientTimeZoneChange={actions.setRecipientZone}
           onSent={actions.resetDraft}

@@ -22,7 +22,7 @@ import type { PickerSlot } from './pickerDays';
 export type SlotFormat = TimeFormatOptions & {
   recipientTimeZone: string | null;
   today: LocalDate;
-  /** Whether a cell is too narrow for an icon beside a 12-hour time or a weekday. */
+  /** Whether a cell is too narrow for an icon beside a 12-hour time. */
   isNarrow: boolean;
 };
 
@@ -49,6 +49,20 @@ export function formatRecipientTime(time: number, format: SlotFormat): string | 
   return date === toLocalDate(time, format.timeZone)
     ? timeText
     : `${formatWeekday(date)} ${timeText}`;
+}
+
+/** The form of `formatRecipientTime` that fits a cell: `01:00 +1` or `1:00am +1`. */
+export function formatShortRecipientTime(time: number, format: SlotFormat): string | null {
+  const { recipientTimeZone: timeZone, clockFormat } = format;
+  if (timeZone === null) return null;
+  const dayOffset = countDaysBetween(
+    toLocalDate(time, format.timeZone),
+    toLocalDate(time, timeZone),
+  );
+  const timeText = formatTime(time, { timeZone, clockFormat }).replace(' ', '').toLowerCase();
+  return dayOffset === 0
+    ? timeText
+    : `${timeText} ${dayOffset > 0 ? '+' : '−'}${Math.abs(dayOffset)}`;
 }
 
 /** `Wed 12 May, 10:00–10:30`, followed by everything else that the slot's cell shows. */

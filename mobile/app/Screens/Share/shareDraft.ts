@@ -98,7 +98,8 @@ export function createPreselection(
   search: SlotSearch,
   previousOffer: SlotOffer | null,
 ): Selection {
-  const previousSlots = previousOffer?.slots.map(toInterval) ?? [];
+  if (!previousOffer) return createSelection(preselectSlots(days, search), false);
+  const previousSlots = previousOffer.slots.map(toInterval);
   const freshDays = days.map((day) => ({
     ...day,
     slots: day.slots.filter(

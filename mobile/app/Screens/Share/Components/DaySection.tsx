@@ -80,7 +80,7 @@ export function DaySection({
           onToggleExpanded &&
           renderAction(TEXT.more, TEXT.moreLabel(dateText), onToggleExpanded)}
       </View>
-      <OfferNotes slots={slots} format={format} />
+      <OfferNotes slots={allSlots} format={format} />
     </View>
   );
 }

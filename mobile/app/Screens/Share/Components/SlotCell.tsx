@@ -15,7 +15,7 @@ import { createThemedStyles } from '@Utils/createThemedStyles';
 import { memo, type ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
-import { formatRecipientTime, formatSlotLabel, type SlotFormat } from '../formatPicker';
+import { formatShortRecipientTime, formatSlotLabel, type SlotFormat } from '../formatPicker';
 import type { PickerSlot } from '../pickerDays';
 
 type SlotCellProps = { slot: PickerSlot; format: SlotFormat; onToggle: (slot: Interval) => void };
@@ -31,7 +31,7 @@ const SINGLE_LINE_PROPS = {
 
 function getDetail(slot: PickerSlot, format: SlotFormat): CellDetail | null {
   if (slot.problem) return { text: TEXT.problems[slot.problem] };
-  const text = formatRecipientTime(slot.start, format);
+  const text = formatShortRecipientTime(slot.start, format);
   if (text === null) return slot.offer && { text: TEXT.offered };
   if (slot.offer) return { text, icon: 'account-clock' };
   return { text, icon: slot.isRecipientNight ? 'moon-waning-crescent' : undefined };
@@ -56,6 +56,7 @@ export const SlotCell = memo(function SlotCell({
   const [digits, meridiem] = formatTime(slot.start, format).split(' ');
   const detail = getDetail(slot, format);
   const colors = getColors(slot);
+  const showsIcons = !(meridiem && format.isNarrow);
 
   return (
     <Touchable
@@ -71,7 +72,7 @@ export const SlotCell = memo(function SlotCell({
       ]}
     >
       <View style={styles.line}>
-        {isPicked && !(meridiem && format.isNarrow) && (
+        {isPicked && showsIcons && (
           <Icon name={problem ? 'alert-circle' : 'check'} size={15} color={colors.time} />
         )}
         <AppText color={colors.time} style={styles.time} {...SINGLE_LINE_PROPS}>
@@ -81,12 +82,8 @@ export const SlotCell = memo(function SlotCell({
       </View>
       {detail && (
         <View style={styles.line}>
-          {detail.icon && <Icon name={detail.icon} size={11} color={colors.detail} />}
-          <AppText
-            color={colors.detail}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            style={styles.detail}
-          >
+          {detail.icon && showsIcons && <Icon name={detail.icon} size={11} color={colors.detail} />}
+          <AppText color={colors.detail} {...SINGLE_LINE_PROPS} style={styles.detail}>
             {detail.text}
           </AppText>
         </View>

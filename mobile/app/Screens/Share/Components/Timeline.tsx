@@ -19,12 +19,14 @@ export function Timeline({ picker, onAddTime }: PickerViewProps): ReactElement |
 
   return (
     <>
-      <TimelineDates
-        days={days}
-        selectedDate={day.date}
-        today={format.today}
-        onSelect={setSelectedDate}
-      />
+      {days.length > 1 && (
+        <TimelineDates
+          days={days}
+          selectedDate={day.date}
+          today={format.today}
+          onSelect={setSelectedDate}
+        />
+      )}
       <TimelineDay picker={picker} day={day} onAddTime={onAddTime} />
     </>
   );

@@ -1,8 +1,9 @@
 import { DayStrip } from '@Components/Schedule/DayStrip';
 import { SIZES } from '@Constants/Theme';
 import { type LocalDate, WEEK_DAY_COUNT } from '@daylark/core';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { PickerDay } from '../pickerDays';
 
@@ -28,9 +29,18 @@ export function TimelineDates({ days, ...stripProps }: TimelineDatesProps): Reac
   const pages = Array.from({ length: Math.ceil(days.length / PAGE_SIZE) }, (_, pageIndex) =>
     days.slice(pageIndex * PAGE_SIZE, (pageIndex + 1) * PAGE_SIZE),
   );
+  const listRef = useRef<FlatList<PickerDay[]>>(null);
+  const animated = !useReducedMotion();
+  const selectedIndex = days.findIndex(({ date }) => date === stripProps.selectedDate);
+  const centeredOffset = Math.max(0, (selectedIndex + 0.5) * dateWidth - width / 2);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: centeredOffset, animated });
+  }, [centeredOffset, animated]);
 
   return (
     <FlatList
+      ref={listRef}
       horizontal
       data={pages}
       renderItem={({ item: pageDays }) => (
