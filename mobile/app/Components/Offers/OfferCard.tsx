@@ -4,9 +4,11 @@ import { ItemCard } from '@Components/ItemCard';
 import { formatSlot } from '@Components/Scheduling/formatSlot';
 import { SyncMarker } from '@Components/Sync/SyncMarker';
 import { OFFERS_TEXT as TEXT } from '@Constants/Text/offers';
+import { SPACING } from '@Constants/Theme';
 import { getEventInterval, type SlotOffer } from '@daylark/core';
 import { useNow } from '@Hooks/useNow';
 import { useRecordTable } from '@Hooks/useRecordTable';
+import { useSyncState } from '@Hooks/useSyncState';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';
@@ -25,6 +27,7 @@ export function OfferCard({ offer }: { offer: SlotOffer }): ReactElement {
   const events = useRecordTable('event');
   const options = useOfferOptions(offer);
   const { openOffer } = useOfferNavigation();
+  const showsSyncMarker = useSyncState(offer.id) !== 'synced';
   const phase = getOfferPhase(offer, now);
   const appearance = PHASE_APPEARANCES[phase];
   const event = offer.eventId ? events.get(offer.eventId) : undefined;
@@ -43,12 +46,7 @@ export function OfferCard({ offer }: { offer: SlotOffer }): ReactElement {
         title={offer.label ?? event?.title ?? TEXT.unlabelled(options.length)}
         subtitle={formatSubtitle()}
         caption={formatOfferCaption(offer, now, user)}
-        right={
-          <View style={styles.status}>
-            <Icon name="chevron-right" color="textMuted" />
-            <SyncMarker recordId={offer.id} />
-          </View>
-        }
+        right={<Icon name="chevron-right" color="textMuted" />}
       />
       {phase === 'awaiting' && (
         <OptionPills
@@ -56,8 +54,16 @@ export function OfferCard({ offer }: { offer: SlotOffer }): ReactElement {
           options={options.filter(({ status }) => status !== 'past')}
         />
       )}
+      {showsSyncMarker && (
+        <View style={styles.syncMarker}>
+          <SyncMarker recordId={offer.id} />
+        </View>
+      )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: 0 }, status: { alignItems: 'flex-end' } });
+const styles = StyleSheet.create({
+  card: { padding: 0 },
+  syncMarker: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+});
