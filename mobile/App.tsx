@@ -1,3 +1,4 @@
+import { CalendarSyncAgent } from '@Components/Calendars/CalendarSyncAgent';
 import { ErrorBoundary } from '@Components/ErrorBoundary';
 import { PushScheduler } from '@Components/PushScheduler';
 import { DataProvider } from '@Contexts/DataProvider';
@@ -14,6 +15,7 @@ export function App({ services }: { services: Services }): ReactElement {
         <ErrorBoundary>
           <Routes />
           <PushScheduler />
+          <CalendarSyncAgent />
         </ErrorBoundary>
       </UiProvider>
     </DataProvider>

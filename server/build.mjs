@@ -1,7 +1,8 @@
 import { build } from 'esbuild';
 
 await build({
-  entryPoints: ['src/main.ts'],
+  entryPoints: ['src/main.ts', 'src/commands/*Command.ts', 'src/workers/*Worker.ts'],
+  outbase: 'src',
   outdir: 'dist',
   bundle: true,
   sourcemap: true,

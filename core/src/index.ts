@@ -1,3 +1,4 @@
+export * from './assistant/index.ts';
 export * from './availability/index.ts';
 export * from './edits/index.ts';
 export * from './offers/index.ts';

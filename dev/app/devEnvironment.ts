@@ -2,6 +2,7 @@ import type { Services } from '@Types/services';
 import axios, { type AxiosInstance } from 'axios';
 
 import { createDevClock, type DevClock } from './fakes/devClock';
+import { createFakeBilling } from './fakes/fakeBilling';
 import { createFakeIdentity } from './fakes/fakeIdentity';
 import { createFakePush, type FakePush } from './fakes/fakePush';
 import { createSwitchedConnectivity } from './fakes/switchedConnectivity';
@@ -15,7 +16,7 @@ import { observeTokenStore } from './state/observeTokenStore';
 import { STORAGE_KEYS } from './state/storageKeys';
 
 /** The services that are real on a phone and have stand-ins in a browser. The rest are faked. */
-export type PlatformServices = Omit<Services, 'clock' | 'identity' | 'push'>;
+export type PlatformServices = Omit<Services, 'billing' | 'clock' | 'identity' | 'push'>;
 
 /** The services that the app receives, and the controls that the dev panel has over them. */
 export type DevEnvironment = {
@@ -62,6 +63,7 @@ export function createDevEnvironment(platformServices: PlatformServices): DevEnv
       ),
       tokenStore: observeTokenStore(platformServices.tokenStore, isSignedOut),
       identity: createFakeIdentity(api),
+      billing: createFakeBilling(clock, storage),
       push: createFakePush(clock, storage),
     },
   };

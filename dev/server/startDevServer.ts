@@ -12,6 +12,7 @@ import { createDevRouter, KEY_SET_PATH, type StandIns } from './devRoutes.ts';
 import { ensureDatabase } from './ensureDatabase.ts';
 import { createFakeIdentityIssuer, FAKE_CLIENT_ID } from './fakeIdentityIssuer.ts';
 import { createSampleRouter } from './sample/index.ts';
+import { createSandboxPurchaseVerifier } from './sandboxPurchaseVerifier.ts';
 import { LOOPBACK_HOST, startInbox } from './startInbox.ts';
 
 const DEV_SETTINGS: Environment = {
@@ -77,6 +78,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const dependencies = createDependencies(config, {
     clock,
     identityProviders: createIdentityProviders(config, { apple: keySetUrl, google: keySetUrl }),
+    purchaseVerifier: createSandboxPurchaseVerifier(clock),
     ...overrides,
     features: [
       ...(overrides?.features ?? FEATURES),

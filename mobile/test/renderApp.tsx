@@ -6,6 +6,11 @@ import { createRecordCache } from '../app/Store/recordCache';
 import type { Services } from '../app/Types/services';
 import { createMemoryServices } from './memoryServices';
 import { USER_ID } from './records';
+import { createTestAuthBrowser } from './services/authBrowser';
+import { createTestBilling } from './services/billing';
+import { createTestDeviceCalendars } from './services/deviceCalendars';
+import { createTestFileShare } from './services/fileShare';
+import { createTestRecorder } from './services/recorder';
 
 /** Tuesday, 09:00 in London. */
 const NOW = Date.parse('2027-05-11T08:00:00Z');
@@ -23,6 +28,11 @@ export function renderApp(changes?: RecordChange[]) {
   let pushListener: ((path: string) => void) | null = null;
   const services: Services = {
     ...memoryServices,
+    deviceCalendars: createTestDeviceCalendars(),
+    authBrowser: createTestAuthBrowser(),
+    billing: createTestBilling(),
+    fileShare: createTestFileShare(),
+    recorder: createTestRecorder(),
     apiUrl: 'http://api.invalid',
     clock: { now: () => NOW, subscribe: () => jest.fn() },
     identity: { providers: ['apple', 'google'], requestIdentityToken: async () => null },

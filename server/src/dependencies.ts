@@ -1,11 +1,21 @@
 import type { Logger } from 'pino';
 
+import { type CalendarProviders, createCalendarProviders } from './adapters/calendarProviders.ts';
 import { createIdentityProviders, type IdentityProviders } from './adapters/identity.ts';
+import { createPurchaseVerifier, type PurchaseVerifier } from './adapters/purchaseVerifier.ts';
 import { createSmtpMailer, type Mailer } from './adapters/smtp.ts';
+import {
+  createSpeechRecognizer,
+  type SpeechRecognizer,
+} from './adapters/speech/speechRecognizer.ts';
 import type { Config } from './config.ts';
 import { createDatabase, type Database } from './db/database.ts';
 import type { Feature } from './features/feature.ts';
 import { FEATURES } from './features/index.ts';
+import {
+  createRequestInterpreter,
+  type RequestInterpreter,
+} from './language/requestInterpreter.ts';
 import { createLogger } from './logger.ts';
 
 /** `now` returns epoch milliseconds. */
@@ -18,6 +28,10 @@ export type Dependencies = {
   mailer: Mailer;
   logger: Logger;
   identityProviders: IdentityProviders;
+  calendarProviders: CalendarProviders;
+  purchaseVerifier: PurchaseVerifier;
+  speechRecognizer: SpeechRecognizer;
+  requestInterpreter: RequestInterpreter;
   features: readonly Feature[];
 };
 
@@ -34,6 +48,10 @@ export function createDependencies(
     clock: { now: Date.now },
     mailer: createSmtpMailer(config),
     identityProviders: createIdentityProviders(config),
+    calendarProviders: createCalendarProviders(config),
+    purchaseVerifier: createPurchaseVerifier(),
+    speechRecognizer: createSpeechRecognizer(),
+    requestInterpreter: createRequestInterpreter(),
     features: FEATURES,
     ...overrides,
   };

@@ -1,6 +1,9 @@
 /** The HTTP status of each error code. The app words an error for users from its code. */
 export const ERROR_STATUSES = {
   invalid_input: 400,
+  invalid_audio: 400,
+  invalid_receipt: 400,
+  authorization_failed: 400,
   unauthorized: 401,
   invalid_code: 401,
   invalid_identity_token: 401,
@@ -12,12 +15,16 @@ export const ERROR_STATUSES = {
   last_board: 409,
   plan_stale: 409,
   slot_taken: 409,
+  receipt_in_use: 409,
   cursor_expired: 410,
   payload_too_large: 413,
+  audio_too_long: 413,
   idempotency_key_reused: 422,
   rate_limited: 429,
   internal_error: 500,
   service_unavailable: 503,
+  assistant_unavailable: 503,
+  provider_unavailable: 503,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

@@ -7,6 +7,7 @@ import { useObservable } from '../state/observable';
 import { DevProviders } from './DevProviders';
 import { PushNotification } from './PushNotification';
 import { ShareSheet } from './ShareSheet';
+import { StoreSheet } from './StoreSheet';
 
 /** The app, under the overlays that stand in for the system's user interface. */
 export const DevApp = memo(function DevApp({ environment }: DevProps): ReactElement {
@@ -16,6 +17,7 @@ export const DevApp = memo(function DevApp({ environment }: DevProps): ReactElem
       <App key={restartCount} services={environment.services} />
       <DevProviders environment={environment}>
         <ShareSheet />
+        <StoreSheet environment={environment} />
         <PushNotification environment={environment} />
       </DevProviders>
     </View>

@@ -1,8 +1,12 @@
 import type { PlatformServices } from '../devEnvironment';
+import { createBrowserAuthBrowser } from './browserAuthBrowser';
 import { loadBrowserCacheStorage } from './browserCacheStorage';
 import { browserClipboard } from './browserClipboard';
 import { browserConnectivity } from './browserConnectivity';
 import { browserDevice } from './browserDevice';
+import { createBrowserDeviceCalendars } from './browserDeviceCalendars';
+import { createBrowserFileShare } from './browserFileShare';
+import { createBrowserRecorder } from './browserRecorder';
 import { browserShare } from './browserShare';
 import { browserStorage } from './browserStorage';
 import { browserTokenStore } from './browserTokenStore';
@@ -23,5 +27,9 @@ export async function createBrowserServices(): Promise<PlatformServices> {
     device: browserDevice,
     share: browserShare,
     clipboard: browserClipboard,
+    deviceCalendars: createBrowserDeviceCalendars(),
+    authBrowser: createBrowserAuthBrowser(),
+    fileShare: createBrowserFileShare(),
+    recorder: createBrowserRecorder(),
   };
 }

@@ -3,9 +3,12 @@ import type { ComponentType } from 'react';
 import type { DevProps } from '../devEnvironment';
 import { AccountSection } from './AccountSection';
 import { ClockSection } from './ClockSection';
+import { DeviceCalendarSection } from './DeviceCalendarSection';
 import { InboxSection } from './InboxSection';
 import { PhoneSection } from './PhoneSection';
+import { ProviderSection } from './ProviderSection';
 import { SharingSection } from './SharingSection';
+import { StoreSection } from './StoreSection';
 
 type PanelSection = { title: string; Content: ComponentType<DevProps> };
 
@@ -15,4 +18,7 @@ export const PANEL_SECTIONS: PanelSection[] = [
   { title: 'Clock', Content: ClockSection },
   { title: 'Phone', Content: PhoneSection },
   { title: 'Sharing', Content: SharingSection },
+  { title: 'Google and Outlook', Content: ProviderSection },
+  { title: 'Phone calendars', Content: DeviceCalendarSection },
+  { title: 'Store', Content: StoreSection },
 ];

@@ -3,14 +3,20 @@ import { useAppSelector } from '@Hooks/useAppSelector';
 import { useNavigationTheme } from '@Hooks/useNavigationTheme';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AreaScreen } from '@Screens/Area/AreaScreen';
+import { BoardScreen } from '@Screens/Board/BoardScreen';
+import { CalendarAccountsScreen } from '@Screens/CalendarAccounts/CalendarAccountsScreen';
 import { DownloadScreen } from '@Screens/Download/DownloadScreen';
 import { EventEditorScreen } from '@Screens/EventEditor/EventEditorScreen';
+import { GoalScreen } from '@Screens/Goal/GoalScreen';
 import { GoalEditorScreen } from '@Screens/GoalEditor/GoalEditorScreen';
 import { OfferScreen } from '@Screens/Offer/OfferScreen';
 import { OffersScreen } from '@Screens/Offers/OffersScreen';
 import { OfferSentScreen } from '@Screens/OfferSent/OfferSentScreen';
 import { OnboardingScreen } from '@Screens/Onboarding/OnboardingScreen';
+import { PaywallScreen } from '@Screens/Paywall/PaywallScreen';
 import { PlanReviewScreen } from '@Screens/PlanReview/PlanReviewScreen';
+import { SearchScreen } from '@Screens/Search/SearchScreen';
 import { SettingsScreen } from '@Screens/Settings/SettingsScreen';
 import { SignInScreen } from '@Screens/SignIn/SignInScreen';
 import { TaskEditorScreen } from '@Screens/TaskEditor/TaskEditorScreen';
@@ -56,6 +62,12 @@ function RootStack({ phase }: { phase: AppPhase }): ReactElement {
             <Stack.Screen name="Offers" component={OffersScreen} />
             <Stack.Screen name="Offer" component={OfferScreen} />
             <Stack.Screen name="OfferSent" component={OfferSentScreen} />
+            <Stack.Screen name="CalendarAccounts" component={CalendarAccountsScreen} />
+            <Stack.Screen name="Area" component={AreaScreen} />
+            <Stack.Screen name="Board" component={BoardScreen} />
+            <Stack.Screen name="Goal" component={GoalScreen} />
+            <Stack.Screen name="Search" component={SearchScreen} />
+            <Stack.Screen name="Paywall" component={PaywallScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
           </>
         )}

@@ -1,12 +1,17 @@
 import type { Services } from '@Types/services';
 
+import { createAuthBrowser } from './authBrowser';
+import { createBilling } from './billing';
 import { clipboard } from './clipboard';
 import { deviceClock } from './clock';
 import { createConnectivity } from './connectivity';
 import { device } from './device';
+import { createDeviceCalendars } from './deviceCalendars';
+import { createFileShare } from './fileShare';
 import { createIdentity } from './identity';
 import { createKeyValueStorage } from './keyValueStorage';
 import { createPush } from './push';
+import { createRecorder } from './recorder';
 import { share } from './share';
 import { secureTokenStore } from './tokenStore';
 
@@ -26,5 +31,10 @@ export function createDeviceServices(): Services {
     device,
     share,
     clipboard,
+    deviceCalendars: createDeviceCalendars(),
+    authBrowser: createAuthBrowser(),
+    billing: createBilling(),
+    fileShare: createFileShare(),
+    recorder: createRecorder(),
   };
 }

@@ -1,4 +1,4 @@
-import type { CalendarEvent, Goal, LocalDate, Task } from '@daylark/core';
+import type { CalendarEvent, Goal, LimitName, LocalDate, Task } from '@daylark/core';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -25,6 +25,12 @@ export type RootStackParamList = {
   Offers: undefined;
   Offer: { offerId: string };
   OfferSent: { offerId: string; method: 'share' | 'copy' };
+  CalendarAccounts: { code?: string; error?: string } | undefined;
+  Area: { areaId: string };
+  Board: { boardId: string };
+  Goal: { goalId: string };
+  Search: undefined;
+  Paywall: { limitName?: LimitName } | undefined;
   Settings: undefined;
 };
 

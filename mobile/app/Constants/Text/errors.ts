@@ -23,6 +23,13 @@ export const ERROR_CODE_TEXT: Partial<Record<ErrorCode, string>> = {
   slot_taken: 'That time is no longer free.',
   payload_too_large: 'That’s too large to send.',
   rate_limited: 'Too many tries. Wait a few minutes and try again.',
+  invalid_audio: 'That recording couldn’t be read. Please try again.',
+  audio_too_long: 'Keep a request under 30 seconds.',
+  assistant_unavailable: 'Assistant unavailable',
+  invalid_receipt: 'The store couldn’t confirm this purchase.',
+  receipt_in_use: 'This subscription belongs to another Daylark account.',
+  authorization_failed: 'The calendar wasn’t connected. Please try again.',
+  provider_unavailable: 'The calendar service isn’t answering. Try again in a moment.',
   internal_error: 'Something went wrong on our side. Please try again.',
   service_unavailable: 'Daylark is unavailable right now. Try again in a moment.',
 };

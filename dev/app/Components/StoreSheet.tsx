@@ -1,0 +1,6 @@
+// PLACEHOLDER [pro]
+import type { DevProps } from '../devEnvironment';
+
+export function StoreSheet(_props: DevProps): null {
+  return null;
+}

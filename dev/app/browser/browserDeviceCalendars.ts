@@ -1,0 +1,6 @@
+// PLACEHOLDER [accounts]
+import type { DeviceCalendars } from '@Types/services';
+
+export function createBrowserDeviceCalendars(): DeviceCalendars {
+  return {};
+}

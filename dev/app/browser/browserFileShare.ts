@@ -1,0 +1,6 @@
+// PLACEHOLDER [pro]
+import type { FileShare } from '@Types/services';
+
+export function createBrowserFileShare(): FileShare {
+  return {};
+}

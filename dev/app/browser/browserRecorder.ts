@@ -1,0 +1,6 @@
+// PLACEHOLDER [voice]
+import type { Recorder } from '@Types/services';
+
+export function createBrowserRecorder(): Recorder {
+  return {};
+}

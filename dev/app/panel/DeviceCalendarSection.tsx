@@ -1,0 +1,6 @@
+// PLACEHOLDER [accounts]
+import type { DevProps } from '../devEnvironment';
+
+export function DeviceCalendarSection(_props: DevProps): null {
+  return null;
+}

@@ -1,0 +1,6 @@
+// PLACEHOLDER [providers]
+import type { DevProps } from '../devEnvironment';
+
+export function ProviderSection(_props: DevProps): null {
+  return null;
+}

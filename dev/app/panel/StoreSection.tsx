@@ -1,0 +1,6 @@
+// PLACEHOLDER [pro]
+import type { DevProps } from '../devEnvironment';
+
+export function StoreSection(_props: DevProps): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER [life]
+export function AreaScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER [life]
+export function BoardScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER [life]
+export function GoalScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER [pro]
+export function PaywallScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER [life]
+export function SearchScreen(): null {
+  return null;
+}

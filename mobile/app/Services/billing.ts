@@ -1,0 +1,6 @@
+// PLACEHOLDER [pro]
+import type { Billing } from '@Types/services';
+
+export function createBilling(): Billing {
+  return {};
+}

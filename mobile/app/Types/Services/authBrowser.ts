@@ -1,0 +1,2 @@
+// PLACEHOLDER [accounts]
+export type AuthBrowser = object;

@@ -1,0 +1,2 @@
+// PLACEHOLDER [pro]
+export type Billing = object;

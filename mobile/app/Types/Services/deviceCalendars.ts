@@ -1,0 +1,2 @@
+// PLACEHOLDER [accounts]
+export type DeviceCalendars = object;

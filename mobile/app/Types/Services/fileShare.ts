@@ -1,0 +1,2 @@
+// PLACEHOLDER [pro]
+export type FileShare = object;

@@ -1,0 +1,2 @@
+// PLACEHOLDER [voice]
+export type Recorder = object;

@@ -1,0 +1,4 @@
+// PLACEHOLDER [pro]
+export function createTestBilling() {
+  return {};
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER [accounts]
+export function createTestDeviceCalendars() {
+  return {};
+}

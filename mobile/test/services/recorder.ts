@@ -1,0 +1,4 @@
+// PLACEHOLDER [voice]
+export function createTestRecorder() {
+  return {};
+}

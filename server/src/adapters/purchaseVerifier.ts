@@ -1,0 +1,6 @@
+// PLACEHOLDER [pro]
+export type PurchaseVerifier = object;
+
+export function createPurchaseVerifier(): PurchaseVerifier {
+  return {};
+}

@@ -1,0 +1,6 @@
+// PLACEHOLDER [voice]
+export type SpeechRecognizer = object;
+
+export function createSpeechRecognizer(): SpeechRecognizer {
+  return {};
+}

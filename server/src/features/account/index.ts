@@ -1,0 +1,4 @@
+// PLACEHOLDER [pro]
+import type { Feature } from '../feature.ts';
+
+export const accountFeature: Feature = {};

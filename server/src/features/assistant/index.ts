@@ -1,0 +1,4 @@
+// PLACEHOLDER [language]
+import type { Feature } from '../feature.ts';
+
+export const assistantFeature: Feature = {};

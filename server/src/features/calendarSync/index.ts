@@ -1,0 +1,4 @@
+// PLACEHOLDER [sync]
+import type { Feature } from '../feature.ts';
+
+export const calendarSyncFeature: Feature = {};

@@ -1,0 +1,4 @@
+// PLACEHOLDER [accounts]
+import type { Feature } from '../feature.ts';
+
+export const deviceCalendarsFeature: Feature = {};

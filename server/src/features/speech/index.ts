@@ -1,0 +1,4 @@
+// PLACEHOLDER [voice]
+import type { Feature } from '../feature.ts';
+
+export const speechFeature: Feature = {};

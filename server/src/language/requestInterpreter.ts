@@ -1,0 +1,6 @@
+// PLACEHOLDER [language]
+export type RequestInterpreter = object;
+
+export function createRequestInterpreter(): RequestInterpreter {
+  return {};
+}
