@@ -2,22 +2,25 @@ import { CalendarSyncAgent } from '@Components/Calendars/CalendarSyncAgent';
 import { ErrorBoundary } from '@Components/ErrorBoundary';
 import { PushScheduler } from '@Components/PushScheduler';
 import { DataProvider } from '@Contexts/DataProvider';
+import { PaywallProvider } from '@Contexts/PaywallProvider';
 import { UiProvider } from '@Contexts/UiProvider';
 import { Routes } from '@Routes/Routes';
 import type { Services } from '@Types/services';
 import type { ReactElement } from 'react';
 
 export function App({ services }: { services: Services }): ReactElement {
-  // DataProvider is outermost because sheets render their content in UiProvider's portal.
+  // UiProvider is innermost because sheets render their content in its portal.
   return (
     <DataProvider services={services}>
-      <UiProvider storage={services.storage}>
-        <ErrorBoundary>
-          <Routes />
-          <PushScheduler />
-          <CalendarSyncAgent />
-        </ErrorBoundary>
-      </UiProvider>
+      <PaywallProvider>
+        <UiProvider storage={services.storage}>
+          <ErrorBoundary>
+            <Routes />
+            <PushScheduler />
+            <CalendarSyncAgent />
+          </ErrorBoundary>
+        </UiProvider>
+      </PaywallProvider>
     </DataProvider>
   );
 }
