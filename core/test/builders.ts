@@ -79,6 +79,8 @@ export const buildCalendarAccount = createBuilder<'calendarAccount'>({
   userId: USER_ID,
   provider: 'google',
   externalAccountId: 'owner@example.com',
+  name: 'owner@example.com',
+  installationId: null,
   status: 'active',
   lastSyncAt: null,
 });
@@ -103,6 +105,11 @@ export const buildEvent = createBuilder<'event'>({
   location: null,
   busy: true,
   source: 'app',
+  isRecurring: false,
+  hasAttendees: false,
+  readOnlyReason: null,
+  writeStatus: 'synced',
+  failedOperation: null,
   updatedAt: CREATED_AT,
 });
 

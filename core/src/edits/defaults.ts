@@ -22,16 +22,18 @@ export function getNextOrder(siblings: readonly OrderedRecord[]): number {
   return siblings.reduce((nextOrder, { order }) => Math.max(nextOrder, order + 1), 0);
 }
 
+export function getBuiltInCalendar(records: Pick<RecordSet, 'calendar'>): Calendar {
+  const calendar = [...records.calendar.values()].find(({ accountId }) => accountId === null);
+  if (!calendar) {
+    throw new DomainError('not_found', 'calendarId: there is no built-in calendar.', 'calendarId');
+  }
+  return calendar;
+}
+
 /** The chosen write calendar, or the built-in one when the chosen one is no longer writable. */
 export function getDefaultCalendar(records: Pick<RecordSet, 'calendar'>): Calendar {
   const calendars = [...records.calendar.values()].filter(({ writable }) => writable);
-  const calendar =
-    calendars.find(({ isDefaultWrite }) => isDefaultWrite) ??
-    calendars.find(({ accountId }) => accountId === null);
-  if (!calendar) {
-    throw new DomainError('not_found', 'calendarId: there is no default calendar.', 'calendarId');
-  }
-  return calendar;
+  return calendars.find(({ isDefaultWrite }) => isDefaultWrite) ?? getBuiltInCalendar(records);
 }
 
 /** The first board named Inbox, else the first board, in the order of areas and then of boards. */

@@ -49,6 +49,8 @@ export function seedCalendars(context: SampleContext): void {
       userId: getUser(context.records).id,
       provider: 'device',
       externalAccountId: randomUUID(),
+      name: 'Sample phone',
+      installationId: null,
       status: 'active',
       lastSyncAt: toInstant(context.now),
     }),

@@ -21,6 +21,9 @@ import { closeOfferOfEvent } from '../rules/offers.ts';
 function getWritableEvent(context: EditContext, id: string): CalendarEvent {
   const event = context.getRecord('event', id);
   assertCalendarWritable(context, event.calendarId);
+  if (event.readOnlyReason) {
+    throw new DomainError('read_only', `id: event ${id} is ${event.readOnlyReason}.`, 'id');
+  }
   return event;
 }
 
@@ -29,7 +32,7 @@ function changeCalendar(context: EditContext, id: string, calendarId: string): v
   if (calendarId === event.calendarId) return;
   assertCalendarWritable(context, calendarId);
   // A copy would lose the attendees, description and recurrence, which only the provider stores.
-  if (event.source === 'provider') {
+  if (event.source === 'provider' || event.hasAttendees || event.isRecurring) {
     const message = 'calendarId: This event can’t move to another calendar.';
     throw new DomainError('invalid_input', message, 'calendarId');
   }

@@ -24,6 +24,15 @@ export function assertCalendarWritable(context: EditContext, calendarId: string)
   }
 }
 
+/** A change to an event on an external calendar is pending until that calendar has it. */
+function getWriteState(
+  context: EditContext,
+  calendarId: string,
+): Pick<CalendarEvent, 'writeStatus' | 'failedOperation'> {
+  const { accountId } = context.getRecord('calendar', calendarId, 'calendarId');
+  return { writeStatus: accountId ? 'pending' : 'synced', failedOperation: null };
+}
+
 export function insertEvent(context: EditContext, id: string, fields: EventInput): void {
   const calendarId = fields.calendarId ?? getDefaultCalendar(context.initialRecords).id;
   assertCalendarWritable(context, calendarId);
@@ -36,6 +45,10 @@ export function insertEvent(context: EditContext, id: string, fields: EventInput
     location: fields.location ?? null,
     busy: fields.busy ?? true,
     source: 'app',
+    isRecurring: false,
+    hasAttendees: false,
+    readOnlyReason: null,
+    ...getWriteState(context, calendarId),
     updatedAt: context.nowInstant,
   });
 }
@@ -48,5 +61,9 @@ export function patchEvent(
 ): void {
   const fieldNames = Object.keys(fields) as (keyof CalendarEvent)[];
   if (fieldNames.every((name) => fields[name] === event[name])) return;
-  context.updateRecord('event', event.id, { ...fields, updatedAt: context.nowInstant });
+  context.updateRecord('event', event.id, {
+    ...fields,
+    ...getWriteState(context, fields.calendarId ?? event.calendarId),
+    updatedAt: context.nowInstant,
+  });
 }

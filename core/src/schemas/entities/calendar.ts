@@ -12,11 +12,25 @@ export type CalendarAccountStatus = (typeof CALENDAR_ACCOUNT_STATUSES)[number];
 export const EVENT_SOURCES = ['provider', 'app'] as const;
 export type EventSource = (typeof EVENT_SOURCES)[number];
 
+export const READ_ONLY_REASONS = ['notOrganizer', 'locked', 'recurringOnDevice'] as const;
+export type ReadOnlyReason = (typeof READ_ONLY_REASONS)[number];
+
+/** `overridden`: the provider's edit replaced the user's, and the user has yet to be told. */
+export const EVENT_WRITE_STATUSES = ['synced', 'pending', 'failed', 'overridden'] as const;
+export type EventWriteStatus = (typeof EVENT_WRITE_STATUSES)[number];
+
+export const EVENT_WRITE_OPERATIONS = ['create', 'update', 'delete'] as const;
+export type EventWriteOperation = (typeof EVENT_WRITE_OPERATIONS)[number];
+
 export type CalendarAccount = {
   id: string;
   userId: string;
   provider: CalendarProvider;
   externalAccountId: string;
+  /** The e-mail address, or the device's name. */
+  name: string;
+  /** The installation that uploads and writes a device account; null for other providers. */
+  installationId: string | null;
   status: CalendarAccountStatus;
   lastSyncAt: Instant | null;
 };
@@ -48,5 +62,14 @@ export type CalendarEvent = {
   location: string | null;
   busy: boolean;
   source: EventSource;
+  /** An occurrence of a series. An edit changes only this occurrence. */
+  isRecurring: boolean;
+  hasAttendees: boolean;
+  /** Why the event cannot be edited even on a writable calendar. */
+  readOnlyReason: ReadOnlyReason | null;
+  /** Whether the user's last change has reached the external calendar. */
+  writeStatus: EventWriteStatus;
+  /** The undelivered operation; null unless `writeStatus` is `failed`. */
+  failedOperation: EventWriteOperation | null;
   updatedAt: Instant;
 };

@@ -1,4 +1,11 @@
-import { CALENDAR_ACCOUNT_STATUSES, CALENDAR_PROVIDERS, EVENT_SOURCES } from '@daylark/core';
+import {
+  CALENDAR_ACCOUNT_STATUSES,
+  CALENDAR_PROVIDERS,
+  EVENT_SOURCES,
+  EVENT_WRITE_OPERATIONS,
+  EVENT_WRITE_STATUSES,
+  READ_ONLY_REASONS,
+} from '@daylark/core';
 import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant, instantOrDate } from '../../db/columnTypes.ts';
@@ -10,6 +17,8 @@ export const calendarAccounts = pgTable(
     ...createSyncColumns(),
     provider: text({ enum: CALENDAR_PROVIDERS }).notNull(),
     externalAccountId: text().notNull(),
+    name: text().notNull().default(''),
+    installationId: text(),
     status: text({ enum: CALENDAR_ACCOUNT_STATUSES }).notNull(),
     lastSyncAt: instant(),
   },
@@ -47,6 +56,11 @@ export const events = pgTable(
     location: text(),
     busy: boolean().notNull(),
     source: text({ enum: EVENT_SOURCES }).notNull(),
+    isRecurring: boolean().notNull().default(false),
+    hasAttendees: boolean().notNull().default(false),
+    readOnlyReason: text({ enum: READ_ONLY_REASONS }),
+    writeStatus: text({ enum: EVENT_WRITE_STATUSES }).notNull().default('synced'),
+    failedOperation: text({ enum: EVENT_WRITE_OPERATIONS }),
     updatedAt: instant().notNull(),
   },
   (table) => [

@@ -43,6 +43,11 @@ describe('events', () => {
         location: null,
         busy: true,
         source: 'app',
+        isRecurring: false,
+        hasAttendees: false,
+        readOnlyReason: null,
+        writeStatus: 'synced',
+        failedOperation: null,
         updatedAt: '2027-05-11T09:00:00.000Z',
       });
   });

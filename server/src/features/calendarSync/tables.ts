@@ -1,0 +1,83 @@
+import { type CalendarEvent, EVENT_WRITE_OPERATIONS } from '@daylark/core';
+import {
+  bigserial,
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import { instant } from '../../db/columnTypes.ts';
+import { createUserIdColumn } from '../../db/userColumns.ts';
+import type { EventFields } from '../calendars/eventFields.ts';
+import { calendarAccounts, calendars } from '../calendars/tables.ts';
+
+export const OAUTH_PROVIDERS = ['google', 'outlook'] as const;
+
+/** One OAuth attempt, from its start in the app to its completion there. */
+export const calendarAuthorizations = pgTable('calendar_authorizations', {
+  stateHash: text().primaryKey(),
+  userId: createUserIdColumn(),
+  provider: text({ enum: OAUTH_PROVIDERS }).notNull(),
+  /** The account to reconnect; after completion, the account that was connected. */
+  accountId: uuid().references(() => calendarAccounts.id, { onDelete: 'cascade' }),
+  status: text({ enum: ['started', 'granted', 'redeemed', 'completed'] }).notNull(),
+  /** The PKCE verifier and, once granted, the provider's callback parameters. */
+  encryptedSecrets: text().notNull(),
+  /** The hash of the code that the callback hands to the app. */
+  codeHash: text().unique('calendar_authorizations_code_hash_unique'),
+  expiresAt: instant().notNull(),
+});
+
+/** The tokens and the sync schedule of a Google or Outlook account. */
+export const providerConnections = pgTable(
+  'provider_connections',
+  {
+    accountId: uuid()
+      .primaryKey()
+      .references(() => calendarAccounts.id, { onDelete: 'cascade' }),
+    userId: createUserIdColumn(),
+    provider: text({ enum: OAUTH_PROVIDERS }).notNull(),
+    encryptedTokens: text().notNull(),
+    /** Null requests a poll now. */
+    nextPollAt: instant(),
+    /** The number of consecutive failed runs. */
+    failureCount: integer().notNull().default(0),
+    /** The end of the current backoff. */
+    retryAt: instant(),
+    leaseId: uuid(),
+    /** On the database's clock, which all workers share. */
+    leaseExpiresAt: instant(),
+  },
+  (table) => [index().on(table.userId), index().on(table.nextPollAt)],
+);
+
+/** The changes that an external calendar has yet to receive, in `sequence` order. */
+export const eventWrites = pgTable(
+  'event_writes',
+  {
+    /** The idempotency key of a create. An event's id is not: Undo reuses it after a deletion. */
+    id: uuid().primaryKey().defaultRandom(),
+    sequence: bigserial({ mode: 'number' }).notNull(),
+    userId: createUserIdColumn(),
+    calendarId: uuid()
+      .notNull()
+      .references(() => calendars.id, { onDelete: 'cascade' }),
+    /** Not a foreign key, because a delete outlives its event. */
+    eventId: uuid().notNull(),
+    operation: text({ enum: EVENT_WRITE_OPERATIONS }).notNull(),
+    /** Null for a create, and for the writes behind it until it completes. */
+    externalId: text(),
+    /** The event as the external calendar last had it; for a create, the event to create. */
+    baseEvent: jsonb().$type<CalendarEvent>().notNull(),
+    /** Empty unless `operation` is `update`. */
+    changedFields: jsonb().$type<Partial<EventFields>>().notNull().default({}),
+    attemptCount: integer().notNull().default(0),
+    /** A failed write waits for the user to retry or discard it. */
+    isFailed: boolean().notNull().default(false),
+  },
+  (table) => [index().on(table.calendarId), index().on(table.userId, table.eventId)],
+);
