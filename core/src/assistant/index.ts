@@ -1,2 +1,1 @@
-// PLACEHOLDER [language]
-export {};
+export * from './draft.ts';

@@ -1,0 +1,105 @@
+import type { CalendarEvent } from '../schemas/entities/calendar.ts';
+import type { Task } from '../schemas/entities/life.ts';
+import type { Instant } from '../time/types.ts';
+
+export const ASSISTANT_ACTION_TYPES = [
+  'createEvent',
+  'moveEvent',
+  'deleteEvent',
+  'createTask',
+  'planWeek',
+  'query',
+] as const;
+export type AssistantActionType = (typeof ASSISTANT_ACTION_TYPES)[number];
+
+/** An answered query is `confirmed` at once. A `failed` draft has a `message` and nothing to save. */
+export const ASSISTANT_DRAFT_STATUSES = ['pending', 'confirmed', 'cancelled', 'failed'] as const;
+export type AssistantDraftStatus = (typeof ASSISTANT_DRAFT_STATUSES)[number];
+
+export type DraftEventTimes = Pick<CalendarEvent, 'start' | 'end' | 'allDay'>;
+
+export type DraftConflict = DraftEventTimes & { id: string; title: string };
+
+export type EventPayload = DraftEventTimes &
+  Pick<CalendarEvent, 'title' | 'calendarId' | 'location'> & {
+    calendarName: string;
+    conflicts: DraftConflict[];
+  };
+
+/** `start`, `end` and `allDay` are the times after the move. */
+export type MovePayload = EventPayload & { eventId: string; before: DraftEventTimes };
+
+export type DeletionPayload = Omit<EventPayload, 'conflicts'> & { eventId: string };
+
+export type TaskPayload = Pick<Task, 'title' | 'due' | 'estimateMin' | 'boardId'> & {
+  boardName: string;
+};
+
+export type WeekPlanBlock = {
+  taskId: string | null;
+  goalId: string | null;
+  title: string;
+  /** The area's `#RRGGBB`. */
+  color: string;
+  start: Instant;
+  end: Instant;
+};
+
+/** `blocks` are in time order. */
+export type WeekPlanPayload = { calendarId: string; calendarName: string; blocks: WeekPlanBlock[] };
+
+/** `id` is the event's or task's id. An `example` holds a request that can be sent as `title`. */
+export type AnswerItem = {
+  kind: 'event' | 'task' | 'freeTime' | 'example';
+  id: string;
+  title: string;
+  detail: string;
+  color: string | null;
+};
+
+export type QueryPayload = { answer: string; items: AnswerItem[] };
+
+export type AssistantPayloads = {
+  createEvent: EventPayload;
+  moveEvent: MovePayload;
+  deleteEvent: DeletionPayload;
+  createTask: TaskPayload;
+  planWeek: WeekPlanPayload;
+  query: QueryPayload;
+};
+
+export type AssistantAction = {
+  [Type in AssistantActionType]: { actionType: Type; payload: AssistantPayloads[Type] };
+}[AssistantActionType];
+
+/** The likeliest action of an unclear or failed request, with the fields already known. */
+export type PartialAssistantAction = {
+  [Type in AssistantActionType]: { actionType: Type; payload: Partial<AssistantPayloads[Type]> };
+}[AssistantActionType];
+
+export type AssistantChoice = { id: string; label: string };
+
+/** `question`, `message`, `notices` and the choices' labels are worded for the user. */
+export type AssistantDraft = PartialAssistantAction & {
+  /** Confirming a `createEvent` or `createTask` draft gives the new record this id. */
+  id: string;
+  userId: string;
+  /** The first request; empty for a clip without speech. */
+  transcript: string;
+  /** The answers given to questions, oldest first. */
+  replies: string[];
+  status: AssistantDraftStatus;
+  /** Present while the draft needs an answer before it can be confirmed. */
+  question?: string;
+  choices: AssistantChoice[];
+  /** Why the draft failed. An out-of-scope request also has examples in `payload.items`. */
+  message?: string;
+  /** What the user should know before confirming. */
+  notices: string[];
+  createdAt: Instant;
+};
+
+/** Whether `draft.payload` has all of its fields. */
+export function isCompleteDraft(draft: AssistantDraft): draft is AssistantDraft & AssistantAction {
+  return draft.question === undefined && draft.status !== 'failed';
+}
