@@ -54,7 +54,10 @@ export const rejectUnknownRoute: RequestHandler = (request) => {
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   const toDomainError = (error: unknown): DomainError => {
-    if (error instanceof DomainError) return error;
+    if (error instanceof DomainError) {
+      if (error.cause) logger.error({ err: error.cause }, error.message);
+      return error;
+    }
     if (isClientHttpError(error)) return translateHttpError(error);
     logger.error({ err: error }, 'Request failed');
     return translateUnexpectedError(error);

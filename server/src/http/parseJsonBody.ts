@@ -22,7 +22,7 @@ function validateValue(value: unknown, path: string[]): void {
   }
 }
 
-const validateBody: RequestHandler = (request, _response, next) => {
+export const validateBody: RequestHandler = (request, _response, next) => {
   request.body ??= {};
   if (Array.isArray(request.body)) throw createInputError([], 'must be a JSON object');
   validateValue(request.body, []);

@@ -1,4 +1,6 @@
-// PLACEHOLDER [voice]
 import type { Feature } from '../feature.ts';
+import { createSpeechRouter } from './routes.ts';
 
-export const speechFeature: Feature = {};
+export { hasAudio, receiveAudio, transcribeUpload } from './transcribeUpload.ts';
+
+export const speechFeature: Feature = { createPrivateRouter: createSpeechRouter };
