@@ -3,6 +3,8 @@ import { number, object, string, type StringSchema, ValidationError } from 'yup'
 const ROLES = ['all', 'api', 'worker'] as const;
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
 
+export type OAuthClient = { clientId: string; clientSecret: string };
+
 /** `.env.example` describes the setting behind each field. */
 export type Config = {
   role: (typeof ROLES)[number];
@@ -22,6 +24,10 @@ export type Config = {
   rateLimitMultiplier: number;
   appleClientIds: string[];
   googleClientIds: string[];
+  googleCalendarClient: OAuthClient | null;
+  outlookCalendarClient: OAuthClient | null;
+  /** 32 bytes. Null only when no calendar client is set. */
+  tokenEncryptionKey: Buffer | null;
   logLevel: (typeof LOG_LEVELS)[number];
 };
 
@@ -38,6 +44,16 @@ function createUrlSchema(...protocols: string[]): StringSchema<string> {
       `\${path} must be a URL that starts with ${protocols.map((name) => `${name}//`).join(' or ')}`,
       (value) => !value || (URL.canParse(value) && protocols.includes(new URL(value).protocol)),
     );
+}
+
+/** A setting that is required once any of `settingNames` is set. */
+function createDependentSchema(...settingNames: string[]): StringSchema {
+  return string().test(
+    'dependent',
+    `\${path} is not set; ${settingNames.join(' or ')} requires it`,
+    (value, { parent }) =>
+      Boolean(value) || settingNames.every((name) => !(parent as Environment)[name]),
+  );
 }
 
 const integerSchema = number().typeError('${path} must be an integer').integer();
@@ -60,11 +76,23 @@ const environmentSchema = object({
   RATE_LIMIT_MULTIPLIER: integerSchema.min(1).default(1),
   APPLE_CLIENT_IDS: string().default(''),
   GOOGLE_CLIENT_IDS: string().default(''),
+  GOOGLE_CALENDAR_CLIENT_ID: createDependentSchema('GOOGLE_CALENDAR_CLIENT_SECRET'),
+  GOOGLE_CALENDAR_CLIENT_SECRET: createDependentSchema('GOOGLE_CALENDAR_CLIENT_ID'),
+  OUTLOOK_CALENDAR_CLIENT_ID: createDependentSchema('OUTLOOK_CALENDAR_CLIENT_SECRET'),
+  OUTLOOK_CALENDAR_CLIENT_SECRET: createDependentSchema('OUTLOOK_CALENDAR_CLIENT_ID'),
+  TOKEN_ENCRYPTION_KEY: createDependentSchema(
+    'GOOGLE_CALENDAR_CLIENT_ID',
+    'OUTLOOK_CALENDAR_CLIENT_ID',
+  ).matches(/^[\w+/-]{43}=?$/, '${path} must be 32 bytes in base64: openssl rand -base64 32'),
   LOG_LEVEL: string().oneOf(LOG_LEVELS).default('info'),
 });
 
 function splitList(text: string): string[] {
   return text.split(/[\s,]+/).filter(Boolean);
+}
+
+function toOAuthClient(clientId?: string, clientSecret?: string): OAuthClient | null {
+  return clientId && clientSecret ? { clientId, clientSecret } : null;
 }
 
 /** Throws one ConfigError that names every missing or invalid setting. Empty means unset. */
@@ -90,6 +118,17 @@ export function parseConfig(environment: Environment): Config {
       rateLimitMultiplier: settings.RATE_LIMIT_MULTIPLIER,
       appleClientIds: splitList(settings.APPLE_CLIENT_IDS),
       googleClientIds: splitList(settings.GOOGLE_CLIENT_IDS),
+      googleCalendarClient: toOAuthClient(
+        settings.GOOGLE_CALENDAR_CLIENT_ID,
+        settings.GOOGLE_CALENDAR_CLIENT_SECRET,
+      ),
+      outlookCalendarClient: toOAuthClient(
+        settings.OUTLOOK_CALENDAR_CLIENT_ID,
+        settings.OUTLOOK_CALENDAR_CLIENT_SECRET,
+      ),
+      tokenEncryptionKey: settings.TOKEN_ENCRYPTION_KEY
+        ? Buffer.from(settings.TOKEN_ENCRYPTION_KEY, 'base64')
+        : null,
       logLevel: settings.LOG_LEVEL,
     };
   } catch (error) {

@@ -1,7 +1,11 @@
-// PLACEHOLDER [providers]
 import type { Config } from '../config.ts';
+import type { CalendarProviderAdapter, OAuthProviderName } from './calendar/types.ts';
 
-export type CalendarProviders = object;
+export * from './calendar/providerError.ts';
+export type * from './calendar/types.ts';
+
+/** Holds only the providers for which the operator set a client id. */
+export type CalendarProviders = Partial<Record<OAuthProviderName, CalendarProviderAdapter>>;
 
 export function createCalendarProviders(_config: Config): CalendarProviders {
   return {};
