@@ -1,5 +1,5 @@
 import { getUser, type RecordSet } from '../records/recordSet.ts';
-import type { CalendarEvent } from '../schemas/entities/calendar.ts';
+import { type CalendarEvent, isDeletedAtProvider } from '../schemas/entities/calendar.ts';
 import type { Block } from '../schemas/entities/plan.ts';
 import { toInterval } from '../time/intervals.ts';
 import type { Interval } from '../time/types.ts';
@@ -56,6 +56,7 @@ export function listOccurrences(records: RecordSet, range: Interval): Occurrence
   }
 
   for (const event of selectNearRange(records.event, range)) {
+    if (isDeletedAtProvider(event)) continue;
     const { start, end } = getEventInterval(event, timeZone);
     const block = blocksByEventId.get(event.id) ?? null;
     const busy = block?.status === 'approved' || isEventBusy(records, event);

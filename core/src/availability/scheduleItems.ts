@@ -1,5 +1,5 @@
 import type { RecordSet } from '../records/recordSet.ts';
-import type { Calendar } from '../schemas/entities/calendar.ts';
+import type { Calendar, CalendarAccount } from '../schemas/entities/calendar.ts';
 import { AREA_COLORS } from '../schemas/entities/life.ts';
 import { intervalsOverlap } from '../time/intervals.ts';
 import type { Interval } from '../time/types.ts';
@@ -19,6 +19,17 @@ function getCalendar(records: RecordSet, { event }: Occurrence): Calendar | unde
   return event ? records.calendar.get(event.calendarId) : undefined;
 }
 
+function getAccount(records: RecordSet, calendar?: Calendar): CalendarAccount | undefined {
+  return calendar?.accountId ? records.calendarAccount.get(calendar.accountId) : undefined;
+}
+
+/** On a device account, `needsReauth` means that the calendar permission was withdrawn. */
+function isHiddenByPermission(records: RecordSet, occurrence: Occurrence): boolean {
+  const account = getAccount(records, getCalendar(records, occurrence));
+  const isWithdrawn = account?.provider === 'device' && account.status === 'needsReauth';
+  return isWithdrawn && occurrence.event?.source === 'provider';
+}
+
 function toScheduleItem(records: RecordSet, occurrence: Occurrence): ScheduleItem {
   const { start, end, id, busy, event, block } = occurrence;
   const calendar = getCalendar(records, occurrence);
@@ -32,7 +43,7 @@ function toScheduleItem(records: RecordSet, occurrence: Occurrence): ScheduleIte
     block,
     title: event?.title ?? subject?.title ?? '',
     allDay: event?.allDay ?? false,
-    visible: calendar?.visible ?? true,
+    visible: (calendar?.visible ?? true) && !isHiddenByPermission(records, occurrence),
     color: subject?.area?.color ?? calendar?.color ?? AREA_COLORS[0],
   };
 }
@@ -40,7 +51,7 @@ function toScheduleItem(records: RecordSet, occurrence: Occurrence): ScheduleIte
 /** Among mirrored copies a block ranks highest, then a provider's copy, then a writable one. */
 function getCopyRank(records: RecordSet, item: ScheduleItem): number {
   const calendar = getCalendar(records, item);
-  const account = calendar?.accountId ? records.calendarAccount.get(calendar.accountId) : undefined;
+  const account = getAccount(records, calendar);
   const isProviderCopy = account !== undefined && account.provider !== 'device';
   return (item.block ? 4 : 0) + (isProviderCopy ? 2 : 0) + (calendar?.writable ? 1 : 0);
 }

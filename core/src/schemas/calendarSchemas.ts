@@ -4,6 +4,7 @@ import { isLocalDate } from '../time/index.ts';
 import { INPUT_LIMITS } from './limits.ts';
 import {
   booleanSchema,
+  createEnumSchema,
   createObjectSchema,
   createOptionalTextSchema,
   idSchema,
@@ -60,3 +61,7 @@ export const eventSchema = createObjectSchema(eventShape).test(validateEventTime
 
 /** The update rule checks the times with `eventTimesSchema`, after merging them into the event. */
 export const eventUpdateSchema = createObjectSchema(eventShape).partial();
+
+export const eventWriteResolutionSchema = createObjectSchema({
+  action: createEnumSchema(['retry', 'discard', 'acknowledge']).required('Choose an action.'),
+});

@@ -5,8 +5,11 @@ import {
   eventSchema,
   eventTimesSchema,
   eventUpdateSchema,
+  eventWriteResolutionSchema,
+  isDeletedAtProvider,
   parseInput,
 } from '../../schemas/index.ts';
+import { getBuiltInCalendar } from '../defaults.ts';
 import { defineEdit } from '../defineEdit.ts';
 import type { EditContext } from '../editContext.ts';
 import { syncBlockWithEvent } from '../rules/blocks.ts';
@@ -84,4 +87,26 @@ const deleteEvent = defineEdit({
   },
 });
 
-export const eventEdits = { createEvent, updateEvent, deleteEvent };
+/**
+ * Changes only the status; the server then repeats the write or restores the provider's version.
+ * An action that no longer applies, as when another phone resolved the write, changes nothing.
+ */
+const resolveEventWrite = defineEdit({
+  entity: 'event',
+  method: 'POST',
+  path: '/v1/events/:id/resolve-write',
+  schema: eventWriteResolutionSchema,
+  applyRule(context, id, { action }) {
+    const event = context.getRecord('event', id);
+    if (event.writeStatus !== (action === 'acknowledge' ? 'overridden' : 'failed')) return;
+    if (isDeletedAtProvider(event)) return context.deleteRecord('event', id);
+    const isKeptLocally = action === 'discard' && event.failedOperation === 'create';
+    context.updateRecord('event', id, {
+      calendarId: isKeptLocally ? getBuiltInCalendar(context.initialRecords).id : event.calendarId,
+      writeStatus: action === 'retry' ? 'pending' : 'synced',
+      failedOperation: null,
+    });
+  },
+});
+
+export const eventEdits = { createEvent, updateEvent, deleteEvent, resolveEventWrite };

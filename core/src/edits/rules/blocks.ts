@@ -31,10 +31,11 @@ export function listSubjectBlocks(
   return context.listRecords('block', (block) => block[field] === subjectId);
 }
 
-/** Consequences skip an event whose calendar has become read-only, since no write can reach it. */
+/** Consequences skip an event that has become read-only, since no write can reach it. */
 export function findWritableEvent(context: EditContext, block: Block): CalendarEvent | undefined {
   const event = context.findRecord('event', block.eventId);
-  return context.findRecord('calendar', event?.calendarId)?.writable ? event : undefined;
+  const calendar = context.findRecord('calendar', event?.calendarId);
+  return calendar?.writable && !event?.readOnlyReason ? event : undefined;
 }
 
 /** An open task is `scheduled` exactly while it has an approved block that has not ended. */

@@ -61,9 +61,12 @@ export function patchEvent(
 ): void {
   const fieldNames = Object.keys(fields) as (keyof CalendarEvent)[];
   if (fieldNames.every((name) => fields[name] === event[name])) return;
+  const writeState = getWriteState(context, fields.calendarId ?? event.calendarId);
   context.updateRecord('event', event.id, {
+    // An event kept from a disconnected account is unlinked, or reconnecting would undo this edit.
+    externalId: writeState.writeStatus === 'pending' ? event.externalId : null,
     ...fields,
-    ...getWriteState(context, fields.calendarId ?? event.calendarId),
+    ...writeState,
     updatedAt: context.nowInstant,
   });
 }

@@ -73,3 +73,11 @@ export type CalendarEvent = {
   failedOperation: EventWriteOperation | null;
   updatedAt: Instant;
 };
+
+/**
+ * Whether the record only reports that the provider deleted an event while the user's edit was
+ * pending. It takes no time, and acknowledging it deletes it.
+ */
+export function isDeletedAtProvider({ writeStatus, externalId }: CalendarEvent): boolean {
+  return writeStatus === 'overridden' && externalId === null;
+}

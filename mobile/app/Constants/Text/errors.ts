@@ -29,6 +29,8 @@ export const ERROR_CODE_TEXT: Partial<Record<ErrorCode, string>> = {
   invalid_receipt: 'The store couldn’t confirm this purchase.',
   receipt_in_use: 'This subscription belongs to another Daylark account.',
   authorization_failed: 'The calendar wasn’t connected. Please try again.',
+  missing_scope: 'Daylark needs to see and change your calendars. Try again and allow both.',
+  wrong_account: 'That’s a different account. Try again and choose the one you’re reconnecting.',
   provider_unavailable: 'The calendar service isn’t answering. Try again in a moment.',
   internal_error: 'Something went wrong on our side. Please try again.',
   service_unavailable: 'Daylark is unavailable right now. Try again in a moment.',

@@ -1,19 +1,8 @@
-import { type CalendarEvent, EVENT_WRITE_OPERATIONS } from '@daylark/core';
-import {
-  bigserial,
-  boolean,
-  index,
-  integer,
-  jsonb,
-  pgTable,
-  text,
-  uuid,
-} from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant } from '../../db/columnTypes.ts';
 import { createUserIdColumn } from '../../db/userColumns.ts';
-import type { EventFields } from '../calendars/eventFields.ts';
-import { calendarAccounts, calendars } from '../calendars/tables.ts';
+import { calendarAccounts } from '../calendars/tables.ts';
 
 export const OAUTH_PROVIDERS = ['google', 'outlook'] as const;
 
@@ -53,31 +42,4 @@ export const providerConnections = pgTable(
     leaseExpiresAt: instant(),
   },
   (table) => [index().on(table.userId), index().on(table.nextPollAt)],
-);
-
-/** The changes that an external calendar has yet to receive, in `sequence` order. */
-export const eventWrites = pgTable(
-  'event_writes',
-  {
-    /** The idempotency key of a create. An event's id is not: Undo reuses it after a deletion. */
-    id: uuid().primaryKey().defaultRandom(),
-    sequence: bigserial({ mode: 'number' }).notNull(),
-    userId: createUserIdColumn(),
-    calendarId: uuid()
-      .notNull()
-      .references(() => calendars.id, { onDelete: 'cascade' }),
-    /** Not a foreign key, because a delete outlives its event. */
-    eventId: uuid().notNull(),
-    operation: text({ enum: EVENT_WRITE_OPERATIONS }).notNull(),
-    /** Null for a create, and for the writes behind it until it completes. */
-    externalId: text(),
-    /** The event as the external calendar last had it; for a create, the event to create. */
-    baseEvent: jsonb().$type<CalendarEvent>().notNull(),
-    /** Empty unless `operation` is `update`. */
-    changedFields: jsonb().$type<Partial<EventFields>>().notNull().default({}),
-    attemptCount: integer().notNull().default(0),
-    /** A failed write waits for the user to retry or discard it. */
-    isFailed: boolean().notNull().default(false),
-  },
-  (table) => [index().on(table.calendarId), index().on(table.userId, table.eventId)],
 );

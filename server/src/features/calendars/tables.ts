@@ -1,15 +1,26 @@
 import {
   CALENDAR_ACCOUNT_STATUSES,
   CALENDAR_PROVIDERS,
+  type CalendarEvent,
   EVENT_SOURCES,
   EVENT_WRITE_OPERATIONS,
   EVENT_WRITE_STATUSES,
   READ_ONLY_REASONS,
 } from '@daylark/core';
-import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigserial,
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { instant, instantOrDate } from '../../db/columnTypes.ts';
-import { createSyncColumns, createSyncIndex } from '../../db/userColumns.ts';
+import { createSyncColumns, createSyncIndex, createUserIdColumn } from '../../db/userColumns.ts';
+import type { EventFields } from './eventFields.ts';
 
 export const calendarAccounts = pgTable(
   'calendar_accounts',
@@ -68,4 +79,31 @@ export const events = pgTable(
     index().on(table.userId, table.end, table.start),
     index().on(table.calendarId, table.externalId),
   ],
+);
+
+/** The changes that an external calendar has yet to receive, in `sequence` order. */
+export const eventWrites = pgTable(
+  'event_writes',
+  {
+    /** The idempotency key of a create. An event's id is not: Undo reuses it after a deletion. */
+    id: uuid().primaryKey().defaultRandom(),
+    sequence: bigserial({ mode: 'number' }).notNull(),
+    userId: createUserIdColumn(),
+    calendarId: uuid()
+      .notNull()
+      .references(() => calendars.id, { onDelete: 'cascade' }),
+    /** Not a foreign key, because a delete outlives its event. */
+    eventId: uuid().notNull(),
+    operation: text({ enum: EVENT_WRITE_OPERATIONS }).notNull(),
+    /** Null for a create, and for the writes behind it until it completes. */
+    externalId: text(),
+    /** The event as the external calendar last had it; for a create, the event to create. */
+    baseEvent: jsonb().$type<CalendarEvent>().notNull(),
+    /** Empty unless `operation` is `update`. */
+    changedFields: jsonb().$type<Partial<EventFields>>().notNull().default({}),
+    attemptCount: integer().notNull().default(0),
+    /** A failed write waits for the user to retry or discard it. */
+    isFailed: boolean().notNull().default(false),
+  },
+  (table) => [index().on(table.calendarId), index().on(table.userId, table.eventId)],
 );

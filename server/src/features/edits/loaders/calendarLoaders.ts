@@ -19,6 +19,10 @@ export const calendarLoaders = {
     await loader.loadByIds('block', [id]);
   },
   updateEvent: loadEventWithBlock,
+  async resolveEventWrite(loader, { id }): Promise<void> {
+    await loader.loadRecords('calendar');
+    await loader.loadByIds('event', [id]);
+  },
   async deleteEvent(loader, { id }): Promise<void> {
     await loadEventWithBlock(loader, { id });
     await loader.loadByColumn('slotOffer', slotOffers.eventId, [id]);

@@ -1,0 +1,91 @@
+import {
+  type CalendarAccount,
+  type CalendarEvent,
+  DomainError,
+  getBuiltInCalendar,
+  getDefaultCalendar,
+  isWithinLimit,
+  type RecordChange,
+  toDeletion,
+  toUpsert,
+} from '@daylark/core';
+import { eq, inArray } from 'drizzle-orm';
+
+import { loadRecords, selectRecords } from '../../db/records.ts';
+import type { UserTransaction } from '../../db/runUserTransaction.ts';
+import { executeEdit } from '../edits/executeEdit.ts';
+import { SYNC_ORIGINS } from './origins.ts';
+import { calendarAccounts, calendars, events } from './tables.ts';
+
+/** Throws `pro_required` unless the user's tier allows one more account. */
+export async function assertAccountLimit({ db, user }: UserTransaction): Promise<void> {
+  const accounts = await selectRecords(db, 'calendarAccount', user.id);
+  if (!isWithinLimit(user.tier, 'calendarAccounts', accounts.length)) {
+    throw new DomainError('pro_required', `The ${user.tier} tier allows no more calendarAccounts.`);
+  }
+}
+
+export async function getAccount(
+  { db, user }: UserTransaction,
+  id: string,
+): Promise<CalendarAccount> {
+  const [account] = await selectRecords(
+    db,
+    'calendarAccount',
+    user.id,
+    eq(calendarAccounts.id, id),
+  );
+  if (!account) throw new DomainError('not_found', `No calendarAccount has id ${id}.`);
+  return account;
+}
+
+/** Makes the built-in calendar the default when the chosen one is removed or read-only. */
+export async function restoreDefaultCalendar(tx: UserTransaction): Promise<void> {
+  const records = await loadRecords(tx.db, tx.user.id, { calendar: true });
+  const { id, isDefaultWrite } = getDefaultCalendar(records);
+  if (isDefaultWrite) return;
+  await executeEdit(tx, { type: 'updateCalendar', id, fields: { isDefaultWrite: true } });
+}
+
+/**
+ * Events made in Daylark move to the built-in calendar, so blocks and accepted offers keep their
+ * time. They keep `externalId`, by which `reconcileEvents` takes them back after a reconnection.
+ */
+export async function removeCalendars(tx: UserTransaction, calendarIds: string[]): Promise<void> {
+  if (calendarIds.length === 0) return;
+  const records = await loadRecords(tx.db, tx.user.id, {
+    calendar: true,
+    event: inArray(events.calendarId, calendarIds),
+  });
+  const builtInCalendar = getBuiltInCalendar(records);
+  const keptFields: Partial<CalendarEvent> = {
+    calendarId: builtInCalendar.id,
+    isRecurring: false,
+    hasAttendees: false,
+    readOnlyReason: null,
+    writeStatus: 'synced',
+    failedOperation: null,
+  };
+  const changes: RecordChange[] = calendarIds.map((id) => toDeletion('calendar', id));
+  for (const event of records.event.values()) {
+    const isKept = event.source === 'app';
+    changes.push(
+      isKept ? toUpsert('event', { ...event, ...keptFields }) : toDeletion('event', event.id),
+    );
+  }
+  await tx.saveChanges(changes, { origin: SYNC_ORIGINS.disconnected });
+  await restoreDefaultCalendar(tx);
+}
+
+/** Changes nothing in the external calendars. */
+export async function removeAccount(tx: UserTransaction, accountId: string): Promise<void> {
+  const condition = eq(calendars.accountId, accountId);
+  const accountCalendars = await selectRecords(tx.db, 'calendar', tx.user.id, condition);
+  await removeCalendars(
+    tx,
+    accountCalendars.map(({ id }) => id),
+  );
+  await tx.saveChanges([toDeletion('calendarAccount', accountId)], {
+    origin: SYNC_ORIGINS.disconnected,
+  });
+}

@@ -1,0 +1,55 @@
+import { and, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
+
+import type { Queryable } from '../../db/database.ts';
+import type { UserTransaction } from '../../db/runUserTransaction.ts';
+import { calendars, eventWrites } from './tables.ts';
+
+export type EventWrite = typeof eventWrites.$inferSelect;
+
+export type PendingWrite = EventWrite & { calendarExternalId: string };
+
+/** The user's matching writes, failed ones included, in order. */
+export function selectWrites(tx: UserTransaction, condition: SQL): Promise<EventWrite[]> {
+  return tx.db
+    .select()
+    .from(eventWrites)
+    .where(and(eq(eventWrites.userId, tx.user.id), condition))
+    .orderBy(eventWrites.sequence);
+}
+
+export function matchWrites(writes: readonly EventWrite[]): SQL {
+  return inArray(
+    eventWrites.id,
+    writes.map(({ id }) => id),
+  );
+}
+
+export async function deleteWrites(
+  tx: UserTransaction,
+  writes: readonly EventWrite[],
+): Promise<void> {
+  if (writes.length > 0) await tx.db.delete(eventWrites).where(matchWrites(writes));
+}
+
+/**
+ * The next write of each event on the account's calendars, in order. A write's result changes the
+ * writes behind it, so read again until the list is empty.
+ */
+export async function listPendingWrites(
+  db: Queryable,
+  userId: string,
+  accountId: string,
+): Promise<PendingWrite[]> {
+  const rows = await db
+    .selectDistinctOn([eventWrites.eventId], {
+      ...getTableColumns(eventWrites),
+      calendarExternalId: calendars.externalId,
+    })
+    .from(eventWrites)
+    .innerJoin(calendars, eq(calendars.id, eventWrites.calendarId))
+    .where(and(eq(eventWrites.userId, userId), eq(calendars.accountId, accountId)))
+    .orderBy(eventWrites.eventId, eventWrites.sequence);
+  return rows
+    .filter((row): row is PendingWrite => !row.isFailed && row.calendarExternalId !== null)
+    .sort((first, second) => first.sequence - second.sequence);
+}
