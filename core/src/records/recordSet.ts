@@ -1,4 +1,5 @@
 import type { Calendar, CalendarAccount, CalendarEvent } from '../schemas/entities/calendar.ts';
+import type { Entitlement } from '../schemas/entities/entitlement.ts';
 import type { Area, Board, Goal, Task } from '../schemas/entities/life.ts';
 import type { SlotOffer } from '../schemas/entities/offer.ts';
 import type { Block, DailyPlan } from '../schemas/entities/plan.ts';
@@ -17,6 +18,7 @@ export type EntityMap = {
   dailyPlan: DailyPlan;
   block: Block;
   slotOffer: SlotOffer;
+  entitlement: Entitlement;
 };
 
 export type EntityName = keyof EntityMap;
@@ -45,6 +47,7 @@ export const EMPTY_RECORD_SET: RecordSet = {
   dailyPlan: new Map(),
   block: new Map(),
   slotOffer: new Map(),
+  entitlement: new Map(),
 };
 
 /** Referenced entities precede the entities that reference them. */

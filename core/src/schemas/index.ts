@@ -1,5 +1,6 @@
 export * from './calendarSchemas.ts';
 export * from './entities/calendar.ts';
+export * from './entities/entitlement.ts';
 export * from './entities/life.ts';
 export * from './entities/offer.ts';
 export * from './entities/plan.ts';

@@ -2,6 +2,7 @@ import type { EntityMap, EntityName } from '@daylark/core';
 import { getTableColumns } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
+import { entitlements } from '../features/billing/tables.ts';
 import { calendarAccounts, calendars, events } from '../features/calendars/tables.ts';
 import { areas, boards, goals, tasks } from '../features/life/tables.ts';
 import { slotOffers } from '../features/offers/tables.ts';
@@ -39,6 +40,7 @@ export const ENTITY_TABLES: { [Entity in EntityName]: EntityTable<keyof EntityMa
   dailyPlan: defineEntityTable(dailyPlans, ['version']),
   block: defineEntityTable(blocks, ['version']),
   slotOffer: defineEntityTable(slotOffers, ['version']),
+  entitlement: defineEntityTable(entitlements, ['version']),
 };
 
 export function getEntityTable(entity: EntityName): EntityTable<'id'> {

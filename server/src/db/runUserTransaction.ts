@@ -77,7 +77,8 @@ export function runUserTransaction<Result>(
       db,
       user: await lockUser(db, userId),
       now: clock.now(),
-      enqueueJob: (name, payload, options) => enqueueJob(db, name, payload, options),
+      enqueueJob: (name, payload, options) =>
+        enqueueJob(db, name, payload, { owner: userId, ...options }),
       async saveChanges(allChanges, { origin } = {}) {
         if (allChanges.length === 0) return;
         const changesByKey = new Map(

@@ -1,6 +1,7 @@
 import { bigint, index, integer, json, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 
 import { DATABASE_NOW, instant } from '../db/columnTypes.ts';
+import { excludeFromExport } from '../db/excludeFromExport.ts';
 import { createUserIdColumn } from '../db/userColumns.ts';
 import type { WriteResult } from './handleWrite.ts';
 
@@ -15,6 +16,8 @@ export const idempotencyKeys = pgTable(
   },
   (table) => [primaryKey({ columns: [table.userId, table.key] }), index().on(table.createdAt)],
 );
+// A stored response can contain a secret.
+excludeFromExport(idempotencyKeys.requestHash, idempotencyKeys.result);
 
 /** rate-limiter-flexible fixes the names and the order of these columns. */
 export const rateLimits = pgTable('rate_limits', {

@@ -12,9 +12,17 @@ export type JobOptions = {
   maxAttempts?: number;
   /** Lower numbers run first. The default is 0. */
   priority?: number;
+  /** The id or email of the user whose deletion removes the job. The default is `payload.userId`. */
+  owner?: string;
 };
 
 export type JobRequest = JobOptions & { name: string; payload: object };
+
+/** The public `jobs` view has no payload, so the owner is stored as a flag. */
+function getOwnerFlags({ owner, payload }: JobRequest): string[] | undefined {
+  const flag = owner ?? (payload as { userId?: string }).userId;
+  return flag ? [flag] : undefined;
+}
 
 /** Enqueues `jobs` in one statement. Inside a transaction, they exist only if it commits. */
 export async function enqueueJobs(db: Queryable, jobs: readonly JobRequest[]): Promise<void> {
@@ -26,6 +34,7 @@ export async function enqueueJobs(db: Queryable, jobs: readonly JobRequest[]): P
     run_at: job.runAt === undefined ? undefined : toInstant(job.runAt),
     max_attempts: job.maxAttempts,
     priority: job.priority,
+    flags: getOwnerFlags(job),
   }));
   await db.execute(sql`
     select count(*) from graphile_worker.add_jobs(array(
@@ -40,4 +49,12 @@ export function enqueueJob(
   options?: JobOptions,
 ): Promise<void> {
   return enqueueJobs(db, [{ ...options, name, payload }]);
+}
+
+/** Deletes the waiting jobs of `owners`. A job that is already running is left to finish. */
+export async function deleteOwnedJobs(db: Queryable, owners: readonly string[]): Promise<void> {
+  await db.execute(sql`
+    select count(*) from graphile_worker.complete_jobs(array(
+      select id from graphile_worker.jobs where flags ?| ${sql.param(owners)}
+    ))`);
 }

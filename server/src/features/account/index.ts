@@ -1,4 +1,4 @@
-// PLACEHOLDER [pro]
 import type { Feature } from '../feature.ts';
+import { createAccountRouter } from './routes.ts';
 
-export const accountFeature: Feature = {};
+export const accountFeature: Feature = { createPrivateRouter: createAccountRouter };

@@ -20,7 +20,7 @@ function matchValidCode(code: string, now: number): SQL | undefined {
 }
 
 export function requestMagicLink({ database }: Dependencies, email: string): Promise<void> {
-  return enqueueJob(database, SEND_MAGIC_LINK_JOB, { email }, JOB_OPTIONS);
+  return enqueueJob(database, SEND_MAGIC_LINK_JOB, { email }, { ...JOB_OPTIONS, owner: email });
 }
 
 /** The job generates the code, so that its clear text is never stored, even in the job queue. */

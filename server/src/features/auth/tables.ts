@@ -2,6 +2,7 @@ import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzl
 
 import type { IdentityProviderName } from '../../adapters/identity.ts';
 import { instant } from '../../db/columnTypes.ts';
+import { excludeFromExport } from '../../db/excludeFromExport.ts';
 import { createUserIdColumn } from '../../db/userColumns.ts';
 
 /** A session has one row for each token that sign-in or a refresh issued. */
@@ -19,6 +20,7 @@ export const sessionTokens = pgTable(
   },
   (table) => [index().on(table.userId), index().on(table.sessionId), index().on(table.expiresAt)],
 );
+excludeFromExport(sessionTokens.tokenHash);
 
 export const magicLinks = pgTable(
   'magic_links',

@@ -1,0 +1,16 @@
+import { eq } from 'drizzle-orm';
+
+import { runUserTransaction } from '../../db/runUserTransaction.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { deleteOwnedJobs } from '../../jobs/enqueueJob.ts';
+import { magicLinks } from '../auth/tables.ts';
+import { users } from '../users/tables.ts';
+
+export async function deleteAccount(dependencies: Dependencies, userId: string): Promise<void> {
+  await runUserTransaction(dependencies, userId, async ({ db, user }) => {
+    await deleteOwnedJobs(db, [userId, user.email]);
+    await db.delete(magicLinks).where(eq(magicLinks.email, user.email));
+    // Cascades to every table with a `user_id`, sessions included.
+    await db.delete(users).where(eq(users.id, userId));
+  });
+}
