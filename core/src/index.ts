@@ -1,6 +1,7 @@
 export * from './assistant/index.ts';
 export * from './availability/index.ts';
 export * from './edits/index.ts';
+export * from './life/index.ts';
 export * from './offers/index.ts';
 export * from './planning/index.ts';
 export * from './records/index.ts';

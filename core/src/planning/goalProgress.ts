@@ -2,7 +2,7 @@ import { getUser, type RecordSet } from '../records/recordSet.ts';
 import type { Goal } from '../schemas/entities/life.ts';
 import type { Block } from '../schemas/entities/plan.ts';
 import { addDays } from '../time/dates.ts';
-import { getWorkDayInterval } from '../time/hours.ts';
+import { getWorkDayInterval, type WorkSettings } from '../time/hours.ts';
 import type { LocalDate } from '../time/types.ts';
 import { WEEK_DAY_COUNT } from '../time/units.ts';
 import { getDayInterval } from '../time/zones.ts';
@@ -16,6 +16,18 @@ export type GoalProgress = {
   remainingMin: number;
 };
 
+/** The epoch milliseconds from which a session of `goal` counts toward `date`. */
+export function getGoalDayStart(
+  goal: Pick<Goal, 'windows'>,
+  date: LocalDate,
+  user: WorkSettings,
+): number {
+  // Windows lie within a calendar day, whereas working hours may cross midnight.
+  return goal.windows.length > 0
+    ? getDayInterval(date, user.timeZone).start
+    : getWorkDayInterval(date, user).start;
+}
+
 /** The goal's approved and completed sessions on `dayCount` days from `firstDate`. */
 export function listGoalBlocks(
   records: Pick<RecordSet, 'user' | 'block'>,
@@ -23,13 +35,9 @@ export function listGoalBlocks(
   { firstDate, dayCount }: { firstDate: LocalDate; dayCount: number },
 ): Block[] {
   const user = getUser(records);
-  // Windows lie within a calendar day, whereas working hours may cross midnight.
-  const getDayStart = (date: LocalDate): number =>
-    goal.windows.length > 0
-      ? getDayInterval(date, user.timeZone).start
-      : getWorkDayInterval(date, user).start;
-  const range = { start: getDayStart(firstDate), end: getDayStart(addDays(firstDate, dayCount)) };
-  return listBookedBlocks(records, range).filter(({ goalId }) => goalId === goal.id);
+  const start = getGoalDayStart(goal, firstDate, user);
+  const end = getGoalDayStart(goal, addDays(firstDate, dayCount), user);
+  return listBookedBlocks(records, { start, end }).filter(({ goalId }) => goalId === goal.id);
 }
 
 export function getGoalProgress(
