@@ -1,4 +1,5 @@
 import { FIELDS_TEXT } from '@Constants/Text/controls';
+import { normalizeSearchText } from '@daylark/core';
 import { type RawTimeZone, rawTimeZones } from '@vvo/tzdb';
 
 export type TimeZoneOption = { timeZone: string; city: string; region: string };
@@ -75,10 +76,7 @@ let searchEntries: SearchEntry[] | undefined;
 
 /** Lower-case words without diacritics, each after a space, so `includes` matches word prefixes. */
 function toSearchText(text: string): string {
-  const letters = text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]|[.'’]/g, '')
-    .toLowerCase();
+  const letters = normalizeSearchText(text).replace(/\./g, '');
   return ` ${letters.replace(/[\s,/_-]+/g, ' ').trim()}`;
 }
 

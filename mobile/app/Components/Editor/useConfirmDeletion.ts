@@ -7,7 +7,10 @@ import { showNotice } from '@Utils/showNotice';
 /** `title` and `text` word the question, and `deletedText` the result. */
 export type Deletion = { edit: Edit; title: string; text: string; deletedText: string };
 
-export function useConfirmDeletion(): (deletion: Deletion, onDeleted: () => void) => Promise<void> {
+export function useConfirmDeletion(): (
+  deletion: Deletion,
+  onDeleted?: () => void,
+) => Promise<void> {
   const confirm = useConfirm();
   const submitEdit = useSubmitEdit();
 
@@ -16,6 +19,6 @@ export function useConfirmDeletion(): (deletion: Deletion, onDeleted: () => void
     const isConfirmed = await confirm({ ...question, confirmLabel, destructive: true });
     if (!isConfirmed || !submitEdit(edit)) return;
     showNotice({ text: deletedText });
-    onDeleted();
+    onDeleted?.();
   };
 }

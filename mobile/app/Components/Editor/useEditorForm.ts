@@ -42,7 +42,7 @@ export type EditorForm<Values> = {
   closeScreen: () => void;
 };
 
-function pickChangedFields<Values extends object>(
+export function pickChangedFields<Values extends object>(
   previous: Values,
   next: Values,
   coupledFields: readonly (keyof Values)[] = [],

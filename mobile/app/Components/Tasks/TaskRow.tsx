@@ -2,11 +2,19 @@ import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
 import { Checkbox } from '@Components/Checkbox';
 import { Icon } from '@Components/Icon';
+import { formatSlot } from '@Components/Scheduling/formatSlot';
 import { SyncMarker } from '@Components/Sync/SyncMarker';
 import { Touchable } from '@Components/Touchable';
 import { TASKS_TEXT } from '@Constants/Text/tasks';
 import { SPACING } from '@Constants/Theme';
-import { formatDuration, getItemArea, isTaskOverdue, type Task } from '@daylark/core';
+import {
+  type Block,
+  formatDuration,
+  getItemArea,
+  isTaskOverdue,
+  type Task,
+  toInterval,
+} from '@daylark/core';
 import { useNow } from '@Hooks/useNow';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useToday } from '@Hooks/useToday';
@@ -17,11 +25,27 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatShortDue } from './formatDue';
+import { MoveButton } from './MoveButton';
 import { useSetTaskDone } from './useSetTaskDone';
 
 const SEPARATOR = ' · ';
 
-export const TaskRow = memo(function TaskRow({ task }: { task: Task }): ReactElement {
+type TaskRowProps = {
+  task: Task;
+  /** What the task belongs to. Defaults to its area's name; `null` omits it. */
+  parentName?: string | null;
+  /** The task's approved block, whose time replaces the word "Scheduled". */
+  block?: Block;
+  /** Adds a Move button and a long press. */
+  onMove?: (task: Task) => void;
+};
+
+export const TaskRow = memo(function TaskRow({
+  task,
+  parentName,
+  block,
+  onMove,
+}: TaskRowProps): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const user = useUser();
   const now = useNow();
@@ -34,7 +58,12 @@ export const TaskRow = memo(function TaskRow({ task }: { task: Task }): ReactEle
   const formatDueLabel = isOverdue ? TASKS_TEXT.wasDue : TASKS_TEXT.due;
   const dueText = task.due && formatDueLabel(formatShortDue(task.due, today, user));
   const estimateText = task.estimateMin && formatDuration(task.estimateMin);
-  const details = [area?.name, task.status === 'scheduled' ? TASKS_TEXT.scheduled : estimateText]
+  const isScheduled = task.status === 'scheduled';
+  const slotText = isScheduled && block ? formatSlot(toInterval(block), today, user) : null;
+  const details = [
+    parentName === undefined ? area?.name : parentName,
+    isScheduled && !slotText ? TASKS_TEXT.scheduled : estimateText,
+  ]
     .filter(Boolean)
     .join(SEPARATOR);
 
@@ -48,6 +77,7 @@ export const TaskRow = memo(function TaskRow({ task }: { task: Task }): ReactEle
       />
       <Touchable
         onPress={() => navigation.navigate('TaskEditor', { taskId: task.id })}
+        onLongPress={onMove && (() => onMove(task))}
         style={styles.content}
       >
         <View style={styles.text}>
@@ -59,17 +89,25 @@ export const TaskRow = memo(function TaskRow({ task }: { task: Task }): ReactEle
           >
             {task.title}
           </AppText>
-          <AppText variant="caption" color="textMuted" numberOfLines={2}>
-            <AppText variant="caption" color={isOverdue ? 'error' : 'textMuted'}>
-              {dueText}
+          {slotText ? (
+            <AppText variant="label" color="success">
+              {slotText}
             </AppText>
-            {dueText && details ? SEPARATOR : null}
-            {details}
-          </AppText>
+          ) : null}
+          {dueText || details ? (
+            <AppText variant="caption" color="textMuted" numberOfLines={2}>
+              <AppText variant="caption" color={isOverdue ? 'error' : 'textMuted'}>
+                {dueText}
+              </AppText>
+              {dueText && details ? SEPARATOR : null}
+              {details}
+            </AppText>
+          ) : null}
         </View>
         <SyncMarker recordId={task.id} />
-        <Icon name="chevron-right" color="textMuted" />
+        {!onMove && <Icon name="chevron-right" color="textMuted" />}
       </Touchable>
+      {onMove && <MoveButton title={task.title} onPress={() => onMove(task)} />}
     </Card>
   );
 });

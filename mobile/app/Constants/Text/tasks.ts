@@ -5,6 +5,7 @@ export const TASKS_TEXT = {
   wasDue: (when: string): string => `Was due ${when}`,
   scheduled: 'Scheduled',
   markDone: (title: string): string => `Mark ${title} done`,
+  move: (title: string): string => `Move ${title}`,
   done: 'Task done',
   undo: 'Undo',
 } as const;

@@ -1,4 +1,13 @@
-// PLACEHOLDER [life]
-export function AreaScreen(): null {
-  return null;
+import { MissingRecordScreen } from '@Components/Editor/MissingRecordScreen';
+import { useScreenRecord } from '@Components/Life/hooks/useScreenRecord';
+import { AREA_TEXT } from '@Constants/Text/areas';
+import type { ScreenProps } from '@Types/navigation';
+import type { ReactElement } from 'react';
+
+import { AreaDetails } from './Components/AreaDetails';
+
+export function AreaScreen({ route }: ScreenProps<'Area'>): ReactElement {
+  const area = useScreenRecord('area', route.params?.areaId);
+  if (!area) return <MissingRecordScreen title={AREA_TEXT.title} />;
+  return <AreaDetails key={area.id} area={area} />;
 }

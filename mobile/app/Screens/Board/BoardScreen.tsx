@@ -1,4 +1,13 @@
-// PLACEHOLDER [life]
-export function BoardScreen(): null {
-  return null;
+import { MissingRecordScreen } from '@Components/Editor/MissingRecordScreen';
+import { useScreenRecord } from '@Components/Life/hooks/useScreenRecord';
+import { BOARD_TEXT } from '@Constants/Text/boards';
+import type { ScreenProps } from '@Types/navigation';
+import type { ReactElement } from 'react';
+
+import { BoardColumns } from './Components/BoardColumns';
+
+export function BoardScreen({ route }: ScreenProps<'Board'>): ReactElement {
+  const board = useScreenRecord('board', route.params?.boardId);
+  if (!board) return <MissingRecordScreen title={BOARD_TEXT.title} />;
+  return <BoardColumns key={board.id} board={board} />;
 }

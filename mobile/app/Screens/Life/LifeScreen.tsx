@@ -1,94 +1,95 @@
-import { EmptyState } from '@Components/EmptyState';
+import { Button } from '@Components/Button';
 import { IconButton } from '@Components/IconButton';
-import { FindTimeSheet } from '@Components/Scheduling/FindTimeSheet';
+import { ActionMenu } from '@Components/Life/ActionMenu';
+import { AreaFormSheet } from '@Components/Life/AreaFormSheet';
+import { useGoalSummaries } from '@Components/Life/hooks/useGoalSummaries';
+import { ReorderSheet } from '@Components/Life/ReorderSheet';
 import { Screen } from '@Components/Screen';
-import { SectionHeader } from '@Components/SectionHeader';
 import { SyncBanner } from '@Components/Sync/SyncBanner';
-import { TaskRow } from '@Components/Tasks/TaskRow';
+import { AREA_ICON_NAMES } from '@Constants/areaIcons';
 import { LIFE_TEXT as TEXT } from '@Constants/Text/life';
-import type { Task } from '@daylark/core';
-import { useBottomInset } from '@Hooks/useBottomInset';
+import { SEARCH_TEXT } from '@Constants/Text/search';
+import { listAreas } from '@daylark/core';
+import { useProGate } from '@Hooks/useProGate';
+import { useRecordTable } from '@Hooks/useRecordTable';
 import { useSync } from '@Hooks/useSync';
 import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';
 import { type ReactElement, useState } from 'react';
-import { FlatList, View } from 'react-native';
 
-import { GoalCard } from './Components/GoalCard';
-import { useLifeLists } from './hooks/useLifeLists';
-import { styles } from './styles';
-
-function renderTask({ item }: { item: Task }): ReactElement {
-  return (
-    <View style={styles.task}>
-      <TaskRow task={item} />
-    </View>
-  );
-}
+import { AreaGrid } from './Components/AreaGrid';
+import { GoalSections } from './Components/GoalSections';
+import { SuggestedAreas } from './Components/SuggestedAreas';
 
 export function LifeScreen(): ReactElement {
   const navigation = useNavigation<RootNavigation>();
-  const paddingBottom = useBottomInset(true);
   const { pullChanges, isSyncing } = useSync();
-  const { goals, tasks } = useLifeLists();
-  const [findTimeGoalId, setFindTimeGoalId] = useState<string | null>(null);
+  const runWithinLimit = useProGate();
+  const areas = listAreas({ area: useRecordTable('area') });
+  const goalSummaries = useGoalSummaries();
+  const [openSheet, setOpenSheet] = useState<'newArea' | 'reorder' | null>(null);
 
-  const header = (
-    <View style={styles.header}>
-      <SyncBanner />
-      <SectionHeader
-        title={TEXT.goals}
-        right={
-          <IconButton
-            icon="plus"
-            label={TEXT.addGoal}
-            onPress={() => navigation.navigate('GoalEditor')}
-          />
-        }
-      />
-      {goals.map((goal) => (
-        <GoalCard
-          key={goal.id}
-          goal={goal}
-          onOpen={() => navigation.navigate('GoalEditor', { goalId: goal.id })}
-          onFindTime={() => setFindTimeGoalId(goal.id)}
-        />
-      ))}
-      {goals.length === 0 && (
-        <EmptyState compact title={TEXT.noGoalsTitle} text={TEXT.noGoalsText} />
-      )}
-      <SectionHeader
-        title={TEXT.tasks}
-        right={
-          <IconButton
-            icon="plus"
-            label={TEXT.addTask}
-            onPress={() => navigation.navigate('TaskEditor')}
-          />
-        }
-      />
-    </View>
-  );
+  const closeSheet = (): void => setOpenSheet(null);
+  const addArea = (): void => runWithinLimit('areas', areas.length, () => setOpenSheet('newArea'));
+  const addGoal = (): void => navigation.navigate('GoalEditor');
+  const addTask = (): void => navigation.navigate('TaskEditor');
+  const openSearch = (): void => navigation.navigate('Search');
 
   return (
-    <Screen isTab scroll={false} title={TEXT.title}>
-      <FlatList
-        data={tasks}
-        renderItem={renderTask}
-        windowSize={5}
-        ListHeaderComponent={header}
-        ListEmptyComponent={
-          <EmptyState compact pose="sleeping" title={TEXT.noTasksTitle} text={TEXT.noTasksText} />
-        }
-        refreshing={isSyncing}
-        onRefresh={() => void pullChanges()}
-        showsVerticalScrollIndicator={false}
-        contentContainerStyle={[styles.content, { paddingBottom }]}
-      />
-      <FindTimeSheet
-        goal={goals.find((goal) => goal.id === findTimeGoalId) ?? null}
-        visible={findTimeGoalId !== null}
-        onClose={() => setFindTimeGoalId(null)}
+    <Screen
+      isTab
+      title={TEXT.title}
+      left={<IconButton icon="magnify" label={SEARCH_TEXT.title} onPress={openSearch} />}
+      right={
+        <ActionMenu
+          icon="plus"
+          label={TEXT.add}
+          actions={[
+            {
+              label: TEXT.addTask,
+              subtitle: TEXT.addTaskHint,
+              icon: 'check-circle-outline',
+              onPress: addTask,
+            },
+            {
+              label: TEXT.addGoal,
+              subtitle: TEXT.addGoalHint,
+              icon: 'flag-outline',
+              onPress: addGoal,
+            },
+            {
+              label: TEXT.addArea,
+              subtitle: TEXT.addAreaHint,
+              icon: 'view-grid-plus-outline',
+              onPress: addArea,
+            },
+          ]}
+        />
+      }
+      refreshing={isSyncing}
+      onRefresh={() => void pullChanges()}
+    >
+      <SyncBanner />
+      <AreaGrid areas={areas} goalSummaries={goalSummaries} onAddArea={addArea} />
+      {areas.length === 1 && goalSummaries.length === 0 && <SuggestedAreas />}
+      <GoalSections summaries={goalSummaries} onAddGoal={addGoal} />
+      {areas.length === 1 && goalSummaries.length > 0 && <SuggestedAreas />}
+      {areas.length > 1 && (
+        <Button
+          variant="text"
+          size="small"
+          icon="swap-vertical"
+          label={TEXT.reorderAreas}
+          onPress={() => setOpenSheet('reorder')}
+        />
+      )}
+      <AreaFormSheet visible={openSheet === 'newArea'} onClose={closeSheet} />
+      <ReorderSheet
+        visible={openSheet === 'reorder'}
+        title={TEXT.reorderAreas}
+        editType="updateArea"
+        rows={areas.map((area) => ({ ...area, icon: AREA_ICON_NAMES[area.icon] }))}
+        onClose={closeSheet}
       />
     </Screen>
   );

@@ -3,6 +3,7 @@ import { EditorFrame } from '@Components/Editor/EditorFrame';
 import { DateField } from '@Components/Fields/DateField';
 import { DurationField } from '@Components/Fields/DurationField';
 import { FieldFrame } from '@Components/Fields/FieldFrame';
+import { getGoalDeletion } from '@Components/Life/getGoalDeletion';
 import { FindTimeSheet } from '@Components/Scheduling/FindTimeSheet';
 import { SegmentedControl } from '@Components/SegmentedControl';
 import { GOAL_EDITOR_TEXT as TEXT } from '@Constants/Text/editors';
@@ -30,14 +31,7 @@ export function GoalForm({ goal, initialFields }: GoalFormProps): ReactElement {
     <EditorFrame
       form={form}
       text={TEXT}
-      deletion={
-        goal && {
-          edit: { type: 'deleteGoal', id: goal.id, fields: {} },
-          title: TEXT.deleteTitle,
-          text: TEXT.deleteText(goal.title),
-          deletedText: TEXT.deleted,
-        }
-      }
+      deletion={goal && getGoalDeletion(goal)}
       action={
         values.status === 'done'
           ? undefined

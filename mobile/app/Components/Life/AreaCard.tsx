@@ -1,0 +1,75 @@
+import { AppText } from '@Components/AppText';
+import { Card } from '@Components/Card';
+import { IconTile } from '@Components/IconTile';
+import { SyncMarker } from '@Components/Sync/SyncMarker';
+import { AREA_ICON_NAMES } from '@Constants/areaIcons';
+import { AREA_TEXT as TEXT } from '@Constants/Text/areas';
+import { RADIUS, SPACING } from '@Constants/Theme';
+import { type Area, sumWeeklyProgress } from '@daylark/core';
+import { useTheme } from '@Hooks/useTheme';
+import { addAlpha } from '@Utils/color';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatCompactDuration } from './formatLife';
+import { GoalProgressBar } from './GoalProgressBar';
+import type { AreaContents } from './hooks/useAreaContents';
+
+type AreaCardProps = {
+  area: Area;
+  contents: AreaContents;
+  /** `tile` fills a grid cell; `banner` puts the icon beside the name. */
+  layout: 'tile' | 'banner';
+  onPress?: () => void;
+};
+
+export function AreaCard({ area, contents, layout, onPress }: AreaCardProps): ReactElement {
+  const accent = useTheme().getAccent(area.color);
+  const circleFill = { backgroundColor: addAlpha(accent, 0.11) };
+  const progress = sumWeeklyProgress(contents.goals);
+  const { doneMin, targetMin } = progress;
+  const isTile = layout === 'tile';
+
+  return (
+    <Card
+      color={area.color}
+      onPress={onPress}
+      style={[styles.card, isTile && styles.tile, { borderColor: addAlpha(accent, 0.3) }]}
+    >
+      <View style={[styles.circle, styles.largeCircle, circleFill]} />
+      <View style={[styles.circle, styles.smallCircle, circleFill]} />
+      <View style={isTile ? styles.tileHeader : styles.bannerHeader}>
+        <IconTile round icon={AREA_ICON_NAMES[area.icon]} color={area.color} />
+        <View style={styles.text}>
+          <AppText variant="heading" numberOfLines={2}>
+            {area.name}
+          </AppText>
+          <AppText variant="caption" color="textMuted">
+            {TEXT.counts(contents.counts.boardCount, contents.counts.openTaskCount)}
+          </AppText>
+          <SyncMarker recordId={area.id} />
+        </View>
+      </View>
+      <View style={styles.progress}>
+        <GoalProgressBar progress={progress} color={area.color} />
+        <AppText variant="caption" color={targetMin > 0 ? accent : 'textMuted'}>
+          {targetMin > 0
+            ? TEXT.progress(formatCompactDuration(doneMin), formatCompactDuration(targetMin))
+            : TEXT.noTarget}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md, padding: 14, borderWidth: 1, overflow: 'hidden' },
+  tile: { flexGrow: 1 },
+  circle: { position: 'absolute', borderRadius: RADIUS.pill },
+  largeCircle: { width: 110, height: 110, top: -34, right: -30 },
+  smallCircle: { width: 84, height: 84, top: 34, right: -44 },
+  tileHeader: { flexGrow: 1, gap: 10 },
+  bannerHeader: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flexShrink: 1 },
+  progress: { gap: 6 },
+});

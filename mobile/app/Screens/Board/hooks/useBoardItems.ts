@@ -1,0 +1,46 @@
+import { useGoalSummaries } from '@Components/Life/hooks/useGoalSummaries';
+import { useTaskColumns } from '@Components/Life/hooks/useTaskColumns';
+import {
+  type Block,
+  type BoardColumn,
+  type BoardItem,
+  getItemColumn,
+  type Task,
+} from '@daylark/core';
+import { useMemo, useState } from 'react';
+
+type BoardItems = {
+  /** Each column's goals, then its tasks. */
+  columns: Record<BoardColumn, BoardItem[]>;
+  taskBlocks: ReadonlyMap<string, Block>;
+  /** Shows a task first in To do until the screen closes, since an undated one would sort last. */
+  pinTask: (taskId: string) => void;
+};
+
+/** The most recently pinned task comes first, and unpinned tasks keep their order. */
+function sortPinnedFirst(tasks: Task[], pinnedIds: readonly string[]): Task[] {
+  if (pinnedIds.length === 0) return tasks;
+  return [...tasks].sort(
+    (first, second) => pinnedIds.indexOf(second.id) - pinnedIds.indexOf(first.id),
+  );
+}
+
+export function useBoardItems(boardId: string): BoardItems {
+  const goalSummaries = useGoalSummaries();
+  const { taskColumns, taskBlocks } = useTaskColumns('boardId', boardId);
+  const [pinnedIds, setPinnedIds] = useState<string[]>([]);
+
+  const columns = useMemo(() => {
+    const listGoals = (column: BoardColumn): BoardItem[] =>
+      goalSummaries.filter(
+        (item) => item.goal.boardId === boardId && getItemColumn(item) === column,
+      );
+    return {
+      todo: listGoals('todo').concat(sortPinnedFirst(taskColumns.todo, pinnedIds)),
+      scheduled: listGoals('scheduled').concat(taskColumns.scheduled),
+      done: listGoals('done').concat(taskColumns.done),
+    };
+  }, [boardId, goalSummaries, taskColumns, pinnedIds]);
+
+  return { columns, taskBlocks, pinTask: (taskId) => setPinnedIds((ids) => [...ids, taskId]) };
+}

@@ -1,0 +1,59 @@
+import { AppText } from '@Components/AppText';
+import { Card } from '@Components/Card';
+import { Icon } from '@Components/Icon';
+import { AreaCard } from '@Components/Life/AreaCard';
+import { useAreaContents } from '@Components/Life/hooks/useAreaContents';
+import { AREA_TEXT } from '@Constants/Text/areas';
+import { SPACING } from '@Constants/Theme';
+import type { Area, GoalSummary } from '@daylark/core';
+import { useNavigation } from '@react-navigation/native';
+import type { RootNavigation } from '@Types/navigation';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { TwoColumnGrid } from './TwoColumnGrid';
+
+type AreaTileProps = { area: Area; goalSummaries: GoalSummary[] };
+
+type AreaGridProps = { areas: Area[]; goalSummaries: GoalSummary[]; onAddArea: () => void };
+
+const AreaTile = memo(function AreaTile({ area, goalSummaries }: AreaTileProps): ReactElement {
+  const navigation = useNavigation<RootNavigation>();
+  return (
+    <AreaCard
+      layout="tile"
+      area={area}
+      contents={useAreaContents(area.id, goalSummaries)}
+      onPress={() => navigation.navigate('Area', { areaId: area.id })}
+    />
+  );
+});
+
+/** A "New area" tile completes an odd last row. */
+export function AreaGrid({ areas, goalSummaries, onAddArea }: AreaGridProps): ReactElement {
+  return (
+    <TwoColumnGrid>
+      {areas.map((area) => (
+        <AreaTile key={area.id} area={area} goalSummaries={goalSummaries} />
+      ))}
+      {areas.length % 2 === 1 && (
+        <Card dashed onPress={onAddArea} style={styles.newArea}>
+          <Icon name="plus-circle-outline" size={32} color="textMuted" />
+          <AppText variant="label" color="textMuted">
+            {AREA_TEXT.newTitle}
+          </AppText>
+        </Card>
+      )}
+    </TwoColumnGrid>
+  );
+}
+
+const styles = StyleSheet.create({
+  newArea: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    backgroundColor: 'transparent',
+  },
+});
