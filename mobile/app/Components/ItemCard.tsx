@@ -19,6 +19,8 @@ type ItemCardProps = {
   /** Rendered beside the pressable area, so it may be a control of its own. */
   right?: ReactNode;
   onPress?: () => void;
+  /** Details below the title row. */
+  children?: ReactNode;
 };
 
 export function ItemCard({
@@ -30,6 +32,7 @@ export function ItemCard({
   dashed,
   right,
   onPress,
+  children,
 }: ItemCardProps): ReactElement {
   const { getAccent } = useTheme();
   const content = (
@@ -55,20 +58,25 @@ export function ItemCard({
 
   return (
     <Card color={color} dashed={dashed} style={styles.card}>
-      {onPress ? (
-        <Touchable onPress={() => onPress()} style={styles.content}>
-          {content}
-        </Touchable>
-      ) : (
-        <View style={styles.content}>{content}</View>
-      )}
-      {right ? <View style={styles.right}>{right}</View> : null}
+      <View style={styles.row}>
+        {onPress ? (
+          <Touchable onPress={() => onPress()} style={styles.content}>
+            {content}
+          </Touchable>
+        ) : (
+          <View style={styles.content}>{content}</View>
+        )}
+        {right ? <View style={styles.right}>{right}</View> : null}
+      </View>
+      {children ? <View style={styles.details}>{children}</View> : null}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: 0 },
+  card: { padding: 0 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  details: { gap: SPACING.xs, paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
   content: {
     flex: 1,
     flexDirection: 'row',

@@ -1,11 +1,12 @@
-import { QuickAddSheet } from '@Components/QuickAddSheet';
+import { AssistantSheet } from '@Components/Assistant/AssistantSheet';
+import { useAssistant } from '@Components/Assistant/hooks/useAssistant';
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { CalendarScreen } from '@Screens/Calendar/CalendarScreen';
 import { HomeScreen } from '@Screens/Home/HomeScreen';
 import { LifeScreen } from '@Screens/Life/LifeScreen';
 import { ShareScreen } from '@Screens/Share/ShareScreen';
 import type { TabParamList } from '@Types/navigation';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { enableScreens } from 'react-native-screens';
 
 import { LarkButton } from './TabBar/LarkButton';
@@ -20,11 +21,11 @@ const SCREEN_OPTIONS = { headerShown: false, lazy: true, freezeOnBlur: true };
 
 /** Holds the sheet's state, so that opening it does not re-render the navigator. */
 function LarkAction(): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+  const assistant = useAssistant();
   return (
     <>
-      <LarkButton onPress={() => setIsOpen(true)} />
-      <QuickAddSheet visible={isOpen} onClose={() => setIsOpen(false)} />
+      <LarkButton {...assistant.holdProps} onPress={assistant.openSheet} />
+      <AssistantSheet assistant={assistant} />
     </>
   );
 }

@@ -1,4 +1,6 @@
-// PLACEHOLDER [voice]
-export function createTestRecorder() {
-  return {};
+import type { Recorder } from '../../app/Types/services';
+
+/** Behaves as if the user had denied microphone access. */
+export function createTestRecorder(): Recorder {
+  return { startRecording: async () => null };
 }

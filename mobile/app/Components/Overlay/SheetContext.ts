@@ -13,6 +13,8 @@ export type SheetProps = {
   footer?: ReactNode;
   /** When false, the sheet takes its full height without padding, for a BottomSheetFlatList. */
   scroll?: boolean;
+  /** Ignores drags, which would otherwise cancel the press on a control that is being held. */
+  isPanLocked?: boolean;
   children?: ReactNode;
 };
 

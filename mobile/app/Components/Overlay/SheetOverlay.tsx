@@ -17,6 +17,8 @@ const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 /** The vertical drag, in points, that starts a pan. Taps and horizontal scrolling stay below it. */
 const PAN_THRESHOLD: [number, number] = [-8, 8];
+/** Out of reach. Disabling the gesture instead would remount the content. */
+const LOCKED_PAN_THRESHOLD: [number, number] = [-10_000, 10_000];
 
 export function SheetOverlay(props: SheetProps): ReactElement {
   const { visible, onClose, title, label = title, scroll = true, footer, children } = props;
@@ -58,7 +60,7 @@ export function SheetOverlay(props: SheetProps): ReactElement {
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
-            activeOffsetY={PAN_THRESHOLD}
+            activeOffsetY={props.isPanLocked ? LOCKED_PAN_THRESHOLD : PAN_THRESHOLD}
             animationConfigs={ANIMATION_CONFIG}
             enableDynamicSizing={scroll}
             enablePanDownToClose

@@ -6,7 +6,7 @@ import { normalizeTranscript } from './normalizeTranscript.ts';
 import { decodeMonoSamples, type WavClip } from './parseWav.ts';
 
 const PEAK_LEVEL = 0.7;
-/** The model drops or repeats words that touch either end of its input. */
+/** The model mishears a last word that no silence follows. */
 const PADDING_LENGTH = 0.2 * SAMPLE_RATE;
 /** Below this, the words are guesses at a sound that has a pitch but is not speech. */
 const MIN_CONFIDENCE = 0.45;
@@ -22,11 +22,8 @@ async function resampleAudio(samples: Float32Array, sampleRate: number): Promise
 function toModelInput(speech: Float32Array): Float32Array {
   const offset = speech.reduce((sum, sample) => sum + sample, 0) / speech.length;
   const peak = speech.reduce((max, sample) => Math.max(max, Math.abs(sample - offset)), 0);
-  const input = new Float32Array(speech.length + 2 * PADDING_LENGTH);
-  input.set(
-    speech.map((sample) => ((sample - offset) * PEAK_LEVEL) / peak),
-    PADDING_LENGTH,
-  );
+  const input = new Float32Array(speech.length + PADDING_LENGTH);
+  input.set(speech.map((sample) => ((sample - offset) * PEAK_LEVEL) / peak));
   return input;
 }
 

@@ -1,0 +1,82 @@
+import { AppText } from '@Components/AppText';
+import { IconButton } from '@Components/IconButton';
+import { Touchable } from '@Components/Touchable';
+import { ASSISTANT_TEXT } from '@Constants/Text/assistant';
+import { CONTROLS_TEXT } from '@Constants/Text/controls';
+import { FONTS, SIZES, SPACING } from '@Constants/Theme';
+import { useTheme } from '@Hooks/useTheme';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import type { Assistant } from './hooks/useAssistant';
+import { LevelBars } from './LevelBars';
+import { SpeakButton } from './SpeakButton';
+
+type AssistantHeaderProps = { assistant: Assistant; onTypeInstead?: () => void };
+
+function getHint({ phase, problem, voice, listeningMode, conversation }: Assistant): string | null {
+  const { hints } = ASSISTANT_TEXT;
+  if (voice.status === 'starting') return hints.starting;
+  if (phase === 'listening') return hints[listeningMode];
+  if (phase === 'working') return hints.working;
+  if (problem) return null;
+  if (!conversation.draft) return hints.idle;
+  return conversation.draft.question ? hints.reply : hints.again;
+}
+
+export function AssistantHeader({ assistant, onTypeInstead }: AssistantHeaderProps): ReactElement {
+  const { colors } = useTheme();
+  const { phase, voice } = assistant;
+  const hint = onTypeInstead ? ASSISTANT_TEXT.hints.againOr : getHint(assistant);
+
+  return (
+    <View>
+      <View style={styles.buttonRow}>
+        {phase === 'listening' && <LevelBars levels={voice.levels} />}
+        <SpeakButton assistant={assistant} />
+      </View>
+      {hint ? (
+        <View style={styles.hintRow}>
+          {phase === 'working' && <ActivityIndicator aria-hidden color={colors.primaryText} />}
+          <AppText variant="label" color="textMuted" style={styles.hint}>
+            {hint}
+          </AppText>
+          {onTypeInstead && (
+            <Touchable onPress={onTypeInstead} style={styles.link}>
+              <AppText variant="label" color="primaryText" style={styles.linkText}>
+                {ASSISTANT_TEXT.typeInstead}
+              </AppText>
+            </Touchable>
+          )}
+        </View>
+      ) : null}
+      <View style={styles.close}>
+        <IconButton
+          icon="close"
+          variant="plain"
+          color="textMuted"
+          label={CONTROLS_TEXT.close}
+          onPress={assistant.closeSheet}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttonRow: { alignItems: 'center' },
+  hintRow: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: SPACING.sm,
+    marginBottom: -SPACING.sm,
+  },
+  hint: { textAlign: 'center' },
+  link: { minHeight: SIZES.touchTarget, justifyContent: 'center', marginLeft: -SPACING.xs },
+  linkText: { fontFamily: FONTS.semiBold },
+  close: { position: 'absolute', top: -SPACING.xs, right: -SPACING.sm },
+});

@@ -1,0 +1,66 @@
+import { AppText } from '@Components/AppText';
+import { Banner } from '@Components/Banner';
+import { Card } from '@Components/Card';
+import { DRAFT_TEXT } from '@Constants/Text/assistant';
+import { FONTS, SPACING } from '@Constants/Theme';
+import { type AnswerItem, type AssistantDraft, isCompleteDraft } from '@daylark/core';
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+
+import { AnswerList } from './AnswerList';
+import type { AssistantInput } from './assistantApi';
+import { ChoiceList } from './ChoiceList';
+import { DraftCard } from './DraftCard';
+import { Transcript } from './Transcript';
+
+type DraftViewProps = {
+  draft: AssistantDraft;
+  onSend: (input: AssistantInput) => void;
+  onOpenItem: (item: AnswerItem) => void;
+};
+
+/** The request, followed by Lark's draft, question, answer or refusal. */
+export function DraftView({ draft, onSend, onOpenItem }: DraftViewProps): ReactElement {
+  const { answer, items = [] } = draft.actionType === 'query' ? draft.payload : {};
+  const responseText = draft.message ?? draft.question ?? answer;
+
+  useEffect(() => {
+    const actionName =
+      draft.actionType === 'query' ? '' : DRAFT_TEXT.actions[draft.actionType].name;
+    AccessibilityInfo.announceForAccessibility(responseText ?? DRAFT_TEXT.heading(actionName));
+  }, [draft, responseText]);
+
+  return (
+    <>
+      {draft.transcript ? <Transcript text={draft.transcript} /> : null}
+      {responseText ? (
+        <Card color="primaryText" style={styles.response}>
+          <AppText style={styles.responseText}>{responseText}</AppText>
+        </Card>
+      ) : null}
+      {draft.question && draft.choices.length > 0 ? (
+        <ChoiceList
+          choices={draft.choices}
+          onSelect={({ id, label }) => onSend({ text: label, choiceId: id })}
+        />
+      ) : null}
+      {items.length > 0 && (
+        <AnswerList
+          items={items}
+          onSelect={(item) =>
+            item.kind === 'example' ? onSend({ text: item.title }) : onOpenItem(item)
+          }
+        />
+      )}
+      {draft.notices.map((notice) => (
+        <Banner key={notice} tone="info" text={notice} />
+      ))}
+      {isCompleteDraft(draft) && <DraftCard action={draft} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  response: { paddingHorizontal: SPACING.lg },
+  responseText: { fontFamily: FONTS.medium, textAlign: 'center' },
+});

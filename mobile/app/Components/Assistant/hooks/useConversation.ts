@@ -1,0 +1,134 @@
+import type { AssistantDraft, ErrorCode } from '@daylark/core';
+import { useApiClient } from '@Hooks/useApiClient';
+import { useClient } from '@Hooks/useClient';
+import { useOpenPaywall } from '@Hooks/useOpenPaywall';
+import { getApiError } from '@Store/apiError';
+import { getErrorText } from '@Utils/getErrorText';
+import { showNotice } from '@Utils/showNotice';
+import { useRef, useState } from 'react';
+
+import { type AssistantInput, fetchDraft, requestDraft, resolveDraft } from '../assistantApi';
+
+/** Refusals that the user can act on. Any other failure is "Assistant unavailable". */
+const EXPLAINED_ERROR_CODES: readonly (ErrorCode | undefined)[] = [
+  'invalid_input',
+  'invalid_audio',
+  'invalid_state',
+  'audio_too_long',
+  'payload_too_large',
+  'rate_limited',
+];
+
+export type AssistantProblem =
+  'permissionDenied' | 'microphoneFailed' | 'offline' | 'dailyLimit' | 'unavailable';
+
+type ConversationState = {
+  draft?: AssistantDraft;
+  /** The request that is being sent, or that failed. */
+  input?: AssistantInput;
+  activity?: 'sending' | 'confirming';
+  /** Replaces the sheet's content. */
+  problem?: AssistantProblem;
+  /** Shown above the sheet's content. */
+  errorText?: string;
+};
+
+export type Conversation = ConversationState & {
+  /** The text field's value. It is kept until the server accepts it, also while the sheet is closed. */
+  typedText: string;
+  setTypedText: (text: string) => void;
+  /** Answers the open question if there is one, and otherwise starts a new draft. */
+  sendInput: (input: AssistantInput) => Promise<void>;
+  /** Calls `onSaved` once the change is in the app's records. */
+  confirmDraft: (onSaved: (isStillShown: boolean) => void) => Promise<void>;
+  setProblem: (problem: AssistantProblem | undefined) => void;
+  /** Abandons any request, and cancels the pending draft. */
+  resetConversation: () => void;
+};
+
+export function useConversation(): Conversation {
+  const api = useApiClient();
+  const client = useClient();
+  const openPaywall = useOpenPaywall();
+  const [state, setState] = useState<ConversationState>({});
+  const [typedText, setTypedText] = useState('');
+  const controllerRef = useRef<AbortController>(null);
+  const { draft, activity } = state;
+  const pendingDraft = draft?.status === 'pending' ? draft : undefined;
+
+  function replaceAbortSignal(): AbortSignal {
+    controllerRef.current?.abort();
+    controllerRef.current = new AbortController();
+    return controllerRef.current.signal;
+  }
+
+  function cancelPendingDraft(): void {
+    if (!pendingDraft || activity === 'confirming') return;
+    // A draft that stays pending writes nothing, so a failure needs no report.
+    resolveDraft(api, pendingDraft.id, 'cancel').catch(() => undefined);
+  }
+
+  function showDraft(nextDraft: AssistantDraft): void {
+    if (pendingDraft && nextDraft.transcript === '') {
+      // An accidental hold must not discard the draft on screen.
+      setState({ draft, errorText: nextDraft.message });
+      return;
+    }
+    if (nextDraft.id !== pendingDraft?.id) cancelPendingDraft();
+    setState(nextDraft.status === 'cancelled' ? {} : { draft: nextDraft });
+  }
+
+  async function sendInput(input: AssistantInput): Promise<void> {
+    const signal = replaceAbortSignal();
+    const draftId = pendingDraft?.question ? pendingDraft.id : undefined;
+    setState({ draft, input, activity: 'sending' });
+    try {
+      showDraft(await requestDraft(api, input, { draftId, signal }));
+      setTypedText((text) => (text.trim() === input.text ? '' : text));
+    } catch (error) {
+      if (signal.aborted) return;
+      const code = getApiError(error)?.code;
+      if (code === 'pro_required') {
+        setState({ draft, input, problem: 'dailyLimit' });
+        openPaywall('assistantRequestsPerDay', () => void sendInput(input));
+      } else if (EXPLAINED_ERROR_CODES.includes(code)) {
+        setState({ draft, errorText: getErrorText(error) });
+      } else {
+        setState({ draft, input, problem: 'unavailable' });
+      }
+    }
+  }
+
+  const confirmDraft: Conversation['confirmDraft'] = async (onSaved) => {
+    if (!pendingDraft) return;
+    // Closing the sheet does not abort the write; `signal` only tells whether that happened.
+    const signal = replaceAbortSignal();
+    setState({ draft, activity: 'confirming' });
+    try {
+      await resolveDraft(api, pendingDraft.id, 'confirm');
+      await client.requestSync();
+      onSaved(!signal.aborted);
+    } catch (error) {
+      const errorText = getErrorText(error);
+      const refreshedDraft =
+        getApiError(error)?.code === 'plan_stale' &&
+        (await fetchDraft(api, pendingDraft.id).catch(() => undefined));
+      if (signal.aborted) showNotice({ text: errorText, tone: 'error' });
+      else setState(refreshedDraft ? { draft: refreshedDraft } : { draft, errorText });
+    }
+  };
+
+  return {
+    ...state,
+    typedText,
+    setTypedText,
+    sendInput,
+    confirmDraft,
+    setProblem: (problem) => setState((current) => ({ draft: current.draft, problem })),
+    resetConversation() {
+      controllerRef.current?.abort();
+      cancelPendingDraft();
+      setState({});
+    },
+  };
+}

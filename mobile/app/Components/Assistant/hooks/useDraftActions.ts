@@ -1,0 +1,98 @@
+import { ASSISTANT_TEXT, DRAFT_TEXT } from '@Constants/Text/assistant';
+import {
+  type AnswerItem,
+  type AssistantDraft,
+  getDueDate,
+  INPUT_LIMITS,
+  isCompleteDraft,
+} from '@daylark/core';
+import { useRecordTable } from '@Hooks/useRecordTable';
+import { useUser } from '@Hooks/useUser';
+import { useNavigation } from '@react-navigation/native';
+import type { RootNavigation } from '@Types/navigation';
+import { showNotice } from '@Utils/showNotice';
+
+import type { Assistant } from './useAssistant';
+
+export type DraftActions = {
+  confirmDraft: (draft: AssistantDraft) => void;
+  /** Cancels the draft and opens the editor filled with it. */
+  editDraft: (draft: AssistantDraft) => void;
+  /** Opens an editor with the unsent or failed request as its title. */
+  openEditor: (route: 'EventEditor' | 'TaskEditor') => void;
+  openItem: (item: AnswerItem) => void;
+};
+
+/** The actions that leave the sheet. */
+export function useDraftActions({ conversation, closeSheet }: Assistant): DraftActions {
+  const navigation = useNavigation<RootNavigation>();
+  const { timeZone } = useUser();
+  const events = useRecordTable('event');
+
+  /** `start` is an instant or a date. */
+  function toDateParams(start: string | undefined): { date?: string } {
+    return { date: start && getDueDate(start, timeZone) };
+  }
+
+  function showCalendar(start: string | undefined): void {
+    navigation.popTo('Tabs', { screen: 'Calendar', params: toDateParams(start) });
+  }
+
+  function showSavedChange({ id, actionType, payload }: AssistantDraft): void {
+    if (actionType === 'createTask') navigation.navigate('TaskEditor', { taskId: id });
+    else if (actionType === 'planWeek') showCalendar(payload.blocks?.[0]?.start);
+    else if (actionType !== 'query') showCalendar(payload.start);
+  }
+
+  function confirmDraft(draft: AssistantDraft): void {
+    const { actionType } = draft;
+    if (actionType === 'query' || !isCompleteDraft(draft)) return;
+    void conversation.confirmDraft((isStillShown) => {
+      if (isStillShown) closeSheet();
+      showNotice({
+        text: DRAFT_TEXT.actions[actionType].saved,
+        ...(actionType !== 'deleteEvent' && {
+          actionLabel: ASSISTANT_TEXT.view,
+          onAction: () => showSavedChange(draft),
+        }),
+      });
+    });
+  }
+
+  function editDraft({ actionType, payload }: AssistantDraft): void {
+    closeSheet();
+    switch (actionType) {
+      case 'createEvent':
+        return navigation.navigate('EventEditor', { initialFields: payload });
+      case 'createTask':
+        return navigation.navigate('TaskEditor', { initialFields: payload });
+      case 'moveEvent': {
+        const { eventId, start, end, allDay } = payload;
+        const initialFields = start ? { start, end, allDay } : undefined;
+        return navigation.navigate('EventEditor', { eventId, initialFields });
+      }
+      case 'deleteEvent':
+        return navigation.navigate('EventEditor', { eventId: payload.eventId });
+      case 'planWeek':
+        return navigation.navigate('PlanReview', toDateParams(payload.blocks?.[0]?.start));
+      case 'query':
+        return undefined;
+    }
+  }
+
+  return {
+    confirmDraft,
+    editDraft,
+    openEditor(route) {
+      const text = conversation.input?.text ?? conversation.typedText;
+      const title = text.slice(0, INPUT_LIMITS.titleLength);
+      closeSheet();
+      navigation.navigate(route, { initialFields: { title } });
+    },
+    openItem({ kind, id }) {
+      closeSheet();
+      if (kind === 'task') navigation.navigate('TaskEditor', { taskId: id });
+      else showCalendar(events.get(id)?.start);
+    },
+  };
+}

@@ -1,0 +1,87 @@
+import { formatCount } from '@Utils/formatCount';
+
+export const ASSISTANT_TEXT = {
+  sheetLabel: 'Lark',
+  greeting: 'What can I plan for you?',
+  speak: 'Speak to Lark',
+  stopAndSend: 'Stop and send',
+  inputLevel: 'Input level',
+  hints: {
+    idle: 'Hold Lark to speak, or tap to start',
+    starting: 'Turning the microphone on…',
+    hold: 'Release to send',
+    tap: 'Tap Lark when you’re done',
+    working: 'Working on it…',
+    reply: 'Hold to answer',
+    again: 'Hold to speak again',
+    againOr: 'Hold to speak again, or',
+  },
+  typeInstead: 'type instead',
+  listening: 'I’m listening…',
+  quote: (text: string) => `“${text}”`,
+  requestLabel: 'Or type a request',
+  requestPlaceholder: 'Dentist on Friday at 3',
+  replyLabel: 'Or type your answer',
+  send: 'Send',
+  confirm: 'Confirm',
+  edit: 'Edit',
+  cancel: 'Cancel',
+  view: 'View',
+  remainingRequests: (count: number) => `${formatCount(count, 'free request')} left today`,
+  examples: {
+    createEvent: { label: 'Add an event', text: 'Lunch with Sam at 1' },
+    createTask: { label: 'Add a task', text: 'Remind me to pay rent by Friday' },
+    query: { label: 'Ask', text: 'What’s left today?' },
+    planWeek: { label: 'Plan', text: 'Plan my week' },
+  },
+};
+
+export const DRAFT_TEXT = {
+  actions: {
+    createEvent: { name: 'Create event', saved: 'Event added' },
+    moveEvent: { name: 'Move event', saved: 'Event moved' },
+    deleteEvent: { name: 'Delete event', saved: 'Event deleted' },
+    createTask: { name: 'Create task', saved: 'Task added' },
+    planWeek: { name: 'Plan the week', saved: 'Your week is planned' },
+  },
+  heading: (actionName: string) => `${actionName} · not saved yet`,
+  calendar: (name: string) => (/calendar$/i.test(name) ? name : `${name} calendar`),
+  board: (name: string) => `${name} board`,
+  noConflicts: 'no conflicts',
+  conflictCount: (count: number) => formatCount(count, 'conflict'),
+  overlaps: (title: string, time: string) => `Overlaps ${title}, ${time}`,
+  before: 'From',
+  after: 'To',
+  due: (due: string) => `Due ${due}`,
+  noDue: 'No due date',
+  planSummary: (count: number, duration: string) => `${formatCount(count, 'block')} · ${duration}`,
+};
+
+export const ASSISTANT_PROBLEM_TEXT = {
+  permissionDenied: {
+    title: 'Lark can’t hear you',
+    text: 'Lark needs the microphone to hear your request. It listens only when you ask, and recordings are never kept.',
+  },
+  microphoneFailed: {
+    title: 'The microphone didn’t start',
+    text: 'A call or another app may be using it. Try again, or type your request.',
+  },
+  offline: {
+    title: 'You’re offline',
+    text: 'Lark needs a connection. You can still add things yourself, and they’ll sync later.',
+  },
+  dailyLimit: {
+    title: 'That’s today’s free requests',
+    text: 'Lark is back tomorrow. With Daylark Pro, you can ask as often as you like.',
+  },
+  unavailable: {
+    title: 'Assistant unavailable',
+    text: 'Lark can’t answer right now, and nothing was saved. Try again, or add it yourself.',
+  },
+  openSettings: 'Open settings',
+  tryAgain: 'Try again',
+  seePro: 'See Daylark Pro',
+  newEvent: 'New event',
+  newTask: 'New task',
+  backToDraft: 'Back to the draft',
+};
