@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import {
   type CalendarAccount,
   type CalendarEvent,
@@ -37,6 +39,18 @@ export async function getAccount(
   );
   if (!account) throw new DomainError('not_found', `No calendarAccount has id ${id}.`);
   return account;
+}
+
+/** Writes nothing when the values are unchanged. */
+export async function updateAccount(
+  tx: UserTransaction,
+  id: string,
+  fields: Partial<Pick<CalendarAccount, 'status' | 'lastSyncAt'>>,
+): Promise<void> {
+  const account = await getAccount(tx, id);
+  const record = { ...account, ...fields };
+  if (!isDeepStrictEqual(record, account))
+    await tx.saveChanges([toUpsert('calendarAccount', record)]);
 }
 
 /** Makes the built-in calendar the default when the chosen one is removed or read-only. */

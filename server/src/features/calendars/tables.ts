@@ -33,7 +33,7 @@ export const calendarAccounts = pgTable(
     status: text({ enum: CALENDAR_ACCOUNT_STATUSES }).notNull(),
     lastSyncAt: instant(),
   },
-  (table) => [createSyncIndex(table)],
+  (table) => [createSyncIndex(table), index().on(table.externalAccountId)],
 );
 
 export const calendars = pgTable(

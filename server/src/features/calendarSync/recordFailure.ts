@@ -1,0 +1,42 @@
+import { HOUR_MS, toInstant } from '@daylark/core';
+
+import { ProviderError } from '../../adapters/calendarProviders.ts';
+import type { UserTransaction } from '../../db/runUserTransaction.ts';
+import { updateAccount } from '../calendars/accounts.ts';
+import { type ProviderConnection, releaseLease } from './accountLease.ts';
+import { enqueueRetry, POLL_INTERVAL_MS } from './syncSchedule.ts';
+
+const RETRY_DELAYS_MS = [1000, 2000, 4000, 8000, 16_000];
+const MAX_JITTER_FRACTION = 0.25;
+const MAX_RETRY_AFTER_MS = HOUR_MS;
+
+/** Ends a failed run: schedules a retry, or sets the account's status until the next poll. */
+export async function recordFailure(
+  tx: UserTransaction,
+  { accountId, failureCount }: ProviderConnection,
+  error: unknown,
+): Promise<void> {
+  const providerError = error instanceof ProviderError ? error : undefined;
+  const retryAfterMs = Math.min(providerError?.retryAfterMs ?? 0, MAX_RETRY_AFTER_MS);
+  const backoffMs = RETRY_DELAYS_MS[failureCount];
+
+  if (backoffMs !== undefined && (providerError?.isRetryable ?? true)) {
+    const delayMs = Math.max(
+      retryAfterMs,
+      Math.round(backoffMs * (1 + Math.random() * MAX_JITTER_FRACTION)),
+    );
+    await releaseLease(tx.db, accountId, {
+      failureCount: failureCount + 1,
+      retryAt: toInstant(tx.now + delayMs),
+    });
+    return enqueueRetry(tx.db, accountId, delayMs);
+  }
+
+  await updateAccount(tx, accountId, {
+    status: providerError?.kind === 'needsReauth' ? 'needsReauth' : 'error',
+  });
+  await releaseLease(tx.db, accountId, {
+    nextPollAt: toInstant(tx.now + POLL_INTERVAL_MS),
+    retryAt: retryAfterMs > 0 ? toInstant(tx.now + retryAfterMs) : null,
+  });
+}

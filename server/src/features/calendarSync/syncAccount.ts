@@ -1,0 +1,101 @@
+import { toInstant } from '@daylark/core';
+import { and, eq, isNotNull } from 'drizzle-orm';
+
+import {
+  type CalendarClient,
+  ProviderError,
+  type ProviderTokens,
+} from '../../adapters/calendarProviders.ts';
+import type { UserTransaction } from '../../db/runUserTransaction.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { getSyncWindow } from '../calendars/syncWindow.ts';
+import { listPendingWrites } from '../calendars/writeQueue.ts';
+import { type AccountLease, LeaseLostError, releaseLease, runWithLease } from './accountLease.ts';
+import { deliverWrites } from './deliverWrites.ts';
+import { decryptJson, encryptJson } from './encryption.ts';
+import { pollAccount } from './pollAccount.ts';
+import { recordFailure } from './recordFailure.ts';
+import { enqueueSyncs, matchPollDue, POLL_INTERVAL_MS, type SyncPayload } from './syncSchedule.ts';
+import { providerConnections } from './tables.ts';
+
+async function createClient(
+  { calendarProviders, config }: Dependencies,
+  lease: AccountLease,
+): Promise<CalendarClient> {
+  const { accountId, provider } = lease.connection;
+  const adapter = calendarProviders[provider];
+  if (!adapter) throw new ProviderError('accountError', `Provider ${provider} is not configured.`);
+  const tokens = await decryptJson<ProviderTokens>(config, lease.connection.encryptedTokens).catch(
+    () => {
+      throw new ProviderError('needsReauth', 'TOKEN_ENCRYPTION_KEY does not decrypt the tokens.');
+    },
+  );
+  return adapter.createClient({
+    tokens,
+    async saveTokens(newTokens) {
+      const encryptedTokens = await encryptJson(config, newTokens);
+      await lease.runTransaction(({ db }) =>
+        db
+          .update(providerConnections)
+          .set({ encryptedTokens })
+          .where(eq(providerConnections.accountId, accountId)),
+      );
+    },
+  });
+}
+
+/**
+ * Returns whether a poll is due. It stays due until it succeeds, but with a non-null `nextPollAt`,
+ * so that a request made while it runs is distinguishable and gets a poll of its own.
+ */
+async function claimPoll({ db, now }: UserTransaction, accountId: string): Promise<boolean> {
+  const { rowCount } = await db
+    .update(providerConnections)
+    .set({ nextPollAt: toInstant(now) })
+    .where(and(eq(providerConnections.accountId, accountId), matchPollDue(now)));
+  return rowCount === 1;
+}
+
+async function recordSuccess(
+  { db, now, user }: UserTransaction,
+  accountId: string,
+  hasPolled: boolean,
+): Promise<void> {
+  if (hasPolled) {
+    await db
+      .update(providerConnections)
+      .set({ nextPollAt: toInstant(now + POLL_INTERVAL_MS) })
+      .where(
+        and(
+          eq(providerConnections.accountId, accountId),
+          isNotNull(providerConnections.nextPollAt),
+        ),
+      );
+  }
+  // The jobs for work that arrived during this run found the lease taken and did nothing.
+  const connection = await releaseLease(db, accountId);
+  const writes = await listPendingWrites(db, user.id, accountId);
+  if (connection?.nextPollAt === null || writes.length > 0) await enqueueSyncs(db, [accountId]);
+}
+
+/** Writes come first, so that the poll lists their results. */
+export function syncAccount(dependencies: Dependencies, payload: SyncPayload): Promise<void> {
+  const { clock, logger } = dependencies;
+  const { accountId } = payload;
+  return runWithLease(dependencies, payload, async (lease) => {
+    try {
+      const client = await createClient(dependencies, lease);
+      await deliverWrites(lease, client);
+      const isPollDue = await lease.runTransaction((tx) => claimPoll(tx, accountId));
+      if (isPollDue) await pollAccount(lease, client, getSyncWindow(clock.now()));
+      await lease.runTransaction((tx) => recordSuccess(tx, accountId, isPollDue));
+    } catch (err) {
+      if (err instanceof LeaseLostError) return;
+      logger[err instanceof ProviderError ? 'warn' : 'error'](
+        { err, accountId },
+        'Calendar sync failed',
+      );
+      await lease.runTransaction((tx) => recordFailure(tx, lease.connection, err));
+    }
+  });
+}
