@@ -1,0 +1,1 @@
+CREATE INDEX "calendar_accounts_external_account_id_index" ON "calendar_accounts" USING btree ("external_account_id");
