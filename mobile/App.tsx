@@ -1,5 +1,7 @@
 import { CalendarSyncAgent } from '@Components/Calendars/CalendarSyncAgent';
 import { ErrorBoundary } from '@Components/ErrorBoundary';
+import { PaywallHost } from '@Components/Pro/PaywallHost';
+import { PurchaseAgent } from '@Components/Pro/PurchaseAgent';
 import { PushScheduler } from '@Components/PushScheduler';
 import { DataProvider } from '@Contexts/DataProvider';
 import { PaywallProvider } from '@Contexts/PaywallProvider';
@@ -18,6 +20,8 @@ export function App({ services }: { services: Services }): ReactElement {
             <Routes />
             <PushScheduler />
             <CalendarSyncAgent />
+            <PurchaseAgent />
+            <PaywallHost />
           </ErrorBoundary>
         </UiProvider>
       </PaywallProvider>

@@ -5,11 +5,13 @@ import { showNotice } from '@Utils/showNotice';
 
 import { useClient } from './useClient';
 import { useConfirm } from './useConfirm';
+import { useServices } from './useServices';
 
 /** Signs out, after a confirmation when unsynced edits would be lost. */
 export function useSignOut(): () => void {
   const client = useClient();
   const confirm = useConfirm();
+  const { fileShare } = useServices();
 
   async function confirmAndSignOut(): Promise<void> {
     const editCount = selectEditQueue(client.store.getState()).length;
@@ -21,7 +23,9 @@ export function useSignOut(): () => void {
         confirmLabel: SETTINGS_TEXT.signOutConfirm,
         destructive: true,
       }));
-    if (isConfirmed) await client.signOut();
+    if (!isConfirmed) return;
+    await client.signOut();
+    fileShare.deleteSharedFiles();
   }
 
   return () => {

@@ -1,25 +1,35 @@
+import { getEditLimitName } from '@Components/Pro/getEditLimitName';
+import { PRO_TEXT } from '@Constants/Text/pro';
 import type { Edit } from '@daylark/core';
+import { getApiError } from '@Store/apiError';
 import { getErrorText } from '@Utils/getErrorText';
 import { showNotice } from '@Utils/showNotice';
 import { useCallback } from 'react';
 
 import { useClient } from './useClient';
+import { useOpenPaywall } from './useOpenPaywall';
 
 /** Returns false, after telling the user why, when nothing was saved. A list is all or none. */
 export type SubmitEdit = (edit: Edit | readonly Edit[]) => boolean;
 
 export function useSubmitEdit(): SubmitEdit {
   const client = useClient();
+  const openPaywall = useOpenPaywall();
   return useCallback(
     (edit) => {
+      const edits = [edit].flat();
       try {
-        client.submitEdits([edit].flat());
+        client.submitEdits(edits);
         return true;
       } catch (error) {
-        showNotice({ text: getErrorText(error), tone: 'error' });
+        const upgradeAction = getApiError(error)?.code === 'pro_required' && {
+          actionLabel: PRO_TEXT.seePro,
+          onAction: () => openPaywall(edits.map(getEditLimitName).find(Boolean)),
+        };
+        showNotice({ text: getErrorText(error), tone: 'error', ...upgradeAction });
         return false;
       }
     },
-    [client],
+    [client, openPaywall],
   );
 }

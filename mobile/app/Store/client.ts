@@ -18,6 +18,9 @@ import { createUserStorage, type UserStorage } from './userStorage';
 /** A session with less than this left is refreshed. It must be below the session's lifetime. */
 const REFRESH_THRESHOLD_MS = 60 * DAY_MS;
 
+/** The server waits for calendar providers to revoke their grants before it answers. */
+const DELETION_TIMEOUT_MS = 60_000;
+
 export type ClientOptions = Pick<
   Services,
   'apiUrl' | 'storage' | 'cacheStorage' | 'tokenStore' | 'connectivity'
@@ -34,6 +37,8 @@ export type Client = SyncEngine & {
   signIn: (session: Session) => Promise<void>;
   /** Revokes the session and erases the user's cache, queue and preferences. */
   signOut: () => Promise<void>;
+  /** Erases the account on the server and then on this device. If it rejects, the device keeps it. */
+  deleteAccount: () => Promise<void>;
   setPreference: (key: string, value: unknown) => void;
 };
 
@@ -97,6 +102,14 @@ export function createClient(options: ClientOptions): Client {
     await tokenStore.saveSession(data);
   }
 
+  function eraseLocalData(userStorage: UserStorage): void {
+    deactivateUser();
+    userStorage.editQueue.clear();
+    userStorage.preferences.clear();
+    clearRecordCache(cacheStorage);
+    store.dispatch(sessionEnded('signedOut'));
+  }
+
   function expireSession(): void {
     deactivateUser();
     store.dispatch(sessionEnded('expired'));
@@ -139,11 +152,14 @@ export function createClient(options: ClientOptions): Client {
       await tokenStore.clearSession();
       // Signing out works offline too; the unrevoked session then lapses at its expiry.
       api.delete('/v1/auth/sessions/current').catch(() => undefined);
-      deactivateUser();
-      userStorage.editQueue.clear();
-      userStorage.preferences.clear();
-      clearRecordCache(cacheStorage);
-      store.dispatch(sessionEnded('signedOut'));
+      eraseLocalData(userStorage);
+    },
+    async deleteAccount() {
+      // Read first: a concurrent sync can get its 401, and end the session, before the response.
+      const { userStorage } = getActiveUser();
+      await api.delete('/v1/account', { timeout: DELETION_TIMEOUT_MS });
+      await tokenStore.clearSession();
+      eraseLocalData(userStorage);
     },
     setPreference(key, value) {
       const preferences = { ...store.getState().preferences, [key]: value };

@@ -47,6 +47,10 @@ export function selectIsSyncInterrupted({ sync }: RootState): boolean {
   return !sync.isConnected || sync.failure !== null;
 }
 
+export function selectIsPro({ auth, replica }: RootState): boolean {
+  return replica.records.user.get(auth.session?.userId ?? '')?.tier === 'pro';
+}
+
 export function selectAppPhase({ auth, replica }: RootState): AppPhase {
   if (auth.status === 'loading') return 'starting';
   if (!auth.session) return 'signedOut';

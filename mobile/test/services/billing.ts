@@ -1,4 +1,1 @@
-// PLACEHOLDER [pro]
-export function createTestBilling() {
-  return {};
-}
+export { createBilling as createTestBilling } from '../../app/Services/billing';

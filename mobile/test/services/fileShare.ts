@@ -1,4 +1,3 @@
-// PLACEHOLDER [pro]
 export function createTestFileShare() {
-  return {};
+  return { shareFile: jest.fn(async () => undefined), deleteSharedFiles: jest.fn() };
 }

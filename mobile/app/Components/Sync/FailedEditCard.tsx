@@ -2,12 +2,16 @@ import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { Card } from '@Components/Card';
 import { Icon } from '@Components/Icon';
+import { getEditLimitName } from '@Components/Pro/getEditLimitName';
+import { PRO_TEXT } from '@Constants/Text/pro';
 import { SYNC_TEXT } from '@Constants/Text/sync';
 import { SPACING } from '@Constants/Theme';
 import { getEditEntity } from '@daylark/core';
 import { useConfirm } from '@Hooks/useConfirm';
 import { useFailedEdits } from '@Hooks/useFailedEdits';
+import { useOpenPaywall } from '@Hooks/useOpenPaywall';
 import { useRecordTable } from '@Hooks/useRecordTable';
+import { useUser } from '@Hooks/useUser';
 import { useNavigation } from '@react-navigation/native';
 import type { FailedEdit } from '@Store/selectors';
 import type { RootNavigation } from '@Types/navigation';
@@ -23,6 +27,13 @@ export function FailedEditCard({ failedEdit, remainingCount }: FailedEditCardPro
   const confirm = useConfirm();
   const plans = useRecordTable('dailyPlan');
   const { retryEdit, discardEdit } = useFailedEdits();
+  const openPaywall = useOpenPaywall();
+  const needsUpgrade = useUser().tier === 'free' && error.code === 'pro_required';
+  const limitName = getEditLimitName(edit);
+  const causeText =
+    needsUpgrade && limitName
+      ? PRO_TEXT.upgradeToSave(PRO_TEXT.headlines[limitName].text)
+      : getApiErrorText(error);
   const formatTitle = edit.type.startsWith('delete')
     ? SYNC_TEXT.deleteFailed
     : SYNC_TEXT.saveFailed;
@@ -43,6 +54,14 @@ export function FailedEditCard({ failedEdit, remainingCount }: FailedEditCardPro
     navigation.navigate('PlanReview', { date: plans.get(edit.id)?.date });
   }
 
+  function getRemedy(): { label: string; onPress: () => void } {
+    if (error.code === 'plan_stale')
+      return { label: SYNC_TEXT.reviewPlan, onPress: reviewFreshPlan };
+    // PurchaseAgent retries the edit once the tier is Pro.
+    if (needsUpgrade) return { label: PRO_TEXT.upgrade, onPress: () => openPaywall(limitName) };
+    return { label: SYNC_TEXT.retry, onPress: () => retryEdit(key) };
+  }
+
   return (
     <Card color="error">
       <View role="alert" style={styles.summary}>
@@ -52,7 +71,7 @@ export function FailedEditCard({ failedEdit, remainingCount }: FailedEditCardPro
             {formatTitle(SYNC_TEXT.subject(getEditEntity(edit), title))}
           </AppText>
           <AppText variant="label" color="textMuted">
-            {getApiErrorText(error)}
+            {causeText}
             {dependentCount > 0 && ` ${SYNC_TEXT.dependents(dependentCount)}`}
           </AppText>
         </View>
@@ -67,11 +86,7 @@ export function FailedEditCard({ failedEdit, remainingCount }: FailedEditCardPro
           label={SYNC_TEXT.discard}
           onPress={() => void confirmDiscard()}
         />
-        {error.code === 'plan_stale' ? (
-          <Button size="small" label={SYNC_TEXT.reviewPlan} onPress={reviewFreshPlan} />
-        ) : (
-          <Button size="small" label={SYNC_TEXT.retry} onPress={() => retryEdit(key)} />
-        )}
+        <Button size="small" {...getRemedy()} />
       </View>
     </Card>
   );

@@ -1,4 +1,9 @@
-// PLACEHOLDER [pro]
-export function PaywallScreen(): null {
-  return null;
+import type { ScreenProps } from '@Types/navigation';
+import type { ReactElement } from 'react';
+
+import { Paywall } from './Components/Paywall';
+
+/** The target of a `pro` link. Inside the app, `useOpenPaywall` shows the paywall as an overlay. */
+export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElement {
+  return <Paywall onClose={() => navigation.goBack()} />;
 }
