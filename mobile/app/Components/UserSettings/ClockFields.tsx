@@ -1,15 +1,10 @@
 import { TimeZoneField } from '@Components/Fields/TimeZoneField';
-import { SegmentedControl } from '@Components/SegmentedControl';
 import { SETTINGS_TEXT } from '@Constants/Text/settings';
-import { CLOCK_FORMATS } from '@daylark/core';
 import { useNow } from '@Hooks/useNow';
 import type { UserSettingsProps } from '@Types/userSettings';
 import type { ReactElement } from 'react';
 
-const CLOCK_OPTIONS = CLOCK_FORMATS.map((value) => ({
-  value,
-  label: SETTINGS_TEXT.clockFormats[value],
-}));
+import { ClockFormatControl } from './ClockFormatControl';
 
 export function ClockFields({ settings, onChange }: UserSettingsProps): ReactElement {
   const now = useNow();
@@ -21,12 +16,7 @@ export function ClockFields({ settings, onChange }: UserSettingsProps): ReactEle
         now={now}
         onChange={(timeZone) => onChange({ timeZone })}
       />
-      <SegmentedControl
-        label={SETTINGS_TEXT.clockFormat}
-        options={CLOCK_OPTIONS}
-        value={settings.clockFormat}
-        onChange={(clockFormat) => onChange({ clockFormat })}
-      />
+      <ClockFormatControl settings={settings} onChange={onChange} />
     </>
   );
 }

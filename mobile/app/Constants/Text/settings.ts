@@ -1,10 +1,23 @@
+import { type Weekday, WEEKDAY_NAMES, WEEKDAYS } from '@daylark/core';
 import { formatCount } from '@Utils/formatCount';
+
+function formatWeekdays(weekdays: readonly Weekday[]): string {
+  if (weekdays.length === WEEKDAYS.length) return 'Every day';
+  const sortedDays = WEEKDAYS.filter((weekday) => weekdays.includes(weekday));
+  if (sortedDays.join() === 'mon,tue,wed,thu,fri') return 'Weekdays';
+  return sortedDays.map((weekday) => WEEKDAY_NAMES[weekday].slice(0, 3)).join(', ');
+}
 
 export const SETTINGS_TEXT = {
   title: 'Settings',
-  tiers: { free: 'Daylark Free', pro: 'Daylark Pro' },
+  profile: 'Profile',
+  name: 'Your name',
+  addName: 'Add your name',
+  save: 'Save',
   daySection: 'Your day',
-  timeSection: 'Time',
+  workHours: 'Working hours',
+  calendars: 'Calendars',
+  calendarAccounts: (count: number) => (count > 0 ? formatCount(count, 'account') : 'Connect'),
   timeZone: 'Time zone',
   clockFormat: 'Clock',
   clockFormats: { '12h': '12-hour', '24h': '24-hour' },
@@ -13,6 +26,41 @@ export const SETTINGS_TEXT = {
   workDuration: (duration: string) => `${duration} to plan each day`,
   overnightWorkDuration: (duration: string) => `${duration} to plan, ending the next day`,
   planTime: 'Draft my plan at',
+  planSection: 'Daily plan',
+  taskCap: 'Task limit',
+  noTaskCap: 'No limit',
+  taskCapValue: (duration: string) => `${duration} a day`,
+  taskCapHint:
+    'With a limit, Lark plans only that many hours of tasks and leaves the rest for another day.',
+  notificationsSection: 'Notifications',
+  permission: 'On this phone',
+  permissionValues: { granted: 'On', denied: 'Off' },
+  permissionDeniedHint: 'Allow them in your phone’s settings.',
+  planNotification: 'When my plan is ready',
+  planNotificationSummary: (weekdays: readonly Weekday[], time: string) =>
+    weekdays.length > 0
+      ? `${formatWeekdays(weekdays)} at ${time}`
+      : 'Off. Your plan still waits on Home.',
+  appearanceSection: 'Appearance',
+  theme: 'Theme',
+  themes: { dark: 'Dark', light: 'Light', system: 'Auto' },
+  dataSection: 'Your data',
+  exports: {
+    json: { title: 'Export everything', subtitle: 'All you’ve stored, as a JSON file' },
+    ics: { title: 'Export events', subtitle: 'An .ics file for any calendar app' },
+  },
+  exportFailed: (cause: string) => `Nothing was exported. ${cause}`,
+  accountSection: 'Account',
+  deletion: {
+    action: 'Delete account',
+    title: 'Delete your account?',
+    text: 'This erases your tasks, goals, plans and Daylark events for good, and signs you out everywhere. Events in Google, Outlook and your phone’s calendars stay there.',
+    subscriptionWarning:
+      'It doesn’t cancel Daylark Pro. Cancel that in your app store first, or you’ll keep being charged.',
+    confirm: 'Delete everything',
+    cancel: 'Keep my account',
+    done: 'Your account has been deleted.',
+  },
   signOut: 'Sign out',
   signOutTitle: 'Sign out and lose changes?',
   signOutText: (count: number) =>

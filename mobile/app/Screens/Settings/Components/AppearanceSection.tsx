@@ -1,0 +1,39 @@
+import { ListRow } from '@Components/ListRow';
+import { SegmentedControl } from '@Components/SegmentedControl';
+import { ClockFormatControl } from '@Components/UserSettings/ClockFormatControl';
+import { SETTINGS_TEXT } from '@Constants/Text/settings';
+import { THEME_MODES } from '@Constants/Theme';
+import { useTheme } from '@Hooks/useTheme';
+import { useUser } from '@Hooks/useUser';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useUpdateUser } from '../hooks/useUpdateUser';
+import { styles } from '../styles';
+import { SettingsSection } from './SettingsSection';
+
+const THEME_OPTIONS = THEME_MODES.map((value) => ({ value, label: SETTINGS_TEXT.themes[value] }));
+
+export function AppearanceSection(): ReactElement {
+  const { mode, setMode } = useTheme();
+  const user = useUser();
+  const updateUser = useUpdateUser();
+
+  return (
+    <SettingsSection title={SETTINGS_TEXT.appearanceSection}>
+      <View style={styles.controlGroup}>
+        <ListRow icon="theme-light-dark" iconColor="accentViolet" title={SETTINGS_TEXT.theme} />
+        <SegmentedControl
+          label={SETTINGS_TEXT.theme}
+          options={THEME_OPTIONS}
+          value={mode}
+          onChange={setMode}
+        />
+      </View>
+      <View style={styles.controlGroup}>
+        <ListRow icon="clock-outline" iconColor="accentViolet" title={SETTINGS_TEXT.clockFormat} />
+        <ClockFormatControl settings={user} onChange={updateUser} />
+      </View>
+    </SettingsSection>
+  );
+}
