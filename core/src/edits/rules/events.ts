@@ -62,9 +62,10 @@ export function patchEvent(
   const fieldNames = Object.keys(fields) as (keyof CalendarEvent)[];
   if (fieldNames.every((name) => fields[name] === event[name])) return;
   const writeState = getWriteState(context, fields.calendarId ?? event.calendarId);
+  // An event kept from a disconnected account is unlinked, or reconnecting would undo this edit.
+  const isLocalOnly = event.source === 'app' && writeState.writeStatus === 'synced';
   context.updateRecord('event', event.id, {
-    // An event kept from a disconnected account is unlinked, or reconnecting would undo this edit.
-    externalId: writeState.writeStatus === 'pending' ? event.externalId : null,
+    externalId: isLocalOnly ? null : event.externalId,
     ...fields,
     ...writeState,
     updatedAt: context.nowInstant,

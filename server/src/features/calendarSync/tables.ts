@@ -1,6 +1,7 @@
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant } from '../../db/columnTypes.ts';
+import { excludeFromExport } from '../../db/excludeFromExport.ts';
 import { createUserIdColumn } from '../../db/userColumns.ts';
 import { calendarAccounts } from '../calendars/tables.ts';
 
@@ -20,6 +21,12 @@ export const calendarAuthorizations = pgTable('calendar_authorizations', {
   codeHash: text().unique('calendar_authorizations_code_hash_unique'),
   expiresAt: instant().notNull(),
 });
+
+excludeFromExport(
+  calendarAuthorizations.stateHash,
+  calendarAuthorizations.encryptedSecrets,
+  calendarAuthorizations.codeHash,
+);
 
 /** The tokens and the sync schedule of a Google or Outlook account. */
 export const providerConnections = pgTable(
@@ -43,3 +50,5 @@ export const providerConnections = pgTable(
   },
   (table) => [index().on(table.userId), index().on(table.nextPollAt)],
 );
+
+excludeFromExport(providerConnections.encryptedTokens);

@@ -83,8 +83,13 @@ export async function removeCalendars(tx: UserTransaction, calendarIds: string[]
   const changes: RecordChange[] = calendarIds.map((id) => toDeletion('calendar', id));
   for (const event of records.event.values()) {
     const isKept = event.source === 'app';
+    // Taking an event back would undo its undelivered edit.
+    const isUndelivered = event.writeStatus === 'pending' || event.writeStatus === 'failed';
+    const externalId = isUndelivered ? null : event.externalId;
     changes.push(
-      isKept ? toUpsert('event', { ...event, ...keptFields }) : toDeletion('event', event.id),
+      isKept
+        ? toUpsert('event', { ...event, ...keptFields, externalId })
+        : toDeletion('event', event.id),
     );
   }
   await tx.saveChanges(changes, { origin: SYNC_ORIGINS.disconnected });

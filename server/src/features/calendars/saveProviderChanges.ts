@@ -26,8 +26,15 @@ export async function saveProviderChanges(
   await loader.loadByIds('task', taskIds);
   await loader.loadByColumn('block', blocks.taskId, taskIds);
 
-  const linkedIds = new Set([...linkedBlocks, ...linkedOffers].map(({ eventId }) => eventId));
-  const linkedChanges = changes.filter(({ id }) => linkedIds.has(id));
+  await loader.loadByIds(
+    'event',
+    [...linkedBlocks, ...linkedOffers].map(({ eventId }) => eventId),
+  );
+  // A block that was finished early is longer than its event, so only an actual move may sync it.
+  const linkedChanges = changes.filter(({ id, record }) => {
+    const stored = loader.records.event.get(id);
+    return stored && (stored.start !== record?.start || stored.end !== record.end);
+  });
   const context = new EditContext(applyChanges(loader.records, linkedChanges), tx.now);
   for (const { id, record } of linkedChanges) {
     syncBlockWithEvent(context, id);
