@@ -1,1 +1,2 @@
+export type * from './deviceSync.ts';
 export * from './recordSet.ts';

@@ -1,4 +1,4 @@
-// PLACEHOLDER [accounts]
 import type { Feature } from '../feature.ts';
+import { createDeviceRouter } from './routes.ts';
 
-export const deviceCalendarsFeature: Feature = {};
+export const deviceCalendarsFeature: Feature = { createPrivateRouter: createDeviceRouter };

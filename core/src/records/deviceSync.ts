@@ -1,0 +1,38 @@
+import type { Calendar, CalendarEvent, EventWriteOperation } from '../schemas/entities/calendar.ts';
+import type { Interval } from '../time/types.ts';
+
+export type DeviceCalendar = {
+  externalId: string;
+  name: string;
+  color: string | null;
+  writable: boolean;
+  /** The name of the phone account that holds the calendar. */
+  sourceName: string;
+};
+
+/** The response to a calendar list; `window` is the range of events to upload. */
+export type DeviceCalendarListing = { calendars: Calendar[]; window: Interval };
+
+export type DeviceEventFields = Pick<
+  CalendarEvent,
+  'title' | 'start' | 'end' | 'allDay' | 'location' | 'busy'
+>;
+
+export type DeviceEvent = DeviceEventFields &
+  Pick<CalendarEvent, 'isRecurring' | 'hasAttendees' | 'readOnlyReason'> & {
+    externalId: string;
+    /** The id of the write that created the event. */
+    idempotencyKey: string | null;
+  };
+
+/** A change that the phone has yet to make in its calendar. */
+export type DeviceWrite = {
+  id: string;
+  operation: EventWriteOperation;
+  calendarId: string;
+  calendarExternalId: string;
+  externalId: string | null;
+  /** The event as the phone last reported it; for a create, the event to create. */
+  baseEvent: CalendarEvent;
+  changedFields: Partial<DeviceEventFields>;
+};

@@ -1,0 +1,82 @@
+import { type DeviceEvent, DomainError, type Interval } from '@daylark/core';
+import { and, eq, gte } from 'drizzle-orm';
+
+import { selectRecords } from '../../db/records.ts';
+import type { UserTransaction } from '../../db/runUserTransaction.ts';
+import { reconcileEvents, type ReconciliationResult } from '../calendars/reconcileEvents.ts';
+import { pruneEvents } from '../calendars/syncWindow.ts';
+import { calendars } from '../calendars/tables.ts';
+import { deviceUploadPages as pages } from './tables.ts';
+
+type UploadPage = {
+  calendarId: string;
+  uploadId: string;
+  pageIndex: number;
+  isLastPage: boolean;
+  /** The range for which all the pages together are complete. */
+  window: Interval;
+  events: DeviceEvent[];
+};
+
+type LookupResult = { calendarId: string; events: DeviceEvent[]; deletedExternalIds: string[] };
+
+/** A listing with this window is complete for no range, so it removes no unlisted event. */
+const EMPTY_WINDOW: Interval = { start: 0, end: 0 };
+
+async function assertAccountCalendar(
+  tx: UserTransaction,
+  accountId: string,
+  calendarId: string,
+): Promise<void> {
+  const condition = and(eq(calendars.id, calendarId), eq(calendars.accountId, accountId));
+  const [calendar] = await selectRecords(tx.db, 'calendar', tx.user.id, condition);
+  if (!calendar) {
+    throw new DomainError(
+      'not_found',
+      `calendarId: not a calendar of account ${accountId}.`,
+      'calendarId',
+    );
+  }
+}
+
+/** Pages must arrive in order. A repeated page replaces itself and the pages after it. */
+async function stagePage({ db, user }: UserTransaction, page: UploadPage): Promise<void> {
+  const { calendarId, uploadId, pageIndex } = page;
+  const isOfCalendar = eq(pages.calendarId, calendarId);
+  await db.delete(pages).where(and(isOfCalendar, gte(pages.pageIndex, pageIndex)));
+  const stagedCount = await db.$count(pages, and(isOfCalendar, eq(pages.uploadId, uploadId)));
+  if (stagedCount !== pageIndex) {
+    const message = `pageIndex: expected ${stagedCount} for upload ${uploadId}, got ${pageIndex}.`;
+    throw new DomainError('invalid_state', message, 'pageIndex');
+  }
+  const eventsJson = JSON.stringify(page.events);
+  await db.insert(pages).values({ userId: user.id, calendarId, uploadId, pageIndex, eventsJson });
+}
+
+/** No event changes until the last page, so an interrupted upload deletes nothing. */
+export async function saveUploadPage(
+  tx: UserTransaction,
+  accountId: string,
+  page: UploadPage,
+): Promise<ReconciliationResult> {
+  const { calendarId, window } = page;
+  await assertAccountCalendar(tx, accountId, calendarId);
+  await stagePage(tx, page);
+  if (!page.isLastPage) return { missingExternalIds: [] };
+
+  const stagedPages = await tx.db.delete(pages).where(eq(pages.calendarId, calendarId)).returning();
+  const events = stagedPages.flatMap(({ eventsJson }) => JSON.parse(eventsJson) as DeviceEvent[]);
+  const result = await reconcileEvents(tx, { calendarId, window, events });
+  await pruneEvents(tx, [calendarId]);
+  return result;
+}
+
+/** Applies what the phone found when it looked up an upload's `missingExternalIds` by id. */
+export async function saveLookupResult(
+  tx: UserTransaction,
+  accountId: string,
+  result: LookupResult,
+): Promise<void> {
+  await assertAccountCalendar(tx, accountId, result.calendarId);
+  await reconcileEvents(tx, { ...result, window: EMPTY_WINDOW });
+}
