@@ -1,3 +1,4 @@
+import { createCalendarSync } from '@Store/calendars/calendarSync';
 import { createClient } from '@Store/client';
 import type { Services } from '@Types/services';
 import { createId } from '@Utils/createId';
@@ -5,13 +6,17 @@ import { type PropsWithChildren, type ReactElement, useEffect, useMemo } from 'r
 import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
 
-import { ClientContext, ServicesContext } from './appContexts';
+import { CalendarSyncContext, ClientContext, ServicesContext } from './appContexts';
 import { NowProvider } from './NowProvider';
 
 type DataProviderProps = PropsWithChildren<{ services: Services }>;
 
 export function DataProvider({ services, children }: DataProviderProps): ReactElement {
   const client = useMemo(() => createClient({ ...services, createId }), [services]);
+  const calendarSync = useMemo(
+    () => createCalendarSync({ ...services, client, createId }),
+    [services, client],
+  );
 
   useEffect(() => {
     void client.start();
@@ -28,7 +33,9 @@ export function DataProvider({ services, children }: DataProviderProps): ReactEl
     <ServicesContext value={services}>
       <ClientContext value={client}>
         <Provider store={client.store}>
-          <NowProvider clock={services.clock}>{children}</NowProvider>
+          <CalendarSyncContext value={calendarSync}>
+            <NowProvider clock={services.clock}>{children}</NowProvider>
+          </CalendarSyncContext>
         </Provider>
       </ClientContext>
     </ServicesContext>

@@ -1,11 +1,14 @@
 import { useCallback, useState } from 'react';
 
+import { useCalendarSync } from './useCalendarSync';
 import { useClient } from './useClient';
 
 export type Sync = {
   /** Sends the queued edits, then pulls. Resolves, also on failure, after a cycle begun later. */
   pullChanges: () => Promise<void>;
-  /** Whether a `pullChanges` call of this component is running. */
+  /** Like `pullChanges`, and also refreshes the provider and device calendars. */
+  syncCalendars: () => Promise<void>;
+  /** Whether a call made by this component is running. */
   isSyncing: boolean;
   /** Epoch milliseconds of the latest success, as of mounting or of this component's last pull. */
   lastSyncAt: number | null;
@@ -14,15 +17,24 @@ export type Sync = {
 /** Background polls do not affect the result, so they render nothing. */
 export function useSync(): Sync {
   const client = useClient();
+  const calendarSync = useCalendarSync();
   const [runningCount, setRunningCount] = useState(0);
   const [lastSyncAt, setLastSyncAt] = useState(() => client.store.getState().sync.lastSyncAt);
 
-  const pullChanges = useCallback(async () => {
-    setRunningCount((count) => count + 1);
-    await client.requestSync();
-    setLastSyncAt(client.store.getState().sync.lastSyncAt);
-    setRunningCount((count) => count - 1);
-  }, [client]);
+  const trackSync = useCallback(
+    async (runSync: () => Promise<unknown>) => {
+      setRunningCount((count) => count + 1);
+      await runSync();
+      setLastSyncAt(client.store.getState().sync.lastSyncAt);
+      setRunningCount((count) => count - 1);
+    },
+    [client],
+  );
+  const pullChanges = useCallback(() => trackSync(client.requestSync), [trackSync, client]);
+  const syncCalendars = useCallback(
+    () => trackSync(() => Promise.all([client.requestSync(), calendarSync.syncCalendars()])),
+    [trackSync, client, calendarSync],
+  );
 
-  return { pullChanges, isSyncing: runningCount > 0, lastSyncAt };
+  return { pullChanges, syncCalendars, isSyncing: runningCount > 0, lastSyncAt };
 }

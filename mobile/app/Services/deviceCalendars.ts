@@ -1,6 +1,96 @@
-// PLACEHOLDER [accounts]
-import type { DeviceCalendars } from '@Types/services';
+import { DAY_MS } from '@daylark/core';
+import type { DeviceCalendars, NativeCalendar, NativeEvent } from '@Types/services';
+import {
+  Availability,
+  EntityTypes,
+  ExpoCalendar,
+  ExpoCalendarEvent,
+  getCalendarPermissions,
+  getCalendars,
+  requestCalendarPermissions,
+} from 'expo-calendar';
+import { Platform } from 'react-native';
+
+const AVAILABILITIES = { busy: Availability.BUSY, free: Availability.FREE };
+
+// The library's fields are getters on native objects, so they are copied one by one.
+function copyCalendar(calendar: ExpoCalendar): NativeCalendar {
+  const { id, title, color, allowsModifications, source, ownerAccount } = calendar;
+  return { id, title, color, allowsModifications, ownerAccount, sourceName: source.name };
+}
+
+async function copyEvent(event: ExpoCalendarEvent): Promise<NativeEvent> {
+  const { id, calendarId, title, location, notes, allDay, availability, status } = event;
+  const { organizer, organizerEmail, originalStartDate } = event;
+  const attendees = await event.getAttendees();
+  return {
+    id,
+    calendarId,
+    title,
+    location,
+    notes,
+    allDay,
+    availability,
+    status,
+    startDate: String(event.startDate),
+    endDate: String(event.endDate),
+    originalStartDate: originalStartDate && String(originalStartDate),
+    isRecurring: [event.recurrenceRule, event.isDetached, event.originalId].some(Boolean),
+    attendees: attendees.map(({ status, isCurrentUser, email }) => ({
+      status,
+      isCurrentUser,
+      email,
+    })),
+    organizer:
+      organizer || organizerEmail
+        ? { isCurrentUser: organizer?.isCurrentUser, email: organizerEmail }
+        : null,
+  };
+}
+
+/** Only a result of `calendar.listEvents` addresses one instance of a series. */
+async function getInstance({ id, calendarId, startDate }: NativeEvent): Promise<ExpoCalendarEvent> {
+  const calendar = await ExpoCalendar.get(calendarId);
+  const start = Date.parse(startDate);
+  const events = await calendar.listEvents(new Date(start - DAY_MS), new Date(start + DAY_MS));
+  const instance = events.find((event) => event.id === id && event.startDate === startDate);
+  if (!instance) throw new Error(`Device event ${id} has no instance at ${startDate}.`);
+  return instance;
+}
+
+/** Android resolves to null for an unknown id, on which the library throws a TypeError. */
+function isNotFoundError(error: unknown): boolean {
+  return error instanceof TypeError || (error as { code?: string }).code === 'ERR_EVENT_NOT_FOUND';
+}
 
 export function createDeviceCalendars(): DeviceCalendars {
-  return {};
+  return {
+    getPlatform: () => (Platform.OS === 'ios' ? 'ios' : 'android'),
+    hasPermission: async () => (await getCalendarPermissions()).granted,
+    requestPermission: async () => (await requestCalendarPermissions()).granted,
+    listCalendars: async () => (await getCalendars(EntityTypes.EVENT)).map(copyCalendar),
+    async listEvents(calendarId, { start, end }) {
+      const calendar = await ExpoCalendar.get(calendarId);
+      const events = await calendar.listEvents(new Date(start), new Date(end));
+      return Promise.all(events.map(copyEvent));
+    },
+    findEvent: (id) =>
+      ExpoCalendarEvent.get(id).then(copyEvent, (error: unknown) => {
+        if (isNotFoundError(error)) return null;
+        throw error;
+      }),
+    async createEvent(calendarId, details) {
+      const calendar = await ExpoCalendar.get(calendarId);
+      const availability = AVAILABILITIES[details.availability];
+      const location = details.location ?? undefined;
+      return (await calendar.createEvent({ ...details, location, availability })).id;
+    },
+    async updateEvent(event, { availability, ...details }) {
+      const instance = await getInstance(event);
+      await instance.update(
+        availability ? { ...details, availability: AVAILABILITIES[availability] } : details,
+      );
+    },
+    deleteEvent: async (event) => (await getInstance(event)).delete(),
+  };
 }

@@ -1,4 +1,3 @@
-// PLACEHOLDER [accounts]
 export function createTestAuthBrowser() {
-  return {};
+  return { openAuthorization: () => Promise.resolve(null) };
 }

@@ -1,4 +1,8 @@
-// PLACEHOLDER [accounts]
+/** A phone that refuses calendar permission. */
 export function createTestDeviceCalendars() {
-  return {};
+  return {
+    getPlatform: () => 'ios',
+    hasPermission: () => Promise.resolve(false),
+    requestPermission: () => Promise.resolve(false),
+  };
 }

@@ -1,0 +1,107 @@
+import type {
+  Calendar,
+  CalendarAccount,
+  CalendarAccountStatus,
+  DeviceCalendarListing,
+} from '@daylark/core';
+
+import type { Services } from '../../Types/services';
+import { isNetworkError } from '../apiError';
+import type { Client } from '../client';
+import { deliverWrites, fetchWrites } from './deliverWrites';
+import type { DeviceContext, SendDeviceRequest } from './deviceContext';
+import { toDeviceCalendar } from './deviceEvents';
+import { uploadCalendar } from './uploadCalendar';
+import { clearChecksums } from './uploadChecksums';
+
+const INSTALLATION_ID_KEY = 'installationId';
+
+export type DeviceSyncOptions = Pick<
+  Services,
+  'storage' | 'cacheStorage' | 'deviceCalendars' | 'device'
+> & {
+  client: Pick<Client, 'api' | 'store' | 'requestSync'>;
+  createId: () => string;
+};
+
+export type DeviceSync = {
+  isLocalAccount: (account: CalendarAccount) => boolean;
+  /** Requires the user's consent, since uploads follow. `accountId` takes that account over. */
+  registerDevice: (fields: { name: string; accountId?: string }) => Promise<CalendarAccount>;
+  /** Does nothing unless this installation owns an account. Calls must not overlap. */
+  syncAccount: () => Promise<void>;
+  hasPendingWrites: () => Promise<boolean>;
+};
+
+/** The events of a calendar that is switched off stay on the phone. */
+function isSwitchedOn({ visible, affectsAvailability, isDefaultWrite }: Calendar): boolean {
+  return visible || affectsAvailability || isDefaultWrite;
+}
+
+export function createDeviceSync(options: DeviceSyncOptions): DeviceSync {
+  const { client, storage, cacheStorage, deviceCalendars, device, createId } = options;
+
+  function isLocalAccount({ installationId }: CalendarAccount): boolean {
+    return installationId === storage.getString(INSTALLATION_ID_KEY);
+  }
+
+  function createAccountClient(): SendDeviceRequest | null {
+    const accounts = client.store.getState().replica.records.calendarAccount;
+    const account = [...accounts.values()].find(isLocalAccount);
+    if (!account) return null;
+    const params = { installationId: account.installationId };
+    return async <Body>(method: string, path: string, data?: object) => {
+      const url = `/v1/device-accounts/${account.id}/${path}`;
+      return (await client.api.request<Body>({ method, url, params, data })).data;
+    };
+  }
+
+  async function exchangeEvents(sendRequest: SendDeviceRequest): Promise<void> {
+    const nativeCalendars = await deviceCalendars.listCalendars();
+    const { calendars, window } = await sendRequest<DeviceCalendarListing>('put', 'calendars', {
+      calendars: nativeCalendars.map(toDeviceCalendar),
+    });
+    const environment = { platform: deviceCalendars.getPlatform(), timeZone: device.getTimeZone() };
+    const context: DeviceContext = {
+      sendRequest,
+      deviceCalendars,
+      nativeCalendars,
+      environment,
+      cacheStorage,
+      createId,
+    };
+    await deliverWrites(context);
+    for (const calendar of calendars.filter(isSwitchedOn)) {
+      await uploadCalendar(context, calendar, window);
+    }
+  }
+
+  return {
+    isLocalAccount,
+    async registerDevice(fields) {
+      const installationId = storage.getString(INSTALLATION_ID_KEY) ?? createId();
+      storage.set(INSTALLATION_ID_KEY, installationId);
+      // Another installation may have uploaded since this one last owned the account.
+      clearChecksums(cacheStorage);
+      const body = { ...fields, installationId };
+      return (await client.api.post<CalendarAccount>('/v1/device-accounts', body)).data;
+    },
+    async syncAccount() {
+      const sendRequest = createAccountClient();
+      if (!sendRequest) return;
+      let status: CalendarAccountStatus = 'active';
+      try {
+        await exchangeEvents(sendRequest);
+      } catch (error) {
+        if (isNetworkError(error)) throw error;
+        status = (await deviceCalendars.hasPermission()) ? 'error' : 'needsReauth';
+      }
+      await sendRequest('put', 'status', { status });
+      await client.requestSync();
+    },
+    async hasPendingWrites() {
+      const sendRequest = createAccountClient();
+      return sendRequest !== null && (await fetchWrites(sendRequest)).length > 0;
+    },
+  };
+}
