@@ -50,6 +50,7 @@ test.describe('a new user in Tokyo', () => {
     await expect(page.getByText('9h 30m to plan each day')).toBeVisible();
     await showNextPage(page, 'Wake up to a plan');
     await pickTime(page, 'Draft my plan at', '06:30');
+    await showNextPage(page, 'Bring your calendars');
     await showNextPage(page, 'Know when it’s ready');
     await getButton(page, 'Turn on notifications').click();
     await expect(page.getByText('Notifications are on.')).toBeVisible();

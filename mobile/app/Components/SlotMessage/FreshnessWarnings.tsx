@@ -2,6 +2,7 @@ import { SLOT_MESSAGE_TEXT } from '@Constants/Text/slotMessage';
 import { useIsOnline } from '@Hooks/useIsOnline';
 import type { ReactElement } from 'react';
 
+import { AccountWarning } from './AccountWarning';
 import { useFreshness } from './hooks/useFreshness';
 import { StatusLine } from './StatusLine';
 
@@ -20,13 +21,8 @@ export function FreshnessWarnings(): ReactElement {
           text={TEXT.formatCacheAge(isOnline, ageMs)}
         />
       )}
-      {failingAccounts.map(({ id, provider, status }) => (
-        <StatusLine
-          key={id}
-          icon="calendar-alert"
-          color="warning"
-          text={TEXT.formatAccountWarning(provider, status === 'needsReauth')}
-        />
+      {failingAccounts.map((account) => (
+        <AccountWarning key={account.id} account={account} />
       ))}
     </>
   );

@@ -15,6 +15,10 @@ export const ONBOARDING_TEXT = {
     title: 'Wake up to a plan',
     text: 'I draft each day around your meetings. Nothing is saved until you approve.',
   },
+  calendars: {
+    title: 'Bring your calendars',
+    text: 'Once I can see your meetings, I’ll never offer a time that’s taken.',
+  },
   notifications: {
     title: 'Know when it’s ready',
     text: 'One nudge a day, and only when there’s a plan to look at.',

@@ -1,4 +1,5 @@
-import { type CalendarProvider, DAY_MS, HOLD_HOURS, HOUR_MS, MINUTE_MS } from '@daylark/core';
+import { type CalendarProvider, HOLD_HOURS } from '@daylark/core';
+import { formatAge } from '@Utils/formatAge';
 import { formatCount } from '@Utils/formatCount';
 
 const CALENDAR_NAMES: Record<CalendarProvider, string> = {
@@ -6,13 +7,6 @@ const CALENDAR_NAMES: Record<CalendarProvider, string> = {
   outlook: 'Outlook',
   device: 'Your phone’s calendar',
 };
-
-function formatAge(ageMs: number): string {
-  if (ageMs < MINUTE_MS) return 'just now';
-  if (ageMs < HOUR_MS) return `${Math.floor(ageMs / MINUTE_MS)} min ago`;
-  if (ageMs < DAY_MS) return `${formatCount(Math.floor(ageMs / HOUR_MS), 'hour')} ago`;
-  return `${formatCount(Math.floor(ageMs / DAY_MS), 'day')} ago`;
-}
 
 function formatTimesPhrase(count: number): string {
   return count === 1 ? 'this time' : 'these times';

@@ -1,4 +1,57 @@
-// PLACEHOLDER [accounts]
-export function CalendarAccountsScreen(): null {
-  return null;
+import { Banner } from '@Components/Banner';
+import { ConnectOptions } from '@Components/Calendars/ConnectOptions';
+import { useCalendarAccounts } from '@Components/Calendars/hooks/useCalendarAccounts';
+import { EmptyState } from '@Components/EmptyState';
+import { IconButton } from '@Components/IconButton';
+import { Screen } from '@Components/Screen';
+import { SectionHeader } from '@Components/SectionHeader';
+import { CALENDAR_ACCOUNTS_TEXT as TEXT } from '@Constants/Text/calendarAccounts';
+import { useIsOnline } from '@Hooks/useIsOnline';
+import type { ScreenProps } from '@Types/navigation';
+import type { ReactElement } from 'react';
+
+import { AccountCard } from './Components/AccountCard';
+import { BuiltInCard } from './Components/BuiltInCard';
+import { DefaultCalendarCard } from './Components/DefaultCalendarCard';
+import { useAuthorizationLink } from './hooks/useAuthorizationLink';
+import { useManualSync } from './hooks/useManualSync';
+
+export function CalendarAccountsScreen(props: ScreenProps<'CalendarAccounts'>): ReactElement {
+  const isOnline = useIsOnline();
+  const { accounts } = useCalendarAccounts();
+  const { startSync, isSyncing } = useManualSync();
+  const hasAccounts = accounts.length > 0;
+  useAuthorizationLink(props);
+
+  return (
+    <Screen
+      title={TEXT.title}
+      refreshing={isSyncing}
+      onRefresh={startSync}
+      right={
+        hasAccounts && (
+          <IconButton
+            icon="refresh"
+            label={TEXT.syncNow}
+            disabled={isSyncing}
+            onPress={startSync}
+          />
+        )
+      }
+    >
+      {!isOnline && <Banner tone="warning" icon="cloud-off-outline" text={TEXT.offline} />}
+      {hasAccounts ? (
+        <DefaultCalendarCard accounts={accounts} />
+      ) : (
+        <EmptyState compact {...TEXT.empty} />
+      )}
+      {accounts.map((account) => (
+        <AccountCard key={account.id} account={account} isSyncing={isSyncing} onSync={startSync} />
+      ))}
+      {hasAccounts && <BuiltInCard />}
+      {hasAccounts && <SectionHeader title={TEXT.add.title} />}
+      <ConnectOptions />
+      {!hasAccounts && <BuiltInCard />}
+    </Screen>
+  );
 }

@@ -1,3 +1,4 @@
+import { CalendarBanners } from '@Components/Calendars/CalendarBanners';
 import { EmptyState } from '@Components/EmptyState';
 import { IconButton } from '@Components/IconButton';
 import { QuickAddSheet } from '@Components/QuickAddSheet';
@@ -38,7 +39,7 @@ export function HomeScreen(): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const { colors } = useTheme();
   const bottomInset = useBottomInset(true);
-  const { pullChanges, isSyncing } = useSync();
+  const { syncCalendars, isSyncing } = useSync();
   const tasks = useOpenTasks();
   const [isQuickAddVisible, setIsQuickAddVisible] = useState(false);
   const openQuickAdd = (): void => setIsQuickAddVisible(true);
@@ -67,7 +68,7 @@ export function HomeScreen(): ReactElement {
         refreshControl={
           <RefreshControl
             refreshing={isSyncing}
-            onRefresh={() => void pullChanges()}
+            onRefresh={() => void syncCalendars()}
             tintColor={colors.textMuted}
             colors={[colors.primary]}
           />
@@ -76,6 +77,7 @@ export function HomeScreen(): ReactElement {
         ListHeaderComponent={
           <View style={styles.header}>
             <SyncBanner />
+            <CalendarBanners />
             <DateHeader onQuickAdd={openQuickAdd} />
             <TimeZonePrompt />
             <DayOverview />

@@ -1,3 +1,4 @@
+import { ConnectOptions } from '@Components/Calendars/ConnectOptions';
 import type { LarkHeroProps } from '@Components/LarkHero';
 import { ClockFields } from '@Components/UserSettings/ClockFields';
 import { NotificationPermission } from '@Components/UserSettings/NotificationPermission';
@@ -27,6 +28,12 @@ export const ONBOARDING_PAGES: readonly OnboardingPageConfig[] = [
     pose: 'sleeping',
     icons: ['weather-sunset-up', 'coffee-outline', 'format-list-checks'],
     Controls: (props) => <TimeSettingField name="planTime" {...props} />,
+  },
+  {
+    ...ONBOARDING_TEXT.calendars,
+    pose: 'default',
+    icons: ['calendar-month-outline', 'calendar-sync-outline', 'calendar-check-outline'],
+    Controls: ConnectOptions,
   },
   {
     ...ONBOARDING_TEXT.notifications,

@@ -1,3 +1,4 @@
+import { useSyncCalendarsOnFocus } from '@Components/Calendars/hooks/useSyncCalendarsOnFocus';
 import { IconButton } from '@Components/IconButton';
 import { Screen } from '@Components/Screen';
 import { SendBar } from '@Components/SlotMessage/SendBar';
@@ -26,6 +27,7 @@ export function ShareScreen(): ReactElement {
   const firstDate = picker.days[0]?.date ?? picker.format.today;
   const SlotView = showsTimeline && picker.days.length > 0 ? Timeline : DayList;
   useShareRoute(actions);
+  useSyncCalendarsOnFocus();
 
   function openAddTime(date = firstDate): void {
     setAddTimeDate(date);

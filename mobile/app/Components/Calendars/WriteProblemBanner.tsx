@@ -1,0 +1,66 @@
+import { Banner } from '@Components/Banner';
+import { type Option, OptionSheet } from '@Components/OptionSheet';
+import { CALENDAR_ACCOUNTS_TEXT } from '@Constants/Text/calendarAccounts';
+import { type CalendarEvent, type EditFields, isDeletedAtProvider } from '@daylark/core';
+import { useRecordTable } from '@Hooks/useRecordTable';
+import { useSubmitEdit } from '@Hooks/useSubmitEdit';
+import { type ReactElement, useState } from 'react';
+
+type WriteAction = EditFields<'resolveEventWrite'>['action'];
+
+type WriteProblemBannerProps = {
+  /** Its `writeStatus` is `failed` or `overridden`. */
+  event: CalendarEvent;
+  remainingCount: number;
+};
+
+const TEXT = CALENDAR_ACCOUNTS_TEXT.writes;
+const MAX_TITLE_LENGTH = 40;
+
+const FAILURE_OPTIONS: Option<WriteAction>[] = [
+  { value: 'retry', label: TEXT.retry, icon: 'refresh' },
+  { value: 'discard', label: TEXT.discard, icon: 'trash-can-outline', color: 'error' },
+];
+
+function truncateTitle(title: string): string {
+  const characters = Array.from(title);
+  if (characters.length <= MAX_TITLE_LENGTH) return title;
+  return `${characters.slice(0, MAX_TITLE_LENGTH).join('')}…`;
+}
+
+export function WriteProblemBanner({
+  event,
+  remainingCount,
+}: WriteProblemBannerProps): ReactElement {
+  const submitEdit = useSubmitEdit();
+  const calendarName = useRecordTable('calendar').get(event.calendarId)?.name ?? '';
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const isFailed = event.writeStatus === 'failed';
+  const formatConflict = isDeletedAtProvider(event) ? TEXT.formatDeleted : TEXT.formatOverridden;
+  const formatProblem = isFailed ? TEXT.formatFailed : formatConflict;
+
+  function resolveWrite(action: WriteAction): void {
+    submitEdit({ type: 'resolveEventWrite', id: event.id, fields: { action } });
+  }
+
+  return (
+    <>
+      <Banner
+        tone={isFailed ? 'error' : 'info'}
+        text={
+          formatProblem(truncateTitle(event.title), calendarName) +
+          TEXT.formatRemaining(remainingCount)
+        }
+        actionLabel={isFailed ? TEXT.review : TEXT.acknowledge}
+        onAction={() => (isFailed ? setIsSheetVisible(true) : resolveWrite('acknowledge'))}
+      />
+      <OptionSheet
+        visible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        title={TEXT.sheetTitle}
+        options={FAILURE_OPTIONS}
+        onSelect={resolveWrite}
+      />
+    </>
+  );
+}

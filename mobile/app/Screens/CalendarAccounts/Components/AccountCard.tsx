@@ -1,0 +1,70 @@
+import { Banner } from '@Components/Banner';
+import { Button } from '@Components/Button';
+import { useAccountActions } from '@Components/Calendars/hooks/useAccountActions';
+import { useCalendarAccounts } from '@Components/Calendars/hooks/useCalendarAccounts';
+import { PROVIDER_STYLES } from '@Components/Calendars/providerStyles';
+import { ReconnectBanner } from '@Components/Calendars/ReconnectBanner';
+import { Card } from '@Components/Card';
+import { IconTile } from '@Components/IconTile';
+import { CALENDAR_ACCOUNTS_TEXT as TEXT, PROVIDER_NAMES } from '@Constants/Text/calendarAccounts';
+import { SIZES } from '@Constants/Theme';
+import type { CalendarAccount } from '@daylark/core';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useStyles } from '../styles';
+import { AccountHeader } from './AccountHeader';
+import { CalendarList } from './CalendarList';
+import { SyncStatus } from './SyncStatus';
+
+type AccountCardProps = { account: CalendarAccount; isSyncing: boolean; onSync: () => void };
+
+export function AccountCard({ account, isSyncing, onSync }: AccountCardProps): ReactElement {
+  const styles = useStyles();
+  const { localAccount, remoteDeviceAccounts, reconnectableAccounts } = useCalendarAccounts();
+  const { connectAccount, disconnectAccount, isRunning } = useAccountActions();
+  const { id, name, provider, status } = account;
+  const isRemoteDevice = remoteDeviceAccounts.includes(account);
+  const isPermissionDenied = provider === 'device' && status === 'needsReauth';
+  const title = isRemoteDevice ? TEXT.otherPhone : PROVIDER_NAMES[provider];
+
+  return (
+    <Card label={`${title}, ${name}`} style={styles.card}>
+      <AccountHeader
+        icon={<IconTile {...PROVIDER_STYLES[provider]} size={SIZES.touchTarget} />}
+        title={title}
+        subtitle={name}
+      />
+      {reconnectableAccounts.includes(account) && <ReconnectBanner account={account} />}
+      {isRemoteDevice && (
+        <Banner
+          tone="info"
+          text={TEXT.status.otherPhone}
+          actionLabel={TEXT.status.takeOver}
+          onAction={localAccount ? undefined : () => connectAccount(provider, id)}
+        />
+      )}
+      {status === 'error' && !isRemoteDevice && (
+        <Banner
+          tone="warning"
+          text={TEXT.status.error}
+          actionLabel={TEXT.status.retry}
+          onAction={onSync}
+        />
+      )}
+      {!isPermissionDenied && <CalendarList account={account} />}
+      <View style={styles.footer}>
+        <SyncStatus account={account} isSyncing={isSyncing && !isRemoteDevice} />
+        <Button
+          variant="text"
+          size="small"
+          label={TEXT.disconnect.action}
+          aria-label={TEXT.disconnect.formatLabel(name)}
+          disabled={isRunning}
+          onPress={() => disconnectAccount(account)}
+          style={styles.footerAction}
+        />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,10 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@daylark/core';
+
+import { formatCount } from './formatCount';
+
+export function formatAge(ageMs: number): string {
+  if (ageMs < MINUTE_MS) return 'just now';
+  if (ageMs < HOUR_MS) return `${Math.floor(ageMs / MINUTE_MS)} min ago`;
+  if (ageMs < DAY_MS) return `${formatCount(Math.floor(ageMs / HOUR_MS), 'hour')} ago`;
+  return `${formatCount(Math.floor(ageMs / DAY_MS), 'day')} ago`;
+}
