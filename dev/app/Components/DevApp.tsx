@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { DevProps } from '../devEnvironment';
 import { useObservable } from '../state/observable';
+import { AuthBrowserSheet } from './AuthBrowserSheet';
 import { DevProviders } from './DevProviders';
 import { PushNotification } from './PushNotification';
 import { ShareSheet } from './ShareSheet';
@@ -17,6 +18,7 @@ export const DevApp = memo(function DevApp({ environment }: DevProps): ReactElem
       <App key={restartCount} services={environment.services} />
       <DevProviders environment={environment}>
         <ShareSheet />
+        <AuthBrowserSheet />
         <StoreSheet environment={environment} />
         <PushNotification environment={environment} />
       </DevProviders>

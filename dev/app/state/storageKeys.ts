@@ -8,4 +8,8 @@ export const STORAGE_KEYS = {
   sharePlatform: 'dev:sharePlatform',
   copiedText: 'dev:copiedText',
   syncRequestCount: 'dev:syncRequestCount',
+  calendarPlatform: 'dev:calendarPlatform',
+  calendarPermission: 'dev:calendarPermission',
+  calendarEvents: 'dev:calendarEvents',
+  lastCalendarEventId: 'dev:lastCalendarEventId',
 } as const;

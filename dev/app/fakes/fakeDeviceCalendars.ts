@@ -1,0 +1,125 @@
+import type { DeviceEnvironment } from '@Store/calendars/deviceEvents';
+import type { DeviceCalendars, DevicePlatform, NativeEvent } from '@Types/services';
+
+import type { Observable } from '../state/observable';
+import { createStoredObservable, type ObservableStorage } from '../state/observableStorage';
+import { STORAGE_KEYS } from '../state/storageKeys';
+import {
+  type FakeDeviceEvent,
+  HOME_CALENDAR_ID,
+  listFakeCalendars,
+  listInitialEvents,
+} from './fakeCalendarData';
+import { listInstances, toNativeEvent, toStoredTimes } from './fakeNativeEvents';
+
+type Permission = 'undetermined' | 'granted' | 'denied';
+
+export type FakeDeviceCalendars = DeviceCalendars & {
+  platform: Observable<DevicePlatform>;
+  /** A request grants an undetermined permission, and never prompts again after a denial. */
+  permission: Observable<Permission>;
+  loadEvents: () => FakeDeviceEvent[];
+  saveEvents: (events: FakeDeviceEvent[]) => void;
+  /** Adds an event as the phone's calendar app would, and returns its id. */
+  addEvent: (fields: Omit<FakeDeviceEvent, 'id' | 'calendarId'>, calendarId?: string) => string;
+};
+
+export function createFakeDeviceCalendars(
+  storage: ObservableStorage,
+  getTimeZone: () => string,
+): FakeDeviceCalendars {
+  const platform = createStoredObservable<DevicePlatform>(
+    storage,
+    STORAGE_KEYS.calendarPlatform,
+    'ios',
+  );
+  const permission = createStoredObservable<Permission>(
+    storage,
+    STORAGE_KEYS.calendarPermission,
+    'undetermined',
+  );
+  const lastEventId = createStoredObservable<number>(
+    storage,
+    STORAGE_KEYS.lastCalendarEventId,
+    100,
+  );
+
+  function getEnvironment(): DeviceEnvironment {
+    return { platform: platform.getValue(), timeZone: getTimeZone() };
+  }
+
+  function loadEvents(): FakeDeviceEvent[] {
+    const json = storage.getString(STORAGE_KEYS.calendarEvents);
+    return json ? (JSON.parse(json) as FakeDeviceEvent[]) : listInitialEvents(getTimeZone());
+  }
+
+  function saveEvents(events: FakeDeviceEvent[]): void {
+    storage.set(STORAGE_KEYS.calendarEvents, JSON.stringify(events));
+  }
+
+  const addEvent: FakeDeviceCalendars['addEvent'] = (fields, calendarId = HOME_CALENDAR_ID) => {
+    lastEventId.setValue(lastEventId.getValue() + 1);
+    const id = String(lastEventId.getValue());
+    saveEvents([...loadEvents(), { ...fields, id, calendarId }]);
+    return id;
+  };
+
+  function runWithPermission<Result>(action: () => Result): Promise<Result> {
+    if (permission.getValue() === 'granted') return Promise.resolve().then(action);
+    return Promise.reject(new Error(`Calendar permission is ${permission.getValue()}.`));
+  }
+
+  /** Replaces one instance on iOS, and its whole series on Android. Null `changes` deletes it. */
+  function replaceEvent(target: NativeEvent, changes: Partial<FakeDeviceEvent> | null): void {
+    const events = loadEvents();
+    const originalStart = target.originalStartDate ?? undefined;
+    const candidates = events.filter(({ id }) => id === target.id);
+    let stored = candidates.find((event) => event.originalStart === originalStart) ?? candidates[0];
+    if (!stored) throw new Error(`No device event has id ${target.id}.`);
+    const nextEvents = events.filter((event) => event !== stored);
+    if (stored.isWeekly && originalStart) {
+      const excludedStarts = [...(stored.excludedStarts ?? []), originalStart];
+      nextEvents.unshift({ ...stored, excludedStarts });
+      stored = { ...stored, isWeekly: false, excludedStarts: [], originalStart };
+    }
+    saveEvents(changes ? [...nextEvents, { ...stored, ...changes }] : nextEvents);
+  }
+
+  return {
+    platform,
+    permission,
+    loadEvents,
+    saveEvents,
+    addEvent,
+    getPlatform: platform.getValue,
+    hasPermission: () => Promise.resolve(permission.getValue() === 'granted'),
+    requestPermission() {
+      if (permission.getValue() === 'undetermined') permission.setValue('granted');
+      return Promise.resolve(permission.getValue() === 'granted');
+    },
+    listCalendars: () => runWithPermission(() => listFakeCalendars(platform.getValue())),
+    listEvents: (calendarId, range) =>
+      runWithPermission(() =>
+        loadEvents()
+          .filter((event) => event.calendarId === calendarId)
+          .flatMap((event) => listInstances(event, range, getEnvironment())),
+      ),
+    findEvent: (id) =>
+      runWithPermission(() => {
+        const event = loadEvents().find((candidate) => candidate.id === id);
+        return event ? toNativeEvent(event, getEnvironment()) : null;
+      }),
+    createEvent: (calendarId, details) =>
+      runWithPermission(() =>
+        addEvent({ ...details, ...toStoredTimes(details, getEnvironment()) }, calendarId),
+      ),
+    updateEvent: (event, details) =>
+      runWithPermission(() =>
+        replaceEvent(event, {
+          ...details,
+          ...toStoredTimes({ ...event, ...details }, getEnvironment()),
+        }),
+      ),
+    deleteEvent: (event) => runWithPermission(() => replaceEvent(event, null)),
+  };
+}
