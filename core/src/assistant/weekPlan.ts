@@ -1,0 +1,51 @@
+import type { PlanDraft, PlannedBlock } from '../planning/dailyPlan.ts';
+import { draftPlanForDate } from '../planning/planForDate.ts';
+import {
+  applyChanges,
+  getUser,
+  type RecordChange,
+  type RecordSet,
+  toDeletion,
+  toUpsert,
+} from '../records/recordSet.ts';
+import { toInstantRange } from '../time/intervals.ts';
+import type { LocalDate } from '../time/types.ts';
+
+/** The changes after which the planner treats `block` as approved. */
+function simulateApproval(userId: string, block: PlannedBlock): RecordChange[] {
+  const { taskId = null, goalId = null } = block;
+  const upsert = toUpsert('block', {
+    ...toInstantRange(block),
+    id: `planned-${block.start}`,
+    userId,
+    taskId,
+    goalId,
+    eventId: null,
+    planId: null,
+    status: 'approved',
+  });
+  return taskId ? [upsert, toDeletion('task', taskId)] : [upsert];
+}
+
+/**
+ * Drafts each of the ascending `dates` as if the earlier drafts were approved. `unplannedItems`
+ * holds what is still due or behind on the last date.
+ */
+export function draftWeekPlan(
+  records: RecordSet,
+  { now, dates }: { now: number; dates: readonly LocalDate[] },
+): PlanDraft {
+  const userId = getUser(records).id;
+  const plan: PlanDraft = { blocks: [], unplannedItems: [] };
+  let plannedRecords = records;
+  for (const date of dates) {
+    const { blocks, unplannedItems } = draftPlanForDate(plannedRecords, { now, date });
+    plan.blocks.push(...blocks);
+    plan.unplannedItems = unplannedItems;
+    plannedRecords = applyChanges(
+      plannedRecords,
+      blocks.flatMap((block) => simulateApproval(userId, block)),
+    );
+  }
+  return plan;
+}
