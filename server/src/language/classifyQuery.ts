@@ -1,0 +1,28 @@
+import { MASK } from './dates/mention.ts';
+import type { QueryTopic } from './interpretation.ts';
+import { CALENDAR_NOUN, ENTRY_NOUN, OCCASION_NOUN, TASK_NOUN } from './lexicon.ts';
+import { regex } from './regex.ts';
+
+/** The first match decides. */
+const TOPIC_PATTERNS: [QueryTopic, RegExp][] = [
+  [
+    'availability',
+    regex`\b(?:free|busy|available|availability|gaps?|slots?|openings?|spare|fit|squeeze|(?:have|got|find|much)(?: me)?(?: any| some| a)? (?:time|room))\b|.\b(?:clear|open)\b(?! tasks)|^am i booked|^(?:find(?: me)?|(?:when )?do i have) (?:an? )?${MASK}`,
+  ],
+  [
+    'tasks',
+    regex`\b(?:${TASK_NOUN}|reminders?|(?:over)?due|(?:my|the) (?:\w+ )?lists?|(?:need|have) to (?:do|finish|get done))\b`,
+  ],
+  [
+    'event',
+    regex`\b(?:when|where|what (?:time|day|date)|which day|how long|coming up|upcoming)\b|^(?:(?:do|did|have) (?:i|we)|is|are)\b`,
+  ],
+  [
+    'agenda',
+    regex`${MASK}|\b(?:${CALENDAR_NOUN}|${ENTRY_NOUN}|${OCCASION_NOUN}|left|remaining|next|planned|scheduled|happening|going on|what's (?:on|up)|(?:do|am|have|should) i|i have|my (?:day|week|month))\b`,
+  ],
+];
+
+export function classifyQuery(maskedText: string): QueryTopic {
+  return TOPIC_PATTERNS.find(([, pattern]) => pattern.test(maskedText))?.[0] ?? 'unsupported';
+}

@@ -1,0 +1,81 @@
+import type { LocalDate } from '@daylark/core';
+
+import { globalRegex, regex } from '../regex.ts';
+import { type DayPart, getMatchSpan, maskSpans, type Mention } from './mention.ts';
+import { recognizeDates } from './recognizeDates.ts';
+import { recognizeTimes } from './recognizeTimes.ts';
+import { DAY_NAME, WEEKDAY } from './vocabulary.ts';
+
+const UNIT_MINUTES: Record<string, number> = { m: 1, h: 60, d: 24 * 60, w: 7 * 24 * 60 };
+const DAY_PART = 'morning|afternoon|evening|night';
+
+/** A weekday or part of the day after "every" stays outside the match, to give the first date. */
+const RECURRENCE_PATTERN = globalRegex`
+  \b(?:(?:repeat(?:s|ing)?|recurring) )?(?:every|each)(?: (?:other|single|second|\d+))?
+  (?: ?(?:(?:week|work)?day|weekend|week|fortnight|month|year|hour)s?\b|(?=( (?:${WEEKDAY}|${DAY_PART}))\b))
+  |\b(?:on )?(?:weekdays|weekends)\b
+  |\b(?:once|twice|\w+ times) (?:a|per) (?:day|week|month|year)\b
+  |\b(?:daily|nightly|(?:bi-?)?weekly|fortnightly|monthly|yearly|annually|recurring|repeating)\b`;
+const DURATION_PATTERN = globalRegex`
+  (?<![\w:.]|\b(?:next|last|past|coming) )(\d{1,4}(?:\.\d+)?)[ -]?(minutes?|mins?|m|hours?|hrs?|h|days?|weeks?)
+  (?:(?<=h|hrs?|hours?)(?: (?:and )?(?=\d\d? ?m))?(\d\d?)(?: ?(?:minutes?|mins?|m))?)?(?:[ -]long)?\b`;
+const ALL_DAY_PATTERN = /\b(?:all|(?:the )?(?:whole|entire)|full)[ -]day\b/gi;
+/** A bare part of the day belongs to the title: "morning run", "movie night". */
+const DAY_PART_PATTERN = globalRegex`
+  \b(?:(?:this|in the|at) (?:early |late )?${DAY_PART}
+  |(?:the|my) ${DAY_PART}(?! (?!(?:of|on|at|one|look|free|${DAY_NAME})\b)\w)
+  |(?<=(?:${DAY_NAME}|every|each|\d(?:st|nd|rd|th)|[\d ][ap]m) )${DAY_PART}
+  |^${DAY_PART}$
+  |tonight|lunch ?time|(?:at|over|after) lunch|after work|first thing)\b`;
+
+const DAY_PART_CUES: [DayPart, RegExp][] = [
+  ['morning', /morning|first thing/i],
+  ['afternoon', /afternoon|after lunch/i],
+  ['midday', /lunch/i],
+  ['night', /night/i],
+];
+
+function findRecurrences(text: string): Mention[] {
+  return [...text.matchAll(RECURRENCE_PATTERN)].map((match) => ({
+    kind: 'recurrence',
+    ...getMatchSpan(match),
+    phrase: match[0] + (match[1] ?? ''),
+  }));
+}
+
+function findDurations(text: string): Mention[] {
+  return [...text.matchAll(DURATION_PATTERN)].flatMap((match) => {
+    const [, amount, unit = '', extraMinutes = 0] = match;
+    const unitMin = UNIT_MINUTES[unit.charAt(0).toLowerCase()] ?? 1;
+    const durationMin = Math.round(Number(amount) * unitMin) + Number(extraMinutes);
+    const isDistance = unit === 'm' && durationMin >= 100;
+    if (durationMin === 0 || isDistance) return [];
+    return [{ kind: 'duration', ...getMatchSpan(match), durationMin }];
+  });
+}
+
+function findDayParts(text: string): Mention[] {
+  return [...text.matchAll(DAY_PART_PATTERN)].map((match) => ({
+    kind: 'dayPart',
+    ...getMatchSpan(match),
+    dayPart: DAY_PART_CUES.find(([, cue]) => cue.test(match[0]))?.[0] ?? 'evening',
+    isToday: regex`^(?:this|tonight)`.test(match[0]),
+  }));
+}
+
+function findAllDayPhrases(text: string): Mention[] {
+  return [...text.matchAll(ALL_DAY_PATTERN)].map((match) => ({
+    kind: 'allDay',
+    ...getMatchSpan(match),
+  }));
+}
+
+/** Finds every expression of time in `text`, in order. Amounts and days must be in digits. */
+export function findMentions(text: string, today: LocalDate): Mention[] {
+  const mentions = findRecurrences(text);
+  mentions.push(...findDurations(maskSpans(text, mentions)));
+  mentions.push(...recognizeTimes(maskSpans(text, mentions)));
+  mentions.push(...findDayParts(text), ...findAllDayPhrases(text));
+  mentions.push(...recognizeDates(maskSpans(text, mentions), today));
+  return mentions.sort((first, second) => first.start - second.start);
+}

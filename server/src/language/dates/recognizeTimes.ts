@@ -1,0 +1,92 @@
+import { DAY_MIN } from '@daylark/core';
+
+import { globalRegex, regex } from '../regex.ts';
+import { type ClockTime, getMatchSpan, MASK, type TimeMention } from './mention.ts';
+import { DAY_NAME, HOUR, MONTH, parseNumber, RANGE_CONNECTOR } from './vocabulary.ts';
+
+const NOON_MINUTE = 12 * 60;
+const CONTEXT_LENGTH = 40;
+
+const TIME_PATTERN = globalRegex`
+  (?<![\w:/$£€#]|\d\.|\d{4}-(?:\d\d-)?)
+  (?:(noon|midday|midnight)|(${HOUR})(?::([0-5]\d))?( o'clock)?(?: ?([ap])m)?)
+  (?![\w/%']|[:.]\d|-on-)`;
+
+const CONNECTOR = `${RANGE_CONNECTOR}| and `;
+const NUMBERED_NOUN =
+  '(?:chapter|page|room|gate|floor|level|question|exercise|problem|section|part|unit|step|number|age|grade|week|version)s?';
+
+/** What precedes or follows a number that is a day, a label or part of an address. */
+const NON_TIME_PREFIX = regex`\b(?:${MONTH}|${NUMBERED_NOUN}) (?:\w+${CONNECTOR})?$|\bone[ -](?:on|to)[ -]$`;
+const NON_TIME_SUFFIX = regex`
+  ^(?:${CONNECTOR}\d+\w*)? (?:of )?${MONTH}\b(?! (?:the )?\d\d?(?!\d))
+  |^ (?:(?!(?:on|in|at)\b)\w+ ){1,2}(?:street|st|road|rd|avenue|ave|lane|square)\b
+  |^[ -](?:on|to)[ -]one (?:with|meeting)\b`;
+const STRONG_PREFIX = regex`\b(?:at|around|until)(?: about)? $`;
+const WEAK_PREFIX = regex`
+  (?:^|\b(?:by|from|to|after|before|about|my|the|no|wait|meant?|actually|sorry|rather|say
+  |make (?:it|that)|morning|afternoon|evening|${DAY_NAME}(?:'s)?),? )$`;
+/** A number that counts something is followed by its noun, and not by one of these. */
+const PHRASE_END = regex`
+  ^(?:$|[,.?!;]| ?${MASK}| (?:${DAY_NAME}|on|to|for|with|in|at|this|next|every|and|or|no|back
+  |forward|instead|actually|sorry|by|until)\b)`;
+const DAY_PART_SUFFIX = /^ (?:in the|this|at) (?:morning|afternoon|evening|night)\b/i;
+const RANGE_END = regex`^${CONNECTOR}(?:noon|midnight|${HOUR})\b(:\d\d)?|^${CONNECTOR}\d+([ap]m)`;
+const RANGE_GAP = regex`^${CONNECTOR}$`;
+const PRONOUN_PREFIX = regex`\b(?:the|${DAY_NAME}(?:'s)?|morning|afternoon|evening) $`;
+const PARTY_SIZE_PREFIX = /\b(?:table|dinner|lunch|reservation|tickets?|room) for $/i;
+
+function toClockTime([, name, hourText = '', minuteText, , meridiem]: RegExpExecArray): ClockTime {
+  if (name) return { minuteOfDay: /night/i.test(name) ? DAY_MIN : NOON_MINUTE, isExact: true };
+  const hour = parseNumber(hourText);
+  const minuteOfDay = hour * 60 + Number(minuteText ?? 0);
+  if (hour > 12 || (!meridiem && hourText.startsWith('0'))) return { minuteOfDay, isExact: true };
+  const offsetMin = meridiem?.toLowerCase() === 'p' ? NOON_MINUTE : 0;
+  return { minuteOfDay: (minuteOfDay % NOON_MINUTE) + offsetMin, isExact: meridiem !== undefined };
+}
+
+function startsRange(prefix: string, suffix: string): boolean {
+  const match = RANGE_END.exec(suffix);
+  if (!match || (/^ and/i.test(suffix) && !/\bbetween $/i.test(prefix))) return false;
+  const rest = suffix.slice(match[0].length);
+  return (
+    Boolean(match[1] ?? match[2]) ||
+    /\b(?:from|between) $/i.test(prefix) ||
+    /^ (?:[ap]m|o'clock)\b/i.test(rest) ||
+    PHRASE_END.test(rest)
+  );
+}
+
+/** Whether a number with no minutes and no a.m. or p.m. is an hour, judging by its neighbours. */
+function isBareHour(prefix: string, suffix: string, isOnlyNumber: boolean): boolean {
+  if (STRONG_PREFIX.test(prefix) || DAY_PART_SUFFIX.test(suffix)) return true;
+  if (startsRange(prefix, suffix)) return true;
+  if (!PHRASE_END.test(suffix)) return false;
+  if (/\bfor $/i.test(prefix)) {
+    return /\breschedule\b/i.test(prefix) || (isOnlyNumber && !PARTY_SIZE_PREFIX.test(prefix));
+  }
+  return WEAK_PREFIX.test(prefix);
+}
+
+/**
+ * Finds each clock time separately. The date library misses bare hours ("from 11 to 1", "after 3")
+ * and reads "move my 3pm to 4pm" as one range.
+ */
+export function recognizeTimes(text: string): TimeMention[] {
+  const matches = [...text.matchAll(TIME_PATTERN)];
+  const mentions: TimeMention[] = [];
+  for (const match of matches) {
+    const { start, end } = getMatchSpan(match);
+    if (match[0] === match[2]) {
+      const prefix = text.slice(Math.max(0, start - CONTEXT_LENGTH), start);
+      const suffix = text.slice(end, end + CONTEXT_LENGTH);
+      const isPronoun = /^one$/i.test(match[0]) && PRONOUN_PREFIX.test(prefix);
+      if (isPronoun || NON_TIME_PREFIX.test(prefix) || NON_TIME_SUFFIX.test(suffix)) continue;
+      const previous = mentions.at(-1);
+      const endsRange = previous !== undefined && RANGE_GAP.test(text.slice(previous.end, start));
+      if (!endsRange && !isBareHour(prefix, suffix, matches.length === 1)) continue;
+    }
+    mentions.push({ kind: 'time', start, end, time: toClockTime(match) });
+  }
+  return mentions;
+}

@@ -1,0 +1,38 @@
+import { MONTH_NAMES, WEEKDAY_NAMES } from '@daylark/core';
+
+const UNIT_WORDS = 'one two three four five six seven eight nine'.split(' ');
+const TEEN_WORDS =
+  'ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'.split(' ');
+const TENS_WORDS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
+const UNIT_ORDINALS = 'first second third fourth fifth sixth seventh eighth ninth'.split(' ');
+const TEEN_ORDINALS = TEEN_WORDS.map((word) => (word === 'twelve' ? 'twelfth' : `${word}th`));
+
+const NUMBER_VALUES = new Map<string, number>([
+  ...[...UNIT_WORDS, ...TEEN_WORDS].map((word, index) => [word, index + 1] as const),
+  ...[...UNIT_ORDINALS, ...TEEN_ORDINALS].map((word, index) => [word, index + 1] as const),
+  ...TENS_WORDS.map((word, index) => [word, (index + 2) * 10] as const),
+  ['twentieth', 20],
+  ['thirtieth', 30],
+  ['a', 1],
+  ['an', 1],
+]);
+
+// The constants below are regular expression fragments.
+export const UNIT = UNIT_WORDS.join('|');
+export const TWO_DIGIT_WORD = `(?:${TENS_WORDS.join('|')})(?:[ -](?:${UNIT})\\b)?|${TEEN_WORDS.join('|')}`;
+export const CARDINAL = `${TWO_DIGIT_WORD}|${UNIT}`;
+export const ORDINAL = `(?:(?:twenty|thirty)[ -]?)?(?:${UNIT_ORDINALS.join('|')})|${TEEN_ORDINALS.join('|')}|twentieth|thirtieth`;
+export const HOUR = `${UNIT}|ten|eleven|twelve|2[0-3]|[01]?\\d`;
+export const WEEKDAY = Object.values(WEEKDAY_NAMES).join('|');
+export const MONTH = [...MONTH_NAMES, 'sept', ...MONTH_NAMES.map((name) => name.slice(0, 3))].join(
+  '|',
+);
+export const DAY_NAME = `today|tonight|tomorrow|yesterday|${WEEKDAY}`;
+export const RANGE_CONNECTOR = ' ?- ?| (?:to|until|through) ';
+
+/** Reads digits, or a cardinal or ordinal below 100 in words. Other words, such as "oh", are 0. */
+export function parseNumber(text: string): number {
+  if (/^\d/.test(text)) return parseFloat(text);
+  const words = text.toLowerCase().split(/[ -]|(?<=ty)/);
+  return words.reduce((sum, word) => sum + (NUMBER_VALUES.get(word) ?? 0), 0);
+}

@@ -1,0 +1,44 @@
+import { classifyQuery } from './classifyQuery.ts';
+import { classifyRequest } from './classifyRequest.ts';
+import { maskSpans } from './dates/mention.ts';
+import { extractCalendarName, extractTitle, formatTitle } from './extractTitle.ts';
+import type { Interpretation, UserTime } from './interpretation.ts';
+import { parseUtterance, restoreQuotation } from './parseUtterance.ts';
+import { readEventDescription } from './readEventDescription.ts';
+import { readMove } from './readMove.ts';
+import { filterMentions, readTimeSpec } from './readTimeSpec.ts';
+
+/** In a task these verbs are the work itself: "book flights by Friday". */
+const TASK_VERB_PATTERN = /^(?:book|plan|organi[sz]e|arrange|reserve)\b(?! an? (?:task|reminder))/i;
+
+export function interpretRequest(input: string, userTime: UserTime): Interpretation {
+  const utterance = parseUtterance(input, userTime);
+  const { text, mentions } = utterance;
+  const maskedText = maskSpans(text, mentions);
+  const { spec: when, usedMentions } = readTimeSpec(utterance);
+  const recurrence = filterMentions(mentions, 'recurrence').at(-1)?.phrase;
+  const description = readEventDescription(maskedText);
+  description.title = restoreQuotation(description.title, input);
+
+  const actionType = classifyRequest(maskedText, when);
+  switch (actionType) {
+    case 'createEvent':
+    case 'createTask': {
+      const keepsVerb = actionType === 'createTask' && TASK_VERB_PATTERN.test(text);
+      const words = extractTitle(maskSpans(text, usedMentions), { keepsVerb });
+      const title = formatTitle(restoreQuotation(words, input));
+      return { actionType, title, when, recurrence, calendarName: extractCalendarName(maskedText) };
+    }
+    case 'moveEvent':
+      return { actionType, ...description, ...readMove(utterance), recurrence };
+    case 'deleteEvent':
+      return { actionType, ...description, target: when, when: {}, recurrence };
+    case 'planWeek':
+      return { actionType, title: '', when };
+    case 'query':
+      return { actionType, ...description, when, topic: classifyQuery(maskedText) };
+    case 'help':
+    case 'unsupported':
+      return { actionType: 'query', title: '', when: {}, topic: actionType };
+  }
+}

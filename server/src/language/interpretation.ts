@@ -1,0 +1,59 @@
+import type { AssistantActionType, LocalDate } from '@daylark/core';
+
+import type { ClockTime, DayPart } from './dates/mention.ts';
+
+/** What a request says about a time. Absent fields were not said. */
+export type TimeSpec = {
+  date?: LocalDate;
+  /** Inclusive. */
+  lastDate?: LocalDate;
+  /** `date` came from a bare weekday, so it can also mean the following week. */
+  isWeekday?: boolean;
+  /** The dates bound a search ("next week") instead of giving a length ("Monday to Friday"). */
+  isPeriod?: boolean;
+  time?: ClockTime;
+  endTime?: ClockTime;
+  /** `time`, or else `date`, is a limit: "after 3", "by Friday". */
+  bound?: 'after' | 'before';
+  dayPart?: DayPart;
+  durationMin?: number;
+  allDay?: boolean;
+};
+
+export type QueryTopic = 'agenda' | 'availability' | 'event' | 'tasks' | 'help' | 'unsupported';
+
+/** The meaning of a request, before it is compared with the user's records. */
+export type Interpretation = {
+  actionType: AssistantActionType;
+  /** The new record's title, or the words that describe an existing event. */
+  title: string;
+  /** The new time, the due date, or the range of a query or plan. */
+  when: TimeSpec;
+  /** The present time of the event to move or delete. */
+  target?: TimeSpec;
+  /** The event to move or delete, once it is known. */
+  eventId?: string;
+  /** Negative for earlier. */
+  shiftMin?: number;
+  /** The words that ask for repetition. */
+  recurrence?: string;
+  calendarName?: string;
+  topic?: QueryTopic;
+  position?: 'next' | 'first' | 'last';
+  /** The request names several events at once. */
+  isBulk?: boolean;
+};
+
+/** The possible meanings of an answer; the question decides which of them applies. */
+export type Reply = {
+  isCancellation: boolean;
+  isAffirmation: boolean;
+  /** "The second one" is 1 and "the last one" is -1. */
+  choiceIndex?: number;
+  title: string;
+  when: TimeSpec;
+  shiftMin?: number;
+};
+
+/** `now` is epoch milliseconds. */
+export type UserTime = { now: number; timeZone: string };

@@ -1,0 +1,59 @@
+// Word classes, as regular expression fragments.
+
+function joinWords(words: string): string {
+  return words.trim().split(/,\s*/).join('|');
+}
+
+export const CREATE_VERB = joinWords(`
+  add, create, schedule, book(?! club)(?: in)?, set ?up, set, put(?: in| down)?, make, arrange,
+  organi[sz]e, plan, block(?: out| off)?, pencil(?: in)?, reserve, mark(?: down)?, enter, insert,
+  include, save, note(?: down)?, jot down, write down, pop, slot in, fit in, squeeze in, log`);
+
+export const DELETE_VERB = joinWords(`
+  delete, deleting, remove, removing, cancel, cancell?ing, erase, unschedule, unbook, call off,
+  get rid of, scrap, discard, eliminate`);
+
+/** These delete only when their object is on a calendar: compare "clear the garage". */
+export const WEAK_DELETE_VERB = joinWords(`
+  clear(?: out| off| up)?, wipe(?: out)?, clean(?: out| up)?, empty, drop(?! off| by| in), skip,
+  ditch, kill, scratch, strike, trash, forget(?: about)?, free up, reset, dismiss, axe, nix, bin,
+  take (?:off|out|away), cross (?:off|out), turn off, stop, undo, purge`);
+
+export const MOVE_VERB = joinWords(`
+  move, moving, reschedule, rescheduling, rearrange, rebook, push(?![ -]ups?), postpone, delay,
+  shift, bump, defer, put off`);
+
+/** These move only with a direction or a new time: compare "change the oil". */
+export const WEAK_MOVE_VERB = 'change|switch|bring|pull|put|slide|update';
+
+export const COMMAND_VERB = [
+  CREATE_VERB,
+  DELETE_VERB,
+  WEAK_DELETE_VERB,
+  MOVE_VERB,
+  WEAK_MOVE_VERB,
+].join('|');
+
+export const CHORE_VERB = joinWords(`
+  buy, get, pick up, drop off, collect, pay, send, submit, finish, complete, write, read, review,
+  call, phone, ring, e-?mail, reply, renew, return, clean, clear, tidy, wash, fix, repair, prepare,
+  study, print, sign, file, post, mail, pack, water, feed, take, do, check, change, update, order,
+  follow up, fill (?:in|out), bring, empty, mow, practi[sc]e, revise, draft, research`);
+
+export const CALENDAR_NOUN = 'calendars?|schedules?|agenda|diary|planner|itinerary|timetable';
+
+/** Nouns that stand for any calendar entry. */
+export const ENTRY_NOUN = joinWords(`
+  events?, meetings?, appointments?, reminders?, entry, entries, plans?, bookings?, engagements?,
+  commitments?, activity, activities`);
+
+export const OCCASION_NOUN = joinWords(`
+  breakfast, brunch, lunch, dinner, supper, coffee, drinks, party, birthday, anniversary, wedding,
+  interview, stand[ -]?up, sync, catch[ -]?up, class, lesson, lecture, exam, workshop, conference,
+  session, practice, rehearsal, dentist, doctor, haircut, gym, workout, yoga, flight, trip, concert,
+  holiday, vacation, date, game, demo, presentation, call, review, visit`);
+
+export const TASK_NOUN = joinWords(`
+  tasks?, to-?do(?:'?s)?, to do(?= list| item), to do'?s, chores?, errands?, deadlines?, checklist`);
+
+export const REMINDER_NOUN = 'reminders?|alerts?|notifications?';
