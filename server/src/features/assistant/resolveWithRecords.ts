@@ -1,0 +1,144 @@
+import {
+  DAY_MS,
+  type DraftEventTimes,
+  getDateRangeInterval,
+  getEventInterval,
+  getWeekStart,
+  type Interval,
+  type MovePayload,
+  WEEK_DAY_COUNT,
+} from '@daylark/core';
+import { and, desc, eq, inArray, ne, type SQL, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+
+import { overlapsRange } from '../../db/overlapsRange.ts';
+import type { UserTransaction } from '../../db/runUserTransaction.ts';
+import type { Interpretation, TimeSpec, UserTime } from '../../language/interpretation.ts';
+import { listKeywords } from '../../language/text/matchTitle.ts';
+import { events } from '../calendars/tables.ts';
+import { loadUnavailableTime } from '../edits/loaders/loadUnavailableTime.ts';
+import { RecordLoader } from '../edits/recordLoader.ts';
+import { goals, tasks } from '../life/tables.ts';
+import { dailyPlans } from '../plans/tables.ts';
+import type { Resolution } from './resolvers/resolution.ts';
+import { resolveRequest } from './resolvers/resolveRequest.ts';
+import { listPlanDates } from './resolvers/resolveWeekPlan.ts';
+import {
+  getSearchRange,
+  TITLE_SEARCH_DAY_COUNT,
+  UPCOMING_DAY_COUNT,
+} from './resolvers/searchEvents.ts';
+
+const MAX_DISTANT_EVENT_COUNT = 200;
+const KEYWORD_PREFIX_LENGTH = 3;
+
+/** Working hours and "tonight" can end on the following day. */
+function extendByOneDay({ start, end }: Interval): Interval {
+  return { start, end: end + DAY_MS };
+}
+
+/** How many of `keywords` have their first letters in `title`. Keywords hold no LIKE wildcard. */
+function countPrefixMatches(title: PgColumn, keywords: string[]): SQL {
+  const matches = keywords.map(
+    (word) =>
+      sql`(${title} ilike ${`%${Array.from(word).slice(0, KEYWORD_PREFIX_LENGTH).join('')}%`})::int`,
+  );
+  return sql`(${sql.join([sql`0`, ...matches], sql` + `)})`;
+}
+
+/** A year of events is too many to rank here, so the database preselects the likeliest. */
+async function loadDistantEvents(
+  loader: RecordLoader,
+  keywords: string[],
+  userTime: UserTime,
+): Promise<void> {
+  const { db, user } = loader.tx;
+  const matchCount = countPrefixMatches(events.title, keywords);
+  const range = getSearchRange({}, userTime, TITLE_SEARCH_DAY_COUNT);
+  const ids = db
+    .select({ id: events.id })
+    .from(events)
+    .where(and(eq(events.userId, user.id), overlapsRange(events, range), sql`${matchCount} > 0`))
+    .orderBy(desc(matchCount), events.start)
+    .limit(MAX_DISTANT_EVENT_COUNT);
+  await loader.loadRecords('event', inArray(events.id, ids));
+}
+
+async function loadWeekRecords(loader: RecordLoader, when: TimeSpec, now: number): Promise<void> {
+  const { user } = loader.tx;
+  const dates = listPlanDates(when, user, now);
+  await loader.loadRecords('dailyPlan', inArray(dailyPlans.date, dates));
+  await loader.loadRecords('task', eq(tasks.status, 'todo'));
+  await loader.loadRecords('goal', eq(goals.status, 'active'));
+  for (const weekStart of new Set(dates.map(getWeekStart))) {
+    await loadUnavailableTime(
+      loader,
+      extendByOneDay(getDateRangeInterval(weekStart, WEEK_DAY_COUNT, user.timeZone)),
+    );
+  }
+}
+
+async function loadAnswerTasks(
+  loader: RecordLoader,
+  { topic, title, when }: Interpretation,
+  userTime: UserTime,
+): Promise<void> {
+  const matchesTitle = sql`${countPrefixMatches(tasks.title, listKeywords(title))} > 0`;
+  const dueLimit = new Date(extendByOneDay(getSearchRange(when, userTime, 1)).end).toISOString();
+  const isRelevant =
+    topic === 'tasks' && !when.date
+      ? undefined
+      : sql`(${matchesTitle} or ${tasks.due} < ${dueLimit})`;
+  await loader.loadRecords('task', and(ne(tasks.status, 'done'), isRelevant));
+}
+
+async function loadRequestRecords(
+  loader: RecordLoader,
+  interpretation: Interpretation,
+  userTime: UserTime,
+): Promise<void> {
+  const { actionType, topic, title, when, target, eventId } = interpretation;
+  if (topic === 'help' || topic === 'unsupported') return;
+  for (const entity of ['area', 'board', 'calendarAccount'] as const)
+    await loader.loadRecords(entity);
+  if (actionType === 'createTask') return;
+  if (actionType === 'planWeek') return loadWeekRecords(loader, when, userTime.now);
+
+  for (const spec of target && (target.date ?? when.date) ? [when, target] : [when]) {
+    await loadUnavailableTime(
+      loader,
+      extendByOneDay(getSearchRange(spec, userTime, UPCOMING_DAY_COUNT)),
+    );
+  }
+  await loader.loadByIds('event', [eventId]);
+  const keywords = actionType === 'createEvent' || eventId ? [] : listKeywords(title);
+  if (keywords.length > 0 && !(target ?? when).date)
+    await loadDistantEvents(loader, keywords, userTime);
+  if (actionType === 'query' && topic !== 'availability')
+    await loadAnswerTasks(loader, interpretation, userTime);
+}
+
+/** Loads the records that `interpretation` concerns, and resolves it as of `now`. */
+export async function resolveWithRecords(
+  tx: UserTransaction,
+  interpretation: Interpretation,
+  now: number,
+): Promise<Resolution> {
+  const { timeZone } = tx.user;
+  const loader = new RecordLoader(tx);
+  await loadRequestRecords(loader, interpretation, { now, timeZone });
+  const resolution = resolveRequest(interpretation, { records: loader.records, now });
+  if (resolution.actionType !== 'createEvent' && resolution.actionType !== 'moveEvent')
+    return resolution;
+
+  // The event's times are known only now; a second pass finds the conflicts and free slots there.
+  const payload: Partial<MovePayload> = resolution.payload;
+  const times = payload.start ? (payload as DraftEventTimes) : payload.before;
+  if (!times) return resolution;
+  const { start, end } = getEventInterval(times, timeZone);
+  await loadUnavailableTime(loader, { start: start - DAY_MS, end: end + DAY_MS });
+  return resolveRequest(
+    { ...interpretation, eventId: payload.eventId },
+    { records: loader.records, now },
+  );
+}

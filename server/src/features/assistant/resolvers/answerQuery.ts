@@ -1,0 +1,174 @@
+import {
+  addDays,
+  compareByCreation,
+  computeFreeTime,
+  createDueByPredicate,
+  filterRecords,
+  formatDuration,
+  formatTime,
+  getBusyIntervals,
+  getUser,
+  getWorkHours,
+  getWorkPeriod,
+  listScheduleItems,
+  sortByDue,
+  type Task,
+  toLocalDate,
+} from '@daylark/core';
+
+import type { ClockTime } from '../../../language/dates/mention.ts';
+import type { Interpretation, TimeSpec } from '../../../language/interpretation.ts';
+import { listKeywords, MATCH_RANKS, rankTitle } from '../../../language/text/matchTitle.ts';
+import { EXAMPLE_REQUESTS, formatCount, TEXT } from '../text.ts';
+import { answerAvailability } from './answerAvailability.ts';
+import { type Answer, toQueryResolution } from './answerItems.ts';
+import { formatDue, formatItemTime, formatPeriod, getToday } from './formatTimes.ts';
+import type { Resolution, ResolutionContext } from './resolution.ts';
+import { inferDayPart, resolveStart } from './resolveTime.ts';
+import { searchEvents } from './searchEvents.ts';
+import { filterByPosition } from './selectEvent.ts';
+
+/** Open tasks that are due on the dates in `when`. A period that includes today includes overdue ones. */
+function listDueTasks({ date, lastDate }: TimeSpec, context: ResolutionContext): Task[] {
+  const user = getUser(context.records);
+  let tasks = filterRecords(context.records.task, ({ status }) => status !== 'done');
+  if (date) tasks = tasks.filter(createDueByPredicate(lastDate ?? date, user));
+  if (date && date > getToday(context)) {
+    const isDueEarlier = createDueByPredicate(addDays(date, -1), user);
+    tasks = tasks.filter((task) => !isDueEarlier(task));
+  }
+  return sortByDue(tasks.sort(compareByCreation), user.timeZone);
+}
+
+function answerTasks(when: TimeSpec, context: ResolutionContext): Answer {
+  const tasks = listDueTasks(when, context);
+  const period = when.date
+    ? TEXT.due(formatPeriod(context, when.date, when.lastDate))
+    : TEXT.openTasks;
+  return {
+    text: TEXT.agenda(tasks.length > 0 ? formatCount(tasks.length, 'task') : TEXT.noTasks, period),
+    tasks,
+  };
+}
+
+function answerMoment(time: ClockTime, when: TimeSpec, context: ResolutionContext): Answer {
+  const user = getUser(context.records);
+  const start = resolveStart(time, when, { now: context.now, timeZone: user.timeZone, title: '' });
+  const events = listScheduleItems(context.records, { start, end: start + 1 }).filter(
+    ({ busy, visible, allDay }) => busy || (visible && !allDay),
+  );
+  const period = `${formatPeriod(context, toLocalDate(start, user.timeZone))} at ${formatTime(start, user)}`;
+  return {
+    text: TEXT.agenda(events.map(({ title }) => title).join(' and ') || TEXT.nothing, period),
+    events,
+  };
+}
+
+function answerAgenda(when: TimeSpec, context: ResolutionContext): Answer {
+  if (when.time && !when.bound && !when.endTime && !when.lastDate)
+    return answerMoment(when.time, when, context);
+  const { records, now } = context;
+  const today = getToday(context);
+  const { date = today, lastDate = date } = when;
+  const includesToday = date <= today && lastDate >= today;
+  const isWholeDay = !when.time && !when.dayPart;
+  const events = searchEvents(context, '', { ...when, date }).items.filter(
+    ({ end }) => !includesToday || !isWholeDay || end > now,
+  );
+  const tasks = isWholeDay ? listDueTasks({ date, lastDate }, context) : [];
+  const counts =
+    [
+      ...(events.length > 0 ? [formatCount(events.length, 'event')] : []),
+      ...(tasks.length > 0 ? [formatCount(tasks.length, 'task')] : []),
+    ].join(' and ') || TEXT.nothing;
+
+  if (!isWholeDay || lastDate !== today) {
+    const period = formatPeriod(context, includesToday && isWholeDay ? today : date, lastDate);
+    return {
+      text: TEXT.agenda(counts, isWholeDay ? period : TEXT.partOfDay(period)),
+      events,
+      tasks,
+    };
+  }
+  const user = getUser(records);
+  const day = { now, timeZone: user.timeZone, workHours: getWorkHours(user) };
+  const { freeMin } = computeFreeTime({
+    ...day,
+    busyIntervals: getBusyIntervals(records, getWorkPeriod(day)),
+  });
+  const freeTimeText = freeMin > 0 ? ` ${TEXT.freeToday(formatDuration(freeMin))}` : '';
+  return { text: TEXT.agenda(counts, TEXT.leftToday) + freeTimeText, events, tasks };
+}
+
+/** Finds an event, or else a task, by title or position. */
+function answerSearch(
+  { title, when, position, topic }: Interpretation,
+  context: ResolutionContext,
+): Answer | undefined {
+  const keywords = listKeywords(title);
+  const isAboutToday =
+    keywords.length === 0 && !when.date && (position === 'first' || position === 'last');
+  const { items, isPartial } = searchEvents(
+    context,
+    title,
+    isAboutToday ? { ...when, date: getToday(context) } : when,
+  );
+  const events = filterByPosition(items, position, context.now);
+  const [item] = events;
+  if (item && !isPartial) {
+    const location = item.event?.location ? ` (${item.event.location})` : '';
+    return { text: TEXT.eventTime(item.title, formatItemTime(context, item) + location), events };
+  }
+  const tasks =
+    keywords.length > 0
+      ? listDueTasks(when, context).filter(
+          (task) => rankTitle(keywords, task.title) > MATCH_RANKS.partial,
+        )
+      : [];
+  const [task] = tasks;
+  if (task) {
+    return {
+      text: TEXT.eventTime(
+        task.title,
+        task.due ? TEXT.due(formatDue(context, task.due)) : TEXT.undatedTask,
+      ),
+      tasks,
+    };
+  }
+  return item && topic === 'event' ? { text: TEXT.closestMatches, events } : undefined;
+}
+
+function findAnswer(interpretation: Interpretation, context: ResolutionContext): Answer {
+  const { topic, title, when, position } = interpretation;
+  if (topic === 'availability')
+    return answerAvailability({ ...when, dayPart: when.dayPart ?? inferDayPart(title) }, context);
+
+  const hasKeywords = listKeywords(title).length > 0;
+  const asksForUpcoming = topic === 'event' && !when.date && !when.time && !when.dayPart;
+  const isSearch = hasKeywords || (topic !== 'tasks' && (position ?? asksForUpcoming));
+  const answer = isSearch ? answerSearch(interpretation, context) : undefined;
+  if (answer) return answer;
+  if (topic === 'tasks') return answerTasks(when, context);
+
+  const period = when.date ? formatPeriod(context, when.date, when.lastDate) : TEXT.upcoming;
+  if (topic === 'event' && hasKeywords) return { text: TEXT.noMatch(title, period) };
+  if (asksForUpcoming || (position === 'next' && !when.date))
+    return { text: TEXT.agenda(TEXT.nothing, TEXT.nextSevenDays) };
+  return answerAgenda(when, context);
+}
+
+export function answerQuery(
+  interpretation: Interpretation,
+  context: ResolutionContext,
+): Resolution {
+  const { topic } = interpretation;
+  if (topic !== 'help' && topic !== 'unsupported')
+    return toQueryResolution(context, findAnswer(interpretation, context));
+  const items = EXAMPLE_REQUESTS.map((example) => ({
+    ...example,
+    kind: 'example' as const,
+    id: example.title,
+    color: null,
+  }));
+  return { actionType: 'query', payload: { answer: TEXT[topic], items }, message: TEXT[topic] };
+}

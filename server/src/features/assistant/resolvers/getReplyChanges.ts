@@ -1,0 +1,55 @@
+import type { Interpretation, Reply, TimeSpec } from '../../../language/interpretation.ts';
+import { alignWeekday } from '../../../language/readTimeSpec.ts';
+import { listKeywords } from '../../../language/text/matchTitle.ts';
+import type { Choice, Question } from './resolution.ts';
+
+function findChoice(
+  { choices }: Question,
+  { choiceIndex, isAffirmation }: Reply,
+): Choice | undefined {
+  if (choiceIndex !== undefined) return choices.at(choiceIndex);
+  return isAffirmation && choices.length === 1 ? choices[0] : undefined;
+}
+
+/** A weekday given in answer to "which day next week?" lies in that week. */
+function mergeTimeSpecs(known: TimeSpec, answer: TimeSpec): TimeSpec {
+  if (!answer.date) return { ...known, ...answer };
+  const { lastDate, isPeriod, isWeekday, ...rest } = known;
+  const date =
+    isPeriod && known.date && answer.isWeekday && answer.date < known.date
+      ? alignWeekday(answer.date, known.date)
+      : answer.date;
+  return { ...rest, ...answer, date };
+}
+
+/** The changes that `reply` makes to `interpretation`, or undefined if it does not answer `question`. */
+export function getReplyChanges(
+  interpretation: Interpretation,
+  question: Question,
+  reply: Reply,
+): Partial<Interpretation> | undefined {
+  const choice = findChoice(question, reply);
+  if (choice) return choice.changes;
+
+  const { title, when, shiftMin } = reply;
+  const hasTime = Boolean(when.date ?? when.time ?? when.dayPart ?? when.allDay);
+  const describesEvent = hasTime || listKeywords(title).length > 0;
+  switch (question.subject) {
+    case 'title':
+      return title ? { title, when: mergeTimeSpecs(interpretation.when, when) } : undefined;
+    case 'when':
+      if (shiftMin && interpretation.actionType === 'moveEvent') return { shiftMin, when: {} };
+      return hasTime
+        ? { when: mergeTimeSpecs(interpretation.when, when), shiftMin: undefined }
+        : undefined;
+    case 'matchingEvent':
+      return describesEvent
+        ? {
+            title: `${interpretation.title} ${title}`,
+            target: mergeTimeSpecs(interpretation.target ?? {}, when),
+          }
+        : undefined;
+    case 'otherEvent':
+      return describesEvent ? { title, target: when, position: undefined } : undefined;
+  }
+}

@@ -1,0 +1,115 @@
+import {
+  addDays,
+  type Calendar,
+  DAY_MIN,
+  type DraftEventTimes,
+  filterRecords,
+  getDefaultCalendar,
+  getUser,
+  type LocalDate,
+  type RecordSet,
+  toInstantRange,
+} from '@daylark/core';
+
+import type { Interpretation, TimeSpec } from '../../../language/interpretation.ts';
+import { MATCH_RANKS, rankTitle } from '../../../language/text/matchTitle.ts';
+import { TEXT } from '../text.ts';
+import { checkEventTimes } from './checkEventTimes.ts';
+import { formatPeriod } from './formatTimes.ts';
+import type { Question, Resolution, ResolutionContext } from './resolution.ts';
+import { inferDayPart, resolveEnd, resolveStart } from './resolveTime.ts';
+import { createDayQuestion, listSlotChoices } from './timeQuestion.ts';
+
+const ALL_DAY_TITLE_PATTERN =
+  /\b(?:birthday|anniversary|holiday|vacation|trip|(?:day|time) off|out of (?:the )?office|annual leave)\b/i;
+
+export function createTitleQuestion(text: string, titles: string[]): Question {
+  return {
+    text,
+    subject: 'title',
+    choices: titles.map((title) => ({ label: title, changes: { title } })),
+  };
+}
+
+function findNamedCalendar(records: RecordSet, calendarName: string): Calendar | undefined {
+  const keywords = calendarName.toLowerCase().split(/\W+/);
+  const matches = filterRecords(
+    records.calendar,
+    ({ name, writable }) => writable && rankTitle(keywords, name) > MATCH_RANKS.partial,
+  );
+  return matches.length === 1
+    ? matches[0]
+    : matches.find(({ name }) => name.toLowerCase() === calendarName.toLowerCase());
+}
+
+function isAllDay({ title, when }: Interpretation): boolean {
+  if (when.time) return false;
+  const spansDays = (when.lastDate && !when.isPeriod) || (when.durationMin ?? 0) >= DAY_MIN;
+  const hasTimeOfDay = when.dayPart ?? when.durationMin ?? inferDayPart(title);
+  return when.allDay || spansDays || (!hasTimeOfDay && ALL_DAY_TITLE_PATTERN.test(title));
+}
+
+function toAllDayTimes(
+  start: LocalDate,
+  { lastDate, durationMin = DAY_MIN }: TimeSpec,
+): DraftEventTimes {
+  const end = lastDate ? addDays(lastDate, 1) : addDays(start, Math.ceil(durationMin / DAY_MIN));
+  return { start, end, allDay: true };
+}
+
+/** A date whose time is still to be asked for is given as that whole day. */
+function resolveTimes(
+  { title, when }: Interpretation,
+  { records, now }: ResolutionContext,
+): DraftEventTimes | undefined {
+  if (!when.time) return when.date ? toAllDayTimes(when.date, when) : undefined;
+  const { timeZone } = getUser(records);
+  const start = resolveStart(when.time, when, { now, timeZone, title });
+  return { ...toInstantRange({ start, end: resolveEnd(start, when, timeZone) }), allDay: false };
+}
+
+function findQuestion(
+  interpretation: Interpretation,
+  context: ResolutionContext,
+): Question | undefined {
+  const { title, when } = interpretation;
+  const allDay = isAllDay(interpretation);
+  const fillsPeriod = allDay && !/birthday|anniversary/i.test(title);
+  if (when.isPeriod ? !fillsPeriod : allDay && !when.date) return createDayQuestion(context, when);
+  if (!when.time && !allDay) {
+    const choices = listSlotChoices(context, when, title);
+    if (!when.date) return { text: TEXT.askWhen, subject: 'when', choices };
+    choices.push({ label: TEXT.allDay, changes: { when: { date: when.date, allDay: true } } });
+    return { text: TEXT.askTime(formatPeriod(context, when.date)), subject: 'when', choices };
+  }
+  return title ? undefined : createTitleQuestion(TEXT.askEventTitle, TEXT.eventTitles);
+}
+
+export function resolveNewEvent(
+  interpretation: Interpretation,
+  context: ResolutionContext,
+): Resolution {
+  const { title, recurrence, calendarName } = interpretation;
+  const namedCalendar = calendarName ? findNamedCalendar(context.records, calendarName) : undefined;
+  const calendar = namedCalendar ?? getDefaultCalendar(context.records);
+  const times = resolveTimes(interpretation, context);
+  const question = findQuestion(interpretation, context);
+  const { conflicts = [], notices = [] } =
+    times && !question ? checkEventTimes(context, times) : {};
+  if (recurrence) notices.push(TEXT.repeatingEvent(recurrence));
+  if (calendarName && !namedCalendar)
+    notices.push(TEXT.calendarNotFound(calendarName, calendar.name));
+  return {
+    actionType: 'createEvent',
+    payload: {
+      ...(title && { title }),
+      ...times,
+      location: null,
+      calendarId: calendar.id,
+      calendarName: calendar.name,
+      conflicts,
+    },
+    question,
+    notices,
+  };
+}

@@ -1,0 +1,35 @@
+import { INPUT_LIMITS } from '@daylark/core';
+
+import type { Interpretation } from '../../../language/interpretation.ts';
+import { TEXT } from '../text.ts';
+import { answerQuery } from './answerQuery.ts';
+import type { Resolution, ResolutionContext } from './resolution.ts';
+import { resolveEventChange } from './resolveEventChange.ts';
+import { resolveNewEvent } from './resolveNewEvent.ts';
+import { resolveNewTask } from './resolveNewTask.ts';
+import { resolveWeekPlan } from './resolveWeekPlan.ts';
+
+/** Turns an interpretation into a proposed change, an answer or a question. It writes nothing. */
+export function resolveRequest(
+  interpretation: Interpretation,
+  context: ResolutionContext,
+): Resolution {
+  const { actionType, when } = interpretation;
+  const years = [when.date, when.lastDate].flatMap((date) => (date ? parseInt(date) : []));
+  if (years.some((year) => year < INPUT_LIMITS.year.min || year > INPUT_LIMITS.year.max)) {
+    return { actionType, payload: {}, message: TEXT.outOfRange };
+  }
+  switch (actionType) {
+    case 'createEvent':
+      return resolveNewEvent(interpretation, context);
+    case 'createTask':
+      return resolveNewTask(interpretation, context);
+    case 'moveEvent':
+    case 'deleteEvent':
+      return resolveEventChange(actionType, interpretation, context);
+    case 'planWeek':
+      return resolveWeekPlan(interpretation, context);
+    case 'query':
+      return answerQuery(interpretation, context);
+  }
+}

@@ -1,0 +1,80 @@
+import {
+  addDays,
+  draftWeekPlan,
+  getBlockSubject,
+  getDefaultCalendar,
+  getUser,
+  getWeekStart,
+  getWorkDate,
+  listDates,
+  type LocalDate,
+  type RecordSet,
+  toInstantRange,
+  type UnplannedItem,
+  type User,
+  WEEK_DAY_COUNT,
+} from '@daylark/core';
+
+import type { Interpretation, TimeSpec } from '../../../language/interpretation.ts';
+import { TEXT } from '../text.ts';
+import type { Resolution, ResolutionContext } from './resolution.ts';
+
+const MAX_LISTED_TITLE_COUNT = 3;
+
+/** The requested dates from today to the end of next week. On Sunday "my week" is the coming one. */
+export function listPlanDates(when: TimeSpec, user: User, now: number): LocalDate[] {
+  const today = getWorkDate(now, user);
+  const firstDate = when.date ?? today;
+  const lastDate =
+    when.lastDate ?? when.date ?? addDays(getWeekStart(addDays(today, 1)), WEEK_DAY_COUNT - 1);
+  return listDates(getWeekStart(today), 2 * WEEK_DAY_COUNT).filter(
+    (date) => date >= today && date >= firstDate && date <= lastDate,
+  );
+}
+
+function listUnplannedNotices(records: RecordSet, items: UnplannedItem[]): string[] {
+  return (['noRoom', 'noEstimate'] as const).flatMap((reason) => {
+    const group = items.filter(
+      ({ cause }) => (cause === 'noEstimate') === (reason === 'noEstimate'),
+    );
+    if (group.length === 0) return [];
+    const titles = group
+      .slice(0, MAX_LISTED_TITLE_COUNT)
+      .map((item) => getBlockSubject(records, item).title)
+      .join(', ');
+    const omittedCount = group.length - MAX_LISTED_TITLE_COUNT;
+    return TEXT.notPlanned[reason](
+      omittedCount > 0 ? TEXT.moreTitles(titles, omittedCount) : titles,
+    );
+  });
+}
+
+export function resolveWeekPlan(
+  { when }: Interpretation,
+  { records, now }: ResolutionContext,
+): Resolution {
+  const actionType = 'planWeek';
+  const dates = listPlanDates(when, getUser(records), now);
+  if (dates.length === 0) return { actionType, payload: {}, message: TEXT.planOutOfRange };
+
+  const calendar = getDefaultCalendar(records);
+  const plan = draftWeekPlan(records, { now, dates });
+  const blocks = plan.blocks.map((block) => {
+    const { title, area } = getBlockSubject(records, block);
+    const { taskId = null, goalId = null } = block;
+    return {
+      taskId,
+      goalId,
+      title,
+      color: area?.color ?? calendar.color,
+      ...toInstantRange(block),
+    };
+  });
+  const lacksTime = plan.unplannedItems.some(({ cause }) => cause !== 'noEstimate');
+  return {
+    actionType,
+    payload: { calendarId: calendar.id, calendarName: calendar.name, blocks },
+    notices: listUnplannedNotices(records, plan.unplannedItems),
+    ...(blocks.length === 0 && { message: lacksTime ? TEXT.noTimeToPlan : TEXT.nothingToPlan }),
+  };
+}

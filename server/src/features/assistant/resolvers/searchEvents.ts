@@ -1,0 +1,88 @@
+import {
+  countDaysBetween,
+  DAY_MIN,
+  getDateRangeInterval,
+  getUser,
+  type Interval,
+  listScheduleItems,
+  type ScheduleItem,
+  toLocalDate,
+  toMinuteOfDay,
+  toWallTime,
+} from '@daylark/core';
+
+import type { DayPart } from '../../../language/dates/mention.ts';
+import type { TimeSpec, UserTime } from '../../../language/interpretation.ts';
+import { listKeywords, MATCH_RANKS, rankTitle } from '../../../language/text/matchTitle.ts';
+import type { ResolutionContext } from './resolution.ts';
+import { listReadings, resolveEnd, resolveStart } from './resolveTime.ts';
+
+export const TITLE_SEARCH_DAY_COUNT = 366;
+export const UPCOMING_DAY_COUNT = 7;
+
+/** The hours in which an event of that part of the day can start. */
+const DAY_PART_HOURS: Record<DayPart, [number, number]> = {
+  morning: [0, 12],
+  midday: [11, 15],
+  afternoon: [12, 18],
+  evening: [17, 24],
+  night: [17, 24],
+};
+
+/** The days that `when` names, or else `defaultDayCount` days from today. */
+export function getSearchRange(
+  { date, lastDate }: TimeSpec,
+  { now, timeZone }: UserTime,
+  defaultDayCount: number,
+): Interval {
+  if (!date) return getDateRangeInterval(toLocalDate(now, timeZone), defaultDayCount, timeZone);
+  const dayCount = countDaysBetween(date, lastDate ?? date) + 1;
+  return getDateRangeInterval(date, Math.min(dayCount, TITLE_SEARCH_DAY_COUNT), timeZone);
+}
+
+function startsAt(item: ScheduleItem, when: TimeSpec, timeZone: string): boolean {
+  const { time, endTime, bound, dayPart } = when;
+  if (!time && !dayPart) return true;
+  if (item.allDay) return false;
+  if (time && (bound || endTime)) {
+    const daySpec = { date: toLocalDate(item.start, timeZone), dayPart, endTime };
+    // With `now` at the epoch no reading counts as past.
+    const limit = resolveStart(time, daySpec, { now: 0, timeZone, title: '' });
+    if (bound) return bound === 'after' ? item.end > limit : item.start < limit;
+    return item.end > limit && item.start < resolveEnd(limit, daySpec, timeZone);
+  }
+  const minute = toMinuteOfDay(toWallTime(item.start, timeZone));
+  const [firstHour, endHour] = dayPart ? DAY_PART_HOURS[dayPart] : [0, 24];
+  const matchesTime = !time || listReadings(time).some((reading) => reading % DAY_MIN === minute);
+  return matchesTime && minute >= firstHour * 60 && minute < endHour * 60;
+}
+
+/**
+ * The items at `when` whose titles match `description` best, in time order. Without a date they
+ * are the items that have not ended. `isPartial` means that none matches well enough to select it.
+ */
+export function searchEvents(
+  { records, now }: ResolutionContext,
+  description: string,
+  when: TimeSpec,
+): { items: ScheduleItem[]; isPartial: boolean } {
+  const { timeZone } = getUser(records);
+  const keywords = listKeywords(description);
+  const dayCount = keywords.length > 0 ? TITLE_SEARCH_DAY_COUNT : UPCOMING_DAY_COUNT;
+  const rankedItems = listScheduleItems(records, getSearchRange(when, { now, timeZone }, dayCount))
+    .filter(
+      (item) =>
+        (item.visible || item.busy) &&
+        (when.date || item.end > now) &&
+        startsAt(item, when, timeZone),
+    )
+    .map((item) => ({ item, rank: rankTitle(keywords, item.title) }));
+  const bestRank = rankedItems.reduce<number>(
+    (best, { rank }) => Math.max(best, rank),
+    MATCH_RANKS.partial,
+  );
+  return {
+    items: rankedItems.filter(({ rank }) => rank === bestRank).map(({ item }) => item),
+    isPartial: bestRank === MATCH_RANKS.partial,
+  };
+}

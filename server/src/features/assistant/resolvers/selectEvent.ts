@@ -1,0 +1,88 @@
+import { type CalendarEvent, DAY_MS, type ScheduleItem } from '@daylark/core';
+
+import type { Interpretation } from '../../../language/interpretation.ts';
+import { listKeywords } from '../../../language/text/matchTitle.ts';
+import { TEXT } from '../text.ts';
+import { formatItemTime, toLabel } from './formatTimes.ts';
+import type { Question, ResolutionContext } from './resolution.ts';
+import { searchEvents } from './searchEvents.ts';
+
+const MAX_CHOICE_COUNT = 5;
+
+export type EventSelection =
+  { event: CalendarEvent } | { question: Question } | { message: string };
+
+function askForEvent(
+  context: ResolutionContext,
+  items: ScheduleItem[],
+  question: Omit<Question, 'choices'>,
+): EventSelection {
+  const choices = items
+    .filter(({ event }) => event)
+    .slice(0, MAX_CHOICE_COUNT)
+    .map((item) => ({
+      label: `${item.title} · ${toLabel(formatItemTime(context, item))}`,
+      changes: { eventId: item.id },
+    }));
+  return choices.length > 0
+    ? { question: { ...question, choices } }
+    : { message: TEXT.eventNotFound };
+}
+
+/** Keeps every item that ties for the position, so that a tie still gets a question. */
+export function filterByPosition(
+  items: ScheduleItem[],
+  position: Interpretation['position'],
+  now: number,
+): ScheduleItem[] {
+  if (!position) return items;
+  const timedItems = items.some(({ allDay }) => !allDay)
+    ? items.filter(({ allDay }) => !allDay)
+    : items;
+  const candidates = timedItems.filter(({ start }) => position !== 'next' || start >= now);
+  const selectedItem = candidates.at(position === 'last' ? -1 : 0);
+  return candidates.filter(({ start }) => start === selectedItem?.start);
+}
+
+/** Selects an event only when the request describes exactly one. */
+export function selectEvent(
+  interpretation: Interpretation,
+  context: ResolutionContext,
+): EventSelection {
+  const { eventId, title, target = {}, isBulk } = interpretation;
+  if (eventId) {
+    const event = context.records.event.get(eventId);
+    return event ? { event } : { message: TEXT.eventNotFound };
+  }
+
+  const search = searchEvents(context, title, target);
+  // Without a day, "my last meeting" can be the previous one or today's final one.
+  const position =
+    interpretation.position === 'last' && !target.date ? undefined : interpretation.position;
+  const matches = filterByPosition(search.items, position, context.now);
+  // "My 3pm" is the next 3pm; one on a later day is only a suggestion.
+  const isTimeOnly = target.time !== undefined && !target.date;
+  const nextMatches = isTimeOnly ? matches.filter(({ end }) => end <= context.now + DAY_MS) : [];
+  const items = nextMatches.length > 0 ? nextMatches : matches;
+  if (items.length === 0) {
+    const sameTitleItems =
+      listKeywords(title).length > 0 ? searchEvents(context, title, {}).items : [];
+    const { date, lastDate } = target;
+    const alternatives =
+      sameTitleItems.length > 0
+        ? sameTitleItems
+        : searchEvents(context, '', { date, lastDate }).items;
+    return askForEvent(context, alternatives, { text: TEXT.askOtherEvent, subject: 'otherEvent' });
+  }
+  if (search.isPartial)
+    return askForEvent(context, items, { text: TEXT.askSimilarEvent, subject: 'otherEvent' });
+
+  const isDescribed =
+    listKeywords(title).length > 0 || target.date || position || nextMatches.length > 0;
+  if (items.length === 1 && items[0]?.event && isDescribed) return { event: items[0].event };
+  const text = items.length > MAX_CHOICE_COUNT ? TEXT.askWhichOfMany : TEXT.askWhichEvent;
+  return askForEvent(context, items, {
+    text: isBulk ? TEXT.askOneEvent : text,
+    subject: 'matchingEvent',
+  });
+}

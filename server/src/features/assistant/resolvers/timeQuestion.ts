@@ -1,0 +1,75 @@
+import {
+  countDaysBetween,
+  findOpenSlots,
+  formatTime,
+  getDateRangeInterval,
+  getUnavailableIntervals,
+  getUser,
+  getWorkHours,
+  listDates,
+  type LocalDate,
+  toLocalDate,
+  toMinuteOfDay,
+  toWallTime,
+  toWeeklyHours,
+  WEEK_DAY_COUNT,
+} from '@daylark/core';
+
+import type { TimeSpec } from '../../../language/interpretation.ts';
+import { TEXT } from '../text.ts';
+import { formatPeriod, getToday, toLabel } from './formatTimes.ts';
+import type { Choice, Question, ResolutionContext } from './resolution.ts';
+import { DAY_PART_RANGES, DEFAULT_DURATION_MIN, inferDayPart } from './resolveTime.ts';
+
+const SLOT_CHOICE_COUNT = 4;
+const UNDATED_SEARCH_DAY_COUNT = 3;
+
+export function createDayQuestion(context: ResolutionContext, when: TimeSpec): Question {
+  const today = getToday(context);
+  const firstDate = when.date && when.date > today ? when.date : today;
+  const dayCount = when.lastDate ? countDaysBetween(firstDate, when.lastDate) + 1 : WEEK_DAY_COUNT;
+  const toChoice = (date: LocalDate): Choice => ({
+    label: toLabel(formatPeriod(context, date)),
+    changes: { when: { ...when, date, lastDate: undefined, isPeriod: false } },
+  });
+  const dates = listDates(firstDate, Math.max(1, Math.min(dayCount, WEEK_DAY_COUNT)));
+  return { text: TEXT.askDay, subject: 'when', choices: dates.map(toChoice) };
+}
+
+/** Free times on the hour or half hour, spread over the day in `when` or over the next days. */
+export function listSlotChoices(
+  context: ResolutionContext,
+  when: TimeSpec,
+  title: string,
+): Choice[] {
+  const { records, now } = context;
+  const user = getUser(records);
+  const { timeZone } = user;
+  const dayPart = when.dayPart ?? inferDayPart(title);
+  const range = getDateRangeInterval(
+    when.date ?? getToday(context),
+    when.date ? 1 : UNDATED_SEARCH_DAY_COUNT,
+    timeZone,
+  );
+  const slots = findOpenSlots({
+    now,
+    timeZone,
+    range,
+    weeklyHours: toWeeklyHours([dayPart ? DAY_PART_RANGES[dayPart] : getWorkHours(user)]),
+    busyIntervals: getUnavailableIntervals(records, { range, now }),
+    durationMin: when.durationMin || DEFAULT_DURATION_MIN,
+  }).filter(({ start }) => /:[03]0$/.test(toWallTime(start, timeZone)));
+
+  const step = Math.ceil(slots.length / SLOT_CHOICE_COUNT);
+  return slots
+    .filter((_, index) => index % step === 0)
+    .map(({ start }) => {
+      const date = toLocalDate(start, timeZone);
+      const time = { minuteOfDay: toMinuteOfDay(toWallTime(start, timeZone)), isExact: true };
+      const dayLabel = when.date ? '' : `${toLabel(formatPeriod(context, date))}, `;
+      return {
+        label: dayLabel + formatTime(start, user),
+        changes: { when: { date, time, durationMin: when.durationMin } },
+      };
+    });
+}
