@@ -1,5 +1,6 @@
 import type { CalendarEvent, CalendarProvider, Interval } from '@daylark/core';
 
+import type { OAuthClient } from '../../config.ts';
 import type { EventFields } from '../../features/calendars/eventFields.ts';
 
 export type OAuthProviderName = Exclude<CalendarProvider, 'device'>;
@@ -98,4 +99,19 @@ export type CalendarProviderAdapter = {
   /** Succeeds if the grant is already revoked. */
   revokeGrant: (tokens: ProviderTokens) => Promise<void>;
   createClient: (options: ClientOptions) => CalendarClient;
+};
+
+export type ProviderEndpoints = {
+  authorizationUrl: string;
+  tokenUrl: string;
+  revocationUrl?: string;
+  /** Has no trailing slash. */
+  apiUrl: string;
+};
+
+export type AdapterOptions = {
+  client: OAuthClient;
+  endpoints: ProviderEndpoints;
+  /** Applies to each request, including the reading of its body. */
+  timeoutMs: number;
 };

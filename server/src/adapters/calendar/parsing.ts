@@ -1,0 +1,97 @@
+import { addDays, INPUT_LIMITS, isLocalDate, toInstant } from '@daylark/core';
+
+import type { EventFields } from '../../features/calendars/eventFields.ts';
+import { createInvalidBodyError, isJsonObject } from './responses.ts';
+import type { ProviderEvent, ProviderEventList } from './types.ts';
+
+const UNTITLED_EVENT_TITLE = 'Busy';
+const UNTITLED_CALENDAR_NAME = 'Calendar';
+const EXTERNAL_ID_PATTERN = /^[^\p{Cc}\p{Cs}]{1,2000}$/u;
+const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)$/;
+
+export type EventTimes = Pick<EventFields, 'start' | 'end' | 'allDay'>;
+
+/** Returns null for a malformed resource. */
+type EventParser<Resource> = (resource: Resource) => ProviderEvent | null;
+
+export function isExternalId(value: unknown): value is string {
+  return typeof value === 'string' && EXTERNAL_ID_PATTERN.test(value);
+}
+
+/** Returns one line of at most `maxLength` code points that PostgreSQL can store, or null. */
+export function normalizeText(value: unknown, maxLength: number): string | null {
+  if (typeof value !== 'string') return null;
+  const text = value
+    .replace(/\p{Cs}/gu, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+  if (text.length <= maxLength) return text || null;
+  const codePoints = Array.from(text);
+  return codePoints.length <= maxLength ? text : `${codePoints.slice(0, maxLength - 1).join('')}…`;
+}
+
+export function parseEventText(
+  title: unknown,
+  location: unknown,
+): Pick<EventFields, 'title' | 'location'> {
+  return {
+    title: normalizeText(title, INPUT_LIMITS.titleLength) ?? UNTITLED_EVENT_TITLE,
+    location: normalizeText(location, INPUT_LIMITS.locationLength),
+  };
+}
+
+export function parseCalendarName(name: unknown): string {
+  return normalizeText(name, INPUT_LIMITS.titleLength) ?? UNTITLED_CALENDAR_NAME;
+}
+
+export function parseColor(value: unknown): string | null {
+  return typeof value === 'string' && /^#[\da-f]{6}$/i.test(value) ? value.toUpperCase() : null;
+}
+
+/** Imported all-day events can end on their start date, which means one day. */
+export function parseAllDayTimes(start: unknown, end: unknown): EventTimes | null {
+  if (typeof start !== 'string' || typeof end !== 'string') return null;
+  if (!isLocalDate(start) || !isLocalDate(end) || end < start) return null;
+  return { start, end: end === start ? addDays(start, 1) : end, allDay: true };
+}
+
+function parseInstant(value: unknown): number {
+  return typeof value === 'string' && INSTANT_PATTERN.test(value) ? Date.parse(value) : NaN;
+}
+
+export function parseInstantTimes(start: unknown, end: unknown): EventTimes | null {
+  const startTime = parseInstant(start);
+  const endTime = parseInstant(end);
+  return startTime <= endTime
+    ? { start: toInstant(startTime), end: toInstant(endTime), allDay: false }
+    : null;
+}
+
+export function parseEventBody<Resource>(
+  body: unknown,
+  parseEvent: EventParser<Resource>,
+): ProviderEvent {
+  const event = isJsonObject(body) ? parseEvent(body as Resource) : null;
+  if (!event) throw createInvalidBodyError('a valid event');
+  return event;
+}
+
+/** Parses each page as it arrives, so that only one page of full resources is in memory. */
+export async function collectEvents<Resource extends { id?: unknown }>(
+  pages: AsyncIterable<Resource[]>,
+  parseEvent: EventParser<Resource>,
+  isDeleted?: (resource: Resource) => boolean,
+): Promise<ProviderEventList> {
+  // An edit during paging can put one event on two pages.
+  const eventsById = new Map<string, ProviderEvent>();
+  const malformedIds: string[] = [];
+  for await (const resources of pages) {
+    for (const resource of resources) {
+      if (isDeleted?.(resource)) continue;
+      const event = parseEvent(resource);
+      if (event) eventsById.set(event.externalId, event);
+      else if (isExternalId(resource.id)) malformedIds.push(resource.id);
+    }
+  }
+  return { events: [...eventsById.values()], malformedIds };
+}

@@ -1,0 +1,55 @@
+import { INPUT_LIMITS } from '@daylark/core';
+import type { User } from '@microsoft/microsoft-graph-types';
+
+import { createOAuthFlow } from '../calendar/oauth.ts';
+import { isExternalId, normalizeText } from '../calendar/parsing.ts';
+import { sendWithToken } from '../calendar/requestSender.ts';
+import { createInvalidBodyError } from '../calendar/responses.ts';
+import type {
+  AdapterOptions,
+  CalendarProviderAdapter,
+  ProviderEndpoints,
+} from '../calendar/types.ts';
+import { createGraphRequest, readGraphBody } from './graphRequests.ts';
+import { createOutlookClient } from './outlookClient.ts';
+
+export const OUTLOOK_ENDPOINTS: ProviderEndpoints = {
+  authorizationUrl: 'https://login.microsoftonline.com/common/oauth2/v2.0/authorize',
+  tokenUrl: 'https://login.microsoftonline.com/common/oauth2/v2.0/token',
+  apiUrl: 'https://graph.microsoft.com/v1.0',
+};
+
+/** A granted scope can have the Graph origin as a prefix. */
+const CALENDAR_SCOPE_PATTERN = /(^|\/)Calendars\.ReadWrite$/i;
+
+export function createOutlookAdapter(options: AdapterOptions): CalendarProviderAdapter {
+  const { apiUrl } = options.endpoints;
+  const oauth = createOAuthFlow({
+    ...options,
+    issuer: 'https://login.microsoftonline.com/common/v2.0',
+    authorizationParameters: {
+      // `openid` is omitted: an ID token's issuer varies by tenant, and /me identifies the account.
+      scope: 'offline_access User.Read Calendars.ReadWrite',
+      response_mode: 'query',
+    },
+    hasRequiredScopes: (scopes) => scopes.some((scope) => CALENDAR_SCOPE_PATTERN.test(scope)),
+  });
+
+  return {
+    createAuthorizationUrl: oauth.createAuthorizationUrl,
+
+    async exchangeCode(exchange) {
+      const { tokens } = await oauth.exchangeCode(exchange);
+      const request = createGraphRequest(`${apiUrl}/me`);
+      const user = readGraphBody<User>(await sendWithToken(request, tokens.accessToken, options));
+      if (!isExternalId(user?.id)) throw createInvalidBodyError('a user with an id');
+      const name = normalizeText(user.mail || user.userPrincipalName, INPUT_LIMITS.emailLength);
+      return { tokens, externalAccountId: user.id, name: name ?? 'Outlook' };
+    },
+
+    // Microsoft's only revocation signs the user out of every app, so the tokens are just deleted.
+    revokeGrant: () => Promise.resolve(),
+
+    createClient: (clientOptions) => createOutlookClient(apiUrl, oauth.createSender(clientOptions)),
+  };
+}
