@@ -17,11 +17,18 @@ import { createDevSession } from './createDevSession.ts';
 import type { DevClock } from './devClock.ts';
 import type { FakeIdentityIssuer } from './fakeIdentityIssuer.ts';
 import { runPeriodicJobs } from './jobControl.ts';
+import { createProviderControlRouter } from './providers/controlRoutes.ts';
+import type { CalendarFakes } from './providers/fakeProvider.ts';
 import type { Inbox } from './startInbox.ts';
 
 export const KEY_SET_PATH = '/dev/identity-keys';
 
-export type StandIns = { clock: DevClock; inbox: Inbox; identityIssuer: FakeIdentityIssuer };
+export type StandIns = {
+  clock: DevClock;
+  inbox: Inbox;
+  identityIssuer: FakeIdentityIssuer;
+  calendarFakes: CalendarFakes;
+};
 
 const sessionSchema = createObjectSchema({
   email: emailSchema,
@@ -39,7 +46,7 @@ const identityTokenSchema = createObjectSchema({
 
 export function createDevRouter(
   dependencies: Dependencies,
-  { clock, inbox, identityIssuer }: StandIns,
+  { clock, inbox, identityIssuer, calendarFakes }: StandIns,
 ): Router {
   const router = Router();
   const sendTime = (response: Response): Response =>
@@ -70,5 +77,5 @@ export function createDevRouter(
     response.json({ identityToken: await identityIssuer.signToken(provider, claims) });
   });
 
-  return router;
+  return router.use(createProviderControlRouter(calendarFakes));
 }

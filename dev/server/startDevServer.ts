@@ -1,3 +1,4 @@
+import { createCalendarProviders } from '@daylark/server/src/adapters/calendarProviders.ts';
 import { createIdentityProviders } from '@daylark/server/src/adapters/identity.ts';
 import { createApp } from '@daylark/server/src/app.ts';
 import { type Environment, parseConfig } from '@daylark/server/src/config.ts';
@@ -11,6 +12,10 @@ import { createDevClock } from './devClock.ts';
 import { createDevRouter, KEY_SET_PATH, type StandIns } from './devRoutes.ts';
 import { ensureDatabase } from './ensureDatabase.ts';
 import { createFakeIdentityIssuer, FAKE_CLIENT_ID } from './fakeIdentityIssuer.ts';
+import { createCalendarFakes } from './providers/fakeProvider.ts';
+import { FAKE_CALENDAR_CLIENT } from './providers/oauthRoutes.ts';
+import { createProviderApp, getFakeEndpoints, isProviderPath } from './providers/providerApp.ts';
+import { restoreSnapshots, saveSnapshots } from './providers/snapshots.ts';
 import { createSampleRouter } from './sample/index.ts';
 import { createSandboxPurchaseVerifier } from './sandboxPurchaseVerifier.ts';
 import { LOOPBACK_HOST, startInbox } from './startInbox.ts';
@@ -22,6 +27,11 @@ const DEV_SETTINGS: Environment = {
   RATE_LIMIT_MULTIPLIER: '100000',
   APPLE_CLIENT_IDS: FAKE_CLIENT_ID,
   GOOGLE_CLIENT_IDS: FAKE_CLIENT_ID,
+  GOOGLE_CALENDAR_CLIENT_ID: FAKE_CALENDAR_CLIENT.clientId,
+  GOOGLE_CALENDAR_CLIENT_SECRET: FAKE_CALENDAR_CLIENT.clientSecret,
+  OUTLOOK_CALENDAR_CLIENT_ID: FAKE_CALENDAR_CLIENT.clientId,
+  OUTLOOK_CALENDAR_CLIENT_SECRET: FAKE_CALENDAR_CLIENT.clientSecret,
+  TOKEN_ENCRYPTION_KEY: Buffer.alloc(32, 'daylark-dev').toString('base64'),
   LOG_LEVEL: 'warn',
 };
 
@@ -64,7 +74,9 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
 
   const clock = createDevClock();
   const inbox = await startInbox(options.smtpPort);
-  const standIns = { clock, inbox, identityIssuer: createFakeIdentityIssuer(clock) };
+  const identityIssuer = createFakeIdentityIssuer(clock);
+  const calendarFakes = createCalendarFakes(clock);
+  const standIns = { clock, inbox, identityIssuer, calendarFakes };
   const config = parseConfig({
     ...DEV_SETTINGS,
     DATABASE_URL: databaseUrl,
@@ -78,6 +90,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const dependencies = createDependencies(config, {
     clock,
     identityProviders: createIdentityProviders(config, { apple: keySetUrl, google: keySetUrl }),
+    calendarProviders: createCalendarProviders(config, getFakeEndpoints(url)),
     purchaseVerifier: createSandboxPurchaseVerifier(clock),
     ...overrides,
     features: [
@@ -88,16 +101,24 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   });
 
   await migrateDatabase(dependencies);
+  await restoreSnapshots(dependencies.database, calendarFakes);
   const worker = await startWorker(dependencies, isCronEnabled ? undefined : []);
-  server.removeAllListeners('request').on('request', createApp(dependencies));
+  const apiApp = createApp(dependencies);
+  const providerApp = createProviderApp(calendarFakes, identityIssuer, config.publicUrl);
+  server.removeAllListeners('request').on('request', (request, response) => {
+    const app = isProviderPath(request.url) ? providerApp : apiApp;
+    app(request, response);
+  });
 
   return {
     ...standIns,
     url,
     dependencies,
     async stop() {
+      for (const fake of Object.values(calendarFakes)) fake.closeStalledResponses();
       await httpServer.stop();
       await worker.stop();
+      await saveSnapshots(dependencies.database, calendarFakes);
       await Promise.all([dependencies.database.$client.end(), inbox.stop()]);
     },
   };
