@@ -13,6 +13,7 @@ import { createDevRouter, KEY_SET_PATH, type StandIns } from './devRoutes.ts';
 import { ensureDatabase } from './ensureDatabase.ts';
 import { createFakeIdentityIssuer, FAKE_CLIENT_ID } from './fakeIdentityIssuer.ts';
 import { createCalendarFakes } from './providers/fakeProvider.ts';
+import { findUserTimeZone } from './providers/findUserTimeZone.ts';
 import { FAKE_CALENDAR_CLIENT } from './providers/oauthRoutes.ts';
 import { createProviderApp, getFakeEndpoints, isProviderPath } from './providers/providerApp.ts';
 import { restoreSnapshots, saveSnapshots } from './providers/snapshots.ts';
@@ -96,7 +97,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     features: [
       ...(overrides?.features ?? FEATURES),
       { createPublicRouter: (resolved) => createDevRouter(resolved, standIns) },
-      { createPublicRouter: createSampleRouter },
+      { createPublicRouter: (resolved) => createSampleRouter(resolved, calendarFakes) },
     ],
   });
 
@@ -104,7 +105,10 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   await restoreSnapshots(dependencies.database, calendarFakes);
   const worker = await startWorker(dependencies, isCronEnabled ? undefined : []);
   const apiApp = createApp(dependencies);
-  const providerApp = createProviderApp(calendarFakes, identityIssuer, config.publicUrl);
+  const providerApp = createProviderApp(calendarFakes, identityIssuer, {
+    publicUrl: config.publicUrl,
+    findTimeZone: (state) => findUserTimeZone(dependencies.database, state),
+  });
   server.removeAllListeners('request').on('request', (request, response) => {
     const app = isProviderPath(request.url) ? providerApp : apiApp;
     app(request, response);

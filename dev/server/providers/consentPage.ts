@@ -66,11 +66,7 @@ export function renderConsentPage(
         <main>
           <h1>${heading}</h1>
           <p>to continue to Daylark</p>
-          <form
-            method="post"
-            onsubmit="timeZone.value = Intl.DateTimeFormat().resolvedOptions().timeZone"
-          >
-            <input type="hidden" name="timeZone" />
+          <form method="post">
             <div>
               <label class="field"
                 >Email<input type="email" name="email" value="${email}" required

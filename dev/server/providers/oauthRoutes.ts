@@ -1,4 +1,4 @@
-import { emailSchema, isTimeZone, MINUTE_MS } from '@daylark/core';
+import { emailSchema, MINUTE_MS } from '@daylark/core';
 import type { OAuthClient } from '@daylark/server/src/config.ts';
 import { createSecret, hashText } from '@daylark/server/src/secrets.ts';
 import { type Request, type RequestHandler, Router, urlencoded } from 'express';
@@ -15,6 +15,13 @@ export const FAKE_CALENDAR_CLIENT: OAuthClient = {
 };
 
 const CODE_LIFETIME_MS = 10 * MINUTE_MS;
+
+export type ClientRegistration = {
+  /** Any redirect URI under this address counts as registered. */
+  publicUrl: string;
+  /** Returns the zone for an account that the authorization `state` creates. */
+  findTimeZone: (state: string) => Promise<string | undefined>;
+};
 
 export type Authorization = {
   account: FakeAccount;
@@ -34,7 +41,6 @@ const TOKEN_DIALECT: ErrorDialect = {
   faultErrors: { rateLimit: [429, 'rate_limit_exceeded'] },
 };
 
-/** Any redirect URI under `publicUrl` counts as registered. */
 function findInvalidParameter({ query }: Request, publicUrl: string): string | undefined {
   const checks = {
     client_id: query.client_id === FAKE_CALENDAR_CLIENT.clientId,
@@ -68,7 +74,7 @@ function isExchangeValid({ query, expiresAt }: Authorization, form: unknown, now
 export function createOAuthRouter(
   provider: FakeProvider,
   dialect: OAuthDialect,
-  publicUrl: string,
+  { publicUrl, findTimeZone }: ClientRegistration,
 ): Router {
   const authorizationsByCode = new Map<string, Authorization>();
 
@@ -78,14 +84,13 @@ export function createOAuthRouter(
     else next();
   };
 
-  function issueCode(request: Request, email: string): string {
-    const timeZone = readText(request.body, 'timeZone');
+  async function issueCode(request: Request, email: string): Promise<string> {
     const code = createSecret();
     authorizationsByCode.set(code, {
       account: provider.createAccount({
         email,
         seed: SEED_NAMES.find((name) => name === readText(request.body, 'seed')),
-        timeZone: isTimeZone(timeZone) ? timeZone : undefined,
+        timeZone: await findTimeZone(readText(request.query, 'state')),
       }),
       scopes: listGrantedScopes(request, dialect),
       query: request.query,
@@ -100,13 +105,13 @@ export function createOAuthRouter(
     );
   };
 
-  const receiveDecision: RequestHandler = (request, response) => {
+  const receiveDecision: RequestHandler = async (request, response) => {
     const callbackUrl = new URL(readText(request.query, 'redirect_uri'));
     const email = readText(request.body, 'email');
     if (readText(request.body, 'decision') !== 'allow') {
       callbackUrl.searchParams.set('error', 'access_denied');
     } else if (emailSchema.isValidSync(email)) {
-      callbackUrl.searchParams.set('code', issueCode(request, emailSchema.cast(email)));
+      callbackUrl.searchParams.set('code', await issueCode(request, emailSchema.cast(email)));
     } else {
       response.status(400).send(renderConsentPage(dialect, email, 'Enter a valid e-mail address.'));
       return;

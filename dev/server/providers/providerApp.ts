@@ -8,7 +8,7 @@ import type { FakeIdentityIssuer } from '../fakeIdentityIssuer.ts';
 import type { CalendarFakes } from './fakeProvider.ts';
 import { createGoogleCalendarRouter } from './google/googleCalendarRoutes.ts';
 import { createGoogleOAuthRouter } from './google/googleOAuth.ts';
-import { createOAuthRouter } from './oauthRoutes.ts';
+import { type ClientRegistration, createOAuthRouter } from './oauthRoutes.ts';
 import { createGraphRouter } from './outlook/graphRoutes.ts';
 import { MICROSOFT_OAUTH_DIALECT } from './outlook/microsoftOAuth.ts';
 
@@ -44,12 +44,12 @@ export function getFakeEndpoints(origin: string): Record<OAuthProviderName, Prov
 export function createProviderApp(
   { google, outlook }: CalendarFakes,
   identityIssuer: FakeIdentityIssuer,
-  publicUrl: string,
+  registration: ClientRegistration,
 ): Express {
   return express()
     .set('etag', false)
-    .use(PATHS.googleOAuth, createGoogleOAuthRouter(google, identityIssuer, publicUrl))
+    .use(PATHS.googleOAuth, createGoogleOAuthRouter(google, identityIssuer, registration))
     .use(PATHS.googleCalendar, createGoogleCalendarRouter(google))
-    .use(PATHS.microsoftOAuth, createOAuthRouter(outlook, MICROSOFT_OAUTH_DIALECT, publicUrl))
+    .use(PATHS.microsoftOAuth, createOAuthRouter(outlook, MICROSOFT_OAUTH_DIALECT, registration))
     .use(PATHS.graph, createGraphRouter(outlook));
 }

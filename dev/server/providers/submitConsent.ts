@@ -4,23 +4,16 @@ type ConsentAnswer = {
   email: string;
   decision?: 'allow' | 'deny';
   withheldScopes?: string[];
-  /** `seed` and `timeZone` apply only if `email` has no account yet. */
+  /** Applies only if `email` has no account yet. */
   seed?: SeedName;
-  timeZone?: string;
 };
 
 /** Submits a fake's consent form, and returns the callback URL without requesting it. */
 export async function submitConsent(
   authorizationUrl: string,
-  {
-    email,
-    decision = 'allow',
-    withheldScopes = [],
-    seed = 'empty',
-    timeZone = 'UTC',
-  }: ConsentAnswer,
+  { email, decision = 'allow', withheldScopes = [], seed = 'empty' }: ConsentAnswer,
 ): Promise<string> {
-  const body = new URLSearchParams({ email, decision, seed, timeZone });
+  const body = new URLSearchParams({ email, decision, seed });
   for (const scope of new URL(authorizationUrl).searchParams.get('scope')?.split(' ') ?? []) {
     if (!withheldScopes.includes(scope)) body.append('scope', scope);
   }

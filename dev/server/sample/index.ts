@@ -3,6 +3,7 @@ import type { Dependencies } from '@daylark/server/src/dependencies.ts';
 import { Router } from 'express';
 import { object, string } from 'yup';
 
+import type { CalendarFakes } from '../providers/fakeProvider.ts';
 import { createSampleAccount } from './createSampleAccount.ts';
 
 const sampleAccountSchema = object({
@@ -11,7 +12,10 @@ const sampleAccountSchema = object({
   tier: string().oneOf(TIERS).default('pro'),
 });
 
-export function createSampleRouter(dependencies: Dependencies): Router {
+export function createSampleRouter(
+  dependencies: Dependencies,
+  _calendarFakes: CalendarFakes,
+): Router {
   return Router().post('/dev/sample-accounts', async (request, response) => {
     const profile = parseInput(sampleAccountSchema, request.body);
     response.status(201).json(await createSampleAccount(dependencies, profile));

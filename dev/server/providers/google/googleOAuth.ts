@@ -4,7 +4,12 @@ import type { FakeIdentityIssuer } from '../../fakeIdentityIssuer.ts';
 import type { FakeAccount } from '../fakeAccount.ts';
 import { readText } from '../fakeHttp.ts';
 import type { FakeProvider } from '../fakeProvider.ts';
-import { createOAuthRouter, FAKE_CALENDAR_CLIENT, type OAuthDialect } from '../oauthRoutes.ts';
+import {
+  type ClientRegistration,
+  createOAuthRouter,
+  FAKE_CALENDAR_CLIENT,
+  type OAuthDialect,
+} from '../oauthRoutes.ts';
 
 export const EVENTS_SCOPE = 'https://www.googleapis.com/auth/calendar.events';
 export const CALENDAR_LIST_SCOPE = 'https://www.googleapis.com/auth/calendar.calendarlist.readonly';
@@ -57,9 +62,9 @@ function createDialect(identityIssuer: FakeIdentityIssuer): OAuthDialect {
 export function createGoogleOAuthRouter(
   provider: FakeProvider,
   identityIssuer: FakeIdentityIssuer,
-  publicUrl: string,
+  registration: ClientRegistration,
 ): Router {
-  const router = createOAuthRouter(provider, createDialect(identityIssuer), publicUrl);
+  const router = createOAuthRouter(provider, createDialect(identityIssuer), registration);
   return router.post('/revoke', (request, response) => {
     const token = readText(request.body, 'token');
     const account = provider.findTokenOwner(token);
