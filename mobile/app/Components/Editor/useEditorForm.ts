@@ -55,7 +55,7 @@ export function pickChangedFields<Values extends object>(
 }
 
 /** Form state for one record. `Values` has the record's own field names and formats. */
-export function useEditorForm<Values extends object>(
+export function useEditorForm<Values extends { title: string }>(
   options: EditorFormOptions<Values>,
 ): EditorForm<Values> {
   const { recordId, schema } = options;
@@ -70,7 +70,9 @@ export function useEditorForm<Values extends object>(
       if (submitWith() && (formik.dirty || !recordId)) showNotice({ text: options.savedText });
     },
   });
-  const closeScreen = useDiscardGuard(formik.dirty);
+  // A new record's prefilled title is text that the user typed or spoke on the previous screen.
+  const hasUnsavedTitle = !recordId && formik.values.title.trim() !== '';
+  const closeScreen = useDiscardGuard(formik.dirty || hasUnsavedTitle);
 
   function normalizeValues(values: Values): Values {
     return { ...values, ...schema.cast(values) };
