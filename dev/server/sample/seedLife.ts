@@ -156,7 +156,8 @@ function addTasks(context: SampleContext, boardIds: BoardIds): void {
   });
   addTask('inbox', 'Renew passport', { due: today });
   addTask('friends', 'Plan a weekend by the sea');
-  addTask('fitness', 'Buy new running shoes');
+  const runGoal = [...context.records.goal.values()].find(({ title }) => title === 'Run');
+  addTask('fitness', 'Buy new running shoes', { goalId: runGoal?.id });
   addUpcomingTask('friends', 'Print photos for Mum', 30, 3);
   addUpcomingTask('launch', 'Write the release notes', 60, 4);
   addUpcomingTask('fitness', 'Book a physio check', 15, 6);

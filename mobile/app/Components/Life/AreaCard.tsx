@@ -5,7 +5,7 @@ import { SyncMarker } from '@Components/Sync/SyncMarker';
 import { AREA_ICON_NAMES } from '@Constants/areaIcons';
 import { AREA_TEXT as TEXT } from '@Constants/Text/areas';
 import { RADIUS, SPACING } from '@Constants/Theme';
-import { type Area, sumWeeklyProgress } from '@daylark/core';
+import { type Area, sumWeeklyProgress, type WeeklyProgress } from '@daylark/core';
 import { useTheme } from '@Hooks/useTheme';
 import { addAlpha } from '@Utils/color';
 import type { ReactElement } from 'react';
@@ -23,11 +23,18 @@ type AreaCardProps = {
   onPress?: () => void;
 };
 
+function formatWeeklyProgress({ doneMin, scheduledMin, targetMin }: WeeklyProgress): string {
+  if (targetMin === 0) return TEXT.noTarget;
+  const target = formatCompactDuration(targetMin);
+  return doneMin === 0 && scheduledMin > 0
+    ? TEXT.plannedProgress(formatCompactDuration(scheduledMin), target)
+    : TEXT.progress(formatCompactDuration(doneMin), target);
+}
+
 export function AreaCard({ area, contents, layout, onPress }: AreaCardProps): ReactElement {
   const accent = useTheme().getAccent(area.color);
   const circleFill = { backgroundColor: addAlpha(accent, 0.11) };
   const progress = sumWeeklyProgress(contents.goals);
-  const { doneMin, targetMin } = progress;
   const isTile = layout === 'tile';
 
   return (
@@ -52,10 +59,8 @@ export function AreaCard({ area, contents, layout, onPress }: AreaCardProps): Re
       </View>
       <View style={styles.progress}>
         <GoalProgressBar progress={progress} color={area.color} />
-        <AppText variant="caption" color={targetMin > 0 ? accent : 'textMuted'}>
-          {targetMin > 0
-            ? TEXT.progress(formatCompactDuration(doneMin), formatCompactDuration(targetMin))
-            : TEXT.noTarget}
+        <AppText variant="caption" color={progress.targetMin > 0 ? accent : 'textMuted'}>
+          {formatWeeklyProgress(progress)}
         </AppText>
       </View>
     </Card>

@@ -28,6 +28,7 @@ export const AREA_TEXT = {
   counts: (boardCount: number, openCount: number): string =>
     `${formatCount(boardCount, 'board')} · ${openCount} open`,
   progress: (done: string, target: string): string => `${done} of ${target} this\u00a0week`,
+  plannedProgress: (planned: string, target: string): string => `${planned} of ${target} planned`,
   noTarget: 'No goals this week',
   newTitle: 'New area',
   editTitle: 'Edit area',

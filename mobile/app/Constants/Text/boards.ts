@@ -1,5 +1,6 @@
 export const BOARD_TEXT = {
   title: 'Board',
+  progress: (doneCount: number, totalCount: number): string => `${doneCount} of ${totalCount} done`,
   columns: 'Columns',
   columnNames: { todo: 'To do', scheduled: 'Scheduled', done: 'Done' },
   columnTab: (name: string, count: number): string => `${name} · ${count}`,

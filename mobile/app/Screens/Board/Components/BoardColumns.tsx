@@ -11,6 +11,7 @@ import { useBoardItems } from '../hooks/useBoardItems';
 import { useColumnPager } from '../hooks/useColumnPager';
 import { useItemMove } from '../hooks/useItemMove';
 import { BoardMenu } from './BoardMenu';
+import { BoardSummary } from './BoardSummary';
 import { ColumnList } from './ColumnList';
 import { MoveSheets } from './MoveSheets';
 import { QuickAddBar } from './QuickAddBar';
@@ -39,6 +40,11 @@ export function BoardColumns({ board }: { board: Board }): ReactElement {
     >
       <View style={styles.header}>
         <SyncBanner />
+        <BoardSummary
+          areaId={board.areaId}
+          doneCount={columns.done.length}
+          openCount={columns.todo.length + columns.scheduled.length}
+        />
         <SegmentedControl
           label={TEXT.columns}
           options={TASK_STATUSES.map((value) => ({
