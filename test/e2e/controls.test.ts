@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { getCard } from './lifeHelpers.ts';
 import { expect, test } from './support/index.ts';
 
 async function listAccessibilityViolations(page: Page) {
@@ -70,5 +71,19 @@ for (const theme of ['dark', 'light'] as const) {
     await expect(page.getByRole('dialog')).toBeVisible();
     await expect(page.getByRole('tab')).toHaveCount(0);
     expect(await listAccessibilityViolations(page)).toEqual([]);
+  });
+
+  test(`an area, a board and a goal pass axe in the ${theme} theme`, async ({ page, openApp }) => {
+    await openApp({ sample: true, theme, path: '/life' });
+
+    for (const [cardTitle, menuLabel] of [
+      ['Health', 'Area options'],
+      ['Fitness', 'Board options'],
+      ['Run', 'Goal options'],
+    ]) {
+      await getCard(page, cardTitle).click();
+      await expect(page.getByRole('button', { name: menuLabel })).toBeVisible();
+      expect.soft(await listAccessibilityViolations(page), cardTitle).toEqual([]);
+    }
   });
 }
