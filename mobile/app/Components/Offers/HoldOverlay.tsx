@@ -1,7 +1,7 @@
 import { AppText } from '@Components/AppText';
 import { Icon } from '@Components/Icon';
 import { type GridDay, layoutTiles } from '@Components/Schedule/timeGridLayout';
-import { MIN_TILE_MIN, toFrame, toPercent } from '@Components/Schedule/timeGridMetrics';
+import { MIN_TILE_MIN, NARROW_TILE_WIDTH, toFrame, toPercent } from '@Components/Schedule/timeGridMetrics';
 import { Touchable } from '@Components/Touchable';
 import { OFFERS_TEXT as TEXT } from '@Constants/Text/offers';
 import { COMPACT_FONT_SCALE, RADIUS, SIZES, SPACING } from '@Constants/Theme';
@@ -12,20 +12,21 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { HOLD_ICON } from './offerPhase';
-import { useOfferNavigation } from './useOfferNavigation';
 
 type HoldOverlayProps = {
   day: GridDay;
   holds: readonly Hold[];
   /** Points left uncovered at the start of the column. */
-  leftInset?: number;
+  leftInset: number;
+  /** The column's width in points. */
+  width: number;
+  onPress: (hold: Hold) => void;
 };
 
-/** Draws held slots in a TimeGrid column. Each opens its offer. */
-export function HoldOverlay({ day, holds, leftInset = 0 }: HoldOverlayProps): ReactElement {
+/** Draws held slots in a DayColumn. */
+export function HoldOverlay({ day, holds, leftInset, width, onPress }: HoldOverlayProps): ReactElement {
   const styles = useStyles();
   const user = useUser();
-  const { openOffer } = useOfferNavigation();
 
   return (
     <View style={[styles.overlay, { left: leftInset }]}>
@@ -33,30 +34,31 @@ export function HoldOverlay({ day, holds, leftInset = 0 }: HoldOverlayProps): Re
         const { offer, start } = tile.item;
         const frame = toFrame(tile);
         const title = TEXT.heldFor(offer.label);
+        const isNarrow = (width - leftInset) * tile.width < NARROW_TILE_WIDTH;
         const verticalSlop = Math.max(0, (SIZES.touchTarget - frame.height) / 2);
         return (
           <Touchable
             key={`${offer.id}-${start}`}
             aria-label={`${title}, ${formatTimeRange(tile.item, user)}`}
             hitSlop={{ top: verticalSlop, bottom: verticalSlop }}
-            onPress={() => openOffer(offer.id)}
+            onPress={() => onPress(tile.item)}
             style={[
               styles.target,
               frame,
               { left: toPercent(tile.left), width: toPercent(tile.width) },
             ]}
           >
-            <View style={styles.tile}>
+            <View style={[styles.tile, isNarrow && styles.narrowTile]}>
               <Icon name={HOLD_ICON} size={14} color="primaryText" />
-              <AppText
+{!isNarrow && (<AppText
                 variant="caption"
                 color="primaryText"
                 numberOfLines={1}
                 maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                 style={styles.title}
               >
-                {title}
-              </AppText>
+{leftInset > 0 ? title : offer.label || title}
+              </AppText>)}
             </View>
           </Touchable>
         );
@@ -81,5 +83,6 @@ const useStyles = createThemedStyles(({ getTint }) => ({
     borderColor: getTint('primaryText', 0.6),
     backgroundColor: getTint('primaryText', 0.07),
   },
+  narrowTile: { justifyContent: 'center', paddingHorizontal: 0 },
   title: { flex: 1 },
 }));

@@ -1,6 +1,6 @@
 import { AppText } from '@Components/AppText';
 import { SCHEDULE_TEXT } from '@Constants/Text/schedule';
-import { COMPACT_FONT_SCALE, SPACING } from '@Constants/Theme';
+import { SPACING } from '@Constants/Theme';
 import { DAY_MIN, getDurationMin, type ScheduleItem, type TimeFormatOptions } from '@daylark/core';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -12,6 +12,8 @@ import { GUTTER_WIDTH } from './timeGridMetrics';
 type AllDayRowProps = {
   days: readonly GridDay[];
   items: readonly ScheduleItem[];
+  /** The width of all `days`, in points. */
+  width?: number;
   timeFormat: TimeFormatOptions;
   onPressItem?: (item: ScheduleItem) => void;
 };
@@ -21,9 +23,25 @@ const BAR_HEIGHT = 32;
 /** The half row signals that the list scrolls. */
 const MAX_VISIBLE_ROW_COUNT = 3.5;
 
-export function AllDayRow({
+export function AllDayLabel(): ReactElement {
+  return (
+    <AppText
+      aria-hidden
+      variant="caption"
+      color="textMuted"
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.15}
+      style={styles.label}
+    >
+      {SCHEDULE_TEXT.allDay}
+    </AppText>
+  );
+}
+
+export function AllDayBars({
   days,
   items,
+  width,
   timeFormat,
   onPressItem,
 }: AllDayRowProps): ReactElement | null {
@@ -32,31 +50,38 @@ export function AllDayRow({
   const rowCount = Math.max(...bars.map((bar) => bar.rowIndex)) + 1;
 
   return (
-    <View role="group" aria-label={SCHEDULE_TEXT.allDayRow} style={styles.row}>
-      <AppText
-        aria-hidden
-        variant="caption"
-        color="textMuted"
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        style={styles.label}
-      >
-        {SCHEDULE_TEXT.allDay}
-      </AppText>
-      <ScrollView style={styles.bars} contentContainerStyle={{ height: rowCount * BAR_HEIGHT }}>
-        {bars.map(({ item, startIndex, endIndex, rowIndex }) => (
-          <EventTile
-            key={item.id}
-            item={item}
-            top={rowIndex * BAR_HEIGHT}
-            height={BAR_HEIGHT}
-            left={startIndex / days.length}
-            width={(endIndex - startIndex) / days.length}
-            showsDetails={days.length === 1 && !isSingleDate(item)}
-            timeFormat={timeFormat}
-            onPress={onPressItem}
-          />
-        ))}
-      </ScrollView>
+    <ScrollView
+      role="group"
+      aria-label={SCHEDULE_TEXT.allDayRow}
+      showsVerticalScrollIndicator={false}
+      style={styles.bars}
+      contentContainerStyle={{ height: rowCount * BAR_HEIGHT }}
+    >
+      {bars.map(({ item, startIndex, endIndex, rowIndex }) => (
+        <EventTile
+          key={item.id}
+          item={item}
+          top={rowIndex * BAR_HEIGHT}
+          height={BAR_HEIGHT}
+          left={startIndex / days.length}
+          width={(endIndex - startIndex) / days.length}
+          parentWidth={width}
+          showsDetails={days.length === 1 && !isSingleDate(item)}
+          timeFormat={timeFormat}
+          onPress={onPressItem}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+/** The bars beside their label, for a grid that does not page. */
+export function AllDayRow(props: AllDayRowProps): ReactElement | null {
+  if (layoutAllDayBars(props.items, props.days).length === 0) return null;
+  return (
+    <View style={styles.row}>
+      <AllDayLabel />
+      <AllDayBars {...props} />
     </View>
   );
 }
@@ -67,7 +92,7 @@ function isSingleDate(item: ScheduleItem): boolean {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingRight: SPACING.screen, paddingBottom: SPACING.sm },
+  row: { flexDirection: 'row', paddingRight: SPACING.screen },
   label: {
     width: GUTTER_WIDTH,
     paddingRight: SPACING.sm,
@@ -75,5 +100,5 @@ const styles = StyleSheet.create({
     lineHeight: BAR_HEIGHT,
     textAlign: 'right',
   },
-  bars: { maxHeight: BAR_HEIGHT * MAX_VISIBLE_ROW_COUNT },
+  bars: { maxHeight: BAR_HEIGHT * MAX_VISIBLE_ROW_COUNT, marginBottom: SPACING.xs },
 });

@@ -1,82 +1,62 @@
 import { AppText } from '@Components/AppText';
 import { SCHEDULE_TEXT } from '@Constants/Text/schedule';
 import { RADIUS, SPACING } from '@Constants/Theme';
-import {
-  formatLongDate,
-  formatTime,
-  type Interval,
-  type ScheduleItem,
-  type TimeFormatOptions,
-} from '@daylark/core';
+import { formatLongDate, formatTime, type ScheduleItem, type TimeFormatOptions } from '@daylark/core';
 import { createThemedStyles } from '@Utils/createThemedStyles';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { type GestureResponderEvent, Pressable, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { EventTile } from './EventTile';
-import { fromGridMin, type GridDay, layoutTiles, toGridMin, toGridRange } from './timeGridLayout';
-import { type GridFrame, MIN_TILE_MIN, toFrame, toPoints } from './timeGridMetrics';
+import { type GridDay, layoutTimedTiles, toGridMin } from './timeGridLayout';
+import { MIN_TILE_MIN, NARROW_TILE_WIDTH, toFrame, toPoints } from './timeGridMetrics';
 
-export type OverlayContext = {
+type DayColumnProps = {
   day: GridDay;
-  /** The `top` and `height` of an absolutely positioned view that covers `interval` on `day`. */
-  getFrame: (interval: Interval) => GridFrame;
-};
-
-export type DayColumnProps = {
-  day: GridDay;
-  columnCount: number;
+  /** In points. */
+  width: number;
   items: readonly ScheduleItem[];
+  /** The item that is being dragged to another time. */
+  dimmedItemId?: string;
   now: number;
   timeFormat: TimeFormatOptions;
-  onPressItem?: (item: ScheduleItem) => void;
-  /** Receives the start of the half hour under a long press on empty space. */
-  onLongPressTime?: (time: number) => void;
-  /** Draws in each column, above the hour lines and below the items. */
-  renderOverlay?: (context: OverlayContext) => ReactNode;
+  onPressItem: (item: ScheduleItem) => void;
+  /** Drawn above the hour lines and below the items. */
+  children?: ReactNode;
 };
 
-const PRESS_STEP_MIN = 30;
 const NOW_DOT_SIZE = 10;
 
-/** The smallest fraction of the grid's width at which a tile shows its time. */
-const MIN_DETAILED_WIDTH = 1 / 2;
+/** The smallest width, in points, at which a tile shows its time. */
+const MIN_DETAILED_WIDTH = 122;
 
 export function DayColumn({
   day,
-  columnCount,
+  width,
   items,
+  dimmedItemId,
   now,
   timeFormat,
   onPressItem,
-  onLongPressTime,
-  renderOverlay,
+  children,
 }: DayColumnProps): ReactElement {
   const styles = useStyles();
-  const tiles = useMemo(() => layoutTiles(items, day, MIN_TILE_MIN), [items, day]);
-
-  function handleLongPress({ nativeEvent }: GestureResponderEvent): void {
-    const stepIndex = Math.floor(nativeEvent.locationY / toPoints(PRESS_STEP_MIN));
-    onLongPressTime?.(fromGridMin(stepIndex * PRESS_STEP_MIN, day));
-  }
+  const tiles = useMemo(() => layoutTimedTiles(items, day, MIN_TILE_MIN), [items, day]);
 
   return (
-    <View role="group" aria-label={formatLongDate(day.date)} style={styles.column}>
-      {onLongPressTime && (
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onLongPress={handleLongPress}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+    <View role="group" aria-label={formatLongDate(day.date)} style={{ width }}>
       {day.clockChange && (
         <View style={[styles.clockChange, toFrame(day.clockChange)]}>
-          <AppText variant="caption" color="textMuted" numberOfLines={3}>
+          <AppText
+            variant="caption"
+            color="textMuted"
+            numberOfLines={4}
+            style={width < NARROW_TILE_WIDTH ? styles.narrowClockText : styles.clockText}
+          >
             {SCHEDULE_TEXT.clockChange[day.clockChange.direction]}
           </AppText>
         </View>
       )}
-      {renderOverlay?.({ day, getFrame: (interval) => toFrame(toGridRange(interval, day)) })}
+      {children}
       {tiles.map((tile) => (
         <EventTile
           key={tile.item.id}
@@ -84,7 +64,9 @@ export function DayColumn({
           {...toFrame(tile)}
           left={tile.left}
           width={tile.width}
-          showsDetails={tile.width / columnCount >= MIN_DETAILED_WIDTH}
+          parentWidth={width}
+          showsDetails={tile.width * width >= MIN_DETAILED_WIDTH}
+          isDimmed={tile.item.id === dimmedItemId}
           timeFormat={timeFormat}
           onPress={onPressItem}
         />
@@ -105,20 +87,20 @@ export function DayColumn({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  column: { flex: 1 },
   clockChange: {
     position: 'absolute',
     left: 0,
     right: 0,
     justifyContent: 'center',
     overflow: 'hidden',
-    paddingHorizontal: SPACING.sm,
     backgroundColor: colors.surface,
     pointerEvents: 'none',
   },
+  clockText: { paddingHorizontal: SPACING.sm },
+  narrowClockText: { paddingLeft: SPACING.xxs, fontSize: 11, lineHeight: 13, letterSpacing: 0 },
   now: {
     position: 'absolute',
-    left: -NOW_DOT_SIZE / 2,
+    left: 0,
     right: 0,
     flexDirection: 'row',
     alignItems: 'center',

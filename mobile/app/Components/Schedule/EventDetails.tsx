@@ -23,6 +23,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatBlockStatus, formatItemTime } from './formatScheduleItem';
+import { getReadOnlyText } from './getReadOnlyText';
+import { WriteStatusBanner } from './WriteStatusBanner';
 
 type EventDetailsProps = {
   item: ScheduleItem;
@@ -37,6 +39,7 @@ export function EventDetails({ item, calendar, onOpenSubject }: EventDetailsProp
   const { getAccent } = useTheme();
   const { block, event } = item;
   const area = block && getBlockSubject(records, block).area;
+  const readOnlyText = getReadOnlyText(event, records.calendar);
   const availability = item.busy ? TEXT.busy : TEXT.free;
   const summary = [
     block ? formatBlockStatus(block) : availability,
@@ -57,6 +60,7 @@ export function EventDetails({ item, calendar, onOpenSubject }: EventDetailsProp
         </View>
         <SyncMarker recordId={item.id} />
       </Card>
+      {event && calendar && <WriteStatusBanner event={event} calendarName={calendar.name} />}
       <View style={styles.rows}>
         <ListRow
           icon="clock-outline"
@@ -64,6 +68,12 @@ export function EventDetails({ item, calendar, onOpenSubject }: EventDetailsProp
           subtitle={formatLongDate(toLocalDate(item.start, user.timeZone))}
         />
         {event?.location ? <ListRow icon="map-marker-outline" title={event.location} /> : null}
+        {event?.isRecurring && (
+          <ListRow icon="repeat" title={TEXT.recurring.title} subtitle={readOnlyText ? undefined : TEXT.recurring.hint} />
+        )}
+        {event?.hasAttendees && (
+          <ListRow icon="account-multiple-outline" title={TEXT.attendees.title} subtitle={readOnlyText ? undefined : TEXT.attendees.hint} />
+        )}
         {calendar && (
           <ListRow
             icon="calendar-blank-outline"
@@ -81,8 +91,8 @@ export function EventDetails({ item, calendar, onOpenSubject }: EventDetailsProp
           />
         )}
       </View>
-      {calendar && !calendar.writable && (
-        <Banner tone="info" icon="lock-outline" text={TEXT.readOnly(calendar.name)} />
+      {readOnlyText && (
+        <Banner tone="info" icon="lock-outline" text={readOnlyText} />
       )}
     </>
   );

@@ -12,6 +12,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EventDetails } from './EventDetails';
 import { getItemDeletion } from './getItemDeletion';
+import { getReadOnlyText } from './getReadOnlyText';
 import { useScheduleItem } from './useScheduleItem';
 import { useSetBlockStatus } from './useSetBlockStatus';
 
@@ -29,7 +30,7 @@ export function EventDetailsSheet({ eventId, onClose }: EventDetailsSheetProps):
   const item = useScheduleItem(eventId);
   const { block, event } = item ?? {};
   const calendar = event ? calendars.get(event.calendarId) : undefined;
-  const isWritable = calendar?.writable ?? true;
+  const isWritable = getReadOnlyText(event, calendars) === null;
   const isDone = block?.status === 'completed';
 
   function openEditor(): void {

@@ -1,53 +1,51 @@
-import { AppText } from '@Components/AppText';
-import { Icon, type IconName } from '@Components/Icon';
-import { SyncMarker } from '@Components/Sync/SyncMarker';
 import { Touchable } from '@Components/Touchable';
-import { COMPACT_FONT_SCALE, FONTS, RADIUS, SIZES, SPACING } from '@Constants/Theme';
-import type { BlockStatus, ScheduleItem, TimeFormatOptions } from '@daylark/core';
+import { RADIUS, SIZES, SPACING } from '@Constants/Theme';
+import type { ScheduleItem, TimeFormatOptions } from '@daylark/core';
 import { useTheme } from '@Hooks/useTheme';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { createThemedStyles } from '@Utils/createThemedStyles';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { formatItemLabel, formatItemTime } from './formatScheduleItem';
-import { type GridFrame, toPercent } from './timeGridMetrics';
+import { formatItemLabel } from './formatScheduleItem';
+import { getItemFill } from './itemAppearance';
+import { DetailedTileText, TileTitle } from './TileText';
+import { type GridFrame, NARROW_TILE_WIDTH, toPercent } from './timeGridMetrics';
 
 type EventTileProps = GridFrame & {
   item: ScheduleItem;
   /** `left` and `width` are fractions of the parent's width. */
   left: number;
   width: number;
+  /** In points. Without it the tile is never treated as narrow. */
+  parentWidth?: number;
   /** Adds the time and the location; a narrow tile has room for the title only. */
   showsDetails: boolean;
+  isDimmed?: boolean;
   timeFormat: TimeFormatOptions;
   onPress?: (item: ScheduleItem) => void;
 };
 
-const LINE_HEIGHT = 17;
-const TILE_GAP = 2;
+/** Below this width, in points, no legible part of a title fits. */
+const MIN_TITLED_WIDTH = 18;
+const NARROW_RADIUS = 6;
 
-const STATUS_ICONS: Partial<Record<BlockStatus, IconName>> = {
-  completed: 'check-circle',
-  missed: 'clock-alert-outline',
-};
-
-export function EventTile({
+export const EventTile = memo(function EventTile({
   item,
   top,
   height,
   left,
   width,
+  parentWidth = Infinity,
   showsDetails,
+  isDimmed,
   timeFormat,
   onPress,
 }: EventTileProps): ReactElement {
-  const { getAccent, getTint } = useTheme();
-  const lineCount = Math.max(1, Math.floor((height - TILE_GAP - SPACING.sm) / LINE_HEIGHT));
-  const isSingleLine = lineCount === 1;
-  const statusIcon = item.block && STATUS_ICONS[item.block.status];
+  const styles = useStyles();
+  const theme = useTheme();
+  const tileWidth = width * parentWidth;
+  const isNarrow = tileWidth < NARROW_TILE_WIDTH;
   const verticalSlop = Math.max(0, (SIZES.touchTarget - height) / 2);
-  const fill = item.block
-    ? [styles.block, { backgroundColor: getTint(item.color), borderColor: getAccent(item.color) }]
-    : { backgroundColor: getTint(item.color, item.busy ? 0.26 : 0.15) };
 
   return (
     <Touchable
@@ -55,58 +53,59 @@ export function EventTile({
       disabled={!onPress}
       hitSlop={{ top: verticalSlop, bottom: verticalSlop }}
       onPress={() => onPress?.(item)}
-      style={[styles.target, { top, height, left: toPercent(left), width: toPercent(width) }]}
+      style={[
+        styles.tile,
+        isNarrow && styles.narrowTile,
+        isDimmed && styles.dimmed,
+        {
+          top,
+          height,
+          left: toPercent(left),
+          width: toPercent(width),
+          backgroundColor: getItemFill(item, theme),
+        },
+      ]}
     >
-      <View style={[styles.tile, fill, isSingleLine && styles.singleLineTile]}>
-        <View style={styles.titleRow}>
-          {statusIcon && <Icon name={statusIcon} size={15} color={getAccent(item.color)} />}
-          <AppText
-            variant="caption"
-            numberOfLines={showsDetails ? Math.max(1, lineCount - 1) : lineCount}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            style={styles.title}
-          >
-            {item.title}
-            {showsDetails && isSingleLine && (
-              <AppText
-                variant="caption"
-                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-                style={styles.details}
-              >
-                {`  ${formatItemTime(item, timeFormat)}`}
-              </AppText>
-            )}
-          </AppText>
-          {showsDetails && <SyncMarker recordId={item.id} />}
-        </View>
-        {showsDetails && !isSingleLine && (
-          <AppText
-            variant="caption"
-            numberOfLines={1}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            style={styles.details}
-          >
-            {[formatItemTime(item, timeFormat), item.event?.location].filter(Boolean).join(' · ')}
-          </AppText>
-        )}
-      </View>
+      {showsDetails ? (
+        <DetailedTileText item={item} tileHeight={height} timeFormat={timeFormat} />
+      ) : (
+        tileWidth >= MIN_TITLED_WIDTH && (
+          <TileTitle item={item} tileHeight={height} isNarrow={isNarrow} />
+        )
+      )}
+      {item.block && (
+        <View
+          style={[
+            styles.blockOutline,
+            isNarrow && styles.narrowOutline,
+            { borderColor: theme.getAccent(item.color) },
+          ]}
+        />
+      )}
     </Touchable>
   );
-}
+});
 
-const styles = StyleSheet.create({
-  // `opacity` overrides the dimming of a disabled Touchable: a tile without onPress is content.
-  target: { position: 'absolute', padding: TILE_GAP / 2, opacity: 1 },
+const useStyles = createThemedStyles(({ colors }) => ({
   tile: {
-    flex: 1,
+    position: 'absolute',
     overflow: 'hidden',
-    paddingHorizontal: SPACING.sm,
-    paddingVertical: SPACING.xs,
+    paddingHorizontal: SPACING.sm - 1,
+    // The border is the gap between tiles, which saves a view for each of a week's many tiles.
+    borderWidth: 1,
+    borderColor: colors.background,
+    borderRadius: RADIUS.sm + 1,
+    // Overrides the dimming of a disabled Touchable: a tile without onPress is content.
+    opacity: 1,
+  },
+  narrowTile: { paddingHorizontal: 3, borderRadius: NARROW_RADIUS + 1 },
+  dimmed: { opacity: 0.35 },
+  blockOutline: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: 1,
+    borderStyle: 'dashed',
     borderRadius: RADIUS.sm,
   },
-  singleLineTile: { justifyContent: 'center', paddingVertical: 0 },
-  block: { borderWidth: 1, borderStyle: 'dashed', paddingHorizontal: SPACING.sm - 1 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  title: { flex: 1, fontFamily: FONTS.semiBold, fontSize: 14, lineHeight: LINE_HEIGHT },
-  details: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: LINE_HEIGHT },
-});
+  narrowOutline: { borderRadius: NARROW_RADIUS },
+}));

@@ -7,18 +7,24 @@ export function getItemDeletion({
   id,
   title,
   block,
-}: Pick<ScheduleItem, 'id' | 'title' | 'block'>): Deletion {
+  event,
+}: Pick<ScheduleItem, 'id' | 'title' | 'block' | 'event'>): Deletion {
+  const text = [
+    block ? TEXT.deleteBlockText(title) : TEXT.deleteEventText(title),
+    event?.isRecurring && TEXT.recurring.deletion,
+    event?.hasAttendees && TEXT.attendees.deletion,
+  ].filter(Boolean).join(' ');
   return block
     ? {
         edit: { type: 'updateBlock', id: block.id, fields: { status: 'dismissed' } },
         title: TEXT.deleteBlockTitle,
-        text: TEXT.deleteBlockText(title),
+        text,
         deletedText: TEXT.blockDeleted,
       }
     : {
         edit: { type: 'deleteEvent', id, fields: {} },
         title: TEXT.deleteEventTitle,
-        text: TEXT.deleteEventText(title),
+        text,
         deletedText: TEXT.eventDeleted,
       };
 }

@@ -3,10 +3,13 @@ import type { GridRange } from './timeGridLayout';
 export const HOUR_HEIGHT = 64;
 
 /** The width of the hour labels to the left of the columns. */
-export const GUTTER_WIDTH = 60;
+export const GUTTER_WIDTH = 56;
 
 /** The shortest tile that holds one line of text. */
 export const MIN_TILE_MIN = 20;
+
+/** Below this width, in points, a tile has small text and no icon. */
+export const NARROW_TILE_WIDTH = 72;
 
 export type GridFrame = { top: number; height: number };
 

@@ -1,15 +1,51 @@
+import { formatCount } from '@Utils/formatCount';
+
 export const CALENDAR_TEXT = {
+  accounts: 'Calendar accounts',
   pickDate: 'Pick a date',
-  addEvent: 'Add event',
+  add: 'Add an event or a block',
   today: 'Today',
   goToToday: 'Go to today',
-  previousDay: 'Previous day',
-  nextDay: 'Next day',
-  eventCount: (count: number): string => {
-    if (count === 0) return 'No events';
-    return count === 1 ? '1 event' : `${count} events`;
-  },
+  viewSwitcher: 'Calendar view',
+  views: { day: 'Day', threeDay: '3-day', week: 'Week', month: 'Month', agenda: 'Agenda' },
+  stepUnits: { day: 'day', threeDay: '3 days', week: 'week', month: 'month', agenda: 'week' },
+  previous: (unit: string): string => `Previous ${unit}`,
+  next: (unit: string): string => `Next ${unit}`,
+  thisWeek: 'This week',
+  thisMonth: 'This month',
+  eventCount: (count: number): string => (count === 0 ? 'No events' : formatCount(count, 'event')),
+  moreCount: (count: number): string => `+${count}`,
   freeTime: (duration: string): string => `${duration} free`,
-  emptyTitle: 'Nothing on this day',
-  emptyText: 'Press and hold a time, or tap +, to add an event.',
+  fullyBooked: 'Full',
+  emptyTitles: {
+    day: 'Nothing on this day',
+    threeDay: 'Nothing on these days',
+    week: 'Nothing in this week',
+  },
+  emptyText: 'Press and hold a time, or tap +, to add an event or a block.',
+  agenda: {
+    emptyDay: 'Nothing planned',
+    until: 'Until',
+    emptyTitle: 'Nothing coming up',
+    emptyText: 'Add an event, or connect a calendar to see everything in one list.',
+    emptyAction: 'Add something',
+    end: 'That’s everything for the next 12 months.',
+  },
+  create: {
+    title: 'Add to your calendar',
+    date: 'Date',
+    time: 'Time',
+    event: 'New event',
+    preview: 'New',
+    blockHeading: 'Or block time for',
+    search: 'Find a task or goal',
+    task: 'Task',
+    goal: 'Goal',
+    shortened: (duration: string, fullDuration: string): string =>
+      `${duration} of ${fullDuration} fits`,
+    noSubjects: 'Add a task or a goal in Life, and you can block time for it here.',
+    noMatches: 'No open task or goal has that name.',
+    past: 'This time has passed. Pick a later one to block time for a task or a goal.',
+    noFreeTime: 'The rest of this day is taken. Pick another time to add a block.',
+  },
 } as const;

@@ -19,6 +19,49 @@ export const SCHEDULE_TEXT = {
   undo: 'Undo',
   readOnly: (calendarName: string): string =>
     `“${calendarName}” is read-only, so this event can’t be changed here.`,
+  readOnlyReasons: {
+    notOrganizer: 'Someone else organises this event, so only they can change it.',
+    locked: 'Its calendar has locked this event, so it can’t be changed here.',
+    recurringOnDevice: 'This event repeats, so change it in your phone’s calendar app.',
+  },
+  recurring: {
+    title: 'Repeats',
+    hint: 'Changes here apply to this occurrence only',
+    editing: 'This event repeats. Only this occurrence changes.',
+    change: 'Only this occurrence changes.',
+    deletion: 'Only this occurrence is deleted.',
+  },
+  attendees: {
+    title: 'Has guests',
+    hint: 'They’re told about any change',
+    changeTitle: 'Change it for everyone?',
+    changeText: (title: string): string => `The guests of “${title}” will be told.`,
+    confirmChange: 'Change and tell guests',
+    deletion: 'Its guests will be told that it’s cancelled.',
+  },
+  move: {
+    newTime: (slot: string): string => `New time: ${slot}.`,
+    moved: (slot: string): string => `Moved: ${slot}.`,
+    overlap: (title: string): string => `It overlaps “${title}”.`,
+    holdOverlap: 'It overlaps a time you offered.',
+    noEvent: 'This block isn’t on a calendar any more. Delete it and plan it again to move it.',
+  },
+  write: {
+    pending: (calendar: string): string => `Saved in Daylark, and on its way to “${calendar}”.`,
+    overridden: (calendar: string): string =>
+      `This event changed in “${calendar}” first, so your edit wasn’t kept.`,
+    failed: {
+      create: (calendar: string): string =>
+        `Couldn’t add this to “${calendar}”. Discard keeps it in Daylark only.`,
+      update: (calendar: string): string =>
+        `Couldn’t save your change to “${calendar}”. Discard brings back the version there.`,
+      delete: (calendar: string): string =>
+        `Couldn’t delete this from “${calendar}”. Discard keeps the event.`,
+    },
+    retry: 'Retry',
+    discard: 'Discard',
+    acknowledge: 'Got it',
+  },
   deleteEventTitle: 'Delete this event?',
   deleteEventText: (title: string): string => `“${title}” will be removed from your calendar.`,
   deleteBlockTitle: 'Delete this block?',

@@ -1,55 +1,47 @@
-import { EmptyState } from '@Components/EmptyState';
-import { DateSheet } from '@Components/Fields/DateSheet';
+import { CalendarBanners } from '@Components/Calendars/CalendarBanners';
 import { IconButton } from '@Components/IconButton';
-import { HoldOverlay } from '@Components/Offers/HoldOverlay';
-import { DayStrip } from '@Components/Schedule/DayStrip';
 import { EventDetailsSheet } from '@Components/Schedule/EventDetailsSheet';
-import { TimeGrid } from '@Components/Schedule/TimeGrid';
 import { Screen } from '@Components/Screen';
+import { SegmentedControl } from '@Components/SegmentedControl';
 import { SyncBanner } from '@Components/Sync/SyncBanner';
 import { CALENDAR_TEXT as TEXT } from '@Constants/Text/calendar';
-import { formatMonth, toEpoch, toInstant } from '@daylark/core';
-import { useBottomInset } from '@Hooks/useBottomInset';
-import { useNow } from '@Hooks/useNow';
-import { useSync } from '@Hooks/useSync';
-import { useTheme } from '@Hooks/useTheme';
-import { useToday } from '@Hooks/useToday';
-import { useUser } from '@Hooks/useUser';
+import { formatMonth } from '@daylark/core';
 import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';
-import { type ReactElement, useMemo, useState } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { type LayoutChangeEvent, useWindowDimensions, View } from 'react-native';
 
-import { DayBar } from './Components/DayBar';
-import { FREE_LABEL_WIDTH, FreeTimeOverlay } from './Components/FreeTimeOverlay';
-import { useDaySchedule } from './hooks/useDaySchedule';
-import { useGridScroll } from './hooks/useGridScroll';
-import { useSelectedDate } from './hooks/useSelectedDate';
+import { CALENDAR_VIEWS, stepDate } from './calendarViews';
+import { AgendaView } from './Components/AgendaView';
+import { GridView } from './Components/GridView';
+import { MonthView } from './Components/MonthView';
+import { NewItemSheet } from './Components/NewItemSheet';
+import { PeriodBar } from './Components/PeriodBar';
+import { useCalendarState } from './hooks/useCalendarState';
 import { useStyles } from './styles';
+
+const VIEW_OPTIONS = CALENDAR_VIEWS.map((value) => ({ value, label: TEXT.views[value] }));
 
 export function CalendarScreen(): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
   const navigation = useNavigation<RootNavigation>();
-  const bottomInset = useBottomInset(true);
-  const user = useUser();
-  const now = useNow();
-  const today = useToday();
-  const { pullChanges, isSyncing } = useSync();
-  const [date, selectDate] = useSelectedDate();
-  const dates = useMemo(() => [date], [date]);
-  const { weekDates, colorsByDate, items, holds, freeTime } = useDaySchedule(date, now);
-  const gridScroll = useGridScroll({ date, items, now, user });
-  const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
-  const [openItemId, setOpenItemId] = useState<string | null>(null);
+  const { view, setView, date, actions, openItemId, newItemSlot, closeSheets } = useCalendarState();
+  const [size, setSize] = useState({ width: useWindowDimensions().width, height: 0 });
 
-  function createEventAt(time: number): void {
-    navigation.navigate('EventEditor', { initialFields: { start: toInstant(time) } });
+  function stepPeriod(step: number): void {
+    actions.selectDate(stepDate(view, date, step));
   }
 
-  function createEvent(): void {
-    if (date === today) navigation.navigate('EventEditor');
-    else createEventAt(toEpoch(date, user.workStart, user.timeZone));
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A hidden tab reports a width of 0.
+    if (layout.width > 0) setSize(layout);
+  }
+
+  function renderView(): ReactElement {
+    const viewProps = { date, width: size.width, actions, onStep: stepPeriod };
+    if (view === 'month') return <MonthView height={size.height} {...viewProps} />;
+    if (view === 'agenda') return <AgendaView {...viewProps} />;
+    return <GridView view={view} {...viewProps} />;
   }
 
   return (
@@ -59,69 +51,24 @@ export function CalendarScreen(): ReactElement {
       title={formatMonth(date)}
       left={
         <IconButton
-          icon="calendar-month-outline"
-          label={TEXT.pickDate}
-          onPress={() => setIsDateSheetOpen(true)}
+          icon="calendar-multiple"
+          label={TEXT.accounts}
+          onPress={() => navigation.navigate('CalendarAccounts')}
         />
       }
-      right={<IconButton icon="plus" label={TEXT.addEvent} onPress={createEvent} />}
+      right={<IconButton icon="plus" label={TEXT.add} onPress={() => actions.createItemOnDate(date)} />}
     >
-      <DayStrip
-        dates={weekDates}
-        selectedDate={date}
-        today={today}
-        dotColors={colorsByDate}
-        onSelect={selectDate}
-        style={styles.weekStrip}
-      />
-      <DayBar
-        date={date}
-        today={today}
-        itemCount={items.length}
-        freeMin={freeTime?.freeMin ?? 0}
-        onSelect={selectDate}
-      />
-      <SyncBanner style={styles.syncBanner} />
-      <TimeGrid
-        {...gridScroll}
-        dates={dates}
-        items={items}
-        now={now}
-        timeFormat={user}
-        bottomInset={bottomInset}
-        onPressItem={(item) => setOpenItemId(item.id)}
-        onLongPressTime={createEventAt}
-        renderOverlay={({ day, getFrame }) => (
-          <>
-            {freeTime && <FreeTimeOverlay intervals={freeTime.freeIntervals} getFrame={getFrame} />}
-            {holds.length > 0 && (
-              <HoldOverlay day={day} holds={holds} leftInset={FREE_LABEL_WIDTH} />
-            )}
-          </>
-        )}
-        refreshControl={
-          <RefreshControl
-            refreshing={isSyncing}
-            onRefresh={() => void pullChanges()}
-            tintColor={colors.textMuted}
-            colors={[colors.primary]}
-          />
-        }
-      />
-      {items.length === 0 && holds.length === 0 && (
-        <View style={[styles.emptyState, { bottom: bottomInset }]}>
-          <EmptyState compact pose="sleeping" title={TEXT.emptyTitle} text={TEXT.emptyText} />
-        </View>
-      )}
-      <DateSheet
-        visible={isDateSheetOpen}
-        onClose={() => setIsDateSheetOpen(false)}
-        title={TEXT.pickDate}
-        value={date}
-        today={today}
-        onSelect={selectDate}
-      />
-      <EventDetailsSheet eventId={openItemId} onClose={() => setOpenItemId(null)} />
+      <View style={styles.controls}>
+        <SegmentedControl label={TEXT.viewSwitcher} options={VIEW_OPTIONS} value={view} onChange={setView} />
+        <SyncBanner />
+        <CalendarBanners />
+      </View>
+      <PeriodBar view={view} date={date} onSelect={actions.selectDate} onStep={stepPeriod} />
+      <View onLayout={handleLayout} style={styles.fill}>
+        {renderView()}
+      </View>
+      <NewItemSheet slot={newItemSlot} onClose={closeSheets} />
+      <EventDetailsSheet eventId={openItemId} onClose={closeSheets} />
     </Screen>
   );
 }

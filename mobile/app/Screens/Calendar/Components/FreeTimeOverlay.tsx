@@ -1,15 +1,14 @@
 import { AppText } from '@Components/AppText';
-import type { OverlayContext } from '@Components/Schedule/DayColumn';
-import { toPoints } from '@Components/Schedule/timeGridMetrics';
+import { toGridRange } from '@Components/Schedule/timeGridLayout';
+import { type GridFrame, toFrame, toPoints } from '@Components/Schedule/timeGridMetrics';
 import { CALENDAR_TEXT } from '@Constants/Text/calendar';
 import { COMPACT_FONT_SCALE } from '@Constants/Theme';
 import { formatDuration, getDurationMin, type Interval } from '@daylark/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { DaySchedule } from '../daySchedule';
 import { useStyles } from '../styles';
-
-type FreeTimeOverlayProps = Pick<OverlayContext, 'getFrame'> & { intervals: readonly Interval[] };
 
 /** The width, in points, that the longest label needs. */
 export const FREE_LABEL_WIDTH = 96;
@@ -17,9 +16,10 @@ export const FREE_LABEL_WIDTH = 96;
 const MIN_LABELLED_HEIGHT = toPoints(30);
 
 /** Labels the free intervals between a day's items. */
-export function FreeTimeOverlay({ intervals, getFrame }: FreeTimeOverlayProps): ReactNode {
+export function FreeTimeOverlay({ day }: { day: DaySchedule }): ReactNode {
   const styles = useStyles();
-  return intervals
+  const getFrame = (interval: Interval): GridFrame => toFrame(toGridRange(interval, day));
+  return day.freeTime?.freeIntervals
     .filter((interval) => getFrame(interval).height >= MIN_LABELLED_HEIGHT)
     .map((interval) => (
       <View key={interval.start} style={[styles.freeInterval, getFrame(interval)]}>

@@ -1,49 +1,70 @@
-import type { TimeGridHandle } from '@Components/Schedule/TimeGrid';
-import { spansWholeDay } from '@Components/Schedule/timeGridLayout';
-import {
-  fromMinuteOfDay,
-  getDayInterval,
-  type LocalDate,
-  type ScheduleItem,
-  toEpoch,
-  toMinuteOfDay,
-  toWallTime,
-  type User,
-  type WallTime,
-} from '@daylark/core';
-import { type RefObject, useLayoutEffect, useRef } from 'react';
+import { spansWholeDay, toGridMin } from '@Components/Schedule/timeGridLayout';
+import { HOUR_HEIGHT } from '@Components/Schedule/timeGridMetrics';
+import { toMinuteOfDay, type WallTime } from '@daylark/core';
+import { useNow } from '@Hooks/useNow';
+import { useUser } from '@Hooks/useUser';
+import { type Ref, useRef } from 'react';
+import type { ScrollView, ScrollViewProps } from 'react-native';
 
-type GridScrollOptions = { date: LocalDate; items: ScheduleItem[]; now: number; user: User };
+import type { DaySchedule } from '../daySchedule';
 
-/** A whole hour shortly before now; on another date, before the first item or the start of work. */
-function getScrollTime({ date, items, now, user }: GridScrollOptions): WallTime {
-  const day = getDayInterval(date, user.timeZone);
+type ScrollMetrics = { offset: number; viewportHeight: number; contentHeight: number };
+
+export type GridScroll = {
+  scrollViewProps: ScrollViewProps & { ref: Ref<ScrollView> };
+  getMetrics: () => ScrollMetrics;
+  scrollBy: (distance: number) => void;
+  /** Scrolls to shortly before now; on other dates, before the first item or the start of work. */
+  scrollToFocus: () => void;
+};
+
+function getFocusMin(days: readonly DaySchedule[], now: number, workStart: WallTime): number {
+  const currentDay = days.find((day) => now >= day.start && now < day.end);
+  if (currentDay) return toGridMin(now, currentDay);
   // An item that began on the previous day is located by its end.
-  const itemTimes = items
-    .filter((item) => !spansWholeDay(item))
-    .map((item) => (item.start < day.start ? item.end : item.start));
-  const focusTime =
-    now >= day.start && now < day.end
-      ? now
-      : Math.min(...itemTimes, toEpoch(date, user.workStart, user.timeZone));
-  const hour = Math.floor(toMinuteOfDay(toWallTime(focusTime, user.timeZone)) / 60);
-  return fromMinuteOfDay(Math.max(0, hour - 1) * 60);
+  const itemMinutes = days.flatMap((day) =>
+    day.items
+      .filter((item) => !spansWholeDay(item))
+      .map((item) => toGridMin(item.start < day.start ? item.end : item.start, day)),
+  );
+  return Math.min(...itemMinutes, toMinuteOfDay(workStart));
 }
 
-/** Scrolls the grid when `date` changes, but not when the clock ticks or the items change. */
-export function useGridScroll(options: GridScrollOptions): {
-  ref: RefObject<TimeGridHandle | null>;
-  initialScrollTime: WallTime;
-} {
-  const ref = useRef<TimeGridHandle>(null);
-  const scrolledDateRef = useRef(options.date);
-  const scrollTime = getScrollTime(options);
+export function useGridScroll(days: readonly DaySchedule[]): GridScroll {
+  const now = useNow();
+  const { workStart } = useUser();
+  const ref = useRef<ScrollView>(null);
+  const metrics = useRef<ScrollMetrics>({ offset: 0, viewportHeight: 0, contentHeight: 0 }).current;
 
-  useLayoutEffect(() => {
-    if (scrolledDateRef.current === options.date) return;
-    scrolledDateRef.current = options.date;
-    ref.current?.scrollToTime(scrollTime);
-  }, [options.date, scrollTime]);
+  function scrollToOffset(offset: number): void {
+    metrics.offset = Math.max(0, Math.min(offset, metrics.contentHeight - metrics.viewportHeight));
+    ref.current?.scrollTo({ y: metrics.offset, animated: false });
+  }
 
-  return { ref, initialScrollTime: scrollTime };
+  function scrollToFocus(): void {
+    scrollToOffset((Math.floor(getFocusMin(days, now, workStart) / 60) - 1) * HOUR_HEIGHT);
+  }
+
+  return {
+    getMetrics: () => metrics,
+    scrollBy: (distance) => scrollToOffset(metrics.offset + distance),
+    scrollToFocus,
+    scrollViewProps: {
+      ref,
+      scrollEventThrottle: 16,
+      onScroll: ({ nativeEvent }) => {
+        metrics.offset = nativeEvent.contentOffset.y;
+      },
+      onLayout: ({ nativeEvent }) => {
+        metrics.viewportHeight = nativeEvent.layout.height;
+      },
+      onContentSizeChange: (_width, height) => {
+        // A hidden tab reports a height of 0.
+        if (height === 0) return;
+        const isFirstLayout = metrics.contentHeight === 0;
+        metrics.contentHeight = height;
+        if (isFirstLayout) scrollToFocus();
+      },
+    },
+  };
 }

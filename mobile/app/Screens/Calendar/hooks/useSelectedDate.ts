@@ -1,20 +1,27 @@
-import { isLocalDate, type LocalDate } from '@daylark/core';
+import type { LocalDate } from '@daylark/core';
 import { useToday } from '@Hooks/useToday';
-import {
-  type NavigationProp,
-  type RouteProp,
-  useNavigation,
-  useRoute,
-} from '@react-navigation/native';
+import { type RouteProp, useRoute } from '@react-navigation/native';
 import type { TabParamList } from '@Types/navigation';
+import { useCallback, useState } from 'react';
 
-/** Stored in the route's `date` parameter. Today is stored as no date, so it follows midnight. */
+/**
+ * Each navigation with a `date` parameter selects that date. Later selections are local state,
+ * because `setParams` renders every navigator. Today is stored as no date, so it follows midnight.
+ */
 export function useSelectedDate(): [LocalDate, (date: LocalDate) => void] {
-  const navigation = useNavigation<NavigationProp<TabParamList, 'Calendar'>>();
-  const routeDate = useRoute<RouteProp<TabParamList, 'Calendar'>>().params?.date;
+  const { params } = useRoute<RouteProp<TabParamList, 'Calendar'>>();
   const today = useToday();
-  return [
-    routeDate && isLocalDate(routeDate) ? routeDate : today,
-    (date) => navigation.setParams({ date: date === today ? undefined : date }),
-  ];
+  const [previousParams, setPreviousParams] = useState(params);
+  const [selectedDate, setSelectedDate] = useState(params?.date);
+
+  if (params !== previousParams) {
+    setPreviousParams(params);
+    if (params?.date) setSelectedDate(params.date === today ? undefined : params.date);
+  }
+
+  const selectDate = useCallback(
+    (date: LocalDate) => setSelectedDate(date === today ? undefined : date),
+    [today],
+  );
+  return [selectedDate ?? today, selectDate];
 }

@@ -1,3 +1,5 @@
+import { Banner } from '@Components/Banner';
+import { SCHEDULE_TEXT } from '@Constants/Text/schedule';
 import { EditorFrame } from '@Components/Editor/EditorFrame';
 import { TextField } from '@Components/Fields/TextField';
 import { getItemDeletion } from '@Components/Schedule/getItemDeletion';
@@ -19,10 +21,12 @@ export function EventForm({ event, initialFields }: EventFormProps): ReactElemen
   const form = useEventForm(event, initialFields);
   const { values, getFieldProps } = form;
   const block = useScheduleItem(event?.id)?.block ?? null;
+  const isCalendarFixed = event !== undefined && (event.source === 'provider' || event.hasAttendees || event.isRecurring);
   const busyText = values.allDay ? TEXT.busyAllDay : TEXT.busyOn;
 
   return (
-    <EditorFrame form={form} text={TEXT} deletion={event && getItemDeletion({ ...event, block })}>
+    <EditorFrame form={form} text={TEXT} deletion={event && getItemDeletion({ ...event, block, event })}>
+      {event?.isRecurring && <Banner tone="info" icon="repeat" text={SCHEDULE_TEXT.recurring.editing} />}
       <EventTimeFields form={form} canBeAllDay={!block} />
       {values.busy && <ConflictBanner eventId={form.id} times={values} />}
       {values.busy && <OfferedTimeBanner times={values} />}
@@ -33,7 +37,7 @@ export function EventForm({ event, initialFields }: EventFormProps): ReactElemen
         {...getFieldProps('location')}
         value={values.location ?? ''}
       />
-      <CalendarField isFixed={event?.source === 'provider'} {...getFieldProps('calendarId')} />
+      <CalendarField isFixed={isCalendarFixed} {...getFieldProps('calendarId')} />
       {/* An approved block is always busy. */}
       {!block && (
         <SwitchRow

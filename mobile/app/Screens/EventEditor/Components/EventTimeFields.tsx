@@ -13,7 +13,7 @@ import { type ReactElement, useRef } from 'react';
 
 import { completeTimes, moveStart, toAllDayTimes, toTimedTimes } from '../eventTimes';
 import type { EventValues } from '../hooks/useEventForm';
-import { InstantFields } from './InstantFields';
+import { InstantFields } from '@Components/Scheduling/InstantFields';
 
 type EventTimeFieldsProps = { form: EditorForm<EventValues>; canBeAllDay: boolean };
 

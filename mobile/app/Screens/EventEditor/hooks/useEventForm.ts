@@ -9,6 +9,8 @@ import {
 } from '@daylark/core';
 import { useNow } from '@Hooks/useNow';
 import { useRecords } from '@Hooks/useRecords';
+import { useConfirmEventChange } from '@Components/Schedule/useConfirmEventChange';
+import { useEffectEvent, useLayoutEffect, useState } from 'react';
 import { lazy } from 'yup';
 
 import { completeTimes, type EventTimes } from '../eventTimes';
@@ -22,17 +24,19 @@ export function useEventForm(
 ): EditorForm<EventValues> {
   const records = useRecords();
   const now = useNow();
+  const confirmChange = useConfirmEventChange();
   const source = event ?? initialFields;
-
-  return useEditorForm<EventValues>({
-    recordId: event?.id,
-    initialValues: {
+  const [initialValues] = useState<EventValues>(() => ({
       title: source.title ?? '',
       ...completeTimes(source, now),
       calendarId: source.calendarId ?? getDefaultCalendar(records).id,
       location: source.location ?? null,
       busy: source.busy ?? true,
-    },
+  }));
+
+  const form = useEditorForm<EventValues>({
+    recordId: event?.id,
+    initialValues,
     // A provider's event may have no length, so times are checked only when they change.
     schema: lazy(({ start, end }: EventTimes) =>
       start === event?.start && end === event.end
@@ -44,4 +48,18 @@ export function useEventForm(
     toUpdateEdit: (id, fields) => ({ type: 'updateEvent', id, fields }),
     savedText: EVENT_EDITOR_TEXT.saved,
   });
+
+  // For an existing event, `initialFields` are unsaved changes.
+  const applyInitialFields = useEffectEvent(() => {
+    if (event && Object.keys(initialFields).length > 0) form.setFields(initialFields);
+  });
+  useLayoutEffect(() => applyInitialFields(), []);
+
+  async function saveEvent(): Promise<void> {
+    if (!(await form.validate())) return;
+    const isChanged = JSON.stringify(form.values) !== JSON.stringify(initialValues);
+    if (!event || !isChanged || (await confirmChange(event))) await form.save();
+  }
+
+  return { ...form, save: saveEvent };
 }

@@ -1,0 +1,54 @@
+import { HoldOverlay } from '@Components/Offers/HoldOverlay';
+import { DayColumn } from '@Components/Schedule/DayColumn';
+import { useNow } from '@Hooks/useNow';
+import { useUser } from '@Hooks/useUser';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { listPeriodDates } from '../calendarViews';
+import { useDaySchedules } from '../hooks/useDaySchedules';
+import { useStyles } from '../styles';
+import type { GridPageProps } from '../types';
+import { FREE_LABEL_WIDTH, FreeTimeOverlay } from './FreeTimeOverlay';
+
+export const GridColumns = memo(function GridColumns({
+  view,
+  date,
+  width,
+  actions,
+  draggedItemId,
+}: GridPageProps & { draggedItemId?: string }): ReactElement {
+  const styles = useStyles();
+  const user = useUser();
+  const now = useNow();
+  const days = useDaySchedules(listPeriodDates(view, date));
+  const columnWidth = width / days.length;
+
+  return (
+    <View style={styles.columns}>
+      {days.map((day, index) => (
+        <DayColumn
+          key={index}
+          day={day}
+          width={columnWidth}
+          items={day.items}
+          dimmedItemId={draggedItemId}
+          now={now}
+          timeFormat={user}
+          onPressItem={actions.openItem}
+        >
+          {view === 'day' ? <FreeTimeOverlay day={day} /> : <View style={styles.columnLine} />}
+          {day.holds.length > 0 && (
+            <HoldOverlay
+              day={day}
+              holds={day.holds}
+              width={columnWidth}
+              leftInset={view === 'day' ? FREE_LABEL_WIDTH : 0}
+              onPress={actions.openHold}
+            />
+          )}
+        </DayColumn>
+      ))}
+    </View>
+  );
+});

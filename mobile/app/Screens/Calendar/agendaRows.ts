@@ -1,0 +1,23 @@
+import { addDays, type Hold, type LocalDate, type RecordSet, type ScheduleItem } from '@daylark/core';
+
+import { type DaySchedule, getDaySchedule, getEntryKey } from './daySchedule';
+
+/** A row without an entry is its day's heading. */
+export type AgendaRow = { key: string; day: DaySchedule; entry: ScheduleItem | Hold | null };
+
+const MAX_DAY_COUNT = 366;
+
+/** Lists whole days until `minRowCount` is reached. Empty days after `firstDate` are omitted. */
+export function listAgendaRows(
+  records: RecordSet,
+  { firstDate, minRowCount, now }: { firstDate: LocalDate; minRowCount: number; now: number },
+): AgendaRow[] {
+  const rows: AgendaRow[] = [];
+  for (let index = 0; index < MAX_DAY_COUNT && rows.length < minRowCount; index += 1) {
+    const day = getDaySchedule(records, addDays(firstDate, index), now);
+    const entries = [...day.items, ...day.holds].sort((first, second) => first.start - second.start);
+    if (entries.length > 0 || index === 0) rows.push({ key: day.date, day, entry: null });
+    rows.push(...entries.map((entry) => ({ key: `${day.date}-${getEntryKey(entry)}`, day, entry })));
+  }
+  return rows;
+}

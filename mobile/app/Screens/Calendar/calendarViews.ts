@@ -1,0 +1,59 @@
+import { CALENDAR_TEXT as TEXT } from '@Constants/Text/calendar';
+import {
+  addDays,
+  addMonths,
+  countDaysBetween,
+  formatRelativeDate,
+  getWeekStart,
+  listDates,
+  type LocalDate,
+  MONTH_NAMES,
+  WEEK_DAY_COUNT,
+} from '@daylark/core';
+
+export const CALENDAR_VIEWS = ['day', 'threeDay', 'week', 'month', 'agenda'] as const;
+export type CalendarView = (typeof CALENDAR_VIEWS)[number];
+export type GridViewName = Exclude<CalendarView, 'month' | 'agenda'>;
+
+const DAY_COUNTS = { day: 1, threeDay: 3, week: WEEK_DAY_COUNT, agenda: WEEK_DAY_COUNT };
+
+export function getMonthStart(date: LocalDate): LocalDate {
+  return `${date.slice(0, 7)}-01`;
+}
+
+export function getDayOfMonth(date: LocalDate): number {
+  return Number(date.slice(8));
+}
+
+/** The selected date after `step` pages of `view`. */
+export function stepDate(view: CalendarView, date: LocalDate, step: number): LocalDate {
+  return view === 'month' ? addMonths(date, step) : addDays(date, step * DAY_COUNTS[view]);
+}
+
+function getPeriodStart(view: CalendarView, date: LocalDate): LocalDate {
+  if (view === 'month') return getMonthStart(date);
+  return view === 'week' ? getWeekStart(date) : date;
+}
+
+/** The dates of one page. The agenda scrolls on beyond its first week. */
+export function listPeriodDates(view: CalendarView, date: LocalDate): LocalDate[] {
+  const firstDate = getPeriodStart(view, date);
+  return listDates(firstDate, countDaysBetween(firstDate, stepDate(view, firstDate, 1)));
+}
+
+function formatDayAndMonth(date: LocalDate): string {
+  return `${getDayOfMonth(date)} ${MONTH_NAMES[Number(date.slice(5, 7)) - 1]?.slice(0, 3)}`;
+}
+
+/** `Tomorrow`, `This week`, `17–23 May` or `31 May – 6 Jun`. */
+export function formatPeriod(view: CalendarView, date: LocalDate, today: LocalDate): string {
+  if (view === 'day') return formatRelativeDate(date, today);
+  const firstDate = getPeriodStart(view, date);
+  const isCurrent = firstDate === getPeriodStart(view, today);
+  if (isCurrent && view === 'week') return TEXT.thisWeek;
+  if (isCurrent && view === 'month') return TEXT.thisMonth;
+  const lastDate = addDays(stepDate(view, firstDate, 1), -1);
+  return getMonthStart(firstDate) === getMonthStart(lastDate)
+    ? `${getDayOfMonth(firstDate)}–${formatDayAndMonth(lastDate)}`
+    : `${formatDayAndMonth(firstDate)} – ${formatDayAndMonth(lastDate)}`;
+}

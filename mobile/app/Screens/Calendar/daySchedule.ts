@@ -1,0 +1,66 @@
+import { getGridDay, type GridDay } from '@Components/Schedule/timeGridLayout';
+import {
+  computeFreeTime,
+  type FreeTime,
+  getBusyIntervals,
+  getUser,
+  getWorkHours,
+  getWorkPeriodOnDate,
+  type Hold,
+  listHolds,
+  listScheduleItems,
+  type LocalDate,
+  type RecordSet,
+  type ScheduleItem,
+} from '@daylark/core';
+
+export type DaySchedule = GridDay & {
+  /** The items of visible calendars, by start. */
+  items: ScheduleItem[];
+  holds: Hold[];
+  /** Null once the date's working hours have ended. */
+  freeTime: FreeTime | null;
+};
+
+/** Several parts of the screen show each date, and memoized parts compare schedules by identity. */
+const scheduleCache = new WeakMap<RecordSet, { now: number; days: Map<LocalDate, DaySchedule> }>();
+
+function getFreeTime(records: RecordSet, date: LocalDate, now: number): FreeTime | null {
+  const user = getUser(records);
+  const hours = { timeZone: user.timeZone, workHours: getWorkHours(user) };
+  const period = getWorkPeriodOnDate({ date, ...hours });
+  if (period.end <= now) return null;
+  const busyIntervals = getBusyIntervals(records, period);
+  return computeFreeTime({ ...hours, now: Math.max(now, period.start), busyIntervals });
+}
+
+function buildDaySchedule(records: RecordSet, date: LocalDate, now: number): DaySchedule {
+  const day = getGridDay(date, getUser(records).timeZone);
+  return {
+    ...day,
+    items: listScheduleItems(records, day).filter((item) => item.visible),
+    holds: listHolds(records, { range: day, now }),
+    freeTime: getFreeTime(records, date, now),
+  };
+}
+
+export function getDaySchedule(records: RecordSet, date: LocalDate, now: number): DaySchedule {
+  let entry = scheduleCache.get(records);
+  if (entry?.now !== now) {
+    entry = { now, days: new Map() };
+    scheduleCache.set(records, entry);
+  }
+  const day = entry.days.get(date) ?? buildDaySchedule(records, date, now);
+  entry.days.set(date, day);
+  return day;
+}
+
+/** The items of consecutive `days` by start, each once however many days it covers. */
+export function listDistinctItems(days: readonly DaySchedule[]): ScheduleItem[] {
+  const items = days.flatMap((day) => day.items);
+  return [...new Map(items.map((item) => [item.id, item])).values()];
+}
+
+export function getEntryKey(entry: ScheduleItem | Hold): string {
+  return 'offer' in entry ? `${entry.offer.id}-${entry.start}` : entry.id;
+}

@@ -1,0 +1,61 @@
+import { guardPress } from '@Components/Pager/pressGuard';
+import { type Hold, type LocalDate, MINUTE_MS, type ScheduleItem, toEpoch } from '@daylark/core';
+import { useNow } from '@Hooks/useNow';
+import { usePreference } from '@Hooks/usePreference';
+import { useToday } from '@Hooks/useToday';
+import { useUser } from '@Hooks/useUser';
+import { useNavigation } from '@react-navigation/native';
+import type { RootNavigation } from '@Types/navigation';
+import { useMemo, useState } from 'react';
+
+import type { CalendarView } from '../calendarViews';
+import type { CalendarActions, NewItemSlot } from '../types';
+import { useSelectedDate } from './useSelectedDate';
+
+type CalendarState = {
+  view: CalendarView;
+  setView: (view: CalendarView) => void;
+  date: LocalDate;
+  actions: CalendarActions;
+  openItemId: string | null;
+  newItemSlot: NewItemSlot | null;
+  closeSheets: () => void;
+};
+
+const START_STEP_MS = 30 * MINUTE_MS;
+
+export function useCalendarState(): CalendarState {
+  const navigation = useNavigation<RootNavigation>();
+  const { workStart, timeZone } = useUser();
+  const today = useToday();
+  const nextStart = Math.ceil(useNow() / START_STEP_MS) * START_STEP_MS;
+  const [view, setView] = usePreference<CalendarView>('calendarView', 'day');
+  const [date, selectDate] = useSelectedDate();
+  const [openItemId, setOpenItemId] = useState<string | null>(null);
+  const [newItemSlot, setNewItemSlot] = useState<NewItemSlot | null>(null);
+
+  const actions = useMemo<CalendarActions>(
+    () => ({
+      selectDate,
+      openDay: guardPress((dayDate: LocalDate) => {
+        selectDate(dayDate);
+        setView('day');
+      }),
+      openItem: guardPress((item: ScheduleItem) => setOpenItemId(item.id)),
+      openHold: guardPress(({ offer }: Hold) => navigation.navigate('Offer', { offerId: offer.id })),
+      createItem: setNewItemSlot,
+      createItemOnDate: (itemDate) =>
+        setNewItemSlot({
+          start: itemDate === today ? nextStart : toEpoch(itemDate, workStart, timeZone),
+        }),
+    }),
+    [navigation, selectDate, setView, today, nextStart, workStart, timeZone],
+  );
+
+  function closeSheets(): void {
+    setOpenItemId(null);
+    setNewItemSlot(null);
+  }
+
+  return { view, setView, date, actions, openItemId, newItemSlot, closeSheets };
+}

@@ -1,0 +1,17 @@
+import { useSync } from '@Hooks/useSync';
+import { useTheme } from '@Hooks/useTheme';
+import type { ReactElement } from 'react';
+import { RefreshControl, type RefreshControlProps } from 'react-native';
+
+export function useRefreshControl(): ReactElement<RefreshControlProps> {
+  const { colors } = useTheme();
+  const { pullChanges, isSyncing } = useSync();
+  return (
+    <RefreshControl
+      refreshing={isSyncing}
+      onRefresh={() => void pullChanges()}
+      tintColor={colors.textMuted}
+      colors={[colors.primary]}
+    />
+  );
+}
