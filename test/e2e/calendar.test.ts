@@ -1,24 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
+import {
+  getButton,
+  getCenter,
+  getColumn,
+  getHourLineY,
+  getPeriodButton,
+  seedEvents,
+  selectView,
+} from './calendarHelpers.ts';
 import { expect, test } from './support/index.ts';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function seedEvents(...events) {
-  return (account) =>
-    Promise.all(events.map(([title, start, end]) => account.createEvent({ title, start, end })));
-}
-
-async function getCenterY(locator) {
-  const { y, height } = await locator.boundingBox();
-  return y + height / 2;
-}
-
-function getHourLineY(page, time) {
-  return getCenterY(page.getByText(time, { exact: true }));
-}
 
 test('overlapping events sit side by side under the all-day row and the now line', async ({
   page,
@@ -38,7 +29,7 @@ test('overlapping events sit side by side under the all-day row and the now line
   const call = await getButton(page, 'Call, 11:00–12:00').boundingBox();
   expect(call.x).toBeCloseTo(lab.x + lab.width, 0);
   expect(call.y).toBeCloseTo(await getHourLineY(page, '11:00'), 0);
-  const nowY = await getCenterY(page.getByRole('img', { name: 'Now, 09:00' }));
+  const { y: nowY } = await getCenter(page.getByRole('img', { name: 'Now, 09:00' }));
   expect(nowY).toBeCloseTo(await getHourLineY(page, '09:00'), 0);
 });
 
@@ -58,12 +49,12 @@ test('the arrows, the week strip, the date picker and Today change the day', asy
   await page.getByRole('radio', { name: 'Thursday 13 May' }).click();
   await expect(page.getByText('Nothing on this day')).toBeVisible();
 
-  await getButton(page, 'Pick a date').click();
+  await getPeriodButton(page).click();
   await getButton(page, 'Next month').click();
   await page.getByRole('radio', { name: 'Tuesday 1 June' }).click();
   await expect(page.getByRole('heading', { name: 'June 2027' })).toBeVisible();
   await getButton(page, 'Previous day').click();
-  await expect(page.getByRole('heading', { name: 'Mon 31 May' })).toBeVisible();
+  await expect(getPeriodButton(page)).toContainText('Mon 31 May');
 
   await getButton(page, 'Go to today').click();
   await expect(page.getByRole('radio', { name: 'Tuesday 11 May' })).toBeChecked();
@@ -80,20 +71,32 @@ for (const { date, offset, notice } of [
       seed: seedEvents(['Brunch', `${date}T11:00${offset}`, `${date}T12:00${offset}`]),
     });
     const brunch = getButton(page, 'Brunch, 11:00–12:00');
-    await expect(brunch).toBeInViewport();
-    expect((await brunch.boundingBox()).y).toBeCloseTo(await getHourLineY(page, '11:00'), 0);
-    await expect(page.getByText(notice)).toBeVisible();
+    for (const view of ['Day', '3-day', 'Week']) {
+      await selectView(page, view);
+      await expect(brunch).toBeInViewport();
+      expect((await brunch.boundingBox()).y).toBeCloseTo(await getHourLineY(page, '11:00'), 0);
+      await expect(page.getByText(notice)).toBeVisible();
+    }
   });
 }
 
-test('a long press on empty space creates an event at that time', async ({ page, openApp }) => {
-  await openApp({ path: '/calendar?date=2027-05-13' });
-  await expect(page.getByText('13:00', { exact: true })).toBeInViewport();
-  await page.mouse.click(220, (await getHourLineY(page, '13:00')) - 10, { delay: 900 });
-  await page.getByRole('textbox', { name: 'Title' }).fill('Lunch');
-  await getButton(page, 'Save').click();
-  const column = page.getByRole('group', { name: 'Thursday 13 May' });
-  await expect(getButton(column, 'Lunch, 12:30–13:30')).toBeInViewport();
+test('an event over midnight is split between its two columns', async ({ page, openApp }) => {
+  await openApp({
+    path: '/calendar',
+    seed: seedEvents(['Night train', '2027-05-11T22:00+01:00', '2027-05-12T07:00+01:00']),
+  });
+  await selectView(page, 'Week');
+  const evening = await getButton(getColumn(page, 'Tuesday 11 May'), /^Night train/).boundingBox();
+  const morning = await getButton(
+    getColumn(page, 'Wednesday 12 May'),
+    /^Night train/,
+  ).boundingBox();
+  expect(evening.y).toBeCloseTo(await getHourLineY(page, '22:00'), 0);
+  expect(morning.y + morning.height).toBeCloseTo(await getHourLineY(page, '07:00'), 0);
+  expect(morning.height / evening.height).toBeCloseTo(3.5);
+
+  await selectView(page, 'Agenda');
+  await expect(getButton(page, /^Night train/)).toContainText(['22:00', 'Until07:00']);
 });
 
 test('deleting an event asks first', async ({ page, openApp }) => {

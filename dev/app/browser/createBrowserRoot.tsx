@@ -6,6 +6,7 @@ import { PhoneLayout } from '../Components/PhoneLayout';
 import { createDevEnvironment } from '../devEnvironment';
 import { createBrowserServices } from './createBrowserServices';
 import { DESKTOP_MIN_WIDTH, DesktopLayout } from './DesktopLayout';
+import { installTouchScrollLock } from './installTouchScrollLock';
 
 export async function createBrowserRoot(): Promise<ComponentType> {
   const environment = createDevEnvironment(await createBrowserServices());
@@ -15,6 +16,7 @@ export async function createBrowserRoot(): Promise<ComponentType> {
     if (key !== null) storage.keyChanges.emit(key);
   });
   environment.restartCount.subscribe(() => window.history.replaceState(null, '', '/'));
+  installTouchScrollLock();
   await clock.followServer();
 
   const isFramed = window.frameElement !== null;

@@ -1,7 +1,12 @@
 import { AppText } from '@Components/AppText';
 import { Icon } from '@Components/Icon';
 import { type GridDay, layoutTiles } from '@Components/Schedule/timeGridLayout';
-import { MIN_TILE_MIN, NARROW_TILE_WIDTH, toFrame, toPercent } from '@Components/Schedule/timeGridMetrics';
+import {
+  MIN_TILE_MIN,
+  NARROW_TILE_WIDTH,
+  toFrame,
+  toPercent,
+} from '@Components/Schedule/timeGridMetrics';
 import { Touchable } from '@Components/Touchable';
 import { OFFERS_TEXT as TEXT } from '@Constants/Text/offers';
 import { COMPACT_FONT_SCALE, RADIUS, SIZES, SPACING } from '@Constants/Theme';
@@ -24,7 +29,13 @@ type HoldOverlayProps = {
 };
 
 /** Draws held slots in a DayColumn. */
-export function HoldOverlay({ day, holds, leftInset, width, onPress }: HoldOverlayProps): ReactElement {
+export function HoldOverlay({
+  day,
+  holds,
+  leftInset,
+  width,
+  onPress,
+}: HoldOverlayProps): ReactElement {
   const styles = useStyles();
   const user = useUser();
 
@@ -50,15 +61,17 @@ export function HoldOverlay({ day, holds, leftInset, width, onPress }: HoldOverl
           >
             <View style={[styles.tile, isNarrow && styles.narrowTile]}>
               <Icon name={HOLD_ICON} size={14} color="primaryText" />
-{!isNarrow && (<AppText
-                variant="caption"
-                color="primaryText"
-                numberOfLines={1}
-                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-                style={styles.title}
-              >
-{leftInset > 0 ? title : offer.label || title}
-              </AppText>)}
+              {!isNarrow && (
+                <AppText
+                  variant="caption"
+                  color="primaryText"
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                  style={styles.title}
+                >
+                  {leftInset > 0 ? title : offer.label || title}
+                </AppText>
+              )}
             </View>
           </Touchable>
         );

@@ -30,7 +30,12 @@ function Page({ pager, step, style, children }: PageProps): ReactElement {
 }
 
 /** Mounts an adjacent page only during a swipe, so that a tap renders one page. */
-export function PagerTrack({ pager, renderPage, fillsParent, style }: PagerTrackProps): ReactElement {
+export function PagerTrack({
+  pager,
+  renderPage,
+  fillsParent,
+  style,
+}: PagerTrackProps): ReactElement {
   const fillStyle = fillsParent && styles.fill;
   const steps = [-1, 0, 1].filter((step) => step === 0 || step === pager.adjacentStep);
 

@@ -1,7 +1,12 @@
 import { AppText } from '@Components/AppText';
 import { SCHEDULE_TEXT } from '@Constants/Text/schedule';
 import { RADIUS, SPACING } from '@Constants/Theme';
-import { formatLongDate, formatTime, type ScheduleItem, type TimeFormatOptions } from '@daylark/core';
+import {
+  formatLongDate,
+  formatTime,
+  type ScheduleItem,
+  type TimeFormatOptions,
+} from '@daylark/core';
 import { createThemedStyles } from '@Utils/createThemedStyles';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';

@@ -69,10 +69,18 @@ export function EventDetails({ item, calendar, onOpenSubject }: EventDetailsProp
         />
         {event?.location ? <ListRow icon="map-marker-outline" title={event.location} /> : null}
         {event?.isRecurring && (
-          <ListRow icon="repeat" title={TEXT.recurring.title} subtitle={readOnlyText ? undefined : TEXT.recurring.hint} />
+          <ListRow
+            icon="repeat"
+            title={TEXT.recurring.title}
+            subtitle={readOnlyText ? undefined : TEXT.recurring.hint}
+          />
         )}
         {event?.hasAttendees && (
-          <ListRow icon="account-multiple-outline" title={TEXT.attendees.title} subtitle={readOnlyText ? undefined : TEXT.attendees.hint} />
+          <ListRow
+            icon="account-multiple-outline"
+            title={TEXT.attendees.title}
+            subtitle={readOnlyText ? undefined : TEXT.attendees.hint}
+          />
         )}
         {calendar && (
           <ListRow
@@ -91,9 +99,7 @@ export function EventDetails({ item, calendar, onOpenSubject }: EventDetailsProp
           />
         )}
       </View>
-      {readOnlyText && (
-        <Banner tone="info" icon="lock-outline" text={readOnlyText} />
-      )}
+      {readOnlyText && <Banner tone="info" icon="lock-outline" text={readOnlyText} />}
     </>
   );
 }

@@ -41,7 +41,7 @@ export function EventDetailsSheet({ eventId, onClose }: EventDetailsSheetProps):
   function openSubject(): void {
     onClose();
     if (block?.taskId) navigation.navigate('TaskEditor', { taskId: block.taskId });
-    else if (block?.goalId) navigation.navigate('GoalEditor', { goalId: block.goalId });
+    else if (block?.goalId) navigation.navigate('Goal', { goalId: block.goalId }, { pop: true });
   }
 
   function toggleDone(currentBlock: Block): void {

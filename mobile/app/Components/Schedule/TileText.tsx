@@ -15,9 +15,8 @@ type TileTextProps = { item: ScheduleItem; tileHeight: number };
 const LINE_HEIGHT = 17;
 const COMPACT_LINE_HEIGHT = 16;
 const NARROW_LINE_HEIGHT = 13;
-/** An upper estimate for the font of a narrow tile, in points. */
-const NARROW_CHARACTER_WIDTH = 7;
 const MAX_SINGLE_LINE_HEIGHT = 36;
+const ALPHABETIC_WORD_PATTERN = /[!-\u052F’]+/g;
 
 function countLines(tileHeight: number, lineHeight: number): number {
   return Math.max(1, Math.floor((tileHeight - 6) / lineHeight));
@@ -28,8 +27,18 @@ function getTopMargin(tileHeight: number, lineHeight: number): number {
   return tileHeight > MAX_SINGLE_LINE_HEIGHT ? SPACING.xs : (tileHeight - lineHeight) / 2 - 1;
 }
 
+/** In points, for the font of a narrow tile. */
+function estimateCharacterWidth(character: string): number {
+  if ('fijlrt'.includes(character)) return 3.5;
+  return 'mwMW'.includes(character) ? 9.5 : 6.5;
+}
+
+/** Counts only alphabetic scripts, because the others may wrap after any character. */
 function estimateLongestWordWidth(title: string): number {
-  return Math.max(...title.split(' ').map((word) => word.length)) * NARROW_CHARACTER_WIDTH;
+  const widths = (title.match(ALPHABETIC_WORD_PATTERN) ?? []).map((word) =>
+    [...word].reduce((width, character) => width + estimateCharacterWidth(character), 0),
+  );
+  return Math.max(0, ...widths);
 }
 
 function StatusIcon({ item, size }: { item: ScheduleItem; size: number }): ReactElement | null {

@@ -13,7 +13,10 @@ type WriteStatusBannerProps = { event: CalendarEvent; calendarName: string };
 const TEXT = SCHEDULE_TEXT.write;
 
 /** Says whether the user's last change has reached the event's external calendar. */
-export function WriteStatusBanner({ event, calendarName }: WriteStatusBannerProps): ReactElement | null {
+export function WriteStatusBanner({
+  event,
+  calendarName,
+}: WriteStatusBannerProps): ReactElement | null {
   const styles = useStyles();
   const submitEdit = useSubmitEdit();
 
@@ -38,9 +41,17 @@ export function WriteStatusBanner({ event, calendarName }: WriteStatusBannerProp
     case 'failed':
       return (
         <View style={styles.failure}>
-          <Banner tone="error" text={TEXT.failed[event.failedOperation ?? 'update'](calendarName)} />
+          <Banner
+            tone="error"
+            text={TEXT.failed[event.failedOperation ?? 'update'](calendarName)}
+          />
           <View style={styles.actions}>
-            <Button variant="text" size="small" label={TEXT.discard} onPress={() => resolveWrite('discard')} />
+            <Button
+              variant="text"
+              size="small"
+              label={TEXT.discard}
+              onPress={() => resolveWrite('discard')}
+            />
             <Button size="small" label={TEXT.retry} onPress={() => resolveWrite('retry')} />
           </View>
         </View>

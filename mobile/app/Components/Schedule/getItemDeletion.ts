@@ -13,7 +13,9 @@ export function getItemDeletion({
     block ? TEXT.deleteBlockText(title) : TEXT.deleteEventText(title),
     event?.isRecurring && TEXT.recurring.deletion,
     event?.hasAttendees && TEXT.attendees.deletion,
-  ].filter(Boolean).join(' ');
+  ]
+    .filter(Boolean)
+    .join(' ');
   return block
     ? {
         edit: { type: 'updateBlock', id: block.id, fields: { status: 'dismissed' } },

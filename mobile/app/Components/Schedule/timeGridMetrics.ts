@@ -1,12 +1,12 @@
 import type { GridRange } from './timeGridLayout';
 
-export const HOUR_HEIGHT = 64;
+export const HOUR_HEIGHT = 56;
 
 /** The width of the hour labels to the left of the columns. */
 export const GUTTER_WIDTH = 56;
 
 /** The shortest tile that holds one line of text. */
-export const MIN_TILE_MIN = 20;
+export const MIN_TILE_MIN = 22;
 
 /** Below this width, in points, a tile has small text and no icon. */
 export const NARROW_TILE_WIDTH = 72;

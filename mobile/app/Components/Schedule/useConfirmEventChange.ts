@@ -11,7 +11,11 @@ export function useConfirmEventChange(): ConfirmEventChange {
   const confirm = useConfirm();
   return async ({ hasAttendees, isRecurring, title }, changeText) => {
     if (!hasAttendees) return true;
-    const sentences = [changeText, TEXT.changeText(title), isRecurring && SCHEDULE_TEXT.recurring.change];
+    const sentences = [
+      changeText,
+      TEXT.changeText(title),
+      isRecurring && SCHEDULE_TEXT.recurring.change,
+    ];
     return confirm({
       title: TEXT.changeTitle,
       text: sentences.filter(Boolean).join(' '),

@@ -1,6 +1,13 @@
 import { formatSlot } from '@Components/Scheduling/formatSlot';
 import { SCHEDULE_TEXT as TEXT } from '@Constants/Text/schedule';
-import { type CalendarEvent, findConflicts, type Interval, listHolds, type ScheduleItem, toInstantRange } from '@daylark/core';
+import {
+  type CalendarEvent,
+  findConflicts,
+  type Interval,
+  listHolds,
+  type ScheduleItem,
+  toInstantRange,
+} from '@daylark/core';
 import { useNow } from '@Hooks/useNow';
 import { useRecords } from '@Hooks/useRecords';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
@@ -33,8 +40,14 @@ export function useMoveItem(): ItemMover {
   }
 
   async function saveInterval(event: CalendarEvent, interval: Interval): Promise<boolean> {
-    const isConfirmed = await confirmChange(event, TEXT.move.newTime(formatSlot(interval, today, user)));
-    return isConfirmed && submitEdit({ type: 'updateEvent', id: event.id, fields: toInstantRange(interval) });
+    const isConfirmed = await confirmChange(
+      event,
+      TEXT.move.newTime(formatSlot(interval, today, user)),
+    );
+    return (
+      isConfirmed &&
+      submitEdit({ type: 'updateEvent', id: event.id, fields: toInstantRange(interval) })
+    );
   }
 
   function getOverlapText(item: ScheduleItem, range: Interval): string | null {

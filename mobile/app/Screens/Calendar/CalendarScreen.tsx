@@ -56,10 +56,17 @@ export function CalendarScreen(): ReactElement {
           onPress={() => navigation.navigate('CalendarAccounts')}
         />
       }
-      right={<IconButton icon="plus" label={TEXT.add} onPress={() => actions.createItemOnDate(date)} />}
+      right={
+        <IconButton icon="plus" label={TEXT.add} onPress={() => actions.createItemOnDate(date)} />
+      }
     >
       <View style={styles.controls}>
-        <SegmentedControl label={TEXT.viewSwitcher} options={VIEW_OPTIONS} value={view} onChange={setView} />
+        <SegmentedControl
+          label={TEXT.viewSwitcher}
+          options={VIEW_OPTIONS}
+          value={view}
+          onChange={setView}
+        />
         <SyncBanner />
         <CalendarBanners />
       </View>

@@ -1,4 +1,10 @@
-import { addDays, type Hold, type LocalDate, type RecordSet, type ScheduleItem } from '@daylark/core';
+import {
+  addDays,
+  type Hold,
+  type LocalDate,
+  type RecordSet,
+  type ScheduleItem,
+} from '@daylark/core';
 
 import { type DaySchedule, getDaySchedule, getEntryKey } from './daySchedule';
 
@@ -15,9 +21,13 @@ export function listAgendaRows(
   const rows: AgendaRow[] = [];
   for (let index = 0; index < MAX_DAY_COUNT && rows.length < minRowCount; index += 1) {
     const day = getDaySchedule(records, addDays(firstDate, index), now);
-    const entries = [...day.items, ...day.holds].sort((first, second) => first.start - second.start);
+    const entries = [...day.items, ...day.holds].sort(
+      (first, second) => first.start - second.start,
+    );
     if (entries.length > 0 || index === 0) rows.push({ key: day.date, day, entry: null });
-    rows.push(...entries.map((entry) => ({ key: `${day.date}-${getEntryKey(entry)}`, day, entry })));
+    rows.push(
+      ...entries.map((entry) => ({ key: `${day.date}-${getEntryKey(entry)}`, day, entry })),
+    );
   }
   return rows;
 }

@@ -24,8 +24,14 @@ export function layoutMonthWeek(days: readonly DaySchedule[], rowCount: number):
         .map((hold) => ({ value: hold, sortKey: day.end - 1 })),
     ),
   ].sort((first, second) => first.sortKey - second.sortKey);
-  const bars: MonthBar[] = layoutAllDayBars(entries.map(({ value }) => value), days);
-  const overflowCounts = countBarsByDay(bars.filter((bar) => bar.rowIndex >= rowCount), days);
+  const bars: MonthBar[] = layoutAllDayBars(
+    entries.map(({ value }) => value),
+    days,
+  );
+  const overflowCounts = countBarsByDay(
+    bars.filter((bar) => bar.rowIndex >= rowCount),
+    days,
+  );
 
   function isHidden({ startIndex, endIndex, rowIndex }: MonthBar): boolean {
     const overflows = overflowCounts.slice(startIndex, endIndex).some((count) => count > 0);

@@ -1,10 +1,10 @@
 import { MissingRecordScreen } from '@Components/Editor/MissingRecordScreen';
 import { useEditedRecord } from '@Components/Editor/useEditedRecord';
 import { EmptyState } from '@Components/EmptyState';
-import { Screen } from '@Components/Screen';
 import { getReadOnlyText } from '@Components/Schedule/getReadOnlyText';
-import { useRecordTable } from '@Hooks/useRecordTable';
+import { Screen } from '@Components/Screen';
 import { EVENT_EDITOR_TEXT } from '@Constants/Text/editors';
+import { useRecordTable } from '@Hooks/useRecordTable';
 import type { ScreenProps } from '@Types/navigation';
 import type { ReactElement } from 'react';
 

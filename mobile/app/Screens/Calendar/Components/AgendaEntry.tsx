@@ -1,7 +1,11 @@
 import { AppText } from '@Components/AppText';
 import { Icon, type IconName } from '@Components/Icon';
 import { HOLD_ICON } from '@Components/Offers/offerPhase';
-import { formatBlockStatus, formatItemLabel, formatItemTime } from '@Components/Schedule/formatScheduleItem';
+import {
+  formatBlockStatus,
+  formatItemLabel,
+  formatItemTime,
+} from '@Components/Schedule/formatScheduleItem';
 import { getItemFill, getStatusIcon } from '@Components/Schedule/itemAppearance';
 import { SyncMarker } from '@Components/Sync/SyncMarker';
 import { Touchable } from '@Components/Touchable';
@@ -35,15 +39,25 @@ type EntryText = { title: string; label: string; details: string; icon: IconName
 /** The two lines of the time column, for the part of `entry` that lies in `day`. */
 function formatTimeLines(entry: Interval, day: Interval, format: TimeFormatOptions): string[] {
   if (containsInterval(entry, day)) return [SCHEDULE_TEXT.allDay];
-  const start = entry.start < day.start ? CALENDAR_TEXT.agenda.until : formatTime(entry.start, format);
+  const start =
+    entry.start < day.start ? CALENDAR_TEXT.agenda.until : formatTime(entry.start, format);
   return entry.end > day.end ? [start] : [start, formatTime(entry.end, format)];
 }
 
-function getEntryText(entry: ScheduleItem | Hold, day: Interval, format: TimeFormatOptions): EntryText {
+function getEntryText(
+  entry: ScheduleItem | Hold,
+  day: Interval,
+  format: TimeFormatOptions,
+): EntryText {
   const duration = formatDuration(getDurationMin(entry));
   if ('offer' in entry) {
     const title = OFFERS_TEXT.heldFor(entry.offer.label);
-    return { title, label: `${title}, ${formatTimeRange(entry, format)}`, details: duration, icon: HOLD_ICON };
+    return {
+      title,
+      label: `${title}, ${formatTimeRange(entry, format)}`,
+      details: duration,
+      icon: HOLD_ICON,
+    };
   }
   const details = [
     containsInterval(day, entry) ? !entry.allDay && duration : formatItemTime(entry, format),
@@ -58,7 +72,11 @@ function getEntryText(entry: ScheduleItem | Hold, day: Interval, format: TimeFor
   };
 }
 
-export const AgendaEntry = memo(function AgendaEntry({ day, entry, actions }: AgendaEntryProps): ReactElement {
+export const AgendaEntry = memo(function AgendaEntry({
+  day,
+  entry,
+  actions,
+}: AgendaEntryProps): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
   const user = useUser();
@@ -67,7 +85,10 @@ export const AgendaEntry = memo(function AgendaEntry({ day, entry, actions }: Ag
   const accent = theme.getAccent(isHold ? 'primaryText' : entry.color);
   const fill = isHold
     ? styles.hold
-    : [{ backgroundColor: getItemFill(entry, theme), borderColor: accent }, entry.block && styles.block];
+    : [
+        { backgroundColor: getItemFill(entry, theme), borderColor: accent },
+        entry.block && styles.block,
+      ];
 
   return (
     <Touchable

@@ -9,7 +9,9 @@ import { View } from 'react-native';
 
 import type { DaySchedule } from '../daySchedule';
 
-export const AgendaHeading = memo(function AgendaHeading(props: { day: DaySchedule }): ReactElement {
+export const AgendaHeading = memo(function AgendaHeading(props: {
+  day: DaySchedule;
+}): ReactElement {
   const { date, items, holds, freeTime } = props.day;
   const styles = useStyles();
   const today = useToday();
@@ -17,7 +19,11 @@ export const AgendaHeading = memo(function AgendaHeading(props: { day: DaySchedu
   return (
     <View style={styles.heading}>
       <View style={styles.titleRow}>
-        <AppText role="heading" variant="bodyStrong" color={date === today ? 'primaryText' : 'text'}>
+        <AppText
+          role="heading"
+          variant="bodyStrong"
+          color={date === today ? 'primaryText' : 'text'}
+        >
           {formatRelativeDate(date, today)}
         </AppText>
         <View style={styles.line} />

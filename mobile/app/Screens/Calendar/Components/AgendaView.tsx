@@ -41,7 +41,11 @@ function AgendaPage({ firstDate, pager, actions }: AgendaPageProps): ReactElemen
       <FlatList
         data={hasEntries ? rows : []}
         renderItem={({ item: { day, entry } }) =>
-          entry ? <AgendaEntry day={day} entry={entry} actions={actions} /> : <AgendaHeading day={day} />
+          entry ? (
+            <AgendaEntry day={day} entry={entry} actions={actions} />
+          ) : (
+            <AgendaHeading day={day} />
+          )
         }
         ListEmptyComponent={
           <EmptyState

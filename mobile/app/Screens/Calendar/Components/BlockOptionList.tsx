@@ -4,7 +4,13 @@ import { TextField } from '@Components/Fields/TextField';
 import { ItemCard } from '@Components/ItemCard';
 import { useAreaStyle } from '@Components/Scheduling/useAreaStyle';
 import { CALENDAR_TEXT } from '@Constants/Text/calendar';
-import { formatDuration, formatTimeRange, getDurationMin, type Interval, MINUTE_MS } from '@daylark/core';
+import {
+  formatDuration,
+  formatTimeRange,
+  getDurationMin,
+  type Interval,
+  MINUTE_MS,
+} from '@daylark/core';
 import { useUser } from '@Hooks/useUser';
 import { type ReactElement, useState } from 'react';
 
@@ -20,7 +26,12 @@ type BlockOptionCardProps = BlockOptionListProps & { option: BlockOption; freeIn
 
 const TEXT = CALENDAR_TEXT.create;
 
-function BlockOptionCard({ option, slot, freeInterval, onSelect }: BlockOptionCardProps): ReactElement {
+function BlockOptionCard({
+  option,
+  slot,
+  freeInterval,
+  onSelect,
+}: BlockOptionCardProps): ReactElement {
   const user = useUser();
   const areaStyle = useAreaStyle(option.record);
   const requestedMin = slot.durationMin ?? option.durationMin;

@@ -14,7 +14,12 @@ export function DateBadge({ date, isToday, isMuted, isSmall }: DateBadgeProps): 
   return (
     <Text
       maxFontSizeMultiplier={isSmall ? 1 : COMPACT_FONT_SCALE}
-      style={[styles.badge, isSmall && styles.small, isMuted && styles.muted, isToday && styles.today]}
+      style={[
+        styles.badge,
+        isSmall && styles.small,
+        isMuted && styles.muted,
+        isToday && styles.today,
+      ]}
     >
       {getDayOfMonth(date)}
     </Text>

@@ -1,6 +1,11 @@
 import { AppText } from '@Components/AppText';
 import { isOnDay, toGridRange } from '@Components/Schedule/timeGridLayout';
-import { GUTTER_WIDTH, MIN_TILE_MIN, NARROW_TILE_WIDTH, toFrame } from '@Components/Schedule/timeGridMetrics';
+import {
+  GUTTER_WIDTH,
+  MIN_TILE_MIN,
+  NARROW_TILE_WIDTH,
+  toFrame,
+} from '@Components/Schedule/timeGridMetrics';
 import { CALENDAR_TEXT } from '@Constants/Text/calendar';
 import { COMPACT_FONT_SCALE, FONTS, RADIUS, SPACING } from '@Constants/Theme';
 import { formatTime, formatTimeRange } from '@daylark/core';
@@ -39,14 +44,24 @@ export function DragPreview({ drag, days, columnWidth }: DragPreviewProps): Reac
     const left = GUTTER_WIDTH + index * columnWidth;
     return (
       <Fragment key={day.date}>
-        <View style={[styles.tile, isNarrow && styles.narrowTile, frame, { left, width: columnWidth, backgroundColor }]}>
+        <View
+          style={[
+            styles.tile,
+            isNarrow && styles.narrowTile,
+            frame,
+            { left, width: columnWidth, backgroundColor },
+          ]}
+        >
           <AppText {...textProps} style={[styles.title, isNarrow && styles.narrowTitle]}>
             {item?.title ?? CALENDAR_TEXT.create.preview}
           </AppText>
           {!isNarrow && <AppText {...textProps}>{formatTimeRange(interval, user)}</AppText>}
         </View>
         {interval.start >= day.start && (
-          <Text maxFontSizeMultiplier={1} style={[styles.startTime, { top: frame.top - START_LABEL_HEIGHT / 2 }]}>
+          <Text
+            maxFontSizeMultiplier={1}
+            style={[styles.startTime, { top: frame.top - START_LABEL_HEIGHT / 2 }]}
+          >
             {formatTime(interval.start, user)}
           </Text>
         )}

@@ -7,7 +7,13 @@ import { spansWholeDay } from '@Components/Schedule/timeGridLayout';
 import { Touchable } from '@Components/Touchable';
 import { CALENDAR_TEXT as TEXT } from '@Constants/Text/calendar';
 import { COMPACT_FONT_SCALE } from '@Constants/Theme';
-import { formatDuration, formatLongDate, getWeekday, type LocalDate, WEEKDAY_NAMES } from '@daylark/core';
+import {
+  formatDuration,
+  formatLongDate,
+  getWeekday,
+  type LocalDate,
+  WEEKDAY_NAMES,
+} from '@daylark/core';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
 import { memo, type ReactElement } from 'react';
@@ -20,7 +26,11 @@ import { useStyles } from '../styles';
 import type { GridPageProps } from '../types';
 import { DateBadge } from './DateBadge';
 
-type ColumnHeadingProps = { day: DaySchedule; isNarrow: boolean; onPress: (date: LocalDate) => void };
+type ColumnHeadingProps = {
+  day: DaySchedule;
+  isNarrow: boolean;
+  onPress: (date: LocalDate) => void;
+};
 
 type GridHeaderProps = Omit<GridPageProps, 'width'> & { pager: SwipePager };
 
@@ -58,7 +68,12 @@ function ColumnHeading({ day, isNarrow, onPress }: ColumnHeadingProps): ReactEle
   );
 }
 
-const HeaderPage = memo(function HeaderPage({ view, date, width, actions }: GridPageProps): ReactElement {
+const HeaderPage = memo(function HeaderPage({
+  view,
+  date,
+  width,
+  actions,
+}: GridPageProps): ReactElement {
   const styles = useStyles();
   const user = useUser();
   const days = useDaySchedules(listPeriodDates(view, date));
@@ -67,7 +82,12 @@ const HeaderPage = memo(function HeaderPage({ view, date, width, actions }: Grid
       {view !== 'day' && (
         <View style={styles.row}>
           {days.map((day, index) => (
-            <ColumnHeading key={index} day={day} isNarrow={view === 'week'} onPress={actions.openDay} />
+            <ColumnHeading
+              key={index}
+              day={day}
+              isNarrow={view === 'week'}
+              onPress={actions.openDay}
+            />
           ))}
         </View>
       )}
@@ -95,7 +115,12 @@ export function GridHeader({ pager, view, date, actions }: GridHeaderProps): Rea
         <PagerTrack
           pager={pager}
           renderPage={(step) => (
-            <HeaderPage view={view} date={stepDate(view, date, step)} width={pager.pageWidth} actions={actions} />
+            <HeaderPage
+              view={view}
+              date={stepDate(view, date, step)}
+              width={pager.pageWidth}
+              actions={actions}
+            />
           )}
         />
       </View>

@@ -37,7 +37,13 @@ export function GridView({ view, date, width, actions, onStep }: GridViewProps):
   const columnWidth = pageWidth / days.length;
   const pager = useSwipePager(pageWidth, onStep);
   const scroll = useGridScroll(days);
-  const { gesture, drag } = useGridDrag({ days, columnWidth, scroll, onStep, onCreate: actions.createItem });
+  const { gesture, drag } = useGridDrag({
+    days,
+    columnWidth,
+    scroll,
+    onStep,
+    onCreate: actions.createItem,
+  });
   const isEmpty = days.every((day) => day.items.length + day.holds.length === 0);
 
   // A swipe or a drag keeps the hours under the finger; any other change of date scrolls.
@@ -64,7 +70,7 @@ export function GridView({ view, date, width, actions, onStep }: GridViewProps):
         <GestureDetector gesture={gesture} touchAction="pan-y">
           <View style={styles.grid}>
             <SwipeArea pager={pager}>
-              <View style={styles.fill}>
+              <View style={[styles.fill, { width: GUTTER_WIDTH + pageWidth }]}>
                 <HourAxis clockFormat={clockFormat} />
                 <PagerTrack
                   fillsParent
@@ -88,7 +94,12 @@ export function GridView({ view, date, width, actions, onStep }: GridViewProps):
       </ScrollView>
       {isEmpty && !drag && (
         <View style={[styles.emptyState, { bottom: bottomInset }]}>
-          <EmptyState compact pose="sleeping" title={TEXT.emptyTitles[view]} text={TEXT.emptyText} />
+          <EmptyState
+            compact
+            pose="sleeping"
+            title={TEXT.emptyTitles[view]}
+            text={TEXT.emptyText}
+          />
         </View>
       )}
     </>

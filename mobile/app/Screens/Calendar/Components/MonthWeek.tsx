@@ -31,6 +31,11 @@ const BAR_HEIGHT = ROW_HEIGHT - 1;
 
 export const MIN_WEEK_HEIGHT = DATE_HEIGHT + 2 * ROW_HEIGHT;
 
+/** With non-breaking spaces a bar's one line ends at its last whole letter, with no ellipsis. */
+function toBarText(title: string): string {
+  return title.replace(/\s/g, '\u00A0');
+}
+
 /** One row of the month. Each day is one target; the bars are drawn over the days. */
 export function MonthWeek({ dates, month, width, height, actions }: MonthWeekProps): ReactElement {
   const styles = useStyles();
@@ -58,12 +63,10 @@ export function MonthWeek({ dates, month, width, height, actions }: MonthWeekPro
       <Text
         // Keyed by position, so that a change of month updates the bars and mounts few.
         key={`${startIndex}-${rowIndex}`}
-        numberOfLines={1}
-        ellipsizeMode="clip"
         maxFontSizeMultiplier={1}
         style={[styles.bar, fill, frame]}
       >
-        {isHold ? OFFERS_TEXT.heldFor(item.offer.label) : item.title}
+        {toBarText(isHold ? OFFERS_TEXT.heldFor(item.offer.label) : item.title)}
       </Text>
     );
   }
@@ -78,7 +81,12 @@ export function MonthWeek({ dates, month, width, height, actions }: MonthWeekPro
           onLongPress={() => actions.createItemOnDate(date)}
           style={styles.day}
         >
-          <DateBadge isSmall date={date} isToday={date === today} isMuted={getMonthStart(date) !== month} />
+          <DateBadge
+            isSmall
+            date={date}
+            isToday={date === today}
+            isMuted={getMonthStart(date) !== month}
+          />
           {hiddenCounts[index] ? (
             <Text
               maxFontSizeMultiplier={1}
@@ -103,10 +111,18 @@ const useStyles = createThemedStyles(({ colors, getTint }) => {
     week: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.border },
     day: { flex: 1, alignItems: 'center', paddingTop: SPACING.xxs },
     hiddenCount: { ...font, position: 'absolute', color: colors.textMuted },
-    bars: { position: 'absolute', top: DATE_HEIGHT, left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
+    bars: {
+      position: 'absolute',
+      top: DATE_HEIGHT,
+      left: 0,
+      right: 0,
+      bottom: 0,
+      pointerEvents: 'none',
+    },
     bar: {
       ...font,
       position: 'absolute',
+      height: BAR_HEIGHT,
       overflow: 'hidden',
       paddingLeft: 3,
       borderRadius: 4,

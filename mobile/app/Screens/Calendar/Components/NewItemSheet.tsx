@@ -7,7 +7,13 @@ import { Sheet } from '@Components/Sheet';
 import { CALENDAR_TEXT } from '@Constants/Text/calendar';
 import { SCHEDULE_TEXT } from '@Constants/Text/schedule';
 import { SCHEDULING_TEXT } from '@Constants/Text/scheduling';
-import { formatTimeRange, type Interval, MINUTE_MS, toInstant, toInstantRange } from '@daylark/core';
+import {
+  formatTimeRange,
+  type Interval,
+  MINUTE_MS,
+  toInstant,
+  toInstantRange,
+} from '@daylark/core';
 import { useNow } from '@Hooks/useNow';
 import { useSheetDraft } from '@Hooks/useSheetDraft';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
@@ -35,7 +41,10 @@ export function NewItemSheet({ slot, onClose }: NewItemSheetProps): ReactElement
   const now = useNow();
   const today = useToday();
   const [start, setStart] = useSheetDraft(slot !== null, slot?.start ?? now);
-  const eventInterval = { start, end: start + (slot?.durationMin ?? DEFAULT_EVENT_MIN) * MINUTE_MS };
+  const eventInterval = {
+    start,
+    end: start + (slot?.durationMin ?? DEFAULT_EVENT_MIN) * MINUTE_MS,
+  };
 
   function createEvent(): void {
     onClose();
@@ -50,7 +59,8 @@ export function NewItemSheet({ slot, onClose }: NewItemSheetProps): ReactElement
     showNotice({
       text: SCHEDULING_TEXT.scheduled(formatSlot(interval, today, user)),
       actionLabel: SCHEDULE_TEXT.undo,
-      onAction: () => submitEdit({ type: 'updateBlock', id: edit.id, fields: { status: 'dismissed' } }),
+      onAction: () =>
+        submitEdit({ type: 'updateBlock', id: edit.id, fields: { status: 'dismissed' } }),
     });
   }
 

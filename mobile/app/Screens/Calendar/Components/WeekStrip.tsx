@@ -39,14 +39,20 @@ function WeekPage({ date, onSelect }: WeekPageProps): ReactElement {
 }
 
 /** The day view's date selector. A swipe on it moves by a week. */
-export function WeekStrip({ date, width, onSelect }: WeekPageProps & { width: number }): ReactElement {
+export function WeekStrip({
+  date,
+  width,
+  onSelect,
+}: WeekPageProps & { width: number }): ReactElement {
   const pager = useSwipePager(width, (step) => onSelect(stepDate('week', date, step)));
   return (
     <SwipeArea pager={pager}>
       <View>
         <PagerTrack
           pager={pager}
-          renderPage={(step) => <WeekPage date={stepDate('week', date, step)} onSelect={guardPress(onSelect)} />}
+          renderPage={(step) => (
+            <WeekPage date={stepDate('week', date, step)} onSelect={guardPress(onSelect)} />
+          )}
         />
       </View>
     </SwipeArea>

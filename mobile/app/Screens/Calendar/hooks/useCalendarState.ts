@@ -42,7 +42,9 @@ export function useCalendarState(): CalendarState {
         setView('day');
       }),
       openItem: guardPress((item: ScheduleItem) => setOpenItemId(item.id)),
-      openHold: guardPress(({ offer }: Hold) => navigation.navigate('Offer', { offerId: offer.id })),
+      openHold: guardPress(({ offer }: Hold) =>
+        navigation.navigate('Offer', { offerId: offer.id }),
+      ),
       createItem: setNewItemSlot,
       createItemOnDate: (itemDate) =>
         setNewItemSlot({

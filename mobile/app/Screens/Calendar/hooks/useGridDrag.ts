@@ -5,7 +5,11 @@ import { getDurationMin } from '@daylark/core';
 import { useBottomInset } from '@Hooks/useBottomInset';
 import { impactAsync, selectionAsync } from 'expo-haptics';
 import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { Gesture, type PanGesture, type PanGestureHandlerEventPayload } from 'react-native-gesture-handler';
+import {
+  Gesture,
+  type PanGesture,
+  type PanGestureHandlerEventPayload,
+} from 'react-native-gesture-handler';
 
 import type { DaySchedule } from '../daySchedule';
 import { getDragInterval, isSameInterval, startDrag } from '../gridDrag';
@@ -58,7 +62,13 @@ export function useGridDrag({ days, columnWidth, scroll, onStep, onCreate }: Gri
     const initialDrag = startDrag(days, { column: toColumn(pointer.x), y: pointer.y });
     if (!initialDrag || (initialDrag.item && !checkMovable(initialDrag.item))) return;
     const viewportTop = pointer.absoluteY - pointer.y + scroll.getMetrics().offset;
-    sessionRef.current = { initialDrag, drag: initialDrag, viewportTop, pointer, edgeDurationMs: 0 };
+    sessionRef.current = {
+      initialDrag,
+      drag: initialDrag,
+      viewportTop,
+      pointer,
+      edgeDurationMs: 0,
+    };
     setDrag(initialDrag);
     void impactAsync();
   }

@@ -5,11 +5,11 @@ import { RefreshControl, type RefreshControlProps } from 'react-native';
 
 export function useRefreshControl(): ReactElement<RefreshControlProps> {
   const { colors } = useTheme();
-  const { pullChanges, isSyncing } = useSync();
+  const { syncCalendars, isSyncing } = useSync();
   return (
     <RefreshControl
       refreshing={isSyncing}
-      onRefresh={() => void pullChanges()}
+      onRefresh={() => void syncCalendars()}
       tintColor={colors.textMuted}
       colors={[colors.primary]}
     />

@@ -1,11 +1,11 @@
 import { Banner } from '@Components/Banner';
-import { SCHEDULE_TEXT } from '@Constants/Text/schedule';
 import { EditorFrame } from '@Components/Editor/EditorFrame';
 import { TextField } from '@Components/Fields/TextField';
 import { getItemDeletion } from '@Components/Schedule/getItemDeletion';
 import { useScheduleItem } from '@Components/Schedule/useScheduleItem';
 import { SwitchRow } from '@Components/SwitchRow';
 import { EVENT_EDITOR_TEXT as TEXT } from '@Constants/Text/editors';
+import { SCHEDULE_TEXT } from '@Constants/Text/schedule';
 import type { CalendarEvent } from '@daylark/core';
 import type { ReactElement } from 'react';
 
@@ -21,12 +21,19 @@ export function EventForm({ event, initialFields }: EventFormProps): ReactElemen
   const form = useEventForm(event, initialFields);
   const { values, getFieldProps } = form;
   const block = useScheduleItem(event?.id)?.block ?? null;
-  const isCalendarFixed = event !== undefined && (event.source === 'provider' || event.hasAttendees || event.isRecurring);
+  const isCalendarFixed =
+    event !== undefined && (event.source === 'provider' || event.hasAttendees || event.isRecurring);
   const busyText = values.allDay ? TEXT.busyAllDay : TEXT.busyOn;
 
   return (
-    <EditorFrame form={form} text={TEXT} deletion={event && getItemDeletion({ ...event, block, event })}>
-      {event?.isRecurring && <Banner tone="info" icon="repeat" text={SCHEDULE_TEXT.recurring.editing} />}
+    <EditorFrame
+      form={form}
+      text={TEXT}
+      deletion={event && getItemDeletion({ ...event, block, event })}
+    >
+      {event?.isRecurring && (
+        <Banner tone="info" icon="repeat" text={SCHEDULE_TEXT.recurring.editing} />
+      )}
       <EventTimeFields form={form} canBeAllDay={!block} />
       {values.busy && <ConflictBanner eventId={form.id} times={values} />}
       {values.busy && <OfferedTimeBanner times={values} />}

@@ -3,6 +3,7 @@ import { ChipRow } from '@Components/ChipRow';
 import { FieldRow } from '@Components/Editor/FieldRow';
 import type { EditorForm } from '@Components/Editor/useEditorForm';
 import { DateField } from '@Components/Fields/DateField';
+import { InstantFields } from '@Components/Scheduling/InstantFields';
 import { SwitchRow } from '@Components/SwitchRow';
 import { EVENT_EDITOR_TEXT as TEXT } from '@Constants/Text/editors';
 import { addDays, formatDuration, MINUTE_MS, toInstant, toLocalDate } from '@daylark/core';
@@ -13,7 +14,6 @@ import { type ReactElement, useRef } from 'react';
 
 import { completeTimes, moveStart, toAllDayTimes, toTimedTimes } from '../eventTimes';
 import type { EventValues } from '../hooks/useEventForm';
-import { InstantFields } from '@Components/Scheduling/InstantFields';
 
 type EventTimeFieldsProps = { form: EditorForm<EventValues>; canBeAllDay: boolean };
 

@@ -1,4 +1,5 @@
 import { type EditorForm, useEditorForm } from '@Components/Editor/useEditorForm';
+import { useConfirmEventChange } from '@Components/Schedule/useConfirmEventChange';
 import { EVENT_EDITOR_TEXT } from '@Constants/Text/editors';
 import {
   type CalendarEvent,
@@ -9,7 +10,6 @@ import {
 } from '@daylark/core';
 import { useNow } from '@Hooks/useNow';
 import { useRecords } from '@Hooks/useRecords';
-import { useConfirmEventChange } from '@Components/Schedule/useConfirmEventChange';
 import { useEffectEvent, useLayoutEffect, useState } from 'react';
 import { lazy } from 'yup';
 
@@ -27,11 +27,11 @@ export function useEventForm(
   const confirmChange = useConfirmEventChange();
   const source = event ?? initialFields;
   const [initialValues] = useState<EventValues>(() => ({
-      title: source.title ?? '',
-      ...completeTimes(source, now),
-      calendarId: source.calendarId ?? getDefaultCalendar(records).id,
-      location: source.location ?? null,
-      busy: source.busy ?? true,
+    title: source.title ?? '',
+    ...completeTimes(source, now),
+    calendarId: source.calendarId ?? getDefaultCalendar(records).id,
+    location: source.location ?? null,
+    busy: source.busy ?? true,
   }));
 
   const form = useEditorForm<EventValues>({
