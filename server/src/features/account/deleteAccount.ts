@@ -4,9 +4,11 @@ import { runUserTransaction } from '../../db/runUserTransaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { deleteOwnedJobs } from '../../jobs/enqueueJob.ts';
 import { magicLinks } from '../auth/tables.ts';
+import { revokeProviderGrants } from '../calendarSync/index.ts';
 import { users } from '../users/tables.ts';
 
 export async function deleteAccount(dependencies: Dependencies, userId: string): Promise<void> {
+  await revokeProviderGrants(dependencies, userId);
   await runUserTransaction(dependencies, userId, async ({ db, user }) => {
     await deleteOwnedJobs(db, [userId, user.email]);
     await db.delete(magicLinks).where(eq(magicLinks.email, user.email));
