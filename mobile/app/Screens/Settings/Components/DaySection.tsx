@@ -5,7 +5,7 @@ import { Sheet } from '@Components/Sheet';
 import { WorkHoursFields } from '@Components/UserSettings/WorkHoursFields';
 import { CONTROLS_TEXT } from '@Constants/Text/controls';
 import { SETTINGS_TEXT } from '@Constants/Text/settings';
-import { formatUtcOffset, formatWallTimeRange, getWorkHours } from '@daylark/core';
+import { formatWallTimeRange, getWorkHours } from '@daylark/core';
 import { useNow } from '@Hooks/useNow';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useUser } from '@Hooks/useUser';
@@ -45,7 +45,7 @@ export function DaySection(): ReactElement {
         icon="earth"
         iconColor="accentBlue"
         title={SETTINGS_TEXT.timeZone}
-        value={`${getTimeZoneCity(user.timeZone)} (${formatUtcOffset(now, user.timeZone)})`}
+        value={getTimeZoneCity(user.timeZone)}
         renderSheet={(sheetProps) => (
           <TimeZoneSheet
             {...sheetProps}
