@@ -1,0 +1,152 @@
+import { text as readText } from 'node:stream/consumers';
+
+import type { Page } from '@playwright/test';
+
+import { purchasePro } from './purchaseHelpers.ts';
+import { expect, reloadApp, setOffline, test } from './support/index.ts';
+
+const getButton = (page: Page, name: string) => page.getByRole('button', { name });
+const getRadio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
+
+async function downloadExport(page: Page, buttonName: string) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, buttonName).click(),
+  ]);
+  return {
+    name: download.suggestedFilename(),
+    text: await readText(await download.createReadStream()),
+  };
+}
+
+test('every setting changes offline, survives a restart and then syncs', async ({
+  page,
+  openApp,
+}) => {
+  const account = await openApp({ path: '/settings' });
+  await setOffline(page, true);
+
+  await getButton(page, 'Add your name').click();
+  await page.getByRole('textbox', { name: 'Your name' }).fill('x'.repeat(101));
+  await expect(page.getByRole('dialog')).toContainText('100 characters');
+  await page.getByRole('textbox', { name: 'Your name' }).fill(' Sam Okafor ');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Working hours').click();
+  await getButton(page, 'Day starts').click();
+  await getRadio(page, '08').click();
+  await page
+    .getByRole('dialog', { name: 'Day starts' })
+    .getByRole('button', { name: 'Done' })
+    .click();
+  await page
+    .getByRole('dialog', { name: 'Working hours' })
+    .getByRole('button', { name: 'Done' })
+    .click();
+  await getButton(page, 'Time zone').click();
+  await page.getByRole('textbox').fill('Tokyo');
+  await page.getByRole('radio', { name: 'Tokyo' }).click();
+  await getButton(page, 'Draft my plan at').click();
+  await getRadio(page, '06').click();
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Task limit').click();
+  await getRadio(page, '3h a day').click();
+  await page.getByRole('checkbox', { name: 'Saturday' }).click();
+  await page.getByRole('checkbox', { name: 'Sunday' }).click();
+  await getRadio(page, 'Light').click();
+  await getRadio(page, '12-hour').click();
+  await reloadApp(page);
+
+  await expect(getButton(page, 'Sam Okafor')).toBeVisible();
+  await expect(page.getByText(/Weekdays at 6:00\sam/i)).toBeVisible();
+  await expect(getRadio(page, 'Light')).toBeChecked();
+  await setOffline(page, false);
+  await expect
+    .poll(() => account.listRecords('user'))
+    .toMatchObject([
+      {
+        name: 'Sam Okafor',
+        workStart: '08:00',
+        timeZone: 'Asia/Tokyo',
+        planTime: '06:00',
+        dailyTaskCapMin: 180,
+        planNotificationDays: ['mon', 'tue', 'wed', 'thu', 'fri'],
+        clockFormat: '12h',
+      },
+    ]);
+});
+
+test('Settings asks for the notification permission and shows the answer', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ path: '/settings' });
+  await getButton(page, 'Turn on notifications').click();
+  await expect(getButton(page, 'On this phone On')).toBeVisible();
+});
+
+test('export shares everything as JSON and the events as a calendar file', async ({
+  page,
+  openApp,
+}) => {
+  const account = await openApp({ path: '/settings' });
+  await account.createTask({ title: 'Write essay' });
+  await account.createEvent({
+    title: 'Review',
+    start: '2027-05-11T10:00:00+01:00',
+    end: '2027-05-11T11:00:00+01:00',
+  });
+
+  const jsonFile = await downloadExport(page, 'Export everything');
+  const calendarFile = await downloadExport(page, 'Export events');
+
+  expect(jsonFile.name).toBe('daylark-2027-05-11.json');
+  expect(JSON.parse(jsonFile.text)).toMatchObject({
+    user: { email: account.email },
+    tasks: [{ title: 'Write essay' }],
+    events: [{ title: 'Review' }],
+  });
+  expect(calendarFile.name).toBe('daylark-2027-05-11.ics');
+  expect(calendarFile.text).toContain('\r\nSUMMARY:Review\r\n');
+});
+
+test('offline, export and deletion fail with the cause and keep the account', async ({
+  page,
+  openApp,
+}) => {
+  const account = await openApp({ path: '/settings' });
+  await setOffline(page, true);
+
+  await getButton(page, 'Delete account').click();
+  await getButton(page, 'Delete everything').click();
+  await expect(page.getByRole('alert')).toContainText('Can’t reach Daylark.');
+  await getButton(page, 'Export everything').click();
+  await expect(page.getByRole('alert')).toContainText('Nothing was exported. Can’t reach Daylark.');
+
+  await expect(page.getByText(account.email)).toBeVisible();
+});
+
+test('deletion asks first, warns a subscriber and erases the phone’s copy', async ({
+  page,
+  openApp,
+}) => {
+  const account = await openApp({
+    path: '/settings',
+    seed: (owner) => owner.createTask({ title: 'Write essay' }),
+  });
+  await getButton(page, 'Get Daylark Pro').click();
+  await purchasePro(page);
+
+  await getButton(page, 'Delete account').click();
+  await expect(page.getByRole('dialog')).toContainText('It doesn’t cancel Daylark Pro.');
+  await getButton(page, 'Keep my account').click();
+  expect(await account.listRecords('task')).toHaveLength(1);
+  const listStorageKeys = () => page.evaluate(() => Object.keys(localStorage).join());
+  expect(await listStorageKeys()).toContain(account.userId);
+  await getButton(page, 'Delete account').click();
+  await getButton(page, 'Delete everything').click();
+
+  await expect(page.getByText('Your account has been deleted.')).toBeVisible();
+  await expect(getButton(page, 'Send my link')).toBeVisible();
+  expect((await account.sendRequest('GET', '/v1/changes')).status).toBe(401);
+  expect(await listStorageKeys()).not.toContain(account.userId);
+});
