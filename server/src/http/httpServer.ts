@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener, type Server } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { AddressInfo, Socket } from 'node:net';
 
 import { type Config, ConfigError } from '../config.ts';
 
@@ -20,6 +20,17 @@ export async function startHttpServer(
   listener?: RequestListener,
 ): Promise<HttpServer> {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, listener);
+  const sockets = new Set<Socket>();
+  server.on('connection', (socket) => {
+    sockets.add(socket.once('close', () => sockets.delete(socket)));
+  });
+
+  function closeInactiveConnections(): void {
+    server.closeIdleConnections();
+    // Node does not count a connection as idle until it has carried a request.
+    for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
+  }
+
   await once(server.listen(port, host), 'listening').catch((error: NodeJS.ErrnoException) => {
     throw new ConfigError(
       `Cannot listen on ${host}:${port} (${error.code}); set PORT to a free port.`,
@@ -30,7 +41,7 @@ export async function startHttpServer(
     url: `http://${host}:${(server.address() as AddressInfo).port}`,
     async stop() {
       // close() ends only the keep-alive connections that are idle when it is called.
-      const timer = setInterval(() => server.closeIdleConnections(), DRAIN_INTERVAL_MS);
+      const timer = setInterval(closeInactiveConnections, DRAIN_INTERVAL_MS);
       await once(server.close(), 'close');
       clearInterval(timer);
     },
