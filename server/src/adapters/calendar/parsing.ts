@@ -7,6 +7,7 @@ import type { ProviderEvent, ProviderEventList } from './types.ts';
 const UNTITLED_EVENT_TITLE = 'Busy';
 const UNTITLED_CALENDAR_NAME = 'Calendar';
 const EXTERNAL_ID_PATTERN = /^[^\p{Cc}\p{Cs}]{1,2000}$/u;
+const LONE_SURROGATE_PATTERN = /\p{Cs}/gu;
 const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)$/;
 
 export type EventTimes = Pick<EventFields, 'start' | 'end' | 'allDay'>;
@@ -18,13 +19,13 @@ export function isExternalId(value: unknown): value is string {
   return typeof value === 'string' && EXTERNAL_ID_PATTERN.test(value);
 }
 
-/** Returns one line of at most `maxLength` code points that PostgreSQL can store, or null. */
+/**
+ * Returns at most `maxLength` code points that PostgreSQL can store, or null for blank text. Text
+ * that Daylark accepts is unchanged, or an event that it wrote would look edited at the provider.
+ */
 export function normalizeText(value: unknown, maxLength: number): string | null {
   if (typeof value !== 'string') return null;
-  const text = value
-    .replace(/\p{Cs}/gu, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim();
+  const text = value.replaceAll('\0', ' ').replace(LONE_SURROGATE_PATTERN, '').trim();
   if (text.length <= maxLength) return text || null;
   const codePoints = Array.from(text);
   return codePoints.length <= maxLength ? text : `${codePoints.slice(0, maxLength - 1).join('')}…`;

@@ -15,9 +15,10 @@ export function getGraphError({ body }: ProviderResponse): GraphError {
   return (body as { error?: GraphError } | null)?.error ?? {};
 }
 
-/** A missing mailbox also has status 404, and does not mean that the item was deleted. */
+/** A missing mailbox and a gateway's error page also have status 404, and confirm no deletion. */
 export function isItemMissing(response: ProviderResponse): boolean {
-  return response.status === 404 && !ERROR_KINDS_BY_CODE.has(getGraphError(response).code);
+  const { code } = getGraphError(response);
+  return response.status === 404 && code !== undefined && !ERROR_KINDS_BY_CODE.has(code);
 }
 
 /** Throws a ProviderError unless the status is 2xx. */
