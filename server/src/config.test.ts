@@ -1,6 +1,14 @@
 import { expect, test } from 'vitest';
 
+import { createCalendarProviders } from './adapters/calendarProviders.ts';
 import { parseConfig } from './config.ts';
+
+const REQUIRED_SETTINGS = {
+  DATABASE_URL: 'postgres://127.0.0.1/daylark',
+  PUBLIC_URL: 'https://daylark.test/',
+  SMTP_URL: 'smtp://127.0.0.1',
+  MAIL_FROM: 'hello@daylark.test',
+};
 
 test('one error names every missing or invalid setting, without its value', () => {
   const parseInvalidConfig = () =>
@@ -20,10 +28,7 @@ test('one error names every missing or invalid setting, without its value', () =
 
 test('four settings suffice, and addresses and lists are normalized', () => {
   const config = parseConfig({
-    DATABASE_URL: 'postgres://127.0.0.1/daylark',
-    PUBLIC_URL: 'https://daylark.test/',
-    SMTP_URL: 'smtp://127.0.0.1',
-    MAIL_FROM: 'hello@daylark.test',
+    ...REQUIRED_SETTINGS,
     GOOGLE_CLIENT_IDS: 'ios, android',
   });
 
@@ -35,4 +40,26 @@ test('four settings suffice, and addresses and lists are normalized', () => {
     appleClientIds: [],
     googleClientIds: ['ios', 'android'],
   });
+});
+
+test('only a provider that has a client is offered', () => {
+  const config = parseConfig({
+    ...REQUIRED_SETTINGS,
+    OUTLOOK_CALENDAR_CLIENT_ID: 'id',
+    OUTLOOK_CALENDAR_CLIENT_SECRET: 'secret',
+    TOKEN_ENCRYPTION_KEY: Buffer.alloc(32, 0xfb).toString('base64'),
+  });
+
+  expect(config.tokenEncryptionKey).toEqual(Buffer.alloc(32, 0xfb));
+  expect(Object.keys(createCalendarProviders(config))).toEqual(['outlook']);
+  expect(createCalendarProviders(parseConfig(REQUIRED_SETTINGS))).toEqual({});
+});
+
+test.each([
+  [{ GOOGLE_CALENDAR_CLIENT_ID: 'id' }, 'GOOGLE_CALENDAR_CLIENT_SECRET is not set'],
+  [{ GOOGLE_CALENDAR_CLIENT_ID: 'id' }, 'TOKEN_ENCRYPTION_KEY is not set'],
+  [{ OUTLOOK_CALENDAR_CLIENT_SECRET: 'secret' }, 'OUTLOOK_CALENDAR_CLIENT_ID is not set'],
+  [{ TOKEN_ENCRYPTION_KEY: 'short' }, 'TOKEN_ENCRYPTION_KEY must be 32 bytes'],
+])('%j is refused: %s', (settings, expectedMessage) => {
+  expect(() => parseConfig({ ...REQUIRED_SETTINGS, ...settings })).toThrow(expectedMessage);
 });
