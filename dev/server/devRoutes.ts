@@ -77,5 +77,5 @@ export function createDevRouter(
     response.json({ identityToken: await identityIssuer.signToken(provider, claims) });
   });
 
-  return router.use(createProviderControlRouter(calendarFakes));
+  return router.use(createProviderControlRouter(dependencies.database, calendarFakes));
 }

@@ -12,6 +12,7 @@ import {
   parseInput,
   timeZoneSchema,
 } from '@daylark/core';
+import type { Database } from '@daylark/server/src/db/database.ts';
 import { type Request, Router } from 'express';
 
 import type { FakeAccount } from './fakeAccount.ts';
@@ -26,6 +27,7 @@ import {
   SEED_NAMES,
   SHOW_AS_VALUES,
 } from './types.ts';
+import { listExternalAccountIds } from './userLookups.ts';
 
 const ACCOUNT_PATH = '/dev/providers/:provider/accounts/:email';
 const UPCOMING_EVENT_COUNT = 4;
@@ -69,7 +71,7 @@ const eventSchema = createObjectSchema({
 });
 
 /** The routes through which the dev panel and browser tests act at a fake provider. */
-export function createProviderControlRouter(fakes: CalendarFakes): Router {
+export function createProviderControlRouter(database: Database, fakes: CalendarFakes): Router {
   const router = Router();
 
   function getAccount(request: Request): FakeAccount {
@@ -102,9 +104,12 @@ export function createProviderControlRouter(fakes: CalendarFakes): Router {
     };
   }
 
-  router.get('/dev/providers/accounts', (_request, response) => {
+  router.get('/dev/providers/accounts', async ({ query }, response) => {
+    const connectedIds =
+      'userId' in query ? await listExternalAccountIds(database, readText(query, 'userId')) : null;
+    const accounts = Object.values(fakes).flatMap((fake) => fake.listAccounts());
     response.json(
-      Object.values(fakes).flatMap((fake) => fake.listAccounts().map(summarizeAccount)),
+      accounts.filter(({ id }) => connectedIds?.includes(id) ?? true).map(summarizeAccount),
     );
   });
 

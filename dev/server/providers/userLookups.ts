@@ -13,3 +13,15 @@ export async function findUserTimeZone(
   const { rows } = await $client.query<{ time_zone: string }>(TIME_ZONE_QUERY, [hashText(state)]);
   return rows[0]?.time_zone;
 }
+
+/** The provider's ids of the accounts that the user has connected; none for an unknown `userId`. */
+export async function listExternalAccountIds(
+  { $client }: Database,
+  userId: string,
+): Promise<string[]> {
+  const { rows } = await $client.query<{ external_account_id: string }>(
+    'select external_account_id from calendar_accounts where user_id::text = $1',
+    [userId],
+  );
+  return rows.map((row) => row.external_account_id);
+}
