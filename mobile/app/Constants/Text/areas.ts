@@ -29,7 +29,7 @@ export const AREA_TEXT = {
     `${formatCount(boardCount, 'board')} · ${openCount} open`,
   progress: (done: string, target: string): string => `${done} of ${target} this\u00a0week`,
   plannedProgress: (planned: string, target: string): string => `${planned} of ${target} planned`,
-  noTarget: 'No goals this week',
+  noTarget: 'No active goals',
   newTitle: 'New area',
   editTitle: 'Edit area',
   editHint: 'Name, colour and icon',

@@ -43,7 +43,7 @@ export function GoalOverview({ summary }: { summary: GoalSummary }): ReactElemen
       <View style={styles.header}>
         <IconTile icon={icon} color={color} size={64} />
         <View style={styles.title}>
-          <AppText role="heading" variant="heading">
+          <AppText role="heading" variant="heading" numberOfLines={4}>
             {goal.title}
           </AppText>
           <AppText variant="label" color={fills.doneMin}>
@@ -69,7 +69,7 @@ export function GoalOverview({ summary }: { summary: GoalSummary }): ReactElemen
         <View style={styles.row}>
           {PROGRESS_FIELDS.map((field) => (
             <View key={field} accessible style={styles.figure}>
-              <AppText variant="title">{formatDuration(summary[field])}</AppText>
+              <AppText variant="heading">{formatDuration(summary[field])}</AppText>
               <View style={styles.legend}>
                 <View style={[styles.legendDot, { backgroundColor: fills[field] }]} />
                 <AppText variant="caption" color="textMuted">
