@@ -197,6 +197,7 @@ test.describe('task editor', () => {
     await clickButton(page, 'Add to calendar');
     await expect.poll(() => listBlockStarts(account)).toEqual(['2027-05-11T08:00:00.000Z']);
 
+    await page.getByRole('radio', { name: 'Scheduled' }).click();
     await clickButton(page, /^Budget/);
     await clickButton(page, 'Unschedule');
     await expect.poll(() => account.listRecords('task')).toMatchObject([{ status: 'todo' }]);
