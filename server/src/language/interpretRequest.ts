@@ -1,15 +1,20 @@
 import { classifyQuery } from './classifyQuery.ts';
 import { classifyRequest } from './classifyRequest.ts';
-import { maskSpans } from './dates/mention.ts';
+import { MASK, maskSpans } from './dates/mention.ts';
 import { extractCalendarName, extractTitle, formatTitle } from './extractTitle.ts';
 import type { Interpretation, UserTime } from './interpretation.ts';
 import { parseUtterance, restoreQuotation } from './parseUtterance.ts';
 import { readEventDescription } from './readEventDescription.ts';
 import { readMove } from './readMove.ts';
-import { filterMentions, readTimeSpec } from './readTimeSpec.ts';
+import { readTimeSpec } from './readTimeSpec.ts';
+import { regex } from './regex.ts';
+import { filterMentions } from './utterance.ts';
 
 /** In a task these verbs are the work itself: "book flights by Friday". */
 const TASK_VERB_PATTERN = /^(?:book|plan|organi[sz]e|arrange|reserve)\b(?! an? (?:task|reminder))/i;
+
+/** Ends where a second time follows: "gym Monday and Wednesday", "lunch at 1 and dinner at 7". */
+const FURTHER_TIME_PATTERN = regex`${MASK}(?!${MASK}).*\b(?:and|or|then)\b`;
 
 export function interpretRequest(input: string, userTime: UserTime): Interpretation {
   const utterance = parseUtterance(input, userTime);
@@ -27,7 +32,13 @@ export function interpretRequest(input: string, userTime: UserTime): Interpretat
       const keepsVerb = actionType === 'createTask' && TASK_VERB_PATTERN.test(text);
       const words = extractTitle(maskSpans(text, usedMentions), { keepsVerb });
       const title = formatTitle(restoreQuotation(words, input));
-      return { actionType, title, when, recurrence, calendarName: extractCalendarName(maskedText) };
+      const namesFurtherTimes = mentions.some(
+        (mention) =>
+          !usedMentions.includes(mention) &&
+          FURTHER_TIME_PATTERN.test(maskedText.slice(0, mention.start)),
+      );
+      const calendarName = extractCalendarName(maskedText);
+      return { actionType, title, when, recurrence, calendarName, isBulk: namesFurtherTimes };
     }
     case 'moveEvent':
       return { actionType, ...description, ...readMove(utterance), recurrence };

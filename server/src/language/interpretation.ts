@@ -11,6 +11,10 @@ export type TimeSpec = {
   isWeekday?: boolean;
   /** The dates bound a search ("next week") instead of giving a length ("Monday to Friday"). */
   isPeriod?: boolean;
+  /** The request names a date that does not exist. */
+  hasInvalidDate?: boolean;
+  /** The nearest date with the weekday that was said, when `date` falls on another weekday. */
+  conflictingDate?: LocalDate;
   time?: ClockTime;
   endTime?: ClockTime;
   /** `time`, or else `date`, is a limit: "after 3", "by Friday". */
@@ -20,7 +24,8 @@ export type TimeSpec = {
   allDay?: boolean;
 };
 
-export type QueryTopic = 'agenda' | 'availability' | 'event' | 'tasks' | 'help' | 'unsupported';
+export type QueryTopic =
+  'agenda' | 'availability' | 'event' | 'current' | 'tasks' | 'overdue' | 'help' | 'unsupported';
 
 /** The meaning of a request, before it is compared with the user's records. */
 export type Interpretation = {

@@ -2,8 +2,8 @@ import { toLocalDate } from '@daylark/core';
 
 import { findMentions } from './dates/findMentions.ts';
 import type { UserTime } from './interpretation.ts';
-import type { Utterance } from './readTimeSpec.ts';
 import { normalizeText } from './text/normalizeText.ts';
+import type { Utterance } from './utterance.ts';
 
 const QUOTATION_PATTERN = /["“]\s*([^"“”\s][^"“”]*)["”]/;
 /** Stands for quoted words, which are never read as a command or a time. */

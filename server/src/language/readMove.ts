@@ -1,5 +1,6 @@
 import type { Interpretation } from './interpretation.ts';
-import { filterMentions, isPrecededBy, readTimeSpec, type Utterance } from './readTimeSpec.ts';
+import { readTimeSpec } from './readTimeSpec.ts';
+import { filterMentions, isPrecededBy, type Utterance } from './utterance.ts';
 
 const EARLIER_PATTERN =
   /\b(?:earlier|sooner)\b|^(?!push).*(?:\bforward\b|(?<!stand|catch|check|follow|meet) up\b)|^(?:bring|pull)\b/i;

@@ -1,116 +1,27 @@
 import {
   addDays,
+  addMonths,
   DAY_MIN,
-  getWeekday,
-  listDates,
-  type LocalDate,
   MINUTE_MS,
   toLocalDate,
   toMinuteOfDay,
   toWallTime,
-  WEEK_DAY_COUNT,
 } from '@daylark/core';
 
-import { MASK, maskSpans, type Mention } from './dates/mention.ts';
-import { RANGE_CONNECTOR } from './dates/vocabulary.ts';
-import type { TimeSpec, UserTime } from './interpretation.ts';
-import { regex } from './regex.ts';
-
-export type Utterance = UserTime & { text: string; mentions: Mention[] };
-
-/** Mentions that are absent from `usedMentions` belong to the title. */
-export type TimeReading = { spec: TimeSpec; usedMentions: Mention[] };
-
-const EMPTY_READING: TimeReading = { spec: {}, usedMentions: [] };
-
-const FILLER = String.raw`(?:[ ,]|${MASK}|\b(?:at|on|of|in|the)\b)*`;
-const ADJACENT_GAP_PATTERN = regex`^${FILLER}$`;
-const RANGE_GAP_PATTERN = regex`^${FILLER}${RANGE_CONNECTOR}${FILLER}$`;
-
-export function filterMentions<Kind extends Mention['kind']>(
-  mentions: Mention[],
-  kind: Kind,
-): Extract<Mention, { kind: Kind }>[] {
-  return mentions.filter(
-    (mention): mention is Extract<Mention, { kind: Kind }> => mention.kind === kind,
-  );
-}
-
-/** `words` is a regular expression fragment. */
-export function isPrecededBy(text: string, mention: Mention, words: string): boolean {
-  return regex`\b${words} (?:(?:the|about|around) )?$`.test(text.slice(0, mention.start));
-}
-
-function isFollowedBy(text: string, mention: Mention, words: string): boolean {
-  return regex`^ ?${words}\b`.test(text.slice(mention.end));
-}
-
-function getGap({ text, mentions }: Utterance, first: Mention, second: Mention): string {
-  return maskSpans(text, mentions).slice(
-    Math.min(first.end, second.end),
-    Math.max(first.start, second.start),
-  );
-}
-
-function formsRange(utterance: Utterance, first: Mention, second: Mention): boolean {
-  const gap = getGap(utterance, first, second);
-  return (
-    RANGE_GAP_PATTERN.test(gap) ||
-    (/^ and (?:the )?$/i.test(gap) && isPrecededBy(utterance.text, first, 'between'))
-  );
-}
-
-function readBound(text: string, mention: Mention): TimeSpec {
-  if (isPrecededBy(text, mention, 'by|before|no later than')) return { bound: 'before' };
-  return isPrecededBy(text, mention, 'after') ? { bound: 'after' } : {};
-}
-
-/** The first date from `firstDate` that has the weekday of `date`. */
-export function alignWeekday(date: LocalDate, firstDate: LocalDate): LocalDate {
-  return (
-    listDates(firstDate, WEEK_DAY_COUNT).find((other) => getWeekday(other) === getWeekday(date)) ??
-    date
-  );
-}
-
-function readDates(utterance: Utterance): TimeReading {
-  const { text } = utterance;
-  const dates = filterMentions(utterance.mentions, 'date');
-  // In "prepare Monday's slides tomorrow" and "Sunday roast on Saturday", the first is a name.
-  const isName = (mention: Mention, index: number): boolean => {
-    const next = dates[index + 1];
-    if (!next) return false;
-    const isAttribute =
-      mention.start === 0 &&
-      isPrecededBy(text, next, 'on') &&
-      !ADJACENT_GAP_PATTERN.test(getGap(utterance, mention, next));
-    return isAttribute || isFollowedBy(text, mention, "'s");
-  };
-  const [first, second] = dates.filter((mention, index) => !isName(mention, index));
-  if (!first) return EMPTY_READING;
-
-  const bound = readBound(text, first);
-  if (second && formsRange(utterance, first, second)) {
-    const lastDate =
-      second.form === 'weekday' ? alignWeekday(second.date, first.date) : second.date;
-    const spec = lastDate > first.date ? { date: first.date, lastDate } : { date: first.date };
-    return { spec, usedMentions: [first, second] };
-  }
-  if (second) {
-    const [weekday, other] = first.form === 'weekday' ? [first, second] : [second, first];
-    const isWeekdayOfPeriod = weekday.form === 'weekday' && other.form === 'period';
-    if (isWeekdayOfPeriod || ADJACENT_GAP_PATTERN.test(getGap(utterance, first, second))) {
-      const day = [first, second].find(({ form }) => form === 'day') ?? first;
-      const date = isWeekdayOfPeriod ? alignWeekday(weekday.date, other.date) : day.date;
-      return { spec: { date, ...bound }, usedMentions: [first, second] };
-    }
-  }
-  const { date, lastDate, form } = first;
-  return {
-    spec: { date, lastDate, isWeekday: form === 'weekday', isPeriod: form === 'period', ...bound },
-    usedMentions: [first],
-  };
-}
+import type { Mention } from './dates/mention.ts';
+import type { TimeSpec } from './interpretation.ts';
+import { OCCASION_NOUN } from './lexicon.ts';
+import { readDates } from './readDates.ts';
+import {
+  EMPTY_READING,
+  filterMentions,
+  formsRange,
+  isFollowedBy,
+  isPrecededBy,
+  readBound,
+  type TimeReading,
+  type Utterance,
+} from './utterance.ts';
 
 function readClockTimes(utterance: Utterance): TimeReading {
   const { text } = utterance;
@@ -140,7 +51,7 @@ function readDayPart({ mentions, now, timeZone }: Utterance): TimeReading {
 function readDurations({ text, mentions, now, timeZone }: Utterance, base: TimeSpec): TimeReading {
   const spec: TimeSpec = {};
   const usedMentions = filterMentions(mentions, 'duration').filter((mention) => {
-    const { durationMin } = mention;
+    const { durationMin, monthCount } = mention;
     const dayCount = durationMin / DAY_MIN;
     const isDays = Number.isInteger(dayCount);
     const isFromNow =
@@ -149,8 +60,8 @@ function readDurations({ text, mentions, now, timeZone }: Utterance, base: TimeS
 
     if (isFollowedBy(text, mention, 'before|prior|ahead|in advance') && !base.bound) {
       if (isDays && base.date) spec.date = addDays(base.date, -dayCount);
-      else if (base.time?.isExact && base.time.minuteOfDay >= durationMin) {
-        spec.time = { minuteOfDay: base.time.minuteOfDay - durationMin, isExact: true };
+      else if (base.time && base.time.minuteOfDay >= durationMin) {
+        spec.time = { ...base.time, minuteOfDay: base.time.minuteOfDay - durationMin };
       } else return false;
     } else if (
       isDays &&
@@ -158,7 +69,9 @@ function readDurations({ text, mentions, now, timeZone }: Utterance, base: TimeS
         (isFollowedBy(text, mention, 'from|after|on|today|tomorrow') &&
           !isPrecededBy(text, mention, 'for')))
     ) {
-      spec.date = addDays(base.date ?? toLocalDate(now, timeZone), dayCount);
+      const date = base.date ?? toLocalDate(now, timeZone);
+      spec.date = monthCount ? addMonths(date, monthCount) : addDays(date, dayCount);
+      if (base.lastDate) spec.lastDate = addDays(base.lastDate, dayCount);
     } else if (isFromNow && !base.time) {
       const time = now + durationMin * MINUTE_MS;
       spec.date = toLocalDate(time, timeZone);
@@ -170,18 +83,34 @@ function readDurations({ text, mentions, now, timeZone }: Utterance, base: TimeS
   return { spec, usedMentions };
 }
 
+function readFlag({ mentions }: Utterance, kind: Mention['kind'], spec: TimeSpec): TimeReading {
+  const usedMentions = filterMentions(mentions, kind);
+  return usedMentions.length > 0 ? { spec, usedMentions } : EMPTY_READING;
+}
+
 /** Combines the mentions of `utterance` into one description of a time. */
 export function readTimeSpec(utterance: Utterance): TimeReading {
-  const allDayMentions = filterMentions(utterance.mentions, 'allDay');
-  const readings = [readDayPart(utterance), readDates(utterance), readClockTimes(utterance)];
+  const readings = [
+    readDayPart(utterance),
+    readDates(utterance),
+    readClockTimes(utterance),
+    readFlag(utterance, 'allDay', { allDay: true }),
+    readFlag(utterance, 'invalidDate', { hasInvalidDate: true }),
+  ];
   const base = readings.reduce<TimeSpec>((result, { spec }) => ({ ...result, ...spec }), {});
   const durations = readDurations(utterance, base);
   return {
-    spec: { ...base, ...durations.spec, ...(allDayMentions.length > 0 && { allDay: true }) },
+    spec: { ...base, ...durations.spec },
     usedMentions: [
       ...[...readings, durations].flatMap(({ usedMentions }) => usedMentions),
-      ...allDayMentions,
-      ...filterMentions(utterance.mentions, 'recurrence'),
+      // In "weekly review" the adjective is part of the title.
+      ...filterMentions(utterance.mentions, 'recurrence').filter(
+        (mention) =>
+          !(
+            mention.phrase.endsWith('ly') &&
+            isFollowedBy(utterance.text, mention, `meeting|team|${OCCASION_NOUN}`)
+          ),
+      ),
     ],
   };
 }

@@ -19,9 +19,9 @@ import { TEXT } from './text.ts';
 
 type ResolvedFields = Pick<DraftRow, 'status' | 'interpretation' | 'resolution' | 'resolvedAt'>;
 
-function getStatus({ actionType, message }: Resolution): AssistantDraftStatus {
+function getStatus({ actionType, message, question }: Resolution): AssistantDraftStatus {
   if (message) return 'failed';
-  return actionType === 'query' ? 'confirmed' : 'pending';
+  return actionType === 'query' && !question ? 'confirmed' : 'pending';
 }
 
 export async function resolveDraft(

@@ -6,6 +6,7 @@ import {
   getWeekStart,
   type Interval,
   type MovePayload,
+  toInstant,
   WEEK_DAY_COUNT,
 } from '@daylark/core';
 import { and, desc, eq, inArray, ne, type SQL, sql } from 'drizzle-orm';
@@ -25,6 +26,8 @@ import { resolveRequest } from './resolvers/resolveRequest.ts';
 import { listPlanDates } from './resolvers/resolveWeekPlan.ts';
 import {
   getSearchRange,
+  limitPeriod,
+  MAX_PERIOD_DAY_COUNT,
   TITLE_SEARCH_DAY_COUNT,
   UPCOMING_DAY_COUNT,
 } from './resolvers/searchEvents.ts';
@@ -50,11 +53,10 @@ function countPrefixMatches(title: PgColumn, keywords: string[]): SQL {
 async function loadDistantEvents(
   loader: RecordLoader,
   keywords: string[],
-  userTime: UserTime,
+  range: Interval,
 ): Promise<void> {
   const { db, user } = loader.tx;
   const matchCount = countPrefixMatches(events.title, keywords);
-  const range = getSearchRange({}, userTime, TITLE_SEARCH_DAY_COUNT);
   const ids = db
     .select({ id: events.id })
     .from(events)
@@ -84,7 +86,7 @@ async function loadAnswerTasks(
   userTime: UserTime,
 ): Promise<void> {
   const matchesTitle = sql`${countPrefixMatches(tasks.title, listKeywords(title))} > 0`;
-  const dueLimit = new Date(extendByOneDay(getSearchRange(when, userTime, 1)).end).toISOString();
+  const dueLimit = toInstant(extendByOneDay(getSearchRange(when, userTime, 1)).end);
   const isRelevant =
     topic === 'tasks' && !when.date
       ? undefined
@@ -107,13 +109,18 @@ async function loadRequestRecords(
   for (const spec of target && (target.date ?? when.date) ? [when, target] : [when]) {
     await loadUnavailableTime(
       loader,
-      extendByOneDay(getSearchRange(spec, userTime, UPCOMING_DAY_COUNT)),
+      extendByOneDay(getSearchRange(limitPeriod(spec), userTime, UPCOMING_DAY_COUNT)),
     );
   }
   await loader.loadByIds('event', [eventId]);
   const keywords = actionType === 'createEvent' || eventId ? [] : listKeywords(title);
-  if (keywords.length > 0 && !(target ?? when).date)
-    await loadDistantEvents(loader, keywords, userTime);
+  if (keywords.length > 0) {
+    await loadDistantEvents(
+      loader,
+      keywords,
+      getSearchRange(target ?? when, userTime, TITLE_SEARCH_DAY_COUNT),
+    );
+  }
   if (actionType === 'query' && topic !== 'availability')
     await loadAnswerTasks(loader, interpretation, userTime);
 }
@@ -136,7 +143,10 @@ export async function resolveWithRecords(
   const times = payload.start ? (payload as DraftEventTimes) : payload.before;
   if (!times) return resolution;
   const { start, end } = getEventInterval(times, timeZone);
-  await loadUnavailableTime(loader, { start: start - DAY_MS, end: end + DAY_MS });
+  await loadUnavailableTime(loader, {
+    start: start - DAY_MS,
+    end: Math.min(end, start + MAX_PERIOD_DAY_COUNT * DAY_MS) + DAY_MS,
+  });
   return resolveRequest(
     { ...interpretation, eventId: payload.eventId },
     { records: loader.records, now },

@@ -26,6 +26,8 @@ export const TEXT = {
   taskTitles: ['Reminder', 'Follow up', 'Make a call'],
   askWhen: 'When should it be?',
   askDay: 'Which day?',
+  askConflictingDay: 'That weekday and date don’t match. Which do you mean?',
+  askValidDay: 'That date doesn’t exist. Which day do you mean?',
   askTime: (period: string): string => `What time ${period}?`,
   askDestination: (title: string): string => `When should I move “${title}” to?`,
   askWhichEvent: 'Which one do you mean?',
@@ -43,8 +45,11 @@ export const TEXT = {
     `You said “${phrase}”, but I can’t repeat events. Only this one will be saved.`,
   repeatingTask: (phrase: string): string =>
     `You said “${phrase}”, but I can’t repeat tasks. Only this one will be saved.`,
+  severalTimes:
+    'I heard more than one time, and I add one thing at a time. Only this will be saved.',
   oneOccurrence: 'Only this occurrence changes, not the ones on other days.',
   attendees: 'The other attendees will be told.',
+  otherTimeZone: 'I read the time in your own time zone.',
   pastTime: 'This time has already passed.',
   heldTime: 'You’re holding some of this time for an offer you sent.',
   calendarNotFound: (name: string, calendarName: string): string =>
@@ -74,6 +79,8 @@ export const TEXT = {
   noMatch: (title: string, period: string): string => `I couldn’t find “${title}” ${period}.`,
   upcoming: 'coming up',
   openTasks: 'open',
+  overdueTasks: 'overdue',
+  rightNow: 'right now',
   due: (period: string): string => `due ${period}`,
   dueDetail: (time: string): string => `Due ${time}`,
   overdue: 'Overdue',

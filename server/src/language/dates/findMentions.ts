@@ -1,12 +1,13 @@
-import type { LocalDate } from '@daylark/core';
+import { DAY_MIN, type LocalDate } from '@daylark/core';
 
-import { globalRegex, regex } from '../regex.ts';
+import { globalRegex } from '../regex.ts';
 import { type DayPart, getMatchSpan, maskSpans, type Mention } from './mention.ts';
 import { recognizeDates } from './recognizeDates.ts';
 import { recognizeTimes } from './recognizeTimes.ts';
-import { DAY_NAME, WEEKDAY } from './vocabulary.ts';
+import { DAY_NAME, MONTH, WEEKDAY } from './vocabulary.ts';
 
-const UNIT_MINUTES: Record<string, number> = { m: 1, h: 60, d: 24 * 60, w: 7 * 24 * 60 };
+const UNIT_MINUTES: Record<string, number> = { m: 1, h: 60, d: DAY_MIN, w: 7 * DAY_MIN };
+const MONTH_MIN = 30 * DAY_MIN;
 const DAY_PART = 'morning|afternoon|evening|night';
 
 /** A weekday or part of the day after "every" stays outside the match, to give the first date. */
@@ -17,8 +18,10 @@ const RECURRENCE_PATTERN = globalRegex`
   |\b(?:once|twice|\w+ times) (?:a|per) (?:day|week|month|year)\b
   |\b(?:daily|nightly|(?:bi-?)?weekly|fortnightly|monthly|yearly|annually|recurring|repeating)\b`;
 const DURATION_PATTERN = globalRegex`
-  (?<![\w:.]|\b(?:next|last|past|coming) )(\d{1,4}(?:\.\d+)?)[ -]?(minutes?|mins?|m|hours?|hrs?|h|days?|weeks?)
+  (?<![\w:.]|\b(?:next|last|past|coming) )(\d{1,3}(?:\.\d+)?)[ -]?(minutes?|mins?|m|hours?|hrs?|h|days?|weeks?|months?)
   (?:(?<=h|hrs?|hours?)(?: (?:and )?(?=\d\d? ?m))?(\d\d?)(?: ?(?:minutes?|mins?|m))?)?(?:[ -]long)?\b`;
+/** Matches only what the date library refused, such as "February 30". */
+const INVALID_DATE_PATTERN = globalRegex`\b(?:${MONTH} (?:the )?[23]\d(?:st|nd|th)?|[23]\d(?:st|nd|th)? (?:of )?${MONTH})\b`;
 const ALL_DAY_PATTERN = /\b(?:all|(?:the )?(?:whole|entire)|full)[ -]day\b/gi;
 /** A bare part of the day belongs to the title: "morning run", "movie night". */
 const DAY_PART_PATTERN = globalRegex`
@@ -44,8 +47,19 @@ function findRecurrences(text: string): Mention[] {
 }
 
 function findDurations(text: string): Mention[] {
-  return [...text.matchAll(DURATION_PATTERN)].flatMap((match) => {
+  return [...text.matchAll(DURATION_PATTERN)].flatMap((match): Mention[] => {
     const [, amount, unit = '', extraMinutes = 0] = match;
+    if (/^month/i.test(unit)) {
+      const monthCount = Math.round(Number(amount));
+      return [
+        {
+          kind: 'duration',
+          ...getMatchSpan(match),
+          durationMin: monthCount * MONTH_MIN,
+          monthCount,
+        },
+      ];
+    }
     const unitMin = UNIT_MINUTES[unit.charAt(0).toLowerCase()] ?? 1;
     const durationMin = Math.round(Number(amount) * unitMin) + Number(extraMinutes);
     const isDistance = unit === 'm' && durationMin >= 100;
@@ -59,13 +73,13 @@ function findDayParts(text: string): Mention[] {
     kind: 'dayPart',
     ...getMatchSpan(match),
     dayPart: DAY_PART_CUES.find(([, cue]) => cue.test(match[0]))?.[0] ?? 'evening',
-    isToday: regex`^(?:this|tonight)`.test(match[0]),
+    isToday: /^(?:this|tonight)/i.test(match[0]),
   }));
 }
 
-function findAllDayPhrases(text: string): Mention[] {
-  return [...text.matchAll(ALL_DAY_PATTERN)].map((match) => ({
-    kind: 'allDay',
+function findPhrases(text: string, kind: 'allDay' | 'invalidDate', pattern: RegExp): Mention[] {
+  return [...text.matchAll(pattern)].map((match) => ({
+    kind,
     ...getMatchSpan(match),
   }));
 }
@@ -75,7 +89,8 @@ export function findMentions(text: string, today: LocalDate): Mention[] {
   const mentions = findRecurrences(text);
   mentions.push(...findDurations(maskSpans(text, mentions)));
   mentions.push(...recognizeTimes(maskSpans(text, mentions)));
-  mentions.push(...findDayParts(text), ...findAllDayPhrases(text));
+  mentions.push(...findDayParts(text), ...findPhrases(text, 'allDay', ALL_DAY_PATTERN));
   mentions.push(...recognizeDates(maskSpans(text, mentions), today));
+  mentions.push(...findPhrases(maskSpans(text, mentions), 'invalidDate', INVALID_DATE_PATTERN));
   return mentions.sort((first, second) => first.start - second.start);
 }

@@ -24,12 +24,20 @@ export type DateMention = Span & {
 
 export type TimeMention = Span & { kind: 'time'; time: ClockTime };
 export type DayPartMention = Span & { kind: 'dayPart'; dayPart: DayPart; isToday: boolean };
-export type DurationMention = Span & { kind: 'duration'; durationMin: number };
+/** With a `monthCount`, `durationMin` assumes months of 30 days. */
+export type DurationMention = Span & { kind: 'duration'; durationMin: number; monthCount?: number };
+export type InvalidDateMention = Span & { kind: 'invalidDate' };
 export type AllDayMention = Span & { kind: 'allDay' };
 export type RecurrenceMention = Span & { kind: 'recurrence'; phrase: string };
 
 export type Mention =
-  DateMention | TimeMention | DayPartMention | DurationMention | AllDayMention | RecurrenceMention;
+  | DateMention
+  | TimeMention
+  | DayPartMention
+  | DurationMention
+  | InvalidDateMention
+  | AllDayMention
+  | RecurrenceMention;
 
 export function getMatchSpan(match: RegExpExecArray): Span {
   return { start: match.index, end: match.index + match[0].length };

@@ -3,7 +3,7 @@ import recognizers from '@microsoft/recognizers-text-date-time';
 
 import { globalRegex, regex } from '../regex.ts';
 import { type DateMention, getMatchSpan, MASK, maskSpans } from './mention.ts';
-import { DAY_NAME, MONTH, WEEKDAY } from './vocabulary.ts';
+import { DAY_FOLLOWER, DAY_NAME, MONTH, WEEKDAY } from './vocabulary.ts';
 
 type Resolution = { timex: string; Mod?: string; value?: string; start?: string; end?: string };
 type Reading = Pick<DateMention, 'date' | 'lastDate' | 'form' | 'timex'>;
@@ -17,15 +17,21 @@ const SEPARATOR_PATTERN = globalRegex`
   |(?<!\b${MONTH} ${DAY_NUMBER} (?=\w+ ${DAY_NUMBER}\b))\b(?:to|until|through)\b
   (?!(?<=\b${DAY_NUMBER} \w+) ${DAY_NUMBER} (?:of )?${MONTH}\b)
   |(?<=${WEEKDAY} ?)-`;
+/** The library would join these to a neighbouring date as its time: "movie night", "room 4". */
+const TIME_LIKE_PATTERN = globalRegex`
+  \b(?:morning|afternoon|evening|night|daytime|at|around|now)s?\b
+  |(?<!\b${MONTH} |[/.-])\b\d\d?(?=,? (?:on|this|next|the|${DAY_NAME})\b)(?<!\bon \d+)`;
 /** The library's time grows faster than its input, so it reads short segments with few numbers. */
 const SEGMENT_PATTERN = globalRegex`(?:(?!${MASK}).){1,160}(?!\w)`;
 const NUMBER_RUN_PATTERN = /\d+(?:\W{1,3}\d+){4,}/g;
 const BARE_DAY_PATTERN = globalRegex`
   (?<=\b(?:the|on|${WEEKDAY}) )\d\d?(?:st|nd|rd|th)\b
-  (?! (?!(?:at|from|to|until|for|with|and|in|about|that|i|is|as|on|no|please)\b)[a-z])`;
+  (?! (?!${DAY_FOLLOWER}\b)[a-z])`;
 const CALENDAR_WORD_PATTERN = regex`\d|\b(?:${DAY_NAME}|${MONTH}|week|weekend|month|year$|(?:the|my|this) day)\b`;
 const NAME_LIKE_PATTERN = regex`^${MONTH}$`;
 const DATE_PREPOSITION_PATTERN = /\b(?:on|in|by|for|of|to|before|until|during|this|next) $/i;
+const RANKED_NOUN_PATTERN =
+  /^ (?:floor|level|street|st|avenue|ave|grade|draft|chapter|round|edition|attempt)\b/i;
 const THIS_WEEKDAY_PATTERN = regex`^this ${WEEKDAY}$`;
 
 const model = new recognizers.DateTimeRecognizer('en-us').getDateTimeModel();
@@ -52,11 +58,15 @@ function selectReading(text: string, values: Resolution[], today: LocalDate): Re
   if (THIS_WEEKDAY_PATTERN.test(text) && reading.date < today) {
     return { ...reading, date: addDays(reading.date, 7) };
   }
+  // "This year" asks about what is left of it.
+  if (reading.timex === today.slice(0, 4) && reading.form === 'period')
+    return { ...reading, date: today };
   if (reading.form !== 'range' || !reading.lastDate) return reading;
   if (/\brest\b/.test(text)) return { ...reading, form: 'period' };
-  // "The next 3 days" has the form of an explicit range, but an exclusive end.
+  // "The next 3 days" has the form of an explicit range, but an exclusive end, and omits today.
   if (!/\b(?:day|week|month)s\b/.test(text)) return reading;
-  return { ...reading, lastDate: addDays(reading.lastDate, -1), form: 'period' };
+  const date = reading.date === addDays(today, 1) ? today : reading.date;
+  return { ...reading, date, lastDate: addDays(reading.lastDate, -1), form: 'period' };
 }
 
 function parseSegment(segment: string, offset: number, today: LocalDate): DateMention[] {
@@ -72,7 +82,8 @@ function parseSegment(segment: string, offset: number, today: LocalDate): DateMe
 }
 
 /** A holiday or a bare month is a date only after a preposition: "Christmas party", "call May". */
-function isUsedAsDate(text: string, { start, end }: DateMention): boolean {
+function isUsedAsDate(text: string, { start, end, timex }: DateMention): boolean {
+  if (timex.startsWith('XXXX-XX') && RANKED_NOUN_PATTERN.test(text.slice(end))) return false;
   const words = text.slice(start, end);
   if (CALENDAR_WORD_PATTERN.test(words) && !NAME_LIKE_PATTERN.test(words)) return true;
   return DATE_PREPOSITION_PATTERN.test(text.slice(0, start));
@@ -80,10 +91,13 @@ function isUsedAsDate(text: string, { start, end }: DateMention): boolean {
 
 /**
  * Finds the dates in `text`, in order. The result depends on `today` and not on the host's zone.
- * A numeric date is month first, unless that is impossible.
+ * Clock times must be masked first, as `findMentions` does. A numeric date is
+ * month first, unless that is impossible.
  */
 export function recognizeDates(text: string, today: LocalDate): DateMention[] {
-  const separators = [...text.matchAll(SEPARATOR_PATTERN), ...text.matchAll(NUMBER_RUN_PATTERN)];
+  const separators = [SEPARATOR_PATTERN, TIME_LIKE_PATTERN, NUMBER_RUN_PATTERN].flatMap(
+    (pattern) => [...text.matchAll(pattern)],
+  );
   const mentions = [...maskSpans(text, separators.map(getMatchSpan)).matchAll(SEGMENT_PATTERN)]
     .filter(([segment]) => /\w/.test(segment))
     .flatMap((match) => parseSegment(match[0], match.index, today))

@@ -28,6 +28,9 @@ export const MONTH = [...MONTH_NAMES, 'sept', ...MONTH_NAMES.map((name) => name.
   '|',
 );
 export const DAY_NAME = `today|tonight|tomorrow|yesterday|${WEEKDAY}`;
+/** Words that follow a day of the month, unlike the noun in "the 3rd floor". */
+export const DAY_FOLLOWER =
+  'at|from|to|until|for|with|and|in|about|that|i|we|it|is|as|on|no|so|my|there|this|next|remind|add|set|put|schedule';
 export const RANGE_CONNECTOR = ' ?- ?| (?:to|until|through) ';
 
 /** Reads digits, or a cardinal or ordinal below 100 in words. Other words, such as "oh", are 0. */

@@ -1,6 +1,7 @@
 import type { LocalDate } from '@daylark/core';
 
-import { COMMAND_VERB } from '../lexicon.ts';
+import { DAY_NAME } from '../dates/vocabulary.ts';
+import { COMMAND_VERB, DELETE_VERB, OCCASION_NOUN } from '../lexicon.ts';
 import { applyRewrites, regex, type Rewrite, stripRepeatedly } from '../regex.ts';
 import { applySelfCorrections } from './selfCorrections.ts';
 import { correctSpelling } from './spelling.ts';
@@ -24,17 +25,26 @@ const FILLER_REWRITES: Rewrite[] = [
   [/\b(a|an|the|to|at|on|my|with|for|i|add|move|cancel)(?: \1\b)+/gi, '$1'],
 ];
 
+/** A lone word before one of these addresses the assistant, by whatever name it was heard as. */
+const REQUEST_START = [
+  '(?:can|could|would|will) you|(?:remind|tell|show|give) me|i (?:want|need|would like)',
+  "what(?:'s| is| are| do| time)|when(?:'s| is)|how many|do i have|am i|(?:is|are) there",
+  `add|create|${DELETE_VERB}|(?:${COMMAND_VERB}) (?:an?|my|all|everything)`,
+].join('|');
+const SENTENCE_WORD = `what|when|where|which|how|who|check|see|show|list|know|me|i|we|never|noon|daily|weekly|monthly|everyday|${DAY_NAME}|${OCCASION_NOUN}|${COMMAND_VERB}`;
+
 const OPENING_PATTERN = regex`
   ^(?:[,.;:!?-]+
   |(?:hey|hi|hello|ok|okay)(?: there| google)?\b(?!-)
   |(?:so|oh|and|also|yeah|yes|alright|actually|just|quickly|maybe|sorry|excuse me|(?:day)?lark|siri|alexa)\b(?![-'])
   |(?:well|right|now|no|listen|good (?:morning|afternoon|evening))(?:,|(?= (?:can|could|what|i|${COMMAND_VERB})\b))
-  |(?!(?:what|when|where|how|who|check|see|show|list|know|me)\b)[a-z]+,?(?= (?:(?:can|could|would) you|(?:remind|tell|show) me|what(?:'s| is| are| do)|do i have)\b)
+  |(?!${SENTENCE_WORD}\b)[a-z]+,?(?= ${REQUEST_START}\b)
+  |(?:open(?: up)?|(?:bring|pull) up|go (?:in)?to) (?:\w+ ){0,2}calendar,?(?: and| then)*(?= ${COMMAND_VERB}\b)
   |(?:can|could|would|will) (?:you|u)(?: possibly| mind| be able to)?\b
-  |(?:do you think you could|i was wondering if you could|go ahead and|do me a favou?r and|be sure to)\b
+  |(?:do you think you could|do you mind|is it possible for you to|are you able to|i was wondering if you could|go ahead and|do me a favou?r and|be sure to)\b
   |i(?:'d| would)? (?:like|love|want|need) (?:for )?you to\b
   |(?:(?:i|we)(?:'d| would|'ll| will)? (?:like|love|want|need|have) to|(?:can|could|shall|may) (?:i|we)|is it possible to
-  |let'?s|let us|help me(?: to)?|need to|try to)(?= (?:${COMMAND_VERB}|know|see (?:my|what|if|all)|check)\b))`;
+  |let'?s|let us|help me(?: to)?|need to|try to)(?= (?:${COMMAND_VERB}|know|hear|find out|(?:see|view|review|look at) (?:my|what|if|all)|check)\b))`;
 
 const CLOSING_PATTERN = regex`
   (?:[,.;:!?-]|\b(?:thanks(?: a lot)?|thank you(?: (?:very|so) much)?|cheers|for me|if you (?:can|could|don't mind)

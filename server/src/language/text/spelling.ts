@@ -51,6 +51,8 @@ const VARIANT_SPELLINGS = {
   "don't": 'dont|do not',
   "can't": 'cant|cannot|can not',
   please: 'pls|plz',
+  lunch: 'lunhc|lnuch',
+  event: 'evnt|evetn',
   'want to': 'wanna',
   'have to': 'gotta',
 };
@@ -82,7 +84,7 @@ const REWRITES: Rewrite[] = [
     'today',
   ],
   [
-    globalRegex`(?<=\bat )(won|too?|for|ate)(?=$|[.,?!]| (?:[ap]m|o'clock|thirty|fifteen)\b| ${DAY_NAME}\W*$)`,
+    globalRegex`(?<=\bat |\b(?:move|push)\b.* to )(won|too?|for|ate)(?=$|[.,?!]| (?:[ap]m|o'clock|thirty|fifteen)\b| ${DAY_NAME}\W*$)`,
     (word) => HOUR_HOMOPHONES[word.toLowerCase()] ?? word,
   ],
 ];

@@ -1,5 +1,6 @@
 import {
   CARDINAL,
+  DAY_FOLLOWER,
   DAY_NAME,
   HOUR,
   MONTH,
@@ -59,8 +60,9 @@ const DURATION_REWRITES: Rewrite[] = [
   [/\b(?:a )?half(?:[ -]an?)?[ -]hour\b/gi, '30 minutes'],
   [globalRegex`\b(?:a )?couple (?:of )?(?=${TIME_UNIT}\b)`, '2 '],
   [globalRegex`\b(?:a )?few (?=${TIME_UNIT}\b)`, '3 '],
+  [globalRegex`\b(?:the )?(week|weekend|${WEEKDAY}) after next\b`, '1 week from next $1'],
   [/\ba fortnight\b/gi, '2 weeks'],
-  [/\ban hour\b/gi, '1 hour'],
+  [/\b(?:an?|(?<=\bin )the next) hour\b/gi, '1 hour'],
   [/(?<=\b(?:in|by|for|back|forward|up|out) )a (?=(?:day|week|month)\b)/gi, '1 '],
   [
     /\ba (?=(?:day|week) (?:from|on|later|earlier|before|today|tomorrow)\b)(?<!(?:once|twice|times) a )/gi,
@@ -80,7 +82,7 @@ const DATE_REWRITES: Rewrite[] = [
   ],
   [
     globalRegex`(?<=\b(?:(?:on|by|for|to|from|until|before|due|${WEEKDAY}),? the|on) )${ORDINAL}
-      (?=$|[,.?!]| (?:at|from|to|until|for|with|and|in|about|as|on|i)\b)`,
+      (?=$|[,.?!]| ${DAY_FOLLOWER}\b)`,
     formatOrdinal,
   ],
   [

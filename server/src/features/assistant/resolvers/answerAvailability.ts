@@ -24,7 +24,7 @@ import type { Answer } from './answerItems.ts';
 import { formatItemTime, formatPeriod, getToday } from './formatTimes.ts';
 import type { ResolutionContext } from './resolution.ts';
 import { DAY_PART_RANGES, resolveEnd, resolveStart } from './resolveTime.ts';
-import { TITLE_SEARCH_DAY_COUNT } from './searchEvents.ts';
+import { limitPeriod } from './searchEvents.ts';
 
 /** The named time, else the named part of the day, else the working hours. */
 function getAskedInterval(
@@ -55,10 +55,7 @@ function getAskedInterval(
 function listAskedIntervals(when: TimeSpec, context: ResolutionContext): Interval[] {
   const firstDate = when.date ?? getToday(context);
   const lastDate = when.lastDate ?? when.date ?? addDays(firstDate, 1);
-  const intervals = listDates(
-    firstDate,
-    Math.min(countDaysBetween(firstDate, lastDate) + 1, TITLE_SEARCH_DAY_COUNT),
-  )
+  const intervals = listDates(firstDate, countDaysBetween(firstDate, lastDate) + 1)
     .map((date) => getAskedInterval(when, date, context))
     .map(({ start, end }) => ({ start: Math.max(start, context.now), end }))
     .filter(({ start, end }) => start < end);
@@ -67,7 +64,7 @@ function listAskedIntervals(when: TimeSpec, context: ResolutionContext): Interva
 
 export function answerAvailability(when: TimeSpec, context: ResolutionContext): Answer {
   const { records, now } = context;
-  const intervals = listAskedIntervals(when, context);
+  const intervals = listAskedIntervals(limitPeriod(when), context);
   const [first] = intervals;
   const last = intervals.at(-1);
   if (!first || !last) return { text: TEXT.pastTime };

@@ -10,6 +10,7 @@ import {
   getUser,
   getWorkHours,
   getWorkPeriod,
+  isTaskOverdue,
   listScheduleItems,
   sortByDue,
   type Task,
@@ -25,7 +26,7 @@ import { type Answer, toQueryResolution } from './answerItems.ts';
 import { formatDue, formatItemTime, formatPeriod, getToday } from './formatTimes.ts';
 import type { Resolution, ResolutionContext } from './resolution.ts';
 import { inferDayPart, resolveStart } from './resolveTime.ts';
-import { searchEvents } from './searchEvents.ts';
+import { limitPeriod, searchEvents } from './searchEvents.ts';
 import { filterByPosition } from './selectEvent.ts';
 
 /** Open tasks that are due on the dates in `when`. A period that includes today includes overdue ones. */
@@ -40,28 +41,46 @@ function listDueTasks({ date, lastDate }: TimeSpec, context: ResolutionContext):
   return sortByDue(tasks.sort(compareByCreation), user.timeZone);
 }
 
-function answerTasks(when: TimeSpec, context: ResolutionContext): Answer {
-  const tasks = listDueTasks(when, context);
-  const period = when.date
-    ? TEXT.due(formatPeriod(context, when.date, when.lastDate))
-    : TEXT.openTasks;
+function describeTasks(tasks: Task[], period: string): Answer {
   return {
     text: TEXT.agenda(tasks.length > 0 ? formatCount(tasks.length, 'task') : TEXT.noTasks, period),
     tasks,
   };
 }
 
-function answerMoment(time: ClockTime, when: TimeSpec, context: ResolutionContext): Answer {
-  const user = getUser(context.records);
-  const start = resolveStart(time, when, { now: context.now, timeZone: user.timeZone, title: '' });
-  const events = listScheduleItems(context.records, { start, end: start + 1 }).filter(
+function answerTasks(when: TimeSpec, context: ResolutionContext): Answer {
+  const period = when.date
+    ? TEXT.due(formatPeriod(context, when.date, when.lastDate))
+    : TEXT.openTasks;
+  return describeTasks(listDueTasks(when, context), period);
+}
+
+function answerOverdue(context: ResolutionContext): Answer {
+  const userTime = { now: context.now, timeZone: getUser(context.records).timeZone };
+  const tasks = listDueTasks({ date: getToday(context) }, context).filter((task) =>
+    isTaskOverdue(task, userTime),
+  );
+  return describeTasks(tasks, TEXT.overdueTasks);
+}
+
+function describeMoment(time: number, period: string, { records }: ResolutionContext): Answer {
+  const events = listScheduleItems(records, { start: time, end: time + 1 }).filter(
     ({ busy, visible, allDay }) => busy || (visible && !allDay),
   );
-  const period = `${formatPeriod(context, toLocalDate(start, user.timeZone))} at ${formatTime(start, user)}`;
   return {
     text: TEXT.agenda(events.map(({ title }) => title).join(' and ') || TEXT.nothing, period),
     events,
   };
+}
+
+function answerMoment(time: ClockTime, when: TimeSpec, context: ResolutionContext): Answer {
+  const user = getUser(context.records);
+  const start = resolveStart(time, when, { now: context.now, timeZone: user.timeZone, title: '' });
+  return describeMoment(
+    start,
+    `${formatPeriod(context, toLocalDate(start, user.timeZone))} at ${formatTime(start, user)}`,
+    context,
+  );
 }
 
 function answerAgenda(when: TimeSpec, context: ResolutionContext): Answer {
@@ -140,6 +159,8 @@ function answerSearch(
 
 function findAnswer(interpretation: Interpretation, context: ResolutionContext): Answer {
   const { topic, title, when, position } = interpretation;
+  if (topic === 'overdue') return answerOverdue(context);
+  if (topic === 'current') return describeMoment(context.now, TEXT.rightNow, context);
   if (topic === 'availability')
     return answerAvailability({ ...when, dayPart: when.dayPart ?? inferDayPart(title) }, context);
 
@@ -154,7 +175,7 @@ function findAnswer(interpretation: Interpretation, context: ResolutionContext):
   if (topic === 'event' && hasKeywords) return { text: TEXT.noMatch(title, period) };
   if (asksForUpcoming || (position === 'next' && !when.date))
     return { text: TEXT.agenda(TEXT.nothing, TEXT.nextSevenDays) };
-  return answerAgenda(when, context);
+  return answerAgenda(limitPeriod(when), context);
 }
 
 export function answerQuery(

@@ -1,5 +1,7 @@
+import { getWeekday, type LocalDate } from '@daylark/core';
+
 import type { Interpretation, Reply, TimeSpec } from '../../../language/interpretation.ts';
-import { alignWeekday } from '../../../language/readTimeSpec.ts';
+import { alignWeekday, omitDates } from '../../../language/readDates.ts';
 import { listKeywords } from '../../../language/text/matchTitle.ts';
 import type { Choice, Question } from './resolution.ts';
 
@@ -11,15 +13,20 @@ function findChoice(
   return isAffirmation && choices.length === 1 ? choices[0] : undefined;
 }
 
-/** A weekday given in answer to "which day next week?" lies in that week. */
+/** A weekday in an answer means one of the dates that the question was about. */
+function selectDate(known: TimeSpec, date: LocalDate): LocalDate {
+  if (known.isPeriod && known.date && date < known.date) return alignWeekday(date, known.date);
+  const candidates = known.date && known.conflictingDate ? [known.date, known.conflictingDate] : [];
+  return candidates.find((candidate) => getWeekday(candidate) === getWeekday(date)) ?? date;
+}
+
 function mergeTimeSpecs(known: TimeSpec, answer: TimeSpec): TimeSpec {
   if (!answer.date) return { ...known, ...answer };
-  const { lastDate, isPeriod, isWeekday, ...rest } = known;
-  const date =
-    isPeriod && known.date && answer.isWeekday && answer.date < known.date
-      ? alignWeekday(answer.date, known.date)
-      : answer.date;
-  return { ...rest, ...answer, date };
+  return {
+    ...omitDates(known),
+    ...answer,
+    date: answer.isWeekday ? selectDate(known, answer.date) : answer.date,
+  };
 }
 
 /** The changes that `reply` makes to `interpretation`, or undefined if it does not answer `question`. */

@@ -14,7 +14,7 @@ import { createTitleQuestion } from './resolveNewEvent.ts';
 import { resolveDayPartDate, resolveStart } from './resolveTime.ts';
 
 export function resolveNewTask(
-  { title, when, recurrence }: Interpretation,
+  { title, when, recurrence, isBulk }: Interpretation,
   { records, now }: ResolutionContext,
 ): Resolution {
   const { timeZone } = getUser(records);
@@ -30,6 +30,7 @@ export function resolveNewTask(
   if (due && getDueTime(due, timeZone) + MINUTE_MS <= now) notices.push(TEXT.pastTime);
   if (isEstimateTooLong) notices.push(TEXT.estimateTooLong);
   if (recurrence) notices.push(TEXT.repeatingTask(recurrence));
+  else if (isBulk) notices.push(TEXT.severalTimes);
   return {
     actionType: 'createTask',
     payload: {

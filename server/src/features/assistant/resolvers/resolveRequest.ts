@@ -8,17 +8,10 @@ import { resolveEventChange } from './resolveEventChange.ts';
 import { resolveNewEvent } from './resolveNewEvent.ts';
 import { resolveNewTask } from './resolveNewTask.ts';
 import { resolveWeekPlan } from './resolveWeekPlan.ts';
+import { findDateQuestion } from './timeQuestion.ts';
 
-/** Turns an interpretation into a proposed change, an answer or a question. It writes nothing. */
-export function resolveRequest(
-  interpretation: Interpretation,
-  context: ResolutionContext,
-): Resolution {
-  const { actionType, when } = interpretation;
-  const years = [when.date, when.lastDate].flatMap((date) => (date ? parseInt(date) : []));
-  if (years.some((year) => year < INPUT_LIMITS.year.min || year > INPUT_LIMITS.year.max)) {
-    return { actionType, payload: {}, message: TEXT.outOfRange };
-  }
+function resolveAction(interpretation: Interpretation, context: ResolutionContext): Resolution {
+  const { actionType } = interpretation;
   switch (actionType) {
     case 'createEvent':
       return resolveNewEvent(interpretation, context);
@@ -32,4 +25,22 @@ export function resolveRequest(
     case 'query':
       return answerQuery(interpretation, context);
   }
+}
+
+/** Turns an interpretation into a proposed change, an answer or a question. It writes nothing. */
+export function resolveRequest(
+  interpretation: Interpretation,
+  context: ResolutionContext,
+): Resolution {
+  const { actionType, when } = interpretation;
+  const years = [when.date, when.lastDate].flatMap((date) => (date ? parseInt(date) : []));
+  if (years.some((year) => year < INPUT_LIMITS.year.min || year > INPUT_LIMITS.year.max)) {
+    return { actionType, payload: {}, message: TEXT.outOfRange };
+  }
+  const resolution = resolveAction(interpretation, context);
+  const question = findDateQuestion(context, when);
+  if (!question || resolution.message) return resolution;
+  return actionType === 'query'
+    ? { actionType, payload: {}, question }
+    : { ...resolution, question };
 }

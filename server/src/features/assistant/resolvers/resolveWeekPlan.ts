@@ -25,8 +25,10 @@ const MAX_LISTED_TITLE_COUNT = 3;
 export function listPlanDates(when: TimeSpec, user: User, now: number): LocalDate[] {
   const today = getWorkDate(now, user);
   const firstDate = when.date ?? today;
+  const isCurrentWeek = !when.date || (when.isPeriod && when.date === getWeekStart(today));
+  const weekEnd = addDays(getWeekStart(addDays(today, 1)), WEEK_DAY_COUNT - 1);
   const lastDate =
-    when.lastDate ?? when.date ?? addDays(getWeekStart(addDays(today, 1)), WEEK_DAY_COUNT - 1);
+    isCurrentWeek && (when.lastDate ?? today) === today ? weekEnd : (when.lastDate ?? firstDate);
   return listDates(getWeekStart(today), 2 * WEEK_DAY_COUNT).filter(
     (date) => date >= today && date >= firstDate && date <= lastDate,
   );

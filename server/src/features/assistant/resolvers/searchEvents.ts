@@ -1,4 +1,5 @@
 import {
+  addDays,
   countDaysBetween,
   DAY_MIN,
   getDateRangeInterval,
@@ -19,6 +20,8 @@ import { listReadings, resolveEnd, resolveStart } from './resolveTime.ts';
 
 export const TITLE_SEARCH_DAY_COUNT = 366;
 export const UPCOMING_DAY_COUNT = 7;
+/** The longest period whose events are all read; a search by title reaches further. */
+export const MAX_PERIOD_DAY_COUNT = 31;
 
 /** The hours in which an event of that part of the day can start. */
 const DAY_PART_HOURS: Record<DayPart, [number, number]> = {
@@ -28,6 +31,12 @@ const DAY_PART_HOURS: Record<DayPart, [number, number]> = {
   evening: [17, 24],
   night: [17, 24],
 };
+
+export function limitPeriod(when: TimeSpec): TimeSpec {
+  if (!when.date || !when.lastDate) return when;
+  const maxDate = addDays(when.date, MAX_PERIOD_DAY_COUNT - 1);
+  return when.lastDate > maxDate ? { ...when, lastDate: maxDate } : when;
+}
 
 /** The days that `when` names, or else `defaultDayCount` days from today. */
 export function getSearchRange(

@@ -74,7 +74,7 @@ export function selectEvent(
         : searchEvents(context, '', { date, lastDate }).items;
     return askForEvent(context, alternatives, { text: TEXT.askOtherEvent, subject: 'otherEvent' });
   }
-  if (search.isPartial)
+  if (search.isPartial || target.hasInvalidDate || target.conflictingDate)
     return askForEvent(context, items, { text: TEXT.askSimilarEvent, subject: 'otherEvent' });
 
   const isDescribed =

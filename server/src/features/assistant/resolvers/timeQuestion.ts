@@ -16,6 +16,7 @@ import {
 } from '@daylark/core';
 
 import type { TimeSpec } from '../../../language/interpretation.ts';
+import { omitDates } from '../../../language/readDates.ts';
 import { TEXT } from '../text.ts';
 import { formatPeriod, getToday, toLabel } from './formatTimes.ts';
 import type { Choice, Question, ResolutionContext } from './resolution.ts';
@@ -24,16 +25,31 @@ import { DAY_PART_RANGES, DEFAULT_DURATION_MIN, inferDayPart } from './resolveTi
 const SLOT_CHOICE_COUNT = 4;
 const UNDATED_SEARCH_DAY_COUNT = 3;
 
+function listDayChoices(context: ResolutionContext, when: TimeSpec, dates: LocalDate[]): Choice[] {
+  return dates.map((date) => ({
+    label: toLabel(formatPeriod(context, date)),
+    changes: { when: { ...omitDates(when), date } },
+  }));
+}
+
 export function createDayQuestion(context: ResolutionContext, when: TimeSpec): Question {
   const today = getToday(context);
   const firstDate = when.date && when.date > today ? when.date : today;
   const dayCount = when.lastDate ? countDaysBetween(firstDate, when.lastDate) + 1 : WEEK_DAY_COUNT;
-  const toChoice = (date: LocalDate): Choice => ({
-    label: toLabel(formatPeriod(context, date)),
-    changes: { when: { ...when, date, lastDate: undefined, isPeriod: false } },
-  });
   const dates = listDates(firstDate, Math.max(1, Math.min(dayCount, WEEK_DAY_COUNT)));
-  return { text: TEXT.askDay, subject: 'when', choices: dates.map(toChoice) };
+  return { text: TEXT.askDay, subject: 'when', choices: listDayChoices(context, when, dates) };
+}
+
+/** Asks about a date that cannot be right as it was said. */
+export function findDateQuestion(context: ResolutionContext, when: TimeSpec): Question | undefined {
+  const { date, conflictingDate, hasInvalidDate } = when;
+  if (!date)
+    return hasInvalidDate
+      ? { ...createDayQuestion(context, when), text: TEXT.askValidDay }
+      : undefined;
+  if (!conflictingDate) return undefined;
+  const choices = listDayChoices(context, when, [date, conflictingDate].sort());
+  return { text: TEXT.askConflictingDay, subject: 'when', choices };
 }
 
 /** Free times on the hour or half hour, spread over the day in `when` or over the next days. */
