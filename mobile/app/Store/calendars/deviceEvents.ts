@@ -31,6 +31,11 @@ const MAX_TEXT_LENGTH = 4000;
 /** iOS ends an all-day event on its last second; Android's end is exclusive. */
 const ALL_DAY_END_OFFSET_MS: Record<DevicePlatform, number> = { ios: -1000, android: 0 };
 
+/** The API refuses a whole request that contains a NUL or a lone surrogate. */
+function sanitizeText(text: string | null | undefined): string {
+  return (text ?? '').slice(0, MAX_TEXT_LENGTH).replace(/[\0\ud800-\udfff]/gu, '');
+}
+
 function getAllDayTimeZone({ platform, timeZone }: DeviceEnvironment): string {
   return platform === 'ios' ? timeZone : 'UTC';
 }
@@ -55,7 +60,13 @@ export function getExternalId({
 
 export function toDeviceCalendar(calendar: NativeCalendar): DeviceCalendar {
   const { id, title, color = null, allowsModifications, sourceName } = calendar;
-  return { externalId: id, name: title, color, writable: allowsModifications, sourceName };
+  return {
+    externalId: id,
+    name: sanitizeText(title),
+    color,
+    writable: allowsModifications,
+    sourceName: sanitizeText(sourceName),
+  };
 }
 
 function toEventTimes(
@@ -101,9 +112,9 @@ export function toDeviceEvent(
   const ownAttendee = event.attendees.find((attendee) => isCalendarOwner(attendee, calendar));
   return {
     externalId: getExternalId(event),
-    title: event.title?.slice(0, MAX_TEXT_LENGTH) ?? '',
+    title: sanitizeText(event.title),
     ...toEventTimes(event, environment),
-    location: event.location?.slice(0, MAX_TEXT_LENGTH) ?? null,
+    location: sanitizeText(event.location) || null,
     busy:
       event.availability !== 'free' &&
       event.status !== 'canceled' &&

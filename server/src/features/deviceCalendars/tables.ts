@@ -14,7 +14,7 @@ export const deviceUploadPages = pgTable(
       .references(() => calendars.id, { onDelete: 'cascade' }),
     uploadId: uuid().notNull(),
     pageIndex: integer().notNull(),
-    /** Not `jsonb`, which refuses the NUL and lone surrogates that a phone's text can contain. */
+    /** A JSON array of `DeviceEvent`. */
     eventsJson: text().notNull(),
   },
   (table) => [primaryKey({ columns: [table.calendarId, table.pageIndex] })],
