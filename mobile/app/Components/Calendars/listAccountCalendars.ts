@@ -1,9 +1,11 @@
 import { type Calendar, type CalendarAccount, filterRecords, type RecordSet } from '@daylark/core';
 
-/** Google's primary calendar has the address as its id; Outlook and iOS name theirs "Calendar". */
+/** What Outlook and iCloud name their primary calendars. Google's has the address as its id. */
+const PRIMARY_NAMES = ['Calendar', 'Home'];
+
 function getSortRank(calendar: Calendar, account: CalendarAccount | null): number {
   if (!calendar.writable) return 2;
-  return calendar.externalId === account?.name || calendar.name === 'Calendar' ? 0 : 1;
+  return calendar.externalId === account?.name || PRIMARY_NAMES.includes(calendar.name) ? 0 : 1;
 }
 
 /** The primary calendar, then writable ones, then the rest. A null `account` is the built-in one. */

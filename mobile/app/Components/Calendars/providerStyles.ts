@@ -7,3 +7,9 @@ export const PROVIDER_STYLES: Record<CalendarProvider, { icon: IconName; color: 
   outlook: { icon: 'microsoft-outlook', color: 'accentBlue' },
   device: { icon: 'cellphone', color: 'accentViolet' },
 };
+
+export const CALENDAR_HERO_ICONS = [
+  'calendar-month-outline',
+  'calendar-sync-outline',
+  'calendar-check-outline',
+] as const;

@@ -56,16 +56,14 @@ export const CALENDAR_ACCOUNTS_TEXT = {
   },
   defaultCalendar: {
     label: 'Default calendar',
-    hint: 'New events and plans go here',
-    change: 'Change',
-    changeLabel: 'Change default calendar',
+    hint: 'New events and plans go to',
     formatOfferTitle: (name: string) => `Save your plans to “${name}”?`,
     offerText:
       'New events and the blocks you approve go there, so you see them wherever you use that calendar.',
     accept: 'Make it the default',
     decline: 'Keep them in Daylark',
   },
-  builtIn: { title: 'Daylark', subtitle: 'Built in' },
+  builtIn: { title: 'Built in', subtitle: 'Kept only in Daylark' },
   otherPhone: 'Another phone',
   columns: { visible: 'Show', busy: 'Counts as busy' },
   calendar: {

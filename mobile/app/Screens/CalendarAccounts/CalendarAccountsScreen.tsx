@@ -1,7 +1,8 @@
 import { Banner } from '@Components/Banner';
 import { ConnectOptions } from '@Components/Calendars/ConnectOptions';
 import { useCalendarAccounts } from '@Components/Calendars/hooks/useCalendarAccounts';
-import { EmptyState } from '@Components/EmptyState';
+import { CALENDAR_HERO_ICONS } from '@Components/Calendars/providerStyles';
+import { LarkHero } from '@Components/LarkHero';
 import { IconButton } from '@Components/IconButton';
 import { Screen } from '@Components/Screen';
 import { SectionHeader } from '@Components/SectionHeader';
@@ -43,7 +44,7 @@ export function CalendarAccountsScreen(props: ScreenProps<'CalendarAccounts'>): 
       {hasAccounts ? (
         <DefaultCalendarCard accounts={accounts} />
       ) : (
-        <EmptyState compact {...TEXT.empty} />
+        <LarkHero pose="default" icons={CALENDAR_HERO_ICONS} {...TEXT.empty} />
       )}
       {accounts.map((account) => (
         <AccountCard key={account.id} account={account} isSyncing={isSyncing} onSync={startSync} />

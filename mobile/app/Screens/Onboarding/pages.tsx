@@ -1,4 +1,5 @@
 import { ConnectOptions } from '@Components/Calendars/ConnectOptions';
+import { CALENDAR_HERO_ICONS } from '@Components/Calendars/providerStyles';
 import type { LarkHeroProps } from '@Components/LarkHero';
 import { ClockFields } from '@Components/UserSettings/ClockFields';
 import { NotificationPermission } from '@Components/UserSettings/NotificationPermission';
@@ -32,7 +33,7 @@ export const ONBOARDING_PAGES: readonly OnboardingPageConfig[] = [
   {
     ...ONBOARDING_TEXT.calendars,
     pose: 'default',
-    icons: ['calendar-month-outline', 'calendar-sync-outline', 'calendar-check-outline'],
+    icons: CALENDAR_HERO_ICONS,
     Controls: ConnectOptions,
   },
   {

@@ -1,6 +1,11 @@
-import { Button } from '@Components/Button';
 import { listAccountCalendars } from '@Components/Calendars/listAccountCalendars';
-import { ItemCard } from '@Components/ItemCard';
+import { AppText } from '@Components/AppText';
+import { Card } from '@Components/Card';
+import { Icon } from '@Components/Icon';
+import { IconTile } from '@Components/IconTile';
+import { SIZES } from '@Constants/Theme';
+import { View } from 'react-native';
+import { useStyles } from '../styles';
 import { OptionSheet } from '@Components/OptionSheet';
 import { CALENDAR_ACCOUNTS_TEXT } from '@Constants/Text/calendarAccounts';
 import { type CalendarAccount, getDefaultCalendar } from '@daylark/core';
@@ -11,6 +16,7 @@ import { type ReactElement, useState } from 'react';
 const TEXT = CALENDAR_ACCOUNTS_TEXT.defaultCalendar;
 
 export function DefaultCalendarCard({ accounts }: { accounts: CalendarAccount[] }): ReactElement {
+  const styles = useStyles();
   const calendars = useRecordTable('calendar');
   const submitEdit = useSubmitEdit();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -34,20 +40,23 @@ export function DefaultCalendarCard({ accounts }: { accounts: CalendarAccount[] 
 
   return (
     <>
-      <ItemCard
+      <Card
         color={defaultCalendar.color}
-        icon="calendar-star"
-        title={defaultCalendar.name}
-        caption={TEXT.hint}
-        right={
-          <Button
-            size="small"
-            label={TEXT.change}
-            aria-label={TEXT.changeLabel}
-            onPress={() => setIsSheetVisible(true)}
-          />
-        }
-      />
+        label={`${TEXT.label}, ${defaultCalendar.name}`}
+        onPress={() => setIsSheetVisible(true)}
+        style={styles.row}
+      >
+        <IconTile icon="calendar-star" color={defaultCalendar.color} size={SIZES.touchTarget} />
+        <View style={styles.flexibleText}>
+          <AppText variant="caption" color="textMuted">
+            {TEXT.hint}
+          </AppText>
+          <AppText variant="bodyStrong" numberOfLines={1}>
+            {defaultCalendar.name}
+          </AppText>
+        </View>
+        <Icon name="chevron-right" color="textMuted" />
+      </Card>
       <OptionSheet
         visible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
