@@ -8,6 +8,7 @@ import type { SessionGrant } from '@daylark/server/src/features/auth/sessions.ts
 import { draftPlan } from '@daylark/server/src/features/plans/draftPlan.ts';
 
 import { createDevSession } from '../createDevSession.ts';
+import type { CalendarFakes } from '../providers/fakeProvider.ts';
 import { SampleContext } from './sampleContext.ts';
 import { chooseSampleDay } from './sampleDay.ts';
 import { seedCalendars } from './seedCalendars.ts';
@@ -15,11 +16,12 @@ import { seedLife } from './seedLife.ts';
 import { seedOffers } from './seedOffers.ts';
 
 /** Each seeder sees the records of those before it. */
-const SEEDERS: ((context: SampleContext) => void)[] = [seedCalendars, seedLife, seedOffers];
+const SEEDERS: ((context: SampleContext) => void)[] = [seedLife, seedOffers];
 
 /** Creates a new account whose week surrounds the current time, and signs in to it. */
 export async function createSampleAccount(
   dependencies: Dependencies,
+  calendarFakes: CalendarFakes,
   { tier, ...settings }: Pick<User, 'timeZone' | 'clockFormat' | 'tier'>,
 ): Promise<SessionGrant & { email: string }> {
   const email = `alex.${randomInt(100_000, 1_000_000)}@example.com`;
@@ -27,9 +29,15 @@ export async function createSampleAccount(
   // The sample exceeds the free tier's limits, so `tier` applies only after seeding.
   const profile = { ...settings, email, workEnd, name: 'Alex', tier: 'pro' } as const;
   const { userId } = await createDevSession(dependencies, profile);
+  await seedCalendars(dependencies, calendarFakes, { ...profile, userId, planDate });
 
   await runUserTransaction(dependencies, userId, async (tx) => {
-    const records = await loadRecords(tx.db, userId, { calendar: true, area: true, board: true });
+    const records = await loadRecords(tx.db, userId, {
+      calendar: true,
+      event: true,
+      area: true,
+      board: true,
+    });
     const context = new SampleContext(records, tx.now, planDate);
     for (const seedRecords of SEEDERS) seedRecords(context);
     await tx.saveChanges(context.changes);

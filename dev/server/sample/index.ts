@@ -14,10 +14,10 @@ const sampleAccountSchema = object({
 
 export function createSampleRouter(
   dependencies: Dependencies,
-  _calendarFakes: CalendarFakes,
+  calendarFakes: CalendarFakes,
 ): Router {
   return Router().post('/dev/sample-accounts', async (request, response) => {
     const profile = parseInput(sampleAccountSchema, request.body);
-    response.status(201).json(await createSampleAccount(dependencies, profile));
+    response.status(201).json(await createSampleAccount(dependencies, calendarFakes, profile));
   });
 }

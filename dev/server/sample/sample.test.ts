@@ -24,14 +24,20 @@ async function createSample(now: string, body: object) {
   return { user, records, plan, blocks: blocks.filter(({ status }) => status === 'proposed') };
 }
 
-test('a Tuesday morning has four areas, four calendars and a plan of three blocks', async () => {
+test('a Tuesday morning has four areas, five calendars and a plan of three blocks', async () => {
   const { records, blocks } = await createSample('2027-05-11T09:00:00+05:30', {
     timeZone: 'Asia/Kolkata',
   });
 
   const listNames = (table) => [...table.values()].map(({ name }) => name).sort();
   expect(listNames(records.area)).toEqual(['Health', 'Personal', 'School', 'Work']);
-  expect(listNames(records.calendar)).toEqual(['Daylark', 'Family', 'University', 'Work']);
+  expect(listNames(records.calendar)).toEqual([
+    'Daylark',
+    'Family',
+    'Holidays',
+    'University',
+    'Work',
+  ]);
   expect(
     blocks.map(({ start, taskId, goalId }) => [
       toWallTime(Date.parse(start), 'Asia/Kolkata'),
@@ -82,4 +88,17 @@ test('the sample can be on the free tier', async () => {
   const { records } = await createSample('2027-05-11T09:00:00Z', { tier: 'free' });
 
   expect(getUser(records).tier).toBe('free');
+});
+
+test('a sync changes none of the sample’s events', async () => {
+  const { user, records } = await createSample('2027-05-11T09:00:00Z', { timeZone: 'UTC' });
+  server.clock.setTime('2027-05-11T09:20:00Z');
+  await user.client.post('/v1/calendar-syncs').send({}).expect(200, { isFinished: true });
+  const syncedRecords = await user.getRecords();
+
+  expect([...syncedRecords.calendarAccount.values()]).toMatchObject(
+    Array(2).fill({ status: 'active', lastSyncAt: '2027-05-11T09:20:00.000Z' }),
+  );
+  expect(records.event.size).toBeGreaterThan(100);
+  expect(syncedRecords.event).toEqual(records.event);
 });

@@ -1,8 +1,16 @@
 import type { WallTime, Weekday } from '@daylark/core';
 
-export const CALENDAR_COLORS = { Work: '#6FC6FF', University: '#D5B0FF', Family: '#FFA3C7' };
+/** The first calendar of each provider is its primary one. */
+export const SAMPLE_CALENDARS = {
+  google: [
+    { name: 'Family', color: '#FFA3C7' },
+    { name: 'University', color: '#D5B0FF' },
+    { name: 'Holidays', color: '#5BE3A5', role: 'reader' },
+  ],
+  outlook: [{ name: 'Work', color: '#6FC6FF' }],
+} as const;
 
-export type CalendarName = keyof typeof CALENDAR_COLORS;
+type CalendarName = (typeof SAMPLE_CALENDARS)['google' | 'outlook'][number]['name'];
 
 export type SampleTimes = [start: WallTime, end: WallTime];
 
@@ -107,5 +115,6 @@ export const SINGLE_EVENTS: [dayOffset: number, event: SampleEvent][] = [
       location: 'Hall B',
     },
   ],
+  [21, { calendar: 'Holidays', title: 'Bank holiday' }],
   [27, { calendar: 'Family', title: 'Dad’s birthday' }],
 ];

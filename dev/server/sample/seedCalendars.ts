@@ -1,20 +1,26 @@
-import { randomUUID } from 'node:crypto';
-
 import {
   addDays,
-  getUser,
   getWeekday,
   getWeekStart,
   listDates,
   type LocalDate,
+  toEpoch,
   toInstant,
-  toUpsert,
+  type User,
 } from '@daylark/core';
-
-import type { SampleContext } from './sampleContext.ts';
+import type { Dependencies } from '@daylark/server/src/dependencies.ts';
 import {
-  CALENDAR_COLORS,
-  type CalendarName,
+  receiveCallback,
+  startAuthorization,
+} from '@daylark/server/src/features/calendarSync/authorizations.ts';
+import { connectAccount } from '@daylark/server/src/features/calendarSync/connectAccount.ts';
+import { waitForPolls } from '@daylark/server/src/features/calendarSync/syncSchedule.ts';
+
+import type { FakeAccount } from '../providers/fakeAccount.ts';
+import type { CalendarFakes } from '../providers/fakeProvider.ts';
+import { submitConsent } from '../providers/submitConsent.ts';
+import {
+  SAMPLE_CALENDARS,
   type SampleEvent,
   SINGLE_EVENTS,
   WEEKLY_EVENTS,
@@ -22,62 +28,83 @@ import {
 
 const PAST_DAY_COUNT = 28;
 const FUTURE_DAY_COUNT = 42;
+const POLL_TIMEOUT_MS = 30_000;
+const EMAIL_DOMAINS = { google: 'gmail.example', outlook: 'northwind.example' };
 
-function addCalendar(context: SampleContext, accountId: string, name: CalendarName): string {
-  const id = randomUUID();
-  context.addChanges([
-    toUpsert('calendar', {
-      id,
-      accountId,
-      externalId: `sample-${name.toLowerCase()}`,
-      name,
-      color: CALENDAR_COLORS[name],
-      visible: true,
-      writable: true,
-      isDefaultWrite: false,
-      affectsAvailability: true,
-    }),
-  ]);
-  return id;
+type DatedEvent = SampleEvent & { date: LocalDate; seriesId?: string };
+
+function listDatedEvents(planDate: LocalDate): DatedEvent[] {
+  const weekStart = getWeekStart(planDate);
+  const dates = listDates(addDays(weekStart, -PAST_DAY_COUNT), PAST_DAY_COUNT + FUTURE_DAY_COUNT);
+  const occurrences = dates.flatMap((date) => {
+    const weekday = getWeekday(date);
+    return WEEKLY_EVENTS[weekday].map((event, index) => ({
+      ...event,
+      date,
+      seriesId: `${weekday}${index}`,
+    }));
+  });
+  return [
+    ...occurrences,
+    ...SINGLE_EVENTS.map(([dayOffset, event]) => ({
+      ...event,
+      date: addDays(weekStart, dayOffset),
+    })),
+  ];
 }
 
-export function seedCalendars(context: SampleContext): void {
-  const accountId = randomUUID();
-  context.addChanges([
-    toUpsert('calendarAccount', {
-      id: accountId,
-      userId: getUser(context.records).id,
-      provider: 'device',
-      externalAccountId: randomUUID(),
-      name: 'Sample phone',
-      installationId: null,
-      status: 'active',
-      lastSyncAt: toInstant(context.now),
-    }),
-  ]);
-  const calendarIds: Record<CalendarName, string> = {
-    Work: addCalendar(context, accountId, 'Work'),
-    University: addCalendar(context, accountId, 'University'),
-    Family: addCalendar(context, accountId, 'Family'),
-  };
+function addEvent(account: FakeAccount, calendarId: string, event: DatedEvent): void {
+  const { date, title, location, seriesId, times, dayCount = 1 } = event;
+  const getInstant = (wallTime: string): string =>
+    toInstant(toEpoch(date, wallTime, account.timeZone));
+  const timing = times
+    ? { start: getInstant(times[0]), end: getInstant(times[1]) }
+    : ({ start: date, end: addDays(date, dayCount), showAs: 'free' } as const);
+  account.addEvent({ calendarId, title, location, seriesId, ...timing });
+}
 
-  function addEvent(date: LocalDate, event: SampleEvent): void {
-    const { calendar, title, location, times, dayCount = 1 } = event;
-    const timing = times
-      ? { start: context.getInstant(date, times[0]), end: context.getInstant(date, times[1]) }
-      : { start: date, end: addDays(date, dayCount), allDay: true, busy: false };
-    context.addEdit('createEvent', {
-      calendarId: calendarIds[calendar],
-      title,
-      location,
-      ...timing,
-    });
+function fillAccount(account: FakeAccount, events: DatedEvent[]): void {
+  for (const [index, fields] of SAMPLE_CALENDARS[account.provider].entries()) {
+    if (index === 0) account.updateCalendar(account.primaryCalendarId, fields);
+    const calendarId = index === 0 ? account.primaryCalendarId : account.addCalendar(fields).id;
+    for (const event of events) {
+      if (event.calendar === fields.name) addEvent(account, calendarId, event);
+    }
   }
+}
 
-  const weekStart = getWeekStart(context.planDate);
-  const firstDate = addDays(weekStart, -PAST_DAY_COUNT);
-  for (const date of listDates(firstDate, PAST_DAY_COUNT + FUTURE_DAY_COUNT)) {
-    for (const event of WEEKLY_EVENTS[getWeekday(date)]) addEvent(date, event);
+async function authorizeAccount(
+  dependencies: Dependencies,
+  userId: string,
+  { provider, email }: FakeAccount,
+): Promise<string> {
+  const consentUrl = await startAuthorization(dependencies, userId, { provider });
+  const { searchParams } = new URL(await submitConsent(consentUrl, { email }));
+  const result = await receiveCallback(dependencies, Object.fromEntries(searchParams));
+  if ('error' in result) throw new Error(`Authorizing ${email} failed with ${result.error}.`);
+  return connectAccount(dependencies, userId, result.code);
+}
+
+/** The events are created at the fake providers and arrive by sync, so later polls keep them. */
+export async function seedCalendars(
+  dependencies: Dependencies,
+  calendarFakes: CalendarFakes,
+  {
+    userId,
+    email,
+    timeZone,
+    planDate,
+  }: Pick<User, 'email' | 'timeZone'> & { userId: string; planDate: LocalDate },
+): Promise<void> {
+  const events = listDatedEvents(planDate);
+  const accountIds: string[] = [];
+  for (const fake of Object.values(calendarFakes)) {
+    const providerEmail = email.replace(/@.*/, `@${EMAIL_DOMAINS[fake.name]}`);
+    const account = fake.createAccount({ email: providerEmail, timeZone });
+    fillAccount(account, events);
+    accountIds.push(await authorizeAccount(dependencies, userId, account));
   }
-  for (const [dayOffset, event] of SINGLE_EVENTS) addEvent(addDays(weekStart, dayOffset), event);
+  if (!(await waitForPolls(dependencies, accountIds, POLL_TIMEOUT_MS))) {
+    throw new Error(`The sample calendars did not sync within ${POLL_TIMEOUT_MS} ms.`);
+  }
 }
