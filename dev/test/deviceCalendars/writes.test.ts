@@ -1,0 +1,196 @@
+import { randomUUID } from 'node:crypto';
+
+import { afterAll, describe, expect, test, vi } from 'vitest';
+
+import { createTestServer } from '../../../server/test/createTestServer.ts';
+import { createNetworkError } from '../sync/testDevice';
+import { connectPhone, createCalendarStore, PLATFORMS } from './testPhone';
+
+const server = await createTestServer();
+afterAll(server.stop);
+
+const TIMES = { start: '2027-05-12T10:00:00.000Z', end: '2027-05-12T11:00:00.000Z' };
+
+function createLunch(phone, fields = {}) {
+  return phone.submitEdit('createEvent', {
+    calendarId: phone.calendarId,
+    title: 'Lunch',
+    ...TIMES,
+    ...fields,
+  });
+}
+
+function dropCompletionReports(phone) {
+  phone.setInterceptor((config, sendRequest) =>
+    config.url.endsWith('/complete') ? Promise.reject(createNetworkError(config)) : sendRequest(),
+  );
+}
+
+function updateStoredEvents(store, fields) {
+  store.saveEvents(store.loadEvents().map((event) => ({ ...event, ...fields })));
+}
+
+async function scheduleBlock(phone) {
+  const id = randomUUID();
+  phone.submitEdit('updateCalendar', { isDefaultWrite: true }, phone.calendarId);
+  const taskId = phone.submitEdit('createTask', { title: 'Essay', estimateMin: 60 });
+  phone.submitEdit('scheduleBlocks', { taskId, blocks: [{ id, ...TIMES }] }, id);
+  await phone.syncPhone();
+  return id;
+}
+
+describe.each(PLATFORMS)('on %s', (platform) => {
+  test('a create, an update of only the changed field, and a delete reach the phone', async () => {
+    const store = createCalendarStore(platform);
+    const updateEvent = vi.spyOn(store, 'updateEvent');
+    const phone = await connectPhone(server, store);
+    const id = createLunch(phone);
+    phone.submitEdit('updateEvent', { title: 'Brunch' }, id);
+    await phone.syncPhone();
+
+    expect(store.loadEvents()).toMatchObject([{ title: 'Brunch', ...TIMES }]);
+    expect(updateEvent.mock.calls.map(([, details]) => details)).toEqual([{ title: 'Brunch' }]);
+    expect(phone.listEvents()).toMatchObject([{ id, title: 'Brunch', writeStatus: 'synced' }]);
+
+    phone.submitEdit('deleteEvent', {}, id);
+    await phone.syncPhone();
+    expect(store.loadEvents()).toEqual([]);
+    expect(phone.listEvents()).toEqual([]);
+  });
+
+  test.each(['Europe/Athens', 'America/Los_Angeles'])(
+    'an all-day event written in %s keeps its dates',
+    async (timeZone) => {
+      const store = createCalendarStore(platform, timeZone);
+      const phone = await connectPhone(server, store);
+      const dates = { start: '2027-07-20', end: '2027-07-22' };
+      createLunch(phone, dates);
+      await phone.syncPhone();
+
+      expect(store.loadEvents()).toMatchObject([dates]);
+      expect(phone.listEvents()).toMatchObject([{ ...dates, writeStatus: 'synced' }]);
+    },
+  );
+});
+
+test('an edit of one iOS instance leaves the rest of its series', async () => {
+  const store = createCalendarStore('ios', 'UTC', [{ title: 'Yoga', ...TIMES, isWeekly: true }]);
+  const phone = await connectPhone(server, store);
+  const { id } = phone.listEvents()[1];
+  phone.submitEdit(
+    'updateEvent',
+    { start: '2027-05-19T15:00:00Z', end: '2027-05-19T16:00:00Z' },
+    id,
+  );
+  await phone.syncPhone();
+
+  expect(phone.listEvents().slice(0, 3)).toMatchObject([
+    { start: '2027-05-12T10:00:00.000Z' },
+    { id, start: '2027-05-19T15:00:00.000Z', writeStatus: 'synced' },
+    { start: '2027-05-26T10:00:00.000Z' },
+  ]);
+});
+
+test('a create whose report is lost is written once', async () => {
+  const store = createCalendarStore();
+  const phone = await connectPhone(server, store);
+  const id = createLunch(phone);
+  dropCompletionReports(phone);
+  await phone.syncPhone();
+  await phone.syncPhone();
+  expect(phone.listEvents()).toMatchObject([{ id, writeStatus: 'pending' }]);
+
+  phone.setInterceptor(null);
+  await Promise.all([phone.syncPhone(), phone.syncPhone()]);
+  expect(store.loadEvents()).toHaveLength(1);
+  expect(phone.listEvents()).toMatchObject([{ id, writeStatus: 'synced' }]);
+});
+
+test('a reinstall takes the account over without repeating an unreported create', async () => {
+  const store = createCalendarStore();
+  const phone = await connectPhone(server, store);
+  const id = createLunch(phone);
+  dropCompletionReports(phone);
+  await phone.syncPhone();
+
+  const reinstall = await connectPhone(server, store, {
+    user: phone.user,
+    accountId: phone.getAccount().id,
+  });
+
+  expect(store.loadEvents()).toHaveLength(1);
+  expect(reinstall.listEvents()).toMatchObject([{ id, writeStatus: 'synced' }]);
+});
+
+test('an update whose report is lost is not taken for a conflict', async () => {
+  const store = createCalendarStore('ios', 'UTC', [{ title: 'Lunch', ...TIMES }]);
+  const phone = await connectPhone(server, store);
+  phone.submitEdit('updateEvent', { title: 'Brunch' }, phone.listEvents()[0].id);
+  dropCompletionReports(phone);
+  await phone.syncPhone();
+  phone.setInterceptor(null);
+  await phone.syncPhone();
+
+  expect(phone.listEvents()).toMatchObject([{ title: 'Brunch', writeStatus: 'synced' }]);
+});
+
+test('an edit made in the phone’s calendar first wins, and the event says so', async () => {
+  const store = createCalendarStore('ios', 'UTC', [{ title: 'Lunch', ...TIMES }]);
+  const phone = await connectPhone(server, store);
+  updateStoredEvents(store, { title: 'Lunch with Sam' });
+  phone.submitEdit('updateEvent', { title: 'Brunch' }, phone.listEvents()[0].id);
+  await phone.syncPhone();
+
+  expect(store.loadEvents()).toMatchObject([{ title: 'Lunch with Sam' }]);
+  expect(phone.listEvents()).toMatchObject([
+    { title: 'Lunch with Sam', writeStatus: 'overridden' },
+  ]);
+});
+
+test('a write that the phone refuses stays visible, and a retry delivers it', async () => {
+  const store = createCalendarStore();
+  const phone = await connectPhone(server, store);
+  vi.spyOn(store, 'createEvent').mockRejectedValueOnce(new Error('The calendar is read-only.'));
+  const id = createLunch(phone);
+  await phone.syncPhone();
+  expect(phone.listEvents()).toMatchObject([{ id, writeStatus: 'failed', busy: true }]);
+
+  phone.submitEdit('resolveEventWrite', { action: 'retry' }, id);
+  await phone.syncPhone();
+  expect(store.loadEvents()).toHaveLength(1);
+  expect(phone.listEvents()).toMatchObject([{ id, writeStatus: 'synced' }]);
+});
+
+test('a write waits while permission is withdrawn', async () => {
+  const store = createCalendarStore();
+  const phone = await connectPhone(server, store);
+  store.permission.setValue('denied');
+  const id = await scheduleBlock(phone);
+  expect(phone.listEvents()).toMatchObject([{ id, writeStatus: 'pending' }]);
+
+  store.permission.setValue('granted');
+  await phone.syncPhone();
+  expect(store.loadEvents()).toMatchObject([{ title: 'Essay' }]);
+});
+
+test('deleting a block’s event on the phone dismisses the block', async () => {
+  const store = createCalendarStore();
+  const phone = await connectPhone(server, store);
+  const id = await scheduleBlock(phone);
+  store.saveEvents([]);
+  await phone.syncPhone();
+
+  expect(phone.getRecords().block.get(id).status).toBe('dismissed');
+  expect(phone.listEvents()).toEqual([]);
+});
+
+test('moving a block’s event past the sync window moves the block', async () => {
+  const store = createCalendarStore();
+  const phone = await connectPhone(server, store);
+  const id = await scheduleBlock(phone);
+  const times = { start: '2029-01-10T10:00:00.000Z', end: '2029-01-10T11:00:00.000Z' };
+  updateStoredEvents(store, times);
+  await phone.syncPhone();
+
+  expect(phone.getRecords().block.get(id)).toMatchObject({ status: 'approved', ...times });
+});
