@@ -1,7 +1,8 @@
+import { TAB_BAR } from '@Constants/Theme';
 import { useTheme } from '@Hooks/useTheme';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
+import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 type TabBarBackgroundProps = { width: number; height: number };
 
@@ -13,6 +14,7 @@ const NOTCH_PATH = 'c10 0 14.6 4 17.4 12.4a40 40 0 0 0 77.2 0c2.8-8.4 7.4-12.4 1
 
 export function TabBarBackground({ width, height }: TabBarBackgroundProps): ReactElement {
   const { colors } = useTheme();
+  const totalHeight = height + TAB_BAR.overhang;
   const notchLeft = width / 2 - NOTCH_WIDTH / 2;
   const path = [
     `M0 ${height}V${CORNER_RADIUS}Q0 0 ${CORNER_RADIUS} 0`,
@@ -21,12 +23,22 @@ export function TabBarBackground({ width, height }: TabBarBackgroundProps): Reac
   ].join('');
 
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width={width} height={height}>
-        {/* Hides scrolled content that would show through the notch. */}
-        <Rect x={notchLeft} width={NOTCH_WIDTH} height={height} fill={colors.background} />
-        <Path d={path} fill={colors.tabBar} />
+    <View aria-hidden style={styles.container}>
+      <Svg width={width} height={totalHeight}>
+        <Defs>
+          <LinearGradient id="tabBarFade" x1={0} y1={0} x2={0} y2={1}>
+            <Stop offset={0} stopColor={colors.background} stopOpacity={0} />
+            <Stop offset={TAB_BAR.overhang / totalHeight} stopColor={colors.background} />
+          </LinearGradient>
+        </Defs>
+        {/* Scrolled content fades out above the bar, so none shows in the notch or the corners. */}
+        <Rect width={width} height={totalHeight} fill="url(#tabBarFade)" />
+        <Path d={path} fill={colors.tabBar} transform={`translate(0 ${TAB_BAR.overhang})`} />
       </Svg>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', left: 0, bottom: 0, pointerEvents: 'none' },
+});
