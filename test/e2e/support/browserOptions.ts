@@ -3,6 +3,8 @@ import { delimiter, join } from 'node:path';
 
 import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
 
+import { MICROPHONE_ARGS } from './microphone.ts';
+
 export const DEFAULT_TIME_ZONE = 'Europe/London';
 
 export const PHONE_CONTEXT_OPTIONS = {
@@ -48,6 +50,7 @@ export function getLaunchOptions(): LaunchOptions {
       '--disable-gpu',
       '--disable-quic',
       '--disable-sync',
+      ...MICROPHONE_ARGS,
     ],
   };
 }

@@ -24,5 +24,16 @@ export function createHttpClient(apiUrl: string, token?: string) {
     return JSON.parse(text || 'null') as Result;
   }
 
-  return { sendRequest, fetchJson };
+  /** Posts `bytes` as a multipart file, and resolves for any status. */
+  function uploadFile(path: string, fieldName: string, bytes: Uint8Array): Promise<Response> {
+    const body = new FormData();
+    body.append(fieldName, new Blob([new Uint8Array(bytes)]));
+    return fetch(apiUrl + path, {
+      method: 'POST',
+      headers: { Authorization: `Bearer ${token}` },
+      body,
+    });
+  }
+
+  return { sendRequest, fetchJson, uploadFile };
 }

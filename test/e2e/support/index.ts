@@ -1,6 +1,7 @@
 export { DEFAULT_NOW, type OpenAppOptions, openPath, reloadApp } from './app.ts';
 export { DEFAULT_TIME_ZONE } from './browserOptions.ts';
 export { test } from './fixtures.ts';
+export { setMicrophoneInput } from './microphone.ts';
 export * from './network.ts';
 export * from './pickers.ts';
 export * from './shareSheet.ts';

@@ -19,6 +19,7 @@ export type TestServers = {
   apiUrl: string;
   appUrl: string;
   databaseUrl: string;
+  apiProcessId: number | undefined;
   stop: () => Promise<void>;
 };
 
@@ -60,6 +61,7 @@ export async function startTestServers(): Promise<TestServers> {
     apiUrl,
     appUrl: webServer.url,
     databaseUrl,
+    apiProcessId: apiProcess.pid,
     async stop() {
       webServer.server.closeAllConnections();
       await Promise.all([webServer.stop(), stopProcess(apiProcess)]);

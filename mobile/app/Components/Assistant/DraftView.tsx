@@ -1,8 +1,7 @@
 import { AppText } from '@Components/AppText';
 import { Banner } from '@Components/Banner';
-import { Card } from '@Components/Card';
 import { DRAFT_TEXT } from '@Constants/Text/assistant';
-import { FONTS, SPACING } from '@Constants/Theme';
+import { SPACING } from '@Constants/Theme';
 import { type AnswerItem, type AssistantDraft, isCompleteDraft } from '@daylark/core';
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
@@ -34,9 +33,9 @@ export function DraftView({ draft, onSend, onOpenItem }: DraftViewProps): ReactE
     <>
       {draft.transcript ? <Transcript text={draft.transcript} /> : null}
       {responseText ? (
-        <Card color="primaryText" style={styles.response}>
-          <AppText style={styles.responseText}>{responseText}</AppText>
-        </Card>
+        <AppText variant="bodyStrong" color="primaryText" style={styles.response}>
+          {responseText}
+        </AppText>
       ) : null}
       {draft.question && draft.choices.length > 0 ? (
         <ChoiceList
@@ -61,6 +60,5 @@ export function DraftView({ draft, onSend, onOpenItem }: DraftViewProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  response: { paddingHorizontal: SPACING.lg },
-  responseText: { fontFamily: FONTS.medium, textAlign: 'center' },
+  response: { marginHorizontal: SPACING.lg, marginBottom: SPACING.xs, textAlign: 'center' },
 });
