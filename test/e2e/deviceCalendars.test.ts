@@ -1,0 +1,132 @@
+import {
+  connectPhone,
+  connectProvider,
+  createProviderAccount,
+  getButton,
+  getTodayTimes,
+  listEventTitles,
+  listPhoneEvents,
+  updatePhone,
+} from './calendarAccountHelpers.ts';
+import { selectView } from './calendarHelpers.ts';
+import { expect, openPath, reloadApp, syncApp, test } from './support/index.ts';
+
+const DENTIST = { title: 'Dentist', ...getTodayTimes('10:00', '11:00') };
+
+test.describe('in Athens', () => {
+  test.use({ timezoneId: 'Europe/Athens' });
+
+  for (const platform of ['ios', 'android']) {
+    test(`F05: a two-day event from ${platform} shows on its two days only`, async ({
+      page,
+      openApp,
+    }) => {
+      const account = await openApp({ timeZone: 'Europe/Athens', path: '/calendars' });
+      const trip = { title: 'Island trip', start: '2027-07-20', end: '2027-07-22' };
+      await updatePhone(page, { platform, events: [trip] });
+      await connectPhone(page);
+      expect(await account.listRecords('event')).toMatchObject([{ ...trip, allDay: true }]);
+
+      for (const [day, expectedCount] of [
+        [19, 0],
+        [20, 1],
+        [21, 1],
+        [22, 0],
+      ]) {
+        await openPath(page, `/calendar?date=2027-07-${day}`);
+        await selectView(page, 'Day');
+        await expect(getButton(page, /^Island trip/)).toHaveCount(expectedCount);
+      }
+    });
+  }
+});
+
+test('nothing is uploaded without consent, or when permission is denied', async ({
+  page,
+  openApp,
+}) => {
+  const account = await openApp({ path: '/calendars' });
+  await updatePhone(page, { permission: 'granted', events: [DENTIST] });
+  await getButton(page, 'Connect This phone').click();
+  await getButton(page, 'Not now').click();
+
+  await updatePhone(page, { permission: 'denied' });
+  await getButton(page, 'Connect This phone').click();
+  await getButton(page, 'Allow and continue').click();
+
+  await expect(page.getByRole('dialog', { name: 'Calendar access is off' })).toBeVisible();
+  await expect(getButton(page, 'Open Settings')).toBeVisible();
+  expect(await account.listRecords('calendarAccount')).toEqual([]);
+  expect(await listEventTitles(account)).toEqual([]);
+});
+
+test('withdrawn permission hides the events and shows a prompt until it returns', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ path: '/calendars' });
+  await updatePhone(page, { events: [DENTIST] });
+  await connectPhone(page);
+  await openPath(page, '/calendar');
+  await expect(getButton(page, /^Dentist/)).toBeVisible();
+
+  await updatePhone(page, { permission: 'denied' });
+  await expect(getButton(page, 'Allow calendar access')).toBeVisible();
+  await expect(getButton(page, /^Dentist/)).toBeHidden();
+
+  await updatePhone(page, { permission: 'granted' });
+  await expect(getButton(page, 'Allow calendar access')).toBeHidden();
+  await expect(getButton(page, /^Dentist/)).toBeVisible();
+});
+
+test('an event from both the phone and Google shows once', async ({ page, openApp, api }) => {
+  const account = await openApp({ tier: 'pro', path: '/calendars' });
+  await updatePhone(page, { events: [DENTIST] });
+  await connectPhone(page);
+  await connectProvider(page, await createProviderAccount(api, 'Google', [DENTIST]));
+  expect(await listEventTitles(account)).toEqual(['Dentist', 'Dentist']);
+
+  await openPath(page, '/calendar');
+  await expect(getButton(page, /^Dentist/)).toHaveCount(1);
+});
+
+test('the phone writes an event that the server made, once', async ({ page, openApp }) => {
+  const account = await openApp({ path: '/calendars' });
+  await updatePhone(page, { events: [] });
+  await connectPhone(page, 'Make it the default');
+  await expect(getButton(page, 'Default calendar, Home')).toBeVisible();
+  const calendar = (await account.listRecords('calendar')).find(({ name }) => name === 'Home');
+  await account.createEvent({ ...DENTIST, calendarId: calendar.id });
+
+  await syncApp(page);
+  await expect.poll(() => account.listRecords('event')).toMatchObject([{ writeStatus: 'synced' }]);
+  const statusResponse = page.waitForResponse('**/v1/device-accounts/*/status*');
+  await reloadApp(page);
+  await statusResponse;
+
+  expect(await listPhoneEvents(page)).toMatchObject([{ title: 'Dentist' }]);
+  expect(await listEventTitles(account)).toEqual(['Dentist']);
+});
+
+test('after a reinstall a free user takes the account over, with no paywall', async ({
+  page,
+  openApp,
+}) => {
+  const account = await openApp({ path: '/calendars' });
+  await updatePhone(page, { events: [DENTIST] });
+  await connectPhone(page);
+  await page.evaluate(() => localStorage.removeItem('installationId'));
+  await reloadApp(page);
+  await expect(page.getByRole('heading', { name: 'Another phone' })).toBeVisible();
+  await updatePhone(page, {
+    events: [DENTIST, { title: 'Run', ...getTodayTimes('15:00', '16:00') }],
+  });
+
+  await getButton(page, 'Connect This phone').click();
+  await getButton(page, 'Replace “iPhone”').click();
+  await getButton(page, 'Allow and continue').click();
+
+  await expect(page.getByRole('heading', { name: 'This phone', exact: true })).toBeVisible();
+  await expect.poll(() => listEventTitles(account)).toEqual(['Dentist', 'Run']);
+  expect(await account.listRecords('calendarAccount')).toHaveLength(1);
+});
