@@ -35,7 +35,7 @@ const NOUN_FRAME_PATTERN = regex`
 const SUBJECT_PATTERN = regex`
   ^(?:(?:(?:i|we)(?:'ve| have|'ll| will|'d| would)? )?(?:really |still )?(?:(?:need|have|got|want|like|ought) to|must|should)
   |(?:i|we)(?:'ve| have|'ll| will|'d| would)? (?:have|got|need|want|like)
-  |(?:i'm|i am|we're|we are)(?: (?:having|going (?:to|for|on)(?: the)?))?|there(?:'s| is)|it(?:'s| is)|have(?= ))\b`;
+  |(?:i'm|i am|we're|we are)(?: (?:having|going (?:to|for|on)(?: the)?))?|there(?:'s| is)|it(?:'s| is)|(?:have|need|get me)(?= ))\b`;
 const EXPLICIT_NAME_PATTERN =
   /\b(?:(?:event|meeting|appointment|task|reminder|one|entry),? (?:called|named|(?:en)?titled|label?led)|(?:call|name) it) (.+)/i;
 const TRAILING_COMMAND_PATTERN = regex`[,.]? (?:(?:and|so|can you|could you) )*(?:${CREATE_VERB} (?:it|that|this)(?: in| down)?|and add|remind me(?: (?:of|about) (?:it|that))?|set a reminder)$`;

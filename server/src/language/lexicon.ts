@@ -7,8 +7,8 @@ function joinWords(words: string): string {
 export const CREATE_VERB = joinWords(`
   add, create, schedule, book(?! club)(?: in)?, set ?up, set aside, set, put(?: in| down)?, make, arrange,
   organi[sz]e, plan, block(?: out| off)?, pencil(?: in)?, reserve, mark(?: down)?, enter, insert,
-  include, save, note(?: down)?, jot down, write down, pop, slot in, fit in, squeeze in, log,
-  repeat`);
+  include, save(?! the date), note(?: down)?, jot down, write down, pop, slot in, fit in, squeeze in, log,
+  repeat, hold, save the date`);
 
 export const DELETE_VERB = joinWords(`
   delete, deleting, remove, removing, cancel, cancell?ing, erase, unschedule, unbook, call off,
@@ -19,7 +19,7 @@ export const WEAK_DELETE_VERB = joinWords(`
   clear(?: out| off| up)?, wipe(?: out)?, clean(?: out| up)?, empty, drop(?! off| by| in), skip,
   ditch, kill, scratch, strike, trash, forget(?: about)?, free up, reset, dismiss, axe, nix, bin,
   take (?:off|out|away), cross (?:off|out), turn off, stop, undo, purge, disable, abort,
-  unmark, decline, throw (?:out|away), do away with`);
+  unmark, decline, scrub, throw (?:out|away), do away with`);
 
 export const MOVE_VERB = joinWords(`
   move, moving, reschedule, rescheduling, rearrange, rebook, push(?![ -]ups?), postpone, delay,
@@ -59,3 +59,7 @@ export const TASK_NOUN = joinWords(`
   tasks?, to-?do(?:'?s)?, to do(?= list| item), to do'?s, chores?, errands?, deadlines?, checklist`);
 
 export const REMINDER_NOUN = 'reminders?|alerts?|notifications?|heads[ -]up|warning';
+
+export const PLANNER_NOUN = `${CALENDAR_NOUN}|${ENTRY_NOUN}|${TASK_NOUN}|lists?`;
+
+export const QUESTION_WORD = 'what|when|where|which|who|how';

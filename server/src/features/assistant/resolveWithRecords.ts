@@ -1,15 +1,17 @@
 import {
+  addDays,
   DAY_MS,
   type DraftEventTimes,
   getDateRangeInterval,
   getEventInterval,
   getWeekStart,
   type Interval,
+  type LocalDate,
   type MovePayload,
   toInstant,
   WEEK_DAY_COUNT,
 } from '@daylark/core';
-import { and, desc, eq, inArray, ne, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, isNull, lte, ne, or, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import { overlapsRange } from '../../db/overlapsRange.ts';
@@ -33,6 +35,8 @@ import {
 } from './resolvers/searchEvents.ts';
 
 const MAX_DISTANT_EVENT_COUNT = 200;
+/** More than a week can hold, and few enough to plan without stalling the event loop. */
+const MAX_PLAN_TASK_COUNT = 500;
 const KEYWORD_PREFIX_LENGTH = 3;
 
 /** Working hours and "tonight" can end on the following day. */
@@ -66,11 +70,32 @@ async function loadDistantEvents(
   await loader.loadRecords('event', inArray(events.id, ids));
 }
 
+/** The most urgent tasks that can be planned, and the due ones that lack an estimate. */
+async function loadPlanTasks(loader: RecordLoader, lastDate: LocalDate): Promise<void> {
+  const { db, user } = loader.tx;
+  const isOpen = and(
+    eq(tasks.status, 'todo'),
+    or(isNull(tasks.startDate), lte(tasks.startDate, lastDate)),
+  );
+  const ids = db
+    .select({ id: tasks.id })
+    .from(tasks)
+    .where(and(eq(tasks.userId, user.id), isOpen, isNotNull(tasks.estimateMin)))
+    .orderBy(tasks.due, tasks.createdAt, tasks.id)
+    .limit(MAX_PLAN_TASK_COUNT);
+  await loader.loadRecords('task', inArray(tasks.id, ids));
+  await loader.loadRecords(
+    'task',
+    and(isOpen, isNull(tasks.estimateMin), lte(tasks.due, addDays(lastDate, 2))),
+  );
+}
+
 async function loadWeekRecords(loader: RecordLoader, when: TimeSpec, now: number): Promise<void> {
   const { user } = loader.tx;
   const dates = listPlanDates(when, user, now);
   await loader.loadRecords('dailyPlan', inArray(dailyPlans.date, dates));
-  await loader.loadRecords('task', eq(tasks.status, 'todo'));
+  const lastDate = dates.at(-1);
+  if (lastDate) await loadPlanTasks(loader, lastDate);
   await loader.loadRecords('goal', eq(goals.status, 'active'));
   for (const weekStart of new Set(dates.map(getWeekStart))) {
     await loadUnavailableTime(

@@ -30,6 +30,7 @@ export const TEXT = {
   askValidDay: 'That date doesn’t exist. Which day do you mean?',
   askTime: (period: string): string => `What time ${period}?`,
   askDestination: (title: string): string => `When should I move “${title}” to?`,
+  askThisEvent: 'Do you mean this one?',
   askWhichEvent: 'Which one do you mean?',
   askWhichOfMany: 'Which one do you mean? If it isn’t here, tell me its day.',
   askSimilarEvent: 'I didn’t find an exact match. Is it here?',

@@ -81,7 +81,7 @@ const DATE_REWRITES: Rewrite[] = [
     formatOrdinal,
   ],
   [
-    globalRegex`(?<=\b(?:(?:on|by|for|to|from|until|before|due|${WEEKDAY}),? the|on) )${ORDINAL}
+    globalRegex`(?<=\b(?:(?:on|by|for|to|from|until|before|due|${WEEKDAY}),? the|on|by|for|${WEEKDAY}) )${ORDINAL}
       (?=$|[,.?!]| ${DAY_FOLLOWER}\b)`,
     formatOrdinal,
   ],

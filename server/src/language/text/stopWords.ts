@@ -10,7 +10,8 @@ const STOP_WORDS = new Set(
   next first last upcoming pending now currently later earlier sooner back forward ahead longer
   time times long start starts begin begins end ends finish day days week month thing things stuff
   details detail info information cancelled canceled called deleted removed moved rescheduled
-  postponed pushed delayed due task tasks list having marked saved current`.split(/\s+/),
+  postponed pushed delayed due task tasks todo list having marked saved current
+  inform forgot wiped erased taken`.split(/\s+/),
 );
 
 export function isStopWord(word: string): boolean {

@@ -154,7 +154,9 @@ function answerSearch(
       tasks,
     };
   }
-  return item && topic === 'event' ? { text: TEXT.closestMatches, events } : undefined;
+  return item && (topic === 'event' || (topic === 'agenda' && !when.date))
+    ? { text: TEXT.closestMatches, events }
+    : undefined;
 }
 
 function findAnswer(interpretation: Interpretation, context: ResolutionContext): Answer {

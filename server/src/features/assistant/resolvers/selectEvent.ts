@@ -44,6 +44,19 @@ export function filterByPosition(
   return candidates.filter(({ start }) => start === selectedItem?.start);
 }
 
+function containsWords(title: string, words: string): boolean {
+  return words.trim() !== '' && title.toLowerCase().includes(words.trim().toLowerCase());
+}
+
+/** "First" can be part of a title, and "last" without a day can mean previous or final. */
+function getUnambiguousPosition(
+  { position, target }: Interpretation,
+  items: ScheduleItem[],
+): Interpretation['position'] {
+  if (!position || (position === 'last' && !target?.date)) return undefined;
+  return items.some(({ title }) => containsWords(title, position)) ? undefined : position;
+}
+
 /** Selects an event only when the request describes exactly one. */
 export function selectEvent(
   interpretation: Interpretation,
@@ -56,9 +69,7 @@ export function selectEvent(
   }
 
   const search = searchEvents(context, title, target);
-  // Without a day, "my last meeting" can be the previous one or today's final one.
-  const position =
-    interpretation.position === 'last' && !target.date ? undefined : interpretation.position;
+  const position = getUnambiguousPosition(interpretation, search.items);
   const matches = filterByPosition(search.items, position, context.now);
   // "My 3pm" is the next 3pm; one on a later day is only a suggestion.
   const isTimeOnly = target.time !== undefined && !target.date;
@@ -77,9 +88,14 @@ export function selectEvent(
   if (search.isPartial || target.hasInvalidDate || target.conflictingDate)
     return askForEvent(context, items, { text: TEXT.askSimilarEvent, subject: 'otherEvent' });
 
-  const isDescribed =
-    listKeywords(title).length > 0 || target.date || position || nextMatches.length > 0;
-  if (items.length === 1 && items[0]?.event && isDescribed) return { event: items[0].event };
+  const [item] = items;
+  if (item?.event && items.length === 1) {
+    // A day alone does not identify an event: "tomorrow's meeting" is not tomorrow's birthday.
+    const isTitleKnown = listKeywords(title).length > 0 || containsWords(item.title, title);
+    const isTimeKnown = nextMatches.length > 0 || (target.date && target.time);
+    if (isTitleKnown || isTimeKnown || position) return { event: item.event };
+    return askForEvent(context, items, { text: TEXT.askThisEvent, subject: 'otherEvent' });
+  }
   const text = items.length > MAX_CHOICE_COUNT ? TEXT.askWhichOfMany : TEXT.askWhichEvent;
   return askForEvent(context, items, {
     text: isBulk ? TEXT.askOneEvent : text,

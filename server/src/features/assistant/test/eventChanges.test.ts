@@ -61,6 +61,9 @@ describe('deletions', () => {
     ['the design review is cancelled', 'Design review | 05-11 15:00 to 16:00'],
     ['delete the dentist appointment', 'Dentist | 05-13 14:00 to 14:30'],
     ["I can't make the dentist", 'Dentist | 05-13 14:00 to 14:30'],
+    ["I won't be at the dentist", 'Dentist | 05-13 14:00 to 14:30'],
+    ['get the dentist off the calendar', 'Dentist | 05-13 14:00 to 14:30'],
+    ['I would like the lunch removed', 'Lunch with Sam | 05-14 12:30 to 13:30'],
     ['look up the dentist and cancel it', 'Dentist | 05-13 14:00 to 14:30'],
     ['take lunch with Sam off my calendar', 'Lunch with Sam | 05-14 12:30 to 13:30'],
     ['get rid of my last meeting tomorrow', '1:1 with Priya | 05-12 11:00 to 11:30'],
@@ -81,6 +84,7 @@ describe('event selection', () => {
     ['cancel the dentist tomorrow', ['Dentist · Thu 13 May, 14:00–14:30']],
     ['cancel the dentist on February 30', ['Dentist · Thu 13 May, 14:00–14:30']],
     ['cancel my appointment on Friday the 13th', ['Dentist · Thu 13 May, 14:00–14:30']],
+    ['cancel my meeting on Thursday', ['Dentist · Thu 13 May, 14:00–14:30']],
     ['move my 2pm to 4', ['Dentist · Thu 13 May, 14:00–14:30']],
     [
       'clear my calendar tomorrow',
@@ -101,6 +105,14 @@ describe('event selection', () => {
     });
     expect(listChoiceLabels(resolveText('move my 3pm to 4', { records }))).toHaveLength(2);
     expect(listChoiceLabels(resolveText('cancel my next meeting', { records }))).toHaveLength(2);
+  });
+
+  it('does not read a word of the title as a position', () => {
+    const event = [12, 13].map((day) => buildMayEvent('First aid course', day, '10:00-11:00'));
+    const resolution = resolveText('cancel the first aid course', {
+      records: buildRecords({ event }),
+    });
+    expect(listChoiceLabels(resolution)).toHaveLength(2);
   });
 
   it('fails when the calendar is empty', () => {

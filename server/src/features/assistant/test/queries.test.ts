@@ -9,6 +9,8 @@ describe('answers', () => {
       'What’s left today?',
       'You have 2 events and 2 tasks left today. 6h 45m of your working day is still free.',
     ],
+    ['fill me in on tomorrow', 'You have 2 events tomorrow.'],
+    ['got anything tomorrow', 'You have 2 events tomorrow.'],
     ['Tomorrow what do I have', 'You have 2 events tomorrow.'],
     ['what does my week look like', 'You have 7 events and 3 tasks from Tue 11 May to Sun 16 May.'],
     ['what do I have at 3:30', 'You have Design review today at 15:30.'],
