@@ -8,7 +8,7 @@ export const CREATE_VERB = joinWords(`
   add, create, schedule, book(?! club)(?: in)?, set ?up, set aside, set, put(?: in| down)?, make, arrange,
   organi[sz]e, plan, block(?: out| off)?, pencil(?: in)?, reserve, mark(?: down)?, enter, insert,
   include, save(?! the date), note(?: down)?, jot down, write down, pop, slot in, fit in, squeeze in, log,
-  repeat, hold, save the date`);
+  hold, save the date`);
 
 export const DELETE_VERB = joinWords(`
   delete, deleting, remove, removing, cancel, cancell?ing, erase, unschedule, unbook, call off,

@@ -13,10 +13,11 @@ const DAY_PART = 'morning|afternoon|evening|night';
 /** A weekday or part of the day after "every" stays outside the match, to give the first date. */
 const RECURRENCE_PATTERN = globalRegex`
   \b(?:(?:repeat(?:s|ing)?|recurring) )?(?:every|each)(?: (?:other|single|second|\d+))?
-  (?: ?(?:(?:week|work)?day|weekend|week|fortnight|month|year|hour)s?\b|(?=( (?:${WEEKDAY}|${DAY_PART}))\b))
+  (?: ?(?:(?:week|work)?day|weekend|week|fortnight|month|year|hour|minute)s?\b|(?=( (?:${WEEKDAY}|${DAY_PART}))\b))
+  |\bevery(?=( \w+))
   |\b(?:on )?(?:weekdays|weekends)\b
   |\b(?:once|twice|\w+ times) (?:a|per) (?:day|week|month|year)\b
-  |\b(?:daily|nightly|(?:bi-?)?weekly|fortnightly|monthly|yearly|annually|recurring|repeating)\b`;
+  |\b(?:daily|nightly|(?:bi-?)?weekly|fortnightly|monthly|yearly|quarterly|hourly|annually|recurring|repeat(?:s|ing)?)\b`;
 const DURATION_PATTERN = globalRegex`
   (?<![\w:.]|\b(?:next|last|past|coming) )(\d{1,3}(?:\.\d+)?)[ -]?(minutes?|mins?|m|hours?|hrs?|h|days?|weeks?|months?)
   (?:(?<=h|hrs?|hours?)(?: (?:and )?(?=\d\d? ?m))?(\d\d?)(?: ?(?:minutes?|mins?|m))?)?(?:[ -]long)?\b`;
@@ -42,7 +43,7 @@ function findRecurrences(text: string): Mention[] {
   return [...text.matchAll(RECURRENCE_PATTERN)].map((match) => ({
     kind: 'recurrence',
     ...getMatchSpan(match),
-    phrase: match[0] + (match[1] ?? ''),
+    phrase: match[0] + (match[1] ?? match[2] ?? ''),
   }));
 }
 

@@ -177,6 +177,20 @@ describe('the card', () => {
     expect(resolveText(text).notices).toEqual([notice]);
   });
 
+  it.each([
+    'yoga every other Thursday at 6',
+    'yoga at 6 on weekdays',
+    'yoga at 6 twice a week',
+    'yoga at 6 and repeat it',
+    'board meeting every first Monday at 10',
+    'remind me to stretch every 30 minutes',
+    'remind me to file taxes every April',
+  ])('says that "%s" is saved once', (text) => {
+    expect(resolveText(text).notices).toContainEqual(
+      expect.stringContaining('Only this one will be saved.'),
+    );
+  });
+
   it('names the calendar and the overlapping events, but not the adjacent ones', () => {
     expect(resolveText('call at 3:30').payload).toMatchObject({
       calendarName: 'Daylark',
