@@ -41,10 +41,16 @@ test.each(['toALaw', 'toMuLaw', 'toRIFX'] as const)('the result of %s decodes', 
 });
 
 test('extensible float channels are averaged', () => {
-  const plainFile = createFile((wav) => wav.fromScratch(4, 48_000, '32f', [1, 0.5, 0.5, 0]));
-  const file = Buffer.concat([plainFile.subarray(0, 36), Buffer.alloc(24), plainFile.subarray(36)]);
+  const file = Buffer.concat([
+    createFile().subarray(0, 36),
+    Buffer.alloc(24),
+    Buffer.from('data\x10\0\0\0', 'latin1'),
+    Buffer.from(Float32Array.of(1, 0.5, 0.5, 0).buffer),
+  ]);
   file.writeUInt32LE(40, 16); // format chunk size
   file.writeUInt16LE(0xfffe, 20); // format tag
+  file.writeUInt16LE(4, 22); // channel count
+  file.writeUInt16LE(32, 34); // bits per sample
   file.writeUInt16LE(3, 44); // subformat
 
   expect(decodeFile(file)).toEqual([0.5]);
