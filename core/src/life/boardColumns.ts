@@ -1,4 +1,4 @@
-import { compareByCreation, sortByDue } from '../planning/dueDates.ts';
+import { compareByCreation, groupByDueTime } from '../planning/dueDates.ts';
 import type { RecordSet } from '../records/recordSet.ts';
 import type { Task, TaskStatus } from '../schemas/entities/life.ts';
 import type { Block } from '../schemas/entities/plan.ts';
@@ -54,7 +54,10 @@ export function groupTasksByColumn(
   const getStart = ({ id }: Task): string => taskBlocks.get(id)?.start ?? '';
 
   return {
-    todo: sortByDue(groups.todo.sort(compareByCreation), timeZone),
+    // Sorting each due time's tasks takes far fewer comparisons than sorting the whole column.
+    todo: groupByDueTime(groups.todo, timeZone).flatMap((group) =>
+      group.tasks.sort(compareByCreation),
+    ),
     scheduled: groups.scheduled.sort(
       (first, second) =>
         compareStrings(getStart(first), getStart(second)) || compareByCreation(first, second),
