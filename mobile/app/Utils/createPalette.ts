@@ -32,6 +32,7 @@ export function createPalette(isDark: boolean): Palette {
   const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
   const tintOpacity = isDark ? 0.13 : 0.09;
   const accentCache = new Map(ACCENT_TOKENS.map((token) => [DARK_COLORS[token], colors[token]]));
+  const tintCache = new Map<string, string>();
 
   function getColor(color: ThemeColor): string {
     return color in colors ? colors[color as ColorToken] : color;
@@ -59,7 +60,10 @@ export function createPalette(isDark: boolean): Palette {
   }
 
   function getTint(color: ThemeColor, opacity = tintOpacity): string {
-    return blendColors(colors.background, getAccent(color), opacity);
+    const key = `${color} ${opacity}`;
+    const tint = tintCache.get(key) ?? blendColors(colors.background, getAccent(color), opacity);
+    tintCache.set(key, tint);
+    return tint;
   }
 
   return { colors, isDark, getColor, getAccent, getTint };

@@ -8,11 +8,11 @@ import {
   type TimeFormatOptions,
 } from '@daylark/core';
 import { createThemedStyles } from '@Utils/createThemedStyles';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { EventTile } from './EventTile';
-import { type GridDay, layoutTimedTiles, toGridMin } from './timeGridLayout';
+import { type GridDay, type GridRange, layoutTimedTiles, toGridMin } from './timeGridLayout';
 import { MIN_TILE_MIN, NARROW_TILE_WIDTH, toFrame, toPoints } from './timeGridMetrics';
 
 type DayColumnProps = {
@@ -22,6 +22,8 @@ type DayColumnProps = {
   items: readonly ScheduleItem[];
   /** The item that is being dragged to another time. */
   dimmedItemId?: string;
+  /** The part of the column in the viewport. Other tiles mount after a new date has painted. */
+  visibleRange: GridRange;
   now: number;
   timeFormat: TimeFormatOptions;
   onPressItem: (item: ScheduleItem) => void;
@@ -39,6 +41,7 @@ export function DayColumn({
   width,
   items,
   dimmedItemId,
+  visibleRange,
   now,
   timeFormat,
   onPressItem,
@@ -46,6 +49,9 @@ export function DayColumn({
 }: DayColumnProps): ReactElement {
   const styles = useStyles();
   const tiles = useMemo(() => layoutTimedTiles(items, day, MIN_TILE_MIN), [items, day]);
+  const hasPainted = useDeferredValue(day.date, '') === day.date;
+  const isMounted = ({ startMin, endMin }: GridRange): boolean =>
+    hasPainted || (startMin < visibleRange.endMin && endMin > visibleRange.startMin);
 
   return (
     <View role="group" aria-label={formatLongDate(day.date)} style={{ width }}>
@@ -62,9 +68,10 @@ export function DayColumn({
         </View>
       )}
       {children}
-      {tiles.map((tile) => (
+      {tiles.map((tile, index) => isMounted(tile) && (
         <EventTile
-          key={tile.item.id}
+          // Keyed by position, so that a change of date updates the tiles and mounts few.
+ key={index}
           item={tile.item}
           {...toFrame(tile)}
           left={tile.left}

@@ -5,6 +5,9 @@ export const HOUR_HEIGHT = 56;
 /** The width of the hour labels to the left of the columns. */
 export const GUTTER_WIDTH = 56;
 
+/** Leaves room for the label of the first hour. */
+export const GRID_TOP_PADDING = 16;
+
 /** The shortest tile that holds one line of text. */
 export const MIN_TILE_MIN = 22;
 

@@ -1,5 +1,6 @@
 import { HoldOverlay } from '@Components/Offers/HoldOverlay';
 import { DayColumn } from '@Components/Schedule/DayColumn';
+import type { GridRange } from '@Components/Schedule/timeGridLayout';
 import { useNow } from '@Hooks/useNow';
 import { useUser } from '@Hooks/useUser';
 import { memo, type ReactElement } from 'react';
@@ -17,7 +18,8 @@ export const GridColumns = memo(function GridColumns({
   width,
   actions,
   draggedItemId,
-}: GridPageProps & { draggedItemId?: string }): ReactElement {
+  visibleRange,
+}: GridPageProps & { draggedItemId?: string; visibleRange: GridRange }): ReactElement {
   const styles = useStyles();
   const user = useUser();
   const now = useNow();
@@ -33,6 +35,7 @@ export const GridColumns = memo(function GridColumns({
           width={columnWidth}
           items={day.items}
           dimmedItemId={draggedItemId}
+          visibleRange={visibleRange}
           now={now}
           timeFormat={user}
           onPressItem={actions.openItem}

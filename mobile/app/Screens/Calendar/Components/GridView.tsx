@@ -3,12 +3,12 @@ import { PagerTrack } from '@Components/Pager/PagerTrack';
 import { SwipeArea } from '@Components/Pager/SwipeArea';
 import { useSwipePager } from '@Components/Pager/useSwipePager';
 import { HourAxis } from '@Components/Schedule/HourAxis';
-import { GUTTER_WIDTH } from '@Components/Schedule/timeGridMetrics';
+import { GRID_TOP_PADDING, GUTTER_WIDTH } from '@Components/Schedule/timeGridMetrics';
 import { CALENDAR_TEXT as TEXT } from '@Constants/Text/calendar';
 import { SPACING } from '@Constants/Theme';
 import { useBottomInset } from '@Hooks/useBottomInset';
 import { useUser } from '@Hooks/useUser';
-import { type ReactElement, useEffectEvent, useLayoutEffect, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -35,24 +35,22 @@ export function GridView({ view, date, width, actions, onStep }: GridViewProps):
   const days = useDaySchedules(listPeriodDates(view, date));
   const pageWidth = width - GUTTER_WIDTH - (view === 'week' ? SPACING.xxs : SPACING.screen);
   const columnWidth = pageWidth / days.length;
-  const pager = useSwipePager(pageWidth, onStep);
-  const scroll = useGridScroll(days);
+  const scroll = useGridScroll(date, days);
+  const pager = useSwipePager(pageWidth, stepByGesture);
   const { gesture, drag } = useGridDrag({
     days,
     columnWidth,
     scroll,
-    onStep,
+    onStep: stepByGesture,
     onCreate: actions.createItem,
   });
   const isEmpty = days.every((day) => day.items.length + day.holds.length === 0);
 
-  // A swipe or a drag keeps the hours under the finger; any other change of date scrolls.
-  const pageIndexRef = useRef(pager.pageIndex);
-  const handleDateChange = useEffectEvent(() => {
-    if (pageIndexRef.current === pager.pageIndex && !drag) scroll.scrollToFocus();
-    pageIndexRef.current = pager.pageIndex;
-  });
-  useLayoutEffect(() => handleDateChange(), [date]);
+  /** Keeps the same hours under the finger. */
+  function stepByGesture(step: number): void {
+    scroll.keepOffsetFor(stepDate(view, date, step));
+    onStep(step);
+  }
 
   return (
     <>
@@ -65,7 +63,7 @@ export function GridView({ view, date, width, actions, onStep }: GridViewProps):
         showsVerticalScrollIndicator={false}
         refreshControl={refreshControl}
         style={styles.fill}
-        contentContainerStyle={{ paddingTop: SPACING.lg, paddingBottom: bottomInset }}
+        contentContainerStyle={{ paddingTop: GRID_TOP_PADDING, paddingBottom: bottomInset }}
       >
         <GestureDetector gesture={gesture} touchAction="pan-y">
           <View style={styles.grid}>
@@ -82,7 +80,7 @@ export function GridView({ view, date, width, actions, onStep }: GridViewProps):
                       date={stepDate(view, date, step)}
                       width={pageWidth}
                       actions={actions}
-                      draggedItemId={drag?.item?.id}
+                      visibleRange={scroll.visibleRange} draggedItemId={drag?.item?.id}
                     />
                   )}
                 />

@@ -1,10 +1,10 @@
-import { spansWholeDay, toGridMin } from '@Components/Schedule/timeGridLayout';
-import { HOUR_HEIGHT } from '@Components/Schedule/timeGridMetrics';
-import { toMinuteOfDay, type WallTime } from '@daylark/core';
+import { type GridRange, spansWholeDay, toGridMin } from '@Components/Schedule/timeGridLayout';
+import { GRID_TOP_PADDING, HOUR_HEIGHT, toPoints } from '@Components/Schedule/timeGridMetrics';
+import { DAY_MIN, type LocalDate, toMinuteOfDay, type WallTime } from '@daylark/core';
 import { useNow } from '@Hooks/useNow';
 import { useUser } from '@Hooks/useUser';
-import { type Ref, useRef } from 'react';
-import type { ScrollView, ScrollViewProps } from 'react-native';
+import { type Ref, useEffectEvent, useLayoutEffect, useMemo, useRef } from 'react';
+import { type ScrollView, type ScrollViewProps, useWindowDimensions } from 'react-native';
 
 import type { DaySchedule } from '../daySchedule';
 
@@ -14,8 +14,10 @@ export type GridScroll = {
   scrollViewProps: ScrollViewProps & { ref: Ref<ScrollView> };
   getMetrics: () => ScrollMetrics;
   scrollBy: (distance: number) => void;
-  /** Scrolls to shortly before now; on other dates, before the first item or the start of work. */
-  scrollToFocus: () => void;
+  /** Exempts the next change, to `date`, from scrolling. */
+  keepOffsetFor: (date: LocalDate) => void;
+  /** The range that is in the viewport once this render has committed. */
+  visibleRange: GridRange;
 };
 
 function getFocusMin(days: readonly DaySchedule[], now: number, workStart: WallTime): number {
@@ -30,25 +32,42 @@ function getFocusMin(days: readonly DaySchedule[], now: number, workStart: WallT
   return Math.min(...itemMinutes, toMinuteOfDay(workStart));
 }
 
-export function useGridScroll(days: readonly DaySchedule[]): GridScroll {
+/** A change of `date` scrolls to shortly before now, the first item or the start of work. */
+export function useGridScroll(date: LocalDate, days: readonly DaySchedule[]): GridScroll {
   const now = useNow();
   const { workStart } = useUser();
   const ref = useRef<ScrollView>(null);
   const metrics = useRef<ScrollMetrics>({ offset: 0, viewportHeight: 0, contentHeight: 0 }).current;
+
+  const scrolledDateRef = useRef(date);
+  const windowHeight = useWindowDimensions().height;
+  const focusOffset = Math.max(0, Math.floor(getFocusMin(days, now, workStart) / 60) - 1) * HOUR_HEIGHT;
+
+  const viewportHeight = metrics.viewportHeight || windowHeight;
+  const willScroll = scrolledDateRef.current !== date || metrics.contentHeight === 0;
+  const nextOffset = Math.min(willScroll ? focusOffset : metrics.offset, toPoints(DAY_MIN) - viewportHeight);
+  const startMin = (nextOffset - GRID_TOP_PADDING) / toPoints(1);
+  const endMin = startMin + viewportHeight / toPoints(1);
+  const visibleRange = useMemo(() => ({ startMin, endMin }), [startMin, endMin]);
 
   function scrollToOffset(offset: number): void {
     metrics.offset = Math.max(0, Math.min(offset, metrics.contentHeight - metrics.viewportHeight));
     ref.current?.scrollTo({ y: metrics.offset, animated: false });
   }
 
-  function scrollToFocus(): void {
-    scrollToOffset((Math.floor(getFocusMin(days, now, workStart) / 60) - 1) * HOUR_HEIGHT);
-  }
+  const handleDateChange = useEffectEvent(() => {
+    if (willScroll) scrollToOffset(focusOffset);
+    scrolledDateRef.current = date;
+  });
+  useLayoutEffect(() => handleDateChange(), [date]);
 
   return {
     getMetrics: () => metrics,
     scrollBy: (distance) => scrollToOffset(metrics.offset + distance),
-    scrollToFocus,
+    keepOffsetFor: (nextDate) => {
+ scrolledDateRef.current = nextDate;
+ },
+ visibleRange,
     scrollViewProps: {
       ref,
       scrollEventThrottle: 16,
@@ -63,7 +82,7 @@ export function useGridScroll(days: readonly DaySchedule[]): GridScroll {
         if (height === 0) return;
         const isFirstLayout = metrics.contentHeight === 0;
         metrics.contentHeight = height;
-        if (isFirstLayout) scrollToFocus();
+        if (isFirstLayout) scrollToOffset(focusOffset);
       },
     },
   };
