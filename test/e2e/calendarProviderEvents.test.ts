@@ -32,7 +32,10 @@ async function renameReview(page) {
   await getButton(page, 'Save').click();
 }
 
-test('someone else’s event says why it can be neither dragged nor edited', async ({ page, openReview }) => {
+test('someone else’s event says why it can be neither dragged nor edited', async ({
+  page,
+  openReview,
+}) => {
   const reason = 'Someone else organises this event, so only they can change it.';
   await openReview({ response: 'accepted' });
   await dragToNoon(page);
@@ -43,7 +46,10 @@ test('someone else’s event says why it can be neither dragged nor edited', asy
   await expect(getButton(page, /^(Edit|Delete)$/)).toHaveCount(0);
 });
 
-test('details, the editor and deletion say that only this occurrence changes', async ({ page, openReview }) => {
+test('details, the editor and deletion say that only this occurrence changes', async ({
+  page,
+  openReview,
+}) => {
   await openReview({ seriesId: 'weekly' });
   await getButton(page, REVIEW_LABEL).click();
   await expect(page.getByText('Changes here apply to this occurrence only')).toBeVisible();
@@ -53,10 +59,15 @@ test('details, the editor and deletion say that only this occurrence changes', a
   await expect(page.getByRole('dialog')).toContainText('Only this occurrence is deleted.');
 });
 
-test('dragging, deleting and editing an event with guests each ask first', async ({ page, openReview }) => {
+test('dragging, deleting and editing an event with guests each ask first', async ({
+  page,
+  openReview,
+}) => {
   const { google, getEvent } = await openReview({ hasAttendees: true });
   await dragToNoon(page);
-  await expect(page.getByRole('dialog')).toContainText('New time: Today, 12:00–13:00. The guests of “Review” will be told.');
+  await expect(page.getByRole('dialog')).toContainText(
+    'New time: Today, 12:00–13:00. The guests of “Review” will be told.',
+  );
   await getButton(page, 'Cancel').click();
 
   await getButton(page, REVIEW_LABEL).click();
@@ -72,7 +83,10 @@ test('dragging, deleting and editing an event with guests each ask first', async
   await expect.poll(google.listEvents).toMatchObject([{ title: 'Critique' }]);
 });
 
-test('details show a write as pending while the provider throttles it', async ({ page, openReview }) => {
+test('details show a write as pending while the provider throttles it', async ({
+  page,
+  openReview,
+}) => {
   const { google } = await openReview();
   await google.addFault({ type: 'rateLimit', operation: 'updateEvent', retryAfterSec: 600 });
   await renameReview(page);

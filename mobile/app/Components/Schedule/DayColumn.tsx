@@ -68,21 +68,24 @@ export function DayColumn({
         </View>
       )}
       {children}
-      {tiles.map((tile, index) => isMounted(tile) && (
-        <EventTile
-          // Keyed by position, so that a change of date updates the tiles and mounts few.
- key={index}
-          item={tile.item}
-          {...toFrame(tile)}
-          left={tile.left}
-          width={tile.width}
-          parentWidth={width}
-          showsDetails={tile.width * width >= MIN_DETAILED_WIDTH}
-          isDimmed={tile.item.id === dimmedItemId}
-          timeFormat={timeFormat}
-          onPress={onPressItem}
-        />
-      ))}
+      {tiles.map(
+        (tile, index) =>
+          isMounted(tile) && (
+            <EventTile
+              // Keyed by position, so that a change of date updates the tiles and mounts few.
+              key={index}
+              item={tile.item}
+              {...toFrame(tile)}
+              left={tile.left}
+              width={tile.width}
+              parentWidth={width}
+              showsDetails={tile.width * width >= MIN_DETAILED_WIDTH}
+              isDimmed={tile.item.id === dimmedItemId}
+              timeFormat={timeFormat}
+              onPress={onPressItem}
+            />
+          ),
+      )}
       {now >= day.start && now < day.end && (
         <View
           accessible

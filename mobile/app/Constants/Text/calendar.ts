@@ -37,8 +37,9 @@ export const CALENDAR_TEXT = {
     time: 'Time',
     event: 'New event',
     preview: 'New',
-    blockHeading: 'Or block time for',
+    blockHeading: 'Or block this time',
     search: 'Find a task or goal',
+    searchPlaceholder: 'Type part of its name',
     task: 'Task',
     goal: 'Goal',
     shortened: (duration: string, fullDuration: string): string =>

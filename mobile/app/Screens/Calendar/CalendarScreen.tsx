@@ -34,12 +34,12 @@ export function CalendarScreen(): ReactElement {
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A hidden tab reports a width of 0.
-    if (layout.width > 0) setSize(layout);
+    if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
   }
 
   function renderView(): ReactElement {
-    const viewProps = { date, width: size.width, actions, onStep: stepPeriod };
-    if (view === 'month') return <MonthView height={size.height} {...viewProps} />;
+    const viewProps = { date, ...size, actions, onStep: stepPeriod };
+    if (view === 'month') return <MonthView {...viewProps} />;
     if (view === 'agenda') return <AgendaView {...viewProps} />;
     return <GridView view={view} {...viewProps} />;
   }

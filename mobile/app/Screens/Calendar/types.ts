@@ -18,8 +18,9 @@ export type CalendarActions = {
 
 export type CalendarViewProps = {
   date: LocalDate;
-  /** In points. */
+  /** `width` and `height` are in points. */
   width: number;
+  height: number;
   actions: CalendarActions;
   /** Moves by `step` pages. */
   onStep: (step: number) => void;
@@ -29,4 +30,4 @@ export type CalendarViewProps = {
 export type GridDrag = { item: ScheduleItem | null; anchorTime: number; interval: Interval };
 
 /** One page of a time grid. `width` excludes the hour axis. */
-export type GridPageProps = Omit<CalendarViewProps, 'onStep'> & { view: GridViewName };
+export type GridPageProps = Omit<CalendarViewProps, 'height' | 'onStep'> & { view: GridViewName };

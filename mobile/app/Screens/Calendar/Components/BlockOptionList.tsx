@@ -69,6 +69,7 @@ export function BlockOptionList({ slot, onSelect }: BlockOptionListProps): React
       {(isTruncated || query !== '') && (
         <TextField
           label={TEXT.search}
+          placeholder={TEXT.searchPlaceholder}
           value={query}
           onChange={setQuery}
           autoCorrect={false}

@@ -34,7 +34,6 @@ export function DragPreview({ drag, days, columnWidth }: DragPreviewProps): Reac
   const textProps = {
     variant: 'caption',
     color: 'onAccent',
-    numberOfLines: 1,
     maxFontSizeMultiplier: COMPACT_FONT_SCALE,
   } as const;
 
@@ -52,7 +51,11 @@ export function DragPreview({ drag, days, columnWidth }: DragPreviewProps): Reac
             { left, width: columnWidth, backgroundColor },
           ]}
         >
-          <AppText {...textProps} style={[styles.title, isNarrow && styles.narrowTitle]}>
+          <AppText
+            {...textProps}
+            numberOfLines={1}
+            style={[styles.title, isNarrow && styles.narrowTitle]}
+          >
             {item?.title ?? CALENDAR_TEXT.create.preview}
           </AppText>
           {!isNarrow && <AppText {...textProps}>{formatTimeRange(interval, user)}</AppText>}

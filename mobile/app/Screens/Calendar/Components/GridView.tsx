@@ -27,7 +27,14 @@ import { WeekStrip } from './WeekStrip';
 type GridViewProps = CalendarViewProps & { view: GridViewName };
 
 /** The day, 3-day and week views: columns that page beside one fixed hour axis. */
-export function GridView({ view, date, width, actions, onStep }: GridViewProps): ReactElement {
+export function GridView({
+  view,
+  date,
+  width,
+  height,
+  actions,
+  onStep,
+}: GridViewProps): ReactElement {
   const styles = useStyles();
   const { clockFormat } = useUser();
   const bottomInset = useBottomInset(true);
@@ -35,7 +42,7 @@ export function GridView({ view, date, width, actions, onStep }: GridViewProps):
   const days = useDaySchedules(listPeriodDates(view, date));
   const pageWidth = width - GUTTER_WIDTH - (view === 'week' ? SPACING.xxs : SPACING.screen);
   const columnWidth = pageWidth / days.length;
-  const scroll = useGridScroll(date, days);
+  const scroll = useGridScroll(date, days, height);
   const pager = useSwipePager(pageWidth, stepByGesture);
   const { gesture, drag } = useGridDrag({
     days,
@@ -80,7 +87,8 @@ export function GridView({ view, date, width, actions, onStep }: GridViewProps):
                       date={stepDate(view, date, step)}
                       width={pageWidth}
                       actions={actions}
-                      visibleRange={scroll.visibleRange} draggedItemId={drag?.item?.id}
+                      visibleRange={scroll.visibleRange}
+                      draggedItemId={drag?.item?.id}
                     />
                   )}
                 />

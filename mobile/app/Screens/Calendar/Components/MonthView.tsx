@@ -35,7 +35,7 @@ export function MonthView({
   height,
   actions,
   onStep,
-}: CalendarViewProps & { height: number }): ReactElement {
+}: CalendarViewProps): ReactElement {
   const bottomInset = useBottomInset(true) - SPACING.md;
   const refreshControl = useRefreshControl();
   const pager = useSwipePager(width - 2 * SPACING.xs, onStep);

@@ -49,7 +49,7 @@ export function PeriodBar({ view, date, onSelect, onStep }: PeriodBarProps): Rea
         <AppText variant="caption" color="textMuted" numberOfLines={2}>
           {freeText ? `${countText} · ` : countText}
           <AppText variant="caption" color="success">
-            {freeText}
+            {freeText?.replace(/ /g, '\u00A0')}
           </AppText>
         </AppText>
       </Touchable>

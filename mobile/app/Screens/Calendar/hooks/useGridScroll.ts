@@ -4,7 +4,7 @@ import { DAY_MIN, type LocalDate, toMinuteOfDay, type WallTime } from '@daylark/
 import { useNow } from '@Hooks/useNow';
 import { useUser } from '@Hooks/useUser';
 import { type Ref, useEffectEvent, useLayoutEffect, useMemo, useRef } from 'react';
-import { type ScrollView, type ScrollViewProps, useWindowDimensions } from 'react-native';
+import type { ScrollView, ScrollViewProps } from 'react-native';
 
 import type { DaySchedule } from '../daySchedule';
 
@@ -33,25 +33,34 @@ function getFocusMin(days: readonly DaySchedule[], now: number, workStart: WallT
 }
 
 /** A change of `date` scrolls to shortly before now, the first item or the start of work. */
-export function useGridScroll(date: LocalDate, days: readonly DaySchedule[]): GridScroll {
+export function useGridScroll(
+  date: LocalDate,
+  days: readonly DaySchedule[],
+  estimatedHeight: number,
+): GridScroll {
   const now = useNow();
   const { workStart } = useUser();
   const ref = useRef<ScrollView>(null);
   const metrics = useRef<ScrollMetrics>({ offset: 0, viewportHeight: 0, contentHeight: 0 }).current;
 
   const scrolledDateRef = useRef(date);
-  const windowHeight = useWindowDimensions().height;
-  const focusOffset = Math.max(0, Math.floor(getFocusMin(days, now, workStart) / 60) - 1) * HOUR_HEIGHT;
+  const focusOffset =
+    Math.max(0, Math.floor(getFocusMin(days, now, workStart) / 60) - 1) * HOUR_HEIGHT;
 
-  const viewportHeight = metrics.viewportHeight || windowHeight;
+  const viewportHeight = metrics.viewportHeight || estimatedHeight;
   const willScroll = scrolledDateRef.current !== date || metrics.contentHeight === 0;
-  const nextOffset = Math.min(willScroll ? focusOffset : metrics.offset, toPoints(DAY_MIN) - viewportHeight);
+  const nextOffset = Math.min(
+    willScroll ? focusOffset : metrics.offset,
+    toPoints(DAY_MIN) - viewportHeight,
+  );
   const startMin = (nextOffset - GRID_TOP_PADDING) / toPoints(1);
   const endMin = startMin + viewportHeight / toPoints(1);
   const visibleRange = useMemo(() => ({ startMin, endMin }), [startMin, endMin]);
 
   function scrollToOffset(offset: number): void {
-    metrics.offset = Math.max(0, Math.min(offset, metrics.contentHeight - metrics.viewportHeight));
+    const maxOffset =
+      metrics.contentHeight > 0 ? metrics.contentHeight - metrics.viewportHeight : offset;
+    metrics.offset = Math.max(0, Math.min(offset, maxOffset));
     ref.current?.scrollTo({ y: metrics.offset, animated: false });
   }
 
@@ -65,9 +74,9 @@ export function useGridScroll(date: LocalDate, days: readonly DaySchedule[]): Gr
     getMetrics: () => metrics,
     scrollBy: (distance) => scrollToOffset(metrics.offset + distance),
     keepOffsetFor: (nextDate) => {
- scrolledDateRef.current = nextDate;
- },
- visibleRange,
+      scrolledDateRef.current = nextDate;
+    },
+    visibleRange,
     scrollViewProps: {
       ref,
       scrollEventThrottle: 16,
