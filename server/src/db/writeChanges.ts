@@ -1,13 +1,14 @@
 import { DomainError, ENTITY_NAMES, type EntityName, type RecordChange } from '@daylark/core';
-import { eq, sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
+import type { PgTable } from 'drizzle-orm/pg-core';
 
 import { tombstones } from '../features/changes/tables.ts';
 import type { Queryable } from './database.ts';
 import { getEntityTable } from './entityTables.ts';
 import { matchIds } from './records.ts';
 
-/** Keeps a statement under PostgreSQL's limit of 65,535 parameters. */
+/** Bounds the time for which serializing one statement blocks the event loop. */
 const UPSERT_BATCH_SIZE = 1000;
 
 type WriteContext = { db: Queryable; userId: string; version: number };
@@ -18,18 +19,30 @@ async function upsertRecords(
   records: object[],
 ): Promise<void> {
   const { table, ownerColumn, recordColumns } = getEntityTable(entity);
+  const rows = records.map((record): Record<string, unknown> => ({ ...record, userId, version }));
+  const fields = Object.keys(getTableColumns<PgTable>(table))
+    .filter((field) => rows.some((row) => row[field] !== undefined))
+    .map((field) => ({ field, columnName: toSnakeCase(field) }));
+  // One JSON parameter: Drizzle is slow to bind thousands of separate values.
+  const rowsJson = JSON.stringify(
+    rows.map((row) =>
+      Object.fromEntries(fields.map(({ field, columnName }) => [columnName, row[field]])),
+    ),
+  );
+  const columns = sql.join(
+    fields.map(({ columnName }) => sql.identifier(columnName)),
+    sql`, `,
+  );
   const assignments = [...Object.keys(recordColumns), 'version']
     .filter((field) => field !== 'id')
-    .map((field) => [field, sql`excluded.${sql.identifier(toSnakeCase(field))}`] as const);
-  const { rowCount } = await db
-    .insert(table)
-    .values(records.map((record) => ({ ...record, userId, version })))
-    .onConflictDoUpdate({
-      target: table.id,
-      set: Object.fromEntries(assignments),
-      // Clients choose ids, so the conflicting row can be another user's.
-      setWhere: eq(ownerColumn, userId),
-    });
+    .map((field) => sql.identifier(toSnakeCase(field)))
+    .map((column) => sql`${column} = excluded.${column}`);
+  // Clients choose ids, so the conflicting row can be another user's.
+  const { rowCount } = await db.execute(sql`
+    insert into ${table} (${columns})
+    select ${columns} from json_populate_recordset(null::${table}, ${rowsJson})
+    on conflict (id) do update set ${sql.join(assignments, sql`, `)}
+    where ${ownerColumn} = ${userId}`);
   if (rowCount !== records.length) {
     throw new DomainError('not_found', `id: the ${entity} is not in this account.`, 'id');
   }
