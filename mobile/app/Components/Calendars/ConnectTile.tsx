@@ -99,7 +99,7 @@ export function ConnectTile({ provider }: { provider: CalendarProvider }): React
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, alignItems: 'center', paddingHorizontal: SPACING.xs, paddingVertical: 14 },
+  tile: { flex: 1, alignItems: 'center', paddingHorizontal: 0, paddingVertical: 14 },
   icon: { width: ICON_SIZE, height: ICON_SIZE, justifyContent: 'center', marginBottom: SPACING.sm },
   badge: { position: 'absolute', right: -7, bottom: -4, padding: 2, borderRadius: RADIUS.pill },
   text: { textAlign: 'center' },

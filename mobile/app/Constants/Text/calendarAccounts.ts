@@ -13,7 +13,7 @@ export const DEVICE_NAMES: Record<DevicePlatform, string> = {
 };
 
 export const CALENDAR_ACCOUNTS_TEXT = {
-  title: 'Calendar accounts',
+  title: 'Calendars',
   syncNow: 'Sync now',
   offline: 'You’re offline. Syncing and connecting need a connection.',
   empty: {

@@ -31,6 +31,8 @@ export function CalendarRow({ calendar }: { calendar: Calendar }): ReactElement 
   const styles = useStyles();
   const submitEdit = useSubmitEdit();
   const caption = formatCaption(calendar);
+  // An e-mail address would wrap in the middle of a word.
+  const lineCount = calendar.name.includes(' ') ? 2 : 1;
 
   function updateCalendar(fields: EditFields<'updateCalendar'>): void {
     submitEdit({ type: 'updateCalendar', id: calendar.id, fields });
@@ -45,7 +47,7 @@ export function CalendarRow({ calendar }: { calendar: Calendar }): ReactElement 
         onChange={(visible) => updateCalendar({ visible })}
       />
       <View style={styles.flexibleText}>
-        <AppText numberOfLines={2} style={styles.calendarName}>
+        <AppText numberOfLines={lineCount} style={styles.calendarName}>
           {calendar.name}
         </AppText>
         {caption ? (

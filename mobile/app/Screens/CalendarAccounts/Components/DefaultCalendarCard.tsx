@@ -1,17 +1,18 @@
-import { listAccountCalendars } from '@Components/Calendars/listAccountCalendars';
 import { AppText } from '@Components/AppText';
+import { listAccountCalendars } from '@Components/Calendars/listAccountCalendars';
 import { Card } from '@Components/Card';
 import { Icon } from '@Components/Icon';
 import { IconTile } from '@Components/IconTile';
-import { SIZES } from '@Constants/Theme';
-import { View } from 'react-native';
-import { useStyles } from '../styles';
 import { OptionSheet } from '@Components/OptionSheet';
 import { CALENDAR_ACCOUNTS_TEXT } from '@Constants/Text/calendarAccounts';
+import { SIZES } from '@Constants/Theme';
 import { type CalendarAccount, getDefaultCalendar } from '@daylark/core';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { useStyles } from '../styles';
 
 const TEXT = CALENDAR_ACCOUNTS_TEXT.defaultCalendar;
 
