@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Page } from '@playwright/test';
+import type { FrameLocator, Page } from '@playwright/test';
 
 import { STORAGE_KEYS } from '../../dev/app/state/storageKeys.ts';
 import { expect } from './support/index.ts';
 import type { TestAccount } from './support/testAccount.ts';
 import type { TestApi } from './support/testApi.ts';
 
-export const getButton = (page: Page, name) => page.getByRole('button', { name });
+export const getButton = (page: Page | FrameLocator, name) => page.getByRole('button', { name });
 
 export function getTodayTimes(start, end) {
   return { start: `2027-05-11T${start}:00+01:00`, end: `2027-05-11T${end}:00+01:00` };
@@ -35,19 +35,22 @@ export async function createProviderAccount(api: TestApi, name: 'Google' | 'Outl
   };
 }
 
-export async function answerConsent(page: Page, email, decision = 'Allow') {
+export async function answerConsent(page: Page | FrameLocator, email, decision = 'Allow') {
   const consentPage = page.frameLocator('iframe[title="Consent page"]');
   await consentPage.getByRole('textbox', { name: 'Email' }).fill(email);
   await consentPage.getByRole('button', { name: decision }).click();
 }
 
-export async function connectProvider(page: Page, { name, email }) {
+export async function connectProvider(page: Page | FrameLocator, { name, email }) {
   await getButton(page, `Connect ${name}`).click();
   await answerConsent(page, email);
   await expect(page.getByText(`${name} is connected`)).toBeVisible();
 }
 
-export async function connectPhone(page: Page, defaultChoice = 'Keep them in Daylark') {
+export async function connectPhone(
+  page: Page | FrameLocator,
+  defaultChoice = 'Keep them in Daylark',
+) {
   await getButton(page, 'Connect This phone').click();
   await getButton(page, 'Allow and continue').click();
   await getButton(page, defaultChoice).click();

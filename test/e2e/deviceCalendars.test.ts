@@ -130,3 +130,23 @@ test('after a reinstall a free user takes the account over, with no paywall', as
   await expect.poll(() => listEventTitles(account)).toEqual(['Dentist', 'Run']);
   expect(await account.listRecords('calendarAccount')).toHaveLength(1);
 });
+
+test.describe('in the phone frame', () => {
+  test.use({ viewport: { width: 1280, height: 900 } });
+
+  test('the panel changes the phone’s calendars, and consent opens inside the frame', async ({
+    page,
+    openApp,
+  }) => {
+    const account = await openApp({ tier: 'pro', path: '/calendars' });
+    const app = page.frameLocator('iframe[title=Daylark]');
+    await connectPhone(app);
+
+    await getButton(page, 'Add an event on the phone').click();
+    await expect.poll(() => listEventTitles(account)).toContain('Added on the phone');
+    await page.getByRole('switch', { name: 'Deny calendar access' }).click();
+    await expect(getButton(app, 'Allow calendar access')).toBeVisible();
+
+    await connectProvider(app, { name: 'Google', email: account.email });
+  });
+});
