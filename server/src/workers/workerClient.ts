@@ -36,13 +36,15 @@ type PendingRequest<Input, Output> = {
 };
 
 function spawnThread(workerUrl: URL): Worker {
-  if (!workerUrl.pathname.endsWith('.ts')) return new Worker(workerUrl);
+  // V8's default young generation keeps about 25 MB more resident in each thread.
+  const resourceLimits = { maxYoungGenerationSizeMb: 3 };
+  if (!workerUrl.pathname.endsWith('.ts')) return new Worker(workerUrl, { resourceLimits });
   // Node 20 does not apply the parent's TypeScript loader to a worker's entry module.
   const source = `import('tsx/esm/api').then((tsx) => {
     tsx.register();
     return import(${JSON.stringify(workerUrl.href)});
   })`;
-  return new Worker(source, { eval: true });
+  return new Worker(source, { eval: true, resourceLimits });
 }
 
 /**
