@@ -19,7 +19,6 @@ export type TestServers = {
   apiUrl: string;
   appUrl: string;
   databaseUrl: string;
-  apiProcessId: number | undefined;
   stop: () => Promise<void>;
 };
 
@@ -61,7 +60,6 @@ export async function startTestServers(): Promise<TestServers> {
     apiUrl,
     appUrl: webServer.url,
     databaseUrl,
-    apiProcessId: apiProcess.pid,
     async stop() {
       webServer.server.closeAllConnections();
       await Promise.all([webServer.stop(), stopProcess(apiProcess)]);
