@@ -1,5 +1,6 @@
 import { CalendarSyncAgent } from '@Components/Calendars/CalendarSyncAgent';
 import { ErrorBoundary } from '@Components/ErrorBoundary';
+import { GlanceAgent } from '@Components/Glance/GlanceAgent';
 import { PaywallHost } from '@Components/Pro/PaywallHost';
 import { PurchaseAgent } from '@Components/Pro/PurchaseAgent';
 import { PushScheduler } from '@Components/PushScheduler';
@@ -19,6 +20,7 @@ export function App({ services }: { services: Services }): ReactElement {
           <ErrorBoundary>
             <Routes />
             <PushScheduler />
+            <GlanceAgent />
             <CalendarSyncAgent />
             <PurchaseAgent />
             <PaywallHost />

@@ -1,6 +1,8 @@
 export * from './assistant/index.ts';
 export * from './availability/index.ts';
+export * from './booking/index.ts';
 export * from './edits/index.ts';
+export * from './imports/index.ts';
 export * from './life/index.ts';
 export * from './offers/index.ts';
 export * from './planning/index.ts';
@@ -8,3 +10,4 @@ export * from './records/index.ts';
 export * from './schemas/index.ts';
 export * from './sharing/index.ts';
 export * from './time/index.ts';
+export * from './widgets/index.ts';

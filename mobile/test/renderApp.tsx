@@ -9,7 +9,10 @@ import { USER_ID } from './records';
 import { createTestAuthBrowser } from './services/authBrowser';
 import { createTestBilling } from './services/billing';
 import { createTestDeviceCalendars } from './services/deviceCalendars';
+import { createTestDocumentSource } from './services/documentSource';
 import { createTestFileShare } from './services/fileShare';
+import { createTestGlance } from './services/glance';
+import { createTestQuickActions } from './services/quickActions';
 import { createTestRecorder } from './services/recorder';
 
 /** Tuesday, 09:00 in London. */
@@ -33,6 +36,9 @@ export function renderApp(changes?: RecordChange[]) {
     billing: createTestBilling(),
     fileShare: createTestFileShare(),
     recorder: createTestRecorder(),
+    documentSource: createTestDocumentSource(),
+    glance: createTestGlance(),
+    quickActions: createTestQuickActions(),
     apiUrl: 'http://api.invalid',
     clock: { now: () => NOW, subscribe: () => jest.fn() },
     identity: { providers: ['apple', 'google'], requestIdentityToken: async () => null },

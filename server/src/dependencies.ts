@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 
 import { type CalendarProviders, createCalendarProviders } from './adapters/calendarProviders.ts';
+import { createDocumentReader, type DocumentReader } from './adapters/documents/documentReader.ts';
 import { createIdentityProviders, type IdentityProviders } from './adapters/identity.ts';
 import { createPurchaseVerifier, type PurchaseVerifier } from './adapters/purchaseVerifier.ts';
 import { createSmtpMailer, type Mailer } from './adapters/smtp.ts';
@@ -32,6 +33,7 @@ export type Dependencies = {
   purchaseVerifier: PurchaseVerifier;
   speechRecognizer: SpeechRecognizer;
   requestInterpreter: RequestInterpreter;
+  documentReader: DocumentReader;
   features: readonly Feature[];
 };
 
@@ -52,6 +54,7 @@ export function createDependencies(
     purchaseVerifier: createPurchaseVerifier(),
     speechRecognizer: createSpeechRecognizer(),
     requestInterpreter: createRequestInterpreter(),
+    documentReader: createDocumentReader(),
     features: FEATURES,
     ...overrides,
   };

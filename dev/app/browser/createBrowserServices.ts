@@ -5,7 +5,10 @@ import { browserClipboard } from './browserClipboard';
 import { browserConnectivity } from './browserConnectivity';
 import { browserDevice } from './browserDevice';
 import { createBrowserDeviceCalendars } from './browserDeviceCalendars';
+import { createBrowserDocumentSource } from './browserDocumentSource';
 import { createBrowserFileShare } from './browserFileShare';
+import { createBrowserGlance } from './browserGlance';
+import { createBrowserQuickActions } from './browserQuickActions';
 import { createBrowserRecorder } from './browserRecorder';
 import { browserShare } from './browserShare';
 import { browserStorage } from './browserStorage';
@@ -31,5 +34,8 @@ export async function createBrowserServices(): Promise<PlatformServices> {
     authBrowser: createBrowserAuthBrowser(),
     fileShare: createBrowserFileShare(),
     recorder: createBrowserRecorder(),
+    documentSource: createBrowserDocumentSource(),
+    glance: createBrowserGlance(),
+    quickActions: createBrowserQuickActions(),
   };
 }

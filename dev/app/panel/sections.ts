@@ -4,6 +4,7 @@ import type { DevProps } from '../devEnvironment';
 import { AccountSection } from './AccountSection';
 import { ClockSection } from './ClockSection';
 import { DeviceCalendarSection } from './DeviceCalendarSection';
+import { GlanceSection } from './GlanceSection';
 import { InboxSection } from './InboxSection';
 import { PhoneSection } from './PhoneSection';
 import { ProviderSection } from './ProviderSection';
@@ -21,4 +22,5 @@ export const PANEL_SECTIONS: PanelSection[] = [
   { title: 'Google and Outlook', Content: ProviderSection },
   { title: 'Phone calendars', Content: DeviceCalendarSection },
   { title: 'Store', Content: StoreSection },
+  { title: 'Widgets and watch', Content: GlanceSection },
 ];

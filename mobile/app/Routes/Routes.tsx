@@ -5,11 +5,14 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AreaScreen } from '@Screens/Area/AreaScreen';
 import { BoardScreen } from '@Screens/Board/BoardScreen';
+import { BookingLinkEditorScreen } from '@Screens/BookingLinkEditor/BookingLinkEditorScreen';
+import { BookingLinksScreen } from '@Screens/BookingLinks/BookingLinksScreen';
 import { CalendarAccountsScreen } from '@Screens/CalendarAccounts/CalendarAccountsScreen';
 import { DownloadScreen } from '@Screens/Download/DownloadScreen';
 import { EventEditorScreen } from '@Screens/EventEditor/EventEditorScreen';
 import { GoalScreen } from '@Screens/Goal/GoalScreen';
 import { GoalEditorScreen } from '@Screens/GoalEditor/GoalEditorScreen';
+import { ImportScreen } from '@Screens/Import/ImportScreen';
 import { OfferScreen } from '@Screens/Offer/OfferScreen';
 import { OffersScreen } from '@Screens/Offers/OffersScreen';
 import { OfferSentScreen } from '@Screens/OfferSent/OfferSentScreen';
@@ -68,6 +71,9 @@ function RootStack({ phase }: { phase: AppPhase }): ReactElement {
             <Stack.Screen name="Goal" component={GoalScreen} />
             <Stack.Screen name="Search" component={SearchScreen} />
             <Stack.Screen name="Paywall" component={PaywallScreen} />
+            <Stack.Screen name="BookingLinks" component={BookingLinksScreen} />
+            <Stack.Screen name="BookingLinkEditor" component={BookingLinkEditorScreen} />
+            <Stack.Screen name="Import" component={ImportScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
           </>
         )}

@@ -7,10 +7,13 @@ import { deviceClock } from './clock';
 import { createConnectivity } from './connectivity';
 import { device } from './device';
 import { createDeviceCalendars } from './deviceCalendars';
+import { createDocumentSource } from './documentSource';
 import { createFileShare } from './fileShare';
+import { createGlance } from './glance';
 import { createIdentity } from './identity';
 import { createKeyValueStorage } from './keyValueStorage';
 import { createPush } from './push';
+import { createQuickActions } from './quickActions';
 import { createRecorder } from './recorder';
 import { share } from './share';
 import { secureTokenStore } from './tokenStore';
@@ -36,5 +39,8 @@ export function createDeviceServices(): Services {
     billing: createBilling(),
     fileShare: createFileShare(),
     recorder: createRecorder(),
+    documentSource: createDocumentSource(),
+    glance: createGlance(),
+    quickActions: createQuickActions(),
   };
 }

@@ -31,6 +31,9 @@ export type RootStackParamList = {
   Goal: { goalId: string };
   Search: undefined;
   Paywall: { limitName?: LimitName } | undefined;
+  BookingLinks: undefined;
+  BookingLinkEditor: { linkId?: string } | undefined;
+  Import: { importId?: string } | undefined;
   Settings: undefined;
 };
 

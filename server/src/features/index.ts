@@ -3,6 +3,7 @@ import { assetsFeature } from './assets/index.ts';
 import { assistantFeature } from './assistant/index.ts';
 import { authFeature } from './auth/index.ts';
 import { billingFeature } from './billing/index.ts';
+import { bookingsFeature } from './bookings/index.ts';
 import { calendarSyncFeature } from './calendarSync/index.ts';
 import { changesFeature } from './changes/index.ts';
 import { cleanupFeature } from './cleanup/index.ts';
@@ -10,6 +11,7 @@ import { deviceCalendarsFeature } from './deviceCalendars/index.ts';
 import { editsFeature } from './edits/index.ts';
 import type { Feature } from './feature.ts';
 import { healthFeature } from './health/index.ts';
+import { importsFeature } from './imports/index.ts';
 import { plansFeature } from './plans/index.ts';
 import { speechFeature } from './speech/index.ts';
 
@@ -26,5 +28,7 @@ export const FEATURES: readonly Feature[] = [
   accountFeature,
   assistantFeature,
   speechFeature,
+  bookingsFeature,
+  importsFeature,
   cleanupFeature,
 ];

@@ -32,6 +32,13 @@ export const ERROR_CODE_TEXT: Partial<Record<ErrorCode, string>> = {
   missing_scope: 'Daylark needs to see and change your calendars. Try again and allow both.',
   wrong_account: 'That’s a different account. Try again and choose the one you’re reconnecting.',
   provider_unavailable: 'The calendar service isn’t answering. Try again in a moment.',
+  link_inactive: 'This link is not accepting bookings.',
+  file_empty: 'This file is empty.',
+  file_encrypted: 'This PDF is locked with a password. Save an unlocked copy and try again.',
+  file_corrupt: 'This file is damaged or incomplete.',
+  too_many_pages: 'Import up to 30 pages at a time.',
+  image_too_large: 'This picture is over 50 megapixels.',
+  file_unsupported: 'Choose a PDF or a photo.',
   internal_error: 'Something went wrong on our side. Please try again.',
   service_unavailable: 'Daylark is unavailable right now. Try again in a moment.',
 };

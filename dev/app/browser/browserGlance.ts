@@ -1,0 +1,6 @@
+// PLACEHOLDER [glance]
+import type { Glance } from '@Types/services';
+
+export function createBrowserGlance(): Glance {
+  return {};
+}

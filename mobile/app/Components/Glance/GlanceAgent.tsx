@@ -1,0 +1,4 @@
+// PLACEHOLDER [glance]
+export function GlanceAgent(): null {
+  return null;
+}

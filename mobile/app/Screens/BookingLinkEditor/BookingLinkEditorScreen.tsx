@@ -1,0 +1,4 @@
+// PLACEHOLDER [links]
+export function BookingLinkEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER [links]
+export function BookingLinksScreen(): null {
+  return null;
+}

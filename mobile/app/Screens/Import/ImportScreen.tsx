@@ -1,0 +1,4 @@
+// PLACEHOLDER [importer]
+export function ImportScreen(): null {
+  return null;
+}

@@ -1,0 +1,6 @@
+// PLACEHOLDER [native]
+import type { Glance } from '@Types/services';
+
+export function createGlance(): Glance {
+  return {};
+}

@@ -1,0 +1,2 @@
+// PLACEHOLDER [importer]
+export type DocumentSource = object;

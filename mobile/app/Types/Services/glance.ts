@@ -1,0 +1,2 @@
+// PLACEHOLDER [glance]
+export type Glance = object;

@@ -1,0 +1,4 @@
+// PLACEHOLDER [importer]
+export function createTestDocumentSource() {
+  return {};
+}

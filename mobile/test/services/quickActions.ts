@@ -1,0 +1,4 @@
+// PLACEHOLDER [glance]
+export function createTestQuickActions() {
+  return {};
+}

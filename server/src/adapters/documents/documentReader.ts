@@ -1,0 +1,6 @@
+// PLACEHOLDER [reader]
+export type DocumentReader = object;
+
+export function createDocumentReader(): DocumentReader {
+  return {};
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER [booking]
+import type { Feature } from '../feature.ts';
+
+export const bookingsFeature: Feature = {};

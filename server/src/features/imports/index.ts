@@ -1,0 +1,4 @@
+// PLACEHOLDER [importer]
+import type { Feature } from '../feature.ts';
+
+export const importsFeature: Feature = {};
