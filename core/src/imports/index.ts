@@ -1,2 +1,1 @@
-// PLACEHOLDER [importer]
-export {};
+export * from './importJob.ts';
