@@ -1,6 +1,9 @@
 // PLACEHOLDER [reader]
-export type DocumentReader = object;
+import type { DocumentReader } from './types.ts';
+
+export type * from './types.ts';
 
 export function createDocumentReader(): DocumentReader {
-  return {};
+  const rejectRequest = (): Promise<never> => Promise.reject(new Error('Not implemented.'));
+  return { inspectFiles: rejectRequest, readPages: rejectRequest };
 }
