@@ -1,2 +1,1 @@
-// PLACEHOLDER [glance]
-export {};
+export * from './widgetSnapshot.ts';
