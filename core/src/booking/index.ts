@@ -1,2 +1,2 @@
-// PLACEHOLDER [booking]
-export {};
+export * from './bookingLinks.ts';
+export * from './bookingSlots.ts';

@@ -1,7 +1,7 @@
 import type { EntityName, RecordChange, RecordSet } from '../records/index.ts';
 import { createObjectSchema, DomainError, parseInput, requiredIdSchema } from '../schemas/index.ts';
 import { type EditDefinition, isCreateDefinition } from './defineEdit.ts';
-import { EditContext } from './editContext.ts';
+import { EditContext, type EditOptions } from './editContext.ts';
 import { type Edit, EDIT_DEFINITIONS, type EditType } from './registry.ts';
 
 export type UnparsedEdit = { type: EditType; id: unknown; fields: unknown };
@@ -22,10 +22,15 @@ export function parseEdit({ type, id, fields }: UnparsedEdit): Edit {
  * Returns every change that `edit` makes to `records` at `now` (epoch milliseconds), or throws a
  * DomainError. The app runs it for the optimistic view and the server under the user's lock.
  */
-export function applyEdit(records: RecordSet, edit: Edit, now: number): RecordChange[] {
+export function applyEdit(
+  records: RecordSet,
+  edit: Edit,
+  now: number,
+  options?: EditOptions,
+): RecordChange[] {
   const { type, id, fields } = parseEdit(edit);
   const definition: EditDefinition = EDIT_DEFINITIONS[type];
-  const context = new EditContext(records, now);
+  const context = new EditContext(records, now, options);
   definition.applyRule(context, id, fields);
   return context.listChanges();
 }

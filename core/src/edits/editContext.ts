@@ -12,6 +12,9 @@ import { type Instant, toInstant } from '../time/index.ts';
 /** Records by id; null marks a deletion. */
 type WriteTable<Entity extends EntityName> = Map<string, EntityMap[Entity] | null>;
 
+/** `createSlug` is the server's random generator. Without it, a new link's `slug` is empty. */
+export type EditOptions = { createSlug?: () => string };
+
 function isSameRecord(left: object | null | undefined, right: object | null): boolean {
   if (!left || !right) return !left && !right;
   return JSON.stringify(left) === JSON.stringify({ ...left, ...right });
@@ -24,9 +27,11 @@ export class EditContext {
   readonly nowInstant: Instant;
   /** The records before the edit. */
   readonly initialRecords: RecordSet;
+  readonly createSlug: () => string;
   private readonly writes = new Map<EntityName, WriteTable<EntityName>>();
 
-  constructor(records: RecordSet, now: number) {
+  constructor(records: RecordSet, now: number, options: EditOptions = {}) {
+    this.createSlug = options.createSlug ?? ((): string => '');
     this.initialRecords = records;
     this.now = now;
     this.nowInstant = toInstant(now);

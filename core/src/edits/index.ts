@@ -5,6 +5,7 @@ export * from './editContext.ts';
 export * from './registry.ts';
 export { assertSlotsFree, getEnclosingInterval } from './rules/availability.ts';
 export { syncBlockWithEvent } from './rules/blocks.ts';
+export * from './rules/bookings.ts';
 export { insertEvent } from './rules/events.ts';
 export { closeOfferOfEvent } from './rules/offers.ts';
 export { insertTask } from './rules/tasks.ts';

@@ -1,6 +1,7 @@
 import { areaEdits } from './definitions/areaEdits.ts';
 import { blockEdits } from './definitions/blockEdits.ts';
 import { boardEdits } from './definitions/boardEdits.ts';
+import { bookingEdits } from './definitions/bookingEdits.ts';
 import { eventEdits } from './definitions/eventEdits.ts';
 import { goalEdits } from './definitions/goalEdits.ts';
 import { offerEdits } from './definitions/offerEdits.ts';
@@ -18,6 +19,7 @@ export const EDIT_DEFINITIONS = {
   ...blockEdits,
   ...planEdits,
   ...offerEdits,
+  ...bookingEdits,
 };
 
 type EditDefinitions = typeof EDIT_DEFINITIONS;

@@ -10,6 +10,11 @@ function sortDistinctSlots(slots: readonly Interval[]): Interval[] {
   return [...slotsByStart.values()].sort((first, second) => first.start - second.start);
 }
 
+/** The slots as picked, in time order. */
+export function listOfferPicks({ slots }: SlotOffer): Interval[] {
+  return sortDistinctSlots(slots.map(toInterval));
+}
+
 /** The interval of each line of the offer's message, in time order. */
 export function listOfferLines({ slots, isJoined }: SlotOffer): Interval[] {
   const intervals = slots.map(toInterval);
@@ -25,7 +30,7 @@ export function listLineSlots(offer: SlotOffer, line: Interval): Interval[] {
 
 /** The slot that accepting `start` takes. A joined range offers every start whose slot fits. */
 export function findOfferedSlot(offer: SlotOffer, start: number): Interval | undefined {
-  const pick = sortDistinctSlots(offer.slots.map(toInterval)).find((slot) => slot.start === start);
+  const pick = listOfferPicks(offer).find((slot) => slot.start === start);
   if (pick || !offer.isJoined) return pick;
   const slot = { start, end: start + offer.durationMin * MINUTE_MS };
   return listOfferLines(offer).some((line) => containsInterval(line, slot)) ? slot : undefined;

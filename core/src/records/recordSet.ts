@@ -1,3 +1,4 @@
+import type { Booking, BookingLink } from '../schemas/entities/booking.ts';
 import type { Calendar, CalendarAccount, CalendarEvent } from '../schemas/entities/calendar.ts';
 import type { Entitlement } from '../schemas/entities/entitlement.ts';
 import type { Area, Board, Goal, Task } from '../schemas/entities/life.ts';
@@ -19,6 +20,8 @@ export type EntityMap = {
   block: Block;
   slotOffer: SlotOffer;
   entitlement: Entitlement;
+  bookingLink: BookingLink;
+  booking: Booking;
 };
 
 export type EntityName = keyof EntityMap;
@@ -48,6 +51,8 @@ export const EMPTY_RECORD_SET: RecordSet = {
   block: new Map(),
   slotOffer: new Map(),
   entitlement: new Map(),
+  bookingLink: new Map(),
+  booking: new Map(),
 };
 
 /** Referenced entities precede the entities that reference them. */

@@ -1,4 +1,6 @@
+export * from './bookingSchemas.ts';
 export * from './calendarSchemas.ts';
+export * from './entities/booking.ts';
 export * from './entities/calendar.ts';
 export * from './entities/entitlement.ts';
 export * from './entities/life.ts';

@@ -46,6 +46,10 @@ export const INPUT_LIMITS = {
   slotsPerMessage: 30,
   slotDurationMin: { min: 1, max: 24 * 60 },
   offerMessageLength: 10_000,
+  windowDays: { min: 1, max: 60 },
+  bufferMin: { min: 0, max: 240 },
+  minNoticeMin: { min: 0, max: 30 * 24 * 60 },
+  hourRangesPerDay: 8,
   syncMonthsBack: 3,
   syncMonthsAhead: 12,
 } as const;

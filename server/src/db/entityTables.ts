@@ -3,6 +3,7 @@ import { getTableColumns } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
 import { entitlements } from '../features/billing/tables.ts';
+import { bookingLinks, bookings } from '../features/bookings/tables.ts';
 import { calendarAccounts, calendars, events } from '../features/calendars/tables.ts';
 import { areas, boards, goals, tasks } from '../features/life/tables.ts';
 import { slotOffers } from '../features/offers/tables.ts';
@@ -41,6 +42,15 @@ export const ENTITY_TABLES: { [Entity in EntityName]: EntityTable<keyof EntityMa
   block: defineEntityTable(blocks, ['version']),
   slotOffer: defineEntityTable(slotOffers, ['version']),
   entitlement: defineEntityTable(entitlements, ['version']),
+  bookingLink: defineEntityTable(bookingLinks, ['version']),
+  booking: defineEntityTable(bookings, [
+    'version',
+    'userId',
+    'guestToken',
+    'requestKeyHash',
+    'sequence',
+    'mailedSequence',
+  ]),
 };
 
 export function getEntityTable(entity: EntityName): EntityTable<'id'> {

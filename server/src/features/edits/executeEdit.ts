@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+
 import {
   applyChanges,
   applyEdit,
@@ -19,6 +21,11 @@ export type EditResult<Type extends EditType> = Type extends `delete${string}`
   ? undefined
   : EntityMap[EditEntity<Type>];
 
+/** 96 random bits in hexadecimal: messaging apps drop a trailing `-` or `_` from a URL. */
+function createSlug(): string {
+  return randomBytes(12).toString('hex');
+}
+
 /** `edit` must come from `parseEdit`, because loaders put its ids and times into queries. */
 export async function loadEditRecords<Type extends EditType>(
   tx: UserTransaction,
@@ -36,7 +43,7 @@ export async function executeEdit<Input extends Edit>(
 ): Promise<EditResult<Input['type']>> {
   const parsedEdit = parseEdit(edit);
   const records = await loadEditRecords(tx, parsedEdit);
-  const changes = applyEdit(records, parsedEdit, tx.now);
+  const changes = applyEdit(records, parsedEdit, tx.now, { createSlug });
   await tx.saveChanges(changes);
   const table = applyChanges(records, changes)[getEditEntity(edit)];
   return table.get(parsedEdit.id) as EditResult<Input['type']>;

@@ -23,12 +23,15 @@ export type EditLoaders = {
 
 type OptionalIds = readonly (string | null | undefined)[];
 
+/** A read that needs no lock passes the pool as `db`. */
+export type ReadContext = Pick<UserTransaction, 'db' | 'user' | 'now'>;
+
 /** Accumulates the user and the results of successive queries into one partial RecordSet. */
 export class RecordLoader {
-  readonly tx: UserTransaction;
+  readonly tx: ReadContext;
   records: RecordSet;
 
-  constructor(tx: UserTransaction) {
+  constructor(tx: ReadContext) {
     this.tx = tx;
     this.records = applyChanges(EMPTY_RECORD_SET, [toUpsert('user', tx.user)]);
   }

@@ -1,4 +1,5 @@
 import type { EditLoaders } from '../recordLoader.ts';
+import { bookingLoaders } from './bookingLoaders.ts';
 import { calendarLoaders } from './calendarLoaders.ts';
 import { lifeLoaders } from './lifeLoaders.ts';
 import { offerLoaders } from './offerLoaders.ts';
@@ -12,4 +13,5 @@ export const EDIT_LOADERS: EditLoaders = {
   ...lifeLoaders,
   ...planLoaders,
   ...offerLoaders,
+  ...bookingLoaders,
 };

@@ -1,0 +1,67 @@
+import { getUnavailableIntervals } from '../availability/busyIntervals.ts';
+import { findOpenSlots } from '../availability/openSlots.ts';
+import { listOfferPicks } from '../offers/offerSlots.ts';
+import { getUser, type RecordSet } from '../records/recordSet.ts';
+import type { BookingLink } from '../schemas/entities/booking.ts';
+import { containsInterval, subtractIntervals, toInterval } from '../time/intervals.ts';
+import type { Interval } from '../time/types.ts';
+import { MINUTE_MS } from '../time/units.ts';
+import { getDateRangeInterval, toLocalDate } from '../time/zones.ts';
+
+/** The fields that determine a link's slots, which an unsaved form also has. */
+export type BookingRules = Pick<
+  BookingLink,
+  'durationMin' | 'windowDays' | 'bufferMin' | 'minNoticeMin' | 'hours' | 'offerId'
+>;
+
+function listPicks(records: Pick<RecordSet, 'slotOffer'>, offerId: string): Interval[] {
+  const offer = records.slotOffer.get(offerId);
+  return offer ? listOfferPicks(offer) : [];
+}
+
+/** The interval that contains every slot of `link`. It is empty when the notice exceeds it. */
+export function getBookingRange(
+  records: Pick<RecordSet, 'user' | 'slotOffer'>,
+  link: BookingRules,
+  now: number,
+): Interval {
+  const { timeZone } = getUser(records);
+  const start = now + link.minNoticeMin * MINUTE_MS;
+  const intervals = link.offerId
+    ? listPicks(records, link.offerId)
+    : [getDateRangeInterval(toLocalDate(now, timeZone), link.windowDays, timeZone)];
+  return { start, end: Math.max(start, ...intervals.map(({ end }) => end)) };
+}
+
+/** The free slots of `link` in time order, whether or not it is accepting bookings. */
+export function listBookingSlots(records: RecordSet, link: BookingRules, now: number): Interval[] {
+  const { durationMin, bufferMin, hours: weeklyHours, offerId } = link;
+  const range = getBookingRange(records, link, now);
+  const busyIntervals = getUnavailableIntervals(records, {
+    range,
+    now,
+    bufferMin,
+    ignoredOfferId: offerId,
+  });
+  // A booking blocks even when its event is marked free or its calendar is ignored.
+  records.booking.forEach((booking) => {
+    if (booking.status === 'confirmed') busyIntervals.push(toInterval(booking));
+  });
+
+  if (offerId) {
+    const openIntervals = subtractIntervals([range], busyIntervals, bufferMin * MINUTE_MS);
+    return listPicks(records, offerId).filter((pick) =>
+      openIntervals.some((interval) => containsInterval(interval, pick)),
+    );
+  }
+  const { timeZone } = getUser(records);
+  return findOpenSlots({
+    now,
+    timeZone,
+    range,
+    weeklyHours,
+    busyIntervals,
+    durationMin,
+    bufferMin,
+  });
+}

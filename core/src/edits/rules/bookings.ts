@@ -1,0 +1,82 @@
+import type { InferType } from 'yup';
+
+import { isLinkAccepting, listBookingSlots } from '../../booking/index.ts';
+import { getUser, type RecordSet } from '../../records/index.ts';
+import {
+  type BookingLink,
+  type BookingParty,
+  type bookingRequestSchema,
+  DomainError,
+  INPUT_LIMITS,
+} from '../../schemas/index.ts';
+import { isTimeZone, toInstantRange } from '../../time/index.ts';
+import type { EditContext } from '../editContext.ts';
+import { insertEvent } from './events.ts';
+import { closeOfferOfEvent } from './offers.ts';
+
+export type BookingRequest = InferType<typeof bookingRequestSchema>;
+
+export function assertLinkAccepting(records: RecordSet, link: BookingLink): void {
+  if (!isLinkAccepting(records, link)) {
+    throw new DomainError('link_inactive', 'slug: the link is not accepting bookings.');
+  }
+}
+
+/** The guest comes first, so that neither truncation nor a narrow calendar cell hides the name. */
+function getEventTitle(link: BookingLink, guestName: string): string {
+  return Array.from(`${guestName}: ${link.title}`).slice(0, INPUT_LIMITS.titleLength).join('');
+}
+
+/** Writes a booking and its event, provided that `request.start` is a current slot of `link`. */
+export function insertBooking(
+  context: EditContext,
+  { id, eventId, link }: { id: string; eventId: string; link: BookingLink },
+  request: BookingRequest,
+): void {
+  const records = context.initialRecords;
+  assertLinkAccepting(records, link);
+  const startTime = Date.parse(request.start);
+  const slot = listBookingSlots(records, link, context.now).find(
+    ({ start }) => start === startTime,
+  );
+  // One code for every cause, so that a refusal does not reveal when the owner has events.
+  if (!slot) throw new DomainError('slot_taken', 'start: the slot is not available.', 'start');
+
+  const { guestName, guestEmail, timeZone = '' } = request;
+  const owner = getUser(records);
+  const times = toInstantRange(slot);
+  insertEvent(context, eventId, {
+    title: getEventTitle(link, guestName),
+    calendarId: records.calendar.get(link.calendarId)?.writable ? link.calendarId : undefined,
+    ...times,
+  });
+  context.insertRecord('booking', {
+    id,
+    linkId: link.id,
+    title: link.title,
+    guestName,
+    guestEmail,
+    guestTimeZone: isTimeZone(timeZone) ? timeZone : owner.timeZone,
+    guestClockFormat: request.clockFormat ?? owner.clockFormat,
+    ...times,
+    status: 'confirmed',
+    cancelledBy: null,
+    eventId,
+    createdAt: context.nowInstant,
+  });
+  if (link.offerId)
+    context.updateRecord('slotOffer', link.offerId, { status: 'accepted', eventId });
+}
+
+/** Deletes the booking's event too. Cancelling a cancelled booking changes nothing. */
+export function applyCancellation(
+  context: EditContext,
+  id: string,
+  cancelledBy: BookingParty,
+): void {
+  const { status, eventId } = context.getRecord('booking', id);
+  if (status === 'cancelled') return;
+  context.updateRecord('booking', id, { status: 'cancelled', cancelledBy });
+  context.deleteRecord('event', eventId);
+  closeOfferOfEvent(context, eventId);
+}

@@ -1,0 +1,60 @@
+import { BOOKING_PARTIES, BOOKING_STATUSES, CLOCK_FORMATS, type WeeklyHours } from '@daylark/core';
+import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+
+import { instant } from '../../db/columnTypes.ts';
+import { excludeFromExport } from '../../db/excludeFromExport.ts';
+import { createSyncColumns, createSyncIndex } from '../../db/userColumns.ts';
+
+export const bookingLinks = pgTable(
+  'booking_links',
+  {
+    ...createSyncColumns(),
+    slug: text().notNull().unique(),
+    title: text().notNull(),
+    durationMin: integer().notNull(),
+    windowDays: integer().notNull(),
+    bufferMin: integer().notNull(),
+    minNoticeMin: integer().notNull(),
+    hours: jsonb().$type<WeeklyHours>().notNull(),
+    /** Not a foreign key: a change listener reassigns it after the calendar is deleted. */
+    calendarId: uuid().notNull(),
+    active: boolean().notNull(),
+    /** Not a foreign key: a single-use link is created before its offer. */
+    offerId: uuid(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [createSyncIndex(table)],
+);
+
+export const bookings = pgTable(
+  'bookings',
+  {
+    ...createSyncColumns(),
+    linkId: uuid().notNull(),
+    title: text().notNull(),
+    guestName: text().notNull(),
+    guestEmail: text().notNull(),
+    guestTimeZone: text().notNull(),
+    guestClockFormat: text({ enum: CLOCK_FORMATS }).notNull(),
+    start: instant().notNull(),
+    end: instant().notNull(),
+    status: text({ enum: BOOKING_STATUSES }).notNull(),
+    cancelledBy: text({ enum: BOOKING_PARTIES }),
+    eventId: uuid().notNull(),
+    createdAt: instant().notNull(),
+    /** The secret in the guest's URL. It is not hashed, because every later e-mail repeats it. */
+    guestToken: uuid().notNull().defaultRandom().unique('bookings_guest_token_unique'),
+    /** The hash of the request's `Idempotency-Key`, if it had one. */
+    requestKeyHash: text(),
+    /** The iCalendar SEQUENCE: the number of changes since the booking was made. */
+    sequence: integer().notNull().default(0),
+    /** The `sequence` that the guest's last e-mail described; null before the first. */
+    mailedSequence: integer(),
+  },
+  (table) => [
+    createSyncIndex(table),
+    index().on(table.userId, table.end),
+    index().on(table.eventId),
+  ],
+);
+excludeFromExport(bookings.guestToken, bookings.requestKeyHash);
