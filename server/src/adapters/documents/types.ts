@@ -39,3 +39,9 @@ export type DocumentReader = {
   /** Returns the pages of all files in order. It repeats the checks of `inspectFiles`. */
   readPages: (files: readonly Uint8Array[], options?: ReadOptions) => Promise<DocumentPage[]>;
 };
+
+/** One parsed file inside the document process. */
+export type OpenDocument = {
+  pageCount: number;
+  readPage: (pageIndex: number) => Promise<DocumentPage>;
+};

@@ -1,0 +1,91 @@
+import { type ChildProcess, fork } from 'node:child_process';
+import { on } from 'node:events';
+
+import { DocumentError } from '../documentError.ts';
+import type { DocumentPage, ReadOptions } from '../types.ts';
+import type { DocumentReply, DocumentRequest } from './messages.ts';
+
+export type ProcessLimits = {
+  /** Limits opening the files, and then each page. */
+  stepTimeoutMs: number;
+  totalTimeoutMs: number;
+  /** Limits the resident memory of the whole process. */
+  maxMemoryMb: number;
+};
+
+type ProcessOptions = ReadOptions & { workerUrl: URL; limits: ProcessLimits };
+type ProcessResult = { pageCount: number; pages: DocumentPage[] };
+
+function spawnProcess({ workerUrl, limits }: ProcessOptions): ChildProcess {
+  return fork(workerUrl, [String(limits.maxMemoryMb)], {
+    cwd: new URL('.', workerUrl),
+    execArgv: workerUrl.pathname.endsWith('.ts') ? ['--import', 'tsx'] : [],
+    // The parsers get none of the server's secrets. sharp advises few arenas under glibc.
+    env: { MALLOC_ARENA_MAX: '2' },
+    serialization: 'advanced',
+    // The parsers' warnings can quote the document.
+    stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
+  });
+}
+
+function createExitError(child: ChildProcess, { maxMemoryMb }: ProcessLimits): Error {
+  // The watchdog sends SIGKILL, and V8 aborts when it cannot allocate.
+  if (child.signalCode === 'SIGKILL' || child.signalCode === 'SIGABRT') {
+    return new DocumentError('memoryLimit', `file: needs over ${maxMemoryMb} MB of memory.`);
+  }
+  return new Error(`The document process exited with ${child.signalCode ?? child.exitCode}.`);
+}
+
+/** Serves one request in a new process, which has exited by the time that the promise settles. */
+export async function runDocumentProcess(
+  request: DocumentRequest,
+  options: ProcessOptions,
+): Promise<ProcessResult> {
+  const { limits, signal, onPage } = options;
+  signal?.throwIfAborted();
+  const child = spawnProcess(options);
+  const closed = new Promise((resolve) => child.once('close', resolve));
+  const controller = new AbortController();
+
+  function startTimeout(timeoutMs: number): NodeJS.Timeout {
+    const message = `file: takes over ${timeoutMs} ms to read.`;
+    return setTimeout(() => controller.abort(new DocumentError('timeLimit', message)), timeoutMs);
+  }
+  const stepTimer = startTimeout(limits.stepTimeoutMs);
+  const totalTimer = startTimeout(limits.totalTimeoutMs);
+  const forwardAbort = (): void => controller.abort(signal?.reason);
+  signal?.addEventListener('abort', forwardAbort);
+  controller.signal.addEventListener('abort', () => child.kill('SIGKILL'));
+  child.on('error', (error) => controller.abort(error));
+  child.on('close', () => controller.abort(createExitError(child, limits)));
+
+  try {
+    child.send(request);
+    const result: ProcessResult = { pageCount: 0, pages: [] };
+    for await (const event of on(child, 'message', { signal: controller.signal })) {
+      signal?.throwIfAborted();
+      const [reply] = event as [DocumentReply];
+      stepTimer.refresh();
+      if (reply.type === 'refused') throw new DocumentError(reply.reason, reply.message);
+      if (reply.type === 'failed') throw new Error('The document process failed.', reply);
+      if (reply.type === 'opened') {
+        result.pageCount = reply.pageCount;
+      } else {
+        result.pages.push(reply.page);
+        await onPage?.({ completedPageCount: result.pages.length, pageCount: result.pageCount });
+      }
+      if (request.action === 'inspect' || result.pages.length === result.pageCount) break;
+    }
+    return result;
+  } catch (error) {
+    // events.on wraps the signal's reason in an AbortError.
+    if (error instanceof Error && error.name === 'AbortError') controller.signal.throwIfAborted();
+    throw error;
+  } finally {
+    clearTimeout(stepTimer);
+    clearTimeout(totalTimer);
+    signal?.removeEventListener('abort', forwardAbort);
+    controller.abort();
+    await closed;
+  }
+}

@@ -1,0 +1,34 @@
+import { DocumentError } from '../documentError.ts';
+import { assertPageCount, type DocumentFile } from '../identifyFiles.ts';
+import type { OpenDocument } from '../types.ts';
+import type { DocumentReply, DocumentRequest } from './messages.ts';
+
+/** Imports on demand, so that a text PDF loads no OCR and a photo loads no PDF parser. */
+async function openDocument({ content }: DocumentFile): Promise<OpenDocument> {
+  const { openPdf } = await import('../pdf/openPdf.ts');
+  return openPdf(content);
+}
+
+export async function* serveDocumentRequest({
+  action,
+  files,
+}: DocumentRequest): AsyncGenerator<DocumentReply> {
+  try {
+    const documents: OpenDocument[] = [];
+    for (const file of files) documents.push(await openDocument(file));
+    const pageCount = documents.reduce((sum, document) => sum + document.pageCount, 0);
+    assertPageCount(pageCount);
+    yield { type: 'opened', pageCount };
+    if (action === 'inspect') return;
+
+    for (const document of documents) {
+      for (let pageIndex = 0; pageIndex < document.pageCount; pageIndex += 1) {
+        yield { type: 'page', page: await document.readPage(pageIndex) };
+      }
+    }
+  } catch (error) {
+    yield error instanceof DocumentError
+      ? { type: 'refused', reason: error.reason, message: error.message }
+      : { type: 'failed', cause: error };
+  }
+}
