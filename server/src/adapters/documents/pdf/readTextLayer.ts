@@ -33,7 +33,10 @@ export async function readTextLayer(
   const viewport = page.getViewport({ scale: 1 / page.userUnit, rotation });
 
   const runs = items.flatMap(({ str, width, transform, fontName }): TextRun[] => {
-    const [a, b, , d, left, baseline] = Util.transform(viewport.transform, transform) as AffineMatrix;
+    const [a, b, , d, left, baseline] = Util.transform(
+      viewport.transform,
+      transform,
+    ) as AffineMatrix;
     if (str === '' || Math.abs(b) >= a * MAX_SLOPE) return [];
     const isMonospace = content.styles[fontName]?.fontFamily === 'monospace';
     return [{ text: str, left, right: left + width, baseline, fontSize: Math.abs(d), isMonospace }];

@@ -4,7 +4,11 @@ import type { OpenDocument } from '../types.ts';
 import type { DocumentReply, DocumentRequest } from './messages.ts';
 
 /** Imports on demand, so that a text PDF loads no OCR and a photo loads no PDF parser. */
-async function openDocument({ content }: DocumentFile): Promise<OpenDocument> {
+async function openDocument({ kind, content }: DocumentFile): Promise<OpenDocument> {
+  if (kind === 'photo') {
+    const { openPhoto } = await import('../openPhoto.ts');
+    return openPhoto(content);
+  }
   const { openPdf } = await import('../pdf/openPdf.ts');
   return openPdf(content);
 }
