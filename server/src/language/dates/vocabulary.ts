@@ -27,6 +27,7 @@ export const WEEKDAY = Object.values(WEEKDAY_NAMES).join('|');
 export const MONTH = [...MONTH_NAMES, 'sept', ...MONTH_NAMES.map((name) => name.slice(0, 3))].join(
   '|',
 );
+export const WRITTEN_WEEKDAY = `${WEEKDAY}|mon|tues?|weds?|thu(?:rs?)?|fri|sat|sun`;
 export const DAY_NAME = `today|tonight|tomorrow|yesterday|${WEEKDAY}`;
 /** Words that follow a day of the month, unlike the noun in "the 3rd floor". */
 export const DAY_FOLLOWER =

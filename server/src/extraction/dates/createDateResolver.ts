@@ -1,0 +1,77 @@
+import {
+  addDays,
+  getWeekday,
+  isLocalDate,
+  type LocalDate,
+  toEpochDay,
+  WEEK_DAY_COUNT,
+  type Weekday,
+  WEEKDAYS,
+} from '@daylark/core';
+
+import { scanWrittenDates, type WrittenDate } from '../../language/dates/scanWrittenDates.ts';
+import { applyDateOrder, inferDateOrder } from './inferDateOrder.ts';
+import { findTermDay, getNearestYear, inferCenterDay, matchesWeekday } from './inferYear.ts';
+
+/** With `onWeekday`, the first such weekday from `written` on: "due Friday" in a dated row. */
+export type DateReference = { written: WrittenDate; onWeekday?: Weekday | null };
+
+export type ResolvedDate = {
+  date: LocalDate;
+  /** The reading in the other day and month order, when the document allows both. */
+  swappedDate: LocalDate | null;
+  /** Whether the date is long before the period that the document covers, as a citation's is. */
+  isHistorical: boolean;
+};
+
+export type DateResolver = (reference: DateReference) => ResolvedDate | null;
+
+const MAX_DAYS_BEFORE_CENTER = 270;
+
+function advanceToWeekday(date: LocalDate, weekday: Weekday): LocalDate {
+  const offset = WEEKDAYS.indexOf(weekday) - WEEKDAYS.indexOf(getWeekday(date));
+  return addDays(date, (offset + WEEK_DAY_COUNT) % WEEK_DAY_COUNT);
+}
+
+function resolveDate(
+  { written, onWeekday }: DateReference,
+  { isDayFirst, centerDay }: { isDayFirst: boolean; centerDay: number },
+): LocalDate | null {
+  const fields = applyDateOrder(written, isDayFirst);
+  const nearestYear = getNearestYear(fields, centerDay);
+  const printedYear = fields.year ?? nearestYear;
+  const isMisprinted = !matchesWeekday(fields, printedYear) && matchesWeekday(fields, nearestYear);
+  const date = [isMisprinted ? nearestYear : printedYear, fields.month, fields.day]
+    .map((value) => String(value).padStart(2, '0'))
+    .join('-');
+  if (!isLocalDate(date)) return null;
+  return onWeekday ? advanceToWeekday(date, onWeekday) : date;
+}
+
+/** Infers the year and the day and month order from the whole of `documentText`. */
+export function createDateResolver(
+  documentText: string,
+  options: { today: LocalDate; timeZone: string },
+): DateResolver {
+  const dates = scanWrittenDates(documentText);
+  const termDay = findTermDay(documentText);
+  const order = inferDateOrder(dates, { ...options, termDay });
+  const createReading = (isDayFirst: boolean): Parameters<typeof resolveDate>[1] => {
+    const ordered = dates.map((date) => applyDateOrder(date, isDayFirst));
+    return { isDayFirst, centerDay: inferCenterDay(ordered, termDay, options.today) };
+  };
+  const reading = createReading(order.isDayFirst);
+  const swappedReading = createReading(!order.isDayFirst);
+
+  return (reference) => {
+    const date = resolveDate(reference, reading);
+    if (!date) return null;
+    const canSwap = order.isAmbiguous && reference.written.isOrderUnknown;
+    const swappedDate = canSwap ? resolveDate(reference, swappedReading) : null;
+    return {
+      date,
+      swappedDate: swappedDate === date ? null : swappedDate,
+      isHistorical: reading.centerDay - toEpochDay(date) > MAX_DAYS_BEFORE_CENTER,
+    };
+  };
+}

@@ -1,0 +1,24 @@
+import { scanWrittenDates, type WrittenDate } from '../../language/dates/scanWrittenDates.ts';
+import { CARDINAL, WRITTEN_WEEKDAY } from '../../language/dates/vocabulary.ts';
+import { regex } from '../../language/regex.ts';
+
+const MAX_LABEL_LENGTH = 40;
+const SEARCH_LENGTH = 100;
+
+export const SESSION_NOUN =
+  'week|wk|lecture|lec|class|session|day|meeting|module|unit|lesson|seminar|topic|part';
+
+const SESSION_LABEL = regex`
+  ^\W*(?:(?:${SESSION_NOUN}s?\.? ?#?(?:\d\d?[a-z]?|[ivx]{1,4}|${CARDINAL})?(?: of| beginning| starting)?
+  |[LW]?\d\d?|${WRITTEN_WEEKDAY})\b\W*){0,3}$`;
+
+/** Whether `text` is empty or only numbers a class meeting: "Week 3 (", "12.", "Lecture 4:". */
+export function isSessionLabel(text: string): boolean {
+  return text.length <= MAX_LABEL_LENGTH && SESSION_LABEL.test(text);
+}
+
+/** The date that starts a schedule entry, as in "Week 3, Sep 14: Recursion". */
+export function findLeadingDate(text: string): WrittenDate | null {
+  const [date] = scanWrittenDates(text.slice(0, SEARCH_LENGTH));
+  return date && isSessionLabel(text.slice(0, date.start)) ? date : null;
+}

@@ -1,0 +1,64 @@
+import type { ExtractedItem, LocalDate } from '@daylark/core';
+
+import type { DocumentPage } from '../adapters/documents/types.ts';
+import { createDateResolver } from './dates/createDateResolver.ts';
+import { classifyItem } from './items/classifyItem.ts';
+import { findCandidates } from './items/findCandidates.ts';
+import { type DatedCandidate, selectCandidates } from './items/selectCandidates.ts';
+import { analyzeLayout, type Block } from './layout/analyzeLayout.ts';
+import { isNotesDocument } from './notes/isNotesDocument.ts';
+import { readNoteItems } from './notes/readNoteItems.ts';
+import { createOutlineReader } from './passages/createOutlineReader.ts';
+import { readTablePassages } from './passages/readTablePassages.ts';
+
+export type ExtractionOptions = { today: LocalDate; timeZone: string };
+export type Extraction = { items: ExtractedItem[]; isDateOrderAmbiguous: boolean };
+
+/** Bounds the pairwise comparison of candidates. */
+const MAX_CANDIDATE_COUNT = 1000;
+
+function getBlockText(block: Block): string {
+  const paragraphs = block.kind === 'table' ? block.rows.flat(2) : [block];
+  return paragraphs.map(({ text }) => text).join('\n');
+}
+
+function toItem({ title, date, time, sourceLine, page, swappedDate }: DatedCandidate, isNotes: boolean): ExtractedItem {
+  const type = classifyItem(title, isNotes ? 'other' : 'assignment');
+  return { title, date, time, type, sourceLine, page, swappedDate };
+}
+
+function compareDates({ date: first }: ExtractedItem, { date: second }: ExtractedItem): number {
+  return first && second ? first.localeCompare(second) : Number(!first) - Number(!second);
+}
+
+/** Finds a document's deadlines, exams and to-dos, in date order with undated items last. */
+export function extractItems(pages: readonly DocumentPage[], options: ExtractionOptions): Extraction {
+  const blocks = analyzeLayout(pages);
+  const documentText = blocks.map(getBlockText).join('\n');
+  const resolveDate = createDateResolver(documentText, options);
+
+  const readParagraph = createOutlineReader();
+  const candidates: DatedCandidate[] = [];
+  const sourceBlocks = new Set<Block>();
+  for (const block of blocks) {
+    if (candidates.length >= MAX_CANDIDATE_COUNT) break;
+    const passages = block.kind === 'table' ? readTablePassages(block, block.page) : [readParagraph(block, block.page)];
+    for (const candidate of passages.flatMap(findCandidates)) {
+      const resolved = resolveDate(candidate.reference);
+      if (!resolved || resolved.isHistorical) continue;
+      candidates.push({ ...candidate, ...resolved });
+      sourceBlocks.add(block);
+    }
+  }
+
+  const isNotes = isNotesDocument(documentText);
+  const items = selectCandidates(candidates).map((candidate) => toItem(candidate, isNotes));
+  if (isNotes) {
+    const paragraphs = blocks.filter((block) => block.kind === 'paragraph');
+    items.push(...readNoteItems(paragraphs, sourceBlocks, { today: options.today, resolveDate }));
+  }
+  return {
+    items: items.sort(compareDates),
+    isDateOrderAmbiguous: items.some(({ swappedDate }) => swappedDate !== null),
+  };
+}

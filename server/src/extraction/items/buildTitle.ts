@@ -1,0 +1,68 @@
+import { WRITTEN_WEEKDAY } from '../../language/dates/vocabulary.ts';
+import { applyRewrites, globalRegex, regex, type Rewrite, stripRepeatedly } from '../../language/regex.ts';
+import { SESSION_NOUN } from '../dates/findLeadingDate.ts';
+import { WORK_PHRASE } from '../lexicon.ts';
+import { DATE, TIME } from './tokenizeDates.ts';
+
+const MAX_WORD_COUNT = 8;
+const MAX_SOURCE_LENGTH = 240;
+
+const NOISE_REWRITES: Rewrite[] = [
+  [/\([^()]*\)|\[[^[\]]*\]|https?:\S+/g, ' '],
+  [globalRegex`(?:\b(?:on|by|at|before) )?(?:${DATE}|${TIME}(?: [ECMP][SD]?T\b)?)`, ' '],
+  [/(?:\bworth )?\b\d+(?:\.\d+)? ?(?:%|points\b|pts\b|marks\b)/gi, ' '],
+  [/[*"()[\]]/g, ' '],
+  [/\s+/g, ' '],
+  [/ (?=[,:])/g, ''],
+];
+const LEADING_FILLER = regex`
+  ^(?:[^\w#À-ž]+|(?:the|an?|your|their|our|his|her|and|or|with|also|then|but|please|note that)\s
+  |(?:note|reminder|important|${WRITTEN_WEEKDAY}|${SESSION_NOUN} ?\d+)(?::| -|,))`;
+const TRAILING_FILLER = regex`
+  (?:[\s,:.!@&/-]|\b(?:is|are|was|were|will|be|must|should|shall|which|that|both|all|also|and|on|by|at
+  |in|to|for|of|the|now|then|with|has|have|in[ -]class|${WRITTEN_WEEKDAY}))$`;
+const WORK_PHRASES = globalRegex`${WORK_PHRASE}`;
+const SENTENCE_WORD = /\b(?:will|is|are|you|we|must|should|be|students|which|that)\b/;
+const NON_NAME = regex`
+  ^(?:(?:it|this|these|they|that|those|each|one|what|work|items?|dates?|week|none|n/a|tba|tbd|today
+  |important|assignments|deliverables|submissions?)$|(?:no|nothing|not|all|any|if|late)\b)`;
+
+export function capitalize(text: string): string {
+  return /^[a-z]+\d/.test(text) ? text : text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Removes dates, weights, asides and the function words at both ends. */
+export function cleanName(text: string): string {
+  const name = applyRewrites(text.slice(0, MAX_SOURCE_LENGTH), NOISE_REWRITES);
+  return stripRepeatedly(stripRepeatedly(name, LEADING_FILLER), TRAILING_FILLER);
+}
+
+export function countWords(text: string): number {
+  return text.split(' ').length;
+}
+
+/** Drops a lecture topic that precedes the name: "Recursion, HW 3". */
+function dropLeadingTopic(name: string): string {
+  const [match] = name.matchAll(WORK_PHRASES);
+  if (!match) return name.split(/, | - /).at(-1) ?? name;
+  const prefix = name.slice(0, match.index);
+  const separatorEnd = /^.*(?:[,:] | - )/.exec(prefix)?.[0].length ?? 0;
+  const isNumbered = /\d/.test(match[0]) && countWords(prefix.slice(separatorEnd)) > 3;
+  return name.slice(isNumbered ? match.index : separatorEnd);
+}
+
+/**
+ * A short title for the work that `text` names, or null if it names none. From a whole sentence it
+ * takes the noun phrase at the given end.
+ */
+export function buildTitle(text: string, end: 'first' | 'last' = 'first'): string | null {
+  const name = cleanName(end === 'last' ? text.slice(-MAX_SOURCE_LENGTH) : text);
+  if (!/[a-z]{2}|[a-z]\d/i.test(name) || NON_NAME.test(name)) return null;
+  const title = cleanName(dropLeadingTopic(name));
+  const label = title.split(/: | - /)[0] ?? title;
+  const shortName = [title, label].find(
+    (candidate) => countWords(candidate) <= MAX_WORD_COUNT && !SENTENCE_WORD.test(candidate),
+  );
+  const result = shortName ?? name.match(WORK_PHRASES)?.at(end === 'last' ? -1 : 0);
+  return result ? capitalize(result) : null;
+}

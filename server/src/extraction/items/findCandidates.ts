@@ -1,0 +1,102 @@
+import type { WallTime } from '@daylark/core';
+
+import { parseWeekday } from '../../language/dates/scanWrittenDates.ts';
+import { WRITTEN_WEEKDAY } from '../../language/dates/vocabulary.ts';
+import { regex } from '../../language/regex.ts';
+import type { DateReference } from '../dates/createDateResolver.ts';
+import { DUE_CUE, RELEASE_CUE, SUBMIT_VERB, WORK_NOUN, WORK_NUMBER } from '../lexicon.ts';
+import type { Passage } from '../passages/passage.ts';
+import { buildTitle, countWords } from './buildTitle.ts';
+import { formatSourceLine } from './formatSourceLine.ts';
+import { parseClause, type Statement, type StatementKind } from './parseClause.ts';
+import { type Clause, splitClauses, splitSentences } from './splitClauses.ts';
+import { DATE, listTokens, restoreTokens, type TokenizedText, tokenizeDates } from './tokenizeDates.ts';
+
+/** One place in the document that dates a piece of work. */
+export type Candidate = {
+  kind: StatementKind;
+  title: string;
+  reference: DateReference;
+  /** False when the date comes from a row or a heading. */
+  hasOwnDate: boolean;
+  time: WallTime | null;
+  sourceLine: string;
+  page: number;
+};
+
+const MAX_PASSAGE_LENGTH = 4000;
+const MAX_SENTENCE_LENGTH = 600;
+const MAX_ENTRY_WORD_COUNT = 24;
+
+const RELEVANT_TEXT = regex`\b(?:${WORK_NOUN}(?![a-z])|${SUBMIT_VERB}|by\b|final\b)|${DUE_CUE}`;
+const HAS_DATE = regex`${DATE}`;
+const DATE_LIST = regex`${DATE}(?:(?:,|,? and|,? &) (?:on )?${DATE})*`;
+const WEEKDAY = regex`\b${WRITTEN_WEEKDAY}\b(?!')`;
+const GENERAL_RULE = /\b(?:every|each|weekly on|typically|usually|generally|unless|if|may|after|late|(?:days?|weeks?) (?:later|before))\b/;
+const HAS_PREDICATE = regex`${DUE_CUE}|${RELEASE_CUE}|${DATE}`;
+const LEADING_CUE = regex`^\W*(?:${DUE_CUE}|${SUBMIT_VERB})`;
+const NUMBERED = regex`${WORK_NOUN}${WORK_NUMBER}`;
+
+/** Shares a predicate across a list: "HW 1 and Lab 2 due", "Due: HW 1, Lab 2". */
+function parseClauses(clauses: Clause[], passage: Passage): (Statement | null)[] {
+  const statements = clauses.map(({ text }) => parseClause(text, passage.role));
+  const sharePredicate = (index: number, sourceIndex: number): void => {
+    const [statement, source] = [statements[index], statements[sourceIndex]];
+    if (!statement || statement.kind === 'event' || source?.kind !== 'deadline') return;
+    if (!clauses[Math.max(index, sourceIndex)]?.isCoordinated) return;
+    if (HAS_PREDICATE.test(clauses[index]?.text ?? '')) return;
+    statements[index] = { ...source, title: statement.title };
+  };
+  for (let index = clauses.length - 2; index >= 0; index -= 1) sharePredicate(index, index + 1);
+  if (LEADING_CUE.test(clauses[0]?.text ?? '')) {
+    for (let index = 1; index < clauses.length; index += 1) sharePredicate(index, index - 1);
+  }
+  return statements;
+}
+
+function listOwnDates({ dateText }: Statement, title: string, tokenized: TokenizedText): DateReference[] {
+  const dates = listTokens(DATE_LIST.exec(dateText)?.[0] ?? '', tokenized).flatMap(({ date }) => date ?? []);
+  return dates.flatMap((written) => {
+    const isSeries = /(?<!presentation)s$/i.test(title) && written.listedDays.length > 0;
+    if (!isSeries) return [{ written }];
+    return [written.day, ...written.listedDays].map((day) => ({ written: { ...written, day, isRange: false } }));
+  });
+}
+
+/** A schedule entry takes the date of its row or heading; a general rule or long prose does not. */
+function listInheritedDates(statement: Statement, clause: string, passage: Passage): DateReference[] {
+  const { contextDate, role } = passage;
+  if (!contextDate || GENERAL_RULE.test(clause) || countWords(clause) > MAX_ENTRY_WORD_COUNT) return [];
+  if (statement.kind === 'label' && role !== 'work' && !NUMBERED.test(clause)) return [];
+  const weekdayText = WEEKDAY.exec(statement.dateText)?.[0];
+  if (weekdayText) return [{ ...contextDate, onWeekday: parseWeekday(weekdayText) }];
+  const isListHeading = statement.title === null && /^\D*:$|s due$/i.test(clause);
+  return isListHeading || /\bnext\b/i.test(clause) ? [] : [contextDate];
+}
+
+/** Finds each piece of work in `passage` that has a date of its own or inherits one. */
+export function findCandidates(passage: Passage): Candidate[] {
+  if (passage.role !== 'due' && !RELEVANT_TEXT.test(passage.text)) return [];
+  const tokenized = tokenizeDates(passage.text.slice(0, MAX_PASSAGE_LENGTH));
+  if (!passage.contextDate && !HAS_DATE.test(tokenized.text)) return [];
+
+  const candidates: Candidate[] = [];
+  const [heading = ''] = splitSentences(tokenizeDates(passage.heading.slice(0, MAX_SENTENCE_LENGTH)).text);
+  let antecedent = buildTitle(heading.split(regex`${RELEASE_CUE}|${DUE_CUE}`)[0] ?? '');
+  for (const sentence of splitSentences(tokenized.text)) {
+    const clauses = splitClauses(sentence.slice(0, MAX_SENTENCE_LENGTH));
+    const sourceLine = formatSourceLine(restoreTokens(sentence, tokenized), passage.sourcePrefix);
+    for (const [index, statement] of parseClauses(clauses, passage).entries()) {
+      const title: string | null = statement?.title ?? antecedent;
+      antecedent = title;
+      if (!statement || !title || statement.kind === 'mention') continue;
+      const ownDates = listOwnDates(statement, title, tokenized);
+      const hasOwnDate = ownDates.length > 0;
+      const references = hasOwnDate ? ownDates : listInheritedDates(statement, clauses[index]?.text ?? '', passage);
+      const time = listTokens(statement.dateText, tokenized).find((token) => token.time)?.time ?? null;
+      const fields = { kind: statement.kind, title, hasOwnDate, time, sourceLine, page: passage.page };
+      candidates.push(...references.map((reference) => ({ ...fields, reference })));
+    }
+  }
+  return candidates;
+}

@@ -1,0 +1,105 @@
+import { regex } from '../../language/regex.ts';
+import {
+  DELIVERABLE_NOUN,
+  DUE_CUE,
+  EVENT_NOUN,
+  RELEASE_CUE,
+  SUBMIT_VERB,
+  WORK_PHRASE,
+} from '../lexicon.ts';
+import type { PassageRole } from '../passages/passage.ts';
+import { buildTitle, cleanName, countWords } from './buildTitle.ts';
+import { findEvent } from './findEvent.ts';
+import { DATE, TIME } from './tokenizeDates.ts';
+
+/**
+ * `deadline` and `event` are certain. A `label` names work next to a date without saying that it
+ * is due then. A `mention` is no item, but a later "due May 3" can refer to it.
+ */
+export type StatementKind = 'deadline' | 'event' | 'label' | 'mention';
+
+export type Statement = {
+  kind: StatementKind;
+  /** Null when the clause refers to work that was named earlier. */
+  title: string | null;
+  /** The part of the clause that can hold the statement's date and time. */
+  dateText: string;
+};
+
+const MAX_LABEL_WORD_COUNT = 14;
+
+const HAS_DATE = regex`${DATE}`;
+const DUE = regex`${DUE_CUE}|\b(?:be|is|are) (?:submitted|(?:turned|handed) in|uploaded|completed)\b(?=.{0,40}${DATE})|\bcloses\b`;
+const RELEASE = regex`${RELEASE_CUE}`;
+const SUBMIT = regex`^\W*${SUBMIT_VERB}\b|\b${SUBMIT_VERB}\b(?=.*${DATE})|(?<=${DATE}.{0,60})\b${SUBMIT_VERB}\b`;
+const BY_DATE = regex`\b(?:by|no later than) (?:(?:${TIME}|class|(?:the )?(?:end|start|beginning) of \w+)(?: \w{2,3})?,? (?:on )?)?${DATE}`;
+const TASK_VERB = /^\W*(?:complete|finish|e-?mail|send|post|choose|select|sign up|form|prepare|write|bring|read|fill|take)\b/i;
+const WORK = regex`${WORK_PHRASE}`;
+const DELIVERABLE_LABEL = regex`^(?:[\w-]+ ){0,3}?${DELIVERABLE_NOUN}(?![a-z])`;
+const CLASSWORK = regex`
+  ^(?:no|start|begin|work(?:ing)?|continue|discuss|review|intro\w*|assign|go over|how|what|read|writing an?)\b
+  |\b(?:work(?:shop|day|ing)?s?|time|help|overview|discussions?|intro\w*|q ?& ?a|solutions?|feedback
+  |sessions?|meetings?|consultations?|day|week|updated?|revised on)$`;
+const ADMINISTRATION = /\b(?:add\/drop|drop\/add|drop|withdraw\w*|registration|tuition|enroll?ment|pass\/fail|grades (?:are )?due|regrade)\b/i;
+const READING = regex`^(?:read(?:ings?)?\b(?! (?:response|reflection|${EVENT_NOUN}))|ch(?:ap(?:ter)?)?s?\b|pp?\.|watch\b)|\b(?:break|holiday|no class)\b`;
+
+function parseDeadline(text: string, cue: RegExpExecArray): Statement {
+  const before = text.slice(0, cue.index);
+  const after = text.slice(cue.index + cue[0].length);
+  const release = RELEASE.exec(before);
+  const dateText = HAS_DATE.test(after) || release ? after : text;
+  const subject = buildTitle(release?.index ? before.slice(0, release.index) : before, 'last');
+  // The name follows the cue in "Due: HW 1" and "The deadline for the essay is May 3".
+  const objectText = /^ for (.*)|^[^:]{0,30}: (.*)|^[^a-z]*(?!on|by|at|in|before)(.*)/i
+    .exec(after)
+    ?.slice(1)
+    .find(Boolean);
+  const isObjectWork = objectText !== undefined && (/^:| for /.test(after) || WORK.test(objectText));
+  const object = isObjectWork ? buildTitle(objectText.split(/ (?:is|are) /)[0] ?? '') : null;
+  const isSubjectGeneric = !subject || (after.startsWith(':') && !/[\d ]/.test(subject));
+  return { kind: 'deadline', title: (isSubjectGeneric && object) || subject, dateText };
+}
+
+function parseRequest(text: string): Statement | null {
+  const submit = SUBMIT.exec(text);
+  const byDate = BY_DATE.exec(text);
+  if (submit) {
+    const object = text.slice(submit.index + submit[0].length);
+    const [name = ''] = object.split(/ (?:by|on|to|via|through|before|at|no later)\b/i);
+    return { kind: 'deadline', title: buildTitle(name), dateText: HAS_DATE.test(object) ? object : text };
+  }
+  const request = text.slice(0, byDate?.index ?? 0);
+  if (RELEASE.test(request) || !(TASK_VERB.test(request) || WORK.test(request))) return null;
+  return { kind: 'deadline', title: buildTitle(request, 'last'), dateText: text.slice(request.length) };
+}
+
+function parseLabel(text: string, role: PassageRole): Statement | null {
+  const name = cleanName(text);
+  const release = RELEASE.exec(text);
+  const title = buildTitle(release?.index ? text.slice(0, release.index) : text);
+  if (!title) return null;
+  const isListed = !release && role !== 'other' && !READING.test(name);
+  if (isListed && role === 'due' && (WORK.test(name) || /^[A-Z]/.test(text))) {
+    return { kind: 'deadline', title, dateText: text };
+  }
+  const [head = ''] = name.split(/: | - |, /);
+  const [textBeforeDate = ''] = text.split(HAS_DATE);
+  const isLabel =
+    isListed &&
+    countWords(textBeforeDate) <= MAX_LABEL_WORD_COUNT &&
+    (role === 'work' ? WORK : DELIVERABLE_LABEL).test(head) &&
+    !CLASSWORK.test(head);
+  if (isLabel) return { kind: 'label', title, dateText: text };
+  return release || WORK.test(title) || role === 'work' ? { kind: 'mention', title, dateText: text } : null;
+}
+
+/** Reads what one clause says about a piece of work. */
+export function parseClause(text: string, role: PassageRole): Statement | null {
+  if (ADMINISTRATION.test(text) && !WORK.test(text)) return null;
+  const cue = DUE.exec(text);
+  if (cue) return parseDeadline(text, cue);
+  const request = parseRequest(text);
+  if (request) return request;
+  const event = findEvent(text);
+  return event ? { kind: 'event', ...event } : parseLabel(text, role);
+}

@@ -1,0 +1,48 @@
+import { countDaysBetween, WEEK_DAY_COUNT } from '@daylark/core';
+
+import type { ResolvedDate } from '../dates/createDateResolver.ts';
+import type { Candidate } from './findCandidates.ts';
+import { getStage, isSameWork, parseWorkName, type WorkName } from './workNames.ts';
+
+export type DatedCandidate = Candidate & ResolvedDate;
+type Entry = DatedCandidate & { name: WorkName; confidence: number };
+
+/** A stated deadline outranks a label, a printed date an inherited one, and a day a range. */
+function getConfidence({ kind, hasOwnDate, reference }: Candidate): number {
+  const isExactDay = !reference.written.isRange || Boolean(reference.onWeekday);
+  return 3 * Number(kind !== 'label') + 2 * Number(hasOwnDate) + 2 * Number(isExactDay);
+}
+
+/** Whether `entry` dates the work that `selected` dates more reliably on another day. */
+function isSuperseded(entry: Entry, selected: Entry): boolean {
+  if (selected.confidence <= entry.confidence) return false;
+  const [name, selectedName] = [entry.name, selected.name];
+  if (name.number !== selectedName.number || getStage(name) !== getStage(selectedName)) return false;
+  if (name.series !== selectedName.series) return false;
+  if (entry.kind === 'label') return true;
+  // A row's date can stand for its whole week.
+  return !entry.hasOwnDate && Math.abs(countDaysBetween(entry.date, selected.date)) < WEEK_DAY_COUNT;
+}
+
+/** Keeps one candidate for each piece of work, however often the document repeats it. */
+export function selectCandidates(candidates: readonly DatedCandidate[]): DatedCandidate[] {
+  const entries = candidates.map((candidate) => ({
+    ...candidate,
+    name: parseWorkName(candidate.title),
+    confidence: getConfidence(candidate),
+  }));
+  const selection: Entry[] = [];
+  for (const entry of [...entries].sort((first, second) => second.confidence - first.confidence)) {
+    const duplicate = selection.find(({ date, name }) => date === entry.date && isSameWork(name, entry.name));
+    if (duplicate) {
+      duplicate.time ??= entry.time;
+      const isAbbreviated = duplicate.name.series.length <= 2;
+      const addsNumber = !duplicate.name.number && entry.name.number && entry.name.series.length > 2;
+      if (isAbbreviated || addsNumber) Object.assign(duplicate, { title: entry.title, name: entry.name });
+    } else if (!selection.some((selected) => isSuperseded(entry, selected))) {
+      selection.push(entry);
+    }
+  }
+  const selectedEntries = new Set(selection);
+  return entries.filter((entry) => selectedEntries.has(entry));
+}

@@ -1,0 +1,68 @@
+import { findMaxBy } from '../collections.ts';
+import { buildParagraphs, type Paragraph } from './buildParagraphs.ts';
+import { completeDates, findDateLines, isDateColumn } from './dateColumns.ts';
+import { type Column, findTableColumns } from './findTableColumns.ts';
+import { findTableRows } from './findTableRows.ts';
+import { type Box, containsX, getCenterX, type Line } from './geometry.ts';
+import { type Header, inheritHeaders, readHeaders } from './tableHeaders.ts';
+
+export type Cell = Paragraph[];
+export type Table = { headers: Header[] | null; dateColumnIndexes: number[]; rows: Cell[][] };
+
+type TableOptions = {
+  headerLineCount: number;
+  /** The headers of the previous table, which this one continues if it has none of its own. */
+  previousHeaders: Header[];
+  horizontalRules: readonly Box[];
+};
+
+const MAX_COLUMN_COUNT = 24;
+const MIN_RULED_ROW_COUNT = 3;
+
+function findRows(lines: Line[], dateColumns: Column[], first: Column, rules: readonly Box[]): number[][] {
+  // The leftmost date column is the key, unless another has far more dates.
+  const keyColumn = findMaxBy(
+    dateColumns,
+    (column) => findDateLines(column).length * (column === dateColumns[0] ? 1.5 : 1),
+  );
+  const keyRules = rules.filter((rule) => containsX(rule, getCenterX(keyColumn ?? first)));
+  if (keyColumn) return findTableRows(lines, findDateLines(keyColumn), keyRules);
+  const ruledRows = findTableRows(lines, [], keyRules);
+  if (ruledRows.length >= MIN_RULED_ROW_COUNT) return ruledRows;
+  const anchors = first.fragments.flatMap((fragment, index) => (fragment ? [index] : []));
+  return findTableRows(lines, anchors, keyRules);
+}
+
+/** Returns null when `lines` read better as text, as labels with their values do. */
+export function buildTable(lines: readonly Line[], options: TableOptions): Table | null {
+  const { headerLineCount, previousHeaders, horizontalRules } = options;
+  const fullColumns = findTableColumns(lines);
+  if (fullColumns.length < 2 || fullColumns.length > MAX_COLUMN_COUNT) return null;
+  const headers =
+    headerLineCount > 0
+      ? readHeaders(fullColumns, headerLineCount)
+      : inheritHeaders(fullColumns, previousHeaders);
+  const columns = fullColumns
+    .map((column) => ({ ...column, fragments: column.fragments.slice(headerLineCount) }))
+    .map((column, index, all) => completeDates(column, headers?.[index]?.text ?? '', all[index - 1]));
+  const dateColumns = columns.filter(isDateColumn);
+  const isTable =
+    dateColumns.length > 0
+      ? headers !== null || dateColumns.some((column) => findDateLines(column).length > 1)
+      : headerLineCount > 0 || (headers !== null && columns.length > 2);
+  if (!isTable || !columns[0]) return null;
+
+  const rows = findRows(lines.slice(headerLineCount), dateColumns, columns[0], horizontalRules);
+  return {
+    headers,
+    dateColumnIndexes: dateColumns.map((column) => columns.indexOf(column)),
+    rows: rows.map((lineIndexes) =>
+      columns.map(({ fragments, right }) =>
+        buildParagraphs(
+          lineIndexes.flatMap((index) => fragments[index] ?? []),
+          right,
+        ),
+      ),
+    ),
+  };
+}

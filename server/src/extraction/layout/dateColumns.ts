@@ -1,0 +1,68 @@
+import { scanWrittenDates } from '../../language/dates/scanWrittenDates.ts';
+import { MONTH, WRITTEN_WEEKDAY } from '../../language/dates/vocabulary.ts';
+import { regex } from '../../language/regex.ts';
+import { countWhere } from '../collections.ts';
+import { isSessionLabel } from '../dates/findLeadingDate.ts';
+import type { Column } from './findTableColumns.ts';
+
+const WEEKDAY_LABEL = String.raw`(?:${WRITTEN_WEEKDAY}|[MTWRF]|Tu|Th)\.?,? `;
+const NUMBER_PAIR = regex`^(${WEEKDAY_LABEL}?\d\d?)[-.](\d\d?)\.?$`;
+const DAY_NUMBER = regex`^(${WEEKDAY_LABEL}?)(\d\d?(?:st|nd|rd|th)?)$`;
+const MONTH_NAME = regex`\b${MONTH}\b`;
+const MONTH_ONLY = regex`^${MONTH}\.?$`;
+
+function rewriteFragments(column: Column, rewrite: (text: string, index: number) => string): Column {
+  const fragments = column.fragments.map(
+    (fragment, index) => fragment && { ...fragment, text: rewrite(fragment.text, index) },
+  );
+  return { ...column, fragments };
+}
+
+function isMonthColumn({ fragments }: Column): boolean {
+  const texts = fragments.flatMap((fragment) => fragment?.text ?? []);
+  return countWhere(texts, (text) => MONTH_ONLY.test(text)) > texts.length / 2;
+}
+
+/**
+ * Spells out dates that only their column identifies: "9.14" under a "Date" header, and a day
+ * whose month is printed once, above it or in the column to its left.
+ */
+export function completeDates(column: Column, header: string, leftColumn?: Column): Column {
+  const monthColumn = leftColumn && isMonthColumn(leftColumn) ? leftColumn : column;
+  const hasDateHeader = /\b(?:date|day)s?\b/i.test(header);
+  let month: string | undefined;
+  return rewriteFragments(column, (text, index) => {
+    month = MONTH_NAME.exec(monthColumn.fragments[index]?.text ?? '')?.[0] ?? month;
+    if (month) return text.replace(DAY_NUMBER, `$1${month} $2`);
+    return hasDateHeader ? text.replace(NUMBER_PAIR, '$1/$2') : text;
+  });
+}
+
+/** The indexes of the lines on which a cell of `column` starts with a date, which can wrap. */
+export function findDateLines({ fragments }: Column): number[] {
+  const entries = fragments.flatMap((box, index) => (box ? [{ text: box.text, index }] : []));
+  const dates = scanWrittenDates(entries.map(({ text }) => text).join('\n'));
+  const lineIndexes: number[] = [];
+  let offset = 0;
+  let dateIndex = 0;
+  entries.forEach(({ text, index }, entryIndex) => {
+    while ((dates[dateIndex]?.start ?? Infinity) < offset) dateIndex += 1;
+    const start = (dates[dateIndex]?.start ?? Infinity) - offset;
+    offset += text.length + 1;
+    if (start >= text.length || !isSessionLabel(text.slice(0, start))) return;
+    const previous = entries[entryIndex - 1];
+    if (previous && /\b(?:due|by|on):?$/i.test(previous.text)) return;
+    const hasLabelAbove =
+      previous !== undefined &&
+      index - previous.index <= 2 &&
+      /^[a-z]{2}/i.test(previous.text) &&
+      isSessionLabel(previous.text);
+    lineIndexes.push(hasLabelAbove ? previous.index : index);
+  });
+  return lineIndexes;
+}
+
+export function isDateColumn(column: Column): boolean {
+  const dateCount = findDateLines(column).length;
+  return dateCount > 0 && dateCount >= 0.25 * countWhere(column.fragments, Boolean);
+}

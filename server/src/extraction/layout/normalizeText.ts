@@ -1,0 +1,48 @@
+import { MONTH } from '../../language/dates/vocabulary.ts';
+import { applyRewrites, globalRegex, type Rewrite } from '../../language/regex.ts';
+
+export const BULLET = '•';
+export const CHECKBOX = '☐';
+
+const WORD_REWRITES: Rewrite[] = [
+  [/[\p{Cc}\p{Cf}]/gu, ''],
+  // Symbol fonts map their bullets to private-use characters.
+  [/[\p{Co}●○◦▪■‣∙·►▶➢➤→✓✔❖◆♦∗★]/gu, BULLET],
+  [/[□❑❏▢]|^\[\]$/g, CHECKBOX],
+  [/(?<=[a-z])—(?=[a-z])/gi, ' - '],
+  [/[‐-―−]|--+/g, '-'],
+  [/[‘’]/g, "'"],
+  [/[“”]/g, '"'],
+  // Dot leaders, emoji, and table borders that OCR reads as characters.
+  [/[._]{3,}|^[._]+$|\||\p{Extended_Pictographic}|\ufe0f/gu, ' '],
+];
+
+function toDigits(text: string): string {
+  return text.replace(/[lI]/g, '1').replace(/O/g, '0');
+}
+
+const SEGMENT_REWRITES: Rewrite[] = [
+  [/ (?=[,;:)])|(?<=\() /g, ''],
+  [/^\[ \]/, CHECKBOX],
+  [/(?<=\d ?)([ap])\. ?m\b(?:\.(?! [A-Z][a-z]))?/g, '$1m'],
+  [/(?<=\d ?)([AP])\.M\b\.?/g, '$1M'],
+  [/\b(\d\d?)\.(\d\d ?[ap]m)\b/gi, '$1:$2'],
+];
+
+const OCR_REWRITES: Rewrite[] = [
+  [/^[e¢«»°©®+=~] (?=[A-Z\d])/, `${BULLET} `],
+  [/\b0ct/g, 'Oct'],
+  [globalRegex`(?<=\b${MONTH}\.? )(?:[lI][\dlO]|\d[lIO])\b`, toDigits],
+  [/(?<=\b(?:HW|PS|hw) ?)[\dlIO]{1,2}\b|(?<=[a-z] #?)l\b(?!')/g, toDigits],
+  // A superscript ordinal suffix is read as punctuation.
+  [globalRegex`(?<=\b${MONTH}\.? \d\d?)(?:["'*°%]{1,2}|TM)`, ''],
+];
+
+export function normalizeWord(text: string): string {
+  if (/^[a-z\d]+[,.]?$/i.test(text)) return text;
+  return applyRewrites(text.normalize('NFKC'), WORD_REWRITES).trim();
+}
+
+export function normalizeSegment(text: string, isOcr: boolean): string {
+  return applyRewrites(isOcr ? applyRewrites(text, OCR_REWRITES) : text, SEGMENT_REWRITES);
+}

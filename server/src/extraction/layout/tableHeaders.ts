@@ -1,0 +1,64 @@
+import { scanWrittenDates } from '../../language/dates/scanWrittenDates.ts';
+import { WRITTEN_WEEKDAY } from '../../language/dates/vocabulary.ts';
+import { regex } from '../../language/regex.ts';
+import { countWhere, findMaxBy } from '../collections.ts';
+import type { Column } from './findTableColumns.ts';
+import { type Extent, getHeight, getOverlap, type Line } from './geometry.ts';
+
+export type Header = Extent & { text: string };
+
+const MAX_HEADER_LINE_COUNT = 4;
+const MAX_HEADER_LENGTH = 48;
+const HEADER_WORD = regex`
+  \b(?:date|day|week|wk|topic|reading|assignment|due|deadline|lecture|class|session|homework|hw|lab
+  |assigned|given|out|released?|deliverable|note|activit(?:y|ie)|assessment|weight|point|exam|unit
+  |module|description|item|task|subject|content|event|milestone|quiz|quizze|project|${WRITTEN_WEEKDAY})s?\b`;
+
+function countHeaderWords({ segments }: Line): number {
+  return countWhere(
+    segments,
+    ({ text }) => text.length <= MAX_HEADER_LENGTH && HEADER_WORD.test(text) && !/\d/.test(text),
+  );
+}
+
+function hasData({ segments }: Line): boolean {
+  return segments.some(({ text }) => /^\D{0,12}\d+$/.test(text) || scanWrittenDates(text).length > 0);
+}
+
+/** The lines of a table's header row, which can wrap. `end` is exclusive. */
+export function findHeaderRange(lines: readonly Line[]): { start: number; end: number } | null {
+  const index = lines.findIndex((line) => countHeaderWords(line) >= 2 && !hasData(line));
+  if (index < 0) return null;
+  const continuesHeader = (line: Line | undefined, neighbor: Line | undefined): boolean => {
+    if (!line || !neighbor || hasData(line)) return false;
+    const distance = Math.abs(line.top - neighbor.top) / getHeight(neighbor);
+    const isWrapped = line.segments.every(({ text }) => /^[a-z(]/.test(text));
+    return distance < (countHeaderWords(line) > 0 || isWrapped || line.top < neighbor.top ? 1.6 : 1);
+  };
+  let start = index;
+  let end = index + 1;
+  while (index - start < 2 && continuesHeader(lines[start - 1], lines[start])) start -= 1;
+  while (end - start < MAX_HEADER_LINE_COUNT && continuesHeader(lines[end], lines[end - 1])) {
+    end += 1;
+  }
+  return { start, end };
+}
+
+export function readHeaders(columns: readonly Column[], lineCount: number): Header[] {
+  return columns.map(({ left, right, fragments }) => {
+    const words = fragments.slice(0, lineCount).flatMap((fragment) => fragment?.text ?? []);
+    return { left, right, text: words.join(' ') };
+  });
+}
+
+/** Maps the previous table's headers to `columns`, or returns null if the columns do not align. */
+export function inheritHeaders(columns: readonly Column[], headers: Header[]): Header[] | null {
+  const matches = columns.flatMap((column) => {
+    const header = findMaxBy(headers, (candidate) => getOverlap(candidate, column));
+    return header && getOverlap(header, column) > 0 ? [header] : [];
+  });
+  const distinctCount = new Set(matches).size;
+  return distinctCount >= Math.max(2, columns.length - 1) && matches.length === columns.length
+    ? matches
+    : null;
+}

@@ -1,0 +1,49 @@
+import { CARDINAL } from '../language/dates/vocabulary.ts';
+import { regex } from '../language/regex.ts';
+
+// The constants in this file are regular expression fragments.
+
+/** Work that takes place on its date, and so needs no "due". */
+export const EVENT_NOUN =
+  'exam(?:ination)?s?|mid-?terms?|prelims?|quiz(?:zes)?|tests?|presentations?|practicals?';
+
+/** Work that is handed in. */
+export const DELIVERABLE_NOUN = regex`
+  assignments?|home ?works?|hws?|hwk|problem ?sets?|p-?sets?|essays?|papers?|projects?|proposals?
+  |reports?|drafts?|milestones?|checkpoints?|deliverables?|reflections?|memos?|portfolios?
+  |write-?ups?|bibliography|prospectus|coursework|submissions?|(?:ps|pa|mp|proj|asst)(?= ?#?\d)`
+  .source;
+
+/** Nouns that name a class activity or a topic as often as graded work. */
+export const ACTIVITY_NOUN = regex`
+  labs?|exercises?|worksheets?|responses?|journals?|outlines?|abstracts?|posters?|surveys?|plans?
+  |critiques?|summar(?:y|ies)|analysis|posts?|tasks?|activity|slides|thesis|evaluations?|demos?
+  |(?:peer|literature|book) reviews?|case stud(?:y|ies)|pitch|revisions?`.source;
+
+export const WORK_NOUN = `${EVENT_NOUN}|${DELIVERABLE_NOUN}|${ACTIVITY_NOUN}`;
+
+export const WORK_MODIFIER = regex`
+  final|first|second|third|fourth|fifth|last|\d(?:st|nd|rd|th)|group|team|individual|term|research
+  |take[ -]?home|in[ -]class|online|oral|written|short|rough|initial|revised|annotated|reading
+  |programming|coding|writing|course|progress|data|mini|cumulative|comprehensive|student|lecture
+  |mid-?semester|(?:unit|module|chapter|week) \d\d?`.source;
+
+export const WORK_NUMBER = regex`
+  (?:[ -]?(?:# ?|no\. ?)?\d\d?(?:\.\d\d?|[a-e])?(?![\d%]|:\d| ?(?:%|points|pts|marks|min))
+  | (?:i{1,3}|iv|vi{0,3}|ix|${CARDINAL}|[b-f]|a(?! (?!due)\w)))\b`.source;
+
+/** A whole name: "Final project proposal", "Lab 3 report", "HW #2". */
+export const WORK_PHRASE = regex`
+  (?<![\w-])(?:${WORK_MODIFIER}[ -]){0,3}${WORK_NOUN}(?:${WORK_NUMBER}|\b)
+  (?: (?:${WORK_MODIFIER} )?${WORK_NOUN}\b(?<!\d.{0,24}(?=${WORK_NUMBER}))${WORK_NUMBER}?){0,2}
+  (?: part${WORK_NUMBER})?`.source;
+
+export const DUE_CUE = regex`
+  \b(?:due(?: dates?)?(?! (?:process|diligence|credit|course)| to (?!(?:\S+ ){1,2}(?:by|on|before)\b))
+  |deadlines?)\b`.source;
+
+export const SUBMIT_VERB = 'submit|(?:turn|hand)[ -]in|upload';
+
+export const RELEASE_CUE = regex`
+  \b(?:(?:handed |goes |given )?out(?! of)|assigned|released?|posted|distributed|given|available
+  |opens?|issued|announced|returned|introduced|starts|begins)\b`.source;

@@ -1,0 +1,21 @@
+import type { DateReference } from '../dates/createDateResolver.ts';
+
+/**
+ * What a column header or a list's heading says about the text under it: `due` lists deadlines,
+ * `work` lists work without saying when it is due, and `other` lists readings or release dates.
+ */
+export type PassageRole = 'due' | 'work' | 'other' | 'text';
+
+/** A paragraph of text or of a table cell, with the context that its position gives it. */
+export type Passage = {
+  /** Without the date that starts its schedule entry. */
+  text: string;
+  /** The date of its row, its heading, its parent bullet or its own start. */
+  contextDate: DateReference | null;
+  role: PassageRole;
+  /** The nearest text above that can name the subject of a bare "Due May 3". */
+  heading: string;
+  /** Text that precedes `text` in an item's source line. */
+  sourcePrefix: string;
+  page: number;
+};
