@@ -1,4 +1,5 @@
-import type { LocalDate, WallTime } from '../time/types.ts';
+import type { ErrorCode } from '../schemas/errors.ts';
+import type { Instant, LocalDate, WallTime } from '../time/types.ts';
 
 export const IMPORT_ITEM_TYPES = [
   'assignment',
@@ -24,3 +25,34 @@ export type ExtractedItem = {
   /** `date` with its day and month exchanged; null unless it was written as ambiguous numbers. */
   swappedDate: LocalDate | null;
 };
+
+export type ImportItem = ExtractedItem & {
+  /** The user's task that already stands for this item. */
+  existingTaskId: string | null;
+};
+
+export const IMPORT_KINDS = ['pdf', 'photo'] as const;
+export type ImportKind = (typeof IMPORT_KINDS)[number];
+
+/** A job exists once its upload is complete, so only the app knows of an upload in progress. */
+export const IMPORT_STATUSES = ['processing', 'review', 'done', 'failed'] as const;
+export type ImportStatus = (typeof IMPORT_STATUSES)[number];
+
+export type ImportSummary = {
+  id: string;
+  userId: string;
+  /** The SHA-256 digest of the uploaded bytes, in hexadecimal. */
+  fileKey: string;
+  fileName: string;
+  kind: ImportKind;
+  status: ImportStatus;
+  pageCount: number;
+  readPageCount: number;
+  /** The cause, when `status` is `failed`. */
+  errorCode: ErrorCode | null;
+  /** What the confirmation added, when `status` is `done`. */
+  result: { boardId: string; taskCount: number } | null;
+  createdAt: Instant;
+};
+
+export type ImportJob = ImportSummary & { items: ImportItem[]; isDateOrderAmbiguous: boolean };

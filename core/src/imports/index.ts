@@ -1,1 +1,3 @@
+export * from './confirmation.ts';
 export * from './importJob.ts';
+export * from './review.ts';

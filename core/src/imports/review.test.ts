@@ -1,0 +1,60 @@
+import { expect, test } from 'vitest';
+
+import type { ImportItem } from './importJob.ts';
+import { EMPTY_REVIEW_EDITS, listReviewItems, overrideReviewItems } from './review.ts';
+
+const TODAY = '2027-05-11';
+
+function createItem(title: string, date: string | null, fields: Partial<ImportItem> = {}): ImportItem {
+  return { title, date, time: null, type: 'assignment', sourceLine: title, page: 1, swappedDate: null, existingTaskId: null, ...fields };
+}
+
+function listRows(items: ImportItem[], edits = EMPTY_REVIEW_EDITS) {
+  return listReviewItems(items, edits, TODAY).map(({ title, date, group, isSelected }) => [title, date, group, isSelected]);
+}
+
+test('items sort by date, and past and existing ones start unselected', () => {
+  const items = [
+    createItem('Buy the reader', null),
+    createItem('Exam', '2027-06-01', { existingTaskId: 'task' }),
+    createItem('Essay', TODAY),
+    createItem('Quiz', '2027-05-10'),
+  ];
+
+  expect(listRows(items)).toEqual([
+    ['Quiz', '2027-05-10', 'past', false],
+    ['Essay', '2027-05-11', 'upcoming', true],
+    ['Exam', '2027-06-01', 'existing', false],
+    ['Buy the reader', null, 'undated', true],
+  ]);
+});
+
+test('past items start selected when the document has no others', () => {
+  expect(listRows([createItem('Quiz', '2027-05-10')])).toEqual([['Quiz', '2027-05-10', 'past', true]]);
+});
+
+test('swapping the date order keeps an edited date and an unambiguous one', () => {
+  const items = [
+    createItem('Essay', '2027-03-06', { swappedDate: '2027-06-03' }),
+    createItem('Quiz', '2027-06-07', { swappedDate: '2027-07-06' }),
+    createItem('Exam', '2027-06-20'),
+  ];
+  const edits = overrideReviewItems(EMPTY_REVIEW_EDITS, [1], { date: '2027-06-15' });
+
+  expect(listRows(items, { ...edits, isDateOrderSwapped: true })).toEqual([
+    ['Essay', '2027-06-03', 'upcoming', true],
+    ['Quiz', '2027-06-15', 'upcoming', true],
+    ['Exam', '2027-06-20', 'upcoming', true],
+  ]);
+});
+
+test('overrides accumulate, and apply to added items too', () => {
+  const addedItems = [{ title: 'Lab', date: '2027-05-01', time: null, type: 'other' as const }];
+  const renamed = overrideReviewItems({ ...EMPTY_REVIEW_EDITS, addedItems }, [1], { title: 'Lab 1' });
+  const edits = overrideReviewItems(renamed, [0, 1], { isSelected: false });
+
+  expect(listRows([createItem('Essay', TODAY)], edits)).toEqual([
+    ['Lab 1', '2027-05-01', 'past', false],
+    ['Essay', '2027-05-11', 'upcoming', false],
+  ]);
+});
