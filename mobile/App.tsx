@@ -5,6 +5,7 @@ import { PaywallHost } from '@Components/Pro/PaywallHost';
 import { PurchaseAgent } from '@Components/Pro/PurchaseAgent';
 import { PushScheduler } from '@Components/PushScheduler';
 import { DataProvider } from '@Contexts/DataProvider';
+import { ImportUploadsProvider } from '@Contexts/ImportUploadsProvider';
 import { PaywallProvider } from '@Contexts/PaywallProvider';
 import { UiProvider } from '@Contexts/UiProvider';
 import { Routes } from '@Routes/Routes';
@@ -18,7 +19,9 @@ export function App({ services }: { services: Services }): ReactElement {
       <PaywallProvider>
         <UiProvider storage={services.storage}>
           <ErrorBoundary>
-            <Routes />
+            <ImportUploadsProvider>
+              <Routes />
+            </ImportUploadsProvider>
             <PushScheduler />
             <GlanceAgent />
             <CalendarSyncAgent />

@@ -1,4 +1,5 @@
-// PLACEHOLDER [importer]
+import type { DocumentFile } from '@Types/services';
+
 export function createTestDocumentSource() {
-  return {};
+  return { pickFiles: jest.fn(async (): Promise<DocumentFile[] | null> => []) };
 }

@@ -16,12 +16,17 @@ type BoardFormSheetProps = {
   /** Undefined for a new board. */
   board?: Board;
   visible: boolean;
+  /** Always true for an existing board. */
+  canChooseArea?: boolean;
+  onCreated?: (boardId: string) => void;
   onClose: () => void;
 };
 
 export function BoardFormSheet({
   areaId,
   board,
+  canChooseArea = false,
+  onCreated,
   ...sheetProps
 }: BoardFormSheetProps): ReactElement {
   const submitEdit = useSubmitEdit();
@@ -32,6 +37,13 @@ export function BoardFormSheet({
     color: area.color,
   }));
 
+  function createBoard(fields: Pick<Board, 'name' | 'areaId'>): boolean {
+    const id = createId();
+    const isCreated = submitEdit({ type: 'createBoard', id, fields });
+    if (isCreated) onCreated?.(id);
+    return isCreated;
+  }
+
   return (
     <NameFormSheet
       {...sheetProps}
@@ -41,14 +53,12 @@ export function BoardFormSheet({
       schema={boardSchema}
       initialValues={{ name: board?.name ?? '', areaId }}
       onSubmit={(values, changedFields) =>
-        submitEdit(
-          board
-            ? { type: 'updateBoard', id: board.id, fields: changedFields }
-            : { type: 'createBoard', id: createId(), fields: values },
-        )
+        board
+          ? submitEdit({ type: 'updateBoard', id: board.id, fields: changedFields })
+          : createBoard(values)
       }
       renderFields={(values, setFields) =>
-        board && (
+        (board || canChooseArea) && (
           <SelectField
             label={AREA_TEXT.title}
             options={areaOptions}

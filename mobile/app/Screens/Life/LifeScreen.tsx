@@ -7,6 +7,7 @@ import { ReorderSheet } from '@Components/Life/ReorderSheet';
 import { Screen } from '@Components/Screen';
 import { SyncBanner } from '@Components/Sync/SyncBanner';
 import { AREA_ICON_NAMES } from '@Constants/areaIcons';
+import { IMPORT_TEXT } from '@Constants/Text/imports';
 import { LIFE_TEXT as TEXT } from '@Constants/Text/life';
 import { SEARCH_TEXT } from '@Constants/Text/search';
 import { listAreas } from '@daylark/core';
@@ -19,6 +20,7 @@ import { type ReactElement, useState } from 'react';
 
 import { AreaGrid } from './Components/AreaGrid';
 import { GoalSections } from './Components/GoalSections';
+import { OpenImports } from './Components/OpenImports';
 import { SuggestedAreas } from './Components/SuggestedAreas';
 
 export function LifeScreen(): ReactElement {
@@ -33,13 +35,19 @@ export function LifeScreen(): ReactElement {
   const addArea = (): void => runWithinLimit('areas', areas.length, () => setOpenSheet('newArea'));
   const addGoal = (): void => navigation.navigate('GoalEditor');
   const addTask = (): void => navigation.navigate('TaskEditor');
+  const openImport = (): void => runWithinLimit('imports', 0, () => navigation.navigate('Import'));
   const openSearch = (): void => navigation.navigate('Search');
 
   return (
     <Screen
       isTab
       title={TEXT.title}
-      left={<IconButton icon="magnify" label={SEARCH_TEXT.title} onPress={openSearch} />}
+      left={
+        <>
+          <IconButton icon="file-import-outline" label={IMPORT_TEXT.title} onPress={openImport} />
+          <IconButton icon="magnify" label={SEARCH_TEXT.title} onPress={openSearch} />
+        </>
+      }
       right={
         <ActionMenu
           icon="plus"
@@ -63,6 +71,12 @@ export function LifeScreen(): ReactElement {
               icon: 'view-grid-plus-outline',
               onPress: addArea,
             },
+            {
+              label: IMPORT_TEXT.menuLabel,
+              subtitle: IMPORT_TEXT.menuHint,
+              icon: 'file-import-outline',
+              onPress: openImport,
+            },
           ]}
         />
       }
@@ -70,6 +84,7 @@ export function LifeScreen(): ReactElement {
       onRefresh={() => void pullChanges()}
     >
       <SyncBanner />
+      <OpenImports />
       <AreaGrid areas={areas} goalSummaries={goalSummaries} onAddArea={addArea} />
       {areas.length === 1 && goalSummaries.length === 0 && <SuggestedAreas />}
       <GoalSections summaries={goalSummaries} onAddGoal={addGoal} />

@@ -1,2 +1,16 @@
-// PLACEHOLDER [importer]
-export type DocumentSource = object;
+export type DocumentSourceName = 'pdf' | 'scanner' | 'camera' | 'library';
+
+export type DocumentFile = {
+  name: string;
+  byteCount: number;
+  /** What `FormData` accepts as a file. React Native streams it from `uri`. */
+  content: Blob | { uri: string; name: string; type: string };
+};
+
+export type DocumentSource = {
+  /**
+   * Resolves to one PDF, or to compressed JPEG photos in page order. The list is empty when the
+   * user cancels, and null means that camera access is denied.
+   */
+  pickFiles: (sourceName: DocumentSourceName) => Promise<DocumentFile[] | null>;
+};

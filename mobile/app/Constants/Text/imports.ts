@@ -1,0 +1,129 @@
+import { type ImportItemType, INPUT_LIMITS, type ReviewGroup } from '@daylark/core';
+import type { DocumentSourceName } from '@Types/services';
+import { formatCount } from '@Utils/formatCount';
+
+const MAX_SIZE = `${INPUT_LIMITS.importBytes / 1024 / 1024} MB`;
+
+export const IMPORT_SOURCE_TEXT: Record<DocumentSourceName, { label: string; hint: string }> = {
+  pdf: { label: 'Choose a PDF', hint: 'From your files' },
+  scanner: { label: 'Scan pages', hint: 'Best for paper' },
+  camera: { label: 'Take a photo', hint: 'One quick page' },
+  library: { label: 'Choose photos', hint: 'Or screenshots' },
+};
+
+export const IMPORT_TYPE_TEXT: Record<ImportItemType, { singular: string; plural: string }> = {
+  assignment: { singular: 'Assignment', plural: 'Assignments' },
+  exam: { singular: 'Exam', plural: 'Exams' },
+  quiz: { singular: 'Quiz', plural: 'Quizzes' },
+  project: { singular: 'Project', plural: 'Projects' },
+  reading: { singular: 'Reading', plural: 'Readings' },
+  other: { singular: 'To-do', plural: 'To-dos' },
+};
+
+export const REVIEW_GROUP_TEXT: Record<ReviewGroup, { title: string; hint?: string }> = {
+  upcoming: { title: 'Coming up' },
+  undated: { title: 'No date', hint: 'Keep them as they are, or tap one to give it a date.' },
+  past: { title: 'Date has passed', hint: 'Any that you add will show as overdue.' },
+  existing: { title: 'Already in Daylark', hint: 'Check one only if you want a second copy.' },
+};
+
+export const IMPORT_TEXT = {
+  title: 'Import',
+  menuLabel: 'Import a document',
+  menuHint: 'Deadlines from a syllabus or notes',
+  offline: 'You’re offline. Importing needs a connection.',
+  cancel: 'Cancel import',
+  retry: 'Retry',
+  chooseAnother: 'Choose another file',
+  formatPageCount: (pageCount: number): string => formatCount(pageCount, 'page'),
+  source: {
+    title: 'Hand Lark a syllabus',
+    text: 'Or any notes. Lark finds the deadlines, and you check them before anything is added.',
+    limits: `Up to ${INPUT_LIMITS.importPages} pages and ${MAX_SIZE}. Your upload is deleted once it’s read.`,
+    preparing: 'Getting your pages ready…',
+    cameraDenied: 'Daylark needs the camera to photograph your pages.',
+    openSettings: 'Open Settings',
+    pickFailed: 'That couldn’t be opened. Please try again.',
+    scanName: 'Scanned pages',
+    formatPhotoName: (photoCount: number): string =>
+      photoCount === 1 ? 'Photo' : `${photoCount} photos`,
+  },
+  progress: {
+    uploadTitle: 'Sending it to Lark',
+    readTitle: 'Lark is reading',
+    text: 'You can leave this screen. Your import will be waiting in Life.',
+    findingDates: 'Finding the deadlines',
+    ready: 'Ready to review',
+    failed: 'Couldn’t be imported',
+    formatUpload: (fraction: number): string => `Uploading · ${Math.round(fraction * 100)}%`,
+    formatPage: (page: number, pageCount: number): string => `Reading page ${page} of ${pageCount}`,
+  },
+  failure: {
+    title: 'Lark couldn’t import this',
+    tooLarge: `This is over ${MAX_SIZE}. Choose a smaller file or fewer pages.`,
+    unreadable:
+      'This file is damaged, or too complex to read. Try photos of the pages that have dates.',
+    loadTitle: 'Can’t open this import',
+    missingTitle: 'This import is gone',
+    missingText: 'It was discarded, or it waited too long.',
+  },
+  review: {
+    title: 'Review',
+    hint: 'Tap an item to edit it. Nothing is added yet.',
+    offline: 'You’re offline. Your changes are kept, and you can add the tasks once you’re back.',
+    emptyTitle: 'No deadlines found',
+    emptyText:
+      'For a photo, fill the frame with the page and hold still. You can also add items yourself.',
+    addItem: 'Add an item',
+    addedByUser: 'Added by you',
+    noDate: 'No date',
+    checkAll: 'Check all',
+    uncheckAll: 'Uncheck all',
+    ambiguousDates: 'This document doesn’t say whether the day or the month comes first.',
+    swapDates: 'Swap day and month',
+    discard: 'Discard import',
+    discardConfirmation: {
+      title: 'Discard this import?',
+      text: 'Its items and your changes will be deleted. No tasks are added.',
+      confirmLabel: 'Discard',
+      destructive: true,
+    },
+    formatFound: (itemCount: number): string => `Lark found ${formatCount(itemCount, 'item')}`,
+    formatSwapExample: (date: string, otherDate: string): string =>
+      `Reading ${date}, not ${otherDate}`,
+    formatSource: (line: string, page: number | null): string =>
+      page ? `Page ${page}: “${line}”` : `“${line}”`,
+    formatExisting: (boardLabel: string): string => `In ${boardLabel}`,
+    formatAddTasks: (taskCount: number): string =>
+      taskCount === 0 ? 'Nothing checked' : `Add ${formatCount(taskCount, 'task')}`,
+  },
+  item: {
+    editTitle: 'Edit item',
+    newTitle: 'New item',
+    source: 'In the document',
+    title: 'Title',
+    titlePlaceholder: 'What’s due?',
+    date: 'Due date',
+    time: 'Time',
+    noTime: 'Any time',
+    type: 'Type',
+    add: 'Add item',
+  },
+  confirmation: {
+    title: 'Board and estimates',
+    estimatesTitle: 'Time for each',
+    estimatesHint:
+      'Daily plans make room for a task in the week before it’s due. Without an estimate, it isn’t planned.',
+    noEstimate: 'No estimate',
+    formatType: (type: ImportItemType, itemCount: number): string =>
+      `${IMPORT_TYPE_TEXT[type].plural} (${itemCount})`,
+  },
+  success: {
+    openBoard: 'Open board',
+    done: 'Done',
+    formatTitle: (taskCount: number): string => `${formatCount(taskCount, 'task')} added`,
+    formatText: (boardLabel: string): string =>
+      `${boardLabel ? `Saved in ${boardLabel}. ` : ''}Lark will find the time as each deadline gets close.`,
+    formatMore: (taskCount: number): string => `and ${taskCount} more`,
+  },
+};

@@ -1,0 +1,126 @@
+import { AppText } from '@Components/AppText';
+import { Button } from '@Components/Button';
+import { BoardField } from '@Components/Editor/BoardField';
+import { FieldRow } from '@Components/Editor/FieldRow';
+import { SelectField } from '@Components/Fields/SelectField';
+import { BoardFormSheet } from '@Components/Life/BoardFormSheet';
+import type { Option } from '@Components/OptionSheet';
+import { SectionHeader } from '@Components/SectionHeader';
+import { Sheet } from '@Components/Sheet';
+import { BOARD_TEXT } from '@Constants/Text/boards';
+import { IMPORT_TEXT } from '@Constants/Text/imports';
+import { SPACING } from '@Constants/Theme';
+import {
+  DEFAULT_IMPORT_ESTIMATES,
+  formatDuration,
+  getDefaultBoard,
+  IMPORT_ITEM_TYPES,
+  type ImportConfirmation,
+  type ReviewItem,
+} from '@daylark/core';
+import { usePreference } from '@Hooks/usePreference';
+import { useRecords } from '@Hooks/useRecords';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+const TEXT = IMPORT_TEXT.confirmation;
+const ESTIMATE_OPTIONS: Option<number | null>[] = [
+  ...[15, 30, 45, 60, 90, 120, 180, 240].map((value) => ({ value, label: formatDuration(value) })),
+  { value: null, label: TEXT.noEstimate },
+];
+
+type ConfirmationSheetProps = {
+  visible: boolean;
+  items: ReviewItem[];
+  isSaving: boolean;
+  onConfirm: (confirmation: ImportConfirmation) => void;
+  onClose: () => void;
+};
+
+export function ConfirmationSheet({
+  visible,
+  items,
+  isSaving,
+  onConfirm,
+  onClose,
+}: ConfirmationSheetProps): ReactElement {
+  const records = useRecords();
+  const [estimates, setEstimates] = usePreference('importEstimates', DEFAULT_IMPORT_ESTIMATES);
+  const [boardId, setBoardId] = useState('');
+  const [isCreatingBoard, setIsCreatingBoard] = useState(false);
+  const board = records.board.get(boardId) ?? getDefaultBoard(records);
+
+  function submitConfirmation(): void {
+    onConfirm({
+      boardId: board.id,
+      estimates,
+      items: items.map(({ title, date, time, type, index, source }) => ({
+        title,
+        date,
+        time,
+        type,
+        sourceIndex: source ? index : null,
+      })),
+    });
+  }
+
+  return (
+    <>
+      <Sheet
+        visible={visible}
+        title={TEXT.title}
+        onClose={onClose}
+        footer={
+          <Button
+            label={IMPORT_TEXT.review.formatAddTasks(items.length)}
+            loading={isSaving}
+            onPress={submitConfirmation}
+          />
+        }
+      >
+        <BoardField value={board.id} onChange={setBoardId} />
+        <Button
+          variant="text"
+          size="small"
+          icon="plus"
+          label={BOARD_TEXT.newTitle}
+          onPress={() => setIsCreatingBoard(true)}
+          style={styles.newBoard}
+        />
+        <View>
+          <SectionHeader title={TEXT.estimatesTitle} />
+          <AppText variant="caption" color="textMuted">
+            {TEXT.estimatesHint}
+          </AppText>
+        </View>
+        <FieldRow>
+          {IMPORT_ITEM_TYPES.map((type) => {
+            const itemCount = items.filter((item) => item.type === type).length;
+            return (
+              itemCount > 0 && (
+                <SelectField
+                  key={type}
+                  label={TEXT.formatType(type, itemCount)}
+                  options={ESTIMATE_OPTIONS}
+                  value={estimates[type]}
+                  onChange={(estimateMin) => setEstimates({ ...estimates, [type]: estimateMin })}
+                />
+              )
+            );
+          })}
+        </FieldRow>
+      </Sheet>
+      <BoardFormSheet
+        canChooseArea
+        visible={isCreatingBoard}
+        areaId={board.areaId}
+        onCreated={setBoardId}
+        onClose={() => setIsCreatingBoard(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  newBoard: { alignSelf: 'flex-start', margin: -SPACING.sm },
+});

@@ -1,0 +1,65 @@
+import { Checkbox } from '@Components/Checkbox';
+import { ItemCard } from '@Components/ItemCard';
+import { IMPORT_TEXT, IMPORT_TYPE_TEXT } from '@Constants/Text/imports';
+import { TASKS_TEXT } from '@Constants/Text/tasks';
+import { SPACING } from '@Constants/Theme';
+import { formatRelativeDate, formatWallTime, type ReviewItem } from '@daylark/core';
+import { useToday } from '@Hooks/useToday';
+import { useUser } from '@Hooks/useUser';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Review } from '../hooks/useReview';
+import { ITEM_APPEARANCE } from '../itemAppearance';
+import { ExistingTaskNote } from './ExistingTaskNote';
+
+const TEXT = IMPORT_TEXT.review;
+
+type ReviewRowProps = ReviewItem & {
+  showsPage: boolean;
+  onEdit: (index: number) => void;
+  onOverride: Review['overrideItems'];
+};
+
+export const ReviewRow = memo(function ReviewRow(props: ReviewRowProps): ReactElement {
+  const { index, title, date, time, type, source, isSelected, showsPage } = props;
+  const today = useToday();
+  const { clockFormat } = useUser();
+  const color = isSelected ? ITEM_APPEARANCE[type].color : 'textMuted';
+  const day = date ? formatRelativeDate(date, today) : TEXT.noDate;
+  const due = date && time ? TASKS_TEXT.dayAtTime(day, formatWallTime(time, clockFormat)) : day;
+
+  return (
+    <View style={[styles.row, !isSelected && styles.unselectedRow]}>
+      <ItemCard
+        dashed={isSelected}
+        color={color}
+        icon={ITEM_APPEARANCE[type].icon}
+        title={title}
+        subtitle={`${due} · ${IMPORT_TYPE_TEXT[type].singular}`}
+        caption={
+          source
+            ? TEXT.formatSource(source.sourceLine, showsPage ? source.page : null)
+            : TEXT.addedByUser
+        }
+        right={
+          <Checkbox
+            checked={isSelected}
+            color={color}
+            label={title}
+            onChange={(checked) => props.onOverride([index], { isSelected: checked })}
+          />
+        }
+        onPress={() => props.onEdit(index)}
+      >
+        {source?.existingTaskId ? <ExistingTaskNote taskId={source.existingTaskId} /> : null}
+      </ItemCard>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { marginBottom: SPACING.sm },
+  // Takes the place of the dashed border, so that unchecking does not move the rows below.
+  unselectedRow: { padding: 1 },
+});

@@ -1,0 +1,94 @@
+import { Button } from '@Components/Button';
+import { EmptyState } from '@Components/EmptyState';
+import { IconButton } from '@Components/IconButton';
+import { Screen } from '@Components/Screen';
+import { IMPORT_TEXT } from '@Constants/Text/imports';
+import type { ImportItemFields, ImportJob } from '@daylark/core';
+import { useConfirm } from '@Hooks/useConfirm';
+import { useIsOnline } from '@Hooks/useIsOnline';
+import { type ReactElement, useState } from 'react';
+
+import type { ImportJobActions } from '../hooks/useImportJob';
+import { useReview } from '../hooks/useReview';
+import { ConfirmationSheet } from './ConfirmationSheet';
+import { ItemSheet } from './ItemSheet';
+import { ReviewList } from './ReviewList';
+
+const TEXT = IMPORT_TEXT.review;
+
+type ReviewStepProps = { job: ImportJob; actions: ImportJobActions };
+
+export function ReviewStep({ job, actions }: ReviewStepProps): ReactElement {
+  const review = useReview(job);
+  const confirm = useConfirm();
+  const isOnline = useIsOnline();
+  /** A number is the index of the item being edited. */
+  const [openSheet, setOpenSheet] = useState<number | 'newItem' | 'confirmation' | null>(null);
+  const editedItem = review.items.find(({ index }) => index === openSheet);
+  const selectedItems = review.items.filter(({ isSelected }) => isSelected);
+  const isEmpty = review.items.length === 0;
+  const closeSheet = (): void => setOpenSheet(null);
+  const openNewItem = (): void => setOpenSheet('newItem');
+
+  async function requestDiscard(): Promise<void> {
+    if (isEmpty || (await confirm(TEXT.discardConfirmation))) actions.discardJob();
+  }
+
+  function saveItem(fields: ImportItemFields, changedFields: Partial<ImportItemFields>): void {
+    if (editedItem) review.overrideItems([editedItem.index], changedFields);
+    else review.addItem(fields);
+    closeSheet();
+  }
+
+  return (
+    <Screen
+      title={TEXT.title}
+      scroll={isEmpty}
+      right={
+        <IconButton
+          icon="trash-can-outline"
+          label={TEXT.discard}
+          disabled={actions.isBusy}
+          onPress={() => void requestDiscard()}
+        />
+      }
+      footer={
+        isEmpty ? (
+          <>
+            <Button variant="secondary" icon="plus" label={TEXT.addItem} onPress={openNewItem} />
+            <Button
+              label={IMPORT_TEXT.chooseAnother}
+              loading={actions.isBusy}
+              onPress={actions.discardJob}
+            />
+          </>
+        ) : (
+          <Button
+            label={TEXT.formatAddTasks(selectedItems.length)}
+            disabled={selectedItems.length === 0 || !isOnline}
+            onPress={() => setOpenSheet('confirmation')}
+          />
+        )
+      }
+    >
+      {isEmpty ? (
+        <EmptyState title={TEXT.emptyTitle} text={TEXT.emptyText} />
+      ) : (
+        <ReviewList job={job} review={review} onEditItem={setOpenSheet} onAddItem={openNewItem} />
+      )}
+      <ItemSheet
+        visible={openSheet === 'newItem' || editedItem !== undefined}
+        item={editedItem}
+        onSave={saveItem}
+        onClose={closeSheet}
+      />
+      <ConfirmationSheet
+        visible={openSheet === 'confirmation'}
+        items={selectedItems}
+        isSaving={actions.isBusy}
+        onConfirm={actions.confirmJob}
+        onClose={closeSheet}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { AppText } from '@Components/AppText';
+import { Button } from '@Components/Button';
+import { getBoardLabel, useBoardOptions } from '@Components/Editor/useBoardOptions';
+import { Screen } from '@Components/Screen';
+import { SuccessView } from '@Components/SuccessView';
+import { TaskRow } from '@Components/Tasks/TaskRow';
+import { IMPORT_TEXT } from '@Constants/Text/imports';
+import { SPACING } from '@Constants/Theme';
+import { filterRecords, sortByDue } from '@daylark/core';
+import { useRecordTable } from '@Hooks/useRecordTable';
+import { useUser } from '@Hooks/useUser';
+import { useNavigation } from '@react-navigation/native';
+import type { RootNavigation } from '@Types/navigation';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+const TEXT = IMPORT_TEXT.success;
+const PREVIEW_TASK_COUNT = 3;
+
+type SuccessStepProps = { importId: string; boardId: string; taskCount: number };
+
+export function SuccessStep({ importId, boardId, taskCount }: SuccessStepProps): ReactElement {
+  const navigation = useNavigation<RootNavigation>();
+  const boardLabel = getBoardLabel(useBoardOptions(), boardId);
+  const tasks = filterRecords(useRecordTable('task'), (task) => task.sourceImportId === importId);
+  const previewTasks = sortByDue(tasks, useUser().timeZone).slice(0, PREVIEW_TASK_COUNT);
+
+  return (
+    <Screen
+      title={IMPORT_TEXT.title}
+      footer={
+        <View style={styles.actions}>
+          {boardLabel !== '' && (
+            <Button
+              variant="secondary"
+              label={TEXT.openBoard}
+              onPress={() => navigation.replace('Board', { boardId })}
+              style={styles.action}
+            />
+          )}
+          <Button
+            label={TEXT.done}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Life' })}
+            style={styles.action}
+          />
+        </View>
+      }
+    >
+      <SuccessView title={TEXT.formatTitle(taskCount)} text={TEXT.formatText(boardLabel)}>
+        {previewTasks.map((task) => (
+          <TaskRow key={task.id} task={task} />
+        ))}
+        {tasks.length > PREVIEW_TASK_COUNT && (
+          <AppText variant="label" color="textMuted" style={styles.more}>
+            {TEXT.formatMore(tasks.length - PREVIEW_TASK_COUNT)}
+          </AppText>
+        )}
+      </SuccessView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: SPACING.sm },
+  action: { flex: 1 },
+  more: { textAlign: 'center' },
+});

@@ -1,0 +1,90 @@
+import type { ImportConfirmation, ImportJob } from '@daylark/core';
+import { useApiClient } from '@Hooks/useApiClient';
+import { useClient } from '@Hooks/useClient';
+import { getApiError } from '@Store/apiError';
+import { getErrorText } from '@Utils/getErrorText';
+import { showNotice } from '@Utils/showNotice';
+import { useCallback, useState } from 'react';
+
+import { confirmImport, deleteImport, fetchImport, retryImport } from '../importApi';
+import { type Poll, usePolling } from './usePolling';
+import { useStoredImports } from './useStoredImports';
+
+const PROGRESS_INTERVAL_MS = 500;
+const RETRY_INTERVAL_MS = 3000;
+
+export type ImportJobActions = {
+  /** Whether one of the actions is running. A failed action shows a notice. */
+  isBusy: boolean;
+  retryJob: () => void;
+  confirmJob: (confirmation: ImportConfirmation) => void;
+  discardJob: () => void;
+};
+
+type ImportJobState = {
+  job: ImportJob | null;
+  /** Null unless the latest fetch failed. */
+  loadError: unknown;
+  reloadJob: () => void;
+  actions: ImportJobActions;
+};
+
+/** Loads an import, and follows it while the server reads it. */
+export function useImportJob(id: string, onDiscarded: () => void): ImportJobState {
+  const api = useApiClient();
+  const { requestSync } = useClient();
+  const { removeSummary } = useStoredImports();
+  const [job, setJob] = useState<ImportJob | null>(null);
+  const [loadError, setLoadError] = useState<unknown>(null);
+  const [reloadCount, setReloadCount] = useState(0);
+  const [isBusy, setIsBusy] = useState(false);
+
+  const pollJob = useCallback<Poll>(
+    async (signal) => {
+      try {
+        setJob(await fetchImport(api, id, signal));
+        setLoadError(null);
+        return PROGRESS_INTERVAL_MS;
+      } catch (error) {
+        if (!signal.aborted) setLoadError(error);
+        return getApiError(error)?.code === 'not_found' ? null : RETRY_INTERVAL_MS;
+      }
+    },
+    [api, id],
+  );
+  usePolling(pollJob, !job || job.status === 'processing', reloadCount);
+
+  function runAction(action: () => Promise<void>): void {
+    setIsBusy(true);
+    action()
+      .catch((error: unknown) => showNotice({ text: getErrorText(error), tone: 'error' }))
+      .finally(() => setIsBusy(false));
+  }
+
+  function reloadJob(): void {
+    setLoadError(null);
+    setReloadCount((count) => count + 1);
+  }
+
+  const actions: ImportJobActions = {
+    isBusy,
+    retryJob: () => runAction(async () => setJob(await retryImport(api, id))),
+    confirmJob: (confirmation) =>
+      runAction(async () => {
+        // The chosen board can still be in the edit queue.
+        await requestSync();
+        const confirmedJob = await confirmImport(api, id, confirmation);
+        removeSummary(id);
+        await requestSync();
+        setJob(confirmedJob);
+      }),
+    discardJob: () =>
+      runAction(async () => {
+        await deleteImport(api, id);
+        removeSummary(id);
+        onDiscarded();
+      }),
+  };
+
+  return { job, loadError, reloadJob, actions };
+}

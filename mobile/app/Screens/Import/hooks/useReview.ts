@@ -1,0 +1,42 @@
+import {
+  EMPTY_REVIEW_EDITS,
+  type ImportItemFields,
+  type ImportJob,
+  listReviewItems,
+  overrideReviewItems,
+  type ReviewItem,
+  type ReviewOverride,
+} from '@daylark/core';
+import { useToday } from '@Hooks/useToday';
+import { useCallback, useMemo } from 'react';
+
+import { useStoredImports } from './useStoredImports';
+
+export type Review = {
+  items: ReviewItem[];
+  isDateOrderSwapped: boolean;
+  setDateOrderSwapped: (isDateOrderSwapped: boolean) => void;
+  overrideItems: (indexes: number[], override: ReviewOverride) => void;
+  addItem: (fields: ImportItemFields) => void;
+};
+
+/** Every change is stored at once, so the review survives leaving the screen or the app. */
+export function useReview({ id, items: sourceItems }: ImportJob): Review {
+  const today = useToday();
+  const { editsById, updateEdits } = useStoredImports();
+  const edits = editsById[id] ?? EMPTY_REVIEW_EDITS;
+
+  return {
+    items: useMemo(() => listReviewItems(sourceItems, edits, today), [sourceItems, edits, today]),
+    isDateOrderSwapped: edits.isDateOrderSwapped,
+    setDateOrderSwapped: (isDateOrderSwapped) =>
+      updateEdits(id, (current) => ({ ...current, isDateOrderSwapped })),
+    overrideItems: useCallback(
+      (indexes, override) =>
+        updateEdits(id, (current) => overrideReviewItems(current, indexes, override)),
+      [id, updateEdits],
+    ),
+    addItem: (fields) =>
+      updateEdits(id, (current) => ({ ...current, addedItems: [...current.addedItems, fields] })),
+  };
+}
