@@ -14,3 +14,5 @@ export const instant = customType<{ data: Instant; driverData: string }>({
 export const instantOrDate = customType<{ data: string }>({
   dataType: () => 'text COLLATE "C"',
 });
+
+export const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });

@@ -1,4 +1,4 @@
-import { DomainError } from '@daylark/core';
+import { DomainError, type ErrorCode } from '@daylark/core';
 import type { Request, RequestHandler } from 'express';
 import multer from 'multer';
 
@@ -6,11 +6,42 @@ import { validateBody } from './parseJsonBody.ts';
 
 const TEXT_FIELD_LIMITS = { fields: 16, fieldSize: 16 * 1024 };
 
-export type UploadOptions = { fieldName: string; maxFileCount: number; maxFileBytes: number };
+export type UploadOptions = {
+  fieldName: string;
+  maxFileCount: number;
+  /** Limits the combined size of a request's files. */
+  maxFileBytes: number;
+  /** The refusal past `maxFileCount`. The default is `invalid_input`. */
+  fileCountErrorCode?: ErrorCode;
+};
+
+/** Multer's own size limit applies to each file, which would let many files fill the memory. */
+function createLimitedMemoryStorage(maxBytes: number): multer.StorageEngine {
+  const byteCounts = new WeakMap<Request, number>();
+  return {
+    _handleFile(request, file, callback) {
+      const chunks: Buffer[] = [];
+      const handleEnd = (): void => {
+        const buffer = Buffer.concat(chunks);
+        callback(null, { buffer, size: buffer.length });
+      };
+      const handleData = (chunk: Buffer): void => {
+        const byteCount = (byteCounts.get(request) ?? 0) + chunk.length;
+        byteCounts.set(request, byteCount);
+        chunks.push(chunk);
+        if (byteCount <= maxBytes) return;
+        file.stream.off('data', handleData).off('end', handleEnd).resume();
+        callback(new multer.MulterError('LIMIT_FILE_SIZE', file.fieldname));
+      };
+      file.stream.on('data', handleData).on('end', handleEnd);
+    },
+    _removeFile: (_request, _file, callback) => callback(null),
+  };
+}
 
 /** With memory storage, every failure is the fault of the request's body. */
 function translateUploadError(error: unknown, options: UploadOptions): DomainError {
-  const { fieldName, maxFileCount, maxFileBytes } = options;
+  const { fieldName, maxFileCount, maxFileBytes, fileCountErrorCode = 'invalid_input' } = options;
   if (!(error instanceof multer.MulterError)) {
     return new DomainError('invalid_input', 'body: is not valid multipart/form-data.', 'body');
   }
@@ -21,7 +52,8 @@ function translateUploadError(error: unknown, options: UploadOptions): DomainErr
     }
     case 'LIMIT_UNEXPECTED_FILE': {
       const message = `${fieldName}: must be the only file field, with a file count of at most ${maxFileCount}.`;
-      return new DomainError('invalid_input', message, fieldName);
+      const code = error.field === fieldName ? fileCountErrorCode : 'invalid_input';
+      return new DomainError(code, message, fieldName);
     }
     default:
       return new DomainError('invalid_input', `body: ${error.message}.`, 'body');
@@ -34,8 +66,9 @@ function translateUploadError(error: unknown, options: UploadOptions): DomainErr
  */
 export function receiveFiles(options: UploadOptions): RequestHandler {
   const parseUpload = multer({
-    storage: multer.memoryStorage(),
-    limits: { ...TEXT_FIELD_LIMITS, fileSize: options.maxFileBytes },
+    storage: createLimitedMemoryStorage(options.maxFileBytes),
+    limits: TEXT_FIELD_LIMITS,
+    defParamCharset: 'utf8',
   }).array(options.fieldName, options.maxFileCount);
 
   return async (request, response, next) => {

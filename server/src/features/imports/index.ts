@@ -1,4 +1,12 @@
-// PLACEHOLDER [importer]
 import type { Feature } from '../feature.ts';
+import { createImportJobs, deleteExpiredImports, resumeStalledImports } from './jobs.ts';
+import { createImportsRouter } from './routes.ts';
 
-export const importsFeature: Feature = {};
+export const importsFeature: Feature = {
+  createPrivateRouter: createImportsRouter,
+  createJobs: createImportJobs,
+  periodicJobs: [
+    { name: 'deleteExpiredImports', cron: '29 * * * *', run: deleteExpiredImports },
+    { name: 'resumeStalledImports', cron: '* * * * *', run: resumeStalledImports },
+  ],
+};
