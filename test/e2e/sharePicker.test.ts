@@ -186,7 +186,7 @@ test('Send again refills the offer with other times, then restores the unsent pi
       }),
   });
   await pickOnly(page, 'Wed 12 May, 11:00–');
-  await getButton(page, 'History').click();
+  await getButton(page, 'Sent times').click();
   await getButton(page, /Sam/).click();
   await getButton(page, 'Send again').click();
 

@@ -1,7 +1,9 @@
 import { AppText } from '@Components/AppText';
 import { Banner } from '@Components/Banner';
+import { useEventBooking } from '@Components/Bookings/useEventBooking';
 import { ItemCard } from '@Components/ItemCard';
 import { DRAFT_TEXT } from '@Constants/Text/assistant';
+import { BOOKING_TEXT } from '@Constants/Text/bookingLinks';
 import { SIZES, SPACING } from '@Constants/Theme';
 import type { AssistantAction } from '@daylark/core';
 import { useRecordTable } from '@Hooks/useRecordTable';
@@ -36,6 +38,11 @@ export function EventDraftCard({ action }: { action: EventAction }): ReactElemen
   const { icon, color: actionColor } = ACTION_STYLES[actionType];
   const color = actionType !== 'deleteEvent' && calendar ? calendar.color : actionColor;
   const conflicts = actionType === 'deleteEvent' ? [] : payload.conflicts;
+  const booking = useEventBooking(actionType === 'createEvent' ? null : payload.eventId);
+  const formatGuestEffect =
+    actionType === 'deleteEvent'
+      ? BOOKING_TEXT.formatDeletionEffect
+      : BOOKING_TEXT.formatMoveEffect;
   const timeText = formatDraftTime(payload, today, user);
 
   return (
@@ -69,6 +76,13 @@ export function EventDraftCard({ action }: { action: EventAction }): ReactElemen
           </>
         )}
       </ItemCard>
+      {booking && (
+        <Banner
+          tone="warning"
+          icon="account-check-outline"
+          text={formatGuestEffect(booking.guestName)}
+        />
+      )}
       {conflicts.slice(0, MAX_LISTED_CONFLICT_COUNT).map((conflict) => (
         <Banner
           key={conflict.id}

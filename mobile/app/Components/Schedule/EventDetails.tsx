@@ -1,5 +1,7 @@
 import { AppText } from '@Components/AppText';
 import { Banner } from '@Components/Banner';
+import { GuestRow } from '@Components/Bookings/GuestRow';
+import { useEventBooking } from '@Components/Bookings/useEventBooking';
 import { Card } from '@Components/Card';
 import { IconTile } from '@Components/IconTile';
 import { ListRow } from '@Components/ListRow';
@@ -38,6 +40,7 @@ export function EventDetails({ item, calendar, onOpenSubject }: EventDetailsProp
   const user = useUser();
   const { getAccent } = useTheme();
   const { block, event } = item;
+  const booking = useEventBooking(event?.id);
   const area = block && getBlockSubject(records, block).area;
   const readOnlyText = getReadOnlyText(event, records.calendar);
   const availability = item.busy ? TEXT.busy : TEXT.free;
@@ -67,6 +70,7 @@ export function EventDetails({ item, calendar, onOpenSubject }: EventDetailsProp
           title={formatItemTime(item, user)}
           subtitle={formatLongDate(toLocalDate(item.start, user.timeZone))}
         />
+        {booking && <GuestRow booking={booking} />}
         {event?.location ? <ListRow icon="map-marker-outline" title={event.location} /> : null}
         {event?.isRecurring && (
           <ListRow

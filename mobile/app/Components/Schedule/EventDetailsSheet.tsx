@@ -1,3 +1,4 @@
+import { useEventBooking } from '@Components/Bookings/useEventBooking';
 import { Button } from '@Components/Button';
 import { useConfirmDeletion } from '@Components/Editor/useConfirmDeletion';
 import { Sheet } from '@Components/Sheet';
@@ -29,6 +30,7 @@ export function EventDetailsSheet({ eventId, onClose }: EventDetailsSheetProps):
   const confirmDeletion = useConfirmDeletion();
   const item = useScheduleItem(eventId);
   const { block, event } = item ?? {};
+  const booking = useEventBooking(event?.id);
   const calendar = event ? calendars.get(event.calendarId) : undefined;
   const isWritable = getReadOnlyText(event, calendars) === null;
   const isDone = block?.status === 'completed';
@@ -56,7 +58,7 @@ export function EventDetailsSheet({ eventId, onClose }: EventDetailsSheetProps):
           variant="danger"
           icon="trash-can-outline"
           label={TEXT.delete}
-          onPress={() => void confirmDeletion(getItemDeletion(item), onClose)}
+          onPress={() => void confirmDeletion(getItemDeletion(item, booking), onClose)}
           style={styles.halfButton}
         />
       )}

@@ -1,18 +1,18 @@
 import type { Deletion } from '@Components/Editor/useConfirmDeletion';
+import { BOOKING_TEXT } from '@Constants/Text/bookingLinks';
 import { SCHEDULE_TEXT as TEXT } from '@Constants/Text/schedule';
-import type { ScheduleItem } from '@daylark/core';
+import type { Booking, ScheduleItem } from '@daylark/core';
 
 /** Dismissing a block also deletes its event. */
-export function getItemDeletion({
-  id,
-  title,
-  block,
-  event,
-}: Pick<ScheduleItem, 'id' | 'title' | 'block' | 'event'>): Deletion {
+export function getItemDeletion(
+  { id, title, block, event }: Pick<ScheduleItem, 'id' | 'title' | 'block' | 'event'>,
+  booking: Booking | undefined,
+): Deletion {
   const text = [
     block ? TEXT.deleteBlockText(title) : TEXT.deleteEventText(title),
     event?.isRecurring && TEXT.recurring.deletion,
     event?.hasAttendees && TEXT.attendees.deletion,
+    booking && BOOKING_TEXT.formatDeletionEffect(booking.guestName),
   ]
     .filter(Boolean)
     .join(' ');

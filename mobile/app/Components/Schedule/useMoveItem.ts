@@ -40,10 +40,10 @@ export function useMoveItem(): ItemMover {
   }
 
   async function saveInterval(event: CalendarEvent, interval: Interval): Promise<boolean> {
-    const isConfirmed = await confirmChange(
-      event,
-      TEXT.move.newTime(formatSlot(interval, today, user)),
-    );
+    const isConfirmed = await confirmChange(event, {
+      isMoved: true,
+      changeText: TEXT.move.newTime(formatSlot(interval, today, user)),
+    });
     return (
       isConfirmed &&
       submitEdit({ type: 'updateEvent', id: event.id, fields: toInstantRange(interval) })

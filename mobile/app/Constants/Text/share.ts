@@ -2,7 +2,7 @@ import { formatCount } from '@Utils/formatCount';
 
 export const SHARE_TEXT = {
   title: 'Share slots',
-  history: 'History',
+  shortTitle: 'Share',
   showTimeline: 'Show timeline',
   showList: 'Show list',
   filters: {

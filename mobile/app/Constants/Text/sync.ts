@@ -5,6 +5,8 @@ const SUBJECT_NAMES: Partial<Record<EntityName, string>> = {
   user: 'your settings',
   dailyPlan: 'your plan',
   block: 'a change to your plan',
+  bookingLink: 'your booking link',
+  booking: 'a change to a booking',
   slotOffer: 'the times you sent',
 };
 

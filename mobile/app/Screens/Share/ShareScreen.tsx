@@ -1,13 +1,17 @@
+import { Button } from '@Components/Button';
 import { useSyncCalendarsOnFocus } from '@Components/Calendars/hooks/useSyncCalendarsOnFocus';
 import { IconButton } from '@Components/IconButton';
 import { Screen } from '@Components/Screen';
 import { SendBar } from '@Components/SlotMessage/SendBar';
+import { BOOKING_LINKS_TEXT } from '@Constants/Text/bookingLinks';
+import { OFFERS_TEXT } from '@Constants/Text/offers';
 import { SHARE_TEXT as TEXT } from '@Constants/Text/share';
 import type { LocalDate } from '@daylark/core';
 import { usePreference } from '@Hooks/usePreference';
 import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';
 import { type ReactElement, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { AddTimeSheet } from './Components/AddTimeSheet';
 import { DayList } from './Components/DayList';
@@ -17,8 +21,12 @@ import { Timeline } from './Components/Timeline';
 import { useShareRoute } from './hooks/useShareRoute';
 import { useSlotPicker } from './hooks/useSlotPicker';
 
+/** In a narrower window, in points, the full title does not fit between the header's buttons. */
+const MIN_FULL_TITLE_WIDTH = 360;
+
 export function ShareScreen(): ReactElement {
   const navigation = useNavigation<RootNavigation>();
+  const { width, fontScale } = useWindowDimensions();
   const picker = useSlotPicker();
   const { actions, search, selection } = picker;
   const [showsTimeline, setShowsTimeline] = usePreference('shareShowsTimeline', false);
@@ -37,19 +45,29 @@ export function ShareScreen(): ReactElement {
     <Screen
       isTab
       scroll={false}
-      title={TEXT.title}
+      title={width / fontScale < MIN_FULL_TITLE_WIDTH ? TEXT.shortTitle : TEXT.title}
       left={
-        <IconButton
-          icon="history"
-          label={TEXT.history}
-          onPress={() => navigation.navigate('Offers')}
-        />
+        <>
+          <IconButton
+            icon="history"
+            label={OFFERS_TEXT.history.title}
+            onPress={() => navigation.navigate('Offers')}
+          />
+          <IconButton
+            icon={showsTimeline ? 'format-list-bulleted' : 'view-week-outline'}
+            label={showsTimeline ? TEXT.showList : TEXT.showTimeline}
+            onPress={() => setShowsTimeline(!showsTimeline)}
+          />
+        </>
       }
       right={
-        <IconButton
-          icon={showsTimeline ? 'format-list-bulleted' : 'view-week-outline'}
-          label={showsTimeline ? TEXT.showList : TEXT.showTimeline}
-          onPress={() => setShowsTimeline(!showsTimeline)}
+        <Button
+          variant="secondary"
+          size="small"
+          icon="link-variant"
+          label={BOOKING_LINKS_TEXT.shortTitle}
+          aria-label={BOOKING_LINKS_TEXT.title}
+          onPress={() => navigation.navigate('BookingLinks')}
         />
       }
       footer={

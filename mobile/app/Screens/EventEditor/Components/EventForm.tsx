@@ -1,4 +1,6 @@
 import { Banner } from '@Components/Banner';
+import { useEventBooking } from '@Components/Bookings/useEventBooking';
+import { CalendarField } from '@Components/Editor/CalendarField';
 import { EditorFrame } from '@Components/Editor/EditorFrame';
 import { TextField } from '@Components/Fields/TextField';
 import { getItemDeletion } from '@Components/Schedule/getItemDeletion';
@@ -10,7 +12,6 @@ import type { CalendarEvent } from '@daylark/core';
 import type { ReactElement } from 'react';
 
 import { useEventForm } from '../hooks/useEventForm';
-import { CalendarField } from './CalendarField';
 import { ConflictBanner } from './ConflictBanner';
 import { EventTimeFields } from './EventTimeFields';
 import { OfferedTimeBanner } from './OfferedTimeBanner';
@@ -21,6 +22,7 @@ export function EventForm({ event, initialFields }: EventFormProps): ReactElemen
   const form = useEventForm(event, initialFields);
   const { values, getFieldProps } = form;
   const block = useScheduleItem(event?.id)?.block ?? null;
+  const booking = useEventBooking(event?.id);
   const isCalendarFixed =
     event !== undefined && (event.source === 'provider' || event.hasAttendees || event.isRecurring);
   const busyText = values.allDay ? TEXT.busyAllDay : TEXT.busyOn;
@@ -29,7 +31,7 @@ export function EventForm({ event, initialFields }: EventFormProps): ReactElemen
     <EditorFrame
       form={form}
       text={TEXT}
-      deletion={event && getItemDeletion({ ...event, block, event })}
+      deletion={event && getItemDeletion({ ...event, block, event }, booking)}
     >
       {event?.isRecurring && (
         <Banner tone="info" icon="repeat" text={SCHEDULE_TEXT.recurring.editing} />

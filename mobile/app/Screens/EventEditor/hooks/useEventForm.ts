@@ -58,7 +58,8 @@ export function useEventForm(
   async function saveEvent(): Promise<void> {
     if (!(await form.validate())) return;
     const isChanged = JSON.stringify(form.values) !== JSON.stringify(initialValues);
-    if (!event || !isChanged || (await confirmChange(event))) await form.save();
+    const isMoved = form.values.start !== event?.start || form.values.end !== event.end;
+    if (!event || !isChanged || (await confirmChange(event, { isMoved }))) await form.save();
   }
 
   return { ...form, save: saveEvent };

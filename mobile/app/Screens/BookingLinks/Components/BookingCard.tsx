@@ -1,0 +1,60 @@
+import { AppText } from '@Components/AppText';
+import { Button } from '@Components/Button';
+import { Icon } from '@Components/Icon';
+import { ItemCard } from '@Components/ItemCard';
+import { formatSlot } from '@Components/Scheduling/formatSlot';
+import { SyncMarker } from '@Components/Sync/SyncMarker';
+import { BOOKING_TEXT as TEXT } from '@Constants/Text/bookingLinks';
+import { type Booking, toInterval } from '@daylark/core';
+import { useNow } from '@Hooks/useNow';
+import { useRecordTable } from '@Hooks/useRecordTable';
+import { useToday } from '@Hooks/useToday';
+import { useUser } from '@Hooks/useUser';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useCancelBooking } from '../hooks/useCancelBooking';
+import { isBookingUpcoming } from '../hooks/useLinkSections';
+import { styles } from '../styles';
+
+type BookingCardProps = { booking: Booking; onOpenEvent: (eventId: string) => void };
+
+export function BookingCard({ booking, onOpenEvent }: BookingCardProps): ReactElement {
+  const { guestName, guestEmail, linkId, eventId } = booking;
+  const cancelBooking = useCancelBooking();
+  const links = useRecordTable('bookingLink');
+  const slotText = formatSlot(toInterval(booking), useToday(), useUser());
+  const isUpcoming = isBookingUpcoming(booking, useNow());
+  const isCancelled = booking.status === 'cancelled';
+  const source = links.get(linkId)?.offerId ? TEXT.offerLink : booking.title;
+
+  return (
+    <View role="group" aria-label={guestName} style={styles.row}>
+      <ItemCard
+        color={isUpcoming ? 'success' : 'textMuted'}
+        icon={isCancelled ? 'account-cancel-outline' : 'account-check-outline'}
+        title={guestName}
+        subtitle={slotText}
+        caption={[isCancelled && TEXT.cancelledStatus, source].filter(Boolean).join(' · ')}
+        right={<SyncMarker recordId={booking.id} />}
+        onPress={isCancelled ? undefined : () => onOpenEvent(eventId)}
+      >
+        <View style={styles.actions}>
+          <Icon name="email-outline" size={16} color="textMuted" />
+          <AppText selectable variant="caption" color="textMuted" style={styles.email}>
+            {guestEmail}
+          </AppText>
+          {isUpcoming && (
+            <Button
+              variant="secondary"
+              size="small"
+              label={TEXT.cancel}
+              aria-label={TEXT.formatCancelLabel(guestName)}
+              onPress={() => void cancelBooking(booking, slotText)}
+            />
+          )}
+        </View>
+      </ItemCard>
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import { BOOKING_TEXT as TEXT } from '@Constants/Text/bookingLinks';
+import type { Booking } from '@daylark/core';
+import { useConfirm } from '@Hooks/useConfirm';
+import { useIsOnline } from '@Hooks/useIsOnline';
+import { useSubmitEdit } from '@Hooks/useSubmitEdit';
+import { showNotice } from '@Utils/showNotice';
+
+export function useCancelBooking(): (booking: Booking, slotText: string) => Promise<void> {
+  const confirm = useConfirm();
+  const submitEdit = useSubmitEdit();
+  const isOnline = useIsOnline();
+
+  return async ({ id, guestName }, slotText) => {
+    const isConfirmed = await confirm({
+      title: TEXT.cancelTitle,
+      text: TEXT.formatCancelText(guestName, slotText),
+      confirmLabel: TEXT.confirmCancel,
+      cancelLabel: TEXT.keep,
+      destructive: true,
+    });
+    if (!isConfirmed || !submitEdit({ type: 'cancelBooking', id, fields: {} })) return;
+    showNotice({ text: isOnline ? TEXT.cancelled : TEXT.cancelledOffline });
+  };
+}
