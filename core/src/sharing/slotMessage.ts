@@ -19,6 +19,8 @@ export type MessageOptions = {
 };
 
 export type SlotMessageOptions = MessageOptions & {
+  /** A paragraph between the slots and the sign-off. */
+  linkText?: string;
   timeZone: string;
   recipientTimeZone: string | null;
 };
@@ -56,7 +58,7 @@ export function formatSlotMessage(picks: readonly Interval[], options: SlotMessa
   const lines = slots.map((slot) =>
     formatSlotLine(slot, { timeZone, clockFormat, recipientTimeZone }),
   );
-  return [options.greeting.trim(), lines.join('\n'), options.signOff.trim()]
+  return [options.greeting.trim(), lines.join('\n'), options.linkText ?? '', options.signOff.trim()]
     .filter((paragraph) => paragraph !== '')
     .join('\n\n');
 }

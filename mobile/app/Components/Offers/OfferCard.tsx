@@ -1,8 +1,10 @@
+import { useEventBooking } from '@Components/Bookings/useEventBooking';
 import { Card } from '@Components/Card';
 import { Icon } from '@Components/Icon';
 import { ItemCard } from '@Components/ItemCard';
 import { formatSlot } from '@Components/Scheduling/formatSlot';
 import { SyncMarker } from '@Components/Sync/SyncMarker';
+import { BOOKING_TEXT } from '@Constants/Text/bookingLinks';
 import { OFFERS_TEXT as TEXT } from '@Constants/Text/offers';
 import { SPACING } from '@Constants/Theme';
 import { getEventInterval, type SlotOffer } from '@daylark/core';
@@ -31,12 +33,14 @@ export function OfferCard({ offer }: { offer: SlotOffer }): ReactElement {
   const phase = getOfferPhase(offer, now);
   const appearance = PHASE_APPEARANCES[phase];
   const event = offer.eventId ? events.get(offer.eventId) : undefined;
+  const booking = useEventBooking(offer.eventId);
 
   function formatSubtitle(): string {
     if (phase === 'awaiting') return formatHold(offer, now, user) ?? TEXT.notHeld;
     if (!event) return TEXT.phase[phase];
     const slot = formatSlot(getEventInterval(event, user.timeZone), today, user);
-    return `${TEXT.phase[phase]} · ${slot}`;
+    const status = booking ? BOOKING_TEXT.formatBookedBy(booking.guestName) : TEXT.phase[phase];
+    return `${status} · ${slot}`;
   }
 
   return (

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { MessageDraft } from './hooks/useMessageDraft';
+import { LinkOptionRow } from './LinkOptionRow';
 import { WordingEditor } from './WordingEditor';
 
 type MessageOptionRowsProps = {
@@ -64,6 +65,7 @@ export function MessageOptionRows({
         value={settings.holdsSlots}
         onChange={(holdsSlots) => updateSettings({ holdsSlots })}
       />
+      <LinkOptionRow draft={draft} />
     </View>
   );
 }

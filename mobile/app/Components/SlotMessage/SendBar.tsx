@@ -14,6 +14,7 @@ import { HoldLine } from './HoldLine';
 import { useMessageDraft } from './hooks/useMessageDraft';
 import { usePickProblems } from './hooks/usePickProblems';
 import { useSendMessage } from './hooks/useSendMessage';
+import { LinkLine } from './LinkLine';
 import { MessageOptionRows } from './MessageOptionRows';
 import { MessageSheet } from './MessageSheet';
 import { StatusLine } from './StatusLine';
@@ -48,6 +49,7 @@ export function SendBar({
     selection,
     draft,
     validatePicks: pickProblems.validatePicks,
+    pinPicks: () => onPicksChange([...picks]),
     onInvalid: () => setIsPreviewOpen(true),
     onDelivered: () => setIsPreviewOpen(false),
     onSent,
@@ -73,6 +75,7 @@ export function SendBar({
       ) : (
         <HoldLine picks={picks} holdsSlots={draft.settings.holdsSlots} />
       )}
+      {!isEmpty && <LinkLine draft={draft} />}
       <View style={actionStyles.row}>
         <Button
           variant="secondary"
@@ -94,7 +97,7 @@ export function SendBar({
       <MessageSheet
         visible={isPreviewOpen}
         onClose={() => setIsPreviewOpen(false)}
-        text={draft.text}
+        text={draft.previewText}
         pickProblems={pickProblems}
         sender={sender}
       >

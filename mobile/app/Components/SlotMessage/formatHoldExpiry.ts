@@ -13,5 +13,7 @@ export function formatHoldExpiry(
   options: TimeFormatOptions,
 ): string | null {
   if (slots.every(({ end }) => end <= expiry)) return null;
-  return `${formatDate(toLocalDate(expiry, options.timeZone))}, ${formatTime(expiry, options)}`;
+  const date = formatDate(toLocalDate(expiry, options.timeZone));
+  // No-break spaces make the date and time wrap as one unit.
+  return `${date}, ${formatTime(expiry, options)}`.replace(/ /g, '\u00A0');
 }

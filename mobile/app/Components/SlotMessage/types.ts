@@ -1,6 +1,8 @@
-import type { Interval, SlotQuery } from '@daylark/core';
+import type { Interval, MessageOptions, SlotQuery } from '@daylark/core';
 
 export type SendMethod = 'share' | 'copy';
+
+export type MessageSettings = MessageOptions & { holdsSlots: boolean; addsLink: boolean };
 
 export type SlotSelection = {
   picks: readonly Interval[];

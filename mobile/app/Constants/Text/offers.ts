@@ -49,6 +49,7 @@ export const OFFERS_TEXT = {
     booking: 'On your calendar',
     noneFree: 'None of these times is free any more. Send fresh ones in a tap.',
     message: 'Your message',
+    liveLink: 'They can book one of these times with your link.',
     delete: 'Delete offer',
     deleteTitle: 'Delete this offer?',
     deleteText: 'It leaves your history, and any held times are released.',
@@ -94,6 +95,13 @@ export const OFFERS_TEXT = {
       `You also offered this time to ${name}. You can send them fresh times next.`,
     confirm: 'Add to calendar',
     back: 'See the other times',
+  },
+  suggestion: {
+    open: 'They suggested another time',
+    title: 'Book another time',
+    day: 'Day',
+    start: 'Starts',
+    free: (time: string): string => `You’re free ${time}.`,
   },
   success: {
     title: 'It’s booked',

@@ -32,6 +32,22 @@ export const SLOT_MESSAGE_TEXT = {
       `Sending holds ${count === 1 ? 'it' : 'these'} ${expiry ? `until ${expiry}` : 'for you'}`,
     formatOff: (count: number) => `Sending won’t hold ${formatTimesPhrase(count)}`,
   },
+  link: {
+    title: 'Add a link to pick one',
+    hint: 'Their pick goes straight on your calendar',
+    proHint: 'Pro',
+    offlineHint: 'Left out while you’re offline',
+    included: 'With a link to pick one',
+    omitted: 'The link is left out while you’re offline',
+    guestTitle: 'Meeting',
+    formatInvitation: (count: number, url: string) =>
+      `${count === 1 ? 'Book it' : 'Pick one'} here:\n${url}`,
+    failure: {
+      title: 'Send without the link?',
+      text: 'Daylark couldn’t set up your link just now. Your times can still go out as text.',
+      confirmLabel: 'Leave the link out',
+    },
+  },
   options: {
     wording: 'Greeting and sign-off',
     greeting: 'Greeting',
@@ -83,6 +99,7 @@ export const SLOT_MESSAGE_TEXT = {
       share: 'When they answer, confirm their pick from Home.',
       copy: 'Paste your message into any chat or e-mail.',
     },
+    linkText: 'When they pick one, it lands on your calendar.',
     offlineTitles: { share: 'Shared!', copy: 'Copied!' },
     offlineText: 'You’re offline, so check that your message goes out.',
     formatHoldState: (isHeld: boolean, count: number) => {
@@ -100,6 +117,7 @@ export const SLOT_MESSAGE_TEXT = {
     undo: 'Undo',
     done: 'Done',
     deleted: 'Undone. Nothing is held.',
+    deletedWithLink: 'Undone. Nothing is held, and the link no longer works.',
     restored: 'Undone. The offer has its earlier times.',
     missingTitle: 'This offer is gone',
     missingText: 'It was undone or deleted.',

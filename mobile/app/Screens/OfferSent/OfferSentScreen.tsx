@@ -1,6 +1,7 @@
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
 import { TextField } from '@Components/Fields/TextField';
+import { useHasLiveLink } from '@Components/Offers/useHasLiveLink';
 import { Screen } from '@Components/Screen';
 import { actionStyles } from '@Components/SlotMessage/actionStyles';
 import { SuccessView } from '@Components/SuccessView';
@@ -23,6 +24,7 @@ export function OfferSentScreen({ navigation, route }: ScreenProps<'OfferSent'>)
   const { offer, label, setLabel, saveLabel, undoSend } = useSentOffer(offerId);
   const now = useNow();
   const isOnline = useIsOnline();
+  const hasLiveLink = useHasLiveLink(offer);
   const openShare = (): void => navigation.popTo('Tabs', { screen: 'Share' });
 
   if (!offer) {
@@ -39,7 +41,8 @@ export function OfferSentScreen({ navigation, route }: ScreenProps<'OfferSent'>)
   }
 
   const holdState = TEXT.formatHoldState(isOfferHeld(offer, now), offer.slots.length);
-  const nextStep = isOnline ? TEXT.texts[method] : TEXT.offlineText;
+  const onlineText = hasLiveLink && method === 'share' ? TEXT.linkText : TEXT.texts[method];
+  const nextStep = isOnline ? onlineText : TEXT.offlineText;
 
   return (
     <Screen

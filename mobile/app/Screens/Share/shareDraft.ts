@@ -1,9 +1,10 @@
+import { createSlot } from '@Components/Scheduling/createSlot';
 import {
   DEFAULT_SLOT_QUERY,
   getWeekday,
   type Interval,
   intervalsOverlap,
-  MINUTE_MS,
+  
   preselectSlots,
   type SlotDay,
   type SlotOffer,
@@ -33,9 +34,6 @@ export type ShareDraft = {
   refill: { offerId: string; previousDraft: ShareDraft } | null;
 };
 
-export function createSlot(start: number, durationMin: number): Interval {
-  return { start, end: start + durationMin * MINUTE_MS };
-}
 
 export function createSelection(slots: readonly Interval[], isManual: boolean): Selection {
   const picksByStart = new Map(slots.map(({ start, end }) => [start, { start, end }]));

@@ -1,22 +1,36 @@
 import { SLOT_MESSAGE_TEXT } from '@Constants/Text/slotMessage';
-import { formatSlotMessage, mergeIntervals, type MessageOptions } from '@daylark/core';
+import { formatSlotMessage, getBookingUrl, mergeIntervals } from '@daylark/core';
+import { useIsOnline } from '@Hooks/useIsOnline';
 import { usePreference } from '@Hooks/usePreference';
+import { useRecordTable } from '@Hooks/useRecordTable';
+import { useServices } from '@Hooks/useServices';
 import { useUser } from '@Hooks/useUser';
 
-import type { SlotSelection } from '../types';
+import { findOfferLink, findRefillableOfferId } from '../offerChanges';
+import type { MessageSettings, SlotSelection } from '../types';
 
-export type MessageSettings = MessageOptions & { holdsSlots: boolean };
+/** Previews the slug of a new link, which the server generates on sending. */
+const SLUG_PLACEHOLDER = '…';
 
 export type MessageDraft = {
-  text: string;
+  previewText: string;
+  /** `linkUrl` null omits the link. */
+  formatMessage: (linkUrl: string | null) => string;
   settings: MessageSettings;
+  /** Whether `settings.addsLink` applies now. It does not offline. */
+  includesLink: boolean;
   hasCustomWording: boolean;
   /** Persists `changes`. An undefined value restores that setting's default. */
   updateSettings: (changes: Partial<MessageSettings>) => void;
 };
 
-export function useMessageDraft({ picks, query }: SlotSelection): MessageDraft {
-  const { timeZone } = useUser();
+export function useMessageDraft(selection: SlotSelection): MessageDraft {
+  const { picks, query } = selection;
+  const { timeZone, tier } = useUser();
+  const { apiUrl } = useServices();
+  const isOnline = useIsOnline();
+  const offerId = findRefillableOfferId(useRecordTable('slotOffer'), selection);
+  const link = findOfferLink(useRecordTable('bookingLink'), offerId);
   const [stored, setStored] = usePreference<Partial<MessageSettings>>('messageSettings', {});
   const lineCount = stored.joinsAdjacent ? mergeIntervals(picks).length : picks.length;
   const settings: MessageSettings = {
@@ -26,12 +40,22 @@ export function useMessageDraft({ picks, query }: SlotSelection): MessageDraft {
     joinsAdjacent: stored.joinsAdjacent ?? false,
     showsRecipientTime: stored.showsRecipientTime ?? true,
     holdsSlots: stored.holdsSlots ?? true,
+    addsLink: tier === 'pro' && (stored.addsLink ?? false),
   };
-  const { recipientTimeZone } = query;
+  const includesLink = settings.addsLink && isOnline;
+  const previewUrl = includesLink ? getBookingUrl(apiUrl, link?.slug || SLUG_PLACEHOLDER) : null;
+
+  function formatMessage(linkUrl: string | null): string {
+    const { recipientTimeZone } = query;
+    const linkText = linkUrl ? SLOT_MESSAGE_TEXT.link.formatInvitation(picks.length, linkUrl) : '';
+    return formatSlotMessage(picks, { ...settings, timeZone, recipientTimeZone, linkText });
+  }
 
   return {
-    text: formatSlotMessage(picks, { ...settings, timeZone, recipientTimeZone }),
+    previewText: formatMessage(previewUrl),
+    formatMessage,
     settings,
+    includesLink,
     hasCustomWording: stored.greeting !== undefined || Boolean(stored.signOff),
     updateSettings: (changes) => setStored({ ...stored, ...changes }),
   };

@@ -1,15 +1,22 @@
 import { SLOT_MESSAGE_TEXT } from '@Constants/Text/slotMessage';
+import type { Edit, RecordSet } from '@daylark/core';
 import { useClient } from '@Hooks/useClient';
+import { useConfirm } from '@Hooks/useConfirm';
 import { useServices } from '@Hooks/useServices';
+import { useSubmitEdit } from '@Hooks/useSubmitEdit';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';
 import type { ShareResult } from '@Types/services';
+import { createId } from '@Utils/createId';
 import { showNotice } from '@Utils/showNotice';
 import { useCallback, useState } from 'react';
 
+import { createOfferEdit, findRefillableOfferId, type OutgoingOffer } from '../offerChanges';
+import { syncWithTimeout } from '../syncWithTimeout';
 import type { SendMethod, SlotSelection } from '../types';
+import { useLastSend } from './useLastSend';
 import type { MessageDraft } from './useMessageDraft';
-import { useSaveOffer } from './useSaveOffer';
+import { usePublishOffer } from './usePublishOffer';
 
 /** After this long without a response, the picks are checked against the cache. */
 const SYNC_TIMEOUT_MS = 400;
@@ -18,6 +25,8 @@ type SendMessageOptions = {
   selection: SlotSelection;
   draft: MessageDraft;
   validatePicks: () => boolean;
+  /** Makes the picks manual, so that preselection does not move off them once they are offered. */
+  pinPicks: () => void;
   onInvalid: () => void;
   onDelivered: () => void;
   /** Called when the user leaves the success screen without undoing the send. */
@@ -25,26 +34,34 @@ type SendMessageOptions = {
 };
 
 export type MessageSender = {
-  /** The method whose freshness check is running. */
+  /** The method whose freshness check or link creation is running. */
   pendingMethod: SendMethod | null;
   /** Syncs, validates the picks, delivers the text and records the offer. Never rejects. */
   sendMessage: (method: SendMethod) => Promise<void>;
 };
 
 export function useSendMessage(options: SendMessageOptions): MessageSender {
-  const { selection, draft, validatePicks, onInvalid, onDelivered, onSent } = options;
+  const { selection, draft, validatePicks, pinPicks, onInvalid, onDelivered, onSent } = options;
   const navigation = useNavigation<RootNavigation>();
-  const { store, requestSync } = useClient();
-  const { share, clipboard } = useServices();
-  const saveOffer = useSaveOffer();
+  const client = useClient();
+  const { requestSync } = client;
+  const { share, clipboard, clock } = useServices();
+  const confirm = useConfirm();
+  const submitEdit = useSubmitEdit();
+  const publishOffer = usePublishOffer();
+  const [, setLastSend] = useLastSend();
   const [pendingMethod, setPendingMethod] = useState<SendMethod | null>(null);
 
   // On a slow network, this sync finishes while the user is still picking.
   useFocusEffect(useCallback(() => void requestSync(), [requestSync]));
 
-  function syncWithTimeout(): Promise<unknown> {
-    const timeout = new Promise<void>((resolve) => setTimeout(resolve, SYNC_TIMEOUT_MS));
-    return Promise.race([requestSync(), timeout]);
+  function getRecords(): RecordSet {
+    return client.store.getState().replica.records;
+  }
+
+  function createOutgoingOffer(): OutgoingOffer {
+    const id = findRefillableOfferId(getRecords().slotOffer, selection) ?? createId();
+    return { id, selection, settings: draft.settings };
   }
 
   async function deliverText(method: SendMethod, text: string): Promise<ShareResult | 'failed'> {
@@ -59,9 +76,9 @@ export function useSendMessage(options: SendMessageOptions): MessageSender {
   }
 
   /** Defers `onSent` until the tabs regain focus, so that Undo returns to the same selection. */
-  function showSuccessScreen(offerId: string, method: SendMethod): void {
-    const getOfferMessage = (): string | undefined =>
-      store.getState().replica.records.slotOffer.get(offerId)?.message;
+  function showSuccessScreen(offerId: string, method: SendMethod, undoEdits: Edit[]): void {
+    setLastSend({ offerId, undoEdits });
+    const getOfferMessage = (): string | undefined => getRecords().slotOffer.get(offerId)?.message;
     const sentMessage = getOfferMessage();
     const unsubscribe = navigation.getParent()?.addListener('focus', () => {
       unsubscribe?.();
@@ -70,17 +87,43 @@ export function useSendMessage(options: SendMessageOptions): MessageSender {
     navigation.navigate('OfferSent', { offerId, method });
   }
 
+  async function sendWithoutLink(method: SendMethod): Promise<void> {
+    const message = draft.formatMessage(null);
+    if ((await deliverText(method, message)) !== 'shared') return;
+    onDelivered();
+    const offer = createOutgoingOffer();
+    const sent = { message, sentTime: clock.now() };
+    const { edit, undoEdit } = createOfferEdit(getRecords(), offer, sent);
+    if (submitEdit(edit)) showSuccessScreen(offer.id, method, [undoEdit]);
+  }
+
+  async function sendWithLink(method: SendMethod): Promise<void> {
+    const offer = createOutgoingOffer();
+    pinPicks();
+    setPendingMethod(method);
+    const published = await publishOffer(offer, draft.formatMessage);
+    setPendingMethod(null);
+    if (!published) {
+      const isConfirmed = navigation.isFocused() && (await confirm(SLOT_MESSAGE_TEXT.link.failure));
+      if (isConfirmed && validatePicks()) await sendWithoutLink(method);
+      return;
+    }
+    if (navigation.isFocused() && (await deliverText(method, published.message)) === 'shared') {
+      onDelivered();
+      showSuccessScreen(offer.id, method, published.undoEdits);
+    } else {
+      submitEdit(published.undoEdits);
+    }
+  }
+
   async function sendMessage(method: SendMethod): Promise<void> {
     if (pendingMethod) return;
     setPendingMethod(method);
-    await syncWithTimeout();
+    await syncWithTimeout(client, SYNC_TIMEOUT_MS);
     setPendingMethod(null);
     if (!navigation.isFocused()) return;
     if (!validatePicks()) return onInvalid();
-    if ((await deliverText(method, draft.text)) !== 'shared') return;
-    onDelivered();
-    const offerId = saveOffer(selection, draft);
-    if (offerId) showSuccessScreen(offerId, method);
+    await (draft.includesLink ? sendWithLink(method) : sendWithoutLink(method));
   }
 
   return { pendingMethod, sendMessage };

@@ -4,7 +4,6 @@ import { Card } from '@Components/Card';
 import { Chip } from '@Components/Chip';
 import { ChipRow } from '@Components/ChipRow';
 import { FieldFrame } from '@Components/Fields/FieldFrame';
-import { TextField } from '@Components/Fields/TextField';
 import { formatConflicts, formatRecipients } from '@Components/Offers/formatOffer';
 import { useOverlappingOffers } from '@Components/Offers/useOverlappingOffers';
 import { FreshnessBadge } from '@Components/SlotMessage/FreshnessBadge';
@@ -15,19 +14,17 @@ import {
   formatLongDate,
   formatTime,
   formatTimeRange,
-  getDefaultCalendar,
-  INPUT_LIMITS,
   type OfferOption,
   type SlotOffer,
   toLocalDate,
 } from '@daylark/core';
-import { useRecords } from '@Hooks/useRecords';
 import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Acceptance } from '../hooks/useAcceptance';
 import { styles } from '../styles';
+import { EventTitleField } from './EventTitleField';
 import { RecipientTime } from './RecipientTime';
 
 const TEXT = OFFERS_TEXT.accept;
@@ -35,7 +32,6 @@ const TEXT = OFFERS_TEXT.accept;
 type AcceptFormProps = { offer: SlotOffer; option: OfferOption; acceptance: Acceptance };
 
 export function AcceptForm({ offer, option, acceptance }: AcceptFormProps): ReactElement {
-  const records = useRecords();
   const user = useUser();
   const selection = acceptance.slot ?? option;
   const otherRecipients = formatRecipients(useOverlappingOffers(selection, offer.id));
@@ -78,16 +74,7 @@ export function AcceptForm({ offer, option, acceptance }: AcceptFormProps): Reac
               </ChipRow>
             </FieldFrame>
           )}
-          <TextField
-            selectTextOnFocus
-            label={TEXT.eventTitle}
-            placeholder={acceptance.defaultTitle}
-            hint={TEXT.destination(getDefaultCalendar(records).name)}
-            returnKeyType="done"
-            maxLength={INPUT_LIMITS.titleLength}
-            value={acceptance.title}
-            onChange={acceptance.setTitle}
-          />
+          <EventTitleField acceptance={acceptance} />
         </>
       )}
       {isFree && acceptance.slot && otherRecipients ? (

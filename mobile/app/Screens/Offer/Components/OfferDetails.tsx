@@ -1,7 +1,12 @@
 import { Banner } from '@Components/Banner';
+import { GuestRow } from '@Components/Bookings/GuestRow';
+import { useEventBooking } from '@Components/Bookings/useEventBooking';
+import { usePollBookings } from '@Components/Bookings/usePollBookings';
 import { Button } from '@Components/Button';
+import { Card } from '@Components/Card';
 import { IconButton } from '@Components/IconButton';
 import { getOfferPhase } from '@Components/Offers/offerPhase';
+import { useHasLiveLink } from '@Components/Offers/useHasLiveLink';
 import { useOfferNavigation } from '@Components/Offers/useOfferNavigation';
 import { useOfferOptions } from '@Components/Offers/useOfferOptions';
 import { useScheduleItem } from '@Components/Schedule/useScheduleItem';
@@ -25,6 +30,7 @@ import { ConfirmationButton } from './ConfirmationButton';
 import { HoldCard } from './HoldCard';
 import { OfferHeader } from './OfferHeader';
 import { OptionCard } from './OptionCard';
+import { SuggestedTimeSheet } from './SuggestedTimeSheet';
 
 const TEXT = OFFERS_TEXT.offer;
 
@@ -41,6 +47,9 @@ export function OfferDetails({ offer, onAccepted }: OfferDetailsProps): ReactEle
   const isAwaiting = phase === 'awaiting';
   const hasFreeOption = options.some(({ status }) => status === 'free');
   const canAccept = isAwaiting && hasFreeOption;
+  const booking = useEventBooking(offer.eventId);
+  const hasLiveLink = useHasLiveLink(offer) && canAccept;
+  usePollBookings(hasLiveLink);
 
   const footer = phase !== 'accepted' && (
     <View style={styles.actions}>
@@ -79,11 +88,18 @@ export function OfferDetails({ offer, onAccepted }: OfferDetailsProps): ReactEle
         <View style={styles.section}>
           <SectionHeader title={TEXT.booking} />
           <BookedEventCard item={bookedItem} />
-          <ConfirmationButton offer={offer} slot={bookedItem} />
+          {booking ? (
+            <Card style={styles.settingsCard}>
+              <GuestRow booking={booking} />
+            </Card>
+          ) : (
+            <ConfirmationButton offer={offer} slot={bookedItem} />
+          )}
         </View>
       ) : (
         <View style={styles.section}>
           {isAwaiting && !hasFreeOption && <Banner tone="warning" text={TEXT.noneFree} />}
+          {hasLiveLink && <Banner tone="info" icon="link-variant" text={TEXT.liveLink} />}
           <SectionHeader title={canAccept ? TEXT.question : TEXT.offeredTimes} />
           {options.map((option) => (
             <OptionCard
@@ -93,6 +109,15 @@ export function OfferDetails({ offer, onAccepted }: OfferDetailsProps): ReactEle
               onPick={acceptance.openForm}
             />
           ))}
+          {offer.status === 'open' && (
+            <Button
+              variant="text"
+              size="small"
+              icon="calendar-edit"
+              label={OFFERS_TEXT.suggestion.open}
+              onPress={acceptance.openSuggestionForm}
+            />
+          )}
         </View>
       )}
       {isAwaiting && <HoldCard offer={offer} />}
@@ -101,6 +126,7 @@ export function OfferDetails({ offer, onAccepted }: OfferDetailsProps): ReactEle
         <MessageBubble text={offer.message} />
       </View>
       <AcceptSheet offer={offer} acceptance={acceptance} />
+      <SuggestedTimeSheet offer={offer} acceptance={acceptance} />
     </Screen>
   );
 }

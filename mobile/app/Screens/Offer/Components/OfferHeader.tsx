@@ -1,3 +1,4 @@
+import { useEventBooking } from '@Components/Bookings/useEventBooking';
 import { Button } from '@Components/Button';
 import { TextField } from '@Components/Fields/TextField';
 import { IconButton } from '@Components/IconButton';
@@ -22,6 +23,7 @@ export function OfferHeader({ offer }: { offer: SlotOffer }): ReactElement {
   const { setLabel } = useOfferActions(offer);
   const [draft, setDraft] = useState<string | null>(null);
   const phase = getOfferPhase(offer, now);
+  const booking = useEventBooking(offer.eventId);
   const savedLabel = offer.label ?? '';
   const openEditor = (): void => setDraft(savedLabel);
 
@@ -34,7 +36,7 @@ export function OfferHeader({ offer }: { offer: SlotOffer }): ReactElement {
     <>
       <ItemCard
         {...PHASE_APPEARANCES[phase]}
-        title={offer.label ?? TEXT.add}
+        title={offer.label ?? booking?.guestName ?? TEXT.add}
         subtitle={OFFERS_TEXT.phase[phase]}
         caption={formatOfferCaption(offer, now, user)}
         onPress={openEditor}

@@ -1,12 +1,17 @@
+import { createSlot } from '@Components/Scheduling/createSlot';
 import {
+  addDays,
   getDefaultOfferTitle,
   getSlotStatus,
+  getUser,
   type Interval,
   listLineSlots,
   type OfferOption,
   type SlotAvailability,
   type SlotOffer,
+  toEpoch,
   toInstant,
+  toLocalDate,
 } from '@daylark/core';
 import { useFailedEdits } from '@Hooks/useFailedEdits';
 import { useNow } from '@Hooks/useNow';
@@ -24,6 +29,8 @@ export type Acceptance = {
   option: OfferOption | undefined;
   /** Whether `option` is a joined range with several starts. */
   isRange: boolean;
+  /** Whether the form is open for a time that the recipient suggested. */
+  isSuggestion: boolean;
   /** The event's time. Null until a start inside a joined range is chosen. */
   slot: (Interval & SlotAvailability) | null;
   title: string;
@@ -31,6 +38,7 @@ export type Acceptance = {
   isChecking: boolean;
   isBlocked: boolean;
   openForm: (option: OfferOption) => void;
+  openSuggestionForm: () => void;
   closeForm: () => void;
   selectSlot: (slot: Interval) => void;
   setTitle: (title: string) => void;
@@ -47,23 +55,33 @@ export function useAcceptance(
   const submitEdit = useSubmitEdit();
   const { pullChanges, isSyncing } = useSync();
   const { failedEdits, discardEdit } = useFailedEdits();
-  const [optionStart, setOptionStart] = useState<number | null>(null);
+  // A number is the start of the option being accepted; null closes the form.
+  const [formTarget, setFormTarget] = useState<number | 'suggestion' | null>(null);
   const [slot, selectSlot] = useState<Interval | null>(null);
   const [typedTitle, setTitle] = useState<string | null>(null);
   const [hasTimedOut, setHasTimedOut] = useState(false);
   const defaultTitle = getDefaultOfferTitle(offer);
   const title = typedTitle ?? defaultTitle;
-  const option = options.find(({ start }) => start === optionStart);
+  const option = options.find(({ start }) => start === formTarget);
+  const isSuggestion = formTarget === 'suggestion';
   const isRange = (line: Interval): boolean => listLineSlots(offer, line).length > 1;
 
   useEffect(() => {
-    if (optionStart === null) return undefined;
+    if (formTarget === null) return undefined;
     const timer = setTimeout(() => setHasTimedOut(true), CHECK_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [optionStart]);
+  }, [formTarget]);
+
+  function showForm(target: number | 'suggestion', initialSlot: Interval | null): void {
+    setFormTarget(target);
+    selectSlot(initialSlot);
+    setHasTimedOut(false);
+    void pullChanges();
+  }
 
   return {
     option,
+    isSuggestion,
     isRange: option !== undefined && isRange(option),
     slot: slot && { ...slot, ...getSlotStatus(records, slot, now) },
     title,
@@ -72,19 +90,21 @@ export function useAcceptance(
     isBlocked: isSyncing && !hasTimedOut,
     selectSlot,
     setTitle,
-    openForm(line) {
-      setOptionStart(line.start);
-      selectSlot(isRange(line) ? null : line);
-      setHasTimedOut(false);
-      void pullChanges();
+    openForm: (line) => showForm(line.start, isRange(line) ? null : line),
+    openSuggestionForm() {
+      const { timeZone, workStart } = getUser(records);
+      const nextWorkStart = toEpoch(addDays(toLocalDate(now, timeZone), 1), workStart, timeZone);
+      const start = options.flatMap(({ freeSlots }) => freeSlots)[0]?.start ?? nextWorkStart;
+      showForm('suggestion', createSlot(start, offer.durationMin));
     },
-    closeForm: () => setOptionStart(null),
+    closeForm: () => setFormTarget(null),
     submitForm() {
       if (!slot) return;
       const eventId = createId();
       const fields = {
         eventId,
         start: toInstant(slot.start),
+        ...(isSuggestion && { end: toInstant(slot.end) }),
         acceptedAt: toInstant(now),
         title: title.trim() || defaultTitle,
       };
@@ -93,7 +113,7 @@ export function useAcceptance(
       for (const { key, edit } of failedEdits) {
         if (edit.type === 'acceptSlotOffer' && edit.id === offer.id) discardEdit(key);
       }
-      setOptionStart(null);
+      setFormTarget(null);
       onAccepted(eventId);
     },
   };

@@ -1,6 +1,6 @@
-import { useUndoEdit } from '@Components/SlotMessage/hooks/useUndoEdit';
+import { useLastSend } from '@Components/SlotMessage/hooks/useLastSend';
 import { SLOT_MESSAGE_TEXT } from '@Constants/Text/slotMessage';
-import type { SlotOffer } from '@daylark/core';
+import type { Edit, SlotOffer } from '@daylark/core';
 import { useClient } from '@Hooks/useClient';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
@@ -20,12 +20,18 @@ type SentOffer = {
 
 const TEXT = SLOT_MESSAGE_TEXT.sent;
 
+function getUndoneText(undoEdits: readonly Edit[]): string {
+  const types = undoEdits.map(({ type }) => type);
+  if (!types.includes('deleteSlotOffer')) return TEXT.restored;
+  return types.includes('deleteBookingLink') ? TEXT.deletedWithLink : TEXT.deleted;
+}
+
 export function useSentOffer(offerId: string): SentOffer {
   const navigation = useNavigation();
   const { store } = useClient();
   const submitEdit = useSubmitEdit();
   const offer = useRecordTable('slotOffer').get(offerId);
-  const [undoEdit, setUndoEdit] = useUndoEdit();
+  const [lastSend, setLastSend] = useLastSend();
   // Keeps the content in place during the exit transition after Undo.
   const [undoneOffer, setUndoneOffer] = useState<SlotOffer>();
   const [labelDraft, setLabel] = useState<string | null>(null);
@@ -42,10 +48,10 @@ export function useSentOffer(offerId: string): SentOffer {
   useEffect(() => navigation.addListener('beforeRemove', () => handleBeforeRemove()), [navigation]);
 
   function undoSend(): void {
-    if (!undoEdit || !submitEdit(undoEdit)) return;
+    if (!lastSend || !submitEdit(lastSend.undoEdits)) return;
     setUndoneOffer(offer);
-    setUndoEdit(null);
-    showNotice({ text: undoEdit.type === 'deleteSlotOffer' ? TEXT.deleted : TEXT.restored });
+    setLastSend(null);
+    showNotice({ text: getUndoneText(lastSend.undoEdits) });
     navigation.goBack();
   }
 
@@ -54,6 +60,6 @@ export function useSentOffer(offerId: string): SentOffer {
     label: labelDraft ?? offer?.label ?? '',
     setLabel,
     saveLabel,
-    undoSend: undoneOffer || undoEdit?.id === offerId ? undoSend : null,
+    undoSend: undoneOffer || lastSend?.offerId === offerId ? undoSend : null,
   };
 }

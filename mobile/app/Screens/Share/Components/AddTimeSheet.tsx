@@ -22,7 +22,7 @@ import { type ReactElement, useState } from 'react';
 import { formatRecipientTime, formatShortSlot, type SlotFormat } from '../formatPicker';
 import { describePick, type SlotPicker } from '../hooks/useSlotPicker';
 import { getHourStart } from '../pickerDays';
-import { createSlot } from '../shareDraft';
+import { createSlot } from '@Components/Scheduling/createSlot';
 import { NoteLine } from './NoteLine';
 import { OfferNotes } from './OfferNotes';
 

@@ -1,0 +1,13 @@
+import { SLOT_MESSAGE_TEXT } from '@Constants/Text/slotMessage';
+import type { ReactElement } from 'react';
+
+import type { MessageDraft } from './hooks/useMessageDraft';
+import { StatusLine } from './StatusLine';
+
+const TEXT = SLOT_MESSAGE_TEXT.link;
+
+export function LinkLine({ draft }: { draft: MessageDraft }): ReactElement | null {
+  if (!draft.settings.addsLink) return null;
+  if (draft.includesLink) return <StatusLine icon="link-variant" text={TEXT.included} />;
+  return <StatusLine icon="link-variant-off" color="warning" text={TEXT.omitted} />;
+}
