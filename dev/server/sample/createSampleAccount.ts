@@ -11,12 +11,13 @@ import { createDevSession } from '../createDevSession.ts';
 import type { CalendarFakes } from '../providers/fakeProvider.ts';
 import { SampleContext } from './sampleContext.ts';
 import { chooseSampleDay } from './sampleDay.ts';
+import { seedBookings } from './seedBookings.ts';
 import { seedCalendars } from './seedCalendars.ts';
 import { seedLife } from './seedLife.ts';
 import { seedOffers } from './seedOffers.ts';
 
 /** Each seeder sees the records of those before it. */
-const SEEDERS: ((context: SampleContext) => void)[] = [seedLife, seedOffers];
+const SEEDERS: ((context: SampleContext) => void)[] = [seedLife, seedOffers, seedBookings];
 
 /** Creates a new account whose week surrounds the current time, and signs in to it. */
 export async function createSampleAccount(

@@ -84,6 +84,18 @@ test.each(['2027-05-11T09:00:00Z', '2027-05-13T22:00:00Z', '2027-05-16T12:00:00Z
   },
 );
 
+test('the sample has a booking link with two confirmed bookings', async () => {
+  const { records } = await createSample('2027-05-11T09:00:00Z', { timeZone: 'UTC' });
+  const eventTitles = [...records.booking.values()].map(
+    ({ eventId }) => records.event.get(eventId).title,
+  );
+
+  expect([...records.bookingLink.values()]).toMatchObject([
+    { title: 'Intro call', active: true, slug: expect.stringMatching(/^\w{8,32}$/) },
+  ]);
+  expect(eventTitles.sort()).toEqual(['Maya Okafor: Intro call', 'Tomás Rivera: Intro call']);
+});
+
 test('the sample can be on the free tier', async () => {
   const { records } = await createSample('2027-05-11T09:00:00Z', { tier: 'free' });
 

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 
 import {
   addDays,
@@ -16,6 +16,10 @@ import {
   toInstant,
   type WallTime,
 } from '@daylark/core';
+
+function createSlug(): string {
+  return randomBytes(10).toString('hex');
+}
 
 /** Collects the sample account's changes in memory, running each edit through the write rules. */
 export class SampleContext {
@@ -40,7 +44,7 @@ export class SampleContext {
     fields: EditFields<Type>,
     { id = randomUUID(), now = this.now }: { id?: string; now?: number } = {},
   ): string {
-    this.addChanges(applyEdit(this.records, { type, id, fields } as Edit, now));
+    this.addChanges(applyEdit(this.records, { type, id, fields } as Edit, now, { createSlug }));
     return id;
   }
 
