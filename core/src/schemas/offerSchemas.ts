@@ -54,9 +54,11 @@ export const slotOfferUpdateSchema = createObjectSchema({
   status: createEnumSchema(['open', 'closed'] as const),
 }).partial();
 
+/** With `end`, the slot is one that the recipient suggested, and need not be in the offer. */
 export const offerAcceptanceSchema = createObjectSchema({
   eventId: requiredIdSchema,
   start: slotShape.start,
+  end: instantSchema,
   title: createOptionalTextSchema(INPUT_LIMITS.titleLength),
   acceptedAt: instantSchema,
-});
+}).test(validateSlotTimes);

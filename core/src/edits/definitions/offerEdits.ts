@@ -56,7 +56,7 @@ const updateSlotOffer = defineEdit({
   },
 });
 
-/** The event of an accepted offer remains. */
+/** Deletes the offer's single-use link too. The event of an accepted offer remains. */
 const deleteSlotOffer = defineEdit({
   entity: 'slotOffer',
   method: 'DELETE',
@@ -64,6 +64,9 @@ const deleteSlotOffer = defineEdit({
   schema: emptySchema,
   applyRule(context, id) {
     context.deleteRecord('slotOffer', context.getRecord('slotOffer', id).id);
+    for (const link of context.listRecords('bookingLink', ({ offerId }) => offerId === id)) {
+      context.deleteRecord('bookingLink', link.id);
+    }
   },
 });
 
@@ -73,7 +76,7 @@ const acceptSlotOffer = defineEdit({
   method: 'POST',
   path: '/v1/slot-offers/:id/accept',
   schema: offerAcceptanceSchema,
-  applyRule(context, id, { eventId, start, title, acceptedAt }) {
+  applyRule(context, id, { eventId, start, end, title, acceptedAt }) {
     const offer = context.getRecord('slotOffer', id);
     if (offer.status === 'accepted') {
       // A second device reports the same answer under its own `eventId`.
@@ -81,7 +84,7 @@ const acceptSlotOffer = defineEdit({
       if (eventId === offer.eventId || start === acceptedStart) return;
       throw createAcceptedError(id);
     }
-    const slot = getAcceptableSlot(context, offer, { start, acceptedAt });
+    const slot = getAcceptableSlot(context, offer, { start, end, acceptedAt });
     context.assertIdUnused('block', eventId);
     insertEvent(context, eventId, {
       title: title ?? getDefaultOfferTitle(offer),

@@ -64,8 +64,10 @@ export function insertBooking(
     eventId,
     createdAt: context.nowInstant,
   });
-  if (link.offerId)
-    context.updateRecord('slotOffer', link.offerId, { status: 'accepted', eventId });
+  const offer = context.findRecord('slotOffer', link.offerId);
+  if (!offer) return;
+  const label = offer.label ?? guestName;
+  context.updateRecord('slotOffer', offer.id, { status: 'accepted', eventId, label });
 }
 
 /** Deletes the booking's event too. Cancelling a cancelled booking changes nothing. */

@@ -1,7 +1,7 @@
 import { findConflicts } from '../../availability/index.ts';
 import { findOfferedSlot } from '../../offers/index.ts';
 import { DomainError, type SlotOffer } from '../../schemas/index.ts';
-import type { Instant, Interval } from '../../time/index.ts';
+import { type Instant, type Interval, toInterval } from '../../time/index.ts';
 import type { EditContext } from '../editContext.ts';
 import { START_GRACE_MS } from './availability.ts';
 
@@ -12,9 +12,13 @@ import { START_GRACE_MS } from './availability.ts';
 export function getAcceptableSlot(
   context: EditContext,
   offer: SlotOffer,
-  { start, acceptedAt = context.nowInstant }: { start: Instant; acceptedAt?: Instant },
+  {
+    start,
+    end,
+    acceptedAt = context.nowInstant,
+  }: { start: Instant; end?: Instant; acceptedAt?: Instant },
 ): Interval {
-  const slot = findOfferedSlot(offer, Date.parse(start));
+  const slot = end ? toInterval({ start, end }) : findOfferedSlot(offer, Date.parse(start));
   if (!slot) {
     const message = `start: slotOffer ${offer.id} has no slot that starts at ${start}.`;
     throw new DomainError('invalid_state', message, 'start');
