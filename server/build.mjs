@@ -1,5 +1,7 @@
 import { build } from 'esbuild';
 
+import pageScriptOptions from './src/html/pageScriptOptions.json' with { type: 'json' };
+
 await build({
   entryPoints: ['src/main.ts', 'src/commands/*Command.ts', 'src/workers/*Worker.ts'],
   outbase: 'src',
@@ -12,4 +14,10 @@ await build({
   packages: 'external',
   // core is TypeScript source, which Node cannot load as an external package.
   alias: { '@daylark/core': '../core/src/index.ts' },
+});
+
+await build({
+  ...pageScriptOptions,
+  entryPoints: ['src/browser/*Page.ts'],
+  outdir: 'dist/browser',
 });

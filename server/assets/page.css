@@ -21,6 +21,13 @@
   --text-muted: #5f6365;
   --primary: #405df0;
   --primary-text: #3350e0;
+  --warning: #8a5600;
+  --error: #c22f2b;
+  --outline: #85898b;
+  --divider: #dcdddd;
+  --primary-tint: #e9ecfe;
+  --warning-tint: #f8f1e3;
+  --error-tint: #faeceb;
 }
 
 @media (prefers-color-scheme: dark) {
@@ -30,6 +37,13 @@
     --text: #ffffff;
     --text-muted: #c2c5c7;
     --primary-text: #aebbff;
+    --warning: #ffc25c;
+    --error: #ff9e96;
+    --outline: #8d9194;
+    --divider: #55585c;
+    --primary-tint: #3a4160;
+    --warning-tint: #4b4639;
+    --error-tint: #4b4141;
   }
 }
 
@@ -92,6 +106,53 @@ h1 {
   overflow: visible;
 }
 
+.details {
+  display: grid;
+  grid-template-columns: max-content 1fr;
+  gap: 12px 16px;
+  align-items: baseline;
+  width: 100%;
+  padding: 16px;
+  border-radius: 15px;
+  background: var(--surface);
+  text-align: left;
+  text-wrap: wrap;
+}
+
+.details dt,
+.details dd > * + * {
+  color: var(--text-muted);
+  font-size: 0.9375rem;
+}
+
+.details dd > :first-child {
+  font-weight: 600;
+}
+
+.notice:has(.details) {
+  gap: 12px;
+  padding-bottom: 16px;
+}
+
+.notice:has(.details) img {
+  width: 112px;
+  height: 112px;
+  margin: 0;
+  padding: 14px;
+}
+
+.actions {
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 8px;
+  width: 100%;
+}
+
+.actions .half {
+  flex: 1 1 6rem;
+  padding-inline: 12px;
+}
+
 .muted {
   color: var(--text-muted);
 }
@@ -108,11 +169,30 @@ h1 {
   min-height: 50px;
   margin-top: 8px;
   padding: 8px 24px;
+  border: 0;
   border-radius: 25px;
   background: var(--primary);
   color: #ffffff;
+  font: inherit;
   font-weight: 600;
   text-decoration: none;
+  cursor: pointer;
+}
+
+.button.secondary {
+  background: var(--surface);
+  color: var(--text);
+}
+
+.button.danger {
+  background: var(--error-tint);
+  color: var(--error);
+}
+
+.button.text {
+  min-height: 44px;
+  background: none;
+  color: var(--primary-text);
 }
 
 .button:hover,

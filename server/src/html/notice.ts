@@ -1,7 +1,14 @@
-/** The plain-text content of a short page or mail with at most one action. */
+export type NoticeAction = { label: string; url: string };
+
+/** One row of a summary. The first of `lines` is the main value. */
+export type NoticeDetail = { label: string; lines: string[] };
+
+/** The plain-text content of a short page or mail. */
 export type Notice = {
   heading: string;
   paragraphs: string[];
-  action?: { label: string; url: string };
+  details?: NoticeDetail[];
+  action?: NoticeAction;
+  secondaryAction?: NoticeAction;
   footnote?: string;
 };

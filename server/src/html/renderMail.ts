@@ -1,7 +1,7 @@
 import type { Mail } from '../adapters/smtp.ts';
 import type { Config } from '../config.ts';
-import { html } from './html.ts';
-import type { Notice } from './notice.ts';
+import { type Html, html } from './html.ts';
+import type { Notice, NoticeDetail } from './notice.ts';
 
 // Mail clients drop style sheets, so the layout is a table with inline styles.
 const STYLES = {
@@ -12,17 +12,43 @@ const STYLES = {
   paragraph: 'margin:0 0 12px;font-size:16px;line-height:24px;color:#5F6365;word-break:break-word',
   button:
     'display:inline-block;margin-top:12px;padding:14px 36px;border-radius:25px;background:#405DF0;color:#FFFFFF;font-size:17px;font-weight:600;line-height:22px;text-decoration:none',
+  details: 'margin:8px 0;padding:8px 16px;border-radius:15px;background:#F1F1F0;text-align:left',
+  label: 'padding:8px 16px 8px 0;font-size:14px;line-height:22px;font-weight:400;color:#5F6365',
+  value: 'padding:8px 0;font-size:16px;line-height:22px;color:#26282A;word-break:break-word',
+  link: 'display:inline-block;margin-top:8px;padding:12px;font-size:16px;color:#3350E0',
   footer: 'padding:8px 24px;font-size:13px;line-height:19px;color:#5F6365',
 };
 
 const SIGNATURE = 'Daylark · Time for what matters';
 
-function renderText({ heading, paragraphs, action, footnote }: Notice): string {
-  const actionText = action && `${action.label}:\n${action.url}`;
-  return [heading, ...paragraphs, actionText, footnote, SIGNATURE].filter(Boolean).join('\n\n');
+function renderText(notice: Notice): string {
+  const { heading, paragraphs, details, action, secondaryAction, footnote } = notice;
+  const detailText = details?.map(({ label, lines }) => `${label}: ${lines.join(', ')}`).join('\n');
+  const actionTexts = [action, secondaryAction].map(
+    (link) => link && `${link.label}:\n${link.url}`,
+  );
+  return [heading, ...paragraphs, detailText, ...actionTexts, footnote, SIGNATURE]
+    .filter(Boolean)
+    .join('\n\n');
 }
 
-function renderHtml({ heading, paragraphs, action, footnote }: Notice, publicUrl: string): string {
+function renderDetails(details: NoticeDetail[]): Html {
+  const rows = details.map(
+    ({ label, lines }) =>
+      html`<tr>
+        <th scope="row" align="left" valign="top" style="${STYLES.label}">${label}</th>
+        <td width="100%" style="${STYLES.value}">
+          ${lines.map((line) => html`<div>${line}</div>`)}
+        </td>
+      </tr>`,
+  );
+  return html`<table width="100%" cellspacing="0" style="${STYLES.details}">
+    ${rows}
+  </table>`;
+}
+
+function renderHtml(notice: Notice, publicUrl: string): string {
+  const { heading, paragraphs, details, action, secondaryAction, footnote } = notice;
   return html`<!doctype html>
     <html lang="en">
       <head>
@@ -37,7 +63,9 @@ function renderHtml({ heading, paragraphs, action, footnote }: Notice, publicUrl
               <img src="${publicUrl}/assets/lark.png" width="88" height="88" alt="Daylark" />
               <h1 style="${STYLES.heading}">${heading}</h1>
               ${paragraphs.map((text) => html`<p style="${STYLES.paragraph}">${text}</p>`)}
+              ${details && renderDetails(details)}
               ${action && html`<a href="${action.url}" style="${STYLES.button}">${action.label}</a>`}
+              ${secondaryAction && html`<div><a href="${secondaryAction.url}" style="${STYLES.link}">${secondaryAction.label}</a></div>`}
             </td>
           </tr>
           <tr>

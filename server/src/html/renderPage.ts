@@ -1,8 +1,19 @@
 import { type Html, html } from './html.ts';
-import type { Notice } from './notice.ts';
+import type { Notice, NoticeAction, NoticeDetail } from './notice.ts';
+
+const LARK_IMAGES = {
+  default: '/assets/lark.png',
+  celebrating: '/assets/lark-celebrating.svg',
+  sleeping: '/assets/lark-sleeping.svg',
+};
+
+type Page = { title: string; head?: Html; content: Html };
+
+/** `controls` go between the notice's two actions. */
+type NoticePageOptions = { pose?: keyof typeof LARK_IMAGES; controls?: Html };
 
 /** Wraps `content` in the branded document. `assets/page.css` defines the classes and tokens. */
-export function renderPage({ title, content }: { title: string; content: Html }): string {
+export function renderPage({ title, head, content }: Page): string {
   return html`<!doctype html>
     <html lang="en">
       <head>
@@ -12,6 +23,7 @@ export function renderPage({ title, content }: { title: string; content: Html })
         <title>${title} · Daylark</title>
         <link rel="icon" href="/assets/lark.png" />
         <link rel="stylesheet" href="/assets/page.css" />
+        ${head}
       </head>
       <body>
         <header class="wordmark">Daylark</header>
@@ -20,14 +32,30 @@ export function renderPage({ title, content }: { title: string; content: Html })
     </html>`.markup;
 }
 
-export function renderNoticePage({ heading, paragraphs, action, footnote }: Notice): string {
+function renderDetail({ label, lines }: NoticeDetail): Html {
+  return html`<dt>${label}</dt>
+    <dd>${lines.map((line) => html`<div>${line}</div>`)}</dd>`;
+}
+
+export function renderLinkButton({ label, url }: NoticeAction, className = ''): Html {
+  return html`<a class="button ${className}" href="${url}">${label}</a>`;
+}
+
+export function renderNoticePage(
+  { heading, paragraphs, details, action, secondaryAction, footnote }: Notice,
+  { pose = 'default', controls }: NoticePageOptions = {},
+): string {
   return renderPage({
     title: heading,
     content: html`<main class="notice">
-      <img src="/assets/lark.png" alt="" />
+      <img src="${LARK_IMAGES[pose]}" alt="" />
       <h1>${heading}</h1>
       ${paragraphs.map((text) => html`<p class="muted">${text}</p>`)}
-      ${action && html`<a class="button" href="${action.url}">${action.label}</a>`}
+      ${details && html`<dl class="details">${details.map(renderDetail)}</dl>`}
+      <div class="actions">
+        ${action && renderLinkButton(action)} ${controls}
+        ${secondaryAction && renderLinkButton(secondaryAction, 'text')}
+      </div>
       ${footnote && html`<p class="caption">${footnote}</p>`}
     </main>`,
   });

@@ -1,4 +1,23 @@
-// PLACEHOLDER [booking]
-import type { Feature } from '../feature.ts';
+import { Router } from 'express';
 
-export const bookingsFeature: Feature = {};
+import type { Feature } from '../feature.ts';
+import { createGuestApiRouter } from './apiRoutes.ts';
+import { bookedEventListener } from './bookedEventListener.ts';
+import { calendarDeletionListener, deleteUnsentLinks } from './linkMaintenance.ts';
+import {
+  BOOKING_MAIL_JOB,
+  bookingMailListener,
+  type MailPayload,
+  sendBookingMail,
+} from './mail/mailJobs.ts';
+import { createGuestPageRouter } from './pageRoutes.ts';
+
+export const bookingsFeature: Feature = {
+  createPublicRouter: (dependencies) =>
+    Router().use(createGuestApiRouter(dependencies), createGuestPageRouter(dependencies)),
+  createJobs: (dependencies) => ({
+    [BOOKING_MAIL_JOB]: (payload) => sendBookingMail(dependencies, payload as MailPayload),
+  }),
+  periodicJobs: [{ name: 'deleteUnsentLinks', cron: '41 3 * * *', run: deleteUnsentLinks }],
+  changeListeners: [bookedEventListener, bookingMailListener, calendarDeletionListener],
+};

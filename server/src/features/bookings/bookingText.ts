@@ -1,0 +1,86 @@
+import {
+  type Booking,
+  DAY_MS,
+  formatLongDate,
+  formatTime,
+  formatTimeRange,
+  formatUtcOffset,
+  type TimeFormatOptions,
+  toInterval,
+  toLocalDate,
+  type User,
+} from '@daylark/core';
+
+import { getZoneCity } from '../../html/getZoneCity.ts';
+import type { Notice, NoticeDetail } from '../../html/notice.ts';
+import type { GuestBooking } from './guestBooking.ts';
+
+/** Replaces line breaks and control characters, which neither a header nor iCalendar may hold. */
+export function toSingleLine(text: string): string {
+  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+}
+
+/** For guests who have booked. The link's public page never shows the owner's address. */
+export function getOwnerName({ name, email }: User): string {
+  return toSingleLine(name ?? '') || email;
+}
+
+/** The event's title in the guest's calendar. */
+export function getGuestEventTitle({ booking, owner }: GuestBooking): string {
+  return `${getOwnerName(owner)}: ${toSingleLine(booking.title)}`;
+}
+
+export function getGuestTimeFormat(booking: Booking): TimeFormatOptions {
+  return { timeZone: booking.guestTimeZone, clockFormat: booking.guestClockFormat };
+}
+
+function formatTimeLines(booking: Booking, format: TimeFormatOptions): string[] {
+  const { timeZone } = format;
+  const { start, end } = toInterval(booking);
+  const formatDay = (time: number): string => {
+    const date = toLocalDate(time, timeZone);
+    return `${formatLongDate(date)} ${date.slice(0, 4)}`;
+  };
+  const times =
+    end - start < DAY_MS
+      ? formatTimeRange({ start, end }, format)
+      : `${formatTime(start, format)} until ${formatDay(end)}, ${formatTime(end, format)}`;
+  return [
+    formatDay(start),
+    `${times} · ${getZoneCity(timeZone)} (${formatUtcOffset(start, timeZone)})`,
+  ];
+}
+
+export function listGuestDetails({ booking, owner }: GuestBooking): NoticeDetail[] {
+  return [
+    { label: 'What', lines: [toSingleLine(booking.title)] },
+    { label: 'When', lines: formatTimeLines(booking, getGuestTimeFormat(booking)) },
+    { label: 'With', lines: [getOwnerName(owner)] },
+  ];
+}
+
+export function listOwnerDetails({ booking, owner }: GuestBooking): NoticeDetail[] {
+  return [
+    { label: 'What', lines: [toSingleLine(booking.title)] },
+    { label: 'When', lines: formatTimeLines(booking, owner) },
+    { label: 'With', lines: [toSingleLine(booking.guestName), booking.guestEmail] },
+  ];
+}
+
+/** What the guest reads about a cancelled booking, on its page and in the e-mail. */
+export function createCancelledNotice(
+  guestBooking: GuestBooking,
+  rebookingUrl: string | undefined,
+): Notice {
+  const ownerName = getOwnerName(guestBooking.owner);
+  return {
+    heading: 'Booking cancelled',
+    paragraphs: [
+      guestBooking.booking.cancelledBy === 'guest'
+        ? `You cancelled this booking, and we’ve told ${ownerName}.`
+        : `${ownerName} cancelled this booking.`,
+    ],
+    details: listGuestDetails(guestBooking),
+    action: rebookingUrl ? { label: 'Book another time', url: rebookingUrl } : undefined,
+  };
+}

@@ -1,0 +1,55 @@
+import {
+  ICalAttendeeStatus,
+  ICalCalendar,
+  ICalCalendarMethod,
+  ICalEventStatus,
+} from 'ical-generator';
+
+import { getGuestEventTitle, getOwnerName, toSingleLine } from './bookingText.ts';
+import { getGuestPath, type GuestBooking } from './guestBooking.ts';
+
+export const CALENDAR_FILE_NAME = 'invite.ics';
+
+/** `PUBLISH` is for a download; an e-mail carries `REQUEST` or `CANCEL`. */
+type CalendarFileOptions = {
+  method: 'PUBLISH' | 'REQUEST' | 'CANCEL';
+  publicUrl: string;
+  now: number;
+};
+
+/** iCalendar has no escape for `"` in a parameter value; ical-generator's `\"` would end the value. */
+function toParameterValue(text: string): string {
+  return toSingleLine(text).replaceAll('"', '”');
+}
+
+/** Every version has the booking's id as its UID, so calendars update one event. */
+export function createCalendarFile(
+  guestBooking: GuestBooking,
+  { method, publicUrl, now }: CalendarFileOptions,
+): string {
+  const { booking, owner } = guestBooking;
+  const calendar = new ICalCalendar({
+    prodId: { company: 'Daylark', product: 'Daylark' },
+    method: ICalCalendarMethod[method],
+  });
+  const event = calendar.createEvent({
+    id: booking.id,
+    sequence: booking.sequence,
+    stamp: new Date(now),
+    start: new Date(booking.start),
+    end: new Date(booking.end),
+    summary: getGuestEventTitle(guestBooking),
+    description: `View or cancel this booking: ${publicUrl}${getGuestPath(booking)}`,
+    organizer: { name: toParameterValue(getOwnerName(owner)), email: owner.email },
+    status: booking.status === 'confirmed' ? ICalEventStatus.CONFIRMED : ICalEventStatus.CANCELLED,
+  });
+  if (method !== 'PUBLISH') {
+    event.createAttendee({
+      name: toParameterValue(booking.guestName),
+      email: booking.guestEmail,
+      status: ICalAttendeeStatus.ACCEPTED,
+      rsvp: false,
+    });
+  }
+  return calendar.toString();
+}

@@ -1,0 +1,70 @@
+import {
+  type BookingLink,
+  getBookingRange,
+  getBookingUrl,
+  isLinkAccepting,
+  MINUTE_MS,
+  type User,
+} from '@daylark/core';
+import { eq, type SQL } from 'drizzle-orm';
+
+import { ENTITY_TABLES } from '../../db/entityTables.ts';
+import { overlapsRange } from '../../db/overlapsRange.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { loadUnavailableTime } from '../edits/loaders/loadUnavailableTime.ts';
+import { RecordLoader } from '../edits/recordLoader.ts';
+import { users } from '../users/tables.ts';
+import { bookingLinks, bookings } from './tables.ts';
+
+const SLUG_PATTERN = /^[\w-]{8,32}$/;
+
+/** `loader` reads without the owner's lock, and already holds what `isLinkAccepting` needs. */
+export type PublicLink = { link: BookingLink; owner: User; loader: RecordLoader };
+
+async function findPublicLink(
+  { clock, database }: Dependencies,
+  condition: SQL,
+): Promise<PublicLink | undefined> {
+  const [row] = await database
+    .select({
+      link: ENTITY_TABLES.bookingLink.recordColumns,
+      owner: ENTITY_TABLES.user.recordColumns,
+    })
+    .from(bookingLinks)
+    .innerJoin(users, eq(users.id, bookingLinks.userId))
+    .where(condition);
+  if (!row) return undefined;
+  const { link, owner } = row as Omit<PublicLink, 'loader'>;
+  const loader = new RecordLoader({ db: database, user: owner, now: clock.now() });
+  await loader.loadByIds('slotOffer', [link.offerId]);
+  return { link, owner, loader };
+}
+
+export async function findLinkBySlug(
+  dependencies: Dependencies,
+  slug: string,
+): Promise<PublicLink | undefined> {
+  if (!SLUG_PATTERN.test(slug)) return undefined;
+  return findPublicLink(dependencies, eq(bookingLinks.slug, slug));
+}
+
+/** Loads what `listBookingSlots` reads. `loader` must already hold the link's offer. */
+export async function loadSlotRecords(loader: RecordLoader, link: BookingLink): Promise<void> {
+  const range = getBookingRange(loader.records, link, loader.tx.now);
+  const bufferMs = link.bufferMin * MINUTE_MS;
+  await loadUnavailableTime(loader, range, link.bufferMin);
+  await loader.loadRecords(
+    'booking',
+    overlapsRange(bookings, { start: range.start - bufferMs, end: range.end + bufferMs }),
+  );
+}
+
+/** The link's URL, provided that the link still exists and accepts bookings. */
+export async function findRebookingUrl(
+  dependencies: Dependencies,
+  linkId: string,
+): Promise<string | undefined> {
+  const publicLink = await findPublicLink(dependencies, eq(bookingLinks.id, linkId));
+  if (!publicLink || !isLinkAccepting(publicLink.loader.records, publicLink.link)) return undefined;
+  return getBookingUrl(dependencies.config.publicUrl, publicLink.link.slug);
+}

@@ -1,0 +1,74 @@
+import type { Booking, BookingParty } from '@daylark/core';
+import { eq, sql } from 'drizzle-orm';
+
+import type { ChangeListener } from '../../../db/changeListener.ts';
+import type { Dependencies } from '../../../dependencies.ts';
+import { findGuestBooking, hasBookingEnded } from '../guestBooking.ts';
+import { bookings } from '../tables.ts';
+import { type BookingChange, createGuestMail, createOwnerMail } from './messages.ts';
+
+export const BOOKING_MAIL_JOB = 'sendBookingMail';
+
+/** `sequence` is the booking's when `change` happened. */
+export type MailPayload = {
+  bookingId: string;
+  recipient: BookingParty;
+  change: BookingChange;
+  sequence: number;
+};
+
+function classifyChange(previous: Booking | null, booking: Booking): BookingChange | undefined {
+  if (previous?.status !== booking.status) return booking.status;
+  return previous.start === booking.start && previous.end === booking.end ? undefined : 'moved';
+}
+
+/** The guest hears of every change; the owner, only of those that the guest made. */
+export const bookingMailListener: ChangeListener<'booking'> = {
+  entity: 'booking',
+  async handleChanges(tx, transitions) {
+    for (const { id, previous, record } of transitions) {
+      const change = record && classifyChange(previous, record);
+      if (!change) continue;
+      if (hasBookingEnded(record, tx.now) && hasBookingEnded(previous ?? record, tx.now)) continue;
+
+      const [{ sequence } = { sequence: 0 }] = previous
+        ? await tx.db
+            .update(bookings)
+            .set({ sequence: sql`${bookings.sequence} + 1` })
+            .where(eq(bookings.id, id))
+            .returning({ sequence: bookings.sequence })
+        : [];
+      const isGuestAction = !previous || record.cancelledBy === 'guest';
+      const recipients: BookingParty[] = isGuestAction ? ['guest', 'owner'] : ['guest'];
+      for (const recipient of recipients) {
+        const payload: MailPayload = { bookingId: id, recipient, change, sequence };
+        await tx.enqueueJob(BOOKING_MAIL_JOB, payload);
+      }
+    }
+  },
+};
+
+/** Retries can run out of order, so a job whose change has been superseded sends nothing. */
+export async function sendBookingMail(
+  dependencies: Dependencies,
+  { bookingId, recipient, change, sequence }: MailPayload,
+): Promise<void> {
+  const { config, database, mailer } = dependencies;
+  const isBooking = eq(bookings.id, bookingId);
+  const guestBooking = await findGuestBooking(database, isBooking);
+  if (!guestBooking) return;
+  const { booking } = guestBooking;
+  // A repeated delivery has the same Message-ID, by which mailboxes discard it.
+  const messageId = `<${bookingId}.${sequence}.${recipient}@${new URL(config.publicUrl).hostname}>`;
+
+  if (recipient === 'owner') {
+    if (booking.status !== change) return;
+    await mailer.sendMail({ ...createOwnerMail(config, guestBooking), messageId });
+    return;
+  }
+  if (booking.sequence !== sequence || booking.mailedSequence === sequence) return;
+  const reportedChange = booking.mailedSequence === null ? booking.status : change;
+  const mail = await createGuestMail(dependencies, guestBooking, reportedChange);
+  await mailer.sendMail({ ...mail, messageId });
+  await database.update(bookings).set({ mailedSequence: sequence }).where(isBooking);
+}

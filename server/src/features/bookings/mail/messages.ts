@@ -1,0 +1,110 @@
+import {
+  type Booking,
+  type BookingStatus,
+  formatDate,
+  formatTime,
+  type TimeFormatOptions,
+  toLocalDate,
+} from '@daylark/core';
+
+import type { Mail } from '../../../adapters/smtp.ts';
+import type { Config } from '../../../config.ts';
+import type { Dependencies } from '../../../dependencies.ts';
+import type { Notice } from '../../../html/notice.ts';
+import { renderMail } from '../../../html/renderMail.ts';
+import {
+  createCancelledNotice,
+  getGuestTimeFormat,
+  getOwnerName,
+  listGuestDetails,
+  listOwnerDetails,
+  toSingleLine,
+} from '../bookingText.ts';
+import { CALENDAR_FILE_NAME, createCalendarFile } from '../calendarFile.ts';
+import { getGuestPath, type GuestBooking } from '../guestBooking.ts';
+import { findRebookingUrl } from '../linkRecords.ts';
+
+export type BookingChange = BookingStatus | 'moved';
+
+const GUEST_SUBJECT_PREFIXES: Record<BookingChange, string> = {
+  confirmed: 'Booked',
+  moved: 'New time',
+  cancelled: 'Cancelled',
+};
+
+function formatSubject(prefix: string, booking: Booking, format: TimeFormatOptions): string {
+  const start = Date.parse(booking.start);
+  const date = formatDate(toLocalDate(start, format.timeZone));
+  return toSingleLine(`${prefix}: ${booking.title} · ${date}, ${formatTime(start, format)}`);
+}
+
+function createConfirmedNotice(
+  guestBooking: GuestBooking,
+  change: BookingChange,
+  publicUrl: string,
+): Notice {
+  const ownerName = getOwnerName(guestBooking.owner);
+  const url = publicUrl + getGuestPath(guestBooking.booking);
+  const isMoved = change === 'moved';
+  return {
+    heading: isMoved ? 'Your booking has a new time' : 'You’re booked',
+    paragraphs: [
+      isMoved
+        ? `${ownerName} moved it. The attached invitation updates your calendar.`
+        : 'Open the attached invitation to add it to your calendar.',
+    ],
+    details: listGuestDetails(guestBooking),
+    action: { label: 'View booking', url },
+    secondaryAction: { label: 'Cancel booking', url: `${url}/cancel` },
+  };
+}
+
+export async function createGuestMail(
+  dependencies: Dependencies,
+  guestBooking: GuestBooking,
+  change: BookingChange,
+): Promise<Mail> {
+  const { clock, config } = dependencies;
+  const { publicUrl } = config;
+  const { booking, owner } = guestBooking;
+  const isCancelled = change === 'cancelled';
+  const notice = isCancelled
+    ? createCancelledNotice(guestBooking, await findRebookingUrl(dependencies, booking.linkId))
+    : createConfirmedNotice(guestBooking, change, publicUrl);
+  const method = isCancelled ? 'CANCEL' : 'REQUEST';
+  const ownerName = getOwnerName(owner);
+  return {
+    to: booking.guestEmail,
+    replyTo: { name: ownerName, address: owner.email },
+    subject: formatSubject(GUEST_SUBJECT_PREFIXES[change], booking, getGuestTimeFormat(booking)),
+    ...renderMail({ ...notice, footnote: `Reply to this e-mail to reach ${ownerName}.` }, config),
+    icalEvent: {
+      method,
+      filename: CALENDAR_FILE_NAME,
+      content: createCalendarFile(guestBooking, { method, publicUrl, now: clock.now() }),
+    },
+  };
+}
+
+/** Has no invitation: the event is already on the owner's calendar, and would be duplicated. */
+export function createOwnerMail(config: Config, guestBooking: GuestBooking): Mail {
+  const { booking, owner } = guestBooking;
+  const guestName = toSingleLine(booking.guestName);
+  const isConfirmed = booking.status === 'confirmed';
+  const notice: Notice = {
+    heading: isConfirmed ? 'You have a new booking' : 'Booking cancelled',
+    paragraphs: [
+      isConfirmed
+        ? `${guestName} picked a time. It’s already on your calendar.`
+        : `${guestName} cancelled, so this time is free again.`,
+    ],
+    details: listOwnerDetails(guestBooking),
+    footnote: `Reply to this e-mail to reach ${guestName}.`,
+  };
+  return {
+    to: owner.email,
+    replyTo: { name: guestName, address: booking.guestEmail },
+    subject: formatSubject(`${guestName} ${isConfirmed ? 'booked' : 'cancelled'}`, booking, owner),
+    ...renderMail(notice, config),
+  };
+}
