@@ -1,7 +1,7 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
-import { join } from 'node:path';
+import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 export const REPOSITORY_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
@@ -13,23 +13,22 @@ const OFFLINE_VARIABLES = {
   EXPO_UNSTABLE_HEADLESS: '1',
 };
 
-type ExpoWorkspace = 'dev' | 'mobile';
-
+/** `projectDirectory` is absolute or relative to the repository. */
 export function spawnExpo(
-  workspace: ExpoWorkspace,
+  projectDirectory: string,
   args: string[],
   output: 'inherit' | 'pipe',
 ): ChildProcess {
   return spawn(process.execPath, [EXPO_CLI_PATH, ...args], {
-    cwd: join(REPOSITORY_DIRECTORY, workspace),
+    cwd: resolve(REPOSITORY_DIRECTORY, projectDirectory),
     env: { ...process.env, ...OFFLINE_VARIABLES },
     stdio: ['ignore', output, output],
   });
 }
 
 /** Runs an Expo command to completion. Its output is reported only when it fails. */
-export async function runExpo(workspace: ExpoWorkspace, args: string[]): Promise<void> {
-  const expo = spawnExpo(workspace, args, 'pipe');
+export async function runExpo(projectDirectory: string, args: string[]): Promise<void> {
+  const expo = spawnExpo(projectDirectory, args, 'pipe');
   const outputChunks: Buffer[] = [];
   for (const stream of [expo.stdout, expo.stderr]) {
     stream?.on('data', (chunk: Buffer) => outputChunks.push(chunk));
