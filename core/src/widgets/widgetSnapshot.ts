@@ -29,7 +29,7 @@ export type WidgetState = 'busy' | 'free' | 'done' | 'signedOut' | 'outdated';
 export type WidgetEntry = {
   start: number;
   state: WidgetState;
-  /** The small heading: `Now`, `Free`. */
+  /** The small heading: `Now`, `Tue 11 May`. */
   label: string;
   /** `Design review`, `Free until 14:00`, `Done for today`. */
   title: string;
