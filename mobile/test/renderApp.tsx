@@ -46,6 +46,7 @@ export function renderApp(changes?: RecordChange[]) {
       getPermission: async () => 'undetermined',
       register: async () => 'granted',
       schedule: jest.fn(async () => undefined),
+      dismissDelivered: async () => undefined,
       receive(listener) {
         pushListener = listener;
         return () => void (pushListener = null);

@@ -1,56 +1,57 @@
 import { NOTIFICATIONS_TEXT } from '@Constants/Text/notifications';
-import { getUser, toLocalDate } from '@daylark/core';
-import { useAppSelector } from '@Hooks/useAppSelector';
+import { getUser, listReminders, type RecordSet, toLocalDate } from '@daylark/core';
 import { useClient } from '@Hooks/useClient';
-import { useRecords } from '@Hooks/useRecords';
+import { useDeferredUpdate } from '@Hooks/useDeferredUpdate';
+import { useReminderSettings } from '@Hooks/useReminderSettings';
 import { useServices } from '@Hooks/useServices';
 import type { Client } from '@Store/client';
-import { selectAppPhase } from '@Store/selectors';
 import type { ScheduledPushMessage } from '@Types/services';
 import { getPlanAnnouncements, type PlanAnnouncement } from '@Utils/planAnnouncements';
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { useCallback } from 'react';
+
+import { getPlanPath } from './Glance/linkPaths';
+import { toReminderMessage } from './Glance/toReminderMessage';
 
 const ANNOUNCEMENTS_PREFERENCE_KEY = 'planAnnouncements';
 
-/** Keeps rescheduling out of the frame that paints an edit, and merges a burst of edits. */
-const DEBOUNCE_MS = 1_500;
-
-/** Keeps the device's scheduled notifications in step with the records. */
+/** Keeps the device's one schedule of plan notifications and reminders in step with the records. */
 export function PushScheduler(): null {
   const { push, clock } = useServices();
   const client = useClient();
-  const phase = useAppSelector(selectAppPhase);
-  const records = useRecords();
+  const [settings] = useReminderSettings();
 
-  useEffect(() => {
-    async function replaceMessages(): Promise<void> {
-      await push.schedule(phase === 'ready' ? createPlanMessages(client, clock.now()) : []);
-    }
-
-    function scheduleMessages(): void {
-      // The system refuses without permission. Granting it changes AppState, which reschedules.
-      replaceMessages().catch((error) => console.warn('Scheduling notifications failed.', error));
-    }
-
-    if (phase === 'signedOut') scheduleMessages();
-    if (phase !== 'ready') return;
-    const timer = setTimeout(scheduleMessages, DEBOUNCE_MS);
-    const subscription = AppState.addEventListener('change', scheduleMessages);
-    return () => {
-      clearTimeout(timer);
-      subscription.remove();
-    };
-  }, [client, clock, push, phase, records]);
+  const replaceMessages = useCallback(
+    async (records: RecordSet | null) => {
+      if (!records) {
+        await push.schedule([]);
+        return push.dismissDelivered();
+      }
+      const now = clock.now();
+      const planMessages = createPlanMessages(client, records, now);
+      const reminders = listReminders(records, {
+        now,
+        settings,
+        reservedCount: planMessages.length,
+      });
+      const reminderMessages = reminders.map((reminder) => toReminderMessage(records, reminder));
+      await push.schedule([...planMessages, ...reminderMessages]);
+    },
+    [client, clock, push, settings],
+  );
+  useDeferredUpdate(replaceMessages);
 
   return null;
 }
 
 /** Also stores the announcements, so that a restart does not repeat a delivered one. */
-function createPlanMessages(client: Client, now: number): ScheduledPushMessage[] {
-  const { replica, preferences } = client.store.getState();
-  const { timeZone } = getUser(replica.records);
-  const { delivered, upcoming } = getPlanAnnouncements(replica.records, {
+function createPlanMessages(
+  client: Client,
+  records: RecordSet,
+  now: number,
+): ScheduledPushMessage[] {
+  const { preferences } = client.store.getState();
+  const { timeZone } = getUser(records);
+  const { delivered, upcoming } = getPlanAnnouncements(records, {
     now,
     previousAnnouncements: (preferences[ANNOUNCEMENTS_PREFERENCE_KEY] ?? []) as PlanAnnouncement[],
   });
@@ -62,7 +63,7 @@ function createPlanMessages(client: Client, now: number): ScheduledPushMessage[]
         ? NOTIFICATIONS_TEXT.tomorrowPlanTitle
         : NOTIFICATIONS_TEXT.planTitle,
     body: NOTIFICATIONS_TEXT.planBody,
-    path: `plan?date=${date}`,
+    path: getPlanPath(date),
     deliverAt,
   }));
 }

@@ -1,6 +1,6 @@
 import { THEME_MODES, type ThemeMode } from '@Constants/Theme';
 import type { Services } from '@Types/services';
-import { createPalette, type Palette } from '@Utils/createPalette';
+import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from '@Utils/createPalette';
 import { createContext, type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useColorScheme } from 'react-native';
 
@@ -9,9 +9,6 @@ export type Theme = Palette & { mode: ThemeMode; setMode: (mode: ThemeMode) => v
 export type ThemeProviderProps = { storage: Services['storage']; children: ReactNode };
 
 export const THEME_MODE_STORAGE_KEY = 'themeMode';
-
-const DARK_PALETTE = createPalette(true);
-const LIGHT_PALETTE = createPalette(false);
 
 export const ThemeContext = createContext<Theme | null>(null);
 

@@ -29,7 +29,7 @@ import { type ReactElement, useState } from 'react';
 
 import { LINKING } from './linking';
 import { MainTabs } from './MainTabs';
-import { PushLinkHandler } from './PushLinkHandler';
+import { SystemLinkHandler } from './SystemLinkHandler';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -60,7 +60,12 @@ function RootStack({ phase }: { phase: AppPhase }): ReactElement {
             <Stack.Screen name="Tabs" component={MainTabs} />
             <Stack.Screen name="PlanReview" component={PlanReviewScreen} />
             <Stack.Screen name="EventEditor" component={EventEditorScreen} />
-            <Stack.Screen name="TaskEditor" component={TaskEditorScreen} />
+            <Stack.Screen
+              name="TaskEditor"
+              component={TaskEditorScreen}
+              // A link to another task opens above an unsaved form instead of replacing it.
+              getId={({ params }) => params?.taskId ?? 'new'}
+            />
             <Stack.Screen name="GoalEditor" component={GoalEditorScreen} />
             <Stack.Screen name="Offers" component={OffersScreen} />
             <Stack.Screen name="Offer" component={OfferScreen} />
@@ -78,7 +83,7 @@ function RootStack({ phase }: { phase: AppPhase }): ReactElement {
           </>
         )}
       </Stack.Navigator>
-      {phase === 'ready' && isNavigatorReady && <PushLinkHandler />}
+      {phase === 'ready' && isNavigatorReady && <SystemLinkHandler />}
     </NavigationContainer>
   );
 }

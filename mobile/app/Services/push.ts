@@ -30,6 +30,7 @@ export function createPush(): Push {
       lastUpdate = lastUpdate.then(update, update);
       return lastUpdate;
     },
+    dismissDelivered: Notifications.dismissAllNotificationsAsync,
     receive(listener) {
       function handleResponse(response: Notifications.NotificationResponse | null): void {
         const path = response?.notification.request.content.data?.path;
@@ -68,7 +69,7 @@ async function scheduleMessage(message: ScheduledPushMessage): Promise<void> {
   const { DATE } = Notifications.SchedulableTriggerInputTypes;
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, data: { path } },
+    content: { title, body, sound: 'default', data: { path } },
     trigger:
       deliverAt > Date.now()
         ? { type: DATE, date: deliverAt, channelId: CHANNEL_ID }

@@ -68,3 +68,6 @@ export function createPalette(isDark: boolean): Palette {
 
   return { colors, isDark, getColor, getAccent, getTint };
 }
+
+export const DARK_PALETTE = createPalette(true);
+export const LIGHT_PALETTE = createPalette(false);

@@ -1,4 +1,5 @@
-// PLACEHOLDER [glance]
-export function createTestQuickActions() {
-  return {};
+import type { QuickActions } from '@Types/services';
+
+export function createTestQuickActions(): QuickActions {
+  return { setActions: () => Promise.resolve(), receive: () => () => undefined };
 }

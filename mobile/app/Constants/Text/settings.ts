@@ -41,6 +41,17 @@ export const SETTINGS_TEXT = {
     weekdays.length > 0
       ? `${formatWeekdays(weekdays)} at ${time}`
       : 'Off. Your plan still waits on Home.',
+  remindersSection: 'Reminders',
+  remindersHint: 'These apply to this phone. Daylark also has widgets for your home screen.',
+  blockReminder: 'Planned blocks',
+  dueReminder: 'Due times',
+  reminderOff: 'Off',
+  reminderOnTime: 'On time',
+  reminderLead: (duration: string) => `${duration} before`,
+  dueDateReminder: 'Tasks due today',
+  dueDateReminderHint: (time: string) => `At ${time}, for tasks with no set time`,
+  liveActivity: 'Live countdown',
+  liveActivityHint: 'Your current block on the lock screen',
   appearanceSection: 'Appearance',
   theme: 'Theme',
   themes: { dark: 'Dark', light: 'Light', system: 'Auto' },

@@ -10,6 +10,7 @@ import { ExportSection } from './Components/ExportSection';
 import { NotificationsSection } from './Components/NotificationsSection';
 import { PlanSection } from './Components/PlanSection';
 import { ProfileCard } from './Components/ProfileCard';
+import { RemindersSection } from './Components/RemindersSection';
 import { SubscriptionCard } from './Components/SubscriptionCard';
 
 export function SettingsScreen(): ReactElement {
@@ -21,6 +22,7 @@ export function SettingsScreen(): ReactElement {
       <DaySection />
       <PlanSection />
       <NotificationsSection />
+      <RemindersSection />
       <AppearanceSection />
       <ExportSection />
       <AccountSection />

@@ -19,6 +19,8 @@ export type Push = {
   register: () => Promise<PushPermission>;
   /** Replaces every undelivered message. One whose `deliverAt` has passed is delivered at once. */
   schedule: (messages: readonly ScheduledPushMessage[]) => Promise<void>;
+  /** Removes the delivered messages from the notification centre. */
+  dismissDelivered: () => Promise<void>;
   /** Calls `listener` with the path of each tapped message, including one that launched the app. */
   receive: (listener: (path: string) => void) => Unsubscribe;
 };

@@ -1,0 +1,46 @@
+import { APP_URL } from '@Constants/links';
+import { GLANCE_TEXT } from '@Constants/Text/glance';
+import type { ThemeColor } from '@Constants/Theme';
+import {
+  formatTimeRange,
+  type ScheduleItem,
+  toLocalDate,
+  type User,
+  type WidgetColor,
+  type WidgetItem,
+} from '@daylark/core';
+import { DARK_PALETTE, LIGHT_PALETTE } from '@Utils/createPalette';
+
+import { getBlockPath, getCalendarPath } from './linkPaths';
+
+/** In code points. No surface shows more, and the watch and live activity limit their payloads. */
+const MAX_TITLE_LENGTH = 60;
+
+export function toWidgetColor(color: ThemeColor): WidgetColor {
+  return { light: LIGHT_PALETTE.getAccent(color), dark: DARK_PALETTE.getAccent(color) };
+}
+
+function truncateTitle(title: string): string {
+  const codePoints = Array.from(title);
+  if (codePoints.length <= MAX_TITLE_LENGTH) return title;
+  return `${codePoints.slice(0, MAX_TITLE_LENGTH - 1).join('')}…`;
+}
+
+/** `item` as shown at `time`. An event on a hidden calendar keeps its time, but not its title. */
+export function toWidgetItem(item: ScheduleItem, user: User, time: number): WidgetItem {
+  const { id, start, end, block } = item;
+  const isHidden = !item.visible && !block;
+  const path = block
+    ? getBlockPath(block, user.timeZone)
+    : getCalendarPath(toLocalDate(Math.max(start, time), user.timeZone));
+  return {
+    id,
+    title: isHidden ? GLANCE_TEXT.hiddenTitle : truncateTitle(item.title),
+    start,
+    end,
+    timeText: item.allDay ? GLANCE_TEXT.allDay : formatTimeRange(item, user),
+    color: toWidgetColor(isHidden ? 'textMuted' : item.color),
+    url: APP_URL + path,
+    blockId: block?.id ?? null,
+  };
+}
