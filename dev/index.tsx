@@ -1,6 +1,9 @@
+import { createWidgetTaskHandler } from '@Components/Glance/android/createWidgetTaskHandler';
+import { deviceClock } from '@Services/clock';
 import { registerRootComponent } from 'expo';
 import { lazy, Suspense } from 'react';
 import { Platform } from 'react-native';
+import { registerWidgetTaskHandler } from 'react-native-android-widget';
 
 import { createBrowserRoot } from './app/browser/createBrowserRoot';
 
@@ -11,6 +14,12 @@ if (Platform.OS === 'web') {
   const PhoneRoot = lazy(async () => ({
     default: (await import('./app/phone/PhoneRoot')).PhoneRoot,
   }));
+  registerWidgetTaskHandler(
+    createWidgetTaskHandler(
+      async () => (await import('@Services/glance')).createGlance().readSnapshot(),
+      deviceClock,
+    ),
+  );
   registerRootComponent(() => (
     <Suspense>
       <PhoneRoot />

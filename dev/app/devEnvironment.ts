@@ -4,6 +4,7 @@ import axios, { type AxiosInstance } from 'axios';
 import { createDevClock, type DevClock } from './fakes/devClock';
 import { createFakeBilling } from './fakes/fakeBilling';
 import { createFakeIdentity } from './fakes/fakeIdentity';
+import { createFakeLauncher, type FakeLauncher } from './fakes/fakeLauncher';
 import { createFakePush, type FakePush } from './fakes/fakePush';
 import { createSwitchedConnectivity } from './fakes/switchedConnectivity';
 import { createObservable, type Observable } from './state/observable';
@@ -12,6 +13,8 @@ import {
   type ObservableStorage,
   observeStorage,
 } from './state/observableStorage';
+import { type ObservedGlance, observeGlance } from './state/observeGlance';
+import { type ObservedQuickActions, observeQuickActions } from './state/observeQuickActions';
 import { observeTokenStore } from './state/observeTokenStore';
 import { STORAGE_KEYS } from './state/storageKeys';
 
@@ -20,7 +23,14 @@ export type PlatformServices = Omit<Services, 'billing' | 'clock' | 'identity' |
 
 /** The services that the app receives, and the controls that the dev panel has over them. */
 export type DevEnvironment = {
-  services: Services & { clock: DevClock; push: FakePush; storage: ObservableStorage };
+  services: Services & {
+    clock: DevClock;
+    push: FakePush;
+    storage: ObservableStorage;
+    glance: ObservedGlance;
+    quickActions: ObservedQuickActions;
+  };
+  launcher: FakeLauncher;
   /** A client for the `/dev` routes. It has no session and ignores `isOffline`. */
   api: AxiosInstance;
   isOffline: Observable<boolean>;
@@ -45,12 +55,15 @@ export function createDevEnvironment(platformServices: PlatformServices): DevEnv
     0,
   );
   const syncTriggers = [clock, syncRequestCount];
+  const restartCount = createStoredObservable<number>(storage, STORAGE_KEYS.restartCount, 0);
+  const launcher = createFakeLauncher(storage, restartCount);
 
   return {
     api,
     isOffline,
     isSignedOut,
-    restartCount: createStoredObservable<number>(storage, STORAGE_KEYS.restartCount, 0),
+    restartCount,
+    launcher,
     requestAppSync: () => syncRequestCount.setValue(syncRequestCount.getValue() + 1),
     services: {
       ...platformServices,
@@ -64,7 +77,9 @@ export function createDevEnvironment(platformServices: PlatformServices): DevEnv
       tokenStore: observeTokenStore(platformServices.tokenStore, isSignedOut),
       identity: createFakeIdentity(api),
       billing: createFakeBilling(clock, storage),
-      push: createFakePush(clock, storage),
+      push: createFakePush(clock, storage, launcher),
+      glance: observeGlance(platformServices.glance, clock, storage),
+      quickActions: observeQuickActions(platformServices.quickActions, launcher, storage),
     },
   };
 }

@@ -6,30 +6,48 @@ import type {
   ScheduledPushMessage,
 } from '@Types/services';
 
-import { createEmitter } from '../state/emitter';
-import { createObservable, type Observable } from '../state/observable';
+import type { Observable } from '../state/observable';
 import { createStoredObservable, type ObservableStorage } from '../state/observableStorage';
 import { STORAGE_KEYS } from '../state/storageKeys';
+import { createStoredJson } from '../state/storedJson';
+import type { FakeLauncher } from './fakeLauncher';
 
 const DELIVERY_INTERVAL_MS = 1_000;
 
+/** iOS drops any further pending notifications without an error. */
+const SYSTEM_MESSAGE_LIMIT = 64;
+
 export type FakePush = Push & {
   permission: Observable<PushPermission>;
+  /** In order of delivery. */
+  scheduledMessages: Observable<ScheduledPushMessage[]>;
   /** Delivered and neither opened nor dismissed, newest first. */
   deliveredMessages: Observable<PushMessage[]>;
   openMessage: (message: PushMessage) => void;
   dismissMessage: (message: PushMessage) => void;
 };
 
-export function createFakePush(clock: Clock, storage: ObservableStorage): FakePush {
+export function createFakePush(
+  clock: Clock,
+  storage: ObservableStorage,
+  launcher: FakeLauncher,
+): FakePush {
   const permission = createStoredObservable<PushPermission>(
     storage,
     STORAGE_KEYS.pushPermission,
     'undetermined',
   );
-  const deliveredMessages = createObservable<PushMessage[]>([]);
-  const openedPaths = createEmitter<string>();
-  let scheduledMessages: readonly ScheduledPushMessage[] = [];
+  const deliveredMessages = createStoredJson<PushMessage[]>(
+    storage,
+    STORAGE_KEYS.deliveredMessages,
+    [],
+  );
+  const scheduledMessages = createStoredJson<ScheduledPushMessage[]>(
+    storage,
+    STORAGE_KEYS.scheduledMessages,
+    [],
+  );
+  const links = launcher.createLinkChannel(STORAGE_KEYS.notificationPath);
 
   function listOtherMessages(message: PushMessage): PushMessage[] {
     return deliveredMessages.getValue().filter(({ id }) => id !== message.id);
@@ -37,8 +55,10 @@ export function createFakePush(clock: Clock, storage: ObservableStorage): FakePu
 
   function deliverDueMessages(): void {
     const now = clock.now();
-    const dueMessages = scheduledMessages.filter(({ deliverAt }) => deliverAt <= now);
-    scheduledMessages = scheduledMessages.filter(({ deliverAt }) => deliverAt > now);
+    const messages = scheduledMessages.getValue();
+    const dueMessages = messages.filter(({ deliverAt }) => deliverAt <= now);
+    if (dueMessages.length === 0) return;
+    scheduledMessages.setValue(messages.slice(dueMessages.length));
     if (permission.getValue() !== 'granted') return;
     for (const message of dueMessages) {
       deliveredMessages.setValue([message, ...listOtherMessages(message)]);
@@ -54,11 +74,12 @@ export function createFakePush(clock: Clock, storage: ObservableStorage): FakePu
 
   return {
     permission,
+    scheduledMessages,
     deliveredMessages,
     dismissMessage,
     openMessage(message) {
       dismissMessage(message);
-      openedPaths.emit(message.path);
+      links.openPath(message.path);
     },
     getPermission: () => Promise.resolve(permission.getValue()),
     register() {
@@ -66,10 +87,18 @@ export function createFakePush(clock: Clock, storage: ObservableStorage): FakePu
       return Promise.resolve(permission.getValue());
     },
     schedule(messages) {
-      scheduledMessages = messages;
+      scheduledMessages.setValue(
+        messages
+          .slice(0, SYSTEM_MESSAGE_LIMIT)
+          .sort((first, second) => first.deliverAt - second.deliverAt),
+      );
       deliverDueMessages();
       return Promise.resolve();
     },
-    receive: openedPaths.subscribe,
+    dismissDelivered() {
+      deliveredMessages.setValue([]);
+      return Promise.resolve();
+    },
+    receive: links.receive,
   };
 }

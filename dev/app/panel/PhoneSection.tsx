@@ -9,6 +9,8 @@ export function PhoneSection({ environment }: DevProps): ReactElement {
   const { permission } = environment.services.push;
   const isOffline = useObservable(environment.isOffline);
   const pushPermission = useObservable(permission);
+  const { launcher } = environment;
+  const isAppClosed = useObservable(launcher.isAppClosed);
 
   return (
     <Card>
@@ -24,6 +26,15 @@ export function PhoneSection({ environment }: DevProps): ReactElement {
         title="Notification permission"
         value={pushPermission === 'granted'}
         onChange={(isGranted) => permission.setValue(isGranted ? 'granted' : 'denied')}
+      />
+      <SwitchRow
+        icon="cellphone-off"
+        title="App closed"
+        subtitle="Shows the phone’s home screen."
+        value={isAppClosed}
+        onChange={(isClosed) =>
+          isClosed ? launcher.isAppClosed.setValue(true) : launcher.launchApp()
+        }
       />
     </Card>
   );

@@ -6,6 +6,7 @@ import { ClockSection } from './ClockSection';
 import { DeviceCalendarSection } from './DeviceCalendarSection';
 import { GlanceSection } from './GlanceSection';
 import { InboxSection } from './InboxSection';
+import { NotificationSection } from './NotificationSection';
 import { PhoneSection } from './PhoneSection';
 import { ProviderSection } from './ProviderSection';
 import { SharingSection } from './SharingSection';
@@ -23,4 +24,5 @@ export const PANEL_SECTIONS: PanelSection[] = [
   { title: 'Phone calendars', Content: DeviceCalendarSection },
   { title: 'Store', Content: StoreSection },
   { title: 'Widgets and watch', Content: GlanceSection },
+  { title: 'Scheduled notifications', Content: NotificationSection },
 ];
