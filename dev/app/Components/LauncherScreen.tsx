@@ -8,6 +8,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { DevProps } from '../devEnvironment';
 import { PhoneSurfaces, WALLPAPER_COLOR } from '../glance/PhoneSurfaces';
 
+const NOTIFICATION_CLEARANCE = 92;
+
 /** The phone's home screen, shown while the app is closed. */
 export function LauncherScreen({ environment }: DevProps): ReactElement {
   return (
@@ -31,7 +33,13 @@ export function LauncherScreen({ environment }: DevProps): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { backgroundColor: WALLPAPER_COLOR },
-  content: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.xl, padding: SPACING.xl },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: SPACING.xl,
+    padding: SPACING.screen,
+    paddingTop: NOTIFICATION_CLEARANCE,
+  },
   app: { alignSelf: 'center', alignItems: 'center', gap: SPACING.xs },
   appIcon: {
     padding: SPACING.sm,

@@ -58,7 +58,7 @@ export function LockScreenWidgets({ entry }: { entry: WidgetEntry }): ReactEleme
             {entry.title}
           </AppText>
           <AppText variant="caption" numberOfLines={1}>
-            {entry.nextText || entry.detail}
+            {entry.nextItem ? `${entry.nextLabel}: ${entry.nextText}` : entry.detail}
           </AppText>
         </View>
         {entry.currentItem ? (
