@@ -1,5 +1,7 @@
 import { DomainError, type ErrorCode } from '@daylark/core';
 
+import type { DocumentErrorReason } from './documentRefusal.ts';
+
 const ERROR_CODES = {
   empty: 'file_empty',
   unsupported: 'file_unsupported',
@@ -10,11 +12,9 @@ const ERROR_CODES = {
   tooManyPixels: 'image_too_large',
   timeLimit: 'file_corrupt',
   memoryLimit: 'file_corrupt',
-} as const satisfies Record<string, ErrorCode>;
+} as const satisfies Record<DocumentErrorReason, ErrorCode>;
 
-export type DocumentErrorReason = keyof typeof ERROR_CODES;
-
-/** A failure that the file itself causes, so reading it again gives the same result. */
+/** A failure that the file causes. `reason` is more specific than `code`. */
 export class DocumentError extends DomainError {
   readonly reason: DocumentErrorReason;
 

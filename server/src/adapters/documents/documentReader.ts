@@ -1,3 +1,5 @@
+import { INPUT_LIMITS } from '@daylark/core';
+
 import { getWorkerUrl } from '../../paths.ts';
 import { identifyFiles } from './identifyFiles.ts';
 import { createConcurrencyLimiter } from './process/concurrencyLimiter.ts';
@@ -7,7 +9,7 @@ import type { DocumentReader } from './types.ts';
 export type * from './types.ts';
 
 const DEFAULT_LIMITS: ProcessLimits = {
-  stepTimeoutMs: 30_000,
+  stepTimeoutMs: 45_000,
   totalTimeoutMs: 300_000,
   maxMemoryMb: 768,
 };
@@ -20,6 +22,7 @@ const CONCURRENCY = { maxRunningCount: 2, maxWaitingCount: 16 };
 export function createDocumentReader(limitOverrides: Partial<ProcessLimits> = {}): DocumentReader {
   const workerUrl = getWorkerUrl('documentWorker');
   const limits = { ...DEFAULT_LIMITS, ...limitOverrides };
+  const maxPixelCount = INPUT_LIMITS.importPixels;
   // Separate queues keep an upload's inspection from waiting behind a long OCR run.
   const enqueueInspection = createConcurrencyLimiter(CONCURRENCY);
   const enqueueRead = createConcurrencyLimiter(CONCURRENCY);
@@ -28,14 +31,18 @@ export function createDocumentReader(limitOverrides: Partial<ProcessLimits> = {}
     async inspectFiles(contents) {
       const files = identifyFiles(contents);
       const { pageCount } = await enqueueInspection(() =>
-        runDocumentProcess({ action: 'inspect', files }, { workerUrl, limits }),
+        runDocumentProcess({ action: 'inspect', files, maxPixelCount }, { workerUrl, limits }),
       );
       return { kind: files.some(({ kind }) => kind === 'pdf') ? 'pdf' : 'photo', pageCount };
     },
     async readPages(contents, options = {}) {
       const files = identifyFiles(contents);
       const { pages } = await enqueueRead(
-        () => runDocumentProcess({ action: 'read', files }, { ...options, workerUrl, limits }),
+        () =>
+          runDocumentProcess(
+            { action: 'read', files, maxPixelCount },
+            { ...options, workerUrl, limits },
+          ),
         options.signal,
       );
       return pages;

@@ -31,6 +31,10 @@ export function getBoundingBox(points: readonly Point[]): Box {
   return box;
 }
 
+export function expandBox({ left, top, right, bottom }: Box, margin: number): Box {
+  return { left: left - margin, top: top - margin, right: right + margin, bottom: bottom + margin };
+}
+
 /** Boxes that do not overlap give a box of zero area. */
 export function intersectBoxes(first: Box, second: Box): Box {
   const left = Math.max(first.left, second.left);

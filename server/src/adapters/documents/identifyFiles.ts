@@ -9,11 +9,6 @@ const HEADER_BYTES = 1024;
 const PDF_SIGNATURE = /%PDF-\d/;
 const IMAGE_SIGNATURE = /^(?:\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
 
-/** Returns one character for each byte. */
-export function decodeLatin1(bytes: Uint8Array): string {
-  return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength).toString('latin1');
-}
-
 export function assertPageCount(pageCount: number): void {
   if (pageCount === 0) throw new DocumentError('empty', 'file: has no pages.');
   if (pageCount > INPUT_LIMITS.importPages) {
@@ -24,7 +19,7 @@ export function assertPageCount(pageCount: number): void {
 
 function identifyFile(content: Uint8Array): DocumentFile {
   if (content.length === 0) throw new DocumentError('empty', 'file: has 0 bytes.');
-  const header = decodeLatin1(content.subarray(0, HEADER_BYTES));
+  const header = Buffer.from(content.subarray(0, HEADER_BYTES)).toString('latin1');
   if (IMAGE_SIGNATURE.test(header)) return { kind: 'photo', content };
   if (PDF_SIGNATURE.test(header)) return { kind: 'pdf', content };
   throw new DocumentError('unsupported', 'file: must be a PDF, JPEG, PNG or WebP.');

@@ -1,7 +1,6 @@
-import { INPUT_LIMITS } from '@daylark/core';
 import sharp from 'sharp';
 
-import { DocumentError } from './documentError.ts';
+import { DocumentRefusal } from './documentRefusal.ts';
 import type { Size } from './geometry.ts';
 import { flattenRgba } from './ocr/flattenRgba.ts';
 import { type Raster, WORKING_PIXEL_COUNT } from './ocr/raster.ts';
@@ -13,7 +12,7 @@ const MAX_ENLARGEMENT = 2.5;
 sharp.cache(false);
 
 function throwCorruptError(): never {
-  throw new DocumentError('corrupt', 'file: is a truncated or invalid image.');
+  throw new DocumentRefusal('corrupt', 'file: is a truncated or invalid image.');
 }
 
 async function decodePhoto(content: Uint8Array, size: Size, hasAlpha: boolean): Promise<Raster> {
@@ -32,7 +31,7 @@ async function decodePhoto(content: Uint8Array, size: Size, hasAlpha: boolean): 
     : { width, height, pixels: new Uint8Array(data) };
 }
 
-export async function openPhoto(content: Uint8Array): Promise<OpenDocument> {
+export async function openPhoto(content: Uint8Array, maxPixelCount: number): Promise<OpenDocument> {
   // This reads only the header, and sharp's own limit would hide the size behind a generic error.
   const { autoOrient: size, hasAlpha } = await sharp(content, {
     limitInputPixels: false,
@@ -40,9 +39,9 @@ export async function openPhoto(content: Uint8Array): Promise<OpenDocument> {
   })
     .metadata()
     .catch(throwCorruptError);
-  if (size.width * size.height > INPUT_LIMITS.importPixels) {
-    const message = `file: has ${size.width}x${size.height} pixels; the limit is ${INPUT_LIMITS.importPixels}.`;
-    throw new DocumentError('tooManyPixels', message);
+  if (size.width * size.height > maxPixelCount) {
+    const message = `file: has ${size.width}x${size.height} pixels; the limit is ${maxPixelCount}.`;
+    throw new DocumentRefusal('tooManyPixels', message);
   }
   return {
     pageCount: 1,

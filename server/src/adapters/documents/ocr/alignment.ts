@@ -8,7 +8,7 @@ type LinePencil = { shear: number; convergence: number };
 
 const DEGREE = Math.PI / 180;
 const BINS_PER_GLYPH = 4;
-const BIN_COUNT = 4096;
+const BIN_COUNT = 2048;
 const NEIGHBOR_DISTANCE = 4;
 const MAX_SHEAR = 0.16;
 /** The largest relative change of scale between the centre and the edge of the text. */

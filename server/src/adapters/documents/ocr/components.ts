@@ -26,9 +26,10 @@ function findRowRuns({ width, pixels }: Raster, y: number): LinkedRun[] {
   const runs: LinkedRun[] = [];
   const offset = y * width;
   for (let x = 0; x < width; x += 1) {
+    if ((pixels[offset + x] ?? 0) < INK_THRESHOLD) continue;
     const left = x;
     while (x < width && (pixels[offset + x] ?? 0) >= INK_THRESHOLD) x += 1;
-    if (x > left) runs.push({ y, left, right: x, parent: null, component: null });
+    runs.push({ y, left, right: x, parent: null, component: null });
   }
   return runs;
 }
@@ -49,11 +50,17 @@ function linkRows(upperRuns: readonly LinkedRun[], lowerRuns: readonly LinkedRun
 }
 
 export function findComponents(raster: Raster): Component[] {
-  const rows = Array.from({ length: raster.height }, (_, y) => findRowRuns(raster, y));
-  rows.forEach((runs, y) => linkRows(rows[y - 1] ?? [], runs));
+  const runs: LinkedRun[] = [];
+  let upperRuns: LinkedRun[] = [];
+  for (let y = 0; y < raster.height; y += 1) {
+    const rowRuns = findRowRuns(raster, y);
+    linkRows(upperRuns, rowRuns);
+    for (const run of rowRuns) runs.push(run);
+    upperRuns = rowRuns;
+  }
 
   const components: Component[] = [];
-  for (const run of rows.flat()) {
+  for (const run of runs) {
     const { y, left, right } = run;
     const root = findRoot(run);
     if (!root.component) {

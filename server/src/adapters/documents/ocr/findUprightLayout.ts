@@ -8,7 +8,7 @@ import { removeRules } from './removeRules.ts';
 
 export type PageLayout = { ink: Raster; segments: TextSegment[]; rules: DocumentRule[] };
 
-const SAMPLE_SEGMENT_COUNT = 4;
+const SAMPLE_SEGMENT_COUNT = 6;
 /** In glyph heights: about four words. */
 const SAMPLE_WIDTH = 22;
 const CONCLUSIVE_CONFIDENCE = 80;
@@ -24,6 +24,11 @@ function rotateRuleHalfTurn(rule: DocumentRule, { width, height }: Size): Docume
   };
 }
 
+function truncateSegment(segment: TextSegment, width: number): TextSegment {
+  const components = segment.components.filter(({ left }) => left < segment.left + width);
+  return { ...segment, components, right: Math.max(...components.map(({ right }) => right)) };
+}
+
 async function evaluateLayout(
   page: RectifiedPage,
   rules: DocumentRule[],
@@ -33,7 +38,8 @@ async function evaluateLayout(
     Math.abs(Math.log(getWidth(segment) / page.glyphHeight / SAMPLE_WIDTH));
   const sample = segments
     .toSorted((first, second) => getDeviation(first) - getDeviation(second))
-    .slice(0, SAMPLE_SEGMENT_COUNT);
+    .slice(0, SAMPLE_SEGMENT_COUNT)
+    .map((segment) => truncateSegment(segment, SAMPLE_WIDTH * page.glyphHeight));
   const words = (await recognizeSegments(page.ink, sample)).flatMap((segment) => segment.words);
   return { ink: page.ink, segments, rules, confidence: getMeanConfidence(words) };
 }

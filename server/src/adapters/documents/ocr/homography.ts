@@ -1,4 +1,5 @@
 import type { Point, Size } from '../geometry.ts';
+import type { Box } from '../types.ts';
 import { createRaster, type Raster } from './raster.ts';
 
 type Row = readonly [number, number, number];
@@ -51,13 +52,17 @@ function invertHomography([[a, b, c], [d, e, f], [g, h, i]]: Homography): Homogr
   ];
 }
 
-/** Resamples bilinearly. Pixels from outside `source` are 0. */
-export function warpRaster(source: Raster, homography: Homography, size: Size): Raster {
+/** Resamples bilinearly. Pixels outside `region`, or from outside `source`, are 0. */
+export function warpRaster(
+  source: Raster,
+  homography: Homography,
+  { size, region }: { size: Size; region: Box },
+): Raster {
   const { width, height, pixels } = source;
   const [[a, b, c], [d, e, f], [g, h, i]] = invertHomography(homography);
   const target = createRaster(size);
-  for (let y = 0, targetIndex = 0; y < size.height; y += 1) {
-    for (let x = 0; x < size.width; x += 1, targetIndex += 1) {
+  for (let y = region.top | 0; y < region.bottom; y += 1) {
+    for (let x = region.left | 0; x < region.right; x += 1) {
       const reciprocal = 1 / (g * x + h * y + i);
       const sourceX = (a * x + b * y + c) * reciprocal;
       const sourceY = (d * x + e * y + f) * reciprocal;
@@ -68,7 +73,7 @@ export function warpRaster(source: Raster, homography: Homography, size: Size): 
       const bottomLeft = pixels[index + width] ?? 0;
       const top = topLeft + ((pixels[index + 1] ?? 0) - topLeft) * weightX;
       const bottom = bottomLeft + ((pixels[index + width + 1] ?? 0) - bottomLeft) * weightX;
-      target.pixels[targetIndex] = top + (bottom - top) * (sourceY - (sourceY | 0));
+      target.pixels[y * target.width + x] = top + (bottom - top) * (sourceY - (sourceY | 0));
     }
   }
   return target;

@@ -10,15 +10,16 @@ import {
   subsampleRaster,
 } from './raster.ts';
 
-const SUBSAMPLING_STEP = 2;
+const SUBSAMPLING_STEP = 3;
 // In subsampled pixels.
-const TILE_SIZE = 32;
-const MIN_PANEL_LENGTH = 60;
-const MIN_PANEL_THICKNESS = 10;
-const STROKE_RADIUS = 2;
-const GLYPH_RADIUS = 9;
+const TILE_SIZE = 24;
+const MIN_PANEL_LENGTH = 40;
+const MIN_PANEL_THICKNESS = 7;
+const STROKE_RADIUS = 1;
+const GLYPH_RADIUS = 6;
 const PAPER_SEARCH_TILES = 4;
-const MAX_PANEL_BRIGHTNESS = 0.62;
+/** Relative to nearby paper. The lower limit separates a dark panel from a shadow that it touches. */
+const PANEL_BRIGHTNESS_LIMITS = [0.38, 0.65];
 const MIN_TEXT_CONTRAST = 25;
 
 /** Text is the minority of a tile, so it lies on the far side of the tile's median. */
@@ -35,14 +36,14 @@ function hasLightText(image: Raster): boolean {
 }
 
 /** Returns the solid areas that are much darker than their surroundings, with their holes filled. */
-function findDarkPanels(image: Raster): Component[] {
+function findDarkPanels(image: Raster, maxBrightness: number): Component[] {
   const paper = dilateRaster(computeTileQuantiles(image, TILE_SIZE, 0.5), PAPER_SEARCH_TILES);
   const mask = createRaster(image);
   for (let y = 0, index = 0; y < image.height; y += 1) {
     const rowOffset = Math.floor(y / TILE_SIZE) * paper.width;
     for (let x = 0; x < image.width; x += 1, index += 1) {
       const paperLevel = paper.pixels[rowOffset + Math.floor(x / TILE_SIZE)] ?? 0;
-      if ((image.pixels[index] ?? 0) < paperLevel * MAX_PANEL_BRIGHTNESS) mask.pixels[index] = 255;
+      if ((image.pixels[index] ?? 0) < paperLevel * maxBrightness) mask.pixels[index] = 255;
     }
   }
   const cores = erodeRaster(mask, STROKE_RADIUS);
@@ -64,19 +65,18 @@ function containsLightText(image: Raster, { runs, pixelCount }: Component): bool
     }
   }
   const background = getQuantile(values, 0.6);
-  const contrast = getQuantile(values, 0.995) - background;
+  const contrast = getQuantile(values, 0.998) - background;
   const spread = background - getQuantile(values, 0.005);
   return contrast >= 2 * MIN_TEXT_CONTRAST && contrast >= 2 * spread;
 }
 
-/** Makes all text dark on light: a dark-mode page as a whole, a filled table header on its own. */
-export function normalizePolarity(source: Raster): Raster {
-  const isLightOnDark = hasLightText(subsampleRaster(source, SUBSAMPLING_STEP));
-  const image = isLightOnDark ? invertRaster(source) : { ...source, pixels: source.pixels.slice() };
+function invertDarkPanels(image: Raster, maxBrightness: number): void {
   const { width, height, pixels } = image;
   const preview = subsampleRaster(image, SUBSAMPLING_STEP);
 
-  const panels = findDarkPanels(preview).filter((panel) => containsLightText(preview, panel));
+  const panels = findDarkPanels(preview, maxBrightness).filter((panel) =>
+    containsLightText(preview, panel),
+  );
   for (const run of panels.flatMap(({ runs }) => runs)) {
     const right = Math.min(width, run.right * SUBSAMPLING_STEP);
     const bottom = Math.min(height, (run.y + 1) * SUBSAMPLING_STEP);
@@ -86,5 +86,12 @@ export function normalizePolarity(source: Raster): Raster {
       }
     }
   }
+}
+
+/** Makes all text dark on light: a dark-mode page as a whole, a filled table header on its own. */
+export function normalizePolarity(source: Raster): Raster {
+  const isLightOnDark = hasLightText(subsampleRaster(source, SUBSAMPLING_STEP));
+  const image = isLightOnDark ? invertRaster(source) : { ...source, pixels: source.pixels.slice() };
+  for (const maxBrightness of PANEL_BRIGHTNESS_LIMITS) invertDarkPanels(image, maxBrightness);
   return image;
 }

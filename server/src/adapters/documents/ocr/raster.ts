@@ -11,9 +11,11 @@ export function createRaster({ width, height }: Size): Raster {
 }
 
 export function invertRaster(raster: Raster): Raster {
-  const source = raster.pixels;
-  const pixels = new Uint8Array(source.length);
-  for (let index = 0; index < pixels.length; index += 1) pixels[index] = 255 - (source[index] ?? 0);
+  // Four pixels at a time.
+  const words = new Int32Array(Math.ceil(raster.pixels.length / 4));
+  const pixels = new Uint8Array(words.buffer, 0, raster.pixels.length);
+  pixels.set(raster.pixels);
+  for (let index = 0; index < words.length; index += 1) words[index] = ~(words[index] ?? 0);
   return { ...raster, pixels };
 }
 

@@ -10,7 +10,7 @@ export type RecognizedSegment = { words: RecognizedWord[]; confidence: number };
 const LINE_ASCENT = 1.12;
 const LINE_DESCENT = 0.28;
 /** Text up to this multiple of the median size is body text, measured with some error. */
-const MAX_BODY_TEXT_RATIO = 1.15;
+const MAX_BODY_TEXT_RATIO = 1.25;
 
 /** Returns the mean confidence of all characters, or 0 for none. */
 export function getMeanConfidence(words: readonly RecognizedWord[]): number {

@@ -1,7 +1,9 @@
 import {
+  expandBox,
   getBoundingBox,
   getHeight,
   getWidth,
+  intersectBoxes,
   listCorners,
   type Point,
   toBox,
@@ -24,7 +26,7 @@ const TARGET_GLYPH_HEIGHT = 20;
 const MIN_GLYPH_SIZE = 7;
 const MIN_GLYPH_PIXEL_COUNT = 16;
 const MIN_GLYPH_COUNT = 4;
-const MAX_SAMPLE_COUNT = 8000;
+const MAX_SAMPLE_COUNT = 5000;
 const MAX_PIXEL_COUNT = 2.5 * WORKING_PIXEL_COUNT;
 /** With fewer line ends, some transformation aligns them by chance. */
 const MIN_EDGE_COUNT = 16;
@@ -42,11 +44,7 @@ function listOutlinePoints({ runs }: Component): Point[] {
   return points;
 }
 
-function findGlyphs(ink: Raster): { glyphs: Component[]; glyphSize: number } {
-  const candidates = findComponents(ink).filter(
-    (component) =>
-      component.pixelCount >= MIN_GLYPH_PIXEL_COUNT && getLongerSide(component) >= MIN_GLYPH_SIZE,
-  );
+function findGlyphs(candidates: readonly Component[]): { glyphs: Component[]; glyphSize: number } {
   const glyphSize = getQuantile(candidates.map(getLongerSide), 0.5);
   const glyphs = candidates.filter((component) => {
     const relativeSize = getLongerSide(component) / glyphSize;
@@ -80,7 +78,11 @@ function isBounded([, , [g, h, i]]: Homography, corners: readonly Point[]): bool
 
 /** Removes rotation and perspective, and scales text for OCR. Returns null if there is no text. */
 export function rectifyPage(ink: Raster): RectifiedPage | null {
-  const { glyphs, glyphSize } = findGlyphs(ink);
+  const components = findComponents(ink).filter(
+    (component) =>
+      component.pixelCount >= MIN_GLYPH_PIXEL_COUNT && getLongerSide(component) >= MIN_GLYPH_SIZE,
+  );
+  const { glyphs, glyphSize } = findGlyphs(components);
   if (glyphs.length < MIN_GLYPH_COUNT) return null;
   const corners = listCorners(toBox(ink));
   const outlines = glyphs.map(listOutlinePoints);
@@ -113,5 +115,7 @@ export function rectifyPage(ink: Raster): RectifiedPage | null {
   const scale = Math.min(TARGET_GLYPH_HEIGHT / glyphHeight, maxScale);
   appendStep(createViewTransform({ x: bounds.left, y: bounds.top }, scale));
   const size = { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
-  return { ink: warpRaster(ink, homography, size), glyphHeight: glyphHeight * scale };
+  const inkBox = getBoundingBox(applyHomography(components.flatMap(listCorners)));
+  const region = intersectBoxes(expandBox(inkBox, TARGET_GLYPH_HEIGHT), toBox(size));
+  return { ink: warpRaster(ink, homography, { size, region }), glyphHeight: glyphHeight * scale };
 }

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 
 import Tesseract from 'tesseract.js';
@@ -8,8 +9,8 @@ import type { Raster } from './raster.ts';
 /** `confidence` is from 0 to 100. */
 export type RecognizedWord = DocumentWord & { confidence: number };
 
-/** Each thread holds its own copy of the model. */
-export const OCR_THREAD_COUNT = 2;
+/** Each thread holds its own copy of the model, about 50 MB. */
+export const OCR_THREAD_COUNT = Math.min(3, availableParallelism());
 
 let schedulerPromise: Promise<Tesseract.Scheduler> | undefined;
 

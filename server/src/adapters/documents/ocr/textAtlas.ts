@@ -13,7 +13,7 @@ export type TextAtlas = { image: Raster; entries: AtlasEntry[] };
 // In pixels.
 const HORIZONTAL_PADDING = 18;
 const VERTICAL_PADDING = 10;
-const ANTIALIASING_MARGIN = 2;
+const ANTIALIASING_MARGIN = 3;
 
 function sharesRow(first: TextSegment, second: TextSegment): boolean {
   const ascent = Math.min(first.ascent, second.ascent);

@@ -1,10 +1,8 @@
 import { fileURLToPath } from 'node:url';
 
-import { INPUT_LIMITS } from '@daylark/core';
 import { getDocument, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
-import { DocumentError } from '../documentError.ts';
-import { decodeLatin1 } from '../identifyFiles.ts';
+import { DocumentRefusal } from '../documentRefusal.ts';
 import type { OpenDocument } from '../types.ts';
 import { readPdfPage } from './readPdfPage.ts';
 
@@ -19,30 +17,30 @@ function getDataDirectory(name: string): string {
 
 function throwPdfError(error: unknown): never {
   if (error instanceof Error && error.name === 'PasswordException') {
-    throw new DocumentError('encrypted', 'file: is a PDF that requires a password.');
+    throw new DocumentRefusal('encrypted', 'file: is a PDF that requires a password.');
   }
   if (error instanceof Error && PARSER_ERROR_NAMES.has(error.name)) {
-    throw new DocumentError('corrupt', 'file: is not a valid PDF.');
+    throw new DocumentRefusal('corrupt', 'file: is not a valid PDF.');
   }
   throw error;
 }
 
 /** pdf.js repairs a truncated file into blank pages, which would lose deadlines without notice. */
-function isTruncated(source: string): boolean {
+function isTruncated(source: Buffer): boolean {
   const markerIndex = source.lastIndexOf('%%EOF');
-  return markerIndex < 0 || /\d \d+ obj\b/.test(source.slice(markerIndex));
+  return markerIndex < 0 || /\d \d+ obj\b/.test(source.toString('latin1', markerIndex));
 }
 
 /** pdf.js omits an image over `maxImageSize` silently. An image's dictionary is never compressed. */
-function hasOversizedImage(source: string): boolean {
-  return [...source.matchAll(IMAGE_DIMENSIONS)].some(
-    ([, first, second]) => Number(first) * Number(second) > INPUT_LIMITS.importPixels,
+function hasOversizedImage(source: Buffer, maxPixelCount: number): boolean {
+  return [...source.toString('latin1').matchAll(IMAGE_DIMENSIONS)].some(
+    ([, first, second]) => Number(first) * Number(second) > maxPixelCount,
   );
 }
 
-export async function openPdf(content: Uint8Array): Promise<OpenDocument> {
-  if (isTruncated(decodeLatin1(content))) {
-    throw new DocumentError('corrupt', 'file: is a truncated PDF.');
+export async function openPdf(content: Uint8Array, maxPixelCount: number): Promise<OpenDocument> {
+  if (isTruncated(Buffer.from(content))) {
+    throw new DocumentRefusal('corrupt', 'file: is a truncated PDF.');
   }
   const document = await getDocument({
     // pdf.js rejects a Buffer, and detaches the array that it gets.
@@ -50,7 +48,7 @@ export async function openPdf(content: Uint8Array): Promise<OpenDocument> {
     cMapUrl: getDataDirectory('cmaps'),
     standardFontDataUrl: getDataDirectory('standard_fonts'),
     wasmUrl: getDataDirectory('wasm'),
-    maxImageSize: INPUT_LIMITS.importPixels,
+    maxImageSize: maxPixelCount,
     isEvalSupported: false,
     verbosity: VerbosityLevel.ERRORS,
   }).promise.catch(throwPdfError);
@@ -61,9 +59,9 @@ export async function openPdf(content: Uint8Array): Promise<OpenDocument> {
       const pdfPage = await document.getPage(pageIndex + 1).catch(throwPdfError);
       const page = await readPdfPage(pdfPage).catch(throwPdfError);
       pdfPage.cleanup();
-      if (page.words.length === 0 && hasOversizedImage(decodeLatin1(content))) {
-        const message = `file: holds an image of over ${INPUT_LIMITS.importPixels} pixels.`;
-        throw new DocumentError('tooManyPixels', message);
+      if (page.words.length === 0 && hasOversizedImage(Buffer.from(content), maxPixelCount)) {
+        const message = `file: holds an image of over ${maxPixelCount} pixels.`;
+        throw new DocumentRefusal('tooManyPixels', message);
       }
       return page;
     },

@@ -14,16 +14,19 @@ const MIN_FIGURE_SHARE = 0.06;
 const MIN_SCAN_SHARE = 0.5;
 const MIN_OUTLINED_LETTER_COUNT = 40;
 const MAX_FIGURE_COUNT = 3;
+/** An image centred within this share of the page's height from its top or bottom is a letterhead. */
+const MARGIN_SHARE = 0.11;
 
 /** Returns the large images without a text layer, such as a pasted screenshot of a schedule. */
 function findFigures(imageBoxes: Box[], words: DocumentWord[], pageBox: Box): Box[] {
   const figures: Box[] = [];
   for (const box of imageBoxes.toSorted((first, second) => getArea(second) - getArea(first))) {
     if (getArea(box) < getArea(pageBox) * MIN_FIGURE_SHARE) break;
-    const overlaps = (other: Box): boolean => containsCenter(box, other);
-    if (!words.some(overlaps) && !figures.some((figure) => containsCenter(figure, box))) {
-      figures.push(box);
-    }
+    const centerShare = (box.top + box.bottom) / 2 / pageBox.bottom;
+    const isLetterhead = Math.min(centerShare, 1 - centerShare) < MARGIN_SHARE;
+    const hasText = words.some((word) => containsCenter(box, word));
+    const isInsideFigure = figures.some((figure) => containsCenter(figure, box));
+    if (!isLetterhead && !hasText && !isInsideFigure) figures.push(box);
   }
   return figures.slice(0, MAX_FIGURE_COUNT);
 }

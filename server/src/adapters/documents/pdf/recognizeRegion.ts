@@ -35,6 +35,10 @@ export async function recognizeRegion(
   viewport: PageViewport,
   region: Box,
 ): Promise<DocumentPage> {
+  const image = await renderRegion(page, viewport, region);
+  if (image.pixels.every((value) => value === image.pixels[0])) {
+    return { width: getWidth(region), height: getHeight(region), source: 'ocr', words: [] };
+  }
   const { recognizePage } = await import('../ocr/recognizePage.ts');
-  return recognizePage(() => renderRegion(page, viewport, region));
+  return recognizePage(() => Promise.resolve(image));
 }

@@ -2,6 +2,7 @@ import { type ChildProcess, fork } from 'node:child_process';
 import { on } from 'node:events';
 
 import { DocumentError } from '../documentError.ts';
+import { assertPageCount } from '../identifyFiles.ts';
 import type { DocumentPage, ReadOptions } from '../types.ts';
 import type { DocumentReply, DocumentRequest } from './messages.ts';
 
@@ -16,10 +17,25 @@ export type ProcessLimits = {
 type ProcessOptions = ReadOptions & { workerUrl: URL; limits: ProcessLimits };
 type ProcessResult = { pageCount: number; pages: DocumentPage[] };
 
-function spawnProcess({ workerUrl, limits }: ProcessOptions): ChildProcess {
-  return fork(workerUrl, [String(limits.maxMemoryMb)], {
+/** Returns the modules that a process needs to load first when it runs from TypeScript source. */
+function listSourcePreloads({ files }: DocumentRequest): string[] {
+  if (files.every(({ kind }) => kind !== 'pdf')) return ['tsx'];
+  // Loaded after tsx, pdf.js would be transformed by it, which takes 2 s and 300 MB.
+  return ['pdfjs-dist/legacy/build/pdf.mjs', 'pdfjs-dist/legacy/build/pdf.worker.mjs', 'tsx'];
+}
+
+function spawnProcess(
+  request: DocumentRequest,
+  { workerUrl, limits }: ProcessOptions,
+): ChildProcess {
+  const preloads = workerUrl.pathname.endsWith('.ts') ? listSourcePreloads(request) : [];
+  return fork(workerUrl, [String(limits.maxMemoryMb), String(process.pid)], {
     cwd: new URL('.', workerUrl),
-    execArgv: workerUrl.pathname.endsWith('.ts') ? ['--import', 'tsx'] : [],
+    execArgv: [
+      // With a small heap limit, V8 collects garbage before the watchdog counts it.
+      `--max-old-space-size=${Math.floor(limits.maxMemoryMb / 2)}`,
+      ...preloads.map((specifier) => `--import=${specifier}`),
+    ],
     // The parsers get none of the server's secrets. sharp advises few arenas under glibc.
     env: { MALLOC_ARENA_MAX: '2' },
     serialization: 'advanced',
@@ -43,7 +59,7 @@ export async function runDocumentProcess(
 ): Promise<ProcessResult> {
   const { limits, signal, onPage } = options;
   signal?.throwIfAborted();
-  const child = spawnProcess(options);
+  const child = spawnProcess(request, options);
   const closed = new Promise((resolve) => child.once('close', resolve));
   const controller = new AbortController();
 
@@ -69,6 +85,7 @@ export async function runDocumentProcess(
       if (reply.type === 'refused') throw new DocumentError(reply.reason, reply.message);
       if (reply.type === 'failed') throw new Error('The document process failed.', reply);
       if (reply.type === 'opened') {
+        assertPageCount(reply.pageCount);
         result.pageCount = reply.pageCount;
       } else {
         result.pages.push(reply.page);

@@ -1,27 +1,30 @@
-import { DocumentError } from '../documentError.ts';
-import { assertPageCount, type DocumentFile } from '../identifyFiles.ts';
+import { DocumentRefusal } from '../documentRefusal.ts';
+import type { DocumentFile } from '../identifyFiles.ts';
 import type { OpenDocument } from '../types.ts';
 import type { DocumentReply, DocumentRequest } from './messages.ts';
 
 /** Imports on demand, so that a text PDF loads no OCR and a photo loads no PDF parser. */
-async function openDocument({ kind, content }: DocumentFile): Promise<OpenDocument> {
+async function openDocument(
+  { kind, content }: DocumentFile,
+  maxPixelCount: number,
+): Promise<OpenDocument> {
   if (kind === 'photo') {
     const { openPhoto } = await import('../openPhoto.ts');
-    return openPhoto(content);
+    return openPhoto(content, maxPixelCount);
   }
   const { openPdf } = await import('../pdf/openPdf.ts');
-  return openPdf(content);
+  return openPdf(content, maxPixelCount);
 }
 
 export async function* serveDocumentRequest({
   action,
   files,
+  maxPixelCount,
 }: DocumentRequest): AsyncGenerator<DocumentReply> {
   try {
     const documents: OpenDocument[] = [];
-    for (const file of files) documents.push(await openDocument(file));
+    for (const file of files) documents.push(await openDocument(file, maxPixelCount));
     const pageCount = documents.reduce((sum, document) => sum + document.pageCount, 0);
-    assertPageCount(pageCount);
     yield { type: 'opened', pageCount };
     if (action === 'inspect') return;
 
@@ -31,7 +34,7 @@ export async function* serveDocumentRequest({
       }
     }
   } catch (error) {
-    yield error instanceof DocumentError
+    yield error instanceof DocumentRefusal
       ? { type: 'refused', reason: error.reason, message: error.message }
       : { type: 'failed', cause: error };
   }

@@ -16,7 +16,7 @@ const WATCHDOG_SOURCE = `
  * Kills this process when its resident memory exceeds `maxMemoryMb` or its parent exits. The check
  * runs in a thread, since a decoder can block the main thread while it allocates.
  */
-export async function startWatchdog(maxMemoryMb: number): Promise<void> {
-  const workerData = { maxBytes: maxMemoryMb * 1024 * 1024, parentPid: process.ppid };
+export async function startWatchdog(maxMemoryMb: number, parentPid: number): Promise<void> {
+  const workerData = { maxBytes: maxMemoryMb * 1024 * 1024, parentPid };
   await once(new Worker(WATCHDOG_SOURCE, { eval: true, execArgv: [], workerData }), 'online');
 }
