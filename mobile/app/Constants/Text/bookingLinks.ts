@@ -65,7 +65,7 @@ export const LINK_EDITOR_TEXT = {
   deleted: 'Link deleted',
   duration: 'Length',
   window: 'Bookable for',
-  formatWindow: (dayCount: number) => (dayCount === 1 ? 'Today only' : `Next ${dayCount} days`),
+  formatWindow: (dayCount: number) => (dayCount === 1 ? 'Today only' : `${dayCount} days`),
   notice: 'Minimum notice',
   formatHours: (hourCount: number) => formatCount(hourCount, 'hour'),
   formatDays: (dayCount: number) => formatCount(dayCount, 'day'),

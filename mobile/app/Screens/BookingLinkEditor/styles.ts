@@ -17,11 +17,11 @@ export const useStyles = createThemedStyles(({ colors }) => ({
   rangeRow: { flexDirection: 'row', alignItems: 'flex-start' },
   rangeFields: { flex: 1 },
   // Clears the fields' labels.
-  removeButton: { marginTop: 28, marginRight: -SPACING.sm },
+  removeButton: { marginTop: 28, marginLeft: -SPACING.xs, marginRight: -SPACING.screen },
   preview: { gap: SPACING.sm },
   previewRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   previewTitle: { flexGrow: 1 },
-  previewDate: { minWidth: 78 },
+  previewDate: { minWidth: 82 },
   timePill: {
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,

@@ -12,5 +12,6 @@ export const styles = StyleSheet.create({
     marginVertical: -SPACING.xs,
   },
   action: { flexGrow: 1 },
+  guestRow: { flexWrap: 'nowrap' },
   email: { flex: 1 },
 });

@@ -44,7 +44,8 @@ export function RangeFields({ range, onChange, onRemove }: RangeFieldsProps): Re
       {onRemove && (
         <View style={styles.removeButton}>
           <IconButton
-            icon="close"
+            icon="trash-can-outline"
+            color="textMuted"
             variant="plain"
             label={TEXT.formatRemoveLabel(label)}
             onPress={onRemove}

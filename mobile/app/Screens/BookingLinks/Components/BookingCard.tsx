@@ -39,9 +39,15 @@ export function BookingCard({ booking, onOpenEvent }: BookingCardProps): ReactEl
         right={<SyncMarker recordId={booking.id} />}
         onPress={isCancelled ? undefined : () => onOpenEvent(eventId)}
       >
-        <View style={styles.actions}>
+        <View style={[styles.actions, styles.guestRow]}>
           <Icon name="email-outline" size={16} color="textMuted" />
-          <AppText selectable variant="caption" color="textMuted" style={styles.email}>
+          <AppText
+            selectable
+            numberOfLines={1}
+            variant="caption"
+            color="textMuted"
+            style={styles.email}
+          >
             {guestEmail}
           </AppText>
           {isUpcoming && (

@@ -14,7 +14,7 @@ type SentOffer = {
   setLabel: (label: string) => void;
   /** Also runs when the screen closes, by whatever means. */
   saveLabel: () => void;
-  /** Null unless this offer is the latest one sent from this device. */
+  /** Null unless this offer is the latest one sent from this device, and is not yet booked. */
   undoSend: (() => void) | null;
 };
 
@@ -55,11 +55,13 @@ export function useSentOffer(offerId: string): SentOffer {
     navigation.goBack();
   }
 
+  const canUndo = lastSend?.offerId === offerId && offer?.status !== 'accepted';
+
   return {
     offer: undoneOffer ?? offer,
     label: labelDraft ?? offer?.label ?? '',
     setLabel,
     saveLabel,
-    undoSend: undoneOffer || lastSend?.offerId === offerId ? undoSend : null,
+    undoSend: undoneOffer || canUndo ? undoSend : null,
   };
 }
