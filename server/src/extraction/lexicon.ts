@@ -1,11 +1,11 @@
-import { CARDINAL } from '../language/dates/vocabulary.ts';
+import { UNIT } from '../language/dates/vocabulary.ts';
 import { regex } from '../language/regex.ts';
 
 // The constants in this file are regular expression fragments.
 
 /** Work that takes place on its date, and so needs no "due". */
 export const EVENT_NOUN =
-  'exam(?:ination)?s?|mid-?terms?|prelims?|quiz(?:zes)?|tests?|presentations?|practicals?';
+  'exam(?:ination)?s?|mid[ -]?terms?|prelims?|quiz(?:zes)?|tests?|presentations?|practicals?|practicum|poster session';
 
 /** Work that is handed in. */
 export const DELIVERABLE_NOUN = regex`
@@ -18,7 +18,7 @@ export const DELIVERABLE_NOUN = regex`
 export const ACTIVITY_NOUN = regex`
   labs?|exercises?|worksheets?|responses?|journals?|outlines?|abstracts?|posters?|surveys?|plans?
   |critiques?|summar(?:y|ies)|analysis|posts?|tasks?|activity|slides|thesis|evaluations?|demos?
-  |(?:peer|literature|book) reviews?|case stud(?:y|ies)|pitch|revisions?`.source;
+  |(?:peer|literature|book) reviews?|case stud(?:y|ies)|pitch|briefs?|discussion boards?|revisions?`.source;
 
 export const WORK_NOUN = `${EVENT_NOUN}|${DELIVERABLE_NOUN}|${ACTIVITY_NOUN}`;
 
@@ -30,13 +30,16 @@ export const WORK_MODIFIER = regex`
 
 export const WORK_NUMBER = regex`
   (?:[ -]?(?:# ?|no\. ?)?\d\d?(?:\.\d\d?|[a-e])?(?![\d%]|:\d| ?(?:%|points|pts|marks|min))
-  | (?:i{1,3}|iv|vi{0,3}|ix|${CARDINAL}|[b-f]|a(?! (?!due)\w)))\b`.source;
+  | (?:i{1,3}|iv|vi{0,3}|ix|${UNIT}|ten|[b-f]|a(?! (?!due)\w)))\b`.source;
+
+/** A name up to its first noun, which compiles far faster than `WORK_PHRASE`. */
+export const WORK_PHRASE_START = regex`(?<![\w-])(?:${WORK_MODIFIER}[ -](?=\w)){0,4}${WORK_NOUN}(?![a-z])`.source;
 
 /** A whole name: "Final project proposal", "Lab 3 report", "HW #2". */
 export const WORK_PHRASE = regex`
-  (?<![\w-])(?:${WORK_MODIFIER}[ -]){0,3}${WORK_NOUN}(?:${WORK_NUMBER}|\b)
-  (?: (?:${WORK_MODIFIER} )?${WORK_NOUN}\b(?<!\d.{0,24}(?=${WORK_NUMBER}))${WORK_NUMBER}?){0,2}
-  (?: part${WORK_NUMBER})?`.source;
+  ${WORK_PHRASE_START}(?:${WORK_NUMBER}|\b)
+  (?: (?:${WORK_MODIFIER} )?${WORK_NOUN}\b${WORK_NUMBER}?){0,4}
+  (?: part \w{1,3}\b)?`.source;
 
 export const DUE_CUE = regex`
   \b(?:due(?: dates?)?(?! (?:process|diligence|credit|course)| to (?!(?:\S+ ){1,2}(?:by|on|before)\b))

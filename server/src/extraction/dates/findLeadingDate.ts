@@ -10,7 +10,7 @@ export const SESSION_NOUN =
 
 const SESSION_LABEL = regex`
   ^\W*(?:(?:${SESSION_NOUN}s?\.? ?#?(?:\d\d?[a-z]?|[ivx]{1,4}|${CARDINAL})?(?: of| beginning| starting)?
-  |[LW]?\d\d?|${WRITTEN_WEEKDAY})\b\W*){0,3}$`;
+  |\d\d?:\d\d(?: ?[ap]m)?|[LW]?\d\d?|${WRITTEN_WEEKDAY})\b\W*){0,3}$`;
 
 /** Whether `text` is empty or only numbers a class meeting: "Week 3 (", "12.", "Lecture 4:". */
 export function isSessionLabel(text: string): boolean {

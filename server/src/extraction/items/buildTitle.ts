@@ -1,7 +1,7 @@
 import { WRITTEN_WEEKDAY } from '../../language/dates/vocabulary.ts';
 import { applyRewrites, globalRegex, regex, type Rewrite, stripRepeatedly } from '../../language/regex.ts';
 import { SESSION_NOUN } from '../dates/findLeadingDate.ts';
-import { WORK_PHRASE } from '../lexicon.ts';
+import { SUBMIT_VERB, WORK_PHRASE } from '../lexicon.ts';
 import { DATE, TIME } from './tokenizeDates.ts';
 
 const MAX_WORD_COUNT = 8;
@@ -16,16 +16,17 @@ const NOISE_REWRITES: Rewrite[] = [
   [/ (?=[,:])/g, ''],
 ];
 const LEADING_FILLER = regex`
-  ^(?:[^\w#À-ž]+|(?:the|an?|your|their|our|his|her|and|or|with|also|then|but|please|note that)\s
+  ^(?:[^\w#À-ž]+|\d+(?:\.\d+)+ |(?:the|an?|your|their|our|his|her|and|or|with|also|then|but|please|${SUBMIT_VERB}|note that|no class|(?:lecture|class|session) \d+)\s
   |(?:note|reminder|important|${WRITTEN_WEEKDAY}|${SESSION_NOUN} ?\d+)(?::| -|,))`;
 const TRAILING_FILLER = regex`
   (?:[\s,:.!@&/-]|\b(?:is|are|was|were|will|be|must|should|shall|which|that|both|all|also|and|on|by|at
   |in|to|for|of|the|now|then|with|has|have|in[ -]class|${WRITTEN_WEEKDAY}))$`;
 const WORK_PHRASES = globalRegex`${WORK_PHRASE}`;
+const INTRODUCTORY_PHRASE = /^.*, (?=(?:the|your|an?) )/;
 const SENTENCE_WORD = /\b(?:will|is|are|you|we|must|should|be|students|which|that)\b/;
 const NON_NAME = regex`
   ^(?:(?:it|this|these|they|that|those|each|one|what|work|items?|dates?|week|none|n/a|tba|tbd|today
-  |important|assignments|deliverables|submissions?)$|(?:no|nothing|not|all|any|if|late)\b)`;
+  |important|assignments|deliverables|submissions?)$|(?:no|nothing|not|all|any|if|late|total|(?:class )?(?:participation|attendance))\b)`;
 
 export function capitalize(text: string): string {
   return /^[a-z]+\d/.test(text) ? text : text.charAt(0).toUpperCase() + text.slice(1);
@@ -35,6 +36,10 @@ export function capitalize(text: string): string {
 export function cleanName(text: string): string {
   const name = applyRewrites(text.slice(0, MAX_SOURCE_LENGTH), NOISE_REWRITES);
   return stripRepeatedly(stripRepeatedly(name, LEADING_FILLER), TRAILING_FILLER);
+}
+
+export function toSingular(name: string): string {
+  return name.replace(/(?<=quiz)zes$|(?<![siu])s$/i, '');
 }
 
 export function countWords(text: string): number {
@@ -57,9 +62,11 @@ function dropLeadingTopic(name: string): string {
  */
 export function buildTitle(text: string, end: 'first' | 'last' = 'first'): string | null {
   const name = cleanName(end === 'last' ? text.slice(-MAX_SOURCE_LENGTH) : text);
-  if (!/[a-z]{2}|[a-z]\d/i.test(name) || NON_NAME.test(name)) return null;
-  const title = cleanName(dropLeadingTopic(name));
-  const label = title.split(/: | - /)[0] ?? title;
+  if (!/[a-z]{2}|[a-z]\d/i.test(name) ) return null;
+  const subject = end === 'last' ? name.replace(INTRODUCTORY_PHRASE, '') : name;
+  const title = cleanName(dropLeadingTopic(subject));
+  if (NON_NAME.test(title)) return null;
+ const label = title.split(/: | - /)[0] ?? title;
   const shortName = [title, label].find(
     (candidate) => countWords(candidate) <= MAX_WORD_COUNT && !SENTENCE_WORD.test(candidate),
   );

@@ -6,7 +6,7 @@ import { regex } from '../../language/regex.ts';
 import type { DateReference } from '../dates/createDateResolver.ts';
 import { DUE_CUE, RELEASE_CUE, SUBMIT_VERB, WORK_NOUN, WORK_NUMBER } from '../lexicon.ts';
 import type { Passage } from '../passages/passage.ts';
-import { buildTitle, countWords } from './buildTitle.ts';
+import { buildTitle, countWords, toSingular } from './buildTitle.ts';
 import { formatSourceLine } from './formatSourceLine.ts';
 import { parseClause, type Statement, type StatementKind } from './parseClause.ts';
 import { type Clause, splitClauses, splitSentences } from './splitClauses.ts';
@@ -28,14 +28,25 @@ const MAX_PASSAGE_LENGTH = 4000;
 const MAX_SENTENCE_LENGTH = 600;
 const MAX_ENTRY_WORD_COUNT = 24;
 
-const RELEVANT_TEXT = regex`\b(?:${WORK_NOUN}(?![a-z])|${SUBMIT_VERB}|by\b|final\b)|${DUE_CUE}`;
+const RELEVANT_TEXT = regex`\b(?:${WORK_NOUN}(?![a-z])|${SUBMIT_VERB}|by\b|final\b)|^(?:date|when|it|they)\b|${DUE_CUE}`;
 const HAS_DATE = regex`${DATE}`;
 const DATE_LIST = regex`${DATE}(?:(?:,|,? and|,? &) (?:on )?${DATE})*`;
 const WEEKDAY = regex`\b${WRITTEN_WEEKDAY}\b(?!')`;
-const GENERAL_RULE = /\b(?:every|each|weekly on|typically|usually|generally|unless|if|may|after|late|(?:days?|weeks?) (?:later|before))\b/;
+const GENERAL_RULE = /\b(?:every|each|weekly on|typically|usually|generally|unless|if|may|after|late|(?:hours?|days?|weeks?) (?:later|before))\b| \d+%$|due dates\b/;
 const HAS_PREDICATE = regex`${DUE_CUE}|${RELEASE_CUE}|${DATE}`;
 const LEADING_CUE = regex`^\W*(?:${DUE_CUE}|${SUBMIT_VERB})`;
-const NUMBERED = regex`${WORK_NOUN}${WORK_NUMBER}`;
+/** Among lecture topics, "Projects" is a class activity, but "Project proposal" is handed in. */
+const SPECIFIC_NAME = regex`
+  ${WORK_NOUN}${WORK_NUMBER}
+  |^(?:final|term|first|rough|project|progress) (?:project )?(?:paper|essay|report|draft|proposal)$`;
+const PREDICATE = regex`${RELEASE_CUE}|${DUE_CUE}`;
+
+/** A plural heading, such as "Exams", names no single piece of work. */
+function readHeadingTitle(heading: string): string | null {
+  const [sentence = ''] = splitSentences(tokenizeDates(heading.slice(0, MAX_SENTENCE_LENGTH)).text);
+  const title = buildTitle(sentence.split(PREDICATE)[0] ?? '');
+  return title && (countWords(title) > 1 || toSingular(title) === title) ? title : null;
+}
 
 /** Shares a predicate across a list: "HW 1 and Lab 2 due", "Due: HW 1, Lab 2". */
 function parseClauses(clauses: Clause[], passage: Passage): (Statement | null)[] {
@@ -67,7 +78,7 @@ function listOwnDates({ dateText }: Statement, title: string, tokenized: Tokeniz
 function listInheritedDates(statement: Statement, clause: string, passage: Passage): DateReference[] {
   const { contextDate, role } = passage;
   if (!contextDate || GENERAL_RULE.test(clause) || countWords(clause) > MAX_ENTRY_WORD_COUNT) return [];
-  if (statement.kind === 'label' && role !== 'work' && !NUMBERED.test(clause)) return [];
+  if (statement.kind === 'label' && role !== 'work' && !SPECIFIC_NAME.test(statement.title ?? '')) return [];
   const weekdayText = WEEKDAY.exec(statement.dateText)?.[0];
   if (weekdayText) return [{ ...contextDate, onWeekday: parseWeekday(weekdayText) }];
   const isListHeading = statement.title === null && /^\D*:$|s due$/i.test(clause);
@@ -81,8 +92,7 @@ export function findCandidates(passage: Passage): Candidate[] {
   if (!passage.contextDate && !HAS_DATE.test(tokenized.text)) return [];
 
   const candidates: Candidate[] = [];
-  const [heading = ''] = splitSentences(tokenizeDates(passage.heading.slice(0, MAX_SENTENCE_LENGTH)).text);
-  let antecedent = buildTitle(heading.split(regex`${RELEASE_CUE}|${DUE_CUE}`)[0] ?? '');
+  let antecedent = readHeadingTitle(passage.heading);
   for (const sentence of splitSentences(tokenized.text)) {
     const clauses = splitClauses(sentence.slice(0, MAX_SENTENCE_LENGTH));
     const sourceLine = formatSourceLine(restoreTokens(sentence, tokenized), passage.sourcePrefix);
@@ -94,7 +104,7 @@ export function findCandidates(passage: Passage): Candidate[] {
       const hasOwnDate = ownDates.length > 0;
       const references = hasOwnDate ? ownDates : listInheritedDates(statement, clauses[index]?.text ?? '', passage);
       const time = listTokens(statement.dateText, tokenized).find((token) => token.time)?.time ?? null;
-      const fields = { kind: statement.kind, title, hasOwnDate, time, sourceLine, page: passage.page };
+      const fields = { kind: statement.kind, title: ownDates.length > 1 ? toSingular(title) : title, hasOwnDate, time, sourceLine, page: passage.page };
       candidates.push(...references.map((reference) => ({ ...fields, reference })));
     }
   }

@@ -1,6 +1,6 @@
 import { globalRegex, regex } from '../../language/regex.ts';
-import { EVENT_NOUN, WORK_MODIFIER, WORK_NUMBER, WORK_PHRASE } from '../lexicon.ts';
-import { capitalize, cleanName, countWords } from './buildTitle.ts';
+import { EVENT_NOUN, WORK_MODIFIER, WORK_NUMBER, WORK_PHRASE, WORK_PHRASE_START } from '../lexicon.ts';
+import { capitalize, cleanName, countWords, toSingular } from './buildTitle.ts';
 import { DATE } from './tokenizeDates.ts';
 
 type EventMatch = { title: string; dateText: string };
@@ -21,10 +21,11 @@ const NEGATING_SUFFIX = regex`
   |available|begins?|skills|tips|guidelines|workshop|break|recess|revision|schedule|work)\b`;
 const LABEL_START = regex`(?:^|[,:(/&+*]|\band|-|${DATE})[^a-z]*$`;
 const SCHEDULED_AFTER = regex`
-  ^(?:[^a-z]|\([^()]*\)|\b(?:date|time|is|are|will|be|on|in|at|class|held|and|for|the|tentative(?:ly)?|scheduled)\b){0,40}?${DATE}
+  ^(?:[^a-z]|\([^()a-z]*[a-z][^()]*\)|\b(?:date|time|is|are|will|be|on|in|at|class|held|and|for|the|tentative(?:ly)?|scheduled)\b){0,40}?${DATE}
+  |^ (?:will|is) .{0,20}\b(?:held|place|scheduled)\b.{0,40}${DATE}
   |^.{0,70}?\b(?:on|held|scheduled for|place|given|dates?(?: are| is)?:?) ${DATE}`;
 const SCHEDULED_BEFORE = regex`${DATE}.{0,30}\b(?:be|have|take|is|hold|give) (?:an?|the|our|your) $`;
-const PRESENTING = regex`\bpresent (?:your|their) (${WORK_PHRASE})`;
+const PRESENTING = regex`\bpresent (?:your|their) (${WORK_PHRASE_START})`;
 const HAS_DATE = regex`${DATE}`;
 const IS_SPECIFIC = regex`^${WORK_MODIFIER}\b|${WORK_NUMBER}$|^mid`;
 
@@ -48,12 +49,13 @@ function readPhrase(text: string, { 0: phrase, index }: RegExpExecArray): EventM
     return { title, dateText: suffix };
   }
   if (SCHEDULED_BEFORE.test(prefix)) return { title, dateText: text };
-  const continuesSentence = /^ (?!in[ -]class|on\b|at\b|cover|today|during)[a-z]/.test(suffix);
+  const isNumberedLabel = startsLabel && /\d$/.test(phrase) && !/^ (?:is|was|will|has)\b/.test(suffix);
+ const continuesSentence = !isNumberedLabel && /^ (?!in[ -]class|on\b|at\b|cover|today|during)[a-z]/.test(suffix);
   if (continuesSentence || (isTopicLike && (/[a-z]/i.test(prefix) || /^ [a-z]/i.test(suffix)))) return null;
   if (startsLabel) return { title, dateText: text };
   const qualifier = findQualifier(prefix);
   if (qualifier) return { title: `${qualifier} ${phrase}`, dateText: text };
-  return /^[A-Z]/.test(phrase) && IS_SPECIFIC.test(phrase) && !/\b(?:the|on|to|in) $/i.test(prefix)
+  return /^[A-Z]/.test(phrase) && IS_SPECIFIC.test(phrase) && !/\b(?:the|on|to|in|with|from|as|than|by) $/i.test(prefix)
     ? { title, dateText: text }
     : null;
 }
@@ -66,5 +68,5 @@ export function findEvent(text: string): EventMatch | null {
   }
   const subject = HAS_DATE.test(text) ? PRESENTING.exec(text)?.[1] : undefined;
   if (!subject) return null;
-  return { title: `${capitalize(subject.replace(/s$/, ''))} presentation`, dateText: text };
+  return { title: `${capitalize(toSingular(subject))} presentation`, dateText: text };
 }

@@ -5,7 +5,7 @@ import {
   EVENT_NOUN,
   RELEASE_CUE,
   SUBMIT_VERB,
-  WORK_PHRASE,
+  WORK_PHRASE_START,
 } from '../lexicon.ts';
 import type { PassageRole } from '../passages/passage.ts';
 import { buildTitle, cleanName, countWords } from './buildTitle.ts';
@@ -34,7 +34,13 @@ const RELEASE = regex`${RELEASE_CUE}`;
 const SUBMIT = regex`^\W*${SUBMIT_VERB}\b|\b${SUBMIT_VERB}\b(?=.*${DATE})|(?<=${DATE}.{0,60})\b${SUBMIT_VERB}\b`;
 const BY_DATE = regex`\b(?:by|no later than) (?:(?:${TIME}|class|(?:the )?(?:end|start|beginning) of \w+)(?: \w{2,3})?,? (?:on )?)?${DATE}`;
 const TASK_VERB = /^\W*(?:complete|finish|e-?mail|send|post|choose|select|sign up|form|prepare|write|bring|read|fill|take)\b/i;
-const WORK = regex`${WORK_PHRASE}`;
+const TEXT_BEFORE_ASIDE = /^.*[([](?=[A-Z][^()[\]]*$)/;
+const OBJECT_START = /^(?:: (?!on|by|at|in|before)[a-z]| for )/i;
+/** Dates work that was named earlier: "Date: May 3", "It will be held on May 3". */
+const SCHEDULING = regex`
+  ^(?:(?:date|when)(?:(?: and | & |/)time)?:|(?:it|they) (?:will be|is|are|will take place)(?: held| given| scheduled)?(?: in class)?(?: on| for)?) ${DATE}`;
+const NUMBERED_NAME = /^[A-Z][\w -]{2,40} #\d/;
+const WORK = regex`${WORK_PHRASE_START}`;
 const DELIVERABLE_LABEL = regex`^(?:[\w-]+ ){0,3}?${DELIVERABLE_NOUN}(?![a-z])`;
 const CLASSWORK = regex`
   ^(?:no|start|begin|work(?:ing)?|continue|discuss|review|intro\w*|assign|go over|how|what|read|writing an?)\b
@@ -48,13 +54,13 @@ function parseDeadline(text: string, cue: RegExpExecArray): Statement {
   const after = text.slice(cue.index + cue[0].length);
   const release = RELEASE.exec(before);
   const dateText = HAS_DATE.test(after) || release ? after : text;
-  const subject = buildTitle(release?.index ? before.slice(0, release.index) : before, 'last');
+  const subject = buildTitle(release?.index ? before.slice(0, release.index) : before.replace(TEXT_BEFORE_ASIDE, ''), 'last');
   // The name follows the cue in "Due: HW 1" and "The deadline for the essay is May 3".
   const objectText = /^ for (.*)|^[^:]{0,30}: (.*)|^[^a-z]*(?!on|by|at|in|before)(.*)/i
     .exec(after)
     ?.slice(1)
     .find(Boolean);
-  const isObjectWork = objectText !== undefined && (/^:| for /.test(after) || WORK.test(objectText));
+  const isObjectWork = objectText !== undefined && (OBJECT_START.test(after) || WORK.test(objectText));
   const object = isObjectWork ? buildTitle(objectText.split(/ (?:is|are) /)[0] ?? '') : null;
   const isSubjectGeneric = !subject || (after.startsWith(':') && !/[\d ]/.test(subject));
   return { kind: 'deadline', title: (isSubjectGeneric && object) || subject, dateText };
@@ -79,7 +85,7 @@ function parseLabel(text: string, role: PassageRole): Statement | null {
   const title = buildTitle(release?.index ? text.slice(0, release.index) : text);
   if (!title) return null;
   const isListed = !release && role !== 'other' && !READING.test(name);
-  if (isListed && role === 'due' && (WORK.test(name) || /^[A-Z]/.test(text))) {
+  if (isListed && role === 'due' && (WORK.test(name) || /^\d*[A-Z]/.test(text))) {
     return { kind: 'deadline', title, dateText: text };
   }
   const [head = ''] = name.split(/: | - |, /);
@@ -87,7 +93,7 @@ function parseLabel(text: string, role: PassageRole): Statement | null {
   const isLabel =
     isListed &&
     countWords(textBeforeDate) <= MAX_LABEL_WORD_COUNT &&
-    (role === 'work' ? WORK : DELIVERABLE_LABEL).test(head) &&
+    (role === 'work' ? WORK.test(head) || NUMBERED_NAME.test(head) : DELIVERABLE_LABEL.test(head) || (HAS_DATE.test(text) && WORK.test(head) && /^\D{3,24}\d\d?$/.test(head))) &&
     !CLASSWORK.test(head);
   if (isLabel) return { kind: 'label', title, dateText: text };
   return release || WORK.test(title) || role === 'work' ? { kind: 'mention', title, dateText: text } : null;
@@ -100,6 +106,8 @@ export function parseClause(text: string, role: PassageRole): Statement | null {
   if (cue) return parseDeadline(text, cue);
   const request = parseRequest(text);
   if (request) return request;
-  const event = findEvent(text);
-  return event ? { kind: 'event', ...event } : parseLabel(text, role);
+  if (SCHEDULING.test(text)) return { kind: 'event', title: null, dateText: text };
+  const label = parseLabel(text, role);
+  const event = label?.kind === 'deadline' ? null : findEvent(text);
+  return event ? { kind: 'event', ...event } : label;
 }

@@ -1,11 +1,11 @@
-import { countDaysBetween, WEEK_DAY_COUNT } from '@daylark/core';
+import { toEpochDay, WEEK_DAY_COUNT } from '@daylark/core';
 
 import type { ResolvedDate } from '../dates/createDateResolver.ts';
 import type { Candidate } from './findCandidates.ts';
-import { getStage, isSameWork, parseWorkName, type WorkName } from './workNames.ts';
+import {  isSameWork, parseWorkName, type WorkName } from './workNames.ts';
 
 export type DatedCandidate = Candidate & ResolvedDate;
-type Entry = DatedCandidate & { name: WorkName; confidence: number };
+type Entry = DatedCandidate & { name: WorkName; confidence: number; epochDay: number };
 
 /** A stated deadline outranks a label, a printed date an inherited one, and a day a range. */
 function getConfidence({ kind, hasOwnDate, reference }: Candidate): number {
@@ -17,11 +17,17 @@ function getConfidence({ kind, hasOwnDate, reference }: Candidate): number {
 function isSuperseded(entry: Entry, selected: Entry): boolean {
   if (selected.confidence <= entry.confidence) return false;
   const [name, selectedName] = [entry.name, selected.name];
-  if (name.number !== selectedName.number || getStage(name) !== getStage(selectedName)) return false;
+  if (name.stage !== selectedName.stage) return false;
+  const dayCount = selected.epochDay - entry.epochDay;
+  if (entry.reference.written.isRange && dayCount > 0 && dayCount < WEEK_DAY_COUNT) {
+    const hasSameNoun = !name.number && name.words.at(-1) === selectedName.words.at(-1);
+    return hasSameNoun || isSameWork(name, selectedName);
+  }
+  if (name.number !== selectedName.number) return false;
   if (name.series !== selectedName.series) return false;
   if (entry.kind === 'label') return true;
   // A row's date can stand for its whole week.
-  return !entry.hasOwnDate && Math.abs(countDaysBetween(entry.date, selected.date)) < WEEK_DAY_COUNT;
+  return !entry.hasOwnDate && Math.abs(dayCount) < WEEK_DAY_COUNT;
 }
 
 /** Keeps one candidate for each piece of work, however often the document repeats it. */
@@ -30,6 +36,7 @@ export function selectCandidates(candidates: readonly DatedCandidate[]): DatedCa
     ...candidate,
     name: parseWorkName(candidate.title),
     confidence: getConfidence(candidate),
+ epochDay: toEpochDay(candidate.date),
   }));
   const selection: Entry[] = [];
   for (const entry of [...entries].sort((first, second) => second.confidence - first.confidence)) {

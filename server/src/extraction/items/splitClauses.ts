@@ -7,7 +7,7 @@ import {
   WORK_MODIFIER,
   WORK_NOUN,
   WORK_NUMBER,
-  WORK_PHRASE,
+  WORK_PHRASE_START,
 } from '../lexicon.ts';
 import { DATE, TIME } from './tokenizeDates.ts';
 
@@ -15,23 +15,23 @@ import { DATE, TIME } from './tokenizeDates.ts';
 export type Clause = { text: string; isCoordinated: boolean };
 
 const CONTEXT_LENGTH = 80;
-const NUMBERED_WORK = regex`(?:${WORK_MODIFIER} ){0,2}${WORK_NOUN}${WORK_NUMBER}`.source;
+const NUMBERED_WORK = regex`(?:(?:${WORK_MODIFIER}|lab|project|homework) (?=\w)){0,4}${WORK_NOUN}(?![a-z])${WORK_NUMBER}`.source;
 const PREDICATE = `${DUE_CUE}|${RELEASE_CUE}`;
 
 const SENTENCE_END =
   /(?<!\b(?:[A-Z]|[Cc]h|[Cc]hap|[Ss]ec|pp?|[Nn]o|vs|Dr|Prof|al|e\.g|i\.e))[.!?]\s(?=[^a-z\d])|[;•☐]/;
 const SEPARATOR = globalRegex`,? (?:and|&|\+) |, | ?/ ?| - |\s`;
-const STARTS_WITH_WORK = regex`^(?:(?:the|an?|your) )?${WORK_PHRASE}`;
-const STARTS_WITH_LABEL = regex`^(?:${NUMBERED_WORK}|(?:${WORK_MODIFIER} ){0,2}${EVENT_NOUN}\b)`;
+const STARTS_WITH_WORK = regex`^(?:(?:the|an?|your) )?${WORK_PHRASE_START}|^final:`;
+const STARTS_WITH_LABEL = regex`^(?:${NUMBERED_WORK}|(?!presentation)(?:${WORK_MODIFIER} ){0,2}${EVENT_NOUN}\b)`;
 const STARTS_WITH_STATEMENT = regex`
   ^(?!(?:which|that|is|are|will|both|all|and|but|at|on|in|by)\b|${PREDICATE})
   [a-z][^,()]{1,50}? \(?(?:${PREDICATE}|by ${DATE})`;
 const STARTS_WITH_CUE = regex`^(?:due:|${SUBMIT_VERB}) [a-z]`;
 const HAS_PREDICATE = regex`\w.*(?:${PREDICATE}|${DATE})`;
-const ENDS_WITH_PREDICATE = regex`\w\W{1,3}(?:${PREDICATE}|${DATE}|${TIME})\)?$`;
+const ENDS_WITH_PREDICATE = regex`\w\W{1,8}(?:${PREDICATE}|${DATE}|${TIME})\)?$`;
 const STARTS_WITH_PREDICATE = regex`^\W*(?:${PREDICATE}|on|by)[^a-z]*$`;
 const ENDS_WITH_LABEL = regex`\b(?:${NUMBERED_WORK}|quiz|exam|midterm)$`;
-const ENDS_OPEN = regex`(?:\b(?:${WORK_MODIFIER}|${WORK_NOUN}|the|an?|of|on|for|to|review|start|discuss)|:)$`;
+const ENDS_OPEN = regex`(?:\b(?:${WORK_MODIFIER}|lab|project|paper|homework|midterm|the|an?|of|on|for|to|review|start|discuss)|:)$`;
 const CONTINUES_CLAUSE = regex`^(?:[^a-z]|${PREDICATE})`;
 
 /** Splits at full stops, semicolons and inline bullets. */
@@ -49,7 +49,7 @@ function isBoundary(left: string, separator: string, right: string): boolean {
     }
     if (ENDS_WITH_PREDICATE.test(left)) return true;
     if (ENDS_OPEN.test(left)) return false;
-    return STARTS_WITH_LABEL.test(right) && (separator === '\n' ? /^[A-Z]/.test(right) : ENDS_WITH_LABEL.test(left));
+    return STARTS_WITH_LABEL.test(right) && (separator === '\n' ? /^[A-Z]/.test(right) : /\d$/.test(left) && ENDS_WITH_LABEL.test(left));
   }
   if (HAS_PREDICATE.test(left)) return STARTS_WITH_WORK.test(right) || STARTS_WITH_STATEMENT.test(right);
   if (separator === ' - ') return ENDS_WITH_LABEL.test(left) && STARTS_WITH_LABEL.test(right);

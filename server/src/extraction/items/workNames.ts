@@ -2,7 +2,7 @@ import { CARDINAL, ORDINAL, parseNumber } from '../../language/dates/vocabulary.
 import { applyRewrites, globalRegex, type Rewrite } from '../../language/regex.ts';
 
 /** A title reduced for comparison. "Homework #03: Trees" has series "homework" and number "3". */
-export type WorkName = { words: string[]; series: string; number: string | null };
+export type WorkName = { words: string[]; series: string; stage: string; number: string | null };
 
 const ROMAN_NUMERALS = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix'];
 const STOP_WORDS = new Set(['the', 'of', 'and', 'for', 'in', 'on', 'to', 'class', 'your']);
@@ -30,12 +30,11 @@ export function parseWorkName(title: string): WorkName {
   const numberIndex = tokens.findIndex((token) => /\d/.test(token));
   const words = tokens.filter((token, index) => index !== numberIndex && !STOP_WORDS.has(token));
   const series = (numberIndex > 0 ? tokens.slice(0, numberIndex) : words).join(' ');
-  return { words, series, number: tokens[numberIndex] ?? null };
+  const stage = words.filter((word) => STAGE_WORDS.has(word)).join(' ');
+  return { words, series, stage, number: tokens[numberIndex] ?? null };
 }
 
-export function getStage({ words }: WorkName): string {
-  return words.filter((word) => STAGE_WORDS.has(word)).join(' ');
-}
+
 
 /** "A1" abbreviates "Assignment 1", and "CP2" abbreviates "Project 2". */
 function abbreviates(code: WorkName, name: WorkName): boolean {

@@ -36,7 +36,7 @@ function findRows(lines: Line[], dateColumns: Column[], first: Column, rules: re
 /** Returns null when `lines` read better as text, as labels with their values do. */
 export function buildTable(lines: readonly Line[], options: TableOptions): Table | null {
   const { headerLineCount, previousHeaders, horizontalRules } = options;
-  const fullColumns = findTableColumns(lines);
+  const fullColumns = findTableColumns(lines, headerLineCount);
   if (fullColumns.length < 2 || fullColumns.length > MAX_COLUMN_COUNT) return null;
   const headers =
     headerLineCount > 0

@@ -32,7 +32,10 @@ export function completeDates(column: Column, header: string, leftColumn?: Colum
   const hasDateHeader = /\b(?:date|day)s?\b/i.test(header);
   let month: string | undefined;
   return rewriteFragments(column, (text, index) => {
-    month = MONTH_NAME.exec(monthColumn.fragments[index]?.text ?? '')?.[0] ?? month;
+    const monthText = monthColumn.fragments[index]?.text ?? '';
+    const name = MONTH_NAME.exec(monthText)?.[0];
+    // In the date column itself, a month with no day is part of a date that wraps.
+    if (name) month = monthColumn !== column || /\d/.test(monthText) ? name : undefined;
     if (month) return text.replace(DAY_NUMBER, `$1${month} $2`);
     return hasDateHeader ? text.replace(NUMBER_PAIR, '$1/$2') : text;
   });

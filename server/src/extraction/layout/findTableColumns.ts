@@ -3,6 +3,7 @@ import {
   countCoverage,
   type Extent,
   getBounds,
+  getCenterX,
   getWidth,
   type Line,
   PAGE_WIDTH,
@@ -14,6 +15,7 @@ export type Column = Extent & { fragments: (TextBox | null)[] };
 
 /** Merged cells may cross a boundary, up to this share of the lines that it divides. */
 const MAX_CROSSING_RATIO = 0.34;
+const EMPTY_CELL = /^(?:-|n\/a|none)$/i;
 const POSITIONS = Array.from({ length: PAGE_WIDTH }, (_, x) => x);
 
 function listGaps({ segments }: Line): Extent[] {
@@ -38,12 +40,16 @@ function findBoundaries(lines: readonly Line[]): number[] {
   return [...boundaries].sort((first, second) => first - second);
 }
 
-/** Finds columns from the vertical strips of blank space. A merged cell joins its first column. */
-export function findTableColumns(lines: readonly Line[]): Column[] {
+/**
+ * Finds columns from the vertical strips of blank space. A merged cell joins its first column.
+ * Headers are assigned word by word, because wide ones nearly touch.
+ */
+export function findTableColumns(lines: readonly Line[], headerLineCount: number): Column[] {
   const boundaries = [...findBoundaries(lines), Infinity];
-  const segmentsByLine = lines.map(({ segments }) =>
-    groupBy(segments, ({ left }) => boundaries.find((x) => left < x)),
-  );
+  const segmentsByLine = lines.map(({ segments }, index): Map<number | undefined, TextBox[]> =>
+  index < headerLineCount
+   ? groupBy(segments.flatMap(({ words }) => words), (word) => boundaries.find((x) => getCenterX(word) < x))
+   : groupBy(segments.filter(({ text }) => !EMPTY_CELL.test(text)), ({ left }) => boundaries.find((x) => left < x)));
   return boundaries.flatMap((boundary) => {
     const fragments = segmentsByLine.map((groups) => {
       const segments = groups.get(boundary);

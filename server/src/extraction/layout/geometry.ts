@@ -5,8 +5,10 @@ export type Extent = { left: number; right: number };
 export type Box = Extent & { top: number; bottom: number };
 export type TextBox = Box & { text: string };
 
-/** Words at one height. A segment is a run of them with no gap wider than a space. */
-export type Line = Box & { segments: TextBox[]; charWidth: number };
+/** A run of words with no gap wider than a space. */
+export type Segment = TextBox & { words: TextBox[] };
+
+export type Line = Box & { segments: Segment[]; charWidth: number };
 
 export type Rules = { horizontal: Box[]; vertical: Box[] };
 

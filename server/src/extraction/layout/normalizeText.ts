@@ -5,7 +5,7 @@ export const BULLET = '•';
 export const CHECKBOX = '☐';
 
 const WORD_REWRITES: Rewrite[] = [
-  [/[\p{Cc}\p{Cf}]/gu, ''],
+  [/[\p{Cc}\p{Cf}\ufffd]/gu, ''],
   // Symbol fonts map their bullets to private-use characters.
   [/[\p{Co}●○◦▪■‣∙·►▶➢➤→✓✔❖◆♦∗★]/gu, BULLET],
   [/[□❑❏▢]|^\[\]$/g, CHECKBOX],
@@ -18,7 +18,8 @@ const WORD_REWRITES: Rewrite[] = [
 ];
 
 function toDigits(text: string): string {
-  return text.replace(/[lI]/g, '1').replace(/O/g, '0');
+  // OCR sometimes gives both of its readings of one glyph.
+  return text.replace(/1[lI]|[lI]1?/g, '1').replace(/0O|O0?/g, '0');
 }
 
 const SEGMENT_REWRITES: Rewrite[] = [
@@ -33,7 +34,7 @@ const OCR_REWRITES: Rewrite[] = [
   [/^[e¢«»°©®+=~] (?=[A-Z\d])/, `${BULLET} `],
   [/\b0ct/g, 'Oct'],
   [globalRegex`(?<=\b${MONTH}\.? )(?:[lI][\dlO]|\d[lIO])\b`, toDigits],
-  [/(?<=\b(?:HW|PS|hw) ?)[\dlIO]{1,2}\b|(?<=[a-z] #?)l\b(?!')/g, toDigits],
+  [/(?<=\b(?:HW|PS|hw) ?)[\dlIO]{1,3}\b|(?<=[a-z] #?)l\b(?!')/g, toDigits],
   // A superscript ordinal suffix is read as punctuation.
   [globalRegex`(?<=\b${MONTH}\.? \d\d?)(?:["'*°%]{1,2}|TM)`, ''],
 ];

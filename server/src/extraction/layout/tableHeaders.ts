@@ -9,10 +9,11 @@ export type Header = Extent & { text: string };
 
 const MAX_HEADER_LINE_COUNT = 4;
 const MAX_HEADER_LENGTH = 48;
+const KEY_HEADER = /^(?:(?:due )?dates?|week|day)$/i;
 const HEADER_WORD = regex`
   \b(?:date|day|week|wk|topic|reading|assignment|due|deadline|lecture|class|session|homework|hw|lab
   |assigned|given|out|released?|deliverable|note|activit(?:y|ie)|assessment|weight|point|exam|unit
-  |module|description|item|task|subject|content|event|milestone|quiz|quizze|project|${WRITTEN_WEEKDAY})s?\b`;
+  |name|title|problem set|module|description|item|task|subject|content|event|milestone|quiz|quizze|project|${WRITTEN_WEEKDAY})s?\b`;
 
 function countHeaderWords({ segments }: Line): number {
   return countWhere(
@@ -27,7 +28,13 @@ function hasData({ segments }: Line): boolean {
 
 /** The lines of a table's header row, which can wrap. `end` is exclusive. */
 export function findHeaderRange(lines: readonly Line[]): { start: number; end: number } | null {
-  const index = lines.findIndex((line) => countHeaderWords(line) >= 2 && !hasData(line));
+  const firstDataIndex = lines.findIndex(hasData);
+  const index = lines.findIndex((line, lineIndex) => {
+    // Below the first row, a line of wrapped cells can hold two header words by chance.
+    const isBelowData = firstDataIndex >= 0 && lineIndex > firstDataIndex;
+    if (isBelowData && !line.segments.some(({ text }) => KEY_HEADER.test(text))) return false;
+    return countHeaderWords(line) >= 2 && !hasData(line);
+  });
   if (index < 0) return null;
   const continuesHeader = (line: Line | undefined, neighbor: Line | undefined): boolean => {
     if (!line || !neighbor || hasData(line)) return false;

@@ -2,7 +2,7 @@ import { scanWrittenDates, type WrittenDate } from '../../language/dates/scanWri
 import { regex } from '../../language/regex.ts';
 import { findLeadingDate, SESSION_NOUN } from '../dates/findLeadingDate.ts';
 import type { Paragraph } from '../layout/buildParagraphs.ts';
-import { DUE_CUE, RELEASE_CUE, WORK_PHRASE } from '../lexicon.ts';
+import { DUE_CUE, RELEASE_CUE, WORK_NOUN, WORK_PHRASE_START } from '../lexicon.ts';
 import type { Passage, PassageRole } from './passage.ts';
 
 /** What a paragraph passes to the paragraphs under it. */
@@ -11,7 +11,7 @@ type OutlineReader = (paragraph: Paragraph, page: number) => Passage;
 
 const MAX_HEADING_LENGTH = 110;
 const MAX_CHILD_COUNT = 30;
-const MAX_HEADING_DISTANCE = 4;
+
 const INDENT_TOLERANCE = 8;
 const LARGER_TEXT_RATIO = 1.15;
 
@@ -21,7 +21,10 @@ const SECTION_HEADING = regex`
   ^(?:[\d.]+\s)?(?:\w+ ){0,2}(?:polic(?:y|ies)|grading|grades|integrity|accommodations?|requirements|schedule):?$`;
 const DUE_HEADING = regex`^(?:\w+ )?(?:due|deliverables?|to submit|(?:turn|hand) in)(?: today| this week| before class)?:?$`;
 const READING_HEADING = /^(?:\w+ )?read(?:ings?)?:?$/i;
-const WORK_HEADING = regex`^.{0,30}?${WORK_PHRASE}`;
+const WORK_HEADING = regex`^[^.:]{0,50}?${WORK_PHRASE_START}(?:[^.]{0,60}$|[^.]{0,20}:|[ #\d]{0,5}[.(])`;
+const STARTS_WITH_WORK = regex`^${WORK_PHRASE_START}`;
+const NUMBERED_WORK = regex`\b${WORK_NOUN} ?#?\d`;
+const DATES_HEADING = /^(?:(?:important|key|due) dates|(?:\w+ )?deadlines)\b.{0,20}$/i;
 const CUE = regex`${DUE_CUE}|${RELEASE_CUE}`;
 
 /** The date inside or at the end of a heading: "Week 3: Recursion (Sep 14)". */
@@ -42,12 +45,25 @@ function isChild(paragraph: Paragraph, parent: Paragraph): boolean {
   return !isOutdented && paragraph.marker !== parent.marker;
 }
 
+/** Whether `paragraph` is a heading for some work. Body text does not replace a larger heading. */
+function namesWork({ text, lineHeight }: Paragraph, currentHeading?: Paragraph): boolean {
+  const isSmaller = (currentHeading?.lineHeight ?? 0) > LARGER_TEXT_RATIO * lineHeight;
+  if (scanWrittenDates(text).length > 0 && !NUMBERED_WORK.test(text)) return false;
+  return WORK_HEADING.test(text) && (!isSmaller || STARTS_WITH_WORK.test(text));
+}
+
+/** Whether `text` is only a date, directly under a short heading such as "Final exam". */
+function datesHeading(text: string, { start, end }: WrittenDate, heading: Scope<string>): boolean {
+  const isOnlyDate = start === 0 && !/[a-z]{5}/i.test(text.slice(end));
+  return isOnlyDate && heading.childCount === 0 && STARTS_WITH_WORK.test(heading.value) && !/[.,]/.test(heading.value);
+}
+
 function openScope<T>(value: T, parent: Paragraph): Scope<T> {
   return { value, parent, childCount: 0 };
 }
 
-function extendScope<T>(scope: Scope<T> | null, paragraph: Paragraph, limit: number): Scope<T> | null {
-  if (!scope || scope.childCount >= limit || !isChild(paragraph, scope.parent)) return null;
+function extendScope<T>(scope: Scope<T> | null, paragraph: Paragraph): Scope<T> | null {
+  if (!scope || scope.childCount >= MAX_CHILD_COUNT || !isChild(paragraph, scope.parent)) return null;
   return { ...scope, childCount: scope.childCount + 1 };
 }
 
@@ -63,13 +79,19 @@ export function createOutlineReader(): OutlineReader {
   return (paragraph, page) => {
     const { text, marker } = paragraph;
     const leadingDate = findLeadingDate(text);
+    if (leadingDate && !dateScope && headingScope && datesHeading(text, leadingDate, headingScope)) {
+      const entry = `${headingScope.value}: ${text}`;
+      headingScope = extendScope(headingScope, paragraph);
+      return { text: entry, contextDate: null, role: 'text', heading: '', sourcePrefix: '', page };
+    }
     const ownDate = leadingDate ?? findHeadingDate(paragraph);
     const startsSection = marker === '' && (WEEK_HEADING.test(text) || SECTION_HEADING.test(text));
     if (ownDate) dateScope = openScope(ownDate, paragraph);
-    else dateScope = startsSection ? null : extendScope(dateScope, paragraph, MAX_CHILD_COUNT);
-    const continuesList = marker !== '' || roleScope?.childCount === 0;
-    roleScope = continuesList && !ownDate ? extendScope(roleScope, paragraph, MAX_CHILD_COUNT) : null;
-    headingScope = extendScope(headingScope, paragraph, MAX_HEADING_DISTANCE);
+    else dateScope = startsSection ? null : extendScope(dateScope, paragraph);
+    const isListEntry = marker !== '' || roleScope?.childCount === 0;
+ const continuesList = ownDate ? roleScope?.value === 'work' : isListEntry;
+    roleScope = continuesList ? extendScope(roleScope, paragraph) : null;
+    headingScope = startsSection ? null : extendScope(headingScope, paragraph);
 
     const passage: Passage = {
       text: text.slice(leadingDate?.end ?? 0),
@@ -83,8 +105,9 @@ export function createOutlineReader(): OutlineReader {
       page,
     };
     if (DUE_HEADING.test(text)) roleScope = openScope('due', paragraph);
-    else if (READING_HEADING.test(text)) roleScope = openScope('other', paragraph);
-    else if (WORK_HEADING.test(text)) headingScope = openScope(passage.text, paragraph);
+    else if (DATES_HEADING.test(text)) roleScope = openScope('work', paragraph);
+ else if (READING_HEADING.test(text)) roleScope = openScope('other', paragraph);
+    else if (namesWork(paragraph, headingScope?.parent)) headingScope = openScope(passage.text, paragraph);
     return passage;
   };
 }

@@ -13,6 +13,7 @@ const RELEASE_HEADER = regex`${RELEASE_CUE}|^(?:set|start)\b`;
 const WORK_HEADER = regex`\b(?:${DELIVERABLE_NOUN}|${EVENT_NOUN}|assessments?|work|tasks?)\b`;
 const READING_HEADER = /\b(?:read(?:ings?)?|chapters?|text(?:book)?)\b/i;
 const TOPIC_HEADER = /\b(?:topics?|lectures?|notes?|activit(?:y|ies)|events?)\b/i;
+const COUNTER_HEADER = /week|wk|#|no\.|class|lecture|session|module|unit/i;
 const WEEKDAY_HEADER = regex`^${WRITTEN_WEEKDAY}\b|(?<=due |\()${WRITTEN_WEEKDAY}\b`;
 const HEADER_FILLER = globalRegex`${DUE_CUE}|\bdates?\b|\(.*|#|(?<=\w{3})s\b`;
 const WORK_NAME = regex`\b${WORK_NOUN}(?![a-z])`;
@@ -29,14 +30,20 @@ function getRole(header: string): PassageRole {
 /** Decides which column dates each column, and what that date means. */
 function planColumns({ headers, dateColumnIndexes, rows }: Table): ColumnPlan[] {
   const titles = (rows[0] ?? []).map((_, index) => headers?.[index]?.text ?? '');
-  const getDateRole = (index: number): PassageRole => getRole(titles[index] ?? '');
+  // In a table that is keyed by the work's name, a plain "Date" is its due date.
+  const isWorkList = !dateColumnIndexes.includes(0) && getRole(titles[0] ?? '') === 'work';
+  const getDateRole = (index: number): PassageRole => {
+    const role = getRole(titles[index] ?? '');
+    return role === 'text' && isWorkList && dateColumnIndexes.length === 1 ? 'due' : role;
+  };
   const dueIndexes = dateColumnIndexes.filter((index) => getDateRole(index) === 'due');
   const classIndexes = dateColumnIndexes.filter((index) => getDateRole(index) === 'text');
   const rowIndexes = classIndexes.length > 0 ? classIndexes : dateColumnIndexes.slice(0, 1);
   const plans = titles.map((header, index): ColumnPlan => {
     const rowDateIndex = rowIndexes.filter((other) => other < index).at(-1) ?? rowIndexes[0];
     if (dateColumnIndexes.includes(index)) return { header, role: 'text', dateColumnIndex: index };
-    return { header, role: getRole(header), dateColumnIndex: rowDateIndex };
+    const isNameBeforeDate = !headers && rowDateIndex === titles.length - 1;
+ return { header, role: isNameBeforeDate ? 'work' : getRole(header), dateColumnIndex: rowDateIndex };
   });
   // A column of due dates belongs to the column that names the work.
   for (const dueIndex of dueIndexes) {
@@ -45,7 +52,7 @@ function planColumns({ headers, dateColumnIndexes, rows }: Table): ColumnPlan[] 
     const namePlan =
       workPlans.filter((plan) => plans.indexOf(plan) < dueIndex).at(-1) ??
       workPlans[0] ??
-      textPlans.find(({ header }) => classIndexes.length === 0 && !/week|wk|#|no\./i.test(header));
+      textPlans.find((plan) => (classIndexes.length === 0 || plan === plans[0]) && !COUNTER_HEADER.test(plan.header));
     if (namePlan) Object.assign(namePlan, { role: 'due', dateColumnIndex: dueIndex });
   }
   return plans;

@@ -30,7 +30,7 @@ const DAY_SEPARATOR = String.raw` ?[-/&+] ?|,? (?:and|&|to|or|through) |, ?`;
 const DATE_PATTERN = globalRegex`
   (?<![\w/$#]|\d[.:])(?:
   (?<isoYear>${YEAR})[-/.](?<isoMonth>\d\d?)[-/.](?<isoDay>\d\d?)(?![\d/])
-  |(?<leadingMonth>${MONTH})(?:\.?\s?|-|, )(?:the )?(?<trailingDay>${DAY})(?!\w|:\d\d|%)
+  |(?<leadingMonth>${MONTH})(?:\.?\s?|-|,\s)(?:the )?(?<trailingDay>${DAY})(?!\w|:\d\d|%)
     (?<trailingDays>(?:${DAY_SEPARATOR}${DAY}(?!${QUANTITY_SUFFIX}| ${MONTH}\b(?!\.? \d))){0,8})
   |(?<leadingDay>${DAY})(?<leadingDays>(?:(?:-| ?& ?| and | to |(?<=[a-z])(?:, | - ))${DAY}){0,4})
     (?:\.?\s?|[-/]| of )(?<trailingMonth>${MONTH})\b
