@@ -3,7 +3,20 @@ import { describe, expect, it } from 'vitest';
 import { extractText, listSyllabusItems } from './test/buildPage.ts';
 
 describe('spellings', () => {
-  it.each(['September 21', 'Sept. 21st', 'SEP 21, 2027', 'Tue, 21 Sep', 'the 21st of September', '21-Sep-27', '9/21', '09-21', '9/21/27', '21.09.2027', '2027-09-21', 'Sep 21-23'])('reads %j', (spelling) => {
+  it.each([
+    'September 21',
+    'Sept. 21st',
+    'SEP 21, 2027',
+    'Tue, 21 Sep',
+    'the 21st of September',
+    '21-Sep-27',
+    '9/21',
+    '09-21',
+    '9/21/27',
+    '21.09.2027',
+    '2027-09-21',
+    'Sep 21-23',
+  ])('reads %j', (spelling) => {
     expect(listSyllabusItems(`Essay 1 due ${spelling}`)).toEqual(['2027-09-21 Essay 1']);
   });
 
@@ -18,11 +31,16 @@ describe('spellings', () => {
 
 describe('year', () => {
   it('continues across New Year', () => {
-    expect(listSyllabusItems('Essay 1 due Nov 19\nEssay 2 due Jan 14')).toEqual(['2027-11-19 Essay 1', '2028-01-14 Essay 2']);
+    expect(listSyllabusItems('Essay 1 due Nov 19\nEssay 2 due Jan 14')).toEqual([
+      '2027-11-19 Essay 1',
+      '2028-01-14 Essay 2',
+    ]);
   });
 
   it('is the coming one for a term that starts after New Year', () => {
-    expect(listSyllabusItems('Essay due Feb 4', { today: '2027-12-20' })).toEqual(['2028-02-04 Essay']);
+    expect(listSyllabusItems('Essay due Feb 4', { today: '2027-12-20' })).toEqual([
+      '2028-02-04 Essay',
+    ]);
   });
 
   it('follows the named term', () => {
@@ -50,6 +68,9 @@ describe('day and month order', () => {
     ['America/Chicago', '2027-11-10', '2027-10-11'],
     ['Europe/London', '2027-10-11', '2027-11-10'],
   ])('without evidence follows %s and offers the other reading', (timeZone, date, swappedDate) => {
-    expect(extractText('Essay due 11/10', { timeZone })).toMatchObject({ items: [{ date, swappedDate }], isDateOrderAmbiguous: true });
+    expect(extractText('Essay due 11/10', { timeZone })).toMatchObject({
+      items: [{ date, swappedDate }],
+      isDateOrderAmbiguous: true,
+    });
   });
 });

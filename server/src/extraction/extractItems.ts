@@ -22,7 +22,10 @@ function getBlockText(block: Block): string {
   return paragraphs.map(({ text }) => text).join('\n');
 }
 
-function toItem({ title, date, time, sourceLine, page, swappedDate }: DatedCandidate, isNotes: boolean): ExtractedItem {
+function toItem(
+  { title, date, time, sourceLine, page, swappedDate }: DatedCandidate,
+  isNotes: boolean,
+): ExtractedItem {
   const type = classifyItem(title, isNotes ? 'other' : 'assignment');
   return { title, date, time, type, sourceLine, page, swappedDate };
 }
@@ -32,7 +35,10 @@ function compareDates({ date: first }: ExtractedItem, { date: second }: Extracte
 }
 
 /** Finds a document's deadlines, exams and to-dos, in date order with undated items last. */
-export function extractItems(pages: readonly DocumentPage[], options: ExtractionOptions): Extraction {
+export function extractItems(
+  pages: readonly DocumentPage[],
+  options: ExtractionOptions,
+): Extraction {
   const blocks = analyzeLayout(pages);
   const documentText = blocks.map(getBlockText).join('\n');
   const resolveDate = createDateResolver(documentText, options);
@@ -42,7 +48,10 @@ export function extractItems(pages: readonly DocumentPage[], options: Extraction
   const sourceBlocks = new Set<Block>();
   for (const block of blocks) {
     if (candidates.length >= MAX_CANDIDATE_COUNT) break;
-    const passages = block.kind === 'table' ? readTablePassages(block, block.page) : [readParagraph(block, block.page)];
+    const passages =
+      block.kind === 'table'
+        ? readTablePassages(block, block.page)
+        : [readParagraph(block, block.page)];
     for (const candidate of passages.flatMap(findCandidates)) {
       const resolved = resolveDate(candidate.reference);
       if (!resolved || resolved.isHistorical) continue;

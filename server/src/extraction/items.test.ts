@@ -16,12 +16,15 @@ describe('deadlines and exams', () => {
     ['Essay 2 is assigned on Oct 1. It is due Oct 15.', ['2027-10-15 Essay 2']],
     ['Book review\nLength: 900 words\nDue date: Nov 5 via the portal', ['2027-11-05 Book review']],
     ['Final exam\nDate: Dec 14, 7:00-10:00pm', ['2027-12-14 19:00 Final exam']],
-    ['The midterm is on Oct 12 and the final exam is on Dec 14.', ['2027-10-12 Midterm', '2027-12-14 Final exam']],
+    [
+      'The midterm is on Oct 12 and the final exam is on Dec 14.',
+      ['2027-10-12 Midterm', '2027-12-14 Final exam'],
+    ],
     ['Oct 5: Regression (HW3 due)', ['2027-10-05 HW3']],
-['Oct 5: No class - Paper 2 due', ['2027-10-05 Paper 2']],
-['Final exam\nTuesday, December 14, 9am', ['2027-12-14 09:00 Final exam']],
-['Important dates\nOct 5: Poster\nNov 25: Holiday', ['2027-10-05 Poster']],
-['Quizzes: Sep 9, 16 and 23', ['2027-09-09 Quiz', '2027-09-16 Quiz', '2027-09-23 Quiz']],
+    ['Oct 5: No class - Paper 2 due', ['2027-10-05 Paper 2']],
+    ['Final exam\nTuesday, December 14, 9am', ['2027-12-14 09:00 Final exam']],
+    ['Important dates\nOct 5: Poster\nNov 25: Holiday', ['2027-10-05 Poster']],
+    ['Quizzes: Sep 9, 16 and 23', ['2027-09-09 Quiz', '2027-09-16 Quiz', '2027-09-23 Quiz']],
   ])('reads %j', (text, expected) => {
     expect(listSyllabusItems(text)).toEqual(expected);
   });
@@ -54,12 +57,31 @@ describe('repeated work', () => {
   });
 
   it('prefers the stated deadline to the day on which work is listed', () => {
-    expect(listSyllabusItems('Sep 3: Project 1\nSep 24: Project 1 due')).toEqual(['2027-09-24 Project 1']);
+    expect(listSyllabusItems('Sep 3: Project 1\nSep 24: Project 1 due')).toEqual([
+      '2027-09-24 Project 1',
+    ]);
   });
 });
 
 it('returns only printable titles and real dates for arbitrary text', () => {
-  const words = ['HW', '1', 'due', 'Feb', '30', '3/4', 'exam', ':', ',', '(', '•', '\n', '   ', '5pm', 'Date', '\ue100'];
+  const words = [
+    'HW',
+    '1',
+    'due',
+    'Feb',
+    '30',
+    '3/4',
+    'exam',
+    ':',
+    ',',
+    '(',
+    '•',
+    '\n',
+    '   ',
+    '5pm',
+    'Date',
+    '\ue100',
+  ];
   fc.assert(
     fc.property(fc.array(fc.constantFrom(...words), { maxLength: 80, size: 'max' }), (parts) => {
       for (const { title, date } of extractText(parts.join(' ')).items) {

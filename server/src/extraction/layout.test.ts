@@ -12,7 +12,11 @@ Sep 14   Minerals         HW 2        HW 1`;
     const secondPage = `
 Sep 21   Volcanoes        HW 3        HW 2
 Sep 28   Glaciers                     Field sketch`;
-    expect(listItems([firstPage, secondPage])).toEqual(['2027-09-14 HW 1', '2027-09-21 HW 2', '2027-09-28 Field sketch']);
+    expect(listItems([firstPage, secondPage])).toEqual([
+      '2027-09-14 HW 1',
+      '2027-09-21 HW 2',
+      '2027-09-28 Field sketch',
+    ]);
   });
 
   it('joins wrapped cells and wrapped dates', () => {
@@ -22,7 +26,10 @@ Tue Sep   Tides and         Annotated
 7         currents          bibliography due
 Tue Sep   Estuaries         Essay 1 due (Sep
 14                          17)`;
-    expect(listSyllabusItems(text)).toEqual(['2027-09-07 Annotated bibliography', '2027-09-17 Essay 1']);
+    expect(listSyllabusItems(text)).toEqual([
+      '2027-09-07 Annotated bibliography',
+      '2027-09-17 Essay 1',
+    ]);
   });
 
   it('divides rows at rules when the date is centred in its row', () => {
@@ -44,7 +51,10 @@ Sep 14    deltas of the
 Essay        Assigned    Due date
 Memory       Sep 7       Sep 21
 Attention    Oct 5       Oct 19`;
-    expect(listSyllabusItems(text)).toEqual(['2027-09-21 Essay: Memory', '2027-10-19 Essay: Attention']);
+    expect(listSyllabusItems(text)).toEqual([
+      '2027-09-21 Essay: Memory',
+      '2027-10-19 Essay: Attention',
+    ]);
   });
 
   it('carries a month down to bare day numbers', () => {
@@ -95,7 +105,15 @@ of the course and their readings.     and it covers all of the lectures.`;
 
   it('reports the type, the source line and the page', () => {
     expect(extractText(['Course syllabus', 'Oct 12: Midterm exam at 2:30 p.m.']).items).toEqual([
-      { title: 'Midterm exam', date: '2027-10-12', time: '14:30', type: 'exam', sourceLine: 'Oct 12 · Midterm exam at 2:30 pm', page: 2, swappedDate: null },
+      {
+        title: 'Midterm exam',
+        date: '2027-10-12',
+        time: '14:30',
+        type: 'exam',
+        sourceLine: 'Oct 12 · Midterm exam at 2:30 pm',
+        page: 2,
+        swappedDate: null,
+      },
     ]);
   });
 
@@ -117,11 +135,19 @@ Moving house
 - Call the landlord tomorrow at 3pm
 - Return the keys by Sep 30
 - Deposit due Sep 3`;
-    expect(listItems(text)).toEqual(['2027-08-24 15:00 Call the landlord', '2027-09-03 Deposit', '2027-09-30 Return the keys', 'Buy boxes']);
+    expect(listItems(text)).toEqual([
+      '2027-08-24 15:00 Call the landlord',
+      '2027-09-03 Deposit',
+      '2027-09-30 Return the keys',
+      'Buy boxes',
+    ]);
   });
 
   it('reads a list without bullets', () => {
-    expect(listItems('To do\nWater the plants\nRenew passport')).toEqual(['Water the plants', 'Renew passport']);
+    expect(listItems('To do\nWater the plants\nRenew passport')).toEqual([
+      'Water the plants',
+      'Renew passport',
+    ]);
   });
 
   it('ignores the undated bullets of a syllabus', () => {

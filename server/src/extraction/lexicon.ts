@@ -18,7 +18,8 @@ export const DELIVERABLE_NOUN = regex`
 export const ACTIVITY_NOUN = regex`
   labs?|exercises?|worksheets?|responses?|journals?|outlines?|abstracts?|posters?|surveys?|plans?
   |critiques?|summar(?:y|ies)|analysis|posts?|tasks?|activity|slides|thesis|evaluations?|demos?
-  |(?:peer|literature|book) reviews?|case stud(?:y|ies)|pitch|briefs?|discussion boards?|revisions?`.source;
+  |(?:peer|literature|book) reviews?|case stud(?:y|ies)|pitch|briefs?|discussion boards?|revisions?`
+  .source;
 
 export const WORK_NOUN = `${EVENT_NOUN}|${DELIVERABLE_NOUN}|${ACTIVITY_NOUN}`;
 
@@ -33,7 +34,8 @@ export const WORK_NUMBER = regex`
   | (?:i{1,3}|iv|vi{0,3}|ix|${UNIT}|ten|[b-f]|a(?! (?!due)\w)))\b`.source;
 
 /** A name up to its first noun, which compiles far faster than `WORK_PHRASE`. */
-export const WORK_PHRASE_START = regex`(?<![\w-])(?:${WORK_MODIFIER}[ -](?=\w)){0,4}${WORK_NOUN}(?![a-z])`.source;
+export const WORK_PHRASE_START =
+  regex`(?<![\w-])(?:${WORK_MODIFIER}[ -](?=\w)){0,4}${WORK_NOUN}(?![a-z])`.source;
 
 /** A whole name: "Final project proposal", "Lab 3 report", "HW #2". */
 export const WORK_PHRASE = regex`

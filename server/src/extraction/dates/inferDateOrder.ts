@@ -38,7 +38,9 @@ export function inferDateOrder(dates: readonly WrittenDate[], context: OrderCont
     const centerDay = inferCenterDay(undated, context.termDay, context.today);
     return [
       countWhere(numericDates, ({ month, day }) => (isDayFirst ? month : day) > 12),
-      countWhere(readings, (date) => matchesWeekday(date, date.year ?? getNearestYear(date, centerDay))),
+      countWhere(readings, (date) =>
+        matchesWeekday(date, date.year ?? getNearestYear(date, centerDay)),
+      ),
       Number(isSchedule(readings)),
       Number(
         namedDates.length >= MIN_NAMED_DATE_COUNT &&

@@ -8,7 +8,13 @@ export type CalendarDate = Pick<WrittenDate, 'month' | 'day' | 'year' | 'weekday
 
 const YEAR_DAY_COUNT = 365;
 const MID_MONTH_DAY = 15;
-const TERM_MONTHS: Record<string, number> = { winter: 2, spring: 3, summer: 7, fall: 10, autumn: 10 };
+const TERM_MONTHS: Record<string, number> = {
+  winter: 2,
+  spring: 3,
+  summer: 7,
+  fall: 10,
+  autumn: 10,
+};
 const SEASON = Object.keys(TERM_MONTHS).join('|');
 const TERM_PATTERN = regex`\b(${SEASON})(?: (?:term|semester|quarter|session))?,? ?(?:20|')(\d\d)\b|\b20(\d\d) (${SEASON})\b`;
 

@@ -1,5 +1,11 @@
 import { WRITTEN_WEEKDAY } from '../../language/dates/vocabulary.ts';
-import { applyRewrites, globalRegex, regex, type Rewrite, stripRepeatedly } from '../../language/regex.ts';
+import {
+  applyRewrites,
+  globalRegex,
+  regex,
+  type Rewrite,
+  stripRepeatedly,
+} from '../../language/regex.ts';
 import { SESSION_NOUN } from '../dates/findLeadingDate.ts';
 import { SUBMIT_VERB, WORK_PHRASE } from '../lexicon.ts';
 import { DATE, TIME } from './tokenizeDates.ts';
@@ -62,11 +68,11 @@ function dropLeadingTopic(name: string): string {
  */
 export function buildTitle(text: string, end: 'first' | 'last' = 'first'): string | null {
   const name = cleanName(end === 'last' ? text.slice(-MAX_SOURCE_LENGTH) : text);
-  if (!/[a-z]{2}|[a-z]\d/i.test(name) ) return null;
+  if (!/[a-z]{2}|[a-z]\d/i.test(name)) return null;
   const subject = end === 'last' ? name.replace(INTRODUCTORY_PHRASE, '') : name;
   const title = cleanName(dropLeadingTopic(subject));
   if (NON_NAME.test(title)) return null;
- const label = title.split(/: | - /)[0] ?? title;
+  const label = title.split(/: | - /)[0] ?? title;
   const shortName = [title, label].find(
     (candidate) => countWords(candidate) <= MAX_WORD_COUNT && !SENTENCE_WORD.test(candidate),
   );

@@ -10,7 +10,13 @@ import { buildTitle, countWords, toSingular } from './buildTitle.ts';
 import { formatSourceLine } from './formatSourceLine.ts';
 import { parseClause, type Statement, type StatementKind } from './parseClause.ts';
 import { type Clause, splitClauses, splitSentences } from './splitClauses.ts';
-import { DATE, listTokens, restoreTokens, type TokenizedText, tokenizeDates } from './tokenizeDates.ts';
+import {
+  DATE,
+  listTokens,
+  restoreTokens,
+  tokenizeDates,
+  type TokenizedText,
+} from './tokenizeDates.ts';
 
 /** One place in the document that dates a piece of work. */
 export type Candidate = {
@@ -32,7 +38,8 @@ const RELEVANT_TEXT = regex`\b(?:${WORK_NOUN}(?![a-z])|${SUBMIT_VERB}|by\b|final
 const HAS_DATE = regex`${DATE}`;
 const DATE_LIST = regex`${DATE}(?:(?:,|,? and|,? &) (?:on )?${DATE})*`;
 const WEEKDAY = regex`\b${WRITTEN_WEEKDAY}\b(?!')`;
-const GENERAL_RULE = /\b(?:every|each|weekly on|typically|usually|generally|unless|if|may|after|late|(?:hours?|days?|weeks?) (?:later|before))\b| \d+%$|due dates\b/;
+const GENERAL_RULE =
+  /\b(?:every|each|weekly on|typically|usually|generally|unless|if|may|after|late|(?:hours?|days?|weeks?) (?:later|before))\b| \d+%$|due dates\b/;
 const HAS_PREDICATE = regex`${DUE_CUE}|${RELEASE_CUE}|${DATE}`;
 const LEADING_CUE = regex`^\W*(?:${DUE_CUE}|${SUBMIT_VERB})`;
 /** Among lecture topics, "Projects" is a class activity, but "Project proposal" is handed in. */
@@ -65,20 +72,34 @@ function parseClauses(clauses: Clause[], passage: Passage): (Statement | null)[]
   return statements;
 }
 
-function listOwnDates({ dateText }: Statement, title: string, tokenized: TokenizedText): DateReference[] {
-  const dates = listTokens(DATE_LIST.exec(dateText)?.[0] ?? '', tokenized).flatMap(({ date }) => date ?? []);
+function listOwnDates(
+  { dateText }: Statement,
+  title: string,
+  tokenized: TokenizedText,
+): DateReference[] {
+  const dates = listTokens(DATE_LIST.exec(dateText)?.[0] ?? '', tokenized).flatMap(
+    ({ date }) => date ?? [],
+  );
   return dates.flatMap((written) => {
     const isSeries = /(?<!presentation)s$/i.test(title) && written.listedDays.length > 0;
     if (!isSeries) return [{ written }];
-    return [written.day, ...written.listedDays].map((day) => ({ written: { ...written, day, isRange: false } }));
+    return [written.day, ...written.listedDays].map((day) => ({
+      written: { ...written, day, isRange: false },
+    }));
   });
 }
 
 /** A schedule entry takes the date of its row or heading; a general rule or long prose does not. */
-function listInheritedDates(statement: Statement, clause: string, passage: Passage): DateReference[] {
+function listInheritedDates(
+  statement: Statement,
+  clause: string,
+  passage: Passage,
+): DateReference[] {
   const { contextDate, role } = passage;
-  if (!contextDate || GENERAL_RULE.test(clause) || countWords(clause) > MAX_ENTRY_WORD_COUNT) return [];
-  if (statement.kind === 'label' && role !== 'work' && !SPECIFIC_NAME.test(statement.title ?? '')) return [];
+  if (!contextDate || GENERAL_RULE.test(clause) || countWords(clause) > MAX_ENTRY_WORD_COUNT)
+    return [];
+  if (statement.kind === 'label' && role !== 'work' && !SPECIFIC_NAME.test(statement.title ?? ''))
+    return [];
   const weekdayText = WEEKDAY.exec(statement.dateText)?.[0];
   if (weekdayText) return [{ ...contextDate, onWeekday: parseWeekday(weekdayText) }];
   const isListHeading = statement.title === null && /^\D*:$|s due$/i.test(clause);
@@ -102,9 +123,19 @@ export function findCandidates(passage: Passage): Candidate[] {
       if (!statement || !title || statement.kind === 'mention') continue;
       const ownDates = listOwnDates(statement, title, tokenized);
       const hasOwnDate = ownDates.length > 0;
-      const references = hasOwnDate ? ownDates : listInheritedDates(statement, clauses[index]?.text ?? '', passage);
-      const time = listTokens(statement.dateText, tokenized).find((token) => token.time)?.time ?? null;
-      const fields = { kind: statement.kind, title: ownDates.length > 1 ? toSingular(title) : title, hasOwnDate, time, sourceLine, page: passage.page };
+      const references = hasOwnDate
+        ? ownDates
+        : listInheritedDates(statement, clauses[index]?.text ?? '', passage);
+      const time =
+        listTokens(statement.dateText, tokenized).find((token) => token.time)?.time ?? null;
+      const fields = {
+        kind: statement.kind,
+        title: ownDates.length > 1 ? toSingular(title) : title,
+        hasOwnDate,
+        time,
+        sourceLine,
+        page: passage.page,
+      };
       candidates.push(...references.map((reference) => ({ ...fields, reference })));
     }
   }

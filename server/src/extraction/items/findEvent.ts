@@ -1,5 +1,11 @@
 import { globalRegex, regex } from '../../language/regex.ts';
-import { EVENT_NOUN, WORK_MODIFIER, WORK_NUMBER, WORK_PHRASE, WORK_PHRASE_START } from '../lexicon.ts';
+import {
+  EVENT_NOUN,
+  WORK_MODIFIER,
+  WORK_NUMBER,
+  WORK_PHRASE,
+  WORK_PHRASE_START,
+} from '../lexicon.ts';
 import { capitalize, cleanName, countWords, toSingular } from './buildTitle.ts';
 import { DATE } from './tokenizeDates.ts';
 
@@ -31,6 +37,7 @@ const IS_SPECIFIC = regex`^${WORK_MODIFIER}\b|${WORK_NUMBER}$|^mid`;
 
 /** The capitalized words that complete a name at the start of a clause: "Syllabus Quiz". */
 function findQualifier(prefix: string): string | null {
+  if (/^\W*(?:lecture|class|session) \d/i.test(prefix)) return null;
   const qualifier = cleanName(prefix);
   const isName = /^[A-Z][\w -]*$/.test(qualifier) && prefix.trimEnd().endsWith(qualifier);
   return isName && countWords(qualifier) <= MAX_QUALIFIER_WORD_COUNT ? qualifier : null;
@@ -45,17 +52,25 @@ function readPhrase(text: string, { 0: phrase, index }: RegExpExecArray): EventM
   const title = capitalize(phrase);
   const startsLabel = LABEL_START.test(prefix);
   const isTopicLike = TOPIC_HEAD.test(phrase);
-  if (SCHEDULED_AFTER.test(suffix) && (!isTopicLike || startsLabel || /\b(?:the|an?) $/i.test(prefix))) {
+  if (
+    SCHEDULED_AFTER.test(suffix) &&
+    (!isTopicLike || startsLabel || /\b(?:the|an?) $/i.test(prefix))
+  ) {
     return { title, dateText: suffix };
   }
   if (SCHEDULED_BEFORE.test(prefix)) return { title, dateText: text };
-  const isNumberedLabel = startsLabel && /\d$/.test(phrase) && !/^ (?:is|was|will|has)\b/.test(suffix);
- const continuesSentence = !isNumberedLabel && /^ (?!in[ -]class|on\b|at\b|cover|today|during)[a-z]/.test(suffix);
-  if (continuesSentence || (isTopicLike && (/[a-z]/i.test(prefix) || /^ [a-z]/i.test(suffix)))) return null;
+  const isNumberedLabel =
+    startsLabel && /\d$/.test(phrase) && !/^ (?:is|was|will|has)\b/.test(suffix);
+  const continuesSentence =
+    !isNumberedLabel && /^ (?!in[ -]class|on\b|at\b|cover|today|during)[a-z]/.test(suffix);
+  if (continuesSentence || (isTopicLike && (/[a-z]/i.test(prefix) || /^ [a-z]/i.test(suffix))))
+    return null;
   if (startsLabel) return { title, dateText: text };
   const qualifier = findQualifier(prefix);
   if (qualifier) return { title: `${qualifier} ${phrase}`, dateText: text };
-  return /^[A-Z]/.test(phrase) && IS_SPECIFIC.test(phrase) && !/\b(?:the|on|to|in|with|from|as|than|by) $/i.test(prefix)
+  return /^[A-Z]/.test(phrase) &&
+    IS_SPECIFIC.test(phrase) &&
+    !/\b(?:the|on|to|in|with|from|as|than|by) $/i.test(prefix)
     ? { title, dateText: text }
     : null;
 }

@@ -33,7 +33,8 @@ const DUE = regex`${DUE_CUE}|\b(?:be|is|are) (?:submitted|(?:turned|handed) in|u
 const RELEASE = regex`${RELEASE_CUE}`;
 const SUBMIT = regex`^\W*${SUBMIT_VERB}\b|\b${SUBMIT_VERB}\b(?=.*${DATE})|(?<=${DATE}.{0,60})\b${SUBMIT_VERB}\b`;
 const BY_DATE = regex`\b(?:by|no later than) (?:(?:${TIME}|class|(?:the )?(?:end|start|beginning) of \w+)(?: \w{2,3})?,? (?:on )?)?${DATE}`;
-const TASK_VERB = /^\W*(?:complete|finish|e-?mail|send|post|choose|select|sign up|form|prepare|write|bring|read|fill|take)\b/i;
+const TASK_VERB =
+  /^\W*(?:complete|finish|e-?mail|send|post|choose|select|sign up|form|prepare|write|bring|read|fill|take)\b/i;
 const TEXT_BEFORE_ASIDE = /^.*[([](?=[A-Z][^()[\]]*$)/;
 const OBJECT_START = /^(?:: (?!on|by|at|in|before)[a-z]| for )/i;
 /** Dates work that was named earlier: "Date: May 3", "It will be held on May 3". */
@@ -46,7 +47,8 @@ const CLASSWORK = regex`
   ^(?:no|start|begin|work(?:ing)?|continue|discuss|review|intro\w*|assign|go over|how|what|read|writing an?)\b
   |\b(?:work(?:shop|day|ing)?s?|time|help|overview|discussions?|intro\w*|q ?& ?a|solutions?|feedback
   |sessions?|meetings?|consultations?|day|week|updated?|revised on)$`;
-const ADMINISTRATION = /\b(?:add\/drop|drop\/add|drop|withdraw\w*|registration|tuition|enroll?ment|pass\/fail|grades (?:are )?due|regrade)\b/i;
+const ADMINISTRATION =
+  /\b(?:add\/drop|drop\/add|drop|withdraw\w*|registration|tuition|enroll?ment|pass\/fail|grades (?:are )?due|regrade)\b/i;
 const READING = regex`^(?:read(?:ings?)?\b(?! (?:response|reflection|${EVENT_NOUN}))|ch(?:ap(?:ter)?)?s?\b|pp?\.|watch\b)|\b(?:break|holiday|no class)\b`;
 
 function parseDeadline(text: string, cue: RegExpExecArray): Statement {
@@ -54,13 +56,17 @@ function parseDeadline(text: string, cue: RegExpExecArray): Statement {
   const after = text.slice(cue.index + cue[0].length);
   const release = RELEASE.exec(before);
   const dateText = HAS_DATE.test(after) || release ? after : text;
-  const subject = buildTitle(release?.index ? before.slice(0, release.index) : before.replace(TEXT_BEFORE_ASIDE, ''), 'last');
+  const subject = buildTitle(
+    release?.index ? before.slice(0, release.index) : before.replace(TEXT_BEFORE_ASIDE, ''),
+    'last',
+  );
   // The name follows the cue in "Due: HW 1" and "The deadline for the essay is May 3".
   const objectText = /^ for (.*)|^[^:]{0,30}: (.*)|^[^a-z]*(?!on|by|at|in|before)(.*)/i
     .exec(after)
     ?.slice(1)
     .find(Boolean);
-  const isObjectWork = objectText !== undefined && (OBJECT_START.test(after) || WORK.test(objectText));
+  const isObjectWork =
+    objectText !== undefined && (OBJECT_START.test(after) || WORK.test(objectText));
   const object = isObjectWork ? buildTitle(objectText.split(/ (?:is|are) /)[0] ?? '') : null;
   const isSubjectGeneric = !subject || (after.startsWith(':') && !/[\d ]/.test(subject));
   return { kind: 'deadline', title: (isSubjectGeneric && object) || subject, dateText };
@@ -72,11 +78,19 @@ function parseRequest(text: string): Statement | null {
   if (submit) {
     const object = text.slice(submit.index + submit[0].length);
     const [name = ''] = object.split(/ (?:by|on|to|via|through|before|at|no later)\b/i);
-    return { kind: 'deadline', title: buildTitle(name), dateText: HAS_DATE.test(object) ? object : text };
+    return {
+      kind: 'deadline',
+      title: buildTitle(name),
+      dateText: HAS_DATE.test(object) ? object : text,
+    };
   }
   const request = text.slice(0, byDate?.index ?? 0);
   if (RELEASE.test(request) || !(TASK_VERB.test(request) || WORK.test(request))) return null;
-  return { kind: 'deadline', title: buildTitle(request, 'last'), dateText: text.slice(request.length) };
+  return {
+    kind: 'deadline',
+    title: buildTitle(request, 'last'),
+    dateText: text.slice(request.length),
+  };
 }
 
 function parseLabel(text: string, role: PassageRole): Statement | null {
@@ -93,10 +107,15 @@ function parseLabel(text: string, role: PassageRole): Statement | null {
   const isLabel =
     isListed &&
     countWords(textBeforeDate) <= MAX_LABEL_WORD_COUNT &&
-    (role === 'work' ? WORK.test(head) || NUMBERED_NAME.test(head) : DELIVERABLE_LABEL.test(head) || (HAS_DATE.test(text) && WORK.test(head) && /^\D{3,24}\d\d?$/.test(head))) &&
+    (role === 'work'
+      ? WORK.test(head) || NUMBERED_NAME.test(head)
+      : DELIVERABLE_LABEL.test(head) ||
+        (HAS_DATE.test(text) && WORK.test(head) && /^\D{3,24}\d\d?$/.test(head))) &&
     !CLASSWORK.test(head);
   if (isLabel) return { kind: 'label', title, dateText: text };
-  return release || WORK.test(title) || role === 'work' ? { kind: 'mention', title, dateText: text } : null;
+  return release || WORK.test(title) || role === 'work'
+    ? { kind: 'mention', title, dateText: text }
+    : null;
 }
 
 /** Reads what one clause says about a piece of work. */

@@ -2,7 +2,7 @@ import { toEpochDay, WEEK_DAY_COUNT } from '@daylark/core';
 
 import type { ResolvedDate } from '../dates/createDateResolver.ts';
 import type { Candidate } from './findCandidates.ts';
-import {  isSameWork, parseWorkName, type WorkName } from './workNames.ts';
+import { isSameWork, parseWorkName, type WorkName } from './workNames.ts';
 
 export type DatedCandidate = Candidate & ResolvedDate;
 type Entry = DatedCandidate & { name: WorkName; confidence: number; epochDay: number };
@@ -36,16 +36,20 @@ export function selectCandidates(candidates: readonly DatedCandidate[]): DatedCa
     ...candidate,
     name: parseWorkName(candidate.title),
     confidence: getConfidence(candidate),
- epochDay: toEpochDay(candidate.date),
+    epochDay: toEpochDay(candidate.date),
   }));
   const selection: Entry[] = [];
   for (const entry of [...entries].sort((first, second) => second.confidence - first.confidence)) {
-    const duplicate = selection.find(({ date, name }) => date === entry.date && isSameWork(name, entry.name));
+    const duplicate = selection.find(
+      ({ date, name }) => date === entry.date && isSameWork(name, entry.name),
+    );
     if (duplicate) {
       duplicate.time ??= entry.time;
       const isAbbreviated = duplicate.name.series.length <= 2;
-      const addsNumber = !duplicate.name.number && entry.name.number && entry.name.series.length > 2;
-      if (isAbbreviated || addsNumber) Object.assign(duplicate, { title: entry.title, name: entry.name });
+      const addsNumber =
+        !duplicate.name.number && entry.name.number && entry.name.series.length > 2;
+      if (isAbbreviated || addsNumber)
+        Object.assign(duplicate, { title: entry.title, name: entry.name });
     } else if (!selection.some((selected) => isSuperseded(entry, selected))) {
       selection.push(entry);
     }

@@ -15,7 +15,9 @@ import { DATE, TIME } from './tokenizeDates.ts';
 export type Clause = { text: string; isCoordinated: boolean };
 
 const CONTEXT_LENGTH = 80;
-const NUMBERED_WORK = regex`(?:(?:${WORK_MODIFIER}|lab|project|homework) (?=\w)){0,4}${WORK_NOUN}(?![a-z])${WORK_NUMBER}`.source;
+const NUMBERED_WORK =
+  regex`(?:(?:${WORK_MODIFIER}|lab|project|homework) (?=\w)){0,4}${WORK_NOUN}(?![a-z])${WORK_NUMBER}`
+    .source;
 const PREDICATE = `${DUE_CUE}|${RELEASE_CUE}`;
 
 const SENTENCE_END =
@@ -43,15 +45,22 @@ function isBoundary(left: string, separator: string, right: string): boolean {
   if (STARTS_WITH_PREDICATE.test(left)) return false;
   if (separator === '\t') return !CONTINUES_CLAUSE.test(right) && !left.endsWith(':');
   if (separator === ' ' || separator === '\n') {
-    if (/^[A-Z]/.test(right) && STARTS_WITH_CUE.test(right)) return separator === '\n' && !ENDS_OPEN.test(left);
+    if (/^[A-Z]/.test(right) && STARTS_WITH_CUE.test(right))
+      return separator === '\n' && !ENDS_OPEN.test(left);
     if (!STARTS_WITH_WORK.test(right)) {
-      return separator === '\n' && ENDS_WITH_PREDICATE.test(left) && STARTS_WITH_STATEMENT.test(right);
+      return (
+        separator === '\n' && ENDS_WITH_PREDICATE.test(left) && STARTS_WITH_STATEMENT.test(right)
+      );
     }
     if (ENDS_WITH_PREDICATE.test(left)) return true;
     if (ENDS_OPEN.test(left)) return false;
-    return STARTS_WITH_LABEL.test(right) && (separator === '\n' ? /^[A-Z]/.test(right) : /\d$/.test(left) && ENDS_WITH_LABEL.test(left));
+    return (
+      STARTS_WITH_LABEL.test(right) &&
+      (separator === '\n' ? /^[A-Z]/.test(right) : /\d$/.test(left) && ENDS_WITH_LABEL.test(left))
+    );
   }
-  if (HAS_PREDICATE.test(left)) return STARTS_WITH_WORK.test(right) || STARTS_WITH_STATEMENT.test(right);
+  if (HAS_PREDICATE.test(left))
+    return STARTS_WITH_WORK.test(right) || STARTS_WITH_STATEMENT.test(right);
   if (separator === ' - ') return ENDS_WITH_LABEL.test(left) && STARTS_WITH_LABEL.test(right);
   return ENDS_WITH_LABEL.test(left) && STARTS_WITH_WORK.test(right);
 }

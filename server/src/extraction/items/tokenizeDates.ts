@@ -40,7 +40,11 @@ function findTimes(text: string): (Span & { time: WallTime })[] {
     recognizeTimes(text),
     (mention, previous) => !RANGE_GAP.test(text.slice(previous.end, mention.start)),
   )
-    .map(([first, last]) => ({ start: first.start, end: (last ?? first).end, time: toWallTime(first, last) }))
+    .map(([first, last]) => ({
+      start: first.start,
+      end: (last ?? first).end,
+      time: toWallTime(first, last),
+    }))
     .filter(({ start, end }) => CLOCK_TIME.test(text.slice(start, end)));
 }
 
@@ -55,7 +59,9 @@ export function tokenizeDates(text: string): TokenizedText {
   let result = '';
   let offset = 0;
   for (const span of spans) {
-    const key = String.fromCharCode(('date' in span ? FIRST_DATE_CODE : FIRST_TIME_CODE) + tokens.size);
+    const key = String.fromCharCode(
+      ('date' in span ? FIRST_DATE_CODE : FIRST_TIME_CODE) + tokens.size,
+    );
     tokens.set(key, { ...span, source: text.slice(span.start, span.end) });
     result += text.slice(offset, span.start) + key;
     offset = span.end;

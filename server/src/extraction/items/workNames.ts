@@ -26,15 +26,14 @@ const REWRITES: Rewrite[] = [
 ];
 
 export function parseWorkName(title: string): WorkName {
-  const tokens = applyRewrites(title.toLowerCase(), REWRITES).match(/\d+(?:\.\d+|[a-e]\b)?|\p{L}+/gu) ?? [];
+  const tokens =
+    applyRewrites(title.toLowerCase(), REWRITES).match(/\d+(?:\.\d+|[a-e]\b)?|\p{L}+/gu) ?? [];
   const numberIndex = tokens.findIndex((token) => /\d/.test(token));
   const words = tokens.filter((token, index) => index !== numberIndex && !STOP_WORDS.has(token));
   const series = (numberIndex > 0 ? tokens.slice(0, numberIndex) : words).join(' ');
   const stage = words.filter((word) => STAGE_WORDS.has(word)).join(' ');
   return { words, series, stage, number: tokens[numberIndex] ?? null };
 }
-
-
 
 /** "A1" abbreviates "Assignment 1", and "CP2" abbreviates "Project 2". */
 function abbreviates(code: WorkName, name: WorkName): boolean {

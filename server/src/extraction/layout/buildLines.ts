@@ -43,7 +43,7 @@ function buildLine(words: TextBox[], verticalRules: readonly Box[], isOcr: boole
   });
   const segments = runs.map((run) => ({
     ...getBounds(run),
- words: run,
+    words: run,
     text: normalizeSegment(run.map(({ text }) => text).join(' '), isOcr),
   }));
   return { ...bounds, segments, charWidth };

@@ -14,7 +14,8 @@ export type Paragraph = {
 /** In line heights. */
 const MAX_LINE_GAP = 1.1;
 const MAX_LINE_COUNT = 40;
-const OPEN_ENDING = /(?:\b(?:the|an?|of|on|by|at|in|to|for|and|or|is|are|be|before|until)|[,&(@#])$/;
+const OPEN_ENDING =
+  /(?:\b(?:the|an?|of|on|by|at|in|to|for|and|or|is|are|be|before|until)|[,&(@#])$/;
 
 function isWrapped(line: TextBox, previous: TextBox, rightEdge: number): boolean {
   if (getListMarker(line.text) !== '') return false;

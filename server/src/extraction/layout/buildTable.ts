@@ -19,7 +19,12 @@ type TableOptions = {
 const MAX_COLUMN_COUNT = 24;
 const MIN_RULED_ROW_COUNT = 3;
 
-function findRows(lines: Line[], dateColumns: Column[], first: Column, rules: readonly Box[]): number[][] {
+function findRows(
+  lines: Line[],
+  dateColumns: Column[],
+  first: Column,
+  rules: readonly Box[],
+): number[][] {
   // The leftmost date column is the key, unless another has far more dates.
   const keyColumn = findMaxBy(
     dateColumns,
@@ -44,7 +49,9 @@ export function buildTable(lines: readonly Line[], options: TableOptions): Table
       : inheritHeaders(fullColumns, previousHeaders);
   const columns = fullColumns
     .map((column) => ({ ...column, fragments: column.fragments.slice(headerLineCount) }))
-    .map((column, index, all) => completeDates(column, headers?.[index]?.text ?? '', all[index - 1]));
+    .map((column, index, all) =>
+      completeDates(column, headers?.[index]?.text ?? '', all[index - 1]),
+    );
   const dateColumns = columns.filter(isDateColumn);
   const isTable =
     dateColumns.length > 0

@@ -11,7 +11,10 @@ const DAY_NUMBER = regex`^(${WEEKDAY_LABEL}?)(\d\d?(?:st|nd|rd|th)?)$`;
 const MONTH_NAME = regex`\b${MONTH}\b`;
 const MONTH_ONLY = regex`^${MONTH}\.?$`;
 
-function rewriteFragments(column: Column, rewrite: (text: string, index: number) => string): Column {
+function rewriteFragments(
+  column: Column,
+  rewrite: (text: string, index: number) => string,
+): Column {
   const fragments = column.fragments.map(
     (fragment, index) => fragment && { ...fragment, text: rewrite(fragment.text, index) },
   );

@@ -47,9 +47,16 @@ function findBoundaries(lines: readonly Line[]): number[] {
 export function findTableColumns(lines: readonly Line[], headerLineCount: number): Column[] {
   const boundaries = [...findBoundaries(lines), Infinity];
   const segmentsByLine = lines.map(({ segments }, index): Map<number | undefined, TextBox[]> =>
-  index < headerLineCount
-   ? groupBy(segments.flatMap(({ words }) => words), (word) => boundaries.find((x) => getCenterX(word) < x))
-   : groupBy(segments.filter(({ text }) => !EMPTY_CELL.test(text)), ({ left }) => boundaries.find((x) => left < x)));
+    index < headerLineCount
+      ? groupBy(
+          segments.flatMap(({ words }) => words),
+          (word) => boundaries.find((x) => getCenterX(word) < x),
+        )
+      : groupBy(
+          segments.filter(({ text }) => !EMPTY_CELL.test(text)),
+          ({ left }) => boundaries.find((x) => left < x),
+        ),
+  );
   return boundaries.flatMap((boundary) => {
     const fragments = segmentsByLine.map((groups) => {
       const segments = groups.get(boundary);

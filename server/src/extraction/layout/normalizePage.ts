@@ -25,7 +25,10 @@ export function normalizePage(page: DocumentPage): Page {
       .map(scaleBox);
   return {
     words: page.words
-      .map((word) => ({ ...scaleBox(word), text: normalizeWord(word.text).slice(0, MAX_WORD_LENGTH) }))
+      .map((word) => ({
+        ...scaleBox(word),
+        text: normalizeWord(word.text).slice(0, MAX_WORD_LENGTH),
+      }))
       .filter(({ text }) => text !== '')
       .slice(0, MAX_WORD_COUNT),
     rules: { horizontal: listRules('horizontal'), vertical: listRules('vertical') },

@@ -1,5 +1,5 @@
 import { scanWrittenDates } from '../../language/dates/scanWrittenDates.ts';
-import { WRITTEN_WEEKDAY } from '../../language/dates/vocabulary.ts';
+import { MONTH, WRITTEN_WEEKDAY } from '../../language/dates/vocabulary.ts';
 import { regex } from '../../language/regex.ts';
 import { countWhere, findMaxBy } from '../collections.ts';
 import type { Column } from './findTableColumns.ts';
@@ -9,6 +9,7 @@ export type Header = Extent & { text: string };
 
 const MAX_HEADER_LINE_COUNT = 4;
 const MAX_HEADER_LENGTH = 48;
+const ROW_KEY = regex`^\D{0,12}(?:\d+|\b${MONTH}\.?)$`;
 const KEY_HEADER = /^(?:(?:due )?dates?|week|day)$/i;
 const HEADER_WORD = regex`
   \b(?:date|day|week|wk|topic|reading|assignment|due|deadline|lecture|class|session|homework|hw|lab
@@ -23,7 +24,7 @@ function countHeaderWords({ segments }: Line): number {
 }
 
 function hasData({ segments }: Line): boolean {
-  return segments.some(({ text }) => /^\D{0,12}\d+$/.test(text) || scanWrittenDates(text).length > 0);
+  return segments.some(({ text }) => ROW_KEY.test(text) || scanWrittenDates(text).length > 0);
 }
 
 /** The lines of a table's header row, which can wrap. `end` is exclusive. */
@@ -40,7 +41,9 @@ export function findHeaderRange(lines: readonly Line[]): { start: number; end: n
     if (!line || !neighbor || hasData(line)) return false;
     const distance = Math.abs(line.top - neighbor.top) / getHeight(neighbor);
     const isWrapped = line.segments.every(({ text }) => /^[a-z(]/.test(text));
-    return distance < (countHeaderWords(line) > 0 || isWrapped || line.top < neighbor.top ? 1.6 : 1);
+    return (
+      distance < (countHeaderWords(line) > 0 || isWrapped || line.top < neighbor.top ? 1.6 : 1)
+    );
   };
   let start = index;
   let end = index + 1;

@@ -1,6 +1,7 @@
 import type { ExtractedItem, LocalDate } from '@daylark/core';
 
 import { findMentions } from '../../language/dates/findMentions.ts';
+import { MASK } from '../../language/dates/mention.ts';
 import { DAY_NAME } from '../../language/dates/vocabulary.ts';
 import { globalRegex, regex, stripRepeatedly } from '../../language/regex.ts';
 import type { DateResolver } from '../dates/createDateResolver.ts';
@@ -9,7 +10,6 @@ import { classifyItem } from '../items/classifyItem.ts';
 import { formatSourceLine } from '../items/formatSourceLine.ts';
 import { DATE, listTokens, TIME, tokenizeDates } from '../items/tokenizeDates.ts';
 import type { Paragraph } from '../layout/buildParagraphs.ts';
-import { MASK } from '../../language/dates/mention.ts';
 
 export type NoteParagraph = Paragraph & { page: number };
 type NoteContext = { today: LocalDate; resolveDate: DateResolver };
@@ -25,11 +25,17 @@ const DATE_PHRASE = globalRegex`(?:\b(?:is|due|on|by|at|before|for|until):? ){0,
 const EDGE_PUNCTUATION = /^[,:.)-]|(?:[,:.(-]|\(\s*\)|\bdue)$/i;
 
 /** Replaces "tomorrow" or "next Friday" with `MASK`, using the assistant's date recognition. */
-function findRelativeDate(text: string, today: LocalDate): { text: string; date: LocalDate } | null {
+function findRelativeDate(
+  text: string,
+  today: LocalDate,
+): { text: string; date: LocalDate } | null {
   if (!RELATIVE_DATE.test(text)) return null;
   const mention = findMentions(text, today).find((candidate) => candidate.kind === 'date');
   if (!mention || mention.form === 'period') return null;
-  return { text: text.slice(0, mention.start) + MASK + text.slice(mention.end), date: mention.date };
+  return {
+    text: text.slice(0, mention.start) + MASK + text.slice(mention.end),
+    date: mention.date,
+  };
 }
 
 function parseNote(source: string, { today, resolveDate }: NoteContext): Note {
@@ -51,7 +57,10 @@ function parseNote(source: string, { today, resolveDate }: NoteContext): Note {
 function isPlainList(paragraphs: readonly Paragraph[]): boolean {
   return (
     paragraphs.length >= MIN_PLAIN_LINE_COUNT &&
-    paragraphs.every(({ marker, text }) => marker === '' && countWords(text) <= MAX_PLAIN_LINE_WORD_COUNT && !text.endsWith('.'))
+    paragraphs.every(
+      ({ marker, text }) =>
+        marker === '' && countWords(text) <= MAX_PLAIN_LINE_WORD_COUNT && !text.endsWith('.'),
+    )
   );
 }
 
@@ -72,12 +81,24 @@ export function readNoteItems(
     const note = parseNote(text, context);
     const hasTitle = /\p{L}{3}/u.test(note.title);
     if (marker === '' || !hasTitle) heading = hasTitle ? null : note;
-    const isHeading = /:$|^\W*(?:\w+ ){0,2}(?:to[ -]?dos?|notes|list)\b/i.test(text) || (index === 0 && Boolean(paragraphs[1]?.marker));
+    const isHeading =
+      /:$|^\W*(?:\w+ ){0,2}(?:to[ -]?dos?|notes|list)\b/i.test(text) ||
+      (index === 0 && Boolean(paragraphs[1]?.marker));
     const isToDo = marker !== '' || (!isHeading && (note.date !== null || acceptsPlainLines));
     if (!hasTitle || !isToDo) return [];
     const { date, swappedDate } = note.date === null && heading ? heading : note;
     const type = classifyItem(note.title, 'other');
     const time = date ? note.time : null;
-    return [{ title: note.title, date, time, type, sourceLine: formatSourceLine(text), page, swappedDate }];
+    return [
+      {
+        title: note.title,
+        date,
+        time,
+        type,
+        sourceLine: formatSourceLine(text),
+        page,
+        swappedDate,
+      },
+    ];
   });
 }

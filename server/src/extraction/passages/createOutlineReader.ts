@@ -25,6 +25,7 @@ const WORK_HEADING = regex`^[^.:]{0,50}?${WORK_PHRASE_START}(?:[^.]{0,60}$|[^.]{
 const STARTS_WITH_WORK = regex`^${WORK_PHRASE_START}`;
 const NUMBERED_WORK = regex`\b${WORK_NOUN} ?#?\d`;
 const DATES_HEADING = /^(?:(?:important|key|due) dates|(?:\w+ )?deadlines)\b.{0,20}$/i;
+const TIME_OR_END = /^\W*(?:$|(?:at |from )?\d\d?(?::\d\d|-\d| ?[ap]m))/i;
 const CUE = regex`${DUE_CUE}|${RELEASE_CUE}`;
 
 /** The date inside or at the end of a heading: "Week 3: Recursion (Sep 14)". */
@@ -32,7 +33,8 @@ function findHeadingDate({ text, marker }: Paragraph): WrittenDate | null {
   const [date] = text.length <= MAX_HEADING_LENGTH ? scanWrittenDates(text) : [];
   if (!date || CUE.test(text.slice(0, date.start))) return null;
   if (SESSION_HEADING.test(text)) return date;
-  const isSetApart = /(?:[(\t[]|- )$/.test(text.slice(0, date.start)) && text.length - date.end <= 2;
+  const isSetApart =
+    /(?:[(\t[]|- )$/.test(text.slice(0, date.start)) && text.length - date.end <= 2;
   return isSetApart && (marker === '' || /\d/.test(marker)) ? date : null;
 }
 
@@ -54,8 +56,13 @@ function namesWork({ text, lineHeight }: Paragraph, currentHeading?: Paragraph):
 
 /** Whether `text` is only a date, directly under a short heading such as "Final exam". */
 function datesHeading(text: string, { start, end }: WrittenDate, heading: Scope<string>): boolean {
-  const isOnlyDate = start === 0 && !/[a-z]{5}/i.test(text.slice(end));
-  return isOnlyDate && heading.childCount === 0 && STARTS_WITH_WORK.test(heading.value) && !/[.,]/.test(heading.value);
+  const isOnlyDate = start === 0 && TIME_OR_END.test(text.slice(end));
+  return (
+    isOnlyDate &&
+    heading.childCount === 0 &&
+    STARTS_WITH_WORK.test(heading.value) &&
+    !/[.,]|: /.test(heading.value)
+  );
 }
 
 function openScope<T>(value: T, parent: Paragraph): Scope<T> {
@@ -63,7 +70,8 @@ function openScope<T>(value: T, parent: Paragraph): Scope<T> {
 }
 
 function extendScope<T>(scope: Scope<T> | null, paragraph: Paragraph): Scope<T> | null {
-  if (!scope || scope.childCount >= MAX_CHILD_COUNT || !isChild(paragraph, scope.parent)) return null;
+  if (!scope || scope.childCount >= MAX_CHILD_COUNT || !isChild(paragraph, scope.parent))
+    return null;
   return { ...scope, childCount: scope.childCount + 1 };
 }
 
@@ -79,7 +87,12 @@ export function createOutlineReader(): OutlineReader {
   return (paragraph, page) => {
     const { text, marker } = paragraph;
     const leadingDate = findLeadingDate(text);
-    if (leadingDate && !dateScope && headingScope && datesHeading(text, leadingDate, headingScope)) {
+    if (
+      leadingDate &&
+      !dateScope &&
+      headingScope &&
+      datesHeading(text, leadingDate, headingScope)
+    ) {
       const entry = `${headingScope.value}: ${text}`;
       headingScope = extendScope(headingScope, paragraph);
       return { text: entry, contextDate: null, role: 'text', heading: '', sourcePrefix: '', page };
@@ -89,7 +102,7 @@ export function createOutlineReader(): OutlineReader {
     if (ownDate) dateScope = openScope(ownDate, paragraph);
     else dateScope = startsSection ? null : extendScope(dateScope, paragraph);
     const isListEntry = marker !== '' || roleScope?.childCount === 0;
- const continuesList = ownDate ? roleScope?.value === 'work' : isListEntry;
+    const continuesList = ownDate ? roleScope?.value === 'work' : isListEntry;
     roleScope = continuesList ? extendScope(roleScope, paragraph) : null;
     headingScope = startsSection ? null : extendScope(headingScope, paragraph);
 
@@ -106,8 +119,9 @@ export function createOutlineReader(): OutlineReader {
     };
     if (DUE_HEADING.test(text)) roleScope = openScope('due', paragraph);
     else if (DATES_HEADING.test(text)) roleScope = openScope('work', paragraph);
- else if (READING_HEADING.test(text)) roleScope = openScope('other', paragraph);
-    else if (namesWork(paragraph, headingScope?.parent)) headingScope = openScope(passage.text, paragraph);
+    else if (READING_HEADING.test(text)) roleScope = openScope('other', paragraph);
+    else if (namesWork(paragraph, headingScope?.parent))
+      headingScope = openScope(passage.text, paragraph);
     return passage;
   };
 }

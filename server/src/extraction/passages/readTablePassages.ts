@@ -43,16 +43,25 @@ function planColumns({ headers, dateColumnIndexes, rows }: Table): ColumnPlan[] 
     const rowDateIndex = rowIndexes.filter((other) => other < index).at(-1) ?? rowIndexes[0];
     if (dateColumnIndexes.includes(index)) return { header, role: 'text', dateColumnIndex: index };
     const isNameBeforeDate = !headers && rowDateIndex === titles.length - 1;
- return { header, role: isNameBeforeDate ? 'work' : getRole(header), dateColumnIndex: rowDateIndex };
+    return {
+      header,
+      role: isNameBeforeDate ? 'work' : getRole(header),
+      dateColumnIndex: rowDateIndex,
+    };
   });
   // A column of due dates belongs to the column that names the work.
   for (const dueIndex of dueIndexes) {
     const textPlans = plans.filter((_, index) => !dateColumnIndexes.includes(index));
-    const workPlans = textPlans.filter(({ header }) => WORK_HEADER.test(header) || WORK_NAME.test(header));
+    const workPlans = textPlans.filter(
+      ({ header }) => WORK_HEADER.test(header) || WORK_NAME.test(header),
+    );
     const namePlan =
       workPlans.filter((plan) => plans.indexOf(plan) < dueIndex).at(-1) ??
       workPlans[0] ??
-      textPlans.find((plan) => (classIndexes.length === 0 || plan === plans[0]) && !COUNTER_HEADER.test(plan.header));
+      textPlans.find(
+        (plan) =>
+          (classIndexes.length === 0 || plan === plans[0]) && !COUNTER_HEADER.test(plan.header),
+      );
     if (namePlan) Object.assign(namePlan, { role: 'due', dateColumnIndex: dueIndex });
   }
   return plans;
@@ -89,5 +98,7 @@ function readCell(row: Cell[], index: number, plan: ColumnPlan, page: number): P
 /** Gives each cell the date of its row and the role of its column. */
 export function readTablePassages(table: Table, page: number): Passage[] {
   const plans = planColumns(table);
-  return table.rows.flatMap((row) => plans.flatMap((plan, index) => readCell(row, index, plan, page)));
+  return table.rows.flatMap((row) =>
+    plans.flatMap((plan, index) => readCell(row, index, plan, page)),
+  );
 }

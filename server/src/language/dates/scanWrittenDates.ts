@@ -101,7 +101,9 @@ function readMatch(text: string, match: RegExpExecArray): WrittenDate | null {
     end: end + (after?.[0].length ?? 0),
     weekday: weekdayText ? parseWeekday(weekdayText) : null,
     isRange: laterDays !== '',
-    listedDays: /-|to|through|or/.test(laterDays) ? [] : (laterDays.match(/\d+/g) ?? []).map(Number),
+    listedDays: /-|to|through|or/.test(laterDays)
+      ? []
+      : (laterDays.match(/\d+/g) ?? []).map(Number),
   };
 }
 
