@@ -54,13 +54,14 @@ export function extractInk(image: Raster): Raster {
     for (let left = 0; left < width; left += TILE_SIZE) {
       const tileIndex = Math.floor(y / TILE_SIZE) * noise.width + left / TILE_SIZE;
       const noiseLevel = noise.pixels[tileIndex] ?? 0;
-      const peak = Math.max(minPeak, peaks[tileIndex] ?? 0);
-      const gain = peak < noiseLevel * MIN_PRINT_RATIO ? 0 : PRINT_DENSITY / (peak - noiseLevel);
+      const peak = peaks[tileIndex] ?? 0;
+      const hasPrint = peak >= noiseLevel * MIN_PRINT_RATIO;
+      const noiseFloor = noiseLevel * (hasPrint ? NOISE_FLOOR_RATIO : MIN_PRINT_RATIO);
+      const gain = PRINT_DENSITY / Math.max(minPeak, peak - noiseLevel);
       const end = y * width + Math.min(width, left + TILE_SIZE);
       for (let index = y * width + left; index < end; index += 1) {
         const value = pixels[index] ?? 0;
-        const isNoise = value <= noiseLevel * NOISE_FLOOR_RATIO;
-        pixels[index] = isNoise ? 0 : Math.min(255, (value - noiseLevel) * gain);
+        pixels[index] = value <= noiseFloor ? 0 : Math.min(255, (value - noiseLevel) * gain);
       }
     }
   }
