@@ -161,6 +161,10 @@ input[type='radio']:active + span,
   gap: 8px;
 }
 
+#calendar[hidden] + .times .slots {
+  grid-template-columns: repeat(auto-fill, minmax(8.5rem, 1fr));
+}
+
 .slot {
   min-height: 46px;
   padding: 4px 0;
@@ -202,5 +206,14 @@ input[type='radio']:active + span,
     grid-auto-columns: minmax(0, 1fr);
     grid-auto-flow: column;
     gap: 32px;
+  }
+
+  /* The padding keeps focus rings inside the scrolling area. */
+  .times {
+    max-height: 30.75rem;
+    margin: 0 -6px;
+    padding: 0 6px 6px;
+    overflow-y: auto;
+    scrollbar-width: thin;
   }
 }

@@ -35,10 +35,6 @@ strong {
   stroke-linejoin: round;
 }
 
-.wordmark {
-  padding-top: 0;
-}
-
 .booking,
 .summary,
 .content,
@@ -190,23 +186,31 @@ strong {
   .booking {
     grid-template-columns: 19rem minmax(0, 1fr);
     gap: 32px;
-    min-height: 32rem;
+    min-height: 34rem;
     margin-top: 12px;
     padding: 24px;
     border: 1px solid var(--divider);
     border-radius: 28px;
   }
 
+  .summary {
+    grid-template-rows: 1fr auto;
+  }
+
+  .content:has(> .form:not([hidden])) {
+    align-content: center;
+  }
+
   .host {
     flex-direction: column;
-    gap: 40px;
     align-items: start;
+    justify-content: space-between;
     padding: 24px;
   }
 
   .host img {
-    width: 84px;
-    height: 84px;
+    width: 104px;
+    height: 104px;
   }
 
   .host h1 {

@@ -80,7 +80,7 @@ h1 {
 }
 
 .wordmark {
-  padding: 12px;
+  padding-bottom: 12px;
   font-size: 1.25rem;
   font-weight: 600;
   text-align: center;

@@ -16,11 +16,12 @@ export function validateSlotTimes(
   { path, createError }: TestContext,
 ): true | ValidationError {
   if (!boundSchema.isValidSync(start) || !boundSchema.isValidSync(end)) return true;
-  if (end <= start) return createError({ path: `${path}.end`, message: END_BEFORE_START_MESSAGE });
+  const endPath = path ? `${path}.end` : 'end';
+  if (end <= start) return createError({ path: endPath, message: END_BEFORE_START_MESSAGE });
   return (
     getDurationMin(toInterval({ start, end })) <= INPUT_LIMITS.blockDurationMin ||
     createError({
-      path: `${path}.end`,
+      path: endPath,
       message: `Choose at most ${INPUT_LIMITS.blockDurationMin / 60} hours.`,
     })
   );

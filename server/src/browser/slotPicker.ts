@@ -47,11 +47,7 @@ function createDaySection(
     'div',
     { class: 'section-header' },
     createElement('h2', {}, title),
-    createElement(
-      'span',
-      { class: 'caption' },
-      slots.length === 1 ? '1 time' : `${slots.length} times`,
-    ),
+    createElement('span', { class: 'caption' }, `${slots.length} open`),
   );
   const content =
     slots.length <= SHORT_LIST_LENGTH
