@@ -68,6 +68,7 @@ test('an API and a worker migrate together, serve sign-in without dev routes and
 
   await client.get('/healthz').expect(200);
   await client.get('/assets/page.css').expect(200);
+  await client.get('/scripts/booking.js').expect(200, /v1\/public\/links/);
   await client.post('/dev/sessions').send({ email: 'maya@example.com' }).expect(404);
   await client.post('/v1/auth/magic-links').send({ email: 'maya@example.com' }).expect(202);
   await expect.poll(inbox.listMessages, { timeout: 30_000 }).toHaveLength(1);
