@@ -1,4 +1,4 @@
-import { Icon } from '@Components/Icon';
+import { IconButton } from '@Components/IconButton';
 import { ItemCard } from '@Components/ItemCard';
 import { ProgressBar } from '@Components/ProgressBar';
 import { IMPORT_TEXT } from '@Constants/Text/imports';
@@ -19,7 +19,8 @@ const FAILED_DISPLAY: StatusDisplay = { text: TEXT.failed, color: 'error' };
 
 function getUploadDisplay({ error, sentFraction }: ImportUpload): StatusDisplay {
   if (error) return FAILED_DISPLAY;
-  return { text: TEXT.formatUpload(sentFraction), color: 'accentBlue', progress: sentFraction };
+  const text = sentFraction < 1 ? TEXT.formatUpload(sentFraction) : TEXT.checking;
+  return { text, color: 'accentBlue', progress: sentFraction };
 }
 
 function getJobDisplay({ status, pageCount, readPageCount }: ImportSummary): StatusDisplay {
@@ -43,7 +44,17 @@ export function ImportStatusCard({ openImport, onPress }: ImportStatusCardProps)
       icon={openImport.kind === 'pdf' ? 'file-document-outline' : 'image-outline'}
       title={openImport.fileName}
       subtitle={text}
-      right={onPress && <Icon name="chevron-right" color="textMuted" />}
+      right={
+        onPress && (
+          <IconButton
+            variant="plain"
+            icon="chevron-right"
+            color="textMuted"
+            label={TEXT.open}
+            onPress={onPress}
+          />
+        )
+      }
       onPress={onPress}
     >
       {progress !== undefined && <ProgressBar value={progress} color={color} label={text} />}
