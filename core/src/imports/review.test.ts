@@ -5,12 +5,31 @@ import { EMPTY_REVIEW_EDITS, listReviewItems, overrideReviewItems } from './revi
 
 const TODAY = '2027-05-11';
 
-function createItem(title: string, date: string | null, fields: Partial<ImportItem> = {}): ImportItem {
-  return { title, date, time: null, type: 'assignment', sourceLine: title, page: 1, swappedDate: null, existingTaskId: null, ...fields };
+function createItem(
+  title: string,
+  date: string | null,
+  fields: Partial<ImportItem> = {},
+): ImportItem {
+  return {
+    title,
+    date,
+    time: null,
+    type: 'assignment',
+    sourceLine: title,
+    page: 1,
+    swappedDate: null,
+    existingTaskId: null,
+    ...fields,
+  };
 }
 
 function listRows(items: ImportItem[], edits = EMPTY_REVIEW_EDITS) {
-  return listReviewItems(items, edits, TODAY).map(({ title, date, group, isSelected }) => [title, date, group, isSelected]);
+  return listReviewItems(items, edits, TODAY).map(({ title, date, group, isSelected }) => [
+    title,
+    date,
+    group,
+    isSelected,
+  ]);
 }
 
 test('items sort by date, and past and existing ones start unselected', () => {
@@ -30,7 +49,9 @@ test('items sort by date, and past and existing ones start unselected', () => {
 });
 
 test('past items start selected when the document has no others', () => {
-  expect(listRows([createItem('Quiz', '2027-05-10')])).toEqual([['Quiz', '2027-05-10', 'past', true]]);
+  expect(listRows([createItem('Quiz', '2027-05-10')])).toEqual([
+    ['Quiz', '2027-05-10', 'past', true],
+  ]);
 });
 
 test('swapping the date order keeps an edited date and an unambiguous one', () => {
@@ -50,7 +71,9 @@ test('swapping the date order keeps an edited date and an unambiguous one', () =
 
 test('overrides accumulate, and apply to added items too', () => {
   const addedItems = [{ title: 'Lab', date: '2027-05-01', time: null, type: 'other' as const }];
-  const renamed = overrideReviewItems({ ...EMPTY_REVIEW_EDITS, addedItems }, [1], { title: 'Lab 1' });
+  const renamed = overrideReviewItems({ ...EMPTY_REVIEW_EDITS, addedItems }, [1], {
+    title: 'Lab 1',
+  });
   const edits = overrideReviewItems(renamed, [0, 1], { isSelected: false });
 
   expect(listRows([createItem('Essay', TODAY)], edits)).toEqual([

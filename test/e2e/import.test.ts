@@ -1,0 +1,110 @@
+import { SYLLABUS_PHOTO_PATH } from '../documents/index.ts';
+import { createTextPdf } from '../documents/syllabusPdf.ts';
+import {
+  addTasks,
+  chooseFile,
+  clickButton,
+  listTasksByDue,
+  waitForReview,
+} from './importHelpers.ts';
+import { expect, pickDate, pickOption, reloadApp, test } from './support/index.ts';
+
+test('acceptance 9: a photo of a syllabus with 4 dated items becomes 4 tasks', async ({
+  page,
+  openApp,
+}) => {
+  const account = await openApp({ tier: 'pro', path: '/life' });
+
+  await clickButton(page, 'Import');
+  await chooseFile(page, SYLLABUS_PHOTO_PATH, 'Take a photo');
+  await waitForReview(page);
+  await expect(page.getByRole('checkbox')).toHaveCount(4);
+  expect(await account.listRecords('task')).toEqual([]);
+  await addTasks(page, 'Add 4 tasks');
+
+  await expect(page.getByRole('heading', { name: '4 tasks added' })).toBeVisible();
+  expect(await listTasksByDue(account)).toMatchObject([
+    { title: 'Lab report', due: '2027-05-14' },
+    { title: 'Quiz 2', due: '2027-05-21' },
+    { title: 'Group project', due: '2027-05-28' },
+    { title: 'Final exam', due: '2027-06-04' },
+  ]);
+});
+
+test('edits to a PDF’s review survive a restart, and reach a new board with their estimates', async ({
+  page,
+  openApp,
+}) => {
+  const account = await openApp({ tier: 'pro', path: '/life' });
+  await clickButton(page, 'Import');
+  await chooseFile(page);
+  await waitForReview(page);
+  await expect(page.getByText(/Page 2: “The final exam is on June 10/)).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: 'Problem set 1' })).not.toBeChecked();
+
+  await page.getByRole('checkbox', { name: 'Group project' }).click();
+  await clickButton(page, /Quiz 3/);
+  await page.getByRole('textbox', { name: 'Title' }).fill('Probability quiz');
+  await pickDate(page, 'Due date', '2027-05-26');
+  await clickButton(page, 'Save');
+  await clickButton(page, 'Add an item');
+  await clickButton(page, 'Add item');
+  await expect(page.getByText('Add a title.')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Buy a calculator');
+  await pickOption(page, 'Type', 'To-do');
+  await clickButton(page, 'Add item');
+  await clickButton(page, 'Back');
+  await expect(page.getByText('Ready to review')).toBeVisible();
+  await reloadApp(page);
+  await clickButton(page, /syllabus\.pdf/);
+
+  await clickButton(page, 'Add 4 tasks');
+  await clickButton(page, 'New board');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Statistics');
+  await clickButton(page, 'Create board');
+  await clickButton(page, /^Exams/);
+  await page.getByRole('radio', { name: '3h' }).click();
+  await clickButton(page, 'Add 4 tasks');
+  await clickButton(page, 'Open board');
+
+  await expect(page.getByRole('heading', { name: 'Statistics' })).toBeVisible();
+  await expect(page.getByText('Probability quiz')).toBeVisible();
+  expect(await listTasksByDue(account)).toMatchObject([
+    { title: 'Buy a calculator', due: null, estimateMin: 30 },
+    { title: 'Problem set 2', due: '2027-05-18T16:00:00.000Z', estimateMin: 90 },
+    { title: 'Probability quiz', due: '2027-05-26', startDate: '2027-05-19' },
+    { title: 'Final exam', due: '2027-06-10', estimateMin: 180 },
+  ]);
+});
+
+test('importing a file again marks what is already there', async ({ page, openApp }) => {
+  const account = await openApp({ tier: 'pro', path: '/import' });
+  await chooseFile(page);
+  await waitForReview(page);
+  await page.getByRole('checkbox', { name: 'Final exam' }).click();
+  await addTasks(page, 'Add 3 tasks');
+  await clickButton(page, 'Done');
+
+  await clickButton(page, 'Import');
+  await chooseFile(page);
+  await waitForReview(page);
+
+  await expect(page.getByRole('heading', { name: 'Already in Daylark' })).toBeVisible();
+  await expect(page.getByText('In Personal · Inbox')).toHaveCount(3);
+  await addTasks(page, 'Add 1 task');
+  await expect.poll(() => account.listRecords('task')).toHaveLength(4);
+});
+
+test('one switch swaps the day and month of ambiguous dates', async ({ page, openApp }) => {
+  const account = await openApp({ tier: 'pro', path: '/import' });
+  await chooseFile(page, createTextPdf([['Essay due 06/07/2027', 'Final exam on 08/09/2027']]));
+  await waitForReview(page);
+  await expect(page.getByText('Reading Tue 6 Jul, not Mon 7 Jun')).toBeVisible();
+
+  await page.getByRole('switch', { name: 'Swap day and month' }).click();
+  await addTasks(page, 'Add 2 tasks');
+
+  await expect
+    .poll(() => listTasksByDue(account))
+    .toMatchObject([{ due: '2027-06-07' }, { due: '2027-08-09' }]);
+});
