@@ -1,22 +1,12 @@
-import { createRequire } from 'node:module';
-
-import { GlobalFonts, PDFDocument } from '@napi-rs/canvas';
-
-GlobalFonts.registerFromPath(
-  createRequire(import.meta.url).resolve('pdfjs-dist/standard_fonts/LiberationSans-Regular.ttf'),
-  'Syllabus',
-);
+import { createPdf, showText } from './createPdf.ts';
 
 /** Each page is a list of lines. */
 export function createTextPdf(pages: string[][]): Buffer {
-  const pdf = new PDFDocument();
-  for (const lines of pages) {
-    const context = pdf.beginPage(612, 792);
-    context.font = '12px Syllabus';
-    lines.forEach((line, index) => context.fillText(line, 72, 90 + 30 * index));
-    pdf.endPage();
-  }
-  return pdf.close();
+  return createPdf(
+    pages.map((lines) => ({
+      content: lines.map((line, index) => showText(line, 72, 702 - 30 * index)).join(''),
+    })),
+  );
 }
 
 /** On 11 May 2027, one of its five deadlines has passed. */
