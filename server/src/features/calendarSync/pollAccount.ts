@@ -2,7 +2,6 @@ import { type Interval, toInstant } from '@daylark/core';
 
 import {
   type CalendarClient,
-  isProviderError,
   ProviderError,
   type ProviderEvent,
   type ProviderEventList,
@@ -17,19 +16,32 @@ import { followMovedEvents } from './followMovedEvents.ts';
 
 const EMPTY_WINDOW: Interval = { start: -Infinity, end: -Infinity };
 
+/** The `unavailable` errors of requests, by the `externalId` that each one requested. */
+type TransientErrors = Map<string | null, ProviderError>;
+
 type AccountSnapshot = {
   window: Interval;
   calendars: ExternalCalendar[];
-  /** By the calendar's `externalId`; undefined where access was refused. */
+  /** By the calendar's `externalId`; undefined where the listing was refused or failed. */
   eventLists: Map<string | null, ProviderEventList | undefined>;
+  listingErrors: TransientErrors;
 };
 
 type MissingEvents = { calendarId: string; calendarExternalId: string; externalIds: string[] };
 
-/** One inaccessible calendar or event must not stop the rest of the account. */
-function ignoreRefusal(error: unknown): undefined {
-  if (isProviderError(error, 'rejected') || isProviderError(error, 'notFound')) return undefined;
-  throw error;
+/** `listingError` is that of a calendar which affects availability. */
+type SnapshotResult = { missingEvents: MissingEvents[]; listingError: ProviderError | undefined };
+
+/** One inaccessible or failing calendar or event must not stop the rest of the account. */
+function createFailureHandler(
+  errors: TransientErrors,
+  externalId: string,
+): (error: unknown) => undefined {
+  return (error) => {
+    if (!(error instanceof ProviderError)) throw error;
+    if (error.kind === 'unavailable') errors.set(externalId, error);
+    else if (error.kind !== 'rejected' && error.kind !== 'notFound') throw error;
+  };
 }
 
 async function fetchSnapshot(client: CalendarClient, window: Interval): Promise<AccountSnapshot> {
@@ -38,18 +50,20 @@ async function fetchSnapshot(client: CalendarClient, window: Interval): Promise<
     throw new ProviderError('unavailable', 'The calendar list lacks the primary calendar.');
   }
   const eventLists: AccountSnapshot['eventLists'] = new Map();
+  const listingErrors: TransientErrors = new Map();
   for (const { externalId } of calendars) {
-    eventLists.set(externalId, await client.listEvents(externalId, window).catch(ignoreRefusal));
+    const handleFailure = createFailureHandler(listingErrors, externalId);
+    eventLists.set(externalId, await client.listEvents(externalId, window).catch(handleFailure));
   }
-  return { window, calendars, eventLists };
+  return { window, calendars, eventLists, listingErrors };
 }
 
 async function saveSnapshot(
   tx: UserTransaction,
   accountId: string,
   snapshot: AccountSnapshot,
-): Promise<MissingEvents[]> {
-  const { window, eventLists } = snapshot;
+): Promise<SnapshotResult> {
+  const { window, eventLists, listingErrors } = snapshot;
   const calendars = await reconcileCalendars(tx, accountId, snapshot.calendars);
   const listings = calendars.flatMap(({ id: calendarId, externalId: calendarExternalId }) => {
     const list = eventLists.get(calendarExternalId);
@@ -78,12 +92,18 @@ async function saveSnapshot(
   const isBusyTimeCurrent = calendars.every(
     ({ externalId, affectsAvailability }) => !affectsAvailability || eventLists.get(externalId),
   );
-  await updateAccount(
-    tx,
-    accountId,
-    isBusyTimeCurrent ? { status: 'active', lastSyncAt: toInstant(tx.now) } : { status: 'error' },
-  );
-  return missingEvents;
+  const failedCalendars = calendars.filter(({ externalId }) => listingErrors.has(externalId));
+  const [listingError] = failedCalendars
+    .filter(({ affectsAvailability }) => affectsAvailability)
+    .map(({ externalId }) => listingErrors.get(externalId));
+  if (isBusyTimeCurrent) {
+    await updateAccount(tx, accountId, { status: 'active', lastSyncAt: toInstant(tx.now) });
+  } else if (!listingError) {
+    await updateAccount(tx, accountId, { status: 'error' });
+  }
+  // An event that moved to a calendar whose listing failed is indistinguishable from a deleted one.
+  const canConfirmDeletions = !failedCalendars.some(({ writable }) => writable);
+  return { missingEvents: canConfirmDeletions ? missingEvents : [], listingError };
 }
 
 /** An unlisted event may only have moved out of the window, so each is requested by id. */
@@ -91,11 +111,13 @@ async function resolveMissingEvents(
   lease: AccountLease,
   client: CalendarClient,
   { calendarId, calendarExternalId, externalIds }: MissingEvents,
+  lookupErrors: TransientErrors,
 ): Promise<void> {
   const events: ProviderEvent[] = [];
   const deletedExternalIds: string[] = [];
   for (const externalId of externalIds) {
-    const event = await client.getEvent(calendarExternalId, externalId).catch(ignoreRefusal);
+    const handleFailure = createFailureHandler(lookupErrors, externalId);
+    const event = await client.getEvent(calendarExternalId, externalId).catch(handleFailure);
     if (event) events.push(event);
     else if (event === null) deletedExternalIds.push(externalId);
   }
@@ -104,15 +126,23 @@ async function resolveMissingEvents(
   );
 }
 
-/** Reads every page of every calendar before saving any, so a failed poll changes nothing. */
+/**
+ * Saves each calendar whose every page was read. It then throws, so that the poll is retried, if a
+ * transient error left busy time out of date.
+ */
 export async function pollAccount(
   lease: AccountLease,
   client: CalendarClient,
   window: Interval,
 ): Promise<void> {
   const snapshot = await fetchSnapshot(client, window);
-  const missingEvents = await lease.runTransaction((tx) =>
+  const { missingEvents, listingError } = await lease.runTransaction((tx) =>
     saveSnapshot(tx, lease.connection.accountId, snapshot),
   );
-  for (const missing of missingEvents) await resolveMissingEvents(lease, client, missing);
+  const lookupErrors: TransientErrors = new Map();
+  for (const missing of missingEvents) {
+    await resolveMissingEvents(lease, client, missing, lookupErrors);
+  }
+  const error = listingError ?? [...lookupErrors.values()][0];
+  if (error) throw error;
 }
