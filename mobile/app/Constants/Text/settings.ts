@@ -65,7 +65,7 @@ export const SETTINGS_TEXT = {
   deletion: {
     action: 'Delete account',
     title: 'Delete your account?',
-    text: 'This erases your tasks, goals, plans and Daylark events for good, and signs you out everywhere. Events in Google, Outlook and your phone’s calendars stay there.',
+    text: 'This erases your tasks, goals, plans and Daylark events for good, and signs you out everywhere. Guests with upcoming bookings get a cancellation. Events in Google, Outlook and your phone’s calendars stay there.',
     subscriptionWarning:
       'It doesn’t cancel Daylark Pro. Cancel that in your app store first, or you’ll keep being charged.',
     confirm: 'Delete everything',

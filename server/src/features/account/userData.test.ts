@@ -173,6 +173,8 @@ describe('deletion', () => {
     );
 
     await client.delete('/v1/account').expect(204);
+    // The guests' cancellation mails name the owner until they are sent.
+    await server.waitForJobs();
 
     expect(await findTablesContaining(userId)).toEqual([]);
     expect(await findTablesContaining(email)).toEqual([]);

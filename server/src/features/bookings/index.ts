@@ -1,9 +1,11 @@
 import { Router } from 'express';
 
+import type { Mail } from '../../adapters/smtp.ts';
 import type { Feature } from '../feature.ts';
 import { createGuestApiRouter } from './apiRoutes.ts';
 import { bookedEventListener } from './bookedEventListener.ts';
 import { calendarDeletionListener, deleteUnsentLinks } from './linkMaintenance.ts';
+import { FINAL_CANCELLATION_JOB } from './mail/finalCancellations.ts';
 import {
   BOOKING_MAIL_JOB,
   bookingMailListener,
@@ -17,6 +19,7 @@ export const bookingsFeature: Feature = {
     Router().use(createGuestApiRouter(dependencies), createGuestPageRouter(dependencies)),
   createJobs: (dependencies) => ({
     [BOOKING_MAIL_JOB]: (payload) => sendBookingMail(dependencies, payload as MailPayload),
+    [FINAL_CANCELLATION_JOB]: (payload) => dependencies.mailer.sendMail(payload as Mail),
   }),
   periodicJobs: [{ name: 'deleteUnsentLinks', cron: '41 3 * * *', run: deleteUnsentLinks }],
   changeListeners: [bookedEventListener, bookingMailListener, calendarDeletionListener],

@@ -4,8 +4,9 @@ import { eq, sql } from 'drizzle-orm';
 import type { ChangeListener } from '../../../db/changeListener.ts';
 import type { Dependencies } from '../../../dependencies.ts';
 import { findGuestBooking, hasBookingEnded } from '../guestBooking.ts';
+import { findRebookingUrl } from '../linkRecords.ts';
 import { bookings } from '../tables.ts';
-import { type BookingChange, createGuestMail, createOwnerMail } from './messages.ts';
+import { type BookingChange, createGuestMail, createOwnerMail, getMessageId } from './messages.ts';
 
 export const BOOKING_MAIL_JOB = 'sendBookingMail';
 
@@ -58,8 +59,7 @@ export async function sendBookingMail(
   const guestBooking = await findGuestBooking(database, isBooking);
   if (!guestBooking) return;
   const { booking } = guestBooking;
-  // A repeated delivery has the same Message-ID, by which mailboxes discard it.
-  const messageId = `<${bookingId}.${sequence}.${recipient}@${new URL(config.publicUrl).hostname}>`;
+  const messageId = getMessageId(config, bookingId, sequence, recipient);
 
   if (recipient === 'owner') {
     if (booking.status !== change) return;
@@ -68,7 +68,11 @@ export async function sendBookingMail(
   }
   if (booking.sequence !== sequence || booking.mailedSequence === sequence) return;
   const reportedChange = booking.mailedSequence === null ? booking.status : change;
-  const mail = await createGuestMail(dependencies, guestBooking, reportedChange);
+  const rebookingUrl =
+    reportedChange === 'cancelled'
+      ? await findRebookingUrl(dependencies, booking.linkId)
+      : undefined;
+  const mail = createGuestMail(dependencies, guestBooking, reportedChange, rebookingUrl);
   await mailer.sendMail({ ...mail, messageId });
   await database.update(bookings).set({ mailedSequence: sequence }).where(isBooking);
 }

@@ -1,5 +1,6 @@
 import {
   type Booking,
+  type BookingParty,
   type BookingStatus,
   formatDate,
   formatTime,
@@ -22,7 +23,6 @@ import {
 } from '../bookingText.ts';
 import { CALENDAR_FILE_NAME, createCalendarFile } from '../calendarFile.ts';
 import { getGuestPath, type GuestBooking } from '../guestBooking.ts';
-import { findRebookingUrl } from '../linkRecords.ts';
 
 export type BookingChange = BookingStatus | 'moved';
 
@@ -31,6 +31,16 @@ const GUEST_SUBJECT_PREFIXES: Record<BookingChange, string> = {
   moved: 'New time',
   cancelled: 'Cancelled',
 };
+
+/** A repeated delivery has the same Message-ID, by which mailboxes discard it. */
+export function getMessageId(
+  { publicUrl }: Config,
+  bookingId: string,
+  sequence: number,
+  recipient: BookingParty,
+): string {
+  return `<${bookingId}.${sequence}.${recipient}@${new URL(publicUrl).hostname}>`;
+}
 
 function formatSubject(prefix: string, booking: Booking, format: TimeFormatOptions): string {
   const start = Date.parse(booking.start);
@@ -59,17 +69,17 @@ function createConfirmedNotice(
   };
 }
 
-export async function createGuestMail(
-  dependencies: Dependencies,
+export function createGuestMail(
+  { clock, config }: Dependencies,
   guestBooking: GuestBooking,
   change: BookingChange,
-): Promise<Mail> {
-  const { clock, config } = dependencies;
+  rebookingUrl?: string,
+): Mail {
   const { publicUrl } = config;
   const { booking, owner } = guestBooking;
   const isCancelled = change === 'cancelled';
   const notice = isCancelled
-    ? createCancelledNotice(guestBooking, await findRebookingUrl(dependencies, booking.linkId))
+    ? createCancelledNotice(guestBooking, rebookingUrl)
     : createConfirmedNotice(guestBooking, change, publicUrl);
   const method = isCancelled ? 'CANCEL' : 'REQUEST';
   const ownerName = getOwnerName(owner);
