@@ -1,3 +1,4 @@
+import { isDeletedAtProvider } from '@daylark/core';
 import { ICalCalendar, ICalEventTransparency } from 'ical-generator';
 
 import { selectRecords } from '../../db/records.ts';
@@ -5,7 +6,8 @@ import type { Dependencies } from '../../dependencies.ts';
 
 /** Returns the user's events as an iCalendar document, with times in UTC. */
 export async function exportEvents({ database }: Dependencies, userId: string): Promise<string> {
-  const events = await selectRecords(database, 'event', userId);
+  const records = await selectRecords(database, 'event', userId);
+  const events = records.filter((event) => !isDeletedAtProvider(event));
   return new ICalCalendar({
     name: 'Daylark',
     prodId: { company: 'Daylark', product: 'Daylark' },

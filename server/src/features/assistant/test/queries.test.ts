@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { buildTime } from '../../../../../core/test/builders.ts';
-import { resolveText } from './sampleWeek.ts';
+import { resolveText, SAMPLE_WEEK } from './sampleWeek.ts';
 
 describe('answers', () => {
   it.each([
@@ -82,4 +82,21 @@ describe('out of scope', () => {
       },
     });
   });
+});
+
+it.each([
+  'when is the dentist?',
+  'what do I have on Thursday',
+  'move the dentist to 4pm',
+  'cancel the dentist',
+])('"%s" ignores an event that its provider deleted', (text) => {
+  const dentist = [...SAMPLE_WEEK.event.values()].find(({ title }) => title === 'Dentist');
+  const events = new Map(SAMPLE_WEEK.event);
+  events.delete(dentist.id);
+  const notice = { ...dentist, writeStatus: 'overridden', externalId: null };
+  const resolveWithEvents = (event) => resolveText(text, { records: { ...SAMPLE_WEEK, event } });
+
+  expect(resolveWithEvents(new Map(events).set(notice.id, notice))).toEqual(
+    resolveWithEvents(events),
+  );
 });

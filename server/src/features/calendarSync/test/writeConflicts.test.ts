@@ -69,6 +69,8 @@ describe.each(OAUTH_PROVIDERS)('%s', (provider) => {
     expect(listScheduleItems(records, getDayInterval('2027-05-12', 'UTC'))).toEqual([]);
     expect(records.block.get(blockId)).toMatchObject({ status: 'dismissed' });
     expect([...records.event.values()].map(isDeletedAtProvider)).toEqual([true]);
+    const { text } = await account.client.get('/v1/account/events.ics').expect(200);
+    expect(text).not.toContain('BEGIN:VEVENT');
     await resolveWrite('acknowledge');
     expect(await account.listEvents()).toEqual([]);
   });
