@@ -27,6 +27,7 @@ export const ERROR_STATUSES = {
   audio_too_long: 413,
   too_many_pages: 413,
   image_too_large: 413,
+  file_too_complex: 413,
   file_unsupported: 415,
   idempotency_key_reused: 422,
   rate_limited: 429,

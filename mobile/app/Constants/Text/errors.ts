@@ -38,6 +38,7 @@ export const ERROR_CODE_TEXT: Partial<Record<ErrorCode, string>> = {
   file_corrupt: 'This file is damaged or incomplete.',
   too_many_pages: 'Import up to 30 pages at a time.',
   image_too_large: 'This picture is over 50 megapixels.',
+  file_too_complex: 'This file is too complex to read. Try photos of the pages that have dates.',
   file_unsupported: 'This kind of file can’t be read. Choose a PDF or a photo.',
   internal_error: 'Something went wrong on our side. Please try again.',
   service_unavailable: 'Daylark is unavailable right now. Try again in a moment.',

@@ -42,7 +42,7 @@ export const IMPORT_TEXT = {
     limits: `Up to ${INPUT_LIMITS.importPages} pages and ${MAX_SIZE}. Your upload is deleted once it’s read.`,
     preparing: 'Getting your pages ready…',
     cameraDenied: 'Daylark needs the camera to photograph your pages.',
-    openSettings: 'Open Settings',
+    openSettings: 'Open settings',
     pickFailed: 'That couldn’t be opened. Please try again.',
     scanName: 'Scanned pages',
     formatPhotoName: (photoCount: number): string =>
@@ -63,8 +63,6 @@ export const IMPORT_TEXT = {
   failure: {
     title: 'Lark couldn’t import this',
     tooLarge: `This is over ${MAX_SIZE}. Choose a smaller file or fewer pages.`,
-    unreadable:
-      'This file is damaged, or too complex to read. Try photos of the pages that have dates.',
     loadTitle: 'Can’t open this import',
     missingTitle: 'This import is gone',
     missingText: 'It was discarded, or it waited too long.',

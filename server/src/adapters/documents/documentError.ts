@@ -10,8 +10,8 @@ const ERROR_CODES = {
   tooManyBytes: 'payload_too_large',
   tooManyPages: 'too_many_pages',
   tooManyPixels: 'image_too_large',
-  timeLimit: 'file_corrupt',
-  memoryLimit: 'file_corrupt',
+  timeLimit: 'file_too_complex',
+  memoryLimit: 'file_too_complex',
 } as const satisfies Record<DocumentErrorReason, ErrorCode>;
 
 /** A failure that the file causes. `reason` is more specific than `code`. */

@@ -116,6 +116,7 @@ test('a decompression bomb stops at the memory limit, and the next file is read'
 
   await expect(limitedReader.readPages([createDecompressionBomb()])).rejects.toMatchObject({
     reason: 'memoryLimit',
+    code: 'file_too_complex',
   });
   expect(await limitedReader.readPages([createTextPdf(1)])).toHaveLength(1);
 });
@@ -123,7 +124,7 @@ test('a decompression bomb stops at the memory limit, and the next file is read'
 test.each(['stepTimeoutMs', 'totalTimeoutMs'])('a read stops at %s', async (limitName) => {
   const result = createDocumentReader({ [limitName]: 200 }).readPages([createDecompressionBomb()]);
 
-  await expect(result).rejects.toMatchObject({ reason: 'timeLimit' });
+  await expect(result).rejects.toMatchObject({ reason: 'timeLimit', code: 'file_too_complex' });
 });
 
 test('an abort ends a running read with its reason', async () => {

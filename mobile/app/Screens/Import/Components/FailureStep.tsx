@@ -14,6 +14,7 @@ const FILE_ERROR_CODES = new Set<ErrorCode | null | undefined>([
   'file_empty',
   'file_encrypted',
   'file_corrupt',
+  'file_too_complex',
   'file_unsupported',
   'too_many_pages',
   'image_too_large',

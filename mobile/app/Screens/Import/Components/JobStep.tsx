@@ -18,8 +18,6 @@ import { SuccessStep } from './SuccessStep';
 type JobStepProps = { importId: string; onDiscarded: () => void };
 
 function getFailureText(errorCode: ErrorCode | null): string {
-  // A read that exceeds its time or memory limit has this code too.
-  if (errorCode === 'file_corrupt') return TEXT.failure.unreadable;
   return (errorCode && ERROR_CODE_TEXT[errorCode]) ?? ERROR_TEXT.unknown;
 }
 
