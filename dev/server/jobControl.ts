@@ -6,7 +6,7 @@ import { listPeriodicJobs } from '@daylark/server/src/jobs/startWorker.ts';
 const POLL_INTERVAL_MS = 25;
 const TIMEOUT_MS = 300_000;
 
-// A job locked before this process started belongs to a killed worker, and stays locked for hours.
+// A job locked before this process started belongs to a killed worker, and stays locked for minutes.
 const ACTIVE_JOB_QUERY = `
   select task_identifier from graphile_worker.jobs
   where locked_at >= $1 or (locked_at is null and run_at <= now() and attempts < max_attempts)

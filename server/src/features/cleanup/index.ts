@@ -3,6 +3,7 @@ import { lt, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Dependencies } from '../../dependencies.ts';
 import { idempotencyKeys, rateLimits } from '../../http/tables.ts';
+import { unlockAbandonedJobs } from '../../jobs/unlockAbandonedJobs.ts';
 import { magicLinks, nonces, sessionTokens } from '../auth/tables.ts';
 import { checkpoints, tombstones } from '../changes/tables.ts';
 import type { Feature } from '../feature.ts';
@@ -41,5 +42,8 @@ async function deleteExpiredRows({ clock, database }: Dependencies): Promise<voi
 }
 
 export const cleanupFeature: Feature = {
-  periodicJobs: [{ name: 'deleteExpiredRows', cron: '17 * * * *', run: deleteExpiredRows }],
+  periodicJobs: [
+    { name: 'deleteExpiredRows', cron: '17 * * * *', run: deleteExpiredRows },
+    { name: 'unlockAbandonedJobs', cron: '* * * * *', run: unlockAbandonedJobs },
+  ],
 };

@@ -45,7 +45,7 @@ export function createImportJobs(dependencies: Dependencies): TaskList {
   };
 }
 
-/** The queue keeps a killed worker's job locked for hours, so an expired lease enqueues a new one. */
+/** The queue keeps a killed worker's job locked for minutes, so an expired lease enqueues a new one. */
 export async function resumeStalledImports({ database }: Dependencies): Promise<void> {
   const stalledImports = await database
     .select({ importId: importJobs.id, userId: importJobs.userId })
