@@ -5,6 +5,18 @@ import type { Logger } from 'pino';
 import { getSqlState } from '../db/database.ts';
 import { RateLimitError } from './rateLimiter.ts';
 
+const SOCKET_ERROR_CODES = [
+  'ECONNREFUSED',
+  'ECONNRESET',
+  'EPIPE',
+  'ETIMEDOUT',
+  'EHOSTUNREACH',
+  'ENOTFOUND',
+  'EAI_AGAIN',
+];
+const CONNECTION_MESSAGE_PATTERN =
+  /^(Connection terminated|timeout exceeded when trying to connect|Client .* is not queryable)/;
+
 /** The shape of the errors that Express and its body parser raise. */
 type HttpError = Error & { status: number; type?: string; limit?: number };
 
@@ -33,13 +45,26 @@ function translateHttpError(error: HttpError): DomainError {
     : new DomainError('invalid_input', 'body: must be a JSON object in UTF-8.', 'body');
 }
 
+/** pg reports a lost or unobtainable connection as a socket error, or by message alone. */
+function isConnectionError(error: unknown): boolean {
+  if (!(error instanceof Error)) return false;
+  const { code = '', message, cause } = error as NodeJS.ErrnoException;
+  return (
+    SOCKET_ERROR_CODES.includes(code) ||
+    CONNECTION_MESSAGE_PATTERN.test(message) ||
+    isConnectionError(cause)
+  );
+}
+
 /** Clients retry a 5xx, so a value or state that PostgreSQL will always reject must be a 4xx. */
 function translateUnexpectedError(error: unknown): DomainError {
-  switch (getSqlState(error)?.slice(0, 2)) {
+  const errorClass = isConnectionError(error) ? '08' : getSqlState(error)?.slice(0, 2);
+  switch (errorClass) {
     case '22': // data exception
       return new DomainError('invalid_input', 'A value is malformed or out of range.');
     case '23': // integrity constraint violation
       return new DomainError('invalid_state', 'The request conflicts with existing records.');
+    case '08': // connection exception
     case '53': // insufficient resources
     case '57': // operator intervention
       return new DomainError('service_unavailable', 'The database is unavailable.');
