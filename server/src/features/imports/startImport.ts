@@ -30,13 +30,18 @@ export async function createImport(
 ): Promise<void> {
   const ids = { importId: fields.id, userId: user.id };
   if (await db.$count(importJobs, matchImport(user.id, fields.id))) return;
-  await db.insert(importJobs).values({
-    ...fields,
-    userId: user.id,
-    fileKey: files.reduce((hash, file) => hash.update(file), createHash('sha256')).digest('hex'),
-    status: 'processing',
-    createdAt: toInstant(now),
-  });
+  const { rowCount } = await db
+    .insert(importJobs)
+    .values({
+      ...fields,
+      userId: user.id,
+      fileKey: files.reduce((hash, file) => hash.update(file), createHash('sha256')).digest('hex'),
+      status: 'processing',
+      createdAt: toInstant(now),
+    })
+    .onConflictDoNothing();
+  // The id belongs to another user.
+  if (rowCount === 0) throw new DomainError('not_found', `No import has id ${fields.id}.`);
   await db
     .insert(importFiles)
     .values(files.map((content, fileIndex) => ({ ...ids, fileIndex, content })));
