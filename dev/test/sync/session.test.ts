@@ -60,3 +60,16 @@ test('signing out revokes the session and erases what the device stored', async 
   expect(device.services.cacheStorage.getAllKeys()).toEqual([]);
   expect(await device.services.tokenStore.loadSession()).toBeNull();
 });
+
+test('deleting the account on one device erases the records cached on another', async () => {
+  const email = 'two.phones@example.com';
+  const phone = await startTestDevice(server, await server.createUser({ email }));
+  const tablet = await startTestDevice(server, await server.createUser({ email }));
+  expect(tablet.services.cacheStorage.getAllKeys()).not.toEqual([]);
+
+  await phone.getClient().deleteAccount();
+  await tablet.requestSync();
+
+  expect(tablet.services.cacheStorage.getAllKeys()).toEqual([]);
+  expect(tablet.getState().auth.session).toBeNull();
+});

@@ -11,7 +11,7 @@ afterEach(() => {
   vi.restoreAllMocks();
 });
 
-function startScheduler({ succeeds = true, isForeground = true, durationMs = 0 } = {}) {
+function startScheduler({ failure = null, isForeground = true, durationMs = 0 } = {}) {
   const startSeconds: number[] = [];
   const controller = new AbortController();
   const { requestSync } = createSyncScheduler({
@@ -20,7 +20,7 @@ function startScheduler({ succeeds = true, isForeground = true, durationMs = 0 }
     async runCycle() {
       startSeconds.push(Date.now() / 1000);
       if (durationMs > 0) await new Promise((resolve) => setTimeout(resolve, durationMs));
-      return succeeds;
+      return failure;
     },
   });
   requestSync();
@@ -42,9 +42,20 @@ test('does not poll in the background', async () => {
 });
 
 test('doubles the retry delay up to 30 seconds', async () => {
-  const { startSeconds } = startScheduler({ succeeds: false });
+  const { startSeconds } = startScheduler({ failure: { retryAfterMs: 0 } });
   await vi.advanceTimersByTimeAsync(100_000);
   expect(startSeconds).toEqual([0, 1, 3, 7, 15, 31, 61, 91]);
+});
+
+test.each([
+  [120_000, [0, 120]],
+  [86_400_000, [0, 900]],
+])('a Retry-After of %i ms also delays requested cycles', async (retryAfterMs, expectedSeconds) => {
+  const { startSeconds, requestSync } = startScheduler({ failure: { retryAfterMs } });
+  await vi.advanceTimersByTimeAsync(5_000);
+  await requestSync();
+  await vi.advanceTimersToNextTimerAsync();
+  expect(startSeconds).toEqual(expectedSeconds);
 });
 
 test('requests made during a cycle share one later cycle', async () => {

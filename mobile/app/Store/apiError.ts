@@ -17,3 +17,11 @@ export function getApiError(error: unknown): ApiError | null {
 export function isNetworkError(error: unknown): boolean {
   return isAxiosError(error) && !error.response;
 }
+
+/** The delay in the response's `Retry-After` header, which holds seconds or a date; otherwise 0. */
+export function getRetryAfterMs(error: unknown, now: number): number {
+  const header: unknown = isAxiosError(error) ? error.response?.headers['retry-after'] : undefined;
+  if (typeof header !== 'string') return 0;
+  const delayMs = /^\d+$/.test(header) ? Number(header) * 1000 : Date.parse(header) - now;
+  return delayMs > 0 ? delayMs : 0;
+}

@@ -110,8 +110,10 @@ export function createClient(options: ClientOptions): Client {
     store.dispatch(sessionEnded('signedOut'));
   }
 
+  /** A 401 also follows the account's deletion on another device, so no cached record may stay. */
   function expireSession(): void {
     deactivateUser();
+    clearRecordCache(cacheStorage);
     store.dispatch(sessionEnded('expired'));
     void tokenStore.clearSession();
   }

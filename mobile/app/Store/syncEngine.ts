@@ -2,7 +2,7 @@ import { applyChanges, type Edit, EMPTY_RECORD_SET } from '@daylark/core';
 import type { AxiosInstance } from 'axios';
 
 import type { Clock } from '../Types/Services/clock';
-import { type ApiError, isNetworkError } from './apiError';
+import { type ApiError, getRetryAfterMs, isNetworkError } from './apiError';
 import { createChangeFeed } from './changeFeed';
 import { type EditQueue, listPendingEdits, omitWithDependents, type QueuedEdit } from './editQueue';
 import { createEditSender } from './editSender';
@@ -15,7 +15,7 @@ import {
   syncSucceeded,
   syncTimeRestored,
 } from './store';
-import { createSyncScheduler } from './syncScheduler';
+import { createSyncScheduler, type CycleFailure } from './syncScheduler';
 import type { StoredValue } from './userStorage';
 
 export type SyncEngine = {
@@ -99,17 +99,17 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
     store.dispatch(syncSucceeded(time));
   }
 
-  async function runCycle(): Promise<boolean> {
-    if (signal.aborted || !store.getState().sync.isConnected) return true;
+  async function runCycle(): Promise<CycleFailure | null> {
+    if (signal.aborted || !store.getState().sync.isConnected) return null;
     try {
       await options.refreshSession();
       await pushEdits();
       await pullChanges();
       if (!signal.aborted) recordSuccess(clock.now());
-      return true;
+      return null;
     } catch (error) {
       if (!signal.aborted) store.dispatch(syncFailed(isNetworkError(error) ? 'network' : 'server'));
-      return false;
+      return { retryAfterMs: getRetryAfterMs(error, clock.now()) };
     }
   }
 

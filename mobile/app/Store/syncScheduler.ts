@@ -1,15 +1,22 @@
 const POLL_INTERVAL_MS = 60_000;
 const FIRST_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
+const MAX_RETRY_AFTER_MS = 900_000;
+
+/** `retryAfterMs` is 0 unless the server asked for a delay. */
+export type CycleFailure = { retryAfterMs: number };
 
 export type SyncScheduler = {
-  /** Resolves after a cycle that starts after this call. Concurrent calls share one cycle. */
+  /**
+   * Resolves after a cycle that starts after this call. Concurrent calls share one cycle. During a
+   * `retryAfterMs` delay it resolves without a cycle.
+   */
   requestSync: () => Promise<void>;
 };
 
 type SyncSchedulerOptions = {
-  /** Resolves to whether the cycle succeeded, and never rejects. */
-  runCycle: () => Promise<boolean>;
+  /** Resolves to null if the cycle succeeded, and never rejects. */
+  runCycle: () => Promise<CycleFailure | null>;
   /** A poll or retry that is due while this is false is dropped until the next `requestSync`. */
   isForeground: () => boolean;
   signal: AbortSignal;
@@ -20,16 +27,24 @@ export function createSyncScheduler(options: SyncSchedulerOptions): SyncSchedule
   const { runCycle, isForeground, signal } = options;
   let lastCycle = Promise.resolve();
   let isCycleWaiting = false;
+  let isThrottled = false;
   let failureCount = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   async function runAndReschedule(): Promise<void> {
     isCycleWaiting = false;
+    if (isThrottled) return;
     clearTimeout(timer);
-    failureCount = (await runCycle()) ? 0 : failureCount + 1;
+    const failure = await runCycle();
     if (signal.aborted) return;
-    const delayMs = failureCount === 0 ? POLL_INTERVAL_MS : getRetryDelayMs(failureCount);
+    failureCount = failure ? failureCount + 1 : 0;
+    const retryAfterMs = Math.min(failure?.retryAfterMs ?? 0, MAX_RETRY_AFTER_MS);
+    isThrottled = retryAfterMs > 0;
+    const delayMs = failure
+      ? Math.max(retryAfterMs, getRetryDelayMs(failureCount))
+      : POLL_INTERVAL_MS;
     timer = setTimeout(() => {
+      isThrottled = false;
       if (isForeground()) void requestSync();
     }, delayMs);
   }
