@@ -6,9 +6,8 @@ import {
   openBoard,
   selectMenuAction,
 } from './lifeHelpers.ts';
-import { clickButton } from './offerHelpers.ts';
-import { getPaywall, purchasePro } from './purchaseHelpers.ts';
-import { expect, reloadApp, setOffline, test } from './support/index.ts';
+import { clickButton, expect, reloadApp, setOffline, test } from './support/index.ts';
+import { getPaywall, purchasePro } from './support/purchases.ts';
 
 async function submitAreaForm(page, name) {
   await page.getByRole('textbox', { name: 'Name' }).fill(name);

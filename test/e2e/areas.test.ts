@@ -8,8 +8,15 @@ import {
   openBoard,
   selectMenuAction,
 } from './lifeHelpers.ts';
-import { clickButton, getButton } from './offerHelpers.ts';
-import { expect, reloadApp, setOffline, test, type TestAccount } from './support/index.ts';
+import {
+  clickButton,
+  expect,
+  getButtonContaining,
+  reloadApp,
+  setOffline,
+  test,
+  type TestAccount,
+} from './support/index.ts';
 
 const getNameField = (page) => page.getByRole('textbox', { name: 'Name' });
 
@@ -26,9 +33,9 @@ test('a suggested area takes tasks at once, and ends the suggestions', async ({
   openApp,
 }) => {
   const account = await openApp({ path: '/life' });
-  await expect(getButton(page, /^Add (Work|School|Health|People)$/)).toHaveCount(4);
+  await expect(getButtonContaining(page, /^Add (Work|School|Health|People)$/)).toHaveCount(4);
   await clickButton(page, 'Add Health');
-  await expect(getButton(page, 'Add Work')).toBeHidden();
+  await expect(getButtonContaining(page, 'Add Work')).toBeHidden();
 
   await openBoard(page, 'Health', 'General');
   await addBoardTask(page, 'Book a check-up');
@@ -80,7 +87,7 @@ test('areas and boards are created and reordered offline, across a restart', asy
   await getNameField(page).fill('Music');
   await clickButton(page, 'Create area');
   await clickButton(page, 'Reorder areas');
-  await expect(getButton(page, 'Move Personal up')).toBeDisabled();
+  await expect(getButtonContaining(page, 'Move Personal up')).toBeDisabled();
   await clickButton(page, 'Move Music up');
   await clickButton(page, 'Done');
 

@@ -1,14 +1,13 @@
 import {
   createEvent,
   DRAFTS_PATH,
-  getButton,
   getDraftStatus,
   getSheet,
   listEventSummaries,
   submitText,
   typeRequest,
-} from './assistantHelpers.ts';
-import { dropNextResponse, expect, test } from './support/index.ts';
+} from './support/assistant.ts';
+import { dropNextResponse, expect, getButton, test } from './support/index.ts';
 
 test('a tap shows examples, and one of them gets an answer from real data', async ({
   page,

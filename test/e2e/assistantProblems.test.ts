@@ -1,6 +1,6 @@
-import { DRAFTS_PATH, getButton, getSheet, submitText } from './assistantHelpers.ts';
-import { purchasePro } from './purchaseHelpers.ts';
-import { expect, setOffline, test, type TestAccount } from './support/index.ts';
+import { DRAFTS_PATH, getSheet, submitText } from './support/assistant.ts';
+import { expect, getButton, setOffline, test, type TestAccount } from './support/index.ts';
+import { purchasePro } from './support/purchases.ts';
 
 async function sendFiveRequests(account: TestAccount) {
   for (let index = 0; index < 5; index += 1) {

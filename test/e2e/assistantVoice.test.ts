@@ -2,7 +2,6 @@ import { createWav } from '../clips/createWav.ts';
 import { readClip } from '../clips/index.ts';
 import {
   createEvent,
-  getButton,
   getDraftStatus,
   getSheet,
   holdAndSpeak,
@@ -12,8 +11,8 @@ import {
   submitText,
   typeRequest,
   waitForPlayback,
-} from './assistantHelpers.ts';
-import { expect, setMicrophoneInput, test } from './support/index.ts';
+} from './support/assistant.ts';
+import { expect, getButton, setMicrophoneInput, test } from './support/index.ts';
 
 const LUNCH_CLIP = readClip('lunch-with-sam');
 const SILENT_CLIP = createWav(0.5, () => 0);

@@ -7,8 +7,8 @@ import {
   hideNotice,
   openBoard,
 } from './lifeHelpers.ts';
-import { buildSlot, clickButton } from './offerHelpers.ts';
-import { expect, reloadApp, setOffline, test } from './support/index.ts';
+import { buildSlot } from './offerHelpers.ts';
+import { clickButton, expect, reloadApp, setOffline, test } from './support/index.ts';
 
 const getColumnTabs = (page) =>
   page.getByRole('radiogroup', { name: 'Columns' }).getByRole('radio');

@@ -1,17 +1,17 @@
 import type { Page } from '@playwright/test';
 
-import { bookSlot, createLink, getSlug, listBookableStarts } from './bookingLinkHelpers.ts';
-import { getPaywall, purchasePro } from './purchaseHelpers.ts';
+import { bookSlot, createLink, getSlug, listBookableStarts } from './support/bookingLinks.ts';
 import {
   completeShare,
   expect,
+  getButton,
   pickOption,
   pickTime,
   readClipboard,
   setOffline,
   test,
 } from './support/index.ts';
-import { getButton } from './support/sharePicker.ts';
+import { getPaywall, purchasePro } from './support/purchases.ts';
 
 const BOOKED_START = '2027-05-12T09:00:00.000Z';
 

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import {
-  getButton,
   getCenter,
   getColumn,
   getHourLineY,
@@ -9,7 +8,7 @@ import {
   seedEvents,
   selectView,
 } from './calendarHelpers.ts';
-import { expect, test } from './support/index.ts';
+import { expect, getButton, test } from './support/index.ts';
 
 test('overlapping events sit side by side under the all-day row and the now line', async ({
   page,

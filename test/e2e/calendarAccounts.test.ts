@@ -3,12 +3,11 @@ import {
   answerConsent,
   connectProvider,
   createProviderAccount,
-  getButton,
   getTodayTimes,
   listEventTitles,
-} from './calendarAccountHelpers.ts';
-import { purchasePro } from './purchaseHelpers.ts';
-import { expect, openPath, setOffline, test } from './support/index.ts';
+} from './support/calendarAccounts.ts';
+import { expect, getButtonContaining, openPath, setOffline, test } from './support/index.ts';
+import { purchasePro } from './support/purchases.ts';
 
 const DENTIST = { title: 'Dentist', ...getTodayTimes('10:00', '11:00') };
 const REVIEW = { title: 'Design review', ...getTodayTimes('12:00', '13:00') };
@@ -22,7 +21,7 @@ test('acceptance 11: a revoked Outlook token shows a reconnect banner, other cal
   const account = await openApp({ tier: 'pro', path: '/calendars' });
   const outlook = await createProviderAccount(api, 'Outlook', [REVIEW]);
   await connectProvider(page, await createProviderAccount(api, 'Google', [DENTIST]));
-  await getButton(page, 'Keep them in Daylark').click();
+  await getButtonContaining(page, 'Keep them in Daylark').click();
   await connectProvider(page, outlook);
   await expect(page.getByText('Add another')).toHaveCount(2);
   const getStatuses = async () =>
@@ -36,13 +35,13 @@ test('acceptance 11: a revoked Outlook token shows a reconnect banner, other cal
 
   await outlook.revokeGrant();
   await outlook.addEvent(RETRO);
-  await getButton(page, 'Sync now').click();
+  await getButtonContaining(page, 'Sync now').click();
   await expect(banner).toBeVisible();
   expect(await getStatuses()).toEqual({ google: 'active', outlook: 'needsReauth' });
 
   await openPath(page, '/calendar');
   await expect(banner).toBeVisible();
-  await expect(getButton(page, /^Dentist/)).toBeVisible();
+  await expect(getButtonContaining(page, /^Dentist/)).toBeVisible();
 
   await openPath(page, '/');
   await banner.getByRole('button', { name: 'Reconnect' }).click();
@@ -63,13 +62,13 @@ for (const name of ['Google', 'Outlook'] as const) {
     const account = await openApp({ path: '/calendars' });
     const provider = await createProviderAccount(api, name, [DENTIST]);
     await connectProvider(page, provider);
-    await getButton(page, 'Make it the default').click();
+    await getButtonContaining(page, 'Make it the default').click();
     for (const title of ['Budget', 'Essay', 'Slides'])
       await account.createTask({ title, estimateMin: 45 });
     await account.draftPlan('2027-05-11');
 
     await openPath(page, '/plan');
-    await getButton(page, 'Approve all').click();
+    await getButtonContaining(page, 'Approve all').click();
     await expect(page.getByText(/^3 blocks added to/)).toBeVisible();
 
     const expectedTitles = ['Budget', 'Dentist', 'Essay', 'Slides'];
@@ -79,8 +78,8 @@ for (const name of ['Google', 'Outlook'] as const) {
       .toEqual(expectedTitles);
     await account.fetchJson('POST', '/v1/calendar-syncs', {});
     expect(await listEventTitles(account)).toEqual(expectedTitles);
-    await getButton(page, 'View calendar').click();
-    await expect(getButton(page, /, Planned/)).toHaveCount(3);
+    await getButtonContaining(page, 'View calendar').click();
+    await expect(getButtonContaining(page, /, Planned/)).toHaveCount(3);
   });
 }
 
@@ -91,7 +90,7 @@ test('hiding a calendar keeps its time busy until its busy switch is off', async
 }) => {
   const account = await openApp({ path: '/calendars' });
   await connectProvider(page, await createProviderAccount(api, 'Outlook', [DENTIST]));
-  await getButton(page, 'Keep them in Daylark').click();
+  await getButtonContaining(page, 'Keep them in Daylark').click();
   const getCalendar = async () =>
     (await account.listRecords('calendar')).find(({ accountId }) => accountId);
 
@@ -103,7 +102,7 @@ test('hiding a calendar keeps its time busy until its busy switch is off', async
     .poll(getCalendar)
     .toMatchObject({ affectsAvailability: false, isDefaultWrite: false });
 
-  await getButton(page, 'Default calendar, Daylark').click();
+  await getButtonContaining(page, 'Default calendar, Daylark').click();
   await page.getByRole('radio', { name: /^Calendar/ }).click();
   await expect
     .poll(getCalendar)
@@ -118,9 +117,9 @@ test('Disconnect asks first, and deletes nothing at the provider', async ({
   const account = await openApp({ path: '/calendars' });
   const google = await createProviderAccount(api, 'Google', [DENTIST]);
   await connectProvider(page, google);
-  await getButton(page, 'Make it the default').click();
+  await getButtonContaining(page, 'Make it the default').click();
 
-  await getButton(page, `Disconnect ${google.email}`).click();
+  await getButtonContaining(page, `Disconnect ${google.email}`).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Disconnect' }).click();
 
   await expect(page.getByText('Free should mean free')).toBeVisible();
@@ -139,9 +138,9 @@ test('a free user’s second account opens the paywall, and connects after a pur
   const account = await openApp({ path: '/calendars' });
   const outlook = await createProviderAccount(api, 'Outlook');
   await connectProvider(page, await createProviderAccount(api, 'Google'));
-  await getButton(page, 'Keep them in Daylark').click();
+  await getButtonContaining(page, 'Keep them in Daylark').click();
 
-  await getButton(page, 'Connect Outlook').click();
+  await getButtonContaining(page, 'Connect Outlook').click();
   await purchasePro(page);
   await answerConsent(page, outlook.email);
 
@@ -154,12 +153,12 @@ test('cancelling consent connects nothing, and offline shows the notice', async 
   openApp,
 }) => {
   const account = await openApp({ path: '/calendars' });
-  await getButton(page, 'Connect Google').click();
+  await getButtonContaining(page, 'Connect Google').click();
   await answerConsent(page, 'cancelled@example.com', 'Cancel');
   await expect(page.getByText('Nothing was connected.')).toBeVisible();
 
   await setOffline(page, true);
-  await getButton(page, 'Connect Google').click();
+  await getButtonContaining(page, 'Connect Google').click();
   await expect(page.getByText('Syncing and connecting need a connection.')).toHaveCount(2);
   expect(await account.listRecords('calendarAccount')).toEqual([]);
 });
@@ -173,20 +172,20 @@ test('a redirect that starts the app finishes the connection', async ({ page, op
 
   await page.goto(await submitConsent(url, { email }));
 
-  await expect(getButton(page, 'Make it the default')).toBeVisible();
+  await expect(getButtonContaining(page, 'Make it the default')).toBeVisible();
   expect(await listEventTitles(account)).toEqual(['Dentist']);
 });
 
 test('Onboarding connects a calendar', async ({ page, openApp, api }) => {
   await openApp({ seed: (account) => account.updateUser({ onboarded: false }) });
   for (const name of ['When is your day?', 'Wake up to a plan', 'Bring your calendars']) {
-    await getButton(page, 'Next').click();
+    await getButtonContaining(page, 'Next').click();
     await expect(page.getByRole('heading', { name })).toBeVisible();
   }
   await connectProvider(page, await createProviderAccount(api, 'Google', [DENTIST]));
-  await getButton(page, 'Make it the default').click();
-  await getButton(page, 'Next').click();
-  await getButton(page, 'Start planning').click();
+  await getButtonContaining(page, 'Make it the default').click();
+  await getButtonContaining(page, 'Next').click();
+  await getButtonContaining(page, 'Start planning').click();
 
   await expect(page.getByText('Dentist')).toBeVisible();
 });

@@ -1,7 +1,6 @@
 import {
   dragWithMouse,
   dragWithTouch,
-  getButton,
   getCenter,
   getColumn,
   getHourLineY,
@@ -10,7 +9,7 @@ import {
   selectView,
   startMouseDrag,
 } from './calendarHelpers.ts';
-import { expect, pickTime, test } from './support/index.ts';
+import { expect, getButton, pickTime, test } from './support/index.ts';
 
 const seedLab = seedEvents(['Lab', '2027-05-11T10:00+01:00', '2027-05-11T11:00+01:00']);
 

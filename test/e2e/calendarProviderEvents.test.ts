@@ -1,6 +1,10 @@
-import { connectProvider, createProviderAccount, getTodayTimes } from './calendarAccountHelpers.ts';
-import { dragWithMouse, getButton, getHourLineY } from './calendarHelpers.ts';
-import { expect, openPath, syncApp, test as baseTest } from './support/index.ts';
+import { dragWithMouse, getHourLineY } from './calendarHelpers.ts';
+import {
+  connectProvider,
+  createProviderAccount,
+  getTodayTimes,
+} from './support/calendarAccounts.ts';
+import { expect, getButton, openPath, syncApp, test as baseTest } from './support/index.ts';
 
 const REVIEW_LABEL = 'Review, 10:00–11:00';
 

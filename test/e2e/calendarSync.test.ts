@@ -2,12 +2,11 @@ import {
   answerConsent,
   connectProvider,
   createProviderAccount,
-  getButton,
   getTodayTimes,
   listEventTitles,
   returnToForeground,
-} from './calendarAccountHelpers.ts';
-import { expect, syncApp, test as baseTest } from './support/index.ts';
+} from './support/calendarAccounts.ts';
+import { expect, getButtonContaining, syncApp, test as baseTest } from './support/index.ts';
 
 const DENTIST = { title: 'Dentist', ...getTodayTimes('10:00', '11:00') };
 const RETRO = { title: 'Retro', ...getTodayTimes('14:00', '15:00') };
@@ -18,8 +17,8 @@ const test = baseTest.extend<{ connection }>({
     const account = await openApp({ path: '/calendars' });
     const google = await createProviderAccount(api, 'Google', [DENTIST]);
     await connectProvider(page, google);
-    await getButton(page, 'Keep them in Daylark').click();
-    await getButton(page, 'Back').click();
+    await getButtonContaining(page, 'Keep them in Daylark').click();
+    await getButtonContaining(page, 'Back').click();
     await use({ account, google });
   },
 });
@@ -53,7 +52,7 @@ test('opening Share syncs, and offers Reconnect when the grant is revoked', asyn
     'Google Calendar needs reconnecting, so new events may be missing',
   );
   await expect(warning).toBeVisible();
-  await getButton(page, /^Reconnect$/).click();
+  await getButtonContaining(page, /^Reconnect$/).click();
   await answerConsent(page, google.email);
 
   await expect(warning).toBeHidden();
@@ -73,7 +72,7 @@ test('Home says when the provider’s edit replaced the user’s', async ({
   await expect(
     page.getByText(/^“Orthodontist” changed in .* so your edit wasn’t kept/),
   ).toBeVisible();
-  await getButton(page, 'Got it').click();
+  await getButtonContaining(page, 'Got it').click();
   await expect.poll(() => account.listRecords('event')).toMatchObject([{ writeStatus: 'synced' }]);
 });
 
@@ -88,7 +87,7 @@ test('Home shows a write that the provider refused, and retries it', async ({
   await syncApp(page);
 
   await expect(page.getByText('Couldn’t save “Check-up” to')).toBeVisible();
-  await getButton(page, /^Review$/).click();
-  await getButton(page, 'Try again').click();
+  await getButtonContaining(page, /^Review$/).click();
+  await getButtonContaining(page, 'Try again').click();
   await expect.poll(google.listEvents).toMatchObject([{ title: 'Check-up' }]);
 });

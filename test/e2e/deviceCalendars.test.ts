@@ -1,15 +1,21 @@
+import { selectView } from './calendarHelpers.ts';
 import {
   connectPhone,
   connectProvider,
   createProviderAccount,
-  getButton,
   getTodayTimes,
   listEventTitles,
   listPhoneEvents,
   updatePhone,
-} from './calendarAccountHelpers.ts';
-import { selectView } from './calendarHelpers.ts';
-import { expect, openPath, reloadApp, syncApp, test } from './support/index.ts';
+} from './support/calendarAccounts.ts';
+import {
+  expect,
+  getButtonContaining,
+  openPath,
+  reloadApp,
+  syncApp,
+  test,
+} from './support/index.ts';
 
 const DENTIST = { title: 'Dentist', ...getTodayTimes('10:00', '11:00') };
 
@@ -35,7 +41,7 @@ test.describe('in Athens', () => {
       ]) {
         await openPath(page, `/calendar?date=2027-07-${day}`);
         await selectView(page, 'Day');
-        await expect(getButton(page, /^Island trip/)).toHaveCount(expectedCount);
+        await expect(getButtonContaining(page, /^Island trip/)).toHaveCount(expectedCount);
       }
     });
   }
@@ -47,15 +53,15 @@ test('nothing is uploaded without consent, or when permission is denied', async 
 }) => {
   const account = await openApp({ path: '/calendars' });
   await updatePhone(page, { permission: 'granted', events: [DENTIST] });
-  await getButton(page, 'Connect This phone').click();
-  await getButton(page, 'Not now').click();
+  await getButtonContaining(page, 'Connect This phone').click();
+  await getButtonContaining(page, 'Not now').click();
 
   await updatePhone(page, { permission: 'denied' });
-  await getButton(page, 'Connect This phone').click();
-  await getButton(page, 'Allow and continue').click();
+  await getButtonContaining(page, 'Connect This phone').click();
+  await getButtonContaining(page, 'Allow and continue').click();
 
   await expect(page.getByRole('dialog', { name: 'Calendar access is off' })).toBeVisible();
-  await expect(getButton(page, 'Open Settings')).toBeVisible();
+  await expect(getButtonContaining(page, 'Open Settings')).toBeVisible();
   expect(await account.listRecords('calendarAccount')).toEqual([]);
   expect(await listEventTitles(account)).toEqual([]);
 });
@@ -68,15 +74,15 @@ test('withdrawn permission hides the events and shows a prompt until it returns'
   await updatePhone(page, { events: [DENTIST] });
   await connectPhone(page);
   await openPath(page, '/calendar');
-  await expect(getButton(page, /^Dentist/)).toBeVisible();
+  await expect(getButtonContaining(page, /^Dentist/)).toBeVisible();
 
   await updatePhone(page, { permission: 'denied' });
-  await expect(getButton(page, 'Allow calendar access')).toBeVisible();
-  await expect(getButton(page, /^Dentist/)).toBeHidden();
+  await expect(getButtonContaining(page, 'Allow calendar access')).toBeVisible();
+  await expect(getButtonContaining(page, /^Dentist/)).toBeHidden();
 
   await updatePhone(page, { permission: 'granted' });
-  await expect(getButton(page, 'Allow calendar access')).toBeHidden();
-  await expect(getButton(page, /^Dentist/)).toBeVisible();
+  await expect(getButtonContaining(page, 'Allow calendar access')).toBeHidden();
+  await expect(getButtonContaining(page, /^Dentist/)).toBeVisible();
 });
 
 test('an event from both the phone and Google shows once', async ({ page, openApp, api }) => {
@@ -87,14 +93,14 @@ test('an event from both the phone and Google shows once', async ({ page, openAp
   expect(await listEventTitles(account)).toEqual(['Dentist', 'Dentist']);
 
   await openPath(page, '/calendar');
-  await expect(getButton(page, /^Dentist/)).toHaveCount(1);
+  await expect(getButtonContaining(page, /^Dentist/)).toHaveCount(1);
 });
 
 test('the phone writes an event that the server made, once', async ({ page, openApp }) => {
   const account = await openApp({ path: '/calendars' });
   await updatePhone(page, { events: [] });
   await connectPhone(page, 'Make it the default');
-  await expect(getButton(page, 'Default calendar, Home')).toBeVisible();
+  await expect(getButtonContaining(page, 'Default calendar, Home')).toBeVisible();
   const calendar = (await account.listRecords('calendar')).find(({ name }) => name === 'Home');
   await account.createEvent({ ...DENTIST, calendarId: calendar.id });
 
@@ -122,9 +128,9 @@ test('after a reinstall a free user takes the account over, with no paywall', as
     events: [DENTIST, { title: 'Run', ...getTodayTimes('15:00', '16:00') }],
   });
 
-  await getButton(page, 'Connect This phone').click();
-  await getButton(page, 'Replace “iPhone”').click();
-  await getButton(page, 'Allow and continue').click();
+  await getButtonContaining(page, 'Connect This phone').click();
+  await getButtonContaining(page, 'Replace “iPhone”').click();
+  await getButtonContaining(page, 'Allow and continue').click();
 
   await expect(page.getByRole('heading', { name: 'This phone', exact: true })).toBeVisible();
   await expect.poll(() => listEventTitles(account)).toEqual(['Dentist', 'Run']);
@@ -142,10 +148,10 @@ test.describe('in the phone frame', () => {
     const app = page.frameLocator('iframe[title=Daylark]');
     await connectPhone(app);
 
-    await getButton(page, 'Add an event on the phone').click();
+    await getButtonContaining(page, 'Add an event on the phone').click();
     await expect.poll(() => listEventTitles(account)).toContain('Added on the phone');
     await page.getByRole('switch', { name: 'Deny calendar access' }).click();
-    await expect(getButton(app, 'Allow calendar access')).toBeVisible();
+    await expect(getButtonContaining(app, 'Allow calendar access')).toBeVisible();
 
     await connectProvider(app, { name: 'Google', email: account.email });
   });

@@ -1,5 +1,6 @@
 import { openBoard, selectMenuAction } from './lifeHelpers.ts';
 import {
+  clickButton,
   expect,
   pickDate,
   pickDuration,
@@ -14,10 +15,6 @@ const REVIEW = {
   start: '2027-05-11T10:00:00+01:00',
   end: '2027-05-11T11:00:00+01:00',
 };
-
-function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function getTitleField(page) {
   return page.getByRole('textbox', { name: 'Title' });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { closeApp, scheduleEssay, toggleDevPanel } from './glanceHelpers.ts';
+import { closeApp, scheduleEssay, toggleDevPanel } from './support/glance.ts';
 import { expect, test, type TestAccount } from './support/index.ts';
 
 const seed = (account: TestAccount) => scheduleEssay(account, '09:00', '10:00');

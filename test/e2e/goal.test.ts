@@ -1,6 +1,13 @@
 import { createBlock, getCard, getGroup, hideNotice, selectMenuAction } from './lifeHelpers.ts';
-import { buildSlot, clickButton, getButton } from './offerHelpers.ts';
-import { DEFAULT_NOW, expect, setOffline, test } from './support/index.ts';
+import { buildSlot } from './offerHelpers.ts';
+import {
+  clickButton,
+  DEFAULT_NOW,
+  expect,
+  getButtonContaining,
+  setOffline,
+  test,
+} from './support/index.ts';
 
 /** A 4-hour target, with 1h done last week, 1h unmarked yesterday and 30 min on Thursday. */
 async function openGoal({ page, openApp, api }) {
@@ -56,12 +63,12 @@ test('a paused goal keeps its sessions and stops asking for time', async ({
 }) => {
   const account = await openGoal({ page, openApp, api });
   await selectMenuAction(page, 'Goal options', 'Pause goal');
-  await expect(getButton(page, 'Resume goal')).toBeVisible();
+  await expect(getButtonContaining(page, 'Resume goal')).toBeVisible();
   await hideNotice(page);
   await clickButton(page, 'Back');
 
   await expect(getGroup(page, 'Other goals')).toContainText('Paused');
-  await expect(getButton(page, 'Find time for Run')).toBeHidden();
+  await expect(getButtonContaining(page, 'Find time for Run')).toBeHidden();
   await expect.poll(() => account.listRecords('goal')).toMatchObject([{ status: 'paused' }]);
   expect(await listEventDates(account)).toEqual(['2027-05-04', '2027-05-10', '2027-05-13']);
 });

@@ -6,7 +6,7 @@ import {
   fillGuestForm,
   getConfirmButton,
   pickGuestSlot,
-} from './guestPageHelpers.ts';
+} from './support/guestPage.ts';
 import { expect, test } from './support/index.ts';
 
 const CONFIRMATION = { name: 'You’re booked' };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, reloadApp, test } from './support/index.ts';
+import { expect, getButtonContaining, reloadApp, test } from './support/index.ts';
 
 const toInstant = (time, date = '2027-05-11') => `${date}T${time}:00+01:00`;
 const toRange = (start, end, date) => ({
@@ -8,7 +8,6 @@ const toRange = (start, end, date) => ({
   end: toInstant(end, date),
 });
 const getRing = (page) => page.getByRole('img', { name: /free minutes? left today/ });
-const getButton = (page, name) => page.getByRole('button', { name });
 
 async function scheduleBlock(account, subject, range) {
   const id = randomUUID();
@@ -27,9 +26,9 @@ test('acceptance 1: a fresh account shows the remaining working minutes and a ta
 
   await expect(getRing(page)).toHaveAccessibleName('225 free minutes left today, out of 480');
   await expect(page.getByText('13:15–17:00')).toBeVisible();
-  await expect(getButton(page, 'Plan my day')).toBeVisible();
+  await expect(getButtonContaining(page, 'Plan my day')).toBeVisible();
   await expect(page.getByText('Nothing due today')).toBeVisible();
-  await getButton(page, 'Add a task').click();
+  await getButtonContaining(page, 'Add a task').click();
   await expect(page.getByRole('dialog', { name: 'Quick add' })).toBeVisible();
 });
 
@@ -60,7 +59,7 @@ test('lists overdue tasks before those due today, and finishing one can be undon
       await account.createTask({ title: 'Passport', due: '2027-05-12' });
     },
   });
-  await expect(getButton(page, /Budget|Problem set|Passport/)).toHaveText([
+  await expect(getButtonContaining(page, /Budget|Problem set|Passport/)).toHaveText([
     /^BudgetWas due yesterday · Personal/,
     /^Problem setDue 18:00 · Personal · 1h 30m/,
   ]);
@@ -69,7 +68,7 @@ test('lists overdue tasks before those due today, and finishing one can be undon
   await expect(page.getByText('1 task', { exact: true })).toBeVisible();
   await expect.poll(() => listStatuses(account, 'task')).toContain('done');
 
-  await getButton(page, 'Undo').click();
+  await getButtonContaining(page, 'Undo').click();
   await expect(page.getByText('2 tasks')).toBeVisible();
   await expect.poll(() => listStatuses(account, 'task')).toEqual(['todo', 'todo', 'todo']);
 });
@@ -82,18 +81,18 @@ test('quick add refuses a blank title, keeps an unsaved one, and saves one task'
   const sheet = page.getByRole('dialog', { name: 'Quick add' });
   const titleField = sheet.getByRole('textbox', { name: 'What needs doing?' });
 
-  await getButton(page, 'Quick add').click();
+  await getButtonContaining(page, 'Quick add').click();
   await titleField.fill('   ');
-  await getButton(sheet, 'Add task').click();
+  await getButtonContaining(sheet, 'Add task').click();
   await expect(sheet.getByText('Add a title.')).toBeVisible();
 
   await titleField.fill(' Call the bank ');
-  await getButton(sheet, 'Close').click();
-  await getButton(page, 'Quick add').click();
+  await getButtonContaining(sheet, 'Close').click();
+  await getButtonContaining(page, 'Quick add').click();
   await expect(titleField).toHaveValue(' Call the bank ');
 
   await sheet.getByRole('radio', { name: '30 min' }).click();
-  await getButton(sheet, 'Add task').dblclick();
+  await getButtonContaining(sheet, 'Add task').dblclick();
   await expect
     .poll(() => account.listRecords('task'))
     .toMatchObject([{ title: 'Call the bank', due: '2027-05-11', estimateMin: 30 }]);
@@ -102,9 +101,9 @@ test('quick add refuses a blank title, keeps an unsaved one, and saves one task'
 
 test('quick add carries the typed title into an editor', async ({ page, openApp }) => {
   await openApp();
-  await getButton(page, 'Quick add').click();
+  await getButtonContaining(page, 'Quick add').click();
   await page.getByRole('textbox', { name: 'What needs doing?' }).fill('Learn Spanish');
-  await getButton(page, 'New goal').click();
+  await getButtonContaining(page, 'New goal').click();
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Learn Spanish');
 });
 
@@ -123,7 +122,7 @@ test('marking the current block done finishes its task and frees its remaining t
 
   const currentBlock = page.getByRole('region', { name: 'Now' });
   await expect(currentBlock).toContainText(/Essay.*40 min left/);
-  await getButton(currentBlock, 'Mark done').click();
+  await getButtonContaining(currentBlock, 'Mark done').click();
 
   await expect(currentBlock).toBeHidden();
   await expect(getRing(page)).toHaveAccessibleName(/^460 free minutes/);
@@ -153,7 +152,7 @@ for (const [answer, expectedStatus] of [
 
     const prompt = page.getByRole('group', { name: 'Did this session happen?' });
     await expect(prompt).toContainText(/Run.*Today · 09:00–10:00/);
-    await getButton(prompt, answer).click();
+    await getButtonContaining(prompt, answer).click();
 
     await expect(prompt).toBeHidden();
     await expect.poll(() => listStatuses(account, 'block')).toContain(expectedStatus);
@@ -174,7 +173,7 @@ test('after working hours the ring reads zero and Home offers to plan tomorrow',
 
   await expect(getRing(page)).toHaveAccessibleName('0 free minutes left today, out of 480');
   await expect(page.getByText('6h 30m free tomorrow')).toBeVisible();
-  await getButton(page, 'Plan tomorrow').click();
+  await getButtonContaining(page, 'Plan tomorrow').click();
 
   await expect(page.getByRole('heading', { name: 'Tomorrow’s plan' })).toBeVisible();
   await expect(page.getByRole('listitem')).toHaveText([/Workshop/, /Essay10:45–11:45/]);
@@ -195,7 +194,7 @@ test.describe('on a device in New York', () => {
     const account = await openApp({ now: toInstant('15:00'), timeZone: 'Europe/London' });
     await expect(getRing(page)).toHaveAccessibleName(/^120 free minutes/);
 
-    await getButton(page, 'Switch to New York time').click();
+    await getButtonContaining(page, 'Switch to New York time').click();
     await expect(getRing(page)).toHaveAccessibleName(/^420 free minutes/);
     await expect
       .poll(() => account.listRecords('user'))
@@ -204,7 +203,7 @@ test.describe('on a device in New York', () => {
 
   test('a declined zone offer stays hidden after a restart', async ({ page, openApp }) => {
     await openApp({ timeZone: 'Europe/London' });
-    await getButton(page, 'Not now').click();
+    await getButtonContaining(page, 'Not now').click();
     await reloadApp(page);
     await expect(getRing(page)).toBeVisible();
     await expect(page.getByText('Your phone is on New York time')).toBeHidden();

@@ -1,13 +1,7 @@
 import { SYLLABUS_PHOTO_PATH } from '../documents/index.ts';
 import { createTextPdf } from '../documents/syllabusPdf.ts';
-import {
-  addTasks,
-  chooseFile,
-  clickButton,
-  listTasksByDue,
-  waitForReview,
-} from './importHelpers.ts';
-import { expect, pickDate, pickOption, reloadApp, test } from './support/index.ts';
+import { addTasks, chooseFile, listTasksByDue, waitForReview } from './support/imports.ts';
+import { clickButton, expect, pickDate, pickOption, reloadApp, test } from './support/index.ts';
 
 test('acceptance 9: a photo of a syllabus with 4 dated items becomes 4 tasks', async ({
   page,

@@ -1,18 +1,11 @@
-import {
-  buildSlot,
-  clickButton,
-  createOffer,
-  getButton,
-  getHeading,
-  getOfferCard,
-} from './offerHelpers.ts';
-import { expect, test } from './support/index.ts';
+import { buildSlot, createOffer, getHeading, getOfferCard } from './offerHelpers.ts';
+import { clickButton, expect, getButtonContaining, test } from './support/index.ts';
 
 test('the empty state leads to Share', async ({ page, openApp }) => {
   await openApp({ path: '/offers' });
   await expect(getHeading(page, 'Nothing sent yet')).toBeVisible();
   await clickButton(page, 'Send open times');
-  await expect(getButton(page, 'Send 3 slots')).toBeVisible();
+  await expect(getButtonContaining(page, 'Send 3 slots')).toBeVisible();
 });
 
 test('awaiting offers precede newer ones whose times have passed', async ({ page, openApp }) => {
@@ -39,10 +32,10 @@ test('an offer can be labelled, closed, reopened and deleted', async ({ page, op
   await clickButton(page, 'Close offer');
   await clickButton(page, 'Hide notice');
   await expect.poll(listOffers).toMatchObject([{ label: 'Priya', status: 'closed' }]);
-  await expect(getButton(page, 'They picked this')).toHaveCount(0);
+  await expect(getButtonContaining(page, 'They picked this')).toHaveCount(0);
 
   await clickButton(page, 'Reopen');
-  await expect(getButton(page, 'They picked this')).toHaveCount(3);
+  await expect(getButtonContaining(page, 'They picked this')).toHaveCount(3);
   await clickButton(page, 'Delete offer');
   await clickButton(page, 'Delete');
   await expect(getHeading(page, 'Nothing sent yet')).toBeVisible();

@@ -1,9 +1,7 @@
 import {
   buildSlot,
-  clickButton,
   createConflict,
   createOffer,
-  getButton,
   getHeading,
   getHoldSwitch,
   getOfferCard,
@@ -12,8 +10,10 @@ import {
   pickSlot,
 } from './offerHelpers.ts';
 import {
+  clickButton,
   completeShare,
   expect,
+  getButtonContaining,
   openPath,
   pickTime,
   setOffline,
@@ -47,11 +47,11 @@ test.describe('holds', () => {
 
     await clickButton(page, 'Done');
     await expect(page.getByRole('group', { name: 'Tuesday 11 May' })).toBeVisible();
-    await expect(getButton(page, 'Held for Sam')).toHaveCount(0);
+    await expect(getButtonContaining(page, 'Held for Sam')).toHaveCount(0);
     await openPath(page, '/offers');
-    await getButton(page, 'Sam Booked · Tomorrow, 10:00–10:30').click();
-    await expect(getButton(page, 'Coffee with Sam')).toBeVisible();
-    await expect(getButton(page, 'They picked this')).toHaveCount(0);
+    await getButtonContaining(page, 'Sam Booked · Tomorrow, 10:00–10:30').click();
+    await expect(getButtonContaining(page, 'Coffee with Sam')).toBeVisible();
+    await expect(getButtonContaining(page, 'They picked this')).toHaveCount(0);
   });
 
   test('a hold can be released and renewed', async ({ page, openApp }) => {
@@ -74,7 +74,7 @@ test.describe('holds', () => {
         await account.createGoal({ title: 'Run', weeklyTargetMin: 60, sessionMin: 60 });
       },
     });
-    await getButton(page, /^(Plan my day|Today’s plan)/).click();
+    await getButtonContaining(page, /^(Plan my day|Today’s plan)/).click();
     await expect(page.getByRole('listitem')).toContainText([
       '09:30–10:00 · Held for Sam',
       '10:15–11:15',
@@ -118,7 +118,7 @@ test.describe('They picked this', () => {
     await getOfferCard(page, 'Sam').click();
     await expect(page.getByText('Partly taken by Dentist')).toBeVisible();
     await pickSlot(page, 'Tomorrow, 10:00–11:30');
-    await expect(getButton(page, 'Choose a start')).toBeDisabled();
+    await expect(getButtonContaining(page, 'Choose a start')).toBeDisabled();
     await expect(page.getByRole('radio')).toHaveText(['10:30', '10:45', '11:00']);
 
     await page.getByRole('radio', { name: '10:45' }).click();
@@ -144,12 +144,12 @@ test.describe('They picked this', () => {
     resumePulls();
 
     await expect(page.getByRole('alert')).toContainText('This time now clashes with Dentist.');
-    await expect(getButton(page, 'Add to calendar')).toHaveCount(0);
+    await expect(getButtonContaining(page, 'Add to calendar')).toHaveCount(0);
     await clickButton(page, 'See the other times');
     await expect(page.getByRole('group', { name: 'Tomorrow, 10:00–10:30' })).toContainText(
       'Taken by Dentist',
     );
-    await expect(getButton(page, 'They picked this')).toHaveCount(2);
+    await expect(getButtonContaining(page, 'They picked this')).toHaveCount(2);
   });
 
   test('a stale offline acceptance is reported and books nothing', async ({ page, openApp }) => {
@@ -163,7 +163,7 @@ test.describe('They picked this', () => {
     await expect(page.getByText('Saved on this phone. Daylark checks it once more')).toBeVisible();
 
     await setOffline(page, false);
-    await expect(getButton(page, 'Discard')).toBeVisible();
+    await expect(getButtonContaining(page, 'Discard')).toBeVisible();
     await expect(page.getByText('Taken by Dentist')).toBeVisible();
     expect(await account.listRecords('event')).toMatchObject([{ title: 'Dentist' }]);
 
@@ -177,7 +177,7 @@ test.describe('They picked this', () => {
       ]);
     await clickButton(page, 'Done');
     await expect(getHeading(page, 'Daylark')).toBeVisible();
-    await expect(getButton(page, 'Discard')).toHaveCount(0);
+    await expect(getButtonContaining(page, 'Discard')).toHaveCount(0);
   });
 
   test('Undo deletes the event and restores the hold', async ({ page, openApp }) => {
@@ -188,7 +188,7 @@ test.describe('They picked this', () => {
     await expect.poll(() => account.listRecords('event')).toHaveLength(1);
     await clickButton(page, 'Undo');
     await expect(getHoldSwitch(page)).toBeChecked();
-    await expect(getButton(page, 'They picked this')).toHaveCount(3);
+    await expect(getButtonContaining(page, 'They picked this')).toHaveCount(3);
     await expect.poll(() => account.listRecords('event')).toEqual([]);
   });
 

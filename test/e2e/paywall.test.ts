@@ -1,17 +1,24 @@
 import type { Page } from '@playwright/test';
 
-import { answerStoreSheet, getPaywall, purchasePro } from './purchaseHelpers.ts';
-import { expect, openPath, reloadApp, setOffline, syncApp, test } from './support/index.ts';
+import {
+  expect,
+  getButtonContaining,
+  openPath,
+  reloadApp,
+  setOffline,
+  syncApp,
+  test,
+} from './support/index.ts';
+import { answerStoreSheet, getPaywall, purchasePro } from './support/purchases.ts';
 
 const PURCHASE_URL_PATTERN = '**/v1/purchases';
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name });
 const getSuccessHeading = (page: Page) => page.getByRole('heading', { name: 'You’re on Pro' });
 
 async function pressPanelControl(page: Page, role: 'button' | 'radio', name: string) {
-  await getButton(page, 'Dev tools').click();
+  await getButtonContaining(page, 'Dev tools').click();
   await page.getByRole(role, { name }).click();
-  await getButton(page, 'Dev tools').click();
+  await getButtonContaining(page, 'Dev tools').click();
 }
 
 test('a trial unlocks Pro, ends on time and is not offered again', async ({
@@ -20,26 +27,26 @@ test('a trial unlocks Pro, ends on time and is not offered again', async ({
   api,
 }) => {
   const account = await openApp({ path: '/settings' });
-  await getButton(page, 'Get Daylark Pro').click();
+  await getButtonContaining(page, 'Get Daylark Pro').click();
   await expect(
     page.getByRole('radio', { name: /Annual.*\$39\.99.*7 days free.*Save 33%/ }),
   ).toBeChecked();
   await page.getByRole('radio', { name: 'Monthly' }).click();
-  await expect(getButton(page, 'Subscribe for $4.99 a month')).toBeVisible();
+  await expect(getButtonContaining(page, 'Subscribe for $4.99 a month')).toBeVisible();
   await page.getByRole('radio', { name: 'Annual' }).click();
 
   await purchasePro(page);
-  await expect(getButton(page, 'Free trial until Tue 18 May 2027')).toBeVisible();
+  await expect(getButtonContaining(page, 'Free trial until Tue 18 May 2027')).toBeVisible();
   expect(await account.listRecords('entitlement')).toMatchObject([
     { active: true, inTrial: true, productId: 'pro.annual' },
   ]);
 
   await api.setClock('2027-05-18T09:00:00+01:00');
   await syncApp(page);
-  await getButton(page, 'Pro ended on Tue 18 May 2027').click();
-  await expect(getButton(page, 'Subscribe for $39.99 a year')).toBeVisible();
+  await getButtonContaining(page, 'Pro ended on Tue 18 May 2027').click();
+  await expect(getButtonContaining(page, 'Subscribe for $39.99 a year')).toBeVisible();
   await expect(getPaywall(page)).not.toContainText('days free');
-  await getButton(page, 'Restore purchases').click();
+  await getButtonContaining(page, 'Restore purchases').click();
   await expect(getPaywall(page)).toContainText('Your subscription has ended.');
 
   await pressPanelControl(page, 'button', 'Add a renewal');
@@ -52,7 +59,7 @@ test('cancelled, failed and pending purchases unlock nothing until approval', as
 }) => {
   const account = await openApp({ path: '/pro' });
 
-  await getButton(page, 'Restore purchases').click();
+  await getButtonContaining(page, 'Restore purchases').click();
   await expect(page.getByRole('status')).toContainText('no subscription to restore');
   await answerStoreSheet(page, 'Cancel');
   await expect(page.getByRole('status')).toContainText('You haven’t been charged.');
@@ -72,7 +79,7 @@ for (const recovery of ['a restart', 'the retry delay']) {
     await page.route(PURCHASE_URL_PATTERN, (route) => route.abort());
     await answerStoreSheet(page, 'Confirm purchase');
     await expect(page.getByRole('status')).toContainText('Your purchase is safe');
-    await expect(getButton(page, 'free trial')).toBeHidden();
+    await expect(getButtonContaining(page, 'free trial')).toBeHidden();
 
     await page.unroute(PURCHASE_URL_PATTERN);
     if (recovery === 'a restart') await reloadApp(page);
@@ -90,10 +97,10 @@ test('Restore moves a subscription only after its first account is deleted', asy
   await expect(getSuccessHeading(page)).toBeVisible();
   await openApp({ path: '/pro' });
 
-  await getButton(page, 'Restore purchases').click();
+  await getButtonContaining(page, 'Restore purchases').click();
   await expect(page.getByRole('alert')).toContainText('belongs to another Daylark account');
   await firstAccount.sendRequest('DELETE', '/v1/account');
-  await getButton(page, 'Restore purchases').click();
+  await getButtonContaining(page, 'Restore purchases').click();
 
   await expect(getSuccessHeading(page)).toBeVisible();
 });
@@ -105,7 +112,7 @@ test('the paywall sells nothing offline, without prices or without a store', asy
   await openApp({ path: '/pro' });
   await setOffline(page, true);
   await expect(page.getByText('Connect to subscribe or restore.')).toBeVisible();
-  await expect(getButton(page, 'free trial')).toBeHidden();
+  await expect(getButtonContaining(page, 'free trial')).toBeHidden();
   await setOffline(page, false);
 
   await pressPanelControl(page, 'radio', 'Store down');
@@ -113,7 +120,7 @@ test('the paywall sells nothing offline, without prices or without a store', asy
   await expect(page.getByRole('alert')).toContainText('Can’t get prices from the store.');
 
   await pressPanelControl(page, 'radio', 'No store');
-  await getButton(page, 'Try again').click();
+  await getButtonContaining(page, 'Try again').click();
   await expect(page.getByText('Purchases aren’t available in this version')).toBeVisible();
   await expect(page.getByRole('radio')).toHaveCount(0);
 });

@@ -1,9 +1,9 @@
-import { expect, setOffline, test } from './support/index.ts';
+import { listEventTitles } from './support/calendarAccounts.ts';
+import { expect, getButtonContaining, setOffline, test } from './support/index.ts';
 
 const TODAY = '2027-05-11';
 
 const toInstant = (time) => `${TODAY}T${time}:00+01:00`;
-const getButton = (page, name) => page.getByRole('button', { name });
 const getTimeline = (page) => page.getByRole('listitem');
 const getSuccessHeading = (page) => page.getByRole('heading', { name: 'Your day is planned' });
 
@@ -20,20 +20,16 @@ async function seedDraft(account) {
   await account.draftPlan(TODAY);
 }
 
-async function listEventTitles(account) {
-  return (await account.listRecords('event')).map(({ title }) => title).sort();
-}
-
 test('acceptance 4: Approve all approves the plan and puts its 3 blocks on the default calendar', async ({
   page,
   openApp,
 }) => {
   const account = await openApp({ seed: seedDraft });
-  await getButton(page, 'Today’s plan 3 blocks · 3h 15m · ready to review').click();
+  await getButtonContaining(page, 'Today’s plan 3 blocks · 3h 15m · ready to review').click();
   await expect(page.getByText('3 blocks around 1 meeting')).toBeVisible();
   expect(await listEventTitles(account)).toEqual(['Design review']);
 
-  await getButton(page, 'Approve all').click();
+  await getButtonContaining(page, 'Approve all').click();
   await expect(page.getByText('3 blocks added to your Daylark calendar.')).toBeVisible();
 
   expect(await account.listRecords('dailyPlan')).toMatchObject([{ status: 'approved' }]);
@@ -43,9 +39,9 @@ test('acceptance 4: Approve all approves the plan and puts its 3 blocks on the d
     Array(4).fill({ calendarId: calendar.id }),
   );
 
-  await getButton(page, 'View calendar').click();
+  await getButtonContaining(page, 'View calendar').click();
   for (const label of ['Budget, 09:00–09:45', 'Problem set, 11:15–12:45', 'Run, 13:00–14:00']) {
-    await expect(getButton(page, `${label}, Planned`)).toBeVisible();
+    await expect(getButtonContaining(page, `${label}, Planned`)).toBeVisible();
   }
 });
 
@@ -70,14 +66,14 @@ test('a block that is switched off is not written, and the approved plan stays r
   await page.getByRole('switch', { name: 'Include Budget' }).uncheck();
   await page.getByRole('switch', { name: 'Include Run' }).uncheck();
   await page.getByRole('switch', { name: 'Include Run' }).check();
-  await getButton(page, 'Approve all').click();
-  await getButton(page, 'Done').click();
+  await getButtonContaining(page, 'Approve all').click();
+  await getButtonContaining(page, 'Done').click();
   expect(await listEventTitles(account)).toEqual(['Design review', 'Problem set', 'Run']);
 
-  await getButton(page, 'Approved · 0 of 2 blocks done').click();
+  await getButtonContaining(page, 'Approved · 0 of 2 blocks done').click();
   await expect(page.getByText('Approved and on your calendar.')).toBeVisible();
   await expect(getTimeline(page)).toHaveText([/Design review/, /Problem set/, /Run/]);
-  await getButton(page, 'Plan the rest of the day').click();
+  await getButtonContaining(page, 'Plan the rest of the day').click();
   await expect(page.getByText('Nothing changed. There’s nothing more to fit in.')).toBeVisible();
 });
 
@@ -86,11 +82,11 @@ test('Regenerate says when nothing changed, and plans without a dismissed item',
   openApp,
 }) => {
   await openApp({ seed: seedDraft, path: '/plan' });
-  await getButton(page, 'Regenerate').click();
+  await getButtonContaining(page, 'Regenerate').click();
   await expect(page.getByText('Nothing changed. This is still the best fit.')).toBeVisible();
 
   await page.getByRole('switch', { name: 'Include Problem set' }).uncheck();
-  await getButton(page, 'Regenerate').click();
+  await getButtonContaining(page, 'Regenerate').click();
   await expect(getTimeline(page)).toHaveText([/Budget/, /Design review/, /Run11:15–12:15/]);
   await expect(page.getByRole('group', { name: 'Problem set' })).toContainText('You left it out');
 });
@@ -107,23 +103,23 @@ test('Not planned gives each cause a remedy', async ({ page, openApp }) => {
 
   const passportCard = page.getByRole('group', { name: 'Passport' });
   await expect(passportCard).toContainText('How long will it take?');
-  await getButton(passportCard, '30 min').click();
+  await getButtonContaining(passportCard, '30 min').click();
   await expect(getTimeline(page).filter({ hasText: 'Passport' })).toContainText('13:00–13:30');
   await expect(passportCard).toBeHidden();
 
   const thesisCard = page.getByRole('group', { name: 'Thesis' });
   await expect(thesisCard).toContainText('No free stretch of 7h is left for it.');
-  await getButton(thesisCard, 'Schedule it').click();
+  await getButtonContaining(thesisCard, 'Schedule it').click();
   await expect(page.getByRole('dialog')).toContainText('09:00–16:00');
 });
 
 test('an empty plan fills as soon as a task is added', async ({ page, openApp }) => {
   await openApp();
-  await getButton(page, 'Plan my day').click();
-  await getButton(page, 'Add a task or goal').click();
+  await getButtonContaining(page, 'Plan my day').click();
+  await getButtonContaining(page, 'Add a task or goal').click();
   await page.getByRole('textbox', { name: 'What needs doing?' }).fill('Essay');
   await page.getByRole('radio', { name: '1h' }).click();
-  await getButton(page, 'Add task').click();
+  await getButtonContaining(page, 'Add task').click();
   await expect(getTimeline(page)).toHaveText([/Essay09:00–10:00Due today/]);
 });
 
@@ -136,9 +132,9 @@ test('opening a stale draft refreshes it, so approval stays one tap', async ({
   await api.setClock(toInstant('11:00'));
   await expect(page.getByRole('img', { name: /^360 free minutes/ })).toBeVisible();
 
-  await getButton(page, 'Today’s plan').click();
+  await getButtonContaining(page, 'Today’s plan').click();
   await expect(getTimeline(page).first()).toContainText('Budget11:15–12:00');
-  await getButton(page, 'Approve all').click();
+  await getButtonContaining(page, 'Approve all').click();
   await expect(getSuccessHeading(page)).toBeVisible();
 });
 
@@ -156,13 +152,13 @@ test('an approval that the server finds stale writes nothing and gives a fresh d
     { times: 1 },
   );
 
-  await getButton(page, 'Approve all').click();
+  await getButtonContaining(page, 'Approve all').click();
   await expect(page.getByText('Your day changed, so nothing was saved.')).toBeVisible();
   await expect(getTimeline(page).last()).toContainText('Run14:15–15:15');
-  await expect(getButton(page, 'Discard')).toBeHidden();
+  await expect(getButtonContaining(page, 'Discard')).toBeHidden();
   expect(await listEventTitles(account)).toEqual(['Dentist', 'Design review']);
 
-  await getButton(page, 'Approve all').click();
+  await getButtonContaining(page, 'Approve all').click();
   await expect(getSuccessHeading(page)).toBeVisible();
   expect(await account.listRecords('event')).toHaveLength(5);
 });
@@ -172,9 +168,9 @@ test('a draft approved offline is written once after reconnecting', async ({ pag
   await expect(getTimeline(page)).toHaveCount(4);
   await setOffline(page, true);
 
-  await getButton(page, 'Regenerate').click();
+  await getButtonContaining(page, 'Regenerate').click();
   await expect(page.getByText('A new draft needs a connection.')).toBeVisible();
-  await getButton(page, 'Approve all').click();
+  await getButtonContaining(page, 'Approve all').click();
   await expect(page.getByText('3 blocks saved on this phone.')).toBeVisible();
   expect(await listEventTitles(account)).toEqual(['Design review']);
 
@@ -188,9 +184,9 @@ test('a plan requested offline is drafted after reconnecting', async ({ page, op
     now: toInstant('06:00'),
     seed: (account) => account.createTask({ title: 'Essay', estimateMin: 60 }),
   });
-  await expect(getButton(page, 'Plan my day')).toBeVisible();
+  await expect(getButtonContaining(page, 'Plan my day')).toBeVisible();
   await setOffline(page, true);
-  await getButton(page, 'Plan my day').click();
+  await getButtonContaining(page, 'Plan my day').click();
   await expect(page.getByRole('heading', { name: 'You’re offline' })).toBeVisible();
 
   await setOffline(page, false);
@@ -200,9 +196,9 @@ test('a plan requested offline is drafted after reconnecting', async ({ page, op
 test('a failed draft request can be retried', async ({ page, openApp }) => {
   await openApp({ now: toInstant('06:00') });
   await page.route('**/v1/plans', (route) => route.abort(), { times: 1 });
-  await getButton(page, 'Plan my day').click();
+  await getButtonContaining(page, 'Plan my day').click();
   await expect(page.getByRole('heading', { name: 'Couldn’t draft your plan' })).toBeVisible();
 
-  await getButton(page, 'Try again').click();
+  await getButtonContaining(page, 'Try again').click();
   await expect(page.getByRole('heading', { name: 'Nothing to plan yet' })).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { closeApp, scheduleEssay, toggleDevPanel } from './glanceHelpers.ts';
+import { closeApp, scheduleEssay, toggleDevPanel } from './support/glance.ts';
 import { expect, syncApp, test } from './support/index.ts';
 
 const getSchedule = (page: Page) => page.getByRole('group', { name: 'Pending messages' });

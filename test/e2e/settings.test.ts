@@ -2,16 +2,15 @@ import { text as readText } from 'node:stream/consumers';
 
 import type { Page } from '@playwright/test';
 
-import { purchasePro } from './purchaseHelpers.ts';
-import { expect, reloadApp, setOffline, test } from './support/index.ts';
+import { expect, getButtonContaining, reloadApp, setOffline, test } from './support/index.ts';
+import { purchasePro } from './support/purchases.ts';
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name });
 const getRadio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
 
 async function downloadExport(page: Page, buttonName: string) {
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    getButton(page, buttonName).click(),
+    getButtonContaining(page, buttonName).click(),
   ]);
   return {
     name: download.suggestedFilename(),
@@ -26,13 +25,13 @@ test('every setting changes offline, survives a restart and then syncs', async (
   const account = await openApp({ path: '/settings' });
   await setOffline(page, true);
 
-  await getButton(page, 'Add your name').click();
+  await getButtonContaining(page, 'Add your name').click();
   await page.getByRole('textbox', { name: 'Your name' }).fill('x'.repeat(101));
   await expect(page.getByRole('dialog')).toContainText('100 characters');
   await page.getByRole('textbox', { name: 'Your name' }).fill(' Sam Okafor ');
-  await getButton(page, 'Save').click();
-  await getButton(page, 'Working hours').click();
-  await getButton(page, 'Day starts').click();
+  await getButtonContaining(page, 'Save').click();
+  await getButtonContaining(page, 'Working hours').click();
+  await getButtonContaining(page, 'Day starts').click();
   await getRadio(page, '08').click();
   await page
     .getByRole('dialog', { name: 'Day starts' })
@@ -42,13 +41,13 @@ test('every setting changes offline, survives a restart and then syncs', async (
     .getByRole('dialog', { name: 'Working hours' })
     .getByRole('button', { name: 'Done' })
     .click();
-  await getButton(page, 'Time zone').click();
+  await getButtonContaining(page, 'Time zone').click();
   await page.getByRole('textbox').fill('Tokyo');
   await page.getByRole('radio', { name: 'Tokyo' }).click();
-  await getButton(page, 'Draft my plan at').click();
+  await getButtonContaining(page, 'Draft my plan at').click();
   await getRadio(page, '06').click();
-  await getButton(page, 'Done').click();
-  await getButton(page, 'Task limit').click();
+  await getButtonContaining(page, 'Done').click();
+  await getButtonContaining(page, 'Task limit').click();
   await getRadio(page, '3h a day').click();
   await page.getByRole('checkbox', { name: 'Saturday' }).click();
   await page.getByRole('checkbox', { name: 'Sunday' }).click();
@@ -56,7 +55,7 @@ test('every setting changes offline, survives a restart and then syncs', async (
   await getRadio(page, '12-hour').click();
   await reloadApp(page);
 
-  await expect(getButton(page, 'Sam Okafor')).toBeVisible();
+  await expect(getButtonContaining(page, 'Sam Okafor')).toBeVisible();
   await expect(page.getByText(/Weekdays at 6:00\sam/i)).toBeVisible();
   await expect(getRadio(page, 'Light')).toBeChecked();
   await setOffline(page, false);
@@ -80,8 +79,8 @@ test('Settings asks for the notification permission and shows the answer', async
   openApp,
 }) => {
   await openApp({ path: '/settings' });
-  await getButton(page, 'Turn on notifications').click();
-  await expect(getButton(page, 'On this phone On')).toBeVisible();
+  await getButtonContaining(page, 'Turn on notifications').click();
+  await expect(getButtonContaining(page, 'On this phone On')).toBeVisible();
 });
 
 test('export shares everything as JSON and the events as a calendar file', async ({
@@ -116,10 +115,10 @@ test('offline, export and deletion fail with the cause and keep the account', as
   const account = await openApp({ path: '/settings' });
   await setOffline(page, true);
 
-  await getButton(page, 'Delete account').click();
-  await getButton(page, 'Delete everything').click();
+  await getButtonContaining(page, 'Delete account').click();
+  await getButtonContaining(page, 'Delete everything').click();
   await expect(page.getByRole('alert')).toContainText('Can’t reach Daylark.');
-  await getButton(page, 'Export everything').click();
+  await getButtonContaining(page, 'Export everything').click();
   await expect(page.getByRole('alert')).toContainText('Nothing was exported. Can’t reach Daylark.');
 
   await expect(page.getByText(account.email)).toBeVisible();
@@ -133,20 +132,20 @@ test('deletion asks first, warns a subscriber and erases the phone’s copy', as
     path: '/settings',
     seed: (owner) => owner.createTask({ title: 'Write essay' }),
   });
-  await getButton(page, 'Get Daylark Pro').click();
+  await getButtonContaining(page, 'Get Daylark Pro').click();
   await purchasePro(page);
 
-  await getButton(page, 'Delete account').click();
+  await getButtonContaining(page, 'Delete account').click();
   await expect(page.getByRole('dialog')).toContainText('It doesn’t cancel Daylark Pro.');
-  await getButton(page, 'Keep my account').click();
+  await getButtonContaining(page, 'Keep my account').click();
   expect(await account.listRecords('task')).toHaveLength(1);
   const listStorageKeys = () => page.evaluate(() => Object.keys(localStorage).join());
   expect(await listStorageKeys()).toContain(account.userId);
-  await getButton(page, 'Delete account').click();
-  await getButton(page, 'Delete everything').click();
+  await getButtonContaining(page, 'Delete account').click();
+  await getButtonContaining(page, 'Delete everything').click();
 
   await expect(page.getByText('Your account has been deleted.')).toBeVisible();
-  await expect(getButton(page, 'Send my link')).toBeVisible();
+  await expect(getButtonContaining(page, 'Send my link')).toBeVisible();
   expect((await account.sendRequest('GET', '/v1/changes')).status).toBe(401);
   expect(await listStorageKeys()).not.toContain(account.userId);
 });

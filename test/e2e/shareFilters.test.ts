@@ -1,7 +1,6 @@
-import { completeShare, expect, reloadApp, test } from './support/index.ts';
+import { completeShare, expect, getButton, reloadApp, test } from './support/index.ts';
 import {
   expectPicks,
-  getButton,
   getSlot,
   listPicks,
   selectDuration,

@@ -7,6 +7,7 @@ import { BUSY_WEEK_MESSAGE, seedBusyWeek } from './support/busyWeek.ts';
 import {
   completeShare,
   expect,
+  getButton,
   getShareSheet,
   readClipboard,
   reloadApp,
@@ -23,7 +24,6 @@ const CONFLICTING_EVENT = {
   end: '2027-05-12T10:20:00+01:00',
 };
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const getProblemCard = (page: Page) => page.getByRole('group', { name: 'Wed 12 May, 10:00–10:30' });
 
 test('Send finds a slot taken since the last sync and offers the nearest', async ({

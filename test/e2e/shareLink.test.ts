@@ -1,11 +1,18 @@
 import type { Page } from '@playwright/test';
 
-import { bookSlot, getSlug, listBookableStarts } from './bookingLinkHelpers.ts';
 import { getOfferCard } from './offerHelpers.ts';
-import { purchasePro } from './purchaseHelpers.ts';
+import { bookSlot, getSlug, listBookableStarts } from './support/bookingLinks.ts';
 import { BUSY_WEEK_MESSAGE, seedBusyWeek } from './support/busyWeek.ts';
-import { completeShare, dismissShare, expect, setOffline, test } from './support/index.ts';
-import { getButton, selectRadio } from './support/sharePicker.ts';
+import {
+  completeShare,
+  dismissShare,
+  expect,
+  getButton,
+  setOffline,
+  test,
+} from './support/index.ts';
+import { purchasePro } from './support/purchases.ts';
+import { selectRadio } from './support/sharePicker.ts';
 
 const SHARE_OPTIONS = { seed: seedBusyWeek, path: '/share', tier: 'pro' } as const;
 const PICKED_STARTS = [

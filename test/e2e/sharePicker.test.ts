@@ -1,7 +1,14 @@
-import { completeShare, expect, pickDate, pickTime, syncApp, test } from './support/index.ts';
+import {
+  completeShare,
+  expect,
+  getButton,
+  pickDate,
+  pickTime,
+  syncApp,
+  test,
+} from './support/index.ts';
 import {
   expectPicks,
-  getButton,
   getSlot,
   listPicks,
   selectDuration,

@@ -5,6 +5,7 @@ import {
   completeShare,
   dismissShare,
   expect,
+  getButton,
   getShareSheet,
   openPath,
   readClipboard,
@@ -14,7 +15,6 @@ import {
 
 const SHARE_OPTIONS = { seed: seedBusyWeek, path: '/share' };
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const getSwitch = (page: Page, name: string) => page.getByRole('switch', { name });
 const expectPreview = (page: Page, text: string) =>
   expect.poll(() => page.getByTestId('message-text').textContent()).toBe(text);

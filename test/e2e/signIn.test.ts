@@ -2,12 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { expect, pickTime, reloadApp, setOffline, test } from './support/index.ts';
+import { expect, getButton, pickTime, reloadApp, setOffline, test } from './support/index.ts';
 import { quickAddTask } from './support/quickAdd.ts';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function requestLink(page: Page, email: string) {
   await page.getByRole('textbox', { name: 'E-mail' }).fill(email);

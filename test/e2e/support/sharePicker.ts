@@ -1,8 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
+import { getButton } from './buttons.ts';
 
 /** `name` is the start of a cell's label, such as `Wed 12 May, 10:00–`. */
 export function getSlot(page: Page, name: string): Locator {
@@ -43,3 +41,5 @@ export async function selectRecipientCity(page: Page, city: string): Promise<voi
   await page.getByRole('textbox').fill(city);
   await page.getByRole('radio', { name: city }).first().click();
 }
+
+export { getButton };

@@ -2,12 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import type { FrameLocator, Page } from '@playwright/test';
 
-import { STORAGE_KEYS } from '../../dev/app/state/storageKeys.ts';
-import { expect } from './support/index.ts';
-import type { TestAccount } from './support/testAccount.ts';
-import type { TestApi } from './support/testApi.ts';
-
-export const getButton = (page: Page | FrameLocator, name) => page.getByRole('button', { name });
+import { STORAGE_KEYS } from '../../../dev/app/state/storageKeys.ts';
+import { getButtonContaining } from './buttons.ts';
+import { expect } from './index.ts';
+import type { TestAccount } from './testAccount.ts';
+import type { TestApi } from './testApi.ts';
 
 export function getTodayTimes(start, end) {
   return { start: `2027-05-11T${start}:00+01:00`, end: `2027-05-11T${end}:00+01:00` };
@@ -42,7 +41,7 @@ export async function answerConsent(page: Page | FrameLocator, email, decision =
 }
 
 export async function connectProvider(page: Page | FrameLocator, { name, email }) {
-  await getButton(page, `Connect ${name}`).click();
+  await getButtonContaining(page, `Connect ${name}`).click();
   await answerConsent(page, email);
   await expect(page.getByText(`${name} is connected`)).toBeVisible();
 }
@@ -51,9 +50,9 @@ export async function connectPhone(
   page: Page | FrameLocator,
   defaultChoice = 'Keep them in Daylark',
 ) {
-  await getButton(page, 'Connect This phone').click();
-  await getButton(page, 'Allow and continue').click();
-  await getButton(page, defaultChoice).click();
+  await getButtonContaining(page, 'Connect This phone').click();
+  await getButtonContaining(page, 'Allow and continue').click();
+  await getButtonContaining(page, defaultChoice).click();
 }
 
 export async function returnToForeground(page: Page) {

@@ -1,13 +1,10 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
-import { SYLLABUS_PDF } from '../documents/syllabusPdf.ts';
-import type { TestAccount } from './support/testAccount.ts';
+import { SYLLABUS_PDF } from '../../documents/syllabusPdf.ts';
+import { clickButton } from './buttons.ts';
+import type { TestAccount } from './testAccount.ts';
 
 const READ_TIMEOUT_MS = 60_000;
-
-export function clickButton(parent: Page | Locator, name: string | RegExp): Promise<void> {
-  return parent.getByRole('button', { name, exact: true }).click();
-}
 
 /** `file` is a path, or the contents of `syllabus.pdf`. */
 export async function chooseFile(

@@ -2,7 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { type EditFields, getBookingUrl } from '@daylark/core';
 import type { Page } from '@playwright/test';
 
-import { DEFAULT_NOW, expect, type TestApi } from './support/index.ts';
+import { DEFAULT_NOW, expect, type TestApi } from './index.ts';
 
 type LinkOptions = Partial<EditFields<'createBookingLink'>> & { now?: string; timeZone?: string };
 

@@ -2,17 +2,14 @@ import type { AssistantDraft } from '@daylark/core';
 import { parseWav } from '@daylark/server/src/adapters/speech/parseWav.ts';
 import type { Page } from '@playwright/test';
 
-import { readClip } from '../clips/index.ts';
-import { expect, setMicrophoneInput, type TestAccount } from './support/index.ts';
+import { readClip } from '../../clips/index.ts';
+import { getButton } from './buttons.ts';
+import { expect, setMicrophoneInput, type TestAccount } from './index.ts';
 
 export const DRAFTS_PATH = '/v1/assistant/drafts';
 
 export function getSheet(page: Page) {
   return page.getByRole('dialog', { name: 'Lark', exact: true });
-}
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 /** On a busy machine, the first load can outlast the app's timeout. */

@@ -1,4 +1,4 @@
-import type { TestAccount, TestApi } from './support/index.ts';
+import type { TestAccount, TestApi } from './index.ts';
 
 export const GUEST = { guestName: 'Maya Okafor', guestEmail: 'maya@example.com' };
 
