@@ -1,19 +1,36 @@
 import type { Page, Route } from '@playwright/test';
 
+import { SYLLABUS_PHOTO_PATH } from '../documents/index.ts';
 import { createTextPdf, SYLLABUS_PDF } from '../documents/syllabusPdf.ts';
-import { addTasks, chooseFile, clickButton, waitForReview } from './importHelpers.ts';
-import { getPaywall, purchasePro } from './purchaseHelpers.ts';
-import { dropNextResponse, expect, setOffline, test } from './support/index.ts';
+import { addTasks, chooseFile, waitForReview } from './support/imports.ts';
+import { clickButton, dropNextResponse, expect, setOffline, test } from './support/index.ts';
+import { getPaywall, purchasePro } from './support/purchases.ts';
 
 /** Starts an upload, and returns its request before the server receives it. */
-async function startSuspendedUpload(page: Page): Promise<Route> {
+async function startSuspendedUpload(
+  page: Page,
+  file?: string,
+  sourceLabel?: string,
+): Promise<Route> {
   const uploadRoute = new Promise<Route>((resolve) => {
     void page.route('**/v1/imports', (route) =>
       route.request().method() === 'POST' ? resolve(route) : route.continue(),
     );
   });
-  await chooseFile(page);
+  await chooseFile(page, file, sourceLabel);
   return uploadRoute;
+}
+
+/** Reports every job as processing at `readPageCount`, however fast the server reads. */
+async function freezeJobProgress(page: Page, readPageCount: number): Promise<void> {
+  await page.route('**/v1/imports/*', async (route) => {
+    if (route.request().method() !== 'GET') return route.continue();
+    const response = await route.fetch();
+    return route.fulfill({
+      response,
+      json: { ...(await response.json()), status: 'processing', readPageCount },
+    });
+  });
 }
 
 test('a free user meets the paywall, and continues to Import after a purchase', async ({
@@ -70,6 +87,26 @@ test('an upload continues after leaving the screen, and waits in Life', async ({
   await expect.poll(() => account.fetchJson('GET', '/v1/imports')).toEqual({ imports: [] });
 });
 
+test('a photo’s thumbnail shows while it uploads and while it is read', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ tier: 'pro', path: '/import' });
+  const getThumbnailWidth = () =>
+    page
+      .getByTestId('photo-thumbnail')
+      .locator('img')
+      .evaluate((image: HTMLImageElement) => image.naturalWidth);
+  await freezeJobProgress(page, 0);
+
+  const upload = await startSuspendedUpload(page, SYLLABUS_PHOTO_PATH, 'Take a photo');
+  await expect.poll(getThumbnailWidth).toBeGreaterThan(0);
+
+  await upload.continue();
+  await expect(page.getByRole('progressbar', { name: /^Reading/ })).toBeVisible();
+  await expect.poll(getThumbnailWidth).toBeGreaterThan(0);
+});
+
 test('cancelling during the upload or the reading leaves nothing behind', async ({
   page,
   openApp,
@@ -79,15 +116,7 @@ test('cancelling during the upload or the reading leaves nothing behind', async 
   await clickButton(page, 'Cancel import');
   await page.unroute('**/v1/imports');
 
-  // Keeps the job on its second page, however fast the server reads.
-  await page.route('**/v1/imports/*', async (route) => {
-    if (route.request().method() !== 'GET') return route.continue();
-    const response = await route.fetch();
-    return route.fulfill({
-      response,
-      json: { ...(await response.json()), status: 'processing', readPageCount: 1 },
-    });
-  });
+  await freezeJobProgress(page, 1);
   await chooseFile(page);
   await expect(page.getByText('Reading page 2 of 2')).toBeVisible();
   await clickButton(page, 'Cancel import');

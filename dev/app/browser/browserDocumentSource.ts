@@ -44,7 +44,8 @@ export function createBrowserDocumentSource(): DocumentSource {
       const documentFiles: DocumentFile[] = [];
       for (const file of await openFileInput(INPUT_ATTRIBUTES[sourceName])) {
         const content = sourceName === 'pdf' ? file : await compressFile(file);
-        documentFiles.push({ name: file.name, byteCount: content.size, content });
+        const imageUri = sourceName === 'pdf' ? undefined : URL.createObjectURL(content);
+        documentFiles.push({ name: file.name, byteCount: content.size, content, imageUri });
       }
       return documentFiles;
     },

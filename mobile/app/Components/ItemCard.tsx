@@ -12,6 +12,8 @@ import { Touchable } from './Touchable';
 type ItemCardProps = {
   color: ThemeColor;
   icon: IconName;
+  /** Replaces the tile of `icon`. */
+  thumbnail?: ReactNode;
   title: string;
   subtitle?: string;
   caption?: string;
@@ -26,6 +28,7 @@ type ItemCardProps = {
 export function ItemCard({
   color,
   icon,
+  thumbnail,
   title,
   subtitle,
   caption,
@@ -37,7 +40,7 @@ export function ItemCard({
   const { getAccent } = useTheme();
   const content = (
     <>
-      <IconTile icon={icon} color={color} />
+      {thumbnail ?? <IconTile icon={icon} color={color} />}
       <View style={styles.text}>
         <AppText variant="bodyStrong" numberOfLines={2}>
           {title}

@@ -20,6 +20,8 @@ export type ImportUpload = ImportDocument & {
 export type ImportUploads = {
   /** Running and failed uploads. One leaves the list when the server has its job. */
   uploads: ImportUpload[];
+  /** The first photo of each import started since launch, by import id. It outlasts the upload. */
+  thumbnailUris: ReadonlyMap<string, string>;
   /** Also retries a failed upload. */
   startUpload: (document: ImportDocument) => void;
   removeUpload: (id: string) => void;
@@ -32,8 +34,10 @@ export function ImportUploadsProvider({ children }: PropsWithChildren): ReactEle
   const api = useApiClient();
   const isSignedIn = useAppSelector(selectAppPhase) !== 'signedOut';
   const [uploads, setUploads] = useState<ImportUpload[]>([]);
+  const [thumbnailUris, setThumbnailUris] = useState(() => new Map<string, string>());
   const [controllers] = useState(() => new Map<string, AbortController>());
   if (!isSignedIn && uploads.length > 0) setUploads([]);
+  if (!isSignedIn && thumbnailUris.size > 0) setThumbnailUris(new Map());
 
   useEffect(
     () => () => controllers.forEach((controller) => controller.abort()),
@@ -59,6 +63,8 @@ export function ImportUploadsProvider({ children }: PropsWithChildren): ReactEle
     removeUpload(id);
     controllers.set(id, controller);
     setUploads((current) => [{ ...document, sentFraction: 0, error: null }, ...current]);
+    const imageUri = document.files[0]?.imageUri;
+    if (imageUri) setThumbnailUris((current) => new Map(current).set(id, imageUri));
     uploadDocument(api, document, {
       signal,
       onProgress: (sentFraction) => updateUpload(id, { sentFraction }),
@@ -71,7 +77,7 @@ export function ImportUploadsProvider({ children }: PropsWithChildren): ReactEle
   }
 
   return (
-    <ImportUploadsContext value={{ uploads, startUpload, removeUpload }}>
+    <ImportUploadsContext value={{ uploads, thumbnailUris, startUpload, removeUpload }}>
       {children}
     </ImportUploadsContext>
   );

@@ -22,9 +22,9 @@ function toDocumentFile(uri: string, name: string, type: string): DocumentFile {
 async function compressPhotos(uris: readonly string[]): Promise<DocumentFile[]> {
   const files: DocumentFile[] = [];
   for (const uri of uris) {
-    files.push(
-      toDocumentFile(await compressPhoto(uri), `page-${files.length + 1}.jpg`, 'image/jpeg'),
-    );
+    const imageUri = await compressPhoto(uri);
+    const name = `page-${files.length + 1}.jpg`;
+    files.push({ ...toDocumentFile(imageUri, name, 'image/jpeg'), imageUri });
   }
   return files;
 }

@@ -5,6 +5,8 @@ export type DocumentFile = {
   byteCount: number;
   /** What `FormData` accepts as a file. React Native streams it from `uri`. */
   content: Blob | { uri: string; name: string; type: string };
+  /** The local URI of a photo. A PDF has none. */
+  imageUri?: string;
 };
 
 export type DocumentSource = {

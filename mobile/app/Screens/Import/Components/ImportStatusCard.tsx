@@ -5,7 +5,10 @@ import { IMPORT_TEXT } from '@Constants/Text/imports';
 import type { ThemeColor } from '@Constants/Theme';
 import type { ImportUpload } from '@Contexts/ImportUploadsProvider';
 import type { ImportSummary } from '@daylark/core';
+import { useImportUploads } from '@Hooks/useImportUploads';
 import type { ReactElement } from 'react';
+
+import { PhotoThumbnail } from './PhotoThumbnail';
 
 const TEXT = IMPORT_TEXT.progress;
 
@@ -38,10 +41,12 @@ function getJobDisplay({ status, pageCount, readPageCount }: ImportSummary): Sta
 export function ImportStatusCard({ openImport, onPress }: ImportStatusCardProps): ReactElement {
   const { text, color, progress } =
     'status' in openImport ? getJobDisplay(openImport) : getUploadDisplay(openImport);
+  const thumbnailUri = useImportUploads().thumbnailUris.get(openImport.id);
   return (
     <ItemCard
       color={color}
       icon={openImport.kind === 'pdf' ? 'file-document-outline' : 'image-outline'}
+      thumbnail={thumbnailUri ? <PhotoThumbnail uri={thumbnailUri} color={color} /> : undefined}
       title={openImport.fileName}
       subtitle={text}
       right={
