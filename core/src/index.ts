@@ -9,5 +9,6 @@ export * from './planning/index.ts';
 export * from './records/index.ts';
 export * from './schemas/index.ts';
 export * from './sharing/index.ts';
+export * from './text/index.ts';
 export * from './time/index.ts';
 export * from './widgets/index.ts';

@@ -1,7 +1,12 @@
 import { Banner } from '@Components/Banner';
 import { type Option, OptionSheet } from '@Components/OptionSheet';
 import { CALENDAR_ACCOUNTS_TEXT } from '@Constants/Text/calendarAccounts';
-import { type CalendarEvent, type EditFields, isDeletedAtProvider } from '@daylark/core';
+import {
+  type CalendarEvent,
+  type EditFields,
+  isDeletedAtProvider,
+  truncateText,
+} from '@daylark/core';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
 import { type ReactElement, useState } from 'react';
@@ -21,12 +26,6 @@ const FAILURE_OPTIONS: Option<WriteAction>[] = [
   { value: 'retry', label: TEXT.retry, icon: 'refresh' },
   { value: 'discard', label: TEXT.discard, icon: 'trash-can-outline', color: 'error' },
 ];
-
-function truncateTitle(title: string): string {
-  const characters = Array.from(title);
-  if (characters.length <= MAX_TITLE_LENGTH) return title;
-  return `${characters.slice(0, MAX_TITLE_LENGTH).join('')}…`;
-}
 
 export function WriteProblemBanner({
   event,
@@ -48,7 +47,7 @@ export function WriteProblemBanner({
       <Banner
         tone={isFailed ? 'error' : 'info'}
         text={
-          formatProblem(truncateTitle(event.title), calendarName) +
+          formatProblem(truncateText(event.title, MAX_TITLE_LENGTH), calendarName) +
           TEXT.formatRemaining(remainingCount)
         }
         actionLabel={isFailed ? TEXT.review : TEXT.acknowledge}

@@ -5,6 +5,7 @@ import {
   formatTimeRange,
   type ScheduleItem,
   toLocalDate,
+  truncateText,
   type User,
   type WidgetColor,
   type WidgetItem,
@@ -20,12 +21,6 @@ export function toWidgetColor(color: ThemeColor): WidgetColor {
   return { light: LIGHT_PALETTE.getAccent(color), dark: DARK_PALETTE.getAccent(color) };
 }
 
-function truncateTitle(title: string): string {
-  const codePoints = Array.from(title);
-  if (codePoints.length <= MAX_TITLE_LENGTH) return title;
-  return `${codePoints.slice(0, MAX_TITLE_LENGTH - 1).join('')}…`;
-}
-
 /** `item` as shown at `time`. An event on a hidden calendar keeps its time, but not its title. */
 export function toWidgetItem(item: ScheduleItem, user: User, time: number): WidgetItem {
   const { id, start, end, block } = item;
@@ -35,7 +30,7 @@ export function toWidgetItem(item: ScheduleItem, user: User, time: number): Widg
     : getCalendarPath(toLocalDate(Math.max(start, time), user.timeZone));
   return {
     id,
-    title: isHidden ? GLANCE_TEXT.hiddenTitle : truncateTitle(item.title),
+    title: isHidden ? GLANCE_TEXT.hiddenTitle : truncateText(item.title, MAX_TITLE_LENGTH),
     start,
     end,
     timeText: item.allDay ? GLANCE_TEXT.allDay : formatTimeRange(item, user),

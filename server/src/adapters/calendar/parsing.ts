@@ -1,4 +1,4 @@
-import { addDays, INPUT_LIMITS, isLocalDate, toInstant } from '@daylark/core';
+import { addDays, INPUT_LIMITS, isLocalDate, toInstant, truncateText } from '@daylark/core';
 
 import type { EventFields } from '../../features/calendars/eventFields.ts';
 import { createInvalidBodyError, isJsonObject } from './responses.ts';
@@ -26,9 +26,7 @@ export function isExternalId(value: unknown): value is string {
 export function normalizeText(value: unknown, maxLength: number): string | null {
   if (typeof value !== 'string') return null;
   const text = value.replaceAll('\0', ' ').replace(LONE_SURROGATE_PATTERN, '').trim();
-  if (text.length <= maxLength) return text || null;
-  const codePoints = Array.from(text);
-  return codePoints.length <= maxLength ? text : `${codePoints.slice(0, maxLength - 1).join('')}…`;
+  return truncateText(text, maxLength) || null;
 }
 
 export function parseEventText(

@@ -1,4 +1,11 @@
-import { addDays, type CalendarEvent, INPUT_LIMITS, isLocalDate, toInstant } from '@daylark/core';
+import {
+  addDays,
+  type CalendarEvent,
+  INPUT_LIMITS,
+  isLocalDate,
+  toInstant,
+  truncateText,
+} from '@daylark/core';
 
 import { type EventFields, hasEventFields } from './eventFields.ts';
 
@@ -24,11 +31,7 @@ export type ExternalEvent = Omit<SyncedFields, 'title'> & {
 /** Returns trimmed, storable text of at most `maxLength` code points, or null for blank text. */
 export function normalizeText(text: string | null, maxLength: number): string | null {
   const cleanText = text?.replace(UNSTORABLE_CHARACTERS, '').trim();
-  if (!cleanText) return null;
-  if (cleanText.length <= maxLength) return cleanText;
-  const codePoints = Array.from(cleanText.slice(0, 2 * maxLength + 1));
-  if (codePoints.length <= maxLength) return cleanText;
-  return `${codePoints.slice(0, maxLength - 1).join('')}…`;
+  return cleanText ? truncateText(cleanText, maxLength) : null;
 }
 
 function normalizeTimes(event: ExternalEvent): Pick<EventFields, 'start' | 'end'> | null {
