@@ -1,5 +1,6 @@
 import { RADIUS } from '@Constants/Theme';
 import type { Interval } from '@daylark/core';
+import { clampValue } from '@Utils/clampValue';
 import { blendColors } from '@Utils/color';
 import { createThemedStyles } from '@Utils/createThemedStyles';
 import type { ReactElement } from 'react';
@@ -13,7 +14,7 @@ type FreeBusyBarProps = {
 
 function getSegmentPosition(interval: Interval, range: Interval): ViewStyle {
   const toPercent = (time: number): number =>
-    Math.min(100, Math.max(0, ((time - range.start) / (range.end - range.start)) * 100));
+    clampValue(((time - range.start) / (range.end - range.start)) * 100, 0, 100);
   return { left: `${toPercent(interval.start)}%`, right: `${100 - toPercent(interval.end)}%` };
 }
 

@@ -1,6 +1,7 @@
 import { CONTROLS_TEXT } from '@Constants/Text/controls';
 import { RADIUS, type ThemeColor } from '@Constants/Theme';
 import { useTheme } from '@Hooks/useTheme';
+import { clampValue } from '@Utils/clampValue';
 import { addAlpha } from '@Utils/color';
 import { createThemedStyles } from '@Utils/createThemedStyles';
 import type { ReactElement } from 'react';
@@ -21,7 +22,7 @@ export function ProgressBar({
 }: ProgressBarProps): ReactElement {
   const styles = useStyles();
   const { getAccent } = useTheme();
-  const percent = Math.round(Math.min(1, Math.max(0, value)) * 100);
+  const percent = Math.round(clampValue(value, 0, 1) * 100);
 
   return (
     <View

@@ -1,14 +1,14 @@
 import { SPACING } from '@Constants/Theme';
 import { useBottomInset } from '@Hooks/useBottomInset';
-import { useTheme } from '@Hooks/useTheme';
 import { createThemedStyles } from '@Utils/createThemedStyles';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { RefreshControl, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackButton } from './BackButton';
 import { KeyboardSafeView } from './KeyboardSafeView';
 import { ScreenHeader } from './ScreenHeader';
+import { ThemedRefreshControl } from './ThemedRefreshControl';
 
 type ScreenProps = {
   title: string;
@@ -42,7 +42,6 @@ export function Screen({
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset(isTab);
 
@@ -65,14 +64,7 @@ export function Screen({
             { paddingBottom: footer ? SPACING.lg : bottomInset },
           ]}
           refreshControl={
-            onRefresh && (
-              <RefreshControl
-                refreshing={refreshing}
-                onRefresh={onRefresh}
-                tintColor={colors.textMuted}
-                colors={[colors.primary]}
-              />
-            )
+            onRefresh && <ThemedRefreshControl refreshing={refreshing} onRefresh={onRefresh} />
           }
         >
           {children}

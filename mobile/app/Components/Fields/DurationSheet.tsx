@@ -4,6 +4,7 @@ import { Stepper } from '@Components/Stepper';
 import { CONTROLS_TEXT, FIELDS_TEXT } from '@Constants/Text/controls';
 import { DAY_MIN, formatDuration } from '@daylark/core';
 import { useSheetDraft } from '@Hooks/useSheetDraft';
+import { clampValue } from '@Utils/clampValue';
 import { stepDuration } from '@Utils/stepDuration';
 import type { ReactElement } from 'react';
 
@@ -30,7 +31,7 @@ export function DurationSheet({
   onSelect,
 }: PickerSheetProps<number> & DurationLimits): ReactElement {
   const [draftMin, setDraftMin] = useSheetDraft(visible, value ?? DEFAULT_DURATION_MIN);
-  const durationMin = Math.min(max, Math.max(min, draftMin));
+  const durationMin = clampValue(draftMin, min, max);
   const choices = COMMON_DURATIONS_MIN.filter((choice) => choice >= min && choice <= max);
 
   function confirmDuration(): void {

@@ -7,6 +7,7 @@ import {
   type LocalDate,
   MINUTE_MS,
 } from '@daylark/core';
+import { clampValue } from '@Utils/clampValue';
 
 /** Every zone changes its offset on a quarter hour. */
 const OFFSET_SEARCH_STEP_MS = 15 * MINUTE_MS;
@@ -54,7 +55,7 @@ export function getGridDay(date: LocalDate, timeZone: string): GridDay {
  * hour's row, which keeps positions in chronological order.
  */
 export function toGridMin(time: number, day: GridDay): number {
-  const elapsedMin = (Math.min(Math.max(time, day.start), day.end) - day.start) / MINUTE_MS;
+  const elapsedMin = (clampValue(time, day.start, day.end) - day.start) / MINUTE_MS;
   const change = day.clockChange;
   if (!change || elapsedMin < change.startMin) return elapsedMin;
   const shiftMin = change.endMin - change.startMin;

@@ -1,3 +1,5 @@
+import { formatCount } from '@Utils/formatCount';
+
 export const EDITOR_TEXT = {
   title: 'Title',
   board: 'Area and board',
@@ -72,8 +74,7 @@ export const GOAL_EDITOR_TEXT = {
   titlePlaceholder: 'What do you want time for?',
   weeklyTarget: 'Weekly target',
   sessionLength: 'Session length',
-  sessionCount: (count: number): string =>
-    `That’s ${count === 1 ? '1 session' : `${count} sessions`} a week.`,
+  sessionCount: (count: number): string => `That’s ${formatCount(count, 'session')} a week.`,
   windows: 'Preferred times',
   windowNames: { morning: 'Morning', afternoon: 'Afternoon', evening: 'Evening' },
   windowsHint: (hours: string[]): string => `Sessions fall within ${hours.join(' or ')}.`,

@@ -1,6 +1,4 @@
-function formatSessionCount(count: number): string {
-  return count === 1 ? '1 session' : `${count} sessions`;
-}
+import { formatCount } from '@Utils/formatCount';
 
 export const SCHEDULING_TEXT = {
   findTime: 'Find time',
@@ -10,8 +8,9 @@ export const SCHEDULING_TEXT = {
   thisWeek: 'This week',
   nextWeek: 'Next week',
   addSessions: (count: number): string =>
-    count === 0 ? 'Pick a session' : `Add ${formatSessionCount(count)}`,
-  sessionsAdded: (count: number): string => `${formatSessionCount(count)} added to your calendar`,
+    count === 0 ? 'Pick a session' : `Add ${formatCount(count, 'session')}`,
+  sessionsAdded: (count: number): string =>
+    `${formatCount(count, 'session')} added to your calendar`,
   noFreeTime: 'No free time that fits',
   shorterSessionsFit: 'Shorter sessions still fit this week:',
   shorterSession: (duration: string): string => `${duration} sessions`,

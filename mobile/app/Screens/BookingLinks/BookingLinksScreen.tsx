@@ -5,17 +5,17 @@ import { IconButton } from '@Components/IconButton';
 import { EventDetailsSheet } from '@Components/Schedule/EventDetailsSheet';
 import { Screen } from '@Components/Screen';
 import { SectionHeader } from '@Components/SectionHeader';
+import { ThemedRefreshControl } from '@Components/ThemedRefreshControl';
 import { BOOKING_LINKS_TEXT as TEXT } from '@Constants/Text/bookingLinks';
 import { useAppSelector } from '@Hooks/useAppSelector';
 import { useBottomInset } from '@Hooks/useBottomInset';
 import { useProGate } from '@Hooks/useProGate';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useSync } from '@Hooks/useSync';
-import { useTheme } from '@Hooks/useTheme';
 import { selectIsPro } from '@Store/selectors';
 import type { ScreenProps } from '@Types/navigation';
 import { type ReactElement, useState } from 'react';
-import { RefreshControl, SectionList, View } from 'react-native';
+import { SectionList, View } from 'react-native';
 
 import { BookingCard } from './Components/BookingCard';
 import { LinkCard } from './Components/LinkCard';
@@ -42,7 +42,6 @@ function renderSectionHeader({ section }: { section: LinkSection }): ReactElemen
 }
 
 export function BookingLinksScreen({ navigation }: ScreenProps<'BookingLinks'>): ReactElement {
-  const { colors } = useTheme();
   const bottomInset = useBottomInset();
   const { pullChanges, isSyncing } = useSync();
   const isPro = useAppSelector(selectIsPro);
@@ -78,12 +77,7 @@ export function BookingLinksScreen({ navigation }: ScreenProps<'BookingLinks'>):
         showsVerticalScrollIndicator={false}
         contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
         refreshControl={
-          <RefreshControl
-            refreshing={isSyncing}
-            onRefresh={() => void pullChanges()}
-            tintColor={colors.textMuted}
-            colors={[colors.primary]}
-          />
+          <ThemedRefreshControl refreshing={isSyncing} onRefresh={() => void pullChanges()} />
         }
         ListHeaderComponent={<LinkNotices style={styles.row} />}
         ListEmptyComponent={

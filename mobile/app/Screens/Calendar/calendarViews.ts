@@ -7,9 +7,9 @@ import {
   getWeekStart,
   listDates,
   type LocalDate,
-  MONTH_NAMES,
   WEEK_DAY_COUNT,
 } from '@daylark/core';
+import { formatDateRange } from '@Utils/dateRange';
 
 export const CALENDAR_VIEWS = ['day', 'threeDay', 'week', 'month', 'agenda'] as const;
 export type CalendarView = (typeof CALENDAR_VIEWS)[number];
@@ -41,10 +41,6 @@ export function listPeriodDates(view: CalendarView, date: LocalDate): LocalDate[
   return listDates(firstDate, countDaysBetween(firstDate, stepDate(view, firstDate, 1)));
 }
 
-function formatDayAndMonth(date: LocalDate): string {
-  return `${getDayOfMonth(date)} ${MONTH_NAMES[Number(date.slice(5, 7)) - 1]?.slice(0, 3)}`;
-}
-
 /** `Tomorrow`, `This week`, `17–23 May` or `31 May – 6 Jun`. */
 export function formatPeriod(view: CalendarView, date: LocalDate, today: LocalDate): string {
   if (view === 'day') return formatRelativeDate(date, today);
@@ -53,7 +49,5 @@ export function formatPeriod(view: CalendarView, date: LocalDate, today: LocalDa
   if (isCurrent && view === 'week') return TEXT.thisWeek;
   if (isCurrent && view === 'month') return TEXT.thisMonth;
   const lastDate = addDays(stepDate(view, firstDate, 1), -1);
-  return getMonthStart(firstDate) === getMonthStart(lastDate)
-    ? `${getDayOfMonth(firstDate)}–${formatDayAndMonth(lastDate)}`
-    : `${formatDayAndMonth(firstDate)} – ${formatDayAndMonth(lastDate)}`;
+  return formatDateRange({ firstDate, lastDate });
 }

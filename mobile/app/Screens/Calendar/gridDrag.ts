@@ -1,6 +1,7 @@
 import { fromGridMin, layoutTimedTiles } from '@Components/Schedule/timeGridLayout';
 import { MIN_TILE_MIN, toPoints } from '@Components/Schedule/timeGridMetrics';
 import { DAY_MIN, HOUR_MS, type Interval, MINUTE_MS, type ScheduleItem } from '@daylark/core';
+import { clampValue } from '@Utils/clampValue';
 
 import type { DaySchedule } from './daySchedule';
 import type { GridDrag } from './types';
@@ -10,10 +11,6 @@ export type GridPoint = { column: number; y: number };
 
 const SNAP_MS = 15 * MINUTE_MS;
 const NEW_ITEM_SNAP_MS = 30 * MINUTE_MS;
-
-function clampValue(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
 
 /** Every UTC offset is a multiple of SNAP_MS, so the result is a local quarter hour. */
 function snapTime(time: number): number {

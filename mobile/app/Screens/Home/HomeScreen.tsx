@@ -6,15 +6,15 @@ import { Screen } from '@Components/Screen';
 import { SectionHeader } from '@Components/SectionHeader';
 import { SyncBanner } from '@Components/Sync/SyncBanner';
 import { TaskRow } from '@Components/Tasks/TaskRow';
+import { ThemedRefreshControl } from '@Components/ThemedRefreshControl';
 import { HOME_TEXT } from '@Constants/Text/home';
 import type { Task } from '@daylark/core';
 import { useBottomInset } from '@Hooks/useBottomInset';
 import { useSync } from '@Hooks/useSync';
-import { useTheme } from '@Hooks/useTheme';
 import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';
 import { type ReactElement, useState } from 'react';
-import { FlatList, RefreshControl, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { Agenda } from './Components/Agenda';
 import { AwaitingOffers } from './Components/AwaitingOffers';
@@ -37,7 +37,6 @@ function TaskSeparator(): ReactElement {
 
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation<RootNavigation>();
-  const { colors } = useTheme();
   const bottomInset = useBottomInset(true);
   const { syncCalendars, isSyncing } = useSync();
   const tasks = useOpenTasks();
@@ -66,12 +65,7 @@ export function HomeScreen(): ReactElement {
         showsVerticalScrollIndicator={false}
         contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
         refreshControl={
-          <RefreshControl
-            refreshing={isSyncing}
-            onRefresh={() => void syncCalendars()}
-            tintColor={colors.textMuted}
-            colors={[colors.primary]}
-          />
+          <ThemedRefreshControl refreshing={isSyncing} onRefresh={() => void syncCalendars()} />
         }
         ItemSeparatorComponent={TaskSeparator}
         ListHeaderComponent={

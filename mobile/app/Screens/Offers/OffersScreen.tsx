@@ -3,14 +3,14 @@ import { OfferCard } from '@Components/Offers/OfferCard';
 import { Screen } from '@Components/Screen';
 import { SectionHeader } from '@Components/SectionHeader';
 import { SyncBanner } from '@Components/Sync/SyncBanner';
+import { ThemedRefreshControl } from '@Components/ThemedRefreshControl';
 import { OFFERS_TEXT } from '@Constants/Text/offers';
 import type { SlotOffer } from '@daylark/core';
 import { useBottomInset } from '@Hooks/useBottomInset';
 import { useSync } from '@Hooks/useSync';
-import { useTheme } from '@Hooks/useTheme';
 import type { ScreenProps } from '@Types/navigation';
 import type { ReactElement } from 'react';
-import { RefreshControl, SectionList, View } from 'react-native';
+import { SectionList, View } from 'react-native';
 
 import { type OfferSection, useOfferSections } from './hooks/useOfferSections';
 import { styles } from './styles';
@@ -34,7 +34,6 @@ function renderSectionHeader({ section }: { section: OfferSection }): ReactEleme
 }
 
 export function OffersScreen({ navigation }: ScreenProps<'Offers'>): ReactElement {
-  const { colors } = useTheme();
   const bottomInset = useBottomInset();
   const { pullChanges, isSyncing } = useSync();
   const sections = useOfferSections();
@@ -51,12 +50,7 @@ export function OffersScreen({ navigation }: ScreenProps<'Offers'>): ReactElemen
         showsVerticalScrollIndicator={false}
         contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
         refreshControl={
-          <RefreshControl
-            refreshing={isSyncing}
-            onRefresh={() => void pullChanges()}
-            tintColor={colors.textMuted}
-            colors={[colors.primary]}
-          />
+          <ThemedRefreshControl refreshing={isSyncing} onRefresh={() => void pullChanges()} />
         }
         ListHeaderComponent={<SyncBanner style={styles.row} />}
         ListEmptyComponent={

@@ -1,3 +1,5 @@
+import { clampValue } from '@Utils/clampValue';
+
 const HEADER_BYTES = 44;
 const FORMAT_CHUNK_BYTES = 16;
 const PCM_FORMAT_TAG = 1;
@@ -6,7 +8,7 @@ const BYTES_PER_SAMPLE = 2;
 const MAX_SAMPLE = 32_767;
 
 export function quantizeSamples(samples: Float32Array): Int16Array {
-  return Int16Array.from(samples, (sample) => Math.max(-1, Math.min(1, sample)) * MAX_SAMPLE);
+  return Int16Array.from(samples, (sample) => clampValue(sample, -1, 1) * MAX_SAMPLE);
 }
 
 /** Joins `chunks` into a 16-bit mono WAV file. */

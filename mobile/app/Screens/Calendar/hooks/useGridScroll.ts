@@ -3,6 +3,7 @@ import { GRID_TOP_PADDING, HOUR_HEIGHT, toPoints } from '@Components/Schedule/ti
 import { DAY_MIN, type LocalDate, toMinuteOfDay, type WallTime } from '@daylark/core';
 import { useNow } from '@Hooks/useNow';
 import { useUser } from '@Hooks/useUser';
+import { clampValue } from '@Utils/clampValue';
 import { type Ref, useEffectEvent, useLayoutEffect, useMemo, useRef } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
 
@@ -60,7 +61,7 @@ export function useGridScroll(
   function scrollToOffset(offset: number): void {
     const maxOffset =
       metrics.contentHeight > 0 ? metrics.contentHeight - metrics.viewportHeight : offset;
-    metrics.offset = Math.max(0, Math.min(offset, maxOffset));
+    metrics.offset = clampValue(offset, 0, maxOffset);
     ref.current?.scrollTo({ y: metrics.offset, animated: false });
   }
 

@@ -4,18 +4,14 @@ import { formatCompactDuration, formatProgressLabel } from '@Components/Life/for
 import { useProgressColors } from '@Components/Life/hooks/useProgressColors';
 import { GOAL_TEXT as TEXT } from '@Constants/Text/goals';
 import { RADIUS, SPACING } from '@Constants/Theme';
-import { formatDate, formatDuration, type GoalWeek, type LocalDate } from '@daylark/core';
+import { formatDuration, type GoalWeek } from '@daylark/core';
+import { formatDayAndMonth } from '@Utils/dateRange';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 type WeeklyChartProps = { weeks: GoalWeek[]; targetMin: number; color: string };
 
 const PLOT_HEIGHT = 72;
-
-/** `11 May`. */
-function formatDayAndMonth(date: LocalDate): string {
-  return formatDate(date).replace(/^\S+ /, '');
-}
 
 /** Each bar's track is the weekly target, and grows when the week exceeds it. */
 export function WeeklyChart({ weeks, targetMin, color }: WeeklyChartProps): ReactElement {
