@@ -4,7 +4,7 @@ import { MINUTE_MS } from '../time/units.ts';
 import { selectSpreadSlots } from './slotSpread.ts';
 import type { ShareSlot, SlotDay, SlotSearch } from './types.ts';
 
-export const PRESELECTED_SLOT_COUNT = 3;
+const PRESELECTED_SLOT_COUNT = 3;
 /** The least time from now to a slot that Daylark proposes. The user can pick an earlier one. */
 export const MIN_NOTICE_MIN = 60;
 

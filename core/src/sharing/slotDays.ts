@@ -31,7 +31,7 @@ import { listQueryDates } from './slotQuery.ts';
 import { selectSpreadSlots } from './slotSpread.ts';
 import type { ShareSlot, SlotDay, SlotSearch } from './types.ts';
 
-export const FEATURED_SLOT_COUNT = 3;
+const FEATURED_SLOT_COUNT = 3;
 
 const BUFFER_MS = BUFFER_MIN * MINUTE_MS;
 

@@ -8,7 +8,7 @@ import { MINUTE_MS } from '../time/units.ts';
 import { toEpoch } from '../time/zones.ts';
 
 /** Safely below the 64 that iOS keeps; it drops any more without an error. */
-export const MAX_PENDING_NOTIFICATIONS = 60;
+const MAX_PENDING_NOTIFICATIONS = 60;
 
 export type ReminderSettings = {
   /** Minutes before an approved block starts; null is off. */

@@ -10,7 +10,7 @@ import {
   WEEKDAYS,
 } from '@daylark/core';
 import { createThemedStyles } from '@Utils/createThemedStyles';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from './AppText';
@@ -26,10 +26,6 @@ type MonthGridProps = {
   /** Dates before `minDate` or after `maxDate` are disabled. */
   minDate?: LocalDate;
   maxDate?: LocalDate;
-  /** The accessible name of a day; defaults to 'Tuesday 11 May'. */
-  getDayLabel?: (date: LocalDate) => string;
-  /** Content below a day's number, such as event markers. */
-  renderDayDetail?: (date: LocalDate) => ReactNode;
   onSelect: (date: LocalDate) => void;
 };
 
@@ -51,8 +47,6 @@ export function MonthGrid({
   lastSelectedDate = selectedDate,
   minDate,
   maxDate,
-  getDayLabel = formatLongDate,
-  renderDayDetail,
   onSelect,
 }: MonthGridProps): ReactElement {
   const styles = useStyles();
@@ -70,7 +64,7 @@ export function MonthGrid({
       <Touchable
         key={date}
         role="radio"
-        aria-label={getDayLabel(date)}
+        aria-label={formatLongDate(date)}
         aria-checked={isInRange}
         disabled={date < (minDate ?? date) || date > (maxDate ?? date)}
         onPress={() => onSelect(date)}
@@ -96,7 +90,6 @@ export function MonthGrid({
             {Number(date.slice(8))}
           </AppText>
         </View>
-        {renderDayDetail?.(date)}
       </Touchable>
     );
   }

@@ -22,7 +22,7 @@ export async function loadSpeechModel(account: TestAccount) {
   expect(response.status).toBe(200);
 }
 
-export async function waitForDraft(page: Page, sendRequest: () => Promise<void>) {
+async function waitForDraft(page: Page, sendRequest: () => Promise<void>) {
   const [response] = await Promise.all([page.waitForResponse(`**${DRAFTS_PATH}`), sendRequest()]);
   return (await response.json()) as AssistantDraft;
 }

@@ -1,6 +1,6 @@
 import type { TestAccount, TestApi } from './index.ts';
 
-export const GUEST = { guestName: 'Maya Okafor', guestEmail: 'maya@example.com' };
+const GUEST = { guestName: 'Maya Okafor', guestEmail: 'maya@example.com' };
 
 export function getSlug(text: string): string {
   const slug = /\/book\/([\w-]{8,32})$/m.exec(text)?.[1];

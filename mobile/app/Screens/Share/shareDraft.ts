@@ -35,7 +35,7 @@ export type ShareDraft = {
 };
 
 
-export function createSelection(slots: readonly Interval[], isManual: boolean): Selection {
+function createSelection(slots: readonly Interval[], isManual: boolean): Selection {
   const picksByStart = new Map(slots.map(({ start, end }) => [start, { start, end }]));
   const picks = [...picksByStart.values()].sort((first, second) => first.start - second.start);
   return { picks, pinnedStarts: new Set(picksByStart.keys()), isManual };

@@ -27,7 +27,7 @@ export function getSyncWindow(now: number): Interval {
   };
 }
 
-export function padWindow({ start, end }: Interval, dayCount: number): Interval {
+function padWindow({ start, end }: Interval, dayCount: number): Interval {
   return { start: start - dayCount * DAY_MS, end: end + dayCount * DAY_MS };
 }
 
