@@ -82,7 +82,7 @@ export const GOAL_EDITOR_TEXT = {
   deadline: 'Deadline',
   noDeadline: 'No deadline',
   status: 'Status',
-  statusNames: { active: 'Active', paused: 'Paused', done: 'Done' },
+  statusNames: { active: 'Active', paused: 'Paused', done: 'Finished' },
   statusHints: {
     active: 'Your daily plans make time for it.',
     paused: 'Left out of daily plans. Scheduled sessions stay.',

@@ -4,7 +4,6 @@ import {
   getWeekday,
   type Interval,
   intervalsOverlap,
-  
   preselectSlots,
   type SlotDay,
   type SlotOffer,
@@ -33,7 +32,6 @@ export type ShareDraft = {
   /** Set by "Send again"; `previousDraft` is restored when that ends. */
   refill: { offerId: string; previousDraft: ShareDraft } | null;
 };
-
 
 function createSelection(slots: readonly Interval[], isManual: boolean): Selection {
   const picksByStart = new Map(slots.map(({ start, end }) => [start, { start, end }]));
