@@ -1,3 +1,4 @@
+import { clickButton, expect, reloadApp, setOffline, test } from './support/index.ts';
 import {
   addBoardTask,
   createArea,
@@ -5,8 +6,7 @@ import {
   listNames,
   openBoard,
   selectMenuAction,
-} from './lifeHelpers.ts';
-import { clickButton, expect, reloadApp, setOffline, test } from './support/index.ts';
+} from './support/life.ts';
 import { getPaywall, purchasePro } from './support/purchases.ts';
 
 async function submitAreaForm(page, name) {

@@ -1,14 +1,4 @@
 import {
-  addBoardTask,
-  createArea,
-  getCard,
-  getGroup,
-  hideNotice,
-  listNames,
-  openBoard,
-  selectMenuAction,
-} from './lifeHelpers.ts';
-import {
   clickButton,
   expect,
   getButtonContaining,
@@ -17,6 +7,16 @@ import {
   test,
   type TestAccount,
 } from './support/index.ts';
+import {
+  addBoardTask,
+  createArea,
+  getCard,
+  getGroup,
+  hideNotice,
+  listNames,
+  openBoard,
+  selectMenuAction,
+} from './support/life.ts';
 
 const getNameField = (page) => page.getByRole('textbox', { name: 'Name' });
 

@@ -1,3 +1,4 @@
+import { clickButton, expect, reloadApp, setOffline, test } from './support/index.ts';
 import {
   addBoardTask,
   createArea,
@@ -6,9 +7,8 @@ import {
   getGroup,
   hideNotice,
   openBoard,
-} from './lifeHelpers.ts';
-import { buildSlot } from './offerHelpers.ts';
-import { clickButton, expect, reloadApp, setOffline, test } from './support/index.ts';
+} from './support/life.ts';
+import { buildSlot } from './support/offers.ts';
 
 const getColumnTabs = (page) =>
   page.getByRole('radiogroup', { name: 'Columns' }).getByRole('radio');

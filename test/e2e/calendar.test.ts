@@ -7,7 +7,7 @@ import {
   getPeriodButton,
   seedEvents,
   selectView,
-} from './calendarHelpers.ts';
+} from './support/calendar.ts';
 import { expect, getButton, test } from './support/index.ts';
 
 test('overlapping events sit side by side under the all-day row and the now line', async ({

@@ -8,7 +8,7 @@ import {
   seedEvents,
   selectView,
   startMouseDrag,
-} from './calendarHelpers.ts';
+} from './support/calendar.ts';
 import { expect, getButton, pickTime, test } from './support/index.ts';
 
 const seedLab = seedEvents(['Lab', '2027-05-11T10:00+01:00', '2027-05-11T11:00+01:00']);

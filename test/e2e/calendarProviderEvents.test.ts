@@ -1,4 +1,4 @@
-import { dragWithMouse, getHourLineY } from './calendarHelpers.ts';
+import { dragWithMouse, getHourLineY } from './support/calendar.ts';
 import {
   connectProvider,
   createProviderAccount,

@@ -1,4 +1,4 @@
-import { selectView } from './calendarHelpers.ts';
+import { selectView } from './support/calendar.ts';
 import {
   connectPhone,
   connectProvider,

@@ -1,4 +1,3 @@
-import { openBoard, selectMenuAction } from './lifeHelpers.ts';
 import {
   clickButton,
   expect,
@@ -9,6 +8,7 @@ import {
   setOffline,
   test,
 } from './support/index.ts';
+import { openBoard, selectMenuAction } from './support/life.ts';
 
 const REVIEW = {
   title: 'Design review',

@@ -1,5 +1,3 @@
-import { createBlock, getCard, getGroup, hideNotice, selectMenuAction } from './lifeHelpers.ts';
-import { buildSlot } from './offerHelpers.ts';
 import {
   clickButton,
   DEFAULT_NOW,
@@ -8,6 +6,8 @@ import {
   setOffline,
   test,
 } from './support/index.ts';
+import { createBlock, getCard, getGroup, hideNotice, selectMenuAction } from './support/life.ts';
+import { buildSlot } from './support/offers.ts';
 
 /** A 4-hour target, with 1h done last week, 1h unmarked yesterday and 30 min on Thursday. */
 async function openGoal({ page, openApp, api }) {

@@ -61,7 +61,7 @@ test('lists overdue tasks before those due today, and finishing one can be undon
   });
   await expect(getButtonContaining(page, /Budget|Problem set|Passport/)).toHaveText([
     /^BudgetWas due yesterday · Personal/,
-    /^Problem setDue 18:00 · Personal · 1h 30m/,
+    /^Problem setDue 18:00 · Personal · 1h\s30m/,
   ]);
 
   await page.getByRole('checkbox', { name: 'Mark Budget done' }).click();

@@ -1,5 +1,5 @@
-import { buildSlot, createOffer, getHeading, getOfferCard } from './offerHelpers.ts';
 import { clickButton, expect, getButtonContaining, test } from './support/index.ts';
+import { buildSlot, createOffer, getHeading, getOfferCard } from './support/offers.ts';
 
 test('the empty state leads to Share', async ({ page, openApp }) => {
   await openApp({ path: '/offers' });

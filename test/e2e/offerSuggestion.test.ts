@@ -1,4 +1,3 @@
-import { createConflict, createOffer, getOfferCard, listEventSummaries } from './offerHelpers.ts';
 import {
   clickButton,
   expect,
@@ -7,6 +6,7 @@ import {
   pickTime,
   test,
 } from './support/index.ts';
+import { createConflict, createOffer, getOfferCard, listEventSummaries } from './support/offers.ts';
 
 test('a time that the recipient suggested is checked and booked', async ({ page, openApp }) => {
   const account = await openApp({

@@ -1,15 +1,4 @@
 import {
-  buildSlot,
-  createConflict,
-  createOffer,
-  getHeading,
-  getHoldSwitch,
-  getOfferCard,
-  listEventSummaries,
-  MESSAGE,
-  pickSlot,
-} from './offerHelpers.ts';
-import {
   clickButton,
   completeShare,
   expect,
@@ -20,6 +9,17 @@ import {
   syncApp,
   test,
 } from './support/index.ts';
+import {
+  buildSlot,
+  createConflict,
+  createOffer,
+  getHeading,
+  getHoldSwitch,
+  getOfferCard,
+  listEventSummaries,
+  MESSAGE,
+  pickSlot,
+} from './support/offers.ts';
 
 test.describe('holds', () => {
   test('accepting a held slot creates one event and releases the others', async ({

@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import { getOfferCard } from './offerHelpers.ts';
 import { bookSlot, getSlug, listBookableStarts } from './support/bookingLinks.ts';
 import { BUSY_WEEK_MESSAGE, seedBusyWeek } from './support/busyWeek.ts';
 import {
@@ -11,6 +10,7 @@ import {
   setOffline,
   test,
 } from './support/index.ts';
+import { getOfferCard } from './support/offers.ts';
 import { purchasePro } from './support/purchases.ts';
 import { selectRadio } from './support/sharePicker.ts';
 

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { createBlock } from '../lifeHelpers.ts';
 import type { TestAccount } from './index.ts';
+import { createBlock } from './life.ts';
 
 export function toggleDevPanel(page: Page) {
   return page.getByRole('button', { name: 'Dev tools' }).click();

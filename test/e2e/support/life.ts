@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { clickButton } from './offerHelpers.ts';
-import type { TestAccount } from './support/index.ts';
+import { clickButton } from './buttons.ts';
+import type { TestAccount } from './index.ts';
 
 /** A card's accessible name is its title followed by its details. */
 export const getCard = (page: Page, title: string) =>
