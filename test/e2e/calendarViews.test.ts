@@ -1,5 +1,4 @@
 import {
-  getButton,
   getCenter,
   getColumn,
   getHourLineY,
@@ -7,9 +6,9 @@ import {
   seedEvents,
   selectView,
   swipePage,
-} from './calendarHelpers.ts';
-import { createOffer } from './offerHelpers.ts';
-import { expect, reloadApp, syncApp, test } from './support/index.ts';
+} from './support/calendar.ts';
+import { expect, getButton, reloadApp, syncApp, test } from './support/index.ts';
+import { createOffer } from './support/offers.ts';
 
 const VIEWS = ['Day', '3-day', 'Week', 'Month', 'Agenda'];
 

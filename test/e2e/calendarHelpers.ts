@@ -1,2 +1,0 @@
-export { getButton } from './support/buttons.ts';
-export * from './support/calendar.ts';
