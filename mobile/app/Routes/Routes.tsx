@@ -29,6 +29,7 @@ import { type ReactElement, useState } from 'react';
 
 import { LINKING } from './linking';
 import { MainTabs } from './MainTabs';
+import { renderScreenLayout } from './ScreenLayout';
 import { SystemLinkHandler } from './SystemLinkHandler';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -52,7 +53,7 @@ function RootStack({ phase }: { phase: AppPhase }): ReactElement {
       documentTitle={{ enabled: false }}
       onReady={() => setIsNavigatorReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
         {phase === 'signedOut' && <Stack.Screen name="SignIn" component={SignInScreen} />}
         {phase === 'onboarding' && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
         {phase === 'ready' && (
