@@ -3,7 +3,7 @@ import { useDiscardGuard } from '@Hooks/useDiscardGuard';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
 import { createId } from '@Utils/createId';
 import { showNotice } from '@Utils/showNotice';
-import { useFormik } from 'formik';
+import { prepareDataForValidation, useFormik } from 'formik';
 import { useRef, useState } from 'react';
 
 type EditorFormOptions<Values> = {
@@ -12,7 +12,7 @@ type EditorFormOptions<Values> = {
   /** Read once, so that a sync never replaces what the user is typing. */
   initialValues: Values;
   /** A yup schema. */
-  schema: { cast: (values: Values) => object };
+  schema: { cast: (values: Values) => object; isValidSync: (values: object) => boolean };
   toCreateEdit: (id: string, fields: Values) => Edit;
   toUpdateEdit: (id: string, changedFields: Partial<Values>) => Edit;
   /** Fields that are only valid together: if one changes, all are sent. */
@@ -66,9 +66,7 @@ export function useEditorForm<Values extends { title: string }>(
   const formik = useFormik<Values>({
     initialValues: options.initialValues,
     validationSchema: schema,
-    onSubmit: () => {
-      if (submitWith() && (formik.dirty || !recordId)) showNotice({ text: options.savedText });
-    },
+    onSubmit: submitValues,
   });
   // A new record's prefilled title is text that the user typed or spoke on the previous screen.
   const hasUnsavedTitle = !recordId && formik.values.title.trim() !== '';
@@ -96,10 +94,16 @@ export function useEditorForm<Values extends { title: string }>(
     return true;
   }
 
+  function submitValues(): void {
+    if (submitWith() && (formik.dirty || !recordId)) showNotice({ text: options.savedText });
+  }
+
+  /** Valid values bypass `validateForm` and `submitForm`, whose every phase renders the form. */
   async function validate(): Promise<boolean> {
-    const isValid = Object.keys(await formik.validateForm()).length === 0;
-    if (!isValid) setFailureCount((count) => count + 1);
-    return isValid;
+    if (schema.isValidSync(prepareDataForValidation(formik.values))) return true;
+    await formik.validateForm();
+    setFailureCount((count) => count + 1);
+    return false;
   }
 
   /** An empty field is an error only after an attempt to save. */
@@ -122,7 +126,7 @@ export function useEditorForm<Values extends { title: string }>(
     }),
     validate,
     save: async () => {
-      if (await validate()) await formik.submitForm();
+      if (await validate()) submitValues();
     },
     submitWith,
     closeScreen,
