@@ -21,7 +21,7 @@ type PlanDateOptions = { now: number; date: LocalDate };
 const todoTaskCache = new WeakMap<RecordTable<'task'>, Task[]>();
 
 /** Oldest first. */
-function listTodoTasks(table: RecordTable<'task'>): readonly Task[] {
+export function listTodoTasks(table: RecordTable<'task'>): readonly Task[] {
   let tasks = todoTaskCache.get(table);
   if (!tasks) {
     tasks = filterRecords(table, ({ status }) => status === 'todo').sort(compareByCreation);

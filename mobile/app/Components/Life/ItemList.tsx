@@ -8,6 +8,9 @@ type ItemListProps<Item> = FlatListProps<Item> & {
   paddingBottom?: number;
 };
 
+/** The whole rows that fit on a phone 844 points tall. */
+const VISIBLE_ROW_COUNT = 8;
+
 function getItemKey(item: BoardItem): string {
   return getItemRecord(item).id;
 }
@@ -25,6 +28,7 @@ export function ItemList<Item extends BoardItem>({
     <FlatList
       keyExtractor={getItemKey}
       ItemSeparatorComponent={ItemSeparator}
+      initialNumToRender={VISIBLE_ROW_COUNT}
       windowSize={5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -5,6 +5,7 @@ import { useTheme } from '@Hooks/useTheme';
 import { createThemedStyles } from '@Utils/createThemedStyles';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { formatItemLabel } from './formatScheduleItem';
 import { getItemFill } from './itemAppearance';
@@ -28,6 +29,14 @@ type EventTileProps = GridFrame & {
 /** Below this width, in points, no legible part of a title fits. */
 const MIN_TITLED_WIDTH = 18;
 const NARROW_RADIUS = 6;
+
+/** Every item is rebuilt each minute and after any edit, so items are compared by their fields. */
+function arePropsEqual(
+  { item: previousItem, ...previousProps }: EventTileProps,
+  { item, ...props }: EventTileProps,
+): boolean {
+  return shallowEqual(previousItem, item) && shallowEqual(previousProps, props);
+}
 
 export const EventTile = memo(function EventTile({
   item,
@@ -84,7 +93,7 @@ export const EventTile = memo(function EventTile({
       )}
     </Touchable>
   );
-});
+}, arePropsEqual);
 
 const useStyles = createThemedStyles(({ colors }) => ({
   tile: {

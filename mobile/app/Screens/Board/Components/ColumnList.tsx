@@ -16,9 +16,6 @@ type ColumnListProps = {
   onMove: (item: BoardItem) => void;
 };
 
-/** The whole rows that fit on a phone 844 points tall. */
-const VISIBLE_ROW_COUNT = 8;
-
 export const ColumnList = memo(function ColumnList({
   column,
   items,
@@ -42,7 +39,6 @@ export const ColumnList = memo(function ColumnList({
       role="group"
       aria-label={TEXT.columnNames[column]}
       data={items}
-      initialNumToRender={VISIBLE_ROW_COUNT}
       renderItem={renderItem}
       ListEmptyComponent={
         <EmptyState

@@ -9,7 +9,7 @@ import { SPACING } from '@Constants/Theme';
 import { useBottomInset } from '@Hooks/useBottomInset';
 import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { type GridViewName, listPeriodDates, stepDate } from '../calendarViews';
@@ -42,7 +42,9 @@ export function GridView({
   const days = useDaySchedules(listPeriodDates(view, date));
   const pageWidth = width - GUTTER_WIDTH - (view === 'week' ? SPACING.xxs : SPACING.screen);
   const columnWidth = pageWidth / days.length;
-  const scroll = useGridScroll(date, days, height);
+  const windowHeight = useWindowDimensions().height;
+  // `height` is 0 before the first layout, and the first frame must already show its items.
+  const scroll = useGridScroll(date, days, height || windowHeight);
   const pager = useSwipePager(pageWidth, stepByGesture);
   const { gesture, drag } = useGridDrag({
     days,

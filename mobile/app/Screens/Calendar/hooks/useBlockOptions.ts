@@ -1,5 +1,4 @@
 import {
-  compareByCreation,
   DAY_MS,
   DEFAULT_TASK_ESTIMATE_MIN,
   filterRecords,
@@ -7,6 +6,7 @@ import {
   getUnavailableIntervals,
   getUser,
   type Interval,
+  listTodoTasks,
   MINUTE_MS,
   type RecordSet,
   sortByDue,
@@ -51,10 +51,10 @@ export function useBlockOptions(start: number, query: string): BlockOptions {
   const records = useRecords();
   const now = useNow();
   const { timeZone } = getUser(records);
-  const tasks = useMemo(() => {
-    const openTasks = filterRecords(records.task, ({ status }) => status === 'todo');
-    return sortByDue(openTasks.sort(compareByCreation), timeZone);
-  }, [records.task, timeZone]);
+  const tasks = useMemo(
+    () => sortByDue(listTodoTasks(records.task), timeZone),
+    [records.task, timeZone],
+  );
   const goals = filterRecords(records.goal, ({ status }) => status === 'active').sort(
     (first, second) => first.title.localeCompare(second.title),
   );
