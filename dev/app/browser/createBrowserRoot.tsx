@@ -1,5 +1,6 @@
 import type { ComponentType, ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 
 import { DevApp } from '../Components/DevApp';
 import { PhoneLayout } from '../Components/PhoneLayout';
@@ -17,6 +18,8 @@ export async function createBrowserRoot(): Promise<ComponentType> {
   });
   environment.restartCount.subscribe(() => window.history.replaceState(null, '', '/'));
   installTouchScrollLock();
+  // The default on phones. In a browser it removes blurred tabs from the focus order.
+  enableScreens();
   await clock.followServer();
 
   const isFramed = window.frameElement !== null;

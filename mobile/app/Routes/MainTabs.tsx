@@ -7,13 +7,9 @@ import { LifeScreen } from '@Screens/Life/LifeScreen';
 import { ShareScreen } from '@Screens/Share/ShareScreen';
 import type { TabParamList } from '@Types/navigation';
 import type { ReactElement } from 'react';
-import { enableScreens } from 'react-native-screens';
 
 import { LarkButton } from './TabBar/LarkButton';
 import { TabBar } from './TabBar/TabBar';
-
-// Already the default on phones. In a browser it removes blurred tabs from the focus order.
-enableScreens();
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
