@@ -8,6 +8,7 @@ import { ShareScreen } from '@Screens/Share/ShareScreen';
 import type { TabParamList } from '@Types/navigation';
 import type { ReactElement } from 'react';
 
+import { renderScreenLayout } from './ScreenLayout';
 import { LarkButton } from './TabBar/LarkButton';
 import { TabBar } from './TabBar/TabBar';
 
@@ -32,7 +33,11 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 
 export function MainTabs(): ReactElement {
   return (
-    <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
+    <Tab.Navigator
+      screenOptions={SCREEN_OPTIONS}
+      screenLayout={renderScreenLayout}
+      tabBar={renderTabBar}
+    >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Calendar" component={CalendarScreen} />
       <Tab.Screen name="Share" component={ShareScreen} />
