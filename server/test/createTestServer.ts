@@ -23,6 +23,17 @@ export function createTestDatabaseUrl() {
   return getDatabaseUrl(`daylark_test_${randomUUID().replaceAll('-', '')}`);
 }
 
+/** Reads all of the user's records through the change feed. */
+export async function fetchRecords(client: supertest.Agent) {
+  let records = EMPTY_RECORD_SET;
+  let page = { changes: [], cursor: '', hasMore: true };
+  while (page.hasMore) {
+    page = (await client.get('/v1/changes').query({ cursor: page.cursor }).expect(200)).body;
+    records = applyChanges(records, page.changes);
+  }
+  return records;
+}
+
 /**
  * Starts the API, the worker and an SMTP inbox on free ports, with a new database on the server at
  * DATABASE_URL. The clock is frozen, and periodic jobs run only through `runPeriodicJobs`.
@@ -52,16 +63,7 @@ export async function createTestServer({
       client,
       saveChanges: (changes: RecordChange[]) =>
         runUserTransaction(dependencies, userId, (tx) => tx.saveChanges(changes)),
-      /** Reads all of the user's records through the change feed. */
-      async getRecords() {
-        let records = EMPTY_RECORD_SET;
-        let page = { changes: [], cursor: '', hasMore: true };
-        while (page.hasMore) {
-          page = (await client.get('/v1/changes').query({ cursor: page.cursor }).expect(200)).body;
-          records = applyChanges(records, page.changes);
-        }
-        return records;
-      },
+      getRecords: () => fetchRecords(client),
     };
   }
 

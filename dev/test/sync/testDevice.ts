@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Clock } from '@daylark/server/src/dependencies.ts';
 import axios, { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 import { onTestFinished } from 'vitest';
 
 import { type Client, createClient } from '../../../mobile/app/Store/client';
 import { selectFailedEdits, selectSyncState } from '../../../mobile/app/Store/selectors';
 import { createMemoryServices } from '../../../mobile/test/memoryServices';
-import type { TestServer } from '../../../server/test/createTestServer.ts';
 
 /** Stands between the client and the network; `sendRequest` performs the real request. */
 export type Interceptor = (
@@ -27,8 +27,8 @@ export function createResponseError(config: InternalAxiosRequestConfig, status: 
   return new AxiosError(`Status ${status}`, AxiosError.ERR_BAD_RESPONSE, config, null, response);
 }
 
-/** Runs the app's real data layer against `server`, with in-memory storage. */
-export async function startTestDevice(server: TestServer, user) {
+/** Runs the app's real data layer against `server`, with in-memory storage. A null `url` is an outage. */
+export async function startTestDevice(server: { url: string | null; clock: Clock }, user) {
   const services = createMemoryServices(toSession(user));
   let client: Client;
   let interceptor: Interceptor | null = null;
@@ -41,7 +41,10 @@ export async function startTestDevice(server: TestServer, user) {
       createId: randomUUID,
     });
     client.api.defaults.adapter = (config) => {
-      const sendRequest = () => axios.getAdapter('http')({ ...config, proxy: false });
+      const sendRequest = () =>
+        server.url
+          ? axios.getAdapter('http')({ ...config, baseURL: server.url, proxy: false })
+          : Promise.reject(createNetworkError(config));
       return interceptor ? interceptor(config, sendRequest) : sendRequest();
     };
     await client.start();
