@@ -14,6 +14,11 @@ describe('an hour without a.m. or p.m.', () => {
   expectDrafts('createEvent', [
     ['Lunch with Sam at 1', 'Lunch with Sam | 05-11 13:00 to 14:00'],
     ['dinner at 7', 'Dinner | 05-11 19:00 to 20:00'],
+    ['dinner at ７', 'Dinner | 05-11 19:00 to 20:00'],
+    ['dinner at 18h', 'Dinner | 05-11 18:00 to 19:00'],
+    ['dinner at 18h30 for 2h', 'Dinner | 05-11 18:30 to 20:30'],
+    ['coffee w/ Jo tmrw 9a', 'Coffee with Jo | 05-12 09:00 to 10:00'],
+    ['seminar in room 9a at 2:30p', 'Seminar in room 9a | 05-11 14:30 to 15:30'],
     ['breakfast at 6 tomorrow', 'Breakfast | 05-12 06:00 to 07:00'],
     ['morning run tomorrow at 6', 'Morning run | 05-12 06:00 to 07:00'],
     ['movie night Friday at 8', 'Movie night | 05-14 20:00 to 21:00'],
