@@ -45,7 +45,7 @@ export function extractItems(
 
   const readParagraph = createOutlineReader();
   const candidates: DatedCandidate[] = [];
-  const sourceBlocks = new Set<Block>();
+  const deadlineDates = new Map<Block, LocalDate[]>();
   for (const block of blocks) {
     if (candidates.length >= MAX_CANDIDATE_COUNT) break;
     const passages =
@@ -56,15 +56,14 @@ export function extractItems(
       const resolved = resolveDate(candidate.reference);
       if (!resolved || resolved.isHistorical) continue;
       candidates.push({ ...candidate, ...resolved });
-      sourceBlocks.add(block);
+      deadlineDates.set(block, [...(deadlineDates.get(block) ?? []), resolved.date]);
     }
   }
 
   const isNotes = isNotesDocument(documentText);
   const items = selectCandidates(candidates).map((candidate) => toItem(candidate, isNotes));
   if (isNotes) {
-    const paragraphs = blocks.filter((block) => block.kind === 'paragraph');
-    items.push(...readNoteItems(paragraphs, sourceBlocks, { today: options.today, resolveDate }));
+    items.push(...readNoteItems(blocks, deadlineDates, { today: options.today, resolveDate }));
   }
   return {
     items: items.sort(compareDates),

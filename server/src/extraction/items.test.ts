@@ -25,6 +25,27 @@ describe('deadlines and exams', () => {
     ['Final exam\nTuesday, December 14, 9am', ['2027-12-14 09:00 Final exam']],
     ['Important dates\nOct 5: Poster\nNov 25: Holiday', ['2027-10-05 Poster']],
     ['Quizzes: Sep 9, 16 and 23', ['2027-09-09 Quiz', '2027-09-16 Quiz', '2027-09-23 Quiz']],
+    ['Oct 5: Labs 3 and 4 due', ['2027-10-05 Lab 3', '2027-10-05 Lab 4']],
+    ['Essays 1 and 2 are due Oct 5 and Nov 9.', ['2027-10-05 Essay 1', '2027-11-09 Essay 2']],
+    ['Exam 1 (Oct 5), Final (Dec 14)', ['2027-10-05 Exam 1', '2027-12-14 Final']],
+    ['Our final is scheduled for 8am on Dec 14.', ['2027-12-14 08:00 Final']],
+    ['Final exam as scheduled by the college, Dec 14', ['2027-12-14 Final exam']],
+    [
+      'The first exam will be Oct 5 and the second will be Nov 9.',
+      ['2027-10-05 First exam', '2027-11-09 Second exam'],
+    ],
+    ['Oct 5: Midterm and Pizza', ['2027-10-05 Midterm']],
+    ['Your topic must be emailed to me no later than Oct 5.', ['2027-10-05 Topic']],
+    ['You must finish the safety video prior to Sep 10.', ['2027-09-10 Finish the safety video']],
+    ['Oct 5: Last day to submit revisions', ['2027-10-05 Revisions']],
+    ['Map exercise (5%) Sep 20', ['2027-09-20 Map exercise']],
+    ['Project milestones:\n• Prototype: Nov 2', ['2027-11-02 Prototype']],
+    [
+      'The essays are due on these dates:\n1. Oct 5\n2. Nov 9 (online)',
+      ['2027-10-05 Essay 1', '2027-11-09 Essay 2'],
+    ],
+    ['Week 2 (Sep 13)\nTuesday\nSonnets\nThursday\nEssay 1 due', ['2027-09-16 Essay 1']],
+    ['Sep 13-17: HW 2 due (Th)', ['2027-09-16 HW 2']],
   ])('reads %j', (text, expected) => {
     expect(listSyllabusItems(text)).toEqual(expected);
   });
@@ -36,6 +57,8 @@ describe('deadlines and exams', () => {
     'Oct 7: No class due to the conference',
     'Oct 7: Homework 3 released',
     'Oct 7: Project work day',
+    'Oct 7: Deadline to request exam accommodations',
+    'Oct 7: Sonnets\nQuizzes',
     'The deadline to drop the course is Oct 7.',
     'Office hours start on Sep 7 at 2pm.',
     'Ortiz, L. The final report, March 3, 1998.',
@@ -45,7 +68,28 @@ describe('deadlines and exams', () => {
   });
 });
 
+describe('titles', () => {
+  it.each([
+    ['MIDTERM EXAM II', 'Midterm exam II'],
+    ['hw3 due', 'HW3'],
+    ['Lab report # 9 due', 'Lab report #9'],
+    ['Homework: Lab 2 due', 'Lab 2'],
+    ['Term paper: the finished paper is due', 'Term paper'],
+    ['Unit 4: Trade, money and banks due', 'Unit 4: Trade, money and banks'],
+    ['Homework due online: Ch 5', 'Homework Ch 5'],
+  ])('names %j', (text, expected) => {
+    expect(listSyllabusItems(`Oct 5: ${text}`)).toEqual([`2027-10-05 ${expected}`]);
+  });
+});
+
 describe('repeated work', () => {
+  it('keeps a quiz apart from the work that it covers', () => {
+    expect(listSyllabusItems('Oct 5: Lab 2 due; Lab 2 quiz')).toEqual([
+      '2027-10-05 Lab 2',
+      '2027-10-05 Lab 2 quiz',
+    ]);
+  });
+
   it('merges spellings of one name and keeps the time', () => {
     const text = 'Homework 1: Sep 10\n\nSep 10: HW01 due at 5pm';
     expect(listSyllabusItems(text)).toEqual(['2027-09-10 17:00 HW01']);

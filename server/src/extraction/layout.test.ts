@@ -126,31 +126,3 @@ of the course and their readings.     and it covers all of the lectures.`;
     expect(extractText('')).toEqual({ items: [], isDateOrderAmbiguous: false });
   });
 });
-
-describe('notes', () => {
-  it('keeps undated bullets and reads relative dates', () => {
-    const text = `
-Moving house
-- buy boxes
-- Call the landlord tomorrow at 3pm
-- Return the keys by Sep 30
-- Deposit due Sep 3`;
-    expect(listItems(text)).toEqual([
-      '2027-08-24 15:00 Call the landlord',
-      '2027-09-03 Deposit',
-      '2027-09-30 Return the keys',
-      'Buy boxes',
-    ]);
-  });
-
-  it('reads a list without bullets', () => {
-    expect(listItems('To do\nWater the plants\nRenew passport')).toEqual([
-      'Water the plants',
-      'Renew passport',
-    ]);
-  });
-
-  it('ignores the undated bullets of a syllabus', () => {
-    expect(listSyllabusItems('• Explain plate tectonics\n• Identify minerals')).toEqual([]);
-  });
-});

@@ -18,8 +18,8 @@ export const DELIVERABLE_NOUN = regex`
 export const ACTIVITY_NOUN = regex`
   labs?|exercises?|worksheets?|responses?|journals?|outlines?|abstracts?|posters?|surveys?|plans?
   |critiques?|summar(?:y|ies)|analysis|posts?|tasks?|activity|slides|thesis|evaluations?|demos?
-  |(?:peer|literature|book) reviews?|case stud(?:y|ies)|pitch|briefs?|discussion boards?|revisions?`
-  .source;
+  |(?:peer|literature|book) reviews?|case stud(?:y|ies)|pitch|briefs?|discussion boards?|revisions?
+  |assessments?|guides?|prototypes?|(?:program|discussion|case|challenge)(?= ?#?\d)`.source;
 
 export const WORK_NOUN = `${EVENT_NOUN}|${DELIVERABLE_NOUN}|${ACTIVITY_NOUN}`;
 
@@ -42,6 +42,17 @@ export const WORK_PHRASE = regex`
   ${WORK_PHRASE_START}(?:${WORK_NUMBER}|\b)
   (?: (?:${WORK_MODIFIER} )?${WORK_NOUN}\b${WORK_NUMBER}?){0,4}
   (?: part \w{1,3}\b)?`.source;
+
+/** Numbered things that are not work. */
+const MATERIAL_NOUN = regex`
+  (?:ch|chap|chapter|sec|section|pp?|pg|page|week|wk|lecture|lec|class|session|day|meeting|module|unit|lesson
+  |seminar|topic|reading|video|note|handout|tutorial|recitation|group|team|room|book|act|vol|volume|and|to)s?`
+  .source;
+
+/** A member of a series, whatever the series is called: "Self-check 4", "Sprint #2". */
+export const NUMBERED_NAME = regex`
+  (?:[a-z][a-z-]* ){0,2}(?!${MATERIAL_NOUN}(?![a-z]))[a-z][a-z-]* ?
+  (?:# ?\d|\d\d?(?= ?\(|:| - |$))`.source;
 
 export const DUE_CUE = regex`
   \b(?:due(?: dates?)?(?! (?:process|diligence|credit|course)| to (?!(?:\S+ ){1,2}(?:by|on|before)\b))

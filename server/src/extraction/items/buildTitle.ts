@@ -7,7 +7,7 @@ import {
   stripRepeatedly,
 } from '../../language/regex.ts';
 import { SESSION_NOUN } from '../dates/findLeadingDate.ts';
-import { SUBMIT_VERB, WORK_PHRASE } from '../lexicon.ts';
+import { SUBMIT_VERB, WORK_PHRASE, WORK_PHRASE_START } from '../lexicon.ts';
 import { DATE, TIME } from './tokenizeDates.ts';
 
 const MAX_WORD_COUNT = 8;
@@ -19,23 +19,27 @@ const NOISE_REWRITES: Rewrite[] = [
   [/(?:\bworth )?\b\d+(?:\.\d+)? ?(?:%|points\b|pts\b|marks\b)/gi, ' '],
   [/[*"()[\]]/g, ' '],
   [/\s+/g, ' '],
-  [/ (?=[,:])/g, ''],
+  [/ (?=[,:])|(?<=#) /g, ''],
 ];
 const LEADING_FILLER = regex`
-  ^(?:[^\w#À-ž]+|\d+(?:\.\d+)+ |(?:the|an?|your|their|our|his|her|and|or|with|also|then|but|please|${SUBMIT_VERB}|note that|no class|(?:lecture|class|session) \d+)\s
-  |(?:note|reminder|important|${WRITTEN_WEEKDAY}|${SESSION_NOUN} ?\d+)(?::| -|,))`;
+  ^(?:[^\w#À-ž]+|\d+(?:\.\d+)+ |(?:the|this|an?|your|their|our|his|her|and|or|with|also|then|but|please|${SUBMIT_VERB}|note that|no class|(?:lecture|class|session) \d+)\s
+  |(?:start|begin|complete) (?=${WORK_PHRASE_START})|(?:assignments?|homework): (?=${WORK_PHRASE_START})
+  |(?:note|reminder|important|assignments|${WRITTEN_WEEKDAY}|(?!unit|module|part)${SESSION_NOUN} ?\d+)(?::| -|,)
+  |${SESSION_NOUN} ?\d+(?::| -|,)(?=.{0,30}${WORK_PHRASE_START}))`;
 const TRAILING_FILLER = regex`
-  (?:[\s,:.!@&/-]|\b(?:is|are|was|were|will|be|must|should|shall|which|that|both|all|also|and|on|by|at
+  (?:[\s,:.!@&/-]|\b(?:is|are|was|were|will|be|can|must|should|shall|which|that|both|all|also|and|or|on|by|at
   |in|to|for|of|the|now|then|with|has|have|in[ -]class|${WRITTEN_WEEKDAY}))$`;
 const WORK_PHRASES = globalRegex`${WORK_PHRASE}`;
-const INTRODUCTORY_PHRASE = /^.*, (?=(?:the|your|an?) )/;
+const UPPERCASE_WORD = /[A-Z']{4,}|\b(?:MID|LAB|SET|ONE|TWO|SIX|THE|AND|FOR|DAY|OF|IN|ON|TO)\b/g;
+const NUMBER_LIST = /^([a-z -]*[a-z]) ?(#?\d\d?(?:(?:,? (?:and|&) |, ?|[&+])#?\d\d?)+)$/i;
+const INTRODUCTORY_PHRASE = /^.*(?:,|\b(?:because|since|remember that)) (?=(?:the|your|an?) )/;
 const SENTENCE_WORD = /\b(?:will|is|are|you|we|must|should|be|students|which|that)\b/;
 const NON_NAME = regex`
   ^(?:(?:it|this|these|they|that|those|each|one|what|work|items?|dates?|week|none|n/a|tba|tbd|today
-  |important|assignments|deliverables|submissions?)$|(?:no|nothing|not|all|any|if|late|total|(?:class )?(?:participation|attendance))\b)`;
+  |important|note|assignments|deliverables|submissions?)$|(?:no|nothing|not|all|any|if|late|total)\b)|\b(?:participation|attendance)$`;
 
 export function capitalize(text: string): string {
-  return /^[a-z]+\d/.test(text) ? text : text.charAt(0).toUpperCase() + text.slice(1);
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 /** Removes dates, weights, asides and the function words at both ends. */
@@ -52,10 +56,31 @@ export function countWords(text: string): number {
   return text.split(' ').length;
 }
 
+/** Gives "MIDTERM EXAM II" sentence case, and "hw3" its capitals. */
+export function normalizeCase(title: string): string {
+  const text = /[a-z]/.test(title)
+    ? title
+    : title.replace(UPPERCASE_WORD, (word) => word.toLowerCase());
+  return capitalize(text.replace(/^[a-z]{2}(?= ?#?\d)/, (code) => code.toUpperCase()));
+}
+
+/** Turns "Labs 3 and 4" into one title for each number. */
+export function expandNumberList(title: string): string[] {
+  const [, name, numbers] = NUMBER_LIST.exec(title) ?? [];
+  if (!name || !numbers) return [title];
+  return (numbers.match(/\d+/g) ?? []).map((number) => `${toSingular(name)} ${number}`);
+}
+
+/** Whether the text after `label` names the work again: "Proposal: a proposal of two pages". */
+function restatesLabel(title: string, label: string): boolean {
+  const description = title.slice(label.length).toLowerCase();
+  return (label.toLowerCase().match(/[a-z]{4,}/g) ?? []).some((word) => description.includes(word));
+}
+
 /** Drops a lecture topic that precedes the name: "Recursion, HW 3". */
 function dropLeadingTopic(name: string): string {
   const [match] = name.matchAll(WORK_PHRASES);
-  if (!match) return name.split(/, | - /).at(-1) ?? name;
+  if (!match) return /^\w+ \d+:/.test(name) ? name : (name.split(/, | - /).at(-1) ?? name);
   const prefix = name.slice(0, match.index);
   const separatorEnd = /^.*(?:[,:] | - )/.exec(prefix)?.[0].length ?? 0;
   const isNumbered = /\d/.test(match[0]) && countWords(prefix.slice(separatorEnd)) > 3;
@@ -73,9 +98,9 @@ export function buildTitle(text: string, end: 'first' | 'last' = 'first'): strin
   const title = cleanName(dropLeadingTopic(subject));
   if (NON_NAME.test(title)) return null;
   const label = title.split(/: | - /)[0] ?? title;
-  const shortName = [title, label].find(
+  const shortName = (restatesLabel(title, label) ? [label] : [title, label]).find(
     (candidate) => countWords(candidate) <= MAX_WORD_COUNT && !SENTENCE_WORD.test(candidate),
   );
   const result = shortName ?? name.match(WORK_PHRASES)?.at(end === 'last' ? -1 : 0);
-  return result ? capitalize(result) : null;
+  return result ? normalizeCase(result) : null;
 }

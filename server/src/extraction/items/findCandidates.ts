@@ -6,10 +6,10 @@ import { regex } from '../../language/regex.ts';
 import type { DateReference } from '../dates/createDateResolver.ts';
 import { DUE_CUE, RELEASE_CUE, SUBMIT_VERB, WORK_NOUN, WORK_NUMBER } from '../lexicon.ts';
 import type { Passage } from '../passages/passage.ts';
-import { buildTitle, countWords, toSingular } from './buildTitle.ts';
+import { buildTitle, countWords, expandNumberList, toSingular } from './buildTitle.ts';
 import { formatSourceLine } from './formatSourceLine.ts';
 import { parseClause, type Statement, type StatementKind } from './parseClause.ts';
-import { type Clause, splitClauses, splitSentences } from './splitClauses.ts';
+import { type Clause, completeOrdinals, splitClauses, splitSentences } from './splitClauses.ts';
 import {
   DATE,
   listTokens,
@@ -34,12 +34,14 @@ const MAX_PASSAGE_LENGTH = 4000;
 const MAX_SENTENCE_LENGTH = 600;
 const MAX_ENTRY_WORD_COUNT = 24;
 
-const RELEVANT_TEXT = regex`\b(?:${WORK_NOUN}(?![a-z])|${SUBMIT_VERB}|by\b|final\b)|^(?:date|when|it|they)\b|${DUE_CUE}`;
+const RELEVANT_TEXT = regex`
+  \b(?:${WORK_NOUN}(?![a-z])|${SUBMIT_VERB}|(?:by|before|prior|later|final)\b)
+  |^(?:date|when|it|they)\b|${DUE_CUE}`;
 const HAS_DATE = regex`${DATE}`;
 const DATE_LIST = regex`${DATE}(?:(?:,|,? and|,? &) (?:on )?${DATE})*`;
-const WEEKDAY = regex`\b${WRITTEN_WEEKDAY}\b(?!')`;
+const WEEKDAY = regex`\b${WRITTEN_WEEKDAY}\b(?!')|(?<=due \(?| \()(?:[MTWRF]|Tu|Th)(?=\)?$)`;
 const GENERAL_RULE =
-  /\b(?:every|each|weekly on|typically|usually|generally|unless|if|may|after|late|(?:hours?|days?|weeks?) (?:later|before))\b| \d+%$|due dates\b/;
+  /\b(?:every|each|weekly on|typically|usually|generally|unless|announced|if|may|after|late|(?:hours?|days?|weeks?) (?:later|before))\b| \d+%$|due dates\b/;
 const HAS_PREDICATE = regex`${DUE_CUE}|${RELEASE_CUE}|${DATE}`;
 const LEADING_CUE = regex`^\W*(?:${DUE_CUE}|${SUBMIT_VERB})`;
 /** Among lecture topics, "Projects" is a class activity, but "Project proposal" is handed in. */
@@ -106,16 +108,30 @@ function listInheritedDates(
   return isListHeading || /\bnext\b/i.test(clause) ? [] : [contextDate];
 }
 
+/** "Labs 1 and 2" share one date, or take one each when there are as many dates as numbers. */
+function pairTitles(
+  title: string,
+  references: DateReference[],
+): Pick<Candidate, 'title' | 'reference'>[] {
+  const titles = expandNumberList(title);
+  return references.flatMap((reference, index) => {
+    if (references.length === 1) return titles.map((name) => ({ title: name, reference }));
+    const name = titles.length === references.length ? titles[index] : undefined;
+    return [{ title: name ?? toSingular(title), reference }];
+  });
+}
+
 /** Finds each piece of work in `passage` that has a date of its own or inherits one. */
 export function findCandidates(passage: Passage): Candidate[] {
-  if (passage.role !== 'due' && !RELEVANT_TEXT.test(passage.text)) return [];
+  const listsWork = passage.role === 'due' || passage.role === 'work';
+  if (!listsWork && !RELEVANT_TEXT.test(passage.text)) return [];
   const tokenized = tokenizeDates(passage.text.slice(0, MAX_PASSAGE_LENGTH));
   if (!passage.contextDate && !HAS_DATE.test(tokenized.text)) return [];
 
   const candidates: Candidate[] = [];
   let antecedent = readHeadingTitle(passage.heading);
   for (const sentence of splitSentences(tokenized.text)) {
-    const clauses = splitClauses(sentence.slice(0, MAX_SENTENCE_LENGTH));
+    const clauses = splitClauses(completeOrdinals(sentence.slice(0, MAX_SENTENCE_LENGTH)));
     const sourceLine = formatSourceLine(restoreTokens(sentence, tokenized), passage.sourcePrefix);
     for (const [index, statement] of parseClauses(clauses, passage).entries()) {
       const title: string | null = statement?.title ?? antecedent;
@@ -130,13 +146,12 @@ export function findCandidates(passage: Passage): Candidate[] {
         listTokens(statement.dateText, tokenized).find((token) => token.time)?.time ?? null;
       const fields = {
         kind: statement.kind,
-        title: ownDates.length > 1 ? toSingular(title) : title,
         hasOwnDate,
         time,
         sourceLine,
         page: passage.page,
       };
-      candidates.push(...references.map((reference) => ({ ...fields, reference })));
+      candidates.push(...pairTitles(title, references).map((pair) => ({ ...fields, ...pair })));
     }
   }
   return candidates;

@@ -6,7 +6,7 @@ import {
   WORK_PHRASE,
   WORK_PHRASE_START,
 } from '../lexicon.ts';
-import { capitalize, cleanName, countWords, toSingular } from './buildTitle.ts';
+import { capitalize, cleanName, countWords, normalizeCase, toSingular } from './buildTitle.ts';
 import { DATE } from './tokenizeDates.ts';
 
 type EventMatch = { title: string; dateText: string };
@@ -28,10 +28,11 @@ const NEGATING_SUFFIX = regex`
 const LABEL_START = regex`(?:^|[,:(/&+*]|\band|-|${DATE})[^a-z]*$`;
 const SCHEDULED_AFTER = regex`
   ^(?:[^a-z]|\([^()a-z]*[a-z][^()]*\)|\b(?:date|time|is|are|will|be|on|in|at|class|held|and|for|the|tentative(?:ly)?|scheduled)\b){0,40}?${DATE}
-  |^ (?:will|is) .{0,20}\b(?:held|place|scheduled)\b.{0,40}${DATE}
+  |^ (?:will|is|as) .{0,20}\b(?:held|place|scheduled)\b.{0,40}${DATE}
   |^.{0,70}?\b(?:on|held|scheduled for|place|given|dates?(?: are| is)?:?) ${DATE}`;
 const SCHEDULED_BEFORE = regex`${DATE}.{0,30}\b(?:be|have|take|is|hold|give) (?:an?|the|our|your) $`;
 const PRESENTING = regex`\bpresent (?:your|their) (${WORK_PHRASE_START})`;
+const MORE_NUMBERS = /^(?:, #?\d\d?)*,? (?:and|&) #?\d\d?\b/;
 const HAS_DATE = regex`${DATE}`;
 const IS_SPECIFIC = regex`^${WORK_MODIFIER}\b|${WORK_NUMBER}$|^mid`;
 
@@ -49,12 +50,14 @@ function readPhrase(text: string, { 0: phrase, index }: RegExpExecArray): EventM
   if (!EVENT_HEAD.test(phrase) || NEGATING_PREFIX.test(prefix) || NEGATING_SUFFIX.test(suffix)) {
     return null;
   }
-  const title = capitalize(phrase);
+  const title = normalizeCase(
+    phrase + (MORE_NUMBERS.exec(/\d$/.test(phrase) ? suffix : '')?.[0] ?? ''),
+  );
   const startsLabel = LABEL_START.test(prefix);
   const isTopicLike = TOPIC_HEAD.test(phrase);
   if (
     SCHEDULED_AFTER.test(suffix) &&
-    (!isTopicLike || startsLabel || /\b(?:the|an?) $/i.test(prefix))
+    (!isTopicLike || startsLabel || /\b(?:the|an?|our|your) $/i.test(prefix))
   ) {
     return { title, dateText: suffix };
   }
@@ -62,12 +65,13 @@ function readPhrase(text: string, { 0: phrase, index }: RegExpExecArray): EventM
   const isNumberedLabel =
     startsLabel && /\d$/.test(phrase) && !/^ (?:is|was|will|has)\b/.test(suffix);
   const continuesSentence =
-    !isNumberedLabel && /^ (?!in[ -]class|on\b|at\b|cover|today|during)[a-z]/.test(suffix);
+    !isNumberedLabel &&
+    /^ (?!in[ -]class|on\b|at\b|cover|today|during|and [A-Z])[a-z]/.test(suffix);
   if (continuesSentence || (isTopicLike && (/[a-z]/i.test(prefix) || /^ [a-z]/i.test(suffix))))
     return null;
   if (startsLabel) return { title, dateText: text };
   const qualifier = findQualifier(prefix);
-  if (qualifier) return { title: `${qualifier} ${phrase}`, dateText: text };
+  if (qualifier) return { title: normalizeCase(`${qualifier} ${phrase}`), dateText: text };
   return /^[A-Z]/.test(phrase) &&
     IS_SPECIFIC.test(phrase) &&
     !/\b(?:the|on|to|in|with|from|as|than|by) $/i.test(prefix)

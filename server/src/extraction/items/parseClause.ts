@@ -3,6 +3,7 @@ import {
   DELIVERABLE_NOUN,
   DUE_CUE,
   EVENT_NOUN,
+  NUMBERED_NAME,
   RELEASE_CUE,
   SUBMIT_VERB,
   WORK_PHRASE_START,
@@ -29,27 +30,43 @@ export type Statement = {
 const MAX_LABEL_WORD_COUNT = 14;
 
 const HAS_DATE = regex`${DATE}`;
-const DUE = regex`${DUE_CUE}|\b(?:be|is|are) (?:submitted|(?:turned|handed) in|uploaded|completed)\b(?=.{0,40}${DATE})|\bcloses\b`;
+const DUE = regex`
+  ${DUE_CUE}|\bcloses\b
+  |\b(?:be|is|are) (?:submitted|(?:turned|handed) in|uploaded|completed)\b(?=.{0,60}${DATE})
+  |\b(?:must|should|to) be (?:e-?mailed|sent|posted|received|approved|finished|chosen|formed)\b(?=.{0,40}${DATE})`;
 const RELEASE = regex`${RELEASE_CUE}`;
-const SUBMIT = regex`^\W*${SUBMIT_VERB}\b|\b${SUBMIT_VERB}\b(?=.*${DATE})|(?<=${DATE}.{0,60})\b${SUBMIT_VERB}\b`;
-const BY_DATE = regex`\b(?:by|no later than) (?:(?:${TIME}|class|(?:the )?(?:end|start|beginning) of \w+)(?: \w{2,3})?,? (?:on )?)?${DATE}`;
-const TASK_VERB =
-  /^\W*(?:complete|finish|e-?mail|send|post|choose|select|sign up|form|prepare|write|bring|read|fill|take)\b/i;
+const SUBMIT = regex`^\W*(?:last day to )?${SUBMIT_VERB}\b|\b${SUBMIT_VERB}\b(?=.*${DATE})|(?<=${DATE}.{0,60})\b${SUBMIT_VERB}\b`;
+const BY_DATE = regex`\b(?:by|no later than|before|prior to) (?:(?:${TIME}|class|(?:the )?(?:end|start|beginning) of \w+)(?: \w{2,3})?,? (?:on )?)?${DATE}`;
+const TASK_VERB = regex`
+  (?<=^\W*|\b(?:please|must|should|(?:need|have|required|expected) to) )
+  (?:complete|finish|e-?mail|send|post|choose|select|sign up|form|prepare|write|bring|read|fill|take)\b`;
 const TEXT_BEFORE_ASIDE = /^.*[([](?=[A-Z][^()[\]]*$)/;
 const OBJECT_START = /^(?:: (?!on|by|at|in|before)[a-z]| for )/i;
 /** Dates work that was named earlier: "Date: May 3", "It will be held on May 3". */
 const SCHEDULING = regex`
   ^(?:(?:date|when)(?:(?: and | & |/)time)?:|(?:it|they) (?:will be|is|are|will take place)(?: held| given| scheduled)?(?: in class)?(?: on| for)?) ${DATE}`;
-const NUMBERED_NAME = /^[A-Z][\w -]{2,40} #\d/;
+const SERIES_MEMBER = regex`^${NUMBERED_NAME}`;
 const WORK = regex`${WORK_PHRASE_START}`;
 const DELIVERABLE_LABEL = regex`^(?:[\w-]+ ){0,3}?${DELIVERABLE_NOUN}(?![a-z])`;
 const CLASSWORK = regex`
   ^(?:no|start|begin|work(?:ing)?|continue|discuss|review|intro\w*|assign|go over|how|what|read|writing an?)\b
   |\b(?:work(?:shop|day|ing)?s?|time|help|overview|discussions?|intro\w*|q ?& ?a|solutions?|feedback
   |sessions?|meetings?|consultations?|day|week|updated?|revised on)$`;
+const CHAPTERS = /^(?:(?:ch(?:ap(?:ter)?)?|sec(?:tion)?)s?\.? ?\d[\d\s.,&-]{0,12}){1,3}$/i;
+const CONTINUED = /\b(?:continued|cont'?d?|con't)\b/i;
 const ADMINISTRATION =
-  /\b(?:add\/drop|drop\/add|drop|withdraw\w*|registration|tuition|enroll?ment|pass\/fail|grades (?:are )?due|regrade)\b/i;
-const READING = regex`^(?:read(?:ings?)?\b(?! (?:response|reflection|${EVENT_NOUN}))|ch(?:ap(?:ter)?)?s?\b|pp?\.|watch\b)|\b(?:break|holiday|no class)\b`;
+  /\b(?:add\/drop|drop\/add|drop|withdraw\w*|registration|tuition|enroll?ment|pass\/fail|grades (?:are )?due)\b/i;
+/** Deadlines for a special arrangement name the work, but apply to few students. */
+const ARRANGEMENT = /\b(?:accommodations?|regrades?|deadline to request|requests? for)\b/i;
+const READING = regex`
+  ^(?:optional\W+)?(?:read(?:ings?)?\b(?! (?:response|reflection|${EVENT_NOUN}))
+  |review (?!of|${WORK_PHRASE_START}|#?\d\d?\b)|skim\b|ch(?:ap(?:ter)?)?s?\b|pp?\.|watch\b)
+  |\b(?:break|holiday|no class)\b`;
+
+/** Tells recurring work apart: "Homework due online: Ch 3" becomes "Homework Ch 3". */
+function addChapters(subject: string, objectText = ''): string {
+  return !/[\d ]/.test(subject) && CHAPTERS.test(objectText) ? `${subject} ${objectText}` : subject;
+}
 
 function parseDeadline(text: string, cue: RegExpExecArray): Statement {
   const before = text.slice(0, cue.index);
@@ -69,7 +86,8 @@ function parseDeadline(text: string, cue: RegExpExecArray): Statement {
     objectText !== undefined && (OBJECT_START.test(after) || WORK.test(objectText));
   const object = isObjectWork ? buildTitle(objectText.split(/ (?:is|are) /)[0] ?? '') : null;
   const isSubjectGeneric = !subject || (after.startsWith(':') && !/[\d ]/.test(subject));
-  return { kind: 'deadline', title: (isSubjectGeneric && object) || subject, dateText };
+  if (isSubjectGeneric && object) return { kind: 'deadline', title: object, dateText };
+  return { kind: 'deadline', title: subject && addChapters(subject, objectText), dateText };
 }
 
 function parseRequest(text: string): Statement | null {
@@ -85,10 +103,12 @@ function parseRequest(text: string): Statement | null {
     };
   }
   const request = text.slice(0, byDate?.index ?? 0);
-  if (RELEASE.test(request) || !(TASK_VERB.test(request) || WORK.test(request))) return null;
+  const verb = TASK_VERB.exec(request);
+  const namesWork = WORK.test(request) && !RELEASE.test(request);
+  if (!verb && (!namesWork || /^(?:before|prior)/i.test(byDate?.[0] ?? ''))) return null;
   return {
     kind: 'deadline',
-    title: buildTitle(request, 'last'),
+    title: buildTitle(request.slice(verb?.index), 'last'),
     dateText: text.slice(request.length),
   };
 }
@@ -98,20 +118,21 @@ function parseLabel(text: string, role: PassageRole): Statement | null {
   const release = RELEASE.exec(text);
   const title = buildTitle(release?.index ? text.slice(0, release.index) : text);
   if (!title) return null;
-  const isListed = !release && role !== 'other' && !READING.test(name);
+  const isListed = !release && role !== 'other' && !READING.test(name) && !CONTINUED.test(text);
   if (isListed && role === 'due' && (WORK.test(name) || /^\d*[A-Z]/.test(text))) {
     return { kind: 'deadline', title, dateText: text };
   }
   const [head = ''] = name.split(/: | - |, /);
   const [textBeforeDate = ''] = text.split(HAS_DATE);
+  const isGraded = /^\D{3,24}\d\d?$/.test(head) || /\d ?%/.test(text);
   const isLabel =
     isListed &&
     countWords(textBeforeDate) <= MAX_LABEL_WORD_COUNT &&
     (role === 'work'
-      ? WORK.test(head) || NUMBERED_NAME.test(head)
-      : DELIVERABLE_LABEL.test(head) ||
-        (HAS_DATE.test(text) && WORK.test(head) && /^\D{3,24}\d\d?$/.test(head))) &&
-    !CLASSWORK.test(head);
+      ? WORK.test(head) || SERIES_MEMBER.test(head)
+      : DELIVERABLE_LABEL.test(head) || (HAS_DATE.test(text) && WORK.test(head) && isGraded)) &&
+    !CLASSWORK.test(head) &&
+    !/ will (?!be)/.test(head);
   if (isLabel) return { kind: 'label', title, dateText: text };
   return release || WORK.test(title) || role === 'work'
     ? { kind: 'mention', title, dateText: text }
@@ -120,7 +141,7 @@ function parseLabel(text: string, role: PassageRole): Statement | null {
 
 /** Reads what one clause says about a piece of work. */
 export function parseClause(text: string, role: PassageRole): Statement | null {
-  if (ADMINISTRATION.test(text) && !WORK.test(text)) return null;
+  if (ARRANGEMENT.test(text) || (ADMINISTRATION.test(text) && !WORK.test(text))) return null;
   const cue = DUE.exec(text);
   if (cue) return parseDeadline(text, cue);
   const request = parseRequest(text);

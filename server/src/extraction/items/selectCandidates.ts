@@ -25,7 +25,8 @@ function isSuperseded(entry: Entry, selected: Entry): boolean {
   }
   if (name.number !== selectedName.number) return false;
   if (name.series !== selectedName.series) return false;
-  if (entry.kind === 'label') return true;
+  // Work without a number can recur: a "Journal" in every row.
+  if (entry.kind === 'label' && (name.number || selected.kind !== 'label')) return true;
   // A row's date can stand for its whole week.
   return !entry.hasOwnDate && Math.abs(dayCount) < WEEK_DAY_COUNT;
 }

@@ -23,7 +23,7 @@ const PREDICATE = `${DUE_CUE}|${RELEASE_CUE}`;
 const SENTENCE_END =
   /(?<!\b(?:[A-Z]|[Cc]h|[Cc]hap|[Ss]ec|pp?|[Nn]o|vs|Dr|Prof|al|e\.g|i\.e))[.!?]\s(?=[^a-z\d])|[;•☐]/;
 const SEPARATOR = globalRegex`,? (?:and|&|\+) |, | ?/ ?| - |\s`;
-const STARTS_WITH_WORK = regex`^(?:(?:the|an?|your) )?${WORK_PHRASE_START}|^final:`;
+const STARTS_WITH_WORK = regex`^(?:(?:the|an?|your) )?${WORK_PHRASE_START}|^(?:the )?final(?::| \(| (?:is|will|on) | ${DATE})`;
 const STARTS_WITH_LABEL = regex`^(?:${NUMBERED_WORK}|(?!presentation)(?:${WORK_MODIFIER} ){0,2}${EVENT_NOUN}\b)`;
 const STARTS_WITH_STATEMENT = regex`
   ^(?!(?:which|that|is|are|will|both|all|and|but|at|on|in|by)\b|${PREDICATE})
@@ -33,12 +33,30 @@ const HAS_PREDICATE = regex`\w.*(?:${PREDICATE}|${DATE})`;
 const ENDS_WITH_PREDICATE = regex`\w\W{1,8}(?:${PREDICATE}|${DATE}|${TIME})\)?$`;
 const STARTS_WITH_PREDICATE = regex`^\W*(?:${PREDICATE}|on|by)[^a-z]*$`;
 const ENDS_WITH_LABEL = regex`\b(?:${NUMBERED_WORK}|quiz|exam|midterm)$`;
-const ENDS_OPEN = regex`(?:\b(?:${WORK_MODIFIER}|lab|project|paper|homework|midterm|the|an?|of|on|for|to|review|start|discuss)|:)$`;
+const ENDS_WITH_NOUN = regex`\b${WORK_NOUN}$`;
+const ENDS_OPEN = /(?:\b(?:the|an?|of|on|for|to|review|start|discuss)|:)$/i;
+const ENDS_WITH_MODIFIER = regex`\b(?:${WORK_MODIFIER}|lab|project|paper|homework|midterm)$`;
+const FIRST_WORK = regex`\bfirst\s(${WORK_NOUN})\b`;
+const BARE_ORDINAL = /\b(the\s(?:second|third|fourth))(?:\sone)?(?=\s(?:will|is|on|due)\b)/gi;
 const CONTINUES_CLAUSE = regex`^(?:[^a-z]|${PREDICATE})`;
 
 /** Splits at full stops, semicolons and inline bullets. */
 export function splitSentences(text: string): string[] {
   return text.split(SENTENCE_END).filter((sentence) => /\S/.test(sentence));
+}
+
+/** Repeats the omitted noun in "the first exam is on May 3 and the second on June 7". */
+export function completeOrdinals(sentence: string): string {
+  const name = FIRST_WORK.exec(sentence)?.[1];
+  return name ? sentence.replace(BARE_ORDINAL, `$1 ${name}`) : sentence;
+}
+
+/** Whether the work that starts `right` belongs to the phrase that ends `left`. */
+function continuesName(left: string, right: string): boolean {
+  const modifier = ENDS_WITH_MODIFIER.exec(left)?.[0];
+  if (modifier && (/^[^a-z]/.test(modifier) || /^[a-z]/.test(right))) return true;
+  if (ENDS_WITH_LABEL.test(left) && /^[a-z]+(?:$| [a-z])/.test(right)) return true;
+  return ENDS_OPEN.test(left) || (ENDS_WITH_NOUN.test(left) && /^[a-z]+$/i.test(right));
 }
 
 function isBoundary(left: string, separator: string, right: string): boolean {
@@ -53,7 +71,7 @@ function isBoundary(left: string, separator: string, right: string): boolean {
       );
     }
     if (ENDS_WITH_PREDICATE.test(left)) return true;
-    if (ENDS_OPEN.test(left)) return false;
+    if (continuesName(left, right)) return false;
     return (
       STARTS_WITH_LABEL.test(right) &&
       (separator === '\n' ? /^[A-Z]/.test(right) : /\d$/.test(left) && ENDS_WITH_LABEL.test(left))

@@ -10,6 +10,8 @@ const STOP_WORDS = new Set(['the', 'of', 'and', 'for', 'in', 'on', 'to', 'class'
 const STAGE_WORDS = new Set(
   'draft proposal outline presentation review revision correction plan topic part'.split(' '),
 );
+/** A presentation of a project, or a quiz on a lab, is not that project or lab. */
+const KIND_WORDS = ['presentation', 'quiz'];
 
 const REWRITES: Rewrite[] = [
   [/(?<=\d)(?:st|nd|rd|th)\b/g, ''],
@@ -44,8 +46,9 @@ function abbreviates(code: WorkName, name: WorkName): boolean {
 export function isSameWork(first: WorkName, second: WorkName): boolean {
   if (first.number && second.number && first.number !== second.number) return false;
   if (abbreviates(first, second) || abbreviates(second, first)) return true;
-  const isPresentation = ({ words }: WorkName): boolean => words.includes('presentation');
-  if (isPresentation(first) !== isPresentation(second)) return false;
+  if (KIND_WORDS.some((word) => first.words.includes(word) !== second.words.includes(word))) {
+    return false;
+  }
   if (first.number && second.number && first.series === second.series) return true;
   const sharedCount = new Set(first.words.filter((word) => second.words.includes(word))).size;
   return sharedCount > Math.min(first.words.length, second.words.length) / 2;

@@ -1,4 +1,6 @@
 import type { DocumentPage } from '../../adapters/documents/types.ts';
+import { findTermDay } from '../dates/inferYear.ts';
+import { addMissingMonths } from './addMissingMonths.ts';
 import { buildLines } from './buildLines.ts';
 import { buildParagraphs, type Paragraph } from './buildParagraphs.ts';
 import { buildTable, type Table } from './buildTable.ts';
@@ -55,15 +57,30 @@ function readFlow(flow: Line[], rules: Rules, rightEdge: number, state: Continua
   });
 }
 
+/** Repeats the date of a row that a page break divides, in the part on the later page. */
+function completeSplitRow(block: Block, previous: Block | undefined): Block {
+  if (block.kind !== 'table' || previous?.kind !== 'table' || previous.page === block.page) {
+    return block;
+  }
+  const [dateIndex = -1] = previous.dateColumnIndexes;
+  const dateCell = previous.rows.at(-1)?.[dateIndex];
+  const [firstRow = [], ...otherRows] = block.rows;
+  const hasKey = firstRow.slice(0, dateIndex + 1).some((cell) => cell.length > 0);
+  if (!dateCell || hasKey || block.dateColumnIndexes[0] !== dateIndex) return block;
+  return { ...block, rows: [firstRow.with(dateIndex, dateCell), ...otherRows] };
+}
+
 /** Turns positioned words into paragraphs and tables, in reading order. */
 export function analyzeLayout(documentPages: readonly DocumentPage[]): Block[] {
   const pages = documentPages.map(normalizePage);
   const linesByPage = removeRunningLines(
     pages.map(({ words, rules, isOcr }) => buildLines(words, rules.vertical, isOcr)),
   );
+  const termDay = findTermDay(linesByPage.flat().map(getLineText).join('\n'));
   const continuation: Continuation = { headers: [], textLineCount: 0 };
-  return pages.flatMap(({ rules }, pageIndex) => {
-    const flows = splitPageColumns(linesByPage[pageIndex] ?? [], rules.horizontal);
+  const blocks = pages.flatMap(({ rules }, pageIndex) => {
+    const lines = addMissingMonths(linesByPage[pageIndex] ?? [], termDay);
+    const flows = splitPageColumns(lines, rules.horizontal);
     return flows
       .flatMap((flow) => {
         const rightEdge = Math.max(getBounds(flow).right, flows.length > 1 ? 0 : MIN_RIGHT_EDGE);
@@ -71,4 +88,5 @@ export function analyzeLayout(documentPages: readonly DocumentPage[]): Block[] {
       })
       .map((content) => ({ ...content, page: pageIndex + 1 }));
   });
+  return blocks.map((block, index) => completeSplitRow(block, blocks[index - 1]));
 }

@@ -1,3 +1,5 @@
+import { MONTH } from '../../language/dates/vocabulary.ts';
+import { regex } from '../../language/regex.ts';
 import { splitRuns } from '../collections.ts';
 import { findLeadingDate } from '../dates/findLeadingDate.ts';
 import { getHeight, getWidth, type TextBox } from './geometry.ts';
@@ -16,9 +18,11 @@ const MAX_LINE_GAP = 1.1;
 const MAX_LINE_COUNT = 40;
 const OPEN_ENDING =
   /(?:\b(?:the|an?|of|on|by|at|in|to|for|and|or|is|are|be|before|until)|[,&(@#])$/;
+const ENDS_WITH_MONTH = regex` ${MONTH}$`;
 
 function isWrapped(line: TextBox, previous: TextBox, rightEdge: number): boolean {
-  if (getListMarker(line.text) !== '') return false;
+  const completesDate = /^\d/.test(line.text) && ENDS_WITH_MONTH.test(previous.text);
+  if (getListMarker(line.text) !== '' && !completesDate) return false;
   const height = Math.max(getHeight(line), getHeight(previous));
   if (line.top - previous.bottom > MAX_LINE_GAP * height) return false;
   if (OPEN_ENDING.test(previous.text.slice(-10))) return true;
@@ -44,7 +48,7 @@ export function buildParagraphs(lines: readonly TextBox[], rightEdge: number): P
       .map((line) => line.text)
       .join('\n')
       .slice(marker.length)
-      .replace(/(?<=[a-z])-\n(?=[a-z])/g, '');
+      .replace(/(?<=[a-z])(?<!\d ?[ap]m)-\n(?=[a-z])/g, '');
     return { text, marker: marker.trim(), left: first.left, lineHeight: getHeight(first) };
   });
 }

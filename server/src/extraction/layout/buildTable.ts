@@ -1,6 +1,6 @@
 import { findMaxBy } from '../collections.ts';
 import { buildParagraphs, type Paragraph } from './buildParagraphs.ts';
-import { completeDates, findDateLines, isDateColumn } from './dateColumns.ts';
+import { completeDates, findDateLines, findKeyLines, isDateColumn } from './dateColumns.ts';
 import { type Column, findTableColumns } from './findTableColumns.ts';
 import { findTableRows } from './findTableRows.ts';
 import { type Box, containsX, getCenterX, type Line } from './geometry.ts';
@@ -31,7 +31,7 @@ function findRows(
     (column) => findDateLines(column).length * (column === dateColumns[0] ? 1.5 : 1),
   );
   const keyRules = rules.filter((rule) => containsX(rule, getCenterX(keyColumn ?? first)));
-  if (keyColumn) return findTableRows(lines, findDateLines(keyColumn), keyRules);
+  if (keyColumn) return findTableRows(lines, findKeyLines(keyColumn), keyRules);
   const ruledRows = findTableRows(lines, [], keyRules);
   if (ruledRows.length >= MIN_RULED_ROW_COUNT) return ruledRows;
   const anchors = first.fragments.flatMap((fragment, index) => (fragment ? [index] : []));

@@ -9,6 +9,8 @@ const WEEKDAY_LABEL = String.raw`(?:${WRITTEN_WEEKDAY}|[MTWRF]|Tu|Th)\.?,? `;
 const NUMBER_PAIR = regex`^(${WEEKDAY_LABEL}?\d\d?)[-.](\d\d?)\.?$`;
 const DAY_NUMBER = regex`^(${WEEKDAY_LABEL}?)(\d\d?(?:st|nd|rd|th)?)$`;
 const MONTH_NAME = regex`\b${MONTH}\b`;
+const DATE_PLACEHOLDER =
+  /^(?:TB[ACD]|To be|Ongoing|Weekly|Various|Varies|Throughout|Exam period)\b/;
 const MONTH_ONLY = regex`^${MONTH}\.?$`;
 
 function rewriteFragments(
@@ -62,10 +64,19 @@ export function findDateLines({ fragments }: Column): number[] {
       previous !== undefined &&
       index - previous.index <= 2 &&
       /^[a-z]{2}/i.test(previous.text) &&
-      isSessionLabel(previous.text);
+      isSessionLabel(previous.text) &&
+      scanWrittenDates(previous.text).length === 0;
     lineIndexes.push(hasLabelAbove ? previous.index : index);
   });
   return lineIndexes;
+}
+
+/** The lines that start a row: those with a date, and those with a word in place of one. */
+export function findKeyLines(column: Column): number[] {
+  const dateLines = new Set(findDateLines(column));
+  return column.fragments.flatMap((fragment, index) =>
+    dateLines.has(index) || DATE_PLACEHOLDER.test(fragment?.text ?? '') ? [index] : [],
+  );
 }
 
 export function isDateColumn(column: Column): boolean {

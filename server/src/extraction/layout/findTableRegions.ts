@@ -1,5 +1,6 @@
 import { countWhere, splitRuns } from '../collections.ts';
 import { type Box, getCenterY, getHeight, type Line } from './geometry.ts';
+import { splitStackedTables } from './tableHeaders.ts';
 
 export type Region = { lines: Line[]; isTabular: boolean };
 
@@ -38,16 +39,35 @@ function findAlignedRegions(lines: readonly Line[]): Region[] {
       referenceRow = line;
     }
   }
-  return regions;
+  return regions.flatMap(splitTrailingText);
+}
+
+/** Ends a table before a short heading that stands under its first column, after a blank line. */
+function splitTrailingText(region: Region): Region[] {
+  const { lines } = region;
+  const lastRowIndex = lines.findLastIndex(({ segments }) => segments.length > 1);
+  const firstCellRight = lines[lastRowIndex]?.segments[0]?.right ?? 0;
+  const lastCellIndex = lines.findLastIndex(({ left }) => left >= firstCellRight);
+  const textIndex = lines.findIndex(
+    (line, index) =>
+      index > Math.max(lastRowIndex, lastCellIndex) &&
+      line.top - (lines[index - 1]?.bottom ?? line.top) > getHeight(line),
+  );
+  if (textIndex < 0) return [region];
+  return [
+    { ...region, lines: lines.slice(0, textIndex) },
+    { lines: lines.slice(textIndex), isTabular: false },
+  ];
 }
 
 /** Splits a flow into running text and runs of lines that borders or wide gaps divide into cells. */
 export function findTableRegions(lines: readonly Line[], verticalRules: readonly Box[]): Region[] {
   const gridLines = new Set(lines.filter((line) => isInGrid(line, verticalRules)));
-  return splitRuns(
-    lines,
-    (line, previous) => gridLines.has(line) !== gridLines.has(previous),
-  ).flatMap((run) =>
-    gridLines.has(run[0]) ? [{ lines: run, isTabular: true }] : findAlignedRegions(run),
-  );
+  return splitRuns(lines, (line, previous) => gridLines.has(line) !== gridLines.has(previous))
+    .flatMap((run) =>
+      gridLines.has(run[0]) ? [{ lines: run, isTabular: true }] : findAlignedRegions(run),
+    )
+    .flatMap((region) =>
+      splitStackedTables(region.lines).map((part) => ({ ...region, lines: part })),
+    );
 }

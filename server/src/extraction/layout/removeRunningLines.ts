@@ -3,6 +3,8 @@ import { getHeight, getLineText, type Line } from './geometry.ts';
 
 const MARGIN_LINE_COUNT = 2;
 const PAGE_NUMBER = /\bpage \d+(?: of \d+)?|^-? ?\d+(?: ?(?:of|\/) ?\d+| -)?$|\t\d+(?:\/\d+)?$/i;
+/** A browser prints the time and the address in the margins, where body text can nearly touch them. */
+const PRINT_STAMP = /^[\d/.-]{6,10},? \d\d?:\d\d|^(?:https?|file):/;
 
 function getKey(line: Line): string {
   return getLineText(line).replace(PAGE_NUMBER, '');
@@ -14,7 +16,8 @@ function listMarginLines(lines: readonly Line[]): Line[] {
     const next = lines[index + 1];
     return !next || Math.abs(next.top - line.top) > 1.8 * getHeight(line);
   });
-  return lines.slice(0, lastIndex + 1);
+  const isStamp = lines[0] !== undefined && PRINT_STAMP.test(getLineText(lines[0]));
+  return lines.slice(0, Math.max(lastIndex + 1, Number(isStamp)));
 }
 
 /** Removes page numbers, and headers and footers that repeat on most pages. */

@@ -1,7 +1,7 @@
 import { scanWrittenDates } from '../../language/dates/scanWrittenDates.ts';
 import { MONTH, WRITTEN_WEEKDAY } from '../../language/dates/vocabulary.ts';
 import { regex } from '../../language/regex.ts';
-import { countWhere, findMaxBy } from '../collections.ts';
+import { countWhere, findMaxBy, splitRuns } from '../collections.ts';
 import type { Column } from './findTableColumns.ts';
 import { type Extent, getHeight, getOverlap, type Line } from './geometry.ts';
 
@@ -9,11 +9,12 @@ export type Header = Extent & { text: string };
 
 const MAX_HEADER_LINE_COUNT = 4;
 const MAX_HEADER_LENGTH = 48;
-const ROW_KEY = regex`^\D{0,12}(?:\d+|\b${MONTH}\.?)$`;
+const ROW_KEY = regex`^\D{0,12}(?:\d+|^\d+ ?%|\b${MONTH}\.?)$`;
 const KEY_HEADER = /^(?:(?:due )?dates?|week|day)$/i;
 const HEADER_WORD = regex`
   \b(?:date|day|week|wk|topic|reading|assignment|due|deadline|lecture|class|session|homework|hw|lab
   |assigned|given|out|released?|deliverable|note|activit(?:y|ie)|assessment|weight|point|exam|unit
+  |paper|essay|test|what|when|owner|status|finish
   |name|title|problem set|module|description|item|task|subject|content|event|milestone|quiz|quizze|project|${WRITTEN_WEEKDAY})s?\b`;
 
 function countHeaderWords({ segments }: Line): number {
@@ -27,14 +28,26 @@ function hasData({ segments }: Line): boolean {
   return segments.some(({ text }) => ROW_KEY.test(text) || scanWrittenDates(text).length > 0);
 }
 
+/** Below the first row, wrapped cells can hold two header words by chance, but not a bare "Date". */
+function isCertainHeader(line: Line): boolean {
+  return (
+    line.segments.some(({ text }) => KEY_HEADER.test(text)) &&
+    countHeaderWords(line) >= 2 &&
+    !hasData(line)
+  );
+}
+
+/** Splits tables that follow each other without text between them, each before its header row. */
+export function splitStackedTables(lines: readonly Line[]): Line[][] {
+  return splitRuns(lines, (line, _, run) => isCertainHeader(line) && run.some(hasData));
+}
+
 /** The lines of a table's header row, which can wrap. `end` is exclusive. */
 export function findHeaderRange(lines: readonly Line[]): { start: number; end: number } | null {
   const firstDataIndex = lines.findIndex(hasData);
   const index = lines.findIndex((line, lineIndex) => {
-    // Below the first row, a line of wrapped cells can hold two header words by chance.
     const isBelowData = firstDataIndex >= 0 && lineIndex > firstDataIndex;
-    if (isBelowData && !line.segments.some(({ text }) => KEY_HEADER.test(text))) return false;
-    return countHeaderWords(line) >= 2 && !hasData(line);
+    return isBelowData ? isCertainHeader(line) : countHeaderWords(line) >= 2 && !hasData(line);
   });
   if (index < 0) return null;
   const continuesHeader = (line: Line | undefined, neighbor: Line | undefined): boolean => {

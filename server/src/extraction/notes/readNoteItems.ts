@@ -9,9 +9,9 @@ import { capitalize, countWords } from '../items/buildTitle.ts';
 import { classifyItem } from '../items/classifyItem.ts';
 import { formatSourceLine } from '../items/formatSourceLine.ts';
 import { DATE, listTokens, TIME, tokenizeDates } from '../items/tokenizeDates.ts';
-import type { Paragraph } from '../layout/buildParagraphs.ts';
+import type { Block } from '../layout/analyzeLayout.ts';
+import { listNoteLines, type NoteLine } from './listNoteLines.ts';
 
-export type NoteParagraph = Paragraph & { page: number };
 type NoteContext = { today: LocalDate; resolveDate: DateResolver };
 type Note = Pick<ExtractedItem, 'title' | 'date' | 'time' | 'swappedDate'>;
 
@@ -21,8 +21,11 @@ const MAX_PLAIN_LINE_WORD_COUNT = 12;
 const MIN_PLAIN_LINE_COUNT = 2;
 
 const RELATIVE_DATE = regex`\b(?:${DAY_NAME}|end of|the \d\d?(?:st|nd|rd|th))\b`;
-const DATE_PHRASE = globalRegex`(?:\b(?:is|due|on|by|at|before|for|until):? ){0,3}(?:${DATE}|${TIME}|${MASK})`;
-const EDGE_PUNCTUATION = /^[,:.)-]|(?:[,:.(-]|\(\s*\)|\bdue)$/i;
+const DATE_PHRASE = globalRegex`
+  (?:\b(?:is|are|will|be|held|scheduled|takes? place|runs?|due|on|by|at|before|for|from|until):? ){0,5}
+  (?:${DATE}|${TIME}|${MASK})`;
+const EDGE_PUNCTUATION =
+  /^(?:[,:.)-]|please\b|(?:remember|don't forget) to\b)|(?:[,:.!(-]|\(\s*\)|\bdue)$/i;
 
 /** Replaces "tomorrow" or "next Friday" with `MASK`, using the assistant's date recognition. */
 function findRelativeDate(
@@ -54,51 +57,53 @@ function parseNote(source: string, { today, resolveDate }: NoteContext): Note {
 }
 
 /** Whether the notes are a list written without bullets. */
-function isPlainList(paragraphs: readonly Paragraph[]): boolean {
+function isPlainList(lines: readonly NoteLine[]): boolean {
   return (
-    paragraphs.length >= MIN_PLAIN_LINE_COUNT &&
-    paragraphs.every(
-      ({ marker, text }) =>
-        marker === '' && countWords(text) <= MAX_PLAIN_LINE_WORD_COUNT && !text.endsWith('.'),
+    lines.length >= MIN_PLAIN_LINE_COUNT &&
+    lines.every(
+      ({ kind, text }) => kind === 'line' && countWords(text) <= MAX_PLAIN_LINE_WORD_COUNT,
     )
   );
 }
 
+/** Prose also reports the past, and a long sentence makes no title. */
+function isAnnouncement({ title, date }: Note, today: LocalDate): boolean {
+  return date !== null && date >= today && countWords(title) <= MAX_PLAIN_LINE_WORD_COUNT;
+}
+
 /**
- * Reads each bullet and each dated line of personal notes as a to-do, except `readParagraphs`,
- * which already gave a deadline. A bullet takes the date of a heading that is only a date.
+ * Reads each bullet, table row and dated line of personal notes as a to-do. `deadlineDates` has the
+ * dates that each block already gave an item for. A bullet takes the date of a heading that is only
+ * a date.
  */
 export function readNoteItems(
-  paragraphs: readonly NoteParagraph[],
-  readParagraphs: ReadonlySet<unknown>,
+  blocks: readonly Block[],
+  deadlineDates: ReadonlyMap<Block, LocalDate[]>,
   context: NoteContext,
 ): ExtractedItem[] {
-  const acceptsPlainLines = readParagraphs.size === 0 && isPlainList(paragraphs);
+  const lines = blocks.flatMap(listNoteLines).slice(0, MAX_NOTE_COUNT);
+  const acceptsPlainLines = deadlineDates.size === 0 && isPlainList(lines);
   let heading: Note | null = null;
-  return paragraphs.slice(0, MAX_NOTE_COUNT).flatMap((paragraph, index) => {
-    if (readParagraphs.has(paragraph)) return [];
-    const { text, marker, page } = paragraph;
+  return lines.flatMap(({ kind, text, block }, index) => {
     const note = parseNote(text, context);
+    const readDates = deadlineDates.get(block);
+    if (readDates && (note.date === null || readDates.includes(note.date))) return [];
+    if (readDates && kind !== 'sentence' && !(block.kind === 'table' && block.headers)) return [];
     const hasTitle = /\p{L}{3}/u.test(note.title);
-    if (marker === '' || !hasTitle) heading = hasTitle ? null : note;
+    if (kind !== 'entry' || !hasTitle) heading = hasTitle ? null : note;
     const isHeading =
       /:$|^\W*(?:\w+ ){0,2}(?:to[ -]?dos?|notes|list)\b/i.test(text) ||
-      (index === 0 && Boolean(paragraphs[1]?.marker));
-    const isToDo = marker !== '' || (!isHeading && (note.date !== null || acceptsPlainLines));
+      (index === 0 && lines[1]?.kind === 'entry');
+    const isToDo = {
+      entry: true,
+      line: !isHeading && (note.date !== null || acceptsPlainLines),
+      sentence: isAnnouncement(note, context.today),
+    }[kind];
     if (!hasTitle || !isToDo) return [];
     const { date, swappedDate } = note.date === null && heading ? heading : note;
     const type = classifyItem(note.title, 'other');
     const time = date ? note.time : null;
-    return [
-      {
-        title: note.title,
-        date,
-        time,
-        type,
-        sourceLine: formatSourceLine(text),
-        page,
-        swappedDate,
-      },
-    ];
+    const sourceLine = formatSourceLine(text);
+    return [{ title: note.title, date, time, type, sourceLine, page: block.page, swappedDate }];
   });
 }

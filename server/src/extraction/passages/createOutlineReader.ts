@@ -1,8 +1,16 @@
-import { scanWrittenDates, type WrittenDate } from '../../language/dates/scanWrittenDates.ts';
+import type { Weekday } from '@daylark/core';
+
+import {
+  parseWeekday,
+  scanWrittenDates,
+  type WrittenDate,
+} from '../../language/dates/scanWrittenDates.ts';
+import { WRITTEN_WEEKDAY } from '../../language/dates/vocabulary.ts';
 import { regex } from '../../language/regex.ts';
 import { findLeadingDate, SESSION_NOUN } from '../dates/findLeadingDate.ts';
 import type { Paragraph } from '../layout/buildParagraphs.ts';
 import { DUE_CUE, RELEASE_CUE, WORK_NOUN, WORK_PHRASE_START } from '../lexicon.ts';
+import { createSeriesReader } from './createSeriesReader.ts';
 import type { Passage, PassageRole } from './passage.ts';
 
 /** What a paragraph passes to the paragraphs under it. */
@@ -18,14 +26,18 @@ const LARGER_TEXT_RATIO = 1.15;
 const SESSION_HEADING = regex`^(?:[\d.]+\s)?${SESSION_NOUN}s? ?#?\d`;
 const WEEK_HEADING = /^weeks? \d/i;
 const SECTION_HEADING = regex`
-  ^(?:[\d.]+\s)?(?:\w+ ){0,2}(?:polic(?:y|ies)|grading|grades|integrity|accommodations?|requirements|schedule):?$`;
+  ^(?:[\d.]+\s)?(?:\w+ ){0,2}(?:polic(?:y|ies)|grading|grades|integrity|accommodations?|requirements|schedule):?$
+  |^(?:exams|examinations|quizzes)$`;
 const DUE_HEADING = regex`^(?:\w+ )?(?:due|deliverables?|to submit|(?:turn|hand) in)(?: today| this week| before class)?:?$`;
 const READING_HEADING = /^(?:\w+ )?read(?:ings?)?:?$/i;
 const WORK_HEADING = regex`^[^.:]{0,50}?${WORK_PHRASE_START}(?:[^.]{0,60}$|[^.]{0,20}:|[ #\d]{0,5}[.(])`;
 const STARTS_WITH_WORK = regex`^${WORK_PHRASE_START}`;
 const NUMBERED_WORK = regex`\b${WORK_NOUN} ?#?\d`;
-const DATES_HEADING = /^(?:(?:important|key|due) dates|(?:\w+ )?deadlines)\b.{0,20}$/i;
+const DATES_HEADING = regex`
+  ^(?:[\d.]+\s)?(?:\w+ )?(?:(?:important|key|due) dates|deadlines|milestones)\b.{0,20}$
+  |\b(?:due\sdates|deadlines|milestones)\b[^.]{0,40}:$`;
 const TIME_OR_END = /^\W*(?:$|(?:at |from )?\d\d?(?::\d\d|-\d| ?[ap]m))/i;
+const WEEKDAY_LABEL = regex`^${WRITTEN_WEEKDAY}(?=\.?(?:$|:| -|\t))`;
 const CUE = regex`${DUE_CUE}|${RELEASE_CUE}`;
 
 /** The date inside or at the end of a heading: "Week 3: Recursion (Sep 14)". */
@@ -38,9 +50,16 @@ function findHeadingDate({ text, marker }: Paragraph): WrittenDate | null {
   return isSetApart && (marker === '' || /\d/.test(marker)) ? date : null;
 }
 
+/** The weekday that divides a week's entries: "Thursday", "Thu: Recursion". */
+function findWeekdayLabel(text: string): Weekday | null {
+  const name = WEEKDAY_LABEL.exec(text)?.[0];
+  return name ? parseWeekday(name) : null;
+}
+
 function isChild(paragraph: Paragraph, parent: Paragraph): boolean {
   const isLarger = paragraph.lineHeight > LARGER_TEXT_RATIO * parent.lineHeight;
   const isIndented = paragraph.left > parent.left + INDENT_TOLERANCE;
+  if (isLarger && paragraph.marker === '') return false;
   if (isIndented) return true;
   if (parent.marker === '') return !isLarger;
   const isOutdented = paragraph.left < parent.left - INDENT_TOLERANCE;
@@ -83,10 +102,23 @@ export function createOutlineReader(): OutlineReader {
   let dateScope: Scope<WrittenDate> | null = null;
   let roleScope: Scope<PassageRole> | null = null;
   let headingScope: Scope<string> | null = null;
+  let weekday: Weekday | null = null;
+  const readSeriesEntry = createSeriesReader();
 
   return (paragraph, page) => {
     const { text, marker } = paragraph;
     const leadingDate = findLeadingDate(text);
+    const seriesEntry = readSeriesEntry(paragraph, leadingDate);
+    if (seriesEntry) {
+      return {
+        text: seriesEntry,
+        contextDate: null,
+        role: 'due',
+        heading: '',
+        sourcePrefix: '',
+        page,
+      };
+    }
     if (
       leadingDate &&
       !dateScope &&
@@ -101,6 +133,7 @@ export function createOutlineReader(): OutlineReader {
     const startsSection = marker === '' && (WEEK_HEADING.test(text) || SECTION_HEADING.test(text));
     if (ownDate) dateScope = openScope(ownDate, paragraph);
     else dateScope = startsSection ? null : extendScope(dateScope, paragraph);
+    weekday = ownDate ? null : (findWeekdayLabel(text) ?? weekday);
     const isListEntry = marker !== '' || roleScope?.childCount === 0;
     const continuesList = ownDate ? roleScope?.value === 'work' : isListEntry;
     roleScope = continuesList ? extendScope(roleScope, paragraph) : null;
@@ -108,7 +141,7 @@ export function createOutlineReader(): OutlineReader {
 
     const passage: Passage = {
       text: text.slice(leadingDate?.end ?? 0),
-      contextDate: dateScope && { written: dateScope.value },
+      contextDate: dateScope && { written: dateScope.value, onWeekday: weekday },
       role: roleScope?.value ?? 'text',
       heading: headingScope?.value ?? '',
       sourcePrefix:

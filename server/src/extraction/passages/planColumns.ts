@@ -1,0 +1,83 @@
+import { regex } from '../../language/regex.ts';
+import { countWhere } from '../collections.ts';
+import type { Cell, Table } from '../layout/buildTable.ts';
+import {
+  DELIVERABLE_NOUN,
+  DUE_CUE,
+  EVENT_NOUN,
+  NUMBERED_NAME,
+  RELEASE_CUE,
+  WORK_NOUN,
+} from '../lexicon.ts';
+import type { PassageRole } from './passage.ts';
+
+export type ColumnPlan = { header: string; role: PassageRole; dateColumnIndex: number | undefined };
+
+const DUE_HEADER = regex`${DUE_CUE}|deliverable|submi(?:t|ssion)|(?:hand|turn)[ -]in`;
+const RELEASE_HEADER = regex`${RELEASE_CUE}|^(?:set|start|late)\b`;
+const WORK_HEADER = regex`\b(?:${DELIVERABLE_NOUN}|${EVENT_NOUN}|assessments?|work|tasks?)\b`;
+const READING_HEADER = /\b(?:read(?:ings?)?|preparation|chapters?|text(?:book)?)\b/i;
+const TOPIC_HEADER = /\b(?:topics?|lectures?|notes?|activit(?:y|ies)|events?)\b/i;
+const SESSION_HEADER = /week|wk|class|lecture|session|module|unit/i;
+const COUNTER_HEADER = regex`${SESSION_HEADER.source}|#|no\.`;
+const WEIGHT_HEADER = /weight|%|percent|points|marks|worth|value/i;
+const WORK_NAME = regex`\b${WORK_NOUN}(?![a-z])`;
+const WORK_CELL = regex`^(?:${NUMBERED_NAME}|(?:\S+\s){0,3}${WORK_NOUN}(?![a-z])[^]{0,30}$)`;
+
+export function namesWork(cell: Cell = []): boolean {
+  return WORK_CELL.test(cell[0]?.text ?? '');
+}
+
+function getRole(header: string): PassageRole {
+  const isMixed = READING_HEADER.test(header) || TOPIC_HEADER.test(header);
+  if (DUE_HEADER.test(header)) return isMixed || RELEASE_HEADER.test(header) ? 'work' : 'due';
+  if (RELEASE_HEADER.test(header)) return 'other';
+  if (WORK_HEADER.test(header)) return 'work';
+  return READING_HEADER.test(header) && !TOPIC_HEADER.test(header) ? 'other' : 'text';
+}
+
+/** Decides which column dates each column, and what that date means. */
+export function planColumns({ headers, dateColumnIndexes, rows }: Table): ColumnPlan[] {
+  const titles = (rows[0] ?? []).map((_, index) => headers?.[index]?.text ?? '');
+  // In a table that is keyed by the work's name, a plain "Date" is its due date.
+  const isKeyedByWork =
+    !dateColumnIndexes.includes(0) &&
+    !SESSION_HEADER.test(titles[0] ?? '') &&
+    countWhere(rows, ([key]) => namesWork(key)) > rows.length / 2;
+  const isWorkList = !dateColumnIndexes.includes(0) && getRole(titles[0] ?? '') === 'work';
+  const getDateRole = (index: number): PassageRole => {
+    const role = getRole(titles[index] ?? '');
+    return role === 'text' && isWorkList && dateColumnIndexes.length === 1 ? 'due' : role;
+  };
+  const dueIndexes = dateColumnIndexes.filter((index) => getDateRole(index) === 'due');
+  const classIndexes = dateColumnIndexes.filter((index) => getDateRole(index) === 'text');
+  const rowIndexes = classIndexes.length > 0 ? classIndexes : dateColumnIndexes.slice(0, 1);
+  const plans = titles.map((header, index): ColumnPlan => {
+    const rowDateIndex = rowIndexes.filter((other) => other < index).at(-1) ?? rowIndexes[0];
+    if (dateColumnIndexes.includes(index)) return { header, role: 'text', dateColumnIndex: index };
+    const isNameBeforeDate = !headers && rowDateIndex === titles.length - 1;
+    const isWeightedName = index === 0 && titles.some((title) => WEIGHT_HEADER.test(title));
+    return {
+      header,
+      role: isNameBeforeDate || isWeightedName ? 'work' : getRole(header),
+      dateColumnIndex: rowDateIndex,
+    };
+  });
+  // A column of due dates belongs to the column that names the work.
+  for (const dueIndex of dueIndexes) {
+    const textPlans = plans.filter((_, index) => !dateColumnIndexes.includes(index));
+    const workPlans = textPlans.filter(
+      ({ header }) => WORK_HEADER.test(header) || WORK_NAME.test(header),
+    );
+    const namePlan =
+      (isKeyedByWork && dueIndexes.length === 1 ? plans[0] : undefined) ??
+      workPlans.filter((plan) => plans.indexOf(plan) < dueIndex).at(-1) ??
+      workPlans[0] ??
+      textPlans.find(
+        (plan) =>
+          (classIndexes.length === 0 || plan === plans[0]) && !COUNTER_HEADER.test(plan.header),
+      );
+    if (namePlan) Object.assign(namePlan, { role: 'due', dateColumnIndex: dueIndex });
+  }
+  return plans;
+}
