@@ -41,5 +41,3 @@ export async function selectRecipientCity(page: Page, city: string): Promise<voi
   await page.getByRole('textbox').fill(city);
   await page.getByRole('radio', { name: city }).first().click();
 }
-
-export { getButton };
