@@ -71,3 +71,15 @@ test('calendar syntax in a user’s text stays text', async () => {
   expect(lines).toContain('SUMMARY:Tea\\, cake\\; talk');
   expect(lines.filter((line) => line === 'BEGIN:VEVENT')).toHaveLength(1);
 });
+
+test('a long line is folded at 75 bytes, and the event lies inside the calendar', async () => {
+  const lines = await exportEventLines({ ...TIMES, title: 'é'.repeat(40) });
+
+  expect(lines).toContain(`SUMMARY:${'é'.repeat(33)}`);
+  expect(lines).toContain(' ééééééé');
+  expect([lines[0], ...lines.slice(-2)]).toEqual([
+    'BEGIN:VCALENDAR',
+    'END:VEVENT',
+    'END:VCALENDAR',
+  ]);
+});
