@@ -1,6 +1,6 @@
 import compression from 'compression';
 import cors from 'cors';
-import express, { type Express, type RequestHandler } from 'express';
+import express, { type Express, type RequestHandler, Router } from 'express';
 import helmet from 'helmet';
 
 import type { Dependencies } from './dependencies.ts';
@@ -10,10 +10,16 @@ import { logRequests } from './http/logRequests.ts';
 import { parseJsonBody, rejectUnknownContentType } from './http/parseJsonBody.ts';
 
 const PREFLIGHT_MAX_AGE_SEC = 7200;
+const PRIVATE_API_PATH = /^\/v1\/(?!auth\/|public\/)/i;
 
 const disableCaching: RequestHandler = (_request, response, next) => {
   response.setHeader('Cache-Control', 'no-store');
   next();
+};
+
+/** Each router without a matching route costs a request one turn of the event loop. */
+const skipForPrivatePath: RequestHandler = (request, _response, next) => {
+  next(PRIVATE_API_PATH.test(request.path) ? 'router' : undefined);
 };
 
 export function createApp(dependencies: Dependencies): Express {
@@ -36,9 +42,11 @@ export function createApp(dependencies: Dependencies): Express {
     parseJsonBody,
   );
 
+  const publicRouter = Router().use(skipForPrivatePath);
   for (const { createPublicRouter } of features) {
-    if (createPublicRouter) app.use(createPublicRouter(dependencies));
+    if (createPublicRouter) publicRouter.use(createPublicRouter(dependencies));
   }
+  app.use(publicRouter);
   app.use('/v1', requireSession(dependencies), rejectUnknownContentType);
   for (const { createPrivateRouter } of features) {
     if (createPrivateRouter) app.use(createPrivateRouter(dependencies));

@@ -12,7 +12,10 @@ export type PeriodicJob = {
   run: (dependencies: Dependencies) => Promise<void>;
 };
 
-/** Routers use full paths. A private router's paths start with `/v1` and require a session. */
+/**
+ * Routers use full paths. A private router's paths start with `/v1` and require a session. Under
+ * `/v1`, a public router receives only `/v1/auth` and `/v1/public`.
+ */
 export type Feature = {
   createPublicRouter?: (dependencies: Dependencies) => Router;
   createPrivateRouter?: (dependencies: Dependencies) => Router;
