@@ -1,17 +1,55 @@
 import {
+  DomainError,
   EMPTY_RECORD_SET,
   ENTITY_NAMES,
   type EntityMap,
   type EntityName,
   type RecordSet,
+  type User,
 } from '@daylark/core';
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 
 import type { Queryable } from './database.ts';
+import { ENTITY_STATEMENTS } from './entityStatements.ts';
 import { getEntityTable } from './entityTables.ts';
 
 /** For each entity, `true` loads all of the user's records and a condition loads its matches. */
 export type RecordSelection = Partial<Record<EntityName, true | SQL | undefined>>;
+
+/** Without `where`, matches all of the user's records of `entity`. */
+export type RecordQuery = { entity: EntityName; where?: SQL | undefined; lockingClause?: SQL };
+
+type Row = Record<string, unknown>;
+
+function buildListSubquery({ entity, where, lockingClause }: RecordQuery, userId: string): SQL {
+  const { selectFrom, ownerColumn } = ENTITY_STATEMENTS[entity];
+  // The parentheses keep a raw `a or b` condition inside the user's scope.
+  return sql`(select json_agg(record) from (
+    ${selectFrom} where ${ownerColumn} = ${userId} ${where && sql`and (${where})`} ${lockingClause}
+  ) record)`;
+}
+
+function decodeRecords(entity: EntityName, rows: Row[]): EntityMap[EntityName][] {
+  for (const [field, column] of Object.entries(getEntityTable(entity).recordColumns)) {
+    // JSON already holds a value of a built-in column type in the record's form.
+    if (column.dataType !== 'custom') continue;
+    for (const row of rows) row[field] &&= column.mapFromDriverValue(row[field]);
+  }
+  return rows as EntityMap[EntityName][];
+}
+
+/** Returns one list for each query. All run in one statement: a round trip costs more than a query. */
+export async function selectRecordLists(
+  db: Queryable,
+  userId: string,
+  queries: readonly RecordQuery[],
+): Promise<EntityMap[EntityName][][]> {
+  const subqueries = queries.map((query) => buildListSubquery(query, userId));
+  const { rows } = await db.execute<{ lists: (Row[] | null)[] }>(
+    sql`select json_build_array(${sql.join(subqueries, sql`, `)}) as lists`,
+  );
+  return queries.map(({ entity }, index) => decodeRecords(entity, rows[0]?.lists[index] ?? []));
+}
 
 export async function selectRecords<Entity extends EntityName>(
   db: Queryable,
@@ -19,13 +57,16 @@ export async function selectRecords<Entity extends EntityName>(
   userId: string,
   where?: SQL,
 ): Promise<EntityMap[Entity][]> {
-  const { table, ownerColumn, recordColumns } = getEntityTable(entity);
-  const rows = await db
-    .select(recordColumns)
-    .from(table)
-    // The parentheses keep a raw `a or b` condition inside the user's scope.
-    .where(and(eq(ownerColumn, userId), where && sql`(${where})`));
-  return rows as EntityMap[Entity][];
+  const [records] = await selectRecordLists(db, userId, [{ entity, where }]);
+  return records as EntityMap[Entity][];
+}
+
+/** Returns the user, whose row stays locked until the transaction `db` ends. */
+export async function lockUser(db: Queryable, userId: string): Promise<User> {
+  const query: RecordQuery = { entity: 'user', lockingClause: sql`for no key update` };
+  const [user] = (await selectRecordLists(db, userId, [query])).flat();
+  if (!user) throw new DomainError('not_found', `User ${userId} does not exist.`);
+  return user as User;
 }
 
 export async function selectRecordsById<Entity extends EntityName>(
@@ -49,19 +90,15 @@ export async function loadRecords(
   userId: string,
   selection: RecordSelection,
 ): Promise<RecordSet> {
-  let records = EMPTY_RECORD_SET;
-  for (const entity of ENTITY_NAMES) {
+  const queries = ENTITY_NAMES.flatMap((entity) => {
     const condition = entity === 'user' || selection[entity];
-    if (!condition) continue;
-    const rows = await selectRecords(
-      db,
-      entity,
-      userId,
-      condition === true ? undefined : condition,
-    );
-    records = { ...records, [entity]: indexById(rows) };
-  }
-  return records;
+    return condition ? [{ entity, where: condition === true ? undefined : condition }] : [];
+  });
+  const lists = await selectRecordLists(db, userId, queries);
+  return queries.reduce(
+    (records, { entity }, index) => ({ ...records, [entity]: indexById(lists[index] ?? []) }),
+    EMPTY_RECORD_SET,
+  );
 }
 
 function indexById<Row extends { id: string }>(rows: Row[]): Map<string, Row> {

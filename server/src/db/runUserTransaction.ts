@@ -1,5 +1,5 @@
-import { DomainError, type EntityName, type RecordChange, type User } from '@daylark/core';
-import { eq, sql } from 'drizzle-orm';
+import { type EntityName, type RecordChange, type User } from '@daylark/core';
+import { sql } from 'drizzle-orm';
 
 import type { Dependencies } from '../dependencies.ts';
 import { checkpoints } from '../features/changes/tables.ts';
@@ -7,8 +7,7 @@ import { users } from '../features/users/tables.ts';
 import { enqueueJob, type JobOptions } from '../jobs/enqueueJob.ts';
 import type { RecordTransition } from './changeListener.ts';
 import type { Queryable } from './database.ts';
-import { ENTITY_TABLES } from './entityTables.ts';
-import { selectRecordsById } from './records.ts';
+import { lockUser, selectRecordsById } from './records.ts';
 import { writeChanges } from './writeChanges.ts';
 
 export type UserTransaction = {
@@ -26,16 +25,6 @@ export type UserTransaction = {
 export type TransactionDependencies = Pick<Dependencies, 'clock' | 'features'> & {
   database: Queryable;
 };
-
-async function lockUser(db: Queryable, userId: string): Promise<User> {
-  const [user] = await db
-    .select(ENTITY_TABLES.user.recordColumns)
-    .from(users)
-    .where(eq(users.id, userId))
-    .for('no key update');
-  if (!user) throw new DomainError('not_found', `User ${userId} does not exist.`);
-  return user;
-}
 
 async function incrementChangeVersion(db: Queryable, userId: string): Promise<number> {
   const { rows } = await db.execute<{ change_version: string }>(sql`

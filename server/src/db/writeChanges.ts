@@ -1,11 +1,9 @@
 import { DomainError, ENTITY_NAMES, type EntityName, type RecordChange } from '@daylark/core';
-import { getTableColumns, sql } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
-import type { PgTable } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
 
 import { tombstones } from '../features/changes/tables.ts';
 import type { Queryable } from './database.ts';
-import { getEntityTable } from './entityTables.ts';
+import { ENTITY_STATEMENTS } from './entityStatements.ts';
 import { matchIds } from './records.ts';
 
 /** Bounds the time for which serializing one statement blocks the event loop. */
@@ -18,30 +16,21 @@ async function upsertRecords(
   entity: EntityName,
   records: object[],
 ): Promise<void> {
-  const { table, ownerColumn, recordColumns } = getEntityTable(entity);
+  const { table, ownerColumn, columnNames, upsertAssignments } = ENTITY_STATEMENTS[entity];
   const rows = records.map((record): Record<string, unknown> => ({ ...record, userId, version }));
-  const fields = Object.keys(getTableColumns<PgTable>(table))
-    .filter((field) => rows.some((row) => row[field] !== undefined))
-    .map((field) => ({ field, columnName: toSnakeCase(field) }));
+  const fields = columnNames.filter(({ field }) => rows.some((row) => row[field] !== undefined));
   // One JSON parameter: Drizzle is slow to bind thousands of separate values.
   const rowsJson = JSON.stringify(
     rows.map((row) =>
       Object.fromEntries(fields.map(({ field, columnName }) => [columnName, row[field]])),
     ),
   );
-  const columns = sql.join(
-    fields.map(({ columnName }) => sql.identifier(columnName)),
-    sql`, `,
-  );
-  const assignments = [...Object.keys(recordColumns), 'version']
-    .filter((field) => field !== 'id')
-    .map((field) => sql.identifier(toSnakeCase(field)))
-    .map((column) => sql`${column} = excluded.${column}`);
+  const columns = sql.raw(fields.map(({ columnName }) => `"${columnName}"`).join());
   // Clients choose ids, so the conflicting row can be another user's.
   const { rowCount } = await db.execute(sql`
     insert into ${table} (${columns})
     select ${columns} from json_populate_recordset(null::${table}, ${rowsJson})
-    on conflict (id) do update set ${sql.join(assignments, sql`, `)}
+    on conflict (id) do update set ${upsertAssignments}
     where ${ownerColumn} = ${userId}`);
   if (rowCount !== records.length) {
     throw new DomainError('not_found', `id: the ${entity} is not in this account.`, 'id');
@@ -53,7 +42,7 @@ async function deleteRecords(
   entity: EntityName,
   ids: string[],
 ): Promise<void> {
-  const { table, ownerColumn } = getEntityTable(entity);
+  const { table, ownerColumn } = ENTITY_STATEMENTS[entity];
   await db.execute(sql`
     with deleted as (
       delete from ${table} where ${ownerColumn} = ${userId} and ${matchIds(entity, ids)} returning id

@@ -52,11 +52,13 @@ export async function findLinkBySlug(
 export async function loadSlotRecords(loader: RecordLoader, link: BookingLink): Promise<void> {
   const range = getBookingRange(loader.records, link, loader.tx.now);
   const bufferMs = link.bufferMin * MINUTE_MS;
-  await loadUnavailableTime(loader, range, link.bufferMin);
-  await loader.loadRecords(
-    'booking',
-    overlapsRange(bookings, { start: range.start - bufferMs, end: range.end + bufferMs }),
-  );
+  await Promise.all([
+    loadUnavailableTime(loader, range, link.bufferMin),
+    loader.loadRecords(
+      'booking',
+      overlapsRange(bookings, { start: range.start - bufferMs, end: range.end + bufferMs }),
+    ),
+  ]);
 }
 
 /** The link's URL, provided that the link still exists and accepts bookings. */

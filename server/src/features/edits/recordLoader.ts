@@ -13,7 +13,7 @@ import { type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import { getEntityTable } from '../../db/entityTables.ts';
-import { selectRecords } from '../../db/records.ts';
+import { type RecordQuery, selectRecordLists } from '../../db/records.ts';
 import type { UserTransaction } from '../../db/runUserTransaction.ts';
 
 /** For each edit, loads every record that its rule reads. Loading more is safe; less is not. */
@@ -26,14 +26,29 @@ type OptionalIds = readonly (string | null | undefined)[];
 /** A read that needs no lock passes the pool as `db`. */
 export type ReadContext = Pick<UserTransaction, 'db' | 'user' | 'now'>;
 
-/** Accumulates the user and the results of successive queries into one partial RecordSet. */
+type QueryBatch = { queries: RecordQuery[]; lists: ReturnType<typeof selectRecordLists> };
+
+/**
+ * Accumulates the user and the results of successive queries into one partial RecordSet. Loads that
+ * start together, as in `Promise.all`, share one statement.
+ */
 export class RecordLoader {
   readonly tx: ReadContext;
   records: RecordSet;
+  private pendingBatch: QueryBatch | undefined;
 
   constructor(tx: ReadContext) {
     this.tx = tx;
     this.records = applyChanges(EMPTY_RECORD_SET, [toUpsert('user', tx.user)]);
+  }
+
+  private createBatch(): QueryBatch {
+    const queries: RecordQuery[] = [];
+    const lists = Promise.resolve().then(() => {
+      this.pendingBatch = undefined;
+      return selectRecordLists(this.tx.db, this.tx.user.id, queries);
+    });
+    return { queries, lists };
   }
 
   /** Without `condition`, loads all of the user's records of `entity`. */
@@ -41,7 +56,9 @@ export class RecordLoader {
     entity: Entity,
     condition?: SQL,
   ): Promise<EntityMap[Entity][]> {
-    const rows = await selectRecords(this.tx.db, entity, this.tx.user.id, condition);
+    const { queries, lists } = (this.pendingBatch ??= this.createBatch());
+    const queryIndex = queries.push({ entity, where: condition }) - 1;
+    const rows = (await lists)[queryIndex] as EntityMap[Entity][];
     const upserts = rows.map((row) => toUpsert(entity, row) as RecordChange);
     this.records = applyChanges(this.records, upserts);
     return rows;

@@ -6,7 +6,7 @@ import {
   type LocalDate,
   type RecordSet,
 } from '@daylark/core';
-import { eq, or } from 'drizzle-orm';
+import { eq, or, sql } from 'drizzle-orm';
 
 import { overlapsRange } from '../../db/overlapsRange.ts';
 import type { UserTransaction } from '../../db/runUserTransaction.ts';
@@ -25,17 +25,15 @@ export async function loadPlanningRecords(
 ): Promise<RecordSet> {
   const { timeZone } = tx.user;
   const loader = new RecordLoader(tx);
-  const [plan] = await loader.loadRecords('dailyPlan', eq(dailyPlans.date, date));
   const week = getDateRangeInterval(getWeekStart(date), WEEK_SPAN_DAY_COUNT, timeZone);
-  await loader.loadRecords(
-    'block',
-    or(overlapsRange(blocks, week), plan && eq(blocks.planId, plan.id)),
-  );
-  await loader.loadRecords('task', eq(tasks.status, 'todo'));
-  await loader.loadRecords('goal', eq(goals.status, 'active'));
-  await loadUnavailableTime(
-    loader,
-    getPlanRange({ date, timeZone, workHours: getWorkHours(tx.user) }),
-  );
+  const isInPlan = sql`${blocks.planId} = (
+    select id from ${dailyPlans} where user_id = ${tx.user.id} and date = ${date})`;
+  await Promise.all([
+    loader.loadRecords('dailyPlan', eq(dailyPlans.date, date)),
+    loader.loadRecords('block', or(overlapsRange(blocks, week), isInPlan)),
+    loader.loadRecords('task', eq(tasks.status, 'todo')),
+    loader.loadRecords('goal', eq(goals.status, 'active')),
+    loadUnavailableTime(loader, getPlanRange({ date, timeZone, workHours: getWorkHours(tx.user) })),
+  ]);
   return loader.records;
 }

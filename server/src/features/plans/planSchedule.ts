@@ -7,7 +7,7 @@ import {
   toInstant,
   type User,
 } from '@daylark/core';
-import { eq } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import type { ChangeListener } from '../../db/changeListener.ts';
 import type { UserTransaction } from '../../db/runUserTransaction.ts';
@@ -22,30 +22,31 @@ function getNextDraftDate(user: User, today: LocalDate, now: number): LocalDate 
   return date;
 }
 
-/** Expires past drafts, drafts the plan that is due, and sets the next run. Safe to run twice. */
-export async function runPlanSchedule(tx: UserTransaction): Promise<void> {
-  const { db, user, now } = tx;
-  const isOwnSchedule = eq(planSchedules.userId, user.id);
-  const [schedule] = await db.select().from(planSchedules).where(isOwnSchedule);
-  if (!schedule) return;
-
-  await expireDrafts(tx);
-
+/** Sets the next run, and returns the date whose plan is due and has not been drafted by the job. */
+async function advanceSchedule({ db, user, now }: UserTransaction): Promise<LocalDate | null> {
   const today = getWorkDate(now, user);
   const nextDate = getNextDraftDate(user, today, now);
-  const draftedDate = nextDate > today ? addDays(nextDate, -1) : schedule.draftedDate;
-  if (draftedDate && draftedDate !== schedule.draftedDate) {
-    await draftPlan(tx, draftedDate, { isScheduled: true });
-  }
-
+  const dueDate = nextDate > today ? addDays(nextDate, -1) : null;
   const nextRunTime = Math.min(
     getPlanDraftTime(nextDate, user),
     getWorkDayInterval(today, user).end,
   );
-  await db
-    .update(planSchedules)
-    .set({ draftedDate, updatedAt: toInstant(now), nextRunAt: toInstant(nextRunTime) })
-    .where(isOwnSchedule);
+  // The self-join returns the value from before the update.
+  const { rows } = await db.execute<{ drafted_date: LocalDate | null }>(sql`
+    update ${planSchedules} schedule
+    set drafted_date = coalesce(${dueDate}, previous.drafted_date),
+      updated_at = ${toInstant(now)}, next_run_at = ${toInstant(nextRunTime)}
+    from ${planSchedules} previous
+    where schedule.user_id = ${user.id} and previous.user_id = schedule.user_id
+    returning previous.drafted_date`);
+  return rows.some((previous) => previous.drafted_date !== dueDate) ? dueDate : null;
+}
+
+/** Expires past drafts, drafts the plan that is due, and sets the next run. Safe to run twice. */
+export async function runPlanSchedule(tx: UserTransaction): Promise<void> {
+  await expireDrafts(tx);
+  const dueDate = await advanceSchedule(tx);
+  if (dueDate) await draftPlan(tx, dueDate, { isScheduled: true });
 }
 
 /** A change of zone, hours or plan time moves the schedule, so the next tick recomputes it. */

@@ -9,9 +9,11 @@ import type { RecordLoader } from '../recordLoader.ts';
 
 /** Loads what `getBusyIntervals` reads for the same `range`. */
 export async function loadBusyTime(loader: RecordLoader, range: Interval): Promise<void> {
-  await loader.loadRecords('calendar');
-  await loader.loadRecords('event', overlapsRange(events, range));
-  await loader.loadRecords('block', overlapsRange(blocks, range));
+  await Promise.all([
+    loader.loadRecords('calendar'),
+    loader.loadRecords('event', overlapsRange(events, range)),
+    loader.loadRecords('block', overlapsRange(blocks, range)),
+  ]);
 }
 
 /** Loads what `getUnavailableIntervals` reads for the same `range` and `bufferMin`. */
@@ -21,9 +23,11 @@ export async function loadUnavailableTime(
   bufferMin = BUFFER_MIN,
 ): Promise<void> {
   const bufferMs = bufferMin * MINUTE_MS;
-  await loadBusyTime(loader, { start: range.start - bufferMs, end: range.end + bufferMs });
-  await loader.loadRecords(
-    'slotOffer',
-    and(eq(slotOffers.status, 'open'), gt(slotOffers.holdUntil, toInstant(loader.tx.now))),
-  );
+  await Promise.all([
+    loadBusyTime(loader, { start: range.start - bufferMs, end: range.end + bufferMs }),
+    loader.loadRecords(
+      'slotOffer',
+      and(eq(slotOffers.status, 'open'), gt(slotOffers.holdUntil, toInstant(loader.tx.now))),
+    ),
+  ]);
 }
