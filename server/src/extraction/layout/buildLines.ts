@@ -38,9 +38,7 @@ function buildLine(words: TextBox[], verticalRules: readonly Box[], isOcr: boole
   const runs = splitRuns(words, (word, previous, run) => {
     if (borders.some((x) => getCenterX(previous) < x && x < getCenterX(word))) return true;
     const gap = (word.left - previous.right) / charWidth;
-    // A long dash stands for an empty cell.
-    const isLongDash = previous.text === '-' && getWidth(previous) > 1.5 * charWidth;
-    const followsMarker = run.length === 1 && isListMarker(previous.text) && !isLongDash;
+    const followsMarker = run.length === 1 && isListMarker(previous.text);
     return gap > MIN_SEGMENT_GAP * (followsMarker ? 3 : 1);
   });
   const segments = runs.map((run) => ({
