@@ -1,9 +1,16 @@
-import { applyChanges, EMPTY_RECORD_SET, type RecordChange, type RecordSet } from '@daylark/core';
+import {
+  applyChanges,
+  EMPTY_RECORD_SET,
+  ENTITY_NAMES,
+  type EntityName,
+  type RecordChange,
+  type RecordSet,
+} from '@daylark/core';
 
 import type { KeyValueStorage } from '../Types/Services/keyValueStorage';
 
-/** Increment it when a record's shape changes: a cache of another version is downloaded again. */
-const FORMAT_VERSION = 1;
+/** Increment it for a new entity or field: a cache of another version is downloaded again. */
+const FORMAT_VERSION = 2;
 const MANIFEST_KEY = 'manifest';
 const SYNC_TIME_KEY = 'syncTime';
 const BUCKET_KEY_PREFIX = 'bucket:';
@@ -15,6 +22,8 @@ type Manifest = {
   /** A write-ahead log: changes up to `cursor` that the buckets may not hold yet. */
   journal: readonly RecordChange[];
 };
+
+type Bucket = Record<EntityName, { id: string }[]>;
 
 /** `isSnapshot` means that `changes` holds every record, not a difference. */
 export type ChangeBatch = { changes: RecordChange[]; cursor: string; isSnapshot: boolean };
@@ -30,8 +39,16 @@ export type RecordCache = {
 };
 
 export function createRecordCache(storage: KeyValueStorage, userId: string): RecordCache {
-  function readBucket(key: string): RecordChange[] {
-    return JSON.parse(storage.getString(key) ?? '[]') as RecordChange[];
+  function readBuckets(keys: readonly string[]): RecordSet {
+    const buckets = keys
+      .flatMap((key) => storage.getString(key) ?? [])
+      .map((text) => JSON.parse(text) as Bucket);
+    const tables = ENTITY_NAMES.map((entity) => {
+      const table = new Map<string, unknown>();
+      buckets.forEach((bucket) => bucket[entity].forEach((record) => table.set(record.id, record)));
+      return [entity, table];
+    });
+    return Object.fromEntries(tables) as RecordSet;
   }
 
   function writeBuckets(changes: readonly RecordChange[]): void {
@@ -39,12 +56,12 @@ export function createRecordCache(storage: KeyValueStorage, userId: string): Rec
     for (const change of changes) {
       // The last two digits of a UUID spread the records evenly over 256 buckets.
       const key = BUCKET_KEY_PREFIX + change.id.slice(-2);
-      const bucket = changesByBucket.get(key) ?? readBucket(key);
-      bucket.push(change);
-      changesByBucket.set(key, bucket);
+      const bucketChanges = changesByBucket.get(key) ?? [];
+      bucketChanges.push(change);
+      changesByBucket.set(key, bucketChanges);
     }
-    changesByBucket.forEach((bucket, key) => {
-      storage.set(key, JSON.stringify(compactChanges(bucket)));
+    changesByBucket.forEach((bucketChanges, key) => {
+      storage.set(key, serializeBucket(applyChanges(readBuckets([key]), bucketChanges)));
     });
   }
 
@@ -63,8 +80,7 @@ export function createRecordCache(storage: KeyValueStorage, userId: string): Rec
     if (manifest?.formatVersion !== FORMAT_VERSION || manifest.userId !== userId) return null;
     if (manifest.journal.length > 0) commitChanges(manifest.cursor, manifest.journal);
     const bucketKeys = storage.getAllKeys().filter((key) => key.startsWith(BUCKET_KEY_PREFIX));
-    const records = applyChanges(EMPTY_RECORD_SET, bucketKeys.flatMap(readBucket));
-    return { records, cursor: manifest.cursor };
+    return { records: readBuckets(bucketKeys), cursor: manifest.cursor };
   }
 
   return {
@@ -107,8 +123,7 @@ export function clearRecordCache(storage: KeyValueStorage): void {
   storage.getAllKeys().forEach((key) => storage.remove(key));
 }
 
-/** Keeps the last change of each record, and none for a deleted record. */
-function compactChanges(changes: readonly RecordChange[]): RecordChange[] {
-  const lastChanges = new Map(changes.map((change) => [change.entity + change.id, change]));
-  return [...lastChanges.values()].filter(({ record }) => record);
+function serializeBucket(records: RecordSet): string {
+  const entries = ENTITY_NAMES.map((entity) => [entity, [...records[entity].values()]]);
+  return JSON.stringify(Object.fromEntries(entries));
 }
