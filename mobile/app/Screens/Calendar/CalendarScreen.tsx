@@ -33,8 +33,9 @@ export function CalendarScreen(): ReactElement {
   }
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A hidden tab reports a width of 0.
-    if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
+    // A hidden tab reports a width of 0, and its previous size when it is shown again.
+    const isChanged = layout.width !== size.width || layout.height !== size.height;
+    if (layout.width > 0 && isChanged) setSize({ width: layout.width, height: layout.height });
   }
 
   function renderView(): ReactElement {
