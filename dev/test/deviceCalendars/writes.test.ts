@@ -91,6 +91,17 @@ test('an edit of one iOS instance leaves the rest of its series', async () => {
   ]);
 });
 
+test('an edit reaches an iOS event that findEvent misses', async () => {
+  const store = createCalendarStore('ios', 'UTC', [{ title: 'Lunch', ...TIMES }]);
+  vi.spyOn(store, 'findEvent').mockResolvedValue(null);
+  const phone = await connectPhone(server, store);
+  phone.submitEdit('updateEvent', { title: 'Brunch' }, phone.listEvents()[0].id);
+  await phone.syncPhone();
+
+  expect(store.loadEvents()).toMatchObject([{ title: 'Brunch' }]);
+  expect(phone.listEvents()).toMatchObject([{ title: 'Brunch', writeStatus: 'synced' }]);
+});
+
 test('a create whose report is lost is written once', async () => {
   const store = createCalendarStore();
   const phone = await connectPhone(server, store);

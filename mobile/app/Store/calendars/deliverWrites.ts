@@ -12,7 +12,7 @@ import {
 } from './deviceEvents';
 import { getChecksumKey } from './uploadChecksums';
 
-/** How far from its last known time an event is searched for when it has no id of its own. */
+/** How far from its last known time an event is searched for when no lookup by id finds it. */
 const SEARCH_MARGIN_MS = 31 * DAY_MS;
 
 export async function fetchWrites(sendRequest: SendDeviceRequest): Promise<DeviceWrite[]> {
@@ -25,7 +25,10 @@ async function findTargetEvent(
   write: DeviceWrite,
 ): Promise<NativeEvent | null> {
   const { id, externalId, baseEvent, calendarExternalId } = write;
-  if (externalId !== null && !baseEvent.isRecurring) return deviceCalendars.findEvent(externalId);
+  if (externalId !== null && !baseEvent.isRecurring) {
+    const event = await deviceCalendars.findEvent(externalId);
+    if (event) return event;
+  }
   const { start, end } = getEventInterval(baseEvent, environment.timeZone);
   const range = { start: start - SEARCH_MARGIN_MS, end: end + SEARCH_MARGIN_MS };
   const events = await deviceCalendars.listEvents(calendarExternalId, range);

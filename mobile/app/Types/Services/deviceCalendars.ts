@@ -60,7 +60,10 @@ export type DeviceCalendars = {
   requestPermission: () => Promise<boolean>;
   listCalendars: () => Promise<NativeCalendar[]>;
   listEvents: (calendarId: string, range: Interval) => Promise<NativeEvent[]>;
-  /** Searches every calendar and date. */
+  /**
+   * Searches every calendar and date. On iOS it may miss an existing event: `id` is a
+   * `calendarItemIdentifier`, which expo-calendar looks up as an `eventIdentifier`.
+   */
   findEvent: (id: string) => Promise<NativeEvent | null>;
   /** Resolves to the new event's id. */
   createEvent: (calendarId: string, details: NativeEventDetails) => Promise<string>;
