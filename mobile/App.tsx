@@ -4,6 +4,7 @@ import { GlanceAgent } from '@Components/Glance/GlanceAgent';
 import { PaywallHost } from '@Components/Pro/PaywallHost';
 import { PurchaseAgent } from '@Components/Pro/PurchaseAgent';
 import { PushScheduler } from '@Components/PushScheduler';
+import { SplashScreenController } from '@Components/SplashScreenController';
 import { DataProvider } from '@Contexts/DataProvider';
 import { ImportUploadsProvider } from '@Contexts/ImportUploadsProvider';
 import { PaywallProvider } from '@Contexts/PaywallProvider';
@@ -28,6 +29,7 @@ export function App({ services }: { services: Services }): ReactElement {
             <PurchaseAgent />
             <PaywallHost />
           </ErrorBoundary>
+          <SplashScreenController />
         </UiProvider>
       </PaywallProvider>
     </DataProvider>

@@ -1,9 +1,12 @@
 import { createWidgetTaskHandler } from '@Components/Glance/android/createWidgetTaskHandler';
 import { createDeviceServices } from '@Services/createDeviceServices';
 import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { registerWidgetTaskHandler } from 'react-native-android-widget';
 
 import { App } from './App';
+
+void preventAutoHideAsync();
 
 const services = createDeviceServices();
 

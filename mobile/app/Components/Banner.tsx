@@ -1,5 +1,6 @@
 import { RADIUS, SIZES, SPACING } from '@Constants/Theme';
 import { type Tone, TONES } from '@Constants/tones';
+import { useAnnouncement } from '@Hooks/useAnnouncement';
 import { useTheme } from '@Hooks/useTheme';
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
@@ -30,6 +31,7 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { getTint } = useTheme();
   const { color } = TONES[tone];
+  useAnnouncement(tone === 'error' ? text : undefined);
 
   return (
     <View

@@ -1,6 +1,15 @@
 import { ANIMATION_DURATION_MS } from '@Constants/Theme';
 import { useOpenCount } from '@Hooks/useOpenCount';
-import { type ReactElement, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  type ReactElement,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { Keyboard } from 'react-native';
 import { Portal } from 'react-native-paper';
 
@@ -18,6 +27,8 @@ export function Sheet(props: SheetProps): ReactElement | null {
   // The owner often clears its data on close, so the exit animation shows the last visible props.
   const lastVisibleProps = useRef(props);
   const openCount = useOpenCount(visible);
+  const navigation = useContext(NavigationContext);
+  const requestClose = useEffectEvent(props.onClose);
   if (visible && !isMounted) setIsMounted(true);
 
   useLayoutEffect(() => {
@@ -35,6 +46,12 @@ export function Sheet(props: SheetProps): ReactElement | null {
     const timer = setTimeout(() => setIsMounted(false), ANIMATION_DURATION_MS);
     return () => clearTimeout(timer);
   }, [isMounted, visible]);
+
+  // A deep link or a tapped notification would otherwise open its screen beneath the sheet.
+  useEffect(() => {
+    if (!visible) return undefined;
+    return navigation?.addListener('blur', () => requestClose());
+  }, [navigation, visible]);
 
   if (!isMounted) return null;
   return (

@@ -1,6 +1,7 @@
 import { OverlayContext } from '@Contexts/OverlayContext';
-import { useContext, useEffect, useEffectEvent, useId, useLayoutEffect } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useContext, useId, useLayoutEffect } from 'react';
+
+import { useBackHandler } from './useBackHandler';
 
 /**
  * Keeps the caller on the overlay stack while `isOpen`, and returns whether it is the topmost
@@ -12,7 +13,6 @@ export function useOverlay(isOpen: boolean, onClose: () => void): boolean {
   const { overlayIds, setOverlayIds } = stack;
   const id = useId();
   const isTopmost = overlayIds[overlayIds.length - 1] === id;
-  const closeOverlay = useEffectEvent(onClose);
 
   useLayoutEffect(() => {
     if (!isOpen) return undefined;
@@ -20,14 +20,7 @@ export function useOverlay(isOpen: boolean, onClose: () => void): boolean {
     return () => setOverlayIds((ids) => ids.filter((otherId) => otherId !== id));
   }, [id, isOpen, setOverlayIds]);
 
-  useEffect(() => {
-    if (!isTopmost || Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeOverlay();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isTopmost]);
+  useBackHandler(isTopmost, onClose);
 
   return isTopmost;
 }

@@ -2,6 +2,7 @@ import { APP_URL } from '@Constants/links';
 import { isLocalDate } from '@daylark/core';
 import type { LinkingOptions } from '@react-navigation/native';
 import type { RootStackParamList } from '@Types/navigation';
+import { Linking } from 'react-native';
 
 const DATE_PARAMS = { parse: { date: (text: string) => (isLocalDate(text) ? text : undefined) } };
 
@@ -13,6 +14,8 @@ const EDITOR_PARAMS = {
 
 export const LINKING: LinkingOptions<RootStackParamList> = {
   prefixes: [APP_URL],
+  // The default discards a launch URL that takes over 150 ms to arrive, as on a slow cold start.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     initialRouteName: 'Tabs',
     screens: {

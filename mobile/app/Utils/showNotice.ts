@@ -15,5 +15,6 @@ export function showNotice(notice: Notice): void {
   const duration = tone === 'success' && !onAction ? SHORT_DURATION_MS : LONG_DURATION_MS;
   const message: NoticeMessage = { message: text, duration, notice };
   showMessage(message);
-  AccessibilityInfo.announceForAccessibility(text);
+  // Banner announces an error itself.
+  if (tone !== 'error') AccessibilityInfo.announceForAccessibility(text);
 }

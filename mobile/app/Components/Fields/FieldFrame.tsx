@@ -1,6 +1,7 @@
 import { AppText } from '@Components/AppText';
 import { Icon } from '@Components/Icon';
 import { SPACING } from '@Constants/Theme';
+import { useAnnouncement } from '@Hooks/useAnnouncement';
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -21,6 +22,8 @@ export function FieldFrame({
   style,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  useAnnouncement(error);
+
   return (
     <View style={[styles.field, style]}>
       <AppText variant="label" color="textMuted">
@@ -28,7 +31,7 @@ export function FieldFrame({
       </AppText>
       {children}
       {error ? (
-        <View role="alert" aria-live="polite" style={styles.error}>
+        <View role="alert" style={styles.error}>
           <Icon name="alert-circle-outline" size={16} color="error" />
           <AppText variant="caption" color="error" style={styles.errorText}>
             {error}

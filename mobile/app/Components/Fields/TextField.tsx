@@ -37,6 +37,8 @@ export function TextField({
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.primaryText}
+        // iOS moves a multiline input above the keyboard only if the input itself does not scroll.
+        scrollEnabled={!inputProps.multiline}
         {...inputProps}
         onChangeText={onChange}
         onFocus={(event) => {
@@ -70,5 +72,5 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   empty: { fontFamily: FONTS.regular },
-  multiline: { minHeight: 96, maxHeight: 200, textAlignVertical: 'top' },
+  multiline: { minHeight: 96, textAlignVertical: 'top' },
 });

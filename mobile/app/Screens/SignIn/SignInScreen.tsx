@@ -1,4 +1,5 @@
 import { PlainScreen } from '@Components/PlainScreen';
+import { useBackHandler } from '@Hooks/useBackHandler';
 import type { ScreenProps } from '@Types/navigation';
 import { type ReactElement, useState } from 'react';
 
@@ -10,6 +11,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
   const code = route.params?.code;
   const [email, setEmail] = useState('');
   const [isLinkSent, setIsLinkSent] = useState(false);
+  useBackHandler(Boolean(code) || isLinkSent, showWelcome);
 
   function showWelcome(): void {
     setIsLinkSent(false);

@@ -1,5 +1,6 @@
-import { type Ref, useCallback, useEffect, useRef, useState } from 'react';
-import { BackHandler, Platform, type ScrollView, type ScrollViewProps } from 'react-native';
+import { useBackHandler } from '@Hooks/useBackHandler';
+import { type Ref, useCallback, useRef, useState } from 'react';
+import type { ScrollView, ScrollViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
@@ -25,14 +26,7 @@ export function usePager(): Pager {
     [pageSize.width, animated],
   );
 
-  useEffect(() => {
-    if (Platform.OS !== 'android' || pageIndex === 0) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      showPage(pageIndex - 1);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [pageIndex, showPage]);
+  useBackHandler(pageIndex > 0, () => showPage(pageIndex - 1));
 
   return {
     pageIndex,
