@@ -12,14 +12,22 @@ const UNTRANSPILED_PACKAGES = [
   'color',
 ];
 
-module.exports = {
-  preset: 'jest-expo',
+const PROJECT_OPTIONS = {
   resolver: 'react-native-worklets/jest/resolver',
+  // The entry that Metro uses. A worklet in the CommonJS build captures all of react-native.
+  moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup.js'],
   transformIgnorePatterns: [
     `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+module.exports = {
+  projects: [
+    { ...PROJECT_OPTIONS, preset: 'jest-expo/ios' },
+    { ...PROJECT_OPTIONS, preset: 'jest-expo/android', testMatch: ['<rootDir>/screens.test.tsx'] },
   ],
   // React Native loads its components on first use, so a test can include their transpilation.
   testTimeout: 120_000,

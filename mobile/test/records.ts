@@ -13,11 +13,11 @@ export function toTestId(index: number) {
 }
 
 export const USER_ID = toTestId(1);
-const AREA_ID = toTestId(2);
-const BOARD_ID = toTestId(3);
+export const AREA_ID = toTestId(2);
+export const BOARD_ID = toTestId(3);
 export const CALENDAR_ID = toTestId(4);
 export const TASK_ID = toTestId(5);
-const CREATED_AT = '2027-05-01T00:00:00.000Z';
+export const CREATED_AT = '2027-05-01T00:00:00.000Z';
 
 /** The records of a new, onboarded account in London. */
 export function createAccountChanges(userFields: Partial<User> = {}): RecordChange[] {
