@@ -12,6 +12,7 @@ import {
   TEST_DATE,
 } from '../../test/builders.ts';
 import { formatDatedHours, formatHours } from '../../test/formatIntervals.ts';
+import { toInstantRange } from '../time/index.ts';
 import { draftPlanForDate, getBlockReason, isPlanStale, listUnplannedItems } from './index.ts';
 
 const options = { now: buildTime('07:00'), date: TEST_DATE };
@@ -147,6 +148,48 @@ describe('isPlanStale', () => {
   ])('is %s when a block %s', (expected, _condition, time, lists) => {
     const records = buildRecords({ task: [buildTask({ id: 'a' })], block: [block], ...lists });
     expect(isPlanStale(records, { planId: plan.id, now: buildTime(time) })).toBe(expected);
+  });
+
+  it.each([
+    [false, 'nothing', {}],
+    [false, 'the working hours, which still hold the task', { user: { workEnd: '11:00' } }],
+    [true, 'the working hours', { user: { workStart: '10:30' } }],
+    [true, 'the time zone', { user: { timeZone: 'America/New_York' } }],
+    [true, 'an estimate', { task: [buildTask({ id: 'a', estimateMin: 30 })] }],
+    [true, 'a goal window', { goal: [buildGoal({ id: 'run', windows: ['morning'] })] }],
+    [
+      true,
+      'a session length',
+      { goal: [buildGoal({ id: 'run', windows: ['evening'], sessionMin: 45 })] },
+    ],
+  ])('is %s after a change to %s', (expected, _change, lists) => {
+    const records = buildRecords({
+      dailyPlan: [plan],
+      task: [buildTask({ id: 'a' })],
+      goal: [buildGoal({ id: 'run', windows: ['evening'] })],
+      block: [block, buildProposedBlock({ goalId: 'run', ...buildInstantRange('18:00-19:00') })],
+      ...lists,
+    });
+    expect(isPlanStale(records, { planId: plan.id, now: options.now })).toBe(expected);
+  });
+
+  it.each([
+    ['09:10', '17:00'],
+    ['23:30', '06:00'],
+    ['00:00', '00:00'],
+  ])('is false for a new draft in working hours %s-%s', (workStart, workEnd) => {
+    const lists = {
+      user: { workStart, workEnd },
+      dailyPlan: [plan],
+      task: [buildTask({ estimateMin: 50, goalId: 'run' })],
+      goal: [buildGoal({ id: 'run', sessionMin: 240, windows: ['afternoon', 'evening'] })],
+    };
+    const blocks = draftPlanForDate(buildRecords(lists), options).blocks.map((draftBlock) =>
+      buildProposedBlock({ ...draftBlock, ...toInstantRange(draftBlock) }),
+    );
+    const records = buildRecords({ ...lists, block: blocks });
+    expect(blocks).toHaveLength(2);
+    expect(isPlanStale(records, { planId: plan.id, now: options.now })).toBe(false);
   });
 });
 

@@ -2,11 +2,13 @@ import { getUnavailableIntervals } from '../availability/busyIntervals.ts';
 import { filterRecords, getUser, type RecordSet } from '../records/recordSet.ts';
 import type { Block } from '../schemas/entities/plan.ts';
 import { getWeekStart } from '../time/dates.ts';
-import { getWorkDate } from '../time/hours.ts';
+import { getWorkDate, getWorkHours } from '../time/hours.ts';
 import { intervalsOverlap, toInterval } from '../time/intervals.ts';
+import type { LocalDate } from '../time/types.ts';
 import { MINUTE_MS } from '../time/units.ts';
 import { type Due, getDueTime } from './dueDates.ts';
 import { getGoalProgress } from './goalProgress.ts';
+import { findDayIntervals, getPlanRange } from './planDay.ts';
 
 /** How long after its start a proposed block can still be approved. */
 export const APPROVAL_GRACE_MIN = 10;
@@ -49,10 +51,26 @@ function isBlockObsolete(records: RecordSet, { taskId, goalId }: Block): boolean
   return goal !== undefined && goal.status !== 'active';
 }
 
+/** Whether `block` differs in length from its task or goal, or lies outside their hours on `date`. */
+function isBlockMismatched(records: RecordSet, block: Block, date: LocalDate): boolean {
+  const task = block.taskId ? records.task.get(block.taskId) : undefined;
+  const goal = !block.taskId && block.goalId ? records.goal.get(block.goalId) : undefined;
+  if (!task && !goal) return false;
+  const { start, end } = toInterval(block);
+  if ((end - start) / MINUTE_MS !== (task?.estimateMin ?? goal?.sessionMin)) return true;
+
+  const user = getUser(records);
+  const day = { date, timeZone: user.timeZone, workHours: getWorkHours(user) };
+  const context = { ...day, now: getPlanRange(day).start, busyIntervals: [] };
+  return !findDayIntervals(context, goal?.windows).some(
+    (hours) => hours.start <= start && end <= hours.end,
+  );
+}
+
 /**
  * A draft is stale, and must be drafted again before approval, if a proposed block overlaps busy
  * time, a hold or another proposed block, began more than `APPROVAL_GRACE_MIN` ago, or is
- * obsolete.
+ * obsolete or mismatched.
  */
 export function isPlanStale(
   records: RecordSet,
@@ -64,6 +82,8 @@ export function isPlanStale(
   );
   if (blocks.length === 0) return false;
   if (blocks.some((block) => isBlockObsolete(records, block))) return true;
+  const date = records.dailyPlan.get(planId)?.date;
+  if (date && blocks.some((block) => isBlockMismatched(records, block, date))) return true;
 
   const intervals = blocks.map(toInterval);
   const range = {

@@ -13,7 +13,7 @@ async function createPopulatedAccount() {
   const areaId = await account.createRecord('createArea', { name: 'Health' });
   const boardId = await account.createRecord('createBoard', { name: 'Running', areaId });
   const goalId = await account.createRecord('createGoal', { title: 'Run', boardId });
-  const taskId = await account.createRecord('createTask', { title: 'Essay' });
+  const taskId = await account.createRecord('createTask', { title: 'Essay', estimateMin: 60 });
   const goalTaskId = await account.createRecord('createTask', { title: 'Shoes', goalId });
   await account.scheduleBlock({ taskId: goalTaskId }, '09:00', '10:30');
   await account.scheduleBlock({ goalId }, '16:00', '17:00');
