@@ -77,6 +77,8 @@ export const TEXT = {
   leftToday: 'left today',
   freeToday: (duration: string): string => `${duration} of your working day is still free.`,
   eventTime: (title: string, time: string): string => `${title} is ${time}.`,
+  scheduledTask: (title: string, due: string, time: string): string =>
+    `${title} is due ${due}. You have time planned for it ${time}.`,
   noMatch: (title: string, period: string): string => `I couldn’t find “${title}” ${period}.`,
   upcoming: 'coming up',
   openTasks: 'open',

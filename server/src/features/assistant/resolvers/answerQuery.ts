@@ -135,6 +135,13 @@ function answerSearch(
   const events = filterByPosition(items, position, context.now);
   const [item] = events;
   if (item && !isPartial) {
+    // A block has its task's title, so its time alone would be read as the due date.
+    const task = item.block?.taskId ? context.records.task.get(item.block.taskId) : undefined;
+    if (task?.due && keywords.length > 0) {
+      const dueText = formatDue(context, task.due);
+      const text = TEXT.scheduledTask(task.title, dueText, formatItemTime(context, item));
+      return { text, events, tasks: [task] };
+    }
     const location = item.event?.location ? ` (${item.event.location})` : '';
     return { text: TEXT.eventTime(item.title, formatItemTime(context, item) + location), events };
   }

@@ -1,0 +1,37 @@
+import { describe, expect, it } from 'vitest';
+
+import { buildBlock, buildRecords, buildTask } from '../../../../../core/test/builders.ts';
+import { buildMayEvent, resolveText } from './sampleWeek.ts';
+
+function buildScheduledTaskRecords(due: string | null) {
+  const task = buildTask({ title: 'Midterm exam', due, status: 'scheduled' });
+  const event = buildMayEvent(task.title, 13, '09:00-11:00');
+  const { id, start, end } = event;
+  return buildRecords({
+    user: { clockFormat: '24h' },
+    task: [task],
+    event: [event],
+    block: [buildBlock({ id, start, end, eventId: id, taskId: task.id })],
+  });
+}
+
+describe('a question about a task that has a block', () => {
+  it.each(['when is my midterm', 'when is the midterm exam due'])(
+    'answers "%s" with the due date before the block',
+    (text) => {
+      const records = buildScheduledTaskRecords('2027-05-20');
+      expect(resolveText(text, { records }).payload).toMatchObject({
+        answer:
+          'Midterm exam is due on Thu 20 May. You have time planned for it on Thu 13 May, 09:00–11:00.',
+        items: [{ kind: 'event' }, { kind: 'task' }],
+      });
+    },
+  );
+
+  it('answers with the block when the task has no due date', () => {
+    const records = buildScheduledTaskRecords(null);
+    expect(resolveText('when is my midterm', { records }).payload).toMatchObject({
+      answer: 'Midterm exam is on Thu 13 May, 09:00–11:00.',
+    });
+  });
+});
