@@ -1,3 +1,4 @@
+export * from './blockConflicts.ts';
 export * from './blockStatus.ts';
 export { sumBlockMinutes } from './bookedBlocks.ts';
 export * from './dailyPlan.ts';

@@ -37,6 +37,13 @@ export const PLAN_TEXT = {
     goalBehind: (duration: string): string => `${duration} behind this week’s goal`,
     goalSession: 'Counts toward this week’s goal',
   },
+  withMissedCount: (summary: string, missedCount: number): string =>
+    missedCount > 0 ? `${summary} · ${missedCount} missed` : summary,
+  conflict: {
+    detail: (title: string, time: string): string => `Now clashes with ${title} · ${time}`,
+    keep: 'Keep it',
+    move: 'Move it',
+  },
   unplanned: {
     title: 'Not planned',
     noEstimate: 'How long will it take?',

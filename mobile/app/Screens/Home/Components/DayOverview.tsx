@@ -7,6 +7,7 @@ import type { RootNavigation } from '@Types/navigation';
 import type { ReactElement } from 'react';
 
 import { useFreeTime } from '../hooks/useFreeTime';
+import { BlockConflictPrompt } from './BlockConflictPrompt';
 import { FreeTimeCard } from './FreeTimeCard';
 import { PlanBanner } from './PlanBanner';
 
@@ -36,6 +37,7 @@ export function DayOverview(): ReactElement {
         <PlanBanner day="today" date={today} storedPlan={todayPlan} />
       )}
       {isAfterHours && <PlanBanner day="tomorrow" date={tomorrow} storedPlan={tomorrowPlan} />}
+      <BlockConflictPrompt />
     </>
   );
 }

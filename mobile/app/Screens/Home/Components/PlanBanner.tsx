@@ -3,6 +3,7 @@ import { Card } from '@Components/Card';
 import { Icon } from '@Components/Icon';
 import { Lark } from '@Components/Lark';
 import { HOME_TEXT } from '@Constants/Text/home';
+import { PLAN_TEXT } from '@Constants/Text/plan';
 import { SPACING } from '@Constants/Theme';
 import { formatDuration, type LocalDate } from '@daylark/core';
 import { useNavigation } from '@react-navigation/native';
@@ -22,7 +23,9 @@ function formatSummary({ proposedBlocks, proposedMin, acceptedBlocks }: StoredPl
   }
   if (acceptedBlocks.length === 0) return TEXT.invitation;
   const doneCount = acceptedBlocks.filter(({ status }) => status === 'completed').length;
-  return TEXT.approvedSummary(doneCount, acceptedBlocks.length);
+  const missedCount = acceptedBlocks.filter(({ status }) => status === 'missed').length;
+  const summary = TEXT.approvedSummary(doneCount, acceptedBlocks.length);
+  return PLAN_TEXT.withMissedCount(summary, missedCount);
 }
 
 export function PlanBanner({ day, date, storedPlan }: PlanBannerProps): ReactElement {
@@ -41,7 +44,7 @@ export function PlanBanner({ day, date, storedPlan }: PlanBannerProps): ReactEle
       <Lark pose={isApproved ? 'celebrating' : 'default'} size={46} />
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={titleColor}>
-          {isPending ? TEXT[day].draft : TEXT[day].start}
+          {isPending || isApproved ? TEXT[day].draft : TEXT[day].start}
         </AppText>
         <AppText variant="caption" color={detailColor}>
           {formatSummary(storedPlan)}
