@@ -29,7 +29,7 @@ export function getGoalSummary(
   return { ...progress, goal, state: getGoalState(goal, progress.remainingMin, today) };
 }
 
-/** Sorted by state, then furthest behind first, then oldest first. */
+/** Sorted by state, then furthest behind first, then by title. */
 export function listGoalSummaries(
   records: Pick<RecordSet, 'user' | 'block' | 'goal'>,
   today: LocalDate,
@@ -40,6 +40,7 @@ export function listGoalSummaries(
       (first, second) =>
         GOAL_STATES.indexOf(first.state) - GOAL_STATES.indexOf(second.state) ||
         second.remainingMin - first.remainingMin ||
+        first.goal.title.localeCompare(second.goal.title) ||
         compareByCreation(first.goal, second.goal),
     );
 }

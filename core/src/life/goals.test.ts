@@ -56,6 +56,13 @@ test('goals are sorted by state and shortfall, and each state has a column', () 
   ]);
 });
 
+test('goals with the same state and shortfall are sorted by title', () => {
+  const goals = ['Swim', 'draw', 'Cook'].map((title) => buildGoal({ title }));
+  const goal = new Map(goals.map((record) => [record.id, record]));
+  const summaries = listGoalSummaries({ ...records, goal }, TEST_DATE);
+  expect(summaries.map((summary) => summary.goal.title)).toEqual(['Cook', 'draw', 'Swim']);
+});
+
 test('weekly progress omits inactive goals, and a surplus does not hide a shortfall', () => {
   expect(sumWeeklyProgress(listGoalSummaries(records, TEST_DATE))).toEqual({
     targetMin: 330,
