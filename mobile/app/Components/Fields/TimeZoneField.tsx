@@ -1,19 +1,21 @@
 import { formatUtcOffset } from '@daylark/core';
-import { getTimeZoneCity } from '@Utils/timeZones';
 import type { ReactElement } from 'react';
 
 import { PickerField, type PickerFieldBaseProps } from './PickerField';
 import { TimeZoneSheet } from './TimeZoneSheet';
 
 type TimeZoneFieldProps = PickerFieldBaseProps & {
-  value: string | null;
+  value: string;
+  /** The city that is shown for `value`. */
+  city: string;
   /** The epoch milliseconds at which UTC offsets are shown. */
   now: number;
-  onChange: (timeZone: string) => void;
+  onChange: (timeZone: string, city: string) => void;
 };
 
 export function TimeZoneField({
   value,
+  city,
   now,
   onChange,
   ...fieldProps
@@ -23,14 +25,14 @@ export function TimeZoneField({
       {...fieldProps}
       hasChevron
       icon="earth"
-      text={value && `${getTimeZoneCity(value)} (${formatUtcOffset(now, value)})`}
+      text={`${city} (${formatUtcOffset(now, value)})`}
       renderSheet={(visibility) => (
         <TimeZoneSheet
           {...visibility}
           title={fieldProps.label}
           value={value}
           now={now}
-          onSelect={(timeZone) => onChange(timeZone)}
+          onSelect={onChange}
         />
       )}
     />

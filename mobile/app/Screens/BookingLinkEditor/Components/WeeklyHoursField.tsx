@@ -15,8 +15,8 @@ import {
   WEEKDAYS,
   type WeeklyHours,
 } from '@daylark/core';
+import { useTimeZoneCity } from '@Hooks/useTimeZoneCity';
 import { useUser } from '@Hooks/useUser';
-import { getTimeZoneCity } from '@Utils/timeZones';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
@@ -34,6 +34,7 @@ const TEXT = LINK_EDITOR_TEXT.hours;
 export function WeeklyHoursField({ value, error, onChange }: WeeklyHoursFieldProps): ReactElement {
   const styles = useStyles();
   const user = useUser();
+  const [city] = useTimeZoneCity(user.timeZone);
   const [editedWeekday, setEditedWeekday] = useState<Weekday | null>(null);
   // The ranges of days that were switched off, which switching them on restores.
   const [disabledHours, setDisabledHours] = useState<WeeklyHours>({});
@@ -56,11 +57,7 @@ export function WeeklyHoursField({ value, error, onChange }: WeeklyHoursFieldPro
   }
 
   return (
-    <FieldFrame
-      label={TEXT.label}
-      hint={TEXT.formatHint(getTimeZoneCity(user.timeZone))}
-      error={error}
-    >
+    <FieldFrame label={TEXT.label} hint={TEXT.formatHint(city)} error={error}>
       <Card style={styles.hoursCard}>
         {WEEKDAYS.map((weekday, index) => {
           const name = WEEKDAY_NAMES[weekday];

@@ -8,10 +8,10 @@ import { SETTINGS_TEXT } from '@Constants/Text/settings';
 import { formatWallTimeRange, getWorkHours } from '@daylark/core';
 import { useNow } from '@Hooks/useNow';
 import { useRecordTable } from '@Hooks/useRecordTable';
+import { useTimeZoneCity } from '@Hooks/useTimeZoneCity';
 import { useUser } from '@Hooks/useUser';
 import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';
-import { getTimeZoneCity } from '@Utils/timeZones';
 import type { ReactElement } from 'react';
 
 import { useUpdateUser } from '../hooks/useUpdateUser';
@@ -23,6 +23,7 @@ export function DaySection(): ReactElement {
   const user = useUser();
   const updateUser = useUpdateUser();
   const now = useNow();
+  const [city, selectCity] = useTimeZoneCity(user.timeZone);
   const accountCount = useRecordTable('calendarAccount').size;
 
   return (
@@ -45,13 +46,16 @@ export function DaySection(): ReactElement {
         icon="earth"
         iconColor="accentBlue"
         title={SETTINGS_TEXT.timeZone}
-        value={getTimeZoneCity(user.timeZone)}
+        value={city}
         renderSheet={(sheetProps) => (
           <TimeZoneSheet
             {...sheetProps}
             value={user.timeZone}
             now={now}
-            onSelect={(timeZone) => updateUser({ timeZone })}
+            onSelect={(timeZone, pickedCity) => {
+              selectCity({ timeZone, city: pickedCity });
+              updateUser({ timeZone });
+            }}
           />
         )}
       />

@@ -1,0 +1,15 @@
+import { getTimeZoneCity } from '@Utils/timeZones';
+
+import { usePreference } from './usePreference';
+
+type CitySelection = { timeZone: string; city: string };
+
+/**
+ * The city that the user picked on this device for `timeZone`, such as San Diego for
+ * America/Los_Angeles, or else the city in the zone's name. The setter records a pick.
+ */
+export function useTimeZoneCity(timeZone: string): [string, (selection: CitySelection) => void] {
+  const [selection, setSelection] = usePreference<CitySelection | null>('timeZoneCity', null);
+  const city = selection?.timeZone === timeZone ? selection.city : getTimeZoneCity(timeZone);
+  return [city, setSelection];
+}
