@@ -1,4 +1,4 @@
-import { expect, test } from './support/index.ts';
+import { expect, reloadApp, test } from './support/index.ts';
 
 test.describe('on a device whose date differs from the account’s', () => {
   test.use({ timezoneId: 'Pacific/Pago_Pago' });
@@ -46,4 +46,32 @@ test('a sheet shows its last row above its footer', async ({ page, openApp }) =>
     const footerBox = await footerButton.boundingBox();
     expect(cellBox && footerBox && footerBox.y - cellBox.y - cellBox.height).toBeGreaterThan(0);
   }).toPass({ timeout: 5000 });
+});
+
+test('a notice covers neither the header nor the tab bar', async ({ page, openApp }) => {
+  await openApp();
+  await page.getByRole('button', { name: 'Quick add' }).click();
+  await page.getByRole('textbox', { name: 'What needs doing?' }).fill('Buy milk');
+  await page.getByRole('button', { name: 'Add task' }).click();
+
+  const notice = page.getByRole('status').filter({ hasText: 'Task added' });
+  const noticeBox = await notice.boundingBox();
+  const settingsBox = await page.getByRole('button', { name: 'Settings' }).boundingBox();
+  const larkBox = await page.getByRole('button', { name: 'Ask Lark' }).boundingBox();
+  expect(noticeBox.y).toBeGreaterThan(settingsBox.y + settingsBox.height);
+  expect(noticeBox.y + noticeBox.height).toBeLessThan(larkBox.y);
+});
+
+test('the time zone keeps the name of the city that was picked', async ({ page, openApp }) => {
+  const account = await openApp({ path: '/settings' });
+  await page.getByRole('button', { name: 'Time zone' }).click();
+  await page.getByRole('textbox').fill('San Diego');
+  await page.getByRole('radio', { name: 'San Diego' }).click();
+  await expect
+    .poll(() => account.listRecords('user'))
+    .toMatchObject([{ timeZone: 'America/Los_Angeles' }]);
+
+  await reloadApp(page);
+
+  await expect(page.getByRole('button', { name: 'Time zone' })).toContainText('San Diego');
 });

@@ -10,3 +10,5 @@ export type Confirm = (options: ConfirmOptions) => Promise<boolean>;
 export const OverlayContext = createContext<OverlayStack | null>(null);
 
 export const ConfirmContext = createContext<Confirm | null>(null);
+
+export const NoticeOffsetContext = createContext<(offset: number) => void>(() => undefined);

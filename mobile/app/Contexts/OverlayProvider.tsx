@@ -4,7 +4,12 @@ import { type ReactElement, type ReactNode, useCallback, useMemo, useRef, useSta
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
-import { type Confirm, ConfirmContext, OverlayContext } from './OverlayContext';
+import {
+  type Confirm,
+  ConfirmContext,
+  NoticeOffsetContext,
+  OverlayContext,
+} from './OverlayContext';
 
 /**
  * Hosts sheets, confirmations and notices above `children`, and hides `children` from screen
@@ -14,6 +19,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
   const [overlayIds, setOverlayIds] = useState<string[]>([]);
   const stack = useMemo(() => ({ overlayIds, setOverlayIds }), [overlayIds]);
   const [confirmOptions, setConfirmOptions] = useState<ConfirmOptions | null>(null);
+  const [noticeOffset, setNoticeOffset] = useState(0);
   const resolveRef = useRef<(isConfirmed: boolean) => void>(null);
 
   const confirm = useCallback<Confirm>((options) => {
@@ -34,11 +40,11 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
       <ConfirmContext value={confirm}>
         <Portal.Host>
           <View aria-hidden={overlayIds.length > 0} collapsable={false} style={styles.content}>
-            {children}
+            <NoticeOffsetContext value={setNoticeOffset}>{children}</NoticeOffsetContext>
           </View>
           <ConfirmSheet options={confirmOptions} onResolve={resolveConfirmation} />
         </Portal.Host>
-        <NoticeHost />
+        <NoticeHost offset={noticeOffset} />
       </ConfirmContext>
     </OverlayContext>
   );

@@ -6,12 +6,14 @@ import { SendBar } from '@Components/SlotMessage/SendBar';
 import { BOOKING_LINKS_TEXT } from '@Constants/Text/bookingLinks';
 import { OFFERS_TEXT } from '@Constants/Text/offers';
 import { SHARE_TEXT as TEXT } from '@Constants/Text/share';
+import { SIZES, SPACING } from '@Constants/Theme';
 import type { LocalDate } from '@daylark/core';
+import { useIsNarrowScreen } from '@Hooks/useIsNarrowScreen';
+import { useNoticeOffset } from '@Hooks/useNoticeOffset';
 import { usePreference } from '@Hooks/usePreference';
 import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';
 import { type ReactElement, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { AddTimeSheet } from './Components/AddTimeSheet';
 import { DayList } from './Components/DayList';
@@ -21,12 +23,9 @@ import { Timeline } from './Components/Timeline';
 import { useShareRoute } from './hooks/useShareRoute';
 import { useSlotPicker } from './hooks/useSlotPicker';
 
-/** In a narrower window, in points, the full title does not fit between the header's buttons. */
-const MIN_FULL_TITLE_WIDTH = 360;
-
 export function ShareScreen(): ReactElement {
   const navigation = useNavigation<RootNavigation>();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowScreen();
   const picker = useSlotPicker();
   const { actions, search, selection } = picker;
   const [showsTimeline, setShowsTimeline] = usePreference('shareShowsTimeline', false);
@@ -36,6 +35,8 @@ export function ShareScreen(): ReactElement {
   const SlotView = showsTimeline && picker.days.length > 0 ? Timeline : DayList;
   useShareRoute(actions);
   useSyncCalendarsOnFocus();
+  // The Send button is where notices otherwise appear.
+  useNoticeOffset(SIZES.button + SPACING.sm);
 
   function openAddTime(date = firstDate): void {
     setAddTimeDate(date);
@@ -45,7 +46,7 @@ export function ShareScreen(): ReactElement {
     <Screen
       isTab
       scroll={false}
-      title={width / fontScale < MIN_FULL_TITLE_WIDTH ? TEXT.shortTitle : TEXT.title}
+      title={isNarrow ? TEXT.shortTitle : TEXT.title}
       left={
         <>
           <IconButton
