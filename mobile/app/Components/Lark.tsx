@@ -65,7 +65,7 @@ function Beak({ pose }: PoseProps): ReactElement {
   );
 }
 
-/** Sound waves, confetti or "zz", in theme colours so that they show on both backgrounds. */
+/** Sound waves, confetti or "zz", in colours that show on both backgrounds. */
 function Decoration({ pose }: PoseProps): ReactElement | null {
   const { colors } = useTheme();
   switch (pose) {
@@ -74,9 +74,7 @@ function Decoration({ pose }: PoseProps): ReactElement | null {
     case 'listening':
       return <Path d="M73 21q5 1 7 6M75 14q10 2 13 11" stroke={FILLS.feather} {...STROKE_PROPS} />;
     case 'sleeping':
-      return (
-        <Path d="M70 21h6l-6 7h6M81 7h9l-9 10h9" stroke={colors.primaryText} {...STROKE_PROPS} />
-      );
+      return <Path d="M70 21h6l-6 7h6M81 7h9l-9 10h9" stroke={FILLS.feather} {...STROKE_PROPS} />;
     case 'celebrating':
       return (
         <>

@@ -54,6 +54,7 @@ export function OptionRow({
         title={label}
         subtitle={subtitle}
         value={detail}
+        destructive={isAction && color === 'error'}
         right={
           isAction ? (
             <Icon name="chevron-right" color="textMuted" />

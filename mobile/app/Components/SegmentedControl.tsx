@@ -56,7 +56,7 @@ export function SegmentedControl<Value extends string | number>({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   track: { flexDirection: 'row', borderRadius: RADIUS.pill },
-  target: { flexGrow: 1, flexShrink: 1, padding: SPACING.xs },
+  target: { minWidth: SIZES.touchTarget, flexGrow: 1, flexShrink: 1, padding: SPACING.xs },
   segment: {
     minHeight: SIZES.chip,
     justifyContent: 'center',

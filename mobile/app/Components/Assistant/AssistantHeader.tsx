@@ -51,13 +51,7 @@ export function AssistantHeader({ assistant, onTypeInstead }: AssistantHeaderPro
         </View>
       ) : null}
       <View style={styles.close}>
-        <IconButton
-          icon="close"
-          variant="plain"
-          color="textMuted"
-          label={CONTROLS_TEXT.close}
-          onPress={assistant.closeSheet}
-        />
+        <IconButton icon="close" label={CONTROLS_TEXT.close} onPress={assistant.closeSheet} />
       </View>
     </View>
   );

@@ -5,6 +5,7 @@ import { type Option, OptionSheet } from '@Components/OptionSheet';
 import { CALENDAR_ACCOUNTS_TEXT, PROVIDER_NAMES } from '@Constants/Text/calendarAccounts';
 import { RADIUS, SPACING } from '@Constants/Theme';
 import type { CalendarAccount, CalendarProvider } from '@daylark/core';
+import { useIsNarrowScreen } from '@Hooks/useIsNarrowScreen';
 import { useProGate } from '@Hooks/useProGate';
 import { useTheme } from '@Hooks/useTheme';
 import { type ReactElement, useState } from 'react';
@@ -34,6 +35,7 @@ export function ConnectTile({ provider }: { provider: CalendarProvider }): React
   const { colors, getTint } = useTheme();
   const { accounts, localAccount, remoteDeviceAccounts } = useCalendarAccounts();
   const { connectAccount, isRunning } = useAccountActions();
+  const isNarrow = useIsNarrowScreen();
   const runWithinLimit = useProGate();
   const [isTakeoverVisible, setIsTakeoverVisible] = useState(false);
   const { icon, color } = PROVIDER_STYLES[provider];
@@ -80,7 +82,7 @@ export function ConnectTile({ provider }: { provider: CalendarProvider }): React
             </View>
           )}
         </View>
-        <AppText variant="bodyStrong" style={styles.text}>
+        <AppText variant={isNarrow ? 'label' : 'bodyStrong'} style={styles.text}>
           {name}
         </AppText>
         <AppText variant="caption" color={color} style={styles.text}>

@@ -4,6 +4,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 type FieldRowProps = { minFieldWidth?: number; children: ReactNode };
 
+/** Fits a date between a field's icon and its Clear button. */
+export const CLEARABLE_FIELD_WIDTH = 164;
+
 /** Fields side by side, which stack on a narrow screen or with large system text. */
 export function FieldRow({ minFieldWidth = 136, children }: FieldRowProps): ReactElement {
   const flexBasis = minFieldWidth * useWindowDimensions().fontScale;

@@ -45,7 +45,7 @@ export function DurationField({
           ))}
           <Chip
             role="button"
-            icon="timer-edit-outline"
+            icon={customText === null ? undefined : 'timer-edit-outline'}
             label={customText ?? TEXT.custom}
             aria-label={customText === null ? TEXT.custom : TEXT.formatCustomLabel(customText)}
             selected={customText !== null}

@@ -44,7 +44,7 @@ export function PickerField({
         <Touchable
           aria-label={`${label}, ${text ?? placeholder}`}
           onPress={() => setIsOpen(true)}
-          style={styles.button}
+          style={[styles.button, !hasChevron && !onClear && styles.withoutAccessory]}
         >
           {icon && <Icon name={icon} size={20} color={iconColor} />}
           <AppText
@@ -77,6 +77,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
   },
+  // Fits a date such as "Wed 26 May" in half of a screen 320 points wide.
+  withoutAccessory: { paddingRight: SPACING.xs },
   text: { flex: 1 },
   value: { fontFamily: FONTS.medium },
   clearButton: { justifyContent: 'center', marginLeft: -SPACING.lg },

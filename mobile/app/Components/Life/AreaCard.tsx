@@ -26,6 +26,7 @@ type AreaCardProps = {
 function formatWeeklyProgress({ doneMin, scheduledMin, targetMin }: WeeklyProgress): string {
   if (targetMin === 0) return TEXT.noTarget;
   const target = formatCompactDuration(targetMin);
+  if (doneMin === 0 && scheduledMin === targetMin) return TEXT.fullyPlanned(target);
   return doneMin === 0 && scheduledMin > 0
     ? TEXT.plannedProgress(formatCompactDuration(scheduledMin), target)
     : TEXT.progress(formatCompactDuration(doneMin), target);
@@ -73,7 +74,7 @@ const styles = StyleSheet.create({
   circle: { position: 'absolute', borderRadius: RADIUS.pill },
   largeCircle: { width: 110, height: 110, top: -34, right: -30 },
   smallCircle: { width: 84, height: 84, top: 34, right: -44 },
-  tileHeader: { flexGrow: 1, gap: 10 },
+  tileHeader: { gap: 10 },
   bannerHeader: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flexShrink: 1 },
   progress: { gap: 6 },

@@ -1,11 +1,11 @@
 import { GOAL_TEXT } from '@Constants/Text/goals';
 import { formatDuration, type GoalProgress } from '@daylark/core';
 import { formatCount } from '@Utils/formatCount';
+import { preventLineBreaks } from '@Utils/preventLineBreaks';
 
-/** `0h`, `45m`, `1.5h` or `1h 15m`, for a grid card or a chart label. */
+/** `formatDuration` on one line, with `0h` for zero: for a progress figure or a chart label. */
 export function formatCompactDuration(durationMin: number): string {
-  if (durationMin > 0 && durationMin < 60) return `${Math.round(durationMin)}m`;
-  return durationMin % 30 === 0 ? `${durationMin / 60}h` : formatDuration(durationMin);
+  return durationMin === 0 ? '0h' : preventLineBreaks(formatDuration(durationMin));
 }
 
 export function formatProgressLabel({ doneMin, scheduledMin }: GoalProgress): string {

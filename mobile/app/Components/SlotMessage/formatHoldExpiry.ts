@@ -5,6 +5,7 @@ import {
   type TimeFormatOptions,
   toLocalDate,
 } from '@daylark/core';
+import { preventLineBreaks } from '@Utils/preventLineBreaks';
 
 /** `Thu 13 May, 09:00`, or null when every slot has ended by `expiry`, which is then irrelevant. */
 export function formatHoldExpiry(
@@ -14,6 +15,5 @@ export function formatHoldExpiry(
 ): string | null {
   if (slots.every(({ end }) => end <= expiry)) return null;
   const date = formatDate(toLocalDate(expiry, options.timeZone));
-  // No-break spaces make the date and time wrap as one unit.
-  return `${date}, ${formatTime(expiry, options)}`.replace(/ /g, '\u00A0');
+  return preventLineBreaks(`${date}, ${formatTime(expiry, options)}`);
 }

@@ -71,7 +71,7 @@ export function QuickTaskForm({
         }}
         onSubmitEditing={submitForm}
       />
-      <View>
+      <View style={styles.groups}>
         <OptionGroup label={QUICK_ADD_TEXT.due}>
           <ChipRow>
             {dueOptions.map(({ label, value }) => (
@@ -100,6 +100,7 @@ export function QuickTaskForm({
 
 const styles = StyleSheet.create({
   form: { gap: SPACING.md },
+  groups: { gap: SPACING.xs },
   group: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   groupLabel: { minWidth: 42 },
   options: { maxWidth: '100%' },

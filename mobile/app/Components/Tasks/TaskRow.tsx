@@ -21,6 +21,7 @@ import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
 import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';
+import { preventLineBreaks } from '@Utils/preventLineBreaks';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -57,7 +58,7 @@ export const TaskRow = memo(function TaskRow({
   const isOverdue = isTaskOverdue(task, { now, timeZone: user.timeZone });
   const formatDueLabel = isOverdue ? TASKS_TEXT.wasDue : TASKS_TEXT.due;
   const dueText = task.due && formatDueLabel(formatShortDue(task.due, today, user));
-  const estimateText = task.estimateMin && formatDuration(task.estimateMin);
+  const estimateText = task.estimateMin && preventLineBreaks(formatDuration(task.estimateMin));
   const isScheduled = task.status === 'scheduled';
   const slotText = isScheduled && block ? formatSlot(toInterval(block), today, user) : null;
   const details = [

@@ -29,6 +29,7 @@ export const AREA_TEXT = {
     `${formatCount(boardCount, 'board')} · ${openCount} open`,
   progress: (done: string, target: string): string => `${done} of ${target} this\u00a0week`,
   plannedProgress: (planned: string, target: string): string => `${planned} of ${target} planned`,
+  fullyPlanned: (target: string): string => `${target} planned`,
   noTarget: 'No active goals',
   newTitle: 'New area',
   editTitle: 'Edit area',

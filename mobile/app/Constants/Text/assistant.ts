@@ -71,7 +71,7 @@ export const ASSISTANT_PROBLEM_TEXT = {
     text: 'Lark needs a connection. You can still add things yourself, and they’ll sync later.',
   },
   dailyLimit: {
-    title: 'That’s today’s free requests',
+    title: 'No free requests left today',
     text: 'Lark is back tomorrow. With Daylark Pro, you can ask as often as you like.',
   },
   unavailable: {

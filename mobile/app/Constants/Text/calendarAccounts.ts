@@ -28,7 +28,7 @@ export const CALENDAR_ACCOUNTS_TEXT = {
     connecting: 'Connecting…',
     addAnother: 'Add another',
     connected: 'Connected',
-    freeLimit: 'The free plan includes one account. Pro connects them all.',
+    freeLimit: 'Daylark Free includes one account. Pro connects them all.',
     cancelled: 'Nothing was connected.',
     failed: 'The calendar wasn’t connected. Try again, and allow calendar access when asked.',
     samePhoneTitle: 'Another phone is connected',
@@ -50,7 +50,7 @@ export const CALENDAR_ACCOUNTS_TEXT = {
     prompt: {
       title: 'Calendar access is off',
       text: 'Daylark can’t see this phone’s calendars. Give it full calendar access in Settings, then come back.',
-      confirmLabel: 'Open Settings',
+      confirmLabel: 'Open settings',
       cancelLabel: 'Not now',
     },
   },

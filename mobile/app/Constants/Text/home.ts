@@ -1,4 +1,5 @@
 import { formatCount } from '@Utils/formatCount';
+import { preventLineBreaks } from '@Utils/preventLineBreaks';
 
 export const HOME_TEXT = {
   title: 'Daylark',
@@ -9,7 +10,7 @@ export const HOME_TEXT = {
   freeTime: {
     ringLabel: (freeMin: number, totalMin: number): string =>
       `${formatCount(freeMin, 'free minute')} left today, out of ${totalMin}`,
-    ringCaption: (total: string): string => `free of ${total.replace(' ', '\u00A0')}`,
+    ringCaption: (total: string): string => `free of ${preventLineBreaks(total)}`,
     longestStretch: 'Longest free stretch',
     restOfToday: 'The rest of today',
     fullyBooked: 'Fully booked',

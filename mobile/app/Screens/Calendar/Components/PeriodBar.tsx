@@ -7,6 +7,7 @@ import { Touchable } from '@Components/Touchable';
 import { CALENDAR_TEXT as TEXT } from '@Constants/Text/calendar';
 import { formatDuration, type LocalDate } from '@daylark/core';
 import { useToday } from '@Hooks/useToday';
+import { preventLineBreaks } from '@Utils/preventLineBreaks';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
@@ -49,7 +50,7 @@ export function PeriodBar({ view, date, onSelect, onStep }: PeriodBarProps): Rea
         <AppText variant="caption" color="textMuted" numberOfLines={2}>
           {freeText ? `${countText} · ` : countText}
           <AppText variant="caption" color="success">
-            {freeText?.replace(/ /g, '\u00A0')}
+            {freeText ? preventLineBreaks(freeText) : null}
           </AppText>
         </AppText>
       </Touchable>

@@ -3,6 +3,7 @@ import { Banner } from '@Components/Banner';
 import { Card } from '@Components/Card';
 import { getBoardLabel, useBoardOptions } from '@Components/Editor/useBoardOptions';
 import { IconTile } from '@Components/IconTile';
+import { formatCompactDuration } from '@Components/Life/formatLife';
 import { GoalProgressBar } from '@Components/Life/GoalProgressBar';
 import { PROGRESS_FIELDS, useProgressColors } from '@Components/Life/hooks/useProgressColors';
 import { useAreaStyle } from '@Components/Scheduling/useAreaStyle';
@@ -69,7 +70,7 @@ export function GoalOverview({ summary }: { summary: GoalSummary }): ReactElemen
         <View style={styles.row}>
           {PROGRESS_FIELDS.map((field) => (
             <View key={field} accessible style={styles.figure}>
-              <AppText variant="heading">{formatDuration(summary[field])}</AppText>
+              <AppText variant="heading">{formatCompactDuration(summary[field])}</AppText>
               <View style={styles.legend}>
                 <View style={[styles.legendDot, { backgroundColor: fills[field] }]} />
                 <AppText variant="caption" color="textMuted">

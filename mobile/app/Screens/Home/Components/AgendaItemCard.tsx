@@ -6,6 +6,7 @@ import { SyncMarker } from '@Components/Sync/SyncMarker';
 import { AREA_ICON_NAMES } from '@Constants/areaIcons';
 import { SPACING } from '@Constants/Theme';
 import { getBlockSubject, type ScheduleItem } from '@daylark/core';
+import { useIsNarrowScreen } from '@Hooks/useIsNarrowScreen';
 import { useRecords } from '@Hooks/useRecords';
 import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';
@@ -26,6 +27,9 @@ export function AgendaItemCard({
 }: AgendaItemCardProps): ReactElement {
   const records = useRecords();
   const user = useUser();
+  // On a narrow screen, a countdown beside the title would leave the title a word per line.
+  const isNarrow = useIsNarrowScreen();
+  const caption = [isNarrow && countdown, item.event?.location].filter(Boolean).join(' · ');
   const area = item.block && getBlockSubject(records, item.block).area;
 
   return (
@@ -34,12 +38,12 @@ export function AgendaItemCard({
       icon={area ? AREA_ICON_NAMES[area.icon] : 'calendar-blank'}
       title={item.title}
       subtitle={formatItemTime(item, user)}
-      caption={item.event?.location ?? undefined}
+      caption={caption}
       dashed={dashed}
       onPress={() => onOpen(item.id)}
       right={
         <View style={styles.status}>
-          {countdown ? (
+          {countdown && !isNarrow ? (
             <View style={styles.countdown}>
               <Icon name="timer-outline" size={16} color="textMuted" />
               <AppText variant="label" color="textMuted" style={styles.countdownText}>

@@ -1,7 +1,7 @@
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { Card } from '@Components/Card';
-import { FieldRow } from '@Components/Editor/FieldRow';
+import { CLEARABLE_FIELD_WIDTH, FieldRow } from '@Components/Editor/FieldRow';
 import { pickChangedFields } from '@Components/Editor/useEditorForm';
 import { DateField } from '@Components/Fields/DateField';
 import { SelectField } from '@Components/Fields/SelectField';
@@ -96,7 +96,7 @@ function ItemForm({ visible, item, onSave, onClose }: ItemSheetProps): ReactElem
         error={form.submitCount > 0 ? form.errors.title : undefined}
         onChange={(value) => setFields({ title: value })}
       />
-      <FieldRow>
+      <FieldRow minFieldWidth={CLEARABLE_FIELD_WIDTH}>
         <DateField
           clearable
           label={TEXT.date}

@@ -47,6 +47,7 @@ export function ReviewStep({ job, actions }: ReviewStepProps): ReactElement {
       right={
         <IconButton
           icon="trash-can-outline"
+          color="error"
           label={TEXT.discard}
           disabled={actions.isBusy}
           onPress={() => void requestDiscard()}

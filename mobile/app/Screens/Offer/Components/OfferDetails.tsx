@@ -77,7 +77,14 @@ export function OfferDetails({ offer, onAccepted }: OfferDetailsProps): ReactEle
   return (
     <Screen
       title={TEXT.title}
-      right={<IconButton icon="trash-can-outline" label={TEXT.delete} onPress={deleteOffer} />}
+      right={
+        <IconButton
+          icon="trash-can-outline"
+          color="error"
+          label={TEXT.delete}
+          onPress={deleteOffer}
+        />
+      }
       footer={footer}
       refreshing={isSyncing}
       onRefresh={() => void pullChanges()}

@@ -21,7 +21,7 @@ export function ProfileCard(): ReactElement {
           <AppText variant="bodyStrong" numberOfLines={2}>
             {name ?? SETTINGS_TEXT.addName}
           </AppText>
-          <AppText variant="caption" color="textMuted" numberOfLines={2}>
+          <AppText variant="caption" color="textMuted" numberOfLines={1} ellipsizeMode="middle">
             {email}
           </AppText>
         </View>

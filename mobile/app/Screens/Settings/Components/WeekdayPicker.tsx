@@ -2,6 +2,7 @@ import { AppText } from '@Components/AppText';
 import { Touchable } from '@Components/Touchable';
 import { COMPACT_FONT_SCALE, RADIUS, SIZES, SPACING } from '@Constants/Theme';
 import { type Weekday, WEEKDAY_NAMES, WEEKDAYS } from '@daylark/core';
+import { useIsNarrowScreen } from '@Hooks/useIsNarrowScreen';
 import { createThemedStyles } from '@Utils/createThemedStyles';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -14,6 +15,7 @@ type WeekdayPickerProps = {
 
 export function WeekdayPicker({ label, value, onChange }: WeekdayPickerProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrowScreen();
 
   function toggleWeekday(toggledDay: Weekday): void {
     onChange(WEEKDAYS.filter((weekday) => value.includes(weekday) !== (weekday === toggledDay)));
@@ -30,7 +32,7 @@ export function WeekdayPicker({ label, value, onChange }: WeekdayPickerProps): R
             aria-label={WEEKDAY_NAMES[weekday]}
             aria-checked={isSelected}
             onPress={() => toggleWeekday(weekday)}
-            style={styles.target}
+            style={[styles.target, isNarrow ? styles.wrappedTarget : styles.inlineTarget]}
           >
             <View style={[styles.day, isSelected && styles.selectedDay]}>
               <AppText
@@ -50,8 +52,11 @@ export function WeekdayPicker({ label, value, onChange }: WeekdayPickerProps): R
 
 const useStyles = createThemedStyles(({ colors }) => ({
   // Seven targets need the card's padding too.
-  row: { flexDirection: 'row', marginHorizontal: -SPACING.sm },
-  target: { flex: 1, height: SIZES.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.sm },
+  inlineTarget: { flex: 1 },
+  // Seven 44-point targets do not fit a narrow card, so the weekend takes a second row.
+  wrappedTarget: { width: '20%' },
+  target: { height: SIZES.touchTarget, alignItems: 'center', justifyContent: 'center' },
   day: {
     width: SIZES.chip,
     height: SIZES.chip,

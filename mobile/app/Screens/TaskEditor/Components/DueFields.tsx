@@ -1,4 +1,4 @@
-import { FieldRow } from '@Components/Editor/FieldRow';
+import { CLEARABLE_FIELD_WIDTH, FieldRow } from '@Components/Editor/FieldRow';
 import { DateField } from '@Components/Fields/DateField';
 import { TimeField } from '@Components/Fields/TimeField';
 import { TASK_EDITOR_TEXT as TEXT } from '@Constants/Text/editors';
@@ -18,9 +18,6 @@ import type { ReactElement } from 'react';
 
 type DueFieldsProps = { value: Task['due']; error?: string; onChange: (due: Task['due']) => void };
 
-/** Fits a value between the field's icon and its Clear button. */
-const MIN_FIELD_WIDTH = 164;
-
 export function DueFields({ value, error, onChange }: DueFieldsProps): ReactElement {
   const { timeZone, clockFormat } = useUser();
   const today = useToday();
@@ -32,7 +29,7 @@ export function DueFields({ value, error, onChange }: DueFieldsProps): ReactElem
   }
 
   return (
-    <FieldRow minFieldWidth={MIN_FIELD_WIDTH}>
+    <FieldRow minFieldWidth={CLEARABLE_FIELD_WIDTH}>
       <DateField
         clearable
         label={TEXT.dueDate}
