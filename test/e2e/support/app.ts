@@ -11,7 +11,7 @@ export const DEFAULT_NOW = '2027-05-11T09:00:00+01:00';
 export type OpenAppOptions = AccountOptions & {
   /** Freezes the clocks of the server and the app; null selects real time. */
   now?: Instant | null;
-  theme?: 'dark' | 'light';
+  theme?: 'dark' | 'light' | 'system';
   /** Creates the sample account instead of an empty one. */
   sample?: boolean;
   /** Uses this account instead of creating one. */
