@@ -40,7 +40,7 @@ test('a goal shows this week and recent weeks, and counts a session once marked'
 }) => {
   await openGoal({ page, openApp, api });
   const thisWeek = getGroup(page, 'This week');
-  await expect(thisWeek).toContainText('0 min Done 30 min Scheduled 3h 30m To go', {
+  await expect(thisWeek).toContainText('0h Done 30 min Scheduled 3h 30m To go', {
     useInnerText: true,
   });
   await expect(
