@@ -22,7 +22,7 @@ import { events } from '../calendars/tables.ts';
 import { loadUnavailableTime } from '../edits/loaders/loadUnavailableTime.ts';
 import { RecordLoader } from '../edits/recordLoader.ts';
 import { goals, tasks } from '../life/tables.ts';
-import { dailyPlans } from '../plans/tables.ts';
+import { blocks, dailyPlans } from '../plans/tables.ts';
 import type { Resolution } from './resolvers/resolution.ts';
 import { resolveRequest } from './resolvers/resolveRequest.ts';
 import { listPlanDates } from './resolvers/resolveWeekPlan.ts';
@@ -68,6 +68,7 @@ async function loadDistantEvents(
     .orderBy(desc(matchCount), events.start)
     .limit(MAX_DISTANT_EVENT_COUNT);
   await loader.loadRecords('event', inArray(events.id, ids));
+  await loader.loadRecords('block', inArray(blocks.eventId, ids));
 }
 
 /** The most urgent tasks that can be planned, and the due ones that lack an estimate. */
