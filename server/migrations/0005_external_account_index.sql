@@ -1,1 +1,0 @@
-CREATE INDEX "calendar_accounts_external_account_id_index" ON "calendar_accounts" USING btree ("external_account_id");
