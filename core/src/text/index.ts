@@ -1,1 +1,2 @@
+export * from './formatCount.ts';
 export { truncateText } from './truncateText.ts';

@@ -1,6 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@daylark/core';
-
-import { formatCount } from './formatCount';
+import { DAY_MS, formatCount, HOUR_MS, MINUTE_MS } from '@daylark/core';
 
 export function formatAge(ageMs: number): string {
   if (ageMs < MINUTE_MS) return 'just now';

@@ -51,13 +51,6 @@ export function pickOption(page: Page, label: string, option: string | RegExp): 
   return chooseInSheet(page, label, (sheet) => sheet.getByRole('radio', { name: option }).click());
 }
 
-export function pickTimeZone(page: Page, label: string, city: string): Promise<void> {
-  return chooseInSheet(page, label, async (sheet) => {
-    await sheet.getByRole('textbox').fill(city);
-    await sheet.getByRole('radio', { name: city }).first().click();
-  });
-}
-
 /** `durationMin` must be one of the field's presets or of the choices in its sheet. */
 export async function pickDuration(page: Page, label: string, durationMin: number): Promise<void> {
   const choice = { name: formatDuration(durationMin), exact: true };

@@ -40,7 +40,7 @@ export function EditorFrame<Values extends { title: string }>({
   useEffect(() => revealTitleError(), [form.failureCount]);
 
   async function runAction(): Promise<void> {
-    if (await form.validate()) action?.onPress();
+    if (await form.validateValues()) action?.onPress();
   }
 
   return (

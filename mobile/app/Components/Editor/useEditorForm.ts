@@ -23,7 +23,7 @@ type EditorFormOptions<Values> = {
 export type EditorForm<Values> = {
   id: string;
   values: Values;
-  /** Increases each time `validate` fails. */
+  /** Increases each time `validateValues` fails. */
   failureCount: number;
   setFields: (fields: Partial<Values>) => void;
   getError: (name: keyof Values) => string | undefined;
@@ -35,7 +35,7 @@ export type EditorForm<Values> = {
     onChange: (value: Values[Name] | null) => void;
   };
   /** Shows every error and resolves to whether there is none. */
-  validate: () => Promise<boolean>;
+  validateValues: () => Promise<boolean>;
   save: () => Promise<void>;
   /** Saves the validated form and `edits`, all or none, and closes the screen on success. */
   submitWith: (...edits: Edit[]) => boolean;
@@ -99,7 +99,7 @@ export function useEditorForm<Values extends { title: string }>(
   }
 
   /** Valid values bypass `validateForm` and `submitForm`, whose every phase renders the form. */
-  async function validate(): Promise<boolean> {
+  async function validateValues(): Promise<boolean> {
     if (schema.isValidSync(prepareDataForValidation(formik.values))) return true;
     await formik.validateForm();
     setFailureCount((count) => count + 1);
@@ -124,9 +124,9 @@ export function useEditorForm<Values extends { title: string }>(
       error: getError(name),
       onChange: (value) => void formik.setFieldValue(String(name), value),
     }),
-    validate,
+    validateValues,
     save: async () => {
-      if (await validate()) submitValues();
+      if (await validateValues()) submitValues();
     },
     submitWith,
     closeScreen,

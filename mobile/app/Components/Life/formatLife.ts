@@ -1,6 +1,5 @@
 import { GOAL_TEXT } from '@Constants/Text/goals';
-import { formatDuration, type GoalProgress } from '@daylark/core';
-import { formatCount } from '@Utils/formatCount';
+import { formatCount, formatDuration, type GoalProgress } from '@daylark/core';
 import { preventLineBreaks } from '@Utils/preventLineBreaks';
 
 /** `formatDuration` on one line, with `0h` for zero: for a progress figure or a chart label. */

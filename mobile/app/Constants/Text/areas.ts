@@ -1,5 +1,4 @@
-import type { AREA_COLORS, AreaIcon } from '@daylark/core';
-import { formatCount } from '@Utils/formatCount';
+import { type AREA_COLORS, type AreaIcon, formatCount } from '@daylark/core';
 
 const COLOR_NAMES: Record<(typeof AREA_COLORS)[number], string> = {
   '#6FC6FF': 'Blue',

@@ -1,4 +1,4 @@
-import { formatCount } from '@Utils/formatCount';
+import { formatCount } from '@daylark/core';
 
 export const BOOKING_LINKS_TEXT = {
   title: 'Booking links',

@@ -1,4 +1,4 @@
-import { formatCount } from '@Utils/formatCount';
+import { formatCount } from '@daylark/core';
 
 export const EDITOR_TEXT = {
   title: 'Title',

@@ -1,4 +1,4 @@
-import { formatCount } from '@Utils/formatCount';
+import { formatCount } from '@daylark/core';
 import { preventLineBreaks } from '@Utils/preventLineBreaks';
 
 export const HOME_TEXT = {

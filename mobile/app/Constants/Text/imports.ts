@@ -1,6 +1,5 @@
-import { type ImportItemType, INPUT_LIMITS, type ReviewGroup } from '@daylark/core';
+import { formatCount, type ImportItemType, INPUT_LIMITS, type ReviewGroup } from '@daylark/core';
 import type { DocumentSourceName } from '@Types/services';
-import { formatCount } from '@Utils/formatCount';
 
 const MAX_SIZE = `${INPUT_LIMITS.importBytes / 1024 / 1024} MB`;
 

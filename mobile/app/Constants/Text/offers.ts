@@ -1,4 +1,4 @@
-import { formatCount } from '@Utils/formatCount';
+import { formatCount } from '@daylark/core';
 
 function formatOthers(name: string, otherCount: number): string {
   return otherCount > 0 ? `${name} and ${otherCount} more` : name;

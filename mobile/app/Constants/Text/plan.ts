@@ -1,4 +1,4 @@
-import { formatCount } from '@Utils/formatCount';
+import { formatCount } from '@daylark/core';
 
 export const PLAN_TEXT = {
   todayTitle: 'Today’s plan',

@@ -1,6 +1,5 @@
-import { type LimitName, TIER_LIMITS } from '@daylark/core';
+import { formatCount, type LimitName, TIER_LIMITS } from '@daylark/core';
 import type { StoreOffer } from '@Types/services';
-import { formatCount } from '@Utils/formatCount';
 
 const FREE_LIMITS = TIER_LIMITS.free;
 

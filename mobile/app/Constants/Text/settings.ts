@@ -1,5 +1,4 @@
-import { type Weekday, WEEKDAY_NAMES, WEEKDAYS } from '@daylark/core';
-import { formatCount } from '@Utils/formatCount';
+import { formatCount, type Weekday, WEEKDAY_NAMES, WEEKDAYS } from '@daylark/core';
 
 function formatWeekdays(weekdays: readonly Weekday[]): string {
   if (weekdays.length === WEEKDAYS.length) return 'Every day';

@@ -1,6 +1,5 @@
-import { type CalendarProvider, HOLD_HOURS } from '@daylark/core';
+import { type CalendarProvider, formatCount, HOLD_HOURS } from '@daylark/core';
 import { formatAge } from '@Utils/formatAge';
-import { formatCount } from '@Utils/formatCount';
 
 const CALENDAR_NAMES: Record<CalendarProvider, string> = {
   google: 'Google Calendar',

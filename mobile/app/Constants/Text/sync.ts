@@ -1,5 +1,4 @@
-import type { EntityName } from '@daylark/core';
-import { formatCount } from '@Utils/formatCount';
+import { type EntityName, formatCount } from '@daylark/core';
 
 const SUBJECT_NAMES: Partial<Record<EntityName, string>> = {
   user: 'your settings',

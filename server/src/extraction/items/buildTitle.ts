@@ -38,7 +38,7 @@ const NON_NAME = regex`
   ^(?:(?:it|this|these|they|that|those|each|one|what|work|items?|dates?|week|none|n/a|tba|tbd|today
   |important|note|assignments|deliverables|submissions?)$|(?:no|nothing|not|all|any|if|late|total)\b)|\b(?:participation|attendance)$`;
 
-export function capitalize(text: string): string {
+export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
@@ -61,7 +61,7 @@ export function normalizeCase(title: string): string {
   const text = /[a-z]/.test(title)
     ? title
     : title.replace(UPPERCASE_WORD, (word) => word.toLowerCase());
-  return capitalize(text.replace(/^[a-z]{2}(?= ?#?\d)/, (code) => code.toUpperCase()));
+  return capitalizeText(text.replace(/^[a-z]{2}(?= ?#?\d)/, (code) => code.toUpperCase()));
 }
 
 /** Turns "Labs 3 and 4" into one title for each number. */

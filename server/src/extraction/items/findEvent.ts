@@ -6,7 +6,7 @@ import {
   WORK_PHRASE,
   WORK_PHRASE_START,
 } from '../lexicon.ts';
-import { capitalize, cleanName, countWords, normalizeCase, toSingular } from './buildTitle.ts';
+import { capitalizeText, cleanName, countWords, normalizeCase, toSingular } from './buildTitle.ts';
 import { DATE } from './tokenizeDates.ts';
 
 type EventMatch = { title: string; dateText: string };
@@ -87,5 +87,5 @@ export function findEvent(text: string): EventMatch | null {
   }
   const subject = HAS_DATE.test(text) ? PRESENTING.exec(text)?.[1] : undefined;
   if (!subject) return null;
-  return { title: `${capitalize(toSingular(subject))} presentation`, dateText: text };
+  return { title: `${capitalizeText(toSingular(subject))} presentation`, dateText: text };
 }

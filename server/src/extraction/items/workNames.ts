@@ -38,14 +38,14 @@ export function parseWorkName(title: string): WorkName {
 }
 
 /** "A1" abbreviates "Assignment 1", and "CP2" abbreviates "Project 2". */
-function abbreviates(code: WorkName, name: WorkName): boolean {
+function isAbbreviationOf(code: WorkName, name: WorkName): boolean {
   return code.series.length <= 2 && name.words.some((word) => code.series.endsWith(word.charAt(0)));
 }
 
 /** Whether two names that have the same date refer to the same work. */
 export function isSameWork(first: WorkName, second: WorkName): boolean {
   if (first.number && second.number && first.number !== second.number) return false;
-  if (abbreviates(first, second) || abbreviates(second, first)) return true;
+  if (isAbbreviationOf(first, second) || isAbbreviationOf(second, first)) return true;
   if (KIND_WORDS.some((word) => first.words.includes(word) !== second.words.includes(word))) {
     return false;
   }

@@ -5,7 +5,7 @@ import { MASK } from '../../language/dates/mention.ts';
 import { DAY_NAME } from '../../language/dates/vocabulary.ts';
 import { globalRegex, regex, stripRepeatedly } from '../../language/regex.ts';
 import type { DateResolver } from '../dates/createDateResolver.ts';
-import { capitalize, countWords } from '../items/buildTitle.ts';
+import { capitalizeText, countWords } from '../items/buildTitle.ts';
 import { classifyItem } from '../items/classifyItem.ts';
 import { formatSourceLine } from '../items/formatSourceLine.ts';
 import { DATE, listTokens, TIME, tokenizeDates } from '../items/tokenizeDates.ts';
@@ -49,7 +49,7 @@ function parseNote(source: string, { today, resolveDate }: NoteContext): Note {
   const relative = written ? null : findRelativeDate(tokenized.text, today);
   const title = (relative ?? tokenized).text.replace(DATE_PHRASE, ' ').replace(/ +/g, ' ');
   return {
-    title: capitalize(stripRepeatedly(title, EDGE_PUNCTUATION)),
+    title: capitalizeText(stripRepeatedly(title, EDGE_PUNCTUATION)),
     date: (resolved ?? relative)?.date ?? null,
     time: tokens.find(({ time }) => time)?.time ?? null,
     swappedDate: resolved?.swappedDate ?? null,

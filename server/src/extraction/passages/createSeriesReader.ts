@@ -1,6 +1,6 @@
 import type { WrittenDate } from '../../language/dates/scanWrittenDates.ts';
 import { globalRegex } from '../../language/regex.ts';
-import { capitalize, toSingular } from '../items/buildTitle.ts';
+import { capitalizeText, toSingular } from '../items/buildTitle.ts';
 import type { Paragraph } from '../layout/buildParagraphs.ts';
 import { WORK_PHRASE_START } from '../lexicon.ts';
 
@@ -21,7 +21,9 @@ export function createSeriesReader(): SeriesReader {
     const isOnlyDate = leadingDate?.start === 0 && ONLY_ASIDE.test(text.slice(leadingDate.end));
     const name = isOnlyDate && INTRODUCTION.test(context) && context.match(WORK_PHRASES)?.at(-1);
     if (name) {
-      return `${capitalize(toSingular(name))} ${marker.replace(/\D/g, '')}`.trim() + `: ${text}`;
+      return (
+        `${capitalizeText(toSingular(name))} ${marker.replace(/\D/g, '')}`.trim() + `: ${text}`
+      );
     }
     context = `${context} ${text}`.slice(-CONTEXT_LENGTH);
     return null;

@@ -7,10 +7,6 @@ export const EXAMPLE_REQUESTS = [
   { title: 'Am I free Thursday afternoon?', detail: 'Ask about your schedule' },
 ];
 
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
-
 /** What Lark says. A `period` reads "today", "on Thu 13 May" or "from Mon 17 May to Sun 23 May". */
 export const TEXT = {
   notHeard: 'I didn’t catch that.',

@@ -56,7 +56,7 @@ export function useEventForm(
   useLayoutEffect(() => applyInitialFields(), []);
 
   async function saveEvent(): Promise<void> {
-    if (!(await form.validate())) return;
+    if (!(await form.validateValues())) return;
     const isChanged = JSON.stringify(form.values) !== JSON.stringify(initialValues);
     const isMoved = form.values.start !== event?.start || form.values.end !== event.end;
     if (!event || !isChanged || (await confirmChange(event, { isMoved }))) await form.save();

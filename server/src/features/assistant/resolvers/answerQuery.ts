@@ -4,6 +4,7 @@ import {
   computeFreeTime,
   createDueByPredicate,
   filterRecords,
+  formatCount,
   formatDuration,
   formatTime,
   getBusyIntervals,
@@ -20,7 +21,7 @@ import {
 import type { ClockTime } from '../../../language/dates/mention.ts';
 import type { Interpretation, TimeSpec } from '../../../language/interpretation.ts';
 import { listKeywords, MATCH_RANKS, rankTitle } from '../../../language/text/matchTitle.ts';
-import { EXAMPLE_REQUESTS, formatCount, TEXT } from '../text.ts';
+import { EXAMPLE_REQUESTS, TEXT } from '../text.ts';
 import { answerAvailability } from './answerAvailability.ts';
 import { type Answer, toQueryResolution } from './answerItems.ts';
 import { formatDue, formatItemTime, formatPeriod, getToday } from './formatTimes.ts';
