@@ -51,7 +51,7 @@ test.each([
 
 test.each([
   ['another format version', 'manifest', '{"formatVersion":0,"userId":"ada","cursor":"first"}'],
-  ['another user', 'manifest', '{"formatVersion":2,"userId":"ben","cursor":"first","journal":[]}'],
+  ['another user', 'manifest', '{"formatVersion":1,"userId":"ben","cursor":"first","journal":[]}'],
   ['a corrupt bucket', 'bucket:01', '[{"entity"'],
 ])('a cache with %s is erased', (_description, key, value) => {
   const { storage, cache } = createFilledCache();

@@ -9,8 +9,8 @@ import {
 
 import type { KeyValueStorage } from '../Types/Services/keyValueStorage';
 
-/** Increment it for a new entity or field: a cache of another version is downloaded again. */
-const FORMAT_VERSION = 2;
+/** An increment needs a migration, so that a released version's cache still opens offline. */
+const FORMAT_VERSION = 1;
 const MANIFEST_KEY = 'manifest';
 const SYNC_TIME_KEY = 'syncTime';
 const BUCKET_KEY_PREFIX = 'bucket:';
