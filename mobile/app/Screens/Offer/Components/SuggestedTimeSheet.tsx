@@ -1,8 +1,8 @@
-import { createSlot } from '@Components/Scheduling/createSlot';
 import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
 import { formatConflicts, formatRecipients } from '@Components/Offers/formatOffer';
 import { useOverlappingOffers } from '@Components/Offers/useOverlappingOffers';
+import { createSlot } from '@Components/Scheduling/createSlot';
 import { InstantFields } from '@Components/Scheduling/InstantFields';
 import { Sheet } from '@Components/Sheet';
 import { FreshnessWarnings } from '@Components/SlotMessage/FreshnessWarnings';

@@ -4,6 +4,7 @@ import { FieldRow } from '@Components/Editor/FieldRow';
 import { DateField } from '@Components/Fields/DateField';
 import { TimeField } from '@Components/Fields/TimeField';
 import { formatItemTime } from '@Components/Schedule/formatScheduleItem';
+import { createSlot } from '@Components/Scheduling/createSlot';
 import { Sheet } from '@Components/Sheet';
 import { SHARE_TEXT } from '@Constants/Text/share';
 import {
@@ -22,7 +23,6 @@ import { type ReactElement, useState } from 'react';
 import { formatRecipientTime, formatShortSlot, type SlotFormat } from '../formatPicker';
 import { describePick, type SlotPicker } from '../hooks/useSlotPicker';
 import { getHourStart } from '../pickerDays';
-import { createSlot } from '@Components/Scheduling/createSlot';
 import { NoteLine } from './NoteLine';
 import { OfferNotes } from './OfferNotes';
 
