@@ -103,10 +103,11 @@ test('areas and boards are created and reordered offline, across a restart', asy
   await expect(getCard(page, '(Piano|General)')).toContainText(['Piano', 'General']);
 
   await setOffline(page, false);
-  await expect(page.getByText('Pending')).toHaveCount(0);
+  await expect
+    .poll(async () => (await listNames(account, 'board')).filter((name) => name !== 'Inbox'))
+    .toEqual(['Piano', 'General']);
   expect(await listNames(account, 'area')).toEqual(['Music', 'Personal']);
-  const boardNames = await listNames(account, 'board');
-  expect(boardNames.filter((name) => name !== 'Inbox')).toEqual(['Piano', 'General']);
+  await expect(page.getByText('Pending')).toHaveCount(0);
 });
 
 test('deleting an area gives counts and moves its boards by default', async ({ page, openApp }) => {
