@@ -1,4 +1,5 @@
 import { expect, test as baseTest } from '@playwright/test';
+import pg from 'pg';
 
 import { openApp, type OpenAppOptions } from './app.ts';
 import type { TestAccount } from './testAccount.ts';
@@ -12,6 +13,13 @@ type TestFixtures = {
   pageErrors: Error[];
 };
 
+/** Each move of the clock would otherwise run the plans and polls of every earlier test's accounts. */
+async function deleteAccounts(databaseUrl: string) {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  await client.query('delete from users').finally(() => client.end());
+}
+
 export const test = baseTest.extend<TestFixtures, { servers: TestServers }>({
   servers: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
@@ -23,7 +31,10 @@ export const test = baseTest.extend<TestFixtures, { servers: TestServers }>({
     { scope: 'worker', timeout: 120_000 },
   ],
   baseURL: ({ servers }, use) => use(servers.appUrl),
-  api: ({ servers }, use) => use(createTestApi(servers.apiUrl)),
+  api: async ({ servers }, use) => {
+    await deleteAccounts(servers.databaseUrl);
+    await use(createTestApi(servers.apiUrl));
+  },
   openApp: ({ page, api }, use) => use((options) => openApp(page, api, options)),
   pageErrors: [
     async ({ context }, use) => {
