@@ -26,7 +26,7 @@ export function buildMayEvent(title: string, day: number, hours: string) {
   return buildEvent({ title, ...buildInstantRange(hours, `2027-05-${day}`) });
 }
 
-const SAMPLE_WEEK = buildRecords({
+export const SAMPLE_WEEK = buildRecords({
   user: { clockFormat: '24h' },
   event: [
     buildMayEvent('Stand-up', 11, '09:30-09:45'),
