@@ -6,7 +6,7 @@ import { migrateDatabase } from '@daylark/server/src/db/migrateDatabase.ts';
 import { createDependencies, type Dependencies } from '@daylark/server/src/dependencies.ts';
 import { FEATURES } from '@daylark/server/src/features/index.ts';
 import { startHttpServer } from '@daylark/server/src/http/httpServer.ts';
-import { startWorker } from '@daylark/server/src/jobs/startWorker.ts';
+import { listPeriodicJobs, startWorker } from '@daylark/server/src/jobs/startWorker.ts';
 
 import { createDevClock } from './devClock.ts';
 import { createDevRouter, KEY_SET_PATH, type StandIns } from './devRoutes.ts';
@@ -103,7 +103,12 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
 
   await migrateDatabase(dependencies);
   await restoreSnapshots(dependencies.database, calendarFakes);
-  const worker = await startWorker(dependencies, isCronEnabled ? undefined : []);
+  // No minute passes on a frozen clock; PUT /dev/clock runs the periodic jobs instead.
+  const cronJobs = listPeriodicJobs(dependencies).map((job) => ({
+    ...job,
+    run: () => (clock.isFrozen() ? Promise.resolve() : job.run(dependencies)),
+  }));
+  const worker = await startWorker(dependencies, isCronEnabled ? cronJobs : []);
   const apiApp = createApp(dependencies);
   const providerApp = createProviderApp(calendarFakes, identityIssuer, {
     publicUrl: config.publicUrl,
