@@ -8,36 +8,74 @@ type Bounds = { start: string; end: string };
 /** The records that start on one UTC date, with bounds that cover all of them. */
 type Bucket<Value> = Bounds & { values: Value[] };
 
-const DATE_KEY_LENGTH = 'YYYY-MM-DD'.length;
+/** Buckets by `getDateKey`. Successive indexes of a table share their unchanged buckets. */
+type RangeIndex<Value = Bounds> = Map<number, Bucket<Value>>;
+
+const DATE_LENGTH = 'YYYY-MM-DD'.length;
 
 /** Later instants have a signed six-digit year and do not sort as strings. */
 const MAX_SORTABLE_TIME = Date.UTC(10_000, 0, 1) - 1;
 
-const bucketCache = new WeakMap<object, Bucket<Bounds>[]>();
+const indexCache = new WeakMap<object, RangeIndex>();
 
-/** One pass with no parsing or sorting, because every edit to a table rebuilds its index. */
-function buildBuckets(table: ReadonlyMap<string, Bounds>): Bucket<Bounds>[] {
-  const buckets = new Map<string, Bucket<Bounds>>();
-  table.forEach((value) => {
-    const dateKey = value.start.slice(0, DATE_KEY_LENGTH);
-    const bucket = buckets.get(dateKey);
-    if (bucket) {
-      bucket.values.push(value);
-      if (value.end > bucket.end) bucket.end = value.end;
-    } else {
-      buckets.set(dateKey, { start: dateKey, end: value.end, values: [value] });
-    }
-  });
-  return [...buckets.values()];
+/** A distinct small integer for each start date; hashing a substring takes twice as long. */
+function getDateKey({ start }: Bounds): number {
+  let dateKey = 0;
+  for (let offset = 0; offset < DATE_LENGTH; offset += 1) {
+    if (offset !== 4 && offset !== 7) dateKey = dateKey * 10 + start.charCodeAt(offset);
+  }
+  return dateKey;
 }
 
-function getBuckets<Value extends Bounds>(table: ReadonlyMap<string, Value>): Bucket<Value>[] {
-  let buckets = bucketCache.get(table);
-  if (!buckets) {
-    buckets = buildBuckets(table);
-    bucketCache.set(table, buckets);
+function insertValue(index: RangeIndex, value: Bounds): void {
+  const dateKey = getDateKey(value);
+  const bucket = index.get(dateKey);
+  if (bucket) {
+    bucket.values.push(value);
+    if (value.end > bucket.end) bucket.end = value.end;
+  } else {
+    index.set(dateKey, {
+      start: value.start.slice(0, DATE_LENGTH),
+      end: value.end,
+      values: [value],
+    });
   }
-  return buckets as Bucket<Value>[];
+}
+
+function getIndex<Value extends Bounds>(table: ReadonlyMap<string, Value>): RangeIndex<Value> {
+  if (!indexCache.has(table)) {
+    const index: RangeIndex = new Map();
+    table.forEach((value) => insertValue(index, value));
+    indexCache.set(table, index);
+  }
+  return indexCache.get(table) as RangeIndex<Value>;
+}
+
+/**
+ * If `previousTable` is indexed, indexes `table` by rebuilding only the buckets of `changedIds`,
+ * which must hold every id whose record differs between the two.
+ */
+export function deriveRangeIndex(
+  previousTable: ReadonlyMap<string, unknown>,
+  table: ReadonlyMap<string, unknown>,
+  changedIds: readonly string[],
+): void {
+  const previousIndex = indexCache.get(previousTable);
+  if (!previousIndex) return;
+  const getChangedValues = (source: ReadonlyMap<string, unknown>): Set<Bounds> =>
+    new Set(changedIds.flatMap((id) => (source.get(id) as Bounds | undefined) ?? []));
+  const removedValues = getChangedValues(previousTable);
+  const addedValues = getChangedValues(table);
+
+  const index = new Map(previousIndex);
+  for (const dateKey of new Set([...removedValues, ...addedValues].map(getDateKey))) {
+    index.delete(dateKey);
+    for (const value of previousIndex.get(dateKey)?.values ?? []) {
+      if (!removedValues.has(value)) insertValue(index, value);
+    }
+  }
+  addedValues.forEach((value) => insertValue(index, value));
+  indexCache.set(table, index);
 }
 
 /**
@@ -51,7 +89,7 @@ export function selectNearRange<Value extends Bounds>(
   const lowerBound = toInstant(range.start - DAY_MS);
   const upperBound = toInstant(Math.min(range.end + DAY_MS, MAX_SORTABLE_TIME));
   const isNearRange = ({ start, end }: Bounds): boolean => start < upperBound && end > lowerBound;
-  return getBuckets(table)
+  return [...getIndex(table).values()]
     .filter(isNearRange)
     .flatMap((bucket) => bucket.values.filter(isNearRange));
 }

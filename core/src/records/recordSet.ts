@@ -1,3 +1,4 @@
+import { deriveRangeIndex } from '../availability/rangeIndex.ts';
 import type { Booking, BookingLink } from '../schemas/entities/booking.ts';
 import type { Calendar, CalendarAccount, CalendarEvent } from '../schemas/entities/calendar.ts';
 import type { Entitlement } from '../schemas/entities/entitlement.ts';
@@ -58,16 +59,30 @@ export const EMPTY_RECORD_SET: RecordSet = {
 /** Referenced entities precede the entities that reference them. */
 export const ENTITY_NAMES = Object.keys(EMPTY_RECORD_SET) as EntityName[];
 
-/** Copies only the tables that `changes` touch, so the others keep their identity. */
-export function applyChanges(records: RecordSet, changes: readonly RecordChange[]): RecordSet {
-  if (changes.length === 0) return records;
-  const changedTables: Partial<Record<EntityName, Map<string, unknown>>> = {};
-  for (const { entity, id, record } of changes) {
-    const table = (changedTables[entity] ??= new Map<string, unknown>(records[entity]));
+function applyTableChanges(
+  previousTable: ReadonlyMap<string, unknown>,
+  changes: readonly RecordChange[],
+): ReadonlyMap<string, unknown> {
+  const table = new Map(previousTable);
+  for (const { id, record } of changes) {
     if (record) table.set(id, record);
     else table.delete(id);
   }
-  return { ...records, ...changedTables } as RecordSet;
+  const changedIds = changes.map(({ id }) => id);
+  deriveRangeIndex(previousTable, table, changedIds);
+  return table;
+}
+
+/** Copies only the tables that `changes` touch, so the others keep their identity. */
+export function applyChanges(records: RecordSet, changes: readonly RecordChange[]): RecordSet {
+  if (changes.length === 0) return records;
+  const changesByEntity: Partial<Record<EntityName, RecordChange[]>> = {};
+  for (const change of changes) (changesByEntity[change.entity] ??= []).push(change);
+  const changedTables = Object.entries(changesByEntity).map(([entity, tableChanges]) => [
+    entity,
+    applyTableChanges(records[entity as EntityName], tableChanges),
+  ]);
+  return { ...records, ...Object.fromEntries(changedTables) } as RecordSet;
 }
 
 export function toUpsert<Entity extends EntityName>(
