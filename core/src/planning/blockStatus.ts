@@ -1,5 +1,6 @@
 import { selectNearRange } from '../availability/rangeIndex.ts';
 import {
+  applyChanges,
   filterRecords,
   getUser,
   type RecordChange,
@@ -8,7 +9,7 @@ import {
 } from '../records/recordSet.ts';
 import type { Block } from '../schemas/entities/plan.ts';
 import { addDays, getWeekStart } from '../time/dates.ts';
-import { getWorkDate } from '../time/hours.ts';
+import { getWorkDate, getWorkDayInterval } from '../time/hours.ts';
 import { toInstant, toInstantRange } from '../time/intervals.ts';
 import { getDayInterval } from '../time/zones.ts';
 
@@ -38,6 +39,28 @@ export function settleBlocks(
     }
   }
   return changes;
+}
+
+/** `records` as they are once `settleBlocks` has run at `now`. */
+export function getSettledRecords(records: RecordSet, now: number): RecordSet {
+  return applyChanges(records, settleBlocks(records, now));
+}
+
+/** By task id, the latest block that was missed today, for each task that is still to do. */
+export function getMissedTaskBlocks(
+  records: Pick<RecordSet, 'user' | 'block' | 'task'>,
+  now: number,
+): Map<string, Block> {
+  const user = getUser(records);
+  const day = getWorkDayInterval(getWorkDate(now, user), user);
+  const dayStart = toInstant(day.start);
+  const blocksByTaskId = new Map<string, Block>();
+  for (const block of selectNearRange(records.block, day)) {
+    const { status, taskId, end } = block;
+    if (status !== 'missed' || !taskId || records.task.get(taskId)?.status !== 'todo') continue;
+    if (end >= (blocksByTaskId.get(taskId)?.end ?? dayStart)) blocksByTaskId.set(taskId, block);
+  }
+  return blocksByTaskId;
 }
 
 /**

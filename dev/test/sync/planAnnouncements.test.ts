@@ -65,6 +65,19 @@ test('does not announce a plan that would be empty', () => {
   expect(listDeliveryTimes(BEFORE_PLAN_TIME, { changes })).toEqual([]);
 });
 
+test('announces the plan that will pick up a task whose block is missed meanwhile', () => {
+  const [, planChange, { record: block }] = createPlanChanges('approved');
+  const changes = [
+    createTaskChange({ status: 'scheduled' }),
+    planChange,
+    toUpsert('block', { ...block, status: 'approved' }),
+  ];
+  const user = { planNotificationDays: ['wed'] };
+  expect(listDeliveryTimes(AFTER_PLAN_TIME, { user, changes })).toEqual([
+    '2027-05-12T06:00:00.000Z',
+  ]);
+});
+
 test('does not announce a date that was approved in advance', () => {
   const changes = createPlanChanges('approved');
   expect(listDeliveryTimes(BEFORE_PLAN_TIME, { changes })).toEqual([NEXT_TUESDAY]);

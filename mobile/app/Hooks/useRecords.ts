@@ -1,8 +1,14 @@
 import type { RecordSet } from '@daylark/core';
+import { selectRecords } from '@Store/selectors';
 
 import { useAppSelector } from './useAppSelector';
+import { useNow } from './useNow';
 
-/** The server's records with the pending edits applied. A table has no particular order. */
+/**
+ * The server's records with the pending edits applied and the ended blocks settled. A table has no
+ * particular order.
+ */
 export function useRecords(): RecordSet {
-  return useAppSelector((state) => state.replica.records);
+  const now = useNow();
+  return useAppSelector((state) => selectRecords(state, now));
 }

@@ -1,3 +1,4 @@
+import { EMPTY_RECORD_SET, filterRecords, getSettledRecords, type RecordSet } from '@daylark/core';
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { ApiError } from './apiError';
@@ -16,6 +17,34 @@ export type FailedEdit = QueuedEdit & {
 export type AppPhase = 'starting' | 'signedOut' | 'downloading' | 'onboarding' | 'ready';
 
 const NO_FAILED_EDITS: readonly FailedEdit[] = [];
+
+const selectUnsettledRecords = (state: RootState): RecordSet => state.replica.records;
+const selectBlockTable = (state: RootState): RecordSet['block'] => state.replica.records.block;
+const selectTaskTable = (state: RootState): RecordSet['task'] => state.replica.records.task;
+
+const selectApprovedEndTimes = createSelector(selectBlockTable, (table) =>
+  filterRecords(table, ({ status }) => status === 'approved').map(({ end }) => Date.parse(end)),
+);
+
+/** Settling at the latest past end equals settling at `now`, and is the same on the next tick. */
+const selectSettlementTime = createSelector(
+  [selectApprovedEndTimes, (_state: RootState, now: number): number => now],
+  (endTimes, now) =>
+    endTimes.reduce((latest, end) => (end <= now ? Math.max(latest, end) : latest), 0),
+);
+
+const selectSettledTables = createSelector(
+  [selectBlockTable, selectTaskTable, selectSettlementTime],
+  (block, task, time) =>
+    time === 0 ? null : getSettledRecords({ ...EMPTY_RECORD_SET, block, task }, time),
+);
+
+/** The replica's records at `now`, with the ended blocks settled ahead of the server. */
+export const selectRecords = createSelector(
+  [selectUnsettledRecords, selectSettledTables],
+  (records, tables): RecordSet =>
+    tables ? { ...records, block: tables.block, task: tables.task } : records,
+);
 
 export function selectEditQueue(state: RootState): EditQueue {
   return state.replica.editQueue;

@@ -3,6 +3,7 @@ import {
   draftPlanForDate,
   filterRecords,
   getPlanDraftTime,
+  getSettledRecords,
   getUser,
   getWeekday,
   listDates,
@@ -73,7 +74,10 @@ function willDraftBlocks(records: RecordSet, date: LocalDate, now: number): bool
     if (sampledTasks.size === TASK_SAMPLE_SIZE) break;
     if (task.status === 'todo' && task.estimateMin !== null) sampledTasks.set(task.id, task);
   }
-  return [{ ...records, task: sampledTasks }, records].some(
-    (candidate) => draftPlanForDate(candidate, { now, date }).blocks.length > 0,
+  const hasBlocks = (candidate: RecordSet): boolean =>
+    draftPlanForDate(candidate, { now, date }).blocks.length > 0;
+  // The server settles first, so the task or goal of a block that has ended by `now` is planned.
+  return (
+    hasBlocks({ ...records, task: sampledTasks }) || hasBlocks(getSettledRecords(records, now))
   );
 }
