@@ -6,9 +6,22 @@ import { MINUTE_MS } from '../time/units.ts';
 import { listOccurrences } from './occurrences.ts';
 import { BUFFER_MIN } from './openSlots.ts';
 
+type UnavailableTimeOptions = {
+  range: Interval;
+  now: number;
+  bufferMin?: number;
+  ignoredOfferId?: string | null;
+  ignoredEventId?: string | null;
+};
+
 /** The busy time that overlaps `range`: sorted and merged, but not clipped to the range. */
-export function getBusyIntervals(records: RecordSet, range: Interval): Interval[] {
-  return mergeIntervals(listOccurrences(records, range).filter(({ busy }) => busy));
+export function getBusyIntervals(
+  records: RecordSet,
+  range: Interval,
+  { ignoredEventId }: Pick<UnavailableTimeOptions, 'ignoredEventId'> = {},
+): Interval[] {
+  const occurrences = listOccurrences(records, range);
+  return mergeIntervals(occurrences.filter(({ id, busy }) => busy && id !== ignoredEventId));
 }
 
 /**
@@ -18,7 +31,7 @@ export function getBusyIntervals(records: RecordSet, range: Interval): Interval[
  */
 export function getUnavailableIntervals(
   records: RecordSet,
-  options: { range: Interval; now: number; bufferMin?: number; ignoredOfferId?: string | null },
+  options: UnavailableTimeOptions,
 ): Interval[] {
   const { range, now, bufferMin = BUFFER_MIN, ignoredOfferId } = options;
   const bufferMs = bufferMin * MINUTE_MS;
@@ -26,5 +39,5 @@ export function getUnavailableIntervals(
   const holds = listHolds(records, { range: bufferedRange, now }).filter(
     ({ offer }) => offer.id !== ignoredOfferId,
   );
-  return mergeIntervals([...getBusyIntervals(records, bufferedRange), ...holds]);
+  return mergeIntervals([...getBusyIntervals(records, bufferedRange, options), ...holds]);
 }

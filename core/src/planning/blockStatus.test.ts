@@ -8,7 +8,7 @@ import {
   buildTask,
   buildTime,
 } from '../../test/builders.ts';
-import { getGoalProgress, listUnmarkedSessions, settleBlocks } from './index.ts';
+import { getGoalProgress, listOpenTasks, listUnmarkedSessions, settleBlocks } from './index.ts';
 
 describe('settleBlocks', () => {
   function listStatusChanges(time, status, otherBlocks = []) {
@@ -36,6 +36,21 @@ describe('settleBlocks', () => {
   it('keeps a task scheduled while it has a later block', () => {
     const laterBlock = buildBlock({ taskId: 'a', ...buildInstantRange('14:00-15:00') });
     expect(listStatusChanges('11:00', 'scheduled', [laterBlock])).toEqual(['block missed']);
+  });
+});
+
+describe('listOpenTasks', () => {
+  it.each([
+    [1, 'todo', '2027-05-11'],
+    [0, 'scheduled', '2027-05-11'],
+    [0, 'done', '2027-05-11'],
+    [0, 'todo', '2027-05-12'],
+  ])('lists %i undated %s task on %s after a block missed on 11 May', (count, status, date) => {
+    const records = buildRecords({
+      task: [buildTask({ id: 'a', status }), buildTask()],
+      block: [buildBlock({ taskId: 'a', status: 'missed' })],
+    });
+    expect(listOpenTasks(records, buildTime('12:00', date))).toHaveLength(count);
   });
 });
 

@@ -25,8 +25,9 @@ export type PlannedBlock = PlanItem & Interval;
  * - `noFreeTime`: no arrangement of the day has room for the item.
  * - `taskCap`: the task would exceed the user's daily cap.
  * - `notDrafted`: the stored draft lacks the item, but a regenerated one would include it.
+ * - `dismissed`: a block of the item was dismissed in this plan.
  */
-export type UnplannedCause = 'noEstimate' | 'noFreeTime' | 'taskCap' | 'notDrafted';
+export type UnplannedCause = 'noEstimate' | 'noFreeTime' | 'taskCap' | 'notDrafted' | 'dismissed';
 
 export type UnplannedItem = PlanItem & { cause: UnplannedCause };
 

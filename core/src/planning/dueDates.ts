@@ -5,6 +5,7 @@ import { getWorkDate, getWorkDayInterval, type WorkSettings } from '../time/hour
 import { toInstant } from '../time/intervals.ts';
 import type { Instant, LocalDate } from '../time/types.ts';
 import { getDayInterval, toLocalDate } from '../time/zones.ts';
+import { getMissedTaskBlocks } from './blockStatus.ts';
 
 /** An instant, or a date for a task that has no due time. */
 export type Due = NonNullable<Task['due']>;
@@ -74,10 +75,20 @@ export function sortByDue<Value extends { due?: Due | null }>(
   return groupByDueTime(tasks, timeZone).flatMap((group) => group.tasks);
 }
 
-/** The unfinished tasks that are due today or overdue, by due time and then oldest first. */
-export function listOpenTasks(records: Pick<RecordSet, 'user' | 'task'>, now: number): Task[] {
+/**
+ * The unfinished tasks that are due today, are overdue or had a block missed today, by due time and
+ * then oldest first.
+ */
+export function listOpenTasks(
+  records: Pick<RecordSet, 'user' | 'task' | 'block'>,
+  now: number,
+): Task[] {
   const user = getUser(records);
   const isDue = createDueByPredicate(getWorkDate(now, user), user);
-  const tasks = filterRecords(records.task, (task) => task.status !== 'done' && isDue(task));
+  const missedBlocks = getMissedTaskBlocks(records, now);
+  const tasks = filterRecords(
+    records.task,
+    (task) => task.status !== 'done' && (isDue(task) || missedBlocks.has(task.id)),
+  );
   return sortByDue(tasks.sort(compareByCreation), user.timeZone);
 }

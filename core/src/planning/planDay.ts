@@ -37,10 +37,12 @@ export function findDayIntervals(
 /** Reads the user's hours and unavailable time for `date`. */
 export function getDayContext(
   records: RecordSet,
-  { now, date }: { now: number; date: LocalDate },
+  options: { now: number; date: LocalDate; ignoredEventId?: string | null },
 ): DayContext {
+  const { now, date, ignoredEventId } = options;
   const user = getUser(records);
   const day = { date, timeZone: user.timeZone, workHours: getWorkHours(user) };
-  const busyIntervals = getUnavailableIntervals(records, { range: getPlanRange(day), now });
+  const range = getPlanRange(day);
+  const busyIntervals = getUnavailableIntervals(records, { range, now, ignoredEventId });
   return { ...day, now, busyIntervals };
 }

@@ -133,6 +133,35 @@ describe('listUnplannedItems', () => {
       { goalId: 'run', cause: 'noFreeTime' },
     ]);
   });
+
+  describe('with undated tasks and no free time left', () => {
+    const lateOptions = { now: buildTime('16:30'), date: TEST_DATE };
+    const buildPlanBlock = (fields) => buildBlock({ planId: plan.id, ...fields });
+    const records = buildRecords({
+      dailyPlan: [plan],
+      task: ['backlog', 'missed', 'dismissed'].map((id) => buildTask({ id })),
+      goal: [buildGoal({ id: 'met', weeklyTargetMin: 60 })],
+      block: [
+        buildPlanBlock({ taskId: 'missed', status: 'missed' }),
+        buildPlanBlock({ taskId: 'dismissed', status: 'dismissed' }),
+        buildPlanBlock({ taskId: 'dismissed', status: 'dismissed' }),
+        buildPlanBlock({ goalId: 'met', status: 'dismissed' }),
+        buildBlock({ goalId: 'met', ...buildInstantRange('10:00-11:00', '2027-05-12') }),
+      ],
+    });
+
+    it('lists each missed or dismissed item that still needs time once', () => {
+      expect(listUnplannedItems(records, lateOptions)).toEqual([
+        { taskId: 'missed', cause: 'noFreeTime' },
+        { taskId: 'dismissed', cause: 'dismissed' },
+      ]);
+    });
+
+    it('appends the other tasks with includesBacklog', () => {
+      const items = listUnplannedItems(records, { ...lateOptions, includesBacklog: true });
+      expect(items.map(({ taskId }) => taskId)).toEqual(['missed', 'dismissed', 'backlog']);
+    });
+  });
 });
 
 describe('isPlanStale', () => {
@@ -156,6 +185,12 @@ describe('isPlanStale', () => {
     [true, 'the working hours', { user: { workStart: '10:30' } }],
     [true, 'the time zone', { user: { timeZone: 'America/New_York' } }],
     [true, 'an estimate', { task: [buildTask({ id: 'a', estimateMin: 30 })] }],
+    [true, 'a start date', { task: [buildTask({ id: 'a', startDate: '2027-05-12' })] }],
+    [
+      true,
+      'a deadline',
+      { goal: [buildGoal({ id: 'run', windows: ['evening'], deadline: '2027-05-10' })] },
+    ],
     [true, 'a goal window', { goal: [buildGoal({ id: 'run', windows: ['morning'] })] }],
     [
       true,

@@ -4,6 +4,7 @@ import type { BlockStatus } from '../schemas/entities/plan.ts';
 import { getWeekStart } from '../time/dates.ts';
 import { getWorkDayInterval } from '../time/hours.ts';
 import type { LocalDate } from '../time/types.ts';
+import { getMissedTaskBlocks } from './blockStatus.ts';
 import { listBookedBlocks, sumBlockMinutes } from './bookedBlocks.ts';
 import {
   draftDailyPlan,
@@ -64,17 +65,37 @@ function getRemainingTaskCapMin(records: RecordSet, date: LocalDate): number {
   return user.dailyTaskCapMin - sumBlockMinutes(blocks.filter(({ taskId }) => taskId !== null));
 }
 
-/** Keeps the goals, and the tasks that are due on or before `date`. */
-function filterDueItems<Item extends PlanItem>(
-  records: RecordSet,
-  date: LocalDate,
-  items: readonly Item[],
-): Item[] {
+/** Returns a test that accepts the goals, and the tasks that are due on or before `date`. */
+function createDueItemPredicate(records: RecordSet, date: LocalDate): (item: PlanItem) => boolean {
   const isDue = createDueByPredicate(date, getUser(records));
-  return items.filter(({ taskId }) => {
+  return ({ taskId }) => {
     const task = taskId === undefined ? undefined : records.task.get(taskId);
     return !task || isDue(task);
+  };
+}
+
+/** Every task and goal that needs time on `date` is in exactly one of the three lists. */
+function draftAllItems(
+  records: RecordSet,
+  { now, date }: PlanDateOptions,
+): PlanDraft & { dismissedItems: PlanItem[] } {
+  const dismissedIds = getPlanItemIds(records, date, 'dismissed');
+  const isDismissed = ({ id }: { id: string }): boolean => dismissedIds.has(id);
+  const tasks = listTodoTasks(records.task).filter(
+    ({ startDate }) => startDate === null || startDate <= date,
+  );
+  const goals = listPlanGoals(records, date).filter(({ remainingMin }) => remainingMin > 0);
+  const draft = draftDailyPlan({
+    ...getDayContext(records, { now, date }),
+    tasks: tasks.filter((task) => !isDismissed(task)),
+    goals: goals.filter((goal) => !isDismissed(goal)),
+    taskCapMin: getRemainingTaskCapMin(records, date),
   });
+  const dismissedItems = [
+    ...tasks.filter(isDismissed).map(({ id }) => ({ taskId: id })),
+    ...goals.filter(isDismissed).map(({ id }) => ({ goalId: id })),
+  ];
+  return { ...draft, dismissedItems };
 }
 
 /**
@@ -82,27 +103,34 @@ function filterDueItems<Item extends PlanItem>(
  * holds only what is due or behind. A partial `records` needs the calendars, the events within a
  * buffer of `getPlanRange`, the open tasks and goals, that date's plan and that week's blocks.
  */
-export function draftPlanForDate(records: RecordSet, { now, date }: PlanDateOptions): PlanDraft {
-  const dismissedIds = getPlanItemIds(records, date, 'dismissed');
-  const { blocks, unplannedItems } = draftDailyPlan({
-    ...getDayContext(records, { now, date }),
-    tasks: listTodoTasks(records.task).filter(
-      ({ id, startDate }) => (startDate === null || startDate <= date) && !dismissedIds.has(id),
-    ),
-    goals: listPlanGoals(records, date).filter(({ id }) => !dismissedIds.has(id)),
-    taskCapMin: getRemainingTaskCapMin(records, date),
-  });
-  return { blocks, unplannedItems: filterDueItems(records, date, unplannedItems) };
+export function draftPlanForDate(records: RecordSet, options: PlanDateOptions): PlanDraft {
+  const { blocks, unplannedItems } = draftAllItems(records, options);
+  const isDue = createDueItemPredicate(records, options.date);
+  return { blocks, unplannedItems: unplannedItems.filter(isDue) };
 }
 
-/** What is due or behind but absent from the stored draft for `date`, except dismissed items. */
-export function listUnplannedItems(records: RecordSet, options: PlanDateOptions): UnplannedItem[] {
-  const { blocks, unplannedItems } = draftPlanForDate(records, options);
-  const plannableItems = filterDueItems(records, options.date, blocks).map(
-    ({ start, end, ...item }): UnplannedItem => ({ ...item, cause: 'notDrafted' }),
-  );
+/**
+ * What the stored plan for `date` lacks: the items that are due, behind, missed today or dismissed.
+ * With `includesBacklog`, the other open tasks follow them.
+ */
+export function listUnplannedItems(
+  records: RecordSet,
+  options: PlanDateOptions & { includesBacklog?: boolean },
+): UnplannedItem[] {
+  const { blocks, unplannedItems, dismissedItems } = draftAllItems(records, options);
   const proposedIds = getPlanItemIds(records, options.date, 'proposed');
-  return [...plannableItems, ...unplannedItems].filter(
-    ({ taskId, goalId }) => !proposedIds.has(taskId ?? goalId ?? ''),
-  );
+  const items = [
+    ...blocks.map(({ start, end, ...item }): UnplannedItem => ({ ...item, cause: 'notDrafted' })),
+    ...unplannedItems,
+    ...dismissedItems.map((item): UnplannedItem => ({ ...item, cause: 'dismissed' })),
+  ].filter(({ taskId, goalId }) => !proposedIds.has(taskId ?? goalId ?? ''));
+
+  const isDue = createDueItemPredicate(records, options.date);
+  const missedBlocks = getMissedTaskBlocks(records, options.now);
+  const isBacklog = (item: UnplannedItem): boolean =>
+    item.cause !== 'dismissed' && !isDue(item) && !missedBlocks.has(item.taskId ?? '');
+  return [
+    ...items.filter((item) => !isBacklog(item)),
+    ...(options.includesBacklog ? items.filter(isBacklog) : []),
+  ];
 }

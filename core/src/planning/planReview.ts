@@ -3,7 +3,12 @@ import { filterRecords, getUser, type RecordSet } from '../records/recordSet.ts'
 import type { Block } from '../schemas/entities/plan.ts';
 import { getWeekStart } from '../time/dates.ts';
 import { getWorkDate, getWorkHours } from '../time/hours.ts';
-import { intervalsOverlap, toInterval } from '../time/intervals.ts';
+import {
+  containsInterval,
+  getDurationMin,
+  intervalsOverlap,
+  toInterval,
+} from '../time/intervals.ts';
 import type { LocalDate } from '../time/types.ts';
 import { MINUTE_MS } from '../time/units.ts';
 import { type Due, getDueTime } from './dueDates.ts';
@@ -12,6 +17,8 @@ import { findDayIntervals, getPlanRange } from './planDay.ts';
 
 /** How long after its start a proposed block can still be approved. */
 export const APPROVAL_GRACE_MIN = 10;
+
+type PlanCheckOptions = { planId: string; now: number };
 
 export type BlockReason =
   /** The task was already overdue when the plan was drafted. */
@@ -51,49 +58,52 @@ function isBlockObsolete(records: RecordSet, { taskId, goalId }: Block): boolean
   return goal !== undefined && goal.status !== 'active';
 }
 
-/** Whether `block` differs in length from its task or goal, or lies outside their hours on `date`. */
+/** Whether `block` differs in length from its task or goal, or lies outside their dates or hours. */
 function isBlockMismatched(records: RecordSet, block: Block, date: LocalDate): boolean {
   const task = block.taskId ? records.task.get(block.taskId) : undefined;
   const goal = !block.taskId && block.goalId ? records.goal.get(block.goalId) : undefined;
   if (!task && !goal) return false;
-  const { start, end } = toInterval(block);
-  if ((end - start) / MINUTE_MS !== (task?.estimateMin ?? goal?.sessionMin)) return true;
+  const interval = toInterval(block);
+  if (getDurationMin(interval) !== (task?.estimateMin ?? goal?.sessionMin)) return true;
+  if (date < (task?.startDate ?? date) || date > (goal?.deadline ?? date)) return true;
 
   const user = getUser(records);
   const day = { date, timeZone: user.timeZone, workHours: getWorkHours(user) };
   const context = { ...day, now: getPlanRange(day).start, busyIntervals: [] };
-  return !findDayIntervals(context, goal?.windows).some(
-    (hours) => hours.start <= start && end <= hours.end,
+  return !findDayIntervals(context, goal?.windows).some((hours) =>
+    containsInterval(hours, interval),
   );
 }
 
 /**
- * A draft is stale, and must be drafted again before approval, if a proposed block overlaps busy
- * time, a hold or another proposed block, began more than `APPROVAL_GRACE_MIN` ago, or is
- * obsolete or mismatched.
+ * The proposed blocks that overlap busy time, a hold or another proposed block, began more than
+ * `APPROVAL_GRACE_MIN` ago, or are obsolete or mismatched.
  */
-export function isPlanStale(
-  records: RecordSet,
-  { planId, now }: { planId: string; now: number },
-): boolean {
-  const blocks = filterRecords(
+export function listStaleBlocks(records: RecordSet, { planId, now }: PlanCheckOptions): Block[] {
+  const proposals = filterRecords(
     records.block,
     (block) => block.status === 'proposed' && block.planId === planId,
-  );
-  if (blocks.length === 0) return false;
-  if (blocks.some((block) => isBlockObsolete(records, block))) return true;
+  ).map((block) => ({ ...toInterval(block), block }));
+  if (proposals.length === 0) return [];
+
   const date = records.dailyPlan.get(planId)?.date;
-  if (date && blocks.some((block) => isBlockMismatched(records, block, date))) return true;
-
-  const intervals = blocks.map(toInterval);
   const range = {
-    start: Math.min(...intervals.map(({ start }) => start)),
-    end: Math.max(...intervals.map(({ end }) => end)),
+    start: Math.min(...proposals.map(({ start }) => start)),
+    end: Math.max(...proposals.map(({ end }) => end)),
   };
-  if (range.start < now - APPROVAL_GRACE_MIN * MINUTE_MS) return true;
+  const takenIntervals = [...getUnavailableIntervals(records, { range, now }), ...proposals];
+  return proposals
+    .filter(
+      (proposal) =>
+        proposal.start < now - APPROVAL_GRACE_MIN * MINUTE_MS ||
+        isBlockObsolete(records, proposal.block) ||
+        (date !== undefined && isBlockMismatched(records, proposal.block, date)) ||
+        takenIntervals.some((other) => other !== proposal && intervalsOverlap(proposal, other)),
+    )
+    .map(({ block }) => block);
+}
 
-  const takenIntervals = [...getUnavailableIntervals(records, { range, now }), ...intervals];
-  return intervals.some((interval) =>
-    takenIntervals.some((other) => other !== interval && intervalsOverlap(interval, other)),
-  );
+/** A stale draft must be drafted again before approval. */
+export function isPlanStale(records: RecordSet, options: PlanCheckOptions): boolean {
+  return listStaleBlocks(records, options).length > 0;
 }

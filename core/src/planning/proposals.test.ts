@@ -10,7 +10,7 @@ import {
   buildTime,
 } from '../../test/builders.ts';
 import { formatDatedHours } from '../../test/formatIntervals.ts';
-import { proposeGoalSessions, proposeTaskSlots } from './index.ts';
+import { proposeBlockSlots, proposeGoalSessions, proposeTaskSlots } from './index.ts';
 
 const SUNDAY_AFTERNOON = buildTime('16:15', '2027-05-16');
 
@@ -92,5 +92,30 @@ describe('proposeTaskSlots', () => {
       event: [buildEvent({ allDay: true, start: '2027-04-01', end })],
     });
     expect(proposeTaskSlots(records, { task, now })).toHaveLength(slotCount);
+  });
+});
+
+describe('proposeBlockSlots', () => {
+  function listSlotLines(hours, meetingHours, subject, lists) {
+    const event = buildEvent(buildInstantRange(hours));
+    const block = buildBlock({ ...subject, ...buildInstantRange(hours), eventId: event.id });
+    const meeting = buildEvent(buildInstantRange(meetingHours));
+    const records = buildRecords({ ...lists, block: [block], event: [event, meeting] });
+    return proposeBlockSlots(records, { block, now: buildTime('08:00') }).map(formatDatedHours);
+  }
+
+  it('keeps the length of the block, and counts its own time as free', () => {
+    const task = [buildTask({ id: 'a', estimateMin: 30 })];
+    const [firstLine] = listSlotLines('09:00-12:00', '09:00-09:15', { taskId: 'a' }, { task });
+    expect(firstLine).toBe('Tue 11 May 09:30-12:30');
+  });
+
+  it('keeps a session inside the windows and the deadline of its goal', () => {
+    const goal = [buildGoal({ id: 'run', windows: ['evening'], deadline: '2027-05-12' })];
+    expect(listSlotLines('17:00-18:00', '17:00-19:00', { goalId: 'run' }, { goal })).toEqual([
+      'Tue 11 May 19:15-20:15',
+      'Wed 12 May 17:00-18:00',
+      'Wed 12 May 20:00-21:00',
+    ]);
   });
 });

@@ -1,11 +1,13 @@
 import { generateSlots } from '../availability/openSlots.ts';
 import { getUser, type RecordSet } from '../records/recordSet.ts';
 import type { Task } from '../schemas/entities/life.ts';
+import type { Block } from '../schemas/entities/plan.ts';
 import { listDates } from '../time/dates.ts';
 import { getWorkDate } from '../time/hours.ts';
-import type { Interval } from '../time/types.ts';
+import { getDurationMin, toInterval } from '../time/intervals.ts';
+import type { DayWindow, Interval, LocalDate } from '../time/types.ts';
 import { HOUR_MS } from '../time/units.ts';
-import { getDueTime } from './dueDates.ts';
+import { type Due, getDueTime } from './dueDates.ts';
 import { findDayIntervals, getDayContext } from './planDay.ts';
 
 /** The length of the slots proposed for a task that has no estimate. */
@@ -18,6 +20,16 @@ const ALTERNATIVE_GAP_MS = 2 * HOUR_MS;
 /** `isAfterDue` is true if the slot ends after the task's due time. */
 export type TaskSlot = Interval & { isAfterDue: boolean };
 
+type SlotSearch = {
+  now: number;
+  durationMin: number;
+  due?: Due | null;
+  /** Defaults to the working hours. */
+  windows?: readonly DayWindow[];
+  lastDate?: LocalDate | null;
+  ignoredEventId?: string | null;
+};
+
 /** A day's earliest slot, and the next one that is far enough from it to be a distinct choice. */
 function selectDistinctSlots(slots: readonly Interval[]): Interval[] {
   const [earliestSlot] = slots;
@@ -26,21 +38,48 @@ function selectDistinctSlots(slots: readonly Interval[]): Interval[] {
   return laterSlot ? [earliestSlot, laterSlot] : [earliestSlot];
 }
 
+function findDistinctSlots(records: RecordSet, search: SlotSearch): TaskSlot[] {
+  const { now, durationMin, due, windows, lastDate, ignoredEventId } = search;
+  const user = getUser(records);
+  const slots: Interval[] = [];
+  for (const date of listDates(getWorkDate(now, user), TASK_SEARCH_DAY_COUNT)) {
+    if (slots.length >= TASK_SLOT_COUNT || date > (lastDate ?? date)) break;
+    const context = getDayContext(records, { now, date, ignoredEventId });
+    const openIntervals = findDayIntervals(context, windows);
+    slots.push(...selectDistinctSlots(generateSlots(openIntervals, durationMin)));
+  }
+  const dueTime = due ? getDueTime(due, user.timeZone) : Infinity;
+  return slots
+    .slice(0, TASK_SLOT_COUNT)
+    .map((slot) => ({ ...slot, isAfterDue: slot.end > dueTime }));
+}
+
 /** "Schedule it": the earliest slot in working hours, then alternatives, all in time order. */
 export function proposeTaskSlots(
   records: RecordSet,
   { task, now }: { task: Pick<Task, 'due' | 'estimateMin'>; now: number },
 ): TaskSlot[] {
-  const user = getUser(records);
   const durationMin = task.estimateMin ?? DEFAULT_TASK_ESTIMATE_MIN;
-  const slots: Interval[] = [];
-  for (const date of listDates(getWorkDate(now, user), TASK_SEARCH_DAY_COUNT)) {
-    const openIntervals = findDayIntervals(getDayContext(records, { now, date }));
-    slots.push(...selectDistinctSlots(generateSlots(openIntervals, durationMin)));
-    if (slots.length >= TASK_SLOT_COUNT) break;
-  }
-  const dueTime = task.due ? getDueTime(task.due, user.timeZone) : Infinity;
-  return slots
-    .slice(0, TASK_SLOT_COUNT)
-    .map((slot) => ({ ...slot, isAfterDue: slot.end > dueTime }));
+  return findDistinctSlots(records, { now, durationMin, due: task.due });
+}
+
+/**
+ * "Move it": slots of the same length for an approved block, whose own time counts as free. A
+ * goal's session stays inside the goal's windows and deadline.
+ */
+export function proposeBlockSlots(
+  records: RecordSet,
+  { block, now }: { block: Block; now: number },
+): TaskSlot[] {
+  const { taskId, goalId, eventId } = block;
+  const task = taskId ? records.task.get(taskId) : undefined;
+  const goal = !taskId && goalId ? records.goal.get(goalId) : undefined;
+  return findDistinctSlots(records, {
+    now,
+    durationMin: getDurationMin(toInterval(block)),
+    due: task?.due,
+    windows: goal?.windows,
+    lastDate: goal?.deadline,
+    ignoredEventId: eventId,
+  });
 }
