@@ -1,21 +1,17 @@
+import { formatDue } from '@Components/Tasks/formatDue';
 import { NOTIFICATIONS_TEXT } from '@Constants/Text/notifications';
 import {
   type BlockReminder,
   type DueReminder,
   formatDuration,
-  formatRelativeDate,
-  formatTime,
   formatTimeRange,
   getBlockSubject,
-  getDueDate,
   getDurationMin,
   getUser,
-  isDateOnly,
   type RecordSet,
   type Reminder,
   toInterval,
   toLocalDate,
-  type User,
 } from '@daylark/core';
 import type { PushMessage, ScheduledPushMessage } from '@Types/services';
 
@@ -39,18 +35,12 @@ function createBlockMessage(records: RecordSet, { block, deliverAt }: BlockRemin
   };
 }
 
-/** Relative to the day of delivery, not of scheduling. */
-function formatDue({ due, deliverAt }: DueReminder, user: User): string {
-  if (isDateOnly(due)) return NOTIFICATIONS_TEXT.dueToday;
-  const { timeZone } = user;
-  const dayText = formatRelativeDate(getDueDate(due, timeZone), toLocalDate(deliverAt, timeZone));
-  return NOTIFICATIONS_TEXT.dueAt(dayText, formatTime(Date.parse(due), user));
-}
-
 function createDueMessage(records: RecordSet, reminder: DueReminder): PushMessage {
-  const { due, tasks } = reminder;
+  const { due, tasks, deliverAt } = reminder;
+  const user = getUser(records);
   const id = `due:${due}`;
-  const dueText = formatDue(reminder, getUser(records));
+  // Relative to the day of delivery, not of scheduling.
+  const dueText = formatDue(due, toLocalDate(deliverAt, user.timeZone), user);
   if (tasks.length === 1) {
     const [task] = tasks;
     const body = NOTIFICATIONS_TEXT.dueBody(dueText);

@@ -1,10 +1,9 @@
 import { AppText } from '@Components/AppText';
+import { FieldRow } from '@Components/Editor/FieldRow';
 import { SETTINGS_TEXT } from '@Constants/Text/settings';
-import { SPACING } from '@Constants/Theme';
 import { formatDuration, getDurationMin, getWorkHours, getWorkPeriod } from '@daylark/core';
 import type { UserSettingsProps } from '@Types/userSettings';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { TimeSettingField } from './TimeSettingField';
 
@@ -19,22 +18,13 @@ export function WorkHoursFields(props: UserSettingsProps): ReactElement {
 
   return (
     <>
-      <View style={styles.row}>
-        <View style={styles.column}>
-          <TimeSettingField name="workStart" {...props} />
-        </View>
-        <View style={styles.column}>
-          <TimeSettingField name="workEnd" {...props} />
-        </View>
-      </View>
+      <FieldRow>
+        <TimeSettingField name="workStart" {...props} />
+        <TimeSettingField name="workEnd" {...props} />
+      </FieldRow>
       <AppText variant="label" color="success">
         {formatSummary(formatDuration(durationMin))}
       </AppText>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md },
-  column: { flex: 1 },
-});

@@ -5,8 +5,6 @@ export const NOTIFICATIONS_TEXT = {
   planBody: 'Lark drafted your day. Take a look and approve it with one tap.',
   blockBody: (lead: string, times: string) => `Starts in ${lead} · ${times}`,
   blockStartBody: (times: string) => `Starts now · ${times}`,
-  dueToday: 'today',
-  dueAt: (day: string, time: string) => `${day.toLowerCase()} at ${time}`,
   dueBody: (due: string) => `Due ${due}`,
   dueGroupTitle: (count: number, due: string) => `${count} tasks due ${due}`,
   dueGroupBody: (titles: string[], otherCount: number) =>

@@ -21,6 +21,6 @@ export const ONBOARDING_TEXT = {
   },
   notifications: {
     title: 'Know when it’s ready',
-    text: 'One nudge a day, and only when there’s a plan to look at.',
+    text: 'I’ll tell you when there’s a plan, a block is about to start or a task is due.',
   },
 };
