@@ -1,13 +1,24 @@
-import { expect, openPath, reloadApp, syncApp, test } from './support/index.ts';
+import {
+  clickButton,
+  expect,
+  getButtonContaining,
+  openPath,
+  reloadApp,
+  setOffline,
+  syncApp,
+  test,
+} from './support/index.ts';
 
 const CONFLICT_TEXT = 'Now clashes with Stand-up · 09:30–10:15';
 
-/** Approves a plan with one block, 09:00–10:00, and opens Home at 08:00. */
-async function approvePlan({ page, openApp }) {
+const createTask = (account) => account.createTask({ title: 'Logo concepts', estimateMin: 60 });
+
+/** Approves a plan with one block, which ends at 10:00, and opens Home at 08:00. */
+async function approvePlan({ page, openApp }, seed = createTask) {
   const account = await openApp({
     now: '2027-05-11T08:00:00+01:00',
     path: '/plan',
-    seed: (account) => account.createTask({ title: 'Logo concepts', estimateMin: 60 }),
+    seed,
   });
   await page.getByRole('button', { name: 'Approve all' }).click();
   await expect(page.getByText(/^1 block added to/)).toBeVisible();
@@ -25,6 +36,15 @@ async function createOverlappingEvent(page, account) {
   await expect(page.getByText(CONFLICT_TEXT)).toBeVisible();
 }
 
+async function listEventLines(account) {
+  return (await account.listRecords('event')).map(({ title, start }) => `${title} ${start}`).sort();
+}
+
+async function listStatuses(account) {
+  const { block, task } = await account.getRecords();
+  return [...block.values(), ...task.values()].map(({ status }) => status);
+}
+
 test('Home warns about a meeting that overlaps a block, and moves the block to free time', async ({
   page,
   openApp,
@@ -32,14 +52,32 @@ test('Home warns about a meeting that overlaps a block, and moves the block to f
   const account = await approvePlan({ page, openApp });
   await createOverlappingEvent(page, account);
   await page.getByRole('button', { name: 'Move it' }).click();
-  await page.getByRole('button', { name: 'Add to calendar' }).click();
+  await page.getByRole('button', { name: 'Move it here' }).click();
 
   await expect(page.getByText(CONFLICT_TEXT)).toBeHidden();
   await expect
-    .poll(async () =>
-      (await account.listRecords('event')).map(({ title, start }) => `${title} ${start}`).sort(),
-    )
+    .poll(() => listEventLines(account))
     .toEqual(['Logo concepts 2027-05-11T09:30:00.000Z', 'Stand-up 2027-05-11T08:30:00.000Z']);
+  await expect(page.getByText('Approved · 0 of 1 block done')).toBeVisible();
+});
+
+test('a goal session moves within its windows, and the move can be undone', async ({
+  page,
+  openApp,
+}) => {
+  const account = await approvePlan({ page, openApp }, (owner) =>
+    owner.createGoal({ title: 'Run', weeklyTargetMin: 120, sessionMin: 120, windows: ['morning'] }),
+  );
+  await createOverlappingEvent(page, account);
+  await clickButton(page, 'Move it');
+  await expect(page.getByRole('dialog')).toContainText('Tomorrow, 08:00–10:00');
+  await clickButton(page, 'Move it here');
+  await expect
+    .poll(() => listEventLines(account))
+    .toEqual(['Run 2027-05-12T07:00:00.000Z', 'Stand-up 2027-05-11T08:30:00.000Z']);
+
+  await clickButton(page, 'Undo');
+  await expect(page.getByText(CONFLICT_TEXT)).toBeVisible();
 });
 
 test('a kept overlap stays dismissed after a restart', async ({ page, openApp }) => {
@@ -50,14 +88,54 @@ test('a kept overlap stays dismissed after a restart', async ({ page, openApp })
   await expect(page.getByText(CONFLICT_TEXT)).toBeHidden();
 });
 
-test('the banner names an approved plan and counts its missed blocks', async ({
+test('offline, a block that ends is missed and its undated task stays on Home', async ({
   page,
   openApp,
   api,
 }) => {
   await approvePlan({ page, openApp });
+  await setOffline(page, true);
   await api.setClock('2027-05-11T10:30:00+01:00');
+
   await expect(
-    page.getByRole('button', { name: 'Today’s plan Approved · 0 of 1 block done · 1 missed' }),
+    getButtonContaining(page, 'Today’s plan 0 of 1 block done · 1 missed'),
   ).toBeVisible();
+  await getButtonContaining(page, 'Logo concepts Missed at 09:00').click();
+  await expect(getButtonContaining(page, 'Schedule it')).toBeVisible();
+});
+
+test('finishing a missed task on Home completes its block, and Undo reverts both', async ({
+  page,
+  openApp,
+  api,
+}) => {
+  const account = await approvePlan({ page, openApp });
+  await api.setClock('2027-05-11T10:05:00+01:00');
+  await expect(page.getByText('Missed at 09:00')).toBeVisible();
+
+  await page.getByRole('checkbox', { name: 'Mark Logo concepts done' }).click();
+  await expect.poll(() => listStatuses(account)).toEqual(['completed', 'done']);
+  await clickButton(page, 'Undo');
+  await expect.poll(() => listStatuses(account)).toEqual(['missed', 'todo']);
+});
+
+test('planning again says whether nothing is left or nothing fits, and offers tomorrow', async ({
+  page,
+  openApp,
+  api,
+}) => {
+  await approvePlan({ page, openApp });
+  await getButtonContaining(page, 'Today’s plan').click();
+  await clickButton(page, 'Plan the rest of the day');
+  await expect(page.getByText('There’s nothing more to fit in.')).toBeVisible();
+
+  await api.setClock('2027-05-11T16:30:00+01:00');
+  await expect(page.getByRole('group', { name: 'Logo concepts' })).toContainText(
+    'No free stretch of 1h is left for it.',
+  );
+  await clickButton(page, 'Plan the rest of the day');
+  await expect(page.getByText('No room left for the rest.')).toBeVisible();
+  await clickButton(page, 'Plan tomorrow');
+  await expect(page.getByRole('heading', { name: 'Tomorrow’s plan' })).toBeVisible();
+  await expect(page.getByRole('switch', { name: 'Include Logo concepts' })).toBeChecked();
 });

@@ -74,7 +74,8 @@ test('a block that is switched off is not written, and the approved plan stays r
   await expect(page.getByText('Approved and on your calendar.')).toBeVisible();
   await expect(getTimeline(page)).toHaveText([/Design review/, /Problem set/, /Run/]);
   await getButtonContaining(page, 'Plan the rest of the day').click();
-  await expect(page.getByText('Nothing changed. There’s nothing more to fit in.')).toBeVisible();
+  await expect(page.getByText('You left the rest out.')).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Budget' })).toContainText('Schedule it');
 });
 
 test('Regenerate says when nothing changed, and plans without a dismissed item', async ({
@@ -121,6 +122,39 @@ test('an empty plan fills as soon as a task is added', async ({ page, openApp })
   await page.getByRole('radio', { name: '1h' }).click();
   await getButtonContaining(page, 'Add task').click();
   await expect(getTimeline(page)).toHaveText([/Essay09:00–10:00Due today/]);
+});
+
+test('an empty plan explains the tasks that are not yet due, also once it starts to fill', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({
+    path: '/plan',
+    async seed(account) {
+      await createMeeting(account, 'Lunch', '12:00', '13:00');
+      await account.createTask({ title: 'Thesis', estimateMin: 420 });
+      await account.createTask({ title: 'Passport' });
+    },
+  });
+  await getButtonContaining(page.getByRole('group', { name: 'Passport' }), '30 min').click();
+  await expect(getTimeline(page).first()).toContainText('Passport09:00–09:30');
+  await expect(page.getByRole('group', { name: 'Thesis' })).toContainText('No free stretch of 7h');
+});
+
+test('offline, a stale draft marks the block that no longer fits and is approved without it', async ({
+  page,
+  openApp,
+  api,
+}) => {
+  await openApp({ seed: seedDraft, path: '/plan' });
+  await expect(getTimeline(page)).toHaveCount(4);
+  await setOffline(page, true);
+  await api.setClock(toInstant('10:00'));
+
+  await expect(getTimeline(page).filter({ hasText: 'No longer fits' })).toHaveText([/Budget/]);
+  await page.getByRole('switch', { name: 'Include Budget' }).click();
+  await getButtonContaining(page, 'Approve all').click();
+  await expect(page.getByText('2 blocks saved on this phone.')).toBeVisible();
 });
 
 test('opening a stale draft refreshes it, so approval stays one tap', async ({

@@ -10,6 +10,7 @@ import { SPACING } from '@Constants/Theme';
 import {
   type Block,
   formatDuration,
+  formatTime,
   getItemArea,
   isTaskOverdue,
   type Task,
@@ -35,7 +36,7 @@ type TaskRowProps = {
   task: Task;
   /** What the task belongs to. Defaults to its area's name; `null` omits it. */
   parentName?: string | null;
-  /** The task's approved block, whose time replaces the word "Scheduled". */
+  /** The task's approved or missed block, whose time the row shows. */
   block?: Block;
   /** Adds a Move button and a long press. */
   onMove?: (task: Task) => void;
@@ -52,7 +53,8 @@ export const TaskRow = memo(function TaskRow({
   const now = useNow();
   const today = useToday();
   const area = getItemArea({ area: useRecordTable('area'), board: useRecordTable('board') }, task);
-  const setTaskDone = useSetTaskDone(task.id);
+  const missedBlock = block?.status === 'missed' ? block : undefined;
+  const setTaskDone = useSetTaskDone(task.id, missedBlock);
 
   const isDone = task.status === 'done';
   const isOverdue = isTaskOverdue(task, { now, timeZone: user.timeZone });
@@ -95,6 +97,11 @@ export const TaskRow = memo(function TaskRow({
               {slotText}
             </AppText>
           ) : null}
+          {missedBlock && (
+            <AppText variant="label" color="warning">
+              {TASKS_TEXT.missed(formatTime(Date.parse(missedBlock.start), user))}
+            </AppText>
+          )}
           {dueText || details ? (
             <AppText variant="caption" color="textMuted" numberOfLines={2}>
               <AppText variant="caption" color={isOverdue ? 'error' : 'textMuted'}>

@@ -23,9 +23,11 @@ export const HOME_TEXT = {
     today: { draft: 'Today’s plan', start: 'Plan my day' },
     tomorrow: { draft: 'Tomorrow’s plan', start: 'Plan tomorrow' },
     draftSummary: (blockCount: number, duration: string): string =>
-      `${formatCount(blockCount, 'block')} · ${duration} · ready to review`,
-    approvedSummary: (doneCount: number, blockCount: number): string =>
-      `Approved · ${doneCount} of ${formatCount(blockCount, 'block')} done`,
+      `${formatCount(blockCount, 'block')} · ${duration} · ${preventLineBreaks('ready to review')}`,
+    approvedSummary: (doneCount: number, blockCount: number, missedCount: number): string => {
+      const progress = `${doneCount} of ${formatCount(blockCount, 'block')} done`;
+      return missedCount > 0 ? `${progress} · ${missedCount} missed` : `Approved · ${progress}`;
+    },
     invitation: 'Fit tasks and goals around meetings',
   },
   agenda: {
@@ -55,7 +57,7 @@ export const HOME_TEXT = {
   timeZone: {
     title: (deviceZone: string): string => `Your phone is on ${deviceZone} time`,
     text: (deviceTime: string, userZone: string, userTime: string): string =>
-      `It’s ${deviceTime} here. Daylark plans in ${userZone} time, where it’s ${userTime}.`,
+      `It’s ${deviceTime} here. Daylark plans in ${userZone} time (${userTime}).`,
     accept: 'Switch',
     acceptLabel: (zone: string): string => `Switch to ${zone} time`,
     decline: 'Not now',

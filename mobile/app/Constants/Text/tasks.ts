@@ -4,6 +4,7 @@ export const TASKS_TEXT = {
   overdueSince: (when: string): string => `Overdue since ${when}`,
   wasDue: (when: string): string => `Was due ${when}`,
   scheduled: 'Scheduled',
+  missed: (time: string): string => `Missed at ${time}`,
   markDone: (title: string): string => `Mark ${title} done`,
   move: (title: string): string => `Move ${title}`,
   done: 'Task done',

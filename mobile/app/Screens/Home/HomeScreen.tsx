@@ -8,7 +8,6 @@ import { SyncBanner } from '@Components/Sync/SyncBanner';
 import { TaskRow } from '@Components/Tasks/TaskRow';
 import { ThemedRefreshControl } from '@Components/ThemedRefreshControl';
 import { HOME_TEXT } from '@Constants/Text/home';
-import type { Task } from '@daylark/core';
 import { useBottomInset } from '@Hooks/useBottomInset';
 import { useSync } from '@Hooks/useSync';
 import { useNavigation } from '@react-navigation/native';
@@ -27,10 +26,6 @@ import { TimeZonePrompt } from './Components/TimeZonePrompt';
 import { useOpenTasks } from './hooks/useOpenTasks';
 import { styles } from './styles';
 
-function renderTask({ item }: { item: Task }): ReactElement {
-  return <TaskRow task={item} />;
-}
-
 function TaskSeparator(): ReactElement {
   return <View style={styles.separator} />;
 }
@@ -39,7 +34,7 @@ export function HomeScreen(): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const bottomInset = useBottomInset(true);
   const { syncCalendars, isSyncing } = useSync();
-  const tasks = useOpenTasks();
+  const { tasks, missedBlocksByTaskId } = useOpenTasks();
   const [isQuickAddVisible, setIsQuickAddVisible] = useState(false);
   const openQuickAdd = (): void => setIsQuickAddVisible(true);
 
@@ -59,7 +54,7 @@ export function HomeScreen(): ReactElement {
     >
       <FlatList
         data={tasks}
-        renderItem={renderTask}
+        renderItem={({ item }) => <TaskRow task={item} block={missedBlocksByTaskId.get(item.id)} />}
         initialNumToRender={6}
         windowSize={5}
         showsVerticalScrollIndicator={false}

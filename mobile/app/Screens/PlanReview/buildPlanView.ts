@@ -1,4 +1,5 @@
 import {
+  APPROVAL_GRACE_MIN,
   type Block,
   BUFFER_MIN,
   computeFreeTime,
@@ -13,6 +14,7 @@ import {
   intervalsOverlap,
   listHolds,
   listScheduleItems,
+  listStaleBlocks,
   listUnplannedItems,
   type LocalDate,
   mergeIntervals,
@@ -32,12 +34,13 @@ export type TimelineEntry = { id: string; start: number } & (
 
 export type PlanSubject = { type: 'task'; record: Task } | { type: 'goal'; record: Goal };
 
-export type UnplannedEntry = PlanSubject & { cause: UnplannedCause | 'dismissed' };
+export type UnplannedEntry = PlanSubject & { cause: UnplannedCause };
 
 export type PlanView = {
   /** The plan's blocks and the busy items and holds around them, in time order. Empty without a block. */
   timeline: TimelineEntry[];
   meetingCount: number;
+  staleBlocks: Block[];
   /** What remains free once the proposed blocks are approved. */
   freeTime: FreeTime;
   unplannedEntries: UnplannedEntry[];
@@ -57,8 +60,9 @@ function findOpenSubject(
 export function buildPlanView(
   records: RecordSet,
   { plan, proposedBlocks, acceptedBlocks, dismissedBlocks }: StoredPlan,
-  { date, now }: { date: LocalDate; now: number },
+  options: { date: LocalDate; now: number; includesBacklog: boolean },
 ): PlanView {
+  const { date, now } = options;
   const user = getUser(records);
   const day = { date, timeZone: user.timeZone, workHours: getWorkHours(user) };
   const busyIntervals = [
@@ -67,15 +71,17 @@ export function buildPlanView(
   ];
   const freeTime = computeFreeTime({ ...day, now, busyIntervals });
 
-  // A dismissed block keeps its toggle only while its time is free; afterwards it is unplanned.
+  // A dismissed block keeps its toggle while its time is free and ahead; then it is unplanned.
   const omittedBlocks = dismissedBlocks.filter(
     (block) => plan?.status === 'draft' && findOpenSubject(records, block),
   );
   const holds = listHolds(records, { range: getPlanRange(day), now });
   const bufferedIntervals = mergeIntervals([...busyIntervals, ...holds], BUFFER_MIN * MINUTE_MS);
   const isRestorable = (block: Block): boolean =>
+    Date.parse(block.start) >= now - APPROVAL_GRACE_MIN * MINUTE_MS &&
     !bufferedIntervals.some((interval) => intervalsOverlap(interval, toInterval(block)));
-  const blocks = [...acceptedBlocks, ...proposedBlocks, ...omittedBlocks.filter(isRestorable)];
+  const restorableBlocks = omittedBlocks.filter(isRestorable);
+  const blocks = [...acceptedBlocks, ...proposedBlocks, ...restorableBlocks];
   const blockEntries = blocks.map((block) => ({ id: block.id, ...toInterval(block), block }));
 
   const range: Interval = {
@@ -93,22 +99,20 @@ export function buildPlanView(
     .filter((hold) => blocks.length > 0 && intervalsOverlap(hold, range))
     .map((hold) => ({ id: `${hold.offer.id}-${hold.start}`, start: hold.start, hold }));
 
-  const unplannedItems = [
-    ...listUnplannedItems(records, { now, date }),
-    ...omittedBlocks
-      .filter((block) => !isRestorable(block))
-      .map((block) => ({ ...block, cause: 'dismissed' as const })),
-  ];
+  const restorableIds = new Set(restorableBlocks.map(({ taskId, goalId }) => taskId ?? goalId));
 
   return {
     timeline: [...itemEntries, ...holdEntries, ...blockEntries].sort(
       (first, second) => first.start - second.start,
     ),
     meetingCount: busyItems.filter(({ block }) => block === null).length,
+    staleBlocks: plan ? listStaleBlocks(records, { planId: plan.id, now }) : [],
     freeTime,
-    unplannedEntries: unplannedItems.flatMap((item) => {
+    unplannedEntries: listUnplannedItems(records, options).flatMap((item) => {
       const subject = findOpenSubject(records, item);
-      return subject ? [{ ...subject, cause: item.cause }] : [];
+      return subject && !restorableIds.has(subject.record.id)
+        ? [{ ...subject, cause: item.cause }]
+        : [];
     }),
   };
 }

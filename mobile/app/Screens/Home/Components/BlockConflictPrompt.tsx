@@ -1,34 +1,30 @@
 import { Button } from '@Components/Button';
 import { formatItemTime } from '@Components/Schedule/formatScheduleItem';
+import { useMoveItem } from '@Components/Schedule/useMoveItem';
+import { useScheduleItem } from '@Components/Schedule/useScheduleItem';
 import { formatSlot } from '@Components/Scheduling/formatSlot';
-import { ScheduleTaskSheet } from '@Components/Scheduling/ScheduleTaskSheet';
 import { PLAN_TEXT } from '@Constants/Text/plan';
 import type { ScheduleItem } from '@daylark/core';
-import { useRecordTable } from '@Hooks/useRecordTable';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
-import { useNavigation } from '@react-navigation/native';
-import type { RootNavigation } from '@Types/navigation';
 import { type ReactElement, useState } from 'react';
 
 import { useBlockConflict } from '../hooks/useBlockConflict';
+import { MoveBlockSheet } from './MoveBlockSheet';
 import { PromptCard } from './PromptCard';
 
 const TEXT = PLAN_TEXT.conflict;
 
 export function BlockConflictPrompt(): ReactElement {
-  const navigation = useNavigation<RootNavigation>();
   const user = useUser();
   const today = useToday();
-  const tasks = useRecordTable('task');
   const conflict = useBlockConflict();
-  const [openTaskId, setOpenTaskId] = useState<string | null>(null);
-  const openTask = (openTaskId && tasks.get(openTaskId)) || null;
+  const { checkMovable } = useMoveItem();
+  const [movingEventId, setMovingEventId] = useState<string | null>(null);
+  const movingItem = useScheduleItem(movingEventId);
 
-  function startMove({ block, event }: ScheduleItem): void {
-    if (block?.taskId) setOpenTaskId(block.taskId);
-    else if (event) navigation.navigate('EventEditor', { eventId: event.id });
-    else if (block?.goalId) navigation.navigate('Goal', { goalId: block.goalId });
+  function startMove(item: ScheduleItem): void {
+    if (checkMovable(item)) setMovingEventId(item.id);
   }
 
   return (
@@ -55,11 +51,7 @@ export function BlockConflictPrompt(): ReactElement {
           />
         </PromptCard>
       )}
-      <ScheduleTaskSheet
-        task={openTask}
-        visible={openTask !== null}
-        onClose={() => setOpenTaskId(null)}
-      />
+      <MoveBlockSheet item={movingItem ?? null} onClose={() => setMovingEventId(null)} />
     </>
   );
 }

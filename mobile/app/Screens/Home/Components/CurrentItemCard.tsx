@@ -49,11 +49,13 @@ const styles = StyleSheet.create({
   card: { padding: 0 },
   footer: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.lg,
+    justifyContent: 'flex-end',
+    columnGap: SPACING.lg,
     marginTop: -SPACING.xs,
     paddingHorizontal: SPACING.md,
     paddingBottom: SPACING.sm,
   },
-  progress: { flex: 1, gap: SPACING.xs, paddingBottom: 6 },
+  progress: { flexGrow: 1, gap: SPACING.xs, paddingBottom: 6 },
 });

@@ -14,6 +14,8 @@ import {
   type TimeFormatOptions,
 } from '@daylark/core';
 import { useUser } from '@Hooks/useUser';
+import { clampValue } from '@Utils/clampValue';
+import { preventLineBreaks } from '@Utils/preventLineBreaks';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -22,6 +24,9 @@ import { FreeTimeRing } from './FreeTimeRing';
 const TEXT = HOME_TEXT.freeTime;
 const MAX_RING_SIZE = 134;
 const RING_WIDTH_RATIO = 0.34;
+
+/** At the default text size. Details that get less than this wrap below the ring. */
+const MIN_DETAILS_WIDTH = 132;
 
 type FreeTimeCardProps = {
   today: FreeTime;
@@ -37,7 +42,8 @@ function getTodayHeadline(freeTime: FreeTime, options: TimeFormatOptions): Headl
   const longestInterval = freeTime.freeIntervals.reduce((longest, interval) =>
     getDurationMin(interval) > getDurationMin(longest) ? interval : longest,
   );
-  return { label: TEXT.longestStretch, value: formatTimeRange(longestInterval, options) };
+  const value = preventLineBreaks(formatTimeRange(longestInterval, options));
+  return { label: TEXT.longestStretch, value };
 }
 
 function getTomorrowHeadline({ freeMin }: FreeTime): Headline {
@@ -47,15 +53,16 @@ function getTomorrowHeadline({ freeMin }: FreeTime): Headline {
 
 export function FreeTimeCard({ today, tomorrow, onShare }: FreeTimeCardProps): ReactElement {
   const user = useUser();
-  const { width } = useWindowDimensions();
-  const ringSize = Math.min(MAX_RING_SIZE, Math.round(width * RING_WIDTH_RATIO));
+  const { width, fontScale } = useWindowDimensions();
+  const ringScale = clampValue(fontScale, 1, COMPACT_FONT_SCALE);
+  const ringSize = Math.round(Math.min(MAX_RING_SIZE, width * RING_WIDTH_RATIO) * ringScale);
   const { label, value } = tomorrow ? getTomorrowHeadline(tomorrow) : getTodayHeadline(today, user);
   const { period, freeIntervals } = tomorrow ?? today;
 
   return (
     <Card style={styles.card}>
       <FreeTimeRing freeMin={today.freeMin} totalMin={today.totalMin} size={ringSize} />
-      <View style={styles.details}>
+      <View style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}>
         <AppText variant="caption" color="textMuted">
           {label}
         </AppText>
@@ -87,8 +94,15 @@ export function FreeTimeCard({ today, tomorrow, onShare }: FreeTimeCardProps): R
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingVertical: 14 },
-  details: { flex: 1, paddingTop: SPACING.xs },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 14,
+    paddingVertical: 14,
+  },
+  details: { flexGrow: 1, flexShrink: 1, paddingTop: SPACING.xs },
   value: { marginTop: SPACING.xxs, marginBottom: 10 },
   axis: { flexDirection: 'row', justifyContent: 'space-between', marginTop: SPACING.xs },
   shareButton: {

@@ -3,7 +3,6 @@ import { Card } from '@Components/Card';
 import { Icon } from '@Components/Icon';
 import { Lark } from '@Components/Lark';
 import { HOME_TEXT } from '@Constants/Text/home';
-import { PLAN_TEXT } from '@Constants/Text/plan';
 import { SPACING } from '@Constants/Theme';
 import { formatDuration, type LocalDate } from '@daylark/core';
 import { useNavigation } from '@react-navigation/native';
@@ -17,15 +16,13 @@ const TEXT = HOME_TEXT.plan;
 
 type PlanBannerProps = { day: 'today' | 'tomorrow'; date: LocalDate; storedPlan: StoredPlan };
 
-function formatSummary({ proposedBlocks, proposedMin, acceptedBlocks }: StoredPlan): string {
+function formatSummary(storedPlan: StoredPlan): string {
+  const { proposedBlocks, proposedMin, acceptedBlocks, doneCount, missedCount } = storedPlan;
   if (proposedBlocks.length > 0) {
     return TEXT.draftSummary(proposedBlocks.length, formatDuration(proposedMin));
   }
   if (acceptedBlocks.length === 0) return TEXT.invitation;
-  const doneCount = acceptedBlocks.filter(({ status }) => status === 'completed').length;
-  const missedCount = acceptedBlocks.filter(({ status }) => status === 'missed').length;
-  const summary = TEXT.approvedSummary(doneCount, acceptedBlocks.length);
-  return PLAN_TEXT.withMissedCount(summary, missedCount);
+  return TEXT.approvedSummary(doneCount, acceptedBlocks.length, missedCount);
 }
 
 export function PlanBanner({ day, date, storedPlan }: PlanBannerProps): ReactElement {
@@ -41,7 +38,10 @@ export function PlanBanner({ day, date, storedPlan }: PlanBannerProps): ReactEle
       onPress={() => navigation.navigate('PlanReview', { date })}
       style={[styles.card, !isApproved && styles.primaryCard]}
     >
-      <Lark pose={isApproved ? 'celebrating' : 'default'} size={46} />
+      <Lark
+        pose={isApproved && storedPlan.missedCount === 0 ? 'celebrating' : 'default'}
+        size={46}
+      />
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={titleColor}>
           {isPending || isApproved ? TEXT[day].draft : TEXT[day].start}

@@ -14,20 +14,23 @@ import { getBlockAppearance } from '../getBlockAppearance';
 
 type BlockCardProps = {
   block: Block;
+  isStale: boolean;
   onToggle: (blockId: string, isIncluded: boolean) => void;
   onOpen: (eventId: string) => void;
 };
 
-export function BlockCard({ block, onToggle, onOpen }: BlockCardProps): ReactElement {
+export function BlockCard({ block, isStale, onToggle, onOpen }: BlockCardProps): ReactElement {
   const records = useRecords();
   const user = useUser();
   const today = useToday();
   const { title, icon, color } = getBlockAppearance(records, block);
   const { id, status, eventId } = block;
+  const statusColor = status === 'dismissed' || status === 'missed' ? 'outline' : color;
 
   function renderAccessory(): ReactElement {
     if (status === 'completed') return <Icon name="check-circle" size={24} color="success" />;
-    if (status === 'approved' || status === 'missed') return <SyncMarker recordId={id} />;
+    if (status === 'missed') return <Icon name="clock-alert-outline" size={24} color="warning" />;
+    if (status === 'approved') return <SyncMarker recordId={id} />;
     return (
       <Toggle
         label={PLAN_TEXT.block.include(title)}
@@ -40,11 +43,11 @@ export function BlockCard({ block, onToggle, onOpen }: BlockCardProps): ReactEle
   return (
     <ItemCard
       dashed
-      color={status === 'dismissed' ? 'outline' : color}
+      color={isStale ? 'warning' : statusColor}
       icon={icon}
       title={title}
       subtitle={formatTimeRange(toInterval(block), user)}
-      caption={formatBlockCaption(records, block, today)}
+      caption={isStale ? PLAN_TEXT.block.stale : formatBlockCaption(records, block, today)}
       right={renderAccessory()}
       onPress={eventId ? () => onOpen(eventId) : undefined}
     />

@@ -19,6 +19,11 @@ export function DraftBanner({ review }: { review: PlanReview }): ReactElement | 
     );
   }
   if (!refreshCause || isDrafting) return null;
+  if (review.proposedBlocks.length === 0) {
+    return refreshCause === 'refreshed' ? null : (
+      <Banner tone="warning" text={PLAN_TEXT.notSaved} />
+    );
+  }
   const tone = refreshCause === 'approvalRefused' ? 'warning' : 'info';
   return <Banner tone={tone} icon="refresh" text={PLAN_TEXT[refreshCause]} />;
 }

@@ -1,12 +1,10 @@
 import { EmptyState } from '@Components/EmptyState';
 import { LoadingState } from '@Components/LoadingState';
 import { PLAN_TEXT } from '@Constants/Text/plan';
-import { addDays } from '@daylark/core';
 import { useNow } from '@Hooks/useNow';
-import { useNavigation } from '@react-navigation/native';
-import type { RootNavigation } from '@Types/navigation';
 import type { ReactElement } from 'react';
 
+import { useNextPlanAction } from '../hooks/useNextPlanAction';
 import type { PlanReview } from '../hooks/usePlanReview';
 
 const TEXT = PLAN_TEXT.empty;
@@ -15,9 +13,9 @@ type EmptyPlanProps = { review: PlanReview; onQuickAdd: () => void };
 
 /** A plan that was drafted and holds no block. */
 export function EmptyPlan({ review, onQuickAdd }: EmptyPlanProps): ReactElement {
-  const navigation = useNavigation<RootNavigation>();
   const now = useNow();
   const { period, freeMin } = review.freeTime;
+  const nextPlanAction = useNextPlanAction(period.date);
   const hasUnplannedEntries = review.unplannedEntries.length > 0;
 
   if (review.isDrafting) return <LoadingState text={PLAN_TEXT.drafting} />;
@@ -27,12 +25,17 @@ export function EmptyPlan({ review, onQuickAdd }: EmptyPlanProps): ReactElement 
         compact={hasUnplannedEntries}
         pose="sleeping"
         {...(now >= period.end ? TEXT.dayOver : TEXT.fullyBooked)}
-        onAction={() => navigation.navigate('PlanReview', { date: addDays(period.date, 1) })}
+        {...nextPlanAction}
       />
     );
   }
-  if (hasUnplannedEntries)
-    return <EmptyState compact title={TEXT.noBlocksTitle} text={TEXT.noBlocksText} />;
+  if (hasUnplannedEntries) {
+    return review.unplannedEntries.every(({ cause }) => cause === 'noFreeTime') ? (
+      <EmptyState compact pose="sleeping" {...TEXT.noFit} {...nextPlanAction} />
+    ) : (
+      <EmptyState compact title={TEXT.noBlocksTitle} text={TEXT.noBlocksText} />
+    );
+  }
   return (
     <EmptyState
       title={TEXT.noItemsTitle}

@@ -12,18 +12,19 @@ import type { PlanReview } from '../hooks/usePlanReview';
 const TEXT = PLAN_TEXT.summary;
 
 export function PlanSummary({ review }: { review: PlanReview }): ReactElement {
-  const { plan, proposedBlocks, acceptedBlocks, meetingCount, freeTime, isApproving } = review;
+  const { plan, proposedBlocks, acceptedBlocks, meetingCount, missedCount, freeTime } = review;
   const blocks = [...acceptedBlocks, ...proposedBlocks];
-  const isApproved = plan?.status === 'approved' && !isApproving;
+  const isApproved = plan?.status === 'approved' && !review.isApproving;
+  const approvedText = missedCount > 0 ? TEXT.missed(missedCount) : TEXT.approved;
   const [title, text] =
     blocks.length > 0
-      ? [TEXT.title(blocks.length, meetingCount), isApproved ? TEXT.approved : TEXT.draft]
+      ? [TEXT.title(blocks.length, meetingCount), isApproved ? approvedText : TEXT.draft]
       : [TEXT.noSelectionTitle, TEXT.noSelectionText];
 
   return (
     <View style={styles.summary}>
       <View style={styles.headline}>
-        <Lark pose={isApproved ? 'celebrating' : 'default'} size={62} />
+        <Lark pose={isApproved && missedCount === 0 ? 'celebrating' : 'default'} size={62} />
         <View style={styles.text}>
           <AppText variant="bodyStrong">{title}</AppText>
           <AppText variant="label" color="textMuted">

@@ -24,6 +24,7 @@ export function PlanTimeline({ review }: { review: PlanReview }): ReactElement {
             {'block' in entry && (
               <BlockCard
                 block={entry.block}
+                isStale={!review.isDrafting && review.staleBlocks.includes(entry.block)}
                 onToggle={review.setBlockIncluded}
                 onOpen={setOpenEventId}
               />

@@ -1,5 +1,5 @@
 import { PLAN_TEXT } from '@Constants/Text/plan';
-import { draftPlanForDate, isPlanStale, type LocalDate } from '@daylark/core';
+import { draftPlanForDate, listUnplannedItems, type LocalDate } from '@daylark/core';
 import { useIsOnline } from '@Hooks/useIsOnline';
 import { useNow } from '@Hooks/useNow';
 import { useRecords } from '@Hooks/useRecords';
@@ -10,11 +10,15 @@ import { useEffectEvent, useLayoutEffect, useMemo, useState } from 'react';
 
 import { buildPlanView, type PlanView } from '../buildPlanView';
 import { useDraftRequest } from './useDraftRequest';
+import { useNextPlanAction } from './useNextPlanAction';
 import { type PlanApproval, usePlanApproval } from './usePlanApproval';
 import { type StoredPlan, useStoredPlan } from './useStoredPlan';
 
 /** Why the draft was replaced without a tap on Regenerate. */
 type RefreshCause = 'refreshed' | 'approvalRefused';
+
+/** When planning again adds nothing, the notice gives the first of these that applies. */
+const NOTICE_CAUSES = ['noFreeTime', 'taskCap', 'noEstimate', 'dismissed'] as const;
 
 export type PlanReview = StoredPlan &
   PlanView &
@@ -39,18 +43,24 @@ export function usePlanReview(date: LocalDate): PlanReview {
   const { requestDraft, isDrafting, errorText } = useDraftRequest(date);
   const approval = usePlanApproval(storedPlan, () => refreshDraft('approvalRefused'));
   const [refreshCause, setRefreshCause] = useState<RefreshCause | null>(null);
+  const [includesBacklog, setIncludesBacklog] = useState(false);
+  const nextPlanAction = useNextPlanAction(date);
   const { plan } = storedPlan;
 
   const { view, isStale, needsDraft } = useMemo(() => {
     const { plan } = storedPlan;
-    const view = buildPlanView(records, storedPlan, { date, now });
-    const isStale = plan !== undefined && isPlanStale(records, { planId: plan.id, now });
+    const view = buildPlanView(records, storedPlan, { date, now, includesBacklog });
+    const isStale = view.staleBlocks.length > 0;
     const needsDraft =
       !plan ||
       isStale ||
       (view.timeline.length === 0 && draftPlanForDate(records, { date, now }).blocks.length > 0);
     return { view, isStale, needsDraft };
-  }, [records, storedPlan, date, now]);
+  }, [records, storedPlan, date, now, includesBacklog]);
+
+  // A day that has free time and no block explains every open task, and goes on doing so as it fills.
+  const isEmpty = !needsDraft && view.timeline.length === 0 && view.freeTime.freeMin > 0;
+  if (isEmpty && !includesBacklog) setIncludesBacklog(true);
 
   function refreshDraft(cause: RefreshCause | null): void {
     setRefreshCause(cause);
@@ -66,13 +76,21 @@ export function usePlanReview(date: LocalDate): PlanReview {
     if (shouldDraft) startDraft();
   }, [shouldDraft]);
 
+  function explainNothingAdded(): void {
+    const items = listUnplannedItems(records, { date, now, includesBacklog: true });
+    const cause = NOTICE_CAUSES.find((candidate) => items.some((item) => item.cause === candidate));
+    const action = (cause === 'noFreeTime' || cause === 'taskCap') && nextPlanAction;
+    showNotice({ text: PLAN_TEXT.nothingAdded[cause ?? 'noItems'], tone: 'info', ...action });
+  }
+
   async function regeneratePlan(): Promise<void> {
     if (!isOnline) return showNotice({ text: PLAN_TEXT.needsConnection, tone: 'warning' });
     setRefreshCause(null);
     const nextPlan = await requestDraft();
     if (!nextPlan || nextPlan.revision !== plan?.revision) return;
-    const text = nextPlan.status === 'approved' ? PLAN_TEXT.nothingToAdd : PLAN_TEXT.unchanged;
-    showNotice({ text, tone: 'info' });
+    setIncludesBacklog(true);
+    if (nextPlan.status === 'approved') explainNothingAdded();
+    else showNotice({ text: PLAN_TEXT.unchanged, tone: 'info' });
   }
 
   return {

@@ -17,6 +17,8 @@ export type StoredPlan = {
   /** The blocks that approval wrote, whether upcoming, completed or missed. */
   acceptedBlocks: Block[];
   dismissedBlocks: Block[];
+  doneCount: number;
+  missedCount: number;
 };
 
 export function useStoredPlan(date: LocalDate): StoredPlan {
@@ -39,6 +41,8 @@ export function useStoredPlan(date: LocalDate): StoredPlan {
       proposedMin: sumBlockMinutes(proposedBlocks),
       acceptedBlocks: filterByStatus('approved', 'completed', 'missed'),
       dismissedBlocks: filterByStatus('dismissed'),
+      doneCount: filterByStatus('completed').length,
+      missedCount: filterByStatus('missed').length,
     };
   }, [planTable, blockTable, date]);
 }

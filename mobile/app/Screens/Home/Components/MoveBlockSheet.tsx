@@ -1,0 +1,105 @@
+import { Banner } from '@Components/Banner';
+import { Button } from '@Components/Button';
+import { EmptyState } from '@Components/EmptyState';
+import { ItemCard } from '@Components/ItemCard';
+import { useMoveItem } from '@Components/Schedule/useMoveItem';
+import { formatSlot } from '@Components/Scheduling/formatSlot';
+import { TaskSlotPicker } from '@Components/Scheduling/TaskSlotPicker';
+import { Sheet } from '@Components/Sheet';
+import { PLAN_TEXT } from '@Constants/Text/plan';
+import { SCHEDULING_TEXT } from '@Constants/Text/scheduling';
+import {
+  formatDuration,
+  getDurationMin,
+  proposeBlockSlots,
+  type ScheduleItem,
+  type TaskSlot,
+} from '@daylark/core';
+import { useNow } from '@Hooks/useNow';
+import { useRecords } from '@Hooks/useRecords';
+import { useSheetDraft } from '@Hooks/useSheetDraft';
+import { useToday } from '@Hooks/useToday';
+import { useUser } from '@Hooks/useUser';
+import { useNavigation } from '@react-navigation/native';
+import { getBlockAppearance } from '@Screens/PlanReview/getBlockAppearance';
+import type { RootNavigation } from '@Types/navigation';
+import { type ReactElement, useMemo } from 'react';
+
+const TEXT = PLAN_TEXT.conflict;
+
+type MoveBlockSheetProps = {
+  /** An approved block with its event; null closes the sheet. */
+  item: ScheduleItem | null;
+  onClose: () => void;
+};
+
+/** A slot that meets the due time takes precedence over any that does not. */
+function findNearestSlot(slots: readonly TaskSlot[], time: number): TaskSlot | undefined {
+  const getDistance = ({ start }: TaskSlot): number => Math.abs(start - time);
+  return [...slots].sort(
+    (first, second) =>
+      Number(first.isAfterDue) - Number(second.isAfterDue) ||
+      getDistance(first) - getDistance(second),
+  )[0];
+}
+
+export function MoveBlockSheet({ item, onClose }: MoveBlockSheetProps): ReactElement {
+  const navigation = useNavigation<RootNavigation>();
+  const records = useRecords();
+  const user = useUser();
+  const now = useNow();
+  const today = useToday();
+  const { moveItem } = useMoveItem();
+  const block = item?.block ?? null;
+  const sheetProps = { visible: block !== null, onClose, title: TEXT.moveTitle };
+  const [selectedStart, setSelectedStart] = useSheetDraft<number | null>(sheetProps.visible, null);
+  const slots = useMemo(
+    () => (block ? proposeBlockSlots(records, { block, now }) : []),
+    [records, block, now],
+  );
+  const slot =
+    slots.find(({ start }) => start === selectedStart) ??
+    (item && findNearestSlot(slots, item.start));
+
+  if (!item || !block || !slot) {
+    const openEditor = (): void => navigation.navigate('EventEditor', { eventId: item?.id });
+    return (
+      <Sheet {...sheetProps} footer={<Button label={TEXT.pickTime} onPress={openEditor} />}>
+        {item && (
+          <EmptyState
+            compact
+            pose="sleeping"
+            title={SCHEDULING_TEXT.noFreeTime}
+            text={TEXT.noSlot(formatDuration(getDurationMin(item)))}
+          />
+        )}
+      </Sheet>
+    );
+  }
+
+  const confirmMove = (): void => {
+    onClose();
+    void moveItem(item, slot);
+  };
+
+  return (
+    <Sheet {...sheetProps} footer={<Button label={TEXT.confirmMove} onPress={confirmMove} />}>
+      <ItemCard
+        dashed
+        {...getBlockAppearance(records, block)}
+        subtitle={formatSlot(slot, today, user)}
+        caption={TEXT.previousTime(formatSlot(item, today, user))}
+      />
+      {slot.isAfterDue && <Banner tone="warning" text={SCHEDULING_TEXT.afterDue} />}
+      {slots.length > 1 && (
+        <TaskSlotPicker
+          slots={slots}
+          selectedSlot={slot}
+          today={today}
+          timeFormat={user}
+          onSelect={({ start }) => setSelectedStart(start)}
+        />
+      )}
+    </Sheet>
+  );
+}
