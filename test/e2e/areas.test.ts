@@ -17,6 +17,7 @@ import {
   openBoard,
   selectMenuAction,
 } from './support/life.ts';
+import { purchasePro } from './support/purchases.ts';
 
 const getNameField = (page) => page.getByRole('textbox', { name: 'Name' });
 
@@ -28,13 +29,17 @@ async function seedWorkArea(account: TestAccount) {
   await account.createGoal({ title: 'Deep work', boardId: boards[0].id });
 }
 
-test('a suggested area takes tasks at once, and ends the suggestions', async ({
+test('suggested areas stay until they are hidden, and take tasks at once', async ({
   page,
   openApp,
 }) => {
   const account = await openApp({ path: '/life' });
   await expect(getButtonContaining(page, /^Add (Work|School|Health|People)$/)).toHaveCount(4);
   await clickButton(page, 'Add Health');
+  await clickButton(page, 'Add School');
+  await clickButton(page, 'Add People');
+  await purchasePro(page);
+  await clickButton(page, 'Hide suggestions');
   await expect(getButtonContaining(page, 'Add Work')).toBeHidden();
 
   await openBoard(page, 'Health', 'General');
@@ -42,7 +47,7 @@ test('a suggested area takes tasks at once, and ends the suggestions', async ({
   await expect
     .poll(() => account.listRecords('task'))
     .toMatchObject([{ title: 'Book a check-up' }]);
-  expect(await listNames(account, 'area')).toEqual(['Personal', 'Health']);
+  expect(await listNames(account, 'area')).toEqual(['Personal', 'Health', 'School', 'People']);
 });
 
 test('an area is renamed, recoloured and given an icon', async ({ page, openApp }) => {

@@ -8,6 +8,8 @@ export const LIFE_TEXT = {
   addArea: 'Add area',
   addAreaHint: 'A part of your life, with its own boards',
   suggestions: 'What else matters to you?',
+  hide: 'Hide',
+  hideSuggestions: 'Hide suggestions',
   addSuggestion: (name: string): string => `Add ${name}`,
   reorderAreas: 'Reorder areas',
   moveUp: (name: string): string => `Move ${name} up`,

@@ -86,9 +86,9 @@ export function LifeScreen(): ReactElement {
       <SyncBanner />
       <OpenImports />
       <AreaGrid areas={areas} goalSummaries={goalSummaries} onAddArea={addArea} />
-      {areas.length === 1 && goalSummaries.length === 0 && <SuggestedAreas />}
+      {goalSummaries.length === 0 && <SuggestedAreas areaCount={areas.length} />}
       <GoalSections summaries={goalSummaries} onAddGoal={addGoal} />
-      {areas.length === 1 && goalSummaries.length > 0 && <SuggestedAreas />}
+      {goalSummaries.length > 0 && <SuggestedAreas areaCount={areas.length} />}
       {areas.length > 1 && (
         <Button
           variant="text"

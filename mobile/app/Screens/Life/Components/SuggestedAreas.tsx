@@ -1,25 +1,51 @@
 import { AppText } from '@Components/AppText';
+import { Button } from '@Components/Button';
 import { Card } from '@Components/Card';
 import { Icon } from '@Components/Icon';
 import { IconTile } from '@Components/IconTile';
-import { useCreateArea } from '@Components/Life/hooks/useCreateArea';
+import { type AreaFields, useCreateArea } from '@Components/Life/hooks/useCreateArea';
 import { useSuggestedAreas } from '@Components/Life/hooks/useSuggestedAreas';
 import { SectionHeader } from '@Components/SectionHeader';
 import { AREA_ICON_NAMES } from '@Constants/areaIcons';
 import { LIFE_TEXT as TEXT } from '@Constants/Text/life';
 import { SPACING } from '@Constants/Theme';
+import { usePreference } from '@Hooks/usePreference';
+import { useProGate } from '@Hooks/useProGate';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { TwoColumnGrid } from './TwoColumnGrid';
 
-export function SuggestedAreas(): ReactElement {
+/** Appears while there is one area and, once a suggestion is picked, stays until it is closed. */
+export function SuggestedAreas({ areaCount }: { areaCount: number }): ReactElement | null {
   const suggestions = useSuggestedAreas();
   const createArea = useCreateArea();
+  const runWithinLimit = useProGate();
+  const [isPicking, setIsPicking] = usePreference('isPickingAreas', false);
+  if (suggestions.length === 0 || (areaCount > 1 && !isPicking)) return null;
+
+  function pickSuggestion(fields: AreaFields): void {
+    setIsPicking(true);
+    runWithinLimit('areas', areaCount, () => createArea(fields));
+  }
 
   return (
     <>
-      <SectionHeader title={TEXT.suggestions} />
+      <SectionHeader
+        title={TEXT.suggestions}
+        right={
+          areaCount > 1 && (
+            <Button
+              variant="text"
+              size="small"
+              label={TEXT.hide}
+              aria-label={TEXT.hideSuggestions}
+              onPress={() => setIsPicking(false)}
+              style={styles.hide}
+            />
+          )
+        }
+      />
       <TwoColumnGrid>
         {suggestions.map((fields) => (
           <Card
@@ -27,7 +53,7 @@ export function SuggestedAreas(): ReactElement {
             dashed
             color={fields.color}
             label={TEXT.addSuggestion(fields.name)}
-            onPress={() => createArea(fields)}
+            onPress={() => pickSuggestion(fields)}
             style={styles.card}
           >
             <IconTile round size={32} icon={AREA_ICON_NAMES[fields.icon]} color={fields.color} />
@@ -44,5 +70,6 @@ export function SuggestedAreas(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: 10 },
+  hide: { marginVertical: -SPACING.sm, marginRight: -SPACING.sm },
   name: { flex: 1, marginLeft: SPACING.sm },
 });
