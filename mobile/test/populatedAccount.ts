@@ -224,6 +224,8 @@ export const IMPORT_JOB: ImportJob = {
       title: 'Final essay',
       date: '2027-06-07',
       time: '17:00',
+      durationMin: null,
+      isEvent: false,
       type: 'assignment',
       sourceLine: 'Final essay due 7/6 at 5 pm',
       page: 2,

@@ -1,7 +1,19 @@
+import { getBlockSubject } from '@daylark/core';
+
 import { SYLLABUS_PHOTO_PATH } from '../documents/index.ts';
 import { createTextPdf } from '../documents/syllabusPdf.ts';
 import { addTasks, chooseFile, listTasksByDue, waitForReview } from './support/imports.ts';
-import { clickButton, expect, pickDate, pickOption, reloadApp, test } from './support/index.ts';
+import {
+  clickButton,
+  expect,
+  pickDate,
+  pickDuration,
+  pickOption,
+  pickTime,
+  reloadApp,
+  test,
+} from './support/index.ts';
+import { createArea, getGroup } from './support/life.ts';
 
 test('acceptance 9: a photo of a syllabus with 4 dated items becomes 4 tasks', async ({
   page,
@@ -19,9 +31,9 @@ test('acceptance 9: a photo of a syllabus with 4 dated items becomes 4 tasks', a
   await expect(page.getByRole('heading', { name: '4 tasks added' })).toBeVisible();
   expect(await listTasksByDue(account)).toMatchObject([
     { title: 'Lab report', due: '2027-05-14' },
-    { title: 'Quiz 2', due: '2027-05-21' },
+    { title: 'Study for Quiz 2', due: '2027-05-21' },
     { title: 'Group project', due: '2027-05-28' },
-    { title: 'Final exam', due: '2027-06-04' },
+    { title: 'Study for Final exam', due: '2027-06-04' },
   ]);
 });
 
@@ -56,7 +68,7 @@ test('edits to a PDF’s review survive a restart, and reach a new board with th
   await clickButton(page, 'New board');
   await page.getByRole('textbox', { name: 'Name' }).fill('Statistics');
   await clickButton(page, 'Create board');
-  await clickButton(page, /^Exams/);
+  await clickButton(page, /^Exam study/);
   await page.getByRole('radio', { name: '3h' }).click();
   await clickButton(page, 'Add 4 tasks');
   await clickButton(page, 'Open board');
@@ -66,8 +78,8 @@ test('edits to a PDF’s review survive a restart, and reach a new board with th
   expect(await listTasksByDue(account)).toMatchObject([
     { title: 'Buy a calculator', due: null, estimateMin: 30 },
     { title: 'Problem set 2', due: '2027-05-18T16:00:00.000Z', estimateMin: 90 },
-    { title: 'Probability quiz', due: '2027-05-26', startDate: '2027-05-19' },
-    { title: 'Final exam', due: '2027-06-10', estimateMin: 180 },
+    { title: 'Study for Probability quiz', due: '2027-05-26', startDate: '2027-05-19' },
+    { title: 'Study for Final exam', due: '2027-06-10', estimateMin: 180 },
   ]);
 });
 
@@ -101,4 +113,79 @@ test('one switch swaps the day and month of ambiguous dates', async ({ page, ope
   await expect
     .poll(() => listTasksByDue(account))
     .toMatchObject([{ due: '2027-06-07' }, { due: '2027-08-09' }]);
+});
+
+const EXAM_PDF = createTextPdf([
+  [
+    'BIO 110 Syllabus, Spring 2027',
+    'The midterm exam is on May 13, 2027, 10:00-11:30 am.',
+    'Quiz 4 is on May 25, 2027 at 2:00 pm.',
+    'The essay is due May 28, 2027 at 5:00 pm.',
+    'The final exam is on June 10, 2027.',
+  ],
+]);
+
+test('an exam’s time goes on the calendar once, and its plan reads as studying', async ({
+  page,
+  openApp,
+}) => {
+  const account = await openApp({
+    tier: 'pro',
+    path: '/import',
+    seed: (owner) => createArea(owner, 'School', ['Biology']),
+  });
+  await chooseFile(page, EXAM_PDF);
+  await waitForReview(page);
+  await expect(getGroup(page, 'Midterm exam')).toContainText('Busy 10:00–11:30');
+
+  await getGroup(page, 'Quiz 4').getByRole('switch').click();
+  await clickButton(page, 'Add 4 tasks');
+  await clickButton(page, 'Add 4 tasks and 1 event');
+  await expect(
+    page.getByText('Saved in School · Biology. Your calendar has 1 new event.'),
+  ).toBeVisible();
+  expect(await account.listRecords('event')).toMatchObject([
+    {
+      title: 'Midterm exam',
+      start: '2027-05-13T09:00:00.000Z',
+      end: '2027-05-13T10:30:00.000Z',
+      busy: true,
+    },
+  ]);
+  await account.draftPlan('2027-05-11');
+  const records = await account.getRecords();
+  expect([...records.block.values()].map((block) => getBlockSubject(records, block).title)).toEqual(
+    ['Study for Midterm exam'],
+  );
+
+  await clickButton(page, 'Done');
+  await clickButton(page, 'Import');
+  await chooseFile(page, EXAM_PDF);
+  await waitForReview(page);
+  await expect(page.getByRole('button', { name: 'Nothing checked' })).toBeDisabled();
+});
+
+test('an item’s editor decides its event', async ({ page, openApp }) => {
+  const account = await openApp({ tier: 'pro', path: '/import' });
+  await chooseFile(page, EXAM_PDF);
+  await waitForReview(page);
+  await page.getByRole('checkbox', { name: 'Midterm exam' }).click();
+  await page.getByRole('checkbox', { name: 'Quiz 4' }).click();
+
+  await clickButton(page, /^Essay/);
+  await pickOption(page, 'Type', 'Exam');
+  await page.getByRole('switch', { name: 'Add to calendar', checked: true }).click();
+  await clickButton(page, 'Save');
+  await clickButton(page, /^Final exam/);
+  await pickTime(page, 'Time', '09:00');
+  await pickDuration(page, 'Length', 180);
+  await clickButton(page, 'Save');
+  await clickButton(page, 'Add 2 tasks');
+  await clickButton(page, 'Add 2 tasks and 1 event');
+
+  await expect
+    .poll(() => account.listRecords('event'))
+    .toMatchObject([
+      { title: 'Final exam', start: '2027-06-10T08:00:00.000Z', end: '2027-06-10T11:00:00.000Z' },
+    ]);
 });

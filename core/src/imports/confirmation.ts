@@ -1,8 +1,8 @@
 import { array, type InferType } from 'yup';
 
-import type { Task } from '../schemas/entities/life.ts';
 import { INPUT_LIMITS } from '../schemas/limits.ts';
 import {
+  booleanSchema,
   createEnumSchema,
   createIntegerSchema,
   createObjectSchema,
@@ -10,15 +10,16 @@ import {
   titleSchema,
 } from '../schemas/primitives.ts';
 import { localDateSchema, wallTimeSchema } from '../schemas/timeSchemas.ts';
-import { addDays, toEpoch, toInstant } from '../time/index.ts';
 import { type ExtractedItem, IMPORT_ITEM_TYPES, type ImportItemType } from './importJob.ts';
 
 const MAX_ITEM_COUNT = 2000;
-const START_LEAD_DAYS = 7;
 const NO_ITEM_MESSAGE = 'Choose at least one item.';
 
 /** The fields of an item that the user can edit. */
-export type ImportItemFields = Pick<ExtractedItem, 'title' | 'date' | 'time' | 'type'>;
+export type ImportItemFields = Pick<ExtractedItem, 'title' | 'date' | 'time' | 'type'> & {
+  /** The length of the event that the item adds to the calendar; null adds none. */
+  eventMin: number | null;
+};
 
 /** Minutes for each type; null leaves those tasks without an estimate. */
 export type ImportEstimates = Record<ImportItemType, number | null>;
@@ -37,6 +38,7 @@ const itemShape = {
   date: localDateSchema.nullable().default(null),
   time: wallTimeSchema.nullable().default(null),
   type: createEnumSchema(IMPORT_ITEM_TYPES).default('other'),
+  eventMin: createIntegerSchema(INPUT_LIMITS.slotDurationMin, 'minutes').nullable().default(null),
 };
 
 const estimateSchema = createIntegerSchema(INPUT_LIMITS.estimateMin, 'minutes').nullable();
@@ -48,12 +50,15 @@ export const importItemSchema = createObjectSchema(itemShape);
 
 export const importConfirmationSchema = createObjectSchema({
   boardId: idSchema,
+  calendarId: idSchema,
   estimates: createObjectSchema(estimatesShape),
   items: array(
     createObjectSchema({
       ...itemShape,
       /** The item's index in the job; null for one that the user added. */
       sourceIndex: createIntegerSchema(INPUT_LIMITS.order).nullable().default(null),
+      /** Adds the task even if one already exists for the item at `sourceIndex`. */
+      allowsDuplicate: booleanSchema.default(false),
     }),
   )
     .typeError('This must be a list.')
@@ -63,15 +68,3 @@ export const importConfirmationSchema = createObjectSchema({
 });
 
 export type ImportConfirmation = InferType<typeof importConfirmationSchema>;
-
-/** `startDate` keeps a whole term's work out of today's plan. A time without a date is ignored. */
-export function getImportedTaskDates(
-  { date, time }: Pick<ImportItemFields, 'date' | 'time'>,
-  timeZone: string,
-): Pick<Task, 'due' | 'startDate'> {
-  if (!date) return { due: null, startDate: null };
-  return {
-    due: time ? toInstant(toEpoch(date, time, timeZone)) : date,
-    startDate: addDays(date, -START_LEAD_DAYS),
-  };
-}

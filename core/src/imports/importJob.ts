@@ -17,6 +17,10 @@ export type ExtractedItem = {
   title: string;
   date: LocalDate | null;
   time: WallTime | null;
+  /** The length of the time range that starts at `time`; null unless its end is printed. */
+  durationMin: number | null;
+  /** Whether it takes place on its date, as an exam does, instead of being due by then. */
+  isEvent: boolean;
   type: ImportItemType;
   /** The document's text that the item was read from. */
   sourceLine: string;
@@ -51,7 +55,7 @@ export type ImportSummary = {
   /** The cause, when `status` is `failed`. */
   errorCode: ErrorCode | null;
   /** What the confirmation added, when `status` is `done`. */
-  result: { boardId: string; taskCount: number } | null;
+  result: { boardId: string; taskCount: number; eventCount: number } | null;
   createdAt: Instant;
 };
 

@@ -1,7 +1,12 @@
 import { expect, test } from 'vitest';
 
 import type { ImportItem } from './importJob.ts';
-import { EMPTY_REVIEW_EDITS, listReviewItems, overrideReviewItems } from './review.ts';
+import {
+  EMPTY_REVIEW_EDITS,
+  listReviewItems,
+  overrideReviewItems,
+  type ReviewOverride,
+} from './review.ts';
 
 const TODAY = '2027-05-11';
 
@@ -14,6 +19,8 @@ function createItem(
     title,
     date,
     time: null,
+    durationMin: null,
+    isEvent: false,
     type: 'assignment',
     sourceLine: title,
     page: 1,
@@ -70,7 +77,9 @@ test('swapping the date order keeps an edited date and an unambiguous one', () =
 });
 
 test('overrides accumulate, and apply to added items too', () => {
-  const addedItems = [{ title: 'Lab', date: '2027-05-01', time: null, type: 'other' as const }];
+  const addedItems = [
+    { title: 'Lab', date: '2027-05-01', time: null, type: 'other' as const, eventMin: null },
+  ];
   const renamed = overrideReviewItems({ ...EMPTY_REVIEW_EDITS, addedItems }, [1], {
     title: 'Lab 1',
   });
@@ -80,4 +89,25 @@ test('overrides accumulate, and apply to added items too', () => {
     ['Lab 1', '2027-05-01', 'past', false],
     ['Essay', '2027-05-11', 'upcoming', false],
   ]);
+});
+
+const EXAM = { type: 'exam', isEvent: true, time: '10:00' } as const;
+
+test.each<[string, Partial<ImportItem>, ReviewOverride, number | null]>([
+  ['an exam with a time range', { ...EXAM, durationMin: 90 }, {}, 90],
+  ['an exam with only a start', EXAM, {}, 120],
+  ['a quiz with only a start', { ...EXAM, type: 'quiz' }, {}, 30],
+  ['an exam without a time', { ...EXAM, time: null }, {}, null],
+  ['an exam that the user gave a time', { ...EXAM, time: null }, { time: '09:00' }, 120],
+  ['an exam that is due at a time', { ...EXAM, isEvent: false }, {}, null],
+  ['an exam that the user switched off', EXAM, { eventMin: null }, null],
+  ['an exam whose date was cleared', EXAM, { date: null, eventMin: 60 }, null],
+  ['an assignment with a time', { time: '17:00' }, {}, null],
+  ['an assignment changed to an exam', { time: '17:00' }, { type: 'exam' }, 120],
+])('the event length of %s', (_name, fields, override, expectedMin) => {
+  const edits = overrideReviewItems(EMPTY_REVIEW_EDITS, [0], override);
+
+  const [item] = listReviewItems([createItem('Midterm', TODAY, fields)], edits, TODAY);
+
+  expect(item?.eventMin).toBe(expectedMin);
 });

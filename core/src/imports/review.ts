@@ -1,5 +1,6 @@
 import type { LocalDate } from '../time/types.ts';
 import type { ImportItemFields } from './confirmation.ts';
+import { getDefaultEventMin } from './importedRecords.ts';
 import type { ImportItem } from './importJob.ts';
 
 /** In the order that the review shows them. */
@@ -72,8 +73,10 @@ export function listReviewItems(
 
   return [...documentItems, ...addedItems]
     .map((item, index): ReviewItem => {
-      const { title, date, time, type, isSelected } = { ...item, ...overrides[index] };
       const source = sourceItems[index] ?? null;
+      const fields = { ...item, ...overrides[index] };
+      const { title, date, time, type, isSelected } = fields;
+      const { eventMin = getDefaultEventMin(fields, source) } = fields;
       const group = getGroup(date, source, today);
       const isSelectedByDefault =
         group === 'past' ? isEveryItemPast || !source : group !== 'existing';
@@ -82,6 +85,7 @@ export function listReviewItems(
         date,
         time,
         type,
+        eventMin: date && time ? eventMin : null,
         index,
         source,
         group,

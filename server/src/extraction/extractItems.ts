@@ -23,11 +23,11 @@ function getBlockText(block: Block): string {
 }
 
 function toItem(
-  { title, date, time, sourceLine, page, swappedDate }: DatedCandidate,
+  { title, date, time, durationMin, isEvent, sourceLine, page, swappedDate }: DatedCandidate,
   isNotes: boolean,
 ): ExtractedItem {
   const type = classifyItem(title, isNotes ? 'other' : 'assignment');
-  return { title, date, time, type, sourceLine, page, swappedDate };
+  return { title, date, time, durationMin, isEvent, type, sourceLine, page, swappedDate };
 }
 
 function compareDates({ date: first }: ExtractedItem, { date: second }: ExtractedItem): number {

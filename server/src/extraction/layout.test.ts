@@ -109,6 +109,8 @@ of the course and their readings.     and it covers all of the lectures.`;
         title: 'Midterm exam',
         date: '2027-10-12',
         time: '14:30',
+        durationMin: null,
+        isEvent: true,
         type: 'exam',
         sourceLine: 'Oct 12 · Midterm exam at 2:30 pm',
         page: 2,

@@ -10,13 +10,13 @@ export const IMPORT_SOURCE_TEXT: Record<DocumentSourceName, { label: string; hin
   library: { label: 'Choose photos', hint: 'Or screenshots' },
 };
 
-export const IMPORT_TYPE_TEXT: Record<ImportItemType, { singular: string; plural: string }> = {
-  assignment: { singular: 'Assignment', plural: 'Assignments' },
-  exam: { singular: 'Exam', plural: 'Exams' },
-  quiz: { singular: 'Quiz', plural: 'Quizzes' },
-  project: { singular: 'Project', plural: 'Projects' },
-  reading: { singular: 'Reading', plural: 'Readings' },
-  other: { singular: 'To-do', plural: 'To-dos' },
+export const IMPORT_TYPE_TEXT: Record<ImportItemType, { name: string; estimate: string }> = {
+  assignment: { name: 'Assignment', estimate: 'Assignments' },
+  exam: { name: 'Exam', estimate: 'Exam study' },
+  quiz: { name: 'Quiz', estimate: 'Quiz study' },
+  project: { name: 'Project', estimate: 'Projects' },
+  reading: { name: 'Reading', estimate: 'Readings' },
+  other: { name: 'To-do', estimate: 'To-dos' },
 };
 
 export const REVIEW_GROUP_TEXT: Record<ReviewGroup, { title: string; hint?: string }> = {
@@ -51,6 +51,7 @@ export const IMPORT_TEXT = {
     uploadTitle: 'Sending it to Lark',
     readTitle: 'Lark is reading',
     text: 'You can leave this screen. Your import will be waiting in Life.',
+    unreachable: 'Can’t reach Daylark right now. Still trying.',
     open: 'Open',
     checking: 'Checking the upload',
     findingDates: 'Finding the deadlines',
@@ -107,6 +108,13 @@ export const IMPORT_TEXT = {
     noTime: 'Any time',
     type: 'Type',
     add: 'Add item',
+    formatTaskTitle: (title: string): string => `Its task will be “${title}”.`,
+  },
+  event: {
+    add: 'Add to calendar',
+    staysFree: 'This time stays free',
+    length: 'Length',
+    formatBusy: (times: string): string => `Busy ${times}`,
   },
   confirmation: {
     title: 'Board and estimates',
@@ -115,14 +123,23 @@ export const IMPORT_TEXT = {
       'Daily plans make room for a task in the week before it’s due. Without an estimate, it isn’t planned.',
     noEstimate: 'No estimate',
     formatType: (type: ImportItemType, itemCount: number): string =>
-      `${IMPORT_TYPE_TEXT[type].plural} (${itemCount})`,
+      `${IMPORT_TYPE_TEXT[type].estimate} (${itemCount})`,
+    formatAdd: (counts: string): string => `Add ${counts}`,
   },
   success: {
     openBoard: 'Open board',
     done: 'Done',
-    formatTitle: (taskCount: number): string => `${formatCount(taskCount, 'task')} added`,
-    formatText: (boardLabel: string): string =>
-      `${boardLabel ? `Saved in ${boardLabel}. ` : ''}Lark will find the time as each deadline gets close.`,
+    nothingNew: 'Another import added these items in the meantime, so nothing was added twice.',
+    formatTitle: (taskCount: number): string =>
+      taskCount > 0 ? `${formatCount(taskCount, 'task')} added` : 'Already added',
+    formatText: (boardLabel: string, eventCount: number): string =>
+      [
+        boardLabel && `Saved in ${boardLabel}.`,
+        eventCount > 0 && `Your calendar has ${formatCount(eventCount, 'new event')}.`,
+        'Lark will find the time as each deadline gets close.',
+      ]
+        .filter(Boolean)
+        .join(' '),
     formatMore: (taskCount: number): string => `and ${taskCount} more`,
   },
 };

@@ -1,5 +1,3 @@
-import type { WallTime } from '@daylark/core';
-
 import { parseWeekday } from '../../language/dates/scanWrittenDates.ts';
 import { WRITTEN_WEEKDAY } from '../../language/dates/vocabulary.ts';
 import { regex } from '../../language/regex.ts';
@@ -8,10 +6,13 @@ import { DUE_CUE, RELEASE_CUE, SUBMIT_VERB, WORK_NOUN, WORK_NUMBER } from '../le
 import type { Passage } from '../passages/passage.ts';
 import { buildTitle, countWords, expandNumberList, toSingular } from './buildTitle.ts';
 import { formatSourceLine } from './formatSourceLine.ts';
+import { namesEvent } from './namesEvent.ts';
 import { parseClause, type Statement, type StatementKind } from './parseClause.ts';
 import { type Clause, completeOrdinals, splitClauses, splitSentences } from './splitClauses.ts';
 import {
   DATE,
+  findItemTime,
+  type ItemTime,
   listTokens,
   restoreTokens,
   tokenizeDates,
@@ -19,13 +20,13 @@ import {
 } from './tokenizeDates.ts';
 
 /** One place in the document that dates a piece of work. */
-export type Candidate = {
+export type Candidate = ItemTime & {
   kind: StatementKind;
   title: string;
   reference: DateReference;
   /** False when the date comes from a row or a heading. */
   hasOwnDate: boolean;
-  time: WallTime | null;
+  isEvent: boolean;
   sourceLine: string;
   page: number;
 };
@@ -121,6 +122,17 @@ function pairTitles(
   });
 }
 
+/** Only an event takes its row's time, since the hour of a class is not that of a deadline. */
+function readTiming(
+  { title, clause, ...ownTime }: ItemTime & { title: string; clause: string },
+  rowTimeText = '',
+): ItemTime & Pick<Candidate, 'isEvent'> {
+  const rowText = tokenizeDates(rowTimeText.slice(0, MAX_SENTENCE_LENGTH));
+  const eventTime = ownTime.time ? ownTime : findItemTime(rowText.text, rowText);
+  const isEvent = namesEvent({ title, time: eventTime.time }, clause);
+  return { ...(isEvent ? eventTime : ownTime), isEvent };
+}
+
 /** Finds each piece of work in `passage` that has a date of its own or inherits one. */
 export function findCandidates(passage: Passage): Candidate[] {
   const listsWork = passage.role === 'due' || passage.role === 'work';
@@ -139,15 +151,13 @@ export function findCandidates(passage: Passage): Candidate[] {
       if (!statement || !title || statement.kind === 'mention') continue;
       const ownDates = listOwnDates(statement, title, tokenized);
       const hasOwnDate = ownDates.length > 0;
-      const references = hasOwnDate
-        ? ownDates
-        : listInheritedDates(statement, clauses[index]?.text ?? '', passage);
-      const time =
-        listTokens(statement.dateText, tokenized).find((token) => token.time)?.time ?? null;
+      const clause = clauses[index]?.text ?? '';
+      const references = hasOwnDate ? ownDates : listInheritedDates(statement, clause, passage);
+      const ownTime = findItemTime(statement.dateText, tokenized);
       const fields = {
+        ...readTiming({ ...ownTime, title, clause }, hasOwnDate ? '' : passage.rowTimeText),
         kind: statement.kind,
         hasOwnDate,
-        time,
         sourceLine,
         page: passage.page,
       };

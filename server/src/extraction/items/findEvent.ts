@@ -15,7 +15,7 @@ const CONTEXT_LENGTH = 120;
 const MAX_QUALIFIER_WORD_COUNT = 2;
 
 const WORK_PHRASES = globalRegex`${WORK_PHRASE}|\bfinal(?=$|:| ?[(,-]| ${DATE}| (?:is|will|on)\b)`;
-const EVENT_HEAD = regex`(?:${EVENT_NOUN}|^final)${WORK_NUMBER}?(?: part \w+)?$`;
+export const EVENT_HEAD = regex`(?:${EVENT_NOUN}|^final)${WORK_NUMBER}?(?: part \w+)?$`;
 /** These nouns also end lecture topics: "unit tests", "data presentation". */
 const TOPIC_HEAD = regex`^(?:tests?|presentation|practicals?|final|examination)$|tests$`;
 const NEGATING_PREFIX = regex`

@@ -45,7 +45,10 @@ export function selectCandidates(candidates: readonly DatedCandidate[]): DatedCa
       ({ date, name }) => date === entry.date && isSameWork(name, entry.name),
     );
     if (duplicate) {
+      // A mention that has a time shows best whether the work takes place or is due.
+      if (!duplicate.time && entry.time) duplicate.isEvent = entry.isEvent;
       duplicate.time ??= entry.time;
+      if (duplicate.time === entry.time) duplicate.durationMin ??= entry.durationMin;
       const isAbbreviated = duplicate.name.series.length <= 2;
       const addsNumber =
         !duplicate.name.number && entry.name.number && entry.name.series.length > 2;

@@ -1,4 +1,10 @@
-import { DAY_MIN, fromMinuteOfDay, type WallTime } from '@daylark/core';
+import {
+  DAY_MIN,
+  type ExtractedItem,
+  fromMinuteOfDay,
+  toMinuteOfDay,
+  type WallTime,
+} from '@daylark/core';
 
 import { maskSpans, type Span, type TimeMention } from '../../language/dates/mention.ts';
 import { recognizeTimes } from '../../language/dates/recognizeTimes.ts';
@@ -7,7 +13,9 @@ import { RANGE_CONNECTOR } from '../../language/dates/vocabulary.ts';
 import { regex } from '../../language/regex.ts';
 import { splitRuns } from '../collections.ts';
 
-type Token = Span & { source: string; date?: WrittenDate; time?: WallTime };
+export type ItemTime = Pick<ExtractedItem, 'time' | 'durationMin'>;
+
+type Token = Span & Partial<ItemTime> & { source: string; date?: WrittenDate };
 
 /** Text in which each date and time is one private-use character, so patterns can refer to them. */
 export type TokenizedText = { text: string; tokens: ReadonlyMap<string, Token> };
@@ -34,17 +42,23 @@ function toWallTime({ time }: TimeMention, rangeEnd?: TimeMention): WallTime {
   return fromMinuteOfDay(Math.min(minute, DAY_MIN - 1));
 }
 
-function findTimes(text: string): (Span & { time: WallTime })[] {
+/** An end without a.m. or p.m. is the first such time after `start`. */
+function getRangeDurationMin(start: WallTime, { time: end }: TimeMention): number | null {
+  const periodMin = end.isExact ? DAY_MIN : NOON_MINUTE;
+  return (end.minuteOfDay - toMinuteOfDay(start) + DAY_MIN) % periodMin || null;
+}
+
+function findTimes(text: string): (Span & ItemTime)[] {
   if (!CLOCK_TIME.test(text)) return [];
   return splitRuns(
     recognizeTimes(text),
     (mention, previous) => !RANGE_GAP.test(text.slice(previous.end, mention.start)),
   )
-    .map(([first, last]) => ({
-      start: first.start,
-      end: (last ?? first).end,
-      time: toWallTime(first, last),
-    }))
+    .map(([first, last]) => {
+      const time = toWallTime(first, last);
+      const durationMin = last ? getRangeDurationMin(time, last) : null;
+      return { start: first.start, end: (last ?? first).end, time, durationMin };
+    })
     .filter(({ start, end }) => CLOCK_TIME.test(text.slice(start, end)));
 }
 
@@ -71,6 +85,12 @@ export function tokenizeDates(text: string): TokenizedText {
 
 export function listTokens(text: string, { tokens }: TokenizedText): Token[] {
   return (text.match(TOKEN_PATTERN) ?? []).flatMap((key) => tokens.get(key) ?? []);
+}
+
+/** The first time in `text`. */
+export function findItemTime(text: string, tokenized: TokenizedText): ItemTime {
+  const token = listTokens(text, tokenized).find(({ time }) => time);
+  return { time: token?.time ?? null, durationMin: token?.durationMin ?? null };
 }
 
 export function restoreTokens(text: string, { tokens }: TokenizedText): string {

@@ -8,12 +8,13 @@ import type { DateResolver } from '../dates/createDateResolver.ts';
 import { capitalizeText, countWords } from '../items/buildTitle.ts';
 import { classifyItem } from '../items/classifyItem.ts';
 import { formatSourceLine } from '../items/formatSourceLine.ts';
-import { DATE, listTokens, TIME, tokenizeDates } from '../items/tokenizeDates.ts';
+import { namesEvent } from '../items/namesEvent.ts';
+import { DATE, findItemTime, listTokens, TIME, tokenizeDates } from '../items/tokenizeDates.ts';
 import type { Block } from '../layout/analyzeLayout.ts';
 import { listNoteLines, type NoteLine } from './listNoteLines.ts';
 
 type NoteContext = { today: LocalDate; resolveDate: DateResolver };
-type Note = Pick<ExtractedItem, 'title' | 'date' | 'time' | 'swappedDate'>;
+type Note = Omit<ExtractedItem, 'type' | 'sourceLine' | 'page'>;
 
 const MAX_NOTE_LENGTH = 200;
 const MAX_NOTE_COUNT = 150;
@@ -43,15 +44,18 @@ function findRelativeDate(
 
 function parseNote(source: string, { today, resolveDate }: NoteContext): Note {
   const tokenized = tokenizeDates(source.slice(0, MAX_NOTE_LENGTH).replace(/\s/g, ' '));
-  const tokens = listTokens(tokenized.text, tokenized);
-  const written = tokens.find(({ date }) => date)?.date;
+  const written = listTokens(tokenized.text, tokenized).find(({ date }) => date)?.date;
   const resolved = written && resolveDate({ written });
   const relative = written ? null : findRelativeDate(tokenized.text, today);
-  const title = (relative ?? tokenized).text.replace(DATE_PHRASE, ' ').replace(/ +/g, ' ');
+  const titleText = (relative ?? tokenized).text.replace(DATE_PHRASE, ' ').replace(/ +/g, ' ');
+  const title = capitalizeText(stripRepeatedly(titleText, EDGE_PUNCTUATION));
+  const { time, durationMin } = findItemTime(tokenized.text, tokenized);
   return {
-    title: capitalizeText(stripRepeatedly(title, EDGE_PUNCTUATION)),
+    title,
     date: (resolved ?? relative)?.date ?? null,
-    time: tokens.find(({ time }) => time)?.time ?? null,
+    time,
+    durationMin,
+    isEvent: namesEvent({ title, time }, tokenized.text),
     swappedDate: resolved?.swappedDate ?? null,
   };
 }
@@ -104,6 +108,6 @@ export function readNoteItems(
     const type = classifyItem(note.title, 'other');
     const time = date ? note.time : null;
     const sourceLine = formatSourceLine(text);
-    return [{ title: note.title, date, time, type, sourceLine, page: block.page, swappedDate }];
+    return [{ ...note, date, time, type, sourceLine, page: block.page, swappedDate }];
   });
 }

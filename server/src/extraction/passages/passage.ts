@@ -12,6 +12,8 @@ export type Passage = {
   text: string;
   /** The date of its row, its heading, its parent bullet or its own start. */
   contextDate: DateReference | null;
+  /** The cells of its table row that can hold the row's clock time. */
+  rowTimeText?: string;
   role: PassageRole;
   /** The nearest text above that can name the subject of a bare "Due May 3". */
   heading: string;

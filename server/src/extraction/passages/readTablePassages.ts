@@ -12,6 +12,11 @@ const HEADER_FILLER = globalRegex`${DUE_CUE}|\bdates?\b|\(.*|#|(?<=\w{3})s\b`;
 const WORK_NAME = regex`\b${WORK_NOUN}(?![a-z])`;
 const SERIES_NUMBER = /^#?\d\d?(?:(?:, ?| & | and )\d\d?)?(?:$|:| due| \()/i;
 const SERIES_HEADER = regex`^(?!assignment|deliverable|milestone|task|activity)${WORK_NOUN}$`;
+const TIME_HEADER = /^(?:(?:exam|start|end|finish) )?time$|^(?:start|end|finish)s?$/i;
+
+function getCellText(cell: Cell = []): string {
+  return cell.map(({ text }) => text).join('\n');
+}
 
 /** Completes a cell that relies on its header: "3" under "HW due", "Sorting" under "Problem set". */
 function addSeriesName(text: string, seriesName: string, role: PassageRole): string {
@@ -22,8 +27,15 @@ function addSeriesName(text: string, seriesName: string, role: PassageRole): str
   return isBareName && SERIES_HEADER.test(seriesName) ? `${seriesName}: ${text}` : text;
 }
 
+/** A date cell that names work, as in a calendar grid, holds that work's time and not the row's. */
+function getRowTimeText(row: Cell[], plans: ColumnPlan[], plan: ColumnPlan): string {
+  const dateText = getCellText(row[plan.dateColumnIndex ?? -1]);
+  const timeCells = row.filter((_, index) => TIME_HEADER.test(plans[index]?.header ?? ''));
+  return `${timeCells.map(getCellText).join(' - ')}; ${WORK_NAME.test(dateText) ? '' : dateText}`;
+}
+
 function readCell(row: Cell[], index: number, plan: ColumnPlan, page: number): Passage[] {
-  const dateText = (row[plan.dateColumnIndex ?? -1] ?? []).map(({ text }) => text).join('\n');
+  const dateText = getCellText(row[plan.dateColumnIndex ?? -1]);
   const [written] = scanWrittenDates(dateText);
   const weekdayText = WEEKDAY_HEADER.exec(plan.header)?.[0];
   const rowDate = written && { written, onWeekday: weekdayText ? parseWeekday(weekdayText) : null };
@@ -44,7 +56,7 @@ function readCell(row: Cell[], index: number, plan: ColumnPlan, page: number): P
 
 /** In a table of grade weights, a few rows have a date: "Midterm | 20% | Oct 5". */
 function readKeyedRow(row: Cell[], page: number): Passage[] | null {
-  const [name = '', ...values] = row.map((cell) => cell.map(({ text }) => text).join('\n'));
+  const [name = '', ...values] = row.map(getCellText);
   const value = values.find((text) => scanWrittenDates(text).length > 0);
   if (!value || !namesWork(row[0]) || WORK_NAME.test(value)) return null;
   const text = `${name.replace(/:$/, '')}: ${value}`;
@@ -56,6 +68,10 @@ export function readTablePassages(table: Table, page: number): Passage[] {
   const plans = planColumns(table);
   return table.rows.flatMap((row) => {
     const keyedPassages = table.dateColumnIndexes.length === 0 ? readKeyedRow(row, page) : null;
-    return keyedPassages ?? plans.flatMap((plan, index) => readCell(row, index, plan, page));
+    if (keyedPassages) return keyedPassages;
+    return plans.flatMap((plan, index) => {
+      const rowTimeText = getRowTimeText(row, plans, plan);
+      return readCell(row, index, plan, page).map((passage) => ({ ...passage, rowTimeText }));
+    });
   });
 }

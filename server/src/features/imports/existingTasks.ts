@@ -1,6 +1,7 @@
 import {
   type ExtractedItem,
   getDueDate,
+  getImportedTaskTitle,
   type ImportItem,
   normalizeSearchText,
   type User,
@@ -12,9 +13,16 @@ import { tasks } from '../life/tables.ts';
 import { importedItems } from './tables.ts';
 
 /** Ignores case, accents and punctuation, which differ between two photos of one page. */
+export function normalizeTitle(title: string): string {
+  return (
+    normalizeSearchText(title)
+      .match(/\p{L}+|\p{N}+/gu)
+      ?.join(' ') ?? title
+  );
+}
+
 export function getItemKey({ title, date }: Pick<ExtractedItem, 'title' | 'date'>): string {
-  const words = normalizeSearchText(title).match(/\p{L}+|\p{N}+/gu) ?? [title];
-  return `${date ?? ''}|${words.join(' ')}`;
+  return `${date ?? ''}|${normalizeTitle(title)}`;
 }
 
 /** An item exists if an import made a task of it, or if a task has its title and date. */
@@ -39,8 +47,10 @@ export async function markExistingItems(
     taskIdsByKey.set(getItemKey({ title, date: due && getDueDate(due, user.timeZone) }), id);
   }
   for (const { itemKey, taskId } of importedRows) taskIdsByKey.set(itemKey, taskId);
-  return items.map((item) => ({
-    ...item,
-    existingTaskId: taskIdsByKey.get(getItemKey(item)) ?? null,
-  }));
+  return items.map((item) => {
+    const title = getImportedTaskTitle({ ...item, eventMin: null }, item);
+    const taskId =
+      taskIdsByKey.get(getItemKey(item)) ?? taskIdsByKey.get(getItemKey({ ...item, title }));
+    return { ...item, existingTaskId: taskId ?? null };
+  });
 }

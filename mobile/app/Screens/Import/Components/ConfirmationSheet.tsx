@@ -1,9 +1,11 @@
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { BoardField } from '@Components/Editor/BoardField';
+import { CalendarField } from '@Components/Editor/CalendarField';
 import { FieldRow } from '@Components/Editor/FieldRow';
 import { SelectField } from '@Components/Fields/SelectField';
 import { BoardFormSheet } from '@Components/Life/BoardFormSheet';
+import { formatCounts } from '@Components/Life/formatLife';
 import type { Option } from '@Components/OptionSheet';
 import { SectionHeader } from '@Components/SectionHeader';
 import { Sheet } from '@Components/Sheet';
@@ -14,8 +16,11 @@ import {
   DEFAULT_IMPORT_ESTIMATES,
   formatDuration,
   getDefaultBoard,
+  getDefaultCalendar,
+  getImportBoard,
   IMPORT_ITEM_TYPES,
   type ImportConfirmation,
+  type ImportItem,
   type ReviewItem,
 } from '@daylark/core';
 import { usePreference } from '@Hooks/usePreference';
@@ -31,7 +36,9 @@ const ESTIMATE_OPTIONS: Option<number | null>[] = [
 
 type ConfirmationSheetProps = {
   visible: boolean;
+  /** The selected items. */
   items: ReviewItem[];
+  sourceItems: ImportItem[];
   isSaving: boolean;
   onConfirm: (confirmation: ImportConfirmation) => void;
   onClose: () => void;
@@ -40,26 +47,33 @@ type ConfirmationSheetProps = {
 export function ConfirmationSheet({
   visible,
   items,
+  sourceItems,
   isSaving,
   onConfirm,
   onClose,
 }: ConfirmationSheetProps): ReactElement {
   const records = useRecords();
   const [estimates, setEstimates] = usePreference('importEstimates', DEFAULT_IMPORT_ESTIMATES);
-  const [boardId, setBoardId] = useState('');
+  const [boardId, setBoardId] = useState(() => getImportBoard(records, sourceItems).id);
+  const [calendarId, setCalendarId] = useState('');
   const [isCreatingBoard, setIsCreatingBoard] = useState(false);
   const board = records.board.get(boardId) ?? getDefaultBoard(records);
+  const calendar = records.calendar.get(calendarId) ?? getDefaultCalendar(records);
+  const eventCount = items.filter(({ eventMin }) => eventMin !== null).length;
 
   function submitConfirmation(): void {
     onConfirm({
       boardId: board.id,
+      calendarId: calendar.id,
       estimates,
-      items: items.map(({ title, date, time, type, index, source }) => ({
+      items: items.map(({ title, date, time, type, eventMin, index, source }) => ({
         title,
         date,
         time,
         type,
+        eventMin,
         sourceIndex: source ? index : null,
+        allowsDuplicate: Boolean(source?.existingTaskId),
       })),
     });
   }
@@ -72,7 +86,7 @@ export function ConfirmationSheet({
         onClose={onClose}
         footer={
           <Button
-            label={IMPORT_TEXT.review.formatAddTasks(items.length)}
+            label={TEXT.formatAdd(formatCounts({ task: items.length, event: eventCount }))}
             loading={isSaving}
             onPress={submitConfirmation}
           />
@@ -87,6 +101,9 @@ export function ConfirmationSheet({
           onPress={() => setIsCreatingBoard(true)}
           style={styles.newBoard}
         />
+        {eventCount > 0 && (
+          <CalendarField isFixed={false} value={calendar.id} onChange={setCalendarId} />
+        )}
         <View>
           <SectionHeader title={TEXT.estimatesTitle} />
           <AppText variant="caption" color="textMuted">

@@ -4,6 +4,7 @@ import { Card } from '@Components/Card';
 import { CLEARABLE_FIELD_WIDTH, FieldRow } from '@Components/Editor/FieldRow';
 import { pickChangedFields } from '@Components/Editor/useEditorForm';
 import { DateField } from '@Components/Fields/DateField';
+import { DurationField } from '@Components/Fields/DurationField';
 import { SelectField } from '@Components/Fields/SelectField';
 import { TextField } from '@Components/Fields/TextField';
 import { TimeField } from '@Components/Fields/TimeField';
@@ -11,9 +12,12 @@ import { Sheet } from '@Components/Sheet';
 import { EDITOR_TEXT } from '@Constants/Text/editors';
 import { IMPORT_TEXT, IMPORT_TYPE_TEXT } from '@Constants/Text/imports';
 import {
+  getDefaultEventMin,
+  getImportedTaskTitle,
   IMPORT_ITEM_TYPES,
   type ImportItemFields,
   importItemSchema,
+  INPUT_LIMITS,
   type ReviewItem,
 } from '@daylark/core';
 import { useConfirm } from '@Hooks/useConfirm';
@@ -25,12 +29,20 @@ import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
 
 import { ITEM_APPEARANCE } from '../itemAppearance';
+import { EventSwitch } from './EventSwitch';
 
 const TEXT = IMPORT_TEXT.item;
-const NEW_ITEM: ImportItemFields = { title: '', date: null, time: null, type: 'assignment' };
+const NEW_ITEM: ImportItemFields = {
+  title: '',
+  date: null,
+  time: null,
+  type: 'assignment',
+  eventMin: null,
+};
+const EVENT_PRESETS_MIN = [30, 60, 120, 180];
 const TYPE_OPTIONS = IMPORT_ITEM_TYPES.map((type) => ({
   value: type,
-  label: IMPORT_TYPE_TEXT[type].singular,
+  label: IMPORT_TYPE_TEXT[type].name,
   ...ITEM_APPEARANCE[type],
 }));
 
@@ -50,16 +62,23 @@ function ItemForm({ visible, item, onSave, onClose }: ItemSheetProps): ReactElem
   const today = useToday();
   const { clockFormat } = useUser();
   const confirm = useConfirm();
-  const { title, date, time, type } = item ?? NEW_ITEM;
+  const { title, date, time, type, eventMin } = item ?? NEW_ITEM;
+  const source = item?.source ?? null;
   const form = useFormik<ImportItemFields>({
-    initialValues: { title, date, time, type },
+    initialValues: { title, date, time, type, eventMin },
     validationSchema: importItemSchema,
     onSubmit: (fields): void => onSave(fields, pickChangedFields(form.initialValues, fields)),
   });
   const { values } = form;
+  const taskTitle = values.title.trim() && getImportedTaskTitle(values, source);
 
+  /** `eventMin` follows the type and the time for as long as it has its default value. */
   function setFields(fields: Partial<ImportItemFields>): void {
-    void form.setValues((current) => ({ ...current, ...fields }));
+    const hasDefault = values.eventMin === getDefaultEventMin(values, source);
+    const nextValues = { ...values, ...fields };
+    const followsDefault = !nextValues.time || (hasDefault && !('eventMin' in fields));
+    if (followsDefault) nextValues.eventMin = getDefaultEventMin(nextValues, source);
+    void form.setValues(nextValues);
   }
 
   function submitForm(): void {
@@ -77,13 +96,13 @@ function ItemForm({ visible, item, onSave, onClose }: ItemSheetProps): ReactElem
       onClose={() => void requestClose()}
       footer={<Button label={item ? EDITOR_TEXT.save : TEXT.add} onPress={submitForm} />}
     >
-      {item?.source && (
+      {source && (
         <Card color="primaryText">
           <AppText variant="caption" color="primaryText">
             {TEXT.source}
           </AppText>
           <AppText selectable variant="label">
-            {item.source.sourceLine}
+            {source.sourceLine}
           </AppText>
         </Card>
       )}
@@ -92,6 +111,7 @@ function ItemForm({ visible, item, onSave, onClose }: ItemSheetProps): ReactElem
         label={TEXT.title}
         placeholder={TEXT.titlePlaceholder}
         returnKeyType="done"
+        hint={taskTitle && taskTitle !== values.title ? TEXT.formatTaskTitle(taskTitle) : undefined}
         value={values.title}
         error={form.submitCount > 0 ? form.errors.title : undefined}
         onChange={(value) => setFields({ title: value })}
@@ -123,6 +143,22 @@ function ItemForm({ visible, item, onSave, onClose }: ItemSheetProps): ReactElem
         value={values.type}
         onChange={(value) => setFields({ type: value })}
       />
+      {values.time !== null && (
+        <EventSwitch
+          item={values}
+          source={source}
+          onChange={(value) => setFields({ eventMin: value })}
+        />
+      )}
+      {values.eventMin !== null && (
+        <DurationField
+          label={IMPORT_TEXT.event.length}
+          presets={EVENT_PRESETS_MIN}
+          max={INPUT_LIMITS.slotDurationMin.max}
+          value={values.eventMin}
+          onChange={(value) => setFields({ eventMin: value })}
+        />
+      )}
     </Sheet>
   );
 }

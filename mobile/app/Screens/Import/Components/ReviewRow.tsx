@@ -2,8 +2,9 @@ import { Checkbox } from '@Components/Checkbox';
 import { ItemCard } from '@Components/ItemCard';
 import { IMPORT_TEXT, IMPORT_TYPE_TEXT } from '@Constants/Text/imports';
 import { TASKS_TEXT } from '@Constants/Text/tasks';
-import { SPACING } from '@Constants/Theme';
-import { formatRelativeDate, formatWallTime, type ReviewItem } from '@daylark/core';
+import { RADIUS, SPACING } from '@Constants/Theme';
+import { formatRelativeDate, formatWallTime, isEventItem, type ReviewItem } from '@daylark/core';
+import { useTheme } from '@Hooks/useTheme';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
 import { memo, type ReactElement } from 'react';
@@ -11,6 +12,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Review } from '../hooks/useReview';
 import { ITEM_APPEARANCE } from '../itemAppearance';
+import { EventSwitch } from './EventSwitch';
 import { ExistingTaskNote } from './ExistingTaskNote';
 
 const TEXT = IMPORT_TEXT.review;
@@ -22,12 +24,19 @@ type ReviewRowProps = ReviewItem & {
 };
 
 export const ReviewRow = memo(function ReviewRow(props: ReviewRowProps): ReactElement {
-  const { index, title, date, time, type, source, isSelected, showsPage } = props;
+  const { index, title, date, time, type, eventMin, source, isSelected, showsPage } = props;
+  const { colors } = useTheme();
   const today = useToday();
   const { clockFormat } = useUser();
   const color = isSelected ? ITEM_APPEARANCE[type].color : 'textMuted';
   const day = date ? formatRelativeDate(date, today) : TEXT.noDate;
   const due = date && time ? TASKS_TEXT.dayAtTime(day, formatWallTime(time, clockFormat)) : day;
+  const existingTaskId = source?.existingTaskId;
+  const offersEvent =
+    isSelected &&
+    date !== null &&
+    time !== null &&
+    (eventMin !== null || isEventItem(type, source));
 
   return (
     <View style={[styles.row, !isSelected && styles.unselectedRow]}>
@@ -36,7 +45,7 @@ export const ReviewRow = memo(function ReviewRow(props: ReviewRowProps): ReactEl
         color={color}
         icon={ITEM_APPEARANCE[type].icon}
         title={title}
-        subtitle={`${due} · ${IMPORT_TYPE_TEXT[type].singular}`}
+        subtitle={`${due} · ${IMPORT_TYPE_TEXT[type].name}`}
         caption={
           source
             ? TEXT.formatSource(source.sourceLine, showsPage ? source.page : null)
@@ -52,7 +61,24 @@ export const ReviewRow = memo(function ReviewRow(props: ReviewRowProps): ReactEl
         }
         onPress={() => props.onEdit(index)}
       >
-        {source?.existingTaskId ? <ExistingTaskNote taskId={source.existingTaskId} /> : null}
+        {existingTaskId || offersEvent ? (
+          <>
+            {existingTaskId ? <ExistingTaskNote taskId={existingTaskId} /> : null}
+            {offersEvent && (
+              <View
+                role="group"
+                aria-label={title}
+                style={[styles.event, { backgroundColor: colors.background }]}
+              >
+                <EventSwitch
+                  item={props}
+                  source={source}
+                  onChange={(value) => props.onOverride([index], { eventMin: value })}
+                />
+              </View>
+            )}
+          </>
+        ) : null}
       </ItemCard>
     </View>
   );
@@ -62,4 +88,5 @@ const styles = StyleSheet.create({
   row: { marginBottom: SPACING.sm },
   // Takes the place of the dashed border, so that unchecking does not move the rows below.
   unselectedRow: { padding: 1 },
+  event: { paddingHorizontal: SPACING.md, borderRadius: RADIUS.md },
 });

@@ -35,7 +35,9 @@ export function ReviewStep({ job, actions }: ReviewStepProps): ReactElement {
   }
 
   function saveItem(fields: ImportItemFields, changedFields: Partial<ImportItemFields>): void {
-    if (editedItem) review.overrideItems([editedItem.index], changedFields);
+    // An unchanged `eventMin` is saved too, since its default depends on the other fields.
+    const override = { ...changedFields, eventMin: fields.eventMin };
+    if (editedItem) review.overrideItems([editedItem.index], override);
     else review.addItem(fields);
     closeSheet();
   }
@@ -86,6 +88,7 @@ export function ReviewStep({ job, actions }: ReviewStepProps): ReactElement {
       <ConfirmationSheet
         visible={openSheet === 'confirmation'}
         items={selectedItems}
+        sourceItems={job.items}
         isSaving={actions.isBusy}
         onConfirm={actions.confirmJob}
         onClose={closeSheet}

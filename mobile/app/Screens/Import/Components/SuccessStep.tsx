@@ -6,7 +6,7 @@ import { SuccessView } from '@Components/SuccessView';
 import { TaskRow } from '@Components/Tasks/TaskRow';
 import { IMPORT_TEXT } from '@Constants/Text/imports';
 import { SPACING } from '@Constants/Theme';
-import { filterRecords, sortByDue } from '@daylark/core';
+import { filterRecords, type ImportJob, sortByDue } from '@daylark/core';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useUser } from '@Hooks/useUser';
 import { useNavigation } from '@react-navigation/native';
@@ -17,9 +17,14 @@ import { StyleSheet, View } from 'react-native';
 const TEXT = IMPORT_TEXT.success;
 const PREVIEW_TASK_COUNT = 3;
 
-type SuccessStepProps = { importId: string; boardId: string; taskCount: number };
+type SuccessStepProps = NonNullable<ImportJob['result']> & { importId: string };
 
-export function SuccessStep({ importId, boardId, taskCount }: SuccessStepProps): ReactElement {
+export function SuccessStep({
+  importId,
+  boardId,
+  taskCount,
+  eventCount,
+}: SuccessStepProps): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const boardLabel = getBoardLabel(useBoardOptions(), boardId);
   const tasks = filterRecords(useRecordTable('task'), (task) => task.sourceImportId === importId);
@@ -46,7 +51,10 @@ export function SuccessStep({ importId, boardId, taskCount }: SuccessStepProps):
         </View>
       }
     >
-      <SuccessView title={TEXT.formatTitle(taskCount)} text={TEXT.formatText(boardLabel)}>
+      <SuccessView
+        title={TEXT.formatTitle(taskCount)}
+        text={taskCount > 0 ? TEXT.formatText(boardLabel, eventCount) : TEXT.nothingNew}
+      >
         {previewTasks.map((task) => (
           <TaskRow key={task.id} task={task} />
         ))}

@@ -153,7 +153,7 @@ describe('a confirmation', () => {
         notes: expect.stringContaining('Problem set 2 is due May 18'),
         sourceImportId: job.id,
       },
-      { title: 'Resit', due: '2028-01-03', startDate: '2027-12-27', estimateMin: 120 },
+      { title: 'Study for Resit', due: '2028-01-03', startDate: '2027-12-27', estimateMin: 120 },
     ]);
     expect((await user.client.get('/v1/imports')).body).toEqual({ imports: [] });
   });
@@ -194,5 +194,69 @@ describe('a confirmation', () => {
       manualTask.id,
       ...otherIds,
     ]);
+  });
+});
+
+describe('an exam with a time', () => {
+  const EXAM = {
+    title: 'Final exam',
+    date: '2027-06-10',
+    time: '09:00',
+    type: 'exam',
+    sourceIndex: 4,
+    eventMin: 180,
+  };
+
+  async function confirmExam(itemFields = {}) {
+    const items = [{ ...EXAM, ...itemFields }];
+    return (await confirmJob(await createReview(), { items }).expect(200)).body.result;
+  }
+
+  async function listEvents() {
+    return [...(await user.getRecords()).event.values()];
+  }
+
+  test('becomes a busy event and a task to study for it', async () => {
+    expect(await confirmExam()).toMatchObject({ taskCount: 1, eventCount: 1 });
+
+    const start = '2027-06-10T13:00:00.000Z';
+    expect(await listEvents()).toMatchObject([
+      { title: 'Final exam', start, end: '2027-06-10T16:00:00.000Z', busy: true },
+    ]);
+    expect(await listTasks()).toMatchObject([{ title: 'Study for Final exam', due: start }]);
+  });
+
+  test('adds no event without `eventMin`, and nothing with an unknown calendar', async () => {
+    await confirmJob(await createReview(), { items: [EXAM], calendarId: randomUUID() }).expect(404);
+
+    expect(await confirmExam({ eventMin: undefined })).toMatchObject({ taskCount: 1 });
+    expect(await listEvents()).toEqual([]);
+  });
+
+  test('is not doubled by a review that was fetched before it was added', async () => {
+    await confirmExam();
+
+    expect(await confirmExam()).toMatchObject({ taskCount: 0, eventCount: 0 });
+    expect(await listTasks()).toHaveLength(1);
+    expect(await listEvents()).toHaveLength(1);
+  });
+
+  test('keeps one event when its task is added again', async () => {
+    await confirmExam();
+    await user.client.delete(`/v1/tasks/${(await listTasks())[0]?.id}`);
+
+    await confirmExam({ title: 'FINAL EXAM' });
+    await confirmExam({ allowsDuplicate: true });
+
+    expect(await listTasks()).toHaveLength(2);
+    expect(await listEvents()).toHaveLength(1);
+  });
+
+  test('becomes busy although a free event has its title and start', async () => {
+    const times = { start: '2027-06-10T13:00:00Z', end: '2027-06-10T16:00:00Z' };
+    const event = { ...times, id: randomUUID(), title: 'Final exam', busy: false };
+    await user.client.post('/v1/events').send(event).expect(201);
+
+    expect(await confirmExam()).toMatchObject({ eventCount: 1 });
   });
 });
