@@ -61,6 +61,7 @@ test('a bad file is refused with its cause, and one without dates says so', asyn
   ] as const) {
     await chooseFile(page, file);
     await expect(page.getByText(expectedText)).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Retry' })).toBeHidden();
     await clickButton(page, 'Choose another file');
   }
 
@@ -149,4 +150,35 @@ test('an unreliable connection loses nothing and adds the tasks once', async ({
 
   await expect(page.getByRole('heading', { name: '4 tasks added' })).toBeVisible();
   expect(await account.listRecords('task')).toHaveLength(4);
+});
+
+test('a review that another phone discarded says so when it is confirmed', async ({
+  page,
+  openApp,
+}) => {
+  const account = await openApp({ tier: 'pro', path: '/import' });
+  await chooseFile(page);
+  await waitForReview(page);
+  const { imports } = await account.fetchJson<{ imports: { id: string }[] }>('GET', '/v1/imports');
+  await account.fetchJson('DELETE', `/v1/imports/${imports[0].id}`);
+
+  await addTasks(page, 'Add 4 tasks');
+
+  await expect(page.getByRole('heading', { name: 'This import is gone' })).toBeVisible();
+});
+
+test('the progress says when the server stops answering, and then continues', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ tier: 'pro', path: '/import' });
+  await freezeJobProgress(page, 1);
+  await chooseFile(page);
+  await expect(page.getByText('Reading page 2 of 2')).toBeVisible();
+
+  await page.route('**/v1/imports/*', (route) => route.fulfill({ status: 502 }));
+  await expect(page.getByText('Can’t reach Daylark right now.')).toBeVisible();
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+
+  await waitForReview(page);
 });

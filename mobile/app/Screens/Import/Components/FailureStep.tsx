@@ -3,18 +3,18 @@ import { EmptyState } from '@Components/EmptyState';
 import { Screen } from '@Components/Screen';
 import { IMPORT_TEXT as TEXT } from '@Constants/Text/imports';
 import type { ErrorCode } from '@daylark/core';
+import { useIsOnline } from '@Hooks/useIsOnline';
 import { useProGate } from '@Hooks/useProGate';
 import type { ReactElement } from 'react';
 
 import { ImportStatusCard, type OpenImport } from './ImportStatusCard';
 import { OfflineBanner } from './OfflineBanner';
 
-/** Failures that the same file will most likely meet again. */
+/** Errors that a retry with the same file would repeat. */
 const FILE_ERROR_CODES = new Set<ErrorCode | null | undefined>([
   'file_empty',
   'file_encrypted',
   'file_corrupt',
-  'file_too_complex',
   'file_unsupported',
   'too_many_pages',
   'image_too_large',
@@ -39,21 +39,26 @@ export function FailureStep({
   onDiscard,
 }: FailureStepProps): ReactElement {
   const runWithinLimit = useProGate();
-  const isFileError = FILE_ERROR_CODES.has(errorCode);
+  const isOnline = useIsOnline();
+  const canRetry = !FILE_ERROR_CODES.has(errorCode);
+  // A busy server can also cause `file_too_complex`, but the file is the likelier cause.
+  const prefersRetry = canRetry && errorCode !== 'file_too_complex';
   return (
     <Screen
       title={TEXT.title}
       footer={
         <>
+          {canRetry && (
+            <Button
+              variant={prefersRetry ? 'primary' : 'secondary'}
+              icon="refresh"
+              label={TEXT.retry}
+              disabled={isBusy || !isOnline}
+              onPress={() => runWithinLimit('imports', 0, onRetry)}
+            />
+          )}
           <Button
-            variant={isFileError ? 'secondary' : 'primary'}
-            icon="refresh"
-            label={TEXT.retry}
-            disabled={isBusy}
-            onPress={() => runWithinLimit('imports', 0, onRetry)}
-          />
-          <Button
-            variant={isFileError ? 'primary' : 'secondary'}
+            variant={prefersRetry ? 'secondary' : 'primary'}
             label={TEXT.chooseAnother}
             disabled={isBusy}
             onPress={onDiscard}

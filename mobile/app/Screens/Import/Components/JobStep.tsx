@@ -59,6 +59,7 @@ export function JobStep({ importId, onDiscarded }: JobStepProps): ReactElement {
       <ProgressStep
         title={TEXT.progress.readTitle}
         openImport={job}
+        isStale={loadError !== null}
         isCancelling={actions.isBusy}
         onCancel={actions.discardJob}
       />

@@ -1,7 +1,9 @@
+import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
 import { LarkHero } from '@Components/LarkHero';
 import { Screen } from '@Components/Screen';
 import { IMPORT_TEXT as TEXT } from '@Constants/Text/imports';
+import { useIsOnline } from '@Hooks/useIsOnline';
 import type { ReactElement } from 'react';
 
 import { ImportStatusCard, type OpenImport } from './ImportStatusCard';
@@ -10,6 +12,8 @@ import { OfflineBanner } from './OfflineBanner';
 type ProgressStepProps = {
   title: string;
   openImport: OpenImport;
+  /** Whether the latest request for the progress failed. */
+  isStale?: boolean;
   isCancelling?: boolean;
   onCancel: () => void;
 };
@@ -17,9 +21,11 @@ type ProgressStepProps = {
 export function ProgressStep({
   title,
   openImport,
+  isStale = false,
   isCancelling,
   onCancel,
 }: ProgressStepProps): ReactElement {
+  const isOnline = useIsOnline();
   return (
     <Screen
       title={TEXT.title}
@@ -28,6 +34,7 @@ export function ProgressStep({
       }
     >
       <OfflineBanner />
+      {isStale && isOnline && <Banner tone="warning" text={TEXT.progress.unreachable} />}
       <LarkHero
         pose="listening"
         icons={['file-document-outline', 'text-search', 'calendar-check-outline']}

@@ -23,7 +23,7 @@ export type ImportJobActions = {
 
 type ImportJobState = {
   job: ImportJob | null;
-  /** Null unless the latest fetch failed. */
+  /** Null unless the latest fetch failed, or an action found the import deleted. */
   loadError: unknown;
   reloadJob: () => void;
   actions: ImportJobActions;
@@ -54,10 +54,17 @@ export function useImportJob(id: string, onDiscarded: () => void): ImportJobStat
   );
   usePolling(pollJob, !job || job.status === 'processing', reloadCount);
 
+  /** `not_found` can also name a field's record, such as the chosen board. */
+  function handleActionError(error: unknown): void {
+    const apiError = getApiError(error);
+    if (apiError?.code === 'not_found' && apiError.field === 'id') setLoadError(error);
+    else showNotice({ text: getErrorText(error), tone: 'error' });
+  }
+
   function runAction(action: () => Promise<void>): void {
     setIsBusy(true);
     action()
-      .catch((error: unknown) => showNotice({ text: getErrorText(error), tone: 'error' }))
+      .catch(handleActionError)
       .finally(() => setIsBusy(false));
   }
 
