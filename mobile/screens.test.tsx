@@ -29,7 +29,7 @@ type AccountName = keyof typeof ACCOUNTS;
 
 const SCREEN_CASES: { name: string; path: string; text: string; account?: AccountName }[] = [
   { name: 'SignIn', path: '', text: 'Send my link', account: 'signedOut' },
-  { name: 'SignIn', path: 'sign-in?code=abc', text: 'One more tap', account: 'signedOut' },
+  { name: 'SignIn', path: 'sign-in?code=abc', text: 'Not signed in yet', account: 'signedOut' },
   { name: 'Onboarding', path: '', text: 'Hi, I’m Lark', account: 'new' },
   { name: 'Home', path: '', text: 'Send the budget' },
   { name: 'Calendar', path: 'calendar?date=2027-05-11', text: 'Design review' },
@@ -175,7 +175,7 @@ test('each calendar view and the slot timeline render', async () => {
 test('a sign-in link reaches the running app', async () => {
   await launchApp('', 'signedOut');
   await openLink('sign-in?code=abc');
-  expect(screen.getByText('One more tap')).toBeOnTheScreen();
+  expect(screen.getByText('Not signed in yet')).toBeOnTheScreen();
 });
 
 test('a calendar redirect reaches the running app', async () => {

@@ -15,6 +15,7 @@ import { type Response, Router } from 'express';
 
 import { createDevSession } from './createDevSession.ts';
 import type { DevClock } from './devClock.ts';
+import type { FakeApple } from './fakeApple.ts';
 import type { FakeIdentityIssuer } from './fakeIdentityIssuer.ts';
 import { runPeriodicJobs } from './jobControl.ts';
 import { createProviderControlRouter } from './providers/controlRoutes.ts';
@@ -27,6 +28,7 @@ export type StandIns = {
   clock: DevClock;
   inbox: Inbox;
   identityIssuer: FakeIdentityIssuer;
+  fakeApple: FakeApple;
   calendarFakes: CalendarFakes;
 };
 
@@ -46,7 +48,7 @@ const identityTokenSchema = createObjectSchema({
 
 export function createDevRouter(
   dependencies: Dependencies,
-  { clock, inbox, identityIssuer, calendarFakes }: StandIns,
+  { clock, inbox, identityIssuer, fakeApple, calendarFakes }: StandIns,
 ): Router {
   const router = Router();
   const sendTime = (response: Response): Response =>
@@ -74,8 +76,13 @@ export function createDevRouter(
 
   router.post('/dev/identity-tokens', async (request, response) => {
     const { provider, ...claims } = parseInput(identityTokenSchema, request.body);
-    response.json({ identityToken: await identityIssuer.signToken(provider, claims) });
+    const identityToken = await identityIssuer.signToken(provider, claims);
+    const authorizationCode = provider === 'apple' ? fakeApple.issueCode(identityToken) : undefined;
+    response.json({ identityToken, authorizationCode });
   });
 
-  return router.use(createProviderControlRouter(dependencies.database, calendarFakes));
+  return router.use(
+    fakeApple.router,
+    createProviderControlRouter(dependencies.database, calendarFakes),
+  );
 }

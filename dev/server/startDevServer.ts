@@ -11,6 +11,7 @@ import { listPeriodicJobs, startWorker } from '@daylark/server/src/jobs/startWor
 import { createDevClock } from './devClock.ts';
 import { createDevRouter, KEY_SET_PATH, type StandIns } from './devRoutes.ts';
 import { ensureDatabase } from './ensureDatabase.ts';
+import { createFakeApple } from './fakeApple.ts';
 import { createFakeIdentityIssuer, FAKE_CLIENT_ID } from './fakeIdentityIssuer.ts';
 import { createCalendarFakes } from './providers/fakeProvider.ts';
 import { FAKE_CALENDAR_CLIENT } from './providers/oauthRoutes.ts';
@@ -26,7 +27,6 @@ const DEV_SETTINGS: Environment = {
   WORKER_CONCURRENCY: '4',
   MAIL_FROM: 'Daylark <hello@daylark.test>',
   RATE_LIMIT_MULTIPLIER: '100000',
-  APPLE_CLIENT_IDS: FAKE_CLIENT_ID,
   GOOGLE_CLIENT_IDS: FAKE_CLIENT_ID,
   GOOGLE_CALENDAR_CLIENT_ID: FAKE_CALENDAR_CLIENT.clientId,
   GOOGLE_CALENDAR_CLIENT_SECRET: FAKE_CALENDAR_CLIENT.clientSecret,
@@ -77,9 +77,11 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const inbox = await startInbox(options.smtpPort);
   const identityIssuer = createFakeIdentityIssuer(clock);
   const calendarFakes = createCalendarFakes(clock);
-  const standIns = { clock, inbox, identityIssuer, calendarFakes };
+  const fakeApple = createFakeApple(clock, identityIssuer);
+  const standIns = { clock, inbox, identityIssuer, fakeApple, calendarFakes };
   const config = parseConfig({
     ...DEV_SETTINGS,
+    ...fakeApple.getSettings(url),
     DATABASE_URL: databaseUrl,
     PUBLIC_URL: url,
     APP_URL: appUrl,
@@ -87,10 +89,9 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     CORS_ORIGINS: listAppOrigins(appUrl).join(),
     ...options.settings,
   });
-  const keySetUrl = url + KEY_SET_PATH;
   const dependencies = createDependencies(config, {
     clock,
-    identityProviders: createIdentityProviders(config, { apple: keySetUrl, google: keySetUrl }),
+    identityProviders: createIdentityProviders(config, url + KEY_SET_PATH),
     calendarProviders: createCalendarProviders(config, getFakeEndpoints(url)),
     purchaseVerifier: createSandboxPurchaseVerifier(clock),
     ...overrides,

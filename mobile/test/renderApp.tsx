@@ -41,7 +41,7 @@ export function renderApp(changes?: RecordChange[]) {
     quickActions: createTestQuickActions(),
     apiUrl: 'http://api.invalid',
     clock: { now: () => NOW, subscribe: () => jest.fn() },
-    identity: { providers: ['apple', 'google'], requestIdentityToken: async () => null },
+    identity: { providers: ['apple', 'google'], requestCredential: async () => null },
     push: {
       getPermission: async () => 'undetermined',
       register: async () => 'granted',

@@ -1,3 +1,5 @@
+import { generateKeyPairSync } from 'node:crypto';
+
 import { expect, test } from 'vitest';
 
 import { createCalendarProviders } from './adapters/calendarProviders.ts';
@@ -55,7 +57,25 @@ test('only a provider that has a client is offered', () => {
   expect(createCalendarProviders(parseConfig(REQUIRED_SETTINGS))).toEqual({});
 });
 
+test('an Apple key may have escaped line breaks', () => {
+  const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
+  const config = parseConfig({
+    ...REQUIRED_SETTINGS,
+    APPLE_TEAM_ID: 'team',
+    APPLE_KEY_ID: 'key',
+    APPLE_PRIVATE_KEY: privateKey.export({ type: 'pkcs8', format: 'pem' }).replaceAll('\n', '\\n'),
+  });
+
+  expect(config.appleSigningKey.privateKey.equals(privateKey)).toBe(true);
+});
+
 test.each([
+  [{ APPLE_CLIENT_IDS: 'app.daylark' }, 'APPLE_TEAM_ID is not set'],
+  [{ APPLE_CLIENT_IDS: 'app.daylark' }, 'APPLE_KEY_ID is not set'],
+  [{ APPLE_CLIENT_IDS: 'app.daylark' }, 'APPLE_PRIVATE_KEY is not set'],
+  [{ APPLE_CLIENT_IDS: 'app.daylark' }, 'TOKEN_ENCRYPTION_KEY is not set'],
+  [{ APPLE_PRIVATE_KEY: 'AuthKey.p8' }, 'APPLE_PRIVATE_KEY must be the text of a .p8 key file'],
+  [{ ANDROID_CERTIFICATE_FINGERPRINTS: 'A1:B2' }, 'must list SHA-256 fingerprints'],
   [{ GOOGLE_CALENDAR_CLIENT_ID: 'id' }, 'GOOGLE_CALENDAR_CLIENT_SECRET is not set'],
   [{ GOOGLE_CALENDAR_CLIENT_ID: 'id' }, 'TOKEN_ENCRYPTION_KEY is not set'],
   [{ OUTLOOK_CALENDAR_CLIENT_SECRET: 'secret' }, 'OUTLOOK_CALENDAR_CLIENT_ID is not set'],

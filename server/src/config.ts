@@ -1,9 +1,13 @@
+import { createPrivateKey, type KeyObject } from 'node:crypto';
+
 import { number, object, string, type StringSchema, ValidationError } from 'yup';
 
 const ROLES = ['all', 'api', 'worker'] as const;
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
 
 export type OAuthClient = { clientId: string; clientSecret: string };
+
+type AppleSigningKey = { teamId: string; keyId: string; privateKey: KeyObject };
 
 /** `.env.example` describes the setting behind each field. */
 export type Config = {
@@ -22,11 +26,17 @@ export type Config = {
   corsOrigins: string[];
   trustedProxyCount: number;
   rateLimitMultiplier: number;
+  /** Has no trailing slash. */
+  appleUrl: string;
   appleClientIds: string[];
+  /** Null only when `appleClientIds` is empty. */
+  appleSigningKey: AppleSigningKey | null;
+  androidPackageName: string;
+  androidFingerprints: string[];
   googleClientIds: string[];
   googleCalendarClient: OAuthClient | null;
   outlookCalendarClient: OAuthClient | null;
-  /** 32 bytes. Null only when no calendar client is set. */
+  /** 32 bytes. Null only when no Apple or calendar client is set. */
   tokenEncryptionKey: Buffer | null;
   logLevel: (typeof LOG_LEVELS)[number];
 };
@@ -56,6 +66,16 @@ function createDependentSchema(...settingNames: string[]): StringSchema {
   );
 }
 
+/** Returns null unless `pem` is a P-256 key. Its line breaks may be written as `\n`. */
+function parsePrivateKey(pem = ''): KeyObject | null {
+  try {
+    const key = createPrivateKey(pem.replaceAll('\\n', '\n'));
+    return key.asymmetricKeyDetails?.namedCurve === 'prime256v1' ? key : null;
+  } catch {
+    return null;
+  }
+}
+
 const integerSchema = number().typeError('${path} must be an integer').integer();
 
 const environmentSchema = object({
@@ -74,13 +94,28 @@ const environmentSchema = object({
   CORS_ORIGINS: string().default(''),
   TRUSTED_PROXY_COUNT: integerSchema.min(0).default(0),
   RATE_LIMIT_MULTIPLIER: integerSchema.min(1).default(1),
+  APPLE_URL: createUrlSchema('https:', 'http:').default('https://appleid.apple.com'),
   APPLE_CLIENT_IDS: string().default(''),
+  APPLE_TEAM_ID: createDependentSchema('APPLE_CLIENT_IDS'),
+  APPLE_KEY_ID: createDependentSchema('APPLE_CLIENT_IDS'),
+  APPLE_PRIVATE_KEY: createDependentSchema('APPLE_CLIENT_IDS').test(
+    'pem',
+    '${path} must be the text of a .p8 key file',
+    (value) => !value || parsePrivateKey(value) !== null,
+  ),
+  ANDROID_PACKAGE_NAME: string().default('app.daylark'),
+  ANDROID_CERTIFICATE_FINGERPRINTS: string()
+    .default('')
+    .test('sha256', '${path} must list SHA-256 fingerprints, like 14:6D:…:E5', (value) =>
+      splitList(value).every((item) => /^[\dA-F]{2}(:[\dA-F]{2}){31}$/.test(item)),
+    ),
   GOOGLE_CLIENT_IDS: string().default(''),
   GOOGLE_CALENDAR_CLIENT_ID: createDependentSchema('GOOGLE_CALENDAR_CLIENT_SECRET'),
   GOOGLE_CALENDAR_CLIENT_SECRET: createDependentSchema('GOOGLE_CALENDAR_CLIENT_ID'),
   OUTLOOK_CALENDAR_CLIENT_ID: createDependentSchema('OUTLOOK_CALENDAR_CLIENT_SECRET'),
   OUTLOOK_CALENDAR_CLIENT_SECRET: createDependentSchema('OUTLOOK_CALENDAR_CLIENT_ID'),
   TOKEN_ENCRYPTION_KEY: createDependentSchema(
+    'APPLE_CLIENT_IDS',
     'GOOGLE_CALENDAR_CLIENT_ID',
     'OUTLOOK_CALENDAR_CLIENT_ID',
   ).matches(/^[\w+/-]{43}=?$/, '${path} must be 32 bytes in base64: openssl rand -base64 32'),
@@ -93,6 +128,15 @@ function splitList(text: string): string[] {
 
 function toOAuthClient(clientId?: string, clientSecret?: string): OAuthClient | null {
   return clientId && clientSecret ? { clientId, clientSecret } : null;
+}
+
+function toAppleSigningKey(teamId?: string, keyId?: string, pem?: string): AppleSigningKey | null {
+  const privateKey = parsePrivateKey(pem);
+  return teamId && keyId && privateKey ? { teamId, keyId, privateKey } : null;
+}
+
+function trimTrailingSlashes(url: string): string {
+  return url.replace(/\/+$/, '');
 }
 
 /** Throws one ConfigError that names every missing or invalid setting. Empty means unset. */
@@ -109,14 +153,22 @@ export function parseConfig(environment: Environment): Config {
       databaseUrl: settings.DATABASE_URL,
       databasePoolSize: settings.DATABASE_POOL_SIZE,
       workerConcurrency: settings.WORKER_CONCURRENCY,
-      publicUrl: settings.PUBLIC_URL.replace(/\/+$/, ''),
+      publicUrl: trimTrailingSlashes(settings.PUBLIC_URL),
       appUrl: settings.APP_URL.replace(/\/?$/, '/'),
       smtpUrl: settings.SMTP_URL,
       mailFrom: settings.MAIL_FROM,
       corsOrigins: splitList(settings.CORS_ORIGINS),
       trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
       rateLimitMultiplier: settings.RATE_LIMIT_MULTIPLIER,
+      appleUrl: trimTrailingSlashes(settings.APPLE_URL),
       appleClientIds: splitList(settings.APPLE_CLIENT_IDS),
+      appleSigningKey: toAppleSigningKey(
+        settings.APPLE_TEAM_ID,
+        settings.APPLE_KEY_ID,
+        settings.APPLE_PRIVATE_KEY,
+      ),
+      androidPackageName: settings.ANDROID_PACKAGE_NAME,
+      androidFingerprints: splitList(settings.ANDROID_CERTIFICATE_FINGERPRINTS),
       googleClientIds: splitList(settings.GOOGLE_CLIENT_IDS),
       googleCalendarClient: toOAuthClient(
         settings.GOOGLE_CALENDAR_CLIENT_ID,

@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 
+import { type AppleTokenClient, createAppleTokenClient } from './adapters/appleTokenClient.ts';
 import { type CalendarProviders, createCalendarProviders } from './adapters/calendarProviders.ts';
 import { createDocumentReader, type DocumentReader } from './adapters/documents/documentReader.ts';
 import { createIdentityProviders, type IdentityProviders } from './adapters/identity.ts';
@@ -29,6 +30,7 @@ export type Dependencies = {
   mailer: Mailer;
   logger: Logger;
   identityProviders: IdentityProviders;
+  appleTokenClient: AppleTokenClient;
   calendarProviders: CalendarProviders;
   purchaseVerifier: PurchaseVerifier;
   speechRecognizer: SpeechRecognizer;
@@ -50,6 +52,7 @@ export function createDependencies(
     clock: { now: Date.now },
     mailer: createSmtpMailer(config),
     identityProviders: createIdentityProviders(config),
+    appleTokenClient: createAppleTokenClient(config),
     calendarProviders: createCalendarProviders(config),
     purchaseVerifier: createPurchaseVerifier(),
     speechRecognizer: createSpeechRecognizer(),

@@ -108,9 +108,13 @@ describe(
       guestClient = supertest(api.url);
 
       const email = 'maya@example.com';
-      await guestClient.post('/v1/auth/magic-links').send({ email }).expect(202);
+      const verifier = randomUUID();
+      await guestClient.post('/v1/auth/magic-links').send({ email, verifier }).expect(202);
       const [, code] = /code=(\S+)/.exec((await waitForMail(email)).text);
-      const { body } = await guestClient.post('/v1/auth/sessions').send({ code }).expect(201);
+      const { body } = await guestClient
+        .post('/v1/auth/sessions')
+        .send({ code, verifier })
+        .expect(201);
       userId = body.userId;
       client = supertest.agent(api.url).auth(body.token, { type: 'bearer' });
       execFileSync(process.execPath, ['dist/commands/grantProCommand.js', email], { cwd, env });
@@ -212,7 +216,7 @@ describe(
       await database.query('begin; lock table areas, magic_links in exclusive mode');
       await guestClient
         .post('/v1/auth/magic-links')
-        .send({ email: 'late@example.com' })
+        .send({ email: 'late@example.com', verifier: randomUUID() })
         .expect(202);
       const areaRequest = createRecord('/v1/areas', { name: 'Work' });
       const blockedTablesQuery = `

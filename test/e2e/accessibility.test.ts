@@ -32,7 +32,7 @@ const FLOWS: Record<string, { options: OpenAppOptions; steps: Step[] }> = {
     steps: [
       { route: 'SignIn', text: 'Send my link' },
       { actions: [fillField('E-mail', NEW_USER_EMAIL), 'Send my link'], text: 'Check your inbox' },
-      { route: 'Onboarding', actions: [openSignInLink, 'Sign in'], text: 'Hi, I’m Lark' },
+      { route: 'Onboarding', actions: [openSignInLink], text: 'Hi, I’m Lark' },
     ],
   },
   planning: {

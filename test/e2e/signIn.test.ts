@@ -16,7 +16,6 @@ async function redeemLink(page: Page, api, email: string) {
   await page.goto(link);
   const appLink = await page.getByRole('link').getAttribute('href');
   await page.getByRole('link', { name: 'Open Daylark' }).click();
-  await getButton(page, 'Sign in').click();
   return appLink;
 }
 
@@ -106,10 +105,41 @@ test('a used link is refused and offers a new one', async ({ page, openApp, api 
   await expect(getButton(page, 'Send my link')).toBeVisible();
 
   await page.goto(appLink);
-  await getButton(page, 'Sign in').click();
-  await expect(page.getByRole('alert')).toContainText('This link has expired or was already used.');
+  await expect(page.getByText('This link has expired or was already used.')).toBeVisible();
   await getButton(page, 'Get a new link').click();
   await expect(getButton(page, 'Send my link')).toBeVisible();
+});
+
+test('a link that another installation requested does not sign in', async ({
+  page,
+  openApp,
+  api,
+}) => {
+  const { email } = await openApp({ signedIn: false });
+  await requestLink(page, email);
+  await expect(page.getByText('Check your inbox')).toBeVisible();
+  await page.evaluate(() => localStorage.removeItem('signInVerifier'));
+
+  await redeemLink(page, api, email);
+
+  await expect(page.getByText('A link works only on the phone that asked for it.')).toBeVisible();
+  await expect(getButton(page, 'Try again')).toBeHidden();
+});
+
+test('a link that opens without a connection signs in on the next try', async ({
+  page,
+  openApp,
+  api,
+}) => {
+  const { email } = await openApp({ signedIn: false });
+  await requestLink(page, email);
+  await page.route('**/v1/auth/sessions', (route) => route.abort(), { times: 1 });
+
+  await redeemLink(page, api, email);
+  await expect(page.getByText('Can’t reach Daylark.')).toBeVisible();
+  await getButton(page, 'Try again').click();
+
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 });
 
 test('an expired session returns to Sign-in and keeps the queue', async ({

@@ -6,12 +6,20 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 
 import { REPOSITORY_DIRECTORY, runExpo } from '../../dev/scripts/expoCli.ts';
 import { listCaptures } from './support/sourceFiles.ts';
 
-const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets', 'modules', 'plugins', 'targets'];
+const PREBUILD_INPUTS = [
+  'app.json',
+  'app.config.ts',
+  'package.json',
+  'assets',
+  'modules',
+  'plugins',
+  'targets',
+];
 const AUTOLINKING_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/autolinking');
 const KOTLIN_DIRECTORY = 'modules/glance/android/src/main/java/app/daylark/glance';
 const FONT_FILES = ['FamiljenGrotesk_500Medium.ttf', 'FamiljenGrotesk_600SemiBold.ttf'];
@@ -62,6 +70,7 @@ beforeAll(async () => {
   for (const path of PREBUILD_INPUTS) {
     await cp(join(REPOSITORY_DIRECTORY, 'mobile', path), getProjectPath(path), { recursive: true });
   }
+  vi.stubEnv('EXPO_PUBLIC_API_URL', 'https://daylark.example.com');
   await runExpo(getProjectPath(), ['prebuild', '--no-install', '--platform', 'all']);
 });
 
@@ -98,6 +107,12 @@ describe('the iOS project', () => {
     expect(plist).toContain('<key>CFBundleURLSchemes</key><array><string>daylark</string>');
     expect(plist).toContain('<key>NSSupportsLiveActivities</key><true/>');
     expect(plist).not.toContain('UIBackgroundModes');
+  });
+
+  it('associates the app with the API’s host', () => {
+    expect(readPlist('ios/Daylark/Daylark.entitlements')).toContain(
+      'associated-domains</key><array><string>applinks:daylark.example.com</string></array>',
+    );
   });
 
   it('declares only the permissions that the app uses, each with its own text', () => {
@@ -142,6 +157,16 @@ describe('the Android project', () => {
 
   it('registers the deep-link scheme', () => {
     expect(readManifest()).toContain('<data android:scheme="daylark"/>');
+  });
+
+  it('verifies the sign-in link on the API’s host', () => {
+    const [filter] = listCaptures(
+      readManifest(),
+      /<intent-filter android:autoVerify="true"(.+?)<\/intent-filter>/gs,
+    );
+    expect(filter).toContain(
+      '<data android:scheme="https" android:host="daylark.example.com" android:path="/sign-in"/>',
+    );
   });
 
   it('registers the widget provider that the timeline alarm updates', () => {

@@ -11,6 +11,7 @@ export const ERROR_STATUSES = {
   unauthorized: 401,
   invalid_code: 401,
   invalid_identity_token: 401,
+  invalid_verifier: 401,
   pro_required: 402,
   read_only: 403,
   link_inactive: 403,

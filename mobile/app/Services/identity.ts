@@ -1,5 +1,5 @@
 import { APP_URL } from '@Constants/links';
-import type { Identity, IdentityProviderName } from '@Types/services';
+import type { Identity, IdentityCredential, IdentityProviderName } from '@Types/services';
 import { AppleAuthenticationScope, signInAsync } from 'expo-apple-authentication';
 import { AuthRequest, Prompt, ResponseType } from 'expo-auth-session';
 import { discovery as googleDiscovery } from 'expo-auth-session/providers/google';
@@ -15,19 +15,21 @@ export function createIdentity({ apiUrl, googleClientId = '' }: IdentityOptions)
 
   return {
     providers,
-    requestIdentityToken: (provider, nonce) =>
+    requestCredential: (provider, nonce) =>
       provider === 'apple'
-        ? requestAppleToken(nonce)
-        : requestGoogleToken(apiUrl, googleClientId, nonce),
+        ? requestAppleCredential(nonce)
+        : requestGoogleCredential(apiUrl, googleClientId, nonce),
   };
 }
 
-async function requestAppleToken(nonce: string): Promise<string | null> {
+async function requestAppleCredential(nonce: string): Promise<IdentityCredential | null> {
   try {
     const requestedScopes = [AppleAuthenticationScope.EMAIL];
-    const { identityToken } = await signInAsync({ requestedScopes, nonce });
-    if (!identityToken) throw new Error('The Apple credential has no identityToken.');
-    return identityToken;
+    const { identityToken, authorizationCode } = await signInAsync({ requestedScopes, nonce });
+    if (!identityToken || !authorizationCode) {
+      throw new Error('The Apple credential has no identityToken or no authorizationCode.');
+    }
+    return { identityToken, authorizationCode };
   } catch (error) {
     if ((error as { code?: string }).code === 'ERR_REQUEST_CANCELED') return null;
     throw error;
@@ -35,11 +37,11 @@ async function requestAppleToken(nonce: string): Promise<string | null> {
 }
 
 /** Google refuses a custom-scheme redirect on Android, so the API relays its answer to the app. */
-async function requestGoogleToken(
+async function requestGoogleCredential(
   apiUrl: string,
   clientId: string,
   nonce: string,
-): Promise<string | null> {
+): Promise<IdentityCredential | null> {
   const request = new AuthRequest({
     clientId,
     redirectUri: `${apiUrl}/v1/auth/google/callback`,
@@ -54,7 +56,9 @@ async function requestGoogleToken(
   if (browserResult.type !== 'success') return null;
 
   const result = request.parseReturnUrl(browserResult.url);
-  if (result.type === 'success' && result.params.id_token) return result.params.id_token;
+  if (result.type === 'success' && result.params.id_token) {
+    return { identityToken: result.params.id_token };
+  }
   if (result.type === 'error' && result.params.error === 'access_denied') return null;
   throw new Error(`Google sign-in returned no id_token (result type "${result.type}").`);
 }

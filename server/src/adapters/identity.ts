@@ -2,12 +2,15 @@ import { DomainError } from '@daylark/core';
 import { createRemoteJWKSet, errors, type JWTPayload, jwtVerify, type JWTVerifyGetKey } from 'jose';
 
 import type { Config } from '../config.ts';
+import { APPLE_ISSUER } from './appleTokenClient.ts';
 
 export const IDENTITY_PROVIDER_NAMES = ['apple', 'google'] as const;
 export type IdentityProviderName = (typeof IDENTITY_PROVIDER_NAMES)[number];
 
 export type VerifiedIdentity = {
   subject: string;
+  /** The token's audience. */
+  clientId: string;
   nonce: unknown;
   /** Null unless the provider vouches that the subject currently owns the address. */
   verifiedEmail: string | null;
@@ -28,10 +31,7 @@ type ProviderOptions = {
 
 const CLOCK_TOLERANCE_SEC = 60;
 
-const KEY_SET_URLS = {
-  apple: 'https://appleid.apple.com/auth/keys',
-  google: 'https://www.googleapis.com/oauth2/v3/certs',
-};
+const GOOGLE_KEY_SET_URL = 'https://www.googleapis.com/oauth2/v3/certs';
 
 /** Separates an unavailable key set, which the caller can retry, from a token's unknown key. */
 function createKeyResolver(keySetUrl: string): JWTVerifyGetKey {
@@ -68,24 +68,29 @@ function createIdentityProvider(options: ProviderOptions): IdentityProvider {
       const isVerified = payload.email_verified === true || payload.email_verified === 'true';
       const isOwned =
         typeof email === 'string' && isVerified && options.isAuthoritative(email, payload);
-      return { subject: payload.sub, nonce: payload.nonce, verifiedEmail: isOwned ? email : null };
+      return {
+        subject: payload.sub,
+        clientId: String(payload.aud),
+        nonce: payload.nonce,
+        verifiedEmail: isOwned ? email : null,
+      };
     },
   };
 }
 
 export function createIdentityProviders(
-  config: Pick<Config, 'appleClientIds' | 'googleClientIds'>,
-  keySetUrls = KEY_SET_URLS,
+  config: Pick<Config, 'appleUrl' | 'appleClientIds' | 'googleClientIds'>,
+  googleKeySetUrl = GOOGLE_KEY_SET_URL,
 ): IdentityProviders {
   return {
     apple: createIdentityProvider({
-      keySetUrl: keySetUrls.apple,
-      issuer: ['https://appleid.apple.com'],
+      keySetUrl: `${config.appleUrl}/auth/keys`,
+      issuer: [APPLE_ISSUER],
       audience: config.appleClientIds,
       isAuthoritative: () => true,
     }),
     google: createIdentityProvider({
-      keySetUrl: keySetUrls.google,
+      keySetUrl: googleKeySetUrl,
       issuer: ['https://accounts.google.com', 'accounts.google.com'],
       audience: config.googleClientIds,
       // Google verifies any other address only once, and it can change owner afterwards.

@@ -197,17 +197,28 @@ export const PRIVATE_REQUESTS: Record<string, RouteRequest> = {
   'DELETE /v1/imports/:id': { params: { id: '$importJob' } },
 };
 
+const VERIFIER = 'v'.repeat(32);
+
 export const PUBLIC_REQUESTS: Record<string, RouteRequest> = {
   'GET /healthz': {},
   'GET /assets/fonts/regular.ttf': {},
   'GET /assets/fonts/semibold.ttf': {},
   'GET /scripts/booking.js': {},
   'GET /sign-in': { query: { code: 'code' } },
-  'POST /v1/auth/magic-links': { body: { email: 'sam@example.com' } },
-  'POST /v1/auth/nonces': {},
+  'GET /.well-known/apple-app-site-association': {},
+  'GET /.well-known/assetlinks.json': {},
+  'POST /v1/auth/magic-links': { body: { email: 'sam@example.com', verifier: VERIFIER } },
+  'POST /v1/auth/nonces': { body: { verifier: VERIFIER } },
   'POST /v1/auth/google/callback': { body: { id_token: 'token', state: 'state', error: 'error' } },
   'POST /v1/auth/sessions': {
-    body: { code: 'code', provider: 'apple', identityToken: 'token', nonce: 'nonce' },
+    body: {
+      code: 'code',
+      provider: 'apple',
+      identityToken: 'token',
+      authorizationCode: 'code',
+      nonce: 'nonce',
+      verifier: VERIFIER,
+    },
   },
   'GET /v1/public/calendar-callback': { query: { state: 'state', code: 'code', error: 'error' } },
   'GET /book/:slug': { params: { slug: '$slug' } },

@@ -13,6 +13,7 @@ export const ERROR_CODE_TEXT: Partial<Record<ErrorCode, string>> = {
   unauthorized: 'Please sign in again.',
   invalid_code: 'This link has expired or was already used. Ask for a new one.',
   invalid_identity_token: 'We couldn’t confirm that account. Sign in by e-mail instead.',
+  invalid_verifier: 'A link works only on the phone that asked for it. Ask for a new one here.',
   pro_required: 'This needs Daylark Pro.',
   read_only: 'This calendar can’t be changed from Daylark.',
   not_found: 'It, or the place it belongs to, has been deleted.',

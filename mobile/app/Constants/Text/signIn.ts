@@ -14,8 +14,7 @@ export const SIGN_IN_TEXT = {
   resendLink: 'Send it again',
   linkResent: 'A new link is on its way.',
   changeEmail: 'Use a different address',
-  redeemTitle: 'One more tap',
-  redeemText: 'Continue if you asked for this link to sign in on this phone.',
-  redeem: 'Sign in',
+  redeeming: 'Signing you in…',
+  redeemFailedTitle: 'Not signed in yet',
   requestNewLink: 'Get a new link',
 };

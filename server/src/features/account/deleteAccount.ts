@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { runUserTransaction } from '../../db/runUserTransaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { deleteOwnedJobs } from '../../jobs/enqueueJob.ts';
+import { enqueueAppleRevocations } from '../auth/appleGrants.ts';
 import { magicLinks } from '../auth/tables.ts';
 import { enqueueFinalCancellations } from '../bookings/mail/finalCancellations.ts';
 import { revokeProviderGrants } from '../calendarSync/index.ts';
@@ -14,6 +15,7 @@ export async function deleteAccount(dependencies: Dependencies, userId: string):
     const { db, user } = tx;
     await deleteOwnedJobs(db, [userId, user.email]);
     await enqueueFinalCancellations(dependencies, tx);
+    await enqueueAppleRevocations(tx);
     await db.delete(magicLinks).where(eq(magicLinks.email, user.email));
     // Cascades to every table with a `user_id`, sessions included.
     await db.delete(users).where(eq(users.id, userId));

@@ -70,7 +70,10 @@ async function createPopulatedAccount() {
   await client.post('/v1/tasks').set('Idempotency-Key', randomUUID()).send(task).expect(201);
   await client.delete(`/v1/tasks/${task.id}`);
   await client.post('/v1/purchases').send({ receipt }).expect(200);
-  await server.client.post('/v1/auth/magic-links').send({ email }).expect(202);
+  await server.client
+    .post('/v1/auth/magic-links')
+    .send({ email, verifier: randomUUID() })
+    .expect(202);
   await connectGoogle(account);
   const jobOptions = { runAt: Date.now() + DAY_MS };
   await enqueueJob(server.dependencies.database, 'waitingJob', { userId }, jobOptions);

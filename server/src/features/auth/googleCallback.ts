@@ -6,7 +6,7 @@ const RELAYED_FIELDS = ['id_token', 'state', 'error'];
 
 /**
  * Google does not redirect to an app's scheme on Android, so it posts its result here and the
- * browser is sent on to the app. The token is verified when the app signs in with it.
+ * browser is sent on to the app. The token signs in only together with the app's verifier.
  */
 export function relayGoogleCallback({ appUrl }: Config): RequestHandler[] {
   const redirectToApp: RequestHandler = (request, response) => {

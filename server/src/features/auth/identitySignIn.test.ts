@@ -1,20 +1,17 @@
+import { randomUUID } from 'node:crypto';
+
 import { afterAll, expect, test } from 'vitest';
 
 import { createFakeIdentityIssuer } from '../../../../dev/server/fakeIdentityIssuer.ts';
 import { createTestServer } from '../../../test/createTestServer.ts';
+import { createIdentityCredentials } from '../../../test/identityCredentials.ts';
 import { createIdentityProviders } from '../../adapters/identity.ts';
 
 const server = await createTestServer();
 afterAll(server.stop);
 
-async function createCredentials(provider, claims = {}, issuer = server.identityIssuer) {
-  const { nonce } = (await server.client.post('/v1/auth/nonces').expect(201)).body;
-  const identityToken = await issuer.signToken(provider, {
-    email: 'sam@example.com',
-    nonce,
-    ...claims,
-  });
-  return { provider, identityToken, nonce };
+function createCredentials(provider, claims = {}, identityIssuer = server.identityIssuer) {
+  return createIdentityCredentials({ ...server, identityIssuer }, provider, claims);
 }
 
 async function signIn(credentials, expectedStatus = 201) {
@@ -86,12 +83,16 @@ test('a nonce must be server-issued and works once', async () => {
   expect((await signIn(selfIssued, 401)).error.field).toBe('nonce');
 });
 
+test('a token without its installation’s verifier is refused and stays usable', async () => {
+  const credentials = await createCredentials('google');
+
+  expect((await signIn({ ...credentials, verifier: randomUUID() }, 401)).error.field).toBe('nonce');
+  await signIn(credentials);
+});
+
 test('an unavailable key set is reported as retryable', async () => {
-  const url = `${server.url}/missing-keys`;
-  const { apple } = createIdentityProviders(server.dependencies.config, {
-    apple: url,
-    google: url,
-  });
+  const appleUrl = `${server.url}/missing`;
+  const { apple } = createIdentityProviders({ ...server.dependencies.config, appleUrl });
   const { identityToken } = await createCredentials('apple');
 
   await expect(apple.verifyToken(identityToken, server.clock.now())).rejects.toMatchObject({
@@ -100,11 +101,7 @@ test('an unavailable key set is reported as retryable', async () => {
 });
 
 test('a provider without a client id accepts no token', async () => {
-  const url = `${server.url}/dev/identity-keys`;
-  const { apple } = createIdentityProviders(
-    { appleClientIds: [], googleClientIds: [] },
-    { apple: url, google: url },
-  );
+  const { apple } = createIdentityProviders({ ...server.dependencies.config, appleClientIds: [] });
   const { identityToken } = await createCredentials('apple');
 
   await expect(apple.verifyToken(identityToken, server.clock.now())).rejects.toMatchObject({

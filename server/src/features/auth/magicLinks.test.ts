@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { afterAll, beforeEach, expect, test, vi } from 'vitest';
 
 import { createTestServer } from '../../../test/createTestServer.ts';
@@ -9,8 +11,11 @@ const server = await createTestServer({
 afterAll(server.stop);
 beforeEach(() => server.clock.setTime('2027-05-11T09:00:00Z'));
 
-const requestLink = (email: unknown) => server.client.post('/v1/auth/magic-links').send({ email });
-const redeemCode = (code: string) => server.client.post('/v1/auth/sessions').send({ code });
+const verifier = randomUUID();
+const requestLink = (email: unknown) =>
+  server.client.post('/v1/auth/magic-links').send({ email, verifier });
+const redeemCode = (code: string) =>
+  server.client.post('/v1/auth/sessions').send({ code, verifier });
 
 async function requestCode(email: string) {
   await requestLink(email).expect(202);
@@ -61,6 +66,26 @@ test('F22: a mail scanner leaves the code unused, and the owner uses it once', a
   await server.client.get(`/sign-in?code=${code}`).expect(410, /This link has expired/);
 });
 
+test('a code without its installation’s verifier is refused and stays usable', async () => {
+  const code = await requestCode('bound@example.com');
+  const otherVerifier = randomUUID();
+  await server.client
+    .post('/v1/auth/magic-links')
+    .send({ email: 'bound@example.com', verifier: otherVerifier })
+    .expect(202);
+  await server.waitForJobs();
+
+  await server.client
+    .post('/v1/auth/sessions')
+    .send({ code })
+    .expect(400, /verifier/);
+  await server.client
+    .post('/v1/auth/sessions')
+    .send({ code, verifier: otherVerifier })
+    .expect(401, /invalid_verifier/);
+  await redeemCode(code).expect(201);
+});
+
 test('a link lasts 15 minutes', async () => {
   const firstCode = await requestCode('early@example.com');
   const secondCode = await requestCode('late@example.com');
@@ -93,10 +118,12 @@ test('capitals and surrounding spaces name the same account', async () => {
   expect(body.userId).toBe(userId);
 });
 
-test('codes and tokens are stored only as hashes', async () => {
+test('codes, verifiers and tokens are stored only as hashes', async () => {
   const { database } = server.dependencies;
   const code = await requestCode('hash@example.com');
-  expect(JSON.stringify(await database.select().from(magicLinks))).not.toContain(code);
+  expect(JSON.stringify(await database.select().from(magicLinks))).not.toMatch(
+    new RegExp(`${code}|${verifier}`),
+  );
 
   const { body } = await redeemCode(code).expect(201);
   expect(JSON.stringify(await database.select().from(sessionTokens))).not.toContain(body.token);

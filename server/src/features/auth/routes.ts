@@ -11,6 +11,7 @@ import { IDENTITY_PROVIDER_NAMES } from '../../adapters/identity.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getSession } from '../../http/authentication.ts';
 import { createRateLimiter } from '../../http/rateLimiter.ts';
+import { createAppAssociationRouter } from './appAssociation.ts';
 import { relayGoogleCallback } from './googleCallback.ts';
 import { issueNonce, signInWithIdentityToken } from './identitySignIn.ts';
 import { redeemMagicLink, requestMagicLink } from './magicLinks.ts';
@@ -18,6 +19,7 @@ import { deleteSession, refreshSession } from './sessions.ts';
 import { serveSignInPage } from './signInPage.ts';
 
 const MAX_CREDENTIAL_LENGTH = 8192;
+const MIN_VERIFIER_LENGTH = 32;
 
 // One IP address can be a whole campus, so its limits are the wider ones.
 const LINKS_PER_EMAIL = { name: 'magic-link-email', maxRequests: 5, windowMin: 15 };
@@ -26,12 +28,17 @@ const SIGN_INS_PER_IP = { name: 'sign-in-ip', maxRequests: 200, windowMin: 15 };
 const REFRESHES_PER_USER = { name: 'refresh-user', maxRequests: 60, windowMin: 15 };
 
 const credentialSchema = createTextSchema(MAX_CREDENTIAL_LENGTH).required('This can’t be empty.');
-const magicLinkSchema = createObjectSchema({ email: emailSchema });
-const codeSchema = createObjectSchema({ code: credentialSchema });
+/** A random secret of one installation. No link carries it, so no other app can intercept it. */
+const verifierSchema = credentialSchema.min(MIN_VERIFIER_LENGTH);
+const magicLinkSchema = createObjectSchema({ email: emailSchema, verifier: verifierSchema });
+const nonceSchema = createObjectSchema({ verifier: verifierSchema });
+const codeSchema = createObjectSchema({ code: credentialSchema, verifier: verifierSchema });
 const identitySchema = createObjectSchema({
   provider: createEnumSchema(IDENTITY_PROVIDER_NAMES).required(),
   identityToken: credentialSchema,
+  authorizationCode: createTextSchema(MAX_CREDENTIAL_LENGTH),
   nonce: credentialSchema,
+  verifier: verifierSchema,
 });
 
 export function createSignInRouter(dependencies: Dependencies): Router {
@@ -41,18 +48,20 @@ export function createSignInRouter(dependencies: Dependencies): Router {
   const router = Router();
 
   router.post('/v1/auth/magic-links', async (request, response) => {
-    const { email } = parseInput(magicLinkSchema, request.body);
+    const input = parseInput(magicLinkSchema, request.body);
     await limitLinksByIp(request.ip);
-    await limitLinksByEmail(email);
-    await requestMagicLink(dependencies, email);
+    await limitLinksByEmail(input.email);
+    await requestMagicLink(dependencies, input);
     response.status(202).json({});
   });
 
   router.get('/sign-in', serveSignInPage(dependencies));
+  router.use(createAppAssociationRouter(dependencies.config));
 
   router.post('/v1/auth/nonces', async (request, response) => {
+    const { verifier } = parseInput(nonceSchema, request.body);
     await limitSignInsByIp(request.ip);
-    response.status(201).json({ nonce: await issueNonce(dependencies) });
+    response.status(201).json({ nonce: await issueNonce(dependencies, verifier) });
   });
 
   router.post('/v1/auth/google/callback', relayGoogleCallback(dependencies.config));
@@ -62,7 +71,7 @@ export function createSignInRouter(dependencies: Dependencies): Router {
     const grant =
       'provider' in request.body
         ? await signInWithIdentityToken(dependencies, parseInput(identitySchema, request.body))
-        : await redeemMagicLink(dependencies, parseInput(codeSchema, request.body).code);
+        : await redeemMagicLink(dependencies, parseInput(codeSchema, request.body));
     response.status(201).json(grant);
   });
 

@@ -10,7 +10,7 @@ function createValidNotice(appUrl: string, code: string): Notice {
     heading: 'You’re nearly in',
     paragraphs: ['Open the app to finish signing in.'],
     action: { label: 'Open Daylark', url: `${appUrl}sign-in?code=${encodeURIComponent(code)}` },
-    footnote: 'Nothing happening? Open the e-mail on the phone that has Daylark.',
+    footnote: 'Nothing happening? Open the e-mail on the phone where you asked for it.',
   };
 }
 

@@ -24,12 +24,20 @@ excludeFromExport(sessionTokens.tokenHash);
 
 export const magicLinks = pgTable(
   'magic_links',
-  { codeHash: text().primaryKey(), email: text().notNull(), expiresAt: instant().notNull() },
+  {
+    codeHash: text().primaryKey(),
+    email: text().notNull(),
+    /** Binds the code to the installation that requested it. */
+    verifierHash: text().notNull(),
+    expiresAt: instant().notNull(),
+  },
   (table) => [index().on(table.email)],
 );
 
 export const nonces = pgTable('nonces', {
   nonceHash: text().primaryKey(),
+  /** Binds the nonce to the installation that requested it; the identity token reveals the nonce. */
+  verifierHash: text().notNull(),
   expiresAt: instant().notNull(),
 });
 
@@ -39,6 +47,9 @@ export const identities = pgTable(
     provider: text().$type<IdentityProviderName>().notNull(),
     subject: text().notNull(),
     userId: createUserIdColumn(),
+    /** The `AppleGrant` that account deletion revokes. Null for Google. */
+    encryptedGrant: text(),
   },
   (table) => [primaryKey({ columns: [table.provider, table.subject] }), index().on(table.userId)],
 );
+excludeFromExport(identities.encryptedGrant);

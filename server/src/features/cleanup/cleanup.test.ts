@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { toDeletion } from '@daylark/core';
 import { sql } from 'drizzle-orm';
 import { afterAll, expect, test } from 'vitest';
@@ -13,8 +15,9 @@ const { database } = server.dependencies;
 
 test('magic links and nonces are deleted once they expire', async () => {
   const countRows = () => Promise.all([database.$count(magicLinks), database.$count(nonces)]);
-  await server.client.post('/v1/auth/magic-links').send({ email: 'maya@example.com' });
-  await server.client.post('/v1/auth/nonces');
+  const verifier = randomUUID();
+  await server.client.post('/v1/auth/magic-links').send({ email: 'maya@example.com', verifier });
+  await server.client.post('/v1/auth/nonces').send({ verifier });
   await server.runPeriodicJobs();
   expect(await countRows()).toEqual([1, 1]);
 

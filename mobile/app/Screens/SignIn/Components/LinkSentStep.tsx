@@ -2,6 +2,7 @@ import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
 import { LarkHero } from '@Components/LarkHero';
 import { SIGN_IN_TEXT } from '@Constants/Text/signIn';
+import { getErrorText } from '@Utils/getErrorText';
 import { showNotice } from '@Utils/showNotice';
 import type { ReactElement } from 'react';
 
@@ -10,7 +11,7 @@ import { useSignIn } from '../hooks/useSignIn';
 type LinkSentStepProps = { email: string; onRestart: () => void };
 
 export function LinkSentStep({ email, onRestart }: LinkSentStepProps): ReactElement {
-  const { activeMethod, errorText, sendLink } = useSignIn();
+  const { activeMethod, error, sendLink } = useSignIn();
 
   async function resendLink(): Promise<void> {
     if (await sendLink(email)) showNotice({ text: SIGN_IN_TEXT.linkResent, tone: 'success' });
@@ -24,7 +25,7 @@ export function LinkSentStep({ email, onRestart }: LinkSentStepProps): ReactElem
         title={SIGN_IN_TEXT.linkSentTitle}
         text={SIGN_IN_TEXT.linkSentText(email)}
       />
-      {errorText ? <Banner tone="error" text={errorText} /> : null}
+      {error ? <Banner tone="error" text={getErrorText(error)} /> : null}
       <Button
         variant="secondary"
         icon="refresh"

@@ -5,6 +5,7 @@ import { LarkHero } from '@Components/LarkHero';
 import { SIGN_IN_TEXT } from '@Constants/Text/signIn';
 import { useServices } from '@Hooks/useServices';
 import { useSession } from '@Hooks/useSession';
+import { getErrorText } from '@Utils/getErrorText';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -18,7 +19,7 @@ export function WelcomeStep({ initialEmail, onLinkSent }: WelcomeStepProps): Rea
   const styles = useStyles();
   const { providers } = useServices().identity;
   const { status } = useSession();
-  const { activeMethod, errorText, sendLink, signInWithProvider } = useSignIn();
+  const { activeMethod, error, sendLink, signInWithProvider } = useSignIn();
 
   async function submitEmail(email: string): Promise<void> {
     if (await sendLink(email)) onLinkSent(email);
@@ -32,8 +33,8 @@ export function WelcomeStep({ initialEmail, onLinkSent }: WelcomeStepProps): Rea
         title={SIGN_IN_TEXT.appName}
         text={SIGN_IN_TEXT.tagline}
       />
-      {errorText ? (
-        <Banner tone="error" text={errorText} />
+      {error ? (
+        <Banner tone="error" text={getErrorText(error)} />
       ) : (
         status === 'expired' && <Banner tone="info" text={SIGN_IN_TEXT.sessionExpired} />
       )}

@@ -2,16 +2,18 @@ import { useApiClient } from '@Hooks/useApiClient';
 import { useServices } from '@Hooks/useServices';
 import { useSession } from '@Hooks/useSession';
 import type { IdentityProviderName, Session } from '@Types/services';
-import { getErrorText } from '@Utils/getErrorText';
 import { useState } from 'react';
+
+import { getSignInVerifier } from '../getSignInVerifier';
 
 type SignInMethod = 'email' | IdentityProviderName;
 
-export type SignIn = {
+type SignIn = {
   /** The method whose request is in flight. */
   activeMethod: SignInMethod | null;
-  errorText: string | null;
-  /** Each resolves to false, and sets `errorText`, when its request fails. */
+  /** What the latest request threw; null unless it failed. */
+  error: unknown;
+  /** Each resolves to false, and sets `error`, when its request fails. */
   sendLink: (email: string) => Promise<boolean>;
   redeemCode: (code: string) => Promise<boolean>;
   signInWithProvider: (provider: IdentityProviderName) => Promise<boolean>;
@@ -19,10 +21,10 @@ export type SignIn = {
 
 export function useSignIn(): SignIn {
   const api = useApiClient();
-  const { identity } = useServices();
+  const { identity, storage } = useServices();
   const { signIn } = useSession();
   const [activeMethod, setActiveMethod] = useState<SignInMethod | null>(null);
-  const [errorText, setErrorText] = useState<string | null>(null);
+  const [error, setError] = useState<unknown>(null);
 
   async function runRequest(
     method: SignInMethod,
@@ -30,32 +32,37 @@ export function useSignIn(): SignIn {
   ): Promise<boolean> {
     if (activeMethod) return false;
     setActiveMethod(method);
-    setErrorText(null);
+    setError(null);
     try {
       await request();
       return true;
-    } catch (error) {
-      setErrorText(getErrorText(error));
+    } catch (requestError) {
+      setError(requestError);
       return false;
     } finally {
       setActiveMethod(null);
     }
   }
 
-  async function createSession(credentials: Record<string, string>): Promise<void> {
-    await signIn((await api.post<Session>('/v1/auth/sessions', credentials)).data);
+  async function postWithVerifier<Body>(path: string, fields = {}): Promise<Body> {
+    return (await api.post<Body>(path, { ...fields, verifier: getSignInVerifier(storage) })).data;
+  }
+
+  async function createSession(credentials: object): Promise<void> {
+    await signIn(await postWithVerifier<Session>('/v1/auth/sessions', credentials));
   }
 
   return {
     activeMethod,
-    errorText,
-    sendLink: (email) => runRequest('email', () => api.post('/v1/auth/magic-links', { email })),
+    error,
+    sendLink: (email) =>
+      runRequest('email', () => postWithVerifier('/v1/auth/magic-links', { email })),
     redeemCode: (code) => runRequest('email', () => createSession({ code })),
     signInWithProvider: (provider) =>
       runRequest(provider, async () => {
-        const { nonce } = (await api.post<{ nonce: string }>('/v1/auth/nonces', {})).data;
-        const identityToken = await identity.requestIdentityToken(provider, nonce);
-        if (identityToken) await createSession({ provider, identityToken, nonce });
+        const { nonce } = await postWithVerifier<{ nonce: string }>('/v1/auth/nonces');
+        const credential = await identity.requestCredential(provider, nonce);
+        if (credential) await createSession({ ...credential, provider, nonce });
       }),
   };
 }

@@ -1,0 +1,28 @@
+import { Router } from 'express';
+
+import type { Config } from '../../config.ts';
+
+/** The files by which iOS and Android verify that the app may open this origin's sign-in links. */
+export function createAppAssociationRouter(config: Config): Router {
+  const { appleClientIds, appleSigningKey, androidPackageName, androidFingerprints } = config;
+  const appleDetails = appleClientIds.map((bundleId) => ({
+    appIDs: [`${appleSigningKey?.teamId}.${bundleId}`],
+    components: [{ '/': '/sign-in' }],
+  }));
+  const androidStatements = androidFingerprints.map((fingerprint) => ({
+    relation: ['delegate_permission/common.handle_all_urls'],
+    target: {
+      namespace: 'android_app',
+      package_name: androidPackageName,
+      sha256_cert_fingerprints: [fingerprint],
+    },
+  }));
+
+  return Router()
+    .get('/.well-known/apple-app-site-association', (_request, response) => {
+      response.json({ applinks: { details: appleDetails } });
+    })
+    .get('/.well-known/assetlinks.json', (_request, response) => {
+      response.json(androidStatements);
+    });
+}
