@@ -1,34 +1,50 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { EMPTY_RECORD_SET } from '@daylark/core';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createAccountChanges, createTaskChange } from './test/records';
-import { renderApp } from './test/renderApp';
+import { buildRecords, buildTask, TEST_DATE } from '../core/test/builders';
+import { advanceTimers, renderApp } from './test/renderApp';
 
-const WAIT_OPTIONS = { timeout: 30_000 };
+const RECORDS_WITH_TASK = buildRecords({
+  task: [buildTask({ title: 'Send the budget', due: TEST_DATE })],
+});
 
-function findText(text: string | RegExp) {
-  return screen.findByText(text, {}, WAIT_OPTIONS);
-}
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.spyOn(console, 'error').mockClear();
+});
 
-test('opens on Sign-in without a session', async () => {
-  renderApp();
-  expect(await findText('Send my link')).toBeOnTheScreen();
+afterEach(() => {
+  expect(console.error).not.toHaveBeenCalled();
 });
 
 test('opens on Onboarding for a new account, and Skip leads to Home', async () => {
-  renderApp(createAccountChanges({ onboarded: false }));
-  fireEvent.press(await findText('Skip'));
-  expect(await findText('Tuesday 11 May')).toBeOnTheScreen();
+  renderApp(buildRecords({ user: { onboarded: false } }));
+  await advanceTimers();
+  fireEvent.press(screen.getByText('Skip'));
+  await advanceTimers();
+  expect(screen.getByText('Tuesday 11 May')).toBeOnTheScreen();
 });
 
 test('shows Home from the cache while offline', async () => {
-  renderApp([...createAccountChanges(), createTaskChange()]);
-  expect(await findText('Send the budget')).toBeOnTheScreen();
+  renderApp(RECORDS_WITH_TASK);
+  await advanceTimers();
+  expect(screen.getByText('Send the budget')).toBeOnTheScreen();
   expect(screen.getByText('You’re offline. You can keep planning.')).toBeOnTheScreen();
 });
 
+test('offers to sign out when there is no cache and no connection', async () => {
+  renderApp(EMPTY_RECORD_SET);
+  await advanceTimers();
+  expect(screen.getByText('Can’t load your account')).toBeOnTheScreen();
+  fireEvent.press(screen.getByText('Sign out'));
+  await advanceTimers();
+  expect(screen.getByText('Send my link')).toBeOnTheScreen();
+});
+
 test('schedules the next plan’s notification, and a tap on it opens Plan Review', async () => {
-  const { services, tapNotification } = renderApp([...createAccountChanges(), createTaskChange()]);
-  await waitFor(() => expect(services.push.schedule).toHaveBeenCalled(), WAIT_OPTIONS);
+  const { services, tapNotification } = renderApp(RECORDS_WITH_TASK);
+  await advanceTimers();
+  await advanceTimers(5000);
   const [[message]] = services.push.schedule.mock.lastCall;
   expect(message).toMatchObject({
     title: 'Your plan is ready',
@@ -36,12 +52,14 @@ test('schedules the next plan’s notification, and a tap on it opens Plan Revie
   });
 
   await tapNotification(message.path);
-  expect(await findText(/^Tomorrow.s plan$/)).toBeOnTheScreen();
+  await advanceTimers();
+  expect(screen.getByText(/^Tomorrow.s plan$/)).toBeOnTheScreen();
 });
 
 test('offers to try again when a screen throws', async () => {
-  const logError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
-  renderApp(createAccountChanges({ workStart: null }));
-  expect(await findText('Everything you saved is safe.')).toBeOnTheScreen();
-  logError.mockRestore();
+  jest.mocked(console.error).mockImplementation(() => undefined);
+  renderApp(buildRecords({ user: { workStart: null } }));
+  await advanceTimers();
+  expect(screen.getByText('Everything you saved is safe.')).toBeOnTheScreen();
+  jest.mocked(console.error).mockClear();
 });

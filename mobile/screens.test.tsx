@@ -2,27 +2,28 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
 import { DeviceEventEmitter, Linking, Platform, Pressable } from 'react-native';
 
+import { AREA_ID, BOARD_ID, buildRecords } from '../core/test/builders';
 import {
   getFocusedScreenName,
   listNativeViolations,
   listRegisteredScreenNames,
 } from './test/nativeTree';
 import {
-  createPopulatedAccountChanges,
   EVENT_ID,
   GOAL_ID,
   IMPORT_JOB,
   LINK_ID,
   OFFER_ID,
+  POPULATED_RECORDS,
+  TASK_ID,
 } from './test/populatedAccount';
-import { AREA_ID, BOARD_ID, createAccountChanges, TASK_ID } from './test/records';
-import { renderApp } from './test/renderApp';
+import { advanceTimers, renderApp } from './test/renderApp';
 
 const ACCOUNTS = {
   signedOut: undefined,
-  new: createAccountChanges({ onboarded: false }),
-  free: createAccountChanges(),
-  populated: createPopulatedAccountChanges(),
+  new: buildRecords({ user: { onboarded: false } }),
+  free: buildRecords(),
+  populated: POPULATED_RECORDS,
 };
 
 type AccountName = keyof typeof ACCOUNTS;
@@ -73,13 +74,6 @@ const SHEET_CASES = [
   { title: 'Start date', path: 'event', button: /^Start date/ },
   { title: 'Start time', path: 'event', button: /^Start time/ },
 ];
-
-/** Longer than a sheet's exit animation. */
-const SETTLE_MS = 300;
-
-function advanceTimers() {
-  return act(() => jest.advanceTimersByTimeAsync(SETTLE_MS));
-}
 
 /** A cold start from a deep link. */
 async function launchApp(path: string, account: AccountName = 'populated') {

@@ -183,6 +183,35 @@ export const buildSlotOffer = createBuilder<'slotOffer'>({
   sentAt: '2027-05-11T06:00:00.000Z',
 });
 
+export const buildBookingLink = createBuilder<'bookingLink'>({
+  userId: USER_ID,
+  slug: 'intro-call',
+  title: 'Intro call',
+  durationMin: 30,
+  windowDays: 14,
+  bufferMin: 10,
+  minNoticeMin: 0,
+  hours: { thu: [{ start: '09:00', end: '17:00' }] },
+  calendarId: CALENDAR_ID,
+  active: true,
+  offerId: null,
+  createdAt: CREATED_AT,
+});
+
+export const buildBooking = createBuilder<'booking'>({
+  linkId: null,
+  title: 'Intro call',
+  guestName: 'Grace',
+  guestEmail: 'grace@example.com',
+  guestTimeZone: 'Europe/Paris',
+  guestClockFormat: '24h',
+  ...buildInstantRange('10:00-10:30'),
+  status: 'confirmed',
+  cancelledBy: null,
+  eventId: null,
+  createdAt: CREATED_AT,
+});
+
 type RecordLists = { [Entity in Exclude<EntityName, 'user'>]?: EntityMap[Entity][] };
 
 /** The records of a new account, with `user` fields overridden and the listed records added. */

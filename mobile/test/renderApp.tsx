@@ -1,11 +1,11 @@
-import type { RecordChange } from '@daylark/core';
+import { ENTITY_NAMES, type RecordSet, toUpsert } from '@daylark/core';
 import { act, render } from '@testing-library/react-native';
 
+import { USER_ID } from '../../core/test/builders';
 import { App } from '../App';
 import { createRecordCache } from '../app/Store/recordCache';
 import type { Services } from '../app/Types/services';
 import { createMemoryServices } from './memoryServices';
-import { USER_ID } from './records';
 import { createTestAuthBrowser } from './services/authBrowser';
 import { createTestBilling } from './services/billing';
 import { createTestDeviceCalendars } from './services/deviceCalendars';
@@ -18,12 +18,23 @@ import { createTestRecorder } from './services/recorder';
 /** Tuesday, 09:00 in London. */
 const NOW = Date.parse('2027-05-11T08:00:00Z');
 
-/** Renders the app offline: signed in with `changes` in its cache, or signed out without them. */
-export function renderApp(changes?: RecordChange[]) {
+/** Longer than a sheet's exit animation. */
+const SETTLE_MS = 300;
+
+/** Needs `jest.useFakeTimers()`. */
+export function advanceTimers(durationMs = SETTLE_MS) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Renders the app offline: signed in with `records` in its cache, or signed out without them. */
+export function renderApp(records?: RecordSet) {
   const session = { token: 'token', userId: USER_ID, expiresAt: '9000-01-01T00:00:00.000Z' };
-  const memoryServices = createMemoryServices(changes ? session : null);
+  const memoryServices = createMemoryServices(records ? session : null);
   memoryServices.connectivity.setConnected(false);
-  if (changes) {
+  if (records) {
+    const changes = ENTITY_NAMES.flatMap((entity) =>
+      [...records[entity].values()].map((record) => toUpsert(entity, record)),
+    );
     const cache = createRecordCache(memoryServices.cacheStorage, USER_ID);
     cache.save({ changes, cursor: 'cursor', isSnapshot: true });
   }

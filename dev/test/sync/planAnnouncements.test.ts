@@ -1,45 +1,31 @@
-import { toUpsert } from '@daylark/core';
 import { expect, test } from 'vitest';
 
+import {
+  buildBlock,
+  buildDailyPlan,
+  buildRecords,
+  buildTask,
+} from '../../../core/test/builders.ts';
 import { getPlanAnnouncements } from '../../../mobile/app/Utils/planAnnouncements';
-import { createRecords, createTaskChange, TASK_ID, USER_ID } from '../../../mobile/test/records';
 
 const BEFORE_PLAN_TIME = '2027-05-11T05:00:00.000Z';
 const AFTER_PLAN_TIME = '2027-05-11T06:30:00.000Z';
 const DELIVERED_TODAY = [{ date: '2027-05-11', deliverAt: Date.parse('2027-05-11T06:00:00Z') }];
 const NEXT_TUESDAY = '2027-05-18T06:00:00.000Z';
 
-function createPlanChanges(status) {
-  return [
-    createTaskChange(),
-    toUpsert('dailyPlan', {
-      id: 'plan',
-      userId: USER_ID,
-      date: '2027-05-11',
-      status,
-      revision: 1,
-      generatedAt: '2027-05-11T06:00:00.000Z',
-      announcedAt: '2027-05-11T06:00:00.000Z',
-    }),
-    toUpsert('block', {
-      id: 'block',
-      userId: USER_ID,
-      goalId: null,
-      taskId: TASK_ID,
-      eventId: null,
-      start: '2027-05-11T08:00:00.000Z',
-      end: '2027-05-11T08:30:00.000Z',
-      status: 'proposed',
-      planId: 'plan',
-    }),
-  ];
+function buildPlanRecords(status) {
+  const task = buildTask();
+  const plan = buildDailyPlan({ status, announcedAt: '2027-05-11T06:00:00.000Z' });
+  const block = buildBlock({ taskId: task.id, planId: plan.id, status: 'proposed' });
+  return { task: [task], dailyPlan: [plan], block: [block] };
 }
 
-function listDeliveryTimes(
-  now,
-  { user = {}, changes = [createTaskChange()], previousAnnouncements = [] },
-) {
-  const records = createRecords({ planNotificationDays: ['tue'], ...user }, changes);
+function listDeliveryTimes(now, { user = {}, previousAnnouncements = [], ...recordLists }) {
+  const records = buildRecords({
+    user: { planNotificationDays: ['tue'], ...user },
+    task: [buildTask()],
+    ...recordLists,
+  });
   const { upcoming } = getPlanAnnouncements(records, {
     now: Date.parse(now),
     previousAnnouncements,
@@ -61,8 +47,8 @@ test('announces on the evening before when planTime is after working hours', () 
 });
 
 test('does not announce a plan that would be empty', () => {
-  const changes = [createTaskChange({ estimateMin: null })];
-  expect(listDeliveryTimes(BEFORE_PLAN_TIME, { changes })).toEqual([]);
+  const recordLists = { task: [buildTask({ estimateMin: null })] };
+  expect(listDeliveryTimes(BEFORE_PLAN_TIME, recordLists)).toEqual([]);
 });
 
 test('announces the plan that will pick up a task whose block is missed meanwhile', () => {
@@ -79,17 +65,17 @@ test('announces the plan that will pick up a task whose block is missed meanwhil
 });
 
 test('does not announce a date that was approved in advance', () => {
-  const changes = createPlanChanges('approved');
-  expect(listDeliveryTimes(BEFORE_PLAN_TIME, { changes })).toEqual([NEXT_TUESDAY]);
+  const recordLists = buildPlanRecords('approved');
+  expect(listDeliveryTimes(BEFORE_PLAN_TIME, recordLists)).toEqual([NEXT_TUESDAY]);
 });
 
 test('announces at once a draft that the device did not predict', () => {
-  const changes = createPlanChanges('draft');
-  expect(listDeliveryTimes(AFTER_PLAN_TIME, { changes })).toEqual([AFTER_PLAN_TIME, NEXT_TUESDAY]);
+  const recordLists = buildPlanRecords('draft');
+  expect(listDeliveryTimes(AFTER_PLAN_TIME, recordLists)).toEqual([AFTER_PLAN_TIME, NEXT_TUESDAY]);
 });
 
 test.each([
-  ['the server’s draft arrives', { changes: createPlanChanges('draft') }, NEXT_TUESDAY],
+  ['the server’s draft arrives', buildPlanRecords('draft'), NEXT_TUESDAY],
   ['planTime moves later', { user: { planTime: '08:30' } }, '2027-05-18T07:30:00.000Z'],
 ])('does not announce a date again when %s', (_description, options, expectedTime) => {
   expect(

@@ -1,20 +1,28 @@
 import { getBusyIntervals, toDeletion, toUpsert } from '@daylark/core';
 import { expect, test } from 'vitest';
 
+import {
+  buildEvent,
+  buildInstantRange,
+  buildInterval,
+  buildRecords,
+} from '../../../core/test/builders.ts';
 import { createRecordDraft } from '../../../mobile/app/Store/recordDraft';
-import { CALENDAR_ID, createRecords } from '../../../mobile/test/records';
 
-const DAY = { start: Date.parse('2027-05-11T00:00Z'), end: Date.parse('2027-05-12T00:00Z') };
+const DAY = buildInterval('09:00-17:00');
 
-function createEventChange(id: string, hour: number) {
-  const [start, end] = ['00', '30'].map((minute) => `2027-05-11T${hour}:${minute}:00.000Z`);
-  return toUpsert('event', { id, calendarId: CALENDAR_ID, start, end, allDay: false, busy: true });
+function createEventChange(id: string, hours: string) {
+  return toUpsert('event', buildEvent({ id, ...buildInstantRange(hours) }));
 }
 
 test('memoized queries see each step of a draft, and the base records do not change', () => {
-  const baseRecords = createRecords({}, []);
+  const baseRecords = buildRecords();
   const draft = createRecordDraft(baseRecords);
-  const steps = [createEventChange('a', 10), createEventChange('b', 12), toDeletion('event', 'a')];
+  const steps = [
+    createEventChange('a', '10:00-10:30'),
+    createEventChange('b', '12:00-12:30'),
+    toDeletion('event', 'a'),
+  ];
 
   const busyCounts = steps.map((change) => {
     draft.applyChanges([change]);
