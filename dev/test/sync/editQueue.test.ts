@@ -101,22 +101,67 @@ test('Discard removes a refused edit with its dependents', async () => {
   expect(device.getRecords()).toEqual(await user.getRecords());
 });
 
-test('a board is not deleted after the move of its task was refused', async () => {
-  const { user, device } = await createDeviceWithUser();
-  const [areaId] = device.getRecords().area.keys();
-  const sourceId = device.submitEdit('createBoard', { name: 'Source', areaId });
-  const targetId = device.submitEdit('createBoard', { name: 'Target', areaId });
-  const taskId = device.submitEdit('createTask', { title: 'Keep me', boardId: sourceId });
-  await device.requestSync();
+test.each(['Board', 'Area'])(
+  'delete%s waits when the move of its task was refused',
+  async (entity) => {
+    const { user, device } = await createDeviceWithUser();
+    const [areaId] = device.getRecords().area.keys();
+    const sourceAreaId = device.submitEdit('createArea', { name: 'Old' });
+    const sourceId = device.submitEdit('createBoard', { name: 'Source', areaId: sourceAreaId });
+    const targetId = device.submitEdit('createBoard', { name: 'Target', areaId });
+    const taskId = device.submitEdit('createTask', { title: 'Keep me', boardId: sourceId });
+    await device.requestSync();
 
-  device.setConnected(false);
-  device.submitEdit('updateTask', { boardId: targetId }, taskId);
-  device.submitEdit('deleteBoard', {}, sourceId);
-  await user.client.delete(`/v1/boards/${targetId}`);
-  device.setConnected(true);
+    device.setConnected(false);
+    device.submitEdit('updateTask', { boardId: targetId }, taskId);
+    device.submitEdit(`delete${entity}`, {}, entity === 'Board' ? sourceId : sourceAreaId);
+    await user.client.delete(`/v1/boards/${targetId}`);
+    device.setConnected(true);
+    await device.requestSync();
+    expect(device.getSyncState(taskId)).toBe('failed');
+    expect(listTaskTitles(await user.getRecords())).toEqual(['Keep me']);
+  },
+);
+
+test('deleting a record that another device has deleted succeeds', async () => {
+  const { user, device } = await createDeviceWithUser();
+  const taskId = device.submitEdit('createTask', { title: 'Buy milk' });
   await device.requestSync();
-  expect(device.getSyncState(taskId)).toBe('failed');
-  expect(listTaskTitles(await user.getRecords())).toEqual(['Keep me']);
+  await user.client.delete(`/v1/tasks/${taskId}`).expect(204);
+
+  device.submitEdit('deleteTask', {}, taskId);
+  await device.requestSync();
+  expect(device.getQueue()).toEqual([]);
+});
+
+test('deleting an area is refused when the area that takes its boards is gone', async () => {
+  const { user, device } = await createDeviceWithUser();
+  const areaId = device.submitEdit('createArea', { name: 'Old' });
+  const moveToAreaId = device.submitEdit('createArea', { name: 'New' });
+  await device.requestSync();
+  await user.client.delete(`/v1/areas/${moveToAreaId}`).expect(204);
+
+  device.submitEdit('deleteArea', { moveToAreaId }, areaId);
+  await device.requestSync();
+  expect(device.getSyncState(areaId)).toBe('failed');
+});
+
+test('a maintenance page with status 200 neither accepts an edit nor erases the cache', async () => {
+  const { user, device } = await createDeviceWithUser();
+  const headers = { 'content-type': 'text/html' };
+  device.setInterceptor(async (config) => ({
+    config,
+    status: 200,
+    headers,
+    data: '<h1>Back soon</h1>',
+  }));
+  device.submitEdit('createTask', { title: 'Buy milk' });
+  await device.requestSync();
+  expect.soft(device.services.cacheStorage.getAllKeys()).toContain('manifest');
+
+  device.setInterceptor(null);
+  await device.requestSync();
+  expect(listTaskTitles(await user.getRecords())).toEqual(['Buy milk']);
 });
 
 test.each([

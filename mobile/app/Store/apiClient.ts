@@ -1,6 +1,7 @@
-import axios, { type AxiosInstance, isAxiosError } from 'axios';
+import axios, { AxiosError, type AxiosInstance, type AxiosResponse, isAxiosError } from 'axios';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+const API_CONTENT_TYPE_PATTERN = /^(application\/json|text\/calendar)\b/;
 
 type ApiClientOptions = {
   apiUrl: string;
@@ -8,6 +9,15 @@ type ApiClientOptions = {
   getToken: () => string | undefined;
   onUnauthorized: () => void;
 };
+
+/** A proxy's maintenance page can have status 200, which must not count as an accepted write. */
+function assertApiResponse(response: AxiosResponse): AxiosResponse {
+  const contentType = response.headers['content-type'];
+  if (!response.data || !contentType || API_CONTENT_TYPE_PATTERN.test(String(contentType)))
+    return response;
+  const message = `The response has the unexpected Content-Type ${String(contentType)}.`;
+  throw new AxiosError(message, AxiosError.ERR_BAD_RESPONSE, response.config, null, response);
+}
 
 export function createApiClient(options: ApiClientOptions): AxiosInstance {
   const { apiUrl, createId, getToken, onUnauthorized } = options;
@@ -25,7 +35,7 @@ export function createApiClient(options: ApiClientOptions): AxiosInstance {
     { synchronous: true },
   );
 
-  api.interceptors.response.use(null, (error: unknown) => {
+  api.interceptors.response.use(assertApiResponse, (error: unknown) => {
     const isCurrentTokenRefused =
       isAxiosError(error) &&
       error.response?.status === 401 &&

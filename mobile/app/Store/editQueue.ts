@@ -31,10 +31,12 @@ type QueuedEditInput = Pick<QueuedEdit, 'key' | 'edit' | 'queuedAt'> & {
 export function createQueuedEdit(input: QueuedEditInput): QueuedEdit {
   const { key, edit, queuedAt, records, changes, queue } = input;
   const editJson = JSON.stringify(edit);
+  const deletedIds = new Set(changes.filter(({ record }) => !record).map(({ id }) => id));
   // If a move out of a parent fails, deleting that parent would delete the moved record too.
   const dependencies = listPendingEdits(queue).filter(
     ({ createdIds, previousParentIds }) =>
-      createdIds.some((id) => editJson.includes(id)) || previousParentIds.includes(edit.id),
+      createdIds.some((id) => editJson.includes(id)) ||
+      previousParentIds.some((id) => deletedIds.has(id)),
   );
   return {
     key,

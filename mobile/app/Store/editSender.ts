@@ -35,6 +35,9 @@ export function createEditSender(api: AxiosInstance, signal: AbortSignal): SendE
       return null;
     } catch (error) {
       const apiError = getApiError(error);
+      const isTargetMissing = apiError?.code === 'not_found' && apiError.field === 'id';
+      // Another device deleted the record first, which is the result that the edit asks for.
+      if (method === 'DELETE' && isTargetMissing) return null;
       if (apiError && isRefusal(key, apiError)) return apiError;
       throw error;
     }
