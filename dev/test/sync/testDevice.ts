@@ -28,8 +28,11 @@ export function createResponseError(config: InternalAxiosRequestConfig, status: 
 }
 
 /** Runs the app's real data layer against `server`, with in-memory storage. A null `url` is an outage. */
-export async function startTestDevice(server: { url: string | null; clock: Clock }, user) {
-  const services = createMemoryServices(toSession(user));
+export async function startTestDevice(
+  server: { url: string | null; clock: Clock },
+  user,
+  services = createMemoryServices(toSession(user)),
+) {
   let client: Client;
   let interceptor: Interceptor | null = null;
 

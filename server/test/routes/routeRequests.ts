@@ -199,7 +199,7 @@ export const PRIVATE_REQUESTS: Record<string, RouteRequest> = {
 
 const VERIFIER = 'v'.repeat(32);
 
-export const PUBLIC_REQUESTS: Record<string, RouteRequest> = {
+const PUBLIC_REQUESTS: Record<string, RouteRequest> = {
   'GET /healthz': {},
   'GET /assets/fonts/regular.ttf': {},
   'GET /assets/fonts/semibold.ttf': {},
