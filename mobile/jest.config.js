@@ -24,10 +24,20 @@ const PROJECT_OPTIONS = {
   ],
 };
 
+/** Like Metro, and unlike the preset, this runs React Compiler on the app's own files. */
+function createProject(platform) {
+  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
+  return {
+    ...PROJECT_OPTIONS,
+    preset: `jest-expo/${platform}`,
+    transform: { '/mobile/app/.+\\.tsx?$': ['babel-jest', { caller }] },
+  };
+}
+
 module.exports = {
   projects: [
-    { ...PROJECT_OPTIONS, preset: 'jest-expo/ios' },
-    { ...PROJECT_OPTIONS, preset: 'jest-expo/android', testMatch: ['<rootDir>/screens.test.tsx'] },
+    createProject('ios'),
+    { ...createProject('android'), testMatch: ['<rootDir>/screens.test.tsx'] },
   ],
   // React Native loads its components on first use, so a test can include their transpilation.
   testTimeout: 120_000,
