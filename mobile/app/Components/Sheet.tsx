@@ -1,6 +1,7 @@
 import { ANIMATION_DURATION_MS } from '@Constants/Theme';
 import { useOpenCount } from '@Hooks/useOpenCount';
 import { NavigationContext } from '@react-navigation/native';
+import { hideEarlierNotice } from '@Utils/showNotice';
 import {
   type ReactElement,
   useContext,
@@ -37,6 +38,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
 
   useLayoutEffect(() => {
     if (!visible) return undefined;
+    hideEarlierNotice();
     Keyboard.dismiss();
     return () => Keyboard.dismiss();
   }, [visible]);

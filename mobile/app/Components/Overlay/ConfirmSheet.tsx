@@ -23,7 +23,7 @@ export function ConfirmSheet({ options, onResolve }: ConfirmSheetProps): ReactEl
       visible={options !== null}
       onClose={() => onResolve(false)}
       title={options?.title}
-      headerRight={false}
+      hidesCloseButton
       footer={
         options && (
           <>

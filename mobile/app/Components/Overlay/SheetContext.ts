@@ -7,8 +7,10 @@ export type SheetProps = {
   title?: string;
   /** The accessible name of a sheet that has no `title`. */
   label?: string;
-  /** Replaces the Close button. */
+  /** Beside the title, before the Close button. */
   headerRight?: ReactNode;
+  /** For a sheet whose footer has its own Cancel. */
+  hidesCloseButton?: boolean;
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
   /** When false, the sheet takes its full height without padding, for a BottomSheetFlatList. */

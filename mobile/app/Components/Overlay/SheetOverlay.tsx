@@ -30,6 +30,8 @@ export function SheetOverlay(props: SheetProps): ReactElement {
   // The initial value is one row of buttons, so most sheets open after a single layout pass.
   const [footerHeight, setFooterHeight] = useState(SPACING.sm + SIZES.button + bottomInset);
   const contentPaddingBottom = SPACING.sm + (footer ? footerHeight : bottomInset);
+  const [containerHeight, setContainerHeight] = useState<number>();
+  const topInset = insets.top + SPACING.xl;
   const isTopmost = useOverlay(visible, onClose);
 
   useEffect(() => {
@@ -54,7 +56,10 @@ export function SheetOverlay(props: SheetProps): ReactElement {
         onAccessibilityEscape={onClose}
         style={[styles.container, !visible && styles.closing]}
       >
-        <View style={styles.container}>
+        <View
+          onLayout={(event) => setContainerHeight(event.nativeEvent.layout.height)}
+          style={styles.container}
+        >
           <BottomSheet
             ref={sheetRef}
             accessible={false}
@@ -68,7 +73,9 @@ export function SheetOverlay(props: SheetProps): ReactElement {
             enableOverDrag={false}
             overDragResistanceFactor={0}
             snapPoints={scroll ? undefined : FULL_HEIGHT_SNAP_POINTS}
-            topInset={insets.top + SPACING.xl}
+            // When the keyboard shrinks the container, the library ignores a move to position 0.
+            maxDynamicContentSize={containerHeight && containerHeight - topInset - 1}
+            topInset={topInset}
             backdropComponent={SheetBackdrop}
             backgroundComponent={SheetBackground}
             handleComponent={SheetHeader}

@@ -1,7 +1,7 @@
 import { AppText } from '@Components/AppText';
 import { IconButton } from '@Components/IconButton';
 import { CONTROLS_TEXT } from '@Constants/Text/controls';
-import { RADIUS, SIZES, SPACING } from '@Constants/Theme';
+import { COMPACT_FONT_SCALE, RADIUS, SIZES, SPACING } from '@Constants/Theme';
 import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
@@ -42,17 +42,28 @@ export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactEle
 
 export function SheetHeader(): ReactElement {
   const styles = useStyles();
-  const { title, headerRight, onClose } = useContext(SheetContext);
+  const { title, headerRight, hidesCloseButton, onClose } = useContext(SheetContext);
 
   return (
     <View>
       <View style={styles.handle} />
       {title ? (
         <View style={styles.titleRow}>
-          <AppText role="heading" variant="heading" numberOfLines={3} style={styles.title}>
-            {title}
-          </AppText>
-          {headerRight ?? <IconButton icon="close" label={CONTROLS_TEXT.close} onPress={onClose} />}
+          <View style={styles.titleGroup}>
+            <AppText
+              role="heading"
+              variant="heading"
+              numberOfLines={3}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              style={styles.title}
+            >
+              {title}
+            </AppText>
+            {headerRight}
+          </View>
+          {!hidesCloseButton && (
+            <IconButton icon="close" label={CONTROLS_TEXT.close} onPress={onClose} />
+          )}
         </View>
       ) : null}
     </View>
@@ -84,5 +95,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: SPACING.screen,
     paddingVertical: SPACING.xs,
   },
-  title: { flex: 1 },
+  titleGroup: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
 }));
