@@ -48,6 +48,43 @@ test('a sheet shows its last row above its footer', async ({ page, openApp }) =>
   }).toPass({ timeout: 5000 });
 });
 
+test('a sheet keeps its footer in view when the keyboard takes half of the window', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ path: '/event' });
+  await page.getByRole('button', { name: /^Start time/ }).click();
+  const footerButton = page.getByRole('button', { name: 'Done' });
+  await expect(footerButton).toBeInViewport({ ratio: 1 });
+
+  await page.setViewportSize({ width: 390, height: 420 });
+
+  await expect(footerButton).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('heading', { name: 'Start time' })).toBeInViewport({ ratio: 1 });
+});
+
+test('a title field shows a long pasted text whole and without line breaks', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ path: '/event' });
+  const field = page.getByRole('textbox', { name: 'Title' });
+
+  await field.fill(
+    'Prepare the international partnership review\n  and send it to the whole board',
+  );
+
+  await expect(field).toHaveValue(
+    'Prepare the international partnership review and send it to the whole board',
+  );
+  expect(
+    await field.evaluate((input) => [
+      input.scrollWidth - input.clientWidth,
+      input.scrollHeight - input.clientHeight,
+    ]),
+  ).toEqual([0, 0]);
+});
+
 test('a notice covers neither the header nor the tab bar', async ({ page, openApp }) => {
   await openApp();
   await page.getByRole('button', { name: 'Quick add' }).click();

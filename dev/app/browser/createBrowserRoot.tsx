@@ -18,6 +18,11 @@ export async function createBrowserRoot(): Promise<ComponentType> {
   });
   environment.restartCount.subscribe(() => window.history.replaceState(null, '', '/'));
   installTouchScrollLock();
+  // On a phone a multiline input grows with its text.
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    '<style>textarea { field-sizing: content }</style>',
+  );
   // The default on phones. In a browser it removes blurred tabs from the focus order.
   enableScreens();
   await clock.followServer();

@@ -77,6 +77,7 @@ export function EditorFrame<Values extends { title: string }>({
         placeholder={text.titlePlaceholder}
         autoFocus={titleProps.value === ''}
         returnKeyType="done"
+        wraps
         {...titleProps}
       />
       {children}

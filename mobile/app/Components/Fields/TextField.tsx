@@ -1,7 +1,7 @@
 import { FONTS, SPACING, TYPOGRAPHY } from '@Constants/Theme';
 import { useTheme } from '@Hooks/useTheme';
 import { type ReactElement, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Keyboard, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { useFieldBoxStyle } from './useFieldBoxStyle';
@@ -11,7 +11,15 @@ export type TextFieldProps = FieldProps &
     ref?: Ref<TextInput>;
     value: string;
     onChange: (value: string) => void;
+    /** Shows a long value on several lines. Unlike `multiline`, it allows no line break. */
+    wraps?: boolean;
   };
+
+const WRAPPING_PROPS: TextInputProps = {
+  multiline: true,
+  blurOnSubmit: true,
+  onSubmitEditing: () => Keyboard.dismiss(),
+};
 
 export function TextField({
   label,
@@ -21,6 +29,7 @@ export function TextField({
   onChange,
   onFocus,
   onBlur,
+  wraps,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { colors, isDark } = useTheme();
@@ -38,9 +47,10 @@ export function TextField({
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.primaryText}
         // iOS moves a multiline input above the keyboard only if the input itself does not scroll.
-        scrollEnabled={!inputProps.multiline}
+        scrollEnabled={!inputProps.multiline && !wraps}
+        {...(wraps && WRAPPING_PROPS)}
         {...inputProps}
-        onChangeText={onChange}
+        onChangeText={(text) => onChange(wraps ? text.replace(/\s*[\r\n]\s*/g, ' ') : text)}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);
