@@ -2,8 +2,15 @@ import { RADIUS, SIZES, SPACING } from '@Constants/Theme';
 import { type Tone, TONES } from '@Constants/tones';
 import { useAnnouncement } from '@Hooks/useAnnouncement';
 import { useTheme } from '@Hooks/useTheme';
+import { clampValue } from '@Utils/clampValue';
 import type { ReactElement, ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -20,6 +27,9 @@ type BannerProps = {
   style?: StyleProp<ViewStyle>;
 };
 
+/** In points. It fits a text in about three lines. */
+const WIDTH_PER_CHARACTER = 3;
+
 export function Banner({
   tone,
   text,
@@ -31,6 +41,9 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { getTint } = useTheme();
   const { color } = TONES[tone];
+  const { fontScale } = useWindowDimensions();
+  // The action wraps below the text when it would leave the text less than this width.
+  const minTextWidth = clampValue(text.length * WIDTH_PER_CHARACTER, 120, 200) * fontScale;
   useAnnouncement(tone === 'error' ? text : undefined);
 
   return (
@@ -39,18 +52,20 @@ export function Banner({
       style={[styles.banner, { backgroundColor: getTint(color) }, style]}
     >
       <Icon name={icon} size={20} color={color} />
-      <AppText variant="label" style={styles.text}>
-        {text}
-      </AppText>
-      {actionLabel && onAction ? (
-        <Button
-          variant="text"
-          size="small"
-          label={actionLabel}
-          onPress={onAction}
-          style={styles.action}
-        />
-      ) : null}
+      <View style={styles.content}>
+        <AppText variant="label" style={[styles.text, { flexBasis: minTextWidth }]}>
+          {text}
+        </AppText>
+        {actionLabel && onAction ? (
+          <Button
+            variant="text"
+            size="small"
+            label={actionLabel}
+            onPress={onAction}
+            style={styles.action}
+          />
+        ) : null}
+      </View>
       {right}
     </View>
   );
@@ -65,6 +80,14 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xs,
     borderRadius: RADIUS.card,
   },
-  text: { flex: 1, padding: 10 },
-  action: { maxWidth: '40%' },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  text: { flexGrow: 1, flexShrink: 1, padding: 10 },
+  // The negative margin closes the gap above an action that has wrapped.
+  action: { maxWidth: '100%', marginVertical: -SPACING.xs },
 });

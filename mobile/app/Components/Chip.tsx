@@ -24,12 +24,13 @@ export function Chip({
   'aria-label': accessibleName = label,
   icon,
   selected,
-  role = selected === undefined ? 'button' : 'radio',
+  role: explicitRole,
   disabled,
   onPress,
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
   const controlColor = useControlColor();
+  const role = explicitRole ?? (selected === undefined ? 'button' : 'radio');
   const color = selected ? 'onPrimary' : 'text';
 
   return (

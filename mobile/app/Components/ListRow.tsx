@@ -1,6 +1,6 @@
 import { FONTS, SIZES, SPACING, type ThemeColor } from '@Constants/Theme';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -18,6 +18,9 @@ export type ListRowProps = {
   onPress?: () => void;
 };
 
+/** In points at the default font scale. Below it the value goes under the title. */
+const MIN_SINGLE_ROW_WIDTH = 300;
+
 export function ListRow({
   icon,
   iconColor = 'textMuted',
@@ -28,6 +31,13 @@ export function ListRow({
   right,
   onPress,
 }: ListRowProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_SINGLE_ROW_WIDTH;
+  const valueText = value ? (
+    <AppText variant="label" color="textMuted" numberOfLines={2} style={!isStacked && styles.value}>
+      {value}
+    </AppText>
+  ) : null;
   const content = (
     <>
       {icon && <Icon name={icon} color={destructive ? 'error' : iconColor} />}
@@ -35,17 +45,14 @@ export function ListRow({
         <AppText color={destructive ? 'error' : 'text'} numberOfLines={3} style={styles.title}>
           {title}
         </AppText>
+        {isStacked && valueText}
         {subtitle ? (
           <AppText variant="caption" color="textMuted">
             {subtitle}
           </AppText>
         ) : null}
       </View>
-      {value ? (
-        <AppText variant="label" color="textMuted" numberOfLines={2} style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
+      {!isStacked && valueText}
     </>
   );
 

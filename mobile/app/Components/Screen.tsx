@@ -32,7 +32,7 @@ type ScreenProps = {
 export function Screen({
   title,
   isTab = false,
-  left = isTab ? null : <BackButton />,
+  left,
   right,
   footer,
   scroll = true,
@@ -53,7 +53,11 @@ export function Screen({
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <ScreenHeader title={title} left={left} right={right} />
+      <ScreenHeader
+        title={title}
+        left={left === undefined && !isTab ? <BackButton /> : left}
+        right={right}
+      />
       {scroll ? (
         <ScrollView
           ref={scrollRef}

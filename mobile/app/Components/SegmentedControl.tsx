@@ -1,5 +1,6 @@
-import { COMPACT_FONT_SCALE, FONTS, RADIUS, SIZES, SPACING } from '@Constants/Theme';
+import { FONTS, RADIUS, SIZES, SPACING } from '@Constants/Theme';
 import { useControlColor } from '@Hooks/useControlColor';
+import { useFittingFontScale } from '@Hooks/useFittingFontScale';
 import { createThemedStyles } from '@Utils/createThemedStyles';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -23,6 +24,7 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const backgroundColor = useControlColor();
+  const maxFontScale = useFittingFontScale();
 
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor }]}>
@@ -41,7 +43,7 @@ export function SegmentedControl<Value extends string | number>({
                 variant="label"
                 color={isSelected ? 'onPrimary' : 'text'}
                 numberOfLines={1}
-                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                maxFontSizeMultiplier={maxFontScale}
                 style={styles.label}
               >
                 {option.label}

@@ -3,6 +3,7 @@ import { Icon, type IconName } from '@Components/Icon';
 import { Touchable } from '@Components/Touchable';
 import { TABS_TEXT } from '@Constants/Text/tabs';
 import { FONTS, SPACING, TAB_BAR } from '@Constants/Theme';
+import { useFittingFontScale } from '@Hooks/useFittingFontScale';
 import type { TabParamList } from '@Types/navigation';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -19,6 +20,7 @@ const TAB_ICONS: Record<keyof TabParamList, { active: IconName; inactive: IconNa
 export function TabButton({ name, selected, onPress }: TabButtonProps): ReactElement {
   const color = selected ? 'onTabBar' : 'onTabBarMuted';
   const label = TABS_TEXT.labels[name];
+  const maxFontScale = useFittingFontScale();
   return (
     <Touchable
       role="tab"
@@ -33,7 +35,7 @@ export function TabButton({ name, selected, onPress }: TabButtonProps): ReactEle
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={maxFontScale}
         style={[styles.label, selected && styles.selectedLabel]}
       >
         {label}
