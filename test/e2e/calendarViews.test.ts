@@ -200,3 +200,30 @@ test('the header opens Calendar accounts', async ({ page, openApp }) => {
   await getButton(page, 'Calendar accounts').click();
   await expect(page).toHaveURL(/\/calendars/);
 });
+
+test('a column counts the overlapping events that it has no room for, and lists them', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({
+    path: '/calendar',
+    seed: seedEvents(
+      ['Workshop', '2027-05-11T10:00+01:00', '2027-05-11T13:00+01:00'],
+      ['Standup', '2027-05-11T10:00+01:00', '2027-05-11T11:00+01:00'],
+      ['Interview', '2027-05-11T10:30+01:00', '2027-05-11T11:30+01:00'],
+    ),
+  });
+  const tiles = getColumn(page, 'Tuesday 11 May').getByRole('button');
+  await expect(tiles).toHaveText(['Workshop', 'Standup', 'Interview']);
+
+  await selectView(page, 'Week');
+  await expect(tiles).toHaveText(['Workshop', '+2']);
+  await getButton(page, '2 more, 10:00–11:30').click();
+  const list = page.getByRole('dialog', { name: 'Tuesday 11 May' });
+  await expect(getButton(list, /\d\d:\d\d$/)).toContainText(['Standup', 'Interview']);
+
+  await getButton(list, /^Interview/).click();
+  await expect(page.getByRole('dialog', { name: 'Event' })).toContainText('Interview');
+  await getButton(page, 'Close').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});

@@ -1,10 +1,15 @@
-import { THEME_MODES, type ThemeMode } from '@Constants/Theme';
+import { COMPACT_FONT_SCALE, THEME_MODES, type ThemeMode } from '@Constants/Theme';
 import type { Services } from '@Types/services';
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from '@Utils/createPalette';
 import { createContext, type ReactElement, type ReactNode, useMemo, useState } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 
-export type Theme = Palette & { mode: ThemeMode; setMode: (mode: ThemeMode) => void };
+export type Theme = Palette & {
+  /** The system font scale, as it applies to text in a fixed-size container. */
+  compactFontScale: number;
+  mode: ThemeMode;
+  setMode: (mode: ThemeMode) => void;
+};
 
 export type ThemeProviderProps = { storage: Services['storage']; children: ReactNode };
 
@@ -19,17 +24,19 @@ export function ThemeProvider({ storage, children }: ThemeProviderProps): ReactE
   });
   const systemScheme = useColorScheme();
   const isDark = (mode === 'system' ? systemScheme : mode) !== 'light';
+  const compactFontScale = Math.min(useWindowDimensions().fontScale, COMPACT_FONT_SCALE);
 
   const theme = useMemo<Theme>(
     () => ({
       ...(isDark ? DARK_PALETTE : LIGHT_PALETTE),
+      compactFontScale,
       mode,
       setMode: (nextMode) => {
         setMode(nextMode);
         storage.set(THEME_MODE_STORAGE_KEY, nextMode);
       },
     }),
-    [isDark, mode, storage],
+    [compactFontScale, isDark, mode, storage],
   );
 
   return <ThemeContext value={theme}>{children}</ThemeContext>;

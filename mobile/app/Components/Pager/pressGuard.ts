@@ -9,8 +9,10 @@ export function suppressPress(): void {
 }
 
 /** Wraps `onPress` so that it ignores the click that ends a drag. */
-export function guardPress<Value>(onPress: (value: Value) => void): (value: Value) => void {
-  return (value) => {
-    if (!isPressSuppressed) onPress(value);
+export function guardPress<Args extends unknown[]>(
+  onPress: (...args: Args) => void,
+): (...args: Args) => void {
+  return (...args) => {
+    if (!isPressSuppressed) onPress(...args);
   };
 }

@@ -4,16 +4,31 @@ import { RADIUS, SPACING } from '@Constants/Theme';
 import {
   formatLongDate,
   formatTime,
+  type LocalDate,
   type ScheduleItem,
   type TimeFormatOptions,
 } from '@daylark/core';
 import { createThemedStyles } from '@Utils/createThemedStyles';
-import { type ReactElement, type ReactNode, useDeferredValue, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { EventTile } from './EventTile';
-import { type GridDay, type GridRange, layoutTimedTiles, toGridMin } from './timeGridLayout';
-import { MIN_TILE_MIN, NARROW_TILE_WIDTH, toFrame, toPoints } from './timeGridMetrics';
+import { OverflowTile } from './OverflowTile';
+import {
+  type GridDay,
+  type GridRange,
+  type GridTile,
+  layoutTimedTiles,
+  toGridMin,
+} from './timeGridLayout';
+import {
+  getMaxLaneCount,
+  MIN_LANE_WIDTH,
+  MIN_TILE_MIN,
+  NARROW_TILE_WIDTH,
+  toFrame,
+  toPoints,
+} from './timeGridMetrics';
 
 type DayColumnProps = {
   day: GridDay;
@@ -27,6 +42,7 @@ type DayColumnProps = {
   now: number;
   timeFormat: TimeFormatOptions;
   onPressItem: (item: ScheduleItem) => void;
+  onPressOverflow: (date: LocalDate, items: readonly ScheduleItem[]) => void;
   /** Drawn above the hour lines and below the items. */
   children?: ReactNode;
 };
@@ -35,6 +51,9 @@ const NOW_DOT_SIZE = 10;
 
 /** The smallest width, in points, at which a tile shows its time. */
 const MIN_DETAILED_WIDTH = 122;
+
+/** With more tiles, the first letters that the narrowest ones show mount after the first paint. */
+const MAX_UNCROWDED_TILE_COUNT = 20;
 
 export function DayColumn({
   day,
@@ -45,13 +64,42 @@ export function DayColumn({
   now,
   timeFormat,
   onPressItem,
+  onPressOverflow,
   children,
 }: DayColumnProps): ReactElement {
   const styles = useStyles();
-  const tiles = useMemo(() => layoutTimedTiles(items, day, MIN_TILE_MIN), [items, day]);
+  const tiles = layoutTimedTiles(items, day, MIN_TILE_MIN, getMaxLaneCount(width));
   const hasPainted = useDeferredValue(day.date, '') === day.date;
+  const defersTitles = !hasPainted && tiles.length > MAX_UNCROWDED_TILE_COUNT;
   const isMounted = ({ startMin, endMin }: GridRange): boolean =>
     hasPainted || (startMin < visibleRange.endMin && endMin > visibleRange.startMin);
+
+  // Keyed by position, so that a change of date updates the tiles and mounts few.
+  function renderTile(tile: GridTile<ScheduleItem>, index: number): ReactElement {
+    const { item, overflowItems } = tile;
+    const frame = { ...toFrame(tile), left: tile.left, width: tile.width };
+    return overflowItems ? (
+      <OverflowTile
+        key={index}
+        items={overflowItems}
+        {...frame}
+        timeFormat={timeFormat}
+        onPress={() => onPressOverflow(day.date, overflowItems)}
+      />
+    ) : (
+      <EventTile
+        key={index}
+        item={item}
+        {...frame}
+        parentWidth={width}
+        showsDetails={tile.width * width >= MIN_DETAILED_WIDTH}
+        hidesTitle={defersTitles && tile.width * width < MIN_LANE_WIDTH}
+        isDimmed={item.id === dimmedItemId}
+        timeFormat={timeFormat}
+        onPress={onPressItem}
+      />
+    );
+  }
 
   return (
     <View role="group" aria-label={formatLongDate(day.date)} style={{ width }}>
@@ -68,24 +116,7 @@ export function DayColumn({
         </View>
       )}
       {children}
-      {tiles.map(
-        (tile, index) =>
-          isMounted(tile) && (
-            <EventTile
-              // Keyed by position, so that a change of date updates the tiles and mounts few.
-              key={index}
-              item={tile.item}
-              {...toFrame(tile)}
-              left={tile.left}
-              width={tile.width}
-              parentWidth={width}
-              showsDetails={tile.width * width >= MIN_DETAILED_WIDTH}
-              isDimmed={tile.item.id === dimmedItemId}
-              timeFormat={timeFormat}
-              onPress={onPressItem}
-            />
-          ),
-      )}
+      {tiles.map((tile, index) => isMounted(tile) && renderTile(tile, index))}
       {now >= day.start && now < day.end && (
         <View
           accessible

@@ -35,6 +35,9 @@ type EventDetailsProps = {
   onOpenSubject: () => void;
 };
 
+/** A longer title is set smaller, so that the time below it stays in view. */
+const MAX_HEADING_LENGTH = 60;
+
 export function EventDetails({ item, calendar, onOpenSubject }: EventDetailsProps): ReactElement {
   const records = useRecords();
   const user = useUser();
@@ -54,7 +57,11 @@ export function EventDetails({ item, calendar, onOpenSubject }: EventDetailsProp
       <Card color={item.color} dashed={block !== null} style={styles.card}>
         <IconTile icon={area ? AREA_ICON_NAMES[area.icon] : 'calendar-blank'} color={item.color} />
         <View style={styles.cardText}>
-          <AppText role="heading" variant="heading" selectable>
+          <AppText
+            role="heading"
+            variant={item.title.length > MAX_HEADING_LENGTH ? 'bodyStrong' : 'heading'}
+            selectable
+          >
             {item.title}
           </AppText>
           <AppText variant="label" color={getAccent(item.color)}>

@@ -54,14 +54,19 @@ export function TileTitle({
   isNarrow,
 }: TileTextProps & { isNarrow: boolean }): ReactElement {
   const styles = useStyles();
+  const { compactFontScale } = useTheme();
+  const lineHeight = (isNarrow ? NARROW_LINE_HEIGHT : COMPACT_LINE_HEIGHT) * compactFontScale;
   return (
     <Text
-      numberOfLines={countLines(tileHeight, isNarrow ? NARROW_LINE_HEIGHT : COMPACT_LINE_HEIGHT)}
+      numberOfLines={countLines(tileHeight, lineHeight)}
       maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       style={
         isNarrow
-          ? [styles.narrowTitle, { minWidth: estimateLongestWordWidth(item.title) }]
-          : [styles.compactTitle, { marginTop: getTopMargin(tileHeight, COMPACT_LINE_HEIGHT) }]
+          ? [
+              styles.narrowTitle,
+              { minWidth: estimateLongestWordWidth(item.title) * compactFontScale },
+            ]
+          : [styles.compactTitle, { marginTop: getTopMargin(tileHeight, lineHeight) }]
       }
     >
       {getStatusIcon(item) && (
@@ -80,12 +85,13 @@ export function DetailedTileText({
   timeFormat,
 }: TileTextProps & { timeFormat: TimeFormatOptions }): ReactElement {
   const styles = useStyles();
-  const lineCount = countLines(tileHeight, LINE_HEIGHT);
+  const lineHeight = LINE_HEIGHT * useTheme().compactFontScale;
+  const lineCount = countLines(tileHeight, lineHeight);
   const time = formatItemTime(item, timeFormat);
 
   return (
     <>
-      <View style={[styles.titleRow, { marginTop: getTopMargin(tileHeight, LINE_HEIGHT) }]}>
+      <View style={[styles.titleRow, { marginTop: getTopMargin(tileHeight, lineHeight) }]}>
         <StatusIcon item={item} size={15} />
         <Text
           numberOfLines={Math.max(1, lineCount - 1)}

@@ -28,6 +28,13 @@ export function formatItemTime(
     .join(' – ');
 }
 
+/** From the first start to the last end of `items`. */
+export function formatCombinedTime(items: readonly Interval[], options: TimeFormatOptions): string {
+  const start = Math.min(...items.map((item) => item.start));
+  const end = Math.max(...items.map((item) => item.end));
+  return formatItemTime({ start, end, allDay: false }, options);
+}
+
 export function formatBlockStatus({ status }: Block): string {
   return SCHEDULE_TEXT.blockStatus[
     status === 'completed' || status === 'missed' ? status : 'approved'

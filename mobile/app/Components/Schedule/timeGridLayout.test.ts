@@ -56,6 +56,34 @@ describe('layoutTiles', () => {
     ]);
   });
 
+  it('merges only the events that overlap in the last of `maxLaneCount` lanes', () => {
+    const events = [
+      ['09:00', '17:00'],
+      ['09:00', '10:00'],
+      ['11:00', '12:00'],
+      ['11:30', '12:30'],
+      ['12:00', '12:20'],
+      ['12:30', '13:00'],
+    ].map(([start, end], id) => ({
+      id,
+      ...createInterval(`2027-05-11T${start}Z`, `2027-05-11T${end}Z`),
+    }));
+    expect(
+      layoutTiles(events, UTC_DAY, 20, 2).map((tile) => [
+        tile.overflowItems?.map(({ id }) => id) ?? tile.item.id,
+        tile.startMin,
+        tile.endMin,
+        tile.left,
+        tile.width,
+      ]),
+    ).toEqual([
+      [0, 540, 1020, 0, 0.5],
+      [1, 540, 600, 0.5, 0.5],
+      [[2, 3, 4], 660, 750, 0.5, 0.5],
+      [5, 750, 780, 0.5, 0.5],
+    ]);
+  });
+
   it('separates short events whose minimum heights would overlap', () => {
     expect(layoutTimes(['09:00', '09:05'], ['09:10', '09:15'])).toEqual([
       [540, 560, 0, 0.5],

@@ -20,8 +20,16 @@ export type ClockChange = GridRange & { direction: 'forward' | 'back' };
 
 export type GridDay = Interval & { date: LocalDate; clockChange: ClockChange | null };
 
+type ItemRange<Item> = GridRange & {
+  item: Item;
+  /** Set when the range stands for several items, of which `item` is the first. */
+  overflowItems?: Item[];
+};
+
+type LaneEntry<Item> = { range: ItemRange<Item>; laneIndex: number };
+
 /** `left` and `width` are fractions of the column's width. */
-export type GridTile<Item> = GridRange & { item: Item; left: number; width: number };
+export type GridTile<Item> = ItemRange<Item> & { left: number; width: number };
 
 /** `endIndex` is exclusive. */
 export type AllDayBar<Item> = {
@@ -105,14 +113,28 @@ function allocateLane(laneEnds: number[], start: number, end: number): number {
   return laneIndex;
 }
 
-/** Gives each range the first free lane, then widens it over the free lanes to its right. */
-function assignLanes<Item>(group: (GridRange & { item: Item })[]): GridTile<Item>[] {
+/** Gives each range the first free lane. Ranges that overlap in the last lane are merged. */
+function assignLanes<Item>(group: ItemRange<Item>[], maxLaneCount: number): LaneEntry<Item>[] {
   const laneEnds: number[] = [];
-  const entries = group.map((range) => ({
-    range,
-    laneIndex: allocateLane(laneEnds, range.startMin, range.endMin),
-  }));
-  const laneCount = laneEnds.length;
+  const entries: LaneEntry<Item>[] = [];
+  const lastLaneIndex = maxLaneCount - 1;
+  let lastLaneRange: ItemRange<Item> | undefined;
+  for (const range of group) {
+    const laneIndex = Math.min(allocateLane(laneEnds, range.startMin, range.endMin), lastLaneIndex);
+    if (laneIndex === lastLaneIndex && lastLaneRange && range.startMin < lastLaneRange.endMin) {
+      (lastLaneRange.overflowItems ??= [lastLaneRange.item]).push(range.item);
+      lastLaneRange.endMin = Math.max(lastLaneRange.endMin, range.endMin);
+    } else {
+      if (laneIndex === lastLaneIndex) lastLaneRange = range;
+      entries.push({ range, laneIndex });
+    }
+  }
+  return entries;
+}
+
+/** Widens each range over the free lanes to its right. */
+function toTiles<Item>(entries: LaneEntry<Item>[]): GridTile<Item>[] {
+  const laneCount = Math.max(...entries.map(({ laneIndex }) => laneIndex)) + 1;
   return entries.map(({ range, laneIndex }) => {
     let endIndex = laneCount;
     for (const other of entries) {
@@ -128,12 +150,13 @@ export function layoutTiles<Item extends Interval>(
   items: readonly Item[],
   day: GridDay,
   minDurationMin: number,
+  maxLaneCount = Infinity,
 ): GridTile<Item>[] {
   const ranges = items
     .filter((item) => isOnDay(item, day))
     .map((item) => ({ ...toGridRange(item, day, minDurationMin), item }))
     .sort((first, second) => first.startMin - second.startMin || second.endMin - first.endMin);
-  return groupOverlaps(ranges).flatMap(assignLanes);
+  return groupOverlaps(ranges).flatMap((group) => toTiles(assignLanes(group, maxLaneCount)));
 }
 
 /** All-day items and items of 24 hours or more go in the all-day row instead of a column. */
@@ -146,9 +169,10 @@ export function layoutTimedTiles<Item extends Interval & { allDay: boolean }>(
   items: readonly Item[],
   day: GridDay,
   minDurationMin: number,
+  maxLaneCount?: number,
 ): GridTile<Item>[] {
   const timedItems = items.filter((item) => !spansWholeDay(item));
-  return layoutTiles(timedItems, day, minDurationMin);
+  return layoutTiles(timedItems, day, minDurationMin, maxLaneCount);
 }
 
 /** Stacks `sortedItems` (by start) into rows of bars that span consecutive `days`. */

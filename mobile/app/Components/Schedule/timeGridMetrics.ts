@@ -14,7 +14,14 @@ export const MIN_TILE_MIN = 22;
 /** Below this width, in points, a tile has small text and no icon. */
 export const NARROW_TILE_WIDTH = 72;
 
+/** In points. Only a column that is too narrow for two such lanes has narrower ones. */
+export const MIN_LANE_WIDTH = 32;
+
 export type GridFrame = { top: number; height: number };
+
+export function getMaxLaneCount(columnWidth: number): number {
+  return Math.max(2, Math.floor(columnWidth / MIN_LANE_WIDTH));
+}
 
 export function toPoints(gridMin: number): number {
   return (gridMin / 60) * HOUR_HEIGHT;

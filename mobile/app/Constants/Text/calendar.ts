@@ -1,4 +1,4 @@
-import { formatCount } from '@daylark/core';
+import { formatCount, formatDuration } from '@daylark/core';
 
 export const CALENDAR_TEXT = {
   accounts: 'Calendar accounts',
@@ -14,8 +14,12 @@ export const CALENDAR_TEXT = {
   thisWeek: 'This week',
   thisMonth: 'This month',
   eventCount: (count: number): string => (count === 0 ? 'No events' : formatCount(count, 'event')),
-  moreCount: (count: number): string => `+${count}`,
   freeTime: (duration: string): string => `${duration} free`,
+  /** `45m`, `3h` or `3h05`. */
+  shortDuration: (durationMin: number): string =>
+    formatDuration(durationMin)
+      .replace(/ (\d+)m$/, (_, minutes: string) => minutes.padStart(2, '0'))
+      .replace(' min', 'm'),
   fullyBooked: 'Full',
   emptyTitles: {
     day: 'Nothing on this day',

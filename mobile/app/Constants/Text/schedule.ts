@@ -2,6 +2,8 @@ export const SCHEDULE_TEXT = {
   allDay: 'All day',
   allDayRow: 'All-day events',
   now: (time: string): string => `Now, ${time}`,
+  moreCount: (count: number): string => `+${count}`,
+  moreItems: (count: number, time: string): string => `${count} more, ${time}`,
   clockChange: { forward: 'Clocks go forward', back: 'Clocks go back, so this time repeats' },
   blockStatus: { approved: 'Planned', completed: 'Done', missed: 'Missed' },
   busy: 'Busy',

@@ -16,6 +16,7 @@ import { AgendaView } from './Components/AgendaView';
 import { GridView } from './Components/GridView';
 import { MonthView } from './Components/MonthView';
 import { NewItemSheet } from './Components/NewItemSheet';
+import { OverflowSheet } from './Components/OverflowSheet';
 import { PeriodBar } from './Components/PeriodBar';
 import { useCalendarState } from './hooks/useCalendarState';
 import { useStyles } from './styles';
@@ -25,7 +26,8 @@ const VIEW_OPTIONS = CALENDAR_VIEWS.map((value) => ({ value, label: TEXT.views[v
 export function CalendarScreen(): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation<RootNavigation>();
-  const { view, setView, date, actions, openItemId, newItemSlot, closeSheets } = useCalendarState();
+  const { view, setView, date, actions, openItemId, newItemSlot, overflow, closeSheets } =
+    useCalendarState();
   const [size, setSize] = useState({ width: useWindowDimensions().width, height: 0 });
 
   function stepPeriod(step: number): void {
@@ -76,6 +78,7 @@ export function CalendarScreen(): ReactElement {
         {renderView()}
       </View>
       <NewItemSheet slot={newItemSlot} onClose={closeSheets} />
+      <OverflowSheet overflow={overflow} actions={actions} onClose={closeSheets} />
       <EventDetailsSheet eventId={openItemId} onClose={closeSheets} />
     </Screen>
   );

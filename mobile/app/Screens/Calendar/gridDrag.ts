@@ -1,5 +1,5 @@
 import { fromGridMin, layoutTimedTiles } from '@Components/Schedule/timeGridLayout';
-import { MIN_TILE_MIN, toPoints } from '@Components/Schedule/timeGridMetrics';
+import { getMaxLaneCount, MIN_TILE_MIN, toPoints } from '@Components/Schedule/timeGridMetrics';
 import { DAY_MIN, HOUR_MS, type Interval, MINUTE_MS, type ScheduleItem } from '@daylark/core';
 import { clampValue } from '@Utils/clampValue';
 
@@ -21,21 +21,31 @@ function getGridMin({ y }: GridPoint): number {
   return clampValue(y / toPoints(1), 0, DAY_MIN - 1);
 }
 
-function findItem(day: DaySchedule, point: GridPoint): ScheduleItem | undefined {
+/** An overflow tile has no item to pick up. */
+function findItem(
+  day: DaySchedule,
+  point: GridPoint,
+  columnWidth: number,
+): ScheduleItem | undefined {
   const gridMin = getGridMin(point);
   const fraction = point.column % 1;
-  return layoutTimedTiles(day.items, day, MIN_TILE_MIN).find(
+  const tile = layoutTimedTiles(day.items, day, MIN_TILE_MIN, getMaxLaneCount(columnWidth)).find(
     ({ startMin, endMin, left, width }) =>
       gridMin >= startMin && gridMin < endMin && fraction >= left && fraction < left + width,
-  )?.item;
+  );
+  return tile?.overflowItems ? undefined : tile?.item;
 }
 
 /** Picks up the item at `point`, or selects an hour from its half hour. Null outside the columns. */
-export function startDrag(days: readonly DaySchedule[], point: GridPoint): GridDrag | null {
+export function startDrag(
+  days: readonly DaySchedule[],
+  point: GridPoint,
+  columnWidth: number,
+): GridDrag | null {
   const day = days[Math.floor(point.column)];
   if (!day) return null;
   const anchorTime = fromGridMin(Math.floor(getGridMin(point)), day);
-  const item = findItem(day, point);
+  const item = findItem(day, point, columnWidth);
   if (item) return { item, anchorTime, interval: { start: item.start, end: item.end } };
   const start = anchorTime - ((anchorTime - day.start) % NEW_ITEM_SNAP_MS);
   return { item: null, anchorTime, interval: { start, end: start + HOUR_MS } };

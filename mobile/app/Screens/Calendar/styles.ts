@@ -24,7 +24,6 @@ export const useStyles = createThemedStyles(({ colors, getTint }) => ({
   gridCorner: { width: GUTTER_WIDTH, justifyContent: 'flex-end', bottom: SPACING.xs },
   columnHeading: { flex: 1, alignItems: 'center', paddingBottom: SPACING.xs },
   columnFreeTime: { minHeight: 18, fontSize: 12.5 },
-  narrowFreeTime: { fontSize: 11, letterSpacing: -0.2 },
   grid: { height: toPoints(DAY_MIN) },
   gridPages: { marginLeft: GUTTER_WIDTH },
   columns: { flex: 1, flexDirection: 'row' },

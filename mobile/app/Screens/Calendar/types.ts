@@ -5,12 +5,16 @@ import type { GridViewName } from './calendarViews';
 /** Where to add an item. `durationMin` is set only when the user dragged out a length. */
 export type NewItemSlot = { start: number; durationMin?: number };
 
+/** The items behind an overflow tile. */
+export type Overflow = { date: LocalDate; itemIds: ReadonlySet<string> };
+
 /** The object keeps its identity between renders, so memoized components can take it. */
 export type CalendarActions = {
   selectDate: (date: LocalDate) => void;
   /** Shows `date` in the day view. */
   openDay: (date: LocalDate) => void;
   openItem: (item: ScheduleItem) => void;
+  openOverflow: (date: LocalDate, items: readonly ScheduleItem[]) => void;
   openHold: (hold: Hold) => void;
   createItem: (slot: NewItemSlot) => void;
   createItemOnDate: (date: LocalDate) => void;

@@ -1,4 +1,4 @@
-import { COMPACT_FONT_SCALE, FONTS } from '@Constants/Theme';
+import { FONTS } from '@Constants/Theme';
 import type { LocalDate } from '@daylark/core';
 import { createThemedStyles } from '@Utils/createThemedStyles';
 import type { ReactElement } from 'react';
@@ -13,7 +13,7 @@ export function DateBadge({ date, isToday, isMuted, isSmall }: DateBadgeProps): 
   const styles = useStyles();
   return (
     <Text
-      maxFontSizeMultiplier={isSmall ? 1 : COMPACT_FONT_SCALE}
+      maxFontSizeMultiplier={1}
       style={[
         styles.badge,
         isSmall && styles.small,

@@ -39,6 +39,7 @@ export const GridColumns = memo(function GridColumns({
           now={now}
           timeFormat={user}
           onPressItem={actions.openItem}
+          onPressOverflow={actions.openOverflow}
         >
           {view === 'day' ? <FreeTimeOverlay day={day} /> : <View style={styles.columnLine} />}
           {day.holds.length > 0 && (

@@ -6,7 +6,6 @@ import { AllDayBars, AllDayLabel } from '@Components/Schedule/AllDayRow';
 import { spansWholeDay } from '@Components/Schedule/timeGridLayout';
 import { Touchable } from '@Components/Touchable';
 import { CALENDAR_TEXT as TEXT } from '@Constants/Text/calendar';
-import { COMPACT_FONT_SCALE } from '@Constants/Theme';
 import {
   formatDuration,
   formatLongDate,
@@ -14,6 +13,7 @@ import {
   type LocalDate,
   WEEKDAY_NAMES,
 } from '@daylark/core';
+import { useFittingFontScale } from '@Hooks/useFittingFontScale';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
 import { memo, type ReactElement } from 'react';
@@ -36,6 +36,7 @@ type GridHeaderProps = Omit<GridPageProps, 'width'> & { pager: SwipePager };
 
 function ColumnHeading({ day, isNarrow, onPress }: ColumnHeadingProps): ReactElement {
   const styles = useStyles();
+  const maxFontScale = useFittingFontScale();
   const { date, freeTime } = day;
   const isToday = date === useToday();
   const duration = freeTime?.freeMin ? formatDuration(freeTime.freeMin) : null;
@@ -50,7 +51,7 @@ function ColumnHeading({ day, isNarrow, onPress }: ColumnHeadingProps): ReactEle
       <AppText
         variant="caption"
         color={isToday ? 'text' : 'textMuted'}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScale}
       >
         {WEEKDAY_NAMES[getWeekday(date)].slice(0, 3)}
       </AppText>
@@ -59,10 +60,10 @@ function ColumnHeading({ day, isNarrow, onPress }: ColumnHeadingProps): ReactEle
         variant="caption"
         color={duration ? 'success' : 'textMuted'}
         numberOfLines={1}
-        maxFontSizeMultiplier={isNarrow ? 1 : COMPACT_FONT_SCALE}
-        style={[styles.columnFreeTime, isNarrow && styles.narrowFreeTime]}
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.columnFreeTime}
       >
-        {isNarrow && duration ? duration : freeText}
+        {isNarrow && freeTime?.freeMin ? TEXT.shortDuration(freeTime.freeMin) : freeText}
       </AppText>
     </Touchable>
   );

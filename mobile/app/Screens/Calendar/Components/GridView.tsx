@@ -26,6 +26,10 @@ import { WeekStrip } from './WeekStrip';
 
 type GridViewProps = CalendarViewProps & { view: GridViewName };
 
+/** Lower bounds, in points, of the screen's controls above the view and of the dates in it. */
+const MIN_CONTROLS_HEIGHT = 180;
+const MIN_HEADINGS_HEIGHT = 70;
+
 /** The day, 3-day and week views: columns that page beside one fixed hour axis. */
 export function GridView({
   view,
@@ -44,7 +48,8 @@ export function GridView({
   const columnWidth = pageWidth / days.length;
   const windowHeight = useWindowDimensions().height;
   // `height` is 0 before the first layout, and the first frame must already show its items.
-  const scroll = useGridScroll(date, days, height || windowHeight);
+  const viewHeight = height || windowHeight - MIN_CONTROLS_HEIGHT;
+  const scroll = useGridScroll(date, days, viewHeight - MIN_HEADINGS_HEIGHT);
   const pager = useSwipePager(pageWidth, stepByGesture);
   const { gesture, drag } = useGridDrag({
     days,

@@ -2,6 +2,7 @@ import { getItemFill } from '@Components/Schedule/itemAppearance';
 import { Touchable } from '@Components/Touchable';
 import { CALENDAR_TEXT as TEXT } from '@Constants/Text/calendar';
 import { OFFERS_TEXT } from '@Constants/Text/offers';
+import { SCHEDULE_TEXT } from '@Constants/Text/schedule';
 import { FONTS, SPACING } from '@Constants/Theme';
 import { formatLongDate, type LocalDate } from '@daylark/core';
 import { useTheme } from '@Hooks/useTheme';
@@ -92,7 +93,7 @@ export function MonthWeek({ dates, month, width, height, actions }: MonthWeekPro
               maxFontSizeMultiplier={1}
               style={[styles.hiddenCount, { top: DATE_HEIGHT + (rowCount - 1) * ROW_HEIGHT }]}
             >
-              {TEXT.moreCount(hiddenCounts[index])}
+              {SCHEDULE_TEXT.moreCount(hiddenCounts[index])}
             </Text>
           ) : null}
         </Touchable>

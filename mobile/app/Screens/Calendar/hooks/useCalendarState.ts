@@ -9,7 +9,7 @@ import type { RootNavigation } from '@Types/navigation';
 import { useMemo, useState } from 'react';
 
 import type { CalendarView } from '../calendarViews';
-import type { CalendarActions, NewItemSlot } from '../types';
+import type { CalendarActions, NewItemSlot, Overflow } from '../types';
 import { useSelectedDate } from './useSelectedDate';
 
 type CalendarState = {
@@ -19,6 +19,7 @@ type CalendarState = {
   actions: CalendarActions;
   openItemId: string | null;
   newItemSlot: NewItemSlot | null;
+  overflow: Overflow | null;
   closeSheets: () => void;
 };
 
@@ -33,6 +34,7 @@ export function useCalendarState(): CalendarState {
   const [date, selectDate] = useSelectedDate();
   const [openItemId, setOpenItemId] = useState<string | null>(null);
   const [newItemSlot, setNewItemSlot] = useState<NewItemSlot | null>(null);
+  const [overflow, setOverflow] = useState<Overflow | null>(null);
 
   const actions = useMemo<CalendarActions>(
     () => ({
@@ -41,7 +43,13 @@ export function useCalendarState(): CalendarState {
         selectDate(dayDate);
         setView('day');
       }),
-      openItem: guardPress((item: ScheduleItem) => setOpenItemId(item.id)),
+      openItem: guardPress((item: ScheduleItem) => {
+        setOverflow(null);
+        setOpenItemId(item.id);
+      }),
+      openOverflow: guardPress((overflowDate: LocalDate, items: readonly ScheduleItem[]) =>
+        setOverflow({ date: overflowDate, itemIds: new Set(items.map((item) => item.id)) }),
+      ),
       openHold: guardPress(({ offer }: Hold) =>
         navigation.navigate('Offer', { offerId: offer.id }),
       ),
@@ -57,7 +65,8 @@ export function useCalendarState(): CalendarState {
   function closeSheets(): void {
     setOpenItemId(null);
     setNewItemSlot(null);
+    setOverflow(null);
   }
 
-  return { view, setView, date, actions, openItemId, newItemSlot, closeSheets };
+  return { view, setView, date, actions, openItemId, newItemSlot, overflow, closeSheets };
 }

@@ -59,7 +59,7 @@ export function useGridDrag({ days, columnWidth, scroll, onStep, onCreate }: Gri
   const toColumn = (x: number): number => (x - GUTTER_WIDTH) / columnWidth;
 
   function handleStart(pointer: PanGestureHandlerEventPayload): void {
-    const initialDrag = startDrag(days, { column: toColumn(pointer.x), y: pointer.y });
+    const initialDrag = startDrag(days, { column: toColumn(pointer.x), y: pointer.y }, columnWidth);
     if (!initialDrag || (initialDrag.item && !checkMovable(initialDrag.item))) return;
     const viewportTop = pointer.absoluteY - pointer.y + scroll.getMetrics().offset;
     sessionRef.current = {

@@ -1,6 +1,8 @@
 import { type GridRange, spansWholeDay, toGridMin } from '@Components/Schedule/timeGridLayout';
 import { GRID_TOP_PADDING, HOUR_HEIGHT, toPoints } from '@Components/Schedule/timeGridMetrics';
+import { TAB_BAR } from '@Constants/Theme';
 import { DAY_MIN, type LocalDate, toMinuteOfDay, type WallTime } from '@daylark/core';
+import { useBottomInset } from '@Hooks/useBottomInset';
 import { useNow } from '@Hooks/useNow';
 import { useUser } from '@Hooks/useUser';
 import { clampValue } from '@Utils/clampValue';
@@ -17,7 +19,7 @@ export type GridScroll = {
   scrollBy: (distance: number) => void;
   /** Exempts the next change, to `date`, from scrolling. */
   keepOffsetFor: (date: LocalDate) => void;
-  /** The range that is in the viewport once this render has committed. */
+  /** The range that shows above the tab bar once this render has committed. */
   visibleRange: GridRange;
 };
 
@@ -41,6 +43,7 @@ export function useGridScroll(
 ): GridScroll {
   const now = useNow();
   const { workStart } = useUser();
+  const bottomInset = useBottomInset(true);
   const ref = useRef<ScrollView>(null);
   const metrics = useRef<ScrollMetrics>({ offset: 0, viewportHeight: 0, contentHeight: 0 }).current;
 
@@ -52,10 +55,10 @@ export function useGridScroll(
   const willScroll = scrolledDateRef.current !== date || metrics.contentHeight === 0;
   const nextOffset = Math.min(
     willScroll ? focusOffset : metrics.offset,
-    toPoints(DAY_MIN) - viewportHeight,
+    GRID_TOP_PADDING + toPoints(DAY_MIN) + bottomInset - viewportHeight,
   );
   const startMin = (nextOffset - GRID_TOP_PADDING) / toPoints(1);
-  const endMin = startMin + viewportHeight / toPoints(1);
+  const endMin = startMin + (viewportHeight - TAB_BAR.height) / toPoints(1);
   const visibleRange = useMemo(() => ({ startMin, endMin }), [startMin, endMin]);
 
   function scrollToOffset(offset: number): void {
