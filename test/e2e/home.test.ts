@@ -187,6 +187,21 @@ test('the chosen theme survives a restart', async ({ page, openApp }) => {
   await expect(themeSwitch).toHaveAttribute('aria-checked', 'false');
 });
 
+test('Home offers the device’s zone when it changes while the app is open', async ({
+  page,
+  openApp,
+  api,
+}) => {
+  await openApp();
+  await expect(getRing(page)).toBeVisible();
+  await page.evaluate(() => {
+    const options = { ...new Intl.DateTimeFormat().resolvedOptions(), timeZone: 'Asia/Tokyo' };
+    Intl.DateTimeFormat.prototype.resolvedOptions = () => options;
+  });
+  await api.setClock(toInstant('09:01'));
+  await expect(page.getByText('Your phone is on Tokyo time')).toBeVisible();
+});
+
 test.describe('on a device in New York', () => {
   test.use({ timezoneId: 'America/New_York' });
 

@@ -4,6 +4,7 @@ import { usePreference } from '@Hooks/usePreference';
 import { useServices } from '@Hooks/useServices';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
 import { useUser } from '@Hooks/useUser';
+import { useSyncExternalStore } from 'react';
 
 const COMPARED_WEEK_COUNT = 52;
 
@@ -27,7 +28,9 @@ export function useTimeZoneOffer(): TimeZoneOffer | null {
   const user = useUser();
   const now = useNow();
   const submitEdit = useSubmitEdit();
-  const deviceTimeZone = useServices().device.getTimeZone();
+  const { clock, device } = useServices();
+  // Read again on each return to the foreground, and on each render, so once a minute.
+  const deviceTimeZone = useSyncExternalStore(clock.subscribe, device.getTimeZone);
   const [declinedKey, setDeclinedKey] = usePreference<string | null>('declinedTimeZones', null);
 
   const offerKey = `${user.timeZone} ${deviceTimeZone}`;
