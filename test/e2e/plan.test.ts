@@ -213,6 +213,28 @@ test('a draft approved offline is written once after reconnecting', async ({ pag
   expect(await listEventTitles(account)).toEqual(['Budget', 'Design review', 'Problem set', 'Run']);
 });
 
+test('a task finished offline stays done when the server refuses its plan as stale', async ({
+  page,
+  openApp,
+  api,
+}) => {
+  const account = await openApp({
+    path: '/plan',
+    seed: (owner) => owner.createTask({ title: 'Essay', estimateMin: 60 }),
+  });
+  await expect(getButtonContaining(page, 'Approve all')).toBeEnabled();
+  await setOffline(page, true);
+  await getButtonContaining(page, 'Approve all').click();
+  await getButtonContaining(page, 'Done').click();
+  await api.setClock(toInstant('09:40'));
+  await expect(page.getByText('20 min left')).toBeVisible();
+  await getButtonContaining(page, 'Mark done').click();
+
+  await setOffline(page, false);
+  await getButtonContaining(page, 'Review plan').click();
+  await expect.poll(() => account.listRecords('task')).toMatchObject([{ status: 'done' }]);
+});
+
 test('a plan requested offline is drafted after reconnecting', async ({ page, openApp }) => {
   await openApp({
     now: toInstant('06:00'),
