@@ -10,7 +10,7 @@ import { showNotice } from '@Utils/showNotice';
 export function useSetTaskDone(taskId: string, missedBlock?: Block): (isDone: boolean) => void {
   const submitEdit = useSubmitEdit();
 
-  return function setTaskDone(isDone) {
+  function submitStatus(isDone: boolean): boolean {
     const edits: Edit[] = [
       { type: 'updateTask', id: taskId, fields: { status: isDone ? 'done' : 'todo' } },
     ];
@@ -18,12 +18,16 @@ export function useSetTaskDone(taskId: string, missedBlock?: Block): (isDone: bo
       const status = isDone ? 'completed' : 'missed';
       edits.push({ type: 'updateBlock', id: missedBlock.id, fields: { status } });
     }
-    if (!submitEdit(edits) || !isDone) return;
+    return submitEdit(edits);
+  }
+
+  return (isDone) => {
+    if (!submitStatus(isDone) || !isDone) return;
     showNotice({
       text: TASKS_TEXT.done,
       tone: 'success',
       actionLabel: TASKS_TEXT.undo,
-      onAction: () => setTaskDone(false),
+      onAction: () => submitStatus(false),
     });
   };
 }

@@ -17,21 +17,23 @@ export function useDraftRequest(date: LocalDate): DraftRequest {
   const [runningCount, setRunningCount] = useState(0);
   const [errorText, setErrorText] = useState<string | null>(null);
 
-  async function requestDraft(): Promise<DailyPlan | null> {
+  async function fetchDraft(): Promise<DailyPlan> {
+    // The server drafts from its own records, so the queued edits must reach it first.
+    await pullChanges();
+    const response = await api.post<DailyPlan>('/v1/plans', { date });
+    await pullChanges();
+    return response.data;
+  }
+
+  function requestDraft(): Promise<DailyPlan | null> {
     setRunningCount((count) => count + 1);
     setErrorText(null);
-    try {
-      // The server drafts from its own records, so the queued edits must reach it first.
-      await pullChanges();
-      const response = await api.post<DailyPlan>('/v1/plans', { date });
-      await pullChanges();
-      return response.data;
-    } catch (error) {
-      setErrorText(getErrorText(error));
-      return null;
-    } finally {
-      setRunningCount((count) => count - 1);
-    }
+    return fetchDraft()
+      .catch((error) => {
+        setErrorText(getErrorText(error));
+        return null;
+      })
+      .finally(() => setRunningCount((count) => count - 1));
   }
 
   return { requestDraft, isDrafting: runningCount > 0, errorText };

@@ -41,7 +41,6 @@ export function usePlanReview(date: LocalDate): PlanReview {
   const submitEdit = useSubmitEdit();
   const storedPlan = useStoredPlan(date);
   const { requestDraft, isDrafting, errorText } = useDraftRequest(date);
-  const approval = usePlanApproval(storedPlan, () => refreshDraft('approvalRefused'));
   const [refreshCause, setRefreshCause] = useState<RefreshCause | null>(null);
   const [includesBacklog, setIncludesBacklog] = useState(false);
   const nextPlanAction = useNextPlanAction(date);
@@ -66,6 +65,8 @@ export function usePlanReview(date: LocalDate): PlanReview {
     setRefreshCause(cause);
     if (isOnline) void requestDraft();
   }
+
+  const approval = usePlanApproval(storedPlan, () => refreshDraft('approvalRefused'));
 
   // One request each time the condition becomes true, so a failing server is not polled.
   const shouldDraft = needsDraft && isOnline && isFocused;
