@@ -48,6 +48,18 @@ test('quick add keeps the focus and shows each new task first', async ({ page, o
   await expect.poll(() => account.listRecords('task')).toHaveLength(3);
 });
 
+test('a quickly added task is in view on a board full of goals', async ({ page, openApp }) => {
+  await openInbox(page, openApp, async (account) => {
+    for (let index = 0; index < 7; index += 1) await account.createGoal({ title: `Goal ${index}` });
+  });
+
+  await addBoardTask(page, 'Email the tutor');
+
+  await expect(page.getByRole('checkbox', { name: 'Email the tutor' })).toBeInViewport({
+    ratio: 1,
+  });
+});
+
 test('quick add never loses typed text', async ({ page, openApp }) => {
   const account = await openInbox(page, openApp);
   const input = page.getByRole('textbox', { name: 'New task' });

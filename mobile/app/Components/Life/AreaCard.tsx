@@ -6,6 +6,7 @@ import { AREA_ICON_NAMES } from '@Constants/areaIcons';
 import { AREA_TEXT as TEXT } from '@Constants/Text/areas';
 import { RADIUS, SPACING } from '@Constants/Theme';
 import { type Area, sumWeeklyProgress, type WeeklyProgress } from '@daylark/core';
+import { useIsNarrowScreen } from '@Hooks/useIsNarrowScreen';
 import { useTheme } from '@Hooks/useTheme';
 import { addAlpha } from '@Utils/color';
 import type { ReactElement } from 'react';
@@ -23,6 +24,9 @@ type AreaCardProps = {
   onPress?: () => void;
 };
 
+/** On a narrow screen, a tile's heading would break such a word. */
+const LONG_WORD = /\S{11}/;
+
 function formatWeeklyProgress({ doneMin, scheduledMin, targetMin }: WeeklyProgress): string {
   if (targetMin === 0) return TEXT.noTarget;
   const target = formatCompactDuration(targetMin);
@@ -37,6 +41,7 @@ export function AreaCard({ area, contents, layout, onPress }: AreaCardProps): Re
   const circleFill = { backgroundColor: addAlpha(accent, 0.11) };
   const progress = sumWeeklyProgress(contents.goals);
   const isTile = layout === 'tile';
+  const hasSmallName = useIsNarrowScreen() && isTile && LONG_WORD.test(area.name);
 
   return (
     <Card
@@ -49,7 +54,10 @@ export function AreaCard({ area, contents, layout, onPress }: AreaCardProps): Re
       <View style={isTile ? styles.tileHeader : styles.bannerHeader}>
         <IconTile round icon={AREA_ICON_NAMES[area.icon]} color={area.color} />
         <View style={styles.text}>
-          <AppText variant="heading" numberOfLines={2}>
+          <AppText
+            variant={hasSmallName ? 'bodyStrong' : 'heading'}
+            numberOfLines={area.name.includes(' ') ? 2 : 1}
+          >
             {area.name}
           </AppText>
           <AppText variant="caption" color="textMuted">

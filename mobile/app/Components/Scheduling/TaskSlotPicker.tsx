@@ -1,6 +1,7 @@
 import { AppText } from '@Components/AppText';
 import { Chip } from '@Components/Chip';
 import { ChipRow } from '@Components/ChipRow';
+import { Icon } from '@Components/Icon';
 import { SCHEDULING_TEXT as TEXT } from '@Constants/Text/scheduling';
 import { SPACING } from '@Constants/Theme';
 import { formatTime, type LocalDate, type TaskSlot, type TimeFormatOptions } from '@daylark/core';
@@ -8,6 +9,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatSlot, formatSlotDate } from './formatSlot';
+
+const AFTER_DUE_ICON = 'alert-outline';
 
 type TaskSlotPickerProps = {
   slots: readonly TaskSlot[];
@@ -28,7 +31,7 @@ export function TaskSlotPicker(props: TaskSlotPickerProps): ReactElement {
         key={slot.start}
         label={formatTime(slot.start, timeFormat)}
         aria-label={slot.isAfterDue ? TEXT.afterDueLabel(slotText) : slotText}
-        icon={slot.isAfterDue ? 'alert-outline' : undefined}
+        icon={slot.isAfterDue ? AFTER_DUE_ICON : undefined}
         selected={slot === selectedSlot}
         onPress={() => onSelect(slot)}
       />
@@ -37,12 +40,22 @@ export function TaskSlotPicker(props: TaskSlotPickerProps): ReactElement {
 
   return (
     <View role="radiogroup" aria-label={TEXT.otherTimes}>
-      <AppText variant="label" color="textMuted">
-        {TEXT.otherTimes}
-      </AppText>
+      <View style={styles.row}>
+        <AppText variant="label" color="textMuted" style={styles.label}>
+          {TEXT.otherTimes}
+        </AppText>
+        {slots.some(({ isAfterDue }) => isAfterDue) && (
+          <View aria-hidden style={styles.legend}>
+            <Icon name={AFTER_DUE_ICON} size={16} color="textMuted" />
+            <AppText variant="caption" color="textMuted">
+              {TEXT.afterDueLegend}
+            </AppText>
+          </View>
+        )}
+      </View>
       {[...new Set(slots.map(getDateText))].map((dateText) => (
-        <View key={dateText} style={styles.day}>
-          <AppText variant="bodyStrong" style={styles.date}>
+        <View key={dateText} style={styles.row}>
+          <AppText variant="bodyStrong" style={styles.label}>
             {dateText}
           </AppText>
           <ChipRow>
@@ -55,6 +68,7 @@ export function TaskSlotPicker(props: TaskSlotPickerProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  day: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  date: { flexGrow: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  label: { flexGrow: 1 },
+  legend: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

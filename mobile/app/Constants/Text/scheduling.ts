@@ -33,6 +33,7 @@ export const SCHEDULING_TEXT = {
   otherTimes: 'Pick a time',
   assumedEstimate: (duration: string): string => `No estimate yet, so this takes ${duration}`,
   afterDue: 'This time is after the task is due.',
+  afterDueLegend: 'After it’s due',
   afterDueLabel: (slot: string): string => `${slot}, after it’s due`,
   confirmSlot: 'Add to calendar',
   scheduled: (slot: string): string => `Scheduled: ${slot}`,

@@ -2,7 +2,7 @@ import { Screen } from '@Components/Screen';
 import { SegmentedControl } from '@Components/SegmentedControl';
 import { SyncBanner } from '@Components/Sync/SyncBanner';
 import { BOARD_TEXT as TEXT } from '@Constants/Text/boards';
-import { SPACING } from '@Constants/Theme';
+import { COMPACT_FONT_SCALE, SPACING } from '@Constants/Theme';
 import { type Board, type BoardItem, TASK_STATUSES } from '@daylark/core';
 import { type ReactElement, useRef } from 'react';
 import { type FlatList, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -16,9 +16,13 @@ import { ColumnList } from './ColumnList';
 import { MoveSheets } from './MoveSheets';
 import { QuickAddBar } from './QuickAddBar';
 
+/** In points at a font scale of 1. Below it, the counts would cut off the columns' names. */
+const MIN_WIDTH_FOR_COUNTS = 300;
+
 /** One column to a page. Only the pages in view mount their lists. */
 export function BoardColumns({ board }: { board: Board }): ReactElement {
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const showsCounts = width / Math.min(fontScale, COMPACT_FONT_SCALE) >= MIN_WIDTH_FOR_COUNTS;
   const { pagerRef, selectedColumn, adjacentColumn, selectColumn, handleScroll } =
     useColumnPager(width);
   const { columns, taskBlocks, pinTask } = useBoardItems(board.id);
@@ -49,7 +53,9 @@ export function BoardColumns({ board }: { board: Board }): ReactElement {
           label={TEXT.columns}
           options={TASK_STATUSES.map((value) => ({
             value,
-            label: TEXT.columnTab(TEXT.columnNames[value], columns[value].length),
+            label: showsCounts
+              ? TEXT.columnTab(TEXT.columnNames[value], columns[value].length)
+              : TEXT.columnNames[value],
           }))}
           value={selectedColumn}
           onChange={selectColumn}

@@ -5,7 +5,7 @@ import {
   type BoardColumn,
   type BoardItem,
   getItemColumn,
-  type Task,
+  getItemRecord,
 } from '@daylark/core';
 import { useMemo, useState } from 'react';
 
@@ -17,12 +17,11 @@ type BoardItems = {
   pinTask: (taskId: string) => void;
 };
 
-/** The most recently pinned task comes first, and unpinned tasks keep their order. */
-function sortPinnedFirst(tasks: Task[], pinnedIds: readonly string[]): Task[] {
-  if (pinnedIds.length === 0) return tasks;
-  return [...tasks].sort(
-    (first, second) => pinnedIds.indexOf(second.id) - pinnedIds.indexOf(first.id),
-  );
+/** The most recently pinned task comes first, and the other items keep their order. */
+function sortPinnedFirst(items: BoardItem[], pinnedIds: readonly string[]): BoardItem[] {
+  if (pinnedIds.length === 0) return items;
+  const getPinIndex = (item: BoardItem): number => pinnedIds.indexOf(getItemRecord(item).id);
+  return [...items].sort((first, second) => getPinIndex(second) - getPinIndex(first));
 }
 
 export function useBoardItems(boardId: string): BoardItems {
@@ -36,7 +35,7 @@ export function useBoardItems(boardId: string): BoardItems {
         (item) => item.goal.boardId === boardId && getItemColumn(item) === column,
       );
     return {
-      todo: listGoals('todo').concat(sortPinnedFirst(taskColumns.todo, pinnedIds)),
+      todo: sortPinnedFirst(listGoals('todo').concat(taskColumns.todo), pinnedIds),
       scheduled: listGoals('scheduled').concat(taskColumns.scheduled),
       done: listGoals('done').concat(taskColumns.done),
     };

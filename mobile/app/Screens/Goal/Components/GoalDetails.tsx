@@ -27,12 +27,13 @@ export function GoalDetails({ goal }: { goal: Goal }): ReactElement {
   const { summary, weeks, sessions } = useGoalActivity(goal);
   const { taskColumns, taskBlocks } = useTaskColumns('goalId', goal.id);
   const { addTask } = useGoalActions(goal);
+  const hasHistory = weeks.slice(0, -1).some(({ doneMin }) => doneMin > 0);
 
   const header = (
     <View style={styles.header}>
       <SyncBanner />
       <GoalOverview summary={summary} />
-      <WeeklyChart weeks={weeks} targetMin={goal.weeklyTargetMin} color={color} />
+      {hasHistory && <WeeklyChart weeks={weeks} targetMin={goal.weeklyTargetMin} color={color} />}
       <GoalSessions sessions={sessions} color={color} />
       <SectionHeader
         title={TEXT.tasks}

@@ -47,7 +47,7 @@ export function GoalOverview({ summary }: { summary: GoalSummary }): ReactElemen
           <AppText role="heading" variant="heading" numberOfLines={4}>
             {goal.title}
           </AppText>
-          <AppText variant="label" color={fills.doneMin}>
+          <AppText variant="label" color={fills.doneMin} numberOfLines={2}>
             {boardLabel}
           </AppText>
           <AppText variant="caption" color="textMuted">
@@ -59,28 +59,30 @@ export function GoalOverview({ summary }: { summary: GoalSummary }): ReactElemen
       {state !== 'needsTime' && state !== 'covered' && (
         <Banner tone={state === 'done' ? 'success' : 'info'} text={TEXT.stateNotes[state]} />
       )}
-      <Card color={color} label={TEXT.thisWeek} style={styles.card}>
-        <View style={styles.row}>
-          <AppText variant="bodyStrong">{TEXT.thisWeek}</AppText>
-          <AppText variant="label" color={fills.doneMin}>
-            {TEXT.weeklyTarget(formatDuration(goal.weeklyTargetMin))}
-          </AppText>
-        </View>
-        <GoalProgressBar progress={summary} color={color} height={10} />
-        <View style={styles.row}>
-          {PROGRESS_FIELDS.map((field) => (
-            <View key={field} accessible style={styles.figure}>
-              <AppText variant="heading">{formatCompactDuration(summary[field])}</AppText>
-              <View style={styles.legend}>
-                <View style={[styles.legendDot, { backgroundColor: fills[field] }]} />
-                <AppText variant="caption" color="textMuted">
-                  {TEXT.progressNames[field]}
-                </AppText>
+      {state !== 'done' && state !== 'pastDeadline' && (
+        <Card color={color} label={TEXT.thisWeek} style={styles.card}>
+          <View style={styles.row}>
+            <AppText variant="bodyStrong">{TEXT.thisWeek}</AppText>
+            <AppText variant="label" color={fills.doneMin}>
+              {TEXT.weeklyTarget(formatDuration(goal.weeklyTargetMin))}
+            </AppText>
+          </View>
+          <GoalProgressBar progress={summary} color={color} height={10} />
+          <View style={styles.row}>
+            {PROGRESS_FIELDS.map((field) => (
+              <View key={field} accessible style={styles.figure}>
+                <AppText variant="heading">{formatCompactDuration(summary[field])}</AppText>
+                <View style={styles.legend}>
+                  <View style={[styles.legendDot, { backgroundColor: fills[field] }]} />
+                  <AppText variant="caption" color="textMuted">
+                    {TEXT.progressNames[field]}
+                  </AppText>
+                </View>
               </View>
-            </View>
-          ))}
-        </View>
-      </Card>
+            ))}
+          </View>
+        </Card>
+      )}
     </>
   );
 }

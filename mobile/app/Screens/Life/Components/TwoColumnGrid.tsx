@@ -3,11 +3,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 const CELL_PADDING = 5;
 
-/** Above this system font scale, a name no longer fits in half the screen's width. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.5;
+/** In points at a font scale of 1. Below it, a name no longer fits in half the screen's width. */
+const MIN_TWO_COLUMN_WIDTH = 280;
 
 export function TwoColumnGrid({ children }: { children: ReactNode }): ReactElement {
-  const width = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '50%';
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const width = windowWidth / fontScale < MIN_TWO_COLUMN_WIDTH ? '100%' : '50%';
   return (
     <View style={styles.grid}>
       {Children.map(children, (child) =>
