@@ -3,10 +3,18 @@ import {
   DEFAULT_NOW,
   expect,
   getButtonContaining,
+  pickOption,
   setOffline,
   test,
 } from './support/index.ts';
-import { createBlock, getCard, getGroup, hideNotice, selectMenuAction } from './support/life.ts';
+import {
+  createArea,
+  createBlock,
+  getCard,
+  getGroup,
+  hideNotice,
+  selectMenuAction,
+} from './support/life.ts';
 import { buildSlot } from './support/offers.ts';
 
 /** A 4-hour target, with 1h done last week, 1h unmarked yesterday and 30 min on Thursday. */
@@ -104,4 +112,21 @@ test('deleting a goal offline keeps its past sessions and its tasks', async ({
   await setOffline(page, false);
   await expect.poll(() => listEventDates(account)).toEqual(['2027-05-04', '2027-05-10']);
   expect(await account.listRecords('task')).toMatchObject([{ title: 'Buy shoes', goalId: null }]);
+});
+
+test('a new task that is given a goal joins the goal’s board', async ({ page, openApp }) => {
+  const account = await openApp({
+    path: '/task',
+    seed: async (owner) => {
+      const { boards } = await createArea(owner, 'School', ['Biology']);
+      await owner.createGoal({ title: 'Flashcards', boardId: boards[0].id });
+    },
+  });
+
+  await page.getByRole('textbox', { name: 'Title' }).fill('Buy index cards');
+  await pickOption(page, 'Goal', 'Flashcards');
+  await clickButton(page, 'Save');
+
+  const [{ id: goalId, boardId }] = await account.listRecords('goal');
+  await expect.poll(() => account.listRecords('task')).toMatchObject([{ goalId, boardId }]);
 });

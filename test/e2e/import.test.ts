@@ -162,7 +162,10 @@ test('an exam’s time goes on the calendar once, and its plan reads as studying
   await clickButton(page, 'Import');
   await chooseFile(page, EXAM_PDF);
   await waitForReview(page);
-  await expect(page.getByRole('button', { name: 'Nothing checked' })).toBeDisabled();
+  await clickButton(page, 'Discard without adding');
+  await clickButton(page, 'Discard');
+  await expect.poll(() => account.fetchJson('GET', '/v1/imports')).toEqual({ imports: [] });
+  expect(await account.listRecords('event')).toHaveLength(1);
 });
 
 test('an item’s editor decides its event', async ({ page, openApp }) => {
@@ -188,4 +191,19 @@ test('an item’s editor decides its event', async ({ page, openApp }) => {
     .toMatchObject([
       { title: 'Final exam', start: '2027-06-10T08:00:00.000Z', end: '2027-06-10T11:00:00.000Z' },
     ]);
+});
+
+test('an imported task’s start date follows its due date', async ({ page, openApp }) => {
+  const account = await openApp({ tier: 'pro', path: '/import' });
+  await chooseFile(page, createTextPdf([['Course syllabus', 'The essay is due May 28, 2027.']]));
+  await waitForReview(page);
+  await addTasks(page, 'Add 1 task');
+
+  await clickButton(page, /^Essay Due/);
+  await pickDate(page, 'Due date', '2027-05-19');
+  await clickButton(page, 'Save');
+
+  await expect
+    .poll(() => account.listRecords('task'))
+    .toMatchObject([{ due: '2027-05-19', startDate: '2027-05-12' }]);
 });

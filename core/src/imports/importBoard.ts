@@ -23,7 +23,7 @@ function findSchoolBoard(records: BoardRecords): Board | undefined {
 }
 
 /**
- * The board that an import offers: the one that already holds some of `items`, else the last
+ * The board that an import offers: the one that already holds half of `items`, else the last
  * import's unless that was the default board, else a School area's, else the default board.
  */
 export function getImportBoard(
@@ -31,7 +31,9 @@ export function getImportBoard(
   items: readonly Pick<ImportItem, 'existingTaskId'>[],
 ): Board {
   const defaultBoard = getDefaultBoard(records);
-  const [existingTask] = items.flatMap((item) => records.task.get(item.existingTaskId ?? '') ?? []);
+  const existingTasks = items.flatMap((item) => records.task.get(item.existingTaskId ?? '') ?? []);
+  // A few matches can be another course's "Quiz 1".
+  const existingTask = existingTasks.length * 2 >= items.length ? existingTasks[0] : undefined;
   const board = records.board.get((existingTask ?? findLastImportedTask(records))?.boardId ?? '');
   if (board && (existingTask || board !== defaultBoard)) return board;
   return findSchoolBoard(records) ?? defaultBoard;

@@ -1,7 +1,11 @@
 import { expect, test } from 'vitest';
 
 import { toInstantRange } from '../time/index.ts';
-import { getImportedEventInterval, getImportedTaskTitle } from './importedRecords.ts';
+import {
+  getImportedEventInterval,
+  getImportedTaskTitle,
+  isPreparationTask,
+} from './importedRecords.ts';
 
 test.each([
   ['Midterm exam', 'exam', true, 'Study for Midterm exam'],
@@ -26,4 +30,13 @@ test('an event takes the UTC offset of its own date', () => {
     { start: '2027-11-05T13:00:00.000Z', end: '2027-11-05T14:30:00.000Z' },
     { start: '2027-11-08T14:00:00.000Z', end: '2027-11-08T15:30:00.000Z' },
   ]);
+});
+
+test.each([
+  ['Study for Midterm exam', 'import', true],
+  ['Prepare for Group presentation', 'import', true],
+  ['Prepare the slides', 'import', false],
+  ['Study for Midterm exam', null, false],
+])('whether %j with sourceImportId %j is a preparation task', (title, sourceImportId, expected) => {
+  expect(isPreparationTask({ title, sourceImportId })).toBe(expected);
 });

@@ -1,7 +1,14 @@
 import type { Task } from '../schemas/entities/life.ts';
 import { INPUT_LIMITS } from '../schemas/limits.ts';
 import { truncateText } from '../text/index.ts';
-import { addDays, type Interval, MINUTE_MS, toEpoch, toInstant } from '../time/index.ts';
+import {
+  addDays,
+  type Interval,
+  type LocalDate,
+  MINUTE_MS,
+  toEpoch,
+  toInstant,
+} from '../time/index.ts';
 import type { ImportItemFields } from './confirmation.ts';
 import type { ExtractedItem, ImportItemType } from './importJob.ts';
 
@@ -11,7 +18,7 @@ type ItemSource = Pick<ExtractedItem, 'type' | 'isEvent' | 'durationMin'> | null
 const START_LEAD_DAYS = 7;
 const DEFAULT_EVENT_MIN = 60;
 const DEFAULT_TEST_MINS: Partial<Record<ImportItemType, number>> = { exam: 120, quiz: 30 };
-const PREPARATION_TITLE = /^(?:study|revise|prepare) /i;
+const PREPARATION_TITLE = /^(?:study|revise|prepare) for /i;
 
 function isTestType(type: ImportItemType): boolean {
   return type in DEFAULT_TEST_MINS;
@@ -46,7 +53,20 @@ export function getImportedTaskTitle(
   return truncateText(`${prefix} ${title}`, INPUT_LIMITS.titleLength);
 }
 
-/** `startDate` keeps a whole term's work out of today's plan. A time without a date is ignored. */
+/** Whether `task` prepares for an imported event, so that time after its `due` is of no use. */
+export function isPreparationTask({
+  title,
+  sourceImportId,
+}: Pick<Task, 'title' | 'sourceImportId'>): boolean {
+  return sourceImportId !== null && PREPARATION_TITLE.test(title);
+}
+
+/** Keeps a whole term's work out of today's plan. */
+export function getImportedStartDate(dueDate: LocalDate): LocalDate {
+  return addDays(dueDate, -START_LEAD_DAYS);
+}
+
+/** A time without a date is ignored. */
 export function getImportedTaskDates(
   { date, time }: Pick<ImportItemFields, 'date' | 'time'>,
   timeZone: string,
@@ -54,7 +74,7 @@ export function getImportedTaskDates(
   if (!date) return { due: null, startDate: null };
   return {
     due: time ? toInstant(toEpoch(date, time, timeZone)) : date,
-    startDate: addDays(date, -START_LEAD_DAYS),
+    startDate: getImportedStartDate(date),
   };
 }
 

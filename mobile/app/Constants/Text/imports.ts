@@ -32,6 +32,7 @@ export const IMPORT_TEXT = {
   menuHint: 'Deadlines from a syllabus or notes',
   offline: 'You’re offline. Importing needs a connection.',
   cancel: 'Cancel import',
+  discard: 'Discard import',
   retry: 'Retry',
   chooseAnother: 'Choose another file',
   formatPageCount: (pageCount: number): string => formatCount(pageCount, 'page'),
@@ -72,8 +73,10 @@ export const IMPORT_TEXT = {
     hint: 'Tap an item to edit it. Nothing is added yet.',
     offline: 'You’re offline. Your changes are kept, and you can add the tasks once you’re back.',
     emptyTitle: 'No deadlines found',
-    emptyText:
-      'For a photo, fill the frame with the page and hold still. You can also add items yourself.',
+    emptyTexts: {
+      pdf: 'Try the file that has the schedule, or add items yourself.',
+      photo: 'Fill the frame with the page and hold still, or add items yourself.',
+    },
     addItem: 'Add an item',
     addedByUser: 'Added by you',
     noDate: 'No date',
@@ -81,7 +84,7 @@ export const IMPORT_TEXT = {
     uncheckAll: 'Uncheck all',
     ambiguousDates: 'This document doesn’t say whether the day or the month comes first.',
     swapDates: 'Swap day and month',
-    discard: 'Discard import',
+    addNothing: 'Discard without adding',
     discardConfirmation: {
       title: 'Discard this import?',
       text: 'Its items and your changes will be deleted. No tasks are added.',
@@ -94,8 +97,7 @@ export const IMPORT_TEXT = {
     formatSource: (line: string, page: number | null): string =>
       page ? `Page ${page}: “${line}”` : `“${line}”`,
     formatExisting: (boardLabel: string): string => `In ${boardLabel}`,
-    formatAddTasks: (taskCount: number): string =>
-      taskCount === 0 ? 'Nothing checked' : `Add ${formatCount(taskCount, 'task')}`,
+    formatAddTasks: (taskCount: number): string => `Add ${formatCount(taskCount, 'task')}`,
   },
   item: {
     editTitle: 'Edit item',

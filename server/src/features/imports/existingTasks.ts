@@ -3,7 +3,9 @@ import {
   getDueDate,
   getImportedTaskTitle,
   type ImportItem,
+  isDateOnly,
   normalizeSearchText,
+  toWallTime,
   type User,
 } from '@daylark/core';
 import { and, eq, isNotNull, ne, or } from 'drizzle-orm';
@@ -21,8 +23,26 @@ export function normalizeTitle(title: string): string {
   );
 }
 
-export function getItemKey({ title, date }: Pick<ExtractedItem, 'title' | 'date'>): string {
-  return `${date ?? ''}|${normalizeTitle(title)}`;
+export function getItemKey({
+  title,
+  date,
+  time,
+}: Pick<ExtractedItem, 'title' | 'date' | 'time'>): string {
+  return `${date ?? ''}|${normalizeTitle(title)}|${time ?? ''}`;
+}
+
+function removeKeyTime(key: string): string {
+  return key.slice(0, key.lastIndexOf('|'));
+}
+
+/** Two courses can each have a "Final exam" on one day, so an event matches no other time. */
+function listMatchingKeys(item: ExtractedItem): string[] {
+  return [item.title, getImportedTaskTitle({ ...item, eventMin: null }, item)].flatMap((title) => {
+    const key = getItemKey({ ...item, title });
+    return item.isEvent && item.time
+      ? [key, getItemKey({ ...item, title, time: null })]
+      : removeKeyTime(key);
+  });
 }
 
 /** An item exists if an import made a task of it, or if a task has its title and date. */
@@ -42,15 +62,18 @@ export async function markExistingItems(
     .from(importedItems)
     .where(eq(importedItems.userId, user.id));
 
-  const taskIdsByKey = new Map<string, string>();
-  for (const { id, title, due } of taskRows) {
-    taskIdsByKey.set(getItemKey({ title, date: due && getDueDate(due, user.timeZone) }), id);
-  }
-  for (const { itemKey, taskId } of importedRows) taskIdsByKey.set(itemKey, taskId);
-  return items.map((item) => {
-    const title = getImportedTaskTitle({ ...item, eventMin: null }, item);
-    const taskId =
-      taskIdsByKey.get(getItemKey(item)) ?? taskIdsByKey.get(getItemKey({ ...item, title }));
-    return { ...item, existingTaskId: taskId ?? null };
+  const { timeZone } = user;
+  const taskKeys = taskRows.map(({ id, title, due }) => {
+    const date = due && getDueDate(due, timeZone);
+    const time = due && !isDateOnly(due) ? toWallTime(Date.parse(due), timeZone) : null;
+    return { taskId: id, itemKey: getItemKey({ title, date, time }) };
   });
+  const taskIdsByKey = new Map<string, string>();
+  for (const { itemKey, taskId } of [...taskKeys, ...importedRows]) {
+    taskIdsByKey.set(itemKey, taskId).set(removeKeyTime(itemKey), taskId);
+  }
+  return items.map((item) => ({
+    ...item,
+    existingTaskId: listMatchingKeys(item).flatMap((key) => taskIdsByKey.get(key) ?? [])[0] ?? null,
+  }));
 }

@@ -7,6 +7,7 @@ import { useIsOnline } from '@Hooks/useIsOnline';
 import { useProGate } from '@Hooks/useProGate';
 import type { ReactElement } from 'react';
 
+import { DiscardButton } from './DiscardButton';
 import { ImportStatusCard, type OpenImport } from './ImportStatusCard';
 import { OfflineBanner } from './OfflineBanner';
 
@@ -46,6 +47,7 @@ export function FailureStep({
   return (
     <Screen
       title={TEXT.title}
+      right={<DiscardButton disabled={isBusy} onPress={onDiscard} />}
       footer={
         <>
           {canRetry && (

@@ -35,13 +35,13 @@ export function ProgressStep({
     >
       <OfflineBanner />
       {isStale && isOnline && <Banner tone="warning" text={TEXT.progress.unreachable} />}
+      <ImportStatusCard openImport={openImport} />
       <LarkHero
         pose="listening"
         icons={['file-document-outline', 'text-search', 'calendar-check-outline']}
         title={title}
         text={TEXT.progress.text}
       />
-      <ImportStatusCard openImport={openImport} />
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
-import { IconButton } from '@Components/IconButton';
 import { Screen } from '@Components/Screen';
 import { IMPORT_TEXT } from '@Constants/Text/imports';
 import type { ImportItemFields, ImportJob } from '@daylark/core';
@@ -11,6 +10,7 @@ import { type ReactElement, useState } from 'react';
 import type { ImportJobActions } from '../hooks/useImportJob';
 import { useReview } from '../hooks/useReview';
 import { ConfirmationSheet } from './ConfirmationSheet';
+import { DiscardButton } from './DiscardButton';
 import { ItemSheet } from './ItemSheet';
 import { ReviewList } from './ReviewList';
 
@@ -46,15 +46,7 @@ export function ReviewStep({ job, actions }: ReviewStepProps): ReactElement {
     <Screen
       title={TEXT.title}
       scroll={isEmpty}
-      right={
-        <IconButton
-          icon="trash-can-outline"
-          color="error"
-          label={TEXT.discard}
-          disabled={actions.isBusy}
-          onPress={() => void requestDiscard()}
-        />
-      }
+      right={<DiscardButton disabled={actions.isBusy} onPress={() => void requestDiscard()} />}
       footer={
         isEmpty ? (
           <>
@@ -65,17 +57,24 @@ export function ReviewStep({ job, actions }: ReviewStepProps): ReactElement {
               onPress={actions.discardJob}
             />
           </>
+        ) : selectedItems.length === 0 ? (
+          <Button
+            variant="secondary"
+            label={TEXT.addNothing}
+            loading={actions.isBusy}
+            onPress={() => void requestDiscard()}
+          />
         ) : (
           <Button
             label={TEXT.formatAddTasks(selectedItems.length)}
-            disabled={selectedItems.length === 0 || !isOnline}
+            disabled={!isOnline}
             onPress={() => setOpenSheet('confirmation')}
           />
         )
       }
     >
       {isEmpty ? (
-        <EmptyState title={TEXT.emptyTitle} text={TEXT.emptyText} />
+        <EmptyState title={TEXT.emptyTitle} text={TEXT.emptyTexts[job.kind]} />
       ) : (
         <ReviewList job={job} review={review} onEditItem={setOpenSheet} onAddItem={openNewItem} />
       )}

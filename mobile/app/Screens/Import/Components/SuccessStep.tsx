@@ -69,7 +69,7 @@ export function SuccessStep({
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: SPACING.sm },
-  action: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  action: { flexGrow: 1, minWidth: '45%' },
   more: { textAlign: 'center' },
 });

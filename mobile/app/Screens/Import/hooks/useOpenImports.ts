@@ -22,13 +22,10 @@ export function useOpenImports(): ImportSummary[] {
 
   const pollImports = useCallback<Poll>(
     async (signal) => {
-      try {
-        const jobs = await fetchOpenImports(api, signal);
-        saveSummaries(jobs);
-        return jobs.some(({ status }) => status === 'processing') ? PROGRESS_INTERVAL_MS : null;
-      } catch {
-        return RETRY_INTERVAL_MS;
-      }
+      const jobs = await fetchOpenImports(api, signal).catch(() => null);
+      if (!jobs) return RETRY_INTERVAL_MS;
+      saveSummaries(jobs);
+      return jobs.some(({ status }) => status === 'processing') ? PROGRESS_INTERVAL_MS : null;
     },
     [api, saveSummaries],
   );

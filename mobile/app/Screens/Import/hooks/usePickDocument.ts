@@ -31,25 +31,25 @@ export function usePickDocument(onUploadStarted: (importId: string) => void): Do
   const [isCameraDenied, setIsCameraDenied] = useState(false);
 
   async function pickAndUpload(sourceName: DocumentSourceName): Promise<void> {
+    const files = await documentSource.pickFiles(sourceName);
+    setIsCameraDenied(files === null);
+    if (!files?.length) return;
+    const id = createId();
+    const kind = sourceName === 'pdf' ? 'pdf' : 'photo';
+    startUpload({ id, kind, fileName: getDocumentName(sourceName, files), files });
+    onUploadStarted(id);
+  }
+
+  function openPicker(sourceName: DocumentSourceName): void {
     setActiveSourceName(sourceName);
-    try {
-      const files = await documentSource.pickFiles(sourceName);
-      setIsCameraDenied(files === null);
-      if (!files?.length) return;
-      const id = createId();
-      const kind = sourceName === 'pdf' ? 'pdf' : 'photo';
-      startUpload({ id, kind, fileName: getDocumentName(sourceName, files), files });
-      onUploadStarted(id);
-    } catch {
-      showNotice({ text: TEXT.pickFailed, tone: 'error' });
-    } finally {
-      setActiveSourceName(null);
-    }
+    pickAndUpload(sourceName)
+      .catch(() => showNotice({ text: TEXT.pickFailed, tone: 'error' }))
+      .finally(() => setActiveSourceName(null));
   }
 
   function pickDocument(sourceName: DocumentSourceName): void {
     if (activeSourceName) return;
-    if (isOnline) runWithinLimit('imports', 0, () => void pickAndUpload(sourceName));
+    if (isOnline) runWithinLimit('imports', 0, () => openPicker(sourceName));
     else showNotice({ text: IMPORT_TEXT.offline, tone: 'warning' });
   }
 

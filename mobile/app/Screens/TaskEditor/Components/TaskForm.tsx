@@ -7,7 +7,14 @@ import { TextField } from '@Components/Fields/TextField';
 import { ScheduleTaskSheet } from '@Components/Scheduling/ScheduleTaskSheet';
 import { SwitchRow } from '@Components/SwitchRow';
 import { TASK_EDITOR_TEXT as TEXT } from '@Constants/Text/editors';
-import { getDueDate, INPUT_LIMITS, type Task } from '@daylark/core';
+import {
+  getDefaultBoard,
+  getDueDate,
+  getImportedStartDate,
+  INPUT_LIMITS,
+  type Task,
+} from '@daylark/core';
+import { useRecords } from '@Hooks/useRecords';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
 import { type ReactElement, useState } from 'react';
@@ -19,19 +26,35 @@ import { ScheduledBlocks } from './ScheduledBlocks';
 
 type TaskFormProps = { task: Task | undefined; initialFields?: Partial<Task> };
 
-const ESTIMATE_PRESETS_MIN = [15, 30, 45, 60, 120];
+const ESTIMATE_PRESETS_MIN = [15, 30, 60, 120];
 
 export function TaskForm({ task, initialFields }: TaskFormProps): ReactElement {
   const form = useTaskForm(task, initialFields);
   const { values, getFieldProps } = form;
   const { due, startDate } = values;
   const { timeZone } = useUser();
+  const records = useRecords();
   const today = useToday();
   const [isScheduling, setIsScheduling] = useState(false);
   const isDone = values.status === 'done';
   const openStatus = task?.status === 'scheduled' ? 'scheduled' : 'todo';
   const startsAfterDue =
     due !== null && startDate !== null && startDate > getDueDate(due, timeZone);
+
+  /** A start date that an import derived from the due date follows it. */
+  function changeDue(nextDue: Task['due']): void {
+    const deriveStartDate = (value: Task['due']): Task['startDate'] =>
+      value && getImportedStartDate(getDueDate(value, timeZone));
+    const isDerived = task?.sourceImportId && startDate === deriveStartDate(due);
+    form.setFields({ due: nextDue, startDate: isDerived ? deriveStartDate(nextDue) : startDate });
+  }
+
+  /** A new task that is still on the default board joins its goal's board. */
+  function changeGoal(goalId: Task['goalId']): void {
+    const followsGoal = !task && values.boardId === getDefaultBoard(records).id;
+    const goal = followsGoal && goalId ? records.goal.get(goalId) : undefined;
+    form.setFields({ goalId, boardId: goal?.boardId ?? values.boardId });
+  }
 
   return (
     <EditorFrame
@@ -72,7 +95,7 @@ export function TaskForm({ task, initialFields }: TaskFormProps): ReactElement {
         max={INPUT_LIMITS.estimateMin.max}
         {...getFieldProps('estimateMin')}
       />
-      <DueFields {...getFieldProps('due')} />
+      <DueFields {...getFieldProps('due')} onChange={changeDue} />
       <DateField
         clearable
         label={TEXT.startDate}
@@ -83,7 +106,7 @@ export function TaskForm({ task, initialFields }: TaskFormProps): ReactElement {
       />
       {startsAfterDue && <Banner tone="warning" text={TEXT.startsAfterDue} />}
       <BoardField {...getFieldProps('boardId')} />
-      <GoalField {...getFieldProps('goalId')} />
+      <GoalField {...getFieldProps('goalId')} onChange={changeGoal} />
       <TextField
         multiline
         label={TEXT.notes}

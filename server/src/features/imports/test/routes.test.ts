@@ -35,8 +35,8 @@ beforeEach(async () => {
 afterAll(() => server.stop());
 
 /** Gives `user` a copy of the one review that was read from the PDF. */
-async function createReview() {
-  const job = { ...syllabusJob, id: randomUUID(), userId: user.userId };
+async function createReview(fields: Partial<ImportJob> = {}) {
+  const job = { ...syllabusJob, ...fields, id: randomUUID(), userId: user.userId };
   await server.dependencies.database.insert(importJobs).values(job);
   return job;
 }
@@ -259,4 +259,21 @@ describe('an exam with a time', () => {
 
     expect(await confirmExam()).toMatchObject({ eventCount: 1 });
   });
+});
+
+test('another course’s exam on the same day is new, and an edited one is not', async () => {
+  async function createExamReview(time: string | null) {
+    const job = await createReview({
+      items: syllabusJob.items.slice(4).map((item) => ({ ...item, time })),
+    });
+    return fetchJob(user, job.id);
+  }
+  const firstJob = await createExamReview('09:00');
+  const items = [{ ...firstJob.items[0], time: '09:30', sourceIndex: 0 }];
+  await confirmJob(firstJob, { items }).expect(200);
+  const [task] = await listTasks();
+
+  expect((await createExamReview('09:00')).items[0]?.existingTaskId).toBe(task?.id);
+  expect((await createExamReview(null)).items[0]?.existingTaskId).toBe(task?.id);
+  expect((await createExamReview('14:00')).items[0]?.existingTaskId).toBeNull();
 });
