@@ -52,6 +52,13 @@ describe('listOpenTasks', () => {
     });
     expect(listOpenTasks(records, buildTime('12:00', date))).toHaveLength(count);
   });
+
+  it('lists a task due on the calendar date while working hours run past midnight', () => {
+    const task = buildTask({ due: '2027-05-12' });
+    const records = buildRecords({ user: { workStart: '22:00', workEnd: '06:00' }, task: [task] });
+    expect(listOpenTasks(records, buildTime('23:00'))).toEqual([]);
+    expect(listOpenTasks(records, buildTime('02:00', '2027-05-12'))).toEqual([task]);
+  });
 });
 
 describe('goal sessions', () => {

@@ -85,10 +85,14 @@ export function listOpenTasks(
 ): Task[] {
   const user = getUser(records);
   const isDue = createDueByPredicate(getWorkDate(now, user), user);
+  // After midnight in overnight hours, the calendar date is a day ahead of the work date.
+  const calendarDate = toLocalDate(now, user.timeZone);
   const missedBlocks = getMissedTaskBlocks(records, now);
   const tasks = filterRecords(
     records.task,
-    (task) => task.status !== 'done' && (isDue(task) || missedBlocks.has(task.id)),
+    (task) =>
+      task.status !== 'done' &&
+      (isDue(task) || task.due === calendarDate || missedBlocks.has(task.id)),
   );
   return sortByDue(tasks.sort(compareByCreation), user.timeZone);
 }
