@@ -8,5 +8,6 @@ export * from './goalSessions.ts';
 export { getPlanRange } from './planDay.ts';
 export * from './planDraftTime.ts';
 export * from './planForDate.ts';
+export * from './planProgress.ts';
 export * from './planReview.ts';
 export * from './taskSlots.ts';

@@ -1,4 +1,4 @@
-import { formatCount } from '@daylark/core';
+import { formatCount, type PlanProgress } from '@daylark/core';
 import { preventLineBreaks } from '@Utils/preventLineBreaks';
 
 export const HOME_TEXT = {
@@ -24,8 +24,8 @@ export const HOME_TEXT = {
     tomorrow: { draft: 'Tomorrow’s plan', start: 'Plan tomorrow' },
     draftSummary: (blockCount: number, duration: string): string =>
       `${formatCount(blockCount, 'block')} · ${duration} · ${preventLineBreaks('ready to review')}`,
-    approvedSummary: (doneCount: number, blockCount: number, missedCount: number): string => {
-      const progress = `${doneCount} of ${formatCount(blockCount, 'block')} done`;
+    approvedSummary: ({ doneCount, itemCount, missedCount }: PlanProgress): string => {
+      const progress = `${doneCount} of ${formatCount(itemCount, 'block')} done`;
       return missedCount > 0 ? `${progress} · ${missedCount} missed` : `Approved · ${progress}`;
     },
     invitation: 'Fit tasks and goals around meetings',

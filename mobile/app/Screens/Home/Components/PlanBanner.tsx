@@ -17,12 +17,12 @@ const TEXT = HOME_TEXT.plan;
 type PlanBannerProps = { day: 'today' | 'tomorrow'; date: LocalDate; storedPlan: StoredPlan };
 
 function formatSummary(storedPlan: StoredPlan): string {
-  const { proposedBlocks, proposedMin, acceptedBlocks, doneCount, missedCount } = storedPlan;
+  const { proposedBlocks, proposedMin, acceptedBlocks, progress } = storedPlan;
   if (proposedBlocks.length > 0) {
     return TEXT.draftSummary(proposedBlocks.length, formatDuration(proposedMin));
   }
   if (acceptedBlocks.length === 0) return TEXT.invitation;
-  return TEXT.approvedSummary(doneCount, acceptedBlocks.length, missedCount);
+  return TEXT.approvedSummary(progress);
 }
 
 export function PlanBanner({ day, date, storedPlan }: PlanBannerProps): ReactElement {
@@ -39,7 +39,7 @@ export function PlanBanner({ day, date, storedPlan }: PlanBannerProps): ReactEle
       style={[styles.card, !isApproved && styles.primaryCard]}
     >
       <Lark
-        pose={isApproved && storedPlan.missedCount === 0 ? 'celebrating' : 'default'}
+        pose={isApproved && storedPlan.progress.missedCount === 0 ? 'celebrating' : 'default'}
         size={46}
       />
       <View style={styles.text}>

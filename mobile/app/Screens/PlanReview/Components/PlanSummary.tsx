@@ -12,9 +12,10 @@ import type { PlanReview } from '../hooks/usePlanReview';
 const TEXT = PLAN_TEXT.summary;
 
 export function PlanSummary({ review }: { review: PlanReview }): ReactElement {
-  const { plan, proposedBlocks, acceptedBlocks, meetingCount, missedCount, freeTime } = review;
+  const { plan, proposedBlocks, acceptedBlocks, meetingCount, freeTime, isApproving } = review;
+  const { missedCount } = review.progress;
   const blocks = [...acceptedBlocks, ...proposedBlocks];
-  const isApproved = plan?.status === 'approved' && !review.isApproving;
+  const isApproved = plan?.status === 'approved' && !isApproving;
   const approvedText = missedCount > 0 ? TEXT.missed(missedCount) : TEXT.approved;
   const [title, text] =
     blocks.length > 0

@@ -3,7 +3,9 @@ import {
   type BlockStatus,
   type DailyPlan,
   filterRecords,
+  getPlanProgress,
   type LocalDate,
+  type PlanProgress,
   sumBlockMinutes,
 } from '@daylark/core';
 import { useRecordTable } from '@Hooks/useRecordTable';
@@ -17,13 +19,13 @@ export type StoredPlan = {
   /** The blocks that approval wrote, whether upcoming, completed or missed. */
   acceptedBlocks: Block[];
   dismissedBlocks: Block[];
-  doneCount: number;
-  missedCount: number;
+  progress: PlanProgress;
 };
 
 export function useStoredPlan(date: LocalDate): StoredPlan {
   const planTable = useRecordTable('dailyPlan');
   const blockTable = useRecordTable('block');
+  const taskTable = useRecordTable('task');
 
   return useMemo(() => {
     const [plan] = filterRecords(
@@ -41,8 +43,7 @@ export function useStoredPlan(date: LocalDate): StoredPlan {
       proposedMin: sumBlockMinutes(proposedBlocks),
       acceptedBlocks: filterByStatus('approved', 'completed', 'missed'),
       dismissedBlocks: filterByStatus('dismissed'),
-      doneCount: filterByStatus('completed').length,
-      missedCount: filterByStatus('missed').length,
+      progress: getPlanProgress(blocks, taskTable),
     };
-  }, [planTable, blockTable, date]);
+  }, [planTable, blockTable, taskTable, date]);
 }
