@@ -1,4 +1,5 @@
 import { getWorkPeriod } from '../time/hours.ts';
+import { subtractIntervals } from '../time/intervals.ts';
 import type { DayWindow, Interval, LocalDate, TimeRange } from '../time/types.ts';
 import { DayLayout } from './dayLayout.ts';
 import { type Due, groupByDueTime } from './dueDates.ts';
@@ -45,7 +46,16 @@ export type DailyPlanOptions = {
   date?: LocalDate;
   /** The most minutes of tasks to plan; defaults to no cap. */
   taskCapMin?: number;
+  /** The tasks that are omitted rather than planned past their due time. */
+  hardDeadlineTaskIds?: ReadonlySet<string>;
 };
+
+/** Returns `intervals` itself when nothing is cut, because `DayLayout` caches by identity. */
+function clipIntervals(intervals: Interval[], endTime: number): Interval[] {
+  return intervals.some(({ end }) => end > endTime)
+    ? subtractIntervals(intervals, [{ start: endTime, end: Infinity }])
+    : intervals;
+}
 
 /**
  * Plans tasks by due time, then one session for each goal, furthest behind first. `blocks` are in
@@ -65,7 +75,10 @@ export function draftDailyPlan(options: DailyPlanOptions): PlanDraft {
         unplannedItems.push({ taskId, cause: estimateMin ? 'taskCap' : 'noEstimate' });
         continue;
       }
-      const request = { durationMin: estimateMin, openIntervals: workIntervals, dueTime };
+      const openIntervals = options.hardDeadlineTaskIds?.has(taskId)
+        ? clipIntervals(workIntervals, dueTime)
+        : workIntervals;
+      const request = { durationMin: estimateMin, openIntervals, dueTime };
       if (layout.addItem({ taskId }, request)) remainingCapMin -= estimateMin;
       else unplannedItems.push({ taskId, cause: 'noFreeTime' });
     }

@@ -18,6 +18,8 @@ import { draftPlanForDate, getBlockReason, isPlanStale, listUnplannedItems } fro
 const options = { now: buildTime('07:00'), date: TEST_DATE };
 const plan = buildDailyPlan();
 
+const PREPARATION_FIELDS = { title: 'Study for Midterm', sourceImportId: 'import' };
+
 const buildProposedBlock = (fields) =>
   buildBlock({ status: 'proposed', planId: plan.id, ...fields });
 
@@ -111,6 +113,20 @@ describe('draftPlanForDate', () => {
   });
 });
 
+describe('the preparation for an imported event', () => {
+  it.each([
+    ['2027-05-11T09:00:00.000Z', TEST_DATE, ['09:00-10:00'], []],
+    ['2027-05-11T08:45:00.000Z', TEST_DATE, [], ['noFreeTime']],
+    ['2027-05-11T05:00:00.000Z', TEST_DATE, [], []],
+    ['2027-05-11T14:00:00.000Z', '2027-05-12', [], []],
+  ])('due %s, on %s, has the blocks %j and the causes %j', (due, date, hours, causes) => {
+    const records = buildRecords({ task: [buildTask({ ...PREPARATION_FIELDS, due })] });
+    const { blocks, unplannedItems } = draftPlanForDate(records, { ...options, date });
+    expect(blocks.map(formatHours)).toEqual(hours);
+    expect(unplannedItems.map(({ cause }) => cause)).toEqual(causes);
+  });
+});
+
 describe('listUnplannedItems', () => {
   it('gives the cause for each omitted item that is due or behind', () => {
     const records = buildRecords({
@@ -190,6 +206,11 @@ describe('isPlanStale', () => {
       true,
       'a deadline',
       { goal: [buildGoal({ id: 'run', windows: ['evening'], deadline: '2027-05-10' })] },
+    ],
+    [
+      true,
+      'the time of an exam',
+      { task: [buildTask({ id: 'a', ...PREPARATION_FIELDS, due: '2027-05-11T09:30:00.000Z' })] },
     ],
     [true, 'a goal window', { goal: [buildGoal({ id: 'run', windows: ['morning'] })] }],
     [

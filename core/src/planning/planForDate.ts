@@ -1,3 +1,4 @@
+import { isPreparationTask } from '../imports/importedRecords.ts';
 import { filterRecords, getUser, type RecordSet, type RecordTable } from '../records/recordSet.ts';
 import type { Task } from '../schemas/entities/life.ts';
 import type { BlockStatus } from '../schemas/entities/plan.ts';
@@ -13,9 +14,9 @@ import {
   type PlanItem,
   type UnplannedItem,
 } from './dailyPlan.ts';
-import { compareByCreation, createDueByPredicate } from './dueDates.ts';
+import { compareByCreation, createDueByPredicate, isTaskOverdue } from './dueDates.ts';
 import { getGoalProgress, listGoalBlocks } from './goalProgress.ts';
-import { getDayContext } from './planDay.ts';
+import { getDayContext, getPlanRange } from './planDay.ts';
 
 type PlanDateOptions = { now: number; date: LocalDate };
 
@@ -81,14 +82,19 @@ function draftAllItems(
 ): PlanDraft & { dismissedItems: PlanItem[] } {
   const dismissedIds = getPlanItemIds(records, date, 'dismissed');
   const isDismissed = ({ id }: { id: string }): boolean => dismissedIds.has(id);
+  const context = getDayContext(records, { now, date });
+  const dayStart = { now: Math.max(now, getPlanRange(context).start), timeZone: context.timeZone };
+  const isExpired = (task: Task): boolean =>
+    isPreparationTask(task) && isTaskOverdue(task, dayStart);
   const tasks = listTodoTasks(records.task).filter(
-    ({ startDate }) => startDate === null || startDate <= date,
+    (task) => (task.startDate === null || task.startDate <= date) && !isExpired(task),
   );
   const goals = listPlanGoals(records, date).filter(({ remainingMin }) => remainingMin > 0);
   const draft = draftDailyPlan({
-    ...getDayContext(records, { now, date }),
+    ...context,
     tasks: tasks.filter((task) => !isDismissed(task)),
     goals: goals.filter((goal) => !isDismissed(goal)),
+    hardDeadlineTaskIds: new Set(tasks.filter(isPreparationTask).map(({ id }) => id)),
     taskCapMin: getRemainingTaskCapMin(records, date),
   });
   const dismissedItems = [

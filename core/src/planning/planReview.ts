@@ -1,4 +1,5 @@
 import { getUnavailableIntervals } from '../availability/busyIntervals.ts';
+import { isPreparationTask } from '../imports/importedRecords.ts';
 import { filterRecords, getUser, type RecordSet } from '../records/recordSet.ts';
 import type { Block } from '../schemas/entities/plan.ts';
 import { getWeekStart } from '../time/dates.ts';
@@ -68,6 +69,9 @@ function isBlockMismatched(records: RecordSet, block: Block, date: LocalDate): b
   if (date < (task?.startDate ?? date) || date > (goal?.deadline ?? date)) return true;
 
   const user = getUser(records);
+  if (task?.due && isPreparationTask(task) && interval.end > getDueTime(task.due, user.timeZone)) {
+    return true;
+  }
   const day = { date, timeZone: user.timeZone, workHours: getWorkHours(user) };
   const context = { ...day, now: getPlanRange(day).start, busyIntervals: [] };
   return !findDayIntervals(context, goal?.windows).some((hours) =>
