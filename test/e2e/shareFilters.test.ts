@@ -62,7 +62,7 @@ test('a Saturday evening with a custom duration needs no weekends switch', async
   await selectDuration(page, 'Another length');
   await selectRadio(page, '2h');
   await getButton(page, 'Done').click();
-  await expectPicks(page, ['Sat 15 May, 17:00–19:00', 'Sat 15 May, 19:00–21:00']);
+  await expectPicks(page, ['Sat 15 May, 18:00–20:00']);
 });
 
 test('the duration is remembered, while hours, weekends and zone reset', async ({

@@ -1,6 +1,6 @@
 import { filterRecords, type RecordSet } from '../records/recordSet.ts';
 import type { SlotOffer } from '../schemas/entities/offer.ts';
-import { addDays, getWeekday } from '../time/dates.ts';
+import { addDays, isWeekend } from '../time/dates.ts';
 import { intervalsOverlap, toInstant } from '../time/intervals.ts';
 import type { Interval } from '../time/types.ts';
 import { HOUR_MS } from '../time/units.ts';
@@ -19,7 +19,7 @@ type OfferSearch = { range: Interval; now: number };
 export function getHoldExpiry(sentTime: number, timeZone: string): number {
   let remainingMs = HOLD_HOURS * HOUR_MS;
   for (let date = toLocalDate(sentTime, timeZone); ; date = addDays(date, 1)) {
-    if (['sat', 'sun'].includes(getWeekday(date))) continue;
+    if (isWeekend(date)) continue;
     const day = getDayInterval(date, timeZone);
     const expiry = Math.max(sentTime, day.start) + remainingMs;
     if (expiry <= day.end) return expiry;

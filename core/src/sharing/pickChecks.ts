@@ -1,13 +1,15 @@
+import { generateSlots } from '../availability/openSlots.ts';
 import type { ScheduleItem } from '../availability/scheduleItems.ts';
 import { getSlotStatus } from '../offers/index.ts';
 import { getUser, type RecordSet } from '../records/recordSet.ts';
 import { getWorkDate } from '../time/hours.ts';
-import { getDurationMin, intervalsOverlap } from '../time/intervals.ts';
+import { getDurationMin, intervalsOverlap, subtractIntervals } from '../time/intervals.ts';
 import { DAY_WINDOWS, type Interval } from '../time/types.ts';
+import { DAY_MS } from '../time/units.ts';
+import { createOpenTimeFinder, type OpenTime, type OpenTimeFinder } from './openTime.ts';
 import { overlapsNight } from './slotCost.ts';
-import { listSlotDays } from './slotDays.ts';
 import { createCustomRange, isWeekendOnlyRange } from './slotQuery.ts';
-import type { ShareSlot, SlotDay, SlotQuery, SlotSearch } from './types.ts';
+import type { SlotQuery, SlotSearch } from './types.ts';
 
 export type PickProblem = {
   slot: Interval;
@@ -20,7 +22,7 @@ export type PickProblem = {
 type ReplacementContext = {
   records: RecordSet;
   search: SlotSearch;
-  listDays: (query: SlotQuery) => SlotDay[];
+  findOpenTime: OpenTimeFinder;
   /** The picks that are still free and the replacements found so far. */
   usedSlots: Interval[];
 };
@@ -28,20 +30,14 @@ type ReplacementContext = {
 /** How many days from a pick are searched when the query's own range has no replacement. */
 const REPLACEMENT_DAY_COUNT = 14;
 
-/** Memoizes `listSlotDays`, because the picks of one message mostly share their queries. */
-function createDayLister(records: RecordSet, search: SlotSearch): ReplacementContext['listDays'] {
-  const cache = new Map<string, SlotDay[]>();
-  return (query) => {
-    const key = JSON.stringify(query);
-    const days = cache.get(key) ?? listSlotDays(records, { ...search, query });
-    cache.set(key, days);
-    return days;
-  };
+/** Most replacements lie within these bounds, which saves reading the rest of a long range. */
+function getNearbyBounds({ start, end }: Interval): Interval {
+  return { start: start - DAY_MS, end: end + DAY_MS };
 }
 
 /** The queries in which to look for a replacement of `pick`, in order of preference. */
 function listReplacementQueries(pick: Interval, context: ReplacementContext): SlotQuery[] {
-  const { records, search, listDays } = context;
+  const { records, search, findOpenTime } = context;
   const query = { ...search.query, durationMin: getDurationMin(pick) };
   const date = getWorkDate(Math.max(pick.start, search.now), getUser(records));
   const laterQuery = {
@@ -50,28 +46,40 @@ function listReplacementQueries(pick: Interval, context: ReplacementContext): Sl
     includesWeekends:
       query.includesWeekends || isWeekendOnlyRange(createCustomRange(date, 1), date),
   };
-  const isInQuery = listDays(query).some(({ range }) => intervalsOverlap(range, pick));
+  const isInQuery = findOpenTime(query, getNearbyBounds(pick)).days.some(({ range }) =>
+    intervalsOverlap(range, pick),
+  );
   if (isInQuery || pick.start < search.now) return [query, laterQuery];
   // The pick was added by hand outside the query, whose dates and hours therefore do not apply.
   return [{ ...laterQuery, windows: [...DAY_WINDOWS] }, query];
 }
 
-function findReplacement(pick: Interval, context: ReplacementContext): Interval | null {
-  const allowsNight = overlapsNight(pick, context.search.query.recipientTimeZone);
-  const isUsable = (slot: ShareSlot): boolean =>
-    slot.isProposable &&
-    slot.offer === null &&
-    (allowsNight || !slot.isRecipientNight) &&
-    !context.usedSlots.some((usedSlot) => intervalsOverlap(usedSlot, slot));
+function findNearestSlot(
+  pick: Interval,
+  openTime: OpenTime,
+  context: ReplacementContext,
+): Interval | null {
+  const { recipientTimeZone } = context.search.query;
+  const allowsNight = overlapsNight(pick, recipientTimeZone);
+  const usedSlots = [...openTime.offeredSlots, ...context.usedSlots];
+  const intervals = subtractIntervals(openTime.proposableIntervals, usedSlots);
+  const slots = generateSlots(intervals, getDurationMin(pick)).filter(
+    (slot) => allowsNight || !overlapsNight(slot, recipientTimeZone),
+  );
+  if (slots.length === 0) return null;
   const getDistance = ({ start }: Interval): number => Math.abs(start - pick.start);
+  return slots.reduce((nearest, slot) =>
+    getDistance(slot) <= getDistance(nearest) ? slot : nearest,
+  );
+}
 
+function findReplacement(pick: Interval, context: ReplacementContext): Interval | null {
+  const { findOpenTime } = context;
   for (const query of listReplacementQueries(pick, context)) {
-    const slots = context.listDays(query).flatMap((day) => day.slots.filter(isUsable));
-    if (slots.length === 0) continue;
-    const { start, end } = slots.reduce((nearest, slot) =>
-      getDistance(slot) <= getDistance(nearest) ? slot : nearest,
-    );
-    return { start, end };
+    const slot =
+      findNearestSlot(pick, findOpenTime(query, getNearbyBounds(pick)), context) ??
+      findNearestSlot(pick, findOpenTime(query), context);
+    if (slot) return slot;
   }
   return null;
 }
@@ -89,7 +97,12 @@ export function checkPicks(
     .sort((first, second) => first.start - second.start)
     .map((slot) => ({ slot, ...getSlotStatus(records, slot, search.now) }));
   const usedSlots = checks.filter(({ status }) => status === 'free').map(({ slot }) => slot);
-  const context = { records, search, usedSlots, listDays: createDayLister(records, search) };
+  const context = {
+    records,
+    search,
+    usedSlots,
+    findOpenTime: createOpenTimeFinder(records, search),
+  };
 
   const problems: PickProblem[] = [];
   for (const { slot, status, conflicts } of checks) {

@@ -102,7 +102,49 @@ describe('preselectSlots', () => {
       windows: ['evening'],
       durationMin: 90,
     });
-    expect(picks.map(formatHours)).toEqual(['17:00-18:30', '19:30-21:00']);
+    expect(picks.map(formatHours)).toEqual(['18:00-19:30', '19:30-21:00']);
+  });
+
+  it.each<[SlotQuery['windows'], number, string[]]>([
+    [['morning'], 30, ['09:00-09:30', '11:00-11:30', '11:30-12:00']],
+    [['afternoon'], 60, ['14:00-15:00', '16:00-17:00', '13:30-14:30']],
+    [['evening'], 30, ['18:00-18:30', '20:00-20:30', '19:00-19:30']],
+    [['evening'], 120, ['18:00-20:00', '19:00-21:00', '18:30-20:30']],
+    [['morning', 'afternoon', 'evening'], 60, ['09:00-10:00', '14:00-15:00', '18:00-19:00']],
+  ])('takes customary starts for %j and %i minutes', (windows, durationMin, expectedHours) => {
+    expect(getPicks(buildRecords(), { windows, durationMin }).map(formatHours)).toEqual(
+      expectedHours,
+    );
+  });
+
+  it('offers one dinner time rather than two that begin at 17:00', () => {
+    const picks = getPicks(buildRecords(), {
+      range: createCustomRange(SATURDAY, 1),
+      windows: ['evening'],
+      durationMin: 120,
+    });
+    expect(picks.map(formatHours)).toEqual(['18:00-20:00']);
+  });
+
+  it('takes 17:00 when the rest of the evening is busy', () => {
+    const records = buildRecords({ event: buildEvents(WEDNESDAY, '17:45-21:00') });
+    const picks = getPicks(records, { range: TOMORROW_RANGE, windows: ['evening'] });
+    expect(picks.map(formatHours)).toEqual(['17:00-17:30']);
+  });
+
+  it('starts a weekend day at 10:00', () => {
+    const picks = getPicks(buildRecords(), {
+      range: createCustomRange(SATURDAY, 1),
+      durationMin: 60,
+    });
+    expect(picks.map(formatHours)).toEqual(['10:00-11:00', '14:00-15:00', '16:00-17:00']);
+  });
+
+  it('takes an early start only for a recipient on another clock', () => {
+    const listHours = (recipientTimeZone: string) =>
+      getPicks(buildRecords(), { windows: ['morning'], recipientTimeZone }).map(formatHours);
+    expect(listHours('Australia/Sydney')).toContain('08:00-08:30');
+    expect(listHours('Europe/Dublin')).toEqual(['09:00-09:30', '11:00-11:30', '11:30-12:00']);
   });
 
   it("stays close to the recipient's day across eight time zones", () => {

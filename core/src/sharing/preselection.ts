@@ -12,6 +12,12 @@ export function isPreselectable(slot: ShareSlot): boolean {
   return slot.isProposable && !slot.isRecipientNight;
 }
 
+/** A cost alone would not exclude them, because the selection first maximizes the slot count. */
+function excludeUnusualStarts(daySlots: ShareSlot[]): ShareSlot[] {
+  const usualSlots = daySlots.filter((slot) => !slot.isUnusualStart);
+  return usualSlots.some(({ offer }) => offer === null) ? usualSlots : daySlots;
+}
+
 /**
  * The slots that a new message starts with, in time order. The result is empty, although `days`
  * has slots, when each of them is too soon, held, or in the recipient's night.
@@ -23,9 +29,8 @@ export function preselectSlots(days: readonly SlotDay[], { now }: SlotSearch): I
   const earliestStart = now + MIN_NOTICE_MIN * MINUTE_MS;
   const candidates = days.flatMap(({ date, slots }) => {
     const dayOffset = countDaysBetween(firstDay.date, date);
-    return slots
-      .filter((slot) => isPreselectable(slot) && slot.start >= earliestStart)
-      .map((slot) => ({ slot, dayOffset }));
+    const daySlots = slots.filter((slot) => isPreselectable(slot) && slot.start >= earliestStart);
+    return excludeUnusualStarts(daySlots).map((slot) => ({ slot, dayOffset }));
   });
   const slots = selectSpreadSlots(candidates, PRESELECTED_SLOT_COUNT);
   return slots.map(({ start, end }) => ({ start, end }));

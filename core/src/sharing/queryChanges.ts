@@ -1,24 +1,19 @@
+import { generateSlots } from '../availability/openSlots.ts';
 import { getUser, type RecordSet } from '../records/recordSet.ts';
 import { INPUT_LIMITS } from '../schemas/limits.ts';
 import { addDays, countDaysBetween } from '../time/dates.ts';
 import { getWorkDate } from '../time/hours.ts';
-import type { DayWindow, LocalDate } from '../time/types.ts';
+import type { DayWindow, Interval, LocalDate } from '../time/types.ts';
 import { WEEK_DAY_COUNT } from '../time/units.ts';
-import { isPreselectable } from './preselection.ts';
-import { listSlotDays } from './slotDays.ts';
+import { createOpenTimeFinder, type OpenTime, type OpenTimeFinder } from './openTime.ts';
+import { overlapsNight } from './slotCost.ts';
 import {
   createCustomRange,
   getRangeBounds,
   isWeekendOnlyRange,
   SLOT_DURATION_PRESETS,
 } from './slotQuery.ts';
-import {
-  SLOT_RANGE_PRESETS,
-  type SlotDay,
-  type SlotQuery,
-  type SlotRange,
-  type SlotSearch,
-} from './types.ts';
+import { SLOT_RANGE_PRESETS, type SlotQuery, type SlotRange, type SlotSearch } from './types.ts';
 
 /** Apart from `type`, each variant holds the one field of `SlotQuery` that it replaces. */
 export type QueryChange =
@@ -34,24 +29,28 @@ export type QuerySuggestion = {
   slotCount: number;
 };
 
+type SuggestionContext = { query: SlotQuery; today: LocalDate; findOpenTime: OpenTimeFinder };
+
 const WINDOW_ALTERNATIVES: readonly DayWindow[][] = [[], ['evening'], ['morning'], ['afternoon']];
 
-function hasPreselectableSlot({ slots }: SlotDay): boolean {
-  return slots.some(isPreselectable);
+function findPreselectableSlot(openTime: OpenTime, query: SlotQuery): Interval | undefined {
+  return generateSlots(openTime.proposableIntervals, query.durationMin).find(
+    (slot) => !overlapsNight(slot, query.recipientTimeZone),
+  );
 }
 
 /** The first of `changes` that gives a preselection. */
 function findSuggestion(
-  records: RecordSet,
-  search: SlotSearch,
+  context: SuggestionContext,
   changes: readonly QueryChange[],
 ): QuerySuggestion | null {
   for (const change of changes) {
     const { type, ...fields } = change;
-    const query = { ...search.query, ...fields };
-    const days = listSlotDays(records, { ...search, query });
-    if (days.some(hasPreselectableSlot)) {
-      return { change, query, slotCount: days.reduce((sum, day) => sum + day.slots.length, 0) };
+    const query = { ...context.query, ...fields };
+    const openTime = context.findOpenTime(query);
+    if (findPreselectableSlot(openTime, query)) {
+      const slotCount = generateSlots(openTime.openIntervals, query.durationMin).length;
+      return { change, query, slotCount };
     }
   }
   return null;
@@ -71,24 +70,21 @@ function listNextRanges({ range, includesWeekends }: SlotQuery, today: LocalDate
 }
 
 /** The seven days from the first date after the searched range that has a slot; empty if none has. */
-function listFirstOpenWeek(records: RecordSet, search: SlotSearch, today: LocalDate): SlotRange[] {
-  const { lastDate } = getRangeBounds(search.query.range, today);
+function listFirstOpenWeek({ query, today, findOpenTime }: SuggestionContext): SlotRange[] {
+  const { lastDate } = getRangeBounds(query.range, today);
   const firstDate = lastDate < today ? today : addDays(lastDate, 1);
   const range = createCustomRange(firstDate, INPUT_LIMITS.shareRangeDays);
-  const days = listSlotDays(records, { ...search, query: { ...search.query, range } });
-  const openDay = days.find(hasPreselectableSlot);
+  const openTime = findOpenTime({ ...query, range });
+  const slot = findPreselectableSlot(openTime, query);
+  const openDay = slot && openTime.days.find((day) => slot.start < day.range.end);
   return openDay ? [createCustomRange(openDay.date, WEEK_DAY_COUNT)] : [];
 }
 
-function suggestRange(
-  records: RecordSet,
-  search: SlotSearch,
-  today: LocalDate,
-): QuerySuggestion | null {
+function suggestRange(context: SuggestionContext): QuerySuggestion | null {
   const toChange = (range: SlotRange): QueryChange => ({ type: 'range', range });
   return (
-    findSuggestion(records, search, listNextRanges(search.query, today).map(toChange)) ??
-    findSuggestion(records, search, listFirstOpenWeek(records, search, today).map(toChange))
+    findSuggestion(context, listNextRanges(context.query, context.today).map(toChange)) ??
+    findSuggestion(context, listFirstOpenWeek(context).map(toChange))
   );
 }
 
@@ -99,6 +95,7 @@ function suggestRange(
 export function suggestQueryChanges(records: RecordSet, search: SlotSearch): QuerySuggestion[] {
   const { query, now } = search;
   const today = getWorkDate(now, getUser(records));
+  const context = { query, today, findOpenTime: createOpenTimeFinder(records, search) };
   const durationChanges = SLOT_DURATION_PRESETS.filter((preset) => preset < query.durationMin)
     .reverse()
     .map((durationMin): QueryChange => ({ type: 'duration', durationMin }));
@@ -110,9 +107,9 @@ export function suggestQueryChanges(records: RecordSet, search: SlotSearch): Que
       ? []
       : [{ type: 'weekends', includesWeekends: true }];
   return [
-    suggestRange(records, search, today),
-    findSuggestion(records, search, durationChanges),
-    findSuggestion(records, search, windowChanges),
-    findSuggestion(records, search, weekendChanges),
+    suggestRange(context),
+    findSuggestion(context, durationChanges),
+    findSuggestion(context, windowChanges),
+    findSuggestion(context, weekendChanges),
   ].filter((suggestion) => suggestion !== null);
 }

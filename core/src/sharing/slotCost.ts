@@ -7,6 +7,9 @@ export type CostContext = {
   now: number;
   timeZone: string;
   recipientTimeZone: string | null;
+  isWeekendDay: boolean;
+  /** Whether the searched hours are the working hours of a weekday. */
+  isWorkPeriod: boolean;
   draftBlocks: readonly Interval[];
 };
 
@@ -18,6 +21,7 @@ export const COSTS = {
   notPreselectable: 1000,
   alreadyOffered: 300,
   proposedBlock: 50,
+  unusualStart: 45,
   sameDay: 30,
   recipientOffHours: 10,
   shortNotice: 7,
@@ -41,6 +45,9 @@ const WAKING_MINUTES = { start: 7 * 60, end: 22 * 60 };
 const SOCIAL_MINUTES = { start: 8 * 60, end: 21 * 60 };
 const OFFICE_MINUTES = { start: 9 * 60, end: 18 * 60 };
 const LUNCH_MINUTES = { start: 12 * 60, end: 13.5 * 60 };
+const COMMUTE_MINUTES = { start: 17 * 60, end: 18 * 60 };
+const FIRST_USUAL_START = { weekday: 9 * 60, weekend: 10 * 60 };
+const LAST_USUAL_START = 20 * 60;
 
 /** The recipient may not read the message before a slot that starts this soon. */
 const SHORT_NOTICE_MS = 12 * HOUR_MS;
@@ -57,6 +64,22 @@ function toLocalMinutes(slot: Interval, timeZone: string): Interval {
 /** Whether any part of `slot` falls between 22:00 and 07:00 in `timeZone`. */
 export function overlapsNight(slot: Interval, timeZone: string | null): boolean {
   return timeZone !== null && !containsInterval(WAKING_MINUTES, toLocalMinutes(slot, timeZone));
+}
+
+/**
+ * Whether `slot` starts early, late, or between the afternoon and the evening. It does not apply
+ * to a work period, whose hours the user set, or across time zones, where such a start may be the
+ * one that suits both people.
+ */
+export function hasUnusualStart(slot: Interval, context: CostContext): boolean {
+  const { timeZone, recipientTimeZone, isWeekendDay, isWorkPeriod } = context;
+  if (isWorkPeriod) return false;
+  const { start } = toLocalMinutes(slot, timeZone);
+  const isUnusual =
+    start < FIRST_USUAL_START[isWeekendDay ? 'weekend' : 'weekday'] ||
+    start > LAST_USUAL_START ||
+    (start >= COMMUTE_MINUTES.start && start < COMMUTE_MINUTES.end);
+  return isUnusual && toLocalMinutes(slot, recipientTimeZone ?? timeZone).start === start;
 }
 
 function getSenderClockCost(slot: Interval, timeZone: string): number {

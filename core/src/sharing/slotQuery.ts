@@ -1,5 +1,5 @@
 import { INPUT_LIMITS } from '../schemas/limits.ts';
-import { addDays, countDaysBetween, getWeekday, getWeekStart, listDates } from '../time/dates.ts';
+import { addDays, countDaysBetween, getWeekStart, isWeekend, listDates } from '../time/dates.ts';
 import type { LocalDate } from '../time/types.ts';
 import { WEEK_DAY_COUNT } from '../time/units.ts';
 import type { DateBounds, SlotQuery, SlotRange } from './types.ts';
@@ -13,11 +13,6 @@ export const DEFAULT_SLOT_QUERY: SlotQuery = {
   includesWeekends: false,
   recipientTimeZone: null,
 };
-
-function isWeekend(date: LocalDate): boolean {
-  const weekday = getWeekday(date);
-  return weekday === 'sat' || weekday === 'sun';
-}
 
 function toDateBounds(firstDate: LocalDate, dayCount: number): DateBounds {
   return { firstDate, lastDate: addDays(firstDate, dayCount - 1) };

@@ -25,12 +25,6 @@ function getSimilarityCost(first: SlotCandidate, second: SlotCandidate): number 
   return COSTS.sameDay + adjacencyCost + cost * SAME_DAY_SIMILARITY_FACTOR;
 }
 
-function getCandidateCost(candidate: SlotCandidate, selection: readonly SlotCandidate[]): number {
-  let cost = candidate.slot.cost + candidate.dayOffset * COSTS.delayPerDay;
-  for (const selected of selection) cost += getSimilarityCost(candidate, selected);
-  return cost;
-}
-
 /** The largest number of disjoint candidates that avoid `excludedSlot`, up to `maxCount`. */
 function countDisjointSlots(
   candidates: readonly SlotCandidate[],
@@ -59,7 +53,10 @@ function findNextCandidate(
   let bestCandidate: SlotCandidate | null = null;
   let bestCost = Infinity;
   for (const candidate of candidates) {
-    const cost = getCandidateCost(candidate, selection);
+    let cost = candidate.slot.cost + candidate.dayOffset * COSTS.delayPerDay;
+    for (const selected of selection) {
+      if (cost < bestCost) cost += getSimilarityCost(candidate, selected);
+    }
     if (cost >= bestCost) continue;
     if (countDisjointSlots(candidates, laterCount, candidate.slot) < laterCount) continue;
     bestCandidate = candidate;

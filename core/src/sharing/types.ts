@@ -29,6 +29,8 @@ export type ShareSlot = Interval & {
   /** An open offer, held or not, with a slot that overlaps this one. */
   offer: SlotOffer | null;
   isRecipientNight: boolean;
+  /** Whether people rarely propose this start for the chosen hours, such as 17:00 for an evening. */
+  isUnusualStart: boolean;
   /** Whether it starts at least `MIN_NOTICE_MIN` from now, outside every hold and its buffer. */
   isProposable: boolean;
   /** Ranks slots for preselection; lower is better. */

@@ -1,0 +1,121 @@
+import { getBusyIntervals } from '../availability/busyIntervals.ts';
+import { BUFFER_MIN } from '../availability/openSlots.ts';
+import { listOfferedSlots, type OfferedSlot } from '../offers/index.ts';
+import { getUser, type RecordSet } from '../records/recordSet.ts';
+import { getWeekday, toEpochDay } from '../time/dates.ts';
+import {
+  expandWeeklyHours,
+  getWindowRanges,
+  getWorkDate,
+  getWorkHours,
+  resolveTimeRange,
+  toWeeklyHours,
+} from '../time/hours.ts';
+import { containsInterval, subtractIntervals } from '../time/intervals.ts';
+import type { Interval } from '../time/types.ts';
+import { DAY_MS, MINUTE_MS } from '../time/units.ts';
+import { MIN_NOTICE_MIN } from './preselection.ts';
+import { listQueryDates } from './slotQuery.ts';
+import type { SlotDay, SlotQuery, SlotSearch } from './types.ts';
+
+/** The result of a search before its slots are generated and ranked. Intervals are sorted. */
+export type OpenTime = {
+  days: Pick<SlotDay, 'date' | 'range'>[];
+  /** From the start of the first day, or from now if that is later, to the end of the last. */
+  range: Interval;
+  /** The searched hours after now. */
+  hourIntervals: Interval[];
+  /** Covers at least `range`. */
+  busyIntervals: Interval[];
+  /** `hourIntervals` less busy time and its buffers. */
+  openIntervals: Interval[];
+  /** `openIntervals` less the minimum notice, holds and their buffers. */
+  proposableIntervals: Interval[];
+  offeredSlots: OfferedSlot[];
+};
+
+/** `bounds` limits `range` and the intervals, but not `days`. */
+export type OpenTimeFinder = (query: SlotQuery, bounds?: Interval) => OpenTime;
+
+type BusyTimeReader = (range: Interval) => Interval[];
+
+const BUFFER_MS = BUFFER_MIN * MINUTE_MS;
+const UNBOUNDED: Interval = { start: -Infinity, end: Infinity };
+
+function getBoundingInterval(intervals: readonly Interval[]): Interval {
+  return {
+    start: Math.min(...intervals.map(({ start }) => start)),
+    end: Math.max(...intervals.map(({ end }) => end)),
+  };
+}
+
+function padInterval({ start, end }: Interval, paddingMs: number): Interval {
+  return { start: start - paddingMs, end: end + paddingMs };
+}
+
+function findOpenTime(
+  records: RecordSet,
+  { query, now, offerId }: SlotSearch,
+  { bounds, readBusyTime }: { bounds: Interval; readBusyTime: BusyTimeReader },
+): OpenTime {
+  const user = getUser(records);
+  const { timeZone } = user;
+  const dates = listQueryDates(query, getWorkDate(now, user));
+  const dayHours = query.windows.length > 0 ? getWindowRanges(query.windows) : [getWorkHours(user)];
+  const days = dates.map((date) => {
+    const epochDay = toEpochDay(date);
+    const intervals = dayHours.map((hours) => resolveTimeRange(epochDay, hours, timeZone));
+    return { date, range: getBoundingInterval(intervals) };
+  });
+  const dayBounds = getBoundingInterval(days.map((day) => day.range));
+  const start = days.length > 0 ? Math.max(now, bounds.start, dayBounds.start) : now;
+  const range = { start, end: Math.max(start, Math.min(bounds.end, dayBounds.end)) };
+
+  const paddedRange = padInterval(range, BUFFER_MS);
+  const offeredSlots = listOfferedSlots(records, { range: paddedRange, now }).filter(
+    ({ offer }) => offer.id !== offerId,
+  );
+  const weeklyHours = toWeeklyHours(dayHours, dates.map(getWeekday));
+  const hourIntervals = expandWeeklyHours(weeklyHours, range, timeZone);
+  const busyIntervals = readBusyTime(paddedRange);
+  const openIntervals = subtractIntervals(hourIntervals, busyIntervals, BUFFER_MS);
+  const proposableIntervals = subtractIntervals(openIntervals, [
+    { start: now, end: now + MIN_NOTICE_MIN * MINUTE_MS },
+    ...offeredSlots.filter(({ isHeld }) => isHeld).map((hold) => padInterval(hold, BUFFER_MS)),
+  ]);
+  return {
+    days,
+    range,
+    hourIntervals,
+    busyIntervals,
+    openIntervals,
+    proposableIntervals,
+    offeredSlots,
+  };
+}
+
+/** Reads a day past each end of `range`, so that other hours of the same dates hit the cache. */
+function createBusyTimeReader(records: RecordSet): BusyTimeReader {
+  const cache: { range: Interval; intervals: Interval[] }[] = [];
+  return (range) => {
+    const entry = cache.find((other) => containsInterval(other.range, range));
+    if (entry) return entry.intervals;
+    const paddedRange = padInterval(range, DAY_MS);
+    const intervals = getBusyIntervals(records, paddedRange);
+    cache.push({ range: paddedRange, intervals });
+    return intervals;
+  };
+}
+
+/** The finder is memoized, because callers try several variations of one query. */
+export function createOpenTimeFinder(records: RecordSet, search: SlotSearch): OpenTimeFinder {
+  const readBusyTime = createBusyTimeReader(records);
+  const cache = new Map<string, OpenTime>();
+  return (query, bounds = UNBOUNDED) => {
+    const key = JSON.stringify([query.range, query.windows, query.includesWeekends, bounds]);
+    const openTime =
+      cache.get(key) ?? findOpenTime(records, { ...search, query }, { bounds, readBusyTime });
+    cache.set(key, openTime);
+    return openTime;
+  };
+}
