@@ -126,7 +126,20 @@ describe('preselectSlots', () => {
     expect(picks.map(formatHours)).toEqual(['18:00-20:00']);
   });
 
-  it('takes 17:00 when the rest of the evening is busy', () => {
+  it('skips an evening that is free only at 17:00 when another evening is free', () => {
+    const records = buildRecords({ event: buildEvents(SATURDAY, '18:45-21:00') });
+    const picks = getPicks(records, {
+      range: createCustomRange(SATURDAY, 2),
+      windows: ['evening'],
+      durationMin: 90,
+    });
+    expect(picks.map(formatDatedHours)).toEqual([
+      'Sun 16 May 18:00-19:30',
+      'Sun 16 May 19:30-21:00',
+    ]);
+  });
+
+  it('takes 17:00 when no other evening time is free', () => {
     const records = buildRecords({ event: buildEvents(WEDNESDAY, '17:45-21:00') });
     const picks = getPicks(records, { range: TOMORROW_RANGE, windows: ['evening'] });
     expect(picks.map(formatHours)).toEqual(['17:00-17:30']);

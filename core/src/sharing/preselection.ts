@@ -1,7 +1,7 @@
 import { countDaysBetween } from '../time/dates.ts';
 import type { Interval } from '../time/types.ts';
 import { MINUTE_MS } from '../time/units.ts';
-import { selectSpreadSlots } from './slotSpread.ts';
+import { selectSpreadSlots, type SlotCandidate } from './slotSpread.ts';
 import type { ShareSlot, SlotDay, SlotSearch } from './types.ts';
 
 const PRESELECTED_SLOT_COUNT = 3;
@@ -13,9 +13,9 @@ export function isPreselectable(slot: ShareSlot): boolean {
 }
 
 /** A cost alone would not exclude them, because the selection first maximizes the slot count. */
-function excludeUnusualStarts(daySlots: ShareSlot[]): ShareSlot[] {
-  const usualSlots = daySlots.filter((slot) => !slot.isUnusualStart);
-  return usualSlots.some(({ offer }) => offer === null) ? usualSlots : daySlots;
+function excludeUnusualStarts(candidates: SlotCandidate[]): SlotCandidate[] {
+  const usualCandidates = candidates.filter(({ slot }) => !slot.isUnusualStart);
+  return usualCandidates.some(({ slot }) => slot.offer === null) ? usualCandidates : candidates;
 }
 
 /**
@@ -29,9 +29,10 @@ export function preselectSlots(days: readonly SlotDay[], { now }: SlotSearch): I
   const earliestStart = now + MIN_NOTICE_MIN * MINUTE_MS;
   const candidates = days.flatMap(({ date, slots }) => {
     const dayOffset = countDaysBetween(firstDay.date, date);
-    const daySlots = slots.filter((slot) => isPreselectable(slot) && slot.start >= earliestStart);
-    return excludeUnusualStarts(daySlots).map((slot) => ({ slot, dayOffset }));
+    return slots
+      .filter((slot) => isPreselectable(slot) && slot.start >= earliestStart)
+      .map((slot) => ({ slot, dayOffset }));
   });
-  const slots = selectSpreadSlots(candidates, PRESELECTED_SLOT_COUNT);
+  const slots = selectSpreadSlots(excludeUnusualStarts(candidates), PRESELECTED_SLOT_COUNT);
   return slots.map(({ start, end }) => ({ start, end }));
 }
