@@ -10,7 +10,6 @@ type UnavailableTimeOptions = {
   range: Interval;
   now: number;
   bufferMin?: number;
-  ignoredOfferId?: string | null;
   ignoredEventId?: string | null;
 };
 
@@ -25,19 +24,16 @@ export function getBusyIntervals(
 }
 
 /**
- * The time that planning and slot searches avoid: busy time, and the holds of every offer except
- * `ignoredOfferId`. It includes intervals up to `bufferMin` outside `range`, because their buffers
- * extend into it.
+ * The time that planning and slot searches avoid: busy time and holds. It includes intervals up to
+ * `bufferMin` outside `range`, because their buffers extend into it.
  */
 export function getUnavailableIntervals(
   records: RecordSet,
   options: UnavailableTimeOptions,
 ): Interval[] {
-  const { range, now, bufferMin = BUFFER_MIN, ignoredOfferId } = options;
+  const { range, now, bufferMin = BUFFER_MIN } = options;
   const bufferMs = bufferMin * MINUTE_MS;
   const bufferedRange = { start: range.start - bufferMs, end: range.end + bufferMs };
-  const holds = listHolds(records, { range: bufferedRange, now }).filter(
-    ({ offer }) => offer.id !== ignoredOfferId,
-  );
+  const holds = listHolds(records, { range: bufferedRange, now });
   return mergeIntervals([...getBusyIntervals(records, bufferedRange, options), ...holds]);
 }

@@ -1,4 +1,4 @@
-import { getUnavailableIntervals } from '../availability/busyIntervals.ts';
+import { getBusyIntervals, getUnavailableIntervals } from '../availability/busyIntervals.ts';
 import { findOpenSlots } from '../availability/openSlots.ts';
 import { listOfferPicks } from '../offers/offerSlots.ts';
 import { getUser, type RecordSet } from '../records/recordSet.ts';
@@ -37,19 +37,18 @@ export function getBookingRange(
 export function listBookingSlots(records: RecordSet, link: BookingRules, now: number): Interval[] {
   const { durationMin, bufferMin, hours: weeklyHours, offerId } = link;
   const range = getBookingRange(records, link, now);
-  const busyIntervals = getUnavailableIntervals(records, {
-    range,
-    now,
-    bufferMin,
-    ignoredOfferId: offerId,
-  });
+  const bufferMs = bufferMin * MINUTE_MS;
+  // Holds do not apply to an offer's link: a time offered to two people goes to the first answer.
+  const busyIntervals = offerId
+    ? getBusyIntervals(records, { start: range.start - bufferMs, end: range.end + bufferMs })
+    : getUnavailableIntervals(records, { range, now, bufferMin });
   // A booking blocks even when its event is marked free or its calendar is ignored.
   records.booking.forEach((booking) => {
     if (booking.status === 'confirmed') busyIntervals.push(toInterval(booking));
   });
 
   if (offerId) {
-    const openIntervals = subtractIntervals([range], busyIntervals, bufferMin * MINUTE_MS);
+    const openIntervals = subtractIntervals([range], busyIntervals, bufferMs);
     return listPicks(records, offerId).filter((pick) =>
       openIntervals.some((interval) => containsInterval(interval, pick)),
     );

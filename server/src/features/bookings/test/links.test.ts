@@ -135,8 +135,8 @@ describe('an offer', () => {
     { start: '2027-06-19T20:00:00.000Z', end: '2027-06-19T20:30:00.000Z' },
   ];
 
-  async function createOffer() {
-    const owner = await createOwner();
+  async function createOffer(existingOwner?: Awaited<ReturnType<typeof createOwner>>) {
+    const owner = existingOwner ?? (await createOwner());
     const offerId = randomUUID();
     const link = await createLink(owner, { offerId });
     await owner.client
@@ -162,6 +162,16 @@ describe('an offer', () => {
     await createEvent(owner, slots[1]);
 
     expect(await link.listStarts()).toEqual([START, slots[2].start]);
+  });
+
+  test('shares a time with another held offer until the first recipient books it', async () => {
+    const { owner, link } = await createOffer();
+    const { link: secondLink } = await createOffer(owner);
+    expect(await link.listStarts()).toEqual([START, slots[1].start, slots[2].start]);
+
+    await secondLink.bookSlot(START).expect(201);
+
+    expect(await link.listStarts()).toEqual([slots[1].start, slots[2].start]);
   });
 
   test('is accepted by the first booking, which a double tap repeats and no other follows', async () => {
