@@ -67,6 +67,10 @@ strong {
   font-size: 1.5rem;
 }
 
+.host h1.long {
+  font-size: 1rem;
+}
+
 .duration {
   display: flex;
   gap: 6px;
@@ -91,6 +95,8 @@ strong {
 }
 
 .skeleton {
+  display: grid;
+  place-items: center;
   height: 320px;
   border-radius: 15px;
   background: var(--surface);

@@ -35,11 +35,11 @@ const RELATIVE_DATE_NAMES = new Map([
   [1, 'Tomorrow'],
 ]);
 
-type DateParts = { weekday: string; day: number; month: string; year: string };
+type DateParts = { weekday: Weekday; day: number; month: string; year: string };
 
 function getDateParts(date: LocalDate): DateParts {
   return {
-    weekday: WEEKDAY_NAMES[getWeekday(date)],
+    weekday: getWeekday(date),
     day: Number(date.slice(8, 10)),
     month: MONTH_NAMES[Number(date.slice(5, 7)) - 1] ?? '',
     year: date.slice(0, 4),
@@ -83,16 +83,21 @@ export function formatTimeRange(
   return formatWallTimeRange({ start, end }, clockFormat);
 }
 
+/** `Tue`. */
+export function formatWeekday(weekday: Weekday): string {
+  return WEEKDAY_NAMES[weekday].slice(0, 3);
+}
+
 /** `Tue 11 May`. */
 export function formatDate(date: LocalDate): string {
   const { weekday, day, month } = getDateParts(date);
-  return `${weekday.slice(0, 3)} ${day} ${month.slice(0, 3)}`;
+  return `${formatWeekday(weekday)} ${day} ${month.slice(0, 3)}`;
 }
 
 /** `Tuesday 11 May`. */
 export function formatLongDate(date: LocalDate): string {
   const { weekday, day, month } = getDateParts(date);
-  return `${weekday} ${day} ${month}`;
+  return `${WEEKDAY_NAMES[weekday]} ${day} ${month}`;
 }
 
 /** `May 2027`. */

@@ -1,13 +1,9 @@
 import type { LocalDate } from '@daylark/core';
+// core's entry point would add moment and its time zone database to the page.
+import { addDays, getWeekStart, listDates } from '@daylark/core/src/time/dates.ts';
 
 import { createElement, getElement } from './dom.ts';
-import {
-  addDays,
-  formatLongDate,
-  formatMonth,
-  formatShortMonth,
-  getWeekStart,
-} from './guestTime.ts';
+import { formatLongDate, formatMonth, formatShortMonth } from './guestTime.ts';
 
 /** A phone shows fewer weeks, so that the first times are visible without scrolling. */
 const PAGE_DAY_COUNT = 7 * (matchMedia('(min-width: 60rem)').matches ? 5 : 3);
@@ -27,9 +23,7 @@ function listPageDates({ openDates, selectedDate }: DayGridOptions): LocalDate[]
   while (addDays(firstDate, PAGE_DAY_COUNT) <= selectedDate) {
     firstDate = addDays(firstDate, PAGE_DAY_COUNT);
   }
-  return Array.from({ length: PAGE_DAY_COUNT }, (_, index) => addDays(firstDate, index)).filter(
-    (date) => date < endDate,
-  );
+  return listDates(firstDate, PAGE_DAY_COUNT).filter((date) => date < endDate);
 }
 
 function createDayCell(date: LocalDate, options: DayGridOptions): HTMLElement {

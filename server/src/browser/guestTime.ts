@@ -1,4 +1,4 @@
-// core's time functions would add a time zone database to the page; the browser has its own.
+// core's formatters would add a time zone database to the page; the browser has its own.
 import type { Instant, LocalDate, TimeFormatOptions } from '@daylark/core';
 
 export type Slot = { start: Instant; end: Instant };
@@ -7,8 +7,6 @@ export type Slot = { start: Instant; end: Instant };
 export type LocalTime = { date: LocalDate; hour: number; label: string; offset: string };
 
 export type LocalSlot = Slot & LocalTime;
-
-const DAY_MS = 86_400_000;
 
 function createDateFormatter(options: Intl.DateTimeFormatOptions): (date: LocalDate) => string {
   const formatter = new Intl.DateTimeFormat('en-GB', { ...options, timeZone: 'UTC' });
@@ -22,15 +20,6 @@ export const formatLongDate = createDateFormatter({
 });
 export const formatMonth = createDateFormatter({ month: 'long', year: 'numeric' });
 export const formatShortMonth = createDateFormatter({ month: 'short' });
-
-export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
-}
-
-/** The Monday on or before `date`. */
-export function getWeekStart(date: LocalDate): LocalDate {
-  return addDays(date, -((new Date(date).getUTCDay() + 6) % 7));
-}
 
 export function createTimeConverter({
   timeZone,

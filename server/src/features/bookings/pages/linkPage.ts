@@ -1,13 +1,14 @@
-import { formatDuration, INPUT_LIMITS, WEEKDAY_NAMES } from '@daylark/core';
+import { formatDuration, formatWeekday, INPUT_LIMITS, WEEKDAYS } from '@daylark/core';
 
 import { type Html, html } from '../../../html/html.ts';
 import { renderPage } from '../../../html/renderPage.ts';
 import type { PublicLink } from '../linkRecords.ts';
 import { renderIcon } from './icons.ts';
 
-const WEEKDAY_LABELS = Object.values(WEEKDAY_NAMES).map(
-  (name) => html`<span>${name.slice(0, 3)}</span>`,
-);
+/** A longer title is set smaller, so that it does not push the times off a phone's screen. */
+const LONG_TITLE_LENGTH = 50;
+
+const WEEKDAY_LABELS = WEEKDAYS.map((weekday) => html`<span>${formatWeekday(weekday)}</span>`);
 
 const TIME_SETTINGS = html`<div class="time-settings">
   <div class="zone">
@@ -21,12 +22,9 @@ const TIME_SETTINGS = html`<div class="time-settings">
   </div>
 </div>`;
 
-const STATUS_VIEWS = html`<div
-    id="loading-view"
-    class="skeleton"
-    role="status"
-    aria-label="Finding open times"
-  ></div>
+const STATUS_VIEWS = html`<div id="loading-view" class="skeleton muted" role="status">
+    Finding open times…
+  </div>
   <section id="empty-view" class="state" hidden>
     <img src="/assets/lark-sleeping.svg" alt="" loading="lazy" />
     <h2>No open times right now</h2>
@@ -104,7 +102,7 @@ export function renderLinkPage(
           <img src="/assets/lark.png" alt="" />
           <div>
             <p>${invitation}</p>
-            <h1>${link.title}</h1>
+            <h1 class="${link.title.length > LONG_TITLE_LENGTH && 'long'}">${link.title}</h1>
             <p class="duration">${renderIcon('clock')} ${duration}</p>
           </div>
         </div>
