@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { bookSlot, createLink, getSlug, listBookableStarts } from './support/bookingLinks.ts';
 import {
   completeShare,
+  DEFAULT_NOW,
   expect,
   getButton,
   pickOption,
@@ -135,6 +136,22 @@ test('moving or deleting a booked event names the guest and asks first', async (
   await expect(confirmation).toContainText('cancels the booking, and Maya Okafor gets an e-mail');
   await confirmation.getByRole('button', { name: 'Delete' }).click();
   await expect.poll(() => account.listRecords('booking')).toMatchObject([{ status: 'cancelled' }]);
+});
+
+test('a past booking whose event was deleted is not a button', async ({ page, openApp, api }) => {
+  await api.setClock(DEFAULT_NOW);
+  const account = await api.createAccount({ tier: 'pro' });
+  await bookSlot(api, await createLink(account), BOOKED_START);
+  const [event] = await account.listRecords('event');
+  await openApp({
+    account,
+    now: '2027-05-13T09:00:00Z',
+    seed: () => account.submitEdit('deleteEvent', {}, event.id),
+    path: '/booking-links',
+  });
+
+  await expect(getGroup(page, 'Maya Okafor')).toContainText('Yesterday, 10:00–10:30');
+  await expect(getGroup(page, 'Maya Okafor').getByRole('button')).toHaveCount(0);
 });
 
 test('a link created offline can be copied only after it syncs', async ({ page, openApp }) => {

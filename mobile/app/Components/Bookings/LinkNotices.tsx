@@ -18,7 +18,7 @@ export function LinkNotices({ style }: { style?: StyleProp<ViewStyle> }): ReactE
 
   return (
     <>
-      {isOnline ? (
+      {isOnline || !isPro ? (
         <SyncBanner style={style} />
       ) : (
         <Banner tone="warning" icon="cloud-off-outline" text={TEXT.offline} style={style} />

@@ -17,7 +17,7 @@ export const useStyles = createThemedStyles(({ colors }) => ({
   rangeRow: { flexDirection: 'row', alignItems: 'flex-start' },
   rangeFields: { flex: 1 },
   // Clears the fields' labels.
-  removeButton: { marginTop: 28, marginLeft: -SPACING.xs, marginRight: -SPACING.screen },
+  removeButton: { marginTop: 28, marginRight: -SPACING.sm },
   preview: { gap: SPACING.sm },
   previewRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   previewTitle: { flexGrow: 1 },

@@ -1,11 +1,7 @@
 import { BOOKING_LINKS_TEXT } from '@Constants/Text/bookingLinks';
-import { type Weekday, WEEKDAY_NAMES, WEEKDAYS, type WeeklyHours } from '@daylark/core';
+import { formatWeekday, WEEKDAYS, type WeeklyHours } from '@daylark/core';
 
 const TEXT = BOOKING_LINKS_TEXT.link;
-
-function formatWeekday(weekday: Weekday): string {
-  return WEEKDAY_NAMES[weekday].slice(0, 3);
-}
 
 /** The weekdays that have ranges in `hours`: `Mon–Fri`, `Tue, Thu` or `Every day`. */
 export function formatWeekdays(hours: WeeklyHours): string {

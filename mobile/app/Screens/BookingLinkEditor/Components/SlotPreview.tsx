@@ -44,13 +44,16 @@ export function SlotPreview({ values }: { values: LinkValues }): ReactElement {
   const user = useUser();
   const now = useNow();
   const today = useToday();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const { durationMin, hours, windowDays, minNoticeMin, bufferMin } = values;
   const slots = useMemo(() => {
     const rules = { durationMin, hours, windowDays, minNoticeMin, bufferMin, offerId: null };
     return listBookingSlots(records, rules, now);
   }, [records, now, durationMin, hours, windowDays, minNoticeMin, bufferMin]);
-  const pillCount = Math.floor((width - RESERVED_WIDTH) / PILL_WIDTHS[user.clockFormat]);
+  const pillCount = Math.max(
+    1,
+    Math.floor((width / fontScale - RESERVED_WIDTH) / PILL_WIDTHS[user.clockFormat]),
+  );
   if (slots.length === 0) return <Banner tone="warning" text={TEXT.empty} />;
 
   return (

@@ -7,6 +7,7 @@ import { Touchable } from '@Components/Touchable';
 import { LINK_EDITOR_TEXT } from '@Constants/Text/bookingLinks';
 import {
   formatWallTimeRange,
+  formatWeekday,
   getWorkHours,
   type TimeRange,
   toWeeklyHours,
@@ -79,7 +80,7 @@ export function WeeklyHoursField({ value, error, onChange }: WeeklyHoursFieldPro
                 style={styles.dayButton}
               >
                 <AppText variant="bodyStrong" color={isEnabled ? 'text' : 'textMuted'}>
-                  {name.slice(0, 3)}
+                  {formatWeekday(weekday)}
                 </AppText>
                 <AppText
                   variant="label"

@@ -23,6 +23,8 @@ export function BookingCard({ booking, onOpenEvent }: BookingCardProps): ReactEl
   const { guestName, guestEmail, linkId, eventId } = booking;
   const cancelBooking = useCancelBooking();
   const links = useRecordTable('bookingLink');
+  // A booking outlives its event when the calendar is disconnected or a past event is deleted.
+  const hasEvent = useRecordTable('event').has(eventId);
   const slotText = formatSlot(toInterval(booking), useToday(), useUser());
   const isUpcoming = isBookingUpcoming(booking, useNow());
   const isCancelled = booking.status === 'cancelled';
@@ -37,7 +39,7 @@ export function BookingCard({ booking, onOpenEvent }: BookingCardProps): ReactEl
         subtitle={slotText}
         caption={[isCancelled && TEXT.cancelledStatus, source].filter(Boolean).join(' · ')}
         right={<SyncMarker recordId={booking.id} />}
-        onPress={isCancelled ? undefined : () => onOpenEvent(eventId)}
+        onPress={hasEvent ? () => onOpenEvent(eventId) : undefined}
       >
         <View style={[styles.actions, styles.guestRow]}>
           <Icon name="email-outline" size={16} color="textMuted" />
