@@ -77,7 +77,7 @@ test('the duration is remembered, while hours, weekends and zone reset', async (
   await completeShare(page);
   await getButton(page, 'Send times to someone else').click();
 
-  await expect(getButton(page, 'Hours, Work hours')).toBeVisible();
+  await expect(getButton(page, 'Hours, Working hours')).toBeVisible();
   await expect(getButton(page, 'Their zone')).toBeVisible();
   await expect(getButton(page, 'Length, 45 min')).toBeVisible();
   await reloadApp(page);

@@ -95,9 +95,7 @@ test('Send again gives the same link fresh times, and Undo restores them', async
   await getButton(page, 'Done').click();
   await getOfferCard(page, 'Sam').click();
   await getButton(page, 'Send again').click();
-  await expect(
-    page.getByText('Fresh times for Sam. Sending replaces the earlier ones.'),
-  ).toBeVisible();
+  await expect(page.getByText('Fresh times for Sam')).toBeVisible();
   await selectRadio(page, 'Next week');
   await getButton(page, 'Send 3 slots').click();
 

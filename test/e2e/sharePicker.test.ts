@@ -211,3 +211,19 @@ test('Send again refills the offer with other times, then restores the unsent pi
   await getButton(page, 'Send times to someone else').click();
   await expectPicks(page, ['Wed 12 May, 11:00–11:30']);
 });
+
+test('a pick more than 60 days from another is refused, so the message is recorded', async ({
+  page,
+  openApp,
+}) => {
+  const account = await openApp({ path: WEDNESDAY_PATH });
+  await getButton(page, 'Add a time').click();
+  await pickDate(page, 'Day', '2027-07-20');
+  await getButton(page, 'Add this time').click();
+  await expect(page.getByText('within 60 days of each other')).toBeVisible();
+  await getButton(page, 'Send 3 slots').click();
+  const message = await completeShare(page);
+
+  await expect.poll(() => account.listRecords('slotOffer')).toMatchObject([{ message }]);
+  expect(message).not.toContain('20 Jul');
+});

@@ -12,6 +12,7 @@ import {
   setSharePlatform,
   test,
 } from './support/index.ts';
+import { getOfferCard, pickSlot } from './support/offers.ts';
 
 const SHARE_OPTIONS = { seed: seedBusyWeek, path: '/share' };
 
@@ -132,7 +133,9 @@ test('Copy fills the clipboard, and holding can be off or switched afterwards', 
   const account = await openApp(SHARE_OPTIONS);
   await getButton(page, 'Preview').click();
   await getSwitch(page, 'Hold these times').click();
-  await expect(page.getByText('Sending won’t hold these times')).toBeAttached();
+  await getButton(page, 'Close').click();
+  await expect(page.getByText('Sending won’t hold these times')).toBeVisible();
+  await getButton(page, 'Preview').click();
   await getButton(page, 'Copy').click();
 
   await expect(page.getByRole('heading', { name: 'Copied!' })).toBeVisible();
@@ -197,4 +200,28 @@ test('sending again updates the offer, and Undo restores it', async ({ page, ope
 
   await getButton(page, 'Undo').click();
   await expect.poll(() => account.listRecords('slotOffer')).toEqual([offer]);
+});
+
+test('a deep link to the success screen without an offer leads to Share', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ path: '/offer-sent' });
+  await getButton(page, 'Pick new times').click();
+  await expect(getButton(page, 'Send 3 slots')).toBeVisible();
+});
+
+test('a confirmation uses the clock format of the message', async ({ page, openApp }) => {
+  await openApp(SHARE_OPTIONS);
+  await getButton(page, 'Preview').click();
+  await getSwitch(page, '12-hour clock').click();
+  await getButton(page, 'Send').click();
+  await completeShare(page);
+  await getButton(page, 'Done').click();
+  await getOfferCard(page, '3 times offered').click();
+  await pickSlot(page, 'Thu 13 May, 15:00–15:30');
+  await getButton(page, 'Add to calendar').click();
+  await getButton(page, 'Send a confirmation').click();
+
+  expect(await completeShare(page)).toBe('Great, see you then:\nThu 13 May, 3:00–3:30 PM (GMT+1)');
 });

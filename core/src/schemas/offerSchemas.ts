@@ -16,13 +16,18 @@ import { instantSchema, timeZoneSchema } from './timeSchemas.ts';
 /** A range of dates that includes the end of DST is one hour longer. */
 const MAX_START_SPAN_MS = INPUT_LIMITS.shareRangeDays * DAY_MS + HOUR_MS;
 
+/** Whether the epoch milliseconds in `starts` span at most `INPUT_LIMITS.shareRangeDays`. */
+export function fitsOneOffer(starts: readonly number[]): boolean {
+  return Math.max(...starts) - Math.min(...starts) < MAX_START_SPAN_MS;
+}
+
 /** yup runs this before the items' tests, which report malformed slots themselves. */
 function isWithinShareRange(slots: ({ start?: unknown } | null)[] = []): boolean {
   const starts = slots
     .slice(0, INPUT_LIMITS.slotsPerMessage)
     .map((slot) => (typeof slot?.start === 'string' ? Date.parse(slot.start) : NaN))
     .filter(Number.isFinite);
-  return Math.max(...starts) - Math.min(...starts) < MAX_START_SPAN_MS;
+  return fitsOneOffer(starts);
 }
 
 const offerShape = {

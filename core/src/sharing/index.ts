@@ -1,7 +1,7 @@
 export * from './pickChecks.ts';
 export * from './preselection.ts';
 export * from './queryChanges.ts';
-export { overlapsNight } from './slotCost.ts';
+export { OFFICE_MINUTES, overlapsNight } from './slotCost.ts';
 export * from './slotDays.ts';
 export * from './slotMessage.ts';
 export * from './slotQuery.ts';

@@ -43,7 +43,7 @@ export const COSTS = {
 // Minutes of the local day.
 const WAKING_MINUTES = { start: 7 * 60, end: 22 * 60 };
 const SOCIAL_MINUTES = { start: 8 * 60, end: 21 * 60 };
-const OFFICE_MINUTES = { start: 9 * 60, end: 18 * 60 };
+export const OFFICE_MINUTES = { start: 9 * 60, end: 18 * 60 };
 const LUNCH_MINUTES = { start: 12 * 60, end: 13.5 * 60 };
 const COMMUTE_MINUTES = { start: 17 * 60, end: 18 * 60 };
 const FIRST_USUAL_START = { weekday: 9 * 60, weekend: 10 * 60 };

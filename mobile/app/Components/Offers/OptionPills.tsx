@@ -14,7 +14,7 @@ import { createThemedStyles } from '@Utils/createThemedStyles';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getShortDateParts } from './formatOffer';
+import { formatShortDate } from './formatOffer';
 
 const MAX_PILL_COUNT = 5;
 const STATUS_COLORS = { free: 'text', taken: 'warning', past: 'textMuted' } as const;
@@ -33,8 +33,7 @@ export function OptionPills({ options, durationMin }: OptionPillsProps): ReactEl
         const { start, status } = option;
         const isRange = getDurationMin(option) > durationMin;
         const time = isRange ? formatTimeRange(option, user) : formatTime(start, user);
-        const { weekday, day } = getShortDateParts(toLocalDate(start, user.timeZone));
-        const text = `${weekday} ${day}, ${time}`;
+        const text = `${formatShortDate(toLocalDate(start, user.timeZone))}, ${time}`;
         return (
           <View key={start} style={styles.pill}>
             {status === 'taken' && <Icon name="alert-outline" size={13} color="warning" />}

@@ -5,6 +5,7 @@ import {
   formatDuration,
   formatRelativeDate,
   formatTime,
+  formatWeekday,
   getWeekday,
   isOfferHeld,
   type LocalDate,
@@ -13,8 +14,10 @@ import {
   type TimeFormatOptions,
   toInterval,
   toLocalDate,
-  WEEKDAY_NAMES,
+  truncateText,
 } from '@daylark/core';
+
+const MAX_INLINE_NAME_LENGTH = 32;
 
 /** `today at 09:00` or `Thu 13 May at 09:00`, for use inside a sentence. */
 function formatDateTime(time: number, now: number, options: TimeFormatOptions): string {
@@ -25,19 +28,24 @@ function formatDateTime(time: number, now: number, options: TimeFormatOptions): 
   return TEXT.dateTime(isRelative ? day.toLowerCase() : day, formatTime(time, options));
 }
 
-/** `Wed` and `12`. */
-export function getShortDateParts(date: LocalDate): { weekday: string; day: number } {
-  return { weekday: WEEKDAY_NAMES[getWeekday(date)].slice(0, 3), day: Number(date.slice(8)) };
+/** `Wed 12`. */
+export function formatShortDate(date: LocalDate): string {
+  return `${formatWeekday(getWeekday(date))} ${Number(date.slice(8))}`;
+}
+
+/** Shortens an event's title or a recipient's name for use inside a sentence. */
+export function truncateName(name: string): string {
+  return truncateText(name, MAX_INLINE_NAME_LENGTH).replace(/ …$/, '…');
 }
 
 /** `Dentist` or `Dentist and 2 more`; null without conflicts. */
 export function formatConflicts([first, ...others]: readonly ScheduleItem[]): string | null {
-  return first ? TEXT.names(first.title, others.length) : null;
+  return first ? TEXT.names(truncateName(first.title), others.length) : null;
 }
 
 /** `Sam` or `Sam and 2 more`; null without offers. */
 export function formatRecipients([first, ...others]: readonly SlotOffer[]): string | null {
-  return first ? TEXT.names(first.label ?? TEXT.someoneElse, others.length) : null;
+  return first ? TEXT.names(truncateName(first.label ?? TEXT.someoneElse), others.length) : null;
 }
 
 /** `30 min · Sent today at 09:00`. */

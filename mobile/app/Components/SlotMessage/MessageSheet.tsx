@@ -2,7 +2,7 @@ import { Button } from '@Components/Button';
 import { Sheet } from '@Components/Sheet';
 import { SLOT_MESSAGE_TEXT as TEXT } from '@Constants/Text/slotMessage';
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { actionStyles } from './actionStyles';
 import { FreshnessBadge } from './FreshnessBadge';
@@ -21,9 +21,6 @@ type MessageSheetProps = {
   /** The option rows. */
   children: ReactNode;
 };
-
-/** The title with the header's margins, in points. The badge wraps in the remaining width. */
-const TITLE_WIDTH = 175;
 
 function ReplaceButton({ problems, replacePicks }: PickProblems): ReactElement {
   const isSingle = problems.length === 1;
@@ -66,7 +63,6 @@ export function MessageSheet({
   children,
 }: MessageSheetProps): ReactElement {
   const { problems, removePick, keepPick } = pickProblems;
-  const { width, fontScale } = useWindowDimensions();
   const hasProblems = problems.length > 0;
 
   return (
@@ -74,13 +70,9 @@ export function MessageSheet({
       visible={visible}
       onClose={onClose}
       title={TEXT.title}
-      headerRight={
-        <View style={{ maxWidth: Math.max(width - TITLE_WIDTH * fontScale, width / 3) }}>
-          <FreshnessBadge problemCount={problems.length} />
-        </View>
-      }
       footer={
         <>
+          <FreshnessBadge problemCount={problems.length} />
           <FreshnessWarnings />
           {hasProblems ? <ReplaceButton {...pickProblems} /> : <SendButtons {...sender} />}
         </>

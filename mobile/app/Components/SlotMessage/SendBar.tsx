@@ -5,7 +5,7 @@ import { type Interval, overlapsNight } from '@daylark/core';
 import { useClient } from '@Hooks/useClient';
 import { useNow } from '@Hooks/useNow';
 import { getTimeZoneCity } from '@Utils/timeZones';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import { actionStyles } from './actionStyles';
@@ -17,6 +17,7 @@ import { useSendMessage } from './hooks/useSendMessage';
 import { LinkLine } from './LinkLine';
 import { MessageOptionRows } from './MessageOptionRows';
 import { MessageSheet } from './MessageSheet';
+import { PreviewButton } from './PreviewButton';
 import { StatusLine } from './StatusLine';
 import type { SlotSelection } from './types';
 
@@ -58,10 +59,10 @@ export function SendBar({
   const isEmpty = picks.length === 0;
   if (isEmpty && isPreviewOpen) setIsPreviewOpen(false);
 
-  function openPreview(): void {
+  const openPreview = useCallback(() => {
     setIsPreviewOpen(true);
     void requestSync();
-  }
+  }, [requestSync]);
 
   return (
     <>
@@ -77,14 +78,7 @@ export function SendBar({
       )}
       {!isEmpty && <LinkLine draft={draft} />}
       <View style={actionStyles.row}>
-        <Button
-          variant="secondary"
-          icon="message-text-outline"
-          label={TEXT.preview}
-          disabled={isEmpty}
-          onPress={openPreview}
-          style={actionStyles.secondary}
-        />
+        <PreviewButton disabled={isEmpty} onPress={openPreview} />
         <Button
           icon="send"
           label={TEXT.formatSendLabel(picks.length)}

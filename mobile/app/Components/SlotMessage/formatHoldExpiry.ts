@@ -15,5 +15,5 @@ export function formatHoldExpiry(
 ): string | null {
   if (slots.every(({ end }) => end <= expiry)) return null;
   const date = formatDate(toLocalDate(expiry, options.timeZone));
-  return preventLineBreaks(`${date}, ${formatTime(expiry, options)}`);
+  return [date, formatTime(expiry, options)].map(preventLineBreaks).join(', ');
 }

@@ -19,7 +19,7 @@ export const SHARE_TEXT = {
     customDuration: 'Another length',
     hours: 'Hours',
     hoursTitle: 'What time of day?',
-    workHours: 'Work hours',
+    workHours: 'Working hours',
     windows: { morning: 'Morning', afternoon: 'Afternoon', evening: 'Evening' },
     allWindows: 'Any time',
     weekends: 'Include weekends',
@@ -59,11 +59,13 @@ export const SHARE_TEXT = {
     empty: 'Tap the times that suit you',
     suggest: 'Pick for me',
     limit: (maxCount: number) => `A message holds up to ${maxCount} times. Remove one first.`,
+    spanLimit: (dayCount: number) =>
+      `Keep the times in one message within ${dayCount} days of each other.`,
     resized: (duration: string) => `Your picks now last ${duration}`,
   },
   notices: {
-    refill: (label: string | null) =>
-      `Fresh times${label ? ` for ${label}` : ''}. Sending replaces the earlier ones.`,
+    refill: (label: string | null) => `Fresh times${label ? ` for ${label}` : ''}`,
+    refillEffect: 'Replaces the earlier ones',
     cancelRefill: 'Cancel',
     outsidePicks: (pickCount: number) =>
       `Keeping ${formatCount(pickCount, 'pick')} from other days`,

@@ -20,7 +20,9 @@ import { useSentOffer } from './hooks/useSentOffer';
 const TEXT = SLOT_MESSAGE_TEXT.sent;
 
 export function OfferSentScreen({ navigation, route }: ScreenProps<'OfferSent'>): ReactElement {
-  const { offerId, method } = route.params;
+  // A deep link can omit the params.
+  const { offerId, method: methodParam } = { ...route.params };
+  const method = methodParam === 'copy' ? 'copy' : 'share';
   const { offer, label, setLabel, saveLabel, undoSend } = useSentOffer(offerId);
   const now = useNow();
   const isOnline = useIsOnline();

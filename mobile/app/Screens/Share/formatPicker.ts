@@ -6,6 +6,7 @@ import {
   formatDate,
   formatTime,
   formatTimeRange,
+  formatWeekday,
   getWeekday,
   type Interval,
   type LocalDate,
@@ -13,7 +14,6 @@ import {
   type TimeFormatOptions,
   toLocalDate,
   WEEK_DAY_COUNT,
-  WEEKDAY_NAMES,
 } from '@daylark/core';
 import { formatDateRange, formatDayAndMonth } from '@Utils/dateRange';
 
@@ -25,10 +25,6 @@ export type SlotFormat = TimeFormatOptions & {
   /** Whether a cell is too narrow for an icon beside a 12-hour time. */
   isNarrow: boolean;
 };
-
-function formatWeekday(date: LocalDate): string {
-  return WEEKDAY_NAMES[getWeekday(date)].slice(0, 3);
-}
 
 export function formatRange(range: SlotRange): string {
   return range.preset === 'custom' ? formatDateRange(range) : TEXT.filters.ranges[range.preset];
@@ -48,7 +44,7 @@ export function formatRecipientTime(time: number, format: SlotFormat): string | 
   const timeText = formatTime(time, { timeZone, clockFormat });
   return date === toLocalDate(time, format.timeZone)
     ? timeText
-    : `${formatWeekday(date)} ${timeText}`;
+    : `${formatWeekday(getWeekday(date))} ${timeText}`;
 }
 
 /** The form of `formatRecipientTime` that fits a cell: `01:00 +1` or `1:00am +1`. */
@@ -85,5 +81,5 @@ export function formatShortSlot({ start }: Interval, format: SlotFormat): string
   const date = toLocalDate(start, format.timeZone);
   const dayOffset = countDaysBetween(format.today, date);
   const isWithinWeek = dayOffset >= 0 && dayOffset < WEEK_DAY_COUNT;
-  return `${isWithinWeek ? formatWeekday(date) : formatDayAndMonth(date)} ${formatTime(start, format)}`;
+  return `${isWithinWeek ? formatWeekday(getWeekday(date)) : formatDayAndMonth(date)} ${formatTime(start, format)}`;
 }

@@ -3,6 +3,7 @@ import {
   MINUTE_MS,
   type PickProblem,
   type ShareSlot,
+  SLOT_STEP_MS,
   type SlotDay,
   toLocalDate,
   toMinuteOfDay,
@@ -18,7 +19,6 @@ export type PickerSlot = Pick<ShareSlot, 'start' | 'end' | 'offer' | 'isRecipien
 export type PickerDay = SlotDay & { picks: readonly PickerSlot[] };
 
 export const COLUMN_COUNT = 4;
-export const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 
 function compareStarts(first: Interval, second: Interval): number {
   return first.start - second.start;
@@ -73,5 +73,5 @@ export function getHourStart(time: number, timeZone: string): number {
 }
 
 export function startsOnQuarterHour({ start }: Interval): boolean {
-  return start % QUARTER_HOUR_MS === 0;
+  return start % SLOT_STEP_MS === 0;
 }

@@ -4,13 +4,12 @@ import {
   DAY_WINDOWS,
   type DayWindow,
   getUtcOffsetMin,
+  OFFICE_MINUTES,
   type SlotDay,
   type TimeRange,
   toMinuteOfDay,
 } from '@daylark/core';
 
-/** The recipient's assumed working day, in minutes of their day. */
-const OFFICE_MINUTES = { start: 9 * 60, end: 18 * 60 };
 const MIN_OVERLAP_MIN = 60;
 
 /** The recipient's UTC offset less the user's; null when DST changes it within `days`. */

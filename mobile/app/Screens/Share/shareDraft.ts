@@ -1,9 +1,9 @@
 import { createSlot } from '@Components/Scheduling/createSlot';
 import {
   DEFAULT_SLOT_QUERY,
-  getWeekday,
   type Interval,
   intervalsOverlap,
+  isWeekend,
   preselectSlots,
   type SlotDay,
   type SlotOffer,
@@ -77,9 +77,7 @@ export function createRefillDraft(
   // A weekend-only range gives weekend slots while `includesWeekends` is false.
   const includesWeekends =
     offer.includesWeekends ||
-    offer.slots.some(({ start }) =>
-      ['sat', 'sun'].includes(getWeekday(toLocalDate(Date.parse(start), timeZone))),
-    );
+    offer.slots.some(({ start }) => isWeekend(toLocalDate(Date.parse(start), timeZone)));
   return {
     query: { ...DEFAULT_SLOT_QUERY, durationMin, windows, includesWeekends, recipientTimeZone },
     selection: null,

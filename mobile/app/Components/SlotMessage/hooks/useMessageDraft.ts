@@ -1,13 +1,13 @@
 import { SLOT_MESSAGE_TEXT } from '@Constants/Text/slotMessage';
 import { formatSlotMessage, getBookingUrl, mergeIntervals } from '@daylark/core';
 import { useIsOnline } from '@Hooks/useIsOnline';
-import { usePreference } from '@Hooks/usePreference';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useServices } from '@Hooks/useServices';
 import { useUser } from '@Hooks/useUser';
 
 import { findOfferLink, findRefillableOfferId } from '../offerChanges';
 import type { MessageSettings, SlotSelection } from '../types';
+import { useStoredSettings } from './useStoredSettings';
 
 /** Previews the slug of a new link, which the server generates on sending. */
 const SLUG_PLACEHOLDER = '…';
@@ -31,7 +31,7 @@ export function useMessageDraft(selection: SlotSelection): MessageDraft {
   const isOnline = useIsOnline();
   const offerId = findRefillableOfferId(useRecordTable('slotOffer'), selection);
   const link = findOfferLink(useRecordTable('bookingLink'), offerId);
-  const [stored, setStored] = usePreference<Partial<MessageSettings>>('messageSettings', {});
+  const [stored, setStored] = useStoredSettings();
   const lineCount = stored.joinsAdjacent ? mergeIntervals(picks).length : picks.length;
   const settings: MessageSettings = {
     greeting: stored.greeting ?? SLOT_MESSAGE_TEXT.formatGreeting(lineCount),

@@ -1,5 +1,6 @@
 import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
+import { truncateName } from '@Components/Offers/formatOffer';
 import { useOfferNavigation } from '@Components/Offers/useOfferNavigation';
 import { useOverlappingOffers } from '@Components/Offers/useOverlappingOffers';
 import { Screen } from '@Components/Screen';
@@ -58,7 +59,7 @@ export function AcceptSuccess({ offer, item }: AcceptSuccessProps): ReactElement
             key={id}
             tone="warning"
             icon="account-multiple-outline"
-            text={TEXT.alsoOffered(label ?? OFFERS_TEXT.someoneElse)}
+            text={TEXT.alsoOffered(truncateName(label ?? OFFERS_TEXT.someoneElse))}
             actionLabel={OFFERS_TEXT.sendAgain}
             onAction={() => resendOffer(id)}
           />

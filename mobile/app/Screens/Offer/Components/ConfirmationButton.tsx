@@ -1,4 +1,5 @@
 import { Button } from '@Components/Button';
+import { useStoredSettings } from '@Components/SlotMessage/hooks/useStoredSettings';
 import { OFFERS_TEXT } from '@Constants/Text/offers';
 import { formatSlotLine, type Interval, type SlotOffer } from '@daylark/core';
 import { useNow } from '@Hooks/useNow';
@@ -14,7 +15,8 @@ type ConfirmationButtonProps = { offer: SlotOffer; slot: Interval };
 /** Shares the agreed time with the recipient. Renders nothing once `slot` has started. */
 export function ConfirmationButton({ offer, slot }: ConfirmationButtonProps): ReactElement | null {
   const { share } = useServices();
-  const { timeZone, clockFormat } = useUser();
+  const { timeZone } = useUser();
+  const [{ clockFormat }] = useStoredSettings();
   const now = useNow();
   if (slot.start < now) return null;
 

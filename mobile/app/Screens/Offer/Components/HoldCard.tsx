@@ -1,6 +1,7 @@
 import { Card } from '@Components/Card';
 import { formatHold } from '@Components/Offers/formatOffer';
 import { HOLD_ICON } from '@Components/Offers/offerPhase';
+import { useSetOfferHeld } from '@Components/Offers/useSetOfferHeld';
 import { SwitchRow } from '@Components/SwitchRow';
 import { OFFERS_TEXT } from '@Constants/Text/offers';
 import type { SlotOffer } from '@daylark/core';
@@ -8,13 +9,12 @@ import { useNow } from '@Hooks/useNow';
 import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';
 
-import { useOfferActions } from '../hooks/useOfferActions';
 import { styles } from '../styles';
 
 const TEXT = OFFERS_TEXT.hold;
 
 export function HoldCard({ offer }: { offer: SlotOffer }): ReactElement {
-  const { setHeld } = useOfferActions(offer);
+  const setHeld = useSetOfferHeld(offer.id);
   const holdText = formatHold(offer, useNow(), useUser());
 
   return (

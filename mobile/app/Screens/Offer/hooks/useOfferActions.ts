@@ -1,9 +1,7 @@
 import { useConfirmDeletion } from '@Components/Editor/useConfirmDeletion';
 import { OFFERS_TEXT } from '@Constants/Text/offers';
-import { type EditFields, getHoldExpiry, type SlotOffer, toInstant } from '@daylark/core';
-import { useServices } from '@Hooks/useServices';
+import { type EditFields, type SlotOffer } from '@daylark/core';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
-import { useUser } from '@Hooks/useUser';
 import { useNavigation } from '@react-navigation/native';
 import { showNotice } from '@Utils/showNotice';
 
@@ -11,7 +9,6 @@ const TEXT = OFFERS_TEXT.offer;
 
 type OfferActions = {
   setLabel: (label: string) => boolean;
-  setHeld: (isHeld: boolean) => void;
   closeOffer: () => void;
   reopenOffer: () => void;
   undoAcceptance: () => void;
@@ -20,8 +17,6 @@ type OfferActions = {
 
 export function useOfferActions({ id, eventId }: SlotOffer): OfferActions {
   const navigation = useNavigation();
-  const { clock } = useServices();
-  const { timeZone } = useUser();
   const submitEdit = useSubmitEdit();
   const confirmDeletion = useConfirmDeletion();
 
@@ -31,9 +26,6 @@ export function useOfferActions({ id, eventId }: SlotOffer): OfferActions {
 
   return {
     setLabel: (label) => updateOffer({ label: label.trim() || null }),
-    setHeld(isHeld) {
-      updateOffer({ holdUntil: isHeld ? toInstant(getHoldExpiry(clock.now(), timeZone)) : null });
-    },
     closeOffer() {
       if (!updateOffer({ status: 'closed' })) return;
       showNotice({

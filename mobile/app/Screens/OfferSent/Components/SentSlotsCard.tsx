@@ -1,20 +1,18 @@
 import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
+import { useSetOfferHeld } from '@Components/Offers/useSetOfferHeld';
 import { formatHoldExpiry } from '@Components/SlotMessage/formatHoldExpiry';
 import { SwitchRow } from '@Components/SwitchRow';
 import { SLOT_MESSAGE_TEXT } from '@Constants/Text/slotMessage';
 import {
   formatDate,
   formatTimeRange,
-  getHoldExpiry,
   isOfferHeld,
   listOfferLines,
   type SlotOffer,
-  toInstant,
   toLocalDate,
 } from '@daylark/core';
 import { useNow } from '@Hooks/useNow';
-import { useSubmitEdit } from '@Hooks/useSubmitEdit';
 import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -28,16 +26,11 @@ export function SentSlotsCard({ offer }: { offer: SlotOffer }): ReactElement {
   const styles = useStyles();
   const user = useUser();
   const now = useNow();
-  const submitEdit = useSubmitEdit();
+  const setHeld = useSetOfferHeld(offer.id);
   const lines = listOfferLines(offer);
   const visibleLines = lines.length > MAX_ROW_COUNT ? lines.slice(0, MAX_ROW_COUNT - 1) : lines;
   const isHeld = isOfferHeld(offer, now);
   const expiry = offer.holdUntil && formatHoldExpiry(Date.parse(offer.holdUntil), lines, user);
-
-  function setHold(isOn: boolean): void {
-    const holdUntil = isOn ? toInstant(getHoldExpiry(now, user.timeZone)) : null;
-    submitEdit({ type: 'updateSlotOffer', id: offer.id, fields: { holdUntil } });
-  }
 
   return (
     <Card label={TEXT.times} style={styles.card}>
@@ -61,7 +54,7 @@ export function SentSlotsCard({ offer }: { offer: SlotOffer }): ReactElement {
           title={SLOT_MESSAGE_TEXT.hold.title}
           subtitle={isHeld ? TEXT.formatHeld(expiry) : TEXT.notHeld}
           value={isHeld}
-          onChange={setHold}
+          onChange={setHeld}
         />
       </View>
     </Card>

@@ -3,6 +3,7 @@ import { Button } from '@Components/Button';
 import { FieldRow } from '@Components/Editor/FieldRow';
 import { DateField } from '@Components/Fields/DateField';
 import { TimeField } from '@Components/Fields/TimeField';
+import { truncateName } from '@Components/Offers/formatOffer';
 import { formatItemTime } from '@Components/Schedule/formatScheduleItem';
 import { createSlot } from '@Components/Scheduling/createSlot';
 import { Sheet } from '@Components/Sheet';
@@ -40,7 +41,9 @@ function getInitialStart({ days, search, format }: SlotPicker, date: LocalDate):
 function formatProblem({ status, conflicts }: PickProblem, format: SlotFormat): string {
   if (status === 'past') return TEXT.past;
   return TEXT.taken(
-    conflicts.map((item) => `${item.title} (${formatItemTime(item, format)})`).join(', '),
+    conflicts
+      .map((item) => `${truncateName(item.title)} (${formatItemTime(item, format)})`)
+      .join(', '),
   );
 }
 

@@ -1,11 +1,11 @@
-import { Button } from '@Components/Button';
-import { SHARE_TEXT as TEXT } from '@Constants/Text/share';
 import { SPACING } from '@Constants/Theme';
 import type { LocalDate } from '@daylark/core';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
+import { useChangeEffect } from '../hooks/useChangeEffect';
 import type { PickerDay } from '../pickerDays';
+import { AddTimeButton } from './AddTimeButton';
 import { DaySection } from './DaySection';
 import { PickerNotices } from './PickerNotices';
 import type { PickerViewProps } from './types';
@@ -18,21 +18,22 @@ export function DayList({ picker, onAddTime }: PickerViewProps): ReactElement {
   const [expandedDates, setExpandedDates] = useState<readonly LocalDate[]>([]);
 
   // A new range starts at its first day, and "No free time that fits" is at the top.
-  useEffect(() => {
+  useChangeEffect(JSON.stringify([range, canPreselect]), () => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [range, canPreselect]);
+  });
 
-  function toggleExpanded(date: LocalDate): void {
+  const toggleExpanded = useCallback((date: LocalDate) => {
     setExpandedDates((dates) =>
       dates.includes(date) ? dates.filter((other) => other !== date) : [...dates, date],
     );
-  }
+  }, []);
 
   return (
     <FlatList
       ref={listRef}
       data={days}
-      keyExtractor={(day) => day.date}
+      // Index keys let a new range update the mounted rows instead of replacing them.
+      keyExtractor={(_, index) => String(index)}
       renderItem={({ item: day }) => (
         <DaySection
           picker={picker}
@@ -43,15 +44,7 @@ export function DayList({ picker, onAddTime }: PickerViewProps): ReactElement {
         />
       )}
       ListHeaderComponent={<PickerNotices picker={picker} />}
-      ListFooterComponent={
-        <Button
-          variant="text"
-          size="small"
-          icon="plus"
-          label={TEXT.addTime.open}
-          onPress={onAddTime}
-        />
-      }
+      ListFooterComponent={<AddTimeButton onPress={onAddTime} />}
       initialNumToRender={5}
       maxToRenderPerBatch={5}
       windowSize={3}

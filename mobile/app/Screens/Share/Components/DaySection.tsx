@@ -3,7 +3,7 @@ import { FreeBusyBar } from '@Components/FreeBusyBar';
 import { SHARE_TEXT } from '@Constants/Text/share';
 import { SPACING } from '@Constants/Theme';
 import { formatDate, formatLongDate, type LocalDate } from '@daylark/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLUMN_COUNT, listAllSlots, listCollapsedSlots, type PickerDay } from '../pickerDays';
@@ -19,7 +19,26 @@ type DaySectionProps = PickerViewProps & {
   onToggleExpanded?: (date: LocalDate) => void;
 };
 
+type DayActionProps = {
+  name: 'more' | 'fewer' | 'other';
+  date: LocalDate;
+  onPress: (date: LocalDate) => void;
+};
+
 const TEXT = SHARE_TEXT.day;
+
+const DayAction = memo(function DayAction({ name, date, onPress }: DayActionProps): ReactElement {
+  return (
+    <Button
+      variant="text"
+      size="small"
+      label={TEXT[name]}
+      aria-label={TEXT[`${name}Label`](formatDate(date))}
+      onPress={() => onPress(date)}
+      style={styles.action}
+    />
+  );
+});
 
 export function DaySection({
   picker,
@@ -31,25 +50,6 @@ export function DaySection({
   const { format, search, selection, actions } = picker;
   const allSlots = listAllSlots(day);
   const slots = isExpanded ? allSlots : listCollapsedSlots(day, selection.pinnedStarts);
-  const dateText = formatDate(day.date);
-
-  function renderAction(
-    label: string,
-    accessibleName: string,
-    onPress: (date: LocalDate) => void,
-  ): ReactElement {
-    return (
-      <View style={styles.cell}>
-        <Button
-          variant="text"
-          size="small"
-          label={label}
-          aria-label={accessibleName}
-          onPress={() => onPress(day.date)}
-        />
-      </View>
-    );
-  }
 
   return (
     <View role="group" aria-label={formatLongDate(day.date)} style={styles.section}>
@@ -65,20 +65,21 @@ export function DaySection({
             <NoteLine icon="moon-waning-crescent" text={TEXT.onlyAtNight} />
           </View>
         )}
-        {slots.map((slot) => (
-          <View key={slot.start} style={styles.cell}>
+        {slots.map((slot, index) => (
+          <View key={index} style={styles.cell}>
             <SlotCell slot={slot} format={format} onToggle={actions.togglePick} />
           </View>
         ))}
         {isExpanded && onToggleExpanded && (
-          <>
-            {renderAction(TEXT.other, TEXT.otherLabel(dateText), onAddTime)}
-            {renderAction(TEXT.fewer, TEXT.fewerLabel(dateText), onToggleExpanded)}
-          </>
+          <DayAction name="other" date={day.date} onPress={onAddTime} />
         )}
-        {slots.length < allSlots.length &&
-          onToggleExpanded &&
-          renderAction(TEXT.more, TEXT.moreLabel(dateText), onToggleExpanded)}
+        {(isExpanded || slots.length < allSlots.length) && onToggleExpanded && (
+          <DayAction
+            name={isExpanded ? 'fewer' : 'more'}
+            date={day.date}
+            onPress={onToggleExpanded}
+          />
+        )}
       </View>
       <OfferNotes slots={allSlots} format={format} />
     </View>
@@ -94,5 +95,6 @@ const styles = StyleSheet.create({
     marginHorizontal: -SPACING.xs,
   },
   nightNote: { flex: 1, justifyContent: 'center', paddingLeft: SPACING.xs },
+  action: { minWidth: `${100 / COLUMN_COUNT}%` },
   cell: { width: `${100 / COLUMN_COUNT}%`, paddingHorizontal: SPACING.xs },
 });

@@ -3,13 +3,16 @@ import { DurationSheet } from '@Components/Fields/DurationSheet';
 import { type Option, OptionSheet } from '@Components/OptionSheet';
 import { SHARE_TEXT } from '@Constants/Text/share';
 import { formatDuration, SLOT_DURATION_PRESETS } from '@daylark/core';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 
 type DurationFilterProps = { durationMin: number; onChange: (durationMin: number) => void };
 
 const TEXT = SHARE_TEXT.filters;
 
-export function DurationFilter({ durationMin, onChange }: DurationFilterProps): ReactElement {
+export const DurationFilter = memo(function DurationFilter({
+  durationMin,
+  onChange,
+}: DurationFilterProps): ReactElement {
   const [openSheet, setOpenSheet] = useState<'presets' | 'custom' | null>(null);
   const durationText = formatDuration(durationMin);
   const isPreset = SLOT_DURATION_PRESETS.includes(durationMin);
@@ -43,4 +46,4 @@ export function DurationFilter({ durationMin, onChange }: DurationFilterProps): 
       />
     </>
   );
-}
+});

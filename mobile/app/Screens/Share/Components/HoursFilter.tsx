@@ -23,12 +23,13 @@ import { StyleSheet, View } from 'react-native';
 import { formatWindows } from '../formatPicker';
 import type { SlotPicker } from '../hooks/useSlotPicker';
 
+type HoursFilterProps = Pick<SlotPicker, 'search' | 'slotCount' | 'actions'>;
+
 const TEXT = SHARE_TEXT.filters;
 
-export function HoursFilter({ picker }: { picker: SlotPicker }): ReactElement {
+export function HoursFilter({ search, slotCount, actions }: HoursFilterProps): ReactElement {
   const user = useUser();
   const [isOpen, setIsOpen] = useState(false);
-  const { search, slotCount, actions } = picker;
   const { range, windows, includesWeekends } = search.query;
   const isWeekendOnly = isWeekendOnlyRange(range, getWorkDate(search.now, user));
   const label = includesWeekends
@@ -68,7 +69,7 @@ export function HoursFilter({ picker }: { picker: SlotPicker }): ReactElement {
             option={{
               icon: 'briefcase-outline',
               label: TEXT.workHours,
-              detail: formatWallTimeRange(getWorkHours(user), user.clockFormat),
+              subtitle: formatWallTimeRange(getWorkHours(user), user.clockFormat),
             }}
             selected={windows.length === 0}
             onPress={() => actions.updateQuery({ windows: [] })}
@@ -80,7 +81,7 @@ export function HoursFilter({ picker }: { picker: SlotPicker }): ReactElement {
               option={{
                 icon: WINDOW_ICONS[name],
                 label: TEXT.windows[name],
-                detail: formatWallTimeRange(DAY_WINDOW_RANGES[name], user.clockFormat),
+                subtitle: formatWallTimeRange(DAY_WINDOW_RANGES[name], user.clockFormat),
               }}
               selected={windows.includes(name)}
               onPress={() => toggleWindow(name)}

@@ -20,7 +20,7 @@ export function PickList({ picker }: { picker: SlotPicker }): ReactElement | nul
   const styles = useStyles();
   const { pickedSlots, slotCount, canPreselect, format, actions } = picker;
   const scrollRef = useRef<ScrollView>(null);
-  const previousStartsRef = useRef<readonly number[]>([]);
+  const previousStartsRef = useRef(pickedSlots.map(({ start }) => start));
   const animated = !useReducedMotion();
 
   function scrollToAddedPick(contentWidth: number): void {
@@ -32,11 +32,11 @@ export function PickList({ picker }: { picker: SlotPicker }): ReactElement | nul
     scrollRef.current?.scrollTo({ x: Math.max(0, index - 1) * pickWidth, animated });
   }
 
-  function renderPick(slot: PickerSlot): ReactElement {
+  function renderPick(slot: PickerSlot, index: number): ReactElement {
     const color = slot.problem ? 'error' : 'primaryText';
     return (
       <Touchable
-        key={slot.start}
+        key={index}
         aria-label={TEXT.remove(formatSlotLabel(slot, format))}
         onPress={() => actions.togglePick(slot)}
         style={styles.target}

@@ -3,19 +3,20 @@ import { ChipRow } from '@Components/ChipRow';
 import { DateRangeSheet } from '@Components/Fields/DateRangeSheet';
 import { type Option, OptionSheet } from '@Components/OptionSheet';
 import { SHARE_TEXT } from '@Constants/Text/share';
-import { INPUT_LIMITS, type LocalDate, SLOT_RANGE_PRESETS, type SlotRange } from '@daylark/core';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { INPUT_LIMITS, SLOT_RANGE_PRESETS, type SlotRange } from '@daylark/core';
+import { useToday } from '@Hooks/useToday';
+import { memo, type ReactElement, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { formatRange } from '../formatPicker';
+import { useChangeEffect } from '../hooks/useChangeEffect';
 
 type RangeFilterProps = {
   range: SlotRange;
-  today: LocalDate;
   /** One chip that opens a menu, instead of a row with a chip for each range. */
   compact?: boolean;
-  onChange: (range: SlotRange) => void;
+  onChange: (changes: { range: SlotRange }) => void;
 };
 
 const TEXT = SHARE_TEXT.filters;
@@ -24,12 +25,12 @@ const OPTIONS: Option<SlotRange['preset']>[] = [
   { value: 'custom', label: TEXT.customRange },
 ];
 
-export function RangeFilter({
+export const RangeFilter = memo(function RangeFilter({
   range,
-  today,
   compact = false,
   onChange,
 }: RangeFilterProps): ReactElement {
+  const today = useToday();
   const [openSheet, setOpenSheet] = useState<'menu' | 'dates' | null>(null);
   const scrollRef = useRef<ScrollView>(null);
   const animated = !useReducedMotion();
@@ -37,14 +38,14 @@ export function RangeFilter({
   const rangeText = formatRange(range);
 
   // Keeps the selected chip in view.
-  useEffect(() => {
+  useChangeEffect(rangeText, () => {
     if (isNearEnd) scrollRef.current?.scrollToEnd({ animated });
     else scrollRef.current?.scrollTo({ x: 0, animated });
-  }, [isNearEnd, rangeText, animated]);
+  });
 
   function selectPreset(preset: SlotRange['preset']): void {
     if (preset === 'custom') setOpenSheet('dates');
-    else onChange({ preset });
+    else onChange({ range: { preset } });
   }
 
   return (
@@ -83,8 +84,8 @@ export function RangeFilter({
         value={range.preset === 'custom' ? range : null}
         today={today}
         maxDayCount={INPUT_LIMITS.shareRangeDays}
-        onSelect={(dates) => onChange({ ...dates, preset: 'custom' })}
+        onSelect={(dates) => onChange({ range: { ...dates, preset: 'custom' } })}
       />
     </>
   );
-}
+});

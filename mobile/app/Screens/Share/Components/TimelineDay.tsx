@@ -1,8 +1,6 @@
-import { Button } from '@Components/Button';
 import { FreeBusyBar } from '@Components/FreeBusyBar';
 import { AllDayRow } from '@Components/Schedule/AllDayRow';
 import { GUTTER_WIDTH } from '@Components/Schedule/timeGridMetrics';
-import { SHARE_TEXT as TEXT } from '@Constants/Text/share';
 import { SPACING } from '@Constants/Theme';
 import { isPreselectable } from '@daylark/core';
 import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
@@ -11,6 +9,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTimelineLayout } from '../hooks/useTimelineLayout';
 import { listAllSlots, type PickerDay } from '../pickerDays';
 import { TIMELINE_HOUR_HEIGHT, toTimelinePoints } from '../timelineMetrics';
+import { AddTimeButton } from './AddTimeButton';
 import { DayHeading } from './DayHeading';
 import { OfferNotes } from './OfferNotes';
 import { PickerNotices } from './PickerNotices';
@@ -76,13 +75,7 @@ export function TimelineDay({
             onToggle={actions.togglePick}
           />
         </View>
-        <Button
-          variant="text"
-          size="small"
-          icon="plus"
-          label={TEXT.addTime.open}
-          onPress={() => onAddTime(day.date)}
-        />
+        <AddTimeButton onPress={() => onAddTime(day.date)} />
       </ScrollView>
     </>
   );

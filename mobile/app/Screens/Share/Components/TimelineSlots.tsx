@@ -1,10 +1,10 @@
 import { SPACING } from '@Constants/Theme';
-import type { Interval } from '@daylark/core';
+import { type Interval, SLOT_STEP_MS } from '@daylark/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { SlotFormat } from '../formatPicker';
-import { type PickerSlot, QUARTER_HOUR_MS, startsOnQuarterHour } from '../pickerDays';
+import { type PickerSlot, startsOnQuarterHour } from '../pickerDays';
 import { TIMELINE_HOUR_HEIGHT, toTimelinePoints } from '../timelineMetrics';
 import { SlotCell } from './SlotCell';
 
@@ -25,7 +25,7 @@ export function TimelineSlots({
   return (
     <View style={styles.columns}>
       {slots.filter(startsOnQuarterHour).map((slot) => {
-        const quarterIndex = (slot.start - axisStart) / QUARTER_HOUR_MS;
+        const quarterIndex = (slot.start - axisStart) / SLOT_STEP_MS;
         const top = toTimelinePoints(slot.start - axisStart);
         return (
           <View

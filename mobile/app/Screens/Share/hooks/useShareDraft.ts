@@ -1,6 +1,7 @@
 import { SHARE_TEXT as TEXT } from '@Constants/Text/share';
 import {
   DEFAULT_SLOT_QUERY,
+  fitsOneOffer,
   formatDuration,
   INPUT_LIMITS,
   type Interval,
@@ -48,7 +49,9 @@ export function useShareDraft(): [ShareDraft, DraftActions] {
   );
   const [draft, setDraft] = useState(() => createDraft(savedDurationMin));
   const draftRef = useRef(draft);
+  const savedDurationRef = useRef(savedDurationMin);
   useLayoutEffect(() => {
+    savedDurationRef.current = savedDurationMin;
     draftRef.current = draft;
   });
 
@@ -56,7 +59,11 @@ export function useShareDraft(): [ShareDraft, DraftActions] {
     const getPicks = (): readonly Interval[] => draftRef.current.selection?.picks ?? [];
 
     function setPicks(picks: readonly Interval[]): void {
-      setDraft((current) => applyPicks(current, picks));
+      if (fitsOneOffer(picks.map(({ start }) => start))) {
+        setDraft((current) => applyPicks(current, picks));
+      } else {
+        showNotice({ tone: 'warning', text: TEXT.picks.spanLimit(INPUT_LIMITS.shareRangeDays) });
+      }
     }
 
     function updateQuery(changes: Partial<SlotQuery>): void {
@@ -114,11 +121,11 @@ export function useShareDraft(): [ShareDraft, DraftActions] {
         setDraft(({ refill }) =>
           refill && listManualPicks(refill.previousDraft).length > 0
             ? refill.previousDraft
-            : createDraft(savedDurationMin),
+            : createDraft(savedDurationRef.current),
         );
       },
     };
-  }, [savedDurationMin, saveDurationMin, timeZone]);
+  }, [saveDurationMin, timeZone]);
 
   return [draft, actions];
 }

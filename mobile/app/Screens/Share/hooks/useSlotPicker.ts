@@ -9,13 +9,13 @@ import {
   type SlotOffer,
   type SlotSearch,
 } from '@daylark/core';
+import { useIsNarrowScreen } from '@Hooks/useIsNarrowScreen';
 import { useNow } from '@Hooks/useNow';
 import { useRecords } from '@Hooks/useRecords';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
 import { getTimeZoneCity } from '@Utils/timeZones';
 import { useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import type { SlotFormat } from '../formatPicker';
 import { groupPicksByDay, type PickerDay, type PickerSlot } from '../pickerDays';
@@ -37,8 +37,6 @@ export type SlotPicker = {
   actions: DraftActions;
 };
 
-const NARROW_WINDOW_WIDTH = 360;
-
 export function describePick(records: RecordSet, pick: Interval, search: SlotSearch): PickerSlot {
   const { query, now, offerId } = search;
   const { status } = getSlotStatus(records, pick, now);
@@ -59,13 +57,12 @@ export function useSlotPicker(): SlotPicker {
   const now = useNow();
   const today = useToday();
   const { timeZone, clockFormat } = useUser();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowScreen();
   const [draft, actions] = useShareDraft();
   const { query, refill } = draft;
   const { recipientTimeZone } = query;
   const refilledOffer = (refill && records.slotOffer.get(refill.offerId)) ?? null;
   const offerId = refilledOffer?.id;
-  const isNarrow = width / fontScale < NARROW_WINDOW_WIDTH;
 
   const search = useMemo(() => ({ query, now, offerId }), [query, now, offerId]);
   const slotDays = useMemo(() => listSlotDays(records, search), [records, search]);
