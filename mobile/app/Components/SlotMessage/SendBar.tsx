@@ -5,7 +5,7 @@ import { type Interval, overlapsNight } from '@daylark/core';
 import { useClient } from '@Hooks/useClient';
 import { useNow } from '@Hooks/useNow';
 import { getTimeZoneCity } from '@Utils/timeZones';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { actionStyles } from './actionStyles';
@@ -59,10 +59,10 @@ export function SendBar({
   const isEmpty = picks.length === 0;
   if (isEmpty && isPreviewOpen) setIsPreviewOpen(false);
 
-  const openPreview = useCallback(() => {
+  function openPreview(): void {
     setIsPreviewOpen(true);
     void requestSync();
-  }, [requestSync]);
+  }
 
   return (
     <>

@@ -1,16 +1,12 @@
 import { AppText } from '@Components/AppText';
 import { Icon, type IconName } from '@Components/Icon';
 import { type ColorToken, COMPACT_FONT_SCALE } from '@Constants/Theme';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 type StatusLineProps = { icon: IconName; text: string; color?: ColorToken };
 
-export const StatusLine = memo(function StatusLine({
-  icon,
-  text,
-  color = 'textMuted',
-}: StatusLineProps): ReactElement {
+export function StatusLine({ icon, text, color = 'textMuted' }: StatusLineProps): ReactElement {
   return (
     <View aria-live="polite" style={styles.line}>
       <Icon name={icon} size={16} color={color} />
@@ -24,7 +20,7 @@ export const StatusLine = memo(function StatusLine({
       </AppText>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },

@@ -1,10 +1,10 @@
-import { formatCount, type Weekday, WEEKDAY_NAMES, WEEKDAYS } from '@daylark/core';
+import { formatCount, formatWeekday, type Weekday, WEEKDAYS } from '@daylark/core';
 
 function formatWeekdays(weekdays: readonly Weekday[]): string {
   if (weekdays.length === WEEKDAYS.length) return 'Every day';
   const sortedDays = WEEKDAYS.filter((weekday) => weekdays.includes(weekday));
   if (sortedDays.join() === 'mon,tue,wed,thu,fri') return 'Weekdays';
-  return sortedDays.map((weekday) => WEEKDAY_NAMES[weekday].slice(0, 3)).join(', ');
+  return sortedDays.map(formatWeekday).join(', ');
 }
 
 export const SETTINGS_TEXT = {

@@ -7,7 +7,7 @@ import type { LocalDate } from '@daylark/core';
 import { useIsNarrowScreen } from '@Hooks/useIsNarrowScreen';
 import { useNoticeOffset } from '@Hooks/useNoticeOffset';
 import { usePreference } from '@Hooks/usePreference';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { AddTimeSheet } from './Components/AddTimeSheet';
 import { FilterBar } from './Components/FilterBar';
@@ -25,7 +25,7 @@ export function ShareScreen(): ReactElement {
   const [showsTimeline, setShowsTimeline] = usePreference('shareShowsTimeline', false);
   // Null while the "Add a time" sheet is closed.
   const [addTimeRequest, setAddTimeRequest] = useState<{ date?: LocalDate } | null>(null);
-  const openAddTime = useCallback((date?: LocalDate) => setAddTimeRequest({ date }), []);
+  const openAddTime = (date?: LocalDate): void => setAddTimeRequest({ date });
   const firstDate = picker.days[0]?.date ?? picker.format.today;
   useShareRoute(actions);
   useSyncCalendarsOnFocus();

@@ -47,8 +47,9 @@ export function WeeklyHoursField({ value, error, onChange }: WeeklyHoursFieldPro
 
   function setEnabled(weekday: Weekday, isEnabled: boolean): void {
     if (isEnabled) return setRanges([weekday], disabledHours[weekday] ?? [getWorkHours(user)]);
-    const { [weekday]: ranges, ...otherHours } = value;
-    setDisabledHours({ ...disabledHours, [weekday]: ranges });
+    const otherHours = { ...value };
+    delete otherHours[weekday];
+    setDisabledHours({ ...disabledHours, [weekday]: value[weekday] });
     onChange(otherHours);
   }
 

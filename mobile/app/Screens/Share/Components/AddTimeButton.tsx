@@ -1,13 +1,11 @@
 import { Button } from '@Components/Button';
 import { SHARE_TEXT as TEXT } from '@Constants/Text/share';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 type AddTimeButtonProps = { onPress: () => void };
 
-export const AddTimeButton = memo(function AddTimeButton({
-  onPress,
-}: AddTimeButtonProps): ReactElement {
+export function AddTimeButton({ onPress }: AddTimeButtonProps): ReactElement {
   return (
     <Button variant="text" size="small" icon="plus" label={TEXT.addTime.open} onPress={onPress} />
   );
-});
+}

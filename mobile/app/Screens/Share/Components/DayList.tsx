@@ -1,6 +1,6 @@
 import { SPACING } from '@Constants/Theme';
 import type { LocalDate } from '@daylark/core';
-import { type ReactElement, useCallback, useRef, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { useChangeEffect } from '../hooks/useChangeEffect';
@@ -22,11 +22,11 @@ export function DayList({ picker, onAddTime }: PickerViewProps): ReactElement {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   });
 
-  const toggleExpanded = useCallback((date: LocalDate) => {
+  function toggleExpanded(date: LocalDate): void {
     setExpandedDates((dates) =>
       dates.includes(date) ? dates.filter((other) => other !== date) : [...dates, date],
     );
-  }, []);
+  }
 
   return (
     <FlatList

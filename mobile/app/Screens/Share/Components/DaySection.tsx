@@ -3,7 +3,7 @@ import { FreeBusyBar } from '@Components/FreeBusyBar';
 import { SHARE_TEXT } from '@Constants/Text/share';
 import { SPACING } from '@Constants/Theme';
 import { formatDate, formatLongDate, type LocalDate } from '@daylark/core';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLUMN_COUNT, listAllSlots, listCollapsedSlots, type PickerDay } from '../pickerDays';
@@ -27,7 +27,7 @@ type DayActionProps = {
 
 const TEXT = SHARE_TEXT.day;
 
-const DayAction = memo(function DayAction({ name, date, onPress }: DayActionProps): ReactElement {
+function DayAction({ name, date, onPress }: DayActionProps): ReactElement {
   return (
     <Button
       variant="text"
@@ -38,7 +38,7 @@ const DayAction = memo(function DayAction({ name, date, onPress }: DayActionProp
       style={styles.action}
     />
   );
-});
+}
 
 export function DaySection({
   picker,

@@ -3,16 +3,13 @@ import { DurationSheet } from '@Components/Fields/DurationSheet';
 import { type Option, OptionSheet } from '@Components/OptionSheet';
 import { SHARE_TEXT } from '@Constants/Text/share';
 import { formatDuration, SLOT_DURATION_PRESETS } from '@daylark/core';
-import { memo, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 type DurationFilterProps = { durationMin: number; onChange: (durationMin: number) => void };
 
 const TEXT = SHARE_TEXT.filters;
 
-export const DurationFilter = memo(function DurationFilter({
-  durationMin,
-  onChange,
-}: DurationFilterProps): ReactElement {
+export function DurationFilter({ durationMin, onChange }: DurationFilterProps): ReactElement {
   const [openSheet, setOpenSheet] = useState<'presets' | 'custom' | null>(null);
   const durationText = formatDuration(durationMin);
   const isPreset = SLOT_DURATION_PRESETS.includes(durationMin);
@@ -46,4 +43,4 @@ export const DurationFilter = memo(function DurationFilter({
       />
     </>
   );
-});
+}

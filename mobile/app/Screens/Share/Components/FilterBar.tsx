@@ -2,7 +2,7 @@ import { Chip } from '@Components/Chip';
 import { ChipRow } from '@Components/ChipRow';
 import { SHARE_TEXT as TEXT } from '@Constants/Text/share';
 import { SPACING } from '@Constants/Theme';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { SlotPicker } from '../hooks/useSlotPicker';
@@ -18,7 +18,7 @@ type FilterBarProps = Pick<SlotPicker, 'search' | 'slotCount' | 'recipientCity' 
 /** In a shorter window the filters share one row, which leaves more height for the slots. */
 const MIN_TWO_ROW_HEIGHT = 700;
 
-export const FilterBar = memo(function FilterBar({
+export function FilterBar({
   search,
   slotCount,
   recipientCity,
@@ -48,7 +48,7 @@ export const FilterBar = memo(function FilterBar({
       </ChipRow>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.xs },

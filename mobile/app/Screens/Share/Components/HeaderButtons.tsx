@@ -6,14 +6,11 @@ import { OFFERS_TEXT } from '@Constants/Text/offers';
 import { SHARE_TEXT } from '@Constants/Text/share';
 import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 type ViewButtonsProps = { showsTimeline: boolean; onChange: (showsTimeline: boolean) => void };
 
-export const ViewButtons = memo(function ViewButtons({
-  showsTimeline,
-  onChange,
-}: ViewButtonsProps): ReactElement {
+export function ViewButtons({ showsTimeline, onChange }: ViewButtonsProps): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   return (
     <>
@@ -29,9 +26,9 @@ export const ViewButtons = memo(function ViewButtons({
       />
     </>
   );
-});
+}
 
-export const LinksButton = memo(function LinksButton(): ReactElement {
+export function LinksButton(): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const { title, shortTitle } = BOOKING_LINKS_TEXT;
   const openLinks = (): void => navigation.navigate('BookingLinks');
@@ -47,4 +44,4 @@ export const LinksButton = memo(function LinksButton(): ReactElement {
       onPress={openLinks}
     />
   );
-});
+}

@@ -5,7 +5,7 @@ import { type Option, OptionSheet } from '@Components/OptionSheet';
 import { SHARE_TEXT } from '@Constants/Text/share';
 import { INPUT_LIMITS, SLOT_RANGE_PRESETS, type SlotRange } from '@daylark/core';
 import { useToday } from '@Hooks/useToday';
-import { memo, type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -25,11 +25,7 @@ const OPTIONS: Option<SlotRange['preset']>[] = [
   { value: 'custom', label: TEXT.customRange },
 ];
 
-export const RangeFilter = memo(function RangeFilter({
-  range,
-  compact = false,
-  onChange,
-}: RangeFilterProps): ReactElement {
+export function RangeFilter({ range, compact = false, onChange }: RangeFilterProps): ReactElement {
   const today = useToday();
   const [openSheet, setOpenSheet] = useState<'menu' | 'dates' | null>(null);
   const scrollRef = useRef<ScrollView>(null);
@@ -88,4 +84,4 @@ export const RangeFilter = memo(function RangeFilter({
       />
     </>
   );
-});
+}

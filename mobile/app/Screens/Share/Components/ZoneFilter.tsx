@@ -2,7 +2,7 @@ import { Chip } from '@Components/Chip';
 import { TimeZoneSheet } from '@Components/Fields/TimeZoneSheet';
 import { SHARE_TEXT } from '@Constants/Text/share';
 import { useNow } from '@Hooks/useNow';
-import { memo, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 type ZoneFilterProps = {
   timeZone: string | null;
@@ -12,11 +12,7 @@ type ZoneFilterProps = {
 
 const TEXT = SHARE_TEXT.filters;
 
-export const ZoneFilter = memo(function ZoneFilter({
-  timeZone,
-  city,
-  onChange,
-}: ZoneFilterProps): ReactElement {
+export function ZoneFilter({ timeZone, city, onChange }: ZoneFilterProps): ReactElement {
   const now = useNow();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -41,4 +37,4 @@ export const ZoneFilter = memo(function ZoneFilter({
       />
     </>
   );
-});
+}

@@ -68,7 +68,7 @@ export function useShareDraft(): [ShareDraft, DraftActions] {
 
     function updateQuery(changes: Partial<SlotQuery>): void {
       const { query } = draftRef.current;
-      const { durationMin = query.durationMin } = changes;
+      const durationMin = changes.durationMin ?? query.durationMin;
       if (durationMin !== query.durationMin && listManualPicks(draftRef.current).length > 0) {
         showNotice({ text: TEXT.picks.resized(formatDuration(durationMin)) });
       }

@@ -45,7 +45,7 @@ export function useShareRoute({
     let hasLeftTab = false;
     const removeStateListener = navigation.addListener('state', () => {
       const { routes, index } = navigation.getState();
-      hasLeftTab ||= routes[index]?.key !== routeKey;
+      if (routes[index]?.key !== routeKey) hasLeftTab = true;
     });
     const removeFocusListener = navigation.addListener('focus', () => {
       if (hasLeftTab) refreshPreselection();
