@@ -107,6 +107,7 @@ function ItemForm({ visible, item, onSave, onClose }: ItemSheetProps): ReactElem
         </Card>
       )}
       <TextField
+        wraps
         autoFocus={!item}
         label={TEXT.title}
         placeholder={TEXT.titlePlaceholder}
