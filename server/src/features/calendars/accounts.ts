@@ -8,10 +8,11 @@ import {
   getDefaultCalendar,
   isWithinLimit,
   type RecordChange,
+  type RecordSet,
   toDeletion,
   toUpsert,
 } from '@daylark/core';
-import { eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 
 import { loadRecords, selectRecords } from '../../db/records.ts';
 import type { UserTransaction } from '../../db/runUserTransaction.ts';
@@ -62,38 +63,56 @@ export async function restoreDefaultCalendar(tx: UserTransaction): Promise<void>
 }
 
 /**
- * Events made in Daylark move to the built-in calendar, so blocks and accepted offers keep their
- * time. They keep `externalId`, by which `reconcileEvents` takes them back after a reconnection.
+ * Moves an event made in Daylark to the built-in calendar, so its block or accepted offer keeps its
+ * time. It keeps `externalId`, by which `reconcileEvents` takes it back when it is listed again.
  */
+function toKeptEventUpsert(records: RecordSet, event: CalendarEvent): RecordChange {
+  // Taking an event back would undo its undelivered edit.
+  const isUndelivered = event.writeStatus === 'pending' || event.writeStatus === 'failed';
+  return toUpsert('event', {
+    ...event,
+    calendarId: getBuiltInCalendar(records).id,
+    externalId: isUndelivered ? null : event.externalId,
+    isRecurring: false,
+    hasAttendees: false,
+    readOnlyReason: null,
+    writeStatus: 'synced',
+    failedOperation: null,
+  });
+}
+
 export async function removeCalendars(tx: UserTransaction, calendarIds: string[]): Promise<void> {
   if (calendarIds.length === 0) return;
   const records = await loadRecords(tx.db, tx.user.id, {
     calendar: true,
     event: inArray(events.calendarId, calendarIds),
   });
-  const builtInCalendar = getBuiltInCalendar(records);
-  const keptFields: Partial<CalendarEvent> = {
-    calendarId: builtInCalendar.id,
-    isRecurring: false,
-    hasAttendees: false,
-    readOnlyReason: null,
-    writeStatus: 'synced',
-    failedOperation: null,
-  };
   const changes: RecordChange[] = calendarIds.map((id) => toDeletion('calendar', id));
   for (const event of records.event.values()) {
-    const isKept = event.source === 'app';
-    // Taking an event back would undo its undelivered edit.
-    const isUndelivered = event.writeStatus === 'pending' || event.writeStatus === 'failed';
-    const externalId = isUndelivered ? null : event.externalId;
     changes.push(
-      isKept
-        ? toUpsert('event', { ...event, ...keptFields, externalId })
-        : toDeletion('event', event.id),
+      event.source === 'app' ? toKeptEventUpsert(records, event) : toDeletion('event', event.id),
     );
   }
   await tx.saveChanges(changes, { origin: SYNC_ORIGINS.disconnected });
   await restoreDefaultCalendar(tx);
+}
+
+/** For an account whose external ids may now mean other events, as on a new phone. */
+export async function detachDeliveredEvents(tx: UserTransaction, accountId: string): Promise<void> {
+  const calendarIds = tx.db
+    .select({ id: calendars.id })
+    .from(calendars)
+    .where(eq(calendars.accountId, accountId));
+  const records = await loadRecords(tx.db, tx.user.id, {
+    calendar: true,
+    event: and(
+      inArray(events.calendarId, calendarIds),
+      eq(events.source, 'app'),
+      eq(events.writeStatus, 'synced'),
+    ),
+  });
+  const upserts = [...records.event.values()].map((event) => toKeptEventUpsert(records, event));
+  await tx.saveChanges(upserts, { origin: SYNC_ORIGINS.disconnected });
 }
 
 /** Changes nothing in the external calendars. */

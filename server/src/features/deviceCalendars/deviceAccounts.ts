@@ -11,7 +11,7 @@ import { eq } from 'drizzle-orm';
 
 import { selectRecords } from '../../db/records.ts';
 import type { UserTransaction } from '../../db/runUserTransaction.ts';
-import { assertAccountLimit, getAccount } from '../calendars/accounts.ts';
+import { assertAccountLimit, detachDeliveredEvents, getAccount } from '../calendars/accounts.ts';
 import { calendarAccounts } from '../calendars/tables.ts';
 
 type Registration = { installationId: string; name: string; accountId?: string };
@@ -63,6 +63,7 @@ export async function registerInstallation(
   const fields = accountId ? await getDeviceAccount(tx, accountId) : await createDeviceAccount(tx);
   const account = { ...fields, installationId, name };
   await tx.saveChanges([toUpsert('calendarAccount', account)]);
+  if (accountId) await detachDeliveredEvents(tx, accountId);
   return account;
 }
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { toUpsert } from '@daylark/core';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
 
 import { createTestServer } from '../../../test/createTestServer.ts';
 
@@ -198,5 +198,45 @@ test('only the owning phone can complete a write, and a repeated report changes 
   expect((await user.getRecords()).event.get(id)).toMatchObject({
     writeStatus: 'synced',
     externalId: '7',
+  });
+});
+
+describe('a block that the previous installation wrote as event 7', () => {
+  async function takeOverAccount() {
+    server.clock.setTime('2027-05-11T08:00:00Z');
+    const user = await server.createUser();
+    const { account, calendarId, sendRequest } = await connectDevice(user);
+    const [id, taskId] = [randomUUID(), randomUUID()];
+    const { start, end } = buildEvent('7');
+    await user.client.patch(`/v1/calendars/${calendarId}`).send({ isDefaultWrite: true });
+    await user.client.post('/v1/tasks').send({ id: taskId, title: 'Essay' });
+    await user.client.post('/v1/blocks').send({ id, taskId, blocks: [{ id, start, end }] });
+    const [write] = (await sendRequest('get', 'writes')).body.writes;
+    await sendRequest('post', `writes/${write.id}/complete`, { externalId: '7' }).expect(204);
+    return { user, id, ...(await connectDevice(user, { accountId: account.id })) };
+  }
+
+  test('stays linked to that event after a reinstall', async () => {
+    const { user, id, calendarId, uploadPage } = await takeOverAccount();
+    await uploadPage([buildEvent('7', { title: 'Essay' })]).expect(200);
+
+    expect([...(await user.getRecords()).event.values()]).toMatchObject([
+      { id, calendarId, externalId: '7' },
+    ]);
+  });
+
+  test('keeps its time when a new phone has another event with that id', async () => {
+    const { user, id, uploadPage } = await takeOverAccount();
+    const times = { start: '2027-06-01T18:00:00.000Z', end: '2027-06-01T20:00:00.000Z' };
+    await uploadPage([buildEvent('7', { title: 'Concert', ...times })]).expect(200);
+
+    expect(await listTitles(user)).toEqual(['Concert', 'Essay']);
+    expect((await user.getRecords()).block.get(id).start).toBe('2027-05-11T10:00:00.000Z');
+  });
+
+  test('is not reported missing on a new phone that never had it', async () => {
+    const { uploadPage } = await takeOverAccount();
+
+    expect((await uploadPage([])).body).toEqual({ missingExternalIds: [] });
   });
 });
