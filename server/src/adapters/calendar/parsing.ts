@@ -1,4 +1,11 @@
-import { addDays, INPUT_LIMITS, isLocalDate, toInstant, truncateText } from '@daylark/core';
+import {
+  addDays,
+  colorSchema,
+  INPUT_LIMITS,
+  isLocalDate,
+  toInstant,
+  truncateText,
+} from '@daylark/core';
 
 import type { EventFields } from '../../features/calendars/eventFields.ts';
 import { createInvalidBodyError, isJsonObject } from './responses.ts';
@@ -44,7 +51,7 @@ export function parseCalendarName(name: unknown): string {
 }
 
 export function parseColor(value: unknown): string | null {
-  return typeof value === 'string' && /^#[\da-f]{6}$/i.test(value) ? value.toUpperCase() : null;
+  return (colorSchema.isValidSync(value) && colorSchema.cast(value)) || null;
 }
 
 /** Imported all-day events can end on their start date, which means one day. */

@@ -9,12 +9,10 @@ import {
 import type { UserTransaction } from '../../db/runUserTransaction.ts';
 import { updateAccount } from '../calendars/accounts.ts';
 import { type ExternalCalendar, reconcileCalendars } from '../calendars/reconcileCalendars.ts';
-import { reconcileEvents } from '../calendars/reconcileEvents.ts';
+import { EMPTY_WINDOW, reconcileEvents } from '../calendars/reconcileEvents.ts';
 import { pruneEvents } from '../calendars/syncWindow.ts';
 import type { AccountLease } from './accountLease.ts';
 import { followMovedEvents } from './followMovedEvents.ts';
-
-const EMPTY_WINDOW: Interval = { start: -Infinity, end: -Infinity };
 
 /** The `unavailable` errors of requests, by the `externalId` that each one requested. */
 type TransientErrors = Map<string | null, ProviderError>;

@@ -1,17 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
-import { AREA_COLORS, type Calendar, colorSchema, INPUT_LIMITS, toUpsert } from '@daylark/core';
+import { AREA_COLORS, type Calendar, toUpsert } from '@daylark/core';
 import { eq } from 'drizzle-orm';
 
+import { parseCalendarName, parseColor } from '../../adapters/calendar/parsing.ts';
 import { selectRecords } from '../../db/records.ts';
 import type { UserTransaction } from '../../db/runUserTransaction.ts';
 import { removeCalendars, restoreDefaultCalendar } from './accounts.ts';
-import { normalizeText } from './externalEvents.ts';
 import { SYNC_ORIGINS } from './origins.ts';
 import { calendars } from './tables.ts';
-
-const UNNAMED_CALENDAR_NAME = 'Calendar';
 
 /** `affectsAvailability` and `visible` apply to a new calendar only; then they are the user's. */
 export type ExternalCalendar = {
@@ -22,10 +20,6 @@ export type ExternalCalendar = {
   affectsAvailability: boolean;
   visible?: boolean;
 };
-
-function parseColor(color: string | null): string | undefined {
-  return colorSchema.isValidSync(color) ? colorSchema.cast(color) : undefined;
-}
 
 /** Makes the account's calendars match its complete list, and returns them in that order. */
 export async function reconcileCalendars(
@@ -46,7 +40,7 @@ export async function reconcileCalendars(
       ...(stored ?? { id: randomUUID(), isDefaultWrite: false, affectsAvailability, visible }),
       accountId,
       externalId,
-      name: normalizeText(external.name, INPUT_LIMITS.titleLength) ?? UNNAMED_CALENDAR_NAME,
+      name: parseCalendarName(external.name),
       color: parseColor(external.color) ?? stored?.color ?? defaultColor,
       writable,
     });

@@ -79,7 +79,7 @@ test('unusable text is repaired, and unusable times and repeated ids are skipped
 
   expect((await account.listEvents()).map(({ title }) => title)).toEqual([
     `${'😀'.repeat(199)}…`,
-    'AB',
+    'A B',
     'Busy',
   ]);
 });

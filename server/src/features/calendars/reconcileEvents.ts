@@ -25,6 +25,9 @@ import { saveProviderChanges } from './saveProviderChanges.ts';
 import { calendars, events, eventWrites } from './tables.ts';
 import { deleteWrites, type EventWrite, selectWrites } from './writeQueue.ts';
 
+/** A listing with this window is complete for no range, so it removes no unlisted event. */
+export const EMPTY_WINDOW: Interval = { start: -Infinity, end: -Infinity };
+
 export type EventListing = {
   calendarId: string;
   /** `events` is complete for this range, and may reach beyond it. */

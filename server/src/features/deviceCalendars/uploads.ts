@@ -3,7 +3,11 @@ import { and, eq, gte } from 'drizzle-orm';
 
 import { selectRecords } from '../../db/records.ts';
 import type { UserTransaction } from '../../db/runUserTransaction.ts';
-import { reconcileEvents, type ReconciliationResult } from '../calendars/reconcileEvents.ts';
+import {
+  EMPTY_WINDOW,
+  reconcileEvents,
+  type ReconciliationResult,
+} from '../calendars/reconcileEvents.ts';
 import { pruneEvents } from '../calendars/syncWindow.ts';
 import { calendars } from '../calendars/tables.ts';
 import { deviceUploadPages as pages } from './tables.ts';
@@ -19,9 +23,6 @@ type UploadPage = {
 };
 
 type LookupResult = { calendarId: string; events: DeviceEvent[]; deletedExternalIds: string[] };
-
-/** A listing with this window is complete for no range, so it removes no unlisted event. */
-const EMPTY_WINDOW: Interval = { start: 0, end: 0 };
 
 async function assertAccountCalendar(
   tx: UserTransaction,
