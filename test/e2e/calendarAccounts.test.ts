@@ -94,16 +94,16 @@ test('hiding a calendar keeps its time busy until its busy switch is off', async
   const getCalendar = async () =>
     (await account.listRecords('calendar')).find(({ accountId }) => accountId);
 
-  await page.getByRole('checkbox', { name: 'Show Calendar' }).click();
+  await page.getByRole('checkbox', { name: 'Show Outlook' }).click();
   await expect(page.getByText('Hidden, still busy')).toBeVisible();
   await expect.poll(getCalendar).toMatchObject({ visible: false, affectsAvailability: true });
-  await page.getByRole('switch', { name: 'Calendar counts as busy' }).click();
+  await page.getByRole('switch', { name: 'Outlook counts as busy' }).click();
   await expect
     .poll(getCalendar)
     .toMatchObject({ affectsAvailability: false, isDefaultWrite: false });
 
   await getButtonContaining(page, 'Default calendar, Daylark').click();
-  await page.getByRole('radio', { name: /^Calendar/ }).click();
+  await page.getByRole('radio', { name: /^Outlook/ }).click();
   await expect
     .poll(getCalendar)
     .toMatchObject({ visible: true, affectsAvailability: true, isDefaultWrite: true });

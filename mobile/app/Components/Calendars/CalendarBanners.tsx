@@ -1,7 +1,7 @@
 import { Banner } from '@Components/Banner';
 import { CALENDAR_ACCOUNTS_TEXT } from '@Constants/Text/calendarAccounts';
 import { SPACING } from '@Constants/Theme';
-import { type CalendarEvent, DAY_MS, filterRecords, type RecordSet } from '@daylark/core';
+import { type CalendarEvent, filterRecords, type RecordSet } from '@daylark/core';
 import { useNow } from '@Hooks/useNow';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useNavigation } from '@react-navigation/native';
@@ -12,12 +12,10 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useCalendarAccounts } from './hooks/useCalendarAccounts';
 import { ReconnectBanner } from './ReconnectBanner';
+import { getSyncAgeMs, MAX_SYNC_AGE_MS } from './syncAge';
 import { WriteProblemBanner } from './WriteProblemBanner';
 
 const TEXT = CALENDAR_ACCOUNTS_TEXT.inactivePhone;
-
-/** An installation that has not synced for this long has probably been removed. */
-const MAX_DEVICE_SYNC_AGE_MS = 2 * DAY_MS;
 
 function listWriteProblems(events: RecordSet['event']): CalendarEvent[] {
   return filterRecords(
@@ -34,12 +32,8 @@ export function CalendarBanners({ style }: { style?: StyleProp<ViewStyle> }): Re
   const { reconnectableAccounts, remoteDeviceAccounts } = useCalendarAccounts();
   const [problemEvent, ...laterEvents] = useMemo(() => listWriteProblems(events), [events]);
   const inactiveDevices = remoteDeviceAccounts
-    .map(({ id, name, lastSyncAt }) => ({
-      id,
-      name,
-      ageMs: lastSyncAt ? now - Date.parse(lastSyncAt) : 0,
-    }))
-    .filter(({ ageMs }) => ageMs > MAX_DEVICE_SYNC_AGE_MS);
+    .map((account) => ({ ...account, ageMs: getSyncAgeMs(account, now) }))
+    .filter(({ ageMs }) => ageMs > MAX_SYNC_AGE_MS);
   if (reconnectableAccounts.length + inactiveDevices.length === 0 && !problemEvent) return null;
 
   return (

@@ -5,9 +5,14 @@ import type { CalendarAccount } from '@daylark/core';
 import type { ReactElement } from 'react';
 
 import { useAccountActions } from './hooks/useAccountActions';
+import { useCalendarAccounts } from './hooks/useCalendarAccounts';
 
 export function ReconnectBanner({ account }: { account: CalendarAccount }): ReactElement {
   const { reconnectAccount, isRunning } = useAccountActions();
+  const { accounts } = useCalendarAccounts();
+  const sharesProvider = accounts.some(
+    ({ id, provider }) => provider === account.provider && id !== account.id,
+  );
   const isDevice = account.provider === 'device';
   return (
     <Banner
@@ -16,7 +21,9 @@ export function ReconnectBanner({ account }: { account: CalendarAccount }): Reac
       text={
         isDevice
           ? TEXT.permission.denied
-          : TEXT.reconnect.formatBanner(PROVIDER_NAMES[account.provider])
+          : TEXT.reconnect.formatBanner(
+              sharesProvider ? account.name : PROVIDER_NAMES[account.provider],
+            )
       }
       right={
         <Button

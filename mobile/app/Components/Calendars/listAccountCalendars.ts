@@ -1,7 +1,7 @@
 import { type Calendar, type CalendarAccount, filterRecords, type RecordSet } from '@daylark/core';
 
-/** What Outlook and iCloud name their primary calendars. Google's has the address as its id. */
-const PRIMARY_NAMES = ['Calendar', 'Home'];
+/** The names of Outlook's and iCloud's primary calendars. Google's has the address as its id. */
+const PRIMARY_NAMES = ['Outlook', 'Calendar', 'Home'];
 
 function getSortRank(calendar: Calendar, account: CalendarAccount | null): number {
   if (!calendar.writable) return 2;

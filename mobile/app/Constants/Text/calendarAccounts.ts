@@ -57,9 +57,8 @@ export const CALENDAR_ACCOUNTS_TEXT = {
   defaultCalendar: {
     label: 'Default calendar',
     hint: 'New events and plans go to',
-    formatOfferTitle: (name: string) => `Save your plans to “${name}”?`,
-    offerText:
-      'New events and the blocks you approve go there, so you see them wherever you use that calendar.',
+    formatOffer: (name: string) =>
+      `Save new events and the blocks you approve to “${name}”? You’ll see them wherever you use that calendar.`,
     accept: 'Make it the default',
     decline: 'Keep them in Daylark',
   },
@@ -92,8 +91,7 @@ export const CALENDAR_ACCOUNTS_TEXT = {
   reconnect: {
     action: 'Reconnect',
     formatLabel: (name: string) => `Reconnect ${name}`,
-    formatBanner: (provider: string) =>
-      `${provider} needs reconnecting. New events may be missing.`,
+    formatBanner: (name: string) => `${name} needs reconnecting. New events may be missing.`,
   },
   disconnect: {
     action: 'Disconnect',

@@ -20,7 +20,8 @@ import type { ProviderCalendar, ProviderEvent } from '../calendar/types.ts';
 
 export type GraphEvent = Event & { '@odata.etag'?: string };
 
-const DEFAULT_COLOR = '#0078D4';
+/** For a calendar with no chosen colour. Outlook's own blue is too close to Google's. */
+const DEFAULT_COLOR = '#B07CE8';
 const NAMED_COLORS = new Map<CalendarColor | null | undefined, string>([
   ['lightBlue', '#4F9FE8'],
   ['lightGreen', '#5FBE7D'],
@@ -43,9 +44,11 @@ export function parseGraphCalendars(calendars: Calendar[]): ProviderCalendar[] {
     if (!isExternalId(calendar.id)) return [];
     const writable = calendar.canEdit === true;
     const isPrimary = calendar.isDefaultCalendar === true;
+    const name = parseCalendarName(calendar.name);
     return {
       externalId: calendar.id,
-      name: parseCalendarName(calendar.name),
+      // Beside other providers' calendars, the default name identifies nothing.
+      name: isPrimary && name === 'Calendar' ? 'Outlook' : name,
       color: parseColor(calendar.hexColor) ?? NAMED_COLORS.get(calendar.color) ?? DEFAULT_COLOR,
       writable,
       isPrimary,

@@ -32,15 +32,14 @@ export function useFinishConnection(): (
     const previousAccounts = store.getState().replica.records.calendarAccount;
     const account = await saveAccount();
     await requestSync();
-    showNotice({ text: TEXT.add.formatConnectedLabel(PROVIDER_NAMES[account.provider]) });
     await syncCalendars();
-    if (previousAccounts.has(account.id)) return;
 
+    const resultText = TEXT.add.formatConnectedLabel(PROVIDER_NAMES[account.provider]);
     const calendar = findDefaultCandidate(store.getState().replica.records, account);
-    if (!calendar) return;
+    if (!calendar || previousAccounts.has(account.id)) return showNotice({ text: resultText });
     const isAccepted = await confirm({
-      title: TEXT.defaultCalendar.formatOfferTitle(calendar.name),
-      text: TEXT.defaultCalendar.offerText,
+      title: resultText,
+      text: TEXT.defaultCalendar.formatOffer(calendar.name),
       confirmLabel: TEXT.defaultCalendar.accept,
       cancelLabel: TEXT.defaultCalendar.decline,
     });

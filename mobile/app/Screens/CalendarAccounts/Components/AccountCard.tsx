@@ -1,3 +1,4 @@
+import { AppText } from '@Components/AppText';
 import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
 import { useAccountActions } from '@Components/Calendars/hooks/useAccountActions';
@@ -37,12 +38,12 @@ export function AccountCard({ account, isSyncing, onSync }: AccountCardProps): R
       />
       {reconnectableAccounts.includes(account) && <ReconnectBanner account={account} />}
       {isRemoteDevice && (
-        <Banner
-          tone="info"
-          text={TEXT.status.otherPhone}
-          actionLabel={TEXT.status.takeOver}
-          onAction={localAccount ? undefined : () => connectAccount(provider, id)}
-        />
+        <AppText variant="label" color="textMuted">
+          {TEXT.status.otherPhone}
+        </AppText>
+      )}
+      {isRemoteDevice && !localAccount && (
+        <Button label={TEXT.status.takeOver} onPress={() => connectAccount(provider, id)} />
       )}
       {status === 'error' && !isRemoteDevice && (
         <Banner

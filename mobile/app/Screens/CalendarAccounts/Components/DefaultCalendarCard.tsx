@@ -4,7 +4,7 @@ import { Card } from '@Components/Card';
 import { Icon } from '@Components/Icon';
 import { IconTile } from '@Components/IconTile';
 import { OptionSheet } from '@Components/OptionSheet';
-import { CALENDAR_ACCOUNTS_TEXT } from '@Constants/Text/calendarAccounts';
+import { CALENDAR_ACCOUNTS_TEXT, PROVIDER_NAMES } from '@Constants/Text/calendarAccounts';
 import { SIZES } from '@Constants/Theme';
 import { type CalendarAccount, getDefaultCalendar } from '@daylark/core';
 import { useRecordTable } from '@Hooks/useRecordTable';
@@ -15,6 +15,11 @@ import { View } from 'react-native';
 import { useStyles } from '../styles';
 
 const TEXT = CALENDAR_ACCOUNTS_TEXT.defaultCalendar;
+
+function formatOwner(account: CalendarAccount | null, calendarName: string): string {
+  if (!account) return CALENDAR_ACCOUNTS_TEXT.builtIn.subtitle;
+  return account.name === calendarName ? PROVIDER_NAMES[account.provider] : account.name;
+}
 
 export function DefaultCalendarCard({ accounts }: { accounts: CalendarAccount[] }): ReactElement {
   const styles = useStyles();
@@ -29,7 +34,7 @@ export function DefaultCalendarCard({ accounts }: { accounts: CalendarAccount[] 
         value: id,
         label: name,
         color,
-        subtitle: account?.name ?? CALENDAR_ACCOUNTS_TEXT.builtIn.subtitle,
+        subtitle: formatOwner(account, name),
       })),
   );
 

@@ -1,4 +1,5 @@
 import { AppText } from '@Components/AppText';
+import { getSyncAgeMs, MAX_SYNC_AGE_MS } from '@Components/Calendars/syncAge';
 import { Icon } from '@Components/Icon';
 import { CALENDAR_ACCOUNTS_TEXT } from '@Constants/Text/calendarAccounts';
 import type { CalendarAccount } from '@daylark/core';
@@ -12,20 +13,25 @@ type SyncStatusProps = { account: CalendarAccount; isSyncing: boolean };
 
 const TEXT = CALENDAR_ACCOUNTS_TEXT.status;
 
-function formatStatus(
-  { account: { status, lastSyncAt }, isSyncing }: SyncStatusProps,
-  now: number,
-): string {
-  if (isSyncing && status !== 'needsReauth') return TEXT.syncing;
-  if (!lastSyncAt) return TEXT.neverSynced;
-  const age = formatAge(now - Date.parse(lastSyncAt));
-  return status === 'active' ? TEXT.formatSynced(age) : TEXT.formatLastSynced(age);
+function isCurrent(account: CalendarAccount, now: number): boolean {
+  return (
+    account.status === 'active' &&
+    account.lastSyncAt !== null &&
+    getSyncAgeMs(account, now) <= MAX_SYNC_AGE_MS
+  );
+}
+
+function formatStatus({ account, isSyncing }: SyncStatusProps, now: number): string {
+  if (isSyncing && account.status !== 'needsReauth') return TEXT.syncing;
+  if (!account.lastSyncAt) return TEXT.neverSynced;
+  const age = formatAge(getSyncAgeMs(account, now));
+  return isCurrent(account, now) ? TEXT.formatSynced(age) : TEXT.formatLastSynced(age);
 }
 
 export function SyncStatus(props: SyncStatusProps): ReactElement {
   const styles = useStyles();
   const now = useNow();
-  const isHealthy = props.account.status === 'active' && props.account.lastSyncAt !== null;
+  const isHealthy = isCurrent(props.account, now);
   return (
     <>
       <Icon
