@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   createEvent,
   DRAFTS_PATH,
@@ -89,7 +91,7 @@ test('a week plan that went stale is shown again before it is saved', async ({ p
     seed: (account) => account.createTask({ title: 'Essay', estimateMin: 60 }),
   });
   await typeRequest(page, 'Plan my week');
-  const card = page.getByRole('group', { name: 'Plan the week' });
+  const card = page.getByRole('group', { name: 'Plan your time' });
   await expect(card).toContainText('Essay10:00–11:00');
 
   await createEvent(account, 'Call', 11, 10);
@@ -97,7 +99,7 @@ test('a week plan that went stale is shown again before it is saved', async ({ p
   await expect(card).toContainText('Essay11:15–12:15');
   await getButton(page, 'Confirm').click();
 
-  await expect(page.getByText('Your week is planned')).toBeVisible();
+  await expect(page.getByText('Your plan is saved')).toBeVisible();
   expect(await listEventSummaries(account)).toEqual([
     'Call 05-11T09:00 05-11T10:00',
     'Essay 05-11T10:15 05-11T11:15',
@@ -136,4 +138,45 @@ test('a new request cancels the draft that it replaces', async ({ page, openApp 
 
   await expect(page.getByRole('group', { name: 'Create event' })).toContainText('19:00–20:00');
   await expect.poll(() => getDraftStatus(account, draft)).toBe('cancelled');
+});
+
+test('a task that the user reports as finished is done after one tap', async ({
+  page,
+  openApp,
+}) => {
+  const account = await openApp({ seed: (account) => account.createTask({ title: 'Essay' }) });
+  await typeRequest(page, 'I finished the essay');
+  expect(await account.listRecords('task')).toMatchObject([{ status: 'todo' }]);
+
+  await getSheet(page).getByRole('checkbox', { name: 'Mark Essay done' }).click();
+
+  await expect(getSheet(page)).toBeHidden();
+  await expect.poll(() => account.listRecords('task')).toMatchObject([{ status: 'done' }]);
+  await getButton(page, 'Undo').click();
+  await expect.poll(() => account.listRecords('task')).toMatchObject([{ status: 'todo' }]);
+});
+
+test('a list of tasks and sessions stays open while they are marked done', async ({
+  page,
+  openApp,
+}) => {
+  const account = await openApp({
+    async seed(account) {
+      await account.createTask({ title: 'Essay', due: '2027-05-11' });
+      const goal = await account.createGoal({ title: 'Run', weeklyTargetMin: 60, sessionMin: 60 });
+      const block = {
+        id: randomUUID(),
+        start: '2027-05-11T08:00:00Z',
+        end: '2027-05-11T09:00:00Z',
+      };
+      await account.submitEdit('scheduleBlocks', { goalId: goal.id, blocks: [block] }, block.id);
+    },
+  });
+  await typeRequest(page, 'What’s left today?');
+
+  await getSheet(page).getByRole('checkbox', { name: 'Mark Run done' }).check();
+  await getSheet(page).getByRole('checkbox', { name: 'Mark Essay done' }).check();
+
+  await expect.poll(() => account.listRecords('task')).toMatchObject([{ status: 'done' }]);
+  expect(await account.listRecords('block')).toMatchObject([{ status: 'completed' }]);
 });

@@ -48,9 +48,12 @@ export type WeekPlanBlock = {
 /** `blocks` are in time order. */
 export type WeekPlanPayload = { calendarId: string; calendarName: string; blocks: WeekPlanBlock[] };
 
-/** `id` is the event's or task's id. An `example` holds a request that can be sent as `title`. */
+/**
+ * `id` is the event's, block's or task's id. A `session` is a goal's block of today or earlier,
+ * which can be marked done. An `example` holds a request that can be sent as `title`.
+ */
 export type AnswerItem = {
-  kind: 'event' | 'task' | 'freeTime' | 'example';
+  kind: 'event' | 'block' | 'session' | 'task' | 'freeTime' | 'example';
   id: string;
   title: string;
   detail: string;
@@ -77,7 +80,8 @@ export type PartialAssistantAction = {
   [Type in AssistantActionType]: { actionType: Type; payload: Partial<AssistantPayloads[Type]> };
 }[AssistantActionType];
 
-export type AssistantChoice = { id: string; label: string };
+/** A choice between events has the event's time as `detail`. */
+export type AssistantChoice = { id: string; label: string; detail?: string };
 
 /** `question`, `message`, `notices` and the choices' labels are worded for the user. */
 export type AssistantDraft = PartialAssistantAction & {

@@ -6,14 +6,14 @@ import { regex } from './regex.ts';
 /** The first match decides. */
 const TOPIC_PATTERNS: [QueryTopic, RegExp][] = [
   ['overdue', /\b(?:overdue|past due|behind on)\b/i],
-  ['current', /(?<!from |until )\b(?:now|at the moment)$/i],
+  ['current', /(?<!from |until |\bshould\b.*)\b(?:now|at the moment)$/i],
   [
     'availability',
     regex`\b(?:free|busy|available|availability|gaps?|slots?|openings?|spare|fit|squeeze|(?:have|got|find|much)(?: me)?(?: any| some| a)? (?:time|room))\b|.\b(?:clear|open)\b(?! tasks)|^am i booked|^(?:find(?: me)?|(?:when )?do i have) (?:an? )?${MASK}`,
   ],
   [
     'tasks',
-    regex`\b(?:${TASK_NOUN}|${REMINDER_NOUN}|to remind|reminded|due|(?<!^)lists?(?! of)|things to do|(?:need|have) to (?:do|finish|get done))\b`,
+    regex`\b(?:${TASK_NOUN}|${REMINDER_NOUN}|to remind|reminded|due|(?<!^)lists?(?! of)|things to do|(?:need|have) to (?:do|finish|get done)|should i (?:work|focus) on)\b`,
   ],
   [
     'event',

@@ -9,12 +9,14 @@ import {
   CREATE_VERB,
   DELETE_VERB,
   ENTRY_NOUN,
+  EVENT_REFERENCE,
   MOVE_VERB,
   OCCASION_NOUN,
   PLANNER_NOUN,
   QUESTION_WORD,
   REMINDER_NOUN,
   TASK_NOUN,
+  WEAK_CHORE_VERB,
 } from './lexicon.ts';
 import { regex } from './regex.ts';
 
@@ -26,7 +28,8 @@ const OTHER_DOMAIN_PATTERN = regex`
   ^(?:(?:turn|switch) (?:on|off|up|down|the)\b(?!.*\b${PLANNER_NOUN}\b)|(?:set|start) (?:an? |the )?(?:${MASK}+ )?timer\b
   |(?:navigate|translate|define|calculate|convert|sing|google|rename|extend|shorten|mute)\b
   |(?:don't|never) (?:${DELETE_VERB}|${MOVE_VERB}|${CREATE_VERB})\b|what day is it$
-  |mark\b.*\b(?:done|complete|finished)$|make\b.*\b(?:longer|shorter)$
+  |(?:what|which|how many)\b.*\b(?:have i (?:done|finished|completed)|did i (?:finish|complete|get done))\b
+  |mark\b.*\b(?:not (?:done|complete|finished)|undone|incomplete)$|make\b.*\b(?:longer|shorter)$
   |(?:${QUESTION_WORD}|is|will|tell|show|give|read|check|any)\b(?!.*\b${PLANNER_NOUN}\b)
   .*\b(?:weather|forecast|temperature|rain(?:ing)?|snow(?:ing)?|news|jokes?|traffic|stocks?|score|won|recipe)\b
   |what(?:'s the| is the)? time(?: is it)?(?: now| in \w+)?$|how (?:are you|do (?:i|you)|to)\b)`;
@@ -37,10 +40,13 @@ const PLAN_PATTERN = regex`
   |find time (?=for my (?:tasks|goals)))
   (?: ?(?:\b(?:out|in|up|for|of|all|my|the|our|and|rest|remainder|whole|entire|work|week|day|ahead|tasks|goals|me)\b|${MASK}))*$`;
 
+/** "Make the call 4pm", "make my 3pm 90 minutes" */
+const RETIMING_PATTERN = regex`^make ${EVENT_REFERENCE} ${MASK}+$`;
+
 const TASK_WORD_PATTERN = regex`\b(?:${TASK_NOUN}|${REMINDER_NOUN}|alarm|due|(?:my|the|a|to) (?:\w+ )?list|a note)\b`;
 const CALENDAR_WORD_PATTERN = regex`\b(?:(?<!\ba )(?:calendar|diary)|(?:an|new|calendar) (?:event|entry))\b`;
 const OBLIGATION_PATTERN = regex`\b(?:(?:need|have|got|ought) to|i must|i should)\b`;
-const CHORE_PATTERN = regex`^(?:${MASK}+,? )?(?:add )?(?:${CHORE_VERB}\b(?! with\b)|book (?:the |a |my )?(?:flight|ticket|hotel)s?\b)`;
+const CHORE_PATTERN = regex`^(?:${MASK}+,? )?(?:add )?(?:${CHORE_VERB}\b(?! with\b|'s)|${WEAK_CHORE_VERB}\b(?!(?: (?!the|my|for)\w+)? (?:${ENTRY_NOUN}|${OCCASION_NOUN})\b)|follow up\b|book (?:the |a |my )?(?:flight|ticket|hotel)s?\b)`;
 const EVENT_WORD_PATTERN = regex`\b(?:${ENTRY_NOUN}|${OCCASION_NOUN}|meet)\b`;
 const MEETING_PATTERN = regex`^(?:${CREATE_VERB} )?(?:an? )?(?:meeting|appointment)(?! (?:notes|minutes|agenda))`;
 const LISTING_PATTERN = regex`\b(?:${CALENDAR_NOUN}|events|meetings|appointments|reminders|plans|tasks|list|upcoming|availability|free time|things to do|^(?:every|any)thing|details|info|information|pending|(?:time|location) of|(?:do|did|have) i|am i|(?:is|are) there|${QUESTION_WORD}|next ${ENTRY_NOUN})\b|^(?:free|busy) (?:\w+ )?${MASK}`;
@@ -64,6 +70,7 @@ export function classifyRequest(maskedText: string, when: TimeSpec): RequestClas
   const isPlanObject = when.isPeriod || /plan|week|day|tasks|goals|^organi/i.test(maskedText);
   if (namesOnlyDays && isPlanObject && PLAN_PATTERN.test(maskedText)) return 'planWeek';
 
+  if ((when.time ?? when.durationMin) && RETIMING_PATTERN.test(maskedText)) return 'moveEvent';
   const cue = findEarliestCue(maskedText);
   // "Cancel the subscription by Friday" has a deadline, which a change to an event does not.
   const isChore =

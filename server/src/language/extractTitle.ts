@@ -5,15 +5,15 @@ import { WEEKDAY } from './dates/vocabulary.ts';
 import { CALENDAR_NOUN, CREATE_VERB, REMINDER_NOUN, TASK_NOUN } from './lexicon.ts';
 import { applyRewrites, globalRegex, regex, type Rewrite, stripRepeatedly } from './regex.ts';
 
-const TIME_LEAD_IN = `at|(?:on|in)(?! (?:at|by|on|in) )|for|from|to|until|through|by|before|after|between|and|around|about|within|of|the|this|an?|due|is|no later than|sometime|later|early|starting|starts|beginning|ending|lasting|(?:(?:it|that|which)(?:'ll| will| should)? |should |will )?(?:takes?|lasts?)|taking|estimated?`;
+const TIME_LEAD_IN = `at|(?:on|in)(?! (?:at|by|on|in) )|for|from|to|until|through|by|before|after|between|and|around|about|within|of|the|this|an?|due|is|are|no later than|sometime|later|early|starting|starts|beginning|ending|lasting|(?:(?:it|that|which)(?:'ll| will| should)? |should |will )?(?:takes?|lasts?)|taking|estimated?`;
 const CONTAINER = `${CALENDAR_NOUN}|(?:${TASK_NOUN})(?: list)?|list(?: of (?:things to do|${TASK_NOUN}))?|reminders`;
 
 const CALENDAR_NAME_PATTERN = regex`\b(?:to|on|in|into|onto) (?:my|the|our) ((?:(?!(?:to|on|in|my)\b)[\w'-]+ ){1,2})calendar\b`;
 
 const REMOVALS: Rewrite[] = [
-  [globalRegex`(?<=${MASK})(?:(?:,| and|, and) (?:every )?${WEEKDAY})+`, ''],
+  [globalRegex`(?<=${MASK})(?:(?:,| and|, and) (?:(?:every|${MASK}+) )?${WEEKDAY})+`, ''],
   [
-    globalRegex`(?:, )?(?:(?<![\w'-])(?<!\b(?:check|sign|drop|log) (?=in ))${TIME_LEAD_IN} ){0,5}-? ?${MASK}+(?:'s?)?(?: (?:from now|time$|sharp|long|in advance|before$)\b)?,?`,
+    globalRegex`(?:, )?(?:(?<![\w'-])(?<!\b(?:check|sign|drop|log) (?=in ))${TIME_LEAD_IN} ){0,5}-? ?${MASK}+(?:'s?)?(?: (?:from now|time$|sharp|long|of|in advance|before$)\b)?,?`,
     ' ',
   ],
   [
@@ -34,7 +34,7 @@ const NOUN_FRAME_PATTERN = regex`
   \b(?! with\b| force\b)(?: item\b)?[:,]?(?: (?:to remind me(?: to| about| of)?|to|for|about|of|that)\b)?`;
 const SUBJECT_PATTERN = regex`
   ^(?:(?:(?:i|we)(?:'ve| have|'ll| will|'d| would)? )?(?:really |still )?(?:(?:need|have|got|want|like|ought) to|must|should)
-  |(?:i|we)(?:'ve| have|'ll| will|'d| would)? (?:have|got|need|want|like)
+  |(?:i|we)(?:'ve| have|'ll| will|'d| would)? (?:have|got|need|want|like|(?:just )?(?:booked|scheduled|arranged|fixed|ordered|(?:signed up|registered|paid) for))
   |(?:i'm|i am|we're|we are)(?: (?:having|going (?:to|for|on)(?: the)?))?|there(?:'s| is)|it(?:'s| is)|(?:have|need|get me)(?= ))\b`;
 const EXPLICIT_NAME_PATTERN =
   /\b(?:(?:event|meeting|appointment|task|reminder|one|entry),? (?:called|named|(?:en)?titled|label?led)|(?:call|name) it) (.+)/i;

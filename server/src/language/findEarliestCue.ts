@@ -4,11 +4,14 @@ import {
   CREATE_VERB,
   DELETE_VERB,
   ENTRY_NOUN,
+  EVENT_REFERENCE,
   MOVE_VERB,
+  NEW_TIME_LEAD_IN,
   OCCASION_NOUN,
   PLANNER_NOUN,
   QUESTION_WORD,
   REMINDER_NOUN,
+  REPORTED_WISH,
   WEAK_DELETE_VERB,
   WEAK_MOVE_VERB,
 } from './lexicon.ts';
@@ -19,6 +22,7 @@ type Cue = 'query' | 'deleteEvent' | 'moveEvent' | 'createTask' | 'create';
 /** Where an imperative can begin: at the start, after a leading time, or after another clause. */
 const CLAUSE_START = String.raw`^|(?<=[,.;] |${MASK} |\b(?:so|and|then|you) )`;
 const DELETED = 'cancell?ed|called off|deleted|removed|cleared|erased|wiped|taken off';
+const MOVED = 'moved|rescheduled|postponed|pushed|delayed';
 const REMIND_VERB = 'remind|alert|notify|ping|nudge|warn';
 
 /** The cue that starts earliest decides, so "remind me to cancel the gym" is a task. */
@@ -28,6 +32,8 @@ const CUES: [Cue, RegExp][] = [
     'deleteEvent',
     regex`^(?:find|look|search|open|get|go)\b.*\b(?:(?:and|then) ${DELETE_VERB}|(?:off|out of) (?:my|the) ${CALENDAR_NOUN})\b|^(?:get rid|free my)\b|^make (?:my )?${MASK}+ free$`,
   ],
+  // "Can we do the call at 4?"
+  ['moveEvent', regex`^(?:can|could) we (?:do|have) ${EVENT_REFERENCE} (?:(?:at|on) )?${MASK}`],
   // An indirect question
   [
     'query',
@@ -36,7 +42,7 @@ const CUES: [Cue, RegExp][] = [
   // A question word
   [
     'query',
-    regex`${CLAUSE_START}(?:(?:at|on|for|with) )?(?:${QUESTION_WORD}|whom)\b(?! about (?:an? )?${OCCASION_NOUN})`,
+    regex`${CLAUSE_START}(?<! and )(?:(?:at|on|for|with) )?(?:${QUESTION_WORD}|whom)\b(?! about (?:an? )?${OCCASION_NOUN})`,
   ],
   // An inverted auxiliary
   [
@@ -80,17 +86,17 @@ const CUES: [Cue, RegExp][] = [
   // "The review is cancelled"
   [
     'deleteEvent',
-    regex`\b(?:is|was|been|got|are) (?:${DELETED}|off$|(?:not|no longer) happening)|\b(?:i (?:want|need|would like)|i'd like|(?:needs?|has) to be|should be)\b.*\b${DELETED}\b`,
+    regex`(?:'s|\b(?:is|was|been|got|are)) (?:${DELETED}|off$|(?:not|no longer) happening)|\b(?:cancell?ed|called off)(?=$| (?:the|our|my|on|for)\b| ${MASK})|^no (?:\w+ )?(?:${OCCASION_NOUN}|lab)\b|\b(?:i (?:want|need|would like)|i'd like|(?:needs?|has) to be|should be)\b.*\b${DELETED}\b`,
   ],
   // "I can't make the dentist"
   [
     'deleteEvent',
-    regex`\b(?:i|we)(?:'m| am|'re| are| will)? (?:can't|won't|not|no longer)(?: be)?(?: able to)? (?:make|attend|go|need|have|at)(?:ing)?\b(?!.*\b${MOVE_VERB}\b)|\b(?:don't|stop) remind|\b(?:i don't (?:want|need)|no more)\b.*\b${PLANNER_NOUN}\b`,
+    regex`\b(?:i|we)(?:'m| am|'re| are| will)? (?:can't|won't|not|no longer)(?: be)?(?: able to)? (?:make|attend|go|need|have|at)(?:ing)?\b(?!.*\b${MOVE_VERB}\b)|^(?:i|we)(?:'m| am|'re| are|'ll| will) (?:going to )?(?:skip(?:ping)?|ditch(?:ing)?)\b|\b(?:don't|stop) remind|\b(?:i don't (?:want|need)|no more)\b.*\b${PLANNER_NOUN}\b`,
   ],
   // A verb that always moves
   [
     'moveEvent',
-    regex`${CLAUSE_START}${MOVE_VERB}\b(?! (?:house|day|at|from)\b)|\b(?:reschedule|postpone)\b`,
+    regex`${CLAUSE_START}${MOVE_VERB}\b(?! (?:house|day|at|from)\b|(?<=shift) (?:on )?${MASK}+(?: |$))|\b(?:reschedule|postpone)\b`,
   ],
   // A verb that moves given a direction
   [
@@ -100,7 +106,17 @@ const CUES: [Cue, RegExp][] = [
   // "Change it to 4", "it was postponed"
   [
     'moveEvent',
-    regex`^(?:make|start)\b.*${MASK} (?:earlier|later)$|^(?:change|switch|slide|update)\b.* to (?:the )?${MASK}|\b(?:is|was|been|got|has) (?:moved|rescheduled|postponed|pushed|delayed)\b`,
+    regex`^(?:make|start)\b.*${MASK} (?:earlier|later)$|^(?:change|switch|swap|slide|update)\b.* to (?:the )?${MASK}|(?:'s|\b(?:is|was|been|got|has)) ${MOVED}\b`,
+  ],
+  // "Jo wants to move the call", "Jo moved the call to 4"
+  [
+    'moveEvent',
+    regex`${REPORTED_WISH} ${MOVE_VERB} (?:the|our|my|${MASK})|\b${MOVED}\b.* (?:to|until|by) (?:the )?${MASK}`,
+  ],
+  // "The call is now at 4", "the call is running 10 minutes late"
+  [
+    'moveEvent',
+    regex`(?<!^it)${NEW_TIME_LEAD_IN} (?:the )?${MASK}|(?:'s| is) (?:running|starting) ${MASK}+ (?:late|early)$`,
   ],
   // A request for a reminder
   [

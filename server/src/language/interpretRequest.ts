@@ -1,9 +1,13 @@
+import { toLocalDate } from '@daylark/core';
+
 import { classifyQuery } from './classifyQuery.ts';
 import { classifyRequest } from './classifyRequest.ts';
 import { MASK, maskSpans } from './dates/mention.ts';
 import { extractCalendarName, extractTitle, formatTitle } from './extractTitle.ts';
 import type { Interpretation, UserTime } from './interpretation.ts';
+import { TASK_NOUN } from './lexicon.ts';
 import { parseUtterance, restoreQuotation } from './parseUtterance.ts';
+import { readCompletion } from './readCompletion.ts';
 import { readEventDescription } from './readEventDescription.ts';
 import { readMove } from './readMove.ts';
 import { readTimeSpec } from './readTimeSpec.ts';
@@ -11,10 +15,13 @@ import { regex } from './regex.ts';
 import { filterMentions } from './utterance.ts';
 
 /** In a task these verbs are the work itself: "book flights by Friday". */
-const TASK_VERB_PATTERN = /^(?:book|plan|organi[sz]e|arrange|reserve)\b(?! an? (?:task|reminder))/i;
+const TASK_VERB_PATTERN =
+  /^(?:book|plan|organi[sz]e|arrange|reserve|make(?= the\b))\b(?! an? (?:task|reminder))/i;
 
 /** Ends where a second time follows: "gym Monday and Wednesday", "lunch at 1 and dinner at 7". */
 const FURTHER_TIME_PATTERN = regex`${MASK}(?!${MASK}).*\b(?:and|or|then)\b`;
+
+const TASK_REFERENCE_PATTERN = regex`\b(?:${TASK_NOUN}|due|list)\b`;
 
 export function interpretRequest(input: string, userTime: UserTime): Interpretation {
   const utterance = parseUtterance(input, userTime);
@@ -22,9 +29,21 @@ export function interpretRequest(input: string, userTime: UserTime): Interpretat
   const maskedText = maskSpans(text, mentions);
   const { spec: when, usedMentions } = readTimeSpec(utterance);
   const recurrence = filterMentions(mentions, 'recurrence').at(-1)?.phrase;
-  const description = readEventDescription(maskedText);
+  const finishedWork = readCompletion(maskedText, when);
+  const description = readEventDescription(finishedWork ?? maskedText);
   description.title = restoreQuotation(description.title, input);
+  if (finishedWork !== undefined) {
+    const isPast =
+      when.date && !when.lastDate && when.date < toLocalDate(userTime.now, userTime.timeZone);
+    return {
+      actionType: 'query',
+      title: description.title,
+      when: isPast ? { date: when.date } : {},
+      topic: 'completion',
+    };
+  }
 
+  const topic = TASK_REFERENCE_PATTERN.test(maskedText) ? 'tasks' : undefined;
   const actionType = classifyRequest(maskedText, when);
   switch (actionType) {
     case 'createEvent':
@@ -38,12 +57,21 @@ export function interpretRequest(input: string, userTime: UserTime): Interpretat
           FURTHER_TIME_PATTERN.test(maskedText.slice(0, mention.start)),
       );
       const calendarName = extractCalendarName(maskedText);
-      return { actionType, title, when, recurrence, calendarName, isBulk: namesFurtherTimes };
+      const canBeCompletion = mentions.length === 0 && /^(?:complete|finish) /i.test(text);
+      return {
+        actionType,
+        title,
+        when,
+        recurrence,
+        calendarName,
+        isBulk: namesFurtherTimes,
+        topic: canBeCompletion ? 'completion' : undefined,
+      };
     }
     case 'moveEvent':
-      return { actionType, ...description, ...readMove(utterance), recurrence };
+      return { actionType, ...description, ...readMove(utterance), recurrence, topic };
     case 'deleteEvent':
-      return { actionType, ...description, target: when, when: {}, recurrence };
+      return { actionType, ...description, target: when, when: {}, recurrence, topic };
     case 'planWeek':
       return { actionType, title: '', when };
     case 'query':

@@ -20,12 +20,22 @@ export type TimeSpec = {
   /** `time`, or else `date`, is a limit: "after 3", "by Friday". */
   bound?: 'after' | 'before';
   dayPart?: DayPart;
+  /** The request is for the whole of `dayPart`, and not for some time within it. */
+  fillsDayPart?: boolean;
   durationMin?: number;
   allDay?: boolean;
 };
 
 export type QueryTopic =
-  'agenda' | 'availability' | 'event' | 'current' | 'tasks' | 'overdue' | 'help' | 'unsupported';
+  | 'agenda'
+  | 'availability'
+  | 'event'
+  | 'current'
+  | 'tasks'
+  | 'overdue'
+  | 'completion'
+  | 'help'
+  | 'unsupported';
 
 /** The meaning of a request, before it is compared with the user's records. */
 export type Interpretation = {
@@ -43,6 +53,10 @@ export type Interpretation = {
   /** The words that ask for repetition. */
   recurrence?: string;
   calendarName?: string;
+  /**
+   * What a query asks for. On a move or deletion, `tasks` means that it names a task or deadline.
+   * On a new task, `completion` means that it can also finish an existing one.
+   */
   topic?: QueryTopic;
   position?: 'next' | 'first' | 'last';
   /** The request names several events at once. */

@@ -1,5 +1,7 @@
 // Word classes, as regular expression fragments.
 
+import { MASK } from './dates/mention.ts';
+
 function joinWords(words: string): string {
   return words.trim().split(/,\s*/).join('|');
 }
@@ -26,7 +28,13 @@ export const MOVE_VERB = joinWords(`
   shift, bump, defer, put off`);
 
 /** These move only with a direction or a new time: compare "change the oil". */
-export const WEAK_MOVE_VERB = 'change|switch|bring|pull|put|slide|update';
+export const WEAK_MOVE_VERB = 'change|switch|swap|bring|pull|put|slide|update';
+
+/** Someone else asks for a change: "Jo wants to move the call". */
+export const REPORTED_WISH = String.raw`(?<!\b(?:i|we)) (?:wants?|needs?|has|asked(?: me)?|would like) to`;
+
+/** Precedes the time to which something has changed: "the call is now at 4". */
+export const NEW_TIME_LEAD_IN = "(?:(?:'s| is| are) now(?: due)?| now (?:starts|due))(?: at| on)?";
 
 export const COMMAND_VERB = [
   CREATE_VERB,
@@ -40,7 +48,19 @@ export const CHORE_VERB = joinWords(`
   buy, get, pick up, drop off, collect, pay, send, submit, finish, complete, write, read, review,
   call, phone, ring, e-?mail, reply, renew, return, clean, clear, tidy, wash, fix, repair, prepare,
   study, print, sign, file, post, mail, pack, water, feed, take, do, check, change, update, order,
-  follow up, fill (?:in|out), bring, empty, mow, practi[sc]e, revise, draft, research`);
+  follow up, fill (?:in|out), bring, empty, mow, practi[sc]e, revise, draft, research, chase,
+  work on, start(?= (?:the|on)\\b), apply, ask, proofread, upload, (?:hand|turn) in`);
+
+/** These chores can also describe an occasion: "invoice review", "edit session". */
+export const WEAK_CHORE_VERB = 'invoice|register|text|message|edit';
+
+export const PAST_CHORE_VERB = joinWords(`
+  finished, completed, wrapped up, bought, picked up, dropped off, collected, paid, sent, submitted,
+  (?:handed|turned) in, wrote, written, reviewed, called, phoned, rang, e-?mailed, texted, messaged,
+  replied, renewed, returned, cleaned, tidied, washed, fixed, repaired, prepared, studied, printed,
+  signed, filed, posted, mailed, packed, watered, fed, ordered, followed up, filled (?:in|out),
+  practi[sc]ed, revised, drafted, chased, invoiced, applied, registered, edited, uploaded,
+  delivered, dealt with, took care of`);
 
 export const CALENDAR_NOUN = 'calendars?|schedules?|agenda|diary|planner|itinerary|timetable';
 
@@ -53,7 +73,11 @@ export const OCCASION_NOUN = joinWords(`
   breakfast, brunch, lunch, dinner, supper, coffee, drinks, party, birthday, anniversary, wedding,
   interview, stand[ -]?up, sync, catch[ -]?up, class, lesson, lecture, exam, workshop, conference,
   session, practice, rehearsal, dentist, doctor, haircut, gym, workout, yoga, flight, trip, concert,
-  holiday, vacation, date, game, demo, presentation, call, review, visit`);
+  holiday, vacation, date, game, demo, presentation, call, review, visit, kick-?off, seminar,
+  tutorial`);
+
+/** An event that exists already: "the call with Jo", "my 3pm". */
+export const EVENT_REFERENCE = String.raw`(?:the|our|my|that) (?:\S+ ){0,2}(?:${ENTRY_NOUN}|${OCCASION_NOUN}|${MASK}+)(?: with \S+)?`;
 
 export const TASK_NOUN = joinWords(`
   tasks?, to-?do(?:'?s)?, to do(?= list| item), to do'?s, chores?, errands?, deadlines?, checklist`);

@@ -4,13 +4,15 @@ import {
   CALENDAR_NOUN,
   DELETE_VERB,
   MOVE_VERB,
+  REPORTED_WISH,
+  TASK_NOUN,
   WEAK_DELETE_VERB,
   WEAK_MOVE_VERB,
 } from './lexicon.ts';
 import { globalRegex } from './regex.ts';
 import { isStopWord } from './text/stopWords.ts';
 
-const COMMAND_PATTERN = globalRegex`^(?:${WEAK_DELETE_VERB}|${MOVE_VERB}|${WEAK_MOVE_VERB}|take|check|read|open|view|list|show|search|look up)\b|\b(?:${DELETE_VERB}|${MOVE_VERB})\b`;
+const COMMAND_PATTERN = globalRegex`^(?:${WEAK_DELETE_VERB}|${MOVE_VERB}|${WEAK_MOVE_VERB}|take|check|read|open|view|list|show|search|look up)\b|\b(?:${DELETE_VERB}|${MOVE_VERB}|skipping|ditching|(?:running|starting) (?:late|early)|due date|(?<= )${TASK_NOUN})\b|${REPORTED_WISH}\b`;
 const CONTAINER_PATTERN = globalRegex`\b(?:(?:from|on|in|off) (?:my|the) \w+ )?${CALENDAR_NOUN}\b`;
 const BULK_PATTERN =
   /\b(?:all(?![ -]hands)|everything|events|meetings|appointments|plans)\b|^(?:clear|wipe|empty|free up)\b/i;

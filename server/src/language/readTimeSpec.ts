@@ -9,9 +9,11 @@ import {
 } from '@daylark/core';
 
 import type { Mention } from './dates/mention.ts';
+import { DAY_NAME, DAY_PART } from './dates/vocabulary.ts';
 import type { TimeSpec } from './interpretation.ts';
-import { OCCASION_NOUN } from './lexicon.ts';
+import { REMINDER_NOUN, TASK_NOUN } from './lexicon.ts';
 import { readDates } from './readDates.ts';
+import { regex } from './regex.ts';
 import {
   EMPTY_READING,
   filterMentions,
@@ -22,6 +24,13 @@ import {
   type TimeReading,
   type Utterance,
 } from './utterance.ts';
+
+const WHOLE_DAY_PART_PATTERN = regex`
+  ^(?:block|reserve|hold|keep)(?: out| off)? (?:(?:my|the|this|next) )?(?:${DAY_NAME}|${DAY_PART})\b
+  |^(?:i'm|i am) (?:off|out|away|busy|unavailable)\b(?! (?:to|for)\b)
+  |\b${DAY_PART} off$|\b(?:all|whole|entire) (?:${DAY_NAME} )?${DAY_PART}\b`;
+/** A noun that the word before it describes, other than the kind of record: "weekly report". */
+const DESCRIBED_NOUN = `(?!(?:at|on|in|to|for|from|by|until|starting|and|with|about|event|alarm|this|next|${DAY_NAME}|${REMINDER_NOUN}|${TASK_NOUN})\\b)[a-z]+`;
 
 function readClockTimes(utterance: Utterance): TimeReading {
   const { text } = utterance;
@@ -37,12 +46,16 @@ function readClockTimes(utterance: Utterance): TimeReading {
   return { spec: { time: first.time, ...readBound(text, first) }, usedMentions: [first] };
 }
 
-function readDayPart({ mentions, now, timeZone }: Utterance): TimeReading {
+function readDayPart({ text, mentions, now, timeZone }: Utterance): TimeReading {
   const dayParts = filterMentions(mentions, 'dayPart');
   const [first] = dayParts;
   if (!first) return EMPTY_READING;
   return {
-    spec: { dayPart: first.dayPart, ...(first.isToday && { date: toLocalDate(now, timeZone) }) },
+    spec: {
+      dayPart: first.dayPart,
+      ...(first.isToday && { date: toLocalDate(now, timeZone) }),
+      ...(WHOLE_DAY_PART_PATTERN.test(text) && { fillsDayPart: true }),
+    },
     usedMentions: dayParts.filter(({ dayPart }) => dayPart === first.dayPart),
   };
 }
@@ -106,10 +119,7 @@ export function readTimeSpec(utterance: Utterance): TimeReading {
       // In "weekly review" the adjective is part of the title.
       ...filterMentions(utterance.mentions, 'recurrence').filter(
         (mention) =>
-          !(
-            mention.phrase.endsWith('ly') &&
-            isFollowedBy(utterance.text, mention, `meeting|team|${OCCASION_NOUN}`)
-          ),
+          !(mention.phrase.endsWith('ly') && isFollowedBy(utterance.text, mention, DESCRIBED_NOUN)),
       ),
     ],
   };

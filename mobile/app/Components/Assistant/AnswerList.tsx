@@ -7,16 +7,25 @@ import { useTheme } from '@Hooks/useTheme';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { DoneCheckbox } from './DoneCheckbox';
+
 const ITEM_STYLES: Record<AnswerItem['kind'], { icon: IconName; color: ColorToken }> = {
   event: { icon: 'calendar-blank', color: 'accentBlue' },
-  task: { icon: 'check-circle-outline', color: 'accentViolet' },
+  block: { icon: 'calendar-check-outline', color: 'accentViolet' },
+  session: { icon: 'flag-outline', color: 'success' },
+  task: { icon: 'format-list-checks', color: 'accentViolet' },
   freeTime: { icon: 'clock-outline', color: 'success' },
   example: { icon: 'microphone-outline', color: 'primaryText' },
 };
 
-type AnswerListProps = { items: AnswerItem[]; onSelect: (item: AnswerItem) => void };
+type AnswerListProps = {
+  items: AnswerItem[];
+  onSelect: (item: AnswerItem) => void;
+  /** Called when the list's only item is marked done. */
+  onDone: () => void;
+};
 
-export function AnswerList({ items, onSelect }: AnswerListProps): ReactElement {
+export function AnswerList({ items, onSelect, onDone }: AnswerListProps): ReactElement {
   const { getAccent } = useTheme();
   return (
     <Card style={styles.card}>
@@ -27,6 +36,11 @@ export function AnswerList({ items, onSelect }: AnswerListProps): ReactElement {
           iconColor={getAccent(item.color ?? ITEM_STYLES[item.kind].color)}
           title={item.title}
           subtitle={item.detail}
+          right={
+            (item.kind === 'task' || item.kind === 'session') && (
+              <DoneCheckbox item={item} onDone={items.length === 1 ? onDone : undefined} />
+            )
+          }
           onPress={item.kind === 'freeTime' ? undefined : () => onSelect(item)}
         />
       ))}

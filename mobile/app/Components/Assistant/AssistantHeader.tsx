@@ -11,6 +11,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Assistant } from './hooks/useAssistant';
 import { LevelBars } from './LevelBars';
 import { SpeakButton } from './SpeakButton';
+import { MAX_HEADER_FONT_SCALE } from './Transcript';
 
 type AssistantHeaderProps = { assistant: Assistant; onTypeInstead?: () => void };
 
@@ -38,12 +39,22 @@ export function AssistantHeader({ assistant, onTypeInstead }: AssistantHeaderPro
       {hint ? (
         <View style={styles.hintRow}>
           {phase === 'working' && <ActivityIndicator aria-hidden color={colors.primaryText} />}
-          <AppText variant="label" color="textMuted" style={styles.hint}>
+          <AppText
+            variant="label"
+            color="textMuted"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            style={styles.hint}
+          >
             {hint}
           </AppText>
           {onTypeInstead && (
             <Touchable onPress={onTypeInstead} style={styles.link}>
-              <AppText variant="label" color="primaryText" style={styles.linkText}>
+              <AppText
+                variant="label"
+                color="primaryText"
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                style={styles.linkText}
+              >
                 {ASSISTANT_TEXT.typeInstead}
               </AppText>
             </Touchable>

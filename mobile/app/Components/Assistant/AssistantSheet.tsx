@@ -21,6 +21,9 @@ export function AssistantSheet({ assistant }: { assistant: Assistant }): ReactEl
   const [typingDraftId, setTypingDraftId] = useState<string>();
   const isConfirmable = !problem && draft?.status === 'pending' && isCompleteDraft(draft);
   const isFieldCollapsed = isConfirmable && typingDraftId !== draft.id;
+  // Typed requests do not need the speech model, which can be the only part that is unavailable.
+  const isSpeechFailure = problem === 'unavailable' && conversation.input?.wavFile !== undefined;
+  const canType = !problem || isMicrophoneProblem(problem) || isSpeechFailure;
   const isHeld = phase === 'listening' && assistant.listeningMode === 'hold';
 
   function renderContent(): ReactElement {
@@ -40,6 +43,7 @@ export function AssistantSheet({ assistant }: { assistant: Assistant }): ReactEl
           draft={draft}
           onSend={(input) => void sendInput(input)}
           onOpenItem={actions.openItem}
+          onClose={closeSheet}
         />
       );
     }
@@ -52,7 +56,7 @@ export function AssistantSheet({ assistant }: { assistant: Assistant }): ReactEl
   }
 
   function renderFooter(): ReactElement | null {
-    if (isHeld || phase === 'working' || (problem && !isMicrophoneProblem(problem))) return null;
+    if (isHeld || phase === 'working' || !canType) return null;
     if (phase === 'listening') {
       return <RecordingButtons onCancel={voice.cancelCapture} onSend={voice.finishCapture} />;
     }

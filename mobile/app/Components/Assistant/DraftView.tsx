@@ -16,12 +16,16 @@ type DraftViewProps = {
   draft: AssistantDraft;
   onSend: (input: AssistantInput) => void;
   onOpenItem: (item: AnswerItem) => void;
+  onClose: () => void;
 };
 
 /** The request, followed by Lark's draft, question, answer or refusal. */
-export function DraftView({ draft, onSend, onOpenItem }: DraftViewProps): ReactElement {
+export function DraftView({ draft, onSend, onOpenItem, onClose }: DraftViewProps): ReactElement {
   const { answer, items = [] } = draft.actionType === 'query' ? draft.payload : {};
   const responseText = draft.message ?? draft.question ?? answer;
+  // Notices below a long card would be out of view.
+  const hasLongCard = draft.actionType === 'planWeek';
+  const notices = draft.notices.map((notice) => <Banner key={notice} tone="info" text={notice} />);
 
   useEffect(() => {
     const actionName =
@@ -46,15 +50,15 @@ export function DraftView({ draft, onSend, onOpenItem }: DraftViewProps): ReactE
       {items.length > 0 && (
         <AnswerList
           items={items}
+          onDone={onClose}
           onSelect={(item) =>
             item.kind === 'example' ? onSend({ text: item.title }) : onOpenItem(item)
           }
         />
       )}
-      {draft.notices.map((notice) => (
-        <Banner key={notice} tone="info" text={notice} />
-      ))}
+      {hasLongCard && notices}
       {isCompleteDraft(draft) && <DraftCard action={draft} />}
+      {!hasLongCard && notices}
     </>
   );
 }

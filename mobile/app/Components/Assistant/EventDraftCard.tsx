@@ -5,7 +5,7 @@ import { ItemCard } from '@Components/ItemCard';
 import { DRAFT_TEXT } from '@Constants/Text/assistant';
 import { BOOKING_TEXT } from '@Constants/Text/bookingLinks';
 import { SIZES, SPACING } from '@Constants/Theme';
-import type { AssistantAction } from '@daylark/core';
+import { type AssistantAction, truncateText } from '@daylark/core';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useTheme } from '@Hooks/useTheme';
 import { useToday } from '@Hooks/useToday';
@@ -17,6 +17,7 @@ import { ACTION_STYLES } from './actionStyles';
 import { formatDraftTime, formatEventTimes } from './formatDraftTime';
 
 const MAX_LISTED_CONFLICT_COUNT = 3;
+const MAX_CONFLICT_TITLE_LENGTH = 40;
 
 type EventAction = Extract<AssistantAction, { actionType: `${string}Event` }>;
 
@@ -87,7 +88,10 @@ export function EventDraftCard({ action }: { action: EventAction }): ReactElemen
         <Banner
           key={conflict.id}
           tone="warning"
-          text={DRAFT_TEXT.overlaps(conflict.title, formatEventTimes(conflict, user))}
+          text={DRAFT_TEXT.overlaps(
+            truncateText(conflict.title, MAX_CONFLICT_TITLE_LENGTH),
+            formatEventTimes(conflict, user),
+          )}
         />
       ))}
     </>

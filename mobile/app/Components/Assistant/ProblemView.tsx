@@ -1,6 +1,6 @@
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
-import { ASSISTANT_PROBLEM_TEXT as TEXT } from '@Constants/Text/assistant';
+import { ASSISTANT_PROBLEM_TEXT as TEXT, ASSISTANT_TEXT } from '@Constants/Text/assistant';
 import { SPACING } from '@Constants/Theme';
 import { useServices } from '@Hooks/useServices';
 import type { ReactElement } from 'react';
@@ -23,7 +23,7 @@ export function isMicrophoneProblem(problem: AssistantProblem): boolean {
 
 export function ProblemView({ problem, assistant, onOpenEditor }: ProblemViewProps): ReactElement {
   const { device } = useServices();
-  const { draft, setProblem } = assistant.conversation;
+  const { draft, input, setProblem } = assistant.conversation;
   const remedy = {
     permissionDenied: { label: TEXT.openSettings, onPress: () => void device.openSettings() },
     microphoneFailed: { label: TEXT.tryAgain, onPress: assistant.toggleListening },
@@ -41,6 +41,11 @@ export function ProblemView({ problem, assistant, onOpenEditor }: ProblemViewPro
         <AppText color="textMuted" style={styles.text}>
           {TEXT[problem].text}
         </AppText>
+        {input?.text ? (
+          <AppText variant="bodyStrong" numberOfLines={3} style={styles.text}>
+            {ASSISTANT_TEXT.quote(input.text)}
+          </AppText>
+        ) : null}
       </View>
       {remedy && <Button {...remedy} />}
       {!isMicrophoneProblem(problem) && (
@@ -75,6 +80,6 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.md,
   },
   text: { maxWidth: 320, textAlign: 'center' },
-  editors: { flexDirection: 'row', gap: SPACING.sm },
-  editor: { flex: 1 },
+  editors: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  editor: { flexGrow: 1, minWidth: '45%' },
 });

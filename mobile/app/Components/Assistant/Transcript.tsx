@@ -3,6 +3,9 @@ import { ASSISTANT_TEXT } from '@Constants/Text/assistant';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+/** Larger text above a draft would push its card out of view on a small phone. */
+export const MAX_HEADER_FONT_SCALE = 1.2;
+
 type TranscriptProps = {
   text: string;
   placeholder?: string;
@@ -15,6 +18,7 @@ export function Transcript({ text, placeholder, isLive }: TranscriptProps): Reac
     <AppText
       variant="heading"
       color={text ? 'text' : 'textMuted'}
+      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
       numberOfLines={isLive ? undefined : 3}
       style={[styles.text, isLive && styles.liveText]}
     >

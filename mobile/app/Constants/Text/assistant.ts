@@ -42,7 +42,7 @@ export const DRAFT_TEXT = {
     moveEvent: { name: 'Move event', saved: 'Event moved' },
     deleteEvent: { name: 'Delete event', saved: 'Event deleted' },
     createTask: { name: 'Create task', saved: 'Task added' },
-    planWeek: { name: 'Plan the week', saved: 'Your week is planned' },
+    planWeek: { name: 'Plan your time', saved: 'Your plan is saved' },
   },
   heading: (actionName: string) => `${actionName} · not saved yet`,
   calendar: (name: string) => (/calendar$/i.test(name) ? name : `${name} calendar`),

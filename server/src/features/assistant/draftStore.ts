@@ -50,9 +50,10 @@ export function getChoiceId({ replies }: DraftRow, choiceIndex: number): string 
 export function toAssistantDraft(row: DraftRow): AssistantDraft {
   const { id, userId, transcript, replies, status, createdAt } = row;
   const { question, notices = [], ...action } = row.resolution;
-  const choices = (question?.choices ?? []).map(({ label }, index) => ({
+  const choices = (question?.choices ?? []).map(({ label, detail }, index) => ({
     id: getChoiceId(row, index),
     label,
+    detail,
   }));
   return {
     id,

@@ -23,6 +23,7 @@ import { loadUnavailableTime } from '../edits/loaders/loadUnavailableTime.ts';
 import { RecordLoader } from '../edits/recordLoader.ts';
 import { goals, tasks } from '../life/tables.ts';
 import { blocks, dailyPlans } from '../plans/tables.ts';
+import { canChangeTask } from './resolvers/answerTaskChange.ts';
 import type { Resolution } from './resolvers/resolution.ts';
 import { resolveRequest } from './resolvers/resolveRequest.ts';
 import { listPlanDates } from './resolvers/resolveWeekPlan.ts';
@@ -106,18 +107,31 @@ async function loadWeekRecords(loader: RecordLoader, when: TimeSpec, now: number
   }
 }
 
-async function loadAnswerTasks(
+async function loadOpenTasks(loader: RecordLoader, condition?: SQL): Promise<void> {
+  await loader.loadRecords('task', and(ne(tasks.status, 'done'), condition));
+}
+
+async function loadDueTasks(
   loader: RecordLoader,
-  { topic, title, when }: Interpretation,
+  { topic, when }: Interpretation,
   userTime: UserTime,
 ): Promise<void> {
-  const matchesTitle = sql`${countPrefixMatches(tasks.title, listKeywords(title))} > 0`;
   const dueLimit = toInstant(extendByOneDay(getSearchRange(when, userTime, 1)).end);
-  const isRelevant =
-    topic === 'tasks' && !when.date
-      ? undefined
-      : sql`(${matchesTitle} or ${tasks.due} < ${dueLimit})`;
-  await loader.loadRecords('task', and(ne(tasks.status, 'done'), isRelevant));
+  const asksForAll = topic === 'tasks' && !when.date;
+  await loadOpenTasks(loader, asksForAll ? undefined : sql`${tasks.due} < ${dueLimit}`);
+}
+
+/** A block takes the colour of its task's or goal's area. */
+async function loadBlockSubjects(loader: RecordLoader): Promise<void> {
+  const loadedBlocks = [...loader.records.block.values()];
+  await loader.loadByIds(
+    'task',
+    loadedBlocks.map(({ taskId }) => taskId),
+  );
+  await loader.loadByIds(
+    'goal',
+    loadedBlocks.map(({ goalId }) => goalId),
+  );
 }
 
 async function loadRequestRecords(
@@ -129,6 +143,10 @@ async function loadRequestRecords(
   if (topic === 'help' || topic === 'unsupported') return;
   for (const entity of ['area', 'board', 'calendarAccount'] as const)
     await loader.loadRecords(entity);
+  const listsTasks = actionType === 'query' && topic !== 'availability';
+  if (listsTasks) await loadDueTasks(loader, interpretation, userTime);
+  if (listsTasks || canChangeTask(interpretation))
+    await loadOpenTasks(loader, sql`${countPrefixMatches(tasks.title, listKeywords(title))} > 0`);
   if (actionType === 'createTask') return;
   if (actionType === 'planWeek') return loadWeekRecords(loader, when, userTime.now);
 
@@ -147,8 +165,7 @@ async function loadRequestRecords(
       getSearchRange(target ?? when, userTime, TITLE_SEARCH_DAY_COUNT),
     );
   }
-  if (actionType === 'query' && topic !== 'availability')
-    await loadAnswerTasks(loader, interpretation, userTime);
+  if (actionType === 'query') await loadBlockSubjects(loader);
 }
 
 /** Loads the records that `interpretation` concerns, and resolves it as of `now`. */

@@ -3,6 +3,7 @@ export const EXAMPLE_REQUESTS = [
   { title: 'Move my 3pm to 4', detail: 'Move an event' },
   { title: 'Cancel tomorrow’s stand-up', detail: 'Delete an event' },
   { title: 'Remind me to send the form by Friday', detail: 'Add a task' },
+  { title: 'I finished the essay', detail: 'Mark a task done' },
   { title: 'Plan my week', detail: 'Find time for tasks and goals' },
   { title: 'Am I free Thursday afternoon?', detail: 'Ask about your schedule' },
 ];
@@ -53,6 +54,14 @@ export const TEXT = {
     `I can’t add to a calendar called “${name}”, so this goes on ${calendarName}.`,
   estimateTooLong: 'An estimate can be 24 hours at most, so I left it out.',
 
+  completeThis: 'Nice work. Tap the circle to mark it done.',
+  completeWhich: 'Which one? Tap its circle to mark it done.',
+  completeSimilar: 'I didn’t find an exact match. If it’s here, tap its circle.',
+  askOtherTask: 'I couldn’t find that among your open tasks. Is it one of these?',
+  taskNotFound: 'I couldn’t find that among your open tasks.',
+  openToMove: 'That’s a task. Open it to change when it’s due.',
+  openToDelete: 'That’s a task. Mark it done, or open it to delete it.',
+
   nothingToPlan:
     'I found nothing to fit into those days. I plan goals, and tasks that have an estimate.',
   noTimeToPlan: 'There’s no free time that fits your tasks and goals on those days.',
@@ -64,6 +73,7 @@ export const TEXT = {
   moreTitles: (titles: string, count: number): string => `${titles} and ${count} more`,
 
   agenda: (counts: string, period: string): string => `You have ${counts} ${period}.`,
+  nouns: { event: 'event', block: 'planned block', task: 'task' },
   nothing: 'nothing',
   noTasks: 'no tasks',
   partOfDay: (period: string): string => `at that time ${period}`,

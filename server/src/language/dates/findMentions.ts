@@ -4,11 +4,10 @@ import { globalRegex } from '../regex.ts';
 import { type DayPart, getMatchSpan, maskSpans, type Mention } from './mention.ts';
 import { recognizeDates } from './recognizeDates.ts';
 import { recognizeTimes } from './recognizeTimes.ts';
-import { DAY_NAME, MONTH, WEEKDAY } from './vocabulary.ts';
+import { DAY_NAME, DAY_PART, MONTH, WEEKDAY } from './vocabulary.ts';
 
 const UNIT_MINUTES: Record<string, number> = { m: 1, h: 60, d: DAY_MIN, w: 7 * DAY_MIN };
 const MONTH_MIN = 30 * DAY_MIN;
-const DAY_PART = 'morning|afternoon|evening|night';
 
 /** A weekday or part of the day after "every" stays outside the match, to give the first date. */
 const RECURRENCE_PATTERN = globalRegex`
@@ -26,7 +25,7 @@ const INVALID_DATE_PATTERN = globalRegex`\b(?:${MONTH} (?:the )?[23]\d(?:st|nd|t
 const ALL_DAY_PATTERN = /\b(?:all|(?:the )?(?:whole|entire)|full)[ -]day\b/gi;
 /** A bare part of the day belongs to the title: "morning run", "movie night". */
 const DAY_PART_PATTERN = globalRegex`
-  \b(?:(?:this|in the|at) (?:early |late )?${DAY_PART}
+  \b(?:(?:this|in the|at|all(?! night)|the (?:whole|entire)) (?:early |late )?${DAY_PART}
   |(?:the|my) ${DAY_PART}(?! (?!(?:of|on|at|one|look|free|${DAY_NAME})\b)\w)
   |(?<=(?:${DAY_NAME}|every|each|\d(?:st|nd|rd|th)|[\d ][ap]m) )${DAY_PART}
   |^${DAY_PART}$

@@ -29,6 +29,7 @@ export const MONTH = [...MONTH_NAMES, 'sept', ...MONTH_NAMES.map((name) => name.
 );
 export const WRITTEN_WEEKDAY = `${WEEKDAY}|mon|tues?|weds?|thu(?:rs?)?|fri|sat|sun`;
 export const DAY_NAME = `today|tonight|tomorrow|yesterday|${WEEKDAY}`;
+export const DAY_PART = 'morning|afternoon|evening|night';
 /** Words that follow a day of the month, unlike the noun in "the 3rd floor". */
 export const DAY_FOLLOWER =
   'at|from|to|until|for|with|and|in|about|that|i|we|it|is|as|on|no|so|my|there|this|next|remind|add|set|put|schedule';

@@ -6,6 +6,9 @@ import { isStopWord } from './stopWords.ts';
 /** A `partial` match is enough to offer an event as a choice, but not to select it. */
 export const MATCH_RANKS = { none: 0, partial: 1, approximate: 2, exact: 3 } as const;
 
+/** `isPartial` means that none of `items` matches well enough to select it. */
+export type TitleMatches<Item> = { items: Item[]; isPartial: boolean };
+
 const MAX_KEYWORD_COUNT = 8;
 const GENERIC_WORD_PATTERN = regex`^(?:${ENTRY_NOUN}|meet|seeing|session)$`;
 
@@ -56,4 +59,17 @@ export function rankTitle(keywords: readonly string[], title: string): number {
   return ranks.some((rank) => rank > MATCH_RANKS.none)
     ? Math.max(MATCH_RANKS.partial, worstRank)
     : worstRank;
+}
+
+/** The `candidates` that share the best rank, in their given order. */
+export function selectBestMatches<Item extends { title: string }>(
+  keywords: readonly string[],
+  candidates: readonly Item[],
+): TitleMatches<Item> {
+  const ranks = candidates.map(({ title }) => rankTitle(keywords, title));
+  const bestRank = ranks.reduce((best, rank) => Math.max(best, rank), MATCH_RANKS.partial);
+  return {
+    items: candidates.filter((_, index) => ranks[index] === bestRank),
+    isPartial: bestRank === MATCH_RANKS.partial,
+  };
 }

@@ -29,10 +29,10 @@ const VARIANT_SPELLINGS = {
   today: 'to-day|2day|tday|todya',
   tomorrow: 'to[ -]morrow|tmrw?|tmw|2moro|tomoz|tomoro',
   tonight: 'to-night|tonite|2nite',
-  Monday: 'mon(?= (?:at|\\d))|munday|mondy|monady',
+  Monday: 'mon(?= (?:at|from|\\d)|$)|(?<=\\b(?:on|this|next|by|due|to) )mon|munday|mondy|monady',
   Tuesday: 'tues?',
-  Wednesday: 'weds',
-  Thursday: 'thurs?',
+  Wednesday: '(?<!(?:newly|get|be)[ -])weds?',
+  Thursday: 'thurs?|(?<!with )thu(?= (?:at|from|\\d))|(?<=\\b(?:on|this|next|by|due) )thu',
   Friday: 'fri|firday|fryday|fridy|friady',
   calendar: 'calander|calender',
   meeting: 'meting|meetign|meeing|mtg',
@@ -57,6 +57,8 @@ const VARIANT_SPELLINGS = {
   'have to': 'gotta',
 };
 
+const END_OF_DAY = '(?:the )?end of (?:the )?day|eod|close of business';
+
 const HOUR_HOMOPHONES: Record<string, string> = { won: '1', to: '2', too: '2', for: '4', ate: '8' };
 
 const REWRITES: Rewrite[] = [
@@ -70,8 +72,11 @@ const REWRITES: Rewrite[] = [
   [/ ?@ ?(?=\d)/g, ' at '],
   [/\bw\/ ?/gi, 'with '],
   [/\b(half|quarter)-(past|to)[ -]/gi, '$1 $2 '],
-  [/(?<=\b(?:on|this|next|by|to) )sat\b|\bsat(?= (?:at )?\d)/gi, 'Saturday'],
-  [/(?<=\b(?:on|this|next|by|to) )sun\b(?! [b-z])|(?<!the )\bsun(?= (?:at )?\d)/gi, 'Sunday'],
+  [
+    /(?<=\b(?:on|this|next|by|due|to) )sat\b|\bsat(?= (?:(?:at |from )?\d|morning|afternoon|evening|night))/gi,
+    'Saturday',
+  ],
+  [/(?<=\b(?:on|this|next|by|due|to) )sun\b(?! [b-z])|(?<!the )\bsun(?= (?:at )?\d)/gi, 'Sunday'],
   [/\b(my|this|next|the) weak(?=$|[.,?!])/gi, '$1 week'],
   [/^ad\b(?= an?\b)/i, 'add'],
   [/\b(today|tomorrow|tonight)s\b/gi, "$1's"],
@@ -80,9 +85,10 @@ const REWRITES: Rewrite[] = [
   [globalRegex`(?<=\b(?:cancel|delete|remove|move|push|reschedule) )(${WEEKDAY})s\b`, "$1's"],
   [globalRegex`\b(?:(?:on|every|all) )?(${WEEKDAY})s\b`, 'every $1'],
   [
-    /\b(?:(?:the )?end of (?:the )?day|eod|close of business)\b(?! (?:on |tomorrow|\w+day))/gi,
-    'today',
+    globalRegex`\b${END_OF_DAY} (?:on |(?=(?:this |next )?${DAY_NAME}))|(?<=${DAY_NAME}) ${END_OF_DAY}\b`,
+    '',
   ],
+  [globalRegex`\b${END_OF_DAY}\b`, 'today'],
   [
     globalRegex`(?<=\bat |\b(?:move|push)\b.* to )(won|too?|for|ate)(?=$|[.,?!]| (?:[ap]m|o'clock|thirty|fifteen)\b| ${DAY_NAME}\W*$)`,
     (word) => HOUR_HOMOPHONES[word.toLowerCase()] ?? word,

@@ -62,9 +62,8 @@ export function useAssistant(): Assistant {
 
   function getProblem(): AssistantProblem | undefined {
     if (phase !== 'ready') return undefined;
-    if (draft) return conversation.problem;
-    if (!isOnline) return 'offline';
-    return isOverLimit ? 'dailyLimit' : conversation.problem;
+    if (!isOnline && (!draft || conversation.problem === 'unavailable')) return 'offline';
+    return isOverLimit && !draft ? 'dailyLimit' : conversation.problem;
   }
 
   function retryRequest(): void {

@@ -5,6 +5,7 @@ import {
   getDueDate,
   INPUT_LIMITS,
   isCompleteDraft,
+  truncateText,
 } from '@daylark/core';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useUser } from '@Hooks/useUser';
@@ -85,7 +86,7 @@ export function useDraftActions({ conversation, closeSheet }: Assistant): DraftA
     editDraft,
     openEditor(route) {
       const text = conversation.input?.text ?? conversation.typedText;
-      const title = text.slice(0, INPUT_LIMITS.titleLength);
+      const title = truncateText(text, INPUT_LIMITS.titleLength);
       closeSheet();
       navigation.navigate(route, { initialFields: { title } });
     },

@@ -9,10 +9,11 @@ import {
   type QueryPayload,
   type ScheduleItem,
   type Task,
+  toLocalDate,
 } from '@daylark/core';
 
 import { TEXT } from '../text.ts';
-import { formatDue, formatItemTime, toLabel } from './formatTimes.ts';
+import { formatDue, formatItemTime, getToday, toLabel } from './formatTimes.ts';
 import type { Resolution, ResolutionContext } from './resolution.ts';
 
 const MAX_ITEM_COUNT = 20;
@@ -32,8 +33,12 @@ function toFreeTimeItem(context: ResolutionContext, interval: Interval): AnswerI
 }
 
 function toEventItem(context: ResolutionContext, item: ScheduleItem): AnswerItem {
-  const { id, title, color } = item;
-  return { kind: 'event', id, title, detail: toLabel(formatItemTime(context, item)), color };
+  const { id, title, color, block } = item;
+  const fields = { title, detail: toLabel(formatItemTime(context, item)), color };
+  if (!block) return { kind: 'event', id, ...fields };
+  const date = toLocalDate(item.start, getUser(context.records).timeZone);
+  const isSession = !block.taskId && date <= getToday(context);
+  return { kind: isSession ? 'session' : 'block', id: block.id, ...fields };
 }
 
 function toTaskItem(context: ResolutionContext, task: Task): AnswerItem {

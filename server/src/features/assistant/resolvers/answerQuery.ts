@@ -1,9 +1,5 @@
 import {
-  addDays,
-  compareByCreation,
   computeFreeTime,
-  createDueByPredicate,
-  filterRecords,
   formatCount,
   formatDuration,
   formatTime,
@@ -13,38 +9,42 @@ import {
   getWorkPeriod,
   isTaskOverdue,
   listScheduleItems,
-  sortByDue,
+  type ScheduleItem,
   type Task,
   toLocalDate,
 } from '@daylark/core';
 
 import type { ClockTime } from '../../../language/dates/mention.ts';
 import type { Interpretation, TimeSpec } from '../../../language/interpretation.ts';
-import { listKeywords, MATCH_RANKS, rankTitle } from '../../../language/text/matchTitle.ts';
+import { listKeywords } from '../../../language/text/matchTitle.ts';
 import { EXAMPLE_REQUESTS, TEXT } from '../text.ts';
 import { answerAvailability } from './answerAvailability.ts';
 import { type Answer, toQueryResolution } from './answerItems.ts';
+import { answerCompletion } from './answerTaskChange.ts';
 import { formatDue, formatItemTime, formatPeriod, getToday } from './formatTimes.ts';
 import type { Resolution, ResolutionContext } from './resolution.ts';
 import { inferDayPart, resolveStart } from './resolveTime.ts';
 import { limitPeriod, searchEvents } from './searchEvents.ts';
+import { listDueTasks, searchTasks } from './searchTasks.ts';
 import { filterByPosition } from './selectEvent.ts';
 
-/** Open tasks that are due on the dates in `when`. A period that includes today includes overdue ones. */
-function listDueTasks({ date, lastDate }: TimeSpec, context: ResolutionContext): Task[] {
-  const user = getUser(context.records);
-  let tasks = filterRecords(context.records.task, ({ status }) => status !== 'done');
-  if (date) tasks = tasks.filter(createDueByPredicate(lastDate ?? date, user));
-  if (date && date > getToday(context)) {
-    const isDueEarlier = createDueByPredicate(addDays(date, -1), user);
-    tasks = tasks.filter((task) => !isDueEarlier(task));
-  }
-  return sortByDue(tasks.sort(compareByCreation), user.timeZone);
+const listFormat = new Intl.ListFormat('en-GB');
+
+/** `2 events, 1 planned block and 3 tasks`, or `nothing`. */
+function formatCounts(items: ScheduleItem[], tasks: Task[]): string {
+  const blockCount = items.filter(({ block }) => block).length;
+  const counts = [
+    [items.length - blockCount, TEXT.nouns.event],
+    [blockCount, TEXT.nouns.block],
+    [tasks.length, TEXT.nouns.task],
+  ] as const;
+  const phrases = counts.flatMap(([count, noun]) => (count > 0 ? formatCount(count, noun) : []));
+  return listFormat.format(phrases) || TEXT.nothing;
 }
 
 function describeTasks(tasks: Task[], period: string): Answer {
   return {
-    text: TEXT.agenda(tasks.length > 0 ? formatCount(tasks.length, 'task') : TEXT.noTasks, period),
+    text: TEXT.agenda(tasks.length > 0 ? formatCounts([], tasks) : TEXT.noTasks, period),
     tasks,
   };
 }
@@ -69,7 +69,7 @@ function describeMoment(time: number, period: string, { records }: ResolutionCon
     ({ busy, visible, allDay }) => busy || (visible && !allDay),
   );
   return {
-    text: TEXT.agenda(events.map(({ title }) => title).join(' and ') || TEXT.nothing, period),
+    text: TEXT.agenda(listFormat.format(events.map(({ title }) => title)) || TEXT.nothing, period),
     events,
   };
 }
@@ -96,11 +96,7 @@ function answerAgenda(when: TimeSpec, context: ResolutionContext): Answer {
     ({ end }) => !includesToday || !isWholeDay || end > now,
   );
   const tasks = isWholeDay ? listDueTasks({ date, lastDate }, context) : [];
-  const counts =
-    [
-      ...(events.length > 0 ? [formatCount(events.length, 'event')] : []),
-      ...(tasks.length > 0 ? [formatCount(tasks.length, 'task')] : []),
-    ].join(' and ') || TEXT.nothing;
+  const counts = formatCounts(events, tasks);
 
   if (!isWholeDay || lastDate !== today) {
     const period = formatPeriod(context, includesToday && isWholeDay ? today : date, lastDate);
@@ -116,7 +112,7 @@ function answerAgenda(when: TimeSpec, context: ResolutionContext): Answer {
     ...day,
     busyIntervals: getBusyIntervals(records, getWorkPeriod(day)),
   });
-  const freeTimeText = freeMin > 0 ? ` ${TEXT.freeToday(formatDuration(freeMin))}` : '';
+  const freeTimeText = freeMin > 0 ? `\n${TEXT.freeToday(formatDuration(freeMin))}` : '';
   return { text: TEXT.agenda(counts, TEXT.leftToday) + freeTimeText, events, tasks };
 }
 
@@ -146,14 +142,9 @@ function answerSearch(
     const location = item.event?.location ? ` (${item.event.location})` : '';
     return { text: TEXT.eventTime(item.title, formatItemTime(context, item) + location), events };
   }
-  const tasks =
-    keywords.length > 0
-      ? listDueTasks(when, context).filter(
-          (task) => rankTitle(keywords, task.title) > MATCH_RANKS.partial,
-        )
-      : [];
+  const { items: tasks, isPartial: isTaskPartial } = searchTasks(context, title, when);
   const [task] = tasks;
-  if (task) {
+  if (task && !isTaskPartial) {
     return {
       text: TEXT.eventTime(
         task.title,
@@ -169,6 +160,7 @@ function answerSearch(
 
 function findAnswer(interpretation: Interpretation, context: ResolutionContext): Answer {
   const { topic, title, when, position } = interpretation;
+  if (topic === 'completion') return answerCompletion(interpretation, context);
   if (topic === 'overdue') return answerOverdue(context);
   if (topic === 'current') return describeMoment(context.now, TEXT.rightNow, context);
   if (topic === 'availability')

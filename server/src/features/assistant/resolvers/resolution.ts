@@ -5,7 +5,7 @@ import type { Interpretation } from '../../../language/interpretation.ts';
 /** `now` is epoch milliseconds. */
 export type ResolutionContext = { records: RecordSet; now: number };
 
-export type Choice = { label: string; changes: Partial<Interpretation> };
+export type Choice = { label: string; detail?: string; changes: Partial<Interpretation> };
 
 export type Question = {
   text: string;

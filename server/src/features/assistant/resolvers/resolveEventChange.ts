@@ -61,7 +61,7 @@ function resolveDestination(
   const interval = getEventInterval(event, timeZone);
   const wallTime = toWallTime(interval.start, timeZone);
   const date = findDestinationDate(interpretation, toLocalDate(interval.start, timeZone));
-  if (!date || !(when.date ?? when.time ?? shiftMin)) return undefined;
+  if (!date || !(when.date ?? when.time ?? when.durationMin ?? shiftMin)) return undefined;
 
   const toTimes = (start: number): DraftEventTimes => {
     const end = resolveEnd(

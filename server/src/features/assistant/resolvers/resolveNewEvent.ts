@@ -9,6 +9,7 @@ import {
   type LocalDate,
   type RecordSet,
   toInstantRange,
+  toMinuteOfDay,
 } from '@daylark/core';
 
 import type { Interpretation, TimeSpec } from '../../../language/interpretation.ts';
@@ -17,11 +18,11 @@ import { TEXT } from '../text.ts';
 import { checkEventTimes } from './checkEventTimes.ts';
 import { formatPeriod } from './formatTimes.ts';
 import type { Question, Resolution, ResolutionContext } from './resolution.ts';
-import { inferDayPart, resolveEnd, resolveStart } from './resolveTime.ts';
+import { DAY_PART_RANGES, inferDayPart, resolveEnd, resolveStart } from './resolveTime.ts';
 import { createDayQuestion, listSlotChoices } from './timeQuestion.ts';
 
 const ALL_DAY_TITLE_PATTERN =
-  /\b(?:birthday|anniversary|holiday|vacation|trip|(?:day|time) off|out of (?:the )?office|annual leave)\b/i;
+  /\b(?:birthday|anniversary|holiday|vacation|trip|(?:day|time) off|out of (?:the )?office|(?:annual|paid|sick|parental) leave)\b/i;
 
 const TIME_ZONE_PATTERN =
   /\b(?:[ecmp][sd]t|gmt|utc|bst|ces?t|ist|(?:eastern|central|mountain|pacific|uk|their|his|her) time)\b/i;
@@ -34,11 +35,19 @@ export function createTitleQuestion(text: string, titles: string[]): Question {
   };
 }
 
+/** Google names an account's main calendar after its address, which nobody says. */
+function getSpokenName(records: RecordSet, { name, accountId }: Calendar): string {
+  const account = accountId ? records.calendarAccount.get(accountId) : undefined;
+  return account?.name === name ? `${account.provider} ${name}` : name;
+}
+
 function findNamedCalendar(records: RecordSet, calendarName: string): Calendar | undefined {
   const keywords = calendarName.toLowerCase().split(/\W+/);
   const matches = filterRecords(
     records.calendar,
-    ({ name, writable }) => writable && rankTitle(keywords, name) > MATCH_RANKS.partial,
+    (calendar) =>
+      calendar.writable &&
+      rankTitle(keywords, getSpokenName(records, calendar)) > MATCH_RANKS.partial,
   );
   return matches.length === 1
     ? matches[0]
@@ -88,10 +97,19 @@ function findQuestion(
   return title ? undefined : createTitleQuestion(TEXT.askEventTitle, TEXT.eventTitles);
 }
 
-export function resolveNewEvent(
-  interpretation: Interpretation,
-  context: ResolutionContext,
-): Resolution {
+/** Gives "block out Friday afternoon" the hours of that part of the day. */
+function fillDayPart(when: TimeSpec): TimeSpec {
+  if (!when.fillsDayPart || !when.dayPart || when.time || when.durationMin) return when;
+  const { start, end } = DAY_PART_RANGES[when.dayPart];
+  return {
+    ...when,
+    time: { minuteOfDay: toMinuteOfDay(start), isExact: true },
+    endTime: { minuteOfDay: toMinuteOfDay(end), isExact: true },
+  };
+}
+
+export function resolveNewEvent(request: Interpretation, context: ResolutionContext): Resolution {
+  const interpretation = { ...request, when: fillDayPart(request.when) };
   const { title, recurrence, calendarName } = interpretation;
   const namedCalendar = calendarName ? findNamedCalendar(context.records, calendarName) : undefined;
   const calendar = namedCalendar ?? getDefaultCalendar(context.records);

@@ -2,7 +2,9 @@ import { INPUT_LIMITS } from '@daylark/core';
 
 import type { Interpretation } from '../../../language/interpretation.ts';
 import { TEXT } from '../text.ts';
+import { toQueryResolution } from './answerItems.ts';
 import { answerQuery } from './answerQuery.ts';
+import { answerTaskChange } from './answerTaskChange.ts';
 import type { Resolution, ResolutionContext } from './resolution.ts';
 import { resolveEventChange } from './resolveEventChange.ts';
 import { resolveNewEvent } from './resolveNewEvent.ts';
@@ -11,6 +13,8 @@ import { resolveWeekPlan } from './resolveWeekPlan.ts';
 import { findDateQuestion } from './timeQuestion.ts';
 
 function resolveAction(interpretation: Interpretation, context: ResolutionContext): Resolution {
+  const taskAnswer = answerTaskChange(interpretation, context);
+  if (taskAnswer) return toQueryResolution(context, taskAnswer);
   const { actionType } = interpretation;
   switch (actionType) {
     case 'createEvent':
@@ -40,7 +44,7 @@ export function resolveRequest(
   const resolution = resolveAction(interpretation, context);
   const question = findDateQuestion(context, when);
   if (!question || resolution.message) return resolution;
-  return actionType === 'query'
-    ? { actionType, payload: {}, question }
+  return resolution.actionType === 'query'
+    ? { actionType: 'query', payload: {}, question }
     : { ...resolution, question };
 }

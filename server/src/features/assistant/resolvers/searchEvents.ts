@@ -14,7 +14,11 @@ import {
 
 import type { DayPart } from '../../../language/dates/mention.ts';
 import type { TimeSpec, UserTime } from '../../../language/interpretation.ts';
-import { listKeywords, MATCH_RANKS, rankTitle } from '../../../language/text/matchTitle.ts';
+import {
+  listKeywords,
+  selectBestMatches,
+  type TitleMatches,
+} from '../../../language/text/matchTitle.ts';
 import type { ResolutionContext } from './resolution.ts';
 import { listReadings, resolveEnd, resolveStart } from './resolveTime.ts';
 
@@ -68,30 +72,24 @@ function startsAt(item: ScheduleItem, when: TimeSpec, timeZone: string): boolean
 
 /**
  * The items at `when` whose titles match `description` best, in time order. Without a date they
- * are the items that have not ended. `isPartial` means that none matches well enough to select it.
+ * are the items that have not ended.
  */
 export function searchEvents(
   { records, now }: ResolutionContext,
   description: string,
   when: TimeSpec,
-): { items: ScheduleItem[]; isPartial: boolean } {
+): TitleMatches<ScheduleItem> {
   const { timeZone } = getUser(records);
   const keywords = listKeywords(description);
   const dayCount = keywords.length > 0 ? TITLE_SEARCH_DAY_COUNT : UPCOMING_DAY_COUNT;
-  const rankedItems = listScheduleItems(records, getSearchRange(when, { now, timeZone }, dayCount))
-    .filter(
-      (item) =>
-        (item.visible || item.busy) &&
-        (when.date || item.end > now) &&
-        startsAt(item, when, timeZone),
-    )
-    .map((item) => ({ item, rank: rankTitle(keywords, item.title) }));
-  const bestRank = rankedItems.reduce<number>(
-    (best, { rank }) => Math.max(best, rank),
-    MATCH_RANKS.partial,
+  const items = listScheduleItems(
+    records,
+    getSearchRange(when, { now, timeZone }, dayCount),
+  ).filter(
+    (item) =>
+      (item.visible || item.busy) &&
+      (when.date || item.end > now) &&
+      startsAt(item, when, timeZone),
   );
-  return {
-    items: rankedItems.filter(({ rank }) => rank === bestRank).map(({ item }) => item),
-    isPartial: bestRank === MATCH_RANKS.partial,
-  };
+  return selectBestMatches(keywords, items);
 }

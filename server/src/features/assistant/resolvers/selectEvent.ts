@@ -21,7 +21,8 @@ function askForEvent(
     .filter(({ event }) => event)
     .slice(0, MAX_CHOICE_COUNT)
     .map((item) => ({
-      label: `${item.title} · ${toLabel(formatItemTime(context, item))}`,
+      label: item.title,
+      detail: toLabel(formatItemTime(context, item)),
       changes: { eventId: item.id },
     }));
   return choices.length > 0

@@ -1,6 +1,11 @@
 import { describe, expect, it } from 'vitest';
 
-import { buildCalendar, buildRecords, buildTime } from '../../../../../core/test/builders.ts';
+import {
+  buildCalendar,
+  buildCalendarAccount,
+  buildRecords,
+  buildTime,
+} from '../../../../../core/test/builders.ts';
 import { describeResolution, resolveText } from './sampleWeek.ts';
 
 function expectDrafts(actionType: string, cases: [string, string][]) {
@@ -54,6 +59,8 @@ describe('dates', () => {
     ['flight June third at 06:15', 'Flight | 06-03 06:15 to 07:15'],
     ['meeting in June on the 15th at 3', 'Meeting | 06-15 15:00 to 16:00'],
     ['dentist Friday 14 May 10:30', 'Dentist | 05-14 10:30 to 11:30'],
+    ['office hours Wed 3-4', 'Office hours | 05-12 15:00 to 16:00'],
+    ['seminar Thu 2pm', 'Seminar | 05-13 14:00 to 15:00'],
     ['call on 5/20 at 2', 'Call | 05-20 14:00 to 15:00'],
     ['exam 2027-06-01 at 9', 'Exam | 06-01 09:00 to 10:00'],
     ['dinner on Christmas Eve at 6', 'Dinner | 12-24 18:00 to 19:00'],
@@ -75,6 +82,12 @@ describe('ranges and durations', () => {
     ['conference from Monday to Wednesday', 'Conference | 05-17 to 05-20'],
     ['hackathon all day Friday', 'Hackathon | 05-14 to 05-15'],
     ['Mum’s birthday on July 4th', "Mum's birthday | 07-04 to 07-05"],
+    ['block out tomorrow morning for deep work', 'Deep work | 05-12 08:00 to 12:00'],
+    ["I'm off Friday afternoon", 'Off | 05-14 12:00 to 17:00'],
+    ['studying all afternoon tomorrow', 'Studying | 05-12 12:00 to 17:00'],
+    ['reserve a table Friday evening', 'What time on Fri 14 May?'],
+    ['add 2 hours of admin Friday at 2', 'Admin | 05-14 14:00 to 16:00'],
+    ['paid leave next week', 'Paid leave | 05-17 to 05-24'],
     ['vacation next week', 'Vacation | 05-17 to 05-24'],
   ]);
 });
@@ -124,6 +137,14 @@ describe('titles that resemble times or commands', () => {
     ['lunch with April on Friday at 1', 'Lunch with April | 05-14 13:00 to 14:00'],
     ['clear the garage on Saturday at 10', 'Clear the garage | 05-15 10:00 to 11:00'],
     ['help Tom move on Saturday at 10', 'Help Tom move | 05-15 10:00 to 11:00'],
+    ['shift tomorrow 5 to 11', 'Shift | 05-12 17:00 to 23:00'],
+    ['nails done Friday at 3', 'Nails done | 05-14 15:00 to 16:00'],
+    ['I signed up for a workshop on Saturday at 10', 'Workshop | 05-15 10:00 to 11:00'],
+    ['monthly invoice run on the 28th at 9', 'Monthly invoice run | 05-28 09:00 to 10:00'],
+    ['tutoring Tuesdays and Thursdays at 4', 'Tutoring | 05-11 16:00 to 17:00'],
+    ['chat about fees and who pays at 4', 'Chat about fees and who pays | 05-11 16:00 to 17:00'],
+    ['I ordered a taxi for tomorrow at 6am', 'Taxi | 05-12 06:00 to 07:00'],
+    ['invoice review on Friday', 'What time on Fri 14 May?'],
     ['book club on Thursday at 7pm', 'Book club | 05-13 19:00 to 20:00'],
   ]);
 });
@@ -148,6 +169,12 @@ describe('tasks', () => {
     ['remind me to move the car at 4', 'Move the car | 05-11 16:00'],
     ['cancel the subscription by Friday', 'Cancel the subscription | 05-14'],
     ['book flights by end of the week', 'Book flights | 05-14'],
+    ['chase the late payment on Monday', 'Chase the late payment | 05-17'],
+    ['follow up with Jo in two weeks', 'Follow up with Jo | 05-25'],
+    ['the deck is due end of day Friday', 'Deck | 05-14'],
+    ['email Jo about the cancelled order tomorrow', 'Email Jo about the cancelled order | 05-12'],
+    ['make the presentation by Friday', 'Make the presentation | 05-14'],
+    ['finish the slides', 'Finish the slides'],
     ['pay rent on the 1st', 'Pay rent | 06-01'],
     ['todo: buy two tickets', 'Buy two tickets'],
   ]);
@@ -202,6 +229,16 @@ describe('the card', () => {
       conflicts: [{ title: 'Design review' }],
     });
     expect(resolveText('call at 4').payload).toMatchObject({ conflicts: [] });
+  });
+
+  it('finds a Google account’s main calendar by the provider’s name', () => {
+    const account = buildCalendarAccount({ provider: 'google', name: 'jo@example.com' });
+    const calendar = buildCalendar({ accountId: account.id, name: account.name });
+    const records = buildRecords({ calendarAccount: [account], calendar: [calendar] });
+    expect(resolveText('lunch at 1 on my Google calendar', { records }).payload).toMatchObject({
+      title: 'Lunch',
+      calendarId: calendar.id,
+    });
   });
 
   it('uses a calendar that the request names', () => {

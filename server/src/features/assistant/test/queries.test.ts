@@ -7,7 +7,7 @@ describe('answers', () => {
   it.each([
     [
       'What’s left today?',
-      'You have 2 events and 2 tasks left today. 6h 45m of your working day is still free.',
+      'You have 2 events and 2 tasks left today.\n6h 45m of your working day is still free.',
     ],
     ['fill me in on tomorrow', 'You have 2 events tomorrow.'],
     ['got anything tomorrow', 'You have 2 events tomorrow.'],

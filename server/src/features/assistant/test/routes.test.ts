@@ -152,7 +152,7 @@ describe('queries', () => {
       payload: { answer: 'Dentist is on Wed 1 Sep, 10:00–11:00.' },
     });
     expect((await account.requestDraft("what's left today?")).payload).toMatchObject({
-      answer: 'You have 1 task left today. 8h of your working day is still free.',
+      answer: 'You have 1 task left today.\n8h of your working day is still free.',
     });
   });
 });

@@ -75,5 +75,5 @@ export function describeResolution({ payload, question, message }: Resolution) {
 }
 
 export function listChoiceLabels({ question }: Resolution) {
-  return question?.choices.map(({ label }) => label);
+  return question?.choices.map(({ label, detail }) => (detail ? `${label} · ${detail}` : label));
 }

@@ -27,7 +27,7 @@ describe('a question about a task that has a block', () => {
       expect(resolveText(text, { records }).payload).toMatchObject({
         answer:
           'Midterm exam is due on Thu 20 May. You have time planned for it on Thu 13 May, 09:00–11:00.',
-        items: [{ kind: 'event' }, { kind: 'task' }],
+        items: [{ kind: 'block' }, { kind: 'task' }],
       });
     },
   );
