@@ -1,5 +1,4 @@
 import { Banner } from '@Components/Banner';
-import { Button } from '@Components/Button';
 import { CALENDAR_ACCOUNTS_TEXT as TEXT, PROVIDER_NAMES } from '@Constants/Text/calendarAccounts';
 import type { CalendarAccount } from '@daylark/core';
 import type { ReactElement } from 'react';
@@ -14,6 +13,7 @@ export function ReconnectBanner({ account }: { account: CalendarAccount }): Reac
     ({ id, provider }) => provider === account.provider && id !== account.id,
   );
   const isDevice = account.provider === 'device';
+  const actionLabel = isDevice ? TEXT.permission.allow : TEXT.reconnect.action;
   return (
     <Banner
       tone="warning"
@@ -25,18 +25,10 @@ export function ReconnectBanner({ account }: { account: CalendarAccount }): Reac
               sharesProvider ? account.name : PROVIDER_NAMES[account.provider],
             )
       }
-      right={
-        <Button
-          variant="text"
-          size="small"
-          label={isDevice ? TEXT.permission.allow : TEXT.reconnect.action}
-          aria-label={
-            isDevice ? TEXT.permission.allowLabel : TEXT.reconnect.formatLabel(account.name)
-          }
-          loading={isRunning}
-          onPress={() => reconnectAccount(account)}
-        />
-      }
+      actionLabel={isRunning ? TEXT.add.connecting : actionLabel}
+      onAction={() => {
+        if (!isRunning) reconnectAccount(account);
+      }}
     />
   );
 }

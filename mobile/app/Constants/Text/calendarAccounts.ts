@@ -45,8 +45,7 @@ export const CALENDAR_ACCOUNTS_TEXT = {
   },
   permission: {
     denied: 'Calendar access is off, so this phone’s calendars are hidden.',
-    allow: 'Allow',
-    allowLabel: 'Allow calendar access',
+    allow: 'Allow calendar access',
     prompt: {
       title: 'Calendar access is off',
       text: 'Daylark can’t see this phone’s calendars. Give it full calendar access in Settings, then come back.',
@@ -90,7 +89,6 @@ export const CALENDAR_ACCOUNTS_TEXT = {
   },
   reconnect: {
     action: 'Reconnect',
-    formatLabel: (name: string) => `Reconnect ${name}`,
     formatBanner: (name: string) => `${name} needs reconnecting. New events may be missing.`,
   },
   disconnect: {

@@ -78,7 +78,7 @@ export function useConversation(): Conversation {
     setState(nextDraft.status === 'cancelled' ? {} : { draft: nextDraft });
   }
 
-  async function sendInput(input: AssistantInput): Promise<void> {
+  async function postInput(input: AssistantInput, onLimit?: () => void): Promise<void> {
     const signal = replaceAbortSignal();
     const draftId = pendingDraft?.question ? pendingDraft.id : undefined;
     setState({ draft, input, activity: 'sending' });
@@ -90,13 +90,19 @@ export function useConversation(): Conversation {
       const code = getApiError(error)?.code;
       if (code === 'pro_required') {
         setState({ draft, input, problem: 'dailyLimit' });
-        openPaywall('assistantRequestsPerDay', () => void sendInput(input));
+        onLimit?.();
       } else if (EXPLAINED_ERROR_CODES.includes(code)) {
         setState({ draft, errorText: getErrorText(error) });
       } else {
         setState({ draft, input, problem: 'unavailable' });
       }
     }
+  }
+
+  function sendInput(input: AssistantInput): Promise<void> {
+    return postInput(input, () =>
+      openPaywall('assistantRequestsPerDay', () => void postInput(input)),
+    );
   }
 
   const confirmDraft: Conversation['confirmDraft'] = async (onSaved) => {
