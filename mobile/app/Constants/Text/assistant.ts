@@ -45,7 +45,7 @@ export const DRAFT_TEXT = {
     planWeek: { name: 'Plan your time', saved: 'Your plan is saved' },
   },
   heading: (actionName: string) => `${actionName} · not saved yet`,
-  calendar: (name: string) => (/calendar$/i.test(name) ? name : `${name} calendar`),
+  calendar: (name: string) => (/@|calendar$/i.test(name) ? name : `${name} calendar`),
   board: (name: string) => `${name} board`,
   noConflicts: 'no conflicts',
   conflictCount: (count: number) => formatCount(count, 'conflict'),

@@ -32,9 +32,11 @@ export async function resolveDraft(
   const resolution = await resolveWithRecords(tx, interpretation, now);
   // Once an event is selected the draft stays with it, whatever else comes to match the words.
   const eventId = 'eventId' in resolution.payload ? resolution.payload.eventId : undefined;
+  // Likewise, the draft of a new task never becomes the completion of an existing one.
+  const topic = resolution.actionType === 'createTask' ? undefined : interpretation.topic;
   return {
     status: getStatus(resolution),
-    interpretation: { ...interpretation, eventId },
+    interpretation: { ...interpretation, eventId, topic },
     resolution,
     resolvedAt: toInstant(now),
   };

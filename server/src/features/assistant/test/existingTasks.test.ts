@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { afterAll, describe, expect, it } from 'vitest';
 
 import { createTestServer } from '../../../../test/createTestServer.ts';
 import { createAssistantAccount } from './assistantAccount.ts';
 import { resolveText } from './sampleWeek.ts';
+
+const server = await createTestServer();
+afterAll(server.stop);
 
 const COMPLETION_ANSWER = 'Nice work. Tap the circle to mark it done.';
 
@@ -63,8 +66,6 @@ it.each([
 });
 
 it('tells stored events, blocks, goal sessions and tasks apart', async () => {
-  const server = await createTestServer();
-  onTestFinished(() => server.stop());
   server.clock.setTime('2027-05-11T08:00:00Z');
   const account = await createAssistantAccount(server);
   const createBlock = (subject: object, hour: number) => {
@@ -94,4 +95,14 @@ it('tells stored events, blocks, goal sessions and tasks apart', async () => {
   expect(await getPayload('move the logo to 4')).toMatchObject({
     start: '2027-05-11T16:00:00.000Z',
   });
+});
+
+it('saves a drafted task although a similar one was added before Confirm', async () => {
+  const account = await createAssistantAccount(server);
+  const draft = await account.requestDraft('finish the slides');
+  await account.createTask('Print slides', 10);
+
+  await account.confirmDraft(draft).expect(200);
+
+  expect((await account.getRecords()).task.get(draft.id)?.title).toBe('Finish the slides');
 });
