@@ -23,7 +23,7 @@ export const HOME_TEXT = {
     today: { draft: 'Today’s plan', start: 'Plan my day' },
     tomorrow: { draft: 'Tomorrow’s plan', start: 'Plan tomorrow' },
     draftSummary: (blockCount: number, duration: string): string =>
-      `${formatCount(blockCount, 'block')} · ${duration} · ${preventLineBreaks('ready to review')}`,
+      `${formatCount(blockCount, 'block')} · ${duration} · ready ${preventLineBreaks('to review')}`,
     approvedSummary: ({ doneCount, itemCount, missedCount }: PlanProgress): string => {
       const progress = `${doneCount} of ${formatCount(itemCount, 'block')} done`;
       return missedCount > 0 ? `${progress} · ${missedCount} missed` : `Approved · ${progress}`;
