@@ -8,6 +8,7 @@ import {
   syncApp,
   test,
 } from './support/index.ts';
+import { openBoard } from './support/life.ts';
 
 const CONFLICT_TEXT = 'Now clashes with Stand-up · 09:30–10:15';
 
@@ -102,6 +103,10 @@ test('offline, a block that ends is missed and its undated task stays on Home', 
   ).toBeVisible();
   await getButtonContaining(page, 'Logo concepts Missed at 09:00').click();
   await expect(getButtonContaining(page, 'Schedule it')).toBeVisible();
+
+  await openPath(page, '/life');
+  await openBoard(page, 'Personal', 'Inbox');
+  await expect(page.getByText('To do · 1')).toBeVisible();
 });
 
 test('finishing a missed task on Home completes its block, and Undo reverts both', async ({
