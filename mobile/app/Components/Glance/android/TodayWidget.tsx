@@ -1,10 +1,12 @@
+// The library calls these components as plain functions: they never return null, and they use no
+// hooks, not even React Compiler's.
+'use no memo';
+
 import { FONTS, RADIUS, SPACING } from '@Constants/Theme';
 import type { WidgetColor, WidgetEntry, WidgetItem } from '@daylark/core';
 import type { Palette } from '@Utils/createPalette';
 import type { ReactElement } from 'react';
 import { FlexWidget, type HexColor, TextWidget } from 'react-native-android-widget';
-
-// The library calls these components as plain functions: they use no hooks, and never return null.
 
 /** In dp. Below these sizes the next item shrinks to one line, and then disappears. */
 const MIN_TWO_COLUMN_WIDTH = 250;
