@@ -25,12 +25,13 @@ const PLATFORM_NOTES: Record<SharePlatform, string> = {
 export function ShareSheet(): ReactElement | null {
   const styles = useStyles();
   const request = useObservable(shareRequest);
+  const platform = useObservable(sharePlatform);
   if (!request) return null;
 
   return (
     <SystemSheet
       title="Share sheet"
-      note={PLATFORM_NOTES[sharePlatform.getValue()]}
+      note={PLATFORM_NOTES[platform]}
       onCancel={() => request.closeSheet('dismissed')}
     >
       <ScrollView style={styles.preview}>

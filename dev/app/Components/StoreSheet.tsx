@@ -2,6 +2,7 @@ import { Button } from '@Components/Button';
 import { ItemCard } from '@Components/ItemCard';
 import { SPACING } from '@Constants/Theme';
 import { addDays, formatDate, toLocalDate } from '@daylark/core';
+import { useNow } from '@Hooks/useNow';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,10 +14,11 @@ import { SystemSheet } from './SystemSheet';
 /** Stands in for the app store's payment sheet, with a button for each outcome. */
 export function StoreSheet({ environment }: DevProps): ReactElement | null {
   const request = useObservable(purchaseRequest);
+  const now = useNow();
   if (!request) return null;
   const { offer, closeSheet } = request;
-  const { clock, device } = environment.services;
-  const chargeDate = addDays(toLocalDate(clock.now(), device.getTimeZone()), offer.trialDays ?? 0);
+  const { device } = environment.services;
+  const chargeDate = addDays(toLocalDate(now, device.getTimeZone()), offer.trialDays ?? 0);
 
   return (
     <SystemSheet

@@ -4,6 +4,7 @@ import type { DeviceCalendars, DevicePlatform, NativeEvent } from '@Types/servic
 import type { Observable } from '../state/observable';
 import { createStoredObservable, type ObservableStorage } from '../state/observableStorage';
 import { STORAGE_KEYS } from '../state/storageKeys';
+import { createStoredJson } from '../state/storedJson';
 import {
   type FakeDeviceEvent,
   HOME_CALENDAR_ID,
@@ -18,6 +19,8 @@ export type FakeDeviceCalendars = DeviceCalendars & {
   platform: Observable<DevicePlatform>;
   /** A request grants an undetermined permission, and never prompts again after a denial. */
   permission: Observable<Permission>;
+  /** Null until the first change; `loadEvents` then returns the initial events. */
+  storedEvents: Observable<FakeDeviceEvent[] | null>;
   loadEvents: () => FakeDeviceEvent[];
   saveEvents: (events: FakeDeviceEvent[]) => void;
   /** Adds an event as the phone's calendar app would, and returns its id. */
@@ -44,17 +47,19 @@ export function createFakeDeviceCalendars(
     100,
   );
 
+  const storedEvents = createStoredJson<FakeDeviceEvent[] | null>(
+    storage,
+    STORAGE_KEYS.calendarEvents,
+    null,
+  );
+  const saveEvents = storedEvents.setValue;
+
   function getEnvironment(): DeviceEnvironment {
     return { platform: platform.getValue(), timeZone: getTimeZone() };
   }
 
   function loadEvents(): FakeDeviceEvent[] {
-    const json = storage.getString(STORAGE_KEYS.calendarEvents);
-    return json ? (JSON.parse(json) as FakeDeviceEvent[]) : listInitialEvents(getTimeZone());
-  }
-
-  function saveEvents(events: FakeDeviceEvent[]): void {
-    storage.set(STORAGE_KEYS.calendarEvents, JSON.stringify(events));
+    return storedEvents.getValue() ?? listInitialEvents(getTimeZone());
   }
 
   const addEvent: FakeDeviceCalendars['addEvent'] = (fields, calendarId = HOME_CALENDAR_ID) => {
@@ -88,6 +93,7 @@ export function createFakeDeviceCalendars(
   return {
     platform,
     permission,
+    storedEvents,
     loadEvents,
     saveEvents,
     addEvent,

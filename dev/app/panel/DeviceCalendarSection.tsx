@@ -14,7 +14,7 @@ import {
   toInstant,
   toLocalDate,
 } from '@daylark/core';
-import { type ReactElement, useMemo, useSyncExternalStore } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import type { DevEnvironment, DevProps } from '../devEnvironment';
@@ -55,9 +55,7 @@ function BrowserControls({ environment }: DevProps): ReactElement {
   );
   const platform = useObservable(fake.platform);
   const permission = useObservable(fake.permission);
-  useSyncExternalStore(storage.keyChanges.subscribe, () =>
-    storage.getString(STORAGE_KEYS.calendarEvents),
-  );
+  const events = useObservable(fake.storedEvents) ?? fake.loadEvents();
 
   function applyChange(change: () => void): void {
     change();
@@ -93,7 +91,7 @@ function BrowserControls({ environment }: DevProps): ReactElement {
           applyChange(() => fake.permission.setValue(isDenied ? 'denied' : 'granted'))
         }
       />
-      {fake.loadEvents().map((event) => (
+      {events.map((event) => (
         <ListRow
           key={`${event.id}@${event.originalStart}`}
           title={event.title}
