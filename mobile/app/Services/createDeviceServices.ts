@@ -15,17 +15,20 @@ import { createKeyValueStorage } from './keyValueStorage';
 import { createPush } from './push';
 import { createQuickActions } from './quickActions';
 import { createRecorder } from './recorder';
+import { removeRestoredInstallationId } from './removeRestoredInstallationId';
 import { share } from './share';
 import { secureTokenStore } from './tokenStore';
 
 export function createDeviceServices(): Services {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
   if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built.');
+  const storage = createKeyValueStorage('storage');
+  removeRestoredInstallationId(storage);
 
   return {
     apiUrl,
     clock: deviceClock,
-    storage: createKeyValueStorage('storage'),
+    storage,
     cacheStorage: createKeyValueStorage('cache'),
     tokenStore: secureTokenStore,
     connectivity: createConnectivity(),

@@ -4,13 +4,16 @@ import * as SecureStore from 'expo-secure-store';
 const SESSION_KEY = 'session';
 
 // The system can launch the app while the phone is locked.
-const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+export const KEYCHAIN_OPTIONS = {
+  keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+};
 
 export const secureTokenStore: TokenStore = {
   async loadSession() {
-    const json = await SecureStore.getItemAsync(SESSION_KEY, OPTIONS);
+    const json = await SecureStore.getItemAsync(SESSION_KEY, KEYCHAIN_OPTIONS);
     return json ? (JSON.parse(json) as Session) : null;
   },
-  saveSession: (session) => SecureStore.setItemAsync(SESSION_KEY, JSON.stringify(session), OPTIONS),
-  clearSession: () => SecureStore.deleteItemAsync(SESSION_KEY, OPTIONS),
+  saveSession: (session) =>
+    SecureStore.setItemAsync(SESSION_KEY, JSON.stringify(session), KEYCHAIN_OPTIONS),
+  clearSession: () => SecureStore.deleteItemAsync(SESSION_KEY, KEYCHAIN_OPTIONS),
 };
