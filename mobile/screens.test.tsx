@@ -172,6 +172,18 @@ test('a sign-in link reaches the running app', async () => {
   expect(screen.getByText('Not signed in yet')).toBeOnTheScreen();
 });
 
+test('a verified link starts the sign-in without another tap', async () => {
+  const adapter = jest.spyOn(axios.defaults, 'adapter');
+  jest
+    .mocked(Linking.getInitialURL)
+    .mockResolvedValue('https://daylark.example.com/sign-in?code=abc');
+  renderApp();
+  await advanceTimers();
+  expect(adapter.mock.calls.map(([{ url, data }]) => [url, JSON.parse(data)])).toEqual([
+    ['/v1/auth/sessions', { code: 'abc', verifier: expect.stringMatching(/^.{36}$/) }],
+  ]);
+});
+
 test('a calendar redirect reaches the running app', async () => {
   await launchApp('', 'free');
   await openLink('calendar-connected?code=abc');

@@ -13,7 +13,8 @@ const EDITOR_PARAMS = {
 };
 
 export const LINKING: LinkingOptions<RootStackParamList> = {
-  prefixes: [APP_URL],
+  // The system delivers an https link only from the verified host in app.config.ts.
+  prefixes: [APP_URL, 'https://*'],
   // The default discards a launch URL that takes over 150 ms to arrive, as on a slow cold start.
   getInitialURL: () => Linking.getInitialURL(),
   config: {
