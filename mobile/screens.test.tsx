@@ -1,3 +1,4 @@
+import { EMPTY_RECORD_SET } from '@daylark/core';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
 import { DeviceEventEmitter, Linking, Platform, Pressable } from 'react-native';
@@ -164,6 +165,16 @@ test('each calendar view and the slot timeline render', async () => {
   await pressControl('tab', 'Share');
   await pressControl('button', 'Show timeline');
   expect(listNativeViolations()).toEqual([]);
+});
+
+test('Download offers to sign out when there is no cache and no connection', async () => {
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
+  renderApp(EMPTY_RECORD_SET);
+  await advanceTimers();
+  expect(screen.getByText('Can’t load your account')).toBeOnTheScreen();
+  expect(listNativeViolations()).toEqual([]);
+  await pressControl('button', 'Sign out');
+  expect(screen.getByText('Send my link')).toBeOnTheScreen();
 });
 
 test('a sign-in link reaches the running app', async () => {

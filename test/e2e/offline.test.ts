@@ -1,6 +1,13 @@
 import type { Page } from '@playwright/test';
 
-import { dropNextResponse, expect, reloadApp, setOffline, test } from './support/index.ts';
+import {
+  dropNextResponse,
+  expect,
+  getButton,
+  reloadApp,
+  setOffline,
+  test,
+} from './support/index.ts';
 import { quickAddTask } from './support/quickAdd.ts';
 
 const TITLE = 'Book the dentist';
@@ -90,4 +97,24 @@ test('a refused edit shows its cause until discarded, and later edits go on', as
   await page.getByRole('button', { name: 'Discard' }).click();
   await page.getByRole('button', { name: 'Discard change' }).click();
   await expectOneSyncedTask(page, account);
+});
+
+test('reviewing a refused plan asks before it discards a later change', async ({
+  page,
+  openApp,
+  api,
+}) => {
+  await openApp({ path: '/plan', seed: (account) => account.createGoal({ title: 'Run' }) });
+  await expect(getButton(page, 'Approve all')).toBeEnabled();
+  await setOffline(page, true);
+  await getButton(page, 'Approve all').click();
+  await getButton(page, 'Done').click();
+  await api.setClock('2027-05-11T09:40:00+01:00');
+  await page.getByRole('button', { name: 'Mark done' }).click();
+  await setOffline(page, false);
+
+  await getButton(page, 'Review plan').click();
+  await expect(page.getByRole('dialog')).toContainText('along with 1 change made after it');
+  await getButton(page, 'Discard change').click();
+  await expect(getButton(page, 'Approve all')).toBeVisible();
 });

@@ -38,7 +38,7 @@ export function FailedEditCard({ failedEdit, remainingCount }: FailedEditCardPro
     ? SYNC_TEXT.deleteFailed
     : SYNC_TEXT.saveFailed;
 
-  async function confirmDiscard(): Promise<void> {
+  async function confirmDiscard(): Promise<boolean> {
     const isConfirmed = await confirm({
       title: SYNC_TEXT.discardTitle,
       text: SYNC_TEXT.discardText(dependentCount),
@@ -46,17 +46,19 @@ export function FailedEditCard({ failedEdit, remainingCount }: FailedEditCardPro
       destructive: true,
     });
     if (isConfirmed) discardEdit(key);
+    return isConfirmed;
   }
 
   // A stale approval can never succeed; the server has left a fresh draft in its place.
-  function reviewFreshPlan(): void {
-    discardEdit(key);
+  async function reviewFreshPlan(): Promise<void> {
+    if (dependentCount === 0) discardEdit(key);
+    else if (!(await confirmDiscard())) return;
     navigation.navigate('PlanReview', { date: plans.get(edit.id)?.date });
   }
 
   function getRemedy(): { label: string; onPress: () => void } {
     if (error.code === 'plan_stale')
-      return { label: SYNC_TEXT.reviewPlan, onPress: reviewFreshPlan };
+      return { label: SYNC_TEXT.reviewPlan, onPress: () => void reviewFreshPlan() };
     // PurchaseAgent retries the edit once the tier is Pro.
     if (needsUpgrade) return { label: PRO_TEXT.upgrade, onPress: () => openPaywall(limitName) };
     return { label: SYNC_TEXT.retry, onPress: () => retryEdit(key) };
@@ -76,17 +78,21 @@ export function FailedEditCard({ failedEdit, remainingCount }: FailedEditCardPro
           </AppText>
         </View>
       </View>
-      <View style={styles.actions}>
-        <AppText variant="caption" color="textMuted" style={styles.text}>
-          {remainingCount > 0 && SYNC_TEXT.moreFailures(remainingCount)}
-        </AppText>
-        <Button
-          size="small"
-          variant="secondary"
-          label={SYNC_TEXT.discard}
-          onPress={() => void confirmDiscard()}
-        />
-        <Button size="small" {...getRemedy()} />
+      <View style={[styles.row, styles.actions]}>
+        {remainingCount > 0 && (
+          <AppText variant="caption" color="textMuted">
+            {SYNC_TEXT.moreFailures(remainingCount)}
+          </AppText>
+        )}
+        <View style={[styles.row, styles.buttons]}>
+          <Button
+            size="small"
+            variant="secondary"
+            label={SYNC_TEXT.discard}
+            onPress={() => void confirmDiscard()}
+          />
+          <Button size="small" {...getRemedy()} />
+        </View>
       </View>
     </Card>
   );
@@ -95,5 +101,7 @@ export function FailedEditCard({ failedEdit, remainingCount }: FailedEditCardPro
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', gap: SPACING.sm },
   text: { flex: 1 },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginTop: SPACING.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  actions: { marginTop: SPACING.xs },
+  buttons: { flexGrow: 1, flexShrink: 1, justifyContent: 'flex-end' },
 });

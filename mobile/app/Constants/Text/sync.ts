@@ -22,7 +22,7 @@ export const SYNC_TEXT = {
   subject: (entity: EntityName, title: string | null) =>
     title ? `“${title}”` : (SUBJECT_NAMES[entity] ?? 'a change'),
   dependents: (count: number) => `It holds up ${formatCount(count, 'change')} made after it.`,
-  moreFailures: (count: number) => `${count} more after this`,
+  moreFailures: (count: number) => `+${count} more`,
   retry: 'Retry',
   reviewPlan: 'Review plan',
   discard: 'Discard',

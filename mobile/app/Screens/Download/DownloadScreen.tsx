@@ -6,15 +6,18 @@ import { ERROR_TEXT } from '@Constants/Text/errors';
 import { SETTINGS_TEXT } from '@Constants/Text/settings';
 import { SYNC_TEXT } from '@Constants/Text/sync';
 import { useAppSelector } from '@Hooks/useAppSelector';
+import { useIsOnline } from '@Hooks/useIsOnline';
 import { useSignOut } from '@Hooks/useSignOut';
 import { useSync } from '@Hooks/useSync';
 import { selectIsSyncInterrupted } from '@Store/selectors';
+import { getApiErrorText } from '@Utils/getErrorText';
 import type { ReactElement } from 'react';
 
 /** Shown while a signed-in user has no cache on this device. */
 export function DownloadScreen(): ReactElement {
   const isInterrupted = useAppSelector(selectIsSyncInterrupted);
   const { pullChanges, isSyncing } = useSync();
+  const isOnline = useIsOnline();
   const signOut = useSignOut();
 
   return (
@@ -24,7 +27,11 @@ export function DownloadScreen(): ReactElement {
           <EmptyState
             pose="sleeping"
             title={SYNC_TEXT.downloadFailedTitle}
-            text={SYNC_TEXT.downloadFailedText}
+            text={
+              isOnline
+                ? getApiErrorText({ code: 'service_unavailable', message: '' })
+                : SYNC_TEXT.downloadFailedText
+            }
             actionLabel={ERROR_TEXT.tryAgain}
             onAction={() => void pullChanges()}
           />

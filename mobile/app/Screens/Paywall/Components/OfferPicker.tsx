@@ -5,10 +5,13 @@ import { PRO_TEXT } from '@Constants/Text/pro';
 import { COMPACT_FONT_SCALE, FONTS, RADIUS, SPACING } from '@Constants/Theme';
 import { createThemedStyles } from '@Utils/createThemedStyles';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { getSavingPercent } from '../getSavingPercent';
 import type { StoreOffers } from '../hooks/useStoreOffers';
+
+/** Keeps a price on one line. With large system text the offers stack. */
+const MIN_OFFER_WIDTH = 120;
 
 export function OfferPicker({
   offers,
@@ -17,6 +20,7 @@ export function OfferPicker({
   disabled,
 }: StoreOffers & { disabled: boolean }): ReactElement {
   const styles = useStyles();
+  const minWidth = MIN_OFFER_WIDTH * useWindowDimensions().fontScale;
   return (
     <View role="radiogroup" aria-label={PRO_TEXT.offersLabel} style={styles.offers}>
       {offers.length === 0 && <View style={styles.offer} />}
@@ -31,7 +35,7 @@ export function OfferPicker({
             aria-checked={isSelected}
             disabled={disabled && !isSelected}
             onPress={() => selectOffer(productId)}
-            style={[styles.offer, isSelected && styles.selectedOffer]}
+            style={[styles.offer, { minWidth }, isSelected && styles.selectedOffer]}
           >
             <View style={styles.header}>
               <AppText variant="bodyStrong" style={styles.period}>
@@ -73,7 +77,7 @@ export function OfferPicker({
 }
 
 const useStyles = createThemedStyles(({ colors, getTint }) => ({
-  offers: { flexDirection: 'row', gap: SPACING.md, marginTop: SPACING.sm },
+  offers: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md, marginTop: SPACING.sm },
   offer: {
     flex: 1,
     minHeight: 108,

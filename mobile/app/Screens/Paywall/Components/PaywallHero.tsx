@@ -1,24 +1,33 @@
 import { AppText } from '@Components/AppText';
 import { Lark } from '@Components/Lark';
 import { ProCardBackdrop } from '@Components/Pro/ProCardBackdrop';
-import { FONTS, SPACING } from '@Constants/Theme';
+import { COMPACT_FONT_SCALE, FONTS, SPACING } from '@Constants/Theme';
+import { useIsNarrowScreen } from '@Hooks/useIsNarrowScreen';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const LARK_SIZE = 84;
+const RING_PADDING = 10;
 
 export function PaywallHero({ title, text }: { title: string; text: string }): ReactElement {
+  const isNarrow = useIsNarrowScreen();
+  const larkSize = isNarrow ? 56 : 96;
   return (
-    <View style={styles.hero}>
-      <ProCardBackdrop centerX={SPACING.lg + LARK_SIZE / 2} radius={52} />
+    <View style={[styles.hero, !isNarrow && styles.wideHero]}>
+      <ProCardBackdrop centerX={SPACING.lg + larkSize / 2} radius={larkSize / 2 + RING_PADDING} />
       <View>
-        <Lark pose="celebrating" size={LARK_SIZE} />
+        <Lark pose="celebrating" size={larkSize} />
       </View>
       <View style={styles.text}>
-        <AppText role="heading" variant="title" color="onPrimary" style={styles.title}>
+        <AppText
+          role="heading"
+          variant={isNarrow ? 'heading' : 'title'}
+          color="onPrimary"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </AppText>
-        <AppText variant="label" color="onPrimary">
+        <AppText variant={isNarrow ? 'caption' : 'label'} color="onPrimary">
           {text}
         </AppText>
       </View>
@@ -28,12 +37,13 @@ export function PaywallHero({ title, text }: { title: string; text: string }): R
 
 const styles = StyleSheet.create({
   hero: {
-    minHeight: 132,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xl,
-    padding: SPACING.lg,
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
   },
+  wideHero: { minHeight: 148, gap: SPACING.xl },
   text: { flex: 1, gap: SPACING.xs },
-  title: { fontFamily: FONTS.semiBold, lineHeight: 28 },
+  title: { maxWidth: 220, fontFamily: FONTS.semiBold },
 });

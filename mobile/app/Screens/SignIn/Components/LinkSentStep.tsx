@@ -2,9 +2,9 @@ import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
 import { LarkHero } from '@Components/LarkHero';
 import { SIGN_IN_TEXT } from '@Constants/Text/signIn';
+import { useAnnouncement } from '@Hooks/useAnnouncement';
 import { getErrorText } from '@Utils/getErrorText';
-import { showNotice } from '@Utils/showNotice';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { useSignIn } from '../hooks/useSignIn';
 
@@ -12,9 +12,12 @@ type LinkSentStepProps = { email: string; onRestart: () => void };
 
 export function LinkSentStep({ email, onRestart }: LinkSentStepProps): ReactElement {
   const { activeMethod, error, sendLink } = useSignIn();
+  const [isResent, setIsResent] = useState(false);
+  useAnnouncement(isResent ? SIGN_IN_TEXT.linkResent : undefined);
 
   async function resendLink(): Promise<void> {
-    if (await sendLink(email)) showNotice({ text: SIGN_IN_TEXT.linkResent, tone: 'success' });
+    setIsResent(false);
+    setIsResent(await sendLink(email));
   }
 
   return (
@@ -26,6 +29,7 @@ export function LinkSentStep({ email, onRestart }: LinkSentStepProps): ReactElem
         text={SIGN_IN_TEXT.linkSentText(email)}
       />
       {error ? <Banner tone="error" text={getErrorText(error)} /> : null}
+      {isResent && <Banner tone="success" text={SIGN_IN_TEXT.linkResent} />}
       <Button
         variant="secondary"
         icon="refresh"

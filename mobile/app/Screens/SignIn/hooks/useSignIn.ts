@@ -33,15 +33,13 @@ export function useSignIn(): SignIn {
     if (activeMethod) return false;
     setActiveMethod(method);
     setError(null);
-    try {
-      await request();
-      return true;
-    } catch (requestError) {
-      setError(requestError);
-      return false;
-    } finally {
-      setActiveMethod(null);
-    }
+    return request()
+      .then(() => true)
+      .catch((requestError: unknown) => {
+        setError(requestError);
+        return false;
+      })
+      .finally(() => setActiveMethod(null));
   }
 
   async function postWithVerifier<Body>(path: string, fields = {}): Promise<Body> {
