@@ -72,7 +72,6 @@ test.describe('on a wide window', () => {
     await expect(page.getByText(`To ${account.email}`)).toBeVisible();
     await page.getByRole('button', { name: 'Open the link' }).first().click();
     await page.getByRole('link').click();
-    await app.getByRole('button', { name: 'Sign in', exact: true }).click();
 
     await expect(app.getByText('Nothing due today')).toBeVisible();
   });

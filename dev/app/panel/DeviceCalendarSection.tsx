@@ -22,7 +22,6 @@ import type { FakeDeviceEvent } from '../fakes/fakeCalendarData';
 import { createFakeDeviceCalendars } from '../fakes/fakeDeviceCalendars';
 import { getDeviceSettings } from '../getDeviceSettings';
 import { useObservable } from '../state/observable';
-import { STORAGE_KEYS } from '../state/storageKeys';
 
 const PLATFORM_OPTIONS = [
   { value: 'ios', label: 'iPhone' },
