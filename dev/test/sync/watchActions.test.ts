@@ -120,3 +120,28 @@ test('an action stays stored when its edit cannot be saved', async () => {
   await expect(submitWatchActions(device.getClient(), inbox)).rejects.toThrow('storage is full');
   expect(await submitWatchActions(device.getClient(), inbox)).toBe(1);
 });
+
+test('the task is finished even when the server refuses its block', async () => {
+  server.clock.setTime('2027-05-11T09:00:00Z');
+  const user = await server.createUser();
+  const device = await startTestDevice(server, user);
+  const range = { start: '2027-05-11T09:00:00Z', end: '2027-05-11T10:00:00Z' };
+  const blockId = randomUUID();
+  device.setConnected(false);
+  const taskId = device.submitEdit('createTask', { title: 'Essay' });
+  device.submitEdit('scheduleBlocks', { taskId, blocks: [{ id: blockId, ...range }] }, blockId);
+  await user.client
+    .post('/v1/events')
+    .send({ id: randomUUID(), title: 'Call', ...range })
+    .expect(201);
+
+  await submitWatchActions(
+    device.getClient(),
+    createInbox([{ id: randomUUID(), userId: user.userId, blockId }]),
+  );
+  device.setConnected(true);
+  await device.requestSync();
+
+  expect(device.getFailedEdits()).toMatchObject([{ error: { code: 'slot_taken' } }]);
+  expect((await user.getRecords()).task.get(taskId).status).toBe('done');
+});

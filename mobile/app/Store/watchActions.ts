@@ -1,6 +1,7 @@
 import { getMarkDoneEdit, type WatchAction } from '@daylark/core';
 
 import type { Glance } from '../Types/services';
+import { addTaskStatusEdit } from '../Utils/addTaskStatusEdit';
 import type { Client } from './client';
 import { selectAppPhase } from './selectors';
 
@@ -21,7 +22,7 @@ function submitAction(client: Client, { id, blockId }: WatchAction): boolean {
   if (handledIds.includes(id)) return false;
 
   const edit = getMarkDoneEdit(replica.records, blockId);
-  if (edit) client.submitEdits([edit]);
+  if (edit) client.submitEdits(addTaskStatusEdit(replica, edit));
   client.setPreference(
     HANDLED_IDS_PREFERENCE_KEY,
     [...handledIds, id].slice(-MAX_HANDLED_ID_COUNT),
