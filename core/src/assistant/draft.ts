@@ -2,15 +2,8 @@ import type { CalendarEvent } from '../schemas/entities/calendar.ts';
 import type { Task } from '../schemas/entities/life.ts';
 import type { Instant } from '../time/types.ts';
 
-export const ASSISTANT_ACTION_TYPES = [
-  'createEvent',
-  'moveEvent',
-  'deleteEvent',
-  'createTask',
-  'planWeek',
-  'query',
-] as const;
-export type AssistantActionType = (typeof ASSISTANT_ACTION_TYPES)[number];
+export type AssistantActionType =
+  'createEvent' | 'moveEvent' | 'deleteEvent' | 'createTask' | 'planWeek' | 'query';
 
 /** An answered query is `confirmed` at once. A `failed` draft has a `message` and nothing to save. */
 export const ASSISTANT_DRAFT_STATUSES = ['pending', 'confirmed', 'cancelled', 'failed'] as const;

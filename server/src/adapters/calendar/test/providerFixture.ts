@@ -24,7 +24,7 @@ import {
 } from '../../calendarProviders.ts';
 
 export const PROVIDER_NAMES = ['google', 'outlook'] as const;
-export const NOW = '2027-05-11T08:00:00Z';
+const NOW = '2027-05-11T08:00:00Z';
 export const RANGE = toInterval({ start: '2027-02-11T00:00:00Z', end: '2028-05-11T00:00:00Z' });
 export const TIMES = { start: '2027-05-12T08:00:00.000Z', end: '2027-05-12T09:00:00.000Z' };
 export const FIELDS = { title: 'Essay', ...TIMES, allDay: false, location: null, busy: true };

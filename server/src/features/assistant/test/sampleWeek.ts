@@ -20,7 +20,7 @@ import type { Resolution } from '../resolvers/resolution.ts';
 import { resolveRequest } from '../resolvers/resolveRequest.ts';
 
 /** Tuesday 11 May 2027, in London. */
-export const NOW = buildTime('09:00');
+const NOW = buildTime('09:00');
 
 export function buildMayEvent(title: string, day: number, hours: string) {
   return buildEvent({ title, ...buildInstantRange(hours, `2027-05-${day}`) });
