@@ -8,13 +8,12 @@ import type {
 import type { Services } from '../../Types/services';
 import { isNetworkError } from '../apiError';
 import type { Client } from '../client';
+import { INSTALLATION_ID_KEY } from '../installationId';
 import { deliverWrites, fetchWrites } from './deliverWrites';
 import type { DeviceContext, SendDeviceRequest } from './deviceContext';
 import { toDeviceCalendar } from './deviceEvents';
 import { uploadCalendar } from './uploadCalendar';
 import { clearChecksums } from './uploadChecksums';
-
-const INSTALLATION_ID_KEY = 'installationId';
 
 export type DeviceSyncOptions = Pick<
   Services,
