@@ -231,8 +231,12 @@ test('a task finished offline stays done when the server refuses its plan as sta
   await getButtonContaining(page, 'Mark done').click();
 
   await setOffline(page, false);
-  await getButtonContaining(page, 'Review plan').click();
   await expect.poll(() => account.listRecords('task')).toMatchObject([{ status: 'done' }]);
+
+  // Opening the plan must not discard the dependent edit without a confirmation.
+  await getButtonContaining(page, 'Plan my day').click();
+  await expect(page.getByRole('heading', { name: 'Nothing to plan yet' })).toBeVisible();
+  await expect(getButtonContaining(page, 'Review plan')).toBeVisible();
 });
 
 test('a plan requested offline is drafted after reconnecting', async ({ page, openApp }) => {

@@ -28,9 +28,11 @@ export function usePlanApproval(
   const { failedEdits, discardEdit } = useFailedEdits();
   const [submittedBlocks, setSubmittedBlocks] = useState<Block[] | null>(null);
 
-  // Retrying a stale approval cannot succeed, so a fresh draft replaces the failed edit.
+  // Retrying a stale approval cannot succeed, so a fresh draft replaces the failed edit. One that
+  // has dependent edits stays in SyncBanner, which asks before it discards them.
   const staleEditKey = failedEdits.find(
-    ({ edit, error }) => edit.id === plan?.id && error.code === 'plan_stale',
+    ({ edit, error, dependentCount }) =>
+      edit.id === plan?.id && error.code === 'plan_stale' && dependentCount === 0,
   )?.key;
   const replaceStaleEdit = useEffectEvent((key: string) => {
     discardEdit(key);
