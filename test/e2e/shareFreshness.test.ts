@@ -15,6 +15,7 @@ import {
   syncApp,
   test,
 } from './support/index.ts';
+import { expectPicks } from './support/sharePicker.ts';
 
 const SHARE_OPTIONS = { seed: seedBusyWeek, path: '/share' };
 
@@ -149,4 +150,21 @@ test('a calendar that needs reconnecting is named above Send', async ({ page, op
   await expect(page.getByText('Free at last sync')).toBeVisible();
   await getButton(page, 'Send').click();
   expect(await completeShare(page)).toBe(BUSY_WEEK_MESSAGE);
+});
+
+test('a preselection is renewed when the screen stays open until a later day', async ({
+  page,
+  openApp,
+  api,
+}) => {
+  await openApp({ path: '/share' });
+  await expect(getButton(page, 'Remove Wed 12 May, 09:00–09:30')).toBeVisible();
+
+  await api.setClock('2027-05-18T09:00:00+01:00');
+
+  await expectPicks(page, [
+    'Wed 19 May, 09:00–09:30',
+    'Thu 20 May, 16:30–17:00',
+    'Fri 21 May, 09:00–09:30',
+  ]);
 });

@@ -1,15 +1,11 @@
 import { AppText } from '@Components/AppText';
 import { Icon } from '@Components/Icon';
+import { getTileHitSlop, toTileStyle } from '@Components/Schedule/tileStyles';
 import { type GridDay, layoutTiles } from '@Components/Schedule/timeGridLayout';
-import {
-  MIN_TILE_MIN,
-  NARROW_TILE_WIDTH,
-  toFrame,
-  toPercent,
-} from '@Components/Schedule/timeGridMetrics';
+import { MIN_TILE_MIN, NARROW_TILE_WIDTH, toFrame } from '@Components/Schedule/timeGridMetrics';
 import { Touchable } from '@Components/Touchable';
 import { OFFERS_TEXT as TEXT } from '@Constants/Text/offers';
-import { COMPACT_FONT_SCALE, RADIUS, SIZES, SPACING } from '@Constants/Theme';
+import { COMPACT_FONT_SCALE, RADIUS, SPACING } from '@Constants/Theme';
 import { formatTimeRange, type Hold } from '@daylark/core';
 import { useUser } from '@Hooks/useUser';
 import { createThemedStyles } from '@Utils/createThemedStyles';
@@ -46,18 +42,13 @@ export function HoldOverlay({
         const frame = toFrame(tile);
         const title = TEXT.heldFor(offer.label);
         const isNarrow = (width - leftInset) * tile.width < NARROW_TILE_WIDTH;
-        const verticalSlop = Math.max(0, (SIZES.touchTarget - frame.height) / 2);
         return (
           <Touchable
             key={`${offer.id}-${start}`}
             aria-label={`${title}, ${formatTimeRange(tile.item, user)}`}
-            hitSlop={{ top: verticalSlop, bottom: verticalSlop }}
+            hitSlop={getTileHitSlop(frame)}
             onPress={() => onPress(tile.item)}
-            style={[
-              styles.target,
-              frame,
-              { left: toPercent(tile.left), width: toPercent(tile.width) },
-            ]}
+            style={[styles.target, toTileStyle({ ...tile, ...frame })]}
           >
             <View style={[styles.tile, isNarrow && styles.narrowTile]}>
               <Icon name={HOLD_ICON} size={14} color="primaryText" />

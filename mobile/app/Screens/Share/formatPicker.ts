@@ -22,8 +22,8 @@ import type { PickerSlot } from './pickerDays';
 export type SlotFormat = TimeFormatOptions & {
   recipientTimeZone: string | null;
   today: LocalDate;
-  /** Whether a cell is too narrow for an icon beside a 12-hour time. */
-  isNarrow: boolean;
+  /** Whether a cell is wide enough for an icon beside its time. */
+  showsIcons: boolean;
 };
 
 export function formatRange(range: SlotRange): string {

@@ -48,6 +48,12 @@ export function listManualPicks({ selection }: ShareDraft): readonly Interval[] 
   return selection?.isManual ? selection.picks : [];
 }
 
+/** Null once a preselected pick has passed, as when the app is resumed on a later day. */
+export function getCurrentSelection({ selection }: ShareDraft, now: number): Selection | null {
+  const isExpired = !selection?.isManual && selection?.picks.some(({ start }) => start < now);
+  return isExpired ? null : selection;
+}
+
 export function applyPicks(draft: ShareDraft, picks: readonly Interval[]): ShareDraft {
   const selection = createSelection(picks, true);
   const pinnedStarts = new Set([

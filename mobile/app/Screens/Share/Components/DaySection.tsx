@@ -50,6 +50,7 @@ export function DaySection({
   const { format, search, selection, actions } = picker;
   const allSlots = listAllSlots(day);
   const slots = isExpanded ? allSlots : listCollapsedSlots(day, selection.pinnedStarts);
+  const canCollapse = isExpanded && allSlots.length > COLUMN_COUNT;
 
   return (
     <View role="group" aria-label={formatLongDate(day.date)} style={styles.section}>
@@ -70,10 +71,10 @@ export function DaySection({
             <SlotCell slot={slot} format={format} onToggle={actions.togglePick} />
           </View>
         ))}
-        {isExpanded && onToggleExpanded && (
+        {canCollapse && onToggleExpanded && (
           <DayAction name="other" date={day.date} onPress={onAddTime} />
         )}
-        {(isExpanded || slots.length < allSlots.length) && onToggleExpanded && (
+        {(canCollapse || slots.length < allSlots.length) && onToggleExpanded && (
           <DayAction
             name={isExpanded ? 'fewer' : 'more'}
             date={day.date}

@@ -56,7 +56,7 @@ export const SlotCell = memo(function SlotCell({
   const [digits, meridiem] = formatTime(slot.start, format).split(' ');
   const detail = getDetail(slot, format);
   const colors = getColors(slot);
-  const showsIcons = !(meridiem && format.isNarrow);
+  const { showsIcons } = format;
 
   return (
     <Touchable

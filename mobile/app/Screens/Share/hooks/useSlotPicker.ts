@@ -1,3 +1,4 @@
+import { useHasLargeText } from '@Components/SlotMessage/hooks/useHasLargeText';
 import {
   getSlotStatus,
   type Interval,
@@ -19,7 +20,7 @@ import { useMemo } from 'react';
 
 import type { SlotFormat } from '../formatPicker';
 import { groupPicksByDay, type PickerDay, type PickerSlot } from '../pickerDays';
-import { createPreselection, type Selection } from '../shareDraft';
+import { createPreselection, getCurrentSelection, type Selection } from '../shareDraft';
 import { type DraftActions, useShareDraft } from './useShareDraft';
 
 export type SlotPicker = {
@@ -58,6 +59,7 @@ export function useSlotPicker(): SlotPicker {
   const today = useToday();
   const { timeZone, clockFormat } = useUser();
   const isNarrow = useIsNarrowScreen();
+  const showsIcons = !useHasLargeText() && !(isNarrow && clockFormat === '12h');
   const [draft, actions] = useShareDraft();
   const { query, refill } = draft;
   const { recipientTimeZone } = query;
@@ -68,8 +70,9 @@ export function useSlotPicker(): SlotPicker {
   const slotDays = useMemo(() => listSlotDays(records, search), [records, search]);
 
   // The preselection is stored, so that a sync marks a taken pick instead of replacing it.
-  const selection = draft.selection ?? createPreselection(slotDays, search, refilledOffer);
-  if (!draft.selection) actions.setSelection(selection);
+  const storedSelection = getCurrentSelection(draft, now);
+  const selection = storedSelection ?? createPreselection(slotDays, search, refilledOffer);
+  if (!storedSelection) actions.setSelection(selection);
 
   const { picks } = selection;
   const pickedSlots = useMemo(
@@ -81,8 +84,8 @@ export function useSlotPicker(): SlotPicker {
     [slotDays, pickedSlots, timeZone],
   );
   const format = useMemo(
-    () => ({ timeZone, clockFormat, recipientTimeZone, today, isNarrow }),
-    [timeZone, clockFormat, recipientTimeZone, today, isNarrow],
+    () => ({ timeZone, clockFormat, recipientTimeZone, today, showsIcons }),
+    [timeZone, clockFormat, recipientTimeZone, today, showsIcons],
   );
 
   return {
