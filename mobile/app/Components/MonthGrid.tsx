@@ -6,8 +6,6 @@ import {
   listDates,
   type LocalDate,
   WEEK_DAY_COUNT,
-  WEEKDAY_NAMES,
-  WEEKDAYS,
 } from '@daylark/core';
 import { createThemedStyles } from '@Utils/createThemedStyles';
 import type { ReactElement } from 'react';
@@ -15,6 +13,7 @@ import { View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+import { WeekdayHeader } from './WeekdayHeader';
 
 type MonthGridProps = {
   /** Any date in the month to show. */
@@ -96,19 +95,7 @@ export function MonthGrid({
 
   return (
     <View>
-      <View aria-hidden style={styles.week}>
-        {WEEKDAYS.map((weekday) => (
-          <AppText
-            key={weekday}
-            variant="caption"
-            color="textMuted"
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            style={styles.weekday}
-          >
-            {WEEKDAY_NAMES[weekday].slice(0, 3)}
-          </AppText>
-        ))}
-      </View>
+      <WeekdayHeader style={styles.week} />
       {listMonthGridWeeks(month).map((dates) => (
         <View key={dates[0]} style={styles.week}>
           {dates.map(renderDay)}
@@ -121,7 +108,6 @@ export function MonthGrid({
 const useStyles = createThemedStyles(({ colors, getTint }) => ({
   // The negative margin keeps seven 44-point targets on a screen 320 points wide.
   week: { flexDirection: 'row', marginHorizontal: -10 },
-  weekday: { flex: 1, paddingBottom: SPACING.xs, textAlign: 'center' },
   cell: { flex: 1, minHeight: SIZES.touchTarget, alignItems: 'center', paddingVertical: 3 },
   day: {
     width: 38,

@@ -37,7 +37,7 @@ type DayColumnProps = {
   items: readonly ScheduleItem[];
   /** The item that is being dragged to another time. */
   dimmedItemId?: string;
-  /** The part of the column in the viewport. Other tiles mount after a new date has painted. */
+  /** The part of the column in the viewport. Other tiles mount after a new page has painted. */
   visibleRange: GridRange;
   now: number;
   timeFormat: TimeFormatOptions;
@@ -69,18 +69,20 @@ export function DayColumn({
 }: DayColumnProps): ReactElement {
   const styles = useStyles();
   const tiles = layoutTimedTiles(items, day, MIN_TILE_MIN, getMaxLaneCount(width));
-  const hasPainted = useDeferredValue(day.date, '') === day.date;
+  const pageKey = `${day.date} ${width}`;
+  const hasPainted = useDeferredValue(pageKey, '') === pageKey;
   const defersTitles = !hasPainted && tiles.length > MAX_UNCROWDED_TILE_COUNT;
   const isMounted = ({ startMin, endMin }: GridRange): boolean =>
     hasPainted || (startMin < visibleRange.endMin && endMin > visibleRange.startMin);
 
-  // Keyed by position, so that a change of date updates the tiles and mounts few.
-  function renderTile(tile: GridTile<ScheduleItem>, index: number): ReactElement {
+  function renderTile(tile: GridTile<ScheduleItem>): ReactElement {
     const { item, overflowItems } = tile;
+    // An added item leaves the other tiles as they are, and a change of date reuses most.
+    const key = `${tile.startMin} ${tile.left}`;
     const frame = { ...toFrame(tile), left: tile.left, width: tile.width };
     return overflowItems ? (
       <OverflowTile
-        key={index}
+        key={key}
         items={overflowItems}
         {...frame}
         timeFormat={timeFormat}
@@ -88,7 +90,7 @@ export function DayColumn({
       />
     ) : (
       <EventTile
-        key={index}
+        key={key}
         item={item}
         {...frame}
         parentWidth={width}
@@ -116,7 +118,7 @@ export function DayColumn({
         </View>
       )}
       {children}
-      {tiles.map((tile, index) => isMounted(tile) && renderTile(tile, index))}
+      {tiles.filter(isMounted).map(renderTile)}
       {now >= day.start && now < day.end && (
         <View
           accessible

@@ -1,10 +1,10 @@
-import { AppText } from '@Components/AppText';
 import { listMonthGridWeeks } from '@Components/MonthGrid';
 import { PagerTrack } from '@Components/Pager/PagerTrack';
 import { SwipeArea } from '@Components/Pager/SwipeArea';
 import { useSwipePager } from '@Components/Pager/useSwipePager';
-import { COMPACT_FONT_SCALE, SPACING } from '@Constants/Theme';
-import { type LocalDate, WEEKDAY_NAMES, WEEKDAYS } from '@daylark/core';
+import { WeekdayHeader } from '@Components/WeekdayHeader';
+import { SPACING } from '@Constants/Theme';
+import type { LocalDate } from '@daylark/core';
 import { useBottomInset } from '@Hooks/useBottomInset';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -42,19 +42,7 @@ export function MonthView({
 
   return (
     <>
-      <View aria-hidden style={styles.weekdays}>
-        {WEEKDAYS.map((weekday) => (
-          <AppText
-            key={weekday}
-            variant="caption"
-            color="textMuted"
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            style={styles.weekday}
-          >
-            {WEEKDAY_NAMES[weekday].slice(0, 3)}
-          </AppText>
-        ))}
-      </View>
+      <WeekdayHeader style={styles.weekdays} />
       <ScrollView
         showsVerticalScrollIndicator={false}
         refreshControl={refreshControl}
@@ -81,7 +69,6 @@ export function MonthView({
 }
 
 const styles = StyleSheet.create({
-  weekdays: { height: WEEKDAY_ROW_HEIGHT, flexDirection: 'row', paddingHorizontal: SPACING.xs },
-  weekday: { flex: 1, textAlign: 'center' },
+  weekdays: { height: WEEKDAY_ROW_HEIGHT, paddingHorizontal: SPACING.xs },
   pages: { paddingHorizontal: SPACING.xs },
 });
