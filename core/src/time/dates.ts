@@ -14,6 +14,10 @@ export function fromEpochDay(epochDay: number): LocalDate {
   return new Date(epochDay * DAY_MS).toISOString().slice(0, LOCAL_DATE_LENGTH);
 }
 
+export function getDayOfMonth(date: LocalDate): number {
+  return Number(date.slice(8));
+}
+
 /** Validates untrusted text: it must be `YYYY-MM-DD` and exist in the calendar. */
 export function isLocalDate(text: string): boolean {
   if (!LOCAL_DATE_PATTERN.test(text)) return false;

@@ -1,7 +1,8 @@
-import { COMPACT_FONT_SCALE, FONTS, RADIUS, SIZES, SPACING } from '@Constants/Theme';
+import { COMPACT_FONT_SCALE, FONTS, RADIUS, SIZES } from '@Constants/Theme';
 import {
   addDays,
   formatLongDate,
+  getDayOfMonth,
   getWeekStart,
   listDates,
   type LocalDate,
@@ -86,7 +87,7 @@ export function MonthGrid({
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             style={isInMonth ? styles.dayNumber : styles.adjacentDayNumber}
           >
-            {Number(date.slice(8))}
+            {getDayOfMonth(date)}
           </AppText>
         </View>
       </Touchable>

@@ -1,5 +1,5 @@
 import { COMPACT_FONT_SCALE, SPACING } from '@Constants/Theme';
-import { WEEKDAY_NAMES, WEEKDAYS } from '@daylark/core';
+import { formatWeekday,WEEKDAYS } from '@daylark/core';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -17,7 +17,7 @@ export function WeekdayHeader({ style }: { style: StyleProp<ViewStyle> }): React
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={styles.weekday}
         >
-          {WEEKDAY_NAMES[weekday].slice(0, 3)}
+          {formatWeekday(weekday)}
         </AppText>
       ))}
     </View>

@@ -1,4 +1,4 @@
-import { type DateBounds, formatDate, type LocalDate } from '@daylark/core';
+import { type DateBounds, formatDate, getDayOfMonth,type LocalDate } from '@daylark/core';
 
 /** `15 May`. */
 export function formatDayAndMonth(date: LocalDate): string {
@@ -9,6 +9,6 @@ export function formatDayAndMonth(date: LocalDate): string {
 export function formatDateRange({ firstDate, lastDate }: DateBounds): string {
   if (firstDate === lastDate) return formatDate(firstDate);
   return lastDate.startsWith(firstDate.slice(0, 7))
-    ? `${Number(firstDate.slice(8))}–${formatDayAndMonth(lastDate)}`
+    ? `${getDayOfMonth(firstDate)}–${formatDayAndMonth(lastDate)}`
     : `${formatDayAndMonth(firstDate)} – ${formatDayAndMonth(lastDate)}`;
 }

@@ -26,7 +26,7 @@ export function seedEvents(...events: [title: string, start: string, end: string
     Promise.all(events.map(([title, start, end]) => account.createEvent({ title, start, end })));
 }
 
-export async function getBox(locator: Locator) {
+async function getBox(locator: Locator) {
   const box = await locator.boundingBox();
   if (!box) throw new Error(`${locator} has no bounding box.`);
   return box;

@@ -6,6 +6,7 @@ import {
   formatRelativeDate,
   formatTime,
   formatWeekday,
+  getDayOfMonth,
   getWeekday,
   isOfferHeld,
   type LocalDate,
@@ -30,7 +31,7 @@ function formatDateTime(time: number, now: number, options: TimeFormatOptions): 
 
 /** `Wed 12`. */
 export function formatShortDate(date: LocalDate): string {
-  return `${formatWeekday(getWeekday(date))} ${Number(date.slice(8))}`;
+  return `${formatWeekday(getWeekday(date))} ${getDayOfMonth(date)}`;
 }
 
 /** Shortens an event's title or a recipient's name for use inside a sentence. */

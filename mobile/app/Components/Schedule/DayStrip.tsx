@@ -1,7 +1,13 @@
 import { AppText } from '@Components/AppText';
 import { Touchable } from '@Components/Touchable';
 import { COMPACT_FONT_SCALE, RADIUS, SPACING } from '@Constants/Theme';
-import { formatLongDate, getWeekday, type LocalDate, WEEKDAY_NAMES } from '@daylark/core';
+import {
+  formatLongDate,
+  formatWeekday,
+  getDayOfMonth,
+  getWeekday,
+  type LocalDate,
+} from '@daylark/core';
 import { useTheme } from '@Hooks/useTheme';
 import { createThemedStyles } from '@Utils/createThemedStyles';
 import type { ReactElement } from 'react';
@@ -52,7 +58,7 @@ export function DayStrip({
               color={isSelected ? 'text' : 'textMuted'}
               maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             >
-              {WEEKDAY_NAMES[getWeekday(date)].slice(0, 3)}
+              {formatWeekday(getWeekday(date))}
             </AppText>
             <View
               style={[styles.circle, date === today && styles.today, isSelected && styles.selected]}
@@ -62,7 +68,7 @@ export function DayStrip({
                 color={isSelected ? 'onPrimary' : numberColor}
                 maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               >
-                {Number(date.slice(8))}
+                {getDayOfMonth(date)}
               </AppText>
             </View>
             <View style={styles.dots}>

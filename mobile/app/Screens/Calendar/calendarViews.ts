@@ -21,10 +21,6 @@ export function getMonthStart(date: LocalDate): LocalDate {
   return `${date.slice(0, 7)}-01`;
 }
 
-export function getDayOfMonth(date: LocalDate): number {
-  return Number(date.slice(8));
-}
-
 /** The selected date after `step` pages of `view`. */
 export function stepDate(view: CalendarView, date: LocalDate, step: number): LocalDate {
   return view === 'month' ? addMonths(date, step) : addDays(date, step * DAY_COUNTS[view]);

@@ -1,10 +1,8 @@
 import { FONTS } from '@Constants/Theme';
-import type { LocalDate } from '@daylark/core';
+import { getDayOfMonth,type LocalDate } from '@daylark/core';
 import { createThemedStyles } from '@Utils/createThemedStyles';
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
-
-import { getDayOfMonth } from '../calendarViews';
 
 type DateBadgeProps = { date: LocalDate; isToday: boolean; isMuted?: boolean; isSmall?: boolean };
 

@@ -9,9 +9,9 @@ import { CALENDAR_TEXT as TEXT } from '@Constants/Text/calendar';
 import {
   formatDuration,
   formatLongDate,
+  formatWeekday,
   getWeekday,
   type LocalDate,
-  WEEKDAY_NAMES,
 } from '@daylark/core';
 import { useFittingFontScale } from '@Hooks/useFittingFontScale';
 import { useToday } from '@Hooks/useToday';
@@ -53,7 +53,7 @@ function ColumnHeading({ day, isNarrow, onPress }: ColumnHeadingProps): ReactEle
         color={isToday ? 'text' : 'textMuted'}
         maxFontSizeMultiplier={maxFontScale}
       >
-        {WEEKDAY_NAMES[getWeekday(date)].slice(0, 3)}
+        {formatWeekday(getWeekday(date))}
       </AppText>
       <DateBadge date={date} isToday={isToday} />
       <AppText
