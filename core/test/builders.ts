@@ -199,7 +199,7 @@ export const buildBookingLink = createBuilder<'bookingLink'>({
 });
 
 export const buildBooking = createBuilder<'booking'>({
-  linkId: null,
+  linkId: createTestId(),
   title: 'Intro call',
   guestName: 'Grace',
   guestEmail: 'grace@example.com',
@@ -208,7 +208,7 @@ export const buildBooking = createBuilder<'booking'>({
   ...buildInstantRange('10:00-10:30'),
   status: 'confirmed',
   cancelledBy: null,
-  eventId: null,
+  eventId: createTestId(),
   createdAt: CREATED_AT,
 });
 
