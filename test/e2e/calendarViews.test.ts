@@ -8,7 +8,7 @@ import {
   swipePage,
 } from './support/calendar.ts';
 import { expect, getButton, reloadApp, syncApp, test } from './support/index.ts';
-import { createOffer } from './support/offers.ts';
+import { buildSlot, createOffer } from './support/offers.ts';
 
 const VIEWS = ['Day', '3-day', 'Week', 'Month', 'Agenda'];
 
@@ -132,6 +132,26 @@ test('every view shows held times', async ({ page, openApp }) => {
         : getButton(page, 'Held for Sam, 11:00–11:30');
     await expect(hold, view).toBeVisible();
   }
+});
+
+test('a held time and an event at the same time can both be opened', async ({ page, openApp }) => {
+  await openApp({
+    path: '/calendar',
+    seed: async (account) => {
+      await createOffer(account);
+      await account.createEvent({
+        title: 'Webinar',
+        busy: false,
+        ...buildSlot(11, '10:30', '12:00'),
+      });
+    },
+  });
+
+  await getButton(page, /^Webinar/).click();
+  await expect(page.getByRole('dialog', { name: 'Event' })).toContainText('Webinar');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Held for Sam, 11:00–11:30').click();
+  await expect(page.getByText('Which time did they pick?')).toBeVisible();
 });
 
 /** Checks in each view that the only event is on `date`. The selected date is the day before. */

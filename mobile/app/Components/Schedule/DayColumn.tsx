@@ -1,9 +1,11 @@
 import { AppText } from '@Components/AppText';
+import { HoldTile } from '@Components/Offers/HoldTile';
 import { SCHEDULE_TEXT } from '@Constants/Text/schedule';
 import { RADIUS, SPACING } from '@Constants/Theme';
 import {
   formatLongDate,
   formatTime,
+  type Hold,
   type LocalDate,
   type ScheduleItem,
   type TimeFormatOptions,
@@ -13,28 +15,17 @@ import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { EventTile } from './EventTile';
+import { type ColumnDay, type ColumnEntry, layoutColumn } from './layoutColumn';
 import { OverflowTile } from './OverflowTile';
-import {
-  type GridDay,
-  type GridRange,
-  type GridTile,
-  layoutTimedTiles,
-  toGridMin,
-} from './timeGridLayout';
-import {
-  getMaxLaneCount,
-  MIN_LANE_WIDTH,
-  MIN_TILE_MIN,
-  NARROW_TILE_WIDTH,
-  toFrame,
-  toPoints,
-} from './timeGridMetrics';
+import { type GridRange, type GridTile, toGridMin } from './timeGridLayout';
+import { MIN_LANE_WIDTH, NARROW_TILE_WIDTH, toFrame, toPoints } from './timeGridMetrics';
 
 type DayColumnProps = {
-  day: GridDay;
+  day: ColumnDay;
   /** In points. */
   width: number;
-  items: readonly ScheduleItem[];
+  /** The points at the start of the column that a hold leaves uncovered. */
+  holdInset: number;
   /** The item that is being dragged to another time. */
   dimmedItemId?: string;
   /** The part of the column in the viewport. Other tiles mount after a new page has painted. */
@@ -42,7 +33,8 @@ type DayColumnProps = {
   now: number;
   timeFormat: TimeFormatOptions;
   onPressItem: (item: ScheduleItem) => void;
-  onPressOverflow: (date: LocalDate, items: readonly ScheduleItem[]) => void;
+  onPressHold: (hold: Hold) => void;
+  onPressOverflow: (date: LocalDate, entries: readonly ColumnEntry[]) => void;
   /** Drawn above the hour lines and below the items. */
   children?: ReactNode;
 };
@@ -58,46 +50,51 @@ const MAX_UNCROWDED_TILE_COUNT = 20;
 export function DayColumn({
   day,
   width,
-  items,
+  holdInset,
   dimmedItemId,
   visibleRange,
   now,
   timeFormat,
   onPressItem,
+  onPressHold,
   onPressOverflow,
   children,
 }: DayColumnProps): ReactElement {
   const styles = useStyles();
-  const tiles = layoutTimedTiles(items, day, MIN_TILE_MIN, getMaxLaneCount(width));
+  const tiles = layoutColumn(day, width);
   const pageKey = `${day.date} ${width}`;
   const hasPainted = useDeferredValue(pageKey, '') === pageKey;
   const defersTitles = !hasPainted && tiles.length > MAX_UNCROWDED_TILE_COUNT;
   const isMounted = ({ startMin, endMin }: GridRange): boolean =>
     hasPainted || (startMin < visibleRange.endMin && endMin > visibleRange.startMin);
 
-  function renderTile(tile: GridTile<ScheduleItem>): ReactElement {
+  function renderTile(tile: GridTile<ColumnEntry>): ReactElement {
     const { item, overflowItems } = tile;
     // An added item leaves the other tiles as they are, and a change of date reuses most.
     const key = `${tile.startMin} ${tile.left}`;
-    const frame = { ...toFrame(tile), left: tile.left, width: tile.width };
-    return overflowItems ? (
-      <OverflowTile
+    const tileProps = { ...toFrame(tile), left: tile.left, width: tile.width, timeFormat };
+    if (overflowItems) {
+      const onPress = (): void => onPressOverflow(day.date, overflowItems);
+      return <OverflowTile key={key} items={overflowItems} {...tileProps} onPress={onPress} />;
+    }
+    return 'offer' in item ? (
+      <HoldTile
         key={key}
-        items={overflowItems}
-        {...frame}
-        timeFormat={timeFormat}
-        onPress={() => onPressOverflow(day.date, overflowItems)}
+        hold={item}
+        {...tileProps}
+        parentWidth={width}
+        leftInset={holdInset}
+        onPress={onPressHold}
       />
     ) : (
       <EventTile
         key={key}
         item={item}
-        {...frame}
+        {...tileProps}
         parentWidth={width}
         showsDetails={tile.width * width >= MIN_DETAILED_WIDTH}
         hidesTitle={defersTitles && tile.width * width < MIN_LANE_WIDTH}
         isDimmed={item.id === dimmedItemId}
-        timeFormat={timeFormat}
         onPress={onPressItem}
       />
     );

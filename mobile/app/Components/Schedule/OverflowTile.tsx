@@ -1,7 +1,7 @@
 import { Touchable } from '@Components/Touchable';
 import { SCHEDULE_TEXT as TEXT } from '@Constants/Text/schedule';
 import { FONTS, SPACING } from '@Constants/Theme';
-import type { ScheduleItem, TimeFormatOptions } from '@daylark/core';
+import type { Interval, TimeFormatOptions } from '@daylark/core';
 import { createThemedStyles } from '@Utils/createThemedStyles';
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
@@ -10,7 +10,7 @@ import { formatCombinedTime } from './formatScheduleItem';
 import { getTileHitSlop, type TileFrame, toTileStyle, useTileStyles } from './tileStyles';
 
 type OverflowTileProps = TileFrame & {
-  items: readonly ScheduleItem[];
+  items: readonly Interval[];
   timeFormat: TimeFormatOptions;
   onPress: () => void;
 };

@@ -164,17 +164,6 @@ export function spansWholeDay(item: Interval & { allDay: boolean }): boolean {
   return item.allDay || getDurationMin(item) >= DAY_MIN;
 }
 
-/** `layoutTiles` for the items that are not in the all-day row. */
-export function layoutTimedTiles<Item extends Interval & { allDay: boolean }>(
-  items: readonly Item[],
-  day: GridDay,
-  minDurationMin: number,
-  maxLaneCount?: number,
-): GridTile<Item>[] {
-  const timedItems = items.filter((item) => !spansWholeDay(item));
-  return layoutTiles(timedItems, day, minDurationMin, maxLaneCount);
-}
-
 /** Stacks `sortedItems` (by start) into rows of bars that span consecutive `days`. */
 export function layoutAllDayBars<Item extends Interval>(
   sortedItems: readonly Item[],

@@ -19,10 +19,6 @@ export const MIN_LANE_WIDTH = 32;
 
 export type GridFrame = { top: number; height: number };
 
-export function getMaxLaneCount(columnWidth: number): number {
-  return Math.max(2, Math.floor(columnWidth / MIN_LANE_WIDTH));
-}
-
 export function toPoints(gridMin: number): number {
   return (gridMin / 60) * HOUR_HEIGHT;
 }

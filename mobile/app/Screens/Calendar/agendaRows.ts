@@ -6,7 +6,7 @@ import {
   type ScheduleItem,
 } from '@daylark/core';
 
-import { type DaySchedule, getDaySchedule, getEntryKey } from './daySchedule';
+import { type DaySchedule, getDaySchedule, getEntryKey, listDayEntries } from './daySchedule';
 
 /** A row without an entry is its day's heading. */
 export type AgendaRow = { key: string; day: DaySchedule; entry: ScheduleItem | Hold | null };
@@ -21,9 +21,7 @@ export function listAgendaRows(
   const rows: AgendaRow[] = [];
   for (let index = 0; index < MAX_DAY_COUNT && rows.length < minRowCount; index += 1) {
     const day = getDaySchedule(records, addDays(firstDate, index), now);
-    const entries = [...day.items, ...day.holds].sort(
-      (first, second) => first.start - second.start,
-    );
+    const entries = listDayEntries(day);
     if (entries.length > 0 || index === 0) rows.push({ key: day.date, day, entry: null });
     rows.push(
       ...entries.map((entry) => ({ key: `${day.date}-${getEntryKey(entry)}`, day, entry })),

@@ -61,6 +61,10 @@ export function listDistinctItems(days: readonly DaySchedule[]): ScheduleItem[] 
   return [...new Map(items.map((item) => [item.id, item])).values()];
 }
 
+export function listDayEntries({ items, holds }: DaySchedule): (ScheduleItem | Hold)[] {
+  return [...items, ...holds].sort((first, second) => first.start - second.start);
+}
+
 export function getEntryKey(entry: ScheduleItem | Hold): string {
   return 'offer' in entry ? `${entry.offer.id}-${entry.start}` : entry.id;
 }

@@ -1,5 +1,6 @@
-import { fromGridMin, layoutTimedTiles } from '@Components/Schedule/timeGridLayout';
-import { getMaxLaneCount, MIN_TILE_MIN, toPoints } from '@Components/Schedule/timeGridMetrics';
+import { layoutColumn } from '@Components/Schedule/layoutColumn';
+import { fromGridMin } from '@Components/Schedule/timeGridLayout';
+import { toPoints } from '@Components/Schedule/timeGridMetrics';
 import { DAY_MIN, HOUR_MS, type Interval, MINUTE_MS, type ScheduleItem } from '@daylark/core';
 import { clampValue } from '@Utils/clampValue';
 
@@ -21,7 +22,7 @@ function getGridMin({ y }: GridPoint): number {
   return clampValue(y / toPoints(1), 0, DAY_MIN - 1);
 }
 
-/** An overflow tile has no item to pick up. */
+/** A hold or an overflow tile has no item to pick up. */
 function findItem(
   day: DaySchedule,
   point: GridPoint,
@@ -29,11 +30,11 @@ function findItem(
 ): ScheduleItem | undefined {
   const gridMin = getGridMin(point);
   const fraction = point.column % 1;
-  const tile = layoutTimedTiles(day.items, day, MIN_TILE_MIN, getMaxLaneCount(columnWidth)).find(
+  const tile = layoutColumn(day, columnWidth).find(
     ({ startMin, endMin, left, width }) =>
       gridMin >= startMin && gridMin < endMin && fraction >= left && fraction < left + width,
   );
-  return tile?.overflowItems ? undefined : tile?.item;
+  return !tile || tile.overflowItems || 'offer' in tile.item ? undefined : tile.item;
 }
 
 /** Picks up the item at `point`, or selects an hour from its half hour. Null outside the columns. */

@@ -1,3 +1,4 @@
+import type { ColumnEntry } from '@Components/Schedule/layoutColumn';
 import type { Hold, Interval, LocalDate, ScheduleItem } from '@daylark/core';
 
 import type { GridViewName } from './calendarViews';
@@ -5,8 +6,8 @@ import type { GridViewName } from './calendarViews';
 /** Where to add an item. `durationMin` is set only when the user dragged out a length. */
 export type NewItemSlot = { start: number; durationMin?: number };
 
-/** The items behind an overflow tile. */
-export type Overflow = { date: LocalDate; itemIds: ReadonlySet<string> };
+/** The entries behind an overflow tile, by `getEntryKey`. */
+export type Overflow = { date: LocalDate; entryKeys: ReadonlySet<string> };
 
 /** The object keeps its identity between renders, so memoized components can take it. */
 export type CalendarActions = {
@@ -14,7 +15,7 @@ export type CalendarActions = {
   /** Shows `date` in the day view. */
   openDay: (date: LocalDate) => void;
   openItem: (item: ScheduleItem) => void;
-  openOverflow: (date: LocalDate, items: readonly ScheduleItem[]) => void;
+  openOverflow: (date: LocalDate, entries: readonly ColumnEntry[]) => void;
   openHold: (hold: Hold) => void;
   createItem: (slot: NewItemSlot) => void;
   createItemOnDate: (date: LocalDate) => void;

@@ -1,4 +1,3 @@
-import { HoldOverlay } from '@Components/Offers/HoldOverlay';
 import { DayColumn } from '@Components/Schedule/DayColumn';
 import type { GridRange } from '@Components/Schedule/timeGridLayout';
 import { useNow } from '@Hooks/useNow';
@@ -33,24 +32,16 @@ export const GridColumns = memo(function GridColumns({
           key={index}
           day={day}
           width={columnWidth}
-          items={day.items}
+          holdInset={view === 'day' ? FREE_LABEL_WIDTH : 0}
           dimmedItemId={draggedItemId}
           visibleRange={visibleRange}
           now={now}
           timeFormat={user}
           onPressItem={actions.openItem}
+          onPressHold={actions.openHold}
           onPressOverflow={actions.openOverflow}
         >
           {view === 'day' ? <FreeTimeOverlay day={day} /> : <View style={styles.columnLine} />}
-          {day.holds.length > 0 && (
-            <HoldOverlay
-              day={day}
-              holds={day.holds}
-              width={columnWidth}
-              leftInset={view === 'day' ? FREE_LABEL_WIDTH : 0}
-              onPress={actions.openHold}
-            />
-          )}
         </DayColumn>
       ))}
     </View>

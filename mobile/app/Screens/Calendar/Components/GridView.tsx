@@ -83,7 +83,7 @@ export function GridView({
           <View style={styles.grid}>
             <SwipeArea pager={pager}>
               <View style={[styles.fill, { width: GUTTER_WIDTH + pageWidth }]}>
-                <HourAxis clockFormat={clockFormat} />
+                <HourAxis clockFormat={clockFormat} visibleRange={scroll.visibleRange} />
                 <PagerTrack
                   fillsParent
                   pager={pager}

@@ -3,6 +3,7 @@ import { formatLongDate } from '@daylark/core';
 import { type ReactElement, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
+import { getEntryKey, listDayEntries } from '../daySchedule';
 import { useDaySchedules } from '../hooks/useDaySchedules';
 import type { CalendarActions, Overflow } from '../types';
 import { AgendaEntry } from './AgendaEntry';
@@ -19,16 +20,20 @@ const INITIAL_ROW_COUNT = 14;
 
 export function OverflowSheet({ overflow, actions, onClose }: OverflowSheetProps): ReactElement {
   const [day] = useDaySchedules(overflow ? [overflow.date] : []);
-  const items = day?.items.filter((item) => overflow?.itemIds.has(item.id)) ?? [];
-  const rowCount = useDeferredValue(overflow) === overflow ? items.length : INITIAL_ROW_COUNT;
+  const entries = day
+    ? listDayEntries(day).filter((entry) => overflow?.entryKeys.has(getEntryKey(entry)))
+    : [];
+  const rowCount = useDeferredValue(overflow) === overflow ? entries.length : INITIAL_ROW_COUNT;
 
   return (
-    <Sheet visible={items.length > 0} onClose={onClose} title={day && formatLongDate(day.date)}>
+    <Sheet visible={entries.length > 0} onClose={onClose} title={day && formatLongDate(day.date)}>
       <View>
         {day &&
-          items
+          entries
             .slice(0, rowCount)
-            .map((item) => <AgendaEntry key={item.id} day={day} entry={item} actions={actions} />)}
+            .map((entry) => (
+              <AgendaEntry key={getEntryKey(entry)} day={day} entry={entry} actions={actions} />
+            ))}
       </View>
     </Sheet>
   );

@@ -1,4 +1,5 @@
 import { guardPress } from '@Components/Pager/pressGuard';
+import type { ColumnEntry } from '@Components/Schedule/layoutColumn';
 import { type Hold, type LocalDate, MINUTE_MS, type ScheduleItem, toEpoch } from '@daylark/core';
 import { useNow } from '@Hooks/useNow';
 import { usePreference } from '@Hooks/usePreference';
@@ -9,6 +10,7 @@ import type { RootNavigation } from '@Types/navigation';
 import { useMemo, useState } from 'react';
 
 import type { CalendarView } from '../calendarViews';
+import { getEntryKey } from '../daySchedule';
 import type { CalendarActions, NewItemSlot, Overflow } from '../types';
 import { useSelectedDate } from './useSelectedDate';
 
@@ -47,8 +49,8 @@ export function useCalendarState(): CalendarState {
         setOverflow(null);
         setOpenItemId(item.id);
       }),
-      openOverflow: guardPress((overflowDate: LocalDate, items: readonly ScheduleItem[]) =>
-        setOverflow({ date: overflowDate, itemIds: new Set(items.map((item) => item.id)) }),
+      openOverflow: guardPress((overflowDate: LocalDate, entries: readonly ColumnEntry[]) =>
+        setOverflow({ date: overflowDate, entryKeys: new Set(entries.map(getEntryKey)) }),
       ),
       openHold: guardPress(({ offer }: Hold) =>
         navigation.navigate('Offer', { offerId: offer.id }),
