@@ -10,11 +10,12 @@ import { usePreference } from '@Hooks/usePreference';
 import { type ReactElement, useState } from 'react';
 
 import { AddTimeSheet } from './Components/AddTimeSheet';
+import { DayList } from './Components/DayList';
 import { FilterBar } from './Components/FilterBar';
 import { LinksButton, ViewButtons } from './Components/HeaderButtons';
 import { PickList } from './Components/PickList';
 import { RefillBar } from './Components/RefillBar';
-import { SlotView } from './Components/SlotView';
+import { Timeline } from './Components/Timeline';
 import { useShareRoute } from './hooks/useShareRoute';
 import { useSlotPicker } from './hooks/useSlotPicker';
 
@@ -27,6 +28,7 @@ export function ShareScreen(): ReactElement {
   const [addTimeRequest, setAddTimeRequest] = useState<{ date?: LocalDate } | null>(null);
   const openAddTime = (date?: LocalDate): void => setAddTimeRequest({ date });
   const firstDate = picker.days[0]?.date ?? picker.format.today;
+  const SlotView = showsTimeline && picker.days.length > 0 ? Timeline : DayList;
   useShareRoute(actions);
   useSyncCalendarsOnFocus();
   // The Send button is where notices otherwise appear.
@@ -59,7 +61,7 @@ export function ShareScreen(): ReactElement {
         actions={actions}
         onAddTime={openAddTime}
       />
-      <SlotView showsTimeline={showsTimeline} picker={picker} onAddTime={openAddTime} />
+      <SlotView picker={picker} onAddTime={openAddTime} />
       <PickList picker={picker} />
       <AddTimeSheet
         visible={addTimeRequest !== null}

@@ -45,7 +45,7 @@ export function DayList({ picker, onAddTime }: PickerViewProps): ReactElement {
       )}
       ListHeaderComponent={<PickerNotices picker={picker} />}
       ListFooterComponent={<AddTimeButton onPress={onAddTime} />}
-      initialNumToRender={5}
+      initialNumToRender={4}
       maxToRenderPerBatch={5}
       windowSize={3}
       showsVerticalScrollIndicator={false}
