@@ -227,3 +227,18 @@ test('a pick more than 60 days from another is refused, so the message is record
   await expect.poll(() => account.listRecords('slotOffer')).toMatchObject([{ message }]);
   expect(message).not.toContain('20 Jul');
 });
+
+test('"Pick for me" refills cleared picks while the Undo notice shows', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ path: '/share' });
+  await page.getByRole('checkbox', { checked: false }).first().click();
+  await page.getByRole('button', { name: 'Clear', exact: true }).click();
+
+  // A forced click lands on whatever covers the button, instead of waiting for it to go.
+  await page.getByText('Cleared 4 times').waitFor();
+  await page.getByRole('button', { name: 'Pick for me' }).click({ force: true });
+
+  await expect(page.getByRole('button', { name: 'Send 3 slots' })).toBeVisible();
+});

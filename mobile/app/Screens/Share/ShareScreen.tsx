@@ -31,8 +31,8 @@ export function ShareScreen(): ReactElement {
   const SlotView = showsTimeline && picker.days.length > 0 ? Timeline : DayList;
   useShareRoute(actions);
   useSyncCalendarsOnFocus();
-  // The Send button is where notices otherwise appear.
-  useNoticeOffset(SIZES.button + SPACING.sm);
+  // The picks and the Send button are where notices otherwise appear.
+  useNoticeOffset(SIZES.button + SIZES.touchTarget + 2 * SPACING.sm);
 
   return (
     <Screen
