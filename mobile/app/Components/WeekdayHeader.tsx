@@ -1,5 +1,5 @@
 import { COMPACT_FONT_SCALE, SPACING } from '@Constants/Theme';
-import { formatWeekday,WEEKDAYS } from '@daylark/core';
+import { formatWeekday, WEEKDAYS } from '@daylark/core';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 

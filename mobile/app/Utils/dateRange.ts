@@ -1,4 +1,4 @@
-import { type DateBounds, formatDate, getDayOfMonth,type LocalDate } from '@daylark/core';
+import { type DateBounds, formatDate, getDayOfMonth, type LocalDate } from '@daylark/core';
 
 /** `15 May`. */
 export function formatDayAndMonth(date: LocalDate): string {

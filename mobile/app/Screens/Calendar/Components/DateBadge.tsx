@@ -1,5 +1,5 @@
 import { FONTS } from '@Constants/Theme';
-import { getDayOfMonth,type LocalDate } from '@daylark/core';
+import { getDayOfMonth, type LocalDate } from '@daylark/core';
 import { createThemedStyles } from '@Utils/createThemedStyles';
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
