@@ -19,6 +19,9 @@ import { Timeline } from './Components/Timeline';
 import { useShareRoute } from './hooks/useShareRoute';
 import { useSlotPicker } from './hooks/useSlotPicker';
 
+/** Clears the row of picks, the status line and the Send button. */
+const NOTICE_OFFSET = SIZES.touchTarget + SPACING.xxl + SPACING.sm + SIZES.button;
+
 export function ShareScreen(): ReactElement {
   const isNarrow = useIsNarrowScreen();
   const picker = useSlotPicker();
@@ -31,8 +34,7 @@ export function ShareScreen(): ReactElement {
   const SlotView = showsTimeline && picker.days.length > 0 ? Timeline : DayList;
   useShareRoute(actions);
   useSyncCalendarsOnFocus();
-  // The picks and the Send button are where notices otherwise appear.
-  useNoticeOffset(SIZES.button + SIZES.touchTarget + 2 * SPACING.sm);
+  useNoticeOffset(NOTICE_OFFSET);
 
   return (
     <Screen
