@@ -1,4 +1,3 @@
-import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
 import { ItemCard } from '@Components/ItemCard';
@@ -89,16 +88,13 @@ export function ScheduleTaskSheet({
         subtitle={slotText}
         caption={task.estimateMin === null ? TEXT.assumedEstimate(duration) : caption}
       />
-      {slot.isAfterDue && <Banner tone="warning" text={TEXT.afterDue} />}
-      {slots.length > 1 && (
-        <TaskSlotPicker
-          slots={slots}
-          selectedSlot={slot}
-          today={today}
-          timeFormat={user}
-          onSelect={({ start }) => setSelectedStart(start)}
-        />
-      )}
+      <TaskSlotPicker
+        slots={slots}
+        selectedSlot={slot}
+        today={today}
+        timeFormat={user}
+        onSelect={({ start }) => setSelectedStart(start)}
+      />
     </Sheet>
   );
 }

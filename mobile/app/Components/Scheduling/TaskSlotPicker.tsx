@@ -1,4 +1,5 @@
 import { AppText } from '@Components/AppText';
+import { Banner } from '@Components/Banner';
 import { Chip } from '@Components/Chip';
 import { ChipRow } from '@Components/ChipRow';
 import { Icon } from '@Components/Icon';
@@ -38,7 +39,7 @@ export function TaskSlotPicker(props: TaskSlotPickerProps): ReactElement {
     );
   }
 
-  return (
+  const alternatives = slots.length > 1 && (
     <View role="radiogroup" aria-label={TEXT.otherTimes}>
       <View style={styles.row}>
         <AppText variant="label" color="textMuted" style={styles.label}>
@@ -64,6 +65,13 @@ export function TaskSlotPicker(props: TaskSlotPickerProps): ReactElement {
         </View>
       ))}
     </View>
+  );
+
+  return (
+    <>
+      {selectedSlot.isAfterDue && <Banner tone="warning" text={TEXT.afterDue} />}
+      {alternatives}
+    </>
   );
 }
 

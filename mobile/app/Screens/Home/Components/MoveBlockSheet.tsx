@@ -1,4 +1,3 @@
-import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
 import { ItemCard } from '@Components/ItemCard';
@@ -90,16 +89,13 @@ export function MoveBlockSheet({ item, onClose }: MoveBlockSheetProps): ReactEle
         subtitle={formatSlot(slot, today, user)}
         caption={TEXT.previousTime(formatSlot(item, today, user))}
       />
-      {slot.isAfterDue && <Banner tone="warning" text={SCHEDULING_TEXT.afterDue} />}
-      {slots.length > 1 && (
-        <TaskSlotPicker
-          slots={slots}
-          selectedSlot={slot}
-          today={today}
-          timeFormat={user}
-          onSelect={({ start }) => setSelectedStart(start)}
-        />
-      )}
+      <TaskSlotPicker
+        slots={slots}
+        selectedSlot={slot}
+        today={today}
+        timeFormat={user}
+        onSelect={({ start }) => setSelectedStart(start)}
+      />
     </Sheet>
   );
 }
