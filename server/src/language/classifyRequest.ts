@@ -6,6 +6,7 @@ import type { TimeSpec } from './interpretation.ts';
 import {
   CALENDAR_NOUN,
   CHORE_VERB,
+  COMMITMENT_NOUN,
   CREATE_VERB,
   DELETE_VERB,
   ENTRY_NOUN,
@@ -47,6 +48,10 @@ const TASK_WORD_PATTERN = regex`\b(?:${TASK_NOUN}|${REMINDER_NOUN}|alarm|due|(?:
 const CALENDAR_WORD_PATTERN = regex`\b(?:(?<!\ba )(?:calendar|diary)|(?:an|new|calendar) (?:event|entry))\b`;
 const OBLIGATION_PATTERN = regex`\b(?:(?:need|have|got|ought) to|i must|i should)\b`;
 const CHORE_PATTERN = regex`^(?:${MASK}+,? )?(?:add )?(?:${CHORE_VERB}\b(?! with\b|'s)|${WEAK_CHORE_VERB}\b(?!(?: (?!the|my|for)\w+)? (?:${ENTRY_NOUN}|${OCCASION_NOUN})\b)|follow up\b|book (?:the |a |my )?(?:flight|ticket|hotel)s?\b)`;
+/** "Start the new job on June 1", "start on Monday at Acme" */
+const FIRST_DAY_PATTERN = regex`
+  ^(?:${MASK}+,? )?(?:add )?start (?:on (?:the )?${MASK}+(?: |$)
+  |the (?:(?!for |of )\S+ ){0,2}${COMMITMENT_NOUN}(?:$| (?:on|at|in|with|from) | ${MASK}))`;
 const EVENT_WORD_PATTERN = regex`\b(?:${ENTRY_NOUN}|${OCCASION_NOUN}|meet)\b`;
 const MEETING_PATTERN = regex`^(?:${CREATE_VERB} )?(?:an? )?(?:meeting|appointment)(?! (?:notes|minutes|agenda))`;
 const LISTING_PATTERN = regex`\b(?:${CALENDAR_NOUN}|events|meetings|appointments|reminders|plans|tasks|list|upcoming|availability|free time|things to do|^(?:every|any)thing|details|info|information|pending|(?:time|location) of|(?:do|did|have) i|am i|(?:is|are) there|${QUESTION_WORD}|next ${ENTRY_NOUN})\b|^(?:free|busy) (?:\w+ )?${MASK}`;
@@ -58,7 +63,7 @@ function describesTask(maskedText: string, when: TimeSpec): boolean {
     (when.bound === 'before' && !MEETING_PATTERN.test(maskedText))
   )
     return true;
-  if (when.time || when.allDay) return false;
+  if (when.time || when.allDay || FIRST_DAY_PATTERN.test(maskedText)) return false;
   return OBLIGATION_PATTERN.test(maskedText) || CHORE_PATTERN.test(maskedText);
 }
 

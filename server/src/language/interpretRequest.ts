@@ -3,9 +3,10 @@ import { toLocalDate } from '@daylark/core';
 import { classifyQuery } from './classifyQuery.ts';
 import { classifyRequest } from './classifyRequest.ts';
 import { MASK, maskSpans } from './dates/mention.ts';
+import { dropLeadingRemark } from './dropLeadingRemark.ts';
 import { extractCalendarName, extractTitle, formatTitle } from './extractTitle.ts';
 import type { Interpretation, UserTime } from './interpretation.ts';
-import { TASK_NOUN } from './lexicon.ts';
+import { EVENT_REFERENCE, REPORTED_WISH, TASK_NOUN } from './lexicon.ts';
 import { parseUtterance, restoreQuotation } from './parseUtterance.ts';
 import { readCompletion } from './readCompletion.ts';
 import { readEventDescription } from './readEventDescription.ts';
@@ -23,8 +24,11 @@ const FURTHER_TIME_PATTERN = regex`${MASK}(?!${MASK}).*\b(?:and|or|then)\b`;
 
 const TASK_REFERENCE_PATTERN = regex`\b(?:${TASK_NOUN}|due|list)\b`;
 
+/** The group can be an event or a physical object: "Tom needs to move the sofa". */
+const AMBIGUOUS_MOVE_PATTERN = regex`${REPORTED_WISH} (?:move|shift|rearrange) (?!${MASK}|\w+ ${MASK}|${EVENT_REFERENCE}(?<!${MASK})\b)(.+)`;
+
 export function interpretRequest(input: string, userTime: UserTime): Interpretation {
-  const utterance = parseUtterance(input, userTime);
+  const utterance = dropLeadingRemark(parseUtterance(input, userTime));
   const { text, mentions } = utterance;
   const maskedText = maskSpans(text, mentions);
   const { spec: when, usedMentions } = readTimeSpec(utterance);
@@ -68,8 +72,23 @@ export function interpretRequest(input: string, userTime: UserTime): Interpretat
         topic: canBeCompletion ? 'completion' : undefined,
       };
     }
-    case 'moveEvent':
-      return { actionType, ...description, ...readMove(utterance), recurrence, topic };
+    case 'moveEvent': {
+      const move: Interpretation = {
+        actionType,
+        ...description,
+        ...readMove(utterance),
+        recurrence,
+        topic,
+      };
+      const object = AMBIGUOUS_MOVE_PATTERN.exec(maskedText)?.[1];
+      if (!object || (move.when.date ?? move.when.time ?? move.shiftMin)) return move;
+      const words = extractTitle(maskSpans(text, usedMentions));
+      return {
+        ...move,
+        title: restoreQuotation(readEventDescription(object).title, input),
+        fallbackTitle: formatTitle(restoreQuotation(words, input)),
+      };
+    }
     case 'deleteEvent':
       return { actionType, ...description, target: when, when: {}, recurrence, topic };
     case 'planWeek':

@@ -48,6 +48,8 @@ export type Interpretation = {
   target?: TimeSpec;
   /** The event to move or delete, once it is known. */
   eventId?: string;
+  /** Set on a move that is a new event with this title, at `target`, unless `title` names an event. */
+  fallbackTitle?: string;
   /** Negative for earlier. */
   shiftMin?: number;
   /** The words that ask for repetition. */

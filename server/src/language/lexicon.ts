@@ -51,6 +51,11 @@ export const CHORE_VERB = joinWords(`
   follow up, fill (?:in|out), bring, empty, mow, practi[sc]e, revise, draft, research, chase,
   work on, start(?= (?:the|on)\\b), apply, ask, proofread, upload, (?:hand|turn) in`);
 
+/** Starting one of these is an occasion, unlike "start the essay". */
+export const COMMITMENT_NOUN = joinWords(`
+  job, role, position, internship, placement, apprenticeship, contract, course, degree, programme,
+  term, semester, season, shift, class, holiday, vacation, trip`);
+
 /** These chores can also describe an occasion: "invoice review", "edit session". */
 export const WEAK_CHORE_VERB = 'invoice|register|text|message|edit';
 

@@ -38,6 +38,8 @@ export const TEXT = {
   eventNotFound: 'I couldn’t find that event on your calendar.',
   readOnly: (title: string, calendarName: string): string =>
     `“${title}” on ${calendarName} can’t be changed from Daylark.`,
+  notOrganizer: (title: string): string =>
+    `Someone else organises “${title}”, so only they can change it.`,
   alreadyThere: (title: string): string => `“${title}” is already at that time.`,
   repeatingEvent: (phrase: string): string =>
     `You said “${phrase}”, but I can’t repeat events. Only this one will be saved.`,

@@ -20,7 +20,7 @@ function selectDate(known: TimeSpec, date: LocalDate): LocalDate {
   return candidates.find((candidate) => getWeekday(candidate) === getWeekday(date)) ?? date;
 }
 
-function mergeTimeSpecs(known: TimeSpec, answer: TimeSpec): TimeSpec {
+export function mergeTimeSpecs(known: TimeSpec, answer: TimeSpec): TimeSpec {
   if (!answer.date) return { ...known, ...answer };
   return {
     ...omitDates(known),

@@ -143,6 +143,8 @@ export function resolveEventChange(
     calendarId,
     calendarName,
   };
+  if (event.readOnlyReason === 'notOrganizer')
+    return { actionType, payload: fields, message: TEXT.notOrganizer(title) };
   if (!calendar?.writable || event.readOnlyReason)
     return { actionType, payload: fields, message: TEXT.readOnly(title, calendarName) };
 

@@ -5,12 +5,28 @@ import { TEXT } from '../text.ts';
 import { toQueryResolution } from './answerItems.ts';
 import { answerQuery } from './answerQuery.ts';
 import { answerTaskChange } from './answerTaskChange.ts';
+import { mergeTimeSpecs } from './getReplyChanges.ts';
 import type { Resolution, ResolutionContext } from './resolution.ts';
 import { resolveEventChange } from './resolveEventChange.ts';
 import { resolveNewEvent } from './resolveNewEvent.ts';
 import { resolveNewTask } from './resolveNewTask.ts';
 import { resolveWeekPlan } from './resolveWeekPlan.ts';
+import { searchEvents } from './searchEvents.ts';
 import { findDateQuestion } from './timeQuestion.ts';
+
+/** Converts a move with a `fallbackTitle` to a new event when no event matches its `title`. */
+function applyMoveFallback(move: Interpretation, context: ResolutionContext): Interpretation {
+  const { fallbackTitle, eventId, title, target = {}, when, recurrence } = move;
+  if (!fallbackTitle || eventId) return move;
+  if ([target, {}].some((spec) => !searchEvents(context, title, spec).isPartial)) return move;
+  return {
+    actionType: 'createEvent',
+    title: fallbackTitle,
+    // `when` holds the answers to the draft's questions.
+    when: mergeTimeSpecs(target, when),
+    recurrence,
+  };
+}
 
 function resolveAction(interpretation: Interpretation, context: ResolutionContext): Resolution {
   const taskAnswer = answerTaskChange(interpretation, context);
@@ -32,10 +48,8 @@ function resolveAction(interpretation: Interpretation, context: ResolutionContex
 }
 
 /** Turns an interpretation into a proposed change, an answer or a question. It writes nothing. */
-export function resolveRequest(
-  interpretation: Interpretation,
-  context: ResolutionContext,
-): Resolution {
+export function resolveRequest(request: Interpretation, context: ResolutionContext): Resolution {
+  const interpretation = applyMoveFallback(request, context);
   const { actionType, when } = interpretation;
   const years = [when.date, when.lastDate].flatMap((date) => (date ? parseInt(date) : []));
   if (years.some((year) => year < INPUT_LIMITS.year.min || year > INPUT_LIMITS.year.max)) {

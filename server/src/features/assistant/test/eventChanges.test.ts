@@ -32,6 +32,8 @@ describe('moves', () => {
     ['move my one on one with Priya 15 minutes earlier', '1:1 with Priya | 05-12 10:45 to 11:15'],
     ['move the offsite to June 7', 'Offsite | 06-07 to 06-09'],
     ['Priya wants to move our 1:1 to Thursday at 9', '1:1 with Priya | 05-13 09:00 to 09:30'],
+    ['Jo wants to move the offsite', 'Which day?'],
+    ['I finished the report. Move the dentist to 4', 'Dentist | 05-13 16:00 to 16:30'],
     ['Sam moved lunch to 1', 'Lunch with Sam | 05-14 13:00 to 14:00'],
     ['the dentist is now at 4', 'Dentist | 05-13 16:00 to 16:30'],
     ['the design review is running 20 minutes late', 'Design review | 05-11 15:20 to 16:20'],
@@ -141,6 +143,16 @@ describe('event selection', () => {
     expect(resolveText('cancel the exam', { records }).message).toBe(
       '“Exam” on School can’t be changed from Daylark.',
     );
+  });
+
+  it('says that only the organizer can change an invitation', () => {
+    const event = {
+      ...buildMayEvent('Retro', 12, '10:00-11:00'),
+      readOnlyReason: 'notOrganizer' as const,
+    };
+    expect(
+      resolveText('move the retro to 4', { records: buildRecords({ event: [event] }) }).message,
+    ).toBe('Someone else organises “Retro”, so only they can change it.');
   });
 
   it('says that attendees are told and that a series keeps its other occurrences', () => {

@@ -48,6 +48,33 @@ describe('a time that has passed', () => {
   });
 });
 
+describe('a verb with two meanings', () => {
+  expectDrafts('createEvent', [
+    ['Tom needs to move the sofa on Saturday', 'What time on Sat 15 May?'],
+    ['Tom has to move my car on Friday at 11', 'Tom has to move my car | 05-14 11:00 to 12:00'],
+    ['start the new job on June 1', 'What time on Tue 1 Jun?'],
+    ['start on Monday at Acme', 'What time on Mon 17 May?'],
+  ]);
+  expectDrafts('createTask', [
+    ['start the job application on Friday', 'Start the job application | 05-14'],
+    ['start on the report tomorrow', 'Start on the report | 05-12'],
+  ]);
+});
+
+describe('a remark before the request', () => {
+  expectDrafts('createEvent', [
+    ['I finished the report. Add lunch at 1', 'Lunch | 05-11 13:00 to 14:00'],
+    ['I finished the report yesterday, so add lunch at 1', 'Lunch | 05-11 13:00 to 14:00'],
+    ['The report is done. Lunch at 1', 'Lunch | 05-11 13:00 to 14:00'],
+    ["I'm starving. Add lunch at 1", 'Lunch | 05-11 13:00 to 14:00'],
+    ['I ordered a taxi for Friday at 6. Add it to my calendar', 'Taxi | 05-14 18:00 to 19:00'],
+  ]);
+  expectDrafts('createTask', [
+    ['I sent the invoice. Remind me to call Jo on Friday', 'Call Jo | 05-14'],
+    ['I sent the invoice, remind me to chase it on Friday', 'Chase the invoice | 05-14'],
+  ]);
+});
+
 describe('dates', () => {
   expectDrafts('createEvent', [
     ['haircut on the twenty-first at two thirty p.m.', 'Haircut | 05-21 14:30 to 15:30'],

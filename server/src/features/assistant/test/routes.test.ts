@@ -63,6 +63,32 @@ describe('confirmation', () => {
     expect(await account.describeEvents()).toEqual(['05-11T16:00 Review']);
   });
 
+  it('reads a reported move as a new event unless it names an existing one', async () => {
+    await account.createEvent('Study group', '05-15T10:00');
+    for (const [request, text] of [
+      ['Tom needs to move the sofa on Saturday', 'at 2'],
+      ['Tom needs to move the study group on Saturday', 'at 4'],
+    ] as const) {
+      const draft = await account.answerDraft(await account.requestDraft(request), { text });
+      await account.confirmDraft(draft).expect(200);
+    }
+    expect(await account.describeEvents()).toEqual([
+      '05-15T14:00 Tom needs to move the sofa',
+      '05-15T16:00 Study group',
+    ]);
+  });
+
+  it('saves a first day, and a request after a report, as events', async () => {
+    const firstDay = await account.requestDraft('start the new job on June 1');
+    await account.confirmDraft(await account.answerDraft(firstDay, { text: 'at 9' })).expect(200);
+    const lunch = await account.requestDraft('I finished the report. Add lunch at 1');
+    await account.confirmDraft(lunch).expect(200);
+    expect(await account.describeEvents()).toEqual([
+      '05-11T13:00 Lunch',
+      '06-01T09:00 Start the new job',
+    ]);
+  });
+
   it('finds the conflicts of a distant move', async () => {
     await account.createEvent('Dentist', '11-02T10:00');
     await account.createEvent('Interview', '11-02T11:00');
