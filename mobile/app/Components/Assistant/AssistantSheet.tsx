@@ -58,7 +58,13 @@ export function AssistantSheet({ assistant }: { assistant: Assistant }): ReactEl
   function renderFooter(): ReactElement | null {
     if (isHeld || phase === 'working' || !canType) return null;
     if (phase === 'listening') {
-      return <RecordingButtons onCancel={voice.cancelCapture} onSend={voice.finishCapture} />;
+      return (
+        <RecordingButtons
+          canSend={voice.status === 'listening'}
+          onCancel={voice.cancelCapture}
+          onSend={voice.finishCapture}
+        />
+      );
     }
     return (
       <>

@@ -11,7 +11,7 @@ type DraftButtonsProps = {
   onConfirm: () => void;
 };
 
-type RecordingButtonsProps = { onCancel: () => void; onSend: () => void };
+type RecordingButtonsProps = { canSend: boolean; onCancel: () => void; onSend: () => void };
 
 export function DraftButtons(props: DraftButtonsProps): ReactElement {
   const { isConfirming, onCancel, onEdit, onConfirm } = props;
@@ -34,7 +34,11 @@ export function DraftButtons(props: DraftButtonsProps): ReactElement {
   );
 }
 
-export function RecordingButtons({ onCancel, onSend }: RecordingButtonsProps): ReactElement {
+export function RecordingButtons({
+  canSend,
+  onCancel,
+  onSend,
+}: RecordingButtonsProps): ReactElement {
   return (
     <View style={styles.row}>
       <Button
@@ -43,7 +47,13 @@ export function RecordingButtons({ onCancel, onSend }: RecordingButtonsProps): R
         onPress={onCancel}
         style={styles.secondary}
       />
-      <Button icon="arrow-up" label={ASSISTANT_TEXT.send} onPress={onSend} style={styles.primary} />
+      <Button
+        icon="arrow-up"
+        label={ASSISTANT_TEXT.send}
+        disabled={!canSend}
+        onPress={onSend}
+        style={styles.primary}
+      />
     </View>
   );
 }

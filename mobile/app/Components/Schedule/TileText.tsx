@@ -91,12 +91,18 @@ export function DetailedTileText({
 
   return (
     <>
-      <View style={[styles.titleRow, { marginTop: getTopMargin(tileHeight, lineHeight) }]}>
+      <View
+        style={[
+          styles.titleRow,
+          lineCount > 1 && styles.wrappingRow,
+          { marginTop: getTopMargin(tileHeight, lineHeight) },
+        ]}
+      >
         <StatusIcon item={item} size={15} />
         <Text
           numberOfLines={Math.max(1, lineCount - 1)}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          style={styles.title}
+          style={[styles.title, lineCount > 1 && styles.wrappingTitle]}
         >
           {item.title}
           {lineCount === 1 && <Text style={styles.details}>{`  ${time}`}</Text>}
@@ -115,8 +121,11 @@ export function DetailedTileText({
 const useStyles = createThemedStyles(({ colors }) => {
   const font = { color: colors.text, fontFamily: FONTS.semiBold };
   return {
-    titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+    titleRow: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.xs },
+    wrappingRow: { flexWrap: 'wrap' },
     title: { ...font, flex: 1, fontSize: 14, lineHeight: LINE_HEIGHT },
+    // Wraps the sync marker to the next line when it would take over half of the row.
+    wrappingTitle: { minWidth: '50%' },
     compactTitle: { ...font, fontSize: 13, lineHeight: COMPACT_LINE_HEIGHT },
     narrowTitle: {
       ...font,

@@ -4,7 +4,7 @@ export const SCHEDULE_TEXT = {
   now: (time: string): string => `Now, ${time}`,
   moreCount: (count: number): string => `+${count}`,
   moreItems: (count: number, time: string): string => `${count} more, ${time}`,
-  clockChange: { forward: 'Clocks go forward', back: 'Clocks go back, so this time repeats' },
+  clockChange: { forward: 'Clocks go forward', back: 'Clocks go back' },
   blockStatus: { approved: 'Planned', completed: 'Done', missed: 'Missed' },
   busy: 'Busy',
   free: 'Shown as free',

@@ -43,8 +43,9 @@ export const useStyles = createThemedStyles(({ colors, getTint }) => ({
   },
   emptyState: {
     position: 'absolute',
-    left: SPACING.screen,
-    right: SPACING.screen,
+    // The hour labels begin inside the screen margin, and the card must cover them whole.
+    left: SPACING.sm,
+    right: SPACING.sm,
     pointerEvents: 'none',
   },
 }));

@@ -21,26 +21,27 @@ function isCurrent(account: CalendarAccount, now: number): boolean {
   );
 }
 
-function formatStatus({ account, isSyncing }: SyncStatusProps, now: number): string {
-  if (isSyncing && account.status !== 'needsReauth') return TEXT.syncing;
+function formatStatus(account: CalendarAccount, now: number): string {
   if (!account.lastSyncAt) return TEXT.neverSynced;
   const age = formatAge(getSyncAgeMs(account, now));
   return isCurrent(account, now) ? TEXT.formatSynced(age) : TEXT.formatLastSynced(age);
 }
 
-export function SyncStatus(props: SyncStatusProps): ReactElement {
+export function SyncStatus({ account, isSyncing }: SyncStatusProps): ReactElement {
   const styles = useStyles();
   const now = useNow();
-  const isHealthy = isCurrent(props.account, now);
+  const showsProgress = isSyncing && account.status !== 'needsReauth';
+  const isHealthy = !showsProgress && isCurrent(account, now);
+  const idleIcon = isHealthy ? 'check-circle' : 'history';
   return (
     <>
       <Icon
-        name={isHealthy ? 'check-circle' : 'history'}
+        name={showsProgress ? 'refresh' : idleIcon}
         size={16}
         color={isHealthy ? 'success' : 'textMuted'}
       />
       <AppText aria-live="polite" variant="caption" color="textMuted" style={styles.flexibleText}>
-        {formatStatus(props, now)}
+        {showsProgress ? TEXT.syncing : formatStatus(account, now)}
       </AppText>
     </>
   );
