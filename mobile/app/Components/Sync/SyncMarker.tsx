@@ -34,9 +34,7 @@ function UnsyncedMarker({ syncState }: { syncState: keyof typeof MARKERS }): Rea
   return (
     <View style={styles.marker}>
       <Icon name={icon} size={15} color={color} />
-      <AppText variant="caption" color={color}>
-        {SYNC_TEXT[syncState]}
-      </AppText>
+      <AppText variant="caption">{SYNC_TEXT[syncState]}</AppText>
     </View>
   );
 }
