@@ -1,3 +1,6 @@
+import { INPUT_LIMITS } from '@daylark/core';
+import type { Locator } from '@playwright/test';
+
 import {
   completeShare,
   expect,
@@ -241,4 +244,29 @@ test('"Pick for me" refills cleared picks while the Undo notice shows', async ({
   await page.getByRole('button', { name: 'Pick for me' }).click({ force: true });
 
   await expect(page.getByRole('button', { name: 'Send 3 slots' })).toBeVisible();
+});
+
+test('at 320 points, the pick limit’s notice is above the picks and Send is beside Preview', async ({
+  page,
+  openApp,
+}) => {
+  await page.setViewportSize({ width: 320, height: 680 });
+  await openApp({ path: WEDNESDAY_PATH });
+  await expect(getButton(page, 'Send 3 slots')).toBeVisible();
+
+  for (let pickCount = 3; pickCount <= INPUT_LIMITS.slotsPerMessage; pickCount += 1) {
+    await page.getByRole('checkbox', { checked: false }).first().click();
+  }
+
+  const getBounds = (locator: Locator) =>
+    locator.evaluate((element) => element.getBoundingClientRect());
+  const notice = page.getByRole('status').filter({ hasText: 'Remove one first' });
+  const clearBounds = await getBounds(getButton(page, 'Clear'));
+  const previewBounds = await getBounds(getButton(page, 'Preview'));
+  await expect
+    .poll(async () => (await getBounds(notice)).bottom)
+    .toBeLessThanOrEqual(clearBounds.top);
+  expect((await getBounds(getButton(page, 'Send 30 slots'))).left).toBeGreaterThan(
+    previewBounds.right,
+  );
 });

@@ -1,15 +1,26 @@
 import { Button } from '@Components/Button';
 import { IconButton } from '@Components/IconButton';
 import { SLOT_MESSAGE_TEXT as TEXT } from '@Constants/Text/slotMessage';
+import { useIsNarrowScreen } from '@Hooks/useIsNarrowScreen';
 import type { ReactElement } from 'react';
 
 import { actionStyles } from './actionStyles';
 import { useHasLargeText } from './hooks/useHasLargeText';
 
-type PreviewButtonProps = { disabled: boolean; onPress: () => void };
+type PreviewButtonProps = { pickCount: number; onPress: () => void };
 
-export function PreviewButton(props: PreviewButtonProps): ReactElement {
-  const buttonProps = { ...props, icon: 'message-text-outline', label: TEXT.preview } as const;
-  if (useHasLargeText()) return <IconButton {...buttonProps} />;
+/** On a narrow screen, a two-digit count in the Send button leaves no room for the label. */
+const MAX_LABELLED_PICK_COUNT = 9;
+
+export function PreviewButton({ pickCount, onPress }: PreviewButtonProps): ReactElement {
+  const isNarrow = useIsNarrowScreen();
+  const hidesLabel = useHasLargeText() || (isNarrow && pickCount > MAX_LABELLED_PICK_COUNT);
+  const buttonProps = {
+    icon: 'message-text-outline',
+    label: TEXT.preview,
+    disabled: pickCount === 0,
+    onPress,
+  } as const;
+  if (hidesLabel) return <IconButton {...buttonProps} />;
   return <Button {...buttonProps} variant="secondary" style={actionStyles.secondary} />;
 }

@@ -78,7 +78,7 @@ export function SendBar({
       )}
       {!isEmpty && <LinkLine draft={draft} />}
       <View style={actionStyles.row}>
-        <PreviewButton disabled={isEmpty} onPress={openPreview} />
+        <PreviewButton pickCount={picks.length} onPress={openPreview} />
         <Button
           icon="send"
           label={TEXT.formatSendLabel(picks.length)}

@@ -2,25 +2,21 @@ import { useSyncCalendarsOnFocus } from '@Components/Calendars/hooks/useSyncCale
 import { Screen } from '@Components/Screen';
 import { SendBar } from '@Components/SlotMessage/SendBar';
 import { SHARE_TEXT as TEXT } from '@Constants/Text/share';
-import { SIZES, SPACING } from '@Constants/Theme';
 import type { LocalDate } from '@daylark/core';
 import { useIsNarrowScreen } from '@Hooks/useIsNarrowScreen';
-import { useNoticeOffset } from '@Hooks/useNoticeOffset';
 import { usePreference } from '@Hooks/usePreference';
 import { type ReactElement, useState } from 'react';
 
 import { AddTimeSheet } from './Components/AddTimeSheet';
 import { DayList } from './Components/DayList';
 import { FilterBar } from './Components/FilterBar';
+import { FooterFrame } from './Components/FooterFrame';
 import { LinksButton, ViewButtons } from './Components/HeaderButtons';
 import { PickList } from './Components/PickList';
 import { RefillBar } from './Components/RefillBar';
 import { Timeline } from './Components/Timeline';
 import { useShareRoute } from './hooks/useShareRoute';
 import { useSlotPicker } from './hooks/useSlotPicker';
-
-/** Clears the row of picks, the status line and the Send button. */
-const NOTICE_OFFSET = SIZES.touchTarget + SPACING.xxl + SPACING.sm + SIZES.button;
 
 export function ShareScreen(): ReactElement {
   const isNarrow = useIsNarrowScreen();
@@ -34,7 +30,6 @@ export function ShareScreen(): ReactElement {
   const SlotView = showsTimeline && picker.days.length > 0 ? Timeline : DayList;
   useShareRoute(actions);
   useSyncCalendarsOnFocus();
-  useNoticeOffset(NOTICE_OFFSET);
 
   return (
     <Screen
@@ -44,15 +39,17 @@ export function ShareScreen(): ReactElement {
       left={<ViewButtons showsTimeline={showsTimeline} onChange={setShowsTimeline} />}
       right={<LinksButton />}
       footer={
-        <SendBar
-          picks={selection.picks}
-          query={search.query}
-          offerId={refilledOffer?.id}
-          recipientCity={recipientCity}
-          onPicksChange={actions.setPicks}
-          onRecipientTimeZoneChange={actions.setRecipientZone}
-          onSent={actions.resetDraft}
-        />
+        <FooterFrame>
+          <SendBar
+            picks={selection.picks}
+            query={search.query}
+            offerId={refilledOffer?.id}
+            recipientCity={recipientCity}
+            onPicksChange={actions.setPicks}
+            onRecipientTimeZoneChange={actions.setRecipientZone}
+            onSent={actions.resetDraft}
+          />
+        </FooterFrame>
       }
     >
       {refilledOffer && <RefillBar label={refilledOffer.label} onCancel={actions.resetDraft} />}
