@@ -230,3 +230,19 @@ test.describe('on a device in New York', () => {
     await expect(page.getByText('Your phone is on New York time')).toBeHidden();
   });
 });
+
+test('a free stretch across noon fits one line at 320 points with a 12-hour clock', async ({
+  page,
+  openApp,
+}) => {
+  await page.setViewportSize({ width: 320, height: 680 });
+  await openApp({
+    now: toInstant('10:00'),
+    async seed(account) {
+      await account.updateUser({ clockFormat: '12h' });
+      await account.createEvent({ title: 'Workshop', ...toRange('12:40', '17:00') });
+    },
+  });
+
+  await expect(page.getByText('10:00 AM–12:40 PM')).toHaveCSS('height', '22px');
+});

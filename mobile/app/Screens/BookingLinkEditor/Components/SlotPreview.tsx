@@ -24,7 +24,7 @@ const TEXT = LINK_EDITOR_TEXT.preview;
 const MAX_DAY_COUNT = 3;
 /** Points that the margins, the date and the overflow count take from each row. */
 const RESERVED_WIDTH = 164;
-const PILL_WIDTHS = { '24h': 58, '12h': 78 };
+const PILL_WIDTHS = { '24h': 58, '12h': 82 };
 
 /** The starts of the first `MAX_DAY_COUNT` dates. `slots` must be in time order. */
 function groupFirstStarts(slots: readonly Interval[], timeZone: string): [LocalDate, number[]][] {

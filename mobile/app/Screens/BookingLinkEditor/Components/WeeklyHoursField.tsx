@@ -5,6 +5,7 @@ import { Icon } from '@Components/Icon';
 import { Toggle } from '@Components/Toggle';
 import { Touchable } from '@Components/Touchable';
 import { LINK_EDITOR_TEXT } from '@Constants/Text/bookingLinks';
+import { COMPACT_FONT_SCALE } from '@Constants/Theme';
 import {
   formatWallTimeRange,
   formatWeekday,
@@ -18,6 +19,7 @@ import {
 } from '@daylark/core';
 import { useTimeZoneCity } from '@Hooks/useTimeZoneCity';
 import { useUser } from '@Hooks/useUser';
+import { preventLineBreaks } from '@Utils/preventLineBreaks';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
@@ -86,9 +88,10 @@ export function WeeklyHoursField({ value, error, onChange }: WeeklyHoursFieldPro
                 <AppText
                   variant="label"
                   color={isEnabled ? 'primaryText' : 'textMuted'}
+                  maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                   style={styles.dayRanges}
                 >
-                  {lines.join('\n')}
+                  {lines.map(preventLineBreaks).join('\n')}
                 </AppText>
                 <Icon name="chevron-right" size={20} color="textMuted" />
               </Touchable>

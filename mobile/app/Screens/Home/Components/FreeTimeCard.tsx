@@ -13,6 +13,7 @@ import {
   getDurationMin,
   type TimeFormatOptions,
 } from '@daylark/core';
+import { useIsNarrowScreen } from '@Hooks/useIsNarrowScreen';
 import { useUser } from '@Hooks/useUser';
 import { clampValue } from '@Utils/clampValue';
 import { preventLineBreaks } from '@Utils/preventLineBreaks';
@@ -27,6 +28,9 @@ const RING_WIDTH_RATIO = 0.34;
 
 /** At the default text size. Details that get less than this wrap below the ring. */
 const MIN_DETAILS_WIDTH = 132;
+
+/** A longer range, which has both AM and PM, needs smaller text to fit a narrow screen. */
+const MAX_FULL_SIZE_RANGE_LENGTH = '10:00–11:00 AM'.length;
 
 type FreeTimeCardProps = {
   today: FreeTime;
@@ -54,10 +58,12 @@ function getTomorrowHeadline({ freeMin }: FreeTime): Headline {
 export function FreeTimeCard({ today, tomorrow, onShare }: FreeTimeCardProps): ReactElement {
   const user = useUser();
   const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowScreen();
   const ringScale = clampValue(fontScale, 1, COMPACT_FONT_SCALE);
   const ringSize = Math.round(Math.min(MAX_RING_SIZE, width * RING_WIDTH_RATIO) * ringScale);
   const { label, value } = tomorrow ? getTomorrowHeadline(tomorrow) : getTodayHeadline(today, user);
   const { period, freeIntervals } = tomorrow ?? today;
+  const isValueCompact = isNarrow && !tomorrow && value.length > MAX_FULL_SIZE_RANGE_LENGTH;
 
   return (
     <Card style={styles.card}>
@@ -66,7 +72,7 @@ export function FreeTimeCard({ today, tomorrow, onShare }: FreeTimeCardProps): R
         <AppText variant="caption" color="textMuted">
           {label}
         </AppText>
-        <AppText variant="bodyStrong" style={styles.value}>
+        <AppText variant="bodyStrong" style={[styles.value, isValueCompact && styles.compactValue]}>
           {value}
         </AppText>
         <FreeBusyBar range={period} freeIntervals={freeIntervals} />
@@ -104,6 +110,7 @@ const styles = StyleSheet.create({
   },
   details: { flexGrow: 1, flexShrink: 1, paddingTop: SPACING.xs },
   value: { marginTop: SPACING.xxs, marginBottom: 10 },
+  compactValue: { fontSize: 14, letterSpacing: 0 },
   axis: { flexDirection: 'row', justifyContent: 'space-between', marginTop: SPACING.xs },
   shareButton: {
     minHeight: SIZES.touchTarget,

@@ -12,6 +12,7 @@ import { useTimeZoneCity } from '@Hooks/useTimeZoneCity';
 import { useUser } from '@Hooks/useUser';
 import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';
+import { preventLineBreaks } from '@Utils/preventLineBreaks';
 import type { ReactElement } from 'react';
 
 import { useUpdateUser } from '../hooks/useUpdateUser';
@@ -32,7 +33,7 @@ export function DaySection(): ReactElement {
         icon="briefcase-clock-outline"
         iconColor="accentBlue"
         title={SETTINGS_TEXT.workHours}
-        value={formatWallTimeRange(getWorkHours(user), user.clockFormat)}
+        value={preventLineBreaks(formatWallTimeRange(getWorkHours(user), user.clockFormat))}
         renderSheet={(sheetProps) => (
           <Sheet
             {...sheetProps}
