@@ -27,7 +27,7 @@ export const ERROR_CODE_TEXT: Partial<Record<ErrorCode, string>> = {
   invalid_audio: 'That recording couldn’t be read. Please try again.',
   audio_too_long: 'Keep a request under 30 seconds.',
   assistant_unavailable: 'Assistant unavailable',
-  invalid_receipt: 'The store couldn’t confirm this purchase.',
+  invalid_receipt: 'The store couldn’t confirm this purchase. Try restoring it.',
   receipt_in_use: 'This subscription belongs to another Daylark account.',
   authorization_failed: 'The calendar wasn’t connected. Please try again.',
   missing_scope: 'Daylark needs to see and change your calendars. Try again and allow both.',
