@@ -12,7 +12,7 @@ afterAll(server.stop);
 /** Inserts a job that the process `workerId` started `ageSec` ago. */
 function insertLockedJob(email: string, workerId: string, ageSec: number) {
   return server.dependencies.database.transaction(async (db) => {
-    await enqueueJob(db, SEND_MAGIC_LINK_JOB, { email }, { jobKey: email });
+    await enqueueJob(db, SEND_MAGIC_LINK_JOB, { email, verifierHash: 'hash' }, { jobKey: email });
     await db.execute(sql`
       update graphile_worker._private_jobs
       set attempts = 1, locked_by = ${workerId}, locked_at = now() - make_interval(secs => ${ageSec})
