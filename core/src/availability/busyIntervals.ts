@@ -1,6 +1,6 @@
 import { listHolds } from '../offers/holds.ts';
 import type { RecordSet } from '../records/recordSet.ts';
-import { mergeIntervals } from '../time/intervals.ts';
+import { mergeIntervals, padInterval } from '../time/intervals.ts';
 import type { Interval } from '../time/types.ts';
 import { MINUTE_MS } from '../time/units.ts';
 import { listOccurrences } from './occurrences.ts';
@@ -33,7 +33,7 @@ export function getUnavailableIntervals(
 ): Interval[] {
   const { range, now, bufferMin = BUFFER_MIN } = options;
   const bufferMs = bufferMin * MINUTE_MS;
-  const bufferedRange = { start: range.start - bufferMs, end: range.end + bufferMs };
+  const bufferedRange = padInterval(range, bufferMs);
   const holds = listHolds(records, { range: bufferedRange, now });
   return mergeIntervals([...getBusyIntervals(records, bufferedRange, options), ...holds]);
 }

@@ -3,7 +3,7 @@ import { findOpenSlots } from '../availability/openSlots.ts';
 import { listOfferPicks } from '../offers/offerSlots.ts';
 import { getUser, type RecordSet } from '../records/recordSet.ts';
 import type { BookingLink } from '../schemas/entities/booking.ts';
-import { containsInterval, subtractIntervals, toInterval } from '../time/intervals.ts';
+import { containsInterval, padInterval, subtractIntervals, toInterval } from '../time/intervals.ts';
 import type { Interval } from '../time/types.ts';
 import { MINUTE_MS } from '../time/units.ts';
 import { getDateRangeInterval, toLocalDate } from '../time/zones.ts';
@@ -40,7 +40,7 @@ export function listBookingSlots(records: RecordSet, link: BookingRules, now: nu
   const bufferMs = bufferMin * MINUTE_MS;
   // Holds do not apply to an offer's link: a time offered to two people goes to the first answer.
   const busyIntervals = offerId
-    ? getBusyIntervals(records, { start: range.start - bufferMs, end: range.end + bufferMs })
+    ? getBusyIntervals(records, padInterval(range, bufferMs))
     : getUnavailableIntervals(records, { range, now, bufferMin });
   // A booking blocks even when its event is marked free or its calendar is ignored.
   records.booking.forEach((booking) => {

@@ -6,6 +6,7 @@ import { getWeekStart } from '../time/dates.ts';
 import { getWorkDate, getWorkHours } from '../time/hours.ts';
 import {
   containsInterval,
+  getBoundingInterval,
   getDurationMin,
   intervalsOverlap,
   toInterval,
@@ -91,10 +92,7 @@ export function listStaleBlocks(records: RecordSet, { planId, now }: PlanCheckOp
   if (proposals.length === 0) return [];
 
   const date = records.dailyPlan.get(planId)?.date;
-  const range = {
-    start: Math.min(...proposals.map(({ start }) => start)),
-    end: Math.max(...proposals.map(({ end }) => end)),
-  };
+  const range = getBoundingInterval(proposals);
   const takenIntervals = [...getUnavailableIntervals(records, { range, now }), ...proposals];
   return proposals
     .filter(

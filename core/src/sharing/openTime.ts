@@ -11,7 +11,12 @@ import {
   resolveTimeRange,
   toWeeklyHours,
 } from '../time/hours.ts';
-import { containsInterval, subtractIntervals } from '../time/intervals.ts';
+import {
+  containsInterval,
+  getBoundingInterval,
+  padInterval,
+  subtractIntervals,
+} from '../time/intervals.ts';
 import type { Interval } from '../time/types.ts';
 import { DAY_MS, MINUTE_MS } from '../time/units.ts';
 import { MIN_NOTICE_MIN } from './preselection.ts';
@@ -41,17 +46,6 @@ type BusyTimeReader = (range: Interval) => Interval[];
 
 const BUFFER_MS = BUFFER_MIN * MINUTE_MS;
 const UNBOUNDED: Interval = { start: -Infinity, end: Infinity };
-
-function getBoundingInterval(intervals: readonly Interval[]): Interval {
-  return {
-    start: Math.min(...intervals.map(({ start }) => start)),
-    end: Math.max(...intervals.map(({ end }) => end)),
-  };
-}
-
-function padInterval({ start, end }: Interval, paddingMs: number): Interval {
-  return { start: start - paddingMs, end: end + paddingMs };
-}
 
 function findOpenTime(
   records: RecordSet,

@@ -3,7 +3,12 @@ import type { ScheduleItem } from '../availability/scheduleItems.ts';
 import { getSlotStatus } from '../offers/index.ts';
 import { getUser, type RecordSet } from '../records/recordSet.ts';
 import { getWorkDate } from '../time/hours.ts';
-import { getDurationMin, intervalsOverlap, subtractIntervals } from '../time/intervals.ts';
+import {
+  getDurationMin,
+  intervalsOverlap,
+  padInterval,
+  subtractIntervals,
+} from '../time/intervals.ts';
 import { DAY_WINDOWS, type Interval } from '../time/types.ts';
 import { DAY_MS } from '../time/units.ts';
 import { createOpenTimeFinder, type OpenTime, type OpenTimeFinder } from './openTime.ts';
@@ -31,8 +36,8 @@ type ReplacementContext = {
 const REPLACEMENT_DAY_COUNT = 14;
 
 /** Most replacements lie within these bounds, which saves reading the rest of a long range. */
-function getNearbyBounds({ start, end }: Interval): Interval {
-  return { start: start - DAY_MS, end: end + DAY_MS };
+function getNearbyBounds(pick: Interval): Interval {
+  return padInterval(pick, DAY_MS);
 }
 
 /** The queries in which to look for a replacement of `pick`, in order of preference. */

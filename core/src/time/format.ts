@@ -1,4 +1,4 @@
-import { countDaysBetween, getWeekday } from './dates.ts';
+import { countDaysBetween, getDayOfMonth, getWeekday } from './dates.ts';
 import type { ClockFormat, Interval, LocalDate, TimeRange, WallTime, Weekday } from './types.ts';
 import { getUtcOffsetMin, toWallTime } from './zones.ts';
 
@@ -40,7 +40,7 @@ type DateParts = { weekday: Weekday; day: number; month: string; year: string };
 function getDateParts(date: LocalDate): DateParts {
   return {
     weekday: getWeekday(date),
-    day: Number(date.slice(8, 10)),
+    day: getDayOfMonth(date),
     month: MONTH_NAMES[Number(date.slice(5, 7)) - 1] ?? '',
     year: date.slice(0, 4),
   };

@@ -17,6 +17,17 @@ export function getDurationMin({ start, end }: Interval): number {
   return Math.round((end - start) / MINUTE_MS);
 }
 
+export function getBoundingInterval(intervals: readonly Interval[]): Interval {
+  return {
+    start: Math.min(...intervals.map(({ start }) => start)),
+    end: Math.max(...intervals.map(({ end }) => end)),
+  };
+}
+
+export function padInterval({ start, end }: Interval, paddingMs: number): Interval {
+  return { start: start - paddingMs, end: end + paddingMs };
+}
+
 export function intervalsOverlap(first: Interval, second: Interval): boolean {
   return first.start < second.end && second.start < first.end;
 }

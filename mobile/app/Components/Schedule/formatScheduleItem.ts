@@ -4,6 +4,7 @@ import {
   formatDate,
   formatTime,
   formatTimeRange,
+  getBoundingInterval,
   type Interval,
   type ScheduleItem,
   type TimeFormatOptions,
@@ -30,9 +31,7 @@ export function formatItemTime(
 
 /** From the first start to the last end of `items`. */
 export function formatCombinedTime(items: readonly Interval[], options: TimeFormatOptions): string {
-  const start = Math.min(...items.map((item) => item.start));
-  const end = Math.max(...items.map((item) => item.end));
-  return formatItemTime({ start, end, allDay: false }, options);
+  return formatItemTime({ ...getBoundingInterval(items), allDay: false }, options);
 }
 
 export function formatBlockStatus({ status }: Block): string {

@@ -4,6 +4,7 @@ import {
   getBookingUrl,
   isLinkAccepting,
   MINUTE_MS,
+  padInterval,
   type User,
 } from '@daylark/core';
 import { eq, type SQL } from 'drizzle-orm';
@@ -54,10 +55,7 @@ export async function loadSlotRecords(loader: RecordLoader, link: BookingLink): 
   const bufferMs = link.bufferMin * MINUTE_MS;
   await Promise.all([
     loadUnavailableTime(loader, range, link.bufferMin),
-    loader.loadRecords(
-      'booking',
-      overlapsRange(bookings, { start: range.start - bufferMs, end: range.end + bufferMs }),
-    ),
+    loader.loadRecords('booking', overlapsRange(bookings, padInterval(range, bufferMs))),
   ]);
 }
 

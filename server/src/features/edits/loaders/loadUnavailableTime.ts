@@ -1,4 +1,4 @@
-import { BUFFER_MIN, type Interval, MINUTE_MS, toInstant } from '@daylark/core';
+import { BUFFER_MIN, type Interval, MINUTE_MS, padInterval, toInstant } from '@daylark/core';
 import { and, eq, gt } from 'drizzle-orm';
 
 import { overlapsRange } from '../../../db/overlapsRange.ts';
@@ -24,7 +24,7 @@ export async function loadUnavailableTime(
 ): Promise<void> {
   const bufferMs = bufferMin * MINUTE_MS;
   await Promise.all([
-    loadBusyTime(loader, { start: range.start - bufferMs, end: range.end + bufferMs }),
+    loadBusyTime(loader, padInterval(range, bufferMs)),
     loader.loadRecords(
       'slotOffer',
       and(eq(slotOffers.status, 'open'), gt(slotOffers.holdUntil, toInstant(loader.tx.now))),
