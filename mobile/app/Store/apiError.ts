@@ -13,6 +13,11 @@ export function getApiError(error: unknown): ApiError | null {
   return typeof apiError?.code === 'string' ? apiError : null;
 }
 
+/** Whether the request's own record is gone. `not_found` can also name a field's record. */
+export function isTargetMissing(apiError: ApiError | null): boolean {
+  return apiError?.code === 'not_found' && apiError.field === 'id';
+}
+
 /** True when no response arrived. The server may still have committed the request. */
 export function isNetworkError(error: unknown): boolean {
   return isAxiosError(error) && !error.response;

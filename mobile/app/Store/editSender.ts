@@ -1,7 +1,7 @@
 import { type ErrorCode, toHttpRequest } from '@daylark/core';
 import type { AxiosInstance } from 'axios';
 
-import { type ApiError, getApiError } from './apiError';
+import { type ApiError, getApiError, isTargetMissing } from './apiError';
 import type { QueuedEdit } from './editQueue';
 
 /** These say nothing about the edit itself. */
@@ -35,9 +35,8 @@ export function createEditSender(api: AxiosInstance, signal: AbortSignal): SendE
       return null;
     } catch (error) {
       const apiError = getApiError(error);
-      const isTargetMissing = apiError?.code === 'not_found' && apiError.field === 'id';
       // Another device deleted the record first, which is the result that the edit asks for.
-      if (method === 'DELETE' && isTargetMissing) return null;
+      if (method === 'DELETE' && isTargetMissing(apiError)) return null;
       if (apiError && isRefusal(key, apiError)) return apiError;
       throw error;
     }

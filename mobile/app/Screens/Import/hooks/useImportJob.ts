@@ -1,7 +1,7 @@
 import type { ImportConfirmation, ImportJob } from '@daylark/core';
 import { useApiClient } from '@Hooks/useApiClient';
 import { useClient } from '@Hooks/useClient';
-import { getApiError } from '@Store/apiError';
+import { getApiError, isTargetMissing } from '@Store/apiError';
 import { getErrorText } from '@Utils/getErrorText';
 import { showNotice } from '@Utils/showNotice';
 import { useCallback, useState } from 'react';
@@ -54,10 +54,8 @@ export function useImportJob(id: string, onDiscarded: () => void): ImportJobStat
   );
   usePolling(pollJob, !job || job.status === 'processing', reloadCount);
 
-  /** `not_found` can also name a field's record, such as the chosen board. */
   function handleActionError(error: unknown): void {
-    const apiError = getApiError(error);
-    if (apiError?.code === 'not_found' && apiError.field === 'id') setLoadError(error);
+    if (isTargetMissing(getApiError(error))) setLoadError(error);
     else showNotice({ text: getErrorText(error), tone: 'error' });
   }
 
