@@ -1,6 +1,7 @@
 import { FONTS, SIZES, SPACING, type ThemeColor } from '@Constants/Theme';
+import { useIsNarrowScreen } from '@Hooks/useIsNarrowScreen';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -31,8 +32,7 @@ export function ListRow({
   right,
   onPress,
 }: ListRowProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_SINGLE_ROW_WIDTH;
+  const isStacked = useIsNarrowScreen(MIN_SINGLE_ROW_WIDTH);
   const valueText = value ? (
     <AppText variant="label" color="textMuted" numberOfLines={2} style={!isStacked && styles.value}>
       {value}

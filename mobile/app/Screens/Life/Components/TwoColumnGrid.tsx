@@ -1,5 +1,6 @@
+import { useIsNarrowScreen } from '@Hooks/useIsNarrowScreen';
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 const CELL_PADDING = 5;
 
@@ -7,8 +8,7 @@ const CELL_PADDING = 5;
 const MIN_TWO_COLUMN_WIDTH = 280;
 
 export function TwoColumnGrid({ children }: { children: ReactNode }): ReactElement {
-  const { width: windowWidth, fontScale } = useWindowDimensions();
-  const width = windowWidth / fontScale < MIN_TWO_COLUMN_WIDTH ? '100%' : '50%';
+  const width = useIsNarrowScreen(MIN_TWO_COLUMN_WIDTH) ? '100%' : '50%';
   return (
     <View style={styles.grid}>
       {Children.map(children, (child) =>
