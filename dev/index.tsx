@@ -1,4 +1,4 @@
-import { createWidgetTaskHandler } from '@Components/Glance/android/createWidgetTaskHandler';
+import { createWidgetTaskHandler } from '@Features/Widgets/android/createWidgetTaskHandler';
 import { deviceClock } from '@Services/clock';
 import { registerRootComponent } from 'expo';
 import { lazy, Suspense } from 'react';
@@ -16,7 +16,7 @@ if (Platform.OS === 'web') {
   }));
   registerWidgetTaskHandler(
     createWidgetTaskHandler(
-      async () => (await import('@Services/glance')).createGlance().readSnapshot(),
+      async () => (await import('@Services/widgets')).createWidgets().readSnapshot(),
       deviceClock,
     ),
   );

@@ -1,14 +1,14 @@
-import { CalendarSyncAgent } from '@Components/Calendars/CalendarSyncAgent';
 import { ErrorBoundary } from '@Components/ErrorBoundary';
-import { GlanceAgent } from '@Components/Glance/GlanceAgent';
-import { PaywallHost } from '@Components/Pro/PaywallHost';
-import { PurchaseAgent } from '@Components/Pro/PurchaseAgent';
-import { PushScheduler } from '@Components/PushScheduler';
 import { SplashScreenController } from '@Components/SplashScreenController';
 import { DataProvider } from '@Contexts/DataProvider';
-import { ImportUploadsProvider } from '@Contexts/ImportUploadsProvider';
 import { PaywallProvider } from '@Contexts/PaywallProvider';
 import { UiProvider } from '@Contexts/UiProvider';
+import { CalendarSyncScheduler } from '@Features/Calendars/CalendarSyncScheduler';
+import { ImportUploadsProvider } from '@Features/Imports/ImportUploadsProvider';
+import { PaywallHost } from '@Features/Pro/PaywallHost';
+import { PurchaseSync } from '@Features/Pro/PurchaseSync';
+import { PushScheduler } from '@Features/Widgets/PushScheduler';
+import { WidgetSync } from '@Features/Widgets/WidgetSync';
 import { Routes } from '@Routes/Routes';
 import type { Services } from '@Types/services';
 import type { ReactElement } from 'react';
@@ -24,9 +24,9 @@ export function App({ services }: { services: Services }): ReactElement {
               <Routes />
             </ImportUploadsProvider>
             <PushScheduler />
-            <GlanceAgent />
-            <CalendarSyncAgent />
-            <PurchaseAgent />
+            <WidgetSync />
+            <CalendarSyncScheduler />
+            <PurchaseSync />
             <PaywallHost />
           </ErrorBoundary>
           <SplashScreenController />

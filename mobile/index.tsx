@@ -1,4 +1,4 @@
-import { createWidgetTaskHandler } from '@Components/Glance/android/createWidgetTaskHandler';
+import { createWidgetTaskHandler } from '@Features/Widgets/android/createWidgetTaskHandler';
 import { createDeviceServices } from '@Services/createDeviceServices';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
@@ -10,5 +10,5 @@ void preventAutoHideAsync();
 
 const services = createDeviceServices();
 
-registerWidgetTaskHandler(createWidgetTaskHandler(services.glance.readSnapshot, services.clock));
+registerWidgetTaskHandler(createWidgetTaskHandler(services.widgets.readSnapshot, services.clock));
 registerRootComponent(() => <App services={services} />);

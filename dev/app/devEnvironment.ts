@@ -13,9 +13,9 @@ import {
   type ObservableStorage,
   observeStorage,
 } from './state/observableStorage';
-import { type ObservedGlance, observeGlance } from './state/observeGlance';
 import { type ObservedQuickActions, observeQuickActions } from './state/observeQuickActions';
 import { observeTokenStore } from './state/observeTokenStore';
+import { type ObservedWidgets, observeWidgets } from './state/observeWidgets';
 import { STORAGE_KEYS } from './state/storageKeys';
 
 /** The services that are real on a phone and have stand-ins in a browser. The rest are faked. */
@@ -27,7 +27,7 @@ export type DevEnvironment = {
     clock: DevClock;
     push: FakePush;
     storage: ObservableStorage;
-    glance: ObservedGlance;
+    widgets: ObservedWidgets;
     quickActions: ObservedQuickActions;
   };
   launcher: FakeLauncher;
@@ -78,7 +78,7 @@ export function createDevEnvironment(platformServices: PlatformServices): DevEnv
       identity: createFakeIdentity(api),
       billing: createFakeBilling(clock, storage),
       push: createFakePush(clock, storage, launcher),
-      glance: observeGlance(platformServices.glance, clock, storage),
+      widgets: observeWidgets(platformServices.widgets, clock, storage),
       quickActions: observeQuickActions(platformServices.quickActions, launcher, storage),
     },
   };

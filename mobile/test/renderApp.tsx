@@ -11,18 +11,18 @@ import { createTestBilling } from './services/billing';
 import { createTestDeviceCalendars } from './services/deviceCalendars';
 import { createTestDocumentSource } from './services/documentSource';
 import { createTestFileShare } from './services/fileShare';
-import { createTestGlance } from './services/glance';
 import { createTestQuickActions } from './services/quickActions';
 import { createTestRecorder } from './services/recorder';
+import { createTestWidgets } from './services/widgets';
 
 /** Tuesday, 09:00 in London. */
 const NOW = Date.parse('2027-05-11T08:00:00Z');
 
 /** Longer than a sheet's exit animation. */
-const SETTLE_MS = 300;
+const DEFAULT_ADVANCE_MS = 300;
 
 /** Needs `jest.useFakeTimers()`. */
-export function advanceTimers(durationMs = SETTLE_MS) {
+export function advanceTimers(durationMs = DEFAULT_ADVANCE_MS) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
@@ -48,7 +48,7 @@ export function renderApp(records?: RecordSet) {
     fileShare: createTestFileShare(),
     recorder: createTestRecorder(),
     documentSource: createTestDocumentSource(),
-    glance: createTestGlance(),
+    widgets: createTestWidgets(),
     quickActions: createTestQuickActions(),
     apiUrl: 'http://api.invalid',
     clock: { now: () => NOW, subscribe: () => jest.fn() },

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { closeApp, scheduleEssay, toggleDevPanel } from './support/glance.ts';
 import { expect, syncApp, test } from './support/index.ts';
+import { closeApp, scheduleEssay, toggleDevPanel } from './support/widgets.ts';
 
 const getSchedule = (page: Page) => page.getByRole('group', { name: 'Pending messages' });
 

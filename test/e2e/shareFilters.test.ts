@@ -1,8 +1,8 @@
 import { completeShare, expect, getButton, reloadApp, test } from './support/index.ts';
 import {
-  expectPicks,
+  expectSelectedSlots,
   getSlot,
-  listPicks,
+  listSelectedSlots,
   selectDuration,
   selectRadio,
   selectRecipientCity,
@@ -62,7 +62,7 @@ test('a Saturday evening with a custom duration needs no weekends switch', async
   await selectDuration(page, 'Another length');
   await selectRadio(page, '2h');
   await getButton(page, 'Done').click();
-  await expectPicks(page, ['Sat 15 May, 18:00–20:00']);
+  await expectSelectedSlots(page, ['Sat 15 May, 18:00–20:00']);
 });
 
 test('the duration is remembered, while hours, weekends and zone reset', async ({
@@ -94,8 +94,8 @@ test('a recipient zone adds their time and keeps the preselection out of their n
   await expect(getSlot(page, '09:00–09:30, 01:00 their time, Night for them')).toContainText(
     '01:00',
   );
-  const daytimePick = expect.stringMatching(/, 0[78]:\d\d their time$/);
-  expect(await listPicks(page)).toEqual([daytimePick, daytimePick, daytimePick]);
+  const daytimeSlot = expect.stringMatching(/, 0[78]:\d\d their time$/);
+  expect(await listSelectedSlots(page)).toEqual([daytimeSlot, daytimeSlot, daytimeSlot]);
 
   await getButton(page, 'Try evening').click();
   await expect(getSlot(page, '18:00–18:30, 10:00 their time')).toBeVisible();
@@ -103,7 +103,7 @@ test('a recipient zone adds their time and keeps the preselection out of their n
   await selectRecipientCity(page, 'Tokyo');
   await expect(getSlot(page, '18:00–18:30, Thu 02:00 their time')).toBeVisible();
   await expect(page.getByText('Your free times are all at night for them.')).toBeVisible();
-  await expectPicks(page, []);
+  await expectSelectedSlots(page, []);
 
   await getButton(page, 'Their zone, Tokyo').click();
   await getButton(page, 'Remove').click();

@@ -15,7 +15,7 @@ import {
   syncApp,
   test,
 } from './support/index.ts';
-import { expectPicks } from './support/sharePicker.ts';
+import { expectSelectedSlots } from './support/sharePicker.ts';
 
 const SHARE_OPTIONS = { seed: seedBusyWeek, path: '/share' };
 
@@ -162,7 +162,7 @@ test('a preselection is renewed when the screen stays open until a later day', a
 
   await api.setClock('2027-05-18T09:00:00+01:00');
 
-  await expectPicks(page, [
+  await expectSelectedSlots(page, [
     'Wed 19 May, 09:00–09:30',
     'Thu 20 May, 16:30–17:00',
     'Fri 21 May, 09:00–09:30',

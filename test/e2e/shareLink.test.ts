@@ -32,7 +32,7 @@ async function shareWithLink(page: Page) {
   return completeShare(page);
 }
 
-test('the link offers exactly the picks, and the offer shows who booked', async ({
+test('the link offers exactly the selected slots, and the offer shows who booked', async ({
   page,
   openApp,
   api,

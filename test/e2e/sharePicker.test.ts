@@ -11,9 +11,9 @@ import {
   test,
 } from './support/index.ts';
 import {
-  expectPicks,
+  expectSelectedSlots,
   getSlot,
-  listPicks,
+  listSelectedSlots,
   selectDuration,
   selectRadio,
   toggleHours,
@@ -51,7 +51,7 @@ test('three slots on different days are preselected and visible in the list', as
 }) => {
   await openApp({ path: '/share' });
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(3);
-  const dates = (await listPicks(page)).map((label) => label.split(',')[0]);
+  const dates = (await listSelectedSlots(page)).map((label) => label.split(',')[0]);
   expect(dates).toEqual(['Wed 12 May', 'Thu 13 May', 'Fri 14 May']);
 });
 
@@ -89,10 +89,10 @@ test('the timeline shows the same selection and every slot beside the events', a
   await getSlot(page, 'Thu 13 May, 13:45–').click();
   await getButton(page, 'Show list').click();
   await expect(getSlot(page, 'Thu 13 May, 13:45–')).toBeChecked();
-  await expectPicks(page, ['Wed 12 May, 09:15–09:45', 'Thu 13 May, 13:45–14:15']);
+  await expectSelectedSlots(page, ['Wed 12 May, 09:15–09:45', 'Thu 13 May, 13:45–14:15']);
 });
 
-test('manual picks survive every filter, and Start over can be undone', async ({
+test('manual slots survive every filter, and Start over can be undone', async ({
   page,
   openApp,
 }) => {
@@ -104,15 +104,15 @@ test('manual picks survive every filter, and Start over can be undone', async ({
   await expect(page.getByText('Keeping 1 pick from other days')).toBeVisible();
   await selectDuration(page, '1h');
   await expect(page.getByText('Your picks now last 1h')).toBeVisible();
-  await expectPicks(page, ['Wed 12 May, 11:00–12:00']);
+  await expectSelectedSlots(page, ['Wed 12 May, 11:00–12:00']);
 
   await getButton(page, 'Start over').click();
   await expect(getButton(page, 'Send 3 slots')).toBeVisible();
   await getButton(page, 'Undo').click();
-  await expectPicks(page, ['Wed 12 May, 11:00–12:00']);
+  await expectSelectedSlots(page, ['Wed 12 May, 11:00–12:00']);
 });
 
-test('a sync marks a taken pick and keeps it, also across tabs', async ({ page, openApp }) => {
+test('a sync marks a taken slot and keeps it, also across tabs', async ({ page, openApp }) => {
   const account = await openApp({ path: WEDNESDAY_PATH });
   await pickOnly(page, 'Wed 12 May, 11:00–');
   await createDentistEvent(account);
@@ -120,7 +120,7 @@ test('a sync marks a taken pick and keeps it, also across tabs', async ({ page, 
   await expect(getSlot(page, 'Wed 12 May, 11:00–')).toContainText('Taken');
   await page.getByRole('tab', { name: 'Home' }).click();
   await page.getByRole('tab', { name: 'Share' }).click();
-  await expectPicks(page, ['Wed 12 May, 11:00–11:30, Taken']);
+  await expectSelectedSlots(page, ['Wed 12 May, 11:00–11:30, Taken']);
 });
 
 test('an unedited preselection is renewed on return from another tab', async ({
@@ -134,7 +134,7 @@ test('an unedited preselection is renewed on return from another tab', async ({
   await expect(getSlot(page, 'Taken').first()).toBeVisible();
   await page.getByRole('tab', { name: 'Home' }).click();
   await page.getByRole('tab', { name: 'Share' }).click();
-  await expectPicks(page, ['Wed 12 May, 16:30–17:00']);
+  await expectSelectedSlots(page, ['Wed 12 May, 16:30–17:00']);
 });
 
 test('a slot that is held for someone else says so and is not preselected', async ({
@@ -170,10 +170,10 @@ test('a time added by hand may be any free time, and a taken one names its confl
   await pickDate(page, 'Day', '2027-05-30');
   await pickTime(page, 'Starts', '22:10');
   await getButton(page, 'Add this time').click();
-  await expectPicks(page, ['Wed 12 May, 16:15–16:45', 'Sun 30 May, 22:10–22:40']);
+  await expectSelectedSlots(page, ['Wed 12 May, 16:15–16:45', 'Sun 30 May, 22:10–22:40']);
 });
 
-test('the 31st pick is refused with the limit', async ({ page, openApp }) => {
+test('the 31st selected slot is refused with the limit', async ({ page, openApp }) => {
   await openApp({ path: WEDNESDAY_PATH });
   await getButton(page, 'Clear').click();
   for (const cell of await page.getByRole('checkbox').all()) await cell.click();
@@ -182,7 +182,7 @@ test('the 31st pick is refused with the limit', async ({ page, openApp }) => {
   await expect(getButton(page, 'Send 30 slots')).toBeEnabled();
 });
 
-test('Send again refills the offer with other times, then restores the unsent picks', async ({
+test('Send again refills the offer with other times, then restores the unsent slots', async ({
   page,
   openApp,
 }) => {
@@ -204,7 +204,7 @@ test('Send again refills the offer with other times, then restores the unsent pi
   await expect(getButton(page, 'Length, 1h')).toBeVisible();
   await expect(getButton(page, 'Hours, Evening')).toBeVisible();
   await expect(getSlot(page, 'Offered to')).toHaveCount(0);
-  expect(await listPicks(page)).not.toContain('Wed 12 May, 17:00–18:00');
+  expect(await listSelectedSlots(page)).not.toContain('Wed 12 May, 17:00–18:00');
   await getButton(page, 'Send 3 slots').click();
   const message = await completeShare(page);
   await expect
@@ -212,10 +212,10 @@ test('Send again refills the offer with other times, then restores the unsent pi
     .toMatchObject([{ label: 'Sam', message }]);
 
   await getButton(page, 'Send times to someone else').click();
-  await expectPicks(page, ['Wed 12 May, 11:00–11:30']);
+  await expectSelectedSlots(page, ['Wed 12 May, 11:00–11:30']);
 });
 
-test('a pick more than 60 days from another is refused, so the message is recorded', async ({
+test('a selected slot more than 60 days from another is refused, so the message is recorded', async ({
   page,
   openApp,
 }) => {
@@ -231,7 +231,7 @@ test('a pick more than 60 days from another is refused, so the message is record
   expect(message).not.toContain('20 Jul');
 });
 
-test('"Pick for me" refills cleared picks while the Undo notice shows', async ({
+test('"Pick for me" refills cleared slots while the Undo notice shows', async ({
   page,
   openApp,
 }) => {
@@ -246,7 +246,7 @@ test('"Pick for me" refills cleared picks while the Undo notice shows', async ({
   await expect(page.getByRole('button', { name: 'Send 3 slots' })).toBeVisible();
 });
 
-test('at 320 points, the pick limit’s notice is above the picks and Send is beside Preview', async ({
+test('at 320 points, the selected slot limit’s notice is above the selected slots and Send is beside Preview', async ({
   page,
   openApp,
 }) => {
@@ -254,7 +254,7 @@ test('at 320 points, the pick limit’s notice is above the picks and Send is be
   await openApp({ path: WEDNESDAY_PATH });
   await expect(getButton(page, 'Send 3 slots')).toBeVisible();
 
-  for (let pickCount = 3; pickCount <= INPUT_LIMITS.slotsPerMessage; pickCount += 1) {
+  for (let selectedCount = 3; selectedCount <= INPUT_LIMITS.slotsPerMessage; selectedCount += 1) {
     await page.getByRole('checkbox', { checked: false }).first().click();
   }
 

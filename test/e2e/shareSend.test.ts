@@ -148,7 +148,7 @@ test('Copy fills the clipboard, and holding can be off or switched afterwards', 
     .toMatchObject([{ holdUntil: '2027-05-13T08:00:00.000Z' }]);
 });
 
-test('a share sheet dismissed on iOS records nothing and keeps the picks', async ({
+test('a share sheet dismissed on iOS records nothing and keeps the selected slots', async ({
   page,
   openApp,
 }) => {
@@ -162,7 +162,7 @@ test('a share sheet dismissed on iOS records nothing and keeps the picks', async
   expect(await account.listRecords('slotOffer')).toEqual([]);
 });
 
-test('Undo after a dismissal on Android deletes the offer and keeps the picks', async ({
+test('Undo after a dismissal on Android deletes the offer and keeps the selected slots', async ({
   page,
   openApp,
 }) => {

@@ -21,7 +21,7 @@ const PREBUILD_INPUTS = [
   'targets',
 ];
 const AUTOLINKING_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/autolinking');
-const KOTLIN_DIRECTORY = 'modules/glance/android/src/main/java/app/daylark/glance';
+const KOTLIN_DIRECTORY = 'modules/widgets/android/src/main/java/app/daylark/widgets';
 const FONT_FILES = ['FamiljenGrotesk_500Medium.ttf', 'FamiljenGrotesk_600SemiBold.ttf'];
 
 let temporaryDirectory: string;
@@ -140,14 +140,14 @@ describe('the iOS project', () => {
 
   it('autolinks the local module', async () => {
     const { modules } = await runAutolinking('resolve', 'apple');
-    expect(modules.find((module) => module.packageName === 'glance')).toMatchObject({
-      pods: [{ podName: 'DaylarkGlance' }],
+    expect(modules.find((module) => module.packageName === 'widgets')).toMatchObject({
+      pods: [{ podName: 'DaylarkWidgets' }],
       modules: [
         { class: 'SnapshotStoreModule' },
         { class: 'LiveActivityModule' },
         { class: 'WatchActionsModule' },
       ],
-      appDelegateSubscribers: ['GlanceAppDelegateSubscriber'],
+      appDelegateSubscribers: ['WidgetsAppDelegateSubscriber'],
     });
   });
 });
@@ -207,8 +207,8 @@ describe('the Android project', () => {
 
   it('autolinks the local module', async () => {
     const { modules } = await runAutolinking('resolve', 'android');
-    expect(modules.find((module) => module.packageName === 'glance')).toMatchObject({
-      projects: [{ modules: [{ classifier: 'app.daylark.glance.SnapshotStoreModule' }] }],
+    expect(modules.find((module) => module.packageName === 'widgets')).toMatchObject({
+      projects: [{ modules: [{ classifier: 'app.daylark.widgets.SnapshotStoreModule' }] }],
     });
   });
 });

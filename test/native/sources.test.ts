@@ -9,9 +9,9 @@ import {
 } from './support/declarations.ts';
 import { listCaptures, listNativeFiles, readSource } from './support/sourceFiles.ts';
 
-const MODULE_DIRECTORY = 'mobile/modules/glance';
+const MODULE_DIRECTORY = 'mobile/modules/widgets';
 const SWIFT_DIRECTORY = `${MODULE_DIRECTORY}/ios`;
-const KOTLIN_DIRECTORY = `${MODULE_DIRECTORY}/android/src/main/java/app/daylark/glance`;
+const KOTLIN_DIRECTORY = `${MODULE_DIRECTORY}/android/src/main/java/app/daylark/widgets`;
 
 const listMemberNames = (members: string[]) => members.map((member) => member.split(':')[0]);
 

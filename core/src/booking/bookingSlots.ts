@@ -1,6 +1,6 @@
 import { getBusyIntervals, getUnavailableIntervals } from '../availability/busyIntervals.ts';
 import { findOpenSlots } from '../availability/openSlots.ts';
-import { listOfferPicks } from '../offers/offerSlots.ts';
+import { listOfferSlots } from '../offers/offerSlots.ts';
 import { getUser, type RecordSet } from '../records/recordSet.ts';
 import type { BookingLink } from '../schemas/entities/booking.ts';
 import { containsInterval, padInterval, subtractIntervals, toInterval } from '../time/intervals.ts';
@@ -14,9 +14,9 @@ export type BookingRules = Pick<
   'durationMin' | 'windowDays' | 'bufferMin' | 'minNoticeMin' | 'hours' | 'offerId'
 >;
 
-function listPicks(records: Pick<RecordSet, 'slotOffer'>, offerId: string): Interval[] {
+function listSlotsOfOffer(records: Pick<RecordSet, 'slotOffer'>, offerId: string): Interval[] {
   const offer = records.slotOffer.get(offerId);
-  return offer ? listOfferPicks(offer) : [];
+  return offer ? listOfferSlots(offer) : [];
 }
 
 /** The interval that contains every slot of `link`. It is empty when the notice exceeds it. */
@@ -28,7 +28,7 @@ export function getBookingRange(
   const { timeZone } = getUser(records);
   const start = now + link.minNoticeMin * MINUTE_MS;
   const intervals = link.offerId
-    ? listPicks(records, link.offerId)
+    ? listSlotsOfOffer(records, link.offerId)
     : [getDateRangeInterval(toLocalDate(now, timeZone), link.windowDays, timeZone)];
   return { start, end: Math.max(start, ...intervals.map(({ end }) => end)) };
 }
@@ -49,8 +49,8 @@ export function listBookingSlots(records: RecordSet, link: BookingRules, now: nu
 
   if (offerId) {
     const openIntervals = subtractIntervals([range], busyIntervals, bufferMs);
-    return listPicks(records, offerId).filter((pick) =>
-      openIntervals.some((interval) => containsInterval(interval, pick)),
+    return listSlotsOfOffer(records, offerId).filter((slot) =>
+      openIntervals.some((interval) => containsInterval(interval, slot)),
     );
   }
   const { timeZone } = getUser(records);

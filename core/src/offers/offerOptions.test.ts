@@ -47,7 +47,7 @@ describe('listOfferOptions', () => {
     ]);
   }
 
-  it('gives each pick of an unjoined offer its own status, in time order', () => {
+  it('gives each selected slot of an unjoined offer its own status, in time order', () => {
     expect(
       describeOptions({ slots: buildSlots('11:00-11:30', '10:30-11:00', '08:00-08:30') }),
     ).toEqual([
@@ -64,7 +64,7 @@ describe('listOfferOptions', () => {
     ]);
   });
 
-  it('keeps a pick that does not start on a quarter hour', () => {
+  it('keeps a selected slot that does not start on a quarter hour', () => {
     expect(describeOptions({ slots: buildSlots('14:10-14:40'), isJoined: true })).toEqual([
       ['14:10-14:40', 'free', ['14:10-14:40']],
     ]);

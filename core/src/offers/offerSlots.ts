@@ -11,7 +11,7 @@ function sortDistinctSlots(slots: readonly Interval[]): Interval[] {
 }
 
 /** The slots as picked, in time order. */
-export function listOfferPicks({ slots }: SlotOffer): Interval[] {
+export function listOfferSlots({ slots }: SlotOffer): Interval[] {
   return sortDistinctSlots(slots.map(toInterval));
 }
 
@@ -21,17 +21,17 @@ export function listOfferLines({ slots, isJoined }: SlotOffer): Interval[] {
   return isJoined ? mergeIntervals(intervals) : sortDistinctSlots(intervals);
 }
 
-/** The slots of one line: for a joined range, its picks and every quarter hour that fits. */
+/** The slots of one line: for a joined range, its selected slots and every quarter hour that fits. */
 export function listLineSlots(offer: SlotOffer, line: Interval): Interval[] {
   if (!offer.isJoined) return [line];
-  const picks = offer.slots.map(toInterval).filter((pick) => containsInterval(line, pick));
-  return sortDistinctSlots([...generateSlots([line], offer.durationMin), ...picks]);
+  const selectedSlots = offer.slots.map(toInterval).filter((slot) => containsInterval(line, slot));
+  return sortDistinctSlots([...generateSlots([line], offer.durationMin), ...selectedSlots]);
 }
 
 /** The slot that accepting `start` takes. A joined range offers every start whose slot fits. */
 export function findOfferedSlot(offer: SlotOffer, start: number): Interval | undefined {
-  const pick = listOfferPicks(offer).find((slot) => slot.start === start);
-  if (pick || !offer.isJoined) return pick;
+  const listedSlot = listOfferSlots(offer).find((slot) => slot.start === start);
+  if (listedSlot || !offer.isJoined) return listedSlot;
   const slot = { start, end: start + offer.durationMin * MINUTE_MS };
   return listOfferLines(offer).some((line) => containsInterval(line, slot)) ? slot : undefined;
 }

@@ -8,15 +8,20 @@ import {
   buildTask,
   buildTime,
 } from '../../test/builders.ts';
-import { getGoalProgress, listOpenTasks, listUnmarkedSessions, settleBlocks } from './index.ts';
+import {
+  finalizeEndedBlocks,
+  getGoalProgress,
+  listOpenTasks,
+  listUnmarkedSessions,
+} from './index.ts';
 
-describe('settleBlocks', () => {
+describe('finalizeEndedBlocks', () => {
   function listStatusChanges(time, status, otherBlocks = []) {
     const records = buildRecords({
       task: [buildTask({ id: 'a', status })],
       block: [buildBlock({ taskId: 'a' }), ...otherBlocks],
     });
-    return settleBlocks(records, buildTime(time)).map(
+    return finalizeEndedBlocks(records, buildTime(time)).map(
       ({ entity, record }) => `${entity} ${record.status}`,
     );
   }

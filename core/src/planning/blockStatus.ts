@@ -18,7 +18,7 @@ import { getDayInterval } from '../time/zones.ts';
  * A task with no approved block left returns to `todo`. A partial `records` needs every approved
  * block, future ones included, and their tasks.
  */
-export function settleBlocks(
+export function finalizeEndedBlocks(
   records: Pick<RecordSet, 'block' | 'task'>,
   now: number,
 ): RecordChange[] {
@@ -41,9 +41,9 @@ export function settleBlocks(
   return changes;
 }
 
-/** `records` as they are once `settleBlocks` has run at `now`. */
-export function getSettledRecords(records: RecordSet, now: number): RecordSet {
-  return applyChanges(records, settleBlocks(records, now));
+/** `records` as they are once `finalizeEndedBlocks` has run at `now`. */
+export function getFinalizedRecords(records: RecordSet, now: number): RecordSet {
+  return applyChanges(records, finalizeEndedBlocks(records, now));
 }
 
 /** By task id, the latest block that was missed today, for each task that is still to do. */

@@ -13,7 +13,7 @@ import {
   toInstantRange,
 } from '../time/index.ts';
 import {
-  checkPicks,
+  checkSelectedSlots,
   isPreselectable,
   listSlotDays,
   preselectSlots,
@@ -40,7 +40,7 @@ const scenario = fc
     nowMin: fc.integer({ min: -2 * 1440, max: 1440 }),
     busySpans: fc.array(span, { maxLength: 30, size: 'max' }),
     heldSpans: fc.array(span, { maxLength: 5 }),
-    pickSpans: fc.array(span, { minLength: 1, maxLength: 3 }),
+    selectedSpans: fc.array(span, { minLength: 1, maxLength: 3 }),
     query: fc.record({
       range: fc.record({ preset: fc.constantFrom(...SLOT_RANGE_PRESETS) }),
       durationMin: fc.constantFrom(15, 30, 45, 50, 60, 90),
@@ -70,7 +70,7 @@ const scenario = fc
       search: { query, now },
       busyIntervals,
       holds,
-      picks: toIntervals(input.pickSpans),
+      selectedSlots: toIntervals(input.selectedSpans),
     };
   });
 
@@ -144,12 +144,12 @@ describe('slots across DST transitions, unusual offsets, midnight and the new ye
         earliestStart = slot.end;
       }
 
-      const picks = preselectSlots(days, input.search);
+      const selectedSlots = preselectSlots(days, input.search);
 
-      expect(picks.length).toBeGreaterThanOrEqual(Math.min(3, disjointCount));
-      expect(picks.length).toBeLessThanOrEqual(3);
-      expect(picks.length > 0).toBe(days.some(({ slots }) => slots.some(isPreselectable)));
-      expectProposable(picks, input);
+      expect(selectedSlots.length).toBeGreaterThanOrEqual(Math.min(3, disjointCount));
+      expect(selectedSlots.length).toBeLessThanOrEqual(3);
+      expect(selectedSlots.length > 0).toBe(days.some(({ slots }) => slots.some(isPreselectable)));
+      expectProposable(selectedSlots, input);
     });
   });
 
@@ -165,29 +165,31 @@ describe('slots across DST transitions, unusual offsets, midnight and the new ye
     });
   });
 
-  it('reports exactly the past and taken picks, with valid replacements', () => {
+  it('reports exactly the past and taken slots, with valid replacements', () => {
     assertProperty((input) => {
-      const { records, search, picks, busyIntervals } = input;
-      const isStale = (pick: Interval) =>
-        pick.start < search.now || overlapsAny(pick, busyIntervals);
-      const freePicks = picks.filter((pick) => !isStale(pick));
+      const { records, search, selectedSlots, busyIntervals } = input;
+      const isStale = (selectedSlot: Interval) =>
+        selectedSlot.start < search.now || overlapsAny(selectedSlot, busyIntervals);
+      const freeSlots = selectedSlots.filter((selectedSlot) => !isStale(selectedSlot));
 
-      const problems = checkPicks(records, picks, search);
+      const problems = checkSelectedSlots(records, selectedSlots, search);
 
       const replacements = problems.flatMap(({ replacement }) => replacement ?? []);
-      expect(new Set(problems.map(({ slot }) => slot))).toEqual(new Set(picks.filter(isStale)));
-      expect(replacements.filter((slot) => overlapsAny(slot, freePicks))).toEqual([]);
+      expect(new Set(problems.map(({ slot }) => slot))).toEqual(
+        new Set(selectedSlots.filter(isStale)),
+      );
+      expect(replacements.filter((slot) => overlapsAny(slot, freeSlots))).toEqual([]);
       expectProposable(replacements, input);
     });
   });
 
-  it('suggests only queries that give valid picks', () => {
+  it('suggests only queries that give valid slots', () => {
     assertProperty((input) => {
       for (const { query } of suggestQueryChanges(input.records, input.search)) {
         const search = { ...input.search, query };
-        const picks = preselectSlots(listSlotDays(input.records, search), search);
-        expect(picks.length).toBeGreaterThan(0);
-        expectProposable(picks, input);
+        const selectedSlots = preselectSlots(listSlotDays(input.records, search), search);
+        expect(selectedSlots.length).toBeGreaterThan(0);
+        expectProposable(selectedSlots, input);
       }
     });
   });

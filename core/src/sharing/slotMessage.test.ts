@@ -54,7 +54,7 @@ describe('formatSlotLine', () => {
 });
 
 describe('formatSlotMessage', () => {
-  const picks = [
+  const selectedSlots = [
     buildInterval('09:00-09:30', WEDNESDAY),
     buildInterval('14:30-15:00'),
     buildInterval('14:00-14:30'),
@@ -62,7 +62,7 @@ describe('formatSlotMessage', () => {
 
   it('puts the lines in time order between the trimmed greeting and sign-off', () => {
     const options = { ...OPTIONS, greeting: ' Hi Sam,\n', signOff: 'Thanks,\nAlex ' };
-    expect(formatSlotMessage(picks, options).split('\n')).toEqual([
+    expect(formatSlotMessage(selectedSlots, options).split('\n')).toEqual([
       'Hi Sam,',
       '',
       'Tue 11 May, 14:00–14:30 (GMT+1)',
@@ -74,9 +74,9 @@ describe('formatSlotMessage', () => {
     ]);
   });
 
-  it('joins adjacent and overlapping picks, and omits a blank greeting', () => {
+  it('joins adjacent and overlapping slots, and omits a blank greeting', () => {
     const options = { ...OPTIONS, greeting: '  ', joinsAdjacent: true };
-    expect(formatSlotMessage([...picks, buildInterval('14:45-15:15')], options)).toBe(
+    expect(formatSlotMessage([...selectedSlots, buildInterval('14:45-15:15')], options)).toBe(
       'Tue 11 May, 14:00–15:15 (GMT+1)\nWed 12 May, 09:00–09:30 (GMT+1)',
     );
   });
@@ -115,15 +115,15 @@ describe('lines of listed slots', () => {
       Date.parse('2027-10-25T12:00Z'),
     );
 
-    const picks = listSlotDays(buildRecords({ user }), search)
+    const selectedSlots = listSlotDays(buildRecords({ user }), search)
       .filter(({ date }) => ['2027-10-27', '2027-11-10'].includes(date))
       .flatMap(({ slots }) => slots.slice(0, 1));
 
-    expect(picks.map(({ start }) => toInstant(start))).toEqual([
+    expect(selectedSlots.map(({ start }) => toInstant(start))).toEqual([
       '2027-10-27T05:30:00.000Z',
       '2027-11-10T06:30:00.000Z',
     ]);
-    expect(formatSlotMessage(picks, { ...OPTIONS, ...user })).toBe(
+    expect(formatSlotMessage(selectedSlots, { ...OPTIONS, ...user })).toBe(
       'Wed 27 Oct, 08:30–09:00 (GMT+3)\nWed 10 Nov, 08:30–09:00 (GMT+2)',
     );
   });

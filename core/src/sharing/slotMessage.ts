@@ -13,7 +13,7 @@ export type MessageOptions = {
   greeting: string;
   signOff: string;
   clockFormat: ClockFormat;
-  /** Whether picks that are adjacent or overlap become one line. */
+  /** Whether selected slots that are adjacent or overlap become one line. */
   joinsAdjacent: boolean;
   showsRecipientTime: boolean;
 };
@@ -49,12 +49,17 @@ export function formatSlotLine(slot: Interval, options: SlotLineOptions): string
 }
 
 /** The greeting, one line for each slot in time order, and the sign-off, as three paragraphs. */
-export function formatSlotMessage(picks: readonly Interval[], options: SlotMessageOptions): string {
+export function formatSlotMessage(
+  selectedSlots: readonly Interval[],
+  options: SlotMessageOptions,
+): string {
   const { timeZone, clockFormat } = options;
   const recipientTimeZone = options.showsRecipientTime ? options.recipientTimeZone : null;
   const slots = options.joinsAdjacent
-    ? mergeIntervals(picks)
-    : [...picks].sort((first, second) => first.start - second.start || first.end - second.end);
+    ? mergeIntervals(selectedSlots)
+    : [...selectedSlots].sort(
+        (first, second) => first.start - second.start || first.end - second.end,
+      );
   const lines = slots.map((slot) =>
     formatSlotLine(slot, { timeZone, clockFormat, recipientTimeZone }),
   );

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { DevProps } from '../devEnvironment';
-import { PhoneSurfaces, WALLPAPER_COLOR } from '../glance/PhoneSurfaces';
+import { PhoneSurfaces, WALLPAPER_COLOR } from '../widgets/PhoneSurfaces';
 
 const NOTIFICATION_CLEARANCE = 92;
 

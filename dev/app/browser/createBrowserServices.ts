@@ -7,12 +7,12 @@ import { browserDevice } from './browserDevice';
 import { createBrowserDeviceCalendars } from './browserDeviceCalendars';
 import { createBrowserDocumentSource } from './browserDocumentSource';
 import { createBrowserFileShare } from './browserFileShare';
-import { createBrowserGlance } from './browserGlance';
 import { createBrowserQuickActions } from './browserQuickActions';
 import { createBrowserRecorder } from './browserRecorder';
 import { browserShare } from './browserShare';
 import { browserStorage } from './browserStorage';
 import { browserTokenStore } from './browserTokenStore';
+import { createBrowserWidgets } from './browserWidgets';
 
 /** The API listens on the port before the page's, so one build works on any pair of ports. */
 function getApiUrl(): string {
@@ -35,7 +35,7 @@ export async function createBrowserServices(): Promise<PlatformServices> {
     fileShare: createBrowserFileShare(),
     recorder: createBrowserRecorder(),
     documentSource: createBrowserDocumentSource(),
-    glance: createBrowserGlance(),
+    widgets: createBrowserWidgets(),
     quickActions: createBrowserQuickActions(),
   };
 }

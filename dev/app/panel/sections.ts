@@ -4,13 +4,13 @@ import type { DevProps } from '../devEnvironment';
 import { AccountSection } from './AccountSection';
 import { ClockSection } from './ClockSection';
 import { DeviceCalendarSection } from './DeviceCalendarSection';
-import { GlanceSection } from './GlanceSection';
 import { InboxSection } from './InboxSection';
 import { NotificationSection } from './NotificationSection';
 import { PhoneSection } from './PhoneSection';
 import { ProviderSection } from './ProviderSection';
 import { SharingSection } from './SharingSection';
 import { StoreSection } from './StoreSection';
+import { WidgetSection } from './WidgetSection';
 
 type PanelSection = { title: string; Content: ComponentType<DevProps> };
 
@@ -23,6 +23,6 @@ export const PANEL_SECTIONS: PanelSection[] = [
   { title: 'Google and Outlook', Content: ProviderSection },
   { title: 'Phone calendars', Content: DeviceCalendarSection },
   { title: 'Store', Content: StoreSection },
-  { title: 'Widgets and watch', Content: GlanceSection },
+  { title: 'Widgets and watch', Content: WidgetSection },
   { title: 'Scheduled notifications', Content: NotificationSection },
 ];

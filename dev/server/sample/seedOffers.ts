@@ -39,13 +39,13 @@ function addOffer(
     recipientTimeZone: null,
   };
   const search = { query, now: sentTime };
-  const picks = preselectSlots(listSlotDays(context.records, search), search);
-  const slots = picks.map(toInstantRange);
+  const selectedSlots = preselectSlots(listSlotDays(context.records, search), search);
+  const slots = selectedSlots.map(toInstantRange);
   const id = context.addEdit('createSlotOffer', {
     ...options,
     label,
     slots,
-    message: formatSlotMessage(picks, {
+    message: formatSlotMessage(selectedSlots, {
       greeting: `Hi ${label}, would one of these work?`,
       signOff: 'Alex',
       clockFormat,

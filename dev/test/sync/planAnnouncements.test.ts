@@ -6,7 +6,7 @@ import {
   buildRecords,
   buildTask,
 } from '../../../core/test/builders.ts';
-import { getPlanAnnouncements } from '../../../mobile/app/Utils/planAnnouncements';
+import { getPlanAnnouncements } from '../../../mobile/app/Features/Widgets/planAnnouncements';
 
 const BEFORE_PLAN_TIME = '2027-05-11T05:00:00.000Z';
 const AFTER_PLAN_TIME = '2027-05-11T06:30:00.000Z';

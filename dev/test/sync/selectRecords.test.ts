@@ -16,8 +16,8 @@ const records = buildRecords({
   block: [buildBlock({ id: 'block', taskId: 'task' })],
 });
 
-function selectRecordsAt(wallTime, unsettledRecords = records) {
-  return selectRecords({ replica: { records: unsettledRecords } }, buildTime(wallTime));
+function selectRecordsAt(wallTime, replicaRecords = records) {
+  return selectRecords({ replica: { records: replicaRecords } }, buildTime(wallTime));
 }
 
 test('returns the replica’s records until a block ends', () => {
@@ -29,10 +29,10 @@ test('reads an ended block as missed and its task as todo', () => {
   expect([block.get('block').status, task.get('task').status]).toEqual(['missed', 'todo']);
 });
 
-test('keeps the identity of the settled tables across clock ticks and edits to other tables', () => {
-  const settledRecords = selectRecordsAt('11:00');
-  expect(selectRecordsAt('11:01')).toBe(settledRecords);
+test('keeps the identity of the finalized tables across clock ticks and edits to other tables', () => {
+  const finalizedRecords = selectRecordsAt('11:00');
+  expect(selectRecordsAt('11:01')).toBe(finalizedRecords);
 
   const editedRecords = applyChanges(records, [toUpsert('event', buildEvent())]);
-  expect(selectRecordsAt('11:02', editedRecords).task).toBe(settledRecords.task);
+  expect(selectRecordsAt('11:02', editedRecords).task).toBe(finalizedRecords.task);
 });

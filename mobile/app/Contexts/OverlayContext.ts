@@ -1,8 +1,15 @@
-import type { ConfirmOptions } from '@Components/Overlay/ConfirmSheet';
 import { createContext, type Dispatch, type SetStateAction } from 'react';
 
 /** `overlayIds` lists the open sheets, the topmost last. */
 type OverlayStack = { overlayIds: string[]; setOverlayIds: Dispatch<SetStateAction<string[]>> };
+
+export type ConfirmOptions = {
+  title: string;
+  text: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+};
 
 /** Resolves to false when the user cancels, or when a later request replaces this one. */
 export type Confirm = (options: ConfirmOptions) => Promise<boolean>;

@@ -1,4 +1,4 @@
-import { type ConfirmOptions, ConfirmSheet } from '@Components/Overlay/ConfirmSheet';
+import { ConfirmSheet } from '@Components/Overlay/ConfirmSheet';
 import { NoticeHost } from '@Components/Overlay/NoticeHost';
 import { type ReactElement, type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +7,7 @@ import { Portal } from 'react-native-paper';
 import {
   type Confirm,
   ConfirmContext,
+  type ConfirmOptions,
   NoticeOffsetContext,
   OverlayContext,
 } from './OverlayContext';

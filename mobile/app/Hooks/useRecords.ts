@@ -5,7 +5,7 @@ import { useAppSelector } from './useAppSelector';
 import { useNow } from './useNow';
 
 /**
- * The server's records with the pending edits applied and the ended blocks settled. A table has no
+ * The server's records with the pending edits applied and the ended blocks finalized. A table has no
  * particular order.
  */
 export function useRecords(): RecordSet {

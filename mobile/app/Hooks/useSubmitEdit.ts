@@ -1,7 +1,7 @@
-import { getEditLimitName } from '@Components/Pro/getEditLimitName';
 import { PRO_TEXT } from '@Constants/Text/pro';
 import type { Edit } from '@daylark/core';
 import { getApiError } from '@Store/apiError';
+import { getEditLimitName } from '@Utils/getEditLimitName';
 import { getErrorText } from '@Utils/getErrorText';
 import { showNotice } from '@Utils/showNotice';
 import { useCallback } from 'react';

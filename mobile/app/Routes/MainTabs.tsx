@@ -1,5 +1,5 @@
-import { AssistantSheet } from '@Components/Assistant/AssistantSheet';
-import { useAssistant } from '@Components/Assistant/hooks/useAssistant';
+import { AssistantSheet } from '@Features/Assistant/AssistantSheet';
+import { useAssistant } from '@Features/Assistant/hooks/useAssistant';
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { CalendarScreen } from '@Screens/Calendar/CalendarScreen';
 import { HomeScreen } from '@Screens/Home/HomeScreen';

@@ -9,7 +9,6 @@ import { device } from './device';
 import { createDeviceCalendars } from './deviceCalendars';
 import { createDocumentSource } from './documentSource';
 import { createFileShare } from './fileShare';
-import { createGlance } from './glance';
 import { createIdentity } from './identity';
 import { createKeyValueStorage } from './keyValueStorage';
 import { createPush } from './push';
@@ -18,6 +17,7 @@ import { createRecorder } from './recorder';
 import { removeRestoredInstallationId } from './removeRestoredInstallationId';
 import { share } from './share';
 import { secureTokenStore } from './tokenStore';
+import { createWidgets } from './widgets';
 
 export function createDeviceServices(): Services {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -43,7 +43,7 @@ export function createDeviceServices(): Services {
     fileShare: createFileShare(),
     recorder: createRecorder(),
     documentSource: createDocumentSource(),
-    glance: createGlance(),
+    widgets: createWidgets(),
     quickActions: createQuickActions(),
   };
 }

@@ -1,4 +1,9 @@
-import { EMPTY_RECORD_SET, filterRecords, getSettledRecords, type RecordSet } from '@daylark/core';
+import {
+  EMPTY_RECORD_SET,
+  filterRecords,
+  getFinalizedRecords,
+  type RecordSet,
+} from '@daylark/core';
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { ApiError } from './apiError';
@@ -18,7 +23,7 @@ export type AppPhase = 'starting' | 'signedOut' | 'downloading' | 'onboarding' |
 
 const NO_FAILED_EDITS: readonly FailedEdit[] = [];
 
-const selectUnsettledRecords = (state: RootState): RecordSet => state.replica.records;
+const selectReplicaRecords = (state: RootState): RecordSet => state.replica.records;
 const selectBlockTable = (state: RootState): RecordSet['block'] => state.replica.records.block;
 const selectTaskTable = (state: RootState): RecordSet['task'] => state.replica.records.task;
 
@@ -27,21 +32,21 @@ const selectApprovedEndTimes = createSelector(selectBlockTable, (table) =>
 );
 
 /** Settling at the latest past end equals settling at `now`, and is the same on the next tick. */
-const selectSettlementTime = createSelector(
+const selectFinalizationTime = createSelector(
   [selectApprovedEndTimes, (_state: RootState, now: number): number => now],
   (endTimes, now) =>
     endTimes.reduce((latest, end) => (end <= now ? Math.max(latest, end) : latest), 0),
 );
 
-const selectSettledTables = createSelector(
-  [selectBlockTable, selectTaskTable, selectSettlementTime],
+const selectFinalizedTables = createSelector(
+  [selectBlockTable, selectTaskTable, selectFinalizationTime],
   (block, task, time) =>
-    time === 0 ? null : getSettledRecords({ ...EMPTY_RECORD_SET, block, task }, time),
+    time === 0 ? null : getFinalizedRecords({ ...EMPTY_RECORD_SET, block, task }, time),
 );
 
-/** The replica's records at `now`, with the ended blocks settled ahead of the server. */
+/** The replica's records at `now`, with the ended blocks finalized ahead of the server. */
 export const selectRecords = createSelector(
-  [selectUnsettledRecords, selectSettledTables],
+  [selectReplicaRecords, selectFinalizedTables],
   (records, tables): RecordSet =>
     tables ? { ...records, block: tables.block, task: tables.task } : records,
 );

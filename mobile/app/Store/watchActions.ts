@@ -1,6 +1,6 @@
 import { getMarkDoneEdit, type WatchAction } from '@daylark/core';
 
-import type { Glance } from '../Types/services';
+import type { Widgets } from '../Types/services';
 import { addTaskStatusEdit } from '../Utils/addTaskStatusEdit';
 import type { Client } from './client';
 import { selectAppPhase } from './selectors';
@@ -8,7 +8,7 @@ import { selectAppPhase } from './selectors';
 const HANDLED_IDS_PREFERENCE_KEY = 'handledWatchActionIds';
 const MAX_HANDLED_ID_COUNT = 200;
 
-type WatchInbox = Pick<Glance, 'listWatchActions' | 'acknowledgeWatchActions'>;
+type WatchInbox = Pick<Widgets, 'listWatchActions' | 'acknowledgeWatchActions'>;
 
 function isForActiveUser(client: Client, { userId }: WatchAction): boolean {
   const state = client.store.getState();

@@ -7,7 +7,6 @@ import type { Device } from './Services/device';
 import type { DeviceCalendars } from './Services/deviceCalendars';
 import type { DocumentSource } from './Services/documentSource';
 import type { FileShare } from './Services/fileShare';
-import type { Glance } from './Services/glance';
 import type { Identity } from './Services/identity';
 import type { KeyValueStorage } from './Services/keyValueStorage';
 import type { Push } from './Services/push';
@@ -15,6 +14,7 @@ import type { QuickActions } from './Services/quickActions';
 import type { Recorder } from './Services/recorder';
 import type { Share } from './Services/share';
 import type { TokenStore } from './Services/tokenStore';
+import type { Widgets } from './Services/widgets';
 
 export type * from './Services/authBrowser';
 export type * from './Services/billing';
@@ -25,7 +25,6 @@ export type * from './Services/device';
 export type * from './Services/deviceCalendars';
 export type * from './Services/documentSource';
 export type * from './Services/fileShare';
-export type * from './Services/glance';
 export type * from './Services/identity';
 export type * from './Services/keyValueStorage';
 export type * from './Services/push';
@@ -34,6 +33,7 @@ export type * from './Services/recorder';
 export type * from './Services/share';
 export type * from './Services/subscription';
 export type * from './Services/tokenStore';
+export type * from './Services/widgets';
 
 /** Everything outside the JavaScript process. The entry point passes it to `App`. */
 export type Services = {
@@ -57,6 +57,6 @@ export type Services = {
   fileShare: FileShare;
   recorder: Recorder;
   documentSource: DocumentSource;
-  glance: Glance;
+  widgets: Widgets;
   quickActions: QuickActions;
 };

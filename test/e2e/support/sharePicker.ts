@@ -7,15 +7,15 @@ export function getSlot(page: Page, name: string): Locator {
   return page.getByRole('checkbox', { name });
 }
 
-/** The labels of the picks, in time order. */
-export function listPicks(page: Page): Promise<string[]> {
+/** The labels of the selected slots, in time order. */
+export function listSelectedSlots(page: Page): Promise<string[]> {
   return getButton(page, /^Remove /).evaluateAll((buttons) =>
     buttons.map((button) => (button.ariaLabel ?? '').replace('Remove ', '')),
   );
 }
 
-export async function expectPicks(page: Page, expectedLabels: string[]): Promise<void> {
-  await expect.poll(() => listPicks(page)).toEqual(expectedLabels);
+export async function expectSelectedSlots(page: Page, expectedLabels: string[]): Promise<void> {
+  await expect.poll(() => listSelectedSlots(page)).toEqual(expectedLabels);
 }
 
 export async function selectRadio(page: Page, name: string): Promise<void> {

@@ -2,15 +2,8 @@ import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { Sheet } from '@Components/Sheet';
 import { CONTROLS_TEXT } from '@Constants/Text/controls';
+import type { ConfirmOptions } from '@Contexts/OverlayContext';
 import type { ReactElement } from 'react';
-
-export type ConfirmOptions = {
-  title: string;
-  text: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  destructive?: boolean;
-};
 
 type ConfirmSheetProps = {
   options: ConfirmOptions | null;

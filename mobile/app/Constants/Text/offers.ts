@@ -79,8 +79,8 @@ export const OFFERS_TEXT = {
     partlyTakenBy: (conflict: string): string => `Partly taken by ${conflict}`,
     alsoOffered: (name: string): string => `Also offered to ${name}`,
     recipientTime: (time: string, city: string): string => `${time} in ${city}`,
-    pick: 'They picked this',
-    pickLabel: (slot: string): string => `They picked this: ${slot}`,
+    selectedSlot: 'They picked this',
+    slotLabel: (slot: string): string => `They picked this: ${slot}`,
   },
   accept: {
     title: 'Book this time',

@@ -49,11 +49,11 @@ export const SHARE_TEXT = {
     recipientTime: (time: string) => `${time} their time`,
     recipientNight: 'Night for them',
   },
-  picks: {
+  selectedSlots: {
     title: 'Picked times',
     remove: (slot: string) => `Remove ${slot}`,
     clear: 'Clear',
-    cleared: (pickCount: number) => `Cleared ${formatCount(pickCount, 'time')}`,
+    cleared: (selectedCount: number) => `Cleared ${formatCount(selectedCount, 'time')}`,
     replaced: 'Your picks were replaced',
     undo: 'Undo',
     empty: 'Tap the times that suit you',
@@ -67,8 +67,8 @@ export const SHARE_TEXT = {
     refill: (label: string | null) => `Fresh times${label ? ` for ${label}` : ''}`,
     refillEffect: 'Replaces the earlier ones',
     cancelRefill: 'Cancel',
-    outsidePicks: (pickCount: number) =>
-      `Keeping ${formatCount(pickCount, 'pick')} from other days`,
+    outsideSlots: (selectedCount: number) =>
+      `Keeping ${formatCount(selectedCount, 'pick')} from other days`,
     startOver: 'Start over',
     clocksChange: 'The clocks change during these days. Their times allow for it.',
     sameClock: (city: string) => `${city} is on the same time as you`,

@@ -17,7 +17,7 @@ export const SLOT_MESSAGE_TEXT = {
   copy: 'Copy',
   send: 'Send',
   formatSendLabel: (count: number) => (count === 0 ? 'Send' : `Send ${formatCount(count, 'slot')}`),
-  noPicks: 'Pick at least one time to send',
+  noSelection: 'Pick at least one time to send',
   formatGreeting: (lineCount: number) =>
     lineCount === 1 ? 'Would this work for you?' : 'Would any of these work for you?',
   failures: {

@@ -1,6 +1,6 @@
 import { MissingRecordScreen } from '@Components/Editor/MissingRecordScreen';
-import { useScreenRecord } from '@Components/Life/hooks/useScreenRecord';
 import { AREA_TEXT } from '@Constants/Text/areas';
+import { useScreenRecord } from '@Features/Life/hooks/useScreenRecord';
 import type { ScreenProps } from '@Types/navigation';
 import type { ReactElement } from 'react';
 

@@ -1,11 +1,11 @@
-import { CalendarBanners } from '@Components/Calendars/CalendarBanners';
 import { IconButton } from '@Components/IconButton';
-import { EventDetailsSheet } from '@Components/Schedule/EventDetailsSheet';
 import { Screen } from '@Components/Screen';
 import { SegmentedControl } from '@Components/SegmentedControl';
-import { SyncBanner } from '@Components/Sync/SyncBanner';
 import { CALENDAR_TEXT as TEXT } from '@Constants/Text/calendar';
 import { formatMonth } from '@daylark/core';
+import { CalendarBanners } from '@Features/Calendars/CalendarBanners';
+import { EventDetailsSheet } from '@Features/Events/EventDetailsSheet';
+import { SyncBanner } from '@Features/Sync/SyncBanner';
 import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';
 import { type ReactElement, useState } from 'react';

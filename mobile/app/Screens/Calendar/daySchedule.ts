@@ -1,4 +1,3 @@
-import { getGridDay, type GridDay } from '@Components/Schedule/timeGridLayout';
 import {
   computeFreeTime,
   type FreeTime,
@@ -13,6 +12,7 @@ import {
   type RecordSet,
   type ScheduleItem,
 } from '@daylark/core';
+import { getGridDay, type GridDay } from '@Features/Events/timeGridLayout';
 
 export type DaySchedule = GridDay & {
   /** The items of visible calendars, by start. */

@@ -1,7 +1,7 @@
-import { layoutColumn } from '@Components/Schedule/layoutColumn';
-import { fromGridMin } from '@Components/Schedule/timeGridLayout';
-import { toPoints } from '@Components/Schedule/timeGridMetrics';
 import { DAY_MIN, HOUR_MS, type Interval, MINUTE_MS, type ScheduleItem } from '@daylark/core';
+import { layoutColumn } from '@Features/Events/layoutColumn';
+import { fromGridMin } from '@Features/Events/timeGridLayout';
+import { toPoints } from '@Features/Events/timeGridMetrics';
 import { clampValue } from '@Utils/clampValue';
 
 import type { DaySchedule } from './daySchedule';

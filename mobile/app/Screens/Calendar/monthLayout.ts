@@ -1,5 +1,5 @@
-import { type AllDayBar, layoutAllDayBars } from '@Components/Schedule/timeGridLayout';
 import type { Hold, ScheduleItem } from '@daylark/core';
+import { type AllDayBar, layoutAllDayBars } from '@Features/Events/timeGridLayout';
 
 import { type DaySchedule, listDistinctItems } from './daySchedule';
 

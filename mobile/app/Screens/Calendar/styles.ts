@@ -1,6 +1,6 @@
-import { GUTTER_WIDTH, toPoints } from '@Components/Schedule/timeGridMetrics';
 import { RADIUS, SIZES, SPACING } from '@Constants/Theme';
 import { DAY_MIN } from '@daylark/core';
+import { GUTTER_WIDTH, toPoints } from '@Features/Events/timeGridMetrics';
 import { addAlpha } from '@Utils/color';
 import { createThemedStyles } from '@Utils/createThemedStyles';
 

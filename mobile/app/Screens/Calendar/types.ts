@@ -1,5 +1,5 @@
-import type { ColumnEntry } from '@Components/Schedule/layoutColumn';
 import type { Hold, Interval, LocalDate, ScheduleItem } from '@daylark/core';
+import type { ColumnEntry } from '@Features/Events/layoutColumn';
 
 import type { GridViewName } from './calendarViews';
 

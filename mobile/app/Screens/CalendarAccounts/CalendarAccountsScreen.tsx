@@ -1,12 +1,12 @@
 import { Banner } from '@Components/Banner';
-import { ConnectOptions } from '@Components/Calendars/ConnectOptions';
-import { useCalendarAccounts } from '@Components/Calendars/hooks/useCalendarAccounts';
-import { CALENDAR_HERO_ICONS } from '@Components/Calendars/providerStyles';
 import { IconButton } from '@Components/IconButton';
 import { LarkHero } from '@Components/LarkHero';
 import { Screen } from '@Components/Screen';
 import { SectionHeader } from '@Components/SectionHeader';
 import { CALENDAR_ACCOUNTS_TEXT as TEXT } from '@Constants/Text/calendarAccounts';
+import { ConnectOptions } from '@Features/Calendars/ConnectOptions';
+import { useCalendarAccounts } from '@Features/Calendars/hooks/useCalendarAccounts';
+import { CALENDAR_HERO_ICONS } from '@Features/Calendars/providerStyles';
 import { useIsOnline } from '@Hooks/useIsOnline';
 import type { ScreenProps } from '@Types/navigation';
 import type { ReactElement } from 'react';

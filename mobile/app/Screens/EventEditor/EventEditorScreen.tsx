@@ -1,9 +1,9 @@
 import { MissingRecordScreen } from '@Components/Editor/MissingRecordScreen';
 import { useEditedRecord } from '@Components/Editor/useEditedRecord';
 import { EmptyState } from '@Components/EmptyState';
-import { getReadOnlyText } from '@Components/Schedule/getReadOnlyText';
 import { Screen } from '@Components/Screen';
 import { EVENT_EDITOR_TEXT } from '@Constants/Text/editors';
+import { getReadOnlyText } from '@Features/Events/getReadOnlyText';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import type { ScreenProps } from '@Types/navigation';
 import type { ReactElement } from 'react';

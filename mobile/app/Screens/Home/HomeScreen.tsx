@@ -1,13 +1,13 @@
-import { CalendarBanners } from '@Components/Calendars/CalendarBanners';
 import { EmptyState } from '@Components/EmptyState';
 import { IconButton } from '@Components/IconButton';
-import { QuickAddSheet } from '@Components/QuickAddSheet';
 import { Screen } from '@Components/Screen';
 import { SectionHeader } from '@Components/SectionHeader';
-import { SyncBanner } from '@Components/Sync/SyncBanner';
-import { TaskRow } from '@Components/Tasks/TaskRow';
 import { ThemedRefreshControl } from '@Components/ThemedRefreshControl';
 import { HOME_TEXT } from '@Constants/Text/home';
+import { CalendarBanners } from '@Features/Calendars/CalendarBanners';
+import { SyncBanner } from '@Features/Sync/SyncBanner';
+import { QuickAddSheet } from '@Features/Tasks/QuickAddSheet';
+import { TaskRow } from '@Features/Tasks/TaskRow';
 import { useBottomInset } from '@Hooks/useBottomInset';
 import { useSync } from '@Hooks/useSync';
 import { useNavigation } from '@react-navigation/native';

@@ -1,4 +1,4 @@
-import { useImportUploads } from '@Hooks/useImportUploads';
+import { useImportUploads } from '@Features/Imports/hooks/useImportUploads';
 import type { ScreenProps } from '@Types/navigation';
 import type { ReactElement } from 'react';
 

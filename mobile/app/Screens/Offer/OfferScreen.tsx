@@ -1,7 +1,7 @@
 import { MissingRecordScreen } from '@Components/Editor/MissingRecordScreen';
 import { useEditedRecord } from '@Components/Editor/useEditedRecord';
-import { useScheduleItem } from '@Components/Schedule/useScheduleItem';
 import { OFFERS_TEXT } from '@Constants/Text/offers';
+import { useScheduleItem } from '@Features/Events/useScheduleItem';
 import type { ScreenProps } from '@Types/navigation';
 import { type ReactElement, useState } from 'react';
 

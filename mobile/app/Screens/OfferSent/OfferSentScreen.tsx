@@ -1,13 +1,13 @@
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
 import { TextField } from '@Components/Fields/TextField';
-import { useHasLiveLink } from '@Components/Offers/useHasLiveLink';
 import { Screen } from '@Components/Screen';
-import { actionStyles } from '@Components/SlotMessage/actionStyles';
 import { SuccessView } from '@Components/SuccessView';
-import { SyncMarker } from '@Components/Sync/SyncMarker';
 import { SLOT_MESSAGE_TEXT } from '@Constants/Text/slotMessage';
 import { INPUT_LIMITS, isOfferHeld } from '@daylark/core';
+import { useHasLiveLink } from '@Features/Offers/useHasLiveLink';
+import { actionStyles } from '@Features/Sharing/actionStyles';
+import { SyncMarker } from '@Features/Sync/SyncMarker';
 import { useIsOnline } from '@Hooks/useIsOnline';
 import { useNow } from '@Hooks/useNow';
 import type { ScreenProps } from '@Types/navigation';

@@ -1,11 +1,11 @@
 import { EmptyState } from '@Components/EmptyState';
-import { OfferCard } from '@Components/Offers/OfferCard';
 import { Screen } from '@Components/Screen';
 import { SectionHeader } from '@Components/SectionHeader';
-import { SyncBanner } from '@Components/Sync/SyncBanner';
 import { ThemedRefreshControl } from '@Components/ThemedRefreshControl';
 import { OFFERS_TEXT } from '@Constants/Text/offers';
 import type { SlotOffer } from '@daylark/core';
+import { OfferCard } from '@Features/Offers/OfferCard';
+import { SyncBanner } from '@Features/Sync/SyncBanner';
 import { useBottomInset } from '@Hooks/useBottomInset';
 import { useSync } from '@Hooks/useSync';
 import type { ScreenProps } from '@Types/navigation';

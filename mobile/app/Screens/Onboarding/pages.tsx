@@ -1,11 +1,11 @@
-import { ConnectOptions } from '@Components/Calendars/ConnectOptions';
-import { CALENDAR_HERO_ICONS } from '@Components/Calendars/providerStyles';
 import type { LarkHeroProps } from '@Components/LarkHero';
-import { ClockFields } from '@Components/UserSettings/ClockFields';
-import { NotificationPermission } from '@Components/UserSettings/NotificationPermission';
-import { TimeSettingField } from '@Components/UserSettings/TimeSettingField';
-import { WorkHoursFields } from '@Components/UserSettings/WorkHoursFields';
 import { ONBOARDING_TEXT } from '@Constants/Text/onboarding';
+import { ConnectOptions } from '@Features/Calendars/ConnectOptions';
+import { CALENDAR_HERO_ICONS } from '@Features/Calendars/providerStyles';
+import { ClockFields } from '@Features/Settings/ClockFields';
+import { NotificationPermission } from '@Features/Settings/NotificationPermission';
+import { TimeSettingField } from '@Features/Settings/TimeSettingField';
+import { WorkHoursFields } from '@Features/Settings/WorkHoursFields';
 import type { UserSettingsProps } from '@Types/userSettings';
 import type { ComponentType } from 'react';
 

@@ -25,8 +25,7 @@ import {
   toInterval,
   type UnplannedCause,
 } from '@daylark/core';
-
-import type { StoredPlan } from './hooks/useStoredPlan';
+import type { StoredPlan } from '@Features/Planning/useStoredPlan';
 
 export type TimelineEntry = { id: string; start: number } & (
   { block: Block } | { item: ScheduleItem } | { hold: Hold }

@@ -1,4 +1,3 @@
-import { formatDue, formatShortDue } from '@Components/Tasks/formatDue';
 import { PLAN_TEXT } from '@Constants/Text/plan';
 import { TASKS_TEXT } from '@Constants/Text/tasks';
 import {
@@ -9,6 +8,7 @@ import {
   type LocalDate,
   type RecordSet,
 } from '@daylark/core';
+import { formatDue, formatShortDue } from '@Features/Tasks/formatDue';
 
 const TEXT = PLAN_TEXT.block;
 

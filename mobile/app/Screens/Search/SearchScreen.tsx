@@ -1,9 +1,9 @@
 import { IconButton } from '@Components/IconButton';
-import { InputBar } from '@Components/Life/InputBar';
 import { Screen } from '@Components/Screen';
 import { SEARCH_TEXT as TEXT } from '@Constants/Text/search';
 import { SPACING } from '@Constants/Theme';
 import { INPUT_LIMITS } from '@daylark/core';
+import { InputBar } from '@Features/Life/InputBar';
 import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 

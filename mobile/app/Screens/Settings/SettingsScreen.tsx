@@ -1,6 +1,6 @@
 import { Screen } from '@Components/Screen';
-import { SyncBanner } from '@Components/Sync/SyncBanner';
 import { SETTINGS_TEXT } from '@Constants/Text/settings';
+import { SyncBanner } from '@Features/Sync/SyncBanner';
 import type { ReactElement } from 'react';
 
 import { AccountSection } from './Components/AccountSection';

@@ -1,8 +1,8 @@
-import { useSyncCalendarsOnFocus } from '@Components/Calendars/hooks/useSyncCalendarsOnFocus';
 import { Screen } from '@Components/Screen';
-import { SendBar } from '@Components/SlotMessage/SendBar';
 import { SHARE_TEXT as TEXT } from '@Constants/Text/share';
 import type { LocalDate } from '@daylark/core';
+import { useSyncCalendarsOnFocus } from '@Features/Calendars/hooks/useSyncCalendarsOnFocus';
+import { SendBar } from '@Features/Sharing/SendBar';
 import { useIsNarrowScreen } from '@Hooks/useIsNarrowScreen';
 import { usePreference } from '@Hooks/usePreference';
 import { type ReactElement, useState } from 'react';
@@ -12,8 +12,8 @@ import { DayList } from './Components/DayList';
 import { FilterBar } from './Components/FilterBar';
 import { FooterFrame } from './Components/FooterFrame';
 import { LinksButton, ViewButtons } from './Components/HeaderButtons';
-import { PickList } from './Components/PickList';
 import { RefillBar } from './Components/RefillBar';
+import { SelectedSlotList } from './Components/SelectedSlotList';
 import { Timeline } from './Components/Timeline';
 import { useShareRoute } from './hooks/useShareRoute';
 import { useSlotPicker } from './hooks/useSlotPicker';
@@ -41,11 +41,11 @@ export function ShareScreen(): ReactElement {
       footer={
         <FooterFrame>
           <SendBar
-            picks={selection.picks}
+            selectedSlots={selection.selectedSlots}
             query={search.query}
             offerId={refilledOffer?.id}
             recipientCity={recipientCity}
-            onPicksChange={actions.setPicks}
+            onSelectionChange={actions.setSelectedSlots}
             onRecipientTimeZoneChange={actions.setRecipientZone}
             onSent={actions.resetDraft}
           />
@@ -61,7 +61,7 @@ export function ShareScreen(): ReactElement {
         onAddTime={openAddTime}
       />
       <SlotView picker={picker} onAddTime={openAddTime} />
-      <PickList picker={picker} />
+      <SelectedSlotList picker={picker} />
       <AddTimeSheet
         visible={addTimeRequest !== null}
         initialDate={addTimeRequest?.date ?? firstDate}

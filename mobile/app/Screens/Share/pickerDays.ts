@@ -1,22 +1,22 @@
 import {
   type Interval,
   MINUTE_MS,
-  type PickProblem,
   type ShareSlot,
   SLOT_STEP_MS,
   type SlotDay,
+  type SlotProblem,
   toLocalDate,
   toMinuteOfDay,
   toWallTime,
 } from '@daylark/core';
 
-/** What a cell shows: a listed slot, or a pick, which may be any time. */
+/** What a cell shows: a listed slot, or a selected slot, which may be any time. */
 export type PickerSlot = Pick<ShareSlot, 'start' | 'end' | 'offer' | 'isRecipientNight'> & {
   isPicked?: boolean;
-  problem?: PickProblem['status'];
+  problem?: SlotProblem['status'];
 };
 
-export type PickerDay = SlotDay & { picks: readonly PickerSlot[] };
+export type PickerDay = SlotDay & { selectedSlots: readonly PickerSlot[] };
 
 export const COLUMN_COUNT = 4;
 
@@ -24,26 +24,26 @@ function compareStarts(first: Interval, second: Interval): number {
   return first.start - second.start;
 }
 
-/** Assigns each pick to the day whose hours contain it, else to the day of its date, if listed. */
-export function groupPicksByDay(
+/** Assigns each selected slot to the day whose hours contain it, else to the day of its date, if listed. */
+export function groupSlotsByDay(
   days: readonly SlotDay[],
-  picks: readonly PickerSlot[],
+  selectedSlots: readonly PickerSlot[],
   timeZone: string,
 ): PickerDay[] {
-  const pickDates = picks.map(
+  const pickDates = selectedSlots.map(
     ({ start }) =>
       days.find(({ range }) => range.start <= start && start < range.end)?.date ??
       toLocalDate(start, timeZone),
   );
   return days.map((day) => ({
     ...day,
-    picks: picks.filter((_, index) => pickDates[index] === day.date),
+    selectedSlots: selectedSlots.filter((_, index) => pickDates[index] === day.date),
   }));
 }
 
-/** The slots and picks of `day` in time order. A pick replaces the slot with the same start. */
-export function listAllSlots({ slots, picks }: PickerDay): PickerSlot[] {
-  const slotsByStart = new Map([...slots, ...picks].map((slot) => [slot.start, slot]));
+/** The slots and selected slots of `day` in time order. A selected slot replaces the slot with the same start. */
+export function listAllSlots({ slots, selectedSlots }: PickerDay): PickerSlot[] {
+  const slotsByStart = new Map([...slots, ...selectedSlots].map((slot) => [slot.start, slot]));
   return [...slotsByStart.values()].sort(compareStarts);
 }
 

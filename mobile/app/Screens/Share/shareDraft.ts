@@ -1,4 +1,3 @@
-import { createSlot } from '@Components/Scheduling/createSlot';
 import {
   DEFAULT_SLOT_QUERY,
   type Interval,
@@ -12,13 +11,14 @@ import {
   toInterval,
   toLocalDate,
 } from '@daylark/core';
+import { createSlot } from '@Utils/createSlot';
 
 export type Selection = {
-  /** In time order. Each lasts the query's `durationMin`, so `start` identifies a pick. */
-  picks: readonly Interval[];
-  /** The start of each current or removed pick. Its cell stays visible, so no toggle moves a row. */
+  /** In time order. Each lasts the query's `durationMin`, so `start` identifies a selected slot. */
+  selectedSlots: readonly Interval[];
+  /** The start of each current or removed slot. Its cell stays visible, so no toggle moves a row. */
   pinnedStarts: ReadonlySet<number>;
-  /** Whether the user has edited `picks`. Only the user replaces a manual selection. */
+  /** Whether the user has edited `selectedSlots`. Only the user replaces a manual selection. */
   isManual: boolean;
 };
 
@@ -34,9 +34,11 @@ export type ShareDraft = {
 };
 
 function createSelection(slots: readonly Interval[], isManual: boolean): Selection {
-  const picksByStart = new Map(slots.map(({ start, end }) => [start, { start, end }]));
-  const picks = [...picksByStart.values()].sort((first, second) => first.start - second.start);
-  return { picks, pinnedStarts: new Set(picksByStart.keys()), isManual };
+  const slotsByStart = new Map(slots.map(({ start, end }) => [start, { start, end }]));
+  const selectedSlots = [...slotsByStart.values()].sort(
+    (first, second) => first.start - second.start,
+  );
+  return { selectedSlots, pinnedStarts: new Set(slotsByStart.keys()), isManual };
 }
 
 export function createDraft(durationMin: number): ShareDraft {
@@ -44,18 +46,19 @@ export function createDraft(durationMin: number): ShareDraft {
   return { query, selection: null, recipientCity: null, refill: null };
 }
 
-export function listManualPicks({ selection }: ShareDraft): readonly Interval[] {
-  return selection?.isManual ? selection.picks : [];
+export function listManualSlots({ selection }: ShareDraft): readonly Interval[] {
+  return selection?.isManual ? selection.selectedSlots : [];
 }
 
-/** Null once a preselected pick has passed, as when the app is resumed on a later day. */
+/** Null once a preselected slot has passed, as when the app is resumed on a later day. */
 export function getCurrentSelection({ selection }: ShareDraft, now: number): Selection | null {
-  const isExpired = !selection?.isManual && selection?.picks.some(({ start }) => start < now);
+  const isExpired =
+    !selection?.isManual && selection?.selectedSlots.some(({ start }) => start < now);
   return isExpired ? null : selection;
 }
 
-export function applyPicks(draft: ShareDraft, picks: readonly Interval[]): ShareDraft {
-  const selection = createSelection(picks, true);
+export function applySelection(draft: ShareDraft, selectedSlots: readonly Interval[]): ShareDraft {
+  const selection = createSelection(selectedSlots, true);
   const pinnedStarts = new Set([
     ...(draft.selection?.pinnedStarts ?? []),
     ...selection.pinnedStarts,
@@ -63,15 +66,21 @@ export function applyPicks(draft: ShareDraft, picks: readonly Interval[]): Share
   return { ...draft, selection: { ...selection, pinnedStarts } };
 }
 
-/** Manual picks keep their starts and take the new duration; a preselection is discarded. */
+/** Manual slots keep their starts and take the new duration; a preselection is discarded. */
 export function applyQueryChanges(draft: ShareDraft, changes: Partial<SlotQuery>): ShareDraft {
   const query = { ...draft.query, ...changes };
-  const picks = listManualPicks(draft).map(({ start }) => createSlot(start, query.durationMin));
-  return { ...draft, query, selection: picks.length > 0 ? createSelection(picks, true) : null };
+  const selectedSlots = listManualSlots(draft).map(({ start }) =>
+    createSlot(start, query.durationMin),
+  );
+  return {
+    ...draft,
+    query,
+    selection: selectedSlots.length > 0 ? createSelection(selectedSlots, true) : null,
+  };
 }
 
 export function discardPreselection(draft: ShareDraft): ShareDraft {
-  return listManualPicks(draft).length > 0 ? draft : { ...draft, selection: null };
+  return listManualSlots(draft).length > 0 ? draft : { ...draft, selection: null };
 }
 
 export function createRefillDraft(

@@ -26,7 +26,7 @@ export async function listDeviceWrites(
 
 /**
  * Returns whether the phone may apply an update or delete to `event`, its current copy. Otherwise
- * settles the write: as delivered if the copy already reflects it, or else as overridden.
+ * resolves the write: as delivered if the copy already reflects it, or else as overridden.
  */
 export async function checkWrite(
   tx: UserTransaction,

@@ -45,7 +45,7 @@ test('a start inside a joined range takes the duration of the offer', async () =
 });
 
 test.each([
-  ['between unjoined picks', '09:45', false],
+  ['between unjoined slots', '09:45', false],
   ['too late to fit its joined range', '10:15', true],
   ['outside every range', '12:00', true],
 ])('a start %s is refused', async (_, wallTime, isJoined) => {

@@ -15,9 +15,9 @@ import {
 } from '@daylark/core';
 
 import type { UserTransaction } from '../../db/runUserTransaction.ts';
+import { finalizeUserBlocks } from './finalizeUserBlocks.ts';
 import { loadPlanningRecords } from './loadPlanningRecords.ts';
 import { hasApprovedBlock } from './planBlocks.ts';
-import { settleUserBlocks } from './settleUserBlocks.ts';
 
 function toProposedBlock(plan: DailyPlan, plannedBlock: PlannedBlock): Block {
   return {
@@ -60,7 +60,7 @@ export async function draftPlan(
   date: LocalDate,
   { isScheduled = false } = {},
 ): Promise<DailyPlan> {
-  await settleUserBlocks(tx);
+  await finalizeUserBlocks(tx);
   const records = await loadPlanningRecords(tx, date);
   const [storedPlan] = records.dailyPlan.values();
   if (isScheduled && storedPlan?.status === 'approved') return storedPlan;

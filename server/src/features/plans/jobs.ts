@@ -6,13 +6,13 @@ import { runUserTransaction, type UserTransaction } from '../../db/runUserTransa
 import type { Dependencies } from '../../dependencies.ts';
 import { enqueueJobs } from '../../jobs/enqueueJob.ts';
 import type { PeriodicJob } from '../feature.ts';
+import { finalizeUserBlocks } from './finalizeUserBlocks.ts';
 import { runPlanSchedule } from './planSchedule.ts';
-import { settleUserBlocks } from './settleUserBlocks.ts';
 import { blocks, planSchedules } from './tables.ts';
 
 type UserPayload = { userId: string };
 
-const SETTLE_JOB = 'settleUserBlocks';
+const FINALIZE_JOB = 'settleUserBlocks';
 const SCHEDULE_JOB = 'runPlanSchedule';
 
 /** A morning's backlog of plans must not delay sign-in e-mails and provider writes. */
@@ -48,13 +48,13 @@ function enqueueUserJobs(
   );
 }
 
-async function enqueueSettlements(dependencies: Dependencies): Promise<void> {
+async function enqueueFinalizations(dependencies: Dependencies): Promise<void> {
   const { database, clock } = dependencies;
   const payloads = await database
     .selectDistinct({ userId: blocks.userId })
     .from(blocks)
     .where(and(eq(blocks.status, 'approved'), lte(blocks.end, toInstant(clock.now()))));
-  await enqueueUserJobs(dependencies, SETTLE_JOB, payloads);
+  await enqueueUserJobs(dependencies, FINALIZE_JOB, payloads);
 }
 
 async function enqueuePlanSchedules(dependencies: Dependencies): Promise<void> {
@@ -69,12 +69,12 @@ async function enqueuePlanSchedules(dependencies: Dependencies): Promise<void> {
 
 export function createPlanJobs(dependencies: Dependencies): TaskList {
   return {
-    [SETTLE_JOB]: createUserTask(dependencies, settleUserBlocks),
+    [FINALIZE_JOB]: createUserTask(dependencies, finalizeUserBlocks),
     [SCHEDULE_JOB]: createUserTask(dependencies, runPlanSchedule),
   };
 }
 
 export const PERIODIC_PLAN_JOBS: PeriodicJob[] = [
-  { name: 'enqueueSettlements', cron: '* * * * *', run: enqueueSettlements },
+  { name: 'enqueueSettlements', cron: '* * * * *', run: enqueueFinalizations },
   { name: 'enqueuePlanSchedules', cron: '* * * * *', run: enqueuePlanSchedules },
 ];

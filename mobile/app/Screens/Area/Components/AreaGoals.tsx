@@ -1,9 +1,9 @@
 import { EmptyState } from '@Components/EmptyState';
-import { GoalCard } from '@Components/Life/GoalCard';
-import { FindTimeSheet } from '@Components/Scheduling/FindTimeSheet';
 import { AREA_TEXT } from '@Constants/Text/areas';
 import { LIFE_TEXT } from '@Constants/Text/life';
 import type { Goal, GoalSummary } from '@daylark/core';
+import { GoalCard } from '@Features/Life/GoalCard';
+import { FindTimeSheet } from '@Features/Planning/FindTimeSheet';
 import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';
 import { type ReactElement, useState } from 'react';

@@ -1,10 +1,10 @@
 import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
 import { Icon } from '@Components/Icon';
-import { SyncMarker } from '@Components/Sync/SyncMarker';
 import { BOARD_TEXT } from '@Constants/Text/boards';
 import { COMPACT_FONT_SCALE, RADIUS, SPACING } from '@Constants/Theme';
 import { type Board, countColumnItems, type GoalSummary, TASK_STATUSES } from '@daylark/core';
+import { SyncMarker } from '@Features/Sync/SyncMarker';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useTheme } from '@Hooks/useTheme';
 import { useNavigation } from '@react-navigation/native';

@@ -1,12 +1,12 @@
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
-import { formatCounts } from '@Components/Life/formatLife';
 import { OptionRow } from '@Components/OptionRow';
 import type { Option } from '@Components/OptionSheet';
 import { Sheet } from '@Components/Sheet';
 import { AREA_ICON_NAMES } from '@Constants/areaIcons';
 import { AREA_TEXT as TEXT } from '@Constants/Text/areas';
 import { type Area, type BoardContentCounts, listAreas } from '@daylark/core';
+import { formatCounts } from '@Features/Life/formatLife';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useSheetDraft } from '@Hooks/useSheetDraft';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';

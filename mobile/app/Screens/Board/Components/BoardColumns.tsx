@@ -1,9 +1,9 @@
 import { Screen } from '@Components/Screen';
 import { SegmentedControl } from '@Components/SegmentedControl';
-import { SyncBanner } from '@Components/Sync/SyncBanner';
 import { BOARD_TEXT as TEXT } from '@Constants/Text/boards';
 import { COMPACT_FONT_SCALE, SPACING } from '@Constants/Theme';
 import { type Board, type BoardItem, TASK_STATUSES } from '@daylark/core';
+import { SyncBanner } from '@Features/Sync/SyncBanner';
 import { type ReactElement, useRef } from 'react';
 import { type FlatList, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 

@@ -1,11 +1,11 @@
 import { useConfirmDeletion } from '@Components/Editor/useConfirmDeletion';
-import { ActionMenu } from '@Components/Life/ActionMenu';
-import { BoardFormSheet } from '@Components/Life/BoardFormSheet';
-import { formatCounts } from '@Components/Life/formatLife';
 import { BOARD_TEXT as TEXT } from '@Constants/Text/boards';
 import { LIFE_TEXT } from '@Constants/Text/life';
 import { SEARCH_TEXT } from '@Constants/Text/search';
 import { type Board, countBoardContents } from '@daylark/core';
+import { ActionMenu } from '@Features/Life/ActionMenu';
+import { BoardFormSheet } from '@Features/Life/BoardFormSheet';
+import { formatCounts } from '@Features/Life/formatLife';
 import { useRecords } from '@Hooks/useRecords';
 import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';

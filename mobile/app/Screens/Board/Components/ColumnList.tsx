@@ -1,9 +1,9 @@
 import { EmptyState } from '@Components/EmptyState';
-import { GoalCard } from '@Components/Life/GoalCard';
-import { ItemList } from '@Components/Life/ItemList';
-import { TaskRow } from '@Components/Tasks/TaskRow';
 import { BOARD_TEXT as TEXT } from '@Constants/Text/boards';
 import { type Block, type BoardColumn, type BoardItem, isGoalItem } from '@daylark/core';
+import { GoalCard } from '@Features/Life/GoalCard';
+import { ItemList } from '@Features/Life/ItemList';
+import { TaskRow } from '@Features/Tasks/TaskRow';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { memo, type ReactElement, type Ref } from 'react';
 import type { FlatList } from 'react-native';

@@ -1,9 +1,6 @@
 import { AppText } from '@Components/AppText';
-import { useBoardOptions } from '@Components/Editor/useBoardOptions';
 import { FieldFrame } from '@Components/Fields/FieldFrame';
 import { OptionRow } from '@Components/OptionRow';
-import { FindTimeSheet } from '@Components/Scheduling/FindTimeSheet';
-import { ScheduleTaskSheet } from '@Components/Scheduling/ScheduleTaskSheet';
 import { SegmentedControl } from '@Components/SegmentedControl';
 import { Sheet } from '@Components/Sheet';
 import { BOARD_TEXT as TEXT } from '@Constants/Text/boards';
@@ -15,6 +12,9 @@ import {
   isGoalItem,
   TASK_STATUSES,
 } from '@daylark/core';
+import { useBoardOptions } from '@Features/Life/hooks/useBoardOptions';
+import { FindTimeSheet } from '@Features/Planning/FindTimeSheet';
+import { ScheduleTaskSheet } from '@Features/Planning/ScheduleTaskSheet';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 

@@ -1,12 +1,12 @@
 import { AppText } from '@Components/AppText';
 import { Icon } from '@Components/Icon';
 import { IconButton } from '@Components/IconButton';
-import { InputBar } from '@Components/Life/InputBar';
 import { Touchable } from '@Components/Touchable';
 import { BOARD_TEXT as TEXT } from '@Constants/Text/boards';
 import { LIFE_TEXT } from '@Constants/Text/life';
 import { RADIUS, SIZES } from '@Constants/Theme';
 import { taskSchema } from '@daylark/core';
+import { InputBar } from '@Features/Life/InputBar';
 import { useDiscardGuard } from '@Hooks/useDiscardGuard';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
 import { useNavigation } from '@react-navigation/native';

@@ -1,5 +1,3 @@
-import { useGoalSummaries } from '@Components/Life/hooks/useGoalSummaries';
-import { useTaskColumns } from '@Components/Life/hooks/useTaskColumns';
 import {
   type Block,
   type BoardColumn,
@@ -7,6 +5,8 @@ import {
   getItemColumn,
   getItemRecord,
 } from '@daylark/core';
+import { useGoalSummaries } from '@Features/Life/hooks/useGoalSummaries';
+import { useTaskColumns } from '@Features/Life/hooks/useTaskColumns';
 import { useMemo, useState } from 'react';
 
 type BoardItems = {

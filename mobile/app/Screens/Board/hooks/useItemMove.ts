@@ -1,4 +1,3 @@
-import { useSubmitWithUndo } from '@Components/Life/hooks/useSubmitWithUndo';
 import type { Option } from '@Components/OptionSheet';
 import { BOARD_TEXT as TEXT } from '@Constants/Text/boards';
 import { GOAL_TEXT } from '@Constants/Text/goals';
@@ -15,6 +14,7 @@ import {
   getItemRecord,
   isGoalItem,
 } from '@daylark/core';
+import { useSubmitWithUndo } from '@Features/Life/hooks/useSubmitWithUndo';
 import { useNow } from '@Hooks/useNow';
 import { useRecords } from '@Hooks/useRecords';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';

@@ -1,5 +1,3 @@
-import { LinkNotices } from '@Components/Bookings/LinkNotices';
-import { CalendarField } from '@Components/Editor/CalendarField';
 import { EditorFrame } from '@Components/Editor/EditorFrame';
 import { FieldRow } from '@Components/Editor/FieldRow';
 import type { Deletion } from '@Components/Editor/useConfirmDeletion';
@@ -8,6 +6,8 @@ import { SelectField } from '@Components/Fields/SelectField';
 import { SwitchRow } from '@Components/SwitchRow';
 import { LINK_EDITOR_TEXT as TEXT } from '@Constants/Text/bookingLinks';
 import type { BookingLink } from '@daylark/core';
+import { LinkNotices } from '@Features/Booking/LinkNotices';
+import { CalendarField } from '@Features/Calendars/CalendarField';
 import type { ReactElement } from 'react';
 
 import { useLinkForm } from '../hooks/useLinkForm';

@@ -1,9 +1,9 @@
 import { Button } from '@Components/Button';
 import { ItemCard } from '@Components/ItemCard';
-import { SyncMarker } from '@Components/Sync/SyncMarker';
 import { Toggle } from '@Components/Toggle';
 import { BOOKING_LINKS_TEXT } from '@Constants/Text/bookingLinks';
 import { type BookingLink, formatDuration } from '@daylark/core';
+import { SyncMarker } from '@Features/Sync/SyncMarker';
 import { useAppSelector } from '@Hooks/useAppSelector';
 import { selectIsPro } from '@Store/selectors';
 import type { ReactElement } from 'react';

@@ -1,6 +1,6 @@
 import { BOOKING_LINKS_TEXT } from '@Constants/Text/bookingLinks';
 import { type BookingLink, getBookingUrl } from '@daylark/core';
-import { useProGate } from '@Hooks/useProGate';
+import { useProGate } from '@Features/Pro/hooks/useProGate';
 import { useServices } from '@Hooks/useServices';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
 import { useNavigation } from '@react-navigation/native';

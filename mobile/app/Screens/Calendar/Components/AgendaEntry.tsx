@@ -1,13 +1,5 @@
 import { AppText } from '@Components/AppText';
 import { Icon, type IconName } from '@Components/Icon';
-import { HOLD_ICON } from '@Components/Offers/offerPhase';
-import {
-  formatBlockStatus,
-  formatItemLabel,
-  formatItemTime,
-} from '@Components/Schedule/formatScheduleItem';
-import { getItemFill, getStatusIcon } from '@Components/Schedule/itemAppearance';
-import { SyncMarker } from '@Components/Sync/SyncMarker';
 import { Touchable } from '@Components/Touchable';
 import { CALENDAR_TEXT } from '@Constants/Text/calendar';
 import { OFFERS_TEXT } from '@Constants/Text/offers';
@@ -24,6 +16,14 @@ import {
   type ScheduleItem,
   type TimeFormatOptions,
 } from '@daylark/core';
+import {
+  formatBlockStatus,
+  formatItemLabel,
+  formatItemTime,
+} from '@Features/Events/formatScheduleItem';
+import { getItemFill, getStatusIcon } from '@Features/Events/itemAppearance';
+import { HOLD_ICON } from '@Features/Offers/offerPhase';
+import { SyncMarker } from '@Features/Sync/SyncMarker';
 import { useTheme } from '@Hooks/useTheme';
 import { useUser } from '@Hooks/useUser';
 import { createThemedStyles } from '@Utils/createThemedStyles';

@@ -2,7 +2,6 @@ import { AppText } from '@Components/AppText';
 import { Banner } from '@Components/Banner';
 import { TextField } from '@Components/Fields/TextField';
 import { ItemCard } from '@Components/ItemCard';
-import { useAreaStyle } from '@Components/Scheduling/useAreaStyle';
 import { CALENDAR_TEXT } from '@Constants/Text/calendar';
 import {
   formatDuration,
@@ -11,6 +10,7 @@ import {
   type Interval,
   MINUTE_MS,
 } from '@daylark/core';
+import { useAreaStyle } from '@Features/Life/hooks/useAreaStyle';
 import { useUser } from '@Hooks/useUser';
 import { type ReactElement, useState } from 'react';
 

@@ -1,14 +1,14 @@
 import { AppText } from '@Components/AppText';
-import { isOnDay, toGridRange } from '@Components/Schedule/timeGridLayout';
+import { CALENDAR_TEXT } from '@Constants/Text/calendar';
+import { COMPACT_FONT_SCALE, FONTS, RADIUS, SPACING } from '@Constants/Theme';
+import { formatTime, formatTimeRange } from '@daylark/core';
+import { isOnDay, toGridRange } from '@Features/Events/timeGridLayout';
 import {
   GUTTER_WIDTH,
   MIN_TILE_MIN,
   NARROW_TILE_WIDTH,
   toFrame,
-} from '@Components/Schedule/timeGridMetrics';
-import { CALENDAR_TEXT } from '@Constants/Text/calendar';
-import { COMPACT_FONT_SCALE, FONTS, RADIUS, SPACING } from '@Constants/Theme';
-import { formatTime, formatTimeRange } from '@daylark/core';
+} from '@Features/Events/timeGridMetrics';
 import { useTheme } from '@Hooks/useTheme';
 import { useUser } from '@Hooks/useUser';
 import { addAlpha } from '@Utils/color';

@@ -1,9 +1,9 @@
 import { AppText } from '@Components/AppText';
-import { toGridRange } from '@Components/Schedule/timeGridLayout';
-import { type GridFrame, toFrame, toPoints } from '@Components/Schedule/timeGridMetrics';
 import { CALENDAR_TEXT } from '@Constants/Text/calendar';
 import { COMPACT_FONT_SCALE } from '@Constants/Theme';
 import { formatDuration, getDurationMin, type Interval } from '@daylark/core';
+import { toGridRange } from '@Features/Events/timeGridLayout';
+import { type GridFrame, toFrame, toPoints } from '@Features/Events/timeGridMetrics';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 

@@ -1,5 +1,5 @@
-import { DayColumn } from '@Components/Schedule/DayColumn';
-import type { GridRange } from '@Components/Schedule/timeGridLayout';
+import { DayColumn } from '@Features/Events/DayColumn';
+import type { GridRange } from '@Features/Events/timeGridLayout';
 import { useNow } from '@Hooks/useNow';
 import { useUser } from '@Hooks/useUser';
 import { memo, type ReactElement } from 'react';

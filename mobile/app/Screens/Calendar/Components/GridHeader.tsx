@@ -2,8 +2,6 @@ import { AppText } from '@Components/AppText';
 import { PagerTrack } from '@Components/Pager/PagerTrack';
 import { SwipeArea } from '@Components/Pager/SwipeArea';
 import type { SwipePager } from '@Components/Pager/useSwipePager';
-import { AllDayBars, AllDayLabel } from '@Components/Schedule/AllDayRow';
-import { spansWholeDay } from '@Components/Schedule/timeGridLayout';
 import { Touchable } from '@Components/Touchable';
 import { CALENDAR_TEXT as TEXT } from '@Constants/Text/calendar';
 import {
@@ -13,6 +11,8 @@ import {
   getWeekday,
   type LocalDate,
 } from '@daylark/core';
+import { AllDayBars, AllDayLabel } from '@Features/Events/AllDayRow';
+import { spansWholeDay } from '@Features/Events/timeGridLayout';
 import { useFittingFontScale } from '@Hooks/useFittingFontScale';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';

@@ -1,10 +1,10 @@
-import { getItemFill } from '@Components/Schedule/itemAppearance';
 import { Touchable } from '@Components/Touchable';
 import { CALENDAR_TEXT as TEXT } from '@Constants/Text/calendar';
 import { OFFERS_TEXT } from '@Constants/Text/offers';
 import { SCHEDULE_TEXT } from '@Constants/Text/schedule';
 import { FONTS, SPACING } from '@Constants/Theme';
 import { formatLongDate, type LocalDate } from '@daylark/core';
+import { getItemFill } from '@Features/Events/itemAppearance';
 import { useTheme } from '@Hooks/useTheme';
 import { useToday } from '@Hooks/useToday';
 import { createThemedStyles } from '@Utils/createThemedStyles';

@@ -1,8 +1,5 @@
 import { Banner } from '@Components/Banner';
 import { ItemCard } from '@Components/ItemCard';
-import { createScheduleEdit } from '@Components/Scheduling/createScheduleEdit';
-import { formatSlot } from '@Components/Scheduling/formatSlot';
-import { InstantFields } from '@Components/Scheduling/InstantFields';
 import { Sheet } from '@Components/Sheet';
 import { CALENDAR_TEXT } from '@Constants/Text/calendar';
 import { SCHEDULE_TEXT } from '@Constants/Text/schedule';
@@ -14,6 +11,9 @@ import {
   toInstant,
   toInstantRange,
 } from '@daylark/core';
+import { createScheduleEdit } from '@Features/Planning/createScheduleEdit';
+import { formatSlot } from '@Features/Planning/formatSlot';
+import { InstantFields } from '@Features/Planning/InstantFields';
 import { useNow } from '@Hooks/useNow';
 import { useSheetDraft } from '@Hooks/useSheetDraft';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';

@@ -1,6 +1,6 @@
 import { guardPress } from '@Components/Pager/pressGuard';
-import type { ColumnEntry } from '@Components/Schedule/layoutColumn';
 import { type Hold, type LocalDate, MINUTE_MS, type ScheduleItem, toEpoch } from '@daylark/core';
+import type { ColumnEntry } from '@Features/Events/layoutColumn';
 import { useNow } from '@Hooks/useNow';
 import { usePreference } from '@Hooks/usePreference';
 import { useToday } from '@Hooks/useToday';

@@ -1,7 +1,7 @@
 import { suppressPress } from '@Components/Pager/pressGuard';
-import { GUTTER_WIDTH } from '@Components/Schedule/timeGridMetrics';
-import { useMoveItem } from '@Components/Schedule/useMoveItem';
 import { getDurationMin } from '@daylark/core';
+import { GUTTER_WIDTH } from '@Features/Events/timeGridMetrics';
+import { useMoveItem } from '@Features/Events/useMoveItem';
 import { useBottomInset } from '@Hooks/useBottomInset';
 import { impactAsync, selectionAsync } from 'expo-haptics';
 import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';

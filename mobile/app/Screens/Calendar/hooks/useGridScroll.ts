@@ -1,7 +1,7 @@
-import { type GridRange, spansWholeDay, toGridMin } from '@Components/Schedule/timeGridLayout';
-import { GRID_TOP_PADDING, HOUR_HEIGHT, toPoints } from '@Components/Schedule/timeGridMetrics';
 import { TAB_BAR } from '@Constants/Theme';
 import { DAY_MIN, type LocalDate, toMinuteOfDay, type WallTime } from '@daylark/core';
+import { type GridRange, spansWholeDay, toGridMin } from '@Features/Events/timeGridLayout';
+import { GRID_TOP_PADDING, HOUR_HEIGHT, toPoints } from '@Features/Events/timeGridMetrics';
 import { useBottomInset } from '@Hooks/useBottomInset';
 import { useNow } from '@Hooks/useNow';
 import { useUser } from '@Hooks/useUser';

@@ -1,15 +1,15 @@
 import { AppText } from '@Components/AppText';
 import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
-import { useAccountActions } from '@Components/Calendars/hooks/useAccountActions';
-import { useCalendarAccounts } from '@Components/Calendars/hooks/useCalendarAccounts';
-import { PROVIDER_STYLES } from '@Components/Calendars/providerStyles';
-import { ReconnectBanner } from '@Components/Calendars/ReconnectBanner';
 import { Card } from '@Components/Card';
 import { IconTile } from '@Components/IconTile';
 import { CALENDAR_ACCOUNTS_TEXT as TEXT, PROVIDER_NAMES } from '@Constants/Text/calendarAccounts';
 import { SIZES } from '@Constants/Theme';
 import type { CalendarAccount } from '@daylark/core';
+import { useAccountActions } from '@Features/Calendars/hooks/useAccountActions';
+import { useCalendarAccounts } from '@Features/Calendars/hooks/useCalendarAccounts';
+import { PROVIDER_STYLES } from '@Features/Calendars/providerStyles';
+import { ReconnectBanner } from '@Features/Calendars/ReconnectBanner';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 

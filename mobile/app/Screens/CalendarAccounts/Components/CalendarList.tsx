@@ -1,7 +1,7 @@
 import { AppText } from '@Components/AppText';
-import { listAccountCalendars } from '@Components/Calendars/listAccountCalendars';
 import { CALENDAR_ACCOUNTS_TEXT as TEXT } from '@Constants/Text/calendarAccounts';
 import type { CalendarAccount } from '@daylark/core';
+import { listAccountCalendars } from '@Features/Calendars/listAccountCalendars';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';

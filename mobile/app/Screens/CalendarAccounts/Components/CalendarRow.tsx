@@ -1,9 +1,9 @@
 import { AppText } from '@Components/AppText';
 import { Checkbox } from '@Components/Checkbox';
-import { SyncMarker } from '@Components/Sync/SyncMarker';
 import { Toggle } from '@Components/Toggle';
 import { CALENDAR_ACCOUNTS_TEXT } from '@Constants/Text/calendarAccounts';
 import type { Calendar, EditFields } from '@daylark/core';
+import { SyncMarker } from '@Features/Sync/SyncMarker';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';

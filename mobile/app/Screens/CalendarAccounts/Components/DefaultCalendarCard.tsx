@@ -1,5 +1,4 @@
 import { AppText } from '@Components/AppText';
-import { listAccountCalendars } from '@Components/Calendars/listAccountCalendars';
 import { Card } from '@Components/Card';
 import { Icon } from '@Components/Icon';
 import { IconTile } from '@Components/IconTile';
@@ -7,6 +6,7 @@ import { OptionSheet } from '@Components/OptionSheet';
 import { CALENDAR_ACCOUNTS_TEXT, PROVIDER_NAMES } from '@Constants/Text/calendarAccounts';
 import { SIZES } from '@Constants/Theme';
 import { type CalendarAccount, getDefaultCalendar } from '@daylark/core';
+import { listAccountCalendars } from '@Features/Calendars/listAccountCalendars';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
 import { type ReactElement, useState } from 'react';

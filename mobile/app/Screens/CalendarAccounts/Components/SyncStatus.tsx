@@ -1,8 +1,8 @@
 import { AppText } from '@Components/AppText';
-import { getSyncAgeMs, MAX_SYNC_AGE_MS } from '@Components/Calendars/syncAge';
 import { Icon } from '@Components/Icon';
 import { CALENDAR_ACCOUNTS_TEXT } from '@Constants/Text/calendarAccounts';
 import type { CalendarAccount } from '@daylark/core';
+import { getSyncAgeMs, MAX_SYNC_AGE_MS } from '@Features/Calendars/syncAge';
 import { useNow } from '@Hooks/useNow';
 import { formatAge } from '@Utils/formatAge';
 import type { ReactElement } from 'react';

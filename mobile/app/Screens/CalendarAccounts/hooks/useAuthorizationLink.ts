@@ -1,4 +1,4 @@
-import { useAccountActions } from '@Components/Calendars/hooks/useAccountActions';
+import { useAccountActions } from '@Features/Calendars/hooks/useAccountActions';
 import type { ScreenProps } from '@Types/navigation';
 import { useEffect, useEffectEvent } from 'react';
 

@@ -1,4 +1,4 @@
-import { useOnlineAction } from '@Components/Calendars/hooks/useOnlineAction';
+import { useOnlineAction } from '@Features/Calendars/hooks/useOnlineAction';
 import { useCalendarSync } from '@Hooks/useCalendarSync';
 
 export function useManualSync(): { startSync: () => void; isSyncing: boolean } {

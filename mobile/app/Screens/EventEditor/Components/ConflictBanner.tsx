@@ -1,7 +1,7 @@
 import { Banner } from '@Components/Banner';
-import { formatItemTime } from '@Components/Schedule/formatScheduleItem';
 import { EVENT_EDITOR_TEXT as TEXT } from '@Constants/Text/editors';
 import { findConflicts, getEventInterval } from '@daylark/core';
+import { formatItemTime } from '@Features/Events/formatScheduleItem';
 import { useRecords } from '@Hooks/useRecords';
 import { useUser } from '@Hooks/useUser';
 import { type ReactElement, useMemo } from 'react';

@@ -1,14 +1,14 @@
 import { Banner } from '@Components/Banner';
-import { useEventBooking } from '@Components/Bookings/useEventBooking';
-import { CalendarField } from '@Components/Editor/CalendarField';
 import { EditorFrame } from '@Components/Editor/EditorFrame';
 import { TextField } from '@Components/Fields/TextField';
-import { getItemDeletion } from '@Components/Schedule/getItemDeletion';
-import { useScheduleItem } from '@Components/Schedule/useScheduleItem';
 import { SwitchRow } from '@Components/SwitchRow';
 import { EVENT_EDITOR_TEXT as TEXT } from '@Constants/Text/editors';
 import { SCHEDULE_TEXT } from '@Constants/Text/schedule';
 import type { CalendarEvent } from '@daylark/core';
+import { useEventBooking } from '@Features/Booking/useEventBooking';
+import { CalendarField } from '@Features/Calendars/CalendarField';
+import { getItemDeletion } from '@Features/Events/getItemDeletion';
+import { useScheduleItem } from '@Features/Events/useScheduleItem';
 import type { ReactElement } from 'react';
 
 import { useEventForm } from '../hooks/useEventForm';

@@ -1,7 +1,7 @@
 import { Banner } from '@Components/Banner';
-import { PHASE_APPEARANCES } from '@Components/Offers/offerPhase';
 import { OFFERS_TEXT } from '@Constants/Text/offers';
 import { formatTimeRange, getEventInterval, listOfferedSlots } from '@daylark/core';
+import { PHASE_APPEARANCES } from '@Features/Offers/offerPhase';
 import { useNow } from '@Hooks/useNow';
 import { useRecords } from '@Hooks/useRecords';
 import { useUser } from '@Hooks/useUser';

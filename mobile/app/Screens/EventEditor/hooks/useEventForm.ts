@@ -1,5 +1,4 @@
 import { type EditorForm, useEditorForm } from '@Components/Editor/useEditorForm';
-import { useConfirmEventChange } from '@Components/Schedule/useConfirmEventChange';
 import { EVENT_EDITOR_TEXT } from '@Constants/Text/editors';
 import {
   type CalendarEvent,
@@ -8,6 +7,7 @@ import {
   getDefaultCalendar,
   titleSchema,
 } from '@daylark/core';
+import { useConfirmEventChange } from '@Features/Events/useConfirmEventChange';
 import { useNow } from '@Hooks/useNow';
 import { useRecords } from '@Hooks/useRecords';
 import { useEffectEvent, useLayoutEffect, useState } from 'react';

@@ -1,15 +1,15 @@
 import { IconButton } from '@Components/IconButton';
-import { useTaskColumns } from '@Components/Life/hooks/useTaskColumns';
-import { ItemList } from '@Components/Life/ItemList';
-import { useAreaStyle } from '@Components/Scheduling/useAreaStyle';
 import { Screen } from '@Components/Screen';
 import { SectionHeader } from '@Components/SectionHeader';
-import { SyncBanner } from '@Components/Sync/SyncBanner';
-import { TaskRow } from '@Components/Tasks/TaskRow';
 import { GOAL_TEXT as TEXT } from '@Constants/Text/goals';
 import { LIFE_TEXT } from '@Constants/Text/life';
 import { SPACING } from '@Constants/Theme';
 import { type Goal, TASK_STATUSES } from '@daylark/core';
+import { useAreaStyle } from '@Features/Life/hooks/useAreaStyle';
+import { useTaskColumns } from '@Features/Life/hooks/useTaskColumns';
+import { ItemList } from '@Features/Life/ItemList';
+import { SyncBanner } from '@Features/Sync/SyncBanner';
+import { TaskRow } from '@Features/Tasks/TaskRow';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,7 +1,7 @@
-import { ActionMenu } from '@Components/Life/ActionMenu';
 import { GOAL_EDITOR_TEXT } from '@Constants/Text/editors';
 import { GOAL_TEXT as TEXT } from '@Constants/Text/goals';
 import type { Goal } from '@daylark/core';
+import { ActionMenu } from '@Features/Life/ActionMenu';
 import type { ReactElement } from 'react';
 
 import { useGoalActions } from '../hooks/useGoalActions';

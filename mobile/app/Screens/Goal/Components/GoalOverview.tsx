@@ -1,13 +1,7 @@
 import { AppText } from '@Components/AppText';
 import { Banner } from '@Components/Banner';
 import { Card } from '@Components/Card';
-import { getBoardLabel, useBoardOptions } from '@Components/Editor/useBoardOptions';
 import { IconTile } from '@Components/IconTile';
-import { formatCompactDuration } from '@Components/Life/formatLife';
-import { GoalProgressBar } from '@Components/Life/GoalProgressBar';
-import { PROGRESS_FIELDS, useProgressColors } from '@Components/Life/hooks/useProgressColors';
-import { useAreaStyle } from '@Components/Scheduling/useAreaStyle';
-import { SyncMarker } from '@Components/Sync/SyncMarker';
 import { GOAL_EDITOR_TEXT } from '@Constants/Text/editors';
 import { GOAL_TEXT as TEXT } from '@Constants/Text/goals';
 import { RADIUS, SPACING } from '@Constants/Theme';
@@ -18,6 +12,12 @@ import {
   type GoalSummary,
   type LocalDate,
 } from '@daylark/core';
+import { formatCompactDuration } from '@Features/Life/formatLife';
+import { GoalProgressBar } from '@Features/Life/GoalProgressBar';
+import { useAreaStyle } from '@Features/Life/hooks/useAreaStyle';
+import { getBoardLabel, useBoardOptions } from '@Features/Life/hooks/useBoardOptions';
+import { PROGRESS_FIELDS, useProgressColors } from '@Features/Life/hooks/useProgressColors';
+import { SyncMarker } from '@Features/Sync/SyncMarker';
 import { useToday } from '@Hooks/useToday';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

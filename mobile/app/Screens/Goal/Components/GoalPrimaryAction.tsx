@@ -1,9 +1,9 @@
 import { Button } from '@Components/Button';
-import { FindTimeSheet } from '@Components/Scheduling/FindTimeSheet';
 import { GOAL_EDITOR_TEXT } from '@Constants/Text/editors';
 import { GOAL_TEXT as TEXT } from '@Constants/Text/goals';
 import { SCHEDULING_TEXT } from '@Constants/Text/scheduling';
 import type { GoalState, GoalSummary } from '@daylark/core';
+import { FindTimeSheet } from '@Features/Planning/FindTimeSheet';
 import { type ComponentProps, type ReactElement, useState } from 'react';
 
 import { useGoalActions } from '../hooks/useGoalActions';

@@ -1,10 +1,10 @@
 import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
-import { formatCompactDuration, formatProgressLabel } from '@Components/Life/formatLife';
-import { useProgressColors } from '@Components/Life/hooks/useProgressColors';
 import { GOAL_TEXT as TEXT } from '@Constants/Text/goals';
 import { RADIUS, SPACING } from '@Constants/Theme';
 import { formatDuration, type GoalWeek } from '@daylark/core';
+import { formatCompactDuration, formatProgressLabel } from '@Features/Life/formatLife';
+import { useProgressColors } from '@Features/Life/hooks/useProgressColors';
 import { formatDayAndMonth } from '@Utils/dateRange';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,8 +1,8 @@
 import { useConfirmDeletion } from '@Components/Editor/useConfirmDeletion';
-import { getGoalDeletion } from '@Components/Life/getGoalDeletion';
-import { useSubmitWithUndo } from '@Components/Life/hooks/useSubmitWithUndo';
 import { GOAL_TEXT } from '@Constants/Text/goals';
 import { createGoalStatusEdits, type Goal, type GoalStatus } from '@daylark/core';
+import { getGoalDeletion } from '@Features/Life/getGoalDeletion';
+import { useSubmitWithUndo } from '@Features/Life/hooks/useSubmitWithUndo';
 import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';
 

@@ -1,4 +1,3 @@
-import { useWorkDate } from '@Components/Life/hooks/useWorkDate';
 import {
   type Block,
   getGoalSummary,
@@ -8,6 +7,7 @@ import {
   listCurrentSessions,
   listGoalWeeks,
 } from '@daylark/core';
+import { useWorkDate } from '@Features/Life/hooks/useWorkDate';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useMemo } from 'react';
 

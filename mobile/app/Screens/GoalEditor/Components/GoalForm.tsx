@@ -1,14 +1,14 @@
-import { BoardField } from '@Components/Editor/BoardField';
 import { EditorFrame } from '@Components/Editor/EditorFrame';
 import { DateField } from '@Components/Fields/DateField';
 import { DurationField } from '@Components/Fields/DurationField';
 import { FieldFrame } from '@Components/Fields/FieldFrame';
-import { getGoalDeletion } from '@Components/Life/getGoalDeletion';
-import { FindTimeSheet } from '@Components/Scheduling/FindTimeSheet';
 import { SegmentedControl } from '@Components/SegmentedControl';
 import { GOAL_EDITOR_TEXT as TEXT } from '@Constants/Text/editors';
 import { SCHEDULING_TEXT } from '@Constants/Text/scheduling';
 import { type Goal, GOAL_STATUSES, INPUT_LIMITS } from '@daylark/core';
+import { BoardField } from '@Features/Life/BoardField';
+import { getGoalDeletion } from '@Features/Life/getGoalDeletion';
+import { FindTimeSheet } from '@Features/Planning/FindTimeSheet';
 import { useToday } from '@Hooks/useToday';
 import { type ReactElement, useState } from 'react';
 

@@ -1,9 +1,9 @@
 import { IconButton } from '@Components/IconButton';
 import { ItemCard } from '@Components/ItemCard';
-import { EventDetailsSheet } from '@Components/Schedule/EventDetailsSheet';
 import { SectionHeader } from '@Components/SectionHeader';
 import { HOME_TEXT } from '@Constants/Text/home';
 import { formatDuration, formatRelativeDate, MINUTE_MS, toLocalDate } from '@daylark/core';
+import { EventDetailsSheet } from '@Features/Events/EventDetailsSheet';
 import { useNow } from '@Hooks/useNow';
 import { useUser } from '@Hooks/useUser';
 import { useNavigation } from '@react-navigation/native';

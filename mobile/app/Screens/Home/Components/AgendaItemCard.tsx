@@ -1,11 +1,11 @@
 import { AppText } from '@Components/AppText';
 import { Icon } from '@Components/Icon';
 import { ItemCard } from '@Components/ItemCard';
-import { formatItemTime } from '@Components/Schedule/formatScheduleItem';
-import { SyncMarker } from '@Components/Sync/SyncMarker';
 import { AREA_ICON_NAMES } from '@Constants/areaIcons';
 import { SPACING } from '@Constants/Theme';
 import { getBlockSubject, type ScheduleItem } from '@daylark/core';
+import { formatItemTime } from '@Features/Events/formatScheduleItem';
+import { SyncMarker } from '@Features/Sync/SyncMarker';
 import { useIsNarrowScreen } from '@Hooks/useIsNarrowScreen';
 import { useRecords } from '@Hooks/useRecords';
 import { useUser } from '@Hooks/useUser';

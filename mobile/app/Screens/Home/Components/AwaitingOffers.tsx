@@ -1,7 +1,7 @@
 import { Button } from '@Components/Button';
-import { OfferCard } from '@Components/Offers/OfferCard';
 import { SectionHeader } from '@Components/SectionHeader';
 import { OFFERS_TEXT as TEXT } from '@Constants/Text/offers';
+import { OfferCard } from '@Features/Offers/OfferCard';
 import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';
 import type { ReactElement } from 'react';

@@ -1,10 +1,10 @@
 import { Button } from '@Components/Button';
-import { formatItemTime } from '@Components/Schedule/formatScheduleItem';
-import { useMoveItem } from '@Components/Schedule/useMoveItem';
-import { useScheduleItem } from '@Components/Schedule/useScheduleItem';
-import { formatSlot } from '@Components/Scheduling/formatSlot';
 import { PLAN_TEXT } from '@Constants/Text/plan';
 import type { ScheduleItem } from '@daylark/core';
+import { formatItemTime } from '@Features/Events/formatScheduleItem';
+import { useMoveItem } from '@Features/Events/useMoveItem';
+import { useScheduleItem } from '@Features/Events/useScheduleItem';
+import { formatSlot } from '@Features/Planning/formatSlot';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
 import { type ReactElement, useState } from 'react';

@@ -1,8 +1,8 @@
 import { addDays, getWorkDate } from '@daylark/core';
+import { useStoredPlan } from '@Features/Planning/useStoredPlan';
 import { useNow } from '@Hooks/useNow';
 import { useUser } from '@Hooks/useUser';
 import { useNavigation } from '@react-navigation/native';
-import { useStoredPlan } from '@Screens/PlanReview/hooks/useStoredPlan';
 import type { RootNavigation } from '@Types/navigation';
 import type { ReactElement } from 'react';
 

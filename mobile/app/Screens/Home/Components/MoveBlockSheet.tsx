@@ -1,9 +1,6 @@
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
 import { ItemCard } from '@Components/ItemCard';
-import { useMoveItem } from '@Components/Schedule/useMoveItem';
-import { formatSlot } from '@Components/Scheduling/formatSlot';
-import { TaskSlotPicker } from '@Components/Scheduling/TaskSlotPicker';
 import { Sheet } from '@Components/Sheet';
 import { PLAN_TEXT } from '@Constants/Text/plan';
 import { SCHEDULING_TEXT } from '@Constants/Text/scheduling';
@@ -14,13 +11,16 @@ import {
   type ScheduleItem,
   type TaskSlot,
 } from '@daylark/core';
+import { useMoveItem } from '@Features/Events/useMoveItem';
+import { formatSlot } from '@Features/Planning/formatSlot';
+import { getBlockAppearance } from '@Features/Planning/getBlockAppearance';
+import { TaskSlotPicker } from '@Features/Planning/TaskSlotPicker';
 import { useNow } from '@Hooks/useNow';
 import { useRecords } from '@Hooks/useRecords';
 import { useSheetDraft } from '@Hooks/useSheetDraft';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
 import { useNavigation } from '@react-navigation/native';
-import { getBlockAppearance } from '@Screens/PlanReview/getBlockAppearance';
 import type { RootNavigation } from '@Types/navigation';
 import { type ReactElement, useMemo } from 'react';
 

@@ -1,8 +1,8 @@
 import { Button } from '@Components/Button';
-import { formatConflicts } from '@Components/Offers/formatOffer';
-import { useOfferNavigation } from '@Components/Offers/useOfferNavigation';
-import { formatSlot } from '@Components/Scheduling/formatSlot';
 import { OFFERS_TEXT } from '@Constants/Text/offers';
+import { formatConflicts } from '@Features/Offers/formatOffer';
+import { useOfferNavigation } from '@Features/Offers/useOfferNavigation';
+import { formatSlot } from '@Features/Planning/formatSlot';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';

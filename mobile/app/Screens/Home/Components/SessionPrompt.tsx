@@ -1,5 +1,4 @@
 import { Button } from '@Components/Button';
-import { useSetBlockStatus } from '@Components/Schedule/useSetBlockStatus';
 import { HOME_TEXT } from '@Constants/Text/home';
 import {
   formatRelativeDate,
@@ -8,11 +7,12 @@ import {
   toInterval,
   toLocalDate,
 } from '@daylark/core';
+import { useSetBlockStatus } from '@Features/Events/useSetBlockStatus';
+import { getBlockAppearance } from '@Features/Planning/getBlockAppearance';
 import { useNow } from '@Hooks/useNow';
 import { useRecords } from '@Hooks/useRecords';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
-import { getBlockAppearance } from '@Screens/PlanReview/getBlockAppearance';
 import { type ReactElement, useMemo } from 'react';
 
 import { PromptCard } from './PromptCard';

@@ -1,11 +1,7 @@
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
-import { BoardField } from '@Components/Editor/BoardField';
-import { CalendarField } from '@Components/Editor/CalendarField';
 import { FieldRow } from '@Components/Editor/FieldRow';
 import { SelectField } from '@Components/Fields/SelectField';
-import { BoardFormSheet } from '@Components/Life/BoardFormSheet';
-import { formatCounts } from '@Components/Life/formatLife';
 import type { Option } from '@Components/OptionSheet';
 import { SectionHeader } from '@Components/SectionHeader';
 import { Sheet } from '@Components/Sheet';
@@ -23,6 +19,10 @@ import {
   type ImportItem,
   type ReviewItem,
 } from '@daylark/core';
+import { CalendarField } from '@Features/Calendars/CalendarField';
+import { BoardField } from '@Features/Life/BoardField';
+import { BoardFormSheet } from '@Features/Life/BoardFormSheet';
+import { formatCounts } from '@Features/Life/formatLife';
 import { usePreference } from '@Hooks/usePreference';
 import { useRecords } from '@Hooks/useRecords';
 import { type ReactElement, useState } from 'react';

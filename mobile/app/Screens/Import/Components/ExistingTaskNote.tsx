@@ -1,8 +1,8 @@
 import { AppText } from '@Components/AppText';
-import { getBoardLabel, useBoardOptions } from '@Components/Editor/useBoardOptions';
 import { Icon } from '@Components/Icon';
 import { IMPORT_TEXT, REVIEW_GROUP_TEXT } from '@Constants/Text/imports';
 import { SIZES, SPACING } from '@Constants/Theme';
+import { getBoardLabel, useBoardOptions } from '@Features/Life/hooks/useBoardOptions';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

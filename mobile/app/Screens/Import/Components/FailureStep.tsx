@@ -3,12 +3,12 @@ import { EmptyState } from '@Components/EmptyState';
 import { Screen } from '@Components/Screen';
 import { IMPORT_TEXT as TEXT } from '@Constants/Text/imports';
 import type { ErrorCode } from '@daylark/core';
+import { ImportStatusCard, type OpenImport } from '@Features/Imports/ImportStatusCard';
+import { useProGate } from '@Features/Pro/hooks/useProGate';
 import { useIsOnline } from '@Hooks/useIsOnline';
-import { useProGate } from '@Hooks/useProGate';
 import type { ReactElement } from 'react';
 
 import { DiscardButton } from './DiscardButton';
-import { ImportStatusCard, type OpenImport } from './ImportStatusCard';
 import { OfflineBanner } from './OfflineBanner';
 
 /** Errors that a retry with the same file would repeat. */

@@ -3,10 +3,10 @@ import { Button } from '@Components/Button';
 import { LarkHero } from '@Components/LarkHero';
 import { Screen } from '@Components/Screen';
 import { IMPORT_TEXT as TEXT } from '@Constants/Text/imports';
+import { ImportStatusCard, type OpenImport } from '@Features/Imports/ImportStatusCard';
 import { useIsOnline } from '@Hooks/useIsOnline';
 import type { ReactElement } from 'react';
 
-import { ImportStatusCard, type OpenImport } from './ImportStatusCard';
 import { OfflineBanner } from './OfflineBanner';
 
 type ProgressStepProps = {

@@ -1,12 +1,12 @@
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
-import { getBoardLabel, useBoardOptions } from '@Components/Editor/useBoardOptions';
 import { Screen } from '@Components/Screen';
 import { SuccessView } from '@Components/SuccessView';
-import { TaskRow } from '@Components/Tasks/TaskRow';
 import { IMPORT_TEXT } from '@Constants/Text/imports';
 import { SPACING } from '@Constants/Theme';
 import { filterRecords, type ImportJob, sortByDue } from '@daylark/core';
+import { getBoardLabel, useBoardOptions } from '@Features/Life/hooks/useBoardOptions';
+import { TaskRow } from '@Features/Tasks/TaskRow';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useUser } from '@Hooks/useUser';
 import { useNavigation } from '@react-navigation/native';

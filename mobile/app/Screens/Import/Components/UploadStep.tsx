@@ -1,12 +1,12 @@
 import { IMPORT_TEXT as TEXT } from '@Constants/Text/imports';
-import type { ImportUpload } from '@Contexts/ImportUploadsProvider';
+import { useImportUploads } from '@Features/Imports/hooks/useImportUploads';
+import { deleteImport } from '@Features/Imports/importApi';
+import type { ImportUpload } from '@Features/Imports/ImportUploadsProvider';
 import { useApiClient } from '@Hooks/useApiClient';
-import { useImportUploads } from '@Hooks/useImportUploads';
 import { getApiError } from '@Store/apiError';
 import { getErrorText } from '@Utils/getErrorText';
 import type { ReactElement } from 'react';
 
-import { deleteImport } from '../importApi';
 import { FailureStep } from './FailureStep';
 import { ProgressStep } from './ProgressStep';
 

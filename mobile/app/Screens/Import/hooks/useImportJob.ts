@@ -1,14 +1,13 @@
 import type { ImportConfirmation, ImportJob } from '@daylark/core';
+import { type Poll, usePolling } from '@Features/Imports/hooks/usePolling';
+import { useStoredImports } from '@Features/Imports/hooks/useStoredImports';
+import { confirmImport, deleteImport, fetchImport, retryImport } from '@Features/Imports/importApi';
 import { useApiClient } from '@Hooks/useApiClient';
 import { useClient } from '@Hooks/useClient';
 import { getApiError, isTargetMissing } from '@Store/apiError';
 import { getErrorText } from '@Utils/getErrorText';
 import { showNotice } from '@Utils/showNotice';
 import { useCallback, useState } from 'react';
-
-import { confirmImport, deleteImport, fetchImport, retryImport } from '../importApi';
-import { type Poll, usePolling } from './usePolling';
-import { useStoredImports } from './useStoredImports';
 
 const PROGRESS_INTERVAL_MS = 500;
 const RETRY_INTERVAL_MS = 3000;

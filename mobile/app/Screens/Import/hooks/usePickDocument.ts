@@ -1,7 +1,7 @@
 import { IMPORT_TEXT } from '@Constants/Text/imports';
-import { useImportUploads } from '@Hooks/useImportUploads';
+import { useImportUploads } from '@Features/Imports/hooks/useImportUploads';
+import { useProGate } from '@Features/Pro/hooks/useProGate';
 import { useIsOnline } from '@Hooks/useIsOnline';
-import { useProGate } from '@Hooks/useProGate';
 import { useServices } from '@Hooks/useServices';
 import type { DocumentFile, DocumentSourceName } from '@Types/services';
 import { createId } from '@Utils/createId';

@@ -7,10 +7,9 @@ import {
   type ReviewItem,
   type ReviewOverride,
 } from '@daylark/core';
+import { useStoredImports } from '@Features/Imports/hooks/useStoredImports';
 import { useToday } from '@Hooks/useToday';
 import { useCallback, useMemo } from 'react';
-
-import { useStoredImports } from './useStoredImports';
 
 export type Review = {
   items: ReviewItem[];

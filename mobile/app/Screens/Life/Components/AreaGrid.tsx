@@ -1,17 +1,16 @@
 import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
 import { Icon } from '@Components/Icon';
-import { AreaCard } from '@Components/Life/AreaCard';
-import { useAreaContents } from '@Components/Life/hooks/useAreaContents';
+import { TwoColumnGrid } from '@Components/TwoColumnGrid';
 import { AREA_TEXT } from '@Constants/Text/areas';
 import { SPACING } from '@Constants/Theme';
 import type { Area, GoalSummary } from '@daylark/core';
+import { AreaCard } from '@Features/Life/AreaCard';
+import { useAreaContents } from '@Features/Life/hooks/useAreaContents';
 import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-
-import { TwoColumnGrid } from './TwoColumnGrid';
 
 type AreaTileProps = { area: Area; goalSummaries: GoalSummary[] };
 

@@ -1,10 +1,10 @@
 import { EmptyState } from '@Components/EmptyState';
-import { GoalCard } from '@Components/Life/GoalCard';
-import { FindTimeSheet } from '@Components/Scheduling/FindTimeSheet';
 import { SectionHeader } from '@Components/SectionHeader';
 import { LIFE_TEXT as TEXT } from '@Constants/Text/life';
 import { SPACING } from '@Constants/Theme';
 import type { Goal, GoalSummary } from '@daylark/core';
+import { GoalCard } from '@Features/Life/GoalCard';
+import { FindTimeSheet } from '@Features/Planning/FindTimeSheet';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,7 +1,7 @@
-import { useImportUploads } from '@Hooks/useImportUploads';
+import { useImportUploads } from '@Features/Imports/hooks/useImportUploads';
+import { useOpenImports } from '@Features/Imports/hooks/useOpenImports';
+import { ImportStatusCard } from '@Features/Imports/ImportStatusCard';
 import { useNavigation } from '@react-navigation/native';
-import { ImportStatusCard } from '@Screens/Import/Components/ImportStatusCard';
-import { useOpenImports } from '@Screens/Import/hooks/useOpenImports';
 import type { RootNavigation } from '@Types/navigation';
 import type { ReactElement } from 'react';
 

@@ -3,18 +3,17 @@ import { Button } from '@Components/Button';
 import { Card } from '@Components/Card';
 import { Icon } from '@Components/Icon';
 import { IconTile } from '@Components/IconTile';
-import { type AreaFields, useCreateArea } from '@Components/Life/hooks/useCreateArea';
-import { useSuggestedAreas } from '@Components/Life/hooks/useSuggestedAreas';
 import { SectionHeader } from '@Components/SectionHeader';
+import { TwoColumnGrid } from '@Components/TwoColumnGrid';
 import { AREA_ICON_NAMES } from '@Constants/areaIcons';
 import { LIFE_TEXT as TEXT } from '@Constants/Text/life';
 import { SPACING } from '@Constants/Theme';
+import { type AreaFields, useCreateArea } from '@Features/Life/hooks/useCreateArea';
+import { useSuggestedAreas } from '@Features/Life/hooks/useSuggestedAreas';
+import { useProGate } from '@Features/Pro/hooks/useProGate';
 import { usePreference } from '@Hooks/usePreference';
-import { useProGate } from '@Hooks/useProGate';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-
-import { TwoColumnGrid } from './TwoColumnGrid';
 
 /** Appears while there is one area and, once a suggestion is picked, stays until it is closed. */
 export function SuggestedAreas({ areaCount }: { areaCount: number }): ReactElement | null {

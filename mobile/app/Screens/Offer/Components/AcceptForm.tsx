@@ -4,11 +4,6 @@ import { Card } from '@Components/Card';
 import { Chip } from '@Components/Chip';
 import { ChipRow } from '@Components/ChipRow';
 import { FieldFrame } from '@Components/Fields/FieldFrame';
-import { formatConflicts, formatRecipients } from '@Components/Offers/formatOffer';
-import { useOverlappingOffers } from '@Components/Offers/useOverlappingOffers';
-import { FreshnessBadge } from '@Components/SlotMessage/FreshnessBadge';
-import { FreshnessWarnings } from '@Components/SlotMessage/FreshnessWarnings';
-import { StatusLine } from '@Components/SlotMessage/StatusLine';
 import { OFFERS_TEXT } from '@Constants/Text/offers';
 import {
   formatLongDate,
@@ -18,6 +13,11 @@ import {
   type SlotOffer,
   toLocalDate,
 } from '@daylark/core';
+import { formatConflicts, formatRecipients } from '@Features/Offers/formatOffer';
+import { useOverlappingOffers } from '@Features/Offers/useOverlappingOffers';
+import { FreshnessBadge } from '@Features/Sharing/FreshnessBadge';
+import { FreshnessWarnings } from '@Features/Sharing/FreshnessWarnings';
+import { StatusLine } from '@Features/Sharing/StatusLine';
 import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';

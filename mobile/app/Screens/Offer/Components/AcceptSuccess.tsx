@@ -1,12 +1,12 @@
 import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
-import { truncateName } from '@Components/Offers/formatOffer';
-import { useOfferNavigation } from '@Components/Offers/useOfferNavigation';
-import { useOverlappingOffers } from '@Components/Offers/useOverlappingOffers';
 import { Screen } from '@Components/Screen';
 import { SuccessView } from '@Components/SuccessView';
 import { OFFERS_TEXT } from '@Constants/Text/offers';
 import { getDefaultCalendar, type ScheduleItem, type SlotOffer, toLocalDate } from '@daylark/core';
+import { truncateName } from '@Features/Offers/formatOffer';
+import { useOfferNavigation } from '@Features/Offers/useOfferNavigation';
+import { useOverlappingOffers } from '@Features/Offers/useOverlappingOffers';
 import { useIsOnline } from '@Hooks/useIsOnline';
 import { useRecords } from '@Hooks/useRecords';
 import { useSyncState } from '@Hooks/useSyncState';

@@ -1,8 +1,8 @@
 import { ItemCard } from '@Components/ItemCard';
-import { EventDetailsSheet } from '@Components/Schedule/EventDetailsSheet';
-import { formatSlot } from '@Components/Scheduling/formatSlot';
-import { SyncMarker } from '@Components/Sync/SyncMarker';
 import type { ScheduleItem } from '@daylark/core';
+import { EventDetailsSheet } from '@Features/Events/EventDetailsSheet';
+import { formatSlot } from '@Features/Planning/formatSlot';
+import { SyncMarker } from '@Features/Sync/SyncMarker';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
 import { type ReactElement, useState } from 'react';

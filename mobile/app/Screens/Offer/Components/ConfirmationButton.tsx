@@ -1,7 +1,7 @@
 import { Button } from '@Components/Button';
-import { useStoredSettings } from '@Components/SlotMessage/hooks/useStoredSettings';
 import { OFFERS_TEXT } from '@Constants/Text/offers';
 import { formatSlotLine, type Interval, type SlotOffer } from '@daylark/core';
+import { useStoredSettings } from '@Features/Sharing/hooks/useStoredSettings';
 import { useNow } from '@Hooks/useNow';
 import { useServices } from '@Hooks/useServices';
 import { useUser } from '@Hooks/useUser';

@@ -1,10 +1,10 @@
 import { Card } from '@Components/Card';
-import { formatHold } from '@Components/Offers/formatOffer';
-import { HOLD_ICON } from '@Components/Offers/offerPhase';
-import { useSetOfferHeld } from '@Components/Offers/useSetOfferHeld';
 import { SwitchRow } from '@Components/SwitchRow';
 import { OFFERS_TEXT } from '@Constants/Text/offers';
 import type { SlotOffer } from '@daylark/core';
+import { formatHold } from '@Features/Offers/formatOffer';
+import { HOLD_ICON } from '@Features/Offers/offerPhase';
+import { useSetOfferHeld } from '@Features/Offers/useSetOfferHeld';
 import { useNow } from '@Hooks/useNow';
 import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';

@@ -1,13 +1,13 @@
-import { useEventBooking } from '@Components/Bookings/useEventBooking';
 import { Button } from '@Components/Button';
 import { TextField } from '@Components/Fields/TextField';
 import { IconButton } from '@Components/IconButton';
 import { ItemCard } from '@Components/ItemCard';
-import { formatOfferCaption } from '@Components/Offers/formatOffer';
-import { getOfferPhase, PHASE_APPEARANCES } from '@Components/Offers/offerPhase';
 import { Sheet } from '@Components/Sheet';
 import { OFFERS_TEXT } from '@Constants/Text/offers';
 import { INPUT_LIMITS, type SlotOffer } from '@daylark/core';
+import { useEventBooking } from '@Features/Booking/useEventBooking';
+import { formatOfferCaption } from '@Features/Offers/formatOffer';
+import { getOfferPhase, PHASE_APPEARANCES } from '@Features/Offers/offerPhase';
 import { useNow } from '@Hooks/useNow';
 import { useUser } from '@Hooks/useUser';
 import { type ReactElement, useState } from 'react';

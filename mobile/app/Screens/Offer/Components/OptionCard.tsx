@@ -1,10 +1,6 @@
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { Card } from '@Components/Card';
-import { formatConflicts, formatRecipients } from '@Components/Offers/formatOffer';
-import { useOverlappingOffers } from '@Components/Offers/useOverlappingOffers';
-import { formatSlot } from '@Components/Scheduling/formatSlot';
-import { StatusLine } from '@Components/SlotMessage/StatusLine';
 import { OFFERS_TEXT } from '@Constants/Text/offers';
 import {
   formatDate,
@@ -13,6 +9,10 @@ import {
   type SlotOffer,
   toLocalDate,
 } from '@daylark/core';
+import { formatConflicts, formatRecipients } from '@Features/Offers/formatOffer';
+import { useOverlappingOffers } from '@Features/Offers/useOverlappingOffers';
+import { formatSlot } from '@Features/Planning/formatSlot';
+import { StatusLine } from '@Features/Sharing/StatusLine';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
 import type { ComponentProps, ReactElement } from 'react';
@@ -71,8 +71,8 @@ export function OptionCard({ offer, option, onPick }: OptionCardProps): ReactEle
       {canPick && (
         <Button
           size="small"
-          label={TEXT.pick}
-          aria-label={TEXT.pickLabel(label)}
+          label={TEXT.selectedSlot}
+          aria-label={TEXT.slotLabel(label)}
           onPress={() => onPick(option)}
           style={styles.action}
         />

@@ -1,6 +1,6 @@
-import { StatusLine } from '@Components/SlotMessage/StatusLine';
 import { OFFERS_TEXT } from '@Constants/Text/offers';
 import { formatDate, formatTimeRange, type Interval, toLocalDate } from '@daylark/core';
+import { StatusLine } from '@Features/Sharing/StatusLine';
 import { useUser } from '@Hooks/useUser';
 import { getTimeZoneCity } from '@Utils/timeZones';
 import type { ReactElement } from 'react';

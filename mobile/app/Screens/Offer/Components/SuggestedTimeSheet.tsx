@@ -1,15 +1,15 @@
 import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
-import { formatConflicts, formatRecipients } from '@Components/Offers/formatOffer';
-import { useOverlappingOffers } from '@Components/Offers/useOverlappingOffers';
-import { createSlot } from '@Components/Scheduling/createSlot';
-import { InstantFields } from '@Components/Scheduling/InstantFields';
 import { Sheet } from '@Components/Sheet';
-import { FreshnessWarnings } from '@Components/SlotMessage/FreshnessWarnings';
 import { OFFERS_TEXT } from '@Constants/Text/offers';
 import { formatTimeRange, type SlotOffer, toInstant } from '@daylark/core';
+import { formatConflicts, formatRecipients } from '@Features/Offers/formatOffer';
+import { useOverlappingOffers } from '@Features/Offers/useOverlappingOffers';
+import { InstantFields } from '@Features/Planning/InstantFields';
+import { FreshnessWarnings } from '@Features/Sharing/FreshnessWarnings';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
+import { createSlot } from '@Utils/createSlot';
 import type { ReactElement } from 'react';
 
 import type { Acceptance } from '../hooks/useAcceptance';

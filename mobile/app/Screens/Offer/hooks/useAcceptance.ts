@@ -1,4 +1,3 @@
-import { createSlot } from '@Components/Scheduling/createSlot';
 import {
   addDays,
   getDefaultOfferTitle,
@@ -13,12 +12,13 @@ import {
   toInstant,
   toLocalDate,
 } from '@daylark/core';
-import { useFailedEdits } from '@Hooks/useFailedEdits';
+import { useFailedEdits } from '@Features/Sync/useFailedEdits';
 import { useNow } from '@Hooks/useNow';
 import { useRecords } from '@Hooks/useRecords';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
 import { useSync } from '@Hooks/useSync';
 import { createId } from '@Utils/createId';
+import { createSlot } from '@Utils/createSlot';
 import { useEffect, useState } from 'react';
 
 /** After this time a slow pull no longer blocks the form; the server still checks the slot. */

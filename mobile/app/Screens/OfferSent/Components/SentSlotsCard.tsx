@@ -1,7 +1,5 @@
 import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
-import { useSetOfferHeld } from '@Components/Offers/useSetOfferHeld';
-import { formatHoldExpiry } from '@Components/SlotMessage/formatHoldExpiry';
 import { SwitchRow } from '@Components/SwitchRow';
 import { SLOT_MESSAGE_TEXT } from '@Constants/Text/slotMessage';
 import {
@@ -12,6 +10,8 @@ import {
   type SlotOffer,
   toLocalDate,
 } from '@daylark/core';
+import { useSetOfferHeld } from '@Features/Offers/useSetOfferHeld';
+import { formatHoldExpiry } from '@Features/Sharing/formatHoldExpiry';
 import { useNow } from '@Hooks/useNow';
 import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';

@@ -1,6 +1,6 @@
-import { useLastSend } from '@Components/SlotMessage/hooks/useLastSend';
 import { SLOT_MESSAGE_TEXT } from '@Constants/Text/slotMessage';
 import type { Edit, SlotOffer } from '@daylark/core';
+import { useLastSend } from '@Features/Sharing/hooks/useLastSend';
 import { useClient } from '@Hooks/useClient';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';

@@ -1,16 +1,16 @@
 import { Icon } from '@Components/Icon';
 import { ItemCard } from '@Components/ItemCard';
-import { SyncMarker } from '@Components/Sync/SyncMarker';
 import { Toggle } from '@Components/Toggle';
 import { PLAN_TEXT } from '@Constants/Text/plan';
 import { type Block, formatTimeRange, toInterval } from '@daylark/core';
+import { getBlockAppearance } from '@Features/Planning/getBlockAppearance';
+import { SyncMarker } from '@Features/Sync/SyncMarker';
 import { useRecords } from '@Hooks/useRecords';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';
 
 import { formatBlockCaption } from '../formatBlockCaption';
-import { getBlockAppearance } from '../getBlockAppearance';
 
 type BlockCardProps = {
   block: Block;

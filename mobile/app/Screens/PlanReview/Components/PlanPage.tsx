@@ -1,7 +1,7 @@
-import { QuickAddSheet } from '@Components/QuickAddSheet';
 import { Screen } from '@Components/Screen';
-import { SyncBanner } from '@Components/Sync/SyncBanner';
 import type { LocalDate } from '@daylark/core';
+import { SyncBanner } from '@Features/Sync/SyncBanner';
+import { QuickAddSheet } from '@Features/Tasks/QuickAddSheet';
 import { type ReactElement, useState } from 'react';
 
 import { usePlanReview } from '../hooks/usePlanReview';

@@ -10,6 +10,7 @@ import {
   getDefaultCalendar,
   toInterval,
 } from '@daylark/core';
+import { getBlockAppearance } from '@Features/Planning/getBlockAppearance';
 import { useRecords } from '@Hooks/useRecords';
 import { useSyncState } from '@Hooks/useSyncState';
 import { useTheme } from '@Hooks/useTheme';
@@ -19,7 +20,6 @@ import type { RootNavigation } from '@Types/navigation';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getBlockAppearance } from '../getBlockAppearance';
 import { styles } from '../styles';
 import { TimelineRow } from './TimelineRow';
 

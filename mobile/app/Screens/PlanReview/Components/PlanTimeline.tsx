@@ -1,8 +1,8 @@
-import { HOLD_ICON } from '@Components/Offers/offerPhase';
-import { EventDetailsSheet } from '@Components/Schedule/EventDetailsSheet';
-import { formatItemTime } from '@Components/Schedule/formatScheduleItem';
 import { OFFERS_TEXT } from '@Constants/Text/offers';
 import { formatTimeRange } from '@daylark/core';
+import { EventDetailsSheet } from '@Features/Events/EventDetailsSheet';
+import { formatItemTime } from '@Features/Events/formatScheduleItem';
+import { HOLD_ICON } from '@Features/Offers/offerPhase';
 import { useUser } from '@Hooks/useUser';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';

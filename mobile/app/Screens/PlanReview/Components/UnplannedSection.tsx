@@ -1,8 +1,8 @@
 import { Button } from '@Components/Button';
-import { FindTimeSheet } from '@Components/Scheduling/FindTimeSheet';
-import { ScheduleTaskSheet } from '@Components/Scheduling/ScheduleTaskSheet';
 import { SectionHeader } from '@Components/SectionHeader';
 import { PLAN_TEXT } from '@Constants/Text/plan';
+import { FindTimeSheet } from '@Features/Planning/FindTimeSheet';
+import { ScheduleTaskSheet } from '@Features/Planning/ScheduleTaskSheet';
 import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';
 import { type ReactElement, useState } from 'react';

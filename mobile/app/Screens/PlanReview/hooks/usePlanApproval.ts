@@ -1,12 +1,11 @@
 import { type Block, isPlanStale } from '@daylark/core';
-import { useFailedEdits } from '@Hooks/useFailedEdits';
+import type { StoredPlan } from '@Features/Planning/useStoredPlan';
+import { useFailedEdits } from '@Features/Sync/useFailedEdits';
 import { useRecords } from '@Hooks/useRecords';
 import { useServices } from '@Hooks/useServices';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
 import { useSync } from '@Hooks/useSync';
 import { useEffectEvent, useLayoutEffect, useState } from 'react';
-
-import type { StoredPlan } from './useStoredPlan';
 
 export type PlanApproval = {
   approvePlan: () => void;

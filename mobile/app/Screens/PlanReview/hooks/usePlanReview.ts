@@ -1,5 +1,6 @@
 import { PLAN_TEXT } from '@Constants/Text/plan';
 import { draftPlanForDate, listUnplannedItems, type LocalDate } from '@daylark/core';
+import { type StoredPlan, useStoredPlan } from '@Features/Planning/useStoredPlan';
 import { useIsOnline } from '@Hooks/useIsOnline';
 import { useNow } from '@Hooks/useNow';
 import { useRecords } from '@Hooks/useRecords';
@@ -12,7 +13,6 @@ import { buildPlanView, type PlanView } from '../buildPlanView';
 import { useDraftRequest } from './useDraftRequest';
 import { useNextPlanAction } from './useNextPlanAction';
 import { type PlanApproval, usePlanApproval } from './usePlanApproval';
-import { type StoredPlan, useStoredPlan } from './useStoredPlan';
 
 /** Why the draft was replaced without a tap on Regenerate. */
 type RefreshCause = 'refreshed' | 'approvalRefused';

@@ -1,13 +1,13 @@
 import { AppText } from '@Components/AppText';
-import { getBoardLabel, useBoardOptions } from '@Components/Editor/useBoardOptions';
 import { EmptyState } from '@Components/EmptyState';
-import { formatCounts } from '@Components/Life/formatLife';
-import { GoalCard } from '@Components/Life/GoalCard';
-import { ItemList } from '@Components/Life/ItemList';
-import { TaskRow } from '@Components/Tasks/TaskRow';
 import { SEARCH_TEXT as TEXT } from '@Constants/Text/search';
 import { SPACING } from '@Constants/Theme';
 import { type BoardItem, getItemRecord, isGoalItem } from '@daylark/core';
+import { formatCounts } from '@Features/Life/formatLife';
+import { GoalCard } from '@Features/Life/GoalCard';
+import { getBoardLabel, useBoardOptions } from '@Features/Life/hooks/useBoardOptions';
+import { ItemList } from '@Features/Life/ItemList';
+import { TaskRow } from '@Features/Tasks/TaskRow';
 import { useBottomInset } from '@Hooks/useBottomInset';
 import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';

@@ -1,5 +1,5 @@
-import { useWorkDate } from '@Components/Life/hooks/useWorkDate';
 import { type BoardItem, getGoalSummary, searchItems } from '@daylark/core';
+import { useWorkDate } from '@Features/Life/hooks/useWorkDate';
 import { useRecords } from '@Hooks/useRecords';
 import { useMemo } from 'react';
 

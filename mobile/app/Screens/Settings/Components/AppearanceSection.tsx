@@ -1,8 +1,8 @@
 import { ListRow } from '@Components/ListRow';
 import { SegmentedControl } from '@Components/SegmentedControl';
-import { ClockFormatControl } from '@Components/UserSettings/ClockFormatControl';
 import { SETTINGS_TEXT } from '@Constants/Text/settings';
 import { THEME_MODES } from '@Constants/Theme';
+import { ClockFormatControl } from '@Features/Settings/ClockFormatControl';
 import { useTheme } from '@Hooks/useTheme';
 import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';

@@ -2,7 +2,7 @@ import { ListRow } from '@Components/ListRow';
 import { NOTIFICATIONS_TEXT } from '@Constants/Text/notifications';
 import { SETTINGS_TEXT } from '@Constants/Text/settings';
 import { formatWallTime } from '@daylark/core';
-import { usePushPermission } from '@Hooks/usePushPermission';
+import { usePushPermission } from '@Features/Settings/usePushPermission';
 import { useServices } from '@Hooks/useServices';
 import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';

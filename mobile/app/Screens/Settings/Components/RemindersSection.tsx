@@ -3,8 +3,8 @@ import { OptionSheet } from '@Components/OptionSheet';
 import { SwitchRow } from '@Components/SwitchRow';
 import { SETTINGS_TEXT } from '@Constants/Text/settings';
 import { formatDuration, formatWallTime } from '@daylark/core';
-import { useLiveActivitySetting } from '@Hooks/useLiveActivitySetting';
-import { useReminderSettings } from '@Hooks/useReminderSettings';
+import { useLiveActivitySetting } from '@Features/Widgets/hooks/useLiveActivitySetting';
+import { useReminderSettings } from '@Features/Widgets/hooks/useReminderSettings';
 import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';
 

@@ -1,5 +1,5 @@
-import { useSubscriptionStatus } from '@Components/Pro/useSubscriptionStatus';
 import { SETTINGS_TEXT } from '@Constants/Text/settings';
+import { useSubscriptionStatus } from '@Features/Pro/hooks/useSubscriptionStatus';
 import { useClient } from '@Hooks/useClient';
 import { useConfirm } from '@Hooks/useConfirm';
 import { useServices } from '@Hooks/useServices';

@@ -3,26 +3,26 @@ import { Button } from '@Components/Button';
 import { FieldRow } from '@Components/Editor/FieldRow';
 import { DateField } from '@Components/Fields/DateField';
 import { TimeField } from '@Components/Fields/TimeField';
-import { truncateName } from '@Components/Offers/formatOffer';
-import { formatItemTime } from '@Components/Schedule/formatScheduleItem';
-import { createSlot } from '@Components/Scheduling/createSlot';
 import { Sheet } from '@Components/Sheet';
 import { SHARE_TEXT } from '@Constants/Text/share';
 import {
-  checkPicks,
+  checkSelectedSlots,
   formatTimeRange,
   HOUR_MS,
   type LocalDate,
-  type PickProblem,
+  type SlotProblem,
   toEpoch,
   toLocalDate,
   toWallTime,
 } from '@daylark/core';
+import { formatItemTime } from '@Features/Events/formatScheduleItem';
+import { truncateName } from '@Features/Offers/formatOffer';
 import { useRecords } from '@Hooks/useRecords';
+import { createSlot } from '@Utils/createSlot';
 import { type ReactElement, useState } from 'react';
 
 import { formatRecipientTime, formatShortSlot, type SlotFormat } from '../formatPicker';
-import { describePick, type SlotPicker } from '../hooks/useSlotPicker';
+import { describeSlot, type SlotPicker } from '../hooks/useSlotPicker';
 import { getHourStart } from '../pickerDays';
 import { NoteLine } from './NoteLine';
 import { OfferNotes } from './OfferNotes';
@@ -38,7 +38,7 @@ function getInitialStart({ days, search, format }: SlotPicker, date: LocalDate):
   return Math.max(earliestStart, days.find((day) => day.date === date)?.range.end ?? 0);
 }
 
-function formatProblem({ status, conflicts }: PickProblem, format: SlotFormat): string {
+function formatProblem({ status, conflicts }: SlotProblem, format: SlotFormat): string {
   if (status === 'past') return TEXT.past;
   return TEXT.taken(
     conflicts
@@ -54,10 +54,10 @@ function AddTimeForm({ picker, initialDate, onClose }: AddTimeFormProps): ReactE
   const [start, setStart] = useState(() => getInitialStart(picker, initialDate));
   const date = toLocalDate(start, timeZone);
   const time = toWallTime(start, timeZone);
-  const slot = describePick(records, createSlot(start, search.query.durationMin), search);
-  const isDuplicate = selection.picks.some((pick) => pick.start === start);
-  // The other picks are checked too, so that the replacement is not one of them.
-  const problem = checkPicks(records, [...selection.picks, slot], search).find(
+  const slot = describeSlot(records, createSlot(start, search.query.durationMin), search);
+  const isDuplicate = selection.selectedSlots.some((selectedSlot) => selectedSlot.start === start);
+  // The other slots are checked too, so that the replacement is not one of them.
+  const problem = checkSelectedSlots(records, [...selection.selectedSlots, slot], search).find(
     (other) => other.slot.start === start,
   );
   const replacement = problem?.replacement;
@@ -65,7 +65,7 @@ function AddTimeForm({ picker, initialDate, onClose }: AddTimeFormProps): ReactE
 
   function addSlot(): void {
     onClose();
-    actions.togglePick(slot);
+    actions.toggleSlot(slot);
   }
 
   return (

@@ -58,7 +58,7 @@ export function DaySection({
       <FreeBusyBar
         range={day.range}
         freeIntervals={day.freeIntervals}
-        highlightedIntervals={day.picks}
+        highlightedIntervals={day.selectedSlots}
       />
       <View style={styles.grid}>
         {slots.length === 0 && allSlots.length > 0 && (
@@ -68,7 +68,7 @@ export function DaySection({
         )}
         {slots.map((slot, index) => (
           <View key={index} style={styles.cell}>
-            <SlotCell slot={slot} format={format} onToggle={actions.togglePick} />
+            <SlotCell slot={slot} format={format} onToggle={actions.toggleSlot} />
           </View>
         ))}
         {canCollapse && onToggleExpanded && (

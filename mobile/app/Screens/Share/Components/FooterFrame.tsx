@@ -3,7 +3,7 @@ import { useNoticeOffset } from '@Hooks/useNoticeOffset';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-/** Raises notices above the picks and `children`, whose height varies with their status lines. */
+/** Raises notices above the selected slots and `children`, whose height varies with their status lines. */
 export function FooterFrame({ children }: { children: ReactNode }): ReactElement {
   const [height, setHeight] = useState(0);
   useNoticeOffset(height + SIZES.touchTarget + 2 * SPACING.sm);

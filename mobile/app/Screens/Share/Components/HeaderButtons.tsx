@@ -1,9 +1,9 @@
 import { Button } from '@Components/Button';
 import { IconButton } from '@Components/IconButton';
-import { useHasLargeText } from '@Components/SlotMessage/hooks/useHasLargeText';
 import { BOOKING_LINKS_TEXT } from '@Constants/Text/bookingLinks';
 import { OFFERS_TEXT } from '@Constants/Text/offers';
 import { SHARE_TEXT } from '@Constants/Text/share';
+import { useHasLargeText } from '@Features/Sharing/hooks/useHasLargeText';
 import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';
 import type { ReactElement } from 'react';

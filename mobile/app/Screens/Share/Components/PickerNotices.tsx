@@ -12,7 +12,10 @@ const TEXT = SHARE_TEXT.notices;
 
 export function PickerNotices({ picker }: { picker: SlotPicker }): ReactElement | null {
   const { days, pickedSlots, canPreselect, recipientCity, actions } = picker;
-  const outsideCount = days.reduce((count, day) => count - day.picks.length, pickedSlots.length);
+  const outsideCount = days.reduce(
+    (count, day) => count - day.selectedSlots.length,
+    pickedSlots.length,
+  );
   if (canPreselect && outsideCount === 0 && recipientCity === null) return null;
 
   return (
@@ -22,9 +25,9 @@ export function PickerNotices({ picker }: { picker: SlotPicker }): ReactElement 
         <Banner
           tone="info"
           icon="pin-outline"
-          text={TEXT.outsidePicks(outsideCount)}
+          text={TEXT.outsideSlots(outsideCount)}
           actionLabel={TEXT.startOver}
-          onAction={actions.preselectPicks}
+          onAction={actions.preselectSlots}
         />
       )}
       {!canPreselect && <NoFitCard picker={picker} />}

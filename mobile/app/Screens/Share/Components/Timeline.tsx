@@ -10,11 +10,11 @@ export function Timeline({ picker, onAddTime }: PickerViewProps): ReactElement |
   const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
   const day =
     days.find(({ date }) => date === selectedDate) ??
-    days.find(({ picks }) => picks.length > 0) ??
+    days.find(({ selectedSlots }) => selectedSlots.length > 0) ??
     days.find(({ slots }) => slots.length > 0) ??
     days[0];
   if (!day) return null;
-  // The default date is stored, so that removing its last pick does not switch the day.
+  // The default date is stored, so that removing its last selected slot does not switch the day.
   if (day.date !== selectedDate) setSelectedDate(day.date);
 
   return (

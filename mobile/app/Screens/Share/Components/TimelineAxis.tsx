@@ -1,7 +1,7 @@
-import { HourLine } from '@Components/Schedule/HourLine';
-import { GUTTER_WIDTH } from '@Components/Schedule/timeGridMetrics';
 import { SPACING } from '@Constants/Theme';
 import { formatTime, HOUR_MS, type Interval, type TimeFormatOptions } from '@daylark/core';
+import { HourLine } from '@Features/Events/HourLine';
+import { GUTTER_WIDTH } from '@Features/Events/timeGridMetrics';
 import { createThemedStyles } from '@Utils/createThemedStyles';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,6 +1,6 @@
-import { DayStrip } from '@Components/Schedule/DayStrip';
 import { SIZES } from '@Constants/Theme';
 import { type LocalDate, WEEK_DAY_COUNT } from '@daylark/core';
+import { DayStrip } from '@Features/Events/DayStrip';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -18,8 +18,11 @@ type TimelineDatesProps = {
 const VISIBLE_DATE_COUNT = WEEK_DAY_COUNT + 0.5;
 const PAGE_SIZE = Math.ceil(VISIBLE_DATE_COUNT);
 
-function listDotColors({ slots, picks }: PickerDay): string[] {
-  return [...(slots.length > 0 ? ['success'] : []), ...(picks.length > 0 ? ['primaryText'] : [])];
+function listDotColors({ slots, selectedSlots }: PickerDay): string[] {
+  return [
+    ...(slots.length > 0 ? ['success'] : []),
+    ...(selectedSlots.length > 0 ? ['primaryText'] : []),
+  ];
 }
 
 export function TimelineDates({ days, ...stripProps }: TimelineDatesProps): ReactElement {

@@ -1,8 +1,8 @@
 import { FreeBusyBar } from '@Components/FreeBusyBar';
-import { AllDayRow } from '@Components/Schedule/AllDayRow';
-import { GUTTER_WIDTH } from '@Components/Schedule/timeGridMetrics';
 import { SPACING } from '@Constants/Theme';
 import { isPreselectable } from '@daylark/core';
+import { AllDayRow } from '@Features/Events/AllDayRow';
+import { GUTTER_WIDTH } from '@Features/Events/timeGridMetrics';
 import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -30,7 +30,9 @@ export function TimelineDay({
   const slots = listAllSlots(day);
 
   function scrollToFirstChoice(): void {
-    const firstChoice = canPreselect ? (day.picks[0] ?? day.slots.find(isPreselectable)) : null;
+    const firstChoice = canPreselect
+      ? (day.selectedSlots[0] ?? day.slots.find(isPreselectable))
+      : null;
     const offset = toTimelinePoints((firstChoice ?? axis).start - axis.start);
     scrollRef.current?.scrollTo({ y: Math.max(0, offset - TIMELINE_HOUR_HEIGHT), animated: false });
   }
@@ -50,7 +52,7 @@ export function TimelineDay({
         <FreeBusyBar
           range={day.range}
           freeIntervals={day.freeIntervals}
-          highlightedIntervals={day.picks}
+          highlightedIntervals={day.selectedSlots}
         />
         <OfferNotes slots={slots} format={format} />
       </View>
@@ -72,7 +74,7 @@ export function TimelineDay({
             axisStart={axis.start}
             slots={slots}
             format={format}
-            onToggle={actions.togglePick}
+            onToggle={actions.toggleSlot}
           />
         </View>
         <AddTimeButton onPress={() => onAddTime(day.date)} />

@@ -1,7 +1,4 @@
 import { AppText } from '@Components/AppText';
-import { EventTile } from '@Components/Schedule/EventTile';
-import type { GridTile } from '@Components/Schedule/timeGridLayout';
-import type { GridFrame } from '@Components/Schedule/timeGridMetrics';
 import { COMPACT_FONT_SCALE, FONTS, RADIUS, SPACING } from '@Constants/Theme';
 import {
   formatTimeRange,
@@ -11,6 +8,9 @@ import {
   type ScheduleItem,
   type TimeFormatOptions,
 } from '@daylark/core';
+import { EventTile } from '@Features/Events/EventTile';
+import type { GridTile } from '@Features/Events/timeGridLayout';
+import type { GridFrame } from '@Features/Events/timeGridMetrics';
 import { createThemedStyles } from '@Utils/createThemedStyles';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -25,7 +25,7 @@ type TimelineEventsProps = {
   format: TimeFormatOptions;
 };
 
-/** The user's events and free time, with the picks drawn at their full length. */
+/** The user's events and free time, with the selected slots drawn at their full length. */
 export function TimelineEvents({
   axisStart,
   tiles,
@@ -33,8 +33,10 @@ export function TimelineEvents({
   format,
 }: TimelineEventsProps): ReactElement {
   const styles = useStyles();
-  // A taken pick is omitted, because it would cover the event that it conflicts with.
-  const pickedIntervals = mergeIntervals(day.picks.filter((pick) => !pick.problem));
+  // A taken slot is omitted, because it would cover the event that it conflicts with.
+  const pickedIntervals = mergeIntervals(
+    day.selectedSlots.filter((selectedSlot) => !selectedSlot.problem),
+  );
 
   function getFrame({ start, end }: Interval): GridFrame {
     return {
@@ -61,13 +63,13 @@ export function TimelineEvents({
         />
       ))}
       {pickedIntervals.map((interval) => (
-        <View key={interval.start} aria-hidden style={[styles.pick, getFrame(interval)]}>
+        <View key={interval.start} aria-hidden style={[styles.selectedSlot, getFrame(interval)]}>
           <AppText
             variant="caption"
             color="primaryText"
             numberOfLines={2}
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            style={styles.pickText}
+            style={styles.slotText}
           >
             {formatTimeRange(interval, format)}
           </AppText>
@@ -86,7 +88,7 @@ const useStyles = createThemedStyles(({ colors, getTint }) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: getTint('success', 0.65),
   },
-  pick: {
+  selectedSlot: {
     position: 'absolute',
     left: 1,
     right: 1,
@@ -99,5 +101,5 @@ const useStyles = createThemedStyles(({ colors, getTint }) => ({
     borderRadius: RADIUS.sm,
     backgroundColor: getTint('primaryText'),
   },
-  pickText: { fontFamily: FONTS.semiBold },
+  slotText: { fontFamily: FONTS.semiBold },
 }));

@@ -14,12 +14,12 @@ import { showNotice } from '@Utils/showNotice';
 import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 
 import {
-  applyPicks,
   applyQueryChanges,
+  applySelection,
   createDraft,
   createRefillDraft,
   discardPreselection,
-  listManualPicks,
+  listManualSlots,
   type Selection,
   type ShareDraft,
 } from '../shareDraft';
@@ -29,11 +29,11 @@ export type DraftActions = {
   setDuration: (durationMin: number) => void;
   setRecipientZone: (timeZone: string | null, city?: string) => void;
   setSelection: (selection: Selection) => void;
-  setPicks: (picks: readonly Interval[]) => void;
-  togglePick: (slot: Interval) => void;
-  clearPicks: () => void;
-  /** Replaces the picks, manual or not, with a new preselection. */
-  preselectPicks: () => void;
+  setSelectedSlots: (selectedSlots: readonly Interval[]) => void;
+  toggleSlot: (slot: Interval) => void;
+  clearSelection: () => void;
+  /** Replaces the selected slots, manual or not, with a new preselection. */
+  preselectSlots: () => void;
   refreshPreselection: () => void;
   startRefill: (offer: SlotOffer) => void;
   /** Starts the next message, or returns to the one that "Send again" interrupted. */
@@ -56,38 +56,43 @@ export function useShareDraft(): [ShareDraft, DraftActions] {
   });
 
   const actions = useMemo((): DraftActions => {
-    const getPicks = (): readonly Interval[] => draftRef.current.selection?.picks ?? [];
+    const getSelectedSlots = (): readonly Interval[] =>
+      draftRef.current.selection?.selectedSlots ?? [];
 
-    function setPicks(picks: readonly Interval[]): void {
-      if (fitsOneOffer(picks.map(({ start }) => start))) {
-        setDraft((current) => applyPicks(current, picks));
+    function setSelectedSlots(selectedSlots: readonly Interval[]): void {
+      if (fitsOneOffer(selectedSlots.map(({ start }) => start))) {
+        setDraft((current) => applySelection(current, selectedSlots));
       } else {
-        showNotice({ tone: 'warning', text: TEXT.picks.spanLimit(INPUT_LIMITS.shareRangeDays) });
+        showNotice({
+          tone: 'warning',
+          text: TEXT.selectedSlots.spanLimit(INPUT_LIMITS.shareRangeDays),
+        });
       }
     }
 
     function updateQuery(changes: Partial<SlotQuery>): void {
       const { query } = draftRef.current;
       const durationMin = changes.durationMin ?? query.durationMin;
-      if (durationMin !== query.durationMin && listManualPicks(draftRef.current).length > 0) {
-        showNotice({ text: TEXT.picks.resized(formatDuration(durationMin)) });
+      if (durationMin !== query.durationMin && listManualSlots(draftRef.current).length > 0) {
+        showNotice({ text: TEXT.selectedSlots.resized(formatDuration(durationMin)) });
       }
       setDraft((current) => applyQueryChanges(current, changes));
     }
 
     function showUndoNotice(text: string): void {
-      const picks = getPicks();
+      const selectedSlots = getSelectedSlots();
       showNotice({
         text,
-        actionLabel: TEXT.picks.undo,
+        actionLabel: TEXT.selectedSlots.undo,
         // The duration may change while the notice shows, so the query is applied again.
-        onAction: () => setDraft((current) => applyQueryChanges(applyPicks(current, picks), {})),
+        onAction: () =>
+          setDraft((current) => applyQueryChanges(applySelection(current, selectedSlots), {})),
       });
     }
 
     return {
       updateQuery,
-      setPicks,
+      setSelectedSlots,
       setDuration(durationMin) {
         saveDurationMin(durationMin);
         updateQuery({ durationMin });
@@ -99,27 +104,33 @@ export function useShareDraft(): [ShareDraft, DraftActions] {
         }));
       },
       setSelection: (selection) => setDraft((current) => ({ ...current, selection })),
-      togglePick(slot) {
-        const picks = getPicks();
-        const otherPicks = picks.filter(({ start }) => start !== slot.start);
-        if (otherPicks.length < picks.length) setPicks(otherPicks);
-        else if (picks.length < INPUT_LIMITS.slotsPerMessage) setPicks([...picks, slot]);
-        else showNotice({ tone: 'warning', text: TEXT.picks.limit(INPUT_LIMITS.slotsPerMessage) });
+      toggleSlot(slot) {
+        const selectedSlots = getSelectedSlots();
+        const otherSlots = selectedSlots.filter(({ start }) => start !== slot.start);
+        if (otherSlots.length < selectedSlots.length) setSelectedSlots(otherSlots);
+        else if (selectedSlots.length < INPUT_LIMITS.slotsPerMessage)
+          setSelectedSlots([...selectedSlots, slot]);
+        else
+          showNotice({
+            tone: 'warning',
+            text: TEXT.selectedSlots.limit(INPUT_LIMITS.slotsPerMessage),
+          });
       },
-      clearPicks() {
-        const manualCount = listManualPicks(draftRef.current).length;
-        if (manualCount > 0) showUndoNotice(TEXT.picks.cleared(manualCount));
-        setPicks([]);
+      clearSelection() {
+        const manualCount = listManualSlots(draftRef.current).length;
+        if (manualCount > 0) showUndoNotice(TEXT.selectedSlots.cleared(manualCount));
+        setSelectedSlots([]);
       },
-      preselectPicks() {
-        if (listManualPicks(draftRef.current).length > 0) showUndoNotice(TEXT.picks.replaced);
+      preselectSlots() {
+        if (listManualSlots(draftRef.current).length > 0)
+          showUndoNotice(TEXT.selectedSlots.replaced);
         setDraft((current) => ({ ...current, selection: null }));
       },
       refreshPreselection: () => setDraft(discardPreselection),
       startRefill: (offer) => setDraft((current) => createRefillDraft(current, offer, timeZone)),
       resetDraft() {
         setDraft(({ refill }) =>
-          refill && listManualPicks(refill.previousDraft).length > 0
+          refill && listManualSlots(refill.previousDraft).length > 0
             ? refill.previousDraft
             : createDraft(savedDurationRef.current),
         );

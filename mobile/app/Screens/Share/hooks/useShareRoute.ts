@@ -41,7 +41,7 @@ export function useShareRoute({
   }, [offer, date, today, navigation, startRefill, updateQuery]);
 
   useEffect(() => {
-    // A stack screen above the tab does not count: Undo after sending returns to the same picks.
+    // A stack screen above the tab does not count: Undo after sending returns to the same selected slots.
     let hasLeftTab = false;
     const removeStateListener = navigation.addListener('state', () => {
       const { routes, index } = navigation.getState();

@@ -1,4 +1,3 @@
-import { useHasLargeText } from '@Components/SlotMessage/hooks/useHasLargeText';
 import {
   getSlotStatus,
   type Interval,
@@ -10,6 +9,7 @@ import {
   type SlotOffer,
   type SlotSearch,
 } from '@daylark/core';
+import { useHasLargeText } from '@Features/Sharing/hooks/useHasLargeText';
 import { useIsNarrowScreen } from '@Hooks/useIsNarrowScreen';
 import { useNow } from '@Hooks/useNow';
 import { useRecords } from '@Hooks/useRecords';
@@ -19,7 +19,7 @@ import { getTimeZoneCity } from '@Utils/timeZones';
 import { useMemo } from 'react';
 
 import type { SlotFormat } from '../formatPicker';
-import { groupPicksByDay, type PickerDay, type PickerSlot } from '../pickerDays';
+import { groupSlotsByDay, type PickerDay, type PickerSlot } from '../pickerDays';
 import { createPreselection, getCurrentSelection, type Selection } from '../shareDraft';
 import { type DraftActions, useShareDraft } from './useShareDraft';
 
@@ -29,7 +29,7 @@ export type SlotPicker = {
   slotCount: number;
   canPreselect: boolean;
   selection: Selection;
-  /** `selection.picks`, checked against the current records. */
+  /** `selection.selectedSlots`, checked against the current records. */
   pickedSlots: PickerSlot[];
   /** The offer that is being sent again. */
   refilledOffer: SlotOffer | null;
@@ -38,16 +38,20 @@ export type SlotPicker = {
   actions: DraftActions;
 };
 
-export function describePick(records: RecordSet, pick: Interval, search: SlotSearch): PickerSlot {
+export function describeSlot(
+  records: RecordSet,
+  selectedSlot: Interval,
+  search: SlotSearch,
+): PickerSlot {
   const { query, now, offerId } = search;
-  const { status } = getSlotStatus(records, pick, now);
-  const offeredSlot = listOfferedSlots(records, { range: pick, now }).find(
+  const { status } = getSlotStatus(records, selectedSlot, now);
+  const offeredSlot = listOfferedSlots(records, { range: selectedSlot, now }).find(
     ({ offer }) => offer.id !== offerId,
   );
   return {
-    ...pick,
+    ...selectedSlot,
     offer: offeredSlot?.offer ?? null,
-    isRecipientNight: overlapsNight(pick, query.recipientTimeZone),
+    isRecipientNight: overlapsNight(selectedSlot, query.recipientTimeZone),
     isPicked: true,
     problem: status === 'free' ? undefined : status,
   };
@@ -69,18 +73,18 @@ export function useSlotPicker(): SlotPicker {
   const search = useMemo(() => ({ query, now, offerId }), [query, now, offerId]);
   const slotDays = useMemo(() => listSlotDays(records, search), [records, search]);
 
-  // The preselection is stored, so that a sync marks a taken pick instead of replacing it.
+  // The preselection is stored, so that a sync marks a taken slot instead of replacing it.
   const storedSelection = getCurrentSelection(draft, now);
   const selection = storedSelection ?? createPreselection(slotDays, search, refilledOffer);
   if (!storedSelection) actions.setSelection(selection);
 
-  const { picks } = selection;
+  const { selectedSlots } = selection;
   const pickedSlots = useMemo(
-    () => picks.map((pick) => describePick(records, pick, search)),
-    [picks, records, search],
+    () => selectedSlots.map((selectedSlot) => describeSlot(records, selectedSlot, search)),
+    [selectedSlots, records, search],
   );
   const days = useMemo(
-    () => groupPicksByDay(slotDays, pickedSlots, timeZone),
+    () => groupSlotsByDay(slotDays, pickedSlots, timeZone),
     [slotDays, pickedSlots, timeZone],
   );
   const format = useMemo(

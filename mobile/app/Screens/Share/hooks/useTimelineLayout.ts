@@ -1,17 +1,17 @@
+import { HOUR_MS, listScheduleItems, type ScheduleItem } from '@daylark/core';
 import {
   type GridDay,
   type GridTile,
   layoutTiles,
   spansWholeDay,
-} from '@Components/Schedule/timeGridLayout';
-import { HOUR_MS, listScheduleItems, type ScheduleItem } from '@daylark/core';
+} from '@Features/Events/timeGridLayout';
 import { useRecords } from '@Hooks/useRecords';
 import { useMemo } from 'react';
 
 import { getHourStart, type PickerDay } from '../pickerDays';
 
 export type TimelineLayout = {
-  /** Whole hours around the day's searched hours and picks. Positions in it are elapsed time. */
+  /** Whole hours around the day's searched hours and selected slots. Positions in it are elapsed time. */
   axis: GridDay;
   tiles: GridTile<ScheduleItem>[];
   allDayItems: ScheduleItem[];
@@ -21,13 +21,19 @@ export type TimelineLayout = {
 const MIN_TILE_MIN = 15;
 
 export function useTimelineLayout(
-  { date, range, picks }: PickerDay,
+  { date, range, selectedSlots }: PickerDay,
   timeZone: string,
 ): TimelineLayout {
   const records = useRecords();
-  const start = getHourStart(Math.min(range.start, ...picks.map((pick) => pick.start)), timeZone);
+  const start = getHourStart(
+    Math.min(range.start, ...selectedSlots.map((selectedSlot) => selectedSlot.start)),
+    timeZone,
+  );
   const end =
-    getHourStart(Math.max(range.end, ...picks.map((pick) => pick.end)), timeZone) + HOUR_MS;
+    getHourStart(
+      Math.max(range.end, ...selectedSlots.map((selectedSlot) => selectedSlot.end)),
+      timeZone,
+    ) + HOUR_MS;
 
   return useMemo(() => {
     const axis = { date, start, end, clockChange: null };

@@ -1,8 +1,8 @@
 import { Banner } from '@Components/Banner';
-import { useSetBlockStatus } from '@Components/Schedule/useSetBlockStatus';
-import { formatSlot } from '@Components/Scheduling/formatSlot';
 import { TASK_EDITOR_TEXT as TEXT } from '@Constants/Text/editors';
 import { filterRecords, toInterval } from '@daylark/core';
+import { useSetBlockStatus } from '@Features/Events/useSetBlockStatus';
+import { formatSlot } from '@Features/Planning/formatSlot';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';

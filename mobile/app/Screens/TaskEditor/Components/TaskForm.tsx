@@ -1,10 +1,8 @@
 import { Banner } from '@Components/Banner';
-import { BoardField } from '@Components/Editor/BoardField';
 import { EditorFrame } from '@Components/Editor/EditorFrame';
 import { DateField } from '@Components/Fields/DateField';
 import { DurationField } from '@Components/Fields/DurationField';
 import { TextField } from '@Components/Fields/TextField';
-import { ScheduleTaskSheet } from '@Components/Scheduling/ScheduleTaskSheet';
 import { SwitchRow } from '@Components/SwitchRow';
 import { TASK_EDITOR_TEXT as TEXT } from '@Constants/Text/editors';
 import {
@@ -14,6 +12,8 @@ import {
   INPUT_LIMITS,
   type Task,
 } from '@daylark/core';
+import { BoardField } from '@Features/Life/BoardField';
+import { ScheduleTaskSheet } from '@Features/Planning/ScheduleTaskSheet';
 import { useRecords } from '@Hooks/useRecords';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';

@@ -1,0 +1,93 @@
+import { Button } from '@Components/Button';
+import { Sheet } from '@Components/Sheet';
+import { SLOT_MESSAGE_TEXT as TEXT } from '@Constants/Text/slotMessage';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { actionStyles } from './actionStyles';
+import { FreshnessBadge } from './FreshnessBadge';
+import { FreshnessWarnings } from './FreshnessWarnings';
+import type { MessageSender } from './hooks/useSendMessage';
+import { getProblemKey, type SlotProblems } from './hooks/useSlotProblems';
+import { MessageBubble } from './MessageBubble';
+import { SlotProblemCard } from './SlotProblemCard';
+
+type MessageSheetProps = {
+  visible: boolean;
+  onClose: () => void;
+  text: string;
+  slotProblems: SlotProblems;
+  sender: MessageSender;
+  /** The option rows. */
+  children: ReactNode;
+};
+
+function ReplaceButton({ problems, replaceSelection }: SlotProblems): ReactElement {
+  const isSingle = problems.length === 1;
+  if (problems.every(({ replacement }) => !replacement)) {
+    const label = isSingle ? TEXT.problems.remove : TEXT.problems.removeAll;
+    return <Button label={label} onPress={replaceSelection} />;
+  }
+  const label = isSingle ? TEXT.problems.replace : TEXT.problems.replaceAll;
+  return <Button icon="swap-horizontal" label={label} onPress={replaceSelection} />;
+}
+
+function SendButtons({ pendingMethod, sendMessage }: MessageSender): ReactElement {
+  return (
+    <View style={actionStyles.row}>
+      <Button
+        variant="secondary"
+        icon="content-copy"
+        label={TEXT.copy}
+        loading={pendingMethod === 'copy'}
+        onPress={() => void sendMessage('copy')}
+        style={actionStyles.secondary}
+      />
+      <Button
+        icon="send"
+        label={TEXT.send}
+        loading={pendingMethod === 'share'}
+        onPress={() => void sendMessage('share')}
+        style={actionStyles.primary}
+      />
+    </View>
+  );
+}
+
+export function MessageSheet({
+  visible,
+  onClose,
+  text,
+  slotProblems,
+  sender,
+  children,
+}: MessageSheetProps): ReactElement {
+  const { problems, removeSlot, keepSlot } = slotProblems;
+  const hasProblems = problems.length > 0;
+
+  return (
+    <Sheet
+      visible={visible}
+      onClose={onClose}
+      title={TEXT.title}
+      footer={
+        <>
+          <FreshnessBadge problemCount={problems.length} />
+          <FreshnessWarnings />
+          {hasProblems ? <ReplaceButton {...slotProblems} /> : <SendButtons {...sender} />}
+        </>
+      }
+    >
+      {problems.map((problem) => (
+        <SlotProblemCard
+          key={getProblemKey(problem)}
+          problem={problem}
+          onRemove={() => removeSlot(problem)}
+          onKeep={() => keepSlot(problem)}
+        />
+      ))}
+      <MessageBubble text={text} />
+      {!hasProblems && children}
+    </Sheet>
+  );
+}

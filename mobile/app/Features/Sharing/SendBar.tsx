@@ -1,0 +1,119 @@
+import { Button } from '@Components/Button';
+import { TimeZoneSheet } from '@Components/Fields/TimeZoneSheet';
+import { SLOT_MESSAGE_TEXT as TEXT } from '@Constants/Text/slotMessage';
+import { type Interval, overlapsNight } from '@daylark/core';
+import { useClient } from '@Hooks/useClient';
+import { useNow } from '@Hooks/useNow';
+import { getTimeZoneCity } from '@Utils/timeZones';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { actionStyles } from './actionStyles';
+import { FreshnessWarnings } from './FreshnessWarnings';
+import { HoldLine } from './HoldLine';
+import { useMessageDraft } from './hooks/useMessageDraft';
+import { useSendMessage } from './hooks/useSendMessage';
+import { useSlotProblems } from './hooks/useSlotProblems';
+import { LinkLine } from './LinkLine';
+import { MessageOptionRows } from './MessageOptionRows';
+import { MessageSheet } from './MessageSheet';
+import { PreviewButton } from './PreviewButton';
+import { StatusLine } from './StatusLine';
+import type { SlotSelection } from './types';
+
+type SendBarProps = SlotSelection & {
+  /** The city that the user chose the zone by. Defaults to the city in the zone's name. */
+  recipientCity?: string | null;
+  onSelectionChange: (selectedSlots: Interval[]) => void;
+  onRecipientTimeZoneChange: (timeZone: string | null, city?: string) => void;
+  /** Called when the user leaves the success screen without undoing the send. */
+  onSent: () => void;
+};
+
+/** The footer of the Share screen, with the message sheet and the send flow. */
+export function SendBar({
+  recipientCity,
+  onSelectionChange,
+  onRecipientTimeZoneChange,
+  onSent,
+  ...selection
+}: SendBarProps): ReactElement {
+  const { selectedSlots, query } = selection;
+  const { recipientTimeZone } = query;
+  const now = useNow();
+  const { requestSync } = useClient();
+  const [isPreviewOpen, setIsPreviewOpen] = useState(false);
+  const [isZoneSheetOpen, setIsZoneSheetOpen] = useState(false);
+  const draft = useMessageDraft(selection);
+  const slotProblems = useSlotProblems(selection, onSelectionChange);
+  const sender = useSendMessage({
+    selection,
+    draft,
+    validateSelection: slotProblems.validateSelection,
+    pinSelection: () => onSelectionChange([...selectedSlots]),
+    onInvalid: () => setIsPreviewOpen(true),
+    onDelivered: () => setIsPreviewOpen(false),
+    onSent,
+  });
+  const problemCount = slotProblems.problems.length;
+  const isEmpty = selectedSlots.length === 0;
+  if (isEmpty && isPreviewOpen) setIsPreviewOpen(false);
+
+  function openPreview(): void {
+    setIsPreviewOpen(true);
+    void requestSync();
+  }
+
+  return (
+    <>
+      <FreshnessWarnings />
+      {problemCount > 0 ? (
+        <StatusLine
+          icon="alert-outline"
+          color="warning"
+          text={TEXT.problems.formatHint(problemCount)}
+        />
+      ) : (
+        <HoldLine selectedSlots={selectedSlots} holdsSlots={draft.settings.holdsSlots} />
+      )}
+      {!isEmpty && <LinkLine draft={draft} />}
+      <View style={actionStyles.row}>
+        <PreviewButton selectedCount={selectedSlots.length} onPress={openPreview} />
+        <Button
+          icon="send"
+          label={TEXT.formatSendLabel(selectedSlots.length)}
+          disabled={isEmpty}
+          loading={sender.pendingMethod === 'share'}
+          onPress={() => void sender.sendMessage('share')}
+          style={actionStyles.primary}
+        />
+      </View>
+      <MessageSheet
+        visible={isPreviewOpen}
+        onClose={() => setIsPreviewOpen(false)}
+        text={draft.previewText}
+        slotProblems={slotProblems}
+        sender={sender}
+      >
+        <MessageOptionRows
+          draft={draft}
+          recipientCity={recipientTimeZone && (recipientCity ?? getTimeZoneCity(recipientTimeZone))}
+          nightSlotCount={
+            selectedSlots.filter((selectedSlot) => overlapsNight(selectedSlot, recipientTimeZone))
+              .length
+          }
+          onEditTimeZone={() => setIsZoneSheetOpen(true)}
+        />
+      </MessageSheet>
+      <TimeZoneSheet
+        visible={isZoneSheetOpen}
+        onClose={() => setIsZoneSheetOpen(false)}
+        title={TEXT.options.zone}
+        value={recipientTimeZone}
+        now={selectedSlots[0]?.start ?? now}
+        onSelect={onRecipientTimeZoneChange}
+        onClear={() => onRecipientTimeZoneChange(null)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,131 @@
+import { SLOT_MESSAGE_TEXT } from '@Constants/Text/slotMessage';
+import type { Edit, RecordSet } from '@daylark/core';
+import { useClient } from '@Hooks/useClient';
+import { useConfirm } from '@Hooks/useConfirm';
+import { useServices } from '@Hooks/useServices';
+import { useSubmitEdit } from '@Hooks/useSubmitEdit';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import type { RootNavigation } from '@Types/navigation';
+import type { ShareResult } from '@Types/services';
+import { createId } from '@Utils/createId';
+import { showNotice } from '@Utils/showNotice';
+import { useCallback, useState } from 'react';
+
+import { createOfferEdit, findRefillableOfferId, type OutgoingOffer } from '../offerChanges';
+import { syncWithTimeout } from '../syncWithTimeout';
+import type { SendMethod, SlotSelection } from '../types';
+import { useLastSend } from './useLastSend';
+import type { MessageDraft } from './useMessageDraft';
+import { usePublishOffer } from './usePublishOffer';
+
+/** After this long without a response, the selected slots are checked against the cache. */
+const SYNC_TIMEOUT_MS = 400;
+
+type SendMessageOptions = {
+  selection: SlotSelection;
+  draft: MessageDraft;
+  validateSelection: () => boolean;
+  /** Makes the selected slots manual, so that preselection does not move off them once they are offered. */
+  pinSelection: () => void;
+  onInvalid: () => void;
+  onDelivered: () => void;
+  /** Called when the user leaves the success screen without undoing the send. */
+  onSent: () => void;
+};
+
+export type MessageSender = {
+  /** The method whose freshness check or link creation is running. */
+  pendingMethod: SendMethod | null;
+  /** Syncs, validates the selected slots, delivers the text and records the offer. Never rejects. */
+  sendMessage: (method: SendMethod) => Promise<void>;
+};
+
+export function useSendMessage(options: SendMessageOptions): MessageSender {
+  const { selection, draft, validateSelection, pinSelection, onInvalid, onDelivered, onSent } =
+    options;
+  const navigation = useNavigation<RootNavigation>();
+  const client = useClient();
+  const { requestSync } = client;
+  const { share, clipboard, clock } = useServices();
+  const confirm = useConfirm();
+  const submitEdit = useSubmitEdit();
+  const publishOffer = usePublishOffer();
+  const [, setLastSend] = useLastSend();
+  const [pendingMethod, setPendingMethod] = useState<SendMethod | null>(null);
+
+  // On a slow network, this sync finishes while the user is still picking.
+  useFocusEffect(useCallback(() => void requestSync(), [requestSync]));
+
+  function getRecords(): RecordSet {
+    return client.store.getState().replica.records;
+  }
+
+  function createOutgoingOffer(): OutgoingOffer {
+    const id = findRefillableOfferId(getRecords().slotOffer, selection) ?? createId();
+    return { id, selection, settings: draft.settings };
+  }
+
+  async function deliverText(method: SendMethod, text: string): Promise<ShareResult | 'failed'> {
+    try {
+      if (method === 'share') return await share.shareText(text);
+      await clipboard.copyText(text);
+      return 'shared';
+    } catch {
+      showNotice({ text: SLOT_MESSAGE_TEXT.failures[method], tone: 'error' });
+      return 'failed';
+    }
+  }
+
+  /** Defers `onSent` until the tabs regain focus, so that Undo returns to the same selection. */
+  function showSuccessScreen(offerId: string, method: SendMethod, undoEdits: Edit[]): void {
+    setLastSend({ offerId, undoEdits });
+    const getOfferMessage = (): string | undefined => getRecords().slotOffer.get(offerId)?.message;
+    const sentMessage = getOfferMessage();
+    const unsubscribe = navigation.getParent()?.addListener('focus', () => {
+      unsubscribe?.();
+      if (getOfferMessage() === sentMessage) onSent();
+    });
+    navigation.navigate('OfferSent', { offerId, method });
+  }
+
+  async function sendWithoutLink(method: SendMethod): Promise<void> {
+    const message = draft.formatMessage(null);
+    if ((await deliverText(method, message)) !== 'shared') return;
+    onDelivered();
+    const offer = createOutgoingOffer();
+    const sent = { message, sentTime: clock.now() };
+    const { edit, undoEdit } = createOfferEdit(getRecords(), offer, sent);
+    if (submitEdit(edit)) showSuccessScreen(offer.id, method, [undoEdit]);
+  }
+
+  async function sendWithLink(method: SendMethod): Promise<void> {
+    const offer = createOutgoingOffer();
+    pinSelection();
+    setPendingMethod(method);
+    const published = await publishOffer(offer, draft.formatMessage);
+    setPendingMethod(null);
+    if (!published) {
+      const isConfirmed = navigation.isFocused() && (await confirm(SLOT_MESSAGE_TEXT.link.failure));
+      if (isConfirmed && validateSelection()) await sendWithoutLink(method);
+      return;
+    }
+    if (navigation.isFocused() && (await deliverText(method, published.message)) === 'shared') {
+      onDelivered();
+      showSuccessScreen(offer.id, method, published.undoEdits);
+    } else {
+      submitEdit(published.undoEdits);
+    }
+  }
+
+  async function sendMessage(method: SendMethod): Promise<void> {
+    if (pendingMethod) return;
+    setPendingMethod(method);
+    await syncWithTimeout(client, SYNC_TIMEOUT_MS);
+    setPendingMethod(null);
+    if (!navigation.isFocused()) return;
+    if (!validateSelection()) return onInvalid();
+    await (draft.includesLink ? sendWithLink(method) : sendWithoutLink(method));
+  }
+
+  return { pendingMethod, sendMessage };
+}

@@ -1,0 +1,12 @@
+import type { Interval, MessageOptions, SlotQuery } from '@daylark/core';
+
+export type SendMethod = 'share' | 'copy';
+
+export type MessageSettings = MessageOptions & { holdsSlots: boolean; addsLink: boolean };
+
+export type SlotSelection = {
+  selectedSlots: readonly Interval[];
+  query: SlotQuery;
+  /** The offer that is being sent again. */
+  offerId?: string;
+};

@@ -1,0 +1,59 @@
+import { Banner } from '@Components/Banner';
+import { IconButton } from '@Components/IconButton';
+import { SYNC_TEXT } from '@Constants/Text/sync';
+import { SPACING } from '@Constants/Theme';
+import { useAppSelector } from '@Hooks/useAppSelector';
+import { useIsOnline } from '@Hooks/useIsOnline';
+import { useSync } from '@Hooks/useSync';
+import { selectIsSyncInterrupted, selectPendingEditCount } from '@Store/selectors';
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { FailedEditCard } from './FailedEditCard';
+import { useFailedEdits } from './useFailedEdits';
+
+/** Renders nothing while sync is healthy. Refused edits show one at a time, oldest first. */
+export function SyncBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
+  const isInterrupted = useAppSelector(selectIsSyncInterrupted);
+  const [failedEdit, ...laterFailedEdits] = useFailedEdits().failedEdits;
+  if (!isInterrupted && !failedEdit) return null;
+
+  return (
+    <View style={[styles.container, style]}>
+      {isInterrupted && <InterruptionBanner />}
+      {failedEdit && (
+        <FailedEditCard failedEdit={failedEdit} remainingCount={laterFailedEdits.length} />
+      )}
+    </View>
+  );
+}
+
+function InterruptionBanner(): ReactElement {
+  const isOnline = useIsOnline();
+  const isConnected = useAppSelector((state) => state.sync.isConnected);
+  const pendingCount = useAppSelector(selectPendingEditCount);
+  const { pullChanges, isSyncing } = useSync();
+  const cause = isOnline ? SYNC_TEXT.serverFailure : SYNC_TEXT.offline;
+  const effect = pendingCount > 0 ? SYNC_TEXT.queued(pendingCount) : SYNC_TEXT.nothingQueued;
+
+  return (
+    <Banner
+      tone="warning"
+      icon="cloud-off-outline"
+      text={`${cause} ${effect}`}
+      right={
+        isConnected && (
+          <IconButton
+            icon="refresh"
+            variant="plain"
+            label={SYNC_TEXT.syncNow}
+            disabled={isSyncing}
+            onPress={() => void pullChanges()}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ container: { gap: SPACING.sm } });

@@ -1,7 +1,0 @@
-import { DEFAULT_REMINDER_SETTINGS, type ReminderSettings } from '@daylark/core';
-
-import { usePreference } from './usePreference';
-
-export function useReminderSettings(): [ReminderSettings, (settings: ReminderSettings) => void] {
-  return usePreference('reminderSettings', DEFAULT_REMINDER_SETTINGS);
-}
