@@ -5,8 +5,8 @@ import {
 } from '@daylark/server/src/db/runUserTransaction.ts';
 import type { Dependencies } from '@daylark/server/src/dependencies.ts';
 import { createSession, type SessionGrant } from '@daylark/server/src/features/auth/sessions.ts';
-import { grantPro, updateEntitlement } from '@daylark/server/src/features/billing/entitlement.ts';
-import { subscriptions } from '@daylark/server/src/features/billing/tables.ts';
+import { grantPro, updateEntitlement } from '@daylark/server/src/features/pro/entitlement.ts';
+import { subscriptions } from '@daylark/server/src/features/pro/tables.ts';
 import { findOrCreateUser } from '@daylark/server/src/features/users/findOrCreateUser.ts';
 import { eq } from 'drizzle-orm';
 

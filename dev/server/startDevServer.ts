@@ -2,8 +2,9 @@ import { createCalendarProviders } from '@daylark/server/src/adapters/calendarPr
 import { createIdentityProviders } from '@daylark/server/src/adapters/identity.ts';
 import { createApp } from '@daylark/server/src/app.ts';
 import { type Environment, parseConfig } from '@daylark/server/src/config.ts';
+import { createDependencies } from '@daylark/server/src/createDependencies.ts';
 import { migrateDatabase } from '@daylark/server/src/db/migrateDatabase.ts';
-import { createDependencies, type Dependencies } from '@daylark/server/src/dependencies.ts';
+import type { Dependencies } from '@daylark/server/src/dependencies.ts';
 import { FEATURES } from '@daylark/server/src/features/index.ts';
 import { startHttpServer } from '@daylark/server/src/http/httpServer.ts';
 import { listPeriodicJobs, startWorker } from '@daylark/server/src/jobs/startWorker.ts';

@@ -1,24 +1,18 @@
+import type { Router } from 'express';
+import type { TaskList } from 'graphile-worker';
 import type { Logger } from 'pino';
 
-import { type AppleTokenClient, createAppleTokenClient } from './adapters/appleTokenClient.ts';
-import { type CalendarProviders, createCalendarProviders } from './adapters/calendarProviders.ts';
-import { createDocumentReader, type DocumentReader } from './adapters/documents/documentReader.ts';
-import { createIdentityProviders, type IdentityProviders } from './adapters/identity.ts';
-import { createPurchaseVerifier, type PurchaseVerifier } from './adapters/purchaseVerifier.ts';
-import { createSmtpMailer, type Mailer } from './adapters/smtp.ts';
-import {
-  createSpeechRecognizer,
-  type SpeechRecognizer,
-} from './adapters/speech/speechRecognizer.ts';
+import type { AppleTokenClient } from './adapters/appleTokenClient.ts';
+import type { CalendarProviders } from './adapters/calendarProviders.ts';
+import type { DocumentReader } from './adapters/documents/documentReader.ts';
+import type { IdentityProviders } from './adapters/identity.ts';
+import type { PurchaseVerifier } from './adapters/purchaseVerifier.ts';
+import type { Mailer } from './adapters/smtp.ts';
+import type { SpeechRecognizer } from './adapters/speech/speechRecognizer.ts';
 import type { Config } from './config.ts';
-import { createDatabase, type Database } from './db/database.ts';
-import type { Feature } from './features/feature.ts';
-import { FEATURES } from './features/index.ts';
-import {
-  createRequestInterpreter,
-  type RequestInterpreter,
-} from './language/requestInterpreter.ts';
-import { createLogger } from './logger.ts';
+import type { Database } from './db/database.ts';
+import type { ChangeListener } from './db/runUserTransaction.ts';
+import type { RequestInterpreter } from './language/requestInterpreter.ts';
 
 /** `now` returns epoch milliseconds. */
 export type Clock = { now: () => number };
@@ -39,26 +33,22 @@ export type Dependencies = {
   features: readonly Feature[];
 };
 
-/** Returns the production adapters for `config`, except those in `overrides`. */
-export function createDependencies(
-  config: Config,
-  overrides: Partial<Omit<Dependencies, 'config' | 'database'>> = {},
-): Dependencies {
-  const logger = overrides.logger ?? createLogger(config.logLevel);
-  return {
-    config,
-    logger,
-    database: createDatabase(config, logger),
-    clock: { now: Date.now },
-    mailer: createSmtpMailer(config),
-    identityProviders: createIdentityProviders(config),
-    appleTokenClient: createAppleTokenClient(config),
-    calendarProviders: createCalendarProviders(config),
-    purchaseVerifier: createPurchaseVerifier(),
-    speechRecognizer: createSpeechRecognizer(),
-    requestInterpreter: createRequestInterpreter(),
-    documentReader: createDocumentReader(),
-    features: FEATURES,
-    ...overrides,
-  };
-}
+export type PeriodicJob = {
+  name: string;
+  /** Five crontab fields, in UTC. */
+  cron: string;
+  /** Does all the work that is due, so that a missed tick loses nothing. */
+  run: (dependencies: Dependencies) => Promise<void>;
+};
+
+/**
+ * Routers use full paths. A private router's paths start with `/v1` and require a session. Under
+ * `/v1`, a public router receives only `/v1/auth` and `/v1/public`.
+ */
+export type Feature = {
+  createPublicRouter?: (dependencies: Dependencies) => Router;
+  createPrivateRouter?: (dependencies: Dependencies) => Router;
+  createJobs?: (dependencies: Dependencies) => TaskList;
+  periodicJobs?: PeriodicJob[];
+  changeListeners?: ChangeListener[];
+};

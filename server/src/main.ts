@@ -1,7 +1,7 @@
 import { createApp } from './app.ts';
 import { parseConfig } from './config.ts';
+import { createDependencies } from './createDependencies.ts';
 import { migrateDatabase } from './db/migrateDatabase.ts';
-import { createDependencies } from './dependencies.ts';
 import { startHttpServer } from './http/httpServer.ts';
 import { startWorker } from './jobs/startWorker.ts';
 import { runService } from './runService.ts';

@@ -171,10 +171,7 @@ async function expectEventOnlyOn(page, { title, date, shortDate }) {
   await expect(page.getByRole('heading').last()).toHaveText(shortDate);
 }
 
-test('F04: an all-day event stays on its date in every view and zone', async ({
-  page,
-  openApp,
-}) => {
+test('an all-day event stays on its date in every view and zone', async ({ page, openApp }) => {
   const account = await openApp({
     path: '/calendar?date=2027-06-14',
     timeZone: 'America/Los_Angeles',
@@ -199,7 +196,7 @@ for (const [form, start, end] of [
   ['an all-day', '2027-08-20', '2027-08-21'],
   ['a midnight-to-midnight', '2027-08-19T14:00Z', '2027-08-20T14:00Z'],
 ]) {
-  test(`F09: ${form} event shows on, and takes, only its own day`, async ({ page, openApp }) => {
+  test(`${form} event shows on, and takes, only its own day`, async ({ page, openApp }) => {
     await openApp({
       path: '/calendar?date=2027-08-19',
       timeZone: 'Australia/Brisbane',

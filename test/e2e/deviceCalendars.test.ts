@@ -23,7 +23,7 @@ test.describe('in Athens', () => {
   test.use({ timezoneId: 'Europe/Athens' });
 
   for (const platform of ['ios', 'android']) {
-    test(`F05: a two-day event from ${platform} shows on its two days only`, async ({
+    test(`a two-day event from ${platform} shows on its two days only`, async ({
       page,
       openApp,
     }) => {

@@ -49,7 +49,7 @@ test('acceptance 7: a second guest who submits a booked slot gets "Slot taken", 
   await secondPage.close();
 });
 
-test('F21: the same instants are listed under the dates of the zone that the guest chooses', async ({
+test('the same instants are listed under the dates of the zone that the guest chooses', async ({
   page,
   api,
 }) => {

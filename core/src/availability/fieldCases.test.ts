@@ -49,7 +49,7 @@ describe('time zones and DST', () => {
     ['2027-03-27', '2027-03-27T13:00Z', '2027-03-27T15:00Z'],
     ['2027-03-28', '2027-03-28T12:00Z', '2027-03-28T14:00Z'],
     ['2027-03-29', '2027-03-29T12:00Z', '2027-03-29T14:00Z'],
-  ])('F01: keeps wall-clock hours on %s, around a transition', (date, firstStart, lastStart) => {
+  ])('keeps wall-clock hours on %s, around a transition', (date, firstStart, lastStart) => {
     const options = { timeZone: 'Europe/Berlin', hours: '14:00-17:00', now: '2027-03-26T19:00Z' };
     const day = queryDay({ ...options, date, durationMin: 60 });
     expect(day).toMatchObject({ slotCount: 9, firstStart, lastStart });
@@ -58,13 +58,13 @@ describe('time zones and DST', () => {
   it.each([
     ['2027-03-27T23:30Z', 240],
     ['2027-10-30T22:30Z', 360],
-  ])('F01: counts elapsed minutes across the transition after %s', (now, freeMin) => {
+  ])('counts elapsed minutes across the transition after %s', (now, freeMin) => {
     expect(queryDay({ timeZone: 'Europe/Berlin', hours: '01:00-06:00', now }).freeMin).toBe(
       freeMin,
     );
   });
 
-  it('F02: aligns slots with a local clock whose offset is not a whole hour', () => {
+  it('aligns slots with a local clock whose offset is not a whole hour', () => {
     const options = { timeZone: 'Asia/Kolkata', hours: '09:00-11:00', now: '2027-05-18T04:05Z' };
     expect(queryDay({ ...options, durationMin: 60 })).toMatchObject({
       freeMin: 85,
@@ -77,13 +77,13 @@ describe('time zones and DST', () => {
   it.each([
     ['2027-10-27', '2027-10-27T05:30Z', 'GMT+3'],
     ['2027-11-10', '2027-11-10T06:30Z', 'GMT+2'],
-  ])('F03: uses the offset of the future date %s', (date, firstStart, label) => {
+  ])('uses the offset of the future date %s', (date, firstStart, label) => {
     const options = { timeZone: 'Europe/Helsinki', hours: '08:30-12:00', now: '2027-10-25T12:00Z' };
     expect(queryDay({ ...options, date }).firstStart).toBe(firstStart);
     expect(formatUtcOffset(Date.parse(firstStart), options.timeZone)).toBe(label);
   });
 
-  it('F06: keeps a date-only due date on its day west of UTC', () => {
+  it('keeps a date-only due date on its day west of UTC', () => {
     const timeZone = 'America/Sao_Paulo';
     const dateTask = buildTask({ due: '2027-08-12' });
     const timedTask = buildTask({ due: '2027-08-12T01:30:00.000Z' });
@@ -99,7 +99,7 @@ describe('time zones and DST', () => {
 });
 
 describe('busy time', () => {
-  it('F08: includes an event that starts before the queried range', () => {
+  it('includes an event that starts before the queried range', () => {
     const events = [{ start: '2027-02-08T14:00:00.000Z', end: '2027-02-10T10:00:00.000Z' }];
     const queryDate = (date) => queryDay({ timeZone: 'Europe/Paris', events, date });
     expect(queryDate('2027-02-09')).toMatchObject({ itemCount: 1, freeMin: 0, slotCount: 0 });
@@ -113,7 +113,7 @@ describe('busy time', () => {
   it.each([
     { allDay: true, start: '2027-08-20', end: '2027-08-21' },
     { allDay: false, start: '2027-08-19T14:00:00.000Z', end: '2027-08-20T14:00:00.000Z' },
-  ])('F09: a whole-day event takes only its own day (allDay: $allDay)', (event) => {
+  ])('a whole-day event takes only its own day (allDay: $allDay)', (event) => {
     const queryDate = (date) => queryDay({ timeZone: 'Australia/Brisbane', events: [event], date });
     expect(queryDate('2027-08-19')).toMatchObject({ itemCount: 0, freeMin: 480 });
     expect(queryDate('2027-08-20')).toMatchObject({ itemCount: 1, freeMin: 0, slotCount: 0 });
@@ -124,7 +124,7 @@ describe('busy time', () => {
     });
   });
 
-  it('F10: counts overlapping events once', () => {
+  it('counts overlapping events once', () => {
     const options = { timeZone: 'Europe/Rome', date: '2027-04-20', hours: '09:00-14:00' };
     const events = ['09:00-12:00', '09:30-10:00', '11:30-12:30'].map((hours) =>
       buildInstantRange(hours, options.date, options.timeZone),
@@ -139,7 +139,7 @@ describe('busy time', () => {
 });
 
 describe('working hours and buffers', () => {
-  it('F11: supports hours that cross midnight', () => {
+  it('supports hours that cross midnight', () => {
     const options = { timeZone: 'America/New_York', hours: '21:00-02:00', durationMin: 120 };
     expect(queryDay({ ...options, now: '2027-01-20T01:00Z' })).toMatchObject({
       period: { end: Date.parse('2027-01-20T07:00Z') },
@@ -150,7 +150,7 @@ describe('working hours and buffers', () => {
     });
   });
 
-  it('F12: reads an end of 00:00 as the next midnight', () => {
+  it('reads an end of 00:00 as the next midnight', () => {
     const options = { timeZone: 'Europe/Warsaw', now: '2027-06-22T16:00Z', durationMin: 45 };
     expect(queryDay({ ...options, hours: '22:00-00:00' })).toMatchObject({
       freeMin: 120,
@@ -167,7 +167,7 @@ describe('working hours and buffers', () => {
   it.each([
     [60, '2027-03-16T10:15Z'],
     [45, '2027-03-16T08:00Z'],
-  ])('F13: plans a %i-minute task clear of an event and its buffer', (estimateMin, start) => {
+  ])('plans a %i-minute task clear of an event and its buffer', (estimateMin, start) => {
     const timeZone = 'Europe/Amsterdam';
     const date = '2027-03-16';
     const events = [buildEvent(buildInstantRange('10:00-11:00', date, timeZone))];

@@ -92,7 +92,7 @@ describe('formatSlotMessage', () => {
 });
 
 describe('lines of listed slots', () => {
-  it('F02: aligns with the local clock at an offset that is not a whole hour', () => {
+  it('aligns with the local clock at an offset that is not a whole hour', () => {
     const user = { timeZone: 'Asia/Kolkata', workStart: '09:00', workEnd: '11:00' };
     const search = buildSearch(
       { range: TODAY_RANGE, durationMin: 60 },
@@ -108,7 +108,7 @@ describe('lines of listed slots', () => {
     ]);
   });
 
-  it('F03: labels each slot with the offset of its own date', () => {
+  it('labels each slot with the offset of its own date', () => {
     const user = { timeZone: 'Europe/Helsinki', workStart: '08:30', workEnd: '12:00' };
     const search = buildSearch(
       { range: createCustomRange('2027-10-25', 21) },

@@ -5,7 +5,7 @@ import { loadRecords } from '@daylark/server/src/db/records.ts';
 import { runUserTransaction } from '@daylark/server/src/db/runUserTransaction.ts';
 import type { Dependencies } from '@daylark/server/src/dependencies.ts';
 import type { SessionGrant } from '@daylark/server/src/features/auth/sessions.ts';
-import { draftPlan } from '@daylark/server/src/features/plans/draftPlan.ts';
+import { draftPlan } from '@daylark/server/src/features/planning/draftPlan.ts';
 
 import { createDevSession } from '../createDevSession.ts';
 import type { CalendarFakes } from '../providers/fakeProvider.ts';

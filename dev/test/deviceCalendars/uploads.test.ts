@@ -35,7 +35,7 @@ test.each([
   ['android', 'America/Los_Angeles', '2027-07-20T00:00:00.000Z', '2027-07-22T00:00:00.000Z'],
   ['ios', 'America/Los_Angeles', '2027-07-20T07:00:00.000Z', '2027-07-22T06:59:59.000Z'],
 ])(
-  'F05: an all-day event from %s in %s is on 20 and 21 July only',
+  'an all-day event from %s in %s is on 20 and 21 July only',
   async (platform, timeZone, startDate, endDate) => {
     const store = createCalendarStore(platform, timeZone);
     const id = store.addEvent({ title: 'Trip', start: '2027-07-20', end: '2027-07-22' });
@@ -61,7 +61,7 @@ test('an iOS all-day event keeps its date when the user’s zone is not the phon
 });
 
 describe.each(PLATFORMS)('on %s', (platform) => {
-  test('F07: declined, cancelled and free events leave their time free', async () => {
+  test('declined, cancelled and free events leave their time free', async () => {
     const timeZone = 'Europe/Madrid';
     const getTimes = (start, end) => ({
       start: `2027-02-16T${start}:00+01:00`,

@@ -1,6 +1,6 @@
 import { parseConfig } from '../config.ts';
 import { createDatabase } from '../db/database.ts';
-import { runGrantCommand } from '../features/billing/runGrantCommand.ts';
+import { runGrantCommand } from '../features/pro/runGrantCommand.ts';
 import { createLogger } from '../logger.ts';
 
 async function runCommand(args: string[]): Promise<string> {

@@ -2,12 +2,12 @@ import type { EntityMap, EntityName } from '@daylark/core';
 import { getTableColumns } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
-import { entitlements } from '../features/billing/tables.ts';
-import { bookingLinks, bookings } from '../features/bookings/tables.ts';
+import { bookingLinks, bookings } from '../features/booking/tables.ts';
 import { calendarAccounts, calendars, events } from '../features/calendars/tables.ts';
 import { areas, boards, goals, tasks } from '../features/life/tables.ts';
 import { slotOffers } from '../features/offers/tables.ts';
-import { blocks, dailyPlans } from '../features/plans/tables.ts';
+import { blocks, dailyPlans } from '../features/planning/tables.ts';
+import { entitlements } from '../features/pro/tables.ts';
 import { users } from '../features/users/tables.ts';
 
 type SyncedTable = PgTable & { id: PgColumn; version: PgColumn; userId?: PgColumn };

@@ -1,11 +1,9 @@
-import { type EntityName, type RecordChange, type User } from '@daylark/core';
+import { type EntityMap, type EntityName, type RecordChange, type User } from '@daylark/core';
 import { sql } from 'drizzle-orm';
 
-import type { Dependencies } from '../dependencies.ts';
 import { checkpoints } from '../features/changes/tables.ts';
 import { users } from '../features/users/tables.ts';
 import { enqueueJob, type JobOptions } from '../jobs/enqueueJob.ts';
-import type { RecordTransition } from './changeListener.ts';
 import type { Queryable } from './database.ts';
 import { lockUser, selectRecordsById } from './records.ts';
 import { writeChanges } from './writeChanges.ts';
@@ -21,8 +19,28 @@ export type UserTransaction = {
   enqueueJob: (name: string, payload: object, options?: JobOptions) => Promise<void>;
 };
 
+/** `previous` is null for a creation and `record` is null for a deletion. */
+export type RecordTransition<Entity extends EntityName = EntityName> = {
+  id: string;
+  previous: EntityMap[Entity] | null;
+  record: EntityMap[Entity] | null;
+};
+
+/** Runs inside the transaction, after each `saveChanges` call that includes `entity`. */
+export type ChangeListener<Entity extends EntityName = EntityName> = {
+  entity: Entity;
+  /** `origin` is the one given to `saveChanges`, by which a feature recognizes its own writes. */
+  handleChanges(
+    tx: UserTransaction,
+    transitions: RecordTransition<Entity>[],
+    origin: string | undefined,
+  ): Promise<void>;
+};
+
 /** `database` may be an open transaction, in which case the user transaction is a savepoint. */
-export type TransactionDependencies = Pick<Dependencies, 'clock' | 'features'> & {
+export type TransactionDependencies = {
+  clock: { now: () => number };
+  features: readonly { changeListeners?: ChangeListener[] }[];
   database: Queryable;
 };
 

@@ -1,18 +1,18 @@
+import type { Feature } from '../dependencies.ts';
 import { accountFeature } from './account/index.ts';
 import { assetsFeature } from './assets/index.ts';
 import { assistantFeature } from './assistant/index.ts';
 import { authFeature } from './auth/index.ts';
-import { billingFeature } from './billing/index.ts';
-import { bookingsFeature } from './bookings/index.ts';
+import { bookingFeature } from './booking/index.ts';
 import { calendarSyncFeature } from './calendarSync/index.ts';
 import { changesFeature } from './changes/index.ts';
 import { cleanupFeature } from './cleanup/index.ts';
 import { deviceCalendarsFeature } from './deviceCalendars/index.ts';
 import { editsFeature } from './edits/index.ts';
-import type { Feature } from './feature.ts';
 import { healthFeature } from './health/index.ts';
 import { importsFeature } from './imports/index.ts';
-import { plansFeature } from './plans/index.ts';
+import { planningFeature } from './planning/index.ts';
+import { proFeature } from './pro/index.ts';
 import { speechFeature } from './speech/index.ts';
 
 export const FEATURES: readonly Feature[] = [
@@ -21,14 +21,14 @@ export const FEATURES: readonly Feature[] = [
   authFeature,
   changesFeature,
   editsFeature,
-  plansFeature,
+  planningFeature,
   calendarSyncFeature,
   deviceCalendarsFeature,
-  billingFeature,
+  proFeature,
   accountFeature,
   assistantFeature,
   speechFeature,
-  bookingsFeature,
+  bookingFeature,
   importsFeature,
   cleanupFeature,
 ];

@@ -6,7 +6,7 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { createApp } from '../app.ts';
 import { parseConfig } from '../config.ts';
-import { createDependencies } from '../dependencies.ts';
+import { createDependencies } from '../createDependencies.ts';
 
 // The app treats repeated 500 responses as a refusal of its edit, and retries a 503 indefinitely.
 test.each(['end', 'resetAndDestroy'])(

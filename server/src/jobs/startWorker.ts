@@ -1,7 +1,6 @@
 import { parseCronItems, run, type Runner, type TaskList } from 'graphile-worker';
 
-import type { Dependencies } from '../dependencies.ts';
-import type { PeriodicJob } from '../features/feature.ts';
+import type { Dependencies, PeriodicJob } from '../dependencies.ts';
 import { createJobLogger } from './createJobLogger.ts';
 
 export function listPeriodicJobs({ features }: Dependencies): PeriodicJob[] {

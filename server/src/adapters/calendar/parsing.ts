@@ -7,7 +7,7 @@ import {
   truncateText,
 } from '@daylark/core';
 
-import type { EventFields } from '../../features/calendars/eventFields.ts';
+import type { EventFields } from './eventFields.ts';
 import { createInvalidBodyError, isJsonObject } from './responses.ts';
 import type { ProviderEvent, ProviderEventList } from './types.ts';
 
@@ -30,7 +30,7 @@ export function isExternalId(value: unknown): value is string {
  * Returns at most `maxLength` code points that PostgreSQL can store, or null for blank text. Text
  * that Daylark accepts is unchanged, or an event that it wrote would look edited at the provider.
  */
-export function normalizeText(value: unknown, maxLength: number): string | null {
+export function sanitizeProviderText(value: unknown, maxLength: number): string | null {
   if (typeof value !== 'string') return null;
   const text = value.replaceAll('\0', ' ').replace(LONE_SURROGATE_PATTERN, '').trim();
   return truncateText(text, maxLength) || null;
@@ -41,13 +41,13 @@ export function parseEventText(
   location: unknown,
 ): Pick<EventFields, 'title' | 'location'> {
   return {
-    title: normalizeText(title, INPUT_LIMITS.titleLength) ?? UNTITLED_EVENT_TITLE,
-    location: normalizeText(location, INPUT_LIMITS.locationLength),
+    title: sanitizeProviderText(title, INPUT_LIMITS.titleLength) ?? UNTITLED_EVENT_TITLE,
+    location: sanitizeProviderText(location, INPUT_LIMITS.locationLength),
   };
 }
 
 export function parseCalendarName(name: unknown): string {
-  return normalizeText(name, INPUT_LIMITS.titleLength) ?? UNTITLED_CALENDAR_NAME;
+  return sanitizeProviderText(name, INPUT_LIMITS.titleLength) ?? UNTITLED_CALENDAR_NAME;
 }
 
 export function parseColor(value: unknown): string | null {

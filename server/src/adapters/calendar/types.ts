@@ -1,7 +1,7 @@
 import type { CalendarEvent, CalendarProvider, Interval } from '@daylark/core';
 
 import type { OAuthClient } from '../../config.ts';
-import type { EventFields } from '../../features/calendars/eventFields.ts';
+import type { EventFields } from './eventFields.ts';
 
 export type OAuthProviderName = Exclude<CalendarProvider, 'device'>;
 

@@ -1,7 +1,7 @@
 import { INPUT_LIMITS } from '@daylark/core';
 
 import { createOAuthFlow } from '../calendar/oauth.ts';
-import { normalizeText } from '../calendar/parsing.ts';
+import { sanitizeProviderText } from '../calendar/parsing.ts';
 import { isProviderError } from '../calendar/providerError.ts';
 import { createInvalidBodyError } from '../calendar/responses.ts';
 import type {
@@ -43,7 +43,7 @@ export function createGoogleAdapter(options: AdapterOptions): CalendarProviderAd
     async exchangeCode(exchange) {
       const { tokens, claims } = await oauth.exchangeCode(exchange);
       if (!claims) throw createInvalidBodyError('a token response with an id_token');
-      const name = normalizeText(claims.email, INPUT_LIMITS.emailLength) ?? 'Google';
+      const name = sanitizeProviderText(claims.email, INPUT_LIMITS.emailLength) ?? 'Google';
       return { tokens, externalAccountId: claims.sub, name };
     },
 

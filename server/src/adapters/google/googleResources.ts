@@ -1,7 +1,7 @@
 import { isDateOnly, type ReadOnlyReason } from '@daylark/core';
 import type { calendar_v3 } from '@googleapis/calendar';
 
-import type { EventFields } from '../../features/calendars/eventFields.ts';
+import type { EventFields } from '../calendar/eventFields.ts';
 import {
   isExternalId,
   parseAllDayTimes,

@@ -6,7 +6,7 @@ import type {
   Event,
 } from '@microsoft/microsoft-graph-types';
 
-import type { EventFields } from '../../features/calendars/eventFields.ts';
+import type { EventFields } from '../calendar/eventFields.ts';
 import {
   type EventTimes,
   isExternalId,

@@ -2,7 +2,7 @@ import { INPUT_LIMITS } from '@daylark/core';
 import type { User } from '@microsoft/microsoft-graph-types';
 
 import { createOAuthFlow } from '../calendar/oauth.ts';
-import { isExternalId, normalizeText } from '../calendar/parsing.ts';
+import { isExternalId, sanitizeProviderText } from '../calendar/parsing.ts';
 import { sendWithToken } from '../calendar/requestSender.ts';
 import { createInvalidBodyError } from '../calendar/responses.ts';
 import type {
@@ -43,7 +43,10 @@ export function createOutlookAdapter(options: AdapterOptions): CalendarProviderA
       const request = createGraphRequest(`${apiUrl}/me`);
       const user = readGraphBody<User>(await sendWithToken(request, tokens.accessToken, options));
       if (!isExternalId(user?.id)) throw createInvalidBodyError('a user with an id');
-      const name = normalizeText(user.mail || user.userPrincipalName, INPUT_LIMITS.emailLength);
+      const name = sanitizeProviderText(
+        user.mail || user.userPrincipalName,
+        INPUT_LIMITS.emailLength,
+      );
       return { tokens, externalAccountId: user.id, name: name ?? 'Outlook' };
     },
 

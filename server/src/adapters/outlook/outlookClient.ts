@@ -1,6 +1,6 @@
 import type { Calendar } from '@microsoft/microsoft-graph-types';
 
-import type { EventFields } from '../../features/calendars/eventFields.ts';
+import type { EventFields } from '../calendar/eventFields.ts';
 import { collectItems, iteratePages, toRequestWindow } from '../calendar/paging.ts';
 import { collectEvents, parseEventBody } from '../calendar/parsing.ts';
 import { ProviderError } from '../calendar/providerError.ts';

@@ -6,7 +6,7 @@ import { DUE_CUE, RELEASE_CUE, SUBMIT_VERB, WORK_NOUN, WORK_NUMBER } from '../le
 import type { Passage } from '../passages/passage.ts';
 import { buildTitle, countWords, expandNumberList, toSingular } from './buildTitle.ts';
 import { formatSourceLine } from './formatSourceLine.ts';
-import { namesEvent } from './namesEvent.ts';
+import { isEventClause } from './isEventClause.ts';
 import { parseClause, type Statement, type StatementKind } from './parseClause.ts';
 import { type Clause, completeOrdinals, splitClauses, splitSentences } from './splitClauses.ts';
 import {
@@ -129,7 +129,7 @@ function readTiming(
 ): ItemTime & Pick<Candidate, 'isEvent'> {
   const rowText = tokenizeDates(rowTimeText.slice(0, MAX_SENTENCE_LENGTH));
   const eventTime = ownTime.time ? ownTime : findItemTime(rowText.text, rowText);
-  const isEvent = namesEvent({ title, time: eventTime.time }, clause);
+  const isEvent = isEventClause({ title, time: eventTime.time }, clause);
   return { ...(isEvent ? eventTime : ownTime), isEvent };
 }
 

@@ -104,8 +104,8 @@ function parseRequest(text: string): Statement | null {
   }
   const request = text.slice(0, byDate?.index ?? 0);
   const verb = TASK_VERB.exec(request);
-  const namesWork = WORK.test(request) && !RELEASE.test(request);
-  if (!verb && (!namesWork || /^(?:before|prior)/i.test(byDate?.[0] ?? ''))) return null;
+  const mentionsWork = WORK.test(request) && !RELEASE.test(request);
+  if (!verb && (!mentionsWork || /^(?:before|prior)/i.test(byDate?.[0] ?? ''))) return null;
   return {
     kind: 'deadline',
     title: buildTitle(request.slice(verb?.index), 'last'),

@@ -8,7 +8,7 @@ import type { DateResolver } from '../dates/createDateResolver.ts';
 import { capitalizeText, countWords } from '../items/buildTitle.ts';
 import { classifyItem } from '../items/classifyItem.ts';
 import { formatSourceLine } from '../items/formatSourceLine.ts';
-import { namesEvent } from '../items/namesEvent.ts';
+import { isEventClause } from '../items/isEventClause.ts';
 import { DATE, findItemTime, listTokens, TIME, tokenizeDates } from '../items/tokenizeDates.ts';
 import type { Block } from '../layout/analyzeLayout.ts';
 import { listNoteLines, type NoteLine } from './listNoteLines.ts';
@@ -55,7 +55,7 @@ function parseNote(source: string, { today, resolveDate }: NoteContext): Note {
     date: (resolved ?? relative)?.date ?? null,
     time,
     durationMin,
-    isEvent: namesEvent({ title, time }, tokenized.text),
+    isEvent: isEventClause({ title, time }, tokenized.text),
     swappedDate: resolved?.swappedDate ?? null,
   };
 }

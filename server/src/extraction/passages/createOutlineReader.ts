@@ -67,7 +67,7 @@ function isChild(paragraph: Paragraph, parent: Paragraph): boolean {
 }
 
 /** Whether `paragraph` is a heading for some work. Body text does not replace a larger heading. */
-function namesWork({ text, lineHeight }: Paragraph, currentHeading?: Paragraph): boolean {
+function isWorkHeading({ text, lineHeight }: Paragraph, currentHeading?: Paragraph): boolean {
   const isSmaller = (currentHeading?.lineHeight ?? 0) > LARGER_TEXT_RATIO * lineHeight;
   if (scanWrittenDates(text).length > 0 && !NUMBERED_WORK.test(text)) return false;
   return WORK_HEADING.test(text) && (!isSmaller || STARTS_WITH_WORK.test(text));
@@ -153,7 +153,7 @@ export function createOutlineReader(): OutlineReader {
     if (DUE_HEADING.test(text)) roleScope = openScope('due', paragraph);
     else if (DATES_HEADING.test(text)) roleScope = openScope('work', paragraph);
     else if (READING_HEADING.test(text)) roleScope = openScope('other', paragraph);
-    else if (namesWork(paragraph, headingScope?.parent))
+    else if (isWorkHeading(paragraph, headingScope?.parent))
       headingScope = openScope(passage.text, paragraph);
     return passage;
   };

@@ -24,7 +24,7 @@ const WEIGHT_HEADER = /weight|%|percent|points|marks|worth|value/i;
 const WORK_NAME = regex`\b${WORK_NOUN}(?![a-z])`;
 const WORK_CELL = regex`^(?:${NUMBERED_NAME}|(?:\S+\s){0,3}${WORK_NOUN}(?![a-z])[^]{0,30}$)`;
 
-export function namesWork(cell: Cell = []): boolean {
+export function isWorkCell(cell: Cell = []): boolean {
   return WORK_CELL.test(cell[0]?.text ?? '');
 }
 
@@ -43,7 +43,7 @@ export function planColumns({ headers, dateColumnIndexes, rows }: Table): Column
   const isKeyedByWork =
     !dateColumnIndexes.includes(0) &&
     !SESSION_HEADER.test(titles[0] ?? '') &&
-    countWhere(rows, ([key]) => namesWork(key)) > rows.length / 2;
+    countWhere(rows, ([key]) => isWorkCell(key)) > rows.length / 2;
   const isWorkList = !dateColumnIndexes.includes(0) && getRole(titles[0] ?? '') === 'work';
   const getDateRole = (index: number): PassageRole => {
     const role = getRole(titles[index] ?? '');

@@ -5,7 +5,7 @@ import type { Cell, Table } from '../layout/buildTable.ts';
 import { DUE_CUE, WORK_NOUN } from '../lexicon.ts';
 import { createOutlineReader } from './createOutlineReader.ts';
 import type { Passage, PassageRole } from './passage.ts';
-import { type ColumnPlan, namesWork, planColumns } from './planColumns.ts';
+import { type ColumnPlan, isWorkCell, planColumns } from './planColumns.ts';
 
 const WEEKDAY_HEADER = regex`^${WRITTEN_WEEKDAY}\b|(?<=due |\()${WRITTEN_WEEKDAY}\b`;
 const HEADER_FILLER = globalRegex`${DUE_CUE}|\bdates?\b|\(.*|#|(?<=\w{3})s\b`;
@@ -58,7 +58,7 @@ function readCell(row: Cell[], index: number, plan: ColumnPlan, page: number): P
 function readKeyedRow(row: Cell[], page: number): Passage[] | null {
   const [name = '', ...values] = row.map(getCellText);
   const value = values.find((text) => scanWrittenDates(text).length > 0);
-  if (!value || !namesWork(row[0]) || WORK_NAME.test(value)) return null;
+  if (!value || !isWorkCell(row[0]) || WORK_NAME.test(value)) return null;
   const text = `${name.replace(/:$/, '')}: ${value}`;
   return [{ text, contextDate: null, role: 'work', heading: name, sourcePrefix: '', page }];
 }

@@ -5,7 +5,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { deleteOwnedJobs } from '../../jobs/enqueueJob.ts';
 import { enqueueAppleRevocations } from '../auth/appleGrants.ts';
 import { magicLinks } from '../auth/tables.ts';
-import { enqueueFinalCancellations } from '../bookings/mail/finalCancellations.ts';
+import { enqueueFinalCancellations } from '../booking/mail/finalCancellations.ts';
 import { revokeProviderGrants } from '../calendarSync/index.ts';
 import { users } from '../users/tables.ts';
 

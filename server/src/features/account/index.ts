@@ -1,4 +1,4 @@
-import type { Feature } from '../feature.ts';
+import type { Feature } from '../../dependencies.ts';
 import { createAccountRouter } from './routes.ts';
 
 export const accountFeature: Feature = { createPrivateRouter: createAccountRouter };

@@ -2,8 +2,8 @@ import { createRequire } from 'node:module';
 
 import express, { Router } from 'express';
 
+import type { Feature } from '../../dependencies.ts';
 import { ASSETS_DIRECTORY } from '../../paths.ts';
-import type { Feature } from '../feature.ts';
 
 const CACHE_CONTROL = 'public, max-age=3600';
 const FONT_WEIGHTS = { regular: '400Regular', semibold: '600SemiBold' };

@@ -1,8 +1,7 @@
 import { DAY_MS, toInstant } from '@daylark/core';
 import { lt } from 'drizzle-orm';
 
-import type { Dependencies } from '../../dependencies.ts';
-import type { Feature } from '../feature.ts';
+import type { Dependencies, Feature } from '../../dependencies.ts';
 import { createAssistantRouter } from './routes.ts';
 import { assistantDrafts } from './tables.ts';
 

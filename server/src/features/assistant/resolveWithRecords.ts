@@ -22,7 +22,7 @@ import { events } from '../calendars/tables.ts';
 import { loadUnavailableTime } from '../edits/loaders/loadUnavailableTime.ts';
 import { RecordLoader } from '../edits/recordLoader.ts';
 import { goals, tasks } from '../life/tables.ts';
-import { blocks, dailyPlans } from '../plans/tables.ts';
+import { blocks, dailyPlans } from '../planning/tables.ts';
 import { canChangeTask } from './resolvers/answerTaskChange.ts';
 import type { Resolution } from './resolvers/resolution.ts';
 import { resolveRequest } from './resolvers/resolveRequest.ts';

@@ -1,4 +1,4 @@
-import type { Feature } from '../feature.ts';
+import type { Feature } from '../../dependencies.ts';
 import { REVOKE_APPLE_GRANT_JOB, revokeAppleGrant } from './appleGrants.ts';
 import { type MagicLinkRequest, SEND_MAGIC_LINK_JOB, sendMagicLink } from './magicLinks.ts';
 import { createSessionRouter, createSignInRouter } from './routes.ts';

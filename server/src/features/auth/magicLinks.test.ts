@@ -49,7 +49,7 @@ test('the mailed link creates an account with the default records', async () => 
   expect([...records.board.values()]).toMatchObject([{ name: 'Inbox' }]);
 });
 
-test('F22: a mail scanner leaves the code unused, and the owner uses it once', async () => {
+test('a mail scanner leaves the code unused, and the owner uses it once', async () => {
   const code = await requestCode('owner@example.com');
   await server.client.head(`/sign-in?code=${code}`).expect(200);
   await server.client.get(`/sign-in?code=${code}`).expect(200);

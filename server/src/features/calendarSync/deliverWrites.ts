@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
 
+import { hasEventFields, pickEventFields } from '../../adapters/calendar/eventFields.ts';
 import { type CalendarClient, isProviderError } from '../../adapters/calendarProviders.ts';
 import type { UserTransaction } from '../../db/runUserTransaction.ts';
-import { hasEventFields, pickEventFields } from '../calendars/eventFields.ts';
 import { eventWrites } from '../calendars/tables.ts';
 import { listPendingWrites, type PendingWrite } from '../calendars/writeQueue.ts';
 import { completeWrite, failWrite, overrideWrite } from '../calendars/writeResults.ts';

@@ -1,9 +1,9 @@
 import { inArray } from 'drizzle-orm';
 
-import type { ChangeListener } from '../../db/changeListener.ts';
+import type { ChangeListener } from '../../db/runUserTransaction.ts';
+import type { Feature } from '../../dependencies.ts';
 import { isSyncOrigin } from '../calendars/origins.ts';
 import { queueEventWrites } from '../calendars/queueEventWrites.ts';
-import type { Feature } from '../feature.ts';
 import { deleteExpiredAuthorizations } from './authorizations.ts';
 import { createCalendarSyncRouter, createCallbackRouter } from './routes.ts';
 import { syncAccount } from './syncAccount.ts';

@@ -1,7 +1,7 @@
 import { type CalendarEvent, toInstant } from '@daylark/core';
 
+import { type EventFields, hasEventFields } from '../../adapters/calendar/eventFields.ts';
 import { parseAllDayTimes, parseEventText } from '../../adapters/calendar/parsing.ts';
-import { type EventFields, hasEventFields } from './eventFields.ts';
 
 /** Instants outside four-digit years do not sort as strings. */
 const SORTABLE_TIMES = { min: Date.UTC(1000, 0, 1), max: Date.UTC(9999, 11, 31) };

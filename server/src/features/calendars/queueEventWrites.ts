@@ -1,10 +1,13 @@
 import { type CalendarEvent, toDeletion, toUpsert } from '@daylark/core';
 import { and, eq, isNotNull } from 'drizzle-orm';
 
-import type { RecordTransition } from '../../db/changeListener.ts';
+import {
+  diffEventFields,
+  hasEventFields,
+  pickEventFields,
+} from '../../adapters/calendar/eventFields.ts';
 import { selectRecords } from '../../db/records.ts';
-import type { UserTransaction } from '../../db/runUserTransaction.ts';
-import { diffEventFields, hasEventFields, pickEventFields } from './eventFields.ts';
+import type { RecordTransition, UserTransaction } from '../../db/runUserTransaction.ts';
 import { saveProviderChanges } from './saveProviderChanges.ts';
 import { calendars, eventWrites } from './tables.ts';
 import type { EventWrite } from './writeQueue.ts';

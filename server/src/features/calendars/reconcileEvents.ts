@@ -11,9 +11,9 @@ import {
 } from '@daylark/core';
 import { and, eq, inArray, isNotNull, isNull, type SQL } from 'drizzle-orm';
 
+import { hasEventFields } from '../../adapters/calendar/eventFields.ts';
 import { selectRecords } from '../../db/records.ts';
 import type { UserTransaction } from '../../db/runUserTransaction.ts';
-import { hasEventFields } from './eventFields.ts';
 import {
   type ExternalEvent,
   hasSyncedFields,

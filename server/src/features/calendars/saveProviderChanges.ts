@@ -9,7 +9,7 @@ import {
 import type { UserTransaction } from '../../db/runUserTransaction.ts';
 import { RecordLoader } from '../edits/recordLoader.ts';
 import { slotOffers } from '../offers/tables.ts';
-import { blocks } from '../plans/tables.ts';
+import { blocks } from '../planning/tables.ts';
 import { SYNC_ORIGINS } from './origins.ts';
 
 /** Saves an external calendar's changes and confirmed deletions, with their blocks and offers. */

@@ -18,9 +18,9 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
+import type { EventFields } from '../../adapters/calendar/eventFields.ts';
 import { instant, instantOrDate } from '../../db/columnTypes.ts';
 import { createSyncColumns, createSyncIndex, createUserIdColumn } from '../../db/userColumns.ts';
-import type { EventFields } from './eventFields.ts';
 
 export const calendarAccounts = pgTable(
   'calendar_accounts',

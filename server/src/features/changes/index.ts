@@ -1,8 +1,8 @@
 import type { ChangePage } from '@daylark/core';
 import { Router } from 'express';
 
+import type { Feature } from '../../dependencies.ts';
 import { getSession } from '../../http/authentication.ts';
-import type { Feature } from '../feature.ts';
 import { decodeCursor, encodeCursor } from './cursor.ts';
 import { readChangePage } from './readChangePage.ts';
 

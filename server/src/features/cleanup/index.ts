@@ -1,12 +1,11 @@
 import { toInstant } from '@daylark/core';
 import { lt, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
-import type { Dependencies } from '../../dependencies.ts';
+import type { Dependencies, Feature } from '../../dependencies.ts';
 import { idempotencyKeys, rateLimits } from '../../http/tables.ts';
 import { unlockAbandonedJobs } from '../../jobs/unlockAbandonedJobs.ts';
 import { magicLinks, nonces, sessionTokens } from '../auth/tables.ts';
 import { checkpoints, tombstones } from '../changes/tables.ts';
-import type { Feature } from '../feature.ts';
 
 const FAILED_JOB_RETENTION_DAYS = 7;
 const IDEMPOTENCY_RETENTION_DAYS = 90;

@@ -1,7 +1,7 @@
 import type { DeviceEvent, DeviceWrite } from '@daylark/core';
 
+import { hasEventFields } from '../../adapters/calendar/eventFields.ts';
 import type { UserTransaction } from '../../db/runUserTransaction.ts';
-import { hasEventFields } from '../calendars/eventFields.ts';
 import { normalizeEvent } from '../calendars/externalEvents.ts';
 import { listPendingWrites } from '../calendars/writeQueue.ts';
 import { completeWrite, overrideWrite } from '../calendars/writeResults.ts';

@@ -1,4 +1,4 @@
-import type { Feature } from '../feature.ts';
+import type { Feature } from '../../dependencies.ts';
 import { createDeviceRouter } from './routes.ts';
 
 export const deviceCalendarsFeature: Feature = { createPrivateRouter: createDeviceRouter };

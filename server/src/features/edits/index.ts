@@ -1,4 +1,4 @@
-import type { Feature } from '../feature.ts';
+import type { Feature } from '../../dependencies.ts';
 import { createEditRouter } from './routes.ts';
 
 export const editsFeature: Feature = { createPrivateRouter: createEditRouter };

@@ -2,7 +2,7 @@ import { DomainError } from '@daylark/core';
 import { sql } from 'drizzle-orm';
 import { Router } from 'express';
 
-import type { Feature } from '../feature.ts';
+import type { Feature } from '../../dependencies.ts';
 
 export const healthFeature: Feature = {
   createPublicRouter: ({ database }) =>

@@ -1,4 +1,4 @@
-import type { Feature } from '../feature.ts';
+import type { Feature } from '../../dependencies.ts';
 import { createImportJobs, deleteExpiredImports, resumeStalledImports } from './jobs.ts';
 import { createImportsRouter } from './routes.ts';
 

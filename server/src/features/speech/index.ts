@@ -1,4 +1,4 @@
-import type { Feature } from '../feature.ts';
+import type { Feature } from '../../dependencies.ts';
 import { createSpeechRouter } from './routes.ts';
 
 export { hasAudio, receiveAudio, transcribeUpload } from './transcribeUpload.ts';

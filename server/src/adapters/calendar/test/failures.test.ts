@@ -20,7 +20,7 @@ async function startFixedServer(createBody: (origin: string) => unknown) {
 
 describe.each(PROVIDER_NAMES)('%s', (name) => {
   test.each(['serverError', 'invalidBody', 'dropResponse', 'syncTokenExpired'] as const)(
-    'F15: %s on page 2 gives no partial list, and the retry lists everything',
+    '%s on page 2 gives no partial list, and the retry lists everything',
     async (type) => {
       const { account, listEvents } = await connectAccount(name);
       account.pageSize = 10;

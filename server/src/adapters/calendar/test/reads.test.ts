@@ -6,7 +6,7 @@ import { PROVIDER_NAMES, RANGE, startProviderFixture, TIMES } from './providerFi
 const { connectAccount } = await startProviderFixture();
 
 describe.each(PROVIDER_NAMES)('%s', (name) => {
-  test('F15: calendars are listed across pages, and only the user’s own affect availability', async () => {
+  test('calendars are listed across pages, and only the user’s own affect availability', async () => {
     const { client } = await connectAccount(name, { seed: 'edgeCases' });
 
     const [primaryCalendar, ...otherCalendars] = await client.listCalendars();
@@ -35,7 +35,7 @@ describe.each(PROVIDER_NAMES)('%s', (name) => {
     }
   });
 
-  test('F15: all 23 events arrive in pages of 10, 0, 10 and 3', async () => {
+  test('all 23 events arrive in pages of 10, 0, 10 and 3', async () => {
     const { account, listEvents } = await connectAccount(name);
     account.pageSize = 10;
     const eventIds = Array.from({ length: 23 }, () => account.addEvent(TIMES).id);
@@ -47,7 +47,7 @@ describe.each(PROVIDER_NAMES)('%s', (name) => {
   });
 
   test.each(['America/Los_Angeles', 'Asia/Tokyo', 'Asia/Kathmandu'])(
-    'F04: dates and instants are the same for an account in %s',
+    'dates and instants are the same for an account in %s',
     async (timeZone) => {
       const { account, listEvents } = await connectAccount(name, { timeZone });
       account.addEvent({ start: '2027-06-15', end: '2027-06-16' });
@@ -77,7 +77,7 @@ describe.each(PROVIDER_NAMES)('%s', (name) => {
     expect(events.map((event) => event.title)).toEqual(['Long', 'All day']);
   });
 
-  test('F07: declined, cancelled and free events leave 180 of 240 minutes free', async () => {
+  test('declined, cancelled and free events leave 180 of 240 minutes free', async () => {
     const { account, listEvents } = await connectAccount(name, { timeZone: 'Europe/Madrid' });
     const getTimes = (start: string, end: string) => ({
       start: `2027-02-16T${start}:00+01:00`,
@@ -134,7 +134,7 @@ describe.each(PROVIDER_NAMES)('%s', (name) => {
     ]);
   });
 
-  test('F16: a deleted occurrence is absent, and a moved one keeps its id', async () => {
+  test('a deleted occurrence is absent, and a moved one keeps its id', async () => {
     const { account, client, calendarId, listEvents } = await connectAccount(name);
     const [first, second, third] = account.addSeries({
       start: '2027-05-11T09:00:00Z',

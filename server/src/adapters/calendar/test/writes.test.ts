@@ -21,7 +21,7 @@ describe.each(PROVIDER_NAMES)('%s', (name) => {
     return { ...connection, event: (await client.getEvent(calendarId, id))! };
   }
 
-  test('F14: a created event returns in a list with its id, fields and idempotency key', async () => {
+  test('a created event returns in a list with its id, fields and idempotency key', async () => {
     const { client, calendarId, listEvents } = await connectAccount(name);
     const fields = {
       ...FIELDS,

@@ -77,7 +77,7 @@ function removeOverprints(fragments: readonly Fragment[]): Fragment[] {
   });
 }
 
-function normalizeText(text: string): string {
+function replaceMisencodedGlyphs(text: string): string {
   return (
     text
       // Symbol and Wingdings bullets have private-use code points.
@@ -107,7 +107,7 @@ export function buildWords(runs: readonly TextRun[]): DocumentWord[] {
   }
   return words
     .map(({ text, left, right, baseline, fontSize }) => ({
-      text: normalizeText(text),
+      text: replaceMisencodedGlyphs(text),
       left,
       top: baseline - fontSize * ASCENT,
       right,

@@ -64,7 +64,7 @@ function answerOverdue(context: ResolutionContext): Answer {
   return describeTasks(tasks, TEXT.overdueTasks);
 }
 
-function describeMoment(time: number, period: string, { records }: ResolutionContext): Answer {
+function describeScheduleAt(time: number, period: string, { records }: ResolutionContext): Answer {
   const events = listScheduleItems(records, { start: time, end: time + 1 }).filter(
     ({ busy, visible, allDay }) => busy || (visible && !allDay),
   );
@@ -77,7 +77,7 @@ function describeMoment(time: number, period: string, { records }: ResolutionCon
 function answerMoment(time: ClockTime, when: TimeSpec, context: ResolutionContext): Answer {
   const user = getUser(context.records);
   const start = resolveStart(time, when, { now: context.now, timeZone: user.timeZone, title: '' });
-  return describeMoment(
+  return describeScheduleAt(
     start,
     `${formatPeriod(context, toLocalDate(start, user.timeZone))} at ${formatTime(start, user)}`,
     context,
@@ -162,7 +162,7 @@ function findAnswer(interpretation: Interpretation, context: ResolutionContext):
   const { topic, title, when, position } = interpretation;
   if (topic === 'completion') return answerCompletion(interpretation, context);
   if (topic === 'overdue') return answerOverdue(context);
-  if (topic === 'current') return describeMoment(context.now, TEXT.rightNow, context);
+  if (topic === 'current') return describeScheduleAt(context.now, TEXT.rightNow, context);
   if (topic === 'availability')
     return answerAvailability({ ...when, dayPart: when.dayPart ?? inferDayPart(title) }, context);
 

@@ -1,7 +1,7 @@
 import type { AssistantDraft, User } from '@daylark/core';
 
 import type { TestServer } from '../../../../test/createTestServer.ts';
-import { createPlanAccount } from '../../plans/test/planAccount.ts';
+import { createPlanAccount } from '../../planning/test/planAccount.ts';
 
 export const DRAFTS_PATH = '/v1/assistant/drafts';
 

@@ -1,7 +1,7 @@
 import { afterAll, afterEach } from 'vitest';
 
 import { createTestServer } from '../../../../test/createTestServer.ts';
-import type { ChangeListener } from '../../../db/changeListener.ts';
+import type { ChangeListener } from '../../../db/runUserTransaction.ts';
 import { FEATURES } from '../../index.ts';
 import { users } from '../../users/tables.ts';
 

@@ -1,7 +1,7 @@
 import { type Block, getEnclosingInterval, toInstant } from '@daylark/core';
 import { and, eq, gt, or } from 'drizzle-orm';
 
-import { blocks } from '../../plans/tables.ts';
+import { blocks } from '../../planning/tables.ts';
 import type { RecordLoader } from '../recordLoader.ts';
 import { loadUnavailableTime } from './loadUnavailableTime.ts';
 

@@ -1,5 +1,5 @@
 import { slotOffers } from '../../offers/tables.ts';
-import { blocks } from '../../plans/tables.ts';
+import { blocks } from '../../planning/tables.ts';
 import type { EditLoaders, RecordLoader } from '../recordLoader.ts';
 import { loadOpenBlocks } from './blockRelations.ts';
 

@@ -1,7 +1,7 @@
 import type { Goal, Task } from '@daylark/core';
 
 import { goals, tasks } from '../../life/tables.ts';
-import { blocks } from '../../plans/tables.ts';
+import { blocks } from '../../planning/tables.ts';
 import type { EditLoaders, RecordLoader } from '../recordLoader.ts';
 import {
   loadBlockEvents,

@@ -4,7 +4,7 @@ import { and, eq, gt } from 'drizzle-orm';
 import { overlapsRange } from '../../../db/overlapsRange.ts';
 import { events } from '../../calendars/tables.ts';
 import { slotOffers } from '../../offers/tables.ts';
-import { blocks } from '../../plans/tables.ts';
+import { blocks } from '../../planning/tables.ts';
 import type { RecordLoader } from '../recordLoader.ts';
 
 /** Loads what `getBusyIntervals` reads for the same `range`. */

@@ -1,6 +1,6 @@
 import { findOfferedSlot, toInterval } from '@daylark/core';
 
-import { bookingLinks } from '../../bookings/tables.ts';
+import { bookingLinks } from '../../booking/tables.ts';
 import type { EditLoaders, RecordLoader } from '../recordLoader.ts';
 import { loadBusyTime } from './loadUnavailableTime.ts';
 

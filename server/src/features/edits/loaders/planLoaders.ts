@@ -1,6 +1,6 @@
 import { type Block, getEnclosingInterval } from '@daylark/core';
 
-import { blocks } from '../../plans/tables.ts';
+import { blocks } from '../../planning/tables.ts';
 import type { EditLoaders, RecordLoader } from '../recordLoader.ts';
 import {
   loadBlockEvents,

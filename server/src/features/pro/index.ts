@@ -1,8 +1,8 @@
-import type { Feature } from '../feature.ts';
+import type { Feature } from '../../dependencies.ts';
 import { createBillingJobs, enqueueEntitlementRefreshes } from './jobs.ts';
 import { createBillingRouter } from './routes.ts';
 
-export const billingFeature: Feature = {
+export const proFeature: Feature = {
   createPrivateRouter: createBillingRouter,
   createJobs: createBillingJobs,
   periodicJobs: [

@@ -1,7 +1,7 @@
 import type { Booking, BookingParty } from '@daylark/core';
 import { eq, sql } from 'drizzle-orm';
 
-import type { ChangeListener } from '../../../db/changeListener.ts';
+import type { ChangeListener } from '../../../db/runUserTransaction.ts';
 import type { Dependencies } from '../../../dependencies.ts';
 import { findGuestBooking, hasBookingEnded } from '../guestBooking.ts';
 import { findRebookingUrl } from '../linkRecords.ts';

@@ -1,7 +1,7 @@
 import { Router } from 'express';
 
 import type { Mail } from '../../adapters/smtp.ts';
-import type { Feature } from '../feature.ts';
+import type { Feature } from '../../dependencies.ts';
 import { createGuestApiRouter } from './apiRoutes.ts';
 import { bookedEventListener } from './bookedEventListener.ts';
 import { calendarDeletionListener, deleteUnsentLinks } from './linkMaintenance.ts';
@@ -14,7 +14,7 @@ import {
 } from './mail/mailJobs.ts';
 import { createGuestPageRouter } from './pageRoutes.ts';
 
-export const bookingsFeature: Feature = {
+export const bookingFeature: Feature = {
   createPublicRouter: (dependencies) =>
     Router().use(createGuestApiRouter(dependencies), createGuestPageRouter(dependencies)),
   createJobs: (dependencies) => ({

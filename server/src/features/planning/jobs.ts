@@ -3,9 +3,8 @@ import { and, eq, gt, lte, or } from 'drizzle-orm';
 import type { Task, TaskList } from 'graphile-worker';
 
 import { runUserTransaction, type UserTransaction } from '../../db/runUserTransaction.ts';
-import type { Dependencies } from '../../dependencies.ts';
+import type { Dependencies, PeriodicJob } from '../../dependencies.ts';
 import { enqueueJobs } from '../../jobs/enqueueJob.ts';
-import type { PeriodicJob } from '../feature.ts';
 import { finalizeUserBlocks } from './finalizeUserBlocks.ts';
 import { runPlanSchedule } from './planSchedule.ts';
 import { blocks, planSchedules } from './tables.ts';

@@ -19,7 +19,7 @@ const { server, createOwner, createLink } = await setUpBookingTests();
 test.each([
   ['the same start', '2027-07-13T09:00:00.000Z', '2027-07-13T09:00:00.000Z'],
   ['overlapping starts', '2027-07-13T13:00:00.000Z', '2027-07-13T13:15:00.000Z'],
-])('F17: of two guests with %s, exactly one is confirmed', async (_name, ...starts) => {
+])('of two guests with %s, exactly one is confirmed', async (_name, ...starts) => {
   server.clock.setTime('2027-07-12T11:00Z');
   const owner = await createOwner({ timeZone: 'Europe/London' });
   const link = await createLink(owner, { hours: toDailyHours('09:00', '17:00'), bufferMin: 0 });
@@ -34,7 +34,7 @@ test.each([
   expect((await link.listStarts()).filter((start) => starts.includes(start))).toEqual([]);
 });
 
-test('F18: a start that was never offered is refused and writes nothing', async () => {
+test('a start that was never offered is refused and writes nothing', async () => {
   server.clock.setTime('2027-04-13T13:40Z');
   const owner = await createOwner({ timeZone: 'America/Toronto' });
   await createEvent(owner, { start: '2027-04-14T14:00Z', end: '2027-04-14T15:00Z' });
@@ -55,7 +55,7 @@ test('F18: a start that was never offered is refused and writes nothing', async 
   await link.bookSlot('2027-04-14T11:30-04:00').expect(201);
 });
 
-test('F19: the link’s buffer surrounds an event on another calendar', async () => {
+test('the link’s buffer surrounds an event on another calendar', async () => {
   server.clock.setTime('2027-11-16T17:00Z');
   const owner = await createConnectedAccount(server, 'google', {
     tier: 'pro',
@@ -75,7 +75,7 @@ test('F19: the link’s buffer surrounds an event on another calendar', async ()
   await link.bookSlot('2027-11-17T15:30+01:00').expect(409);
 });
 
-test('F20: the cached events of an account that needs reauthorization still block', async () => {
+test('the cached events of an account that needs reauthorization still block', async () => {
   server.clock.setTime('2027-10-12T15:55Z');
   const owner = await createConnectedAccount(server, 'google', {
     tier: 'pro',

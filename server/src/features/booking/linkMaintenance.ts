@@ -1,9 +1,8 @@
 import { DAY_MS, getDefaultCalendar, toDeletion, toInstant, toUpsert } from '@daylark/core';
 import { and, eq, inArray, isNotNull, lt, notExists } from 'drizzle-orm';
 
-import type { ChangeListener } from '../../db/changeListener.ts';
 import { loadRecords, selectRecords } from '../../db/records.ts';
-import { runUserTransaction } from '../../db/runUserTransaction.ts';
+import { type ChangeListener, runUserTransaction } from '../../db/runUserTransaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { slotOffers } from '../offers/tables.ts';
 import { bookingLinks } from './tables.ts';

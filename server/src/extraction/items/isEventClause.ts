@@ -15,7 +15,7 @@ const DEADLINE_CUE = regex`
 const ACTION_TITLE = regex`^(?!research)(?:${CHORE_VERB}|${CREATE_VERB}) |\b(?:for|about|on) `;
 
 /** Whether the item read from the tokenized `text` takes place, unlike "Quiz 2 due" or "Book test". */
-export function namesEvent(
+export function isEventClause(
   { title, time }: Pick<ExtractedItem, 'title' | 'time'>,
   text: string,
 ): boolean {

@@ -1,9 +1,12 @@
 import { type Booking, getEventInterval, toInstantRange, toUpsert } from '@daylark/core';
 import { and, eq } from 'drizzle-orm';
 
-import type { ChangeListener, RecordTransition } from '../../db/changeListener.ts';
 import { overlapsRange } from '../../db/overlapsRange.ts';
-import type { UserTransaction } from '../../db/runUserTransaction.ts';
+import type {
+  ChangeListener,
+  RecordTransition,
+  UserTransaction,
+} from '../../db/runUserTransaction.ts';
 import { SYNC_ORIGINS } from '../calendars/origins.ts';
 import { RecordLoader } from '../edits/recordLoader.ts';
 import { hasBookingEnded } from './guestBooking.ts';

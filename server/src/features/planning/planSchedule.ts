@@ -9,8 +9,7 @@ import {
 } from '@daylark/core';
 import { sql } from 'drizzle-orm';
 
-import type { ChangeListener } from '../../db/changeListener.ts';
-import type { UserTransaction } from '../../db/runUserTransaction.ts';
+import type { ChangeListener, UserTransaction } from '../../db/runUserTransaction.ts';
 import { draftPlan } from './draftPlan.ts';
 import { expireDrafts } from './expireDrafts.ts';
 import { planSchedules } from './tables.ts';
