@@ -1,6 +1,5 @@
 import { DomainError } from '@daylark/core';
-
-import { getSampleReader, type SampleFormat } from './sampleFormats.ts';
+import g711 from 'alawmulaw';
 
 const RIFF_HEADER_BYTES = 12;
 const CHUNK_HEADER_BYTES = 8;
@@ -8,9 +7,12 @@ const MIN_FORMAT_CHUNK_BYTES = 16;
 const MAX_CHUNK_COUNT = 64;
 const EXTENSIBLE_FORMAT_TAG = 0xfffe;
 const SUBFORMAT_OFFSET = 24;
+const FORMAT_TAGS = { pcm: 1, float: 3, aLaw: 6, muLaw: 7 };
 const SAMPLE_RATES = { min: 4000, max: 192_000 };
 
-type WavFormat = SampleFormat & {
+type WavFormat = {
+  formatTag: number;
+  bytesPerSample: number;
   sampleRate: number;
   channelCount: number;
   isLittleEndian: boolean;
@@ -25,6 +27,33 @@ function createAudioError(problem: string): DomainError {
 
 function toDataView(bytes: Uint8Array): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+}
+
+/** Returns the sample at `offset`, scaled to the range -1 to 1. */
+type SampleReader = (data: Buffer, offset: number) => number;
+
+/** Throws `invalid_audio` for a compressed or unknown format. */
+function getSampleReader({ formatTag, bytesPerSample, isLittleEndian }: WavFormat): SampleReader {
+  const byteOrder = isLittleEndian ? 'LE' : 'BE';
+  if (formatTag === FORMAT_TAGS.pcm && bytesPerSample >= 2 && bytesPerSample <= 4) {
+    const method = `readInt${byteOrder}` as const;
+    const fullScale = 2 ** (8 * bytesPerSample - 1);
+    return (data, offset) => data[method](offset, bytesPerSample) / fullScale;
+  }
+  if (formatTag === FORMAT_TAGS.float && (bytesPerSample === 4 || bytesPerSample === 8)) {
+    const method = `read${bytesPerSample === 4 ? 'Float' : 'Double'}${byteOrder}` as const;
+    return (data, offset) => data[method](offset);
+  }
+  if (formatTag === FORMAT_TAGS.pcm && bytesPerSample === 1) {
+    return (data, offset) => data.readUInt8(offset) / 2 ** 7 - 1;
+  }
+  if ((formatTag === FORMAT_TAGS.aLaw || formatTag === FORMAT_TAGS.muLaw) && bytesPerSample === 1) {
+    const codec = formatTag === FORMAT_TAGS.aLaw ? g711.alaw : g711.mulaw;
+    return (data, offset) => codec.decodeSample(data.readUInt8(offset)) / 2 ** 15;
+  }
+  throw createAudioError(
+    `must hold PCM, float, A-law or mu-law samples; received format tag ${formatTag} with ${bytesPerSample} bytes per sample`,
+  );
 }
 
 function findChunk(file: Buffer, chunkId: string, isLittleEndian: boolean): Buffer {
@@ -77,14 +106,14 @@ export function parseWav(file: Buffer): WavClip {
 
 /** Returns the mean of the channels, at the clip's own sample rate. */
 export function decodeMonoSamples(clip: WavClip): Float32Array {
-  const { channelCount, bytesPerSample, isLittleEndian } = clip;
+  const { channelCount, bytesPerSample } = clip;
   const readSample = getSampleReader(clip);
-  const view = toDataView(clip.data);
+  const data = Buffer.from(clip.data.buffer, clip.data.byteOffset, clip.data.byteLength);
   return new Float32Array(clip.frameCount).map((_, frameIndex) => {
     let sum = 0;
     for (let channel = 0; channel < channelCount; channel += 1) {
       const offset = (frameIndex * channelCount + channel) * bytesPerSample;
-      sum += readSample(view, offset, isLittleEndian);
+      sum += readSample(data, offset);
     }
     return Number.isFinite(sum) ? sum / channelCount : 0;
   });
