@@ -1,9 +1,11 @@
 import javascript from '@eslint/js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import importSort from 'eslint-plugin-simple-import-sort';
 import typescript from 'typescript-eslint';
 
+const SOURCE_EXTENSIONS = ['.ts', '.tsx'];
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**'];
 
 /** Forbids `workspace` to import `forbiddenWorkspaces`, by package name or by relative path. */
@@ -69,11 +71,36 @@ export default defineConfig(
     languageOptions: { sourceType: 'commonjs', globals: { jest: 'readonly', process: 'readonly' } },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  {
+    files: ['{core,server}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/extensions': SOURCE_EXTENSIONS,
+      'import-x/ignore': ['node_modules'],
+      'import-x/resolver-next': [
+        createNodeResolver({
+          extensions: SOURCE_EXTENSIONS,
+          // Resolves the app's path aliases.
+          tsconfig: { configFile: `${import.meta.dirname}/mobile/tsconfig.json` },
+        }),
+      ],
+    },
+    rules: { 'import-x/no-cycle': ['error', { includeTypes: true }] },
+  },
   restrictImports(
     'core',
     ['server', 'mobile', 'dev'],
     [{ regex: '^(node:|react)', message: 'core has no I/O and no React.' }],
   ),
   restrictImports('server', ['mobile', 'dev']),
+  {
+    ...restrictImports(
+      'server',
+      ['mobile', 'dev'],
+      [{ regex: '/(features/|dependencies\\.ts$)', message: 'An adapter imports no feature.' }],
+    ),
+    files: ['server/src/adapters/**'],
+  },
   restrictImports('mobile', ['server', 'dev']),
 );

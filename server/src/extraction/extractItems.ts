@@ -6,7 +6,6 @@ import { classifyItem } from './items/classifyItem.ts';
 import { findCandidates } from './items/findCandidates.ts';
 import { type DatedCandidate, selectCandidates } from './items/selectCandidates.ts';
 import { analyzeLayout, type Block } from './layout/analyzeLayout.ts';
-import { isNotesDocument } from './notes/isNotesDocument.ts';
 import { readNoteItems } from './notes/readNoteItems.ts';
 import { createOutlineReader } from './passages/createOutlineReader.ts';
 import { readTablePassages } from './passages/readTablePassages.ts';
@@ -16,6 +15,17 @@ export type Extraction = { items: ExtractedItem[]; isDateOrderAmbiguous: boolean
 
 /** Bounds the pairwise comparison of candidates. */
 const MAX_CANDIDATE_COUNT = 1000;
+
+const MAX_NOTES_LENGTH = 8000;
+const MAX_COURSE_TERM_COUNT = 1;
+const COURSE_TERM =
+  /\b(?:syllabus|instructor|office hours|grading|prerequisites?|textbook|semester|lectures?|course|schedule|no class|topics?|week \d+|(?:fall|spring|winter|summer|autumn) 20\d\d)\b/gi;
+
+/** In personal notes every list entry is a to-do, whereas in a syllabus most are not. */
+function isNotesDocument(text: string): boolean {
+  if (text.length > MAX_NOTES_LENGTH) return false;
+  return new Set(text.toLowerCase().match(COURSE_TERM)).size <= MAX_COURSE_TERM_COUNT;
+}
 
 function getBlockText(block: Block): string {
   const paragraphs = block.kind === 'table' ? block.rows.flat(2) : [block];

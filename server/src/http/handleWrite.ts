@@ -6,12 +6,10 @@ import { runUserTransaction, type UserTransaction } from '../db/runUserTransacti
 import type { Dependencies } from '../dependencies.ts';
 import { hashText } from '../secrets.ts';
 import { getUserId } from './authentication.ts';
-import { idempotencyKeys } from './tables.ts';
+import { idempotencyKeys, type WriteResult } from './tables.ts';
 
 const KEY_HEADER = 'Idempotency-Key';
 const MAX_KEY_LENGTH = 255;
-
-export type WriteResult = { status: number; body?: unknown };
 
 export type WriteHandler = (tx: UserTransaction, request: Request) => Promise<WriteResult>;
 

@@ -3,7 +3,8 @@ import { bigint, index, integer, json, pgTable, primaryKey, text } from 'drizzle
 import { DATABASE_NOW, instant } from '../db/columnTypes.ts';
 import { excludeFromExport } from '../db/excludeFromExport.ts';
 import { createUserIdColumn } from '../db/userColumns.ts';
-import type { WriteResult } from './handleWrite.ts';
+
+export type WriteResult = { status: number; body?: unknown };
 
 export const idempotencyKeys = pgTable(
   'idempotency_keys',

@@ -74,7 +74,11 @@ function isWorkHeading({ text, lineHeight }: Paragraph, currentHeading?: Paragra
 }
 
 /** Whether `text` is only a date, directly under a short heading such as "Final exam". */
-function datesHeading(text: string, { start, end }: WrittenDate, heading: Scope<string>): boolean {
+function isDateOfHeading(
+  text: string,
+  { start, end }: WrittenDate,
+  heading: Scope<string>,
+): boolean {
   const isOnlyDate = start === 0 && TIME_OR_END.test(text.slice(end));
   return (
     isOnlyDate &&
@@ -123,7 +127,7 @@ export function createOutlineReader(): OutlineReader {
       leadingDate &&
       !dateScope &&
       headingScope &&
-      datesHeading(text, leadingDate, headingScope)
+      isDateOfHeading(text, leadingDate, headingScope)
     ) {
       const entry = `${headingScope.value}: ${text}`;
       headingScope = extendScope(headingScope, paragraph);
