@@ -1,11 +1,13 @@
+import { CONTROLS_TEXT } from '@Constants/Text/controls';
 import { SPACING } from '@Constants/Theme';
 import { useBottomInset } from '@Hooks/useBottomInset';
+import { useNavigation } from '@react-navigation/native';
 import { createThemedStyles } from '@Utils/createThemedStyles';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BackButton } from './BackButton';
+import { IconButton } from './IconButton';
 import { KeyboardSafeView } from './KeyboardSafeView';
 import { ScreenHeader } from './ScreenHeader';
 import { ThemedRefreshControl } from './ThemedRefreshControl';
@@ -28,6 +30,17 @@ type ScreenProps = {
   onRefresh?: () => void;
   children: ReactNode;
 };
+
+function BackButton(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="chevron-left"
+      label={CONTROLS_TEXT.back}
+      onPress={() => navigation.goBack()}
+    />
+  );
+}
 
 export function Screen({
   title,

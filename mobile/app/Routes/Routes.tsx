@@ -1,7 +1,8 @@
 import { PlainScreen } from '@Components/PlainScreen';
 import { useAppSelector } from '@Hooks/useAppSelector';
 import { useNavigationTheme } from '@Hooks/useNavigationTheme';
-import { NavigationContainer } from '@react-navigation/native';
+import { useServices } from '@Hooks/useServices';
+import { NavigationContainer, useLinkTo } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AreaScreen } from '@Screens/Area/AreaScreen';
 import { BoardScreen } from '@Screens/Board/BoardScreen';
@@ -25,14 +26,22 @@ import { SignInScreen } from '@Screens/SignIn/SignInScreen';
 import { TaskEditorScreen } from '@Screens/TaskEditor/TaskEditorScreen';
 import { type AppPhase, selectAppPhase } from '@Store/selectors';
 import type { RootStackParamList } from '@Types/navigation';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { LINKING } from './linking';
 import { MainTabs } from './MainTabs';
 import { renderScreenLayout } from './ScreenLayout';
-import { SystemLinkHandler } from './SystemLinkHandler';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/** Opens the screen of a tapped notification or quick action. The navigator must be ready. */
+function SystemLinkHandler(): null {
+  const { push, quickActions } = useServices();
+  const linkTo = useLinkTo();
+  useEffect(() => push.receive((path) => linkTo(`/${path}`)), [push, linkTo]);
+  useEffect(() => quickActions.receive((path) => linkTo(`/${path}`)), [quickActions, linkTo]);
+  return null;
+}
 
 export function Routes(): ReactElement {
   const phase = useAppSelector(selectAppPhase);

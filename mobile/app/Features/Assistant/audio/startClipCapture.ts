@@ -1,8 +1,8 @@
 import { INPUT_LIMITS } from '@daylark/core';
 import type { AudioChunk, Recorder, Recording } from '@Types/services';
+import { clampValue } from '@Utils/clampValue';
 
 import { encodeWav, quantizeSamples } from './encodeWav';
-import { measureLevel } from './measureLevel';
 
 const PARTIAL_INTERVAL_SEC = 1;
 /** A shorter hold is a slow tap, or was interrupted by the permission prompt. */
@@ -24,6 +24,16 @@ export type CaptureListeners = {
 };
 
 export type ClipCapture = { finish: () => void; cancel: () => void };
+
+/** In dBFS: a quiet room, and speech close to the phone. */
+const DISPLAY_RANGE = { min: -58, max: -16 };
+
+/** Returns the loudness of `samples` from 0 to 1. */
+function measureLevel(samples: Float32Array): number {
+  const power = samples.reduce((sum, sample) => sum + sample * sample, 0) / (samples.length || 1);
+  const { min, max } = DISPLAY_RANGE;
+  return clampValue((10 * Math.log10(power) - min) / (max - min), 0, 1);
+}
 
 /** Records one clip in memory, until it is finished, cancelled or reaches the length limit. */
 export function startClipCapture(recorder: Recorder, listeners: CaptureListeners): ClipCapture {

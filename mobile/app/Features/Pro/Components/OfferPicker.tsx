@@ -3,15 +3,22 @@ import { Icon } from '@Components/Icon';
 import { Touchable } from '@Components/Touchable';
 import { PRO_TEXT } from '@Constants/Text/pro';
 import { COMPACT_FONT_SCALE, FONTS, RADIUS, SPACING } from '@Constants/Theme';
+import type { StoreOffer } from '@Types/services';
 import { createThemedStyles } from '@Utils/createThemedStyles';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { getSavingPercent } from '../getSavingPercent';
 import type { StoreOffers } from '../hooks/useStoreOffers';
 
 /** Keeps a price on one line. With large system text the offers stack. */
 const MIN_OFFER_WIDTH = 120;
+
+/** An annual offer's saving over twelve monthly payments, rounded down so it is never overstated. */
+function getSavingPercent(offer: StoreOffer, offers: readonly StoreOffer[]): number {
+  const monthlyOffer = offers.find(({ period }) => period === 'month');
+  if (offer.period !== 'year' || !monthlyOffer) return 0;
+  return Math.max(0, Math.floor(100 - (100 * offer.price) / (12 * monthlyOffer.price)));
+}
 
 export function OfferPicker({
   offers,

@@ -2,18 +2,33 @@ import { Button } from '@Components/Button';
 import { ItemCard } from '@Components/ItemCard';
 import { Toggle } from '@Components/Toggle';
 import { BOOKING_LINKS_TEXT } from '@Constants/Text/bookingLinks';
-import { type BookingLink, formatDuration } from '@daylark/core';
+import {
+  type BookingLink,
+  formatDuration,
+  formatWeekday,
+  WEEKDAYS,
+  type WeeklyHours,
+} from '@daylark/core';
 import { SyncMarker } from '@Features/Sync/SyncMarker';
 import { useAppSelector } from '@Hooks/useAppSelector';
 import { selectIsPro } from '@Store/selectors';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatWeekdays } from '../formatWeekdays';
 import { useLinkActions } from '../hooks/useLinkActions';
 import { styles } from '../styles';
 
 const TEXT = BOOKING_LINKS_TEXT.link;
+
+/** The weekdays that have ranges in `hours`: `Mon–Fri`, `Tue, Thu` or `Every day`. */
+function formatWeekdays(hours: WeeklyHours): string {
+  const weekdays = WEEKDAYS.filter((weekday) => hours[weekday]?.length);
+  if (weekdays.length === 0) return TEXT.noDays;
+  if (weekdays.length === WEEKDAYS.length) return TEXT.everyDay;
+  const names = weekdays.map(formatWeekday);
+  const isConsecutive = WEEKDAYS.join().includes(weekdays.join());
+  return isConsecutive && names.length > 2 ? `${names[0]}–${names.at(-1)}` : names.join(', ');
+}
 
 export function LinkCard({ link }: { link: BookingLink }): ReactElement {
   const { copyLink, shareLink, openEditor, setActive } = useLinkActions(link);
