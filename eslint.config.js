@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+
 import javascript from '@eslint/js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import { createNodeResolver, importX } from 'eslint-plugin-import-x';
@@ -6,6 +8,7 @@ import importSort from 'eslint-plugin-simple-import-sort';
 import typescript from 'typescript-eslint';
 
 const SOURCE_EXTENSIONS = ['.ts', '.tsx'];
+const SCREEN_NAMES = readdirSync(`${import.meta.dirname}/mobile/app/Screens`);
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**'];
 
 /** Forbids `workspace` to import `forbiddenWorkspaces`, by package name or by relative path. */
@@ -18,6 +21,16 @@ function restrictImports(workspace, forbiddenWorkspaces, extraPatterns = []) {
     rules: {
       'no-restricted-imports': ['error', { patterns: [{ regex, message }, ...extraPatterns] }],
     },
+  };
+}
+
+/** Forbids the app's `directories` to import the `upperLayers`, by alias or by relative path. */
+function restrictLayers(directories, upperLayers) {
+  const regex = `^(@|(\\.\\./)+)(${upperLayers.join('|')})/`;
+  const message = 'Imports point down: Routes, Screens, Features, Components.';
+  return {
+    ...restrictImports('mobile', ['server', 'dev'], [{ regex, message }]),
+    files: directories.map((directory) => `mobile/app/${directory}/**`),
   };
 }
 
@@ -72,7 +85,7 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {
-    files: ['{core,server}/**/*.{ts,tsx}'],
+    files: ['{core,server,mobile}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     plugins: { 'import-x': importX },
     settings: {
@@ -103,4 +116,10 @@ export default defineConfig(
     files: ['server/src/adapters/**'],
   },
   restrictImports('mobile', ['server', 'dev']),
+  restrictLayers(
+    ['Components', 'Constants', 'Contexts', 'Hooks', 'Services', 'Store', 'Types', 'Utils'],
+    ['Routes', 'Screens', 'Features'],
+  ),
+  restrictLayers(['Features'], ['Routes', 'Screens']),
+  restrictLayers(['Screens'], ['Routes', 'Screens', ...SCREEN_NAMES]),
 );

@@ -4,11 +4,11 @@ import { ProgressBar } from '@Components/ProgressBar';
 import { IMPORT_TEXT } from '@Constants/Text/imports';
 import type { ThemeColor } from '@Constants/Theme';
 import type { ImportSummary } from '@daylark/core';
-import { PhotoThumbnail } from '@Screens/Import/Components/PhotoThumbnail';
 import type { ReactElement } from 'react';
 
 import { useImportUploads } from './hooks/useImportUploads';
 import type { ImportUpload } from './ImportUploadsProvider';
+import { PhotoThumbnail } from './PhotoThumbnail';
 
 const TEXT = IMPORT_TEXT.progress;
 
