@@ -143,6 +143,7 @@ export const buildTask = createBuilder<'task'>({
   startDate: null,
   estimateMin: 60,
   status: 'todo',
+  hasHardDeadline: false,
   sourceImportId: null,
   createdAt: CREATED_AT,
   completedAt: null,

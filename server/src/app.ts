@@ -4,6 +4,7 @@ import express, { type Express, type RequestHandler, Router } from 'express';
 import helmet from 'helmet';
 
 import type { Dependencies } from './dependencies.ts';
+import { rejectOutdatedApp } from './http/appVersion.ts';
 import { requireSession } from './http/authentication.ts';
 import { createErrorHandler, rejectUnknownRoute } from './http/errors.ts';
 import { logRequests } from './http/logRequests.ts';
@@ -47,7 +48,7 @@ export function createApp(dependencies: Dependencies): Express {
     if (createPublicRouter) publicRouter.use(createPublicRouter(dependencies));
   }
   app.use(publicRouter);
-  app.use('/v1', requireSession(dependencies), rejectUnknownContentType);
+  app.use('/v1', requireSession(dependencies), rejectOutdatedApp, rejectUnknownContentType);
   for (const { createPrivateRouter } of features) {
     if (createPrivateRouter) app.use(createPrivateRouter(dependencies));
   }

@@ -44,21 +44,23 @@ export function getDefaultEventMin(
 
 /** An event's task is the preparation for it, so that its blocks do not read as the event. */
 export function getImportedTaskTitle(
-  { title, type, eventMin }: Pick<ImportItemFields, 'title' | 'type' | 'eventMin'>,
+  item: Pick<ImportItemFields, 'title' | 'type' | 'eventMin'>,
   source: ItemSource,
 ): string {
-  const isEvent = eventMin !== null || isEventItem(type, source);
-  if (!isEvent || PREPARATION_TITLE.test(title)) return title;
+  const { title, type } = item;
+  if (!isPreparationItem(item, source) || PREPARATION_TITLE.test(title)) return title;
   const prefix = isTestType(type) ? 'Study for' : 'Prepare for';
   return truncateText(`${prefix} ${title}`, INPUT_LIMITS.titleLength);
 }
 
-/** Whether `task` prepares for an imported event, so that time after its `due` is of no use. */
-export function isPreparationTask({
-  title,
-  sourceImportId,
-}: Pick<Task, 'title' | 'sourceImportId'>): boolean {
-  return sourceImportId !== null && PREPARATION_TITLE.test(title);
+/** Whether the item's task prepares for an event, which gives it a hard deadline. */
+export function isPreparationItem(
+  item: Pick<ImportItemFields, 'title' | 'type' | 'eventMin'>,
+  source: ItemSource,
+): boolean {
+  return (
+    item.eventMin !== null || isEventItem(item.type, source) || PREPARATION_TITLE.test(item.title)
+  );
 }
 
 /** Keeps a whole term's work out of today's plan. */

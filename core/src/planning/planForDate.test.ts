@@ -18,7 +18,7 @@ import { draftPlanForDate, getBlockReason, isPlanStale, listUnplannedItems } fro
 const options = { now: buildTime('07:00'), date: TEST_DATE };
 const plan = buildDailyPlan();
 
-const PREPARATION_FIELDS = { title: 'Study for Midterm', sourceImportId: 'import' };
+const PREPARATION_FIELDS = { title: 'Midterm revision', hasHardDeadline: true };
 
 const buildProposedBlock = (fields) =>
   buildBlock({ status: 'proposed', planId: plan.id, ...fields });

@@ -1,4 +1,3 @@
-import { isPreparationTask } from '../imports/importedRecords.ts';
 import { filterRecords, getUser, type RecordSet, type RecordTable } from '../records/recordSet.ts';
 import type { Task } from '../schemas/entities/life.ts';
 import type { BlockStatus } from '../schemas/entities/plan.ts';
@@ -84,8 +83,7 @@ function draftAllItems(
   const isDismissed = ({ id }: { id: string }): boolean => dismissedIds.has(id);
   const context = getDayContext(records, { now, date });
   const dayStart = { now: Math.max(now, getPlanRange(context).start), timeZone: context.timeZone };
-  const isExpired = (task: Task): boolean =>
-    isPreparationTask(task) && isTaskOverdue(task, dayStart);
+  const isExpired = (task: Task): boolean => task.hasHardDeadline && isTaskOverdue(task, dayStart);
   const tasks = listTodoTasks(records.task).filter(
     (task) => (task.startDate === null || task.startDate <= date) && !isExpired(task),
   );
@@ -94,7 +92,7 @@ function draftAllItems(
     ...context,
     tasks: tasks.filter((task) => !isDismissed(task)),
     goals: goals.filter((goal) => !isDismissed(goal)),
-    hardDeadlineTaskIds: new Set(tasks.filter(isPreparationTask).map(({ id }) => id)),
+    hardDeadlineTaskIds: new Set(tasks.filter((task) => task.hasHardDeadline).map(({ id }) => id)),
     taskCapMin: getRemainingTaskCapMin(records, date),
   });
   const dismissedItems = [

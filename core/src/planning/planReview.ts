@@ -1,5 +1,4 @@
 import { getUnavailableIntervals } from '../availability/busyIntervals.ts';
-import { isPreparationTask } from '../imports/importedRecords.ts';
 import { filterRecords, getUser, type RecordSet } from '../records/recordSet.ts';
 import type { Block } from '../schemas/entities/plan.ts';
 import { getWeekStart } from '../time/dates.ts';
@@ -70,7 +69,7 @@ function isBlockMismatched(records: RecordSet, block: Block, date: LocalDate): b
   if (date < (task?.startDate ?? date) || date > (goal?.deadline ?? date)) return true;
 
   const user = getUser(records);
-  if (task?.due && isPreparationTask(task) && interval.end > getDueTime(task.due, user.timeZone)) {
+  if (task?.due && task.hasHardDeadline && interval.end > getDueTime(task.due, user.timeZone)) {
     return true;
   }
   const day = { date, timeZone: user.timeZone, workHours: getWorkHours(user) };

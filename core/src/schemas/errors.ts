@@ -31,12 +31,16 @@ export const ERROR_STATUSES = {
   file_too_complex: 413,
   file_unsupported: 415,
   idempotency_key_reused: 422,
+  app_outdated: 426,
   rate_limited: 429,
   internal_error: 500,
   service_unavailable: 503,
   assistant_unavailable: 503,
   provider_unavailable: 503,
 } as const;
+
+/** The request header in which the app names its version. Other API callers omit it. */
+export const APP_VERSION_HEADER = 'Daylark-App-Version';
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;
 

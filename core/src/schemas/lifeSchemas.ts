@@ -2,6 +2,7 @@ import { DAY_WINDOWS } from '../time/types.ts';
 import { AREA_ICONS, GOAL_STATUSES, TASK_STATUSES } from './entities/life.ts';
 import { INPUT_LIMITS } from './limits.ts';
 import {
+  booleanSchema,
   colorSchema,
   createEnumListSchema,
   createEnumSchema,
@@ -48,6 +49,7 @@ export const taskSchema = createObjectSchema({
   goalId: idSchema.nullable(),
   notes: createOptionalTextSchema(INPUT_LIMITS.notesLength),
   due: dateOrInstantSchema.nullable(),
+  hasHardDeadline: booleanSchema,
   startDate: localDateSchema.nullable(),
   estimateMin: createIntegerSchema(INPUT_LIMITS.estimateMin, 'minutes').nullable(),
   status: createEnumSchema(TASK_STATUSES),

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { EDIT_DEFINITIONS, ENTITY_NAMES, getUser, toUpsert } from '@daylark/core';
+import { EDIT_DEFINITIONS, getUser, toUpsert } from '@daylark/core';
 import { ENTITY_TABLES } from '@daylark/server/src/db/entityTables.ts';
 import { users } from '@daylark/server/src/features/users/tables.ts';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { createMemoryServices } from '../../../mobile/test/memoryServices';
 import { createTestServer } from '../../../server/test/createTestServer.ts';
-// What a released build stored. When a test fails, add a migration; never edit the fixture.
+// What a released build stored. When a test fails, add an upgrade step; never edit the fixture.
 import version1 from './fixtures/version1.json' with { type: 'json' };
 import { listTaskTitles, startTestDevice, toSession } from './testDevice.ts';
 
@@ -25,7 +25,7 @@ function startUpgradedDevice(server = { url: null, clock: { now: Date.now } }) {
   return startTestDevice(server, user, services);
 }
 
-test.each(ENTITY_NAMES)(
+test.each(Object.keys(version1.cacheStorage['bucket:01']))(
   'a stored %s opens offline with every field that the server sends',
   async (entity) => {
     const device = await startUpgradedDevice();

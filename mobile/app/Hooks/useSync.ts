@@ -5,8 +5,8 @@ import { useClient } from './useClient';
 
 export type Sync = {
   /** Sends the queued edits, then pulls. Resolves, also on failure, after a cycle begun later. */
-  pullChanges: () => Promise<void>;
-  /** Like `pullChanges`, and also refreshes the provider and device calendars. */
+  syncRecords: () => Promise<void>;
+  /** Like `syncRecords`, and also refreshes the provider and device calendars. */
   syncCalendars: () => Promise<void>;
   /** Whether a call made by this component is running. */
   isSyncing: boolean;
@@ -30,11 +30,11 @@ export function useSync(): Sync {
     },
     [client],
   );
-  const pullChanges = useCallback(() => trackSync(client.requestSync), [trackSync, client]);
+  const syncRecords = useCallback(() => trackSync(client.requestSync), [trackSync, client]);
   const syncCalendars = useCallback(
     () => trackSync(() => Promise.all([client.requestSync(), calendarSync.syncCalendars()])),
     [trackSync, client, calendarSync],
   );
 
-  return { pullChanges, syncCalendars, isSyncing: runningCount > 0, lastSyncAt };
+  return { syncRecords, syncCalendars, isSyncing: runningCount > 0, lastSyncAt };
 }

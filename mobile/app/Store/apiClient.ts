@@ -1,4 +1,7 @@
+import { APP_VERSION_HEADER } from '@daylark/core';
 import axios, { AxiosError, type AxiosInstance, type AxiosResponse, isAxiosError } from 'axios';
+
+import appConfig from '../../app.json';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const API_CONTENT_TYPE_PATTERN = /^(application\/json|text\/calendar)\b/;
@@ -21,7 +24,11 @@ function assertApiResponse(response: AxiosResponse): AxiosResponse {
 
 export function createApiClient(options: ApiClientOptions): AxiosInstance {
   const { apiUrl, createId, getToken, onUnauthorized } = options;
-  const api = axios.create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
+  const api = axios.create({
+    baseURL: apiUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    headers: { [APP_VERSION_HEADER]: appConfig.expo.version },
+  });
 
   api.interceptors.request.use(
     (config) => {

@@ -83,7 +83,9 @@ export function createClient(options: ClientOptions): Client {
       signal: controller.signal,
     });
     activeUser = { engine, userStorage, controller };
-    store.dispatch(preferencesChanged(userStorage.preferences.load()));
+    store.dispatch(
+      preferencesChanged(userStorage.preferences.load(store.getState().replica.serverRecords)),
+    );
     store.dispatch(sessionReceived(session));
     void requestSync();
   }

@@ -7,6 +7,7 @@ import type { QueuedEdit } from './editQueue';
 /** These say nothing about the edit itself. */
 const TRANSIENT_ERROR_CODES: readonly ErrorCode[] = [
   'unauthorized',
+  'app_outdated',
   'rate_limited',
   'service_unavailable',
 ];
@@ -37,6 +38,8 @@ export function createEditSender(api: AxiosInstance, signal: AbortSignal): SendE
       const apiError = getApiError(error);
       // Another device deleted the record first, which is the result that the edit asks for.
       if (method === 'DELETE' && isTargetMissing(apiError)) return null;
+      // The server accepted this edit before a format upgrade rewrote its fields.
+      if (apiError?.code === 'idempotency_key_reused') return null;
       if (apiError && isRefusal(key, apiError)) return apiError;
       throw error;
     }

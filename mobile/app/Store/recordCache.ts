@@ -8,9 +8,8 @@ import {
 } from '@daylark/core';
 
 import type { KeyValueStorage } from '../Types/Services/keyValueStorage';
+import { FORMAT_VERSION, FORMAT_VERSIONS, upgradeRecords } from './formatUpgrades';
 
-/** An increment needs a migration, so that a released version's cache still opens offline. */
-const FORMAT_VERSION = 1;
 const MANIFEST_KEY = 'manifest';
 const SYNC_TIME_KEY = 'syncTime';
 const BUCKET_KEY_PREFIX = 'bucket:';
@@ -23,7 +22,8 @@ type Manifest = {
   journal: readonly RecordChange[];
 };
 
-type Bucket = Record<EntityName, { id: string }[]>;
+/** A bucket of an earlier format version lacks the entities that were added since. */
+type Bucket = Partial<Record<EntityName, { id: string }[]>>;
 
 /** `isSnapshot` means that `changes` holds every record, not a difference. */
 export type ChangeBatch = { changes: RecordChange[]; cursor: string; isSnapshot: boolean };
@@ -45,10 +45,16 @@ export function createRecordCache(storage: KeyValueStorage, userId: string): Rec
       .map((text) => JSON.parse(text) as Bucket);
     const tables = ENTITY_NAMES.map((entity) => {
       const table = new Map<string, unknown>();
-      buckets.forEach((bucket) => bucket[entity].forEach((record) => table.set(record.id, record)));
+      buckets.forEach((bucket) =>
+        bucket[entity]?.forEach((record) => table.set(record.id, record)),
+      );
       return [entity, table];
     });
     return Object.fromEntries(tables) as RecordSet;
+  }
+
+  function readAllBuckets(): RecordSet {
+    return readBuckets(storage.getAllKeys().filter((key) => key.startsWith(BUCKET_KEY_PREFIX)));
   }
 
   function writeBuckets(changes: readonly RecordChange[]): void {
@@ -77,10 +83,17 @@ export function createRecordCache(storage: KeyValueStorage, userId: string): Rec
 
   function readRecords(): CachedRecords | null {
     const manifest = JSON.parse(storage.getString(MANIFEST_KEY) ?? 'null') as Manifest | null;
-    if (manifest?.formatVersion !== FORMAT_VERSION || manifest.userId !== userId) return null;
-    if (manifest.journal.length > 0) commitChanges(manifest.cursor, manifest.journal);
-    const bucketKeys = storage.getAllKeys().filter((key) => key.startsWith(BUCKET_KEY_PREFIX));
-    return { records: readBuckets(bucketKeys), cursor: manifest.cursor };
+    if (manifest?.userId !== userId || !FORMAT_VERSIONS.includes(manifest.formatVersion))
+      return null;
+    const { formatVersion, cursor, journal } = manifest;
+    if (formatVersion < FORMAT_VERSION) {
+      // The earlier app may have skipped entities that it did not know, so its cursor is dropped.
+      // Nothing is written until the resulting snapshot replaces the cache.
+      const records = applyChanges(readAllBuckets(), journal);
+      return { records: upgradeRecords(records, formatVersion), cursor: null };
+    }
+    if (journal.length > 0) commitChanges(cursor, journal);
+    return { records: readAllBuckets(), cursor };
   }
 
   return {

@@ -81,6 +81,10 @@ export function selectIsSyncInterrupted({ sync }: RootState): boolean {
   return !sync.isConnected || sync.failure !== null;
 }
 
+export function selectIsAppOutdated({ sync }: RootState): boolean {
+  return sync.failure === 'outdated';
+}
+
 export function selectIsPro({ auth, replica }: RootState): boolean {
   return replica.records.user.get(auth.session?.userId ?? '')?.tier === 'pro';
 }

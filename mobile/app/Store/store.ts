@@ -10,18 +10,21 @@ import {
 
 import type { Session } from '../Types/Services/tokenStore';
 import { createReplica, type Replica } from './replica';
-import type { Preferences } from './userStorage';
+import type { Preferences } from './upgradeSteps';
 
 export type AuthState = {
   status: 'loading' | 'signedIn' | 'signedOut' | 'expired';
   session: Session | null;
 };
 
+/** `outdated` means that the server refuses this version of the app. */
+export type SyncFailure = 'network' | 'server' | 'outdated';
+
 export type SyncStatus = {
   /** Whether the device has a network. */
   isConnected: boolean;
   /** Why the latest sync cycle failed; null when it succeeded. */
-  failure: 'network' | 'server' | null;
+  failure: SyncFailure | null;
   /** Epoch milliseconds of the latest successful cycle, including those before this launch. */
   lastSyncAt: number | null;
 };
@@ -65,7 +68,7 @@ const syncSlice = createSlice({
     syncTimeRestored(state, { payload }: PayloadAction<number | null>) {
       state.lastSyncAt = payload;
     },
-    syncFailed(state, { payload }: PayloadAction<'network' | 'server'>) {
+    syncFailed(state, { payload }: PayloadAction<SyncFailure>) {
       state.failure = payload;
     },
   },

@@ -2,7 +2,7 @@ import { applyChanges, type Edit, EMPTY_RECORD_SET } from '@daylark/core';
 import type { AxiosInstance } from 'axios';
 
 import type { Clock } from '../Types/Services/clock';
-import { type ApiError, getRetryAfterMs, isNetworkError } from './apiError';
+import { type ApiError, getApiError, getRetryAfterMs, isNetworkError } from './apiError';
 import { createChangeFeed } from './changeFeed';
 import { type EditQueue, listPendingEdits, omitWithDependents, type QueuedEdit } from './editQueue';
 import { createEditSender } from './editSender';
@@ -12,6 +12,7 @@ import {
   type AppStore,
   replicaChanged,
   syncFailed,
+  type SyncFailure,
   syncSucceeded,
   syncTimeRestored,
 } from './store';
@@ -40,6 +41,11 @@ type SyncEngineOptions = {
   /** Aborted when the session ends. It cancels the requests, so no response is handled later. */
   signal: AbortSignal;
 };
+
+function classifyFailure(error: unknown): SyncFailure {
+  if (isNetworkError(error)) return 'network';
+  return getApiError(error)?.code === 'app_outdated' ? 'outdated' : 'server';
+}
 
 /** Loads one user's replica into the store and keeps it in step with the server. */
 export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
@@ -108,12 +114,12 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
       if (!signal.aborted) recordSuccess(clock.now());
       return null;
     } catch (error) {
-      if (!signal.aborted) store.dispatch(syncFailed(isNetworkError(error) ? 'network' : 'server'));
+      if (!signal.aborted) store.dispatch(syncFailed(classifyFailure(error)));
       return { retryAfterMs: getRetryAfterMs(error, clock.now()) };
     }
   }
 
-  store.dispatch(replicaChanged(createReplica(cached.records, storedQueue.load())));
+  store.dispatch(replicaChanged(createReplica(cached.records, storedQueue.load(cached.records))));
   store.dispatch(syncTimeRestored(cache.loadSyncTime()));
 
   return {

@@ -1,13 +1,18 @@
+import type { RecordSet } from '@daylark/core';
+
 import type { KeyValueStorage } from '../Types/Services/keyValueStorage';
 import type { EditQueue } from './editQueue';
-
-/** The server has no copy of these values, so a new version needs a migration from the old key. */
-const FORMAT_VERSION = 1;
-
-export type Preferences = Readonly<Record<string, unknown>>;
+import {
+  FORMAT_VERSION,
+  FORMAT_VERSIONS,
+  upgradePreferences,
+  upgradeQueue,
+} from './formatUpgrades';
+import type { Preferences } from './upgradeSteps';
 
 export type StoredValue<Value> = {
-  load: () => Value;
+  /** Upgrades a value of an earlier format version, which may depend on the cached `records`. */
+  load: (records: RecordSet) => Value;
   save: (value: Value) => void;
   clear: () => void;
 };
@@ -18,30 +23,43 @@ export type UserStorage = {
 };
 
 export function createUserStorage(storage: KeyValueStorage, userId: string): UserStorage {
-  function createStoredValue<Value>(name: string, defaultValue: Value): StoredValue<Value> {
-    const key = `${name}:v${FORMAT_VERSION}:${userId}`;
-    const backupKey = `${key}:corrupt`;
+  function createStoredValue<Value>(
+    name: string,
+    defaultValue: Value,
+    upgradeValue: (value: Value, storedVersion: number, records: RecordSet) => Value,
+  ): StoredValue<Value> {
+    const getKey = (version: number): string => `${name}:v${version}:${userId}`;
+    const getBackupKey = (version: number): string => `${getKey(version)}:corrupt`;
     return {
-      load() {
-        const json = storage.getString(key);
-        if (json === undefined) return defaultValue;
-        try {
-          return JSON.parse(json) as Value;
-        } catch {
-          storage.set(backupKey, json);
-          return defaultValue;
+      load(records) {
+        for (const version of FORMAT_VERSIONS) {
+          const json = storage.getString(getKey(version));
+          if (json === undefined) continue;
+          try {
+            return upgradeValue(JSON.parse(json) as Value, version, records);
+          } catch {
+            storage.set(getBackupKey(version), json);
+            break;
+          }
         }
+        return defaultValue;
       },
-      save: (value) => storage.set(key, JSON.stringify(value)),
+      save(value) {
+        // The server has no copy, so an earlier version's key is removed only after this write.
+        storage.set(getKey(FORMAT_VERSION), JSON.stringify(value));
+        FORMAT_VERSIONS.slice(1).forEach((version) => storage.remove(getKey(version)));
+      },
       clear() {
-        storage.remove(key);
-        storage.remove(backupKey);
+        for (const version of FORMAT_VERSIONS) {
+          storage.remove(getKey(version));
+          storage.remove(getBackupKey(version));
+        }
       },
     };
   }
 
   return {
-    editQueue: createStoredValue<EditQueue>('editQueue', []),
-    preferences: createStoredValue<Preferences>('preferences', {}),
+    editQueue: createStoredValue<EditQueue>('editQueue', [], upgradeQueue),
+    preferences: createStoredValue<Preferences>('preferences', {}, upgradePreferences),
   };
 }

@@ -28,6 +28,7 @@ export function insertTask(context: EditContext, id: string, fields: TaskInput):
     title: fields.title,
     notes: fields.notes ?? null,
     due: fields.due ?? null,
+    hasHardDeadline: fields.hasHardDeadline ?? false,
     startDate: fields.startDate ?? null,
     estimateMin: fields.estimateMin ?? null,
     status: isDone ? 'done' : 'todo',

@@ -63,6 +63,8 @@ export type Task = {
   title: string;
   notes: string | null;
   due: InstantOrDate | null;
+  /** Time after `due` is of no use, as for an exam's preparation, so no plan offers it. */
+  hasHardDeadline: boolean;
   /** Daily plans before this date omit the task. */
   startDate: LocalDate | null;
   estimateMin: number | null;

@@ -14,6 +14,7 @@ export const SYNC_TEXT = {
   failed: 'Not saved',
   offline: 'You’re offline.',
   serverFailure: 'Daylark can’t sync right now.',
+  outdated: 'Update Daylark in your app store to sync again.',
   nothingQueued: 'You can keep planning.',
   queued: (count: number) => `${formatCount(count, 'change')} will sync later.`,
   syncNow: 'Sync now',
@@ -34,5 +35,6 @@ export const SYNC_TEXT = {
   discardConfirm: 'Discard change',
   downloading: 'Getting your day ready…',
   downloadFailedTitle: 'Can’t load your account',
+  updateTitle: 'Time to update',
   downloadFailedText: 'Daylark needs a connection this once. After that it works offline too.',
 };

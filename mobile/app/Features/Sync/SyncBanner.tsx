@@ -5,7 +5,11 @@ import { SPACING } from '@Constants/Theme';
 import { useAppSelector } from '@Hooks/useAppSelector';
 import { useIsOnline } from '@Hooks/useIsOnline';
 import { useSync } from '@Hooks/useSync';
-import { selectIsSyncInterrupted, selectPendingEditCount } from '@Store/selectors';
+import {
+  selectIsAppOutdated,
+  selectIsSyncInterrupted,
+  selectPendingEditCount,
+} from '@Store/selectors';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -31,24 +35,27 @@ export function SyncBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactEl
 function InterruptionBanner(): ReactElement {
   const isOnline = useIsOnline();
   const isConnected = useAppSelector((state) => state.sync.isConnected);
+  const isOutdated = useAppSelector(selectIsAppOutdated);
   const pendingCount = useAppSelector(selectPendingEditCount);
-  const { pullChanges, isSyncing } = useSync();
-  const cause = isOnline ? SYNC_TEXT.serverFailure : SYNC_TEXT.offline;
+  const { syncRecords, isSyncing } = useSync();
+  const outageCause = isOnline ? SYNC_TEXT.serverFailure : SYNC_TEXT.offline;
+  const cause = isOutdated ? SYNC_TEXT.outdated : outageCause;
   const effect = pendingCount > 0 ? SYNC_TEXT.queued(pendingCount) : SYNC_TEXT.nothingQueued;
 
   return (
     <Banner
       tone="warning"
-      icon="cloud-off-outline"
+      icon={isOutdated ? 'update' : 'cloud-off-outline'}
       text={`${cause} ${effect}`}
       right={
-        isConnected && (
+        isConnected &&
+        !isOutdated && (
           <IconButton
             icon="refresh"
             variant="plain"
             label={SYNC_TEXT.syncNow}
             disabled={isSyncing}
-            onPress={() => void pullChanges()}
+            onPress={() => void syncRecords()}
           />
         )
       }

@@ -43,7 +43,7 @@ function renderSectionHeader({ section }: { section: LinkSection }): ReactElemen
 
 export function BookingLinksScreen({ navigation }: ScreenProps<'BookingLinks'>): ReactElement {
   const bottomInset = useBottomInset();
-  const { pullChanges, isSyncing } = useSync();
+  const { syncRecords, isSyncing } = useSync();
   const isPro = useAppSelector(selectIsPro);
   const requirePro = useProGate();
   const linkCount = useRecordTable('bookingLink').size;
@@ -77,7 +77,7 @@ export function BookingLinksScreen({ navigation }: ScreenProps<'BookingLinks'>):
         showsVerticalScrollIndicator={false}
         contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
         refreshControl={
-          <ThemedRefreshControl refreshing={isSyncing} onRefresh={() => void pullChanges()} />
+          <ThemedRefreshControl refreshing={isSyncing} onRefresh={() => void syncRecords()} />
         }
         ListHeaderComponent={<LinkNotices style={styles.row} />}
         ListEmptyComponent={

@@ -9,14 +9,15 @@ import { useAppSelector } from '@Hooks/useAppSelector';
 import { useIsOnline } from '@Hooks/useIsOnline';
 import { useSignOut } from '@Hooks/useSignOut';
 import { useSync } from '@Hooks/useSync';
-import { selectIsSyncInterrupted } from '@Store/selectors';
+import { selectIsAppOutdated, selectIsSyncInterrupted } from '@Store/selectors';
 import { getApiErrorText } from '@Utils/getErrorText';
 import type { ReactElement } from 'react';
 
 /** Shown while a signed-in user has no cache on this device. */
 export function DownloadScreen(): ReactElement {
   const isInterrupted = useAppSelector(selectIsSyncInterrupted);
-  const { pullChanges, isSyncing } = useSync();
+  const { syncRecords, isSyncing } = useSync();
+  const isOutdated = useAppSelector(selectIsAppOutdated);
   const isOnline = useIsOnline();
   const signOut = useSignOut();
 
@@ -26,14 +27,17 @@ export function DownloadScreen(): ReactElement {
         <>
           <EmptyState
             pose="sleeping"
-            title={SYNC_TEXT.downloadFailedTitle}
+            title={isOutdated ? SYNC_TEXT.updateTitle : SYNC_TEXT.downloadFailedTitle}
             text={
               isOnline
-                ? getApiErrorText({ code: 'service_unavailable', message: '' })
+                ? getApiErrorText({
+                    code: isOutdated ? 'app_outdated' : 'service_unavailable',
+                    message: '',
+                  })
                 : SYNC_TEXT.downloadFailedText
             }
             actionLabel={ERROR_TEXT.tryAgain}
-            onAction={() => void pullChanges()}
+            onAction={() => void syncRecords()}
           />
           <Button variant="text" label={SETTINGS_TEXT.signOut} onPress={signOut} />
         </>

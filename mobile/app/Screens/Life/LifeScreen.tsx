@@ -25,7 +25,7 @@ import { SuggestedAreas } from './Components/SuggestedAreas';
 
 export function LifeScreen(): ReactElement {
   const navigation = useNavigation<RootNavigation>();
-  const { pullChanges, isSyncing } = useSync();
+  const { syncRecords, isSyncing } = useSync();
   const runWithinLimit = useProGate();
   const areas = listAreas({ area: useRecordTable('area') });
   const goalSummaries = useGoalSummaries();
@@ -81,7 +81,7 @@ export function LifeScreen(): ReactElement {
         />
       }
       refreshing={isSyncing}
-      onRefresh={() => void pullChanges()}
+      onRefresh={() => void syncRecords()}
     >
       <SyncBanner />
       <OpenImports />

@@ -35,7 +35,7 @@ function renderSectionHeader({ section }: { section: OfferSection }): ReactEleme
 
 export function OffersScreen({ navigation }: ScreenProps<'Offers'>): ReactElement {
   const bottomInset = useBottomInset();
-  const { pullChanges, isSyncing } = useSync();
+  const { syncRecords, isSyncing } = useSync();
   const sections = useOfferSections();
 
   return (
@@ -50,7 +50,7 @@ export function OffersScreen({ navigation }: ScreenProps<'Offers'>): ReactElemen
         showsVerticalScrollIndicator={false}
         contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
         refreshControl={
-          <ThemedRefreshControl refreshing={isSyncing} onRefresh={() => void pullChanges()} />
+          <ThemedRefreshControl refreshing={isSyncing} onRefresh={() => void syncRecords()} />
         }
         ListHeaderComponent={<SyncBanner style={styles.row} />}
         ListEmptyComponent={

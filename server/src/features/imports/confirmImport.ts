@@ -9,6 +9,7 @@ import {
   getImportedTaskTitle,
   type ImportConfirmation,
   insertTask,
+  isPreparationItem,
 } from '@daylark/core';
 
 import { loadRecords } from '../../db/records.ts';
@@ -48,6 +49,7 @@ export async function confirmImport(
       ...getImportedTaskDates(item, user.timeZone),
       boardId,
       title: getImportedTaskTitle(item, source),
+      hasHardDeadline: isPreparationItem(item, source),
       notes: source && source.sourceLine !== item.title ? source.sourceLine : null,
       estimateMin: estimates[item.type],
       sourceImportId: id,

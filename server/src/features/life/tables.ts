@@ -1,5 +1,5 @@
 import { AREA_ICONS, DAY_WINDOWS, GOAL_STATUSES, TASK_STATUSES } from '@daylark/core';
-import { date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant, instantOrDate } from '../../db/columnTypes.ts';
 import { createSyncColumns, createSyncIndex } from '../../db/userColumns.ts';
@@ -60,6 +60,7 @@ export const tasks = pgTable(
     title: text().notNull(),
     notes: text(),
     due: instantOrDate(),
+    hasHardDeadline: boolean().notNull().default(false),
     startDate: date(),
     estimateMin: integer(),
     status: text({ enum: TASK_STATUSES }).notNull(),

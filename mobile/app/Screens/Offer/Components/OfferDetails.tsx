@@ -37,7 +37,7 @@ const TEXT = OFFERS_TEXT.offer;
 type OfferDetailsProps = { offer: SlotOffer; onAccepted: (eventId: string) => void };
 
 export function OfferDetails({ offer, onAccepted }: OfferDetailsProps): ReactElement {
-  const { pullChanges, isSyncing } = useSync();
+  const { syncRecords, isSyncing } = useSync();
   const { resendOffer } = useOfferNavigation();
   const { closeOffer, reopenOffer, deleteOffer } = useOfferActions(offer);
   const options = useOfferOptions(offer);
@@ -87,7 +87,7 @@ export function OfferDetails({ offer, onAccepted }: OfferDetailsProps): ReactEle
       }
       footer={footer}
       refreshing={isSyncing}
-      onRefresh={() => void pullChanges()}
+      onRefresh={() => void syncRecords()}
     >
       <SyncBanner />
       <OfferHeader offer={offer} />

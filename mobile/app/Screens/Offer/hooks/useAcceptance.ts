@@ -53,7 +53,7 @@ export function useAcceptance(
   const records = useRecords();
   const now = useNow();
   const submitEdit = useSubmitEdit();
-  const { pullChanges, isSyncing } = useSync();
+  const { syncRecords, isSyncing } = useSync();
   const { failedEdits, discardEdit } = useFailedEdits();
   // A number is the start of the option being accepted; null closes the form.
   const [formTarget, setFormTarget] = useState<number | 'suggestion' | null>(null);
@@ -76,7 +76,7 @@ export function useAcceptance(
     setFormTarget(target);
     selectSlot(initialSlot);
     setHasTimedOut(false);
-    void pullChanges();
+    void syncRecords();
   }
 
   return {

@@ -13,15 +13,15 @@ type DraftRequest = {
 
 export function useDraftRequest(date: LocalDate): DraftRequest {
   const api = useApiClient();
-  const { pullChanges } = useSync();
+  const { syncRecords } = useSync();
   const [runningCount, setRunningCount] = useState(0);
   const [errorText, setErrorText] = useState<string | null>(null);
 
   async function fetchDraft(): Promise<DailyPlan> {
     // The server drafts from its own records, so the queued edits must reach it first.
-    await pullChanges();
+    await syncRecords();
     const response = await api.post<DailyPlan>('/v1/plans', { date });
-    await pullChanges();
+    await syncRecords();
     return response.data;
   }
 

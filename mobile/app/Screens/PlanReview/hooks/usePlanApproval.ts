@@ -23,7 +23,7 @@ export function usePlanApproval(
   const { clock } = useServices();
   const records = useRecords();
   const submitEdit = useSubmitEdit();
-  const { pullChanges, isSyncing } = useSync();
+  const { syncRecords, isSyncing } = useSync();
   const { failedEdits, discardEdit } = useFailedEdits();
   const [submittedBlocks, setSubmittedBlocks] = useState<Block[] | null>(null);
 
@@ -53,7 +53,7 @@ export function usePlanApproval(
       return;
     }
     setSubmittedBlocks(proposedBlocks);
-    void pullChanges();
+    void syncRecords();
   }
 
   return {

@@ -25,6 +25,7 @@ describe('tasks', () => {
       title: 'Essay',
       notes: null,
       due: null,
+      hasHardDeadline: false,
       startDate: null,
       estimateMin: null,
       status: 'todo',

@@ -155,6 +155,7 @@ describe('a confirmation', () => {
       },
       { title: 'Study for Resit', due: '2028-01-03', startDate: '2027-12-27', estimateMin: 120 },
     ]);
+    expect((await listTasks()).map((task) => task.hasHardDeadline)).toEqual([false, false, true]);
     expect((await user.client.get('/v1/imports')).body).toEqual({ imports: [] });
   });
 

@@ -1,0 +1,66 @@
+import type { Edit, RecordSet, Task } from '@daylark/core';
+
+import type { EditQueue } from './editQueue';
+import {
+  addField,
+  type Preferences,
+  rewriteEdit,
+  type StoredEdit,
+  type UpgradeStep,
+} from './upgradeSteps';
+
+/** Version 1 derived a hard deadline from the title. The database migration has the same rule. */
+function deriveHardDeadline({ title, sourceImportId }: Task): boolean {
+  return sourceImportId !== null && /^(?:study|revise|prepare) for /i.test(title);
+}
+
+function addHardDeadlineToRename(edit: StoredEdit, records: RecordSet): StoredEdit {
+  const task = records.task.get(edit.id);
+  const { title } = edit.fields;
+  if (!task?.sourceImportId || typeof title !== 'string') return edit;
+  const hasHardDeadline = deriveHardDeadline({ ...task, title });
+  return { ...edit, fields: { ...edit.fields, hasHardDeadline } };
+}
+
+const VERSION_2_STEPS: UpgradeStep[] = [
+  addField('task', 'hasHardDeadline', deriveHardDeadline),
+  rewriteEdit('updateTask', addHardDeadlineToRename),
+];
+
+/** The list at index n upgrades version n + 1. The steps of a released version never change. */
+const UPGRADES = [VERSION_2_STEPS];
+
+export const FORMAT_VERSION = UPGRADES.length + 1;
+
+/** The versions that this app can open, newest first. */
+export const FORMAT_VERSIONS = Array.from(
+  { length: FORMAT_VERSION },
+  (_, index) => FORMAT_VERSION - index,
+);
+
+function applySteps<Value>(
+  value: Value,
+  storedVersion: number,
+  applyStep: (step: UpgradeStep, value: Value) => Value | undefined,
+): Value {
+  const steps = UPGRADES.slice(storedVersion - 1).flat();
+  return steps.reduce((result, step) => applyStep(step, result) ?? result, value);
+}
+
+export function upgradeRecords(records: RecordSet, storedVersion: number): RecordSet {
+  return applySteps(records, storedVersion, (step, value) => step.upgradeRecords?.(value));
+}
+
+export function upgradeQueue(
+  queue: EditQueue,
+  storedVersion: number,
+  records: RecordSet,
+): EditQueue {
+  const upgradeEdit = (edit: StoredEdit): StoredEdit =>
+    applySteps(edit, storedVersion, (step, value) => step.upgradeEdit?.(value, records));
+  return queue.map((entry) => ({ ...entry, edit: upgradeEdit(entry.edit) as Edit }));
+}
+
+export function upgradePreferences(preferences: Preferences, storedVersion: number): Preferences {
+  return applySteps(preferences, storedVersion, (step, value) => step.upgradePreferences?.(value));
+}
