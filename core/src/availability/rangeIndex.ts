@@ -1,3 +1,4 @@
+import { getTableForRead } from '../records/partialTable.ts';
 import { toInstant } from '../time/intervals.ts';
 import type { Interval } from '../time/types.ts';
 import { DAY_MS } from '../time/units.ts';
@@ -89,7 +90,7 @@ export function selectNearRange<Value extends Bounds>(
   const lowerBound = toInstant(range.start - DAY_MS);
   const upperBound = toInstant(Math.min(range.end + DAY_MS, MAX_SORTABLE_TIME));
   const isNearRange = ({ start, end }: Bounds): boolean => start < upperBound && end > lowerBound;
-  return [...getIndex(table).values()]
+  return [...getIndex(getTableForRead(table, { kind: 'range', range })).values()]
     .filter(isNearRange)
     .flatMap((bucket) => bucket.values.filter(isNearRange));
 }

@@ -3,6 +3,7 @@ import { createObjectSchema, DomainError, parseInput, requiredIdSchema } from '.
 import { type EditDefinition, isCreateDefinition } from './defineEdit.ts';
 import { EditContext, type EditOptions } from './editContext.ts';
 import { type Edit, EDIT_DEFINITIONS, type EditType } from './registry.ts';
+import { syncBookingsWithEvents } from './rules/bookings.ts';
 
 export type UnparsedEdit = { type: EditType; id: unknown; fields: unknown };
 
@@ -28,10 +29,24 @@ export function applyEdit(
   now: number,
   options?: EditOptions,
 ): RecordChange[] {
-  const { type, id, fields } = parseEdit(edit);
+  return applyParsedEdit(records, parseEdit(edit), now, options);
+}
+
+/** `applyEdit` for the result of `parseEdit`. */
+export function applyParsedEdit(
+  records: RecordSet,
+  { type, id, fields }: Edit,
+  now: number,
+  options?: EditOptions,
+): RecordChange[] {
   const definition: EditDefinition = EDIT_DEFINITIONS[type];
   const context = new EditContext(records, now, options);
   definition.applyRule(context, id, fields);
+  const eventTransitions = context
+    .listChanges()
+    .filter((change) => change.entity === 'event')
+    .map((change) => ({ ...change, previous: records.event.get(change.id) ?? null }));
+  syncBookingsWithEvents(context, eventTransitions);
   return context.listChanges();
 }
 

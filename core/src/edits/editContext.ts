@@ -2,9 +2,9 @@ import {
   applyChanges,
   type EntityMap,
   type EntityName,
-  filterRecords,
   type RecordChange,
   type RecordSet,
+  selectByField,
 } from '../records/index.ts';
 import { DomainError } from '../schemas/errors.ts';
 import { type Instant, toInstant } from '../time/index.ts';
@@ -57,19 +57,20 @@ export class EditContext {
     return record;
   }
 
-  listRecords<Entity extends EntityName>(
+  /** The server loads the whole table for this; on a large table use `listByField`. */
+  listRecords<Entity extends EntityName>(entity: Entity): EntityMap[Entity][] {
+    return this.mergeWrites(entity, [...this.initialRecords[entity].values()], () => true);
+  }
+
+  /** Lists the records whose `field` holds one of `values`. */
+  listByField<Entity extends EntityName>(
     entity: Entity,
-    predicate: (record: EntityMap[Entity]) => boolean = () => true,
+    field: keyof EntityMap[Entity] & string,
+    values: readonly string[],
   ): EntityMap[Entity][] {
-    const writeTable = this.getWriteTable(entity);
-    const matches = filterRecords<EntityMap[Entity]>(
-      this.initialRecords[entity],
-      (record) => predicate(record) && !writeTable.has(record.id),
-    );
-    writeTable.forEach((record) => {
-      if (record && predicate(record)) matches.push(record);
-    });
-    return matches;
+    const matches = selectByField<EntityMap[Entity]>(this.initialRecords[entity], field, values);
+    const valueSet = new Set<unknown>(values);
+    return this.mergeWrites(entity, matches, (record) => valueSet.has(record[field]));
   }
 
   assertIdUnused(entity: EntityName, id: string): void {
@@ -112,6 +113,19 @@ export class EditContext {
   /** Copies the written tables, so call it outside loops. */
   toRecordSet(): RecordSet {
     return applyChanges(this.initialRecords, this.listChanges());
+  }
+
+  private mergeWrites<Entity extends EntityName>(
+    entity: Entity,
+    initialMatches: EntityMap[Entity][],
+    predicate: (record: EntityMap[Entity]) => boolean,
+  ): EntityMap[Entity][] {
+    const writeTable = this.getWriteTable(entity);
+    const matches = initialMatches.filter(({ id }) => !writeTable.has(id));
+    writeTable.forEach((record) => {
+      if (record && predicate(record)) matches.push(record);
+    });
+    return matches;
   }
 
   private getWriteTable<Entity extends EntityName>(entity: Entity): WriteTable<Entity> {

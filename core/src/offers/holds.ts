@@ -1,4 +1,4 @@
-import { filterRecords, type RecordSet } from '../records/recordSet.ts';
+import { type RecordSet, selectByField } from '../records/recordSet.ts';
 import type { SlotOffer } from '../schemas/entities/offer.ts';
 import { addDays, isWeekend } from '../time/dates.ts';
 import { intervalsOverlap, toInstant } from '../time/intervals.ts';
@@ -37,10 +37,7 @@ export function listOfferedSlots(
   { range, now }: OfferSearch,
 ): OfferedSlot[] {
   const nowInstant = toInstant(now);
-  const currentOffers = filterRecords(
-    records.slotOffer,
-    ({ status, slots }) => status === 'open' && slots.some(({ end }) => end > nowInstant),
-  );
+  const currentOffers = selectByField(records.slotOffer, 'status', ['open']).filter(({ slots }) => slots.some(({ end }) => end > nowInstant));
   return currentOffers
     .flatMap((offer) => {
       const isHeld = isOfferHeld(offer, now);

@@ -1,10 +1,10 @@
 import { selectNearRange } from '../availability/rangeIndex.ts';
 import {
   applyChanges,
-  filterRecords,
   getUser,
   type RecordChange,
   type RecordSet,
+  selectByField,
   toUpsert,
 } from '../records/recordSet.ts';
 import type { Block } from '../schemas/entities/plan.ts';
@@ -15,15 +15,14 @@ import { getDayInterval } from '../time/zones.ts';
 
 /**
  * An approved block that has ended becomes completed if its task is done, and missed otherwise.
- * A task with no approved block left returns to `todo`. A partial `records` needs every approved
- * block, future ones included, and their tasks.
+ * A task with no approved block left returns to `todo`.
  */
 export function finalizeEndedBlocks(
   records: Pick<RecordSet, 'block' | 'task'>,
   now: number,
 ): RecordChange[] {
   const nowInstant = toInstant(now);
-  const approvedBlocks = filterRecords(records.block, ({ status }) => status === 'approved');
+  const approvedBlocks = selectByField(records.block, 'status', ['approved']);
   const skippedTaskIds = new Set(
     approvedBlocks.filter(({ end }) => end > nowInstant).map(({ taskId }) => taskId),
   );

@@ -1,5 +1,5 @@
 import { getUnavailableIntervals } from '../availability/busyIntervals.ts';
-import { filterRecords, getUser, type RecordSet } from '../records/recordSet.ts';
+import { getUser, type RecordSet, selectByField } from '../records/recordSet.ts';
 import type { Block } from '../schemas/entities/plan.ts';
 import { getWeekStart } from '../time/dates.ts';
 import { getWorkDate, getWorkHours } from '../time/hours.ts';
@@ -84,10 +84,7 @@ function isBlockMismatched(records: RecordSet, block: Block, date: LocalDate): b
  * `APPROVAL_GRACE_MIN` ago, or are obsolete or mismatched.
  */
 export function listStaleBlocks(records: RecordSet, { planId, now }: PlanCheckOptions): Block[] {
-  const proposals = filterRecords(
-    records.block,
-    (block) => block.status === 'proposed' && block.planId === planId,
-  ).map((block) => ({ ...toInterval(block), block }));
+  const proposals = selectByField(records.block, 'planId', [planId]).filter(({ status }) => status === 'proposed').map((block) => ({ ...toInterval(block), block }));
   if (proposals.length === 0) return [];
 
   const date = records.dailyPlan.get(planId)?.date;

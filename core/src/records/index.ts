@@ -1,2 +1,3 @@
 export type * from './deviceSync.ts';
 export * from './recordSet.ts';
+export * from './partialTable.ts';

@@ -6,6 +6,7 @@ import type { Area, Board, Goal, Task } from '../schemas/entities/life.ts';
 import type { SlotOffer } from '../schemas/entities/offer.ts';
 import type { Block, DailyPlan } from '../schemas/entities/plan.ts';
 import type { User } from '../schemas/entities/user.ts';
+import { getTableForRead, PartialTable } from './partialTable.ts';
 
 /** The record type of each entity in the change feed. */
 export type EntityMap = {
@@ -63,6 +64,10 @@ function applyTableChanges(
   previousTable: ReadonlyMap<string, unknown>,
   changes: readonly RecordChange[],
 ): ReadonlyMap<string, unknown> {
+  if (previousTable instanceof PartialTable) {
+    const { loadedRecords, checkRead } = previousTable as PartialTable<unknown>;
+    return new PartialTable(applyTableChanges(loadedRecords, changes), checkRead);
+  }
   const table = new Map(previousTable);
   for (const { id, record } of changes) {
     if (record) table.set(id, record);
@@ -115,4 +120,26 @@ export function filterRecords<Value>(
     if (predicate(record)) matches.push(record);
   });
   return matches;
+}
+
+/** Selects the records whose `field` holds one of `values`. Unlike a scan, the server loads only those. */
+export function selectByField<Value>(
+  table: ReadonlyMap<string, Value>,
+  field: keyof Value & string,
+  values: readonly string[],
+): Value[] {
+  if (values.length === 0) return [];
+  const valueSet = new Set<unknown>(values);
+  return filterRecords(getTableForRead(table, { kind: 'field', field, values }), (record) =>
+    valueSet.has(record[field]),
+  );
+}
+
+/** `records` without the checks of partial tables, for a search among preselected candidates. */
+export function getUncheckedRecords(records: RecordSet): RecordSet {
+  const tables = Object.entries(records).map(([entity, table]) => [
+    entity,
+    table instanceof PartialTable ? table.loadedRecords : table,
+  ]);
+  return Object.fromEntries(tables) as RecordSet;
 }

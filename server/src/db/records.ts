@@ -1,10 +1,11 @@
 import {
   DomainError,
-  EMPTY_RECORD_SET,
   ENTITY_NAMES,
   type EntityMap,
   type EntityName,
+  PartialTable,
   type RecordSet,
+  type TableRead,
   type User,
 } from '@daylark/core';
 import { type SQL, sql } from 'drizzle-orm';
@@ -84,7 +85,18 @@ export function matchIds(entity: EntityName, ids: readonly string[]): SQL {
   return sql`${getEntityTable(entity).table.id} = any(${sql.param(ids)})`;
 }
 
-/** Returns the user and the selected records. The tables of other entities are empty. */
+export function throwUnloadedRead(entity: EntityName, read: TableRead): never {
+  throw new Error(`records.${entity} was not loaded for the read ${JSON.stringify(read)}.`);
+}
+
+const UNLOADED_RECORD_SET: RecordSet = Object.fromEntries(
+  ENTITY_NAMES.map((entity) => [
+    entity,
+    new PartialTable(new Map<string, never>(), (read) => throwUnloadedRead(entity, read)),
+  ]),
+) as Record<EntityName, PartialTable<never>>;
+
+/** Returns the user and the selected records. Reading the table of another entity throws. */
 export async function loadRecords(
   db: Queryable,
   userId: string,
@@ -97,7 +109,7 @@ export async function loadRecords(
   const lists = await selectRecordLists(db, userId, queries);
   return queries.reduce(
     (records, { entity }, index) => ({ ...records, [entity]: indexById(lists[index] ?? []) }),
-    EMPTY_RECORD_SET,
+    UNLOADED_RECORD_SET,
   );
 }
 

@@ -64,7 +64,7 @@ const deleteArea = defineEdit({
     if (moveToAreaId === id) {
       throw new DomainError('invalid_input', 'moveToAreaId: Choose another area.', 'moveToAreaId');
     }
-    const boards = context.listRecords('board', ({ areaId }) => areaId === id);
+    const boards = context.listByField('board', 'areaId', [id]);
     if (moveToAreaId) moveBoards(context, boards, moveToAreaId);
     else deleteBoards(context, boards);
     context.deleteRecord('area', id);

@@ -21,7 +21,7 @@ function deleteSupersededProposals(context: EditContext, block: Block): void {
     block.taskId
       ? proposal.taskId === block.taskId
       : proposal.goalId === block.goalId && getDate(proposal) === getDate(block);
-  for (const proposal of context.listRecords('block', ({ status }) => status === 'proposed')) {
+  for (const proposal of context.listByField('block', 'status', ['proposed'])) {
     if (isSuperseded(proposal)) context.deleteRecord('block', proposal.id);
   }
 }

@@ -7,7 +7,7 @@ import { deleteBoards } from '../rules/cascades.ts';
 /** Throws `not_found` when the user has no area with `areaId`. */
 export function getNextBoardOrder(context: EditContext, areaId: string): number {
   const area = context.getRecord('area', areaId, 'areaId');
-  return getNextOrder(context.listRecords('board', (board) => board.areaId === area.id));
+  return getNextOrder(context.listByField('board', 'areaId', [area.id]));
 }
 
 const createBoard = defineEdit({

@@ -13,8 +13,10 @@ import { getBuiltInCalendar } from '../defaults.ts';
 import { defineEdit } from '../defineEdit.ts';
 import type { EditContext } from '../editContext.ts';
 import { syncBlockWithEvent } from '../rules/blocks.ts';
+import { canChangeCalendar, getEventRestriction } from '../rules/eventPermissions.ts';
 import {
   assertCalendarWritable,
+  createReadOnlyCalendarError,
   insertEvent,
   normalizeEventTimes,
   patchEvent,
@@ -23,10 +25,9 @@ import { closeOfferOfEvent } from '../rules/offers.ts';
 
 function getWritableEvent(context: EditContext, id: string): CalendarEvent {
   const event = context.getRecord('event', id);
-  assertCalendarWritable(context, event.calendarId);
-  if (event.readOnlyReason) {
-    throw new DomainError('read_only', `id: event ${id} is ${event.readOnlyReason}.`, 'id');
-  }
+  const restriction = getEventRestriction(event, context.getRecord('calendar', event.calendarId));
+  if (restriction === 'readOnlyCalendar') throw createReadOnlyCalendarError(event.calendarId);
+  if (restriction) throw new DomainError('read_only', `id: event ${id} is ${restriction}.`, 'id');
   return event;
 }
 
@@ -34,8 +35,7 @@ function changeCalendar(context: EditContext, id: string, calendarId: string): v
   const event = context.getRecord('event', id);
   if (calendarId === event.calendarId) return;
   assertCalendarWritable(context, calendarId);
-  // A copy would lose the attendees, description and recurrence, which only the provider stores.
-  if (event.source === 'provider' || event.hasAttendees || event.isRecurring) {
+  if (!canChangeCalendar(event)) {
     const message = 'calendarId: This event can’t move to another calendar.';
     throw new DomainError('invalid_input', message, 'calendarId');
   }

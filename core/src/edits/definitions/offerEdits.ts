@@ -64,7 +64,7 @@ const deleteSlotOffer = defineEdit({
   schema: emptySchema,
   applyRule(context, id) {
     context.deleteRecord('slotOffer', context.getRecord('slotOffer', id).id);
-    for (const link of context.listRecords('bookingLink', ({ offerId }) => offerId === id)) {
+    for (const link of context.listByField('bookingLink', 'offerId', [id])) {
       context.deleteRecord('bookingLink', link.id);
     }
   },

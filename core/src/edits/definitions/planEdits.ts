@@ -19,7 +19,7 @@ const approvePlan = defineEdit({
       throw new DomainError('plan_stale', `The draft of plan ${id} is out of date.`);
     }
 
-    for (const block of context.listRecords('block', ({ planId }) => planId === id)) {
+    for (const block of context.listByField('block', 'planId', [id])) {
       if (block.status === 'proposed') {
         approveBlock(context, block);
       } else if (block.status === 'dismissed' && findSubject(context, block)?.status === 'done') {

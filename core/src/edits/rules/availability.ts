@@ -15,7 +15,7 @@ type Slot = { start: Instant; end: Instant };
 export const START_GRACE_MS = APPROVAL_GRACE_MIN * MINUTE_MS;
 
 /** The smallest interval that contains all of `slots`, which must not be empty. */
-export function getEnclosingInterval(slots: readonly Slot[]): Interval {
+function getEnclosingInterval(slots: readonly Slot[]): Interval {
   return slots
     .map((slot) => toInterval(slot))
     .reduce((range, { start, end }) => ({

@@ -7,6 +7,7 @@ import {
 } from '../../schemas/index.ts';
 import { intervalsOverlap, toInterval } from '../../time/index.ts';
 import type { EditContext } from '../editContext.ts';
+import { getEventRestriction } from './eventPermissions.ts';
 import { insertEvent, patchEvent } from './events.ts';
 
 /** The task or goal that a block gives time to. */
@@ -28,14 +29,14 @@ export function listSubjectBlocks(
   field: 'taskId' | 'goalId',
   subjectId: string,
 ): Block[] {
-  return context.listRecords('block', (block) => block[field] === subjectId);
+  return context.listByField('block', field, [subjectId]);
 }
 
 /** Consequences skip an event that has become read-only, since no write can reach it. */
 export function findWritableEvent(context: EditContext, block: Block): CalendarEvent | undefined {
   const event = context.findRecord('event', block.eventId);
   const calendar = context.findRecord('calendar', event?.calendarId);
-  return calendar?.writable && !event?.readOnlyReason ? event : undefined;
+  return event && !getEventRestriction(event, calendar) ? event : undefined;
 }
 
 /** An open task is `scheduled` exactly while it has an approved block that has not ended. */
@@ -55,7 +56,8 @@ export function isUpcoming(context: EditContext, block: Block): boolean {
 
 export function overlapsProposedBlock(context: EditContext, block: Block): boolean {
   return context
-    .listRecords('block', ({ planId, status }) => planId === block.planId && status === 'proposed')
+    .listByField('block', 'status', ['proposed'])
+.filter(({ planId }) => planId === block.planId)
     .some((proposed) => intervalsOverlap(toInterval(proposed), toInterval(block)));
 }
 
@@ -83,7 +85,7 @@ export function dismissBlock(context: EditContext, block: Block): void {
 }
 
 export function renameFutureEvents(context: EditContext, blocks: Block[], title: string): void {
-  for (const block of blocks) {
+  for (const block of blocks.filter(({ end }) => end > context.nowInstant)) {
     const event = findWritableEvent(context, block);
     if (event && event.end > context.nowInstant) patchEvent(context, event, { title });
   }
@@ -96,9 +98,9 @@ export function renameFutureEvents(context: EditContext, blocks: Block[], title:
 export function removeSubjectBlocks(
   context: EditContext,
   field: 'taskId' | 'goalId',
-  subjectIds: ReadonlySet<string | null>,
+  subjectIds: readonly string[],
 ): void {
-  for (const block of context.listRecords('block', (record) => subjectIds.has(record[field]))) {
+  for (const block of context.listByField('block', field, subjectIds)) {
     const event = context.findRecord('event', block.eventId);
     if (event && event.end <= context.nowInstant) {
       context.updateRecord('block', block.id, { [field]: null });
@@ -111,7 +113,7 @@ export function removeSubjectBlocks(
 
 /** Moves or dismisses the block of an event that was moved or deleted, here or at its provider. */
 export function syncBlockWithEvent(context: EditContext, eventId: string): void {
-  const [block] = context.listRecords('block', (record) => record.eventId === eventId);
+  const [block] = context.listByField('block', 'eventId', [eventId]);
   if (!block) return;
   const event = context.findRecord('event', eventId);
   // A block needs a time of day, so an event that becomes all-day continues without it.

@@ -1,15 +1,19 @@
 import type { InferType } from 'yup';
 
+import { getEventInterval } from '../../availability/index.ts';
+import { selectNearRange } from '../../availability/rangeIndex.ts';
 import { isLinkAccepting, listBookingSlots } from '../../booking/index.ts';
 import { getUser, type RecordSet } from '../../records/index.ts';
 import {
+  type Booking,
   type BookingLink,
   type BookingParty,
   type bookingRequestSchema,
+  type CalendarEvent,
   DomainError,
   INPUT_LIMITS,
 } from '../../schemas/index.ts';
-import { isTimeZone, toInstantRange } from '../../time/index.ts';
+import { type Instant, intervalsOverlap, isTimeZone, toInstantRange, toInterval } from '../../time/index.ts';
 import type { EditContext } from '../editContext.ts';
 import { insertEvent } from './events.ts';
 import { closeOfferOfEvent } from './offers.ts';
@@ -81,4 +85,48 @@ export function applyCancellation(
   context.updateRecord('booking', id, { status: 'cancelled', cancelledBy });
   context.deleteRecord('event', eventId);
   closeOfferOfEvent(context, eventId);
+}
+
+export function hasBookingEnded({ end }: { end: Instant }, now: number): boolean {
+  return Date.parse(end) <= now;
+}
+
+type EventTransition = { id: string; previous: CalendarEvent | null; record: CalendarEvent | null };
+
+/** The fields of `booking` that follow its event, or undefined when none does. */
+function getBookingUpdate(
+  context: EditContext,
+  booking: Booking,
+  { previous, record: event }: EventTransition,
+): Partial<Booking> | undefined {
+  const isConfirmed = booking.status === 'confirmed';
+  if (!event) {
+    // Deleting an old event does not cancel a meeting that has taken place.
+    if (!isConfirmed || hasBookingEnded(booking, context.now)) return undefined;
+    return { status: 'cancelled', cancelledBy: 'owner' };
+  }
+
+  const interval = getEventInterval(event, getUser(context.initialRecords).timeZone);
+  const times = toInstantRange(interval);
+  if (isConfirmed) return times;
+
+  // Undo creates the deleted event again under its id, but another guest may have the slot by now.
+  if (previous || booking.cancelledBy !== 'owner') return undefined;
+  const isTaken = selectNearRange(context.toRecordSet().booking, interval).some(
+    (other) => other.status === 'confirmed' && intervalsOverlap(toInterval(other), interval),
+  );
+  return isTaken ? undefined : { ...times, status: 'confirmed', cancelledBy: null };
+}
+
+/** Moves, cancels and restores each booking with its event. */
+export function syncBookingsWithEvents(
+  context: EditContext,
+  transitions: readonly EventTransition[],
+): void {
+  const transitionsById = new Map(transitions.map((transition) => [transition.id, transition]));
+  for (const booking of context.listByField('booking', 'eventId', [...transitionsById.keys()])) {
+    const transition = transitionsById.get(booking.eventId);
+    const update = transition && getBookingUpdate(context, booking, transition);
+    if (update) context.updateRecord('booking', booking.id, update);
+  }
 }

@@ -17,10 +17,14 @@ export function normalizeEventTimes({
   return { start, end: allDay && end === start ? addDays(start, 1) : end, allDay };
 }
 
+export function createReadOnlyCalendarError(calendarId: string): DomainError {
+  const message = `calendarId: calendar ${calendarId} is read-only.`;
+  return new DomainError('read_only', message, 'calendarId');
+}
+
 export function assertCalendarWritable(context: EditContext, calendarId: string): void {
   if (!context.getRecord('calendar', calendarId, 'calendarId').writable) {
-    const message = `calendarId: calendar ${calendarId} is read-only.`;
-    throw new DomainError('read_only', message, 'calendarId');
+    throw createReadOnlyCalendarError(calendarId);
   }
 }
 

@@ -32,7 +32,7 @@ export function getAcceptableSlot(
 
 /** Closes the accepted offer of an event that was deleted, here or at its provider. */
 export function closeOfferOfEvent(context: EditContext, eventId: string): void {
-  for (const { id } of context.listRecords('slotOffer', (offer) => offer.eventId === eventId)) {
+  for (const { id } of context.listByField('slotOffer', 'eventId', [eventId])) {
     context.updateRecord('slotOffer', id, { status: 'closed', eventId: null });
   }
 }

@@ -1,13 +1,10 @@
 import {
   addDays,
   DAY_MS,
-  type DraftEventTimes,
   getDateRangeInterval,
-  getEventInterval,
   getWeekStart,
   type Interval,
   type LocalDate,
-  type MovePayload,
   toInstant,
   WEEK_DAY_COUNT,
 } from '@daylark/core';
@@ -19,7 +16,7 @@ import type { UserTransaction } from '../../db/runUserTransaction.ts';
 import type { Interpretation, TimeSpec, UserTime } from '../../language/interpretation.ts';
 import { listKeywords } from '../../language/text/matchTitle.ts';
 import { events } from '../calendars/tables.ts';
-import { loadUnavailableTime } from '../edits/loaders/loadUnavailableTime.ts';
+import { loadUnavailableTime } from '../edits/loadUnavailableTime.ts';
 import { RecordLoader } from '../edits/recordLoader.ts';
 import { goals, tasks } from '../life/tables.ts';
 import { blocks, dailyPlans } from '../planning/tables.ts';
@@ -30,7 +27,6 @@ import { listPlanDates } from './resolvers/resolveWeekPlan.ts';
 import {
   getSearchRange,
   limitPeriod,
-  MAX_PERIOD_DAY_COUNT,
   TITLE_SEARCH_DAY_COUNT,
   UPCOMING_DAY_COUNT,
 } from './resolvers/searchEvents.ts';
@@ -123,7 +119,7 @@ async function loadDueTasks(
 
 /** A block takes the colour of its task's or goal's area. */
 async function loadBlockSubjects(loader: RecordLoader): Promise<void> {
-  const loadedBlocks = [...loader.records.block.values()];
+  const loadedBlocks = [...loader.loadedRecords.block.values()];
   await loader.loadByIds(
     'task',
     loadedBlocks.map(({ taskId }) => taskId),
@@ -177,21 +173,5 @@ export async function resolveWithRecords(
   const { timeZone } = tx.user;
   const loader = new RecordLoader(tx);
   await loadRequestRecords(loader, interpretation, { now, timeZone });
-  const resolution = resolveRequest(interpretation, { records: loader.records, now });
-  if (resolution.actionType !== 'createEvent' && resolution.actionType !== 'moveEvent')
-    return resolution;
-
-  // The event's times are known only now; a second pass finds the conflicts and free slots there.
-  const payload: Partial<MovePayload> = resolution.payload;
-  const times = payload.start ? (payload as DraftEventTimes) : payload.before;
-  if (!times) return resolution;
-  const { start, end } = getEventInterval(times, timeZone);
-  await loadUnavailableTime(loader, {
-    start: start - DAY_MS,
-    end: Math.min(end, start + MAX_PERIOD_DAY_COUNT * DAY_MS) + DAY_MS,
-  });
-  return resolveRequest(
-    { ...interpretation, eventId: payload.eventId },
-    { records: loader.records, now },
-  );
+  return loader.runWithRecords((records) => resolveRequest(interpretation, { records, now }));
 }

@@ -1,4 +1,4 @@
-import { type Instant, requiredIdSchema, type User } from '@daylark/core';
+import { requiredIdSchema, type User } from '@daylark/core';
 import { eq, type SQL } from 'drizzle-orm';
 
 import type { Queryable } from '../../db/database.ts';
@@ -33,6 +33,3 @@ export function getGuestPath({ guestToken }: { guestToken: string }): string {
   return `/bookings/${guestToken}`;
 }
 
-export function hasBookingEnded({ end }: { end: Instant }, now: number): boolean {
-  return Date.parse(end) <= now;
-}

@@ -10,12 +10,11 @@ import {
 import { eq, type SQL } from 'drizzle-orm';
 
 import { ENTITY_TABLES } from '../../db/entityTables.ts';
-import { overlapsRange } from '../../db/overlapsRange.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { loadUnavailableTime } from '../edits/loaders/loadUnavailableTime.ts';
+import { loadUnavailableTime } from '../edits/loadUnavailableTime.ts';
 import { RecordLoader } from '../edits/recordLoader.ts';
 import { users } from '../users/tables.ts';
-import { bookingLinks, bookings } from './tables.ts';
+import { bookingLinks } from './tables.ts';
 
 const SLUG_PATTERN = /^[\w-]{8,32}$/;
 
@@ -55,7 +54,7 @@ export async function loadSlotRecords(loader: RecordLoader, link: BookingLink): 
   const bufferMs = link.bufferMin * MINUTE_MS;
   await Promise.all([
     loadUnavailableTime(loader, range, link.bufferMin),
-    loader.loadRecords('booking', overlapsRange(bookings, padInterval(range, bufferMs))),
+    loader.loadRange('booking', padInterval(range, bufferMs)),
   ]);
 }
 

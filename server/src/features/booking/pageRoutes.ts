@@ -1,17 +1,15 @@
-import { applyCancellation, EditContext, isLinkAccepting } from '@daylark/core';
+import { applyCancellation, EditContext, isLinkAccepting, hasBookingEnded } from '@daylark/core';
 import { type RequestHandler, type Response, Router } from 'express';
 
 import { runUserTransaction } from '../../db/runUserTransaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { servePageScript } from '../../html/servePageScript.ts';
-import { loadBookingWithEvent } from '../edits/loaders/bookingLoaders.ts';
 import { RecordLoader } from '../edits/recordLoader.ts';
 import { CALENDAR_FILE_NAME, createCalendarFile } from './calendarFile.ts';
 import {
   findBookingByToken,
   getGuestPath,
   type GuestBooking,
-  hasBookingEnded,
 } from './guestBooking.ts';
 import { findLinkBySlug, findRebookingUrl } from './linkRecords.ts';
 import {
@@ -30,12 +28,13 @@ function cancelAsGuest(
   { booking, owner }: GuestBooking,
 ): Promise<void> {
   return runUserTransaction(dependencies, owner.id, async (tx) => {
-    const loader = new RecordLoader(tx);
-    await loadBookingWithEvent(loader, booking);
-    const context = new EditContext(loader.records, tx.now);
-    if (hasBookingEnded(context.getRecord('booking', booking.id), tx.now)) return;
-    applyCancellation(context, booking.id, 'guest');
-    await tx.saveChanges(context.listChanges());
+    const changes = await new RecordLoader(tx).runWithRecords((records) => {
+      const context = new EditContext(records, tx.now);
+      if (hasBookingEnded(context.getRecord('booking', booking.id), tx.now)) return [];
+      applyCancellation(context, booking.id, 'guest');
+      return context.listChanges();
+    });
+    await tx.saveChanges(changes);
   });
 }
 

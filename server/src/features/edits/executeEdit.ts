@@ -2,18 +2,17 @@ import { randomBytes } from 'node:crypto';
 
 import {
   applyChanges,
-  applyEdit,
+  applyParsedEdit,
   type Edit,
   type EditEntity,
   type EditType,
   type EntityMap,
   getEditEntity,
   parseEdit,
-  type RecordSet,
+  type RecordChange,
 } from '@daylark/core';
 
 import type { UserTransaction } from '../../db/runUserTransaction.ts';
-import { EDIT_LOADERS } from './loaders/registry.ts';
 import { RecordLoader } from './recordLoader.ts';
 
 /** The record that the edit's `id` names, after the edit. */
@@ -26,14 +25,17 @@ function createSlug(): string {
   return randomBytes(12).toString('hex');
 }
 
-/** `edit` must come from `parseEdit`, because loaders put its ids and times into queries. */
-export async function loadEditRecords<Type extends EditType>(
-  tx: UserTransaction,
-  edit: Edit<Type>,
-): Promise<RecordSet> {
-  const loader = new RecordLoader(tx);
-  await EDIT_LOADERS[edit.type](loader, edit);
-  return loader.records;
+/** `edit` must come from `parseEdit`, because its ids and times go into queries. */
+export async function evaluateEdit(
+  loader: RecordLoader,
+  edit: Edit,
+): Promise<{ changes: RecordChange[]; record: unknown }> {
+  return loader.runWithRecords((records) => {
+    // Read first, so that it is loaded with the rule's first reads.
+    records[getEditEntity(edit)].get(edit.id);
+    const changes = applyParsedEdit(records, edit, loader.tx.now, { createSlug });
+    return { changes, record: applyChanges(records, changes)[getEditEntity(edit)].get(edit.id) };
+  });
 }
 
 /** Validates `edit`, applies its rule and saves every consequence. A refusal is a DomainError. */
@@ -41,10 +43,7 @@ export async function executeEdit<Input extends Edit>(
   tx: UserTransaction,
   edit: Input,
 ): Promise<EditResult<Input['type']>> {
-  const parsedEdit = parseEdit(edit);
-  const records = await loadEditRecords(tx, parsedEdit);
-  const changes = applyEdit(records, parsedEdit, tx.now, { createSlug });
+  const { changes, record } = await evaluateEdit(new RecordLoader(tx), parseEdit(edit));
   await tx.saveChanges(changes);
-  const table = applyChanges(records, changes)[getEditEntity(edit)];
-  return table.get(parsedEdit.id) as EditResult<Input['type']>;
+  return record as EditResult<Input['type']>;
 }

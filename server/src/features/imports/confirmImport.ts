@@ -11,6 +11,7 @@ import {
   insertTask,
   isPreparationItem,
 } from '@daylark/core';
+import { sql } from 'drizzle-orm';
 
 import { loadRecords } from '../../db/records.ts';
 import type { UserTransaction } from '../../db/runUserTransaction.ts';
@@ -38,7 +39,8 @@ export async function confirmImport(
     .map((item) => ({ ...item, source: sourceItems[item.sourceIndex ?? -1] ?? null }))
     .filter(({ source, allowsDuplicate }) => allowsDuplicate || !source?.existingTaskId);
 
-  const records = await loadRecords(db, user.id, { area: true, board: true, calendar: true });
+  // New tasks and events get random ids, so no stored one can collide with them.
+  const records = await loadRecords(db, user.id, { area: true, board: true, calendar: true, task: sql`false`, event: sql`false` });
   const context = new EditContext(records, tx.now);
   const boardId = confirmation.boardId ?? getDefaultBoard(records).id;
   const estimates = { ...DEFAULT_IMPORT_ESTIMATES, ...confirmation.estimates };

@@ -9,7 +9,7 @@ import {
   toInstant,
   toInstantRange,
 } from '@daylark/core';
-import { inArray } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 
 import { loadRecords } from '../../db/records.ts';
 import type { UserTransaction } from '../../db/runUserTransaction.ts';
@@ -39,6 +39,8 @@ export async function insertImportedEvents(
   const records = await loadRecords(db, user.id, {
     calendar: true,
     event: inArray(events.start, starts.map(toInstant)),
+    // Only an event can duplicate an imported one.
+    block: sql`false`,
   });
   const range = { start: Math.min(...starts), end: Math.max(...starts) + 1 };
   const draftsByKey = new Map(

@@ -6,11 +6,10 @@ import {
   type LocalDate,
   type RecordSet,
 } from '@daylark/core';
-import { eq, or, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
-import { overlapsRange } from '../../db/overlapsRange.ts';
 import type { UserTransaction } from '../../db/runUserTransaction.ts';
-import { loadUnavailableTime } from '../edits/loaders/loadUnavailableTime.ts';
+import { loadUnavailableTime } from '../edits/loadUnavailableTime.ts';
 import { RecordLoader } from '../edits/recordLoader.ts';
 import { goals, tasks } from '../life/tables.ts';
 import { blocks, dailyPlans } from './tables.ts';
@@ -30,7 +29,8 @@ export async function loadPlanningRecords(
     select id from ${dailyPlans} where user_id = ${tx.user.id} and date = ${date})`;
   await Promise.all([
     loader.loadRecords('dailyPlan', eq(dailyPlans.date, date)),
-    loader.loadRecords('block', or(overlapsRange(blocks, week), isInPlan)),
+    loader.loadRange('block', week),
+loader.loadRecords('block', isInPlan),
     loader.loadRecords('task', eq(tasks.status, 'todo')),
     loader.loadRecords('goal', eq(goals.status, 'active')),
     loadUnavailableTime(loader, getPlanRange({ date, timeZone, workHours: getWorkHours(tx.user) })),

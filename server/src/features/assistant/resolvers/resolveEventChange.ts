@@ -17,6 +17,7 @@ import {
   toLocalDate,
   toWallTime,
   WEEK_DAY_COUNT,
+  getEventRestriction,
 } from '@daylark/core';
 
 import type { DayPart } from '../../../language/dates/mention.ts';
@@ -145,7 +146,7 @@ export function resolveEventChange(
   };
   if (event.readOnlyReason === 'notOrganizer')
     return { actionType, payload: fields, message: TEXT.notOrganizer(title) };
-  if (!calendar?.writable || event.readOnlyReason)
+  if (getEventRestriction(event, calendar))
     return { actionType, payload: fields, message: TEXT.readOnly(title, calendarName) };
 
   const notices: string[] = [];

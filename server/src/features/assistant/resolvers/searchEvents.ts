@@ -3,6 +3,7 @@ import {
   countDaysBetween,
   DAY_MIN,
   getDateRangeInterval,
+  getUncheckedRecords,
   getUser,
   type Interval,
   listScheduleItems,
@@ -83,7 +84,8 @@ export function searchEvents(
   const keywords = listKeywords(description);
   const dayCount = keywords.length > 0 ? TITLE_SEARCH_DAY_COUNT : UPCOMING_DAY_COUNT;
   const items = listScheduleItems(
-    records,
+    // Of the distant events, only those that `loadDistantEvents` preselected are candidates.
+    keywords.length > 0 ? getUncheckedRecords(records) : records,
     getSearchRange(when, { now, timeZone }, dayCount),
   ).filter(
     (item) =>

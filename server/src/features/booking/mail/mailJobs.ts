@@ -1,9 +1,9 @@
-import type { Booking, BookingParty } from '@daylark/core';
+import { type Booking, type BookingParty, hasBookingEnded } from '@daylark/core';
 import { eq, sql } from 'drizzle-orm';
 
 import type { ChangeListener } from '../../../db/runUserTransaction.ts';
 import type { Dependencies } from '../../../dependencies.ts';
-import { findGuestBooking, hasBookingEnded } from '../guestBooking.ts';
+import { findGuestBooking } from '../guestBooking.ts';
 import { findRebookingUrl } from '../linkRecords.ts';
 import { bookings } from '../tables.ts';
 import { type BookingChange, createGuestMail, createOwnerMail, getMessageId } from './messages.ts';

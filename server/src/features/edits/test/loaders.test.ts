@@ -7,7 +7,8 @@ import {
   buildTask,
   createTestId,
 } from '../../../../../core/test/builders.ts';
-import { loadEditRecords } from '../executeEdit.ts';
+import { evaluateEdit } from '../executeEdit.ts';
+import { RecordLoader } from '../recordLoader.ts';
 import { setUpEditTests, toTestSlot } from './testAccount.ts';
 
 const { createAccount } = setUpEditTests();
@@ -47,7 +48,11 @@ test('an edit loads no unrelated event, task or block', async () => {
   ];
   for (const [type, id, fields = {}] of edits) {
     const edit = { type, id, fields } as Edit;
-    const records = await account.runTransaction((tx) => loadEditRecords(tx, edit));
+    const records = await account.runTransaction(async (tx) => {
+const loader = new RecordLoader(tx);
+await evaluateEdit(loader, edit);
+return loader.loadedRecords;
+});
     expect(
       unrelatedRecords.filter((change) => records[change.entity].has(change.id)),
       type,
