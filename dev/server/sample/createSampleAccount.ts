@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import type { User } from '@daylark/core';
+import { ENTITY_NAMES, type User } from '@daylark/core';
 import { loadRecords } from '@daylark/server/src/db/records.ts';
 import { runUserTransaction } from '@daylark/server/src/db/runUserTransaction.ts';
 import type { Dependencies } from '@daylark/server/src/dependencies.ts';
@@ -33,12 +33,8 @@ export async function createSampleAccount(
   await seedCalendars(dependencies, calendarFakes, { ...profile, userId, planDate });
 
   await runUserTransaction(dependencies, userId, async (tx) => {
-    const records = await loadRecords(tx.db, userId, {
-      calendar: true,
-      event: true,
-      area: true,
-      board: true,
-    });
+    const selection = Object.fromEntries(ENTITY_NAMES.map((entity) => [entity, true as const]));
+    const records = await loadRecords(tx.db, userId, selection);
     const context = new SampleContext(records, tx.now, planDate);
     for (const seedRecords of SEEDERS) seedRecords(context);
     await tx.saveChanges(context.changes);

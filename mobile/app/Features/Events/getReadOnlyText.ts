@@ -1,5 +1,5 @@
 import { SCHEDULE_TEXT as TEXT } from '@Constants/Text/schedule';
-import type { CalendarEvent, RecordSet } from '@daylark/core';
+import { type CalendarEvent, getEventRestriction, type RecordSet } from '@daylark/core';
 
 /** Why the user cannot change `event`, or null if they can. */
 export function getReadOnlyText(
@@ -8,6 +8,7 @@ export function getReadOnlyText(
 ): string | null {
   if (!event) return null;
   const calendar = calendars.get(event.calendarId);
-  if (calendar && !calendar.writable) return TEXT.readOnly(calendar.name);
-  return event.readOnlyReason && TEXT.readOnlyReasons[event.readOnlyReason];
+  const restriction = getEventRestriction(event, calendar);
+  if (restriction !== 'readOnlyCalendar') return restriction && TEXT.readOnlyReasons[restriction];
+  return calendar ? TEXT.readOnly(calendar.name) : TEXT.readOnlyReasons.locked;
 }

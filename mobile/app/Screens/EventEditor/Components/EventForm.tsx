@@ -4,7 +4,7 @@ import { TextField } from '@Components/Fields/TextField';
 import { SwitchRow } from '@Components/SwitchRow';
 import { EVENT_EDITOR_TEXT as TEXT } from '@Constants/Text/editors';
 import { SCHEDULE_TEXT } from '@Constants/Text/schedule';
-import type { CalendarEvent } from '@daylark/core';
+import { type CalendarEvent, canChangeCalendar } from '@daylark/core';
 import { useEventBooking } from '@Features/Booking/useEventBooking';
 import { CalendarField } from '@Features/Calendars/CalendarField';
 import { getItemDeletion } from '@Features/Events/getItemDeletion';
@@ -24,7 +24,7 @@ export function EventForm({ event, initialFields }: EventFormProps): ReactElemen
   const block = useScheduleItem(event?.id)?.block ?? null;
   const booking = useEventBooking(event?.id);
   const isCalendarFixed =
-    event !== undefined && (event.source === 'provider' || event.hasAttendees || event.isRecurring);
+    event !== undefined && !canChangeCalendar(event);
   const busyText = values.allDay ? TEXT.busyAllDay : TEXT.busyOn;
 
   return (
