@@ -37,7 +37,9 @@ export function listOfferedSlots(
   { range, now }: OfferSearch,
 ): OfferedSlot[] {
   const nowInstant = toInstant(now);
-  const currentOffers = selectByField(records.slotOffer, 'status', ['open']).filter(({ slots }) => slots.some(({ end }) => end > nowInstant));
+  const currentOffers = selectByField(records.slotOffer, 'status', ['open']).filter(({ slots }) =>
+    slots.some(({ end }) => end > nowInstant),
+  );
   return currentOffers
     .flatMap((offer) => {
       const isHeld = isOfferHeld(offer, now);

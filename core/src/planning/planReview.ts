@@ -84,7 +84,9 @@ function isBlockMismatched(records: RecordSet, block: Block, date: LocalDate): b
  * `APPROVAL_GRACE_MIN` ago, or are obsolete or mismatched.
  */
 export function listStaleBlocks(records: RecordSet, { planId, now }: PlanCheckOptions): Block[] {
-  const proposals = selectByField(records.block, 'planId', [planId]).filter(({ status }) => status === 'proposed').map((block) => ({ ...toInterval(block), block }));
+  const proposals = selectByField(records.block, 'planId', [planId])
+    .filter(({ status }) => status === 'proposed')
+    .map((block) => ({ ...toInterval(block), block }));
   if (proposals.length === 0) return [];
 
   const date = records.dailyPlan.get(planId)?.date;

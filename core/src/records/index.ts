@@ -1,3 +1,3 @@
 export type * from './deviceSync.ts';
-export * from './recordSet.ts';
 export * from './partialTable.ts';
+export * from './recordSet.ts';

@@ -21,7 +21,8 @@ export class PartialTable<Value> implements ReadonlyMap<string, Value> {
 
   get(id: string): Value | undefined {
     const record = this.loadedRecords.get(id);
-    if (!record) this.checkRead({ kind: 'field', field: 'id', values: [id] });
+    // Callers pass an empty id for a null reference, which no record can match.
+    if (!record && id !== '') this.checkRead({ kind: 'field', field: 'id', values: [id] });
     return record;
   }
 

@@ -9,7 +9,7 @@ import { type LocalDate, toLocalDate } from '../../time/index.ts';
 import { defineEdit } from '../defineEdit.ts';
 import type { EditContext } from '../editContext.ts';
 import { assertSlotsFree } from '../rules/availability.ts';
-import { approveBlock } from '../rules/blocks.ts';
+import { approveBlock, listSubjectBlocks } from '../rules/blocks.ts';
 import { setBlockStatus } from '../rules/blockStatus.ts';
 import { unscheduleTask } from '../rules/tasks.ts';
 
@@ -17,12 +17,12 @@ import { unscheduleTask } from '../rules/tasks.ts';
 function deleteSupersededProposals(context: EditContext, block: Block): void {
   const { timeZone } = getUser(context.initialRecords);
   const getDate = ({ start }: Block): LocalDate => toLocalDate(Date.parse(start), timeZone);
-  const isSuperseded = (proposal: Block): boolean =>
-    block.taskId
-      ? proposal.taskId === block.taskId
-      : proposal.goalId === block.goalId && getDate(proposal) === getDate(block);
-  for (const proposal of context.listByField('block', 'status', ['proposed'])) {
-    if (isSuperseded(proposal)) context.deleteRecord('block', proposal.id);
+  const subjectBlocks = block.taskId
+    ? listSubjectBlocks(context, 'taskId', block.taskId)
+    : context.listByField('block', 'goalId', block.goalId ? [block.goalId] : []);
+  for (const proposal of subjectBlocks.filter(({ status }) => status === 'proposed')) {
+    if (block.taskId || getDate(proposal) === getDate(block))
+      context.deleteRecord('block', proposal.id);
   }
 }
 

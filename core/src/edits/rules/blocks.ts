@@ -56,8 +56,8 @@ export function isUpcoming(context: EditContext, block: Block): boolean {
 
 export function overlapsProposedBlock(context: EditContext, block: Block): boolean {
   return context
-    .listByField('block', 'status', ['proposed'])
-.filter(({ planId }) => planId === block.planId)
+    .listByField('block', 'planId', block.planId ? [block.planId] : [])
+    .filter(({ status }) => status === 'proposed')
     .some((proposed) => intervalsOverlap(toInterval(proposed), toInterval(block)));
 }
 

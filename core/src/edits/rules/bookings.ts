@@ -13,7 +13,13 @@ import {
   DomainError,
   INPUT_LIMITS,
 } from '../../schemas/index.ts';
-import { type Instant, intervalsOverlap, isTimeZone, toInstantRange, toInterval } from '../../time/index.ts';
+import {
+  type Instant,
+  intervalsOverlap,
+  isTimeZone,
+  toInstantRange,
+  toInterval,
+} from '../../time/index.ts';
 import type { EditContext } from '../editContext.ts';
 import { insertEvent } from './events.ts';
 import { closeOfferOfEvent } from './offers.ts';

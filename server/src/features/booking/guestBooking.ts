@@ -32,4 +32,3 @@ export async function findBookingByToken(
 export function getGuestPath({ guestToken }: { guestToken: string }): string {
   return `/bookings/${guestToken}`;
 }
-

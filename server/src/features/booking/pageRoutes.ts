@@ -1,4 +1,4 @@
-import { applyCancellation, EditContext, isLinkAccepting, hasBookingEnded } from '@daylark/core';
+import { applyCancellation, EditContext, hasBookingEnded, isLinkAccepting } from '@daylark/core';
 import { type RequestHandler, type Response, Router } from 'express';
 
 import { runUserTransaction } from '../../db/runUserTransaction.ts';
@@ -6,11 +6,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { servePageScript } from '../../html/servePageScript.ts';
 import { RecordLoader } from '../edits/recordLoader.ts';
 import { CALENDAR_FILE_NAME, createCalendarFile } from './calendarFile.ts';
-import {
-  findBookingByToken,
-  getGuestPath,
-  type GuestBooking,
-} from './guestBooking.ts';
+import { findBookingByToken, getGuestPath, type GuestBooking } from './guestBooking.ts';
 import { findLinkBySlug, findRebookingUrl } from './linkRecords.ts';
 import {
   renderCancellationPage,

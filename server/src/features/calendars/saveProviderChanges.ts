@@ -42,6 +42,8 @@ export async function saveProviderChanges(
   tx: UserTransaction,
   changes: RecordChange<'event'>[],
 ): Promise<void> {
-  const consequences = await new RecordLoader(tx).runWithRecords((records) => listConsequences(records, changes, tx.now));
+  const consequences = await new RecordLoader(tx).runWithRecords((records) =>
+    listConsequences(records, changes, tx.now),
+  );
   await tx.saveChanges([...changes, ...consequences], { origin: SYNC_ORIGINS.provider });
 }

@@ -75,7 +75,9 @@ export class RecordLoader {
     for (;;) {
       const misses: CoverageMap = new Map();
       const records = this.createCheckedRecords((entity, read) =>
-        getCoverage(misses, entity).addRead(SMALL_TABLES.includes(entity) ? { kind: 'scan' } : read),
+        getCoverage(misses, entity).addRead(
+          SMALL_TABLES.includes(entity) ? { kind: 'scan' } : read,
+        ),
       );
       try {
         const result = callback(records);

@@ -36,9 +36,11 @@ export class TableCoverage {
     if (this.isComplete) return [{ kind: 'scan' }];
     return [
       ...this.ranges.map((range): TableRead => ({ kind: 'range', range })),
-      ...[...this.valuesByField].map(
-        ([field, values]): TableRead => ({ kind: 'field', field, values: [...values] }),
-      ),
+      ...[...this.valuesByField].map(([field, values]): TableRead => ({
+        kind: 'field',
+        field,
+        values: [...values],
+      })),
     ];
   }
 }

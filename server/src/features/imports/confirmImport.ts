@@ -40,7 +40,13 @@ export async function confirmImport(
     .filter(({ source, allowsDuplicate }) => allowsDuplicate || !source?.existingTaskId);
 
   // New tasks and events get random ids, so no stored one can collide with them.
-  const records = await loadRecords(db, user.id, { area: true, board: true, calendar: true, task: sql`false`, event: sql`false` });
+  const records = await loadRecords(db, user.id, {
+    area: true,
+    board: true,
+    calendar: true,
+    task: sql`false`,
+    event: sql`false`,
+  });
   const context = new EditContext(records, tx.now);
   const boardId = confirmation.boardId ?? getDefaultBoard(records).id;
   const estimates = { ...DEFAULT_IMPORT_ESTIMATES, ...confirmation.estimates };

@@ -5,6 +5,8 @@ import { RecordLoader } from '../edits/recordLoader.ts';
 
 /** Marks the approved blocks that have ended as completed or missed. */
 export async function finalizeUserBlocks(tx: UserTransaction): Promise<void> {
-  const changes = await new RecordLoader(tx).runWithRecords((records) => finalizeEndedBlocks(records, tx.now));
+  const changes = await new RecordLoader(tx).runWithRecords((records) =>
+    finalizeEndedBlocks(records, tx.now),
+  );
   await tx.saveChanges(changes);
 }

@@ -30,7 +30,7 @@ export async function loadPlanningRecords(
   await Promise.all([
     loader.loadRecords('dailyPlan', eq(dailyPlans.date, date)),
     loader.loadRange('block', week),
-loader.loadRecords('block', isInPlan),
+    loader.loadRecords('block', isInPlan),
     loader.loadRecords('task', eq(tasks.status, 'todo')),
     loader.loadRecords('goal', eq(goals.status, 'active')),
     loadUnavailableTime(loader, getPlanRange({ date, timeZone, workHours: getWorkHours(tx.user) })),

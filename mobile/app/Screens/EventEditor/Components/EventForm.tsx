@@ -23,8 +23,7 @@ export function EventForm({ event, initialFields }: EventFormProps): ReactElemen
   const { values, getFieldProps } = form;
   const block = useScheduleItem(event?.id)?.block ?? null;
   const booking = useEventBooking(event?.id);
-  const isCalendarFixed =
-    event !== undefined && !canChangeCalendar(event);
+  const isCalendarFixed = event !== undefined && !canChangeCalendar(event);
   const busyText = values.allDay ? TEXT.busyAllDay : TEXT.busyOn;
 
   return (

@@ -7,6 +7,7 @@ import {
   type DraftEventTimes,
   getDurationMin,
   getEventInterval,
+  getEventRestriction,
   getUser,
   getWeekday,
   listDates,
@@ -17,7 +18,6 @@ import {
   toLocalDate,
   toWallTime,
   WEEK_DAY_COUNT,
-  getEventRestriction,
 } from '@daylark/core';
 
 import type { DayPart } from '../../../language/dates/mention.ts';

@@ -1,4 +1,4 @@
-import { type Edit, type EditType, toUpsert } from '@daylark/core';
+import { type Edit, type EditType, parseEdit, toUpsert } from '@daylark/core';
 import { expect, test } from 'vitest';
 
 import {
@@ -49,10 +49,10 @@ test('an edit loads no unrelated event, task or block', async () => {
   for (const [type, id, fields = {}] of edits) {
     const edit = { type, id, fields } as Edit;
     const records = await account.runTransaction(async (tx) => {
-const loader = new RecordLoader(tx);
-await evaluateEdit(loader, edit);
-return loader.loadedRecords;
-});
+      const loader = new RecordLoader(tx);
+      await evaluateEdit(loader, parseEdit(edit));
+      return loader.loadedRecords;
+    });
     expect(
       unrelatedRecords.filter((change) => records[change.entity].has(change.id)),
       type,
