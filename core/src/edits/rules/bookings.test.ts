@@ -28,17 +28,21 @@ function editEvent(initialRecords, type, fields = {}, wallTime = '08:00') {
 
 test('a booking moves with its event', () => {
   const newTimes = buildInstantRange('14:00-14:30');
-  expect(editEvent(records, 'updateEvent', newTimes).booking.get(booking.id)).toMatchObject(newTimes);
+  expect(editEvent(records, 'updateEvent', newTimes).booking.get(booking.id)).toMatchObject(
+    newTimes,
+  );
 });
 
 test('deleting an event cancels its booking, unless the meeting has taken place', () => {
-  const getStatus = (wallTime) => editEvent(records, 'deleteEvent', {}, wallTime).booking.get(booking.id).status;
+  const getStatus = (wallTime) =>
+    editEvent(records, 'deleteEvent', {}, wallTime).booking.get(booking.id).status;
   expect([getStatus('08:00'), getStatus('11:00')]).toEqual(['cancelled', 'confirmed']);
 });
 
 test('undoing the deletion restores the booking, unless another guest has its time', () => {
   const afterDeletion = editEvent(records, 'deleteEvent');
   const afterRebooking = applyChanges(afterDeletion, [toUpsert('booking', buildBooking(times))]);
-  const getStatus = (state) => editEvent(state, 'createEvent', { title: 'Call', ...times }).booking.get(booking.id).status;
+  const getStatus = (state) =>
+    editEvent(state, 'createEvent', { title: 'Call', ...times }).booking.get(booking.id).status;
   expect([getStatus(afterDeletion), getStatus(afterRebooking)]).toEqual(['confirmed', 'cancelled']);
 });

@@ -61,7 +61,8 @@ export async function draftPlan(
   { isScheduled = false } = {},
 ): Promise<DailyPlan> {
   await finalizeUserBlocks(tx);
-  const records = await loadPlanningRecords(tx, date);
+  const loader = await loadPlanningRecords(tx, date);
+  const { records } = loader;
   const [storedPlan] = records.dailyPlan.values();
   if (isScheduled && storedPlan?.status === 'approved') return storedPlan;
 
@@ -76,7 +77,9 @@ export async function draftPlan(
     announcedAt: null,
   };
   const storedBlocks = filterRecords(records.block, ({ planId }) => planId === previousPlan.id);
-  const { blocks } = draftPlanForDate(records, { now: tx.now, date });
+  const { blocks } = await loader.runWithRecords((planningRecords) =>
+    draftPlanForDate(planningRecords, { now: tx.now, date }),
+  );
   const blockChanges = diffProposals(
     storedBlocks.filter(({ status }) => status === 'proposed'),
     blocks.map((block) => toProposedBlock(previousPlan, block)),

@@ -4,7 +4,6 @@ import {
   getWeekStart,
   getWorkHours,
   type LocalDate,
-  type RecordSet,
 } from '@daylark/core';
 import { eq, sql } from 'drizzle-orm';
 
@@ -17,11 +16,11 @@ import { blocks, dailyPlans } from './tables.ts';
 /** Sunday's working hours may end on the following Monday. */
 const WEEK_SPAN_DAY_COUNT = 8;
 
-/** Loads the records that `draftPlanForDate` reads for `date`. */
+/** Loads in one statement the records that `draftPlanForDate` usually reads for `date`. */
 export async function loadPlanningRecords(
   tx: UserTransaction,
   date: LocalDate,
-): Promise<RecordSet> {
+): Promise<RecordLoader> {
   const { timeZone } = tx.user;
   const loader = new RecordLoader(tx);
   const week = getDateRangeInterval(getWeekStart(date), WEEK_SPAN_DAY_COUNT, timeZone);
@@ -35,5 +34,5 @@ export async function loadPlanningRecords(
     loader.loadRecords('goal', eq(goals.status, 'active')),
     loadUnavailableTime(loader, getPlanRange({ date, timeZone, workHours: getWorkHours(tx.user) })),
   ]);
-  return loader.records;
+  return loader;
 }
