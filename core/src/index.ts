@@ -3,6 +3,7 @@ export * from './availability/index.ts';
 export * from './booking/index.ts';
 export * from './edits/index.ts';
 export * from './imports/index.ts';
+export * from './language/index.ts';
 export * from './life/index.ts';
 export * from './offers/index.ts';
 export * from './planning/index.ts';

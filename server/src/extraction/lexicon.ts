@@ -1,5 +1,4 @@
-import { UNIT } from '../language/dates/vocabulary.ts';
-import { regex } from '../language/regex.ts';
+import { regex, UNIT } from '@daylark/core';
 
 // The constants in this file are regular expression fragments.
 

@@ -1,7 +1,7 @@
-import { MASK } from './dates/mention.ts';
+import { MASK, regex } from '@daylark/core';
+
 import type { QueryTopic } from './interpretation.ts';
 import { CALENDAR_NOUN, ENTRY_NOUN, OCCASION_NOUN, REMINDER_NOUN, TASK_NOUN } from './lexicon.ts';
-import { regex } from './regex.ts';
 
 /** The first match decides. */
 const TOPIC_PATTERNS: [QueryTopic, RegExp][] = [

@@ -1,8 +1,6 @@
-import type { AssistantActionType } from '@daylark/core';
+import { type AssistantActionType, MASK, regex, type TimeSpec } from '@daylark/core';
 
-import { MASK } from './dates/mention.ts';
 import { findEarliestCue } from './findEarliestCue.ts';
-import type { TimeSpec } from './interpretation.ts';
 import {
   CALENDAR_NOUN,
   CHORE_VERB,
@@ -19,7 +17,6 @@ import {
   TASK_NOUN,
   WEAK_CHORE_VERB,
 } from './lexicon.ts';
-import { regex } from './regex.ts';
 
 export type RequestClass = AssistantActionType | 'help' | 'unsupported';
 

@@ -1,13 +1,10 @@
-import { maskSpans } from './dates/mention.ts';
+import { maskSpans, readTimeSpec, regex, type TimeSpec, type Utterance } from '@daylark/core';
+
 import { extractTitle } from './extractTitle.ts';
 import { findEarliestCue } from './findEarliestCue.ts';
-import type { TimeSpec } from './interpretation.ts';
 import { COMMAND_VERB } from './lexicon.ts';
 import { parseUtterance } from './parseUtterance.ts';
 import { readCompletion } from './readCompletion.ts';
-import { readTimeSpec } from './readTimeSpec.ts';
-import { regex } from './regex.ts';
-import type { Utterance } from './utterance.ts';
 
 type Clause = {
   utterance: Utterance;

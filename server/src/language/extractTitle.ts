@@ -1,9 +1,15 @@
-import { INPUT_LIMITS } from '@daylark/core';
+import {
+  applyRewrites,
+  globalRegex,
+  INPUT_LIMITS,
+  MASK,
+  regex,
+  type Rewrite,
+  stripRepeatedly,
+  WEEKDAY,
+} from '@daylark/core';
 
-import { MASK } from './dates/mention.ts';
-import { WEEKDAY } from './dates/vocabulary.ts';
 import { CALENDAR_NOUN, CREATE_VERB, REMINDER_NOUN, TASK_NOUN } from './lexicon.ts';
-import { applyRewrites, globalRegex, regex, type Rewrite, stripRepeatedly } from './regex.ts';
 
 const TIME_LEAD_IN = `at|(?:on|in)(?! (?:at|by|on|in) )|for|from|to|until|through|by|before|after|between|and|around|about|within|of|the|this|an?|due|is|are|no later than|sometime|later|early|starting|starts|beginning|ending|lasting|(?:(?:it|that|which)(?:'ll| will| should)? |should |will )?(?:takes?|lasts?)|taking|estimated?`;
 const CONTAINER = `${CALENDAR_NOUN}|(?:${TASK_NOUN})(?: list)?|list(?: of (?:things to do|${TASK_NOUN}))?|reminders`;

@@ -1,4 +1,5 @@
-import { MASK } from './dates/mention.ts';
+import { MASK, regex } from '@daylark/core';
+
 import {
   CALENDAR_NOUN,
   CREATE_VERB,
@@ -15,7 +16,6 @@ import {
   WEAK_DELETE_VERB,
   WEAK_MOVE_VERB,
 } from './lexicon.ts';
-import { regex } from './regex.ts';
 
 type Cue = 'query' | 'deleteEvent' | 'moveEvent' | 'createTask' | 'create';
 

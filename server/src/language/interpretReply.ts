@@ -1,11 +1,17 @@
-import { maskSpans } from './dates/mention.ts';
-import { ORDINAL, parseNumber, UNIT } from './dates/vocabulary.ts';
+import {
+  maskSpans,
+  ORDINAL,
+  parseNumber,
+  readTimeSpec,
+  regex,
+  UNIT,
+  type UserTime,
+} from '@daylark/core';
+
 import { extractTitle, formatTitle } from './extractTitle.ts';
-import type { Reply, UserTime } from './interpretation.ts';
+import type { Reply } from './interpretation.ts';
 import { parseUtterance, restoreQuotation } from './parseUtterance.ts';
 import { readShiftMin } from './readMove.ts';
-import { readTimeSpec } from './readTimeSpec.ts';
-import { regex } from './regex.ts';
 
 const CANCELLATION_PATTERN =
   /^(?:no|nope|never ?mind|stop|nothing|(?:none|neither)(?: of (?:them|those|these))?|(?:cancel|forget|leave|scratch)(?: it| that)?)$/i;

@@ -1,19 +1,23 @@
-import { toLocalDate } from '@daylark/core';
+import {
+  filterMentions,
+  MASK,
+  maskSpans,
+  readTimeSpec,
+  regex,
+  toLocalDate,
+  type UserTime,
+} from '@daylark/core';
 
 import { classifyQuery } from './classifyQuery.ts';
 import { classifyRequest } from './classifyRequest.ts';
-import { MASK, maskSpans } from './dates/mention.ts';
 import { dropLeadingRemark } from './dropLeadingRemark.ts';
 import { extractCalendarName, extractTitle, formatTitle } from './extractTitle.ts';
-import type { Interpretation, UserTime } from './interpretation.ts';
+import type { Interpretation } from './interpretation.ts';
 import { EVENT_REFERENCE, REPORTED_WISH, TASK_NOUN } from './lexicon.ts';
 import { parseUtterance, restoreQuotation } from './parseUtterance.ts';
 import { readCompletion } from './readCompletion.ts';
 import { readEventDescription } from './readEventDescription.ts';
 import { readMove } from './readMove.ts';
-import { readTimeSpec } from './readTimeSpec.ts';
-import { regex } from './regex.ts';
-import { filterMentions } from './utterance.ts';
 
 /** In a task these verbs are the work itself: "book flights by Friday". */
 const TASK_VERB_PATTERN =

@@ -1,6 +1,6 @@
 // Word classes, as regular expression fragments.
 
-import { MASK } from './dates/mention.ts';
+import { MASK } from '@daylark/core';
 
 function joinWords(words: string): string {
   return words.trim().split(/,\s*/).join('|');

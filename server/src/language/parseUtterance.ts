@@ -1,9 +1,7 @@
-import { toLocalDate } from '@daylark/core';
+import { toLocalDate, type UserTime, type Utterance } from '@daylark/core';
 
 import { findMentions } from './dates/findMentions.ts';
-import type { UserTime } from './interpretation.ts';
 import { normalizeText } from './text/normalizeText.ts';
-import type { Utterance } from './utterance.ts';
 
 const QUOTATION_PATTERN = /["“]\s*([^"“”\s][^"“”]*)["”]/;
 /** Stands for quoted words, which are never read as a command or a time. */

@@ -1,9 +1,8 @@
-import { MASK } from './dates/mention.ts';
+import { MASK, regex, type TimeSpec } from '@daylark/core';
+
 import { removeTimePhrases } from './extractTitle.ts';
 import { findEarliestCue } from './findEarliestCue.ts';
-import type { TimeSpec } from './interpretation.ts';
 import { CALENDAR_NOUN, PAST_CHORE_VERB } from './lexicon.ts';
-import { regex } from './regex.ts';
 
 const DONE =
   'done|completed?|finished|submitted|sent|paid|sorted|(?:handed|turned) in|taken care of';

@@ -1,3 +1,5 @@
+import { globalRegex } from '@daylark/core';
+
 import { removeTimePhrases } from './extractTitle.ts';
 import type { Interpretation } from './interpretation.ts';
 import {
@@ -9,7 +11,6 @@ import {
   WEAK_DELETE_VERB,
   WEAK_MOVE_VERB,
 } from './lexicon.ts';
-import { globalRegex } from './regex.ts';
 import { isStopWord } from './text/stopWords.ts';
 
 const COMMAND_PATTERN = globalRegex`^(?:${WEAK_DELETE_VERB}|${MOVE_VERB}|${WEAK_MOVE_VERB}|take|check|read|open|view|list|show|search|look up)\b|\b(?:${DELETE_VERB}|${MOVE_VERB}|skipping|ditching|(?:running|starting) (?:late|early)|due date|(?<= )${TASK_NOUN})\b|${REPORTED_WISH}\b`;

@@ -1,8 +1,13 @@
-import type { Mention } from './dates/mention.ts';
+import {
+  filterMentions,
+  isPrecededBy,
+  type Mention,
+  readTimeSpec,
+  type Utterance,
+} from '@daylark/core';
+
 import type { Interpretation } from './interpretation.ts';
 import { NEW_TIME_LEAD_IN } from './lexicon.ts';
-import { readTimeSpec } from './readTimeSpec.ts';
-import { filterMentions, isPrecededBy, type Utterance } from './utterance.ts';
 
 const EARLIER_PATTERN =
   /\b(?:earlier|sooner|early$)\b|^(?!push).*(?:\bforward\b|(?<!stand|catch|check|follow|meet) up\b)|^(?:bring|pull)\b/i;

@@ -1,6 +1,8 @@
+import type { UserTime } from '@daylark/core';
+
 import { getWorkerUrl } from '../paths.ts';
 import { createWorkerClient } from '../workers/workerClient.ts';
-import type { Interpretation, Reply, UserTime } from './interpretation.ts';
+import type { Interpretation, Reply } from './interpretation.ts';
 
 export type RequestInterpreter = {
   interpretRequest: (text: string, userTime: UserTime) => Promise<Interpretation>;

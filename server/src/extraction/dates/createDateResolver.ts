@@ -3,13 +3,14 @@ import {
   getWeekday,
   isLocalDate,
   type LocalDate,
+  scanWrittenDates,
   toEpochDay,
   WEEK_DAY_COUNT,
   type Weekday,
   WEEKDAYS,
+  type WrittenDate,
 } from '@daylark/core';
 
-import { scanWrittenDates, type WrittenDate } from '../../language/dates/scanWrittenDates.ts';
 import { applyDateOrder, inferDateOrder } from './inferDateOrder.ts';
 import { findTermDay, getNearestYear, inferCenterDay, matchesWeekday } from './inferYear.ts';
 

@@ -1,6 +1,10 @@
-import { scanWrittenDates, type WrittenDate } from '../../language/dates/scanWrittenDates.ts';
-import { CARDINAL, WRITTEN_WEEKDAY } from '../../language/dates/vocabulary.ts';
-import { regex } from '../../language/regex.ts';
+import {
+  CARDINAL,
+  regex,
+  scanWrittenDates,
+  WRITTEN_WEEKDAY,
+  type WrittenDate,
+} from '@daylark/core';
 
 const MAX_LABEL_LENGTH = 40;
 const SEARCH_LENGTH = 100;

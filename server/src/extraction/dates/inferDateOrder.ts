@@ -1,6 +1,5 @@
-import type { LocalDate } from '@daylark/core';
+import type { LocalDate, WrittenDate } from '@daylark/core';
 
-import type { WrittenDate } from '../../language/dates/scanWrittenDates.ts';
 import { countWhere, getMedian } from '../collections.ts';
 import { type CalendarDate, getNearestYear, inferCenterDay, matchesWeekday } from './inferYear.ts';
 

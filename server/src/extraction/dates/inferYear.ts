@@ -1,7 +1,12 @@
-import { DAY_MS, getEpochDayWeekday, type LocalDate, toEpochDay } from '@daylark/core';
+import {
+  DAY_MS,
+  getEpochDayWeekday,
+  type LocalDate,
+  regex,
+  toEpochDay,
+  type WrittenDate,
+} from '@daylark/core';
 
-import type { WrittenDate } from '../../language/dates/scanWrittenDates.ts';
-import { regex } from '../../language/regex.ts';
 import { countWhere, findMaxBy } from '../collections.ts';
 
 export type CalendarDate = Pick<WrittenDate, 'month' | 'day' | 'year' | 'weekday'>;

@@ -1,11 +1,12 @@
-import { WRITTEN_WEEKDAY } from '../../language/dates/vocabulary.ts';
 import {
   applyRewrites,
   globalRegex,
   regex,
   type Rewrite,
   stripRepeatedly,
-} from '../../language/regex.ts';
+  WRITTEN_WEEKDAY,
+} from '@daylark/core';
+
 import { SESSION_NOUN } from '../dates/findLeadingDate.ts';
 import { SUBMIT_VERB, WORK_PHRASE, WORK_PHRASE_START } from '../lexicon.ts';
 import { DATE, TIME } from './tokenizeDates.ts';

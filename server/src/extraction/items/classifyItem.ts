@@ -1,6 +1,5 @@
-import type { ImportItemType } from '@daylark/core';
+import { type ImportItemType, regex } from '@daylark/core';
 
-import { regex } from '../../language/regex.ts';
 import { DELIVERABLE_NOUN } from '../lexicon.ts';
 
 const TYPE_PATTERNS: [ImportItemType, RegExp][] = [

@@ -1,6 +1,5 @@
-import { parseWeekday } from '../../language/dates/scanWrittenDates.ts';
-import { WRITTEN_WEEKDAY } from '../../language/dates/vocabulary.ts';
-import { regex } from '../../language/regex.ts';
+import { parseWeekday, regex, WRITTEN_WEEKDAY } from '@daylark/core';
+
 import type { DateReference } from '../dates/createDateResolver.ts';
 import { DUE_CUE, RELEASE_CUE, SUBMIT_VERB, WORK_NOUN, WORK_NUMBER } from '../lexicon.ts';
 import type { Passage } from '../passages/passage.ts';

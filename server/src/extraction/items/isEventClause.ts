@@ -1,7 +1,6 @@
-import type { ExtractedItem } from '@daylark/core';
+import { type ExtractedItem, regex } from '@daylark/core';
 
 import { CHORE_VERB, CREATE_VERB } from '../../language/lexicon.ts';
-import { regex } from '../../language/regex.ts';
 import { DUE_CUE, SUBMIT_VERB } from '../lexicon.ts';
 import { EVENT_HEAD } from './findEvent.ts';
 import { DATE, TIME } from './tokenizeDates.ts';

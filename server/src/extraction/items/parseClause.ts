@@ -1,4 +1,5 @@
-import { regex } from '../../language/regex.ts';
+import { regex } from '@daylark/core';
+
 import {
   DELIVERABLE_NOUN,
   DUE_CUE,

@@ -1,4 +1,5 @@
-import { globalRegex, regex } from '../../language/regex.ts';
+import { globalRegex, regex } from '@daylark/core';
+
 import {
   DUE_CUE,
   EVENT_NOUN,

@@ -2,15 +2,18 @@ import {
   DAY_MIN,
   type ExtractedItem,
   fromMinuteOfDay,
+  maskSpans,
+  RANGE_CONNECTOR,
+  recognizeTimes,
+  regex,
+  scanWrittenDates,
+  type Span,
+  type TimeMention,
   toMinuteOfDay,
   type WallTime,
+  type WrittenDate,
 } from '@daylark/core';
 
-import { maskSpans, type Span, type TimeMention } from '../../language/dates/mention.ts';
-import { recognizeTimes } from '../../language/dates/recognizeTimes.ts';
-import { scanWrittenDates, type WrittenDate } from '../../language/dates/scanWrittenDates.ts';
-import { RANGE_CONNECTOR } from '../../language/dates/vocabulary.ts';
-import { regex } from '../../language/regex.ts';
 import { splitRuns } from '../collections.ts';
 
 export type ItemTime = Pick<ExtractedItem, 'time' | 'durationMin'>;

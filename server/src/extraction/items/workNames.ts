@@ -1,5 +1,11 @@
-import { CARDINAL, ORDINAL, parseNumber } from '../../language/dates/vocabulary.ts';
-import { applyRewrites, globalRegex, type Rewrite } from '../../language/regex.ts';
+import {
+  applyRewrites,
+  CARDINAL,
+  globalRegex,
+  ORDINAL,
+  parseNumber,
+  type Rewrite,
+} from '@daylark/core';
 
 /** A title reduced for comparison. "Homework #03: Trees" has series "homework" and number "3". */
 export type WorkName = { words: string[]; series: string; stage: string; number: string | null };

@@ -1,8 +1,12 @@
-import { fromEpochDay, MONTH_NAMES } from '@daylark/core';
+import {
+  fromEpochDay,
+  MONTH,
+  MONTH_NAMES,
+  parseWeekday,
+  regex,
+  WRITTEN_WEEKDAY,
+} from '@daylark/core';
 
-import { parseWeekday } from '../../language/dates/scanWrittenDates.ts';
-import { MONTH, WRITTEN_WEEKDAY } from '../../language/dates/vocabulary.ts';
-import { regex } from '../../language/regex.ts';
 import { countWhere } from '../collections.ts';
 import { getNearestYear, matchesWeekday } from '../dates/inferYear.ts';
 import { getLineText, type Line, type Segment } from './geometry.ts';

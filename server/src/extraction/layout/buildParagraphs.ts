@@ -1,5 +1,5 @@
-import { MONTH } from '../../language/dates/vocabulary.ts';
-import { regex } from '../../language/regex.ts';
+import { MONTH, regex } from '@daylark/core';
+
 import { splitRuns } from '../collections.ts';
 import { findLeadingDate } from '../dates/findLeadingDate.ts';
 import { getHeight, getWidth, type TextBox } from './geometry.ts';

@@ -1,5 +1,4 @@
-import { MONTH } from '../../language/dates/vocabulary.ts';
-import { applyRewrites, globalRegex, type Rewrite } from '../../language/regex.ts';
+import { applyRewrites, globalRegex, MONTH, type Rewrite } from '@daylark/core';
 
 export const BULLET = '•';
 export const CHECKBOX = '☐';

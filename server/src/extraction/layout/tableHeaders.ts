@@ -1,6 +1,5 @@
-import { scanWrittenDates } from '../../language/dates/scanWrittenDates.ts';
-import { MONTH, WRITTEN_WEEKDAY } from '../../language/dates/vocabulary.ts';
-import { regex } from '../../language/regex.ts';
+import { MONTH, regex, scanWrittenDates, WRITTEN_WEEKDAY } from '@daylark/core';
+
 import { countWhere, findMaxBy, splitRuns } from '../collections.ts';
 import type { Column } from './findTableColumns.ts';
 import { type Extent, getHeight, getOverlap, type Line } from './geometry.ts';

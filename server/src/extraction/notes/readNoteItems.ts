@@ -1,9 +1,14 @@
-import type { ExtractedItem, LocalDate } from '@daylark/core';
+import {
+  DAY_NAME,
+  type ExtractedItem,
+  globalRegex,
+  type LocalDate,
+  MASK,
+  regex,
+  stripRepeatedly,
+} from '@daylark/core';
 
 import { findMentions } from '../../language/dates/findMentions.ts';
-import { MASK } from '../../language/dates/mention.ts';
-import { DAY_NAME } from '../../language/dates/vocabulary.ts';
-import { globalRegex, regex, stripRepeatedly } from '../../language/regex.ts';
 import type { DateResolver } from '../dates/createDateResolver.ts';
 import { capitalizeText, countWords } from '../items/buildTitle.ts';
 import { classifyItem } from '../items/classifyItem.ts';

@@ -1,12 +1,12 @@
-import type { Weekday } from '@daylark/core';
-
 import {
   parseWeekday,
+  regex,
   scanWrittenDates,
+  type Weekday,
+  WRITTEN_WEEKDAY,
   type WrittenDate,
-} from '../../language/dates/scanWrittenDates.ts';
-import { WRITTEN_WEEKDAY } from '../../language/dates/vocabulary.ts';
-import { regex } from '../../language/regex.ts';
+} from '@daylark/core';
+
 import { findLeadingDate, SESSION_NOUN } from '../dates/findLeadingDate.ts';
 import type { Paragraph } from '../layout/buildParagraphs.ts';
 import { DUE_CUE, RELEASE_CUE, WORK_NOUN, WORK_PHRASE_START } from '../lexicon.ts';

@@ -1,5 +1,5 @@
-import type { WrittenDate } from '../../language/dates/scanWrittenDates.ts';
-import { globalRegex } from '../../language/regex.ts';
+import { globalRegex, type WrittenDate } from '@daylark/core';
+
 import { capitalizeText, toSingular } from '../items/buildTitle.ts';
 import type { Paragraph } from '../layout/buildParagraphs.ts';
 import { WORK_PHRASE_START } from '../lexicon.ts';

@@ -1,4 +1,5 @@
-import { regex } from '../../language/regex.ts';
+import { regex } from '@daylark/core';
+
 import { countWhere } from '../collections.ts';
 import type { Cell, Table } from '../layout/buildTable.ts';
 import {

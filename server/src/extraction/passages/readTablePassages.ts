@@ -1,6 +1,5 @@
-import { parseWeekday, scanWrittenDates } from '../../language/dates/scanWrittenDates.ts';
-import { WRITTEN_WEEKDAY } from '../../language/dates/vocabulary.ts';
-import { globalRegex, regex } from '../../language/regex.ts';
+import { globalRegex, parseWeekday, regex, scanWrittenDates, WRITTEN_WEEKDAY } from '@daylark/core';
+
 import type { Cell, Table } from '../layout/buildTable.ts';
 import { DUE_CUE, WORK_NOUN } from '../lexicon.ts';
 import { createOutlineReader } from './createOutlineReader.ts';

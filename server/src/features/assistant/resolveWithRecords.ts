@@ -5,7 +5,9 @@ import {
   getWeekStart,
   type Interval,
   type LocalDate,
+  type TimeSpec,
   toInstant,
+  type UserTime,
   WEEK_DAY_COUNT,
 } from '@daylark/core';
 import { and, desc, eq, inArray, isNotNull, isNull, lte, ne, or, type SQL, sql } from 'drizzle-orm';
@@ -13,7 +15,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import { overlapsRange } from '../../db/overlapsRange.ts';
 import type { UserTransaction } from '../../db/runUserTransaction.ts';
-import type { Interpretation, TimeSpec, UserTime } from '../../language/interpretation.ts';
+import type { Interpretation } from '../../language/interpretation.ts';
 import { listKeywords } from '../../language/text/matchTitle.ts';
 import { events } from '../calendars/tables.ts';
 import { loadUnavailableTime } from '../edits/loadUnavailableTime.ts';

@@ -1,10 +1,19 @@
-import { DAY_MIN, type LocalDate } from '@daylark/core';
+import {
+  DAY_MIN,
+  DAY_NAME,
+  DAY_PART,
+  type DayPart,
+  getMatchSpan,
+  globalRegex,
+  type LocalDate,
+  maskSpans,
+  type Mention,
+  MONTH,
+  recognizeTimes,
+  WEEKDAY,
+} from '@daylark/core';
 
-import { globalRegex } from '../regex.ts';
-import { type DayPart, getMatchSpan, maskSpans, type Mention } from './mention.ts';
 import { recognizeDates } from './recognizeDates.ts';
-import { recognizeTimes } from './recognizeTimes.ts';
-import { DAY_NAME, DAY_PART, MONTH, WEEKDAY } from './vocabulary.ts';
 
 const UNIT_MINUTES: Record<string, number> = { m: 1, h: 60, d: DAY_MIN, w: 7 * DAY_MIN };
 const MONTH_MIN = 30 * DAY_MIN;

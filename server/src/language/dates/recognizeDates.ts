@@ -1,9 +1,20 @@
-import { addDays, getWeekStart, isLocalDate, type LocalDate } from '@daylark/core';
+import {
+  addDays,
+  type DateMention,
+  DAY_FOLLOWER,
+  DAY_NAME,
+  getMatchSpan,
+  getWeekStart,
+  globalRegex,
+  isLocalDate,
+  type LocalDate,
+  MASK,
+  maskSpans,
+  MONTH,
+  regex,
+  WEEKDAY,
+} from '@daylark/core';
 import recognizers from '@microsoft/recognizers-text-date-time';
-
-import { globalRegex, regex } from '../regex.ts';
-import { type DateMention, getMatchSpan, MASK, maskSpans } from './mention.ts';
-import { DAY_FOLLOWER, DAY_NAME, MONTH, WEEKDAY } from './vocabulary.ts';
 
 type Resolution = { timex: string; Mod?: string; value?: string; start?: string; end?: string };
 type Reading = Pick<DateMention, 'date' | 'lastDate' | 'form' | 'timex'>;

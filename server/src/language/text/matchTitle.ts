@@ -1,5 +1,6 @@
+import { regex } from '@daylark/core';
+
 import { ENTRY_NOUN } from '../lexicon.ts';
-import { regex } from '../regex.ts';
 import { isWithinEditDistance } from './editDistance.ts';
 import { isStopWord } from './stopWords.ts';
 

@@ -1,11 +1,16 @@
-import type { LocalDate } from '@daylark/core';
+import {
+  applyRewrites,
+  convertSpokenNumbers,
+  DAY_NAME,
+  type LocalDate,
+  regex,
+  type Rewrite,
+  stripRepeatedly,
+} from '@daylark/core';
 
-import { DAY_NAME } from '../dates/vocabulary.ts';
 import { COMMAND_VERB, DELETE_VERB, OCCASION_NOUN } from '../lexicon.ts';
-import { applyRewrites, regex, type Rewrite, stripRepeatedly } from '../regex.ts';
 import { applySelfCorrections } from './selfCorrections.ts';
 import { correctSpelling } from './spelling.ts';
-import { convertSpokenNumbers } from './spokenNumbers.ts';
 
 const CHARACTER_REWRITES: Rewrite[] = [
   [/[‘’`]/g, "'"],

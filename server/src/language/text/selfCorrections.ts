@@ -1,8 +1,15 @@
-import type { LocalDate } from '@daylark/core';
+import {
+  getMatchSpan,
+  globalRegex,
+  type LocalDate,
+  MASK,
+  maskSpans,
+  type Mention,
+  regex,
+  type Span,
+} from '@daylark/core';
 
 import { findMentions } from '../dates/findMentions.ts';
-import { getMatchSpan, MASK, maskSpans, type Mention, type Span } from '../dates/mention.ts';
-import { globalRegex, regex } from '../regex.ts';
 
 const MAX_CORRECTION_COUNT = 3;
 

@@ -1,5 +1,13 @@
-import { DAY_NAME, HOUR, TWO_DIGIT_WORD, WEEKDAY } from '../dates/vocabulary.ts';
-import { applyRewrites, globalRegex, type Rewrite } from '../regex.ts';
+import {
+  applyRewrites,
+  DAY_NAME,
+  globalRegex,
+  HOUR,
+  type Rewrite,
+  TWO_DIGIT_WORD,
+  WEEKDAY,
+} from '@daylark/core';
+
 import { isWithinEditDistance } from './editDistance.ts';
 
 /** The typing errors tolerated in each keyword. Short keywords are too close to other words. */

@@ -1,6 +1,7 @@
 import {
   addDays,
   countDaysBetween,
+  DAY_PART_RANGES,
   formatDuration,
   getBusyIntervals,
   getDayInterval,
@@ -14,16 +15,17 @@ import {
   listHolds,
   listScheduleItems,
   type LocalDate,
+  resolveEnd,
+  resolveStart,
   subtractIntervals,
+  type TimeSpec,
   toLocalDate,
 } from '@daylark/core';
 
-import type { TimeSpec } from '../../../language/interpretation.ts';
 import { TEXT } from '../text.ts';
 import type { Answer } from './answerItems.ts';
 import { formatItemTime, formatPeriod, getToday } from './formatTimes.ts';
 import type { ResolutionContext } from './resolution.ts';
-import { DAY_PART_RANGES, resolveEnd, resolveStart } from './resolveTime.ts';
 import { limitPeriod } from './searchEvents.ts';
 
 /** The named time, else the named part of the day, else the working hours. */

@@ -1,4 +1,5 @@
 import {
+  type ClockTime,
   computeFreeTime,
   formatCount,
   formatDuration,
@@ -7,15 +8,17 @@ import {
   getUser,
   getWorkHours,
   getWorkPeriod,
+  inferDayPart,
   isTaskOverdue,
   listScheduleItems,
+  resolveStart,
   type ScheduleItem,
   type Task,
+  type TimeSpec,
   toLocalDate,
 } from '@daylark/core';
 
-import type { ClockTime } from '../../../language/dates/mention.ts';
-import type { Interpretation, TimeSpec } from '../../../language/interpretation.ts';
+import type { Interpretation } from '../../../language/interpretation.ts';
 import { listKeywords } from '../../../language/text/matchTitle.ts';
 import { EXAMPLE_REQUESTS, TEXT } from '../text.ts';
 import { answerAvailability } from './answerAvailability.ts';
@@ -23,7 +26,6 @@ import { type Answer, toQueryResolution } from './answerItems.ts';
 import { answerCompletion } from './answerTaskChange.ts';
 import { formatDue, formatItemTime, formatPeriod, getToday } from './formatTimes.ts';
 import type { Resolution, ResolutionContext } from './resolution.ts';
-import { inferDayPart, resolveStart } from './resolveTime.ts';
 import { limitPeriod, searchEvents } from './searchEvents.ts';
 import { listDueTasks, searchTasks } from './searchTasks.ts';
 import { filterByPosition } from './selectEvent.ts';

@@ -1,7 +1,6 @@
-import { getWeekday, type LocalDate } from '@daylark/core';
+import { alignWeekday, getWeekday, type LocalDate, omitDates, type TimeSpec } from '@daylark/core';
 
-import type { Interpretation, Reply, TimeSpec } from '../../../language/interpretation.ts';
-import { alignWeekday, omitDates } from '../../../language/readDates.ts';
+import type { Interpretation, Reply } from '../../../language/interpretation.ts';
 import { listKeywords } from '../../../language/text/matchTitle.ts';
 import type { Choice, Question } from './resolution.ts';
 

@@ -3,6 +3,8 @@ import {
   type CalendarEvent,
   countDaysBetween,
   DAY_MIN,
+  DAY_PART_RANGES,
+  type DayPart,
   type DeletionPayload,
   type DraftEventTimes,
   getDurationMin,
@@ -13,19 +15,21 @@ import {
   listDates,
   type LocalDate,
   MINUTE_MS,
+  resolveEnd,
+  resolveStart,
+  type TimeSpec,
   toEpoch,
   toInstantRange,
   toLocalDate,
   toWallTime,
+  type UserTime,
   WEEK_DAY_COUNT,
 } from '@daylark/core';
 
-import type { DayPart } from '../../../language/dates/mention.ts';
-import type { Interpretation, TimeSpec, UserTime } from '../../../language/interpretation.ts';
+import type { Interpretation } from '../../../language/interpretation.ts';
 import { TEXT } from '../text.ts';
 import { checkEventTimes } from './checkEventTimes.ts';
 import type { Question, Resolution, ResolutionContext } from './resolution.ts';
-import { DAY_PART_RANGES, resolveEnd, resolveStart } from './resolveTime.ts';
 import { selectEvent } from './selectEvent.ts';
 import { createDayQuestion, listSlotChoices } from './timeQuestion.ts';
 

@@ -2,23 +2,27 @@ import {
   addDays,
   type Calendar,
   DAY_MIN,
+  DAY_PART_RANGES,
   type DraftEventTimes,
   filterRecords,
   getDefaultCalendar,
   getUser,
+  inferDayPart,
   type LocalDate,
   type RecordSet,
+  resolveEnd,
+  resolveStart,
+  type TimeSpec,
   toInstantRange,
   toMinuteOfDay,
 } from '@daylark/core';
 
-import type { Interpretation, TimeSpec } from '../../../language/interpretation.ts';
+import type { Interpretation } from '../../../language/interpretation.ts';
 import { MATCH_RANKS, rankTitle } from '../../../language/text/matchTitle.ts';
 import { TEXT } from '../text.ts';
 import { checkEventTimes } from './checkEventTimes.ts';
 import { formatPeriod } from './formatTimes.ts';
 import type { Question, Resolution, ResolutionContext } from './resolution.ts';
-import { DAY_PART_RANGES, inferDayPart, resolveEnd, resolveStart } from './resolveTime.ts';
 import { createDayQuestion, listSlotChoices } from './timeQuestion.ts';
 
 const ALL_DAY_TITLE_PATTERN =

@@ -4,6 +4,8 @@ import {
   getUser,
   INPUT_LIMITS,
   MINUTE_MS,
+  resolveDayPartDate,
+  resolveStart,
   toInstant,
 } from '@daylark/core';
 
@@ -11,7 +13,6 @@ import type { Interpretation } from '../../../language/interpretation.ts';
 import { TEXT } from '../text.ts';
 import type { Resolution, ResolutionContext } from './resolution.ts';
 import { createTitleQuestion } from './resolveNewEvent.ts';
-import { resolveDayPartDate, resolveStart } from './resolveTime.ts';
 
 export function resolveNewTask(
   { title, when, recurrence, isBulk }: Interpretation,

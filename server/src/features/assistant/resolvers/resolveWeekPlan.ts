@@ -9,13 +9,14 @@ import {
   listDates,
   type LocalDate,
   type RecordSet,
+  type TimeSpec,
   toInstantRange,
   type UnplannedItem,
   type User,
   WEEK_DAY_COUNT,
 } from '@daylark/core';
 
-import type { Interpretation, TimeSpec } from '../../../language/interpretation.ts';
+import type { Interpretation } from '../../../language/interpretation.ts';
 import { TEXT } from '../text.ts';
 import type { Resolution, ResolutionContext } from './resolution.ts';
 

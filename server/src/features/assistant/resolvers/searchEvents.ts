@@ -2,26 +2,29 @@ import {
   addDays,
   countDaysBetween,
   DAY_MIN,
+  type DayPart,
   getDateRangeInterval,
   getUncheckedRecords,
   getUser,
   type Interval,
+  listReadings,
   listScheduleItems,
+  resolveEnd,
+  resolveStart,
   type ScheduleItem,
+  type TimeSpec,
   toLocalDate,
   toMinuteOfDay,
   toWallTime,
+  type UserTime,
 } from '@daylark/core';
 
-import type { DayPart } from '../../../language/dates/mention.ts';
-import type { TimeSpec, UserTime } from '../../../language/interpretation.ts';
 import {
   listKeywords,
   selectBestMatches,
   type TitleMatches,
 } from '../../../language/text/matchTitle.ts';
 import type { ResolutionContext } from './resolution.ts';
-import { listReadings, resolveEnd, resolveStart } from './resolveTime.ts';
 
 export const TITLE_SEARCH_DAY_COUNT = 366;
 export const UPCOMING_DAY_COUNT = 7;

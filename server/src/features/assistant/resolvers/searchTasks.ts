@@ -6,9 +6,9 @@ import {
   getUser,
   sortByDue,
   type Task,
+  type TimeSpec,
 } from '@daylark/core';
 
-import type { TimeSpec } from '../../../language/interpretation.ts';
 import {
   listKeywords,
   selectBestMatches,

@@ -1,13 +1,18 @@
 import {
   countDaysBetween,
+  DAY_PART_RANGES,
+  DEFAULT_DURATION_MIN,
   findOpenSlots,
   formatTime,
   getDateRangeInterval,
   getUnavailableIntervals,
   getUser,
   getWorkHours,
+  inferDayPart,
   listDates,
   type LocalDate,
+  omitDates,
+  type TimeSpec,
   toLocalDate,
   toMinuteOfDay,
   toWallTime,
@@ -15,12 +20,9 @@ import {
   WEEK_DAY_COUNT,
 } from '@daylark/core';
 
-import type { TimeSpec } from '../../../language/interpretation.ts';
-import { omitDates } from '../../../language/readDates.ts';
 import { TEXT } from '../text.ts';
 import { formatPeriod, getToday, toLabel } from './formatTimes.ts';
 import type { Choice, Question, ResolutionContext } from './resolution.ts';
-import { DAY_PART_RANGES, DEFAULT_DURATION_MIN, inferDayPart } from './resolveTime.ts';
 
 const SLOT_CHOICE_COUNT = 4;
 const UNDATED_SEARCH_DAY_COUNT = 3;

@@ -1,19 +1,10 @@
-import {
-  addDays,
-  DAY_MIN,
-  DAY_WINDOW_RANGES,
-  type LocalDate,
-  MINUTE_MS,
-  resolveLocalTime,
-  type TimeRange,
-  toEpochDay,
-  toLocalDate,
-  toWallTime,
-  WEEK_DAY_COUNT,
-} from '@daylark/core';
-
-import type { ClockTime, DayPart } from '../../../language/dates/mention.ts';
-import type { TimeSpec, UserTime } from '../../../language/interpretation.ts';
+import { addDays, toEpochDay } from '../time/dates.ts';
+import { DAY_WINDOW_RANGES } from '../time/hours.ts';
+import type { LocalDate, TimeRange } from '../time/types.ts';
+import { DAY_MIN, MINUTE_MS, WEEK_DAY_COUNT } from '../time/units.ts';
+import { resolveLocalTime, toLocalDate, toWallTime } from '../time/zones.ts';
+import type { ClockTime, DayPart } from './mention.ts';
+import type { TimeSpec, UserTime } from './timeSpec.ts';
 
 export const DEFAULT_DURATION_MIN = 60;
 
@@ -85,8 +76,9 @@ export function resolveStart(
   // In "6 to 8pm" the end decides the start.
   const minuteBeforeEnd =
     endTime?.isExact && !time.isExact
-      ? (listReadings(time).findLast((minute) => minute < endTime.minuteOfDay) ??
-        time.minuteOfDay + HALF_DAY_MIN)
+      ? (listReadings(time)
+          .reverse()
+          .find((minute) => minute < endTime.minuteOfDay) ?? time.minuteOfDay + HALF_DAY_MIN)
       : undefined;
   const minute = minuteBeforeEnd ?? selectReading(time, dayPart);
   const start = toTime(date, minute, timeZone);

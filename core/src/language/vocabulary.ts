@@ -1,4 +1,4 @@
-import { MONTH_NAMES, WEEKDAY_NAMES } from '@daylark/core';
+import { MONTH_NAMES, WEEKDAY_NAMES } from '../time/format.ts';
 
 const UNIT_WORDS = 'one two three four five six seven eight nine'.split(' ');
 const TEEN_WORDS =

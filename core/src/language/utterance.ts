@@ -1,7 +1,7 @@
-import { MASK, maskSpans, type Mention } from './dates/mention.ts';
-import { RANGE_CONNECTOR } from './dates/vocabulary.ts';
-import type { TimeSpec, UserTime } from './interpretation.ts';
+import { MASK, maskSpans, type Mention } from './mention.ts';
 import { regex } from './regex.ts';
+import type { TimeSpec, UserTime } from './timeSpec.ts';
+import { RANGE_CONNECTOR } from './vocabulary.ts';
 
 export type Utterance = UserTime & { text: string; mentions: Mention[] };
 

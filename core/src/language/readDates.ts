@@ -1,17 +1,10 @@
-import {
-  addDays,
-  getWeekday,
-  isLocalDate,
-  listDates,
-  type LocalDate,
-  toLocalDate,
-  WEEK_DAY_COUNT,
-} from '@daylark/core';
-
-import type { DateMention } from './dates/mention.ts';
-import { WEEKDAY } from './dates/vocabulary.ts';
-import type { TimeSpec } from './interpretation.ts';
+import { addDays, getWeekday, isLocalDate, listDates } from '../time/dates.ts';
+import type { LocalDate } from '../time/types.ts';
+import { WEEK_DAY_COUNT } from '../time/units.ts';
+import { toLocalDate } from '../time/zones.ts';
+import type { DateMention } from './mention.ts';
 import { regex } from './regex.ts';
+import type { TimeSpec } from './timeSpec.ts';
 import {
   areAdjacent,
   EMPTY_READING,
@@ -23,6 +16,7 @@ import {
   type TimeReading,
   type Utterance,
 } from './utterance.ts';
+import { WEEKDAY } from './vocabulary.ts';
 
 const WEEKDAY_PATTERN = regex`\b${WEEKDAY}\b`;
 

@@ -1,3 +1,4 @@
+import { applyRewrites, globalRegex, type Rewrite } from './regex.ts';
 import {
   CARDINAL,
   DAY_FOLLOWER,
@@ -9,20 +10,26 @@ import {
   TWO_DIGIT_WORD,
   UNIT,
   WEEKDAY,
-} from '../dates/vocabulary.ts';
-import { applyRewrites, globalRegex, type Rewrite } from '../regex.ts';
+} from './vocabulary.ts';
 
 const AMOUNT = String.raw`${CARDINAL}|\d+`;
 const TIME_UNIT = '(?:minute|min|hour|day|week|month)s?';
 const TIME_PREPOSITION = `at|to|from|until|by|around|between|and|after|before|for|my|${DAY_NAME}`;
 const SPOKEN_MINUTES = `(?:oh?|zero) (?:${UNIT})|${TWO_DIGIT_WORD}`;
-const ORDINAL_SUFFIXES: Record<string, string> = { one: 'st', two: 'nd', few: 'rd' };
-
-const ordinalRules = new Intl.PluralRules('en', { type: 'ordinal' });
+// Hermes has no `Intl.PluralRules`.
+const ORDINAL_SUFFIXES: Record<number, string> = {
+  1: 'st',
+  2: 'nd',
+  3: 'rd',
+  21: 'st',
+  22: 'nd',
+  23: 'rd',
+  31: 'st',
+};
 
 function formatOrdinal(words: string): string {
   const day = parseNumber(words);
-  return `${day}${ORDINAL_SUFFIXES[ordinalRules.select(day)] ?? 'th'}`;
+  return `${day}${ORDINAL_SUFFIXES[day] ?? 'th'}`;
 }
 
 /** A negative `offsetMin` counts back from the hour. */

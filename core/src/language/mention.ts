@@ -1,4 +1,4 @@
-import type { LocalDate } from '@daylark/core';
+import type { LocalDate } from '../time/types.ts';
 
 /** Character offsets; `end` is exclusive. */
 export type Span = { start: number; end: number };

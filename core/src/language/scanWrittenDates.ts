@@ -1,7 +1,7 @@
-import { MONTH_NAMES, type Weekday, WEEKDAYS } from '@daylark/core';
-
-import { globalRegex, regex } from '../regex.ts';
+import { MONTH_NAMES } from '../time/format.ts';
+import { type Weekday, WEEKDAYS } from '../time/types.ts';
 import type { Span } from './mention.ts';
+import { globalRegex, regex } from './regex.ts';
 import { MONTH, WRITTEN_WEEKDAY } from './vocabulary.ts';
 
 /** A calendar date as it is printed, before its year and its day and month order are known. */

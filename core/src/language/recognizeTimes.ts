@@ -1,7 +1,6 @@
-import { DAY_MIN } from '@daylark/core';
-
-import { globalRegex, regex } from '../regex.ts';
+import { DAY_MIN } from '../time/units.ts';
 import { type ClockTime, getMatchSpan, MASK, type TimeMention } from './mention.ts';
+import { globalRegex, regex } from './regex.ts';
 import { DAY_NAME, HOUR, MONTH, parseNumber, RANGE_CONNECTOR } from './vocabulary.ts';
 
 const NOON_MINUTE = 12 * 60;

@@ -1,19 +1,11 @@
-import {
-  addDays,
-  addMonths,
-  DAY_MIN,
-  MINUTE_MS,
-  toLocalDate,
-  toMinuteOfDay,
-  toWallTime,
-} from '@daylark/core';
-
-import type { Mention } from './dates/mention.ts';
-import { DAY_NAME, DAY_PART } from './dates/vocabulary.ts';
-import type { TimeSpec } from './interpretation.ts';
-import { REMINDER_NOUN, TASK_NOUN } from './lexicon.ts';
+import { addDays, addMonths } from '../time/dates.ts';
+import { DAY_MIN, MINUTE_MS } from '../time/units.ts';
+import { toMinuteOfDay } from '../time/wallTimes.ts';
+import { toLocalDate, toWallTime } from '../time/zones.ts';
+import type { Mention } from './mention.ts';
 import { readDates } from './readDates.ts';
 import { regex } from './regex.ts';
+import type { TimeSpec } from './timeSpec.ts';
 import {
   EMPTY_READING,
   filterMentions,
@@ -24,13 +16,14 @@ import {
   type TimeReading,
   type Utterance,
 } from './utterance.ts';
+import { DAY_NAME, DAY_PART } from './vocabulary.ts';
 
 const WHOLE_DAY_PART_PATTERN = regex`
   ^(?:block|reserve|hold|keep)(?: out| off)? (?:(?:my|the|this|next) )?(?:${DAY_NAME}|${DAY_PART})\b
   |^(?:i'm|i am) (?:off|out|away|busy|unavailable)\b(?! (?:to|for)\b)
   |\b${DAY_PART} off$|\b(?:all|whole|entire) (?:${DAY_NAME} )?${DAY_PART}\b`;
 /** A noun that the word before it describes, other than the kind of record: "weekly report". */
-const DESCRIBED_NOUN = `(?!(?:at|on|in|to|for|from|by|until|starting|and|with|about|event|alarm|this|next|${DAY_NAME}|${REMINDER_NOUN}|${TASK_NOUN})\\b)[a-z]+`;
+const DESCRIBED_NOUN = `(?!(?:at|on|in|to|for|from|by|until|starting|and|with|about|event|alarm|this|next|${DAY_NAME}|reminders?|alert|notification|tasks?|to-?dos?)\\b)[a-z]+`;
 
 function readClockTimes(utterance: Utterance): TimeReading {
   const { text } = utterance;
