@@ -1,4 +1,4 @@
-import { CLOCK_FORMATS, WEEKDAYS } from '../time/types.ts';
+import { CLOCK_FORMATS, DATE_ORDERS, WEEKDAYS } from '../time/types.ts';
 import { INPUT_LIMITS } from './limits.ts';
 import {
   booleanSchema,
@@ -19,6 +19,7 @@ export const userSchema = createObjectSchema({
   planTime: wallTimeSchema,
   onboarded: booleanSchema,
   clockFormat: createEnumSchema(CLOCK_FORMATS),
+  dateOrder: createEnumSchema(DATE_ORDERS).nullable(),
   dailyTaskCapMin: createIntegerSchema(INPUT_LIMITS.dailyTaskCapMin, 'minutes').nullable(),
   planNotificationDays: createEnumListSchema(WEEKDAYS),
 });

@@ -16,6 +16,8 @@ export type TimeRange = { start: WallTime; end: WallTime };
 export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
 export type Weekday = (typeof WEEKDAYS)[number];
 
+export const DEFAULT_WORK_DAYS: readonly Weekday[] = ['mon', 'tue', 'wed', 'thu', 'fri'];
+
 export type WeeklyHours = Partial<Record<Weekday, TimeRange[]>>;
 
 export const DAY_WINDOWS = ['morning', 'afternoon', 'evening'] as const;
@@ -23,3 +25,6 @@ export type DayWindow = (typeof DAY_WINDOWS)[number];
 
 export const CLOCK_FORMATS = ['12h', '24h'] as const;
 export type ClockFormat = (typeof CLOCK_FORMATS)[number];
+
+export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];

@@ -1,4 +1,4 @@
-import type { Edit, RecordSet, Task } from '@daylark/core';
+import type { Edit, RecordSet, Task, Weekday } from '@daylark/core';
 
 import type { EditQueue } from './editQueue';
 import {
@@ -25,6 +25,11 @@ function addHardDeadlineToRename(edit: StoredEdit, records: RecordSet): StoredEd
 const VERSION_2_STEPS: UpgradeStep[] = [
   addField('task', 'hasHardDeadline', deriveHardDeadline),
   rewriteEdit('updateTask', addHardDeadlineToRename),
+  addField('user', 'workDays', (): Weekday[] => ['mon', 'tue', 'wed', 'thu', 'fri']),
+  addField('user', 'dayHours', () => ({})),
+  addField('user', 'breakHours', () => null),
+  addField('user', 'awayAnswers', () => ({})),
+  addField('user', 'dateOrder', () => null),
 ];
 
 /** The list at index n upgrades version n + 1. The steps of a released version never change. */

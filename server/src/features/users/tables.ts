@@ -1,5 +1,13 @@
-import { CLOCK_FORMATS, TIERS, WEEKDAYS } from '@daylark/core';
-import { bigint, boolean, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  CLOCK_FORMATS,
+  DATE_ORDERS,
+  DEFAULT_WORK_DAYS,
+  TIERS,
+  type TimeRange,
+  type User,
+  WEEKDAYS,
+} from '@daylark/core';
+import { bigint, boolean, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant } from '../../db/columnTypes.ts';
 
@@ -16,10 +24,18 @@ export const users = pgTable('users', {
   timeZone: text().notNull(),
   workStart: text().notNull(),
   workEnd: text().notNull(),
+  workDays: text({ enum: WEEKDAYS })
+    .array()
+    .notNull()
+    .default([...DEFAULT_WORK_DAYS]),
+  dayHours: jsonb().$type<User['dayHours']>().notNull().default({}),
+  breakHours: jsonb().$type<TimeRange>(),
+  awayAnswers: jsonb().$type<User['awayAnswers']>().notNull().default({}),
   planTime: text().notNull(),
   tier: text({ enum: TIERS }).notNull(),
   onboarded: boolean().notNull(),
   clockFormat: text({ enum: CLOCK_FORMATS }).notNull(),
+  dateOrder: text({ enum: DATE_ORDERS }),
   dailyTaskCapMin: integer(),
   planNotificationDays: text({ enum: WEEKDAYS }).array().notNull(),
   createdAt: instant().notNull(),
