@@ -45,13 +45,17 @@ export function listGoalSummaries(
     );
 }
 
-/** Sums the goals that have a target this week: not paused, done or past their deadline. */
+/**
+ * Sums the goals that have a target this week: not paused, done or past their deadline. Each counts
+ * up to its own target, so one goal's surplus does not cover another.
+ */
 export function sumWeeklyProgress(summaries: readonly GoalSummary[]): WeeklyProgress {
   const total = { doneMin: 0, scheduledMin: 0, remainingMin: 0, targetMin: 0 };
   for (const { state, goal, doneMin, scheduledMin, remainingMin } of summaries) {
     if (state !== 'needsTime' && state !== 'covered') continue;
-    total.doneMin += doneMin;
-    total.scheduledMin += scheduledMin;
+    const countedDoneMin = Math.min(doneMin, goal.weeklyTargetMin);
+    total.doneMin += countedDoneMin;
+    total.scheduledMin += Math.min(scheduledMin, goal.weeklyTargetMin - countedDoneMin);
     total.remainingMin += remainingMin;
     total.targetMin += goal.weeklyTargetMin;
   }

@@ -67,9 +67,16 @@ test('weekly progress omits inactive goals, and a surplus does not hide a shortf
   expect(sumWeeklyProgress(listGoalSummaries(records, TEST_DATE))).toEqual({
     targetMin: 330,
     doneMin: 60,
-    scheduledMin: 90,
+    scheduledMin: 60,
     remainingMin: 210,
   });
+});
+
+test('hours done beyond one goal’s target do not complete another goal', () => {
+  const goal = [buildGoal({ weeklyTargetMin: 60 }), buildGoal({ weeklyTargetMin: 60 })];
+  const block = [buildSession(goal[0], 'completed', '2027-05-10', '10:00-12:00')];
+  const summaries = listGoalSummaries(buildRecords({ goal, block }), TEST_DATE);
+  expect(sumWeeklyProgress(summaries)).toMatchObject({ doneMin: 60, targetMin: 120 });
 });
 
 test('recent weeks run from Monday to Sunday and end with the current one', () => {

@@ -20,14 +20,17 @@ export type GoalProposal = {
   /**
    * - `fits`: at least one session is in this week.
    * - `noFreeTime`: nothing fits this week; `sessions` may still hold some in next week.
+   * - `bookedNextWeek`: nothing fits this week, and next week's sessions cover the remainder.
    * - `targetMet` and `pastDeadline`: there is nothing to propose.
    */
-  outcome: 'fits' | 'noFreeTime' | 'targetMet' | 'pastDeadline';
+  outcome: 'fits' | 'noFreeTime' | 'bookedNextWeek' | 'targetMet' | 'pastDeadline';
   /** In time order. */
   sessions: GoalSession[];
   /** How far the goal is short of this week's target, before `sessions`. */
   remainingMin: number;
-  /** With `noFreeTime`, the session lengths that do fit this week, longest first. */
+  /** The part of `remainingMin` that neither `sessions` nor next week's bookings cover. */
+  shortfallMin: number;
+  /** When nothing fits this week, the session lengths that do fit this week, longest first. */
   shorterSessionMins: number[];
 };
 
@@ -82,7 +85,7 @@ export function proposeGoalSessions(
   const isPastDeadline = goal.deadline !== null && goal.deadline < today;
   if (isPastDeadline || remainingMin === 0) {
     const outcome = isPastDeadline ? 'pastDeadline' : 'targetMet';
-    return { outcome, sessions: [], remainingMin, shorterSessionMins: [] };
+    return { outcome, sessions: [], remainingMin, shortfallMin: 0, shorterSessionMins: [] };
   }
 
   const days = listGoalDays(records, { goal, now, weekStart });
@@ -98,11 +101,14 @@ export function proposeGoalSessions(
     const nextWeekSlots = distributeSessions(nextWeekDays, sessionMin, overflowMin);
     sessions.push(...nextWeekSlots.map((slot) => ({ ...slot, isNextWeek: true })));
   }
-  if (slots.length > 0) return { outcome: 'fits', sessions, remainingMin, shorterSessionMins: [] };
+  const shortfallMin = Math.max(0, overflowMin - (sessions.length - slots.length) * sessionMin);
+  const proposal = { sessions, remainingMin, shortfallMin };
+  if (slots.length > 0) return { ...proposal, outcome: 'fits', shorterSessionMins: [] };
 
   const openIntervals = days.flatMap((day) => day.openIntervals);
   const shorterSessionMins = SHORTER_SESSION_MINS.filter(
     (durationMin) => generateSlots(openIntervals, durationMin).length > 0,
   ).slice(0, SHORTER_SESSION_COUNT);
-  return { outcome: 'noFreeTime', sessions, remainingMin, shorterSessionMins };
+  const outcome = overflowMin > 0 ? 'noFreeTime' : 'bookedNextWeek';
+  return { ...proposal, outcome, shorterSessionMins };
 }

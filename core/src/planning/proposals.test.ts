@@ -46,6 +46,18 @@ describe('proposeGoalSessions', () => {
     ]);
   });
 
+  it('reports the overflow as booked once next week holds it', () => {
+    const block = [
+      buildBlock({ goalId: 'run', ...buildInstantRange('09:00-10:00', '2027-05-17') }),
+    ];
+    const options = { now: SUNDAY_AFTERNOON, block };
+    expect(proposeSessions({ weeklyTargetMin: 60 }, options)).toMatchObject({
+      outcome: 'bookedNextWeek',
+      lines: [],
+    });
+    expect(proposeSessions({}, options)).toMatchObject({ outcome: 'noFreeTime', shortfallMin: 0 });
+  });
+
   it('offers next week and shorter sessions when nothing fits this week', () => {
     expect(proposeSessions({}, { now: SUNDAY_AFTERNOON })).toMatchObject({
       outcome: 'noFreeTime',

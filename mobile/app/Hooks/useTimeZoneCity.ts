@@ -1,5 +1,6 @@
 import { getTimeZoneCity } from '@Utils/timeZones';
 
+import { useKeptTimeZone } from './useKeptTimeZone';
 import { usePreference } from './usePreference';
 
 type CitySelection = { timeZone: string; city: string };
@@ -10,6 +11,13 @@ type CitySelection = { timeZone: string; city: string };
  */
 export function useTimeZoneCity(timeZone: string): [string, (selection: CitySelection) => void] {
   const [selection, setSelection] = usePreference<CitySelection | null>('timeZoneCity', null);
+  const { keepTimeZone } = useKeptTimeZone();
   const city = selection?.timeZone === timeZone ? selection.city : getTimeZoneCity(timeZone);
-  return [city, setSelection];
+
+  function selectCity(nextSelection: CitySelection): void {
+    setSelection(nextSelection);
+    keepTimeZone(nextSelection.timeZone);
+  }
+
+  return [city, selectCity];
 }

@@ -1,4 +1,4 @@
-import type { CalendarProvider } from '@daylark/core';
+import type { CalendarAccount, CalendarProvider } from '@daylark/core';
 import type { DevicePlatform } from '@Types/services';
 
 export const PROVIDER_NAMES: Record<CalendarProvider, string> = {
@@ -11,6 +11,11 @@ export const DEVICE_NAMES: Record<DevicePlatform, string> = {
   ios: 'iPhone',
   android: 'Android phone',
 };
+
+/** `Outlook`, or a phone's own name. */
+export function formatAccountSource({ provider, name }: CalendarAccount): string {
+  return provider === 'device' ? `“${name}”` : PROVIDER_NAMES[provider];
+}
 
 export const CALENDAR_ACCOUNTS_TEXT = {
   title: 'Calendars',
@@ -44,7 +49,8 @@ export const CALENDAR_ACCOUNTS_TEXT = {
     cancelLabel: 'Not now',
   },
   permission: {
-    denied: 'Calendar access is off, so this phone’s calendars are hidden.',
+    denied:
+      'Calendar access is off, so this phone’s calendars are hidden. Their last known times stay busy.',
     allow: 'Allow calendar access',
     prompt: {
       title: 'Calendar access is off',
@@ -83,10 +89,13 @@ export const CALENDAR_ACCOUNTS_TEXT = {
     takeOver: 'Use this phone',
     retry: 'Try again',
   },
-  inactivePhone: {
-    formatBanner: (name: string, age: string) => `Calendars on “${name}” last synced ${age}.`,
+  stale: {
+    formatBanner: (account: CalendarAccount, age: string | null) =>
+      `Calendars on ${formatAccountSource(account)} ${age ? `last synced ${age}` : 'haven’t synced yet'}. Your free time may be out of date.`,
     action: 'Review',
   },
+  formatHiddenBusyTime: (duration: string) =>
+    `${duration} of today is busy with events that are hidden.`,
   reconnect: {
     action: 'Reconnect',
     formatBanner: (name: string) => `${name} needs reconnecting. New events may be missing.`,

@@ -59,7 +59,7 @@ export const TASK_EDITOR_TEXT = {
   scheduleIt: 'Schedule it',
   reschedule: 'Reschedule',
   unschedule: 'Unschedule',
-  unscheduled: 'Removed from your calendar',
+  unscheduled: 'No longer scheduled',
   saved: 'Task saved',
   delete: 'Delete task',
   deleteTitle: 'Delete this task?',

@@ -38,7 +38,7 @@ export const HOME_TEXT = {
     markDone: 'Mark done',
     markedDone: 'Marked done',
     emptyTitle: 'Nothing coming up',
-    emptyText: 'Your calendar is clear through tomorrow.',
+    emptyText: 'No more events to show through tomorrow.',
     addEvent: 'Add an event',
   },
   session: {

@@ -31,6 +31,7 @@ export const PLAN_TEXT = {
         : `${formatCount(blockCount, 'block')} around ${formatCount(meetingCount, 'meeting')}`,
     draft: 'Nothing is saved until you approve.',
     approved: 'Approved and on your calendar.',
+    undeliveredSubject: 'Approved and',
     missed: (blockCount: number): string =>
       `${formatCount(blockCount, 'block')} passed unfinished.`,
     noSelectionTitle: 'Every block is switched off',
@@ -99,10 +100,7 @@ export const PLAN_TEXT = {
   },
   success: {
     title: 'Your day is planned',
-    saved: (blockCount: number, calendarName: string): string =>
-      `${formatCount(blockCount, 'block')} added to your ${calendarName} calendar.`,
-    queued: (blockCount: number): string =>
-      `${formatCount(blockCount, 'block')} saved on this phone. We’ll check the times and sync once you’re connected.`,
+    subject: (blockCount: number): string => formatCount(blockCount, 'block'),
     viewCalendar: 'View calendar',
     done: 'Done',
   },

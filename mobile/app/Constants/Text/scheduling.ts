@@ -9,8 +9,7 @@ export const SCHEDULING_TEXT = {
   nextWeek: 'Next week',
   addSessions: (count: number): string =>
     count === 0 ? 'Pick a session' : `Add ${formatCount(count, 'session')}`,
-  sessionsAdded: (count: number): string =>
-    `${formatCount(count, 'session')} added to your calendar`,
+  sessionsAdded: (count: number): string => `${formatCount(count, 'session')} planned`,
   noFreeTime: 'No free time that fits',
   shorterSessionsFit: 'Shorter sessions still fit this week:',
   shorterSession: (duration: string): string => `${duration} sessions`,
@@ -18,6 +17,10 @@ export const SCHEDULING_TEXT = {
     `Showing ${duration} sessions, just this once.`,
   restoreSession: (duration: string): string => `Back to ${duration}`,
   nextWeekFits: 'This week is full, but next week has room.',
+  bookedNextWeek: {
+    title: 'Booked next week',
+    text: 'This week is full, so the rest already has its time next week.',
+  },
   nothingFits: 'Try other times of day, shorter sessions or a later deadline.',
   shortfall: (duration: string): string => `${duration} of this week’s target still has no time.`,
   targetMet: {

@@ -4,6 +4,7 @@ function formatWeekdays(weekdays: readonly Weekday[]): string {
   if (weekdays.length === WEEKDAYS.length) return 'Every day';
   const sortedDays = WEEKDAYS.filter((weekday) => weekdays.includes(weekday));
   if (sortedDays.join() === 'mon,tue,wed,thu,fri') return 'Weekdays';
+  if (sortedDays.join() === 'mon,tue,wed,thu,sun') return 'Sun to Thu';
   return sortedDays.map(formatWeekday).join(', ');
 }
 
@@ -36,9 +37,9 @@ export const SETTINGS_TEXT = {
   permissionValues: { granted: 'On', denied: 'Off' },
   permissionDeniedHint: 'Allow them in your phone’s settings.',
   planNotification: 'When my plan is ready',
-  planNotificationSummary: (weekdays: readonly Weekday[], time: string) =>
+  planNotificationSummary: (weekdays: readonly Weekday[], time: string, isDayAhead: boolean) =>
     weekdays.length > 0
-      ? `${formatWeekdays(weekdays)} at ${time}`
+      ? `${formatWeekdays(weekdays)} at ${time}${isDayAhead ? ', for the next day' : ''}`
       : 'Off. Your plan still waits on Home.',
   remindersSection: 'Reminders',
   remindersHint: 'These apply to this phone. Daylark also has widgets for your home screen.',

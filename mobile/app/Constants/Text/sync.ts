@@ -17,6 +17,17 @@ export const SYNC_TEXT = {
   outdated: 'Update Daylark in your app store to sync again.',
   nothingQueued: 'You can keep planning.',
   queued: (count: number) => `${formatCount(count, 'change')} will sync later.`,
+  writeStages: {
+    queued: (subject: string) => `${subject} saved on this phone. Waiting to sync.`,
+    refused: (subject: string, calendar: string) =>
+      `${subject} saved in Daylark, but your ${calendar} calendar didn’t take the change.`,
+    blocked: (subject: string, source: string) =>
+      `${subject} saved in Daylark. Waiting for ${source}.`,
+    sending: (subject: string, calendar: string) =>
+      `${subject} saved, and on the way to your ${calendar} calendar.`,
+    delivered: (subject: string, calendar: string) =>
+      `${subject} added to your ${calendar} calendar.`,
+  },
   syncNow: 'Sync now',
   saveFailed: (subject: string) => `Couldn’t save ${subject}`,
   deleteFailed: (subject: string) => `Couldn’t delete ${subject}`,

@@ -1,7 +1,12 @@
 import { Banner } from '@Components/Banner';
 import { CALENDAR_ACCOUNTS_TEXT } from '@Constants/Text/calendarAccounts';
 import { SPACING } from '@Constants/Theme';
-import { type CalendarEvent, filterRecords, type RecordSet } from '@daylark/core';
+import {
+  type CalendarEvent,
+  filterRecords,
+  listStaleAccounts,
+  type RecordSet,
+} from '@daylark/core';
 import { useNow } from '@Hooks/useNow';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useNavigation } from '@react-navigation/native';
@@ -12,10 +17,9 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useCalendarAccounts } from './hooks/useCalendarAccounts';
 import { ReconnectBanner } from './ReconnectBanner';
-import { getSyncAgeMs, MAX_SYNC_AGE_MS } from './syncAge';
 import { WriteProblemBanner } from './WriteProblemBanner';
 
-const TEXT = CALENDAR_ACCOUNTS_TEXT.inactivePhone;
+const TEXT = CALENDAR_ACCOUNTS_TEXT.stale;
 
 function listWriteProblems(events: RecordSet['event']): CalendarEvent[] {
   return filterRecords(
@@ -29,24 +33,25 @@ export function CalendarBanners({ style }: { style?: StyleProp<ViewStyle> }): Re
   const navigation = useNavigation<RootNavigation>();
   const now = useNow();
   const events = useRecordTable('event');
-  const { reconnectableAccounts, remoteDeviceAccounts } = useCalendarAccounts();
+  const calendarAccount = useRecordTable('calendarAccount');
+  const { reconnectableAccounts } = useCalendarAccounts();
   const [problemEvent, ...laterEvents] = useMemo(() => listWriteProblems(events), [events]);
-  const inactiveDevices = remoteDeviceAccounts
-    .map((account) => ({ ...account, ageMs: getSyncAgeMs(account, now) }))
-    .filter(({ ageMs }) => ageMs > MAX_SYNC_AGE_MS);
-  if (reconnectableAccounts.length + inactiveDevices.length === 0 && !problemEvent) return null;
+  const staleAccounts = listStaleAccounts({ calendarAccount }, { now }).filter(
+    ({ account }) => !reconnectableAccounts.includes(account),
+  );
+  if (reconnectableAccounts.length + staleAccounts.length === 0 && !problemEvent) return null;
 
   return (
     <View style={[styles.container, style]}>
       {reconnectableAccounts.map((account) => (
         <ReconnectBanner key={account.id} account={account} />
       ))}
-      {inactiveDevices.map(({ id, name, ageMs }) => (
+      {staleAccounts.map(({ account, ageMs }) => (
         <Banner
-          key={id}
+          key={account.id}
           tone="warning"
-          icon="cellphone"
-          text={TEXT.formatBanner(name, formatAge(ageMs))}
+          icon={account.provider === 'device' ? 'cellphone' : 'calendar-alert'}
+          text={TEXT.formatBanner(account, ageMs === null ? null : formatAge(ageMs))}
           actionLabel={TEXT.action}
           onAction={() => navigation.navigate('CalendarAccounts')}
         />

@@ -52,8 +52,7 @@ export function FindTimeSheet({
     );
   }
 
-  const { outcome, sessions, remainingMin } = proposal;
-  const shortfallMin = remainingMin - sessions.length * (shorterSessionMin ?? goal.sessionMin);
+  const { outcome, sessions, remainingMin, shortfallMin } = proposal;
 
   const confirmSessions = (): void => {
     const edit = createScheduleEdit({ goalId: goal.id }, selectedSessions);
@@ -77,7 +76,7 @@ export function FindTimeSheet({
     <Sheet visible onClose={onClose} title={TEXT.findTime} footer={footer}>
       {outcome === 'targetMet' && <EmptyState compact pose="celebrating" {...TEXT.targetMet} />}
       {outcome === 'pastDeadline' && <EmptyState compact pose="sleeping" {...TEXT.pastDeadline} />}
-      {outcome === 'noFreeTime' && (
+      {(outcome === 'noFreeTime' || outcome === 'bookedNextWeek') && (
         <NoFreeTimeCard proposal={proposal} onSelect={setShorterSessionMin} />
       )}
       {outcome === 'fits' && (

@@ -10,16 +10,19 @@ import { StyleSheet } from 'react-native';
 
 type NoFreeTimeCardProps = { proposal: GoalProposal; onSelect: (sessionMin: number) => void };
 
-function getAdvice({ shorterSessionMins, sessions }: GoalProposal): string {
+function getAdvice({ outcome, shorterSessionMins, sessions }: GoalProposal): string {
   if (shorterSessionMins.length > 0) return TEXT.shorterSessionsFit;
+  if (outcome === 'bookedNextWeek') return TEXT.bookedNextWeek.text;
   return sessions.length > 0 ? TEXT.nextWeekFits : TEXT.nothingFits;
 }
 
 export function NoFreeTimeCard({ proposal, onSelect }: NoFreeTimeCardProps): ReactElement {
+  const isBooked = proposal.outcome === 'bookedNextWeek';
+  const color = isBooked ? 'success' : 'warning';
   return (
-    <Card color="warning" style={styles.card}>
-      <AppText variant="bodyStrong" color="warning">
-        {TEXT.noFreeTime}
+    <Card color={color} style={styles.card}>
+      <AppText variant="bodyStrong" color={color}>
+        {isBooked ? TEXT.bookedNextWeek.title : TEXT.noFreeTime}
       </AppText>
       <AppText variant="label">{getAdvice(proposal)}</AppText>
       <ChipRow>

@@ -1,8 +1,7 @@
 import { AppText } from '@Components/AppText';
 import { Icon } from '@Components/Icon';
 import { CALENDAR_ACCOUNTS_TEXT } from '@Constants/Text/calendarAccounts';
-import type { CalendarAccount } from '@daylark/core';
-import { getSyncAgeMs, MAX_SYNC_AGE_MS } from '@Features/Calendars/syncAge';
+import { type CalendarAccount, getSyncAgeMs, isAccountStale } from '@daylark/core';
 import { useNow } from '@Hooks/useNow';
 import { formatAge } from '@Utils/formatAge';
 import type { ReactElement } from 'react';
@@ -15,15 +14,14 @@ const TEXT = CALENDAR_ACCOUNTS_TEXT.status;
 
 function isCurrent(account: CalendarAccount, now: number): boolean {
   return (
-    account.status === 'active' &&
-    account.lastSyncAt !== null &&
-    getSyncAgeMs(account, now) <= MAX_SYNC_AGE_MS
+    account.status === 'active' && account.lastSyncAt !== null && !isAccountStale(account, now)
   );
 }
 
 function formatStatus(account: CalendarAccount, now: number): string {
-  if (!account.lastSyncAt) return TEXT.neverSynced;
-  const age = formatAge(getSyncAgeMs(account, now));
+  const ageMs = getSyncAgeMs(account, now);
+  if (ageMs === null) return TEXT.neverSynced;
+  const age = formatAge(ageMs);
   return isCurrent(account, now) ? TEXT.formatSynced(age) : TEXT.formatLastSynced(age);
 }
 

@@ -1,8 +1,16 @@
+import { Banner } from '@Components/Banner';
 import { IconButton } from '@Components/IconButton';
 import { ItemCard } from '@Components/ItemCard';
 import { SectionHeader } from '@Components/SectionHeader';
 import { HOME_TEXT } from '@Constants/Text/home';
-import { formatDuration, formatRelativeDate, MINUTE_MS, toLocalDate } from '@daylark/core';
+import {
+  formatDuration,
+  formatRelativeDate,
+  getDayInterval,
+  MINUTE_MS,
+  toLocalDate,
+} from '@daylark/core';
+import { useHiddenBusyText } from '@Features/Calendars/hooks/useHiddenBusyText';
 import { EventDetailsSheet } from '@Features/Events/EventDetailsSheet';
 import { useNow } from '@Hooks/useNow';
 import { useUser } from '@Hooks/useUser';
@@ -31,6 +39,7 @@ export function Agenda(): ReactElement {
   const now = useNow();
   const { timeZone } = useUser();
   const { currentItem, nextItem } = useAgenda();
+  const hiddenBusyText = useHiddenBusyText(getDayInterval(toLocalDate(now, timeZone), timeZone));
   const [openEventId, setOpenEventId] = useState<string | null>(null);
 
   return (
@@ -65,6 +74,7 @@ export function Agenda(): ReactElement {
             }
           />
         )}
+        {hiddenBusyText && <Banner tone="info" icon="eye-off-outline" text={hiddenBusyText} />}
       </View>
       <EventDetailsSheet eventId={openEventId} onClose={() => setOpenEventId(null)} />
     </>

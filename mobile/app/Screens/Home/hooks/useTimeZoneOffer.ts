@@ -1,6 +1,6 @@
 import { DAY_MS, getUtcOffsetMin, isTimeZone, WEEK_DAY_COUNT } from '@daylark/core';
+import { useKeptTimeZone } from '@Hooks/useKeptTimeZone';
 import { useNow } from '@Hooks/useNow';
-import { usePreference } from '@Hooks/usePreference';
 import { useServices } from '@Hooks/useServices';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
 import { useUser } from '@Hooks/useUser';
@@ -23,7 +23,7 @@ function haveEqualOffsets(firstZone: string, secondZone: string, now: number): b
   ).every((time) => getUtcOffsetMin(time, firstZone) === getUtcOffsetMin(time, secondZone));
 }
 
-/** Null when the device's zone matches the user's, or the user declined this pair of zones. */
+/** Null when the device's zone matches the user's, or the user chose theirs over it. */
 export function useTimeZoneOffer(): TimeZoneOffer | null {
   const user = useUser();
   const now = useNow();
@@ -31,11 +31,10 @@ export function useTimeZoneOffer(): TimeZoneOffer | null {
   const { clock, device } = useServices();
   // Read again on each return to the foreground, and on each render, so once a minute.
   const deviceTimeZone = useSyncExternalStore(clock.subscribe, device.getTimeZone);
-  const [declinedKey, setDeclinedKey] = usePreference<string | null>('declinedTimeZones', null);
+  const { isKept, keepTimeZone } = useKeptTimeZone();
 
-  const offerKey = `${user.timeZone} ${deviceTimeZone}`;
   if (
-    declinedKey === offerKey ||
+    isKept(user.timeZone, deviceTimeZone) ||
     !isTimeZone(deviceTimeZone) ||
     haveEqualOffsets(user.timeZone, deviceTimeZone, now)
   ) {
@@ -45,6 +44,6 @@ export function useTimeZoneOffer(): TimeZoneOffer | null {
     deviceTimeZone,
     acceptOffer: () =>
       submitEdit({ type: 'updateUser', id: user.id, fields: { timeZone: deviceTimeZone } }),
-    declineOffer: () => setDeclinedKey(offerKey),
+    declineOffer: () => keepTimeZone(user.timeZone),
   };
 }

@@ -3,16 +3,11 @@ import { Card } from '@Components/Card';
 import { Screen } from '@Components/Screen';
 import { SuccessView } from '@Components/SuccessView';
 import { PLAN_TEXT } from '@Constants/Text/plan';
-import {
-  type Block,
-  type DailyPlan,
-  formatTimeRange,
-  getDefaultCalendar,
-  toInterval,
-} from '@daylark/core';
+import { type Block, type DailyPlan, formatTimeRange, toInterval } from '@daylark/core';
 import { getBlockAppearance } from '@Features/Planning/getBlockAppearance';
+import { useWriteProgress } from '@Features/Sync/useWriteProgress';
+import { formatWriteProgress } from '@Features/Sync/writeProgress';
 import { useRecords } from '@Hooks/useRecords';
-import { useSyncState } from '@Hooks/useSyncState';
 import { useTheme } from '@Hooks/useTheme';
 import { useUser } from '@Hooks/useUser';
 import { useNavigation } from '@react-navigation/native';
@@ -32,10 +27,9 @@ export function PlanSuccess({ title, plan, blocks }: PlanSuccessProps): ReactEle
   const records = useRecords();
   const user = useUser();
   const { getAccent } = useTheme();
-  const isQueued = useSyncState(plan.id) === 'pending';
-  const text = isQueued
-    ? TEXT.queued(blocks.length)
-    : TEXT.saved(blocks.length, getDefaultCalendar(records).name);
+  const eventIds = blocks.flatMap(({ id }) => records.block.get(id)?.eventId ?? []);
+  const progress = useWriteProgress(eventIds);
+  const text = progress ? formatWriteProgress(TEXT.subject(eventIds.length), progress) : '';
 
   return (
     <Screen

@@ -4,6 +4,8 @@ import { Lark } from '@Components/Lark';
 import { PLAN_TEXT } from '@Constants/Text/plan';
 import { SPACING } from '@Constants/Theme';
 import { formatDuration, sumBlockMinutes, toInterval } from '@daylark/core';
+import { useWriteProgress } from '@Features/Sync/useWriteProgress';
+import { formatWriteProgress } from '@Features/Sync/writeProgress';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,7 +18,12 @@ export function PlanSummary({ review }: { review: PlanReview }): ReactElement {
   const { missedCount } = review.progress;
   const blocks = [...acceptedBlocks, ...proposedBlocks];
   const isApproved = plan?.status === 'approved' && !isApproving;
-  const approvedText = missedCount > 0 ? TEXT.missed(missedCount) : TEXT.approved;
+  const write = useWriteProgress(acceptedBlocks.map(({ eventId }) => eventId));
+  const writeText =
+    write && write.stage !== 'delivered'
+      ? formatWriteProgress(TEXT.undeliveredSubject, write)
+      : TEXT.approved;
+  const approvedText = missedCount > 0 ? TEXT.missed(missedCount) : writeText;
   const [title, text] =
     blocks.length > 0
       ? [TEXT.title(blocks.length, meetingCount), isApproved ? approvedText : TEXT.draft]

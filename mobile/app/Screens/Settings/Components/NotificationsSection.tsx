@@ -1,9 +1,10 @@
 import { ListRow } from '@Components/ListRow';
 import { NOTIFICATIONS_TEXT } from '@Constants/Text/notifications';
 import { SETTINGS_TEXT } from '@Constants/Text/settings';
-import { formatWallTime } from '@daylark/core';
+import { formatPlanNotification } from '@Features/Settings/formatPlanNotification';
 import { usePushPermission } from '@Features/Settings/usePushPermission';
 import { useServices } from '@Hooks/useServices';
+import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -14,7 +15,8 @@ import { SettingsSection } from './SettingsSection';
 import { WeekdayPicker } from './WeekdayPicker';
 
 export function NotificationsSection(): ReactElement {
-  const { planNotificationDays, planTime, clockFormat } = useUser();
+  const user = useUser();
+  const today = useToday();
   const updateUser = useUpdateUser();
   const { device } = useServices();
   const { permission, requestPermission } = usePushPermission();
@@ -35,14 +37,11 @@ export function NotificationsSection(): ReactElement {
           icon="calendar-check-outline"
           iconColor="accentPink"
           title={SETTINGS_TEXT.planNotification}
-          subtitle={SETTINGS_TEXT.planNotificationSummary(
-            planNotificationDays,
-            formatWallTime(planTime, clockFormat),
-          )}
+          subtitle={formatPlanNotification(user, today)}
         />
         <WeekdayPicker
           label={SETTINGS_TEXT.planNotification}
-          value={planNotificationDays}
+          value={user.planNotificationDays}
           onChange={(weekdays) => updateUser({ planNotificationDays: weekdays })}
         />
       </View>
