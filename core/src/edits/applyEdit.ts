@@ -1,11 +1,19 @@
 import type { EntityName, RecordChange, RecordSet } from '../records/index.ts';
 import { createObjectSchema, DomainError, parseInput, requiredIdSchema } from '../schemas/index.ts';
 import { type EditDefinition, isCreateDefinition } from './defineEdit.ts';
-import { EditContext, type EditOptions } from './editContext.ts';
+import { EditContext, type EditOptions, type OmittedBlock } from './editContext.ts';
 import { type Edit, EDIT_DEFINITIONS, type EditType } from './registry.ts';
 import { syncBookingsWithEvents } from './rules/bookings.ts';
+import { runAtEditTime } from './rules/finalization.ts';
 
 export type UnparsedEdit = { type: EditType; id: unknown; fields: unknown };
+
+export type EditOutcome = {
+  changes: RecordChange[];
+  /** The id of the record that answers the edit. */
+  resultId: string;
+  omittedBlocks: OmittedBlock[];
+};
 
 const targetSchema = createObjectSchema({ id: requiredIdSchema });
 
@@ -29,7 +37,7 @@ export function applyEdit(
   now: number,
   options?: EditOptions,
 ): RecordChange[] {
-  return applyParsedEdit(records, parseEdit(edit), now, options);
+  return applyParsedEdit(records, parseEdit(edit), now, options).changes;
 }
 
 /** `applyEdit` for the result of `parseEdit`. */
@@ -38,16 +46,17 @@ export function applyParsedEdit(
   { type, id, fields }: Edit,
   now: number,
   options?: EditOptions,
-): RecordChange[] {
+): EditOutcome {
   const definition: EditDefinition = EDIT_DEFINITIONS[type];
   const context = new EditContext(records, now, options);
-  definition.applyRule(context, id, fields);
+  runAtEditTime(context, () => definition.applyRule(context, id, fields));
   const eventTransitions = context
     .listChanges()
     .filter((change) => change.entity === 'event')
     .map((change) => ({ ...change, previous: records.event.get(change.id) ?? null }));
   syncBookingsWithEvents(context, eventTransitions);
-  return context.listChanges();
+  const { resultId = id, omittedBlocks } = context;
+  return { changes: context.listChanges(), resultId, omittedBlocks };
 }
 
 export function getEditEntity({ type }: Pick<Edit, 'type'>): EntityName {

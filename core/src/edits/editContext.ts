@@ -7,13 +7,31 @@ import {
   selectByField,
 } from '../records/index.ts';
 import { DomainError } from '../schemas/errors.ts';
-import { type Instant, toInstant } from '../time/index.ts';
+import { type Instant, MINUTE_MS, toInstant } from '../time/index.ts';
 
 /** Records by id; null marks a deletion. */
 type WriteTable<Entity extends EntityName> = Map<string, EntityMap[Entity] | null>;
 
-/** `createSlug` is the server's random generator. Without it, a new link's `slug` is empty. */
-export type EditOptions = { createSlug?: () => string };
+export type EditOptions = {
+  /** The server's random generator. Without it, a new link's `slug` is empty. */
+  createSlug?: () => string;
+  /** When the server received the edit, in epoch milliseconds; defaults to `now`. */
+  arrivedAt?: number;
+};
+
+export type OmissionCause = 'slotTaken' | 'subjectClosed' | 'alreadyScheduled' | 'blockChanged';
+
+/** A block that an accepted edit could not write. `title` is null if its subject was deleted. */
+export type OmittedBlock = {
+  id: string;
+  title: string | null;
+  start: Instant;
+  end: Instant;
+  cause: OmissionCause;
+};
+
+/** A shorter wait is network latency or clock skew. */
+const MIN_DELAY_MS = MINUTE_MS;
 
 function isSameRecord(left: object | null | undefined, right: object | null): boolean {
   if (!left || !right) return !left && !right;
@@ -22,9 +40,15 @@ function isSameRecord(left: object | null | undefined, right: object | null): bo
 
 /** Collects one edit's writes over a RecordSet. Reads see earlier writes; no table is copied. */
 export class EditContext {
-  /** Epoch milliseconds. */
+  /** When the user made the edit, in epoch milliseconds. */
   readonly now: number;
   readonly nowInstant: Instant;
+  readonly arrivedAt: number;
+  /** Whether the edit waited in a queue, so that the user has acted on its result since. */
+  readonly isDelayed: boolean;
+  readonly omittedBlocks: OmittedBlock[] = [];
+  /** Set by a rule whose result is not the record that the edit's `id` names. */
+  resultId: string | undefined;
   /** The records before the edit. */
   readonly initialRecords: RecordSet;
   readonly createSlug: () => string;
@@ -35,6 +59,8 @@ export class EditContext {
     this.initialRecords = records;
     this.now = now;
     this.nowInstant = toInstant(now);
+    this.arrivedAt = options.arrivedAt ?? now;
+    this.isDelayed = this.arrivedAt - now >= MIN_DELAY_MS;
   }
 
   findRecord<Entity extends EntityName>(
@@ -81,6 +107,11 @@ export class EditContext {
 
   insertRecord<Entity extends EntityName>(entity: Entity, record: EntityMap[Entity]): void {
     this.assertIdUnused(entity, record.id);
+    this.putRecord(entity, record);
+  }
+
+  /** Inserts or replaces. */
+  putRecord<Entity extends EntityName>(entity: Entity, record: EntityMap[Entity]): void {
     this.getWriteTable(entity).set(record.id, record);
   }
 

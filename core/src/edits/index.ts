@@ -3,6 +3,7 @@ export * from './defaults.ts';
 export * from './defineEdit.ts';
 export * from './editContext.ts';
 export * from './registry.ts';
+export { type ShownBlock, toShownBlock } from './rules/approval.ts';
 export { assertSlotsFree } from './rules/availability.ts';
 export { syncBlockWithEvent } from './rules/blocks.ts';
 export * from './rules/bookings.ts';

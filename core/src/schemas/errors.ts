@@ -42,6 +42,9 @@ export const ERROR_STATUSES = {
 /** The request header in which the app names its version. Other API callers omit it. */
 export const APP_VERSION_HEADER = 'Daylark-App-Version';
 
+/** The request header that holds the instant at which the user made an edit. */
+export const EDITED_AT_HEADER = 'Edited-At';
+
 export type ErrorCode = keyof typeof ERROR_STATUSES;
 
 export type ErrorBody = { error: { code: ErrorCode; message: string; field?: string } };

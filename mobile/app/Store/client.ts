@@ -3,6 +3,7 @@ import type { AxiosInstance } from 'axios';
 
 import type { Clock, Services, Session } from '../Types/services';
 import { createApiClient } from './apiClient';
+import { mergeOmittedBlocks, OMITTED_BLOCKS_KEY } from './omittedBlocks';
 import { clearRecordCache, createRecordCache } from './recordCache';
 import {
   type AppStore,
@@ -79,6 +80,8 @@ export function createClient(options: ClientOptions): Client {
       cache: createRecordCache(cacheStorage, session.userId),
       storedQueue: userStorage.editQueue,
       isForeground: () => isForeground,
+      onBlocksOmitted: (blocks) =>
+        setPreference(OMITTED_BLOCKS_KEY, mergeOmittedBlocks(store.getState().preferences, blocks)),
       refreshSession: () => refreshSession(controller.signal),
       signal: controller.signal,
     });
@@ -88,6 +91,12 @@ export function createClient(options: ClientOptions): Client {
     );
     store.dispatch(sessionReceived(session));
     void requestSync();
+  }
+
+  function setPreference(key: string, value: unknown): void {
+    const preferences = { ...store.getState().preferences, [key]: value };
+    activeUser?.userStorage.preferences.save(preferences);
+    store.dispatch(preferencesChanged(preferences));
   }
 
   function deactivateUser(): void {
@@ -165,10 +174,6 @@ export function createClient(options: ClientOptions): Client {
       await tokenStore.clearSession();
       eraseLocalData(userStorage);
     },
-    setPreference(key, value) {
-      const preferences = { ...store.getState().preferences, [key]: value };
-      activeUser?.userStorage.preferences.save(preferences);
-      store.dispatch(preferencesChanged(preferences));
-    },
+    setPreference,
   };
 }

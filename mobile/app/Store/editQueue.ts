@@ -6,7 +6,7 @@ export type QueuedEdit = {
   /** Sent as the `Idempotency-Key` of every attempt. */
   key: string;
   edit: Edit;
-  /** Epoch milliseconds. Every local replay uses it as `now`, so the result is stable. */
+  /** Epoch milliseconds. It is `now` for every local replay and, as `Edited-At`, for the server. */
   queuedAt: number;
   /** Names the edited record if the edit fails, when the record may no longer exist. */
   title: string | null;

@@ -1,4 +1,11 @@
-import { type ErrorCode, toHttpRequest } from '@daylark/core';
+import {
+  type Edit,
+  EDITED_AT_HEADER,
+  type ErrorCode,
+  type OmittedBlock,
+  toHttpRequest,
+  toInstant,
+} from '@daylark/core';
 import type { AxiosInstance } from 'axios';
 
 import { type ApiError, getApiError, isTargetMissing } from './apiError';
@@ -18,7 +25,17 @@ const MAX_INTERNAL_ERROR_COUNT = 6;
 /** Resolves to null when accepted and to the error when refused. Rejects when a retry may help. */
 export type SendEdit = (queuedEdit: QueuedEdit) => Promise<ApiError | null>;
 
-export function createEditSender(api: AxiosInstance, signal: AbortSignal): SendEdit {
+/** Whether `edit` has nothing left to do once its record is gone. */
+function isVoidWithoutTarget({ type, fields }: Edit): boolean {
+  if (type === 'updateBlock') return fields.status === 'dismissed' || fields.status === 'proposed';
+  return type.startsWith('delete');
+}
+
+export function createEditSender(
+  api: AxiosInstance,
+  signal: AbortSignal,
+  onBlocksOmitted: (blocks: OmittedBlock[]) => void,
+): SendEdit {
   const internalErrorCounts = new Map<string, number>();
 
   function isRefusal(key: string, { code }: ApiError): boolean {
@@ -28,16 +45,22 @@ export function createEditSender(api: AxiosInstance, signal: AbortSignal): SendE
     return errorCount >= MAX_INTERNAL_ERROR_COUNT;
   }
 
-  return async ({ key, edit }) => {
+  return async ({ key, edit, queuedAt }) => {
     const { method, path, body } = toHttpRequest(edit);
-    const headers = { 'Idempotency-Key': key };
+    const headers = { 'Idempotency-Key': key, [EDITED_AT_HEADER]: toInstant(queuedAt) };
     try {
-      await api.request({ method, url: path, data: body, headers, signal });
+      const { data } = await api.request<{ omittedBlocks?: OmittedBlock[] } | undefined>({
+        method,
+        url: path,
+        data: body,
+        headers,
+        signal,
+      });
+      if (data?.omittedBlocks && !signal.aborted) onBlocksOmitted(data.omittedBlocks);
       return null;
     } catch (error) {
       const apiError = getApiError(error);
-      // Another device deleted the record first, which is the result that the edit asks for.
-      if (method === 'DELETE' && isTargetMissing(apiError)) return null;
+      if (isVoidWithoutTarget(edit) && isTargetMissing(apiError)) return null;
       // The server accepted this edit before a format upgrade rewrote its fields.
       if (apiError?.code === 'idempotency_key_reused') return null;
       if (apiError && isRefusal(key, apiError)) return apiError;

@@ -1,4 +1,4 @@
-import { applyChanges, type Edit, EMPTY_RECORD_SET } from '@daylark/core';
+import { applyChanges, type Edit, EMPTY_RECORD_SET, type OmittedBlock } from '@daylark/core';
 import type { AxiosInstance } from 'axios';
 
 import type { Clock } from '../Types/Services/clock';
@@ -37,6 +37,7 @@ type SyncEngineOptions = {
   clock: Pick<Clock, 'now'>;
   createId: () => string;
   isForeground: () => boolean;
+  onBlocksOmitted: (blocks: OmittedBlock[]) => void;
   refreshSession: () => Promise<void>;
   /** Aborted when the session ends. It cancels the requests, so no response is handled later. */
   signal: AbortSignal;
@@ -52,7 +53,7 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
   const { api, store, cache, storedQueue, clock, createId, isForeground, signal } = options;
   const cached = cache.load();
   const changeFeed = createChangeFeed(api, cached.cursor, signal);
-  const sendEdit = createEditSender(api, signal);
+  const sendEdit = createEditSender(api, signal, options.onBlocksOmitted);
   const { requestSync } = createSyncScheduler({ runCycle, isForeground, signal });
   // Not persisted: after a restart these edits are sent again under the same idempotency keys.
   const acceptedKeys = new Set<string>();

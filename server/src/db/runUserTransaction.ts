@@ -14,6 +14,8 @@ export type UserTransaction = {
   user: User;
   /** Epoch milliseconds, read once the lock is held. */
   now: number;
+  /** When the user made the request's edit, if the request says so; never after `now`. */
+  editedAt?: number;
   /** Writes records and tombstones, then calls the change listeners. A record's last change wins. */
   saveChanges: (changes: readonly RecordChange[], options?: { origin?: string }) => Promise<void>;
   enqueueJob: (name: string, payload: object, options?: JobOptions) => Promise<void>;

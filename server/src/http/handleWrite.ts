@@ -1,4 +1,10 @@
-import { DomainError } from '@daylark/core';
+import {
+  createObjectSchema,
+  DomainError,
+  EDITED_AT_HEADER,
+  instantSchema,
+  parseInput,
+} from '@daylark/core';
 import { and, eq } from 'drizzle-orm';
 import type { Request, RequestHandler } from 'express';
 
@@ -13,11 +19,22 @@ const MAX_KEY_LENGTH = 255;
 
 export type WriteHandler = (tx: UserTransaction, request: Request) => Promise<WriteResult>;
 
+const headerSchema = createObjectSchema({ [EDITED_AT_HEADER]: instantSchema });
+
+/** A future instant counts as `now`. */
+function readEditedAt(request: Request, now: number): number {
+  const header = request.get(EDITED_AT_HEADER);
+  if (header === undefined) return now;
+  const headers = parseInput(headerSchema, { [EDITED_AT_HEADER]: header });
+  return Math.min(Date.parse(headers[EDITED_AT_HEADER] ?? header), now);
+}
+
 async function runWriteOnce(
   tx: UserTransaction,
   request: Request,
   write: WriteHandler,
 ): Promise<WriteResult> {
+  tx.editedAt = readEditedAt(request, tx.now);
   const key = request.get(KEY_HEADER);
   if (!key) return write(tx, request);
   if (key.length > MAX_KEY_LENGTH) {

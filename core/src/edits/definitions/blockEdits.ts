@@ -8,8 +8,8 @@ import {
 import { type LocalDate, toLocalDate } from '../../time/index.ts';
 import { defineEdit } from '../defineEdit.ts';
 import type { EditContext } from '../editContext.ts';
-import { assertSlotsFree } from '../rules/availability.ts';
-import { approveBlock, listSubjectBlocks } from '../rules/blocks.ts';
+import { areSlotsFree, assertSlotsFree } from '../rules/availability.ts';
+import { approveBlock, listSubjectBlocks, omitBlock } from '../rules/blocks.ts';
 import { setBlockStatus } from '../rules/blockStatus.ts';
 import { unscheduleTask } from '../rules/tasks.ts';
 
@@ -26,7 +26,10 @@ function deleteSupersededProposals(context: EditContext, block: Block): void {
   }
 }
 
-/** A goal's new sessions join its others. A task's new blocks replace its upcoming ones. */
+/**
+ * A goal's new sessions join its others. A task's new blocks replace its upcoming ones. A delayed
+ * edit keeps the blocks that are still free, and is refused only if none is.
+ */
 const scheduleBlocks = defineEdit({
   entity: 'block',
   method: 'POST',
@@ -41,11 +44,20 @@ const scheduleBlocks = defineEdit({
     // Checked first, so that a repeated edit is not reported as a conflict with its own blocks.
     for (const slot of slots) context.assertIdUnused('block', slot.id);
     if (taskId) unscheduleTask(context, taskId);
-    assertSlotsFree(context, slots, 'blocks');
+    const freeSlots = context.isDelayed
+      ? slots.filter((slot) => areSlotsFree(context, [slot]))
+      : [];
+    const keptSlots = freeSlots.length > 0 ? freeSlots : slots;
+    assertSlotsFree(context, keptSlots, 'blocks');
+    context.resultId = keptSlots[0]?.id;
 
     const owner = { userId: getUser(context.initialRecords).id, taskId, goalId };
     for (const slot of slots) {
       const block: Block = { ...slot, ...owner, eventId: null, planId: null, status: 'approved' };
+      if (!keptSlots.includes(slot)) {
+        omitBlock(context, block, 'slotTaken');
+        continue;
+      }
       context.insertRecord('block', block);
       approveBlock(context, block);
       deleteSupersededProposals(context, block);

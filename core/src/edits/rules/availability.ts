@@ -24,6 +24,11 @@ function getEnclosingInterval(slots: readonly Slot[]): Interval {
     }));
 }
 
+/** Such a slot is time that the user has spent, so nothing that overlaps it by now can take it. */
+export function hasStartedBeforeArrival(context: EditContext, { start }: Interval): boolean {
+  return context.isDelayed && start <= context.arrivedAt;
+}
+
 /** Whether none of `slots` is past, overlaps unavailable time or overlaps another of them. */
 export function areSlotsFree(context: EditContext, slots: readonly Slot[]): boolean {
   const { now } = context;
@@ -36,7 +41,8 @@ export function areSlotsFree(context: EditContext, slots: readonly Slot[]): bool
     (interval, index) =>
       interval.end > now &&
       interval.start >= (intervals[index - 1]?.end ?? now - START_GRACE_MS) &&
-      !unavailableIntervals.some((unavailable) => intervalsOverlap(interval, unavailable)),
+      (hasStartedBeforeArrival(context, interval) ||
+        !unavailableIntervals.some((unavailable) => intervalsOverlap(interval, unavailable))),
   );
 }
 

@@ -5,6 +5,7 @@ import {
   approveBlock,
   dismissBlock,
   getOpenSubject,
+  isTaskFullyScheduled,
   overlapsProposedBlock,
   syncTaskStatus,
 } from './blocks.ts';
@@ -41,6 +42,9 @@ function restoreProposal(context: EditContext, block: Block): void {
 function undoDismissal(context: EditContext, block: Block): void {
   const hasEnded = block.end <= context.nowInstant;
   if (!hasEnded) {
+    if (block.taskId && isTaskFullyScheduled(context, block.taskId)) {
+      throw createStateError(block, 'belongs to a task that is already scheduled');
+    }
     const start = block.start > context.nowInstant ? block.start : context.nowInstant;
     assertSlotsFree(context, [{ start, end: block.end }], 'status');
   }

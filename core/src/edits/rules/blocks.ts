@@ -1,3 +1,4 @@
+import { sumBlockMinutes } from '../../planning/index.ts';
 import {
   type Block,
   type CalendarEvent,
@@ -6,7 +7,7 @@ import {
   type Task,
 } from '../../schemas/index.ts';
 import { intervalsOverlap, toInterval } from '../../time/index.ts';
-import type { EditContext } from '../editContext.ts';
+import type { EditContext, OmissionCause } from '../editContext.ts';
 import { getEventRestriction } from './eventPermissions.ts';
 import { insertEvent, patchEvent } from './events.ts';
 
@@ -52,6 +53,26 @@ export function syncTaskStatus(context: EditContext, taskId: string | null): voi
 /** Whether `block` is approved and has not ended. */
 export function isUpcoming(context: EditContext, block: Block): boolean {
   return block.status === 'approved' && block.end > context.nowInstant;
+}
+
+/** Whether the task's upcoming blocks, other than `ignoredIds`, cover its estimate. */
+export function isTaskFullyScheduled(
+  context: EditContext,
+  taskId: string,
+  ignoredIds?: ReadonlySet<string>,
+): boolean {
+  const blocks = listSubjectBlocks(context, 'taskId', taskId).filter(
+    (block) => isUpcoming(context, block) && !ignoredIds?.has(block.id),
+  );
+  const estimateMin = context.findRecord('task', taskId)?.estimateMin ?? 0;
+  return blocks.length > 0 && sumBlockMinutes(blocks) >= estimateMin;
+}
+
+/** Names in the edit's response a block that the edit could not write. */
+export function omitBlock(context: EditContext, block: Block, cause: OmissionCause): void {
+  const { id, start, end } = block;
+  const title = findSubject(context, block)?.title ?? null;
+  context.omittedBlocks.push({ id, title, start, end, cause });
 }
 
 export function overlapsProposedBlock(context: EditContext, block: Block): boolean {

@@ -3,11 +3,10 @@ import { findOfferedSlot } from '../../offers/index.ts';
 import { DomainError, type SlotOffer } from '../../schemas/index.ts';
 import { type Instant, type Interval, toInterval } from '../../time/index.ts';
 import type { EditContext } from '../editContext.ts';
-import { START_GRACE_MS } from './availability.ts';
+import { hasStartedBeforeArrival, START_GRACE_MS } from './availability.ts';
 
 /**
  * Holds are not checked: of two recipients who were offered one time, the first answer takes it.
- * The slot is past relative to `acceptedAt`, so a wait in the edit queue does not lose the event.
  */
 export function getAcceptableSlot(
   context: EditContext,
@@ -24,7 +23,10 @@ export function getAcceptableSlot(
     throw new DomainError('invalid_state', message, 'start');
   }
   const isPast = slot.start < Date.parse(acceptedAt) - START_GRACE_MS;
-  if (isPast || findConflicts(context.initialRecords, slot).length > 0) {
+  const isTaken =
+    !hasStartedBeforeArrival(context, slot) &&
+    findConflicts(context.initialRecords, slot).length > 0;
+  if (isPast || isTaken) {
     throw new DomainError('slot_taken', 'start: the slot is past or no longer free.', 'start');
   }
   return slot;

@@ -1,4 +1,4 @@
-import { type EntityName, formatCount } from '@daylark/core';
+import { type EntityName, formatCount, type OmissionCause } from '@daylark/core';
 
 const SUBJECT_NAMES: Partial<Record<EntityName, string>> = {
   user: 'your settings',
@@ -35,6 +35,17 @@ export const SYNC_TEXT = {
     title ? `“${title}”` : (SUBJECT_NAMES[entity] ?? 'a change'),
   dependents: (count: number) => `It holds up ${formatCount(count, 'change')} made after it.`,
   moreFailures: (count: number) => `+${count} more`,
+  omittedTitle: (count: number) => `Saved, except for ${formatCount(count, 'block')}`,
+  omittedBlock: (title: string | null, dateTime: string) =>
+    title ? `“${title}”, ${dateTime}:` : `${dateTime}:`,
+  omissionCauses: {
+    slotTaken: 'that time is no longer free.',
+    subjectClosed: 'it was finished, paused or deleted elsewhere.',
+    alreadyScheduled: 'it’s already scheduled at another time.',
+    blockChanged: 'it was changed elsewhere first.',
+  } satisfies Record<OmissionCause, string>,
+  showMore: (count: number) => `Show ${count} more`,
+  acknowledge: 'Got it',
   retry: 'Retry',
   reviewPlan: 'Review plan',
   discard: 'Discard',

@@ -11,6 +11,7 @@ import { useOpenPaywall } from '@Hooks/useOpenPaywall';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useUser } from '@Hooks/useUser';
 import { useNavigation } from '@react-navigation/native';
+import { isTargetMissing } from '@Store/apiError';
 import type { FailedEdit } from '@Store/selectors';
 import type { RootNavigation } from '@Types/navigation';
 import { getEditLimitName } from '@Utils/getEditLimitName';
@@ -57,7 +58,9 @@ export function FailedEditCard({ failedEdit, remainingCount }: FailedEditCardPro
     navigation.navigate('PlanReview', { date: plans.get(edit.id)?.date });
   }
 
-  function getRemedy(): { label: string; onPress: () => void } {
+  function getRemedy(): { label: string; onPress: () => void } | null {
+    // No retry can find a deleted record.
+    if (isTargetMissing(error)) return null;
     if (error.code === 'plan_stale')
       return { label: SYNC_TEXT.reviewPlan, onPress: () => void reviewFreshPlan() };
     // PurchaseSync retries the edit once the tier is Pro.
@@ -65,6 +68,7 @@ export function FailedEditCard({ failedEdit, remainingCount }: FailedEditCardPro
     return { label: SYNC_TEXT.retry, onPress: () => retryEdit(key) };
   }
 
+  const remedy = getRemedy();
   return (
     <Card color="error">
       <View role="alert" style={styles.summary}>
@@ -88,11 +92,11 @@ export function FailedEditCard({ failedEdit, remainingCount }: FailedEditCardPro
         <View style={[styles.row, styles.buttons]}>
           <Button
             size="small"
-            variant="secondary"
+            variant={remedy ? 'secondary' : 'primary'}
             label={SYNC_TEXT.discard}
             onPress={() => void confirmDiscard()}
           />
-          <Button size="small" {...getRemedy()} />
+          {remedy && <Button size="small" {...remedy} />}
         </View>
       </View>
     </Card>

@@ -2,9 +2,12 @@ import { Banner } from '@Components/Banner';
 import { IconButton } from '@Components/IconButton';
 import { SYNC_TEXT } from '@Constants/Text/sync';
 import { SPACING } from '@Constants/Theme';
+import type { OmittedBlock } from '@daylark/core';
 import { useAppSelector } from '@Hooks/useAppSelector';
 import { useIsOnline } from '@Hooks/useIsOnline';
+import { usePreference } from '@Hooks/usePreference';
 import { useSync } from '@Hooks/useSync';
+import { OMITTED_BLOCKS_KEY } from '@Store/omittedBlocks';
 import {
   selectIsAppOutdated,
   selectIsSyncInterrupted,
@@ -14,17 +17,25 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { FailedEditCard } from './FailedEditCard';
+import { OmittedBlocksCard } from './OmittedBlocksCard';
 import { useFailedEdits } from './useFailedEdits';
 
 /** Renders nothing while sync is healthy. Refused edits show one at a time, oldest first. */
 export function SyncBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
   const isInterrupted = useAppSelector(selectIsSyncInterrupted);
   const [failedEdit, ...laterFailedEdits] = useFailedEdits().failedEdits;
-  if (!isInterrupted && !failedEdit) return null;
+  const [omittedBlocks, setOmittedBlocks] = usePreference<readonly OmittedBlock[]>(
+    OMITTED_BLOCKS_KEY,
+    [],
+  );
+  if (!isInterrupted && !failedEdit && omittedBlocks.length === 0) return null;
 
   return (
     <View style={[styles.container, style]}>
       {isInterrupted && <InterruptionBanner />}
+      {omittedBlocks.length > 0 && (
+        <OmittedBlocksCard blocks={omittedBlocks} onChange={setOmittedBlocks} />
+      )}
       {failedEdit && (
         <FailedEditCard failedEdit={failedEdit} remainingCount={laterFailedEdits.length} />
       )}

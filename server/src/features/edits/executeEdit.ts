@@ -8,6 +8,7 @@ import {
   type EditType,
   type EntityMap,
   getEditEntity,
+  type OmittedBlock,
   parseEdit,
   type RecordChange,
 } from '@daylark/core';
@@ -15,10 +16,10 @@ import {
 import type { UserTransaction } from '../../db/runUserTransaction.ts';
 import { RecordLoader } from './recordLoader.ts';
 
-/** The record that the edit's `id` names, after the edit. */
+/** The record that the edit's `id` names, after the edit, with the blocks that it omitted. */
 export type EditResult<Type extends EditType> = Type extends `delete${string}`
   ? undefined
-  : EntityMap[EditEntity<Type>];
+  : EntityMap[EditEntity<Type>] & { omittedBlocks?: OmittedBlock[] };
 
 /** 96 random bits in hexadecimal: messaging apps drop a trailing `-` or `_` from a URL. */
 function createSlug(): string {
@@ -29,12 +30,15 @@ function createSlug(): string {
 export async function evaluateEdit(
   loader: RecordLoader,
   edit: Edit,
+  editedAt = loader.tx.now,
 ): Promise<{ changes: RecordChange[]; record: unknown }> {
   return loader.runWithRecords((records) => {
     // Read first, so that it is loaded with the rule's first reads.
     records[getEditEntity(edit)].get(edit.id);
-    const changes = applyParsedEdit(records, edit, loader.tx.now, { createSlug });
-    return { changes, record: applyChanges(records, changes)[getEditEntity(edit)].get(edit.id) };
+    const options = { createSlug, arrivedAt: loader.tx.now };
+    const { changes, resultId, omittedBlocks } = applyParsedEdit(records, edit, editedAt, options);
+    const record = applyChanges(records, changes)[getEditEntity(edit)].get(resultId);
+    return { changes, record: omittedBlocks.length > 0 ? { ...record, omittedBlocks } : record };
   });
 }
 
@@ -43,7 +47,11 @@ export async function executeEdit<Input extends Edit>(
   tx: UserTransaction,
   edit: Input,
 ): Promise<EditResult<Input['type']>> {
-  const { changes, record } = await evaluateEdit(new RecordLoader(tx), parseEdit(edit));
+  const { changes, record } = await evaluateEdit(
+    new RecordLoader(tx),
+    parseEdit(edit),
+    tx.editedAt,
+  );
   await tx.saveChanges(changes);
   return record as EditResult<Input['type']>;
 }

@@ -32,22 +32,18 @@ function toProposedBlock(plan: DailyPlan, plannedBlock: PlannedBlock): Block {
   };
 }
 
-function getContentKey({ taskId, goalId, start, end }: Block): string {
-  return [taskId, goalId, start, end].join();
-}
-
-/** A block that is in both lists keeps its id, so a queued dismissal of it still applies. */
+/** A subject's block keeps its id when it moves, so a queued dismissal of it still applies. */
 function diffProposals(storedBlocks: Block[], draftedBlocks: Block[]): RecordChange[] {
-  const storedKeys = new Set(storedBlocks.map(getContentKey));
-  const draftedKeys = new Set(draftedBlocks.map(getContentKey));
-  return [
-    ...storedBlocks
-      .filter((block) => !draftedKeys.has(getContentKey(block)))
-      .map(({ id }) => toDeletion('block', id)),
-    ...draftedBlocks
-      .filter((block) => !storedKeys.has(getContentKey(block)))
-      .map((block) => toUpsert('block', block)),
-  ];
+  const unmatchedBlocks = new Set(storedBlocks);
+  const upserts = draftedBlocks.flatMap((block) => {
+    const stored = [...unmatchedBlocks].find(
+      ({ taskId, goalId }) => taskId === block.taskId && goalId === block.goalId,
+    );
+    if (stored) unmatchedBlocks.delete(stored);
+    const isUnchanged = stored?.start === block.start && stored.end === block.end;
+    return isUnchanged ? [] : [toUpsert('block', { ...block, id: stored?.id ?? block.id })];
+  });
+  return [...[...unmatchedBlocks].map(({ id }) => toDeletion('block', id)), ...upserts];
 }
 
 /**

@@ -39,7 +39,8 @@ const handleApproval: WriteHandler = async (tx, request) => {
     const planId = getIdParam(request);
     const plan = (await selectRecordsById(tx.db, 'dailyPlan', tx.user.id, [planId])).get(planId);
     const today = getWorkDate(tx.now, tx.user);
-    await draftPlan(tx, plan && plan.date > today ? plan.date : today);
+    const date = plan?.date ?? parseInput(draftRequestSchema, request.body).date ?? today;
+    await draftPlan(tx, date > today ? date : today);
     // Returning the refusal, instead of throwing it, commits the fresh draft.
     return toErrorResult(error);
   }

@@ -1,6 +1,7 @@
-import { type Block, isPlanStale } from '@daylark/core';
+import { type Block, isPlanStale, toShownBlock } from '@daylark/core';
 import type { StoredPlan } from '@Features/Planning/useStoredPlan';
 import { useFailedEdits } from '@Features/Sync/useFailedEdits';
+import { useIsOnline } from '@Hooks/useIsOnline';
 import { useRecords } from '@Hooks/useRecords';
 import { useServices } from '@Hooks/useServices';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
@@ -17,11 +18,12 @@ export type PlanApproval = {
 
 /** `onStale` runs when this device or the server refuses an approval as out of date. */
 export function usePlanApproval(
-  { plan, proposedBlocks }: StoredPlan,
+  { plan, proposedBlocks, dismissedBlocks }: StoredPlan,
   onStale: () => void,
 ): PlanApproval {
   const { clock } = useServices();
   const records = useRecords();
+  const isOnline = useIsOnline();
   const submitEdit = useSubmitEdit();
   const { syncRecords, isSyncing } = useSync();
   const { failedEdits, discardEdit } = useFailedEdits();
@@ -44,10 +46,12 @@ export function usePlanApproval(
 
   function approvePlan(): void {
     if (!plan) return;
-    const { id, revision } = plan;
+    const { id, date } = plan;
+    const blocks = [...proposedBlocks, ...dismissedBlocks].map(toShownBlock);
+    const fields = { date, blocks, ...(!isOnline && { allowsPartial: true }) };
     if (
       isPlanStale(records, { planId: id, now: clock.now() }) ||
-      !submitEdit({ type: 'approvePlan', id, fields: { revision } })
+      !submitEdit({ type: 'approvePlan', id, fields })
     ) {
       onStale();
       return;
