@@ -37,9 +37,11 @@ export function draftWeekPlan(
 ): PlanDraft {
   const userId = getUser(records).id;
   const plan: PlanDraft = { blocks: [], unplannedItems: [] };
+  // Only a request for that one date asks for work on a day off.
+  const mode = dates.length > 1 ? 'scheduled' : 'allTasks';
   let plannedRecords = records;
   for (const date of dates) {
-    const { blocks, unplannedItems } = draftPlanForDate(plannedRecords, { now, date });
+    const { blocks, unplannedItems } = draftPlanForDate(plannedRecords, { now, date, mode });
     plan.blocks.push(...blocks);
     plan.unplannedItems = unplannedItems;
     plannedRecords = applyChanges(

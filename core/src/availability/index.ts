@@ -1,3 +1,4 @@
+export * from './awayQuestions.ts';
 export * from './blockSubject.ts';
 export * from './busyIntervals.ts';
 export * from './freeTime.ts';

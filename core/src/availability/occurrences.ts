@@ -40,7 +40,7 @@ function isEventBusy(records: RecordSet, event: CalendarEvent): boolean {
 
 /** The events and accepted blocks in `range`, unsorted. A block takes its event's times. */
 export function listOccurrences(records: RecordSet, range: Interval): Occurrence[] {
-  const { timeZone } = getUser(records);
+  const { timeZone, awayAnswers } = getUser(records);
   const occurrences: Occurrence[] = [];
   const blocksByEventId = new Map<string, Block>();
 
@@ -59,7 +59,8 @@ export function listOccurrences(records: RecordSet, range: Interval): Occurrence
     if (isDeletedAtProvider(event)) continue;
     const { start, end } = getEventInterval(event, timeZone);
     const block = blocksByEventId.get(event.id) ?? null;
-    const busy = block?.status === 'approved' || isEventBusy(records, event);
+    const isAway = event.allDay && awayAnswers[event.id] === true;
+    const busy = block?.status === 'approved' || isAway || isEventBusy(records, event);
     occurrences.push({ start, end, id: event.id, busy, event, block });
   }
 

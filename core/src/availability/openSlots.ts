@@ -1,6 +1,6 @@
-import { expandWeeklyHours } from '../time/hours.ts';
+import { expandWeeklyHours, subtractBreaks } from '../time/hours.ts';
 import { subtractIntervals } from '../time/intervals.ts';
-import type { Interval, WeeklyHours } from '../time/types.ts';
+import type { Interval, TimeRange, WeeklyHours } from '../time/types.ts';
 import { MINUTE_MS } from '../time/units.ts';
 
 /** The time kept clear on both sides of busy time and between proposed blocks. */
@@ -13,6 +13,7 @@ export type OpenIntervalOptions = {
   timeZone: string;
   range: Interval;
   weeklyHours: WeeklyHours;
+  breakHours?: TimeRange | null;
   /** May be unsorted and may overlap. Include those within `bufferMin` outside `range`. */
   busyIntervals: readonly Interval[];
   bufferMin?: number;
@@ -29,7 +30,10 @@ export function roundUpToSlotStep(time: number): number {
 export function findOpenIntervals(options: OpenIntervalOptions): Interval[] {
   const { now, timeZone, range, weeklyHours, busyIntervals, bufferMin = BUFFER_MIN } = options;
   const futureRange = { start: Math.max(now, range.start), end: range.end };
-  const hourIntervals = expandWeeklyHours(weeklyHours, futureRange, timeZone);
+  const hourIntervals = subtractBreaks(
+    expandWeeklyHours(weeklyHours, futureRange, timeZone),
+    options,
+  );
   return subtractIntervals(hourIntervals, busyIntervals, bufferMin * MINUTE_MS);
 }
 

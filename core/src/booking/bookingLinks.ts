@@ -1,9 +1,6 @@
 import { getUser, type RecordSet } from '../records/recordSet.ts';
 import type { BookingLink } from '../schemas/entities/booking.ts';
-import type { User } from '../schemas/entities/user.ts';
 import { isWithinLimit } from '../schemas/limits.ts';
-import { getWorkHours, toWeeklyHours } from '../time/hours.ts';
-import type { WeeklyHours } from '../time/types.ts';
 
 export const BOOKING_LINK_DEFAULTS = {
   durationMin: 30,
@@ -12,11 +9,6 @@ export const BOOKING_LINK_DEFAULTS = {
   minNoticeMin: 0,
   active: true,
 } as const;
-
-/** The user's working hours from Monday to Friday. */
-export function getDefaultBookingHours(user: Pick<User, 'workStart' | 'workEnd'>): WeeklyHours {
-  return toWeeklyHours([getWorkHours(user)], ['mon', 'tue', 'wed', 'thu', 'fri']);
-}
 
 /** The URL of the guest's page. */
 export function getBookingUrl(apiUrl: string, slug: string): string {

@@ -1,3 +1,4 @@
+import { listAwayQuestions } from '../availability/awayQuestions.ts';
 import { getBusyIntervals, getUnavailableIntervals } from '../availability/busyIntervals.ts';
 import { findOpenSlots } from '../availability/openSlots.ts';
 import { listOfferSlots } from '../offers/offerSlots.ts';
@@ -53,13 +54,14 @@ export function listBookingSlots(records: RecordSet, link: BookingRules, now: nu
       openIntervals.some((interval) => containsInterval(interval, slot)),
     );
   }
-  const { timeZone } = getUser(records);
+  const { timeZone, breakHours } = getUser(records);
   return findOpenSlots({
     now,
     timeZone,
     range,
     weeklyHours,
-    busyIntervals,
+    breakHours,
+    busyIntervals: [...busyIntervals, ...listAwayQuestions(records, range)],
     durationMin,
     bufferMin,
   });

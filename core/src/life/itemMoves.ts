@@ -4,9 +4,9 @@ import { filterRecords, getUser, type RecordSet } from '../records/recordSet.ts'
 import type { Goal, GoalStatus, Task, TaskStatus } from '../schemas/entities/life.ts';
 import type { Block, BlockStatus } from '../schemas/entities/plan.ts';
 import { getWeekStart } from '../time/dates.ts';
-import { getWorkDate } from '../time/hours.ts';
 import { toInstant } from '../time/intervals.ts';
 import { WEEK_DAY_COUNT } from '../time/units.ts';
+import { getWorkDate } from '../time/workWeek.ts';
 import { type BoardItem, getItemRecord, isGoalItem } from './boardColumns.ts';
 
 export type UndoableEdits = { edits: Edit[]; undoEdits: Edit[] };

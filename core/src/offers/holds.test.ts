@@ -10,6 +10,7 @@ import {
   buildSlotOffer,
   buildTask,
   buildTime,
+  buildUser,
   TEST_DATE,
 } from '../../test/builders.ts';
 import { formatHours } from '../../test/formatIntervals.ts';
@@ -55,7 +56,9 @@ describe('getHoldExpiry', () => {
       '2027-03-26T11:00+03:00',
     ],
   ])('counts 48 weekday hours for a message sent %s', (_, timeZone, sentAt, expectedExpiry) => {
-    expect(getHoldExpiry(Date.parse(sentAt), timeZone)).toBe(Date.parse(expectedExpiry));
+    expect(getHoldExpiry(Date.parse(sentAt), buildUser({ timeZone }))).toBe(
+      Date.parse(expectedExpiry),
+    );
   });
 });
 

@@ -1,9 +1,10 @@
 import { type RecordSet, selectByField } from '../records/recordSet.ts';
 import type { SlotOffer } from '../schemas/entities/offer.ts';
-import { addDays, isWeekend } from '../time/dates.ts';
+import { addDays } from '../time/dates.ts';
 import { intervalsOverlap, toInstant } from '../time/intervals.ts';
 import type { Interval } from '../time/types.ts';
 import { HOUR_MS } from '../time/units.ts';
+import { getWorkDay, type WorkSettings } from '../time/workWeek.ts';
 import { getDayInterval, toLocalDate } from '../time/zones.ts';
 import { listOfferLines } from './offerSlots.ts';
 
@@ -15,11 +16,12 @@ export type OfferedSlot = Hold & { isHeld: boolean };
 type OfferRecords = Pick<RecordSet, 'slotOffer'>;
 type OfferSearch = { range: Interval; now: number };
 
-/** `HOLD_HOURS` after `sentTime`, not counting Saturdays and Sundays in `timeZone`. Epoch ms. */
-export function getHoldExpiry(sentTime: number, timeZone: string): number {
+/** `HOLD_HOURS` after `sentTime`, not counting the user's days off. Epoch ms. */
+export function getHoldExpiry(sentTime: number, user: WorkSettings): number {
+  const { timeZone } = user;
   let remainingMs = HOLD_HOURS * HOUR_MS;
   for (let date = toLocalDate(sentTime, timeZone); ; date = addDays(date, 1)) {
-    if (isWeekend(date)) continue;
+    if (!getWorkDay(date, user).isWorkDay) continue;
     const day = getDayInterval(date, timeZone);
     const expiry = Math.max(sentTime, day.start) + remainingMs;
     if (expiry <= day.end) return expiry;

@@ -9,8 +9,8 @@ import {
 } from '../records/recordSet.ts';
 import type { Block } from '../schemas/entities/plan.ts';
 import { addDays, getWeekStart } from '../time/dates.ts';
-import { getWorkDate, getWorkDayInterval } from '../time/hours.ts';
 import { toInstant, toInstantRange } from '../time/intervals.ts';
+import { getWorkDate, getWorkDayInterval } from '../time/workWeek.ts';
 import { getDayInterval } from '../time/zones.ts';
 
 /**

@@ -38,6 +38,7 @@ export type DailyPlanOptions = {
   now: number;
   timeZone: string;
   workHours: TimeRange;
+  breakHours?: TimeRange | null;
   busyIntervals: readonly Interval[];
   /** Oldest first. */
   tasks: readonly PlanTask[];

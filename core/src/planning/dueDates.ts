@@ -1,9 +1,9 @@
 import { filterRecords, getUser, type RecordSet } from '../records/recordSet.ts';
 import type { Task } from '../schemas/entities/life.ts';
 import { isDateOnly } from '../time/dates.ts';
-import { getWorkDate, getWorkDayInterval, type WorkSettings } from '../time/hours.ts';
 import { toInstant } from '../time/intervals.ts';
 import type { Instant, LocalDate } from '../time/types.ts';
+import { getWorkDate, getWorkDayInterval, type WorkSettings } from '../time/workWeek.ts';
 import { getDayInterval, toLocalDate } from '../time/zones.ts';
 import { getMissedTaskBlocks } from './blockStatus.ts';
 

@@ -2,9 +2,9 @@ import { getUser, type RecordSet } from '../records/recordSet.ts';
 import type { Goal } from '../schemas/entities/life.ts';
 import type { Block } from '../schemas/entities/plan.ts';
 import { addDays } from '../time/dates.ts';
-import { getWorkDayInterval, type WorkSettings } from '../time/hours.ts';
 import type { LocalDate } from '../time/types.ts';
 import { WEEK_DAY_COUNT } from '../time/units.ts';
+import { getWorkDayInterval, type WorkSettings } from '../time/workWeek.ts';
 import { getDayInterval } from '../time/zones.ts';
 import { listBookedBlocks, sumBlockMinutes } from './bookedBlocks.ts';
 

@@ -2,12 +2,12 @@ import { BUFFER_MIN, generateSlots } from '../availability/openSlots.ts';
 import { getUser, type RecordSet } from '../records/recordSet.ts';
 import type { Goal } from '../schemas/entities/life.ts';
 import { addDays, getWeekStart, listDates } from '../time/dates.ts';
-import { getWorkDate } from '../time/hours.ts';
 import { subtractIntervals } from '../time/intervals.ts';
 import type { Interval, LocalDate } from '../time/types.ts';
 import { MINUTE_MS, WEEK_DAY_COUNT } from '../time/units.ts';
+import { getWorkDate, getWorkDay } from '../time/workWeek.ts';
 import { getGoalProgress, listGoalBlocks } from './goalProgress.ts';
-import { findDayIntervals, getDayContext } from './planDay.ts';
+import { findDayIntervals, getDayContext, isDayUsable } from './planDay.ts';
 
 const SHORTER_SESSION_MINS = [180, 120, 90, 60, 45, 30, 15];
 const SHORTER_SESSION_COUNT = 3;
@@ -40,8 +40,10 @@ function listGoalDays(
   records: RecordSet,
   { goal, now, weekStart }: { goal: SessionGoal; now: number; weekStart: LocalDate },
 ): GoalDay[] {
-  const today = getWorkDate(now, getUser(records));
+  const user = getUser(records);
+  const today = getWorkDate(now, user);
   return listDates(weekStart, WEEK_DAY_COUNT)
+    .filter((date) => isDayUsable(getWorkDay(date, user), goal.windows))
     .filter((date) => date >= today && (goal.deadline === null || date <= goal.deadline))
     .map((date) => ({
       openIntervals: findDayIntervals(getDayContext(records, { now, date }), goal.windows),

@@ -1,6 +1,7 @@
 import { addDays } from '../time/dates.ts';
-import { getWorkHours, getWorkPeriodOnDate, type WorkSettings } from '../time/hours.ts';
+import { getWorkPeriodOnDate } from '../time/hours.ts';
 import type { LocalDate, WallTime } from '../time/types.ts';
+import { getWorkDay, type WorkSettings } from '../time/workWeek.ts';
 import { toEpoch } from '../time/zones.ts';
 
 /**
@@ -13,6 +14,6 @@ export function getPlanDraftTime(
 ): number {
   const { planTime, timeZone } = user;
   const draftTime = toEpoch(date, planTime, timeZone);
-  const period = getWorkPeriodOnDate({ date, timeZone, workHours: getWorkHours(user) });
+  const period = getWorkPeriodOnDate(getWorkDay(date, user));
   return draftTime < period.end ? draftTime : toEpoch(addDays(date, -1), planTime, timeZone);
 }

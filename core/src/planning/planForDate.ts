@@ -1,9 +1,15 @@
-import { filterRecords, getUser, type RecordSet, type RecordTable } from '../records/recordSet.ts';
+import {
+  filterRecords,
+  getUser,
+  type RecordSet,
+  type RecordTable,
+  selectByField,
+} from '../records/recordSet.ts';
 import type { Task } from '../schemas/entities/life.ts';
 import type { BlockStatus } from '../schemas/entities/plan.ts';
 import { getWeekStart } from '../time/dates.ts';
-import { getWorkDayInterval } from '../time/hours.ts';
 import type { LocalDate } from '../time/types.ts';
+import { getWorkDay, getWorkDayInterval } from '../time/workWeek.ts';
 import { getMissedTaskBlocks } from './blockStatus.ts';
 import { listBookedBlocks, sumBlockMinutes } from './bookedBlocks.ts';
 import {
@@ -13,11 +19,14 @@ import {
   type PlanItem,
   type UnplannedItem,
 } from './dailyPlan.ts';
-import { compareByCreation, createDueByPredicate, isTaskOverdue } from './dueDates.ts';
+import { compareByCreation, createDueByPredicate, getDueDate, isTaskOverdue } from './dueDates.ts';
 import { getGoalProgress, listGoalBlocks } from './goalProgress.ts';
-import { getDayContext, getPlanRange } from './planDay.ts';
+import { getDayContext, getPlanRange, isDayUsable } from './planDay.ts';
 
-type PlanDateOptions = { now: number; date: LocalDate };
+/** `scheduled`: the user did not ask for this date's draft. `allTasks`: plan a day off in full. */
+export type DraftMode = 'scheduled' | 'allTasks';
+
+type PlanDateOptions = { now: number; date: LocalDate; mode?: DraftMode };
 
 const todoTaskCache = new WeakMap<RecordTable<'task'>, Task[]>();
 
@@ -74,20 +83,48 @@ function createDueItemPredicate(records: RecordSet, date: LocalDate): (item: Pla
   };
 }
 
+function isDueOn({ due }: Task, date: LocalDate, timeZone: string): boolean {
+  return due !== null && getDueDate(due, timeZone) === date;
+}
+
+/**
+ * Whether the draft for `date` takes only the tasks due that day. That holds for the scheduled
+ * draft of a day off, and for its redrafts until the user has planned another task.
+ */
+export function isDayOffDraft(
+  records: RecordSet,
+  { date, mode }: Pick<PlanDateOptions, 'date' | 'mode'>,
+): boolean {
+  const user = getUser(records);
+  if (mode === 'allTasks' || getWorkDay(date, user).isWorkDay) return false;
+  const [plan] = filterRecords(records.dailyPlan, (dailyPlan) => dailyPlan.date === date);
+  if (!plan || (mode !== 'scheduled' && plan.announcedAt === null)) return mode === 'scheduled';
+  return selectByField(records.block, 'planId', [plan.id]).every(({ taskId }) => {
+    const task = taskId ? records.task.get(taskId) : undefined;
+    return !task || isDueOn(task, date, user.timeZone);
+  });
+}
+
 /** Every task and goal that needs time on `date` is in exactly one of the three lists. */
 function draftAllItems(
   records: RecordSet,
-  { now, date }: PlanDateOptions,
+  { now, date, mode }: PlanDateOptions,
 ): PlanDraft & { dismissedItems: PlanItem[] } {
   const dismissedIds = getPlanItemIds(records, date, 'dismissed');
   const isDismissed = ({ id }: { id: string }): boolean => dismissedIds.has(id);
   const context = getDayContext(records, { now, date });
   const dayStart = { now: Math.max(now, getPlanRange(context).start), timeZone: context.timeZone };
   const isExpired = (task: Task): boolean => task.hasHardDeadline && isTaskOverdue(task, dayStart);
+  const isDayOff = isDayOffDraft(records, { date, mode });
   const tasks = listTodoTasks(records.task).filter(
-    (task) => (task.startDate === null || task.startDate <= date) && !isExpired(task),
+    (task) =>
+      (task.startDate === null || task.startDate <= date) &&
+      !isExpired(task) &&
+      (!isDayOff || isDueOn(task, date, context.timeZone)),
   );
-  const goals = listPlanGoals(records, date).filter(({ remainingMin }) => remainingMin > 0);
+  const goals = listPlanGoals(records, date).filter(
+    ({ remainingMin, windows }) => remainingMin > 0 && isDayUsable(context, windows),
+  );
   const draft = draftDailyPlan({
     ...context,
     tasks: tasks.filter((task) => !isDismissed(task)),

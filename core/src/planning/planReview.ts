@@ -2,7 +2,6 @@ import { getUnavailableIntervals } from '../availability/busyIntervals.ts';
 import { getUser, type RecordSet, selectByField } from '../records/recordSet.ts';
 import type { Block } from '../schemas/entities/plan.ts';
 import { getWeekStart } from '../time/dates.ts';
-import { getWorkDate, getWorkHours } from '../time/hours.ts';
 import {
   containsInterval,
   getBoundingInterval,
@@ -12,9 +11,10 @@ import {
 } from '../time/intervals.ts';
 import type { LocalDate } from '../time/types.ts';
 import { MINUTE_MS } from '../time/units.ts';
+import { getWorkDate, getWorkDay } from '../time/workWeek.ts';
 import { type Due, getDueTime } from './dueDates.ts';
 import { getGoalProgress } from './goalProgress.ts';
-import { findDayIntervals, getPlanRange } from './planDay.ts';
+import { findDayIntervals, getPlanRange, isDayUsable } from './planDay.ts';
 
 /** How long after its start a proposed block can still be approved. */
 export const APPROVAL_GRACE_MIN = 10;
@@ -72,7 +72,8 @@ function isBlockMismatched(records: RecordSet, block: Block, date: LocalDate): b
   if (task?.due && task.hasHardDeadline && interval.end > getDueTime(task.due, user.timeZone)) {
     return true;
   }
-  const day = { date, timeZone: user.timeZone, workHours: getWorkHours(user) };
+  const day = getWorkDay(date, user);
+  if (goal && !isDayUsable(day, goal.windows)) return true;
   const context = { ...day, now: getPlanRange(day).start, busyIntervals: [] };
   return !findDayIntervals(context, goal?.windows).some((hours) =>
     containsInterval(hours, interval),

@@ -59,7 +59,7 @@ describe('proposeGoalSessions', () => {
   });
 
   it('offers next week and shorter sessions when nothing fits this week', () => {
-    expect(proposeSessions({}, { now: SUNDAY_AFTERNOON })).toMatchObject({
+    expect(proposeSessions({}, { now: buildTime('16:15', '2027-05-14') })).toMatchObject({
       outcome: 'noFreeTime',
       lines: ['Mon 17 May 09:00-10:00', 'Tue 18 May 09:00-10:00'],
       sessions: [{ isNextWeek: true }, { isNextWeek: true }],

@@ -3,12 +3,12 @@ import { getUser, type RecordSet } from '../records/recordSet.ts';
 import type { Task } from '../schemas/entities/life.ts';
 import type { Block } from '../schemas/entities/plan.ts';
 import { listDates } from '../time/dates.ts';
-import { getWorkDate } from '../time/hours.ts';
 import { getDurationMin, toInterval } from '../time/intervals.ts';
 import type { DayWindow, Interval, LocalDate } from '../time/types.ts';
 import { HOUR_MS } from '../time/units.ts';
+import { getWorkDate } from '../time/workWeek.ts';
 import { type Due, getDueTime } from './dueDates.ts';
-import { findDayIntervals, getDayContext } from './planDay.ts';
+import { findDayIntervals, getDayContext, isDayUsable } from './planDay.ts';
 
 /** The length of the slots proposed for a task that has no estimate. */
 export const DEFAULT_TASK_ESTIMATE_MIN = 30;
@@ -45,6 +45,7 @@ function findDistinctSlots(records: RecordSet, search: SlotSearch): TaskSlot[] {
   for (const date of listDates(getWorkDate(now, user), TASK_SEARCH_DAY_COUNT)) {
     if (slots.length >= TASK_SLOT_COUNT || date > (lastDate ?? date)) break;
     const context = getDayContext(records, { now, date, ignoredEventId });
+    if (!isDayUsable(context, windows)) continue;
     const openIntervals = findDayIntervals(context, windows);
     slots.push(...selectDistinctSlots(generateSlots(openIntervals, durationMin)));
   }

@@ -14,16 +14,9 @@ import {
   titleSchema,
 } from './primitives.ts';
 import { slotShape } from './slotSchemas.ts';
-import { wallTimeSchema } from './timeSchemas.ts';
+import { timeRangeSchema } from './timeSchemas.ts';
 
-const HOURS_MESSAGE = 'Choose a start and an end.';
-
-const dayHoursSchema = array(
-  createObjectSchema({
-    start: wallTimeSchema.required(HOURS_MESSAGE),
-    end: wallTimeSchema.required(HOURS_MESSAGE),
-  }).nonNullable(HOURS_MESSAGE),
-)
+const dayHoursSchema = array(timeRangeSchema)
   .typeError('This must be a list.')
   .nonNullable('This must be a list.')
   .max(INPUT_LIMITS.hourRangesPerDay, `Use at most ${INPUT_LIMITS.hourRangesPerDay} ranges a day.`);

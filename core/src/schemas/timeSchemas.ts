@@ -3,7 +3,7 @@ import type { StringSchema } from 'yup';
 
 import { isLocalDate, isTimeZone } from '../time/index.ts';
 import { INPUT_LIMITS } from './limits.ts';
-import { createStringSchema } from './primitives.ts';
+import { createObjectSchema, createStringSchema } from './primitives.ts';
 
 /** The offset is mandatory: without one the instant would depend on the host's zone. */
 const INSTANT_PATTERN =
@@ -49,3 +49,10 @@ export const timeZoneSchema = createStringSchema().test(
   'Choose a time zone from the list.',
   (name) => name == null || isTimeZone(name),
 );
+
+const HOURS_MESSAGE = 'Choose a start and an end.';
+
+export const timeRangeSchema = createObjectSchema({
+  start: wallTimeSchema.required(HOURS_MESSAGE),
+  end: wallTimeSchema.required(HOURS_MESSAGE),
+}).nonNullable(HOURS_MESSAGE);

@@ -8,7 +8,9 @@ import {
   createObjectSchema,
   createOptionalTextSchema,
 } from './primitives.ts';
-import { timeZoneSchema, wallTimeSchema } from './timeSchemas.ts';
+import { timeRangeSchema, timeZoneSchema, wallTimeSchema } from './timeSchemas.ts';
+
+const optionalHoursSchema = timeRangeSchema.default(undefined).optional();
 
 /** The settings that a user may change. The server owns `email` and `tier`. */
 export const userSchema = createObjectSchema({
@@ -16,10 +18,28 @@ export const userSchema = createObjectSchema({
   timeZone: timeZoneSchema,
   workStart: wallTimeSchema,
   workEnd: wallTimeSchema,
+  workDays: createEnumListSchema(WEEKDAYS).min(1, 'Choose at least one work day.'),
+  dayHours: createObjectSchema({
+    mon: optionalHoursSchema,
+    tue: optionalHoursSchema,
+    wed: optionalHoursSchema,
+    thu: optionalHoursSchema,
+    fri: optionalHoursSchema,
+    sat: optionalHoursSchema,
+    sun: optionalHoursSchema,
+  })
+    .nonNullable('This must be a JSON object.')
+    .default(undefined)
+    .optional(),
+  breakHours: optionalHoursSchema.nullable(),
   planTime: wallTimeSchema,
   onboarded: booleanSchema,
   clockFormat: createEnumSchema(CLOCK_FORMATS),
   dateOrder: createEnumSchema(DATE_ORDERS).nullable(),
   dailyTaskCapMin: createIntegerSchema(INPUT_LIMITS.dailyTaskCapMin, 'minutes').nullable(),
   planNotificationDays: createEnumListSchema(WEEKDAYS),
+});
+
+export const awayAnswerSchema = createObjectSchema({
+  isAway: booleanSchema.required('This must be true or false.'),
 });

@@ -1,3 +1,4 @@
+import { listAwayQuestions } from '../availability/awayQuestions.ts';
 import { getBusyIntervals } from '../availability/busyIntervals.ts';
 import { BUFFER_MIN } from '../availability/openSlots.ts';
 import { listOfferedSlots, type OfferedSlot } from '../offers/index.ts';
@@ -6,9 +7,8 @@ import { getWeekday, toEpochDay } from '../time/dates.ts';
 import {
   expandWeeklyHours,
   getWindowRanges,
-  getWorkDate,
-  getWorkHours,
   resolveTimeRange,
+  subtractBreaks,
   toWeeklyHours,
 } from '../time/hours.ts';
 import {
@@ -19,6 +19,7 @@ import {
 } from '../time/intervals.ts';
 import type { Interval } from '../time/types.ts';
 import { DAY_MS, MINUTE_MS } from '../time/units.ts';
+import { getWeeklyWorkHours, getWorkDate } from '../time/workWeek.ts';
 import { MIN_NOTICE_MIN } from './preselection.ts';
 import { listQueryDates } from './slotQuery.ts';
 import type { SlotDay, SlotQuery, SlotSearch } from './types.ts';
@@ -34,7 +35,7 @@ export type OpenTime = {
   busyIntervals: Interval[];
   /** `hourIntervals` less busy time and its buffers. */
   openIntervals: Interval[];
-  /** `openIntervals` less the minimum notice, holds and their buffers. */
+  /** `openIntervals` less the minimum notice, buffered holds and the dates of away questions. */
   proposableIntervals: Interval[];
   offeredSlots: OfferedSlot[];
 };
@@ -54,10 +55,15 @@ function findOpenTime(
 ): OpenTime {
   const user = getUser(records);
   const { timeZone } = user;
-  const dates = listQueryDates(query, getWorkDate(now, user));
-  const dayHours = query.windows.length > 0 ? getWindowRanges(query.windows) : [getWorkHours(user)];
+  const dates = listQueryDates(query, getWorkDate(now, user), user);
+  const weekdays = dates.map(getWeekday);
+  const weeklyHours =
+    query.windows.length > 0
+      ? toWeeklyHours(getWindowRanges(query.windows), weekdays)
+      : getWeeklyWorkHours(user, weekdays);
   const days = dates.map((date) => {
     const epochDay = toEpochDay(date);
+    const dayHours = weeklyHours[getWeekday(date)] ?? [];
     const intervals = dayHours.map((hours) => resolveTimeRange(epochDay, hours, timeZone));
     return { date, range: getBoundingInterval(intervals) };
   });
@@ -69,12 +75,12 @@ function findOpenTime(
   const offeredSlots = listOfferedSlots(records, { range: paddedRange, now }).filter(
     ({ offer }) => offer.id !== offerId,
   );
-  const weeklyHours = toWeeklyHours(dayHours, dates.map(getWeekday));
-  const hourIntervals = expandWeeklyHours(weeklyHours, range, timeZone);
+  const hourIntervals = subtractBreaks(expandWeeklyHours(weeklyHours, range, timeZone), user);
   const busyIntervals = readBusyTime(paddedRange);
   const openIntervals = subtractIntervals(hourIntervals, busyIntervals, BUFFER_MS);
   const proposableIntervals = subtractIntervals(openIntervals, [
     { start: now, end: now + MIN_NOTICE_MIN * MINUTE_MS },
+    ...listAwayQuestions(records, range),
     ...offeredSlots.filter(({ isHeld }) => isHeld).map((hold) => padInterval(hold, BUFFER_MS)),
   ]);
   return {

@@ -2,15 +2,15 @@ import { generateSlots } from '../availability/openSlots.ts';
 import { getUser, type RecordSet } from '../records/recordSet.ts';
 import { INPUT_LIMITS } from '../schemas/limits.ts';
 import { addDays, countDaysBetween } from '../time/dates.ts';
-import { getWorkDate } from '../time/hours.ts';
 import type { DayWindow, Interval, LocalDate } from '../time/types.ts';
 import { WEEK_DAY_COUNT } from '../time/units.ts';
+import { getWorkDate, type WorkSettings } from '../time/workWeek.ts';
 import { createOpenTimeFinder, type OpenTime, type OpenTimeFinder } from './openTime.ts';
 import { overlapsNight } from './slotCost.ts';
 import {
   createCustomRange,
   getRangeBounds,
-  isWeekendOnlyRange,
+  hasOnlyDaysOff,
   SLOT_DURATION_PRESETS,
 } from './slotQuery.ts';
 import { SLOT_RANGE_PRESETS, type SlotQuery, type SlotRange, type SlotSearch } from './types.ts';
@@ -29,7 +29,12 @@ export type QuerySuggestion = {
   slotCount: number;
 };
 
-type SuggestionContext = { query: SlotQuery; today: LocalDate; findOpenTime: OpenTimeFinder };
+type SuggestionContext = {
+  query: SlotQuery;
+  today: LocalDate;
+  user: WorkSettings;
+  findOpenTime: OpenTimeFinder;
+};
 
 const WINDOW_ALTERNATIVES: readonly DayWindow[][] = [[], ['evening'], ['morning'], ['afternoon']];
 
@@ -57,8 +62,9 @@ function findSuggestion(
 }
 
 /** A custom weekend moves to the next weekend, and a weekday search never moves to a weekend. */
-function listNextRanges({ range, includesWeekends }: SlotQuery, today: LocalDate): SlotRange[] {
-  const isWeekendOnly = isWeekendOnlyRange(range, today);
+function listNextRanges({ query, today, user }: SuggestionContext): SlotRange[] {
+  const { range, includesWeekends } = query;
+  const isWeekendOnly = hasOnlyDaysOff(range, today, user);
   if (range.preset === 'custom') {
     if (!isWeekendOnly) return [];
     const dayCount = countDaysBetween(range.firstDate, range.lastDate) + 1;
@@ -66,7 +72,7 @@ function listNextRanges({ range, includesWeekends }: SlotQuery, today: LocalDate
   }
   return SLOT_RANGE_PRESETS.slice(SLOT_RANGE_PRESETS.indexOf(range.preset) + 1)
     .map((preset) => ({ preset }))
-    .filter((next) => includesWeekends || isWeekendOnly || !isWeekendOnlyRange(next, today));
+    .filter((next) => includesWeekends || isWeekendOnly || !hasOnlyDaysOff(next, today, user));
 }
 
 /** The seven days from the first date after the searched range that has a slot; empty if none has. */
@@ -83,7 +89,7 @@ function listFirstOpenWeek({ query, today, findOpenTime }: SuggestionContext): S
 function suggestRange(context: SuggestionContext): QuerySuggestion | null {
   const toChange = (range: SlotRange): QueryChange => ({ type: 'range', range });
   return (
-    findSuggestion(context, listNextRanges(context.query, context.today).map(toChange)) ??
+    findSuggestion(context, listNextRanges(context).map(toChange)) ??
     findSuggestion(context, listFirstOpenWeek(context).map(toChange))
   );
 }
@@ -94,8 +100,9 @@ function suggestRange(context: SuggestionContext): QuerySuggestion | null {
  */
 export function suggestQueryChanges(records: RecordSet, search: SlotSearch): QuerySuggestion[] {
   const { query, now } = search;
-  const today = getWorkDate(now, getUser(records));
-  const context = { query, today, findOpenTime: createOpenTimeFinder(records, search) };
+  const user = getUser(records);
+  const today = getWorkDate(now, user);
+  const context = { query, today, user, findOpenTime: createOpenTimeFinder(records, search) };
   const durationChanges = SLOT_DURATION_PRESETS.filter((preset) => preset < query.durationMin)
     .reverse()
     .map((durationMin): QueryChange => ({ type: 'duration', durationMin }));
@@ -103,7 +110,7 @@ export function suggestQueryChanges(records: RecordSet, search: SlotSearch): Que
     (windows) => windows.join() !== query.windows.join(),
   ).map((windows): QueryChange => ({ type: 'windows', windows }));
   const weekendChanges: QueryChange[] =
-    query.includesWeekends || isWeekendOnlyRange(query.range, today)
+    query.includesWeekends || hasOnlyDaysOff(query.range, today, user)
       ? []
       : [{ type: 'weekends', includesWeekends: true }];
   return [

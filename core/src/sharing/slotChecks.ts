@@ -2,7 +2,6 @@ import { generateSlots } from '../availability/openSlots.ts';
 import type { ScheduleItem } from '../availability/scheduleItems.ts';
 import { getSlotStatus } from '../offers/index.ts';
 import { getUser, type RecordSet } from '../records/recordSet.ts';
-import { getWorkDate } from '../time/hours.ts';
 import {
   getDurationMin,
   intervalsOverlap,
@@ -11,9 +10,10 @@ import {
 } from '../time/intervals.ts';
 import { DAY_WINDOWS, type Interval } from '../time/types.ts';
 import { DAY_MS } from '../time/units.ts';
+import { getWorkDate, getWorkDay } from '../time/workWeek.ts';
 import { createOpenTimeFinder, type OpenTime, type OpenTimeFinder } from './openTime.ts';
 import { overlapsNight } from './slotCost.ts';
-import { createCustomRange, isWeekendOnlyRange } from './slotQuery.ts';
+import { createCustomRange } from './slotQuery.ts';
 import type { SlotQuery, SlotSearch } from './types.ts';
 
 export type SlotProblem = {
@@ -44,12 +44,12 @@ function getNearbyBounds(selectedSlot: Interval): Interval {
 function listReplacementQueries(selectedSlot: Interval, context: ReplacementContext): SlotQuery[] {
   const { records, search, findOpenTime } = context;
   const query = { ...search.query, durationMin: getDurationMin(selectedSlot) };
-  const date = getWorkDate(Math.max(selectedSlot.start, search.now), getUser(records));
+  const user = getUser(records);
+  const date = getWorkDate(Math.max(selectedSlot.start, search.now), user);
   const laterQuery = {
     ...query,
     range: createCustomRange(date, REPLACEMENT_DAY_COUNT),
-    includesWeekends:
-      query.includesWeekends || isWeekendOnlyRange(createCustomRange(date, 1), date),
+    includesWeekends: query.includesWeekends || !getWorkDay(date, user).isWorkDay,
   };
   const isInQuery = findOpenTime(query, getNearbyBounds(selectedSlot)).days.some(({ range }) =>
     intervalsOverlap(range, selectedSlot),

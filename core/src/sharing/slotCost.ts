@@ -7,8 +7,8 @@ export type CostContext = {
   now: number;
   timeZone: string;
   recipientTimeZone: string | null;
-  isWeekendDay: boolean;
-  /** Whether the searched hours are the working hours of a weekday. */
+  isDayOff: boolean;
+  /** Whether the searched hours are the working hours of a work day. */
   isWorkPeriod: boolean;
   draftBlocks: readonly Interval[];
 };
@@ -46,7 +46,7 @@ const SOCIAL_MINUTES = { start: 8 * 60, end: 21 * 60 };
 export const OFFICE_MINUTES = { start: 9 * 60, end: 18 * 60 };
 const LUNCH_MINUTES = { start: 12 * 60, end: 13.5 * 60 };
 const COMMUTE_MINUTES = { start: 17 * 60, end: 18 * 60 };
-const FIRST_USUAL_START = { weekday: 9 * 60, weekend: 10 * 60 };
+const FIRST_USUAL_START = { workDay: 9 * 60, dayOff: 10 * 60 };
 const LAST_USUAL_START = 20 * 60;
 
 /** The recipient may not read the message before a slot that starts this soon. */
@@ -72,11 +72,11 @@ export function overlapsNight(slot: Interval, timeZone: string | null): boolean 
  * one that suits both people.
  */
 export function hasUnusualStart(slot: Interval, context: CostContext): boolean {
-  const { timeZone, recipientTimeZone, isWeekendDay, isWorkPeriod } = context;
+  const { timeZone, recipientTimeZone, isDayOff, isWorkPeriod } = context;
   if (isWorkPeriod) return false;
   const { start } = toLocalMinutes(slot, timeZone);
   const isUnusual =
-    start < FIRST_USUAL_START[isWeekendDay ? 'weekend' : 'weekday'] ||
+    start < FIRST_USUAL_START[isDayOff ? 'dayOff' : 'workDay'] ||
     start > LAST_USUAL_START ||
     (start >= COMMUTE_MINUTES.start && start < COMMUTE_MINUTES.end);
   return isUnusual && toLocalMinutes(slot, recipientTimeZone ?? timeZone).start === start;

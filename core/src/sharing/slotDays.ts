@@ -1,7 +1,6 @@
 import { generateSlots } from '../availability/openSlots.ts';
 import { selectNearRange } from '../availability/rangeIndex.ts';
 import { getUser, type RecordSet } from '../records/recordSet.ts';
-import { isWeekend } from '../time/dates.ts';
 import {
   containsInterval,
   intervalsOverlap,
@@ -10,6 +9,7 @@ import {
 } from '../time/intervals.ts';
 import type { Interval } from '../time/types.ts';
 import { MINUTE_MS } from '../time/units.ts';
+import { getWorkDay } from '../time/workWeek.ts';
 import { createOpenTimeFinder, type OpenTime } from './openTime.ts';
 import {
   type CostContext,
@@ -72,7 +72,8 @@ function toShareSlot(slot: Interval, context: DayContext): ShareSlot {
  */
 export function listSlotDays(records: RecordSet, search: SlotSearch): SlotDay[] {
   const { durationMin, windows, recipientTimeZone } = search.query;
-  const { timeZone } = getUser(records);
+  const user = getUser(records);
+  const { timeZone } = user;
   const openTime = createOpenTimeFinder(records, search)(search.query);
   const allFreeIntervals = subtractIntervals(openTime.hourIntervals, openTime.busyIntervals);
   const draftBlocks = selectNearRange(records.block, openTime.range)
@@ -82,13 +83,13 @@ export function listSlotDays(records: RecordSet, search: SlotSearch): SlotDay[] 
   return openTime.days.map(({ date, range }) => {
     // With 24-hour working hours, a slot that starts inside `range` may end after it.
     const slotRange = { start: range.start, end: range.end + durationMin * MINUTE_MS - 1 };
-    const isWeekendDay = isWeekend(date);
+    const isDayOff = !getWorkDay(date, user).isWorkDay;
     const context: DayContext = {
       now: search.now,
       timeZone,
       recipientTimeZone,
-      isWeekendDay,
-      isWorkPeriod: windows.length === 0 && !isWeekendDay,
+      isDayOff,
+      isWorkPeriod: windows.length === 0 && !isDayOff,
       draftBlocks: filterOverlapping(draftBlocks, slotRange),
       proposableIntervals: sliceOverlapping(openTime.proposableIntervals, slotRange),
       offeredSlots: filterOverlapping(openTime.offeredSlots, slotRange),

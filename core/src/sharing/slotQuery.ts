@@ -1,7 +1,8 @@
 import { INPUT_LIMITS } from '../schemas/limits.ts';
-import { addDays, countDaysBetween, getWeekStart, isWeekend, listDates } from '../time/dates.ts';
+import { addDays, countDaysBetween, getWeekStart, listDates } from '../time/dates.ts';
 import type { LocalDate } from '../time/types.ts';
 import { WEEK_DAY_COUNT } from '../time/units.ts';
+import { getWorkDay, type WorkSettings } from '../time/workWeek.ts';
 import type { DateBounds, SlotQuery, SlotRange } from './types.ts';
 
 export const SLOT_DURATION_PRESETS: readonly number[] = [15, 30, 45, 60, 90];
@@ -46,14 +47,18 @@ function listRangeDates(range: SlotRange, today: LocalDate): LocalDate[] {
 }
 
 /** Such a range ignores `includesWeekends`. */
-export function isWeekendOnlyRange(range: SlotRange, today: LocalDate): boolean {
+export function hasOnlyDaysOff(range: SlotRange, today: LocalDate, user: WorkSettings): boolean {
   const dates = listRangeDates(range, today);
-  return dates.length > 0 && dates.every(isWeekend);
+  return dates.length > 0 && !dates.some((date) => getWorkDay(date, user).isWorkDay);
 }
 
 /** The dates that `query` searches. */
-export function listQueryDates(query: SlotQuery, today: LocalDate): LocalDate[] {
+export function listQueryDates(
+  query: SlotQuery,
+  today: LocalDate,
+  user: WorkSettings,
+): LocalDate[] {
   const dates = listRangeDates(query.range, today);
-  if (query.includesWeekends || dates.every(isWeekend)) return dates;
-  return dates.filter((date) => !isWeekend(date));
+  const workDates = dates.filter((date) => getWorkDay(date, user).isWorkDay);
+  return query.includesWeekends || workDates.length === 0 ? dates : workDates;
 }

@@ -14,6 +14,7 @@ export type SlotQuery = {
   durationMin: number;
   /** Empty for the user's working hours. */
   windows: DayWindow[];
+  /** Whether the user's days off are searched. */
   includesWeekends: boolean;
   recipientTimeZone: string | null;
 };

@@ -63,11 +63,6 @@ export function getWeekday(date: LocalDate): Weekday {
   return getEpochDayWeekday(toEpochDay(date));
 }
 
-export function isWeekend(date: LocalDate): boolean {
-  const weekday = getWeekday(date);
-  return weekday === 'sat' || weekday === 'sun';
-}
-
 /** The Monday on or before `date`. */
 export function getWeekStart(date: LocalDate): LocalDate {
   return addDays(date, -WEEKDAYS.indexOf(getWeekday(date)));

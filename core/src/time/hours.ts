@@ -1,11 +1,11 @@
 import { addDays, getEpochDayWeekday, toEpochDay } from './dates.ts';
+import { getBoundingInterval, subtractIntervals } from './intervals.ts';
 import {
   DAY_WINDOWS,
   type DayWindow,
   type Interval,
   type LocalDate,
   type TimeRange,
-  type WallTime,
   type Weekday,
   WEEKDAYS,
   type WeeklyHours,
@@ -17,18 +17,11 @@ import { resolveLocalTime, toLocalDate, toLocalEpochDay } from './zones.ts';
 /** One day's working hours; `date` is the date on which they start. */
 export type WorkPeriod = Interval & { date: LocalDate };
 
-/** The fields of a `User` that define a working day. */
-export type WorkSettings = { timeZone: string; workStart: WallTime; workEnd: WallTime };
-
 export const DAY_WINDOW_RANGES: Readonly<Record<DayWindow, TimeRange>> = {
   morning: { start: '08:00', end: '12:00' },
   afternoon: { start: '12:00', end: '17:00' },
   evening: { start: '17:00', end: '21:00' },
 };
-
-export function getWorkHours(user: { workStart: WallTime; workEnd: WallTime }): TimeRange {
-  return { start: user.workStart, end: user.workEnd };
-}
 
 /** The interval that `hours` cover when they start on `epochDay`. */
 export function resolveTimeRange(epochDay: number, hours: TimeRange, timeZone: string): Interval {
@@ -103,21 +96,15 @@ export function expandWeeklyHours(
   return intervals.filter(({ start, end }) => start < end);
 }
 
-/**
- * The time during which `date` is "today". It is the calendar day, except that hours which cross
- * midnight belong to the date on which they start.
- */
-export function getWorkDayInterval(date: LocalDate, user: WorkSettings): Interval {
-  const getEnd = (epochDay: number): number =>
-    Math.max(
-      resolveLocalTime(epochDay + 1, 0, user.timeZone),
-      resolveTimeRange(epochDay, getWorkHours(user), user.timeZone).end,
-    );
-  const epochDay = toEpochDay(date);
-  return { start: getEnd(epochDay - 1), end: getEnd(epochDay) };
-}
-
-/** The date of the user's current working period. */
-export function getWorkDate(now: number, user: WorkSettings): LocalDate {
-  return getWorkPeriod({ now, timeZone: user.timeZone, workHours: getWorkHours(user) }).date;
+/** The parts of `intervals` outside the daily break, which has no buffer. */
+export function subtractBreaks(
+  intervals: Interval[],
+  { breakHours, timeZone }: { breakHours?: TimeRange | null; timeZone: string },
+): Interval[] {
+  if (!breakHours || intervals.length === 0) return intervals;
+  const range = getBoundingInterval(intervals);
+  return subtractIntervals(
+    intervals,
+    expandWeeklyHours(toWeeklyHours([breakHours]), range, timeZone),
+  );
 }

@@ -5,4 +5,5 @@ export * from './intervals.ts';
 export * from './types.ts';
 export * from './units.ts';
 export * from './wallTimes.ts';
+export * from './workWeek.ts';
 export * from './zones.ts';

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { buildUser } from '../../test/builders.ts';
 import {
   addDays,
   addMonths,
@@ -44,7 +45,7 @@ describe('zones', () => {
   });
 
   it('keeps the starting date as today until overnight hours end', () => {
-    const user = { timeZone: 'UTC', workStart: '22:00', workEnd: '06:00' };
+    const user = buildUser({ timeZone: 'UTC', workStart: '22:00', workEnd: '06:00' });
     expect(getWorkDate(Date.parse('2027-05-12T05:59Z'), user)).toBe('2027-05-11');
     expect(getWorkDate(Date.parse('2027-05-12T06:00Z'), user)).toBe('2027-05-12');
   });

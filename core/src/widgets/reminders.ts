@@ -4,8 +4,9 @@ import type { Task } from '../schemas/entities/life.ts';
 import type { Block } from '../schemas/entities/plan.ts';
 import type { User } from '../schemas/entities/user.ts';
 import { isDateOnly } from '../time/dates.ts';
+import { getWorkPeriodOnDate } from '../time/hours.ts';
 import { MINUTE_MS } from '../time/units.ts';
-import { toEpoch } from '../time/zones.ts';
+import { getWorkDay } from '../time/workWeek.ts';
 
 /** Safely below the 64 that iOS keeps; it drops any more without an error. */
 const MAX_PENDING_NOTIFICATIONS = 60;
@@ -15,7 +16,7 @@ export type ReminderSettings = {
   blockLeadMin: number | null;
   /** Minutes before a task's due time; null is off. */
   dueLeadMin: number | null;
-  /** Whether tasks with a due date but no time are announced at that day's `workStart`. */
+  /** Whether tasks with a due date but no time are announced when that day's hours start. */
   remindsOnDueDate: boolean;
 };
 
@@ -50,7 +51,7 @@ function listBlockReminders(records: RecordSet, leadMin: number | null): BlockRe
 
 function getDueReminderTime(due: Due, user: User, settings: ReminderSettings): number | null {
   if (isDateOnly(due)) {
-    return settings.remindsOnDueDate ? toEpoch(due, user.workStart, user.timeZone) : null;
+    return settings.remindsOnDueDate ? getWorkPeriodOnDate(getWorkDay(due, user)).start : null;
   }
   return settings.dueLeadMin === null ? null : Date.parse(due) - settings.dueLeadMin * MINUTE_MS;
 }

@@ -55,7 +55,7 @@ function addOffer(
       showsRecipientTime: false,
     }),
     sentAt: toInstant(sentTime),
-    holdUntil: toInstant(getHoldExpiry(sentTime, timeZone)),
+    holdUntil: toInstant(getHoldExpiry(sentTime, getUser(context.records))),
   });
   return { id, slots };
 }

@@ -1,9 +1,6 @@
-import type { User } from '@daylark/core';
+import type { User, WorkWeek } from '@daylark/core';
 
-export type UserSettings = Pick<
-  User,
-  'timeZone' | 'clockFormat' | 'workStart' | 'workEnd' | 'planTime'
->;
+export type UserSettings = Pick<User, 'timeZone' | 'clockFormat' | keyof WorkWeek | 'planTime'>;
 
 /** The props of a group of fields that Onboarding and Settings share. */
 export type UserSettingsProps = {

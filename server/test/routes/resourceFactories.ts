@@ -32,6 +32,11 @@ export const RESOURCE_FACTORIES: Record<string, ResourceFactory> = {
   secondArea: createRouteFactory('POST /v1/areas'),
   board: createRouteFactory('POST /v1/boards'),
   event: createRouteFactory('POST /v1/events'),
+  allDayEvent: createRouteFactory('POST /v1/events', {
+    allDay: true,
+    start: '2027-06-01',
+    end: '2027-06-03',
+  }),
   goal: createRouteFactory('POST /v1/goals', { boardId: undefined }),
   task: createRouteFactory('POST /v1/tasks', { boardId: undefined, goalId: undefined }),
   block: createRouteFactory('POST /v1/blocks'),

@@ -68,6 +68,9 @@ const USER = {
   workEnd: '16:00',
   planTime: '07:00',
   clockFormat: '24h',
+  workDays: ['sun', 'mon'],
+  dayHours: { mon: { start: '09:00', end: '12:00' } },
+  breakHours: { start: '12:30', end: '13:00' },
   dailyTaskCapMin: 240,
   planNotificationDays: ['mon'],
 };
@@ -118,6 +121,7 @@ export const PRIVATE_REQUESTS: Record<string, RouteRequest> = {
     body: { eventId: '$new:event', ...SLOT, title: 'Call', acceptedAt: '2027-05-11T09:00:00Z' },
   },
   'POST /v1/events/:id/resolve-write': { params: { id: '$event' }, body: { action: 'retry' } },
+  'POST /v1/events/:id/away': { params: { id: '$allDayEvent' }, body: { isAway: true } },
   'POST /v1/bookings/:id/cancel': { params: { id: '$booking' } },
   'POST /v1/blocks': {
     body: { id: '$new:block', taskId: '$task', blocks: [{ id: '$new:block', ...SLOT }] },

@@ -1,4 +1,4 @@
-import { BOOKING_LINK_DEFAULTS, getDefaultBookingHours } from '../../booking/index.ts';
+import { BOOKING_LINK_DEFAULTS } from '../../booking/index.ts';
 import { getUser } from '../../records/index.ts';
 import {
   bookingLinkSchema,
@@ -7,6 +7,7 @@ import {
   emptySchema,
   isWithinLimit,
 } from '../../schemas/index.ts';
+import { getWeeklyWorkHours } from '../../time/index.ts';
 import { getDefaultCalendar } from '../defaults.ts';
 import { defineEdit } from '../defineEdit.ts';
 import { applyCancellation } from '../rules/bookings.ts';
@@ -33,7 +34,7 @@ const createBookingLink = defineEdit({
       // As when the owner accepts an offer, only an overlap takes one of its slots.
       ...(offerId ? { bufferMin: 0 } : {}),
       ...fields,
-      hours: hours ?? getDefaultBookingHours(user),
+      hours: hours ?? getWeeklyWorkHours(user),
       calendarId,
       offerId,
       createdAt: context.nowInstant,

@@ -1,4 +1,6 @@
-import { calendarSchema, DomainError, userSchema } from '../../schemas/index.ts';
+import { getUser } from '../../records/index.ts';
+import { awayAnswerSchema, calendarSchema, DomainError, userSchema } from '../../schemas/index.ts';
+import { isBreakValid } from '../../time/index.ts';
 import { defineEdit } from '../defineEdit.ts';
 import { assertCalendarWritable } from '../rules/events.ts';
 
@@ -8,7 +10,35 @@ const updateUser = defineEdit({
   path: '/v1/users/:id',
   schema: userSchema,
   applyRule(context, id, fields) {
-    context.updateRecord('user', id, fields);
+    if (!isBreakValid(context.updateRecord('user', id, fields))) {
+      const message = 'breakHours: Choose a break inside your working hours.';
+      throw new DomainError('invalid_input', message, 'breakHours');
+    }
+  },
+});
+
+/** The answer is stored on the user, so it never reaches the event's calendar. */
+const answerAway = defineEdit({
+  entity: 'event',
+  method: 'POST',
+  path: '/v1/events/:id/away',
+  schema: awayAnswerSchema,
+  applyRule(context, id, { isAway }) {
+    const event = context.getRecord('event', id);
+    if (!event.allDay) {
+      throw new DomainError('invalid_input', 'id: Choose an all-day event.', 'id');
+    }
+    const user = getUser(context.initialRecords);
+    // Copying only the answers of existing events discards those of deleted ones.
+    const awayAnswers = Object.fromEntries(
+      context
+        .listByField('event', 'id', Object.keys(user.awayAnswers))
+        .map((answered) => [answered.id, user.awayAnswers[answered.id] === true]),
+    );
+    for (const copy of context.listByField('event', 'title', [event.title])) {
+      if (copy.start === event.start && copy.end === event.end) awayAnswers[copy.id] = isAway;
+    }
+    context.updateRecord('user', user.id, { awayAnswers });
   },
 });
 
@@ -32,4 +62,4 @@ const updateCalendar = defineEdit({
   },
 });
 
-export const settingsEdits = { updateUser, updateCalendar };
+export const settingsEdits = { updateUser, answerAway, updateCalendar };

@@ -1,27 +1,14 @@
-import type {
-  ClockFormat,
-  DateOrder,
-  Instant,
-  TimeRange,
-  WallTime,
-  Weekday,
-} from '../../time/types.ts';
+import type { ClockFormat, DateOrder, Instant, WallTime, Weekday } from '../../time/types.ts';
+import type { WorkWeek } from '../../time/workWeek.ts';
 
 export const TIERS = ['free', 'pro'] as const;
 export type Tier = (typeof TIERS)[number];
 
-export type User = {
+export type User = WorkWeek & {
   id: string;
   email: string;
   name: string | null;
   timeZone: string;
-  /** With `workEnd`, the usual hours. Read a date's hours with `getDayHours`. */
-  workStart: WallTime;
-  workEnd: WallTime;
-  workDays: Weekday[];
-  /** The weekdays whose hours differ from the usual hours. */
-  dayHours: Partial<Record<Weekday, TimeRange>>;
-  breakHours: TimeRange | null;
   /** By the id of an all-day event, whether the user is away on its dates. */
   awayAnswers: Record<string, boolean>;
   planTime: WallTime;

@@ -1,14 +1,14 @@
 import { AppText } from '@Components/AppText';
 import { FieldRow } from '@Components/Editor/FieldRow';
 import { SETTINGS_TEXT } from '@Constants/Text/settings';
-import { formatDuration, getDurationMin, getWorkHours, getWorkPeriod } from '@daylark/core';
+import { formatDuration, getDurationMin, getUsualHours, getWorkPeriod } from '@daylark/core';
 import type { UserSettingsProps } from '@Types/userSettings';
 import type { ReactElement } from 'react';
 
 import { TimeSettingField } from './TimeSettingField';
 
 export function WorkHoursFields(props: UserSettingsProps): ReactElement {
-  const workHours = getWorkHours(props.settings);
+  const workHours = getUsualHours(props.settings);
   // UTC has no DST, so any of its days gives the usual duration.
   const durationMin = getDurationMin(getWorkPeriod({ now: 0, timeZone: 'UTC', workHours }));
   const formatSummary =

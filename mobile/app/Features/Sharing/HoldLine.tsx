@@ -21,6 +21,6 @@ export function HoldLine({ selectedSlots, holdsSlots }: HoldLineProps): ReactEle
       <StatusLine icon="lock-open-variant-outline" text={TEXT.formatOff(selectedSlots.length)} />
     );
   }
-  const expiry = formatHoldExpiry(getHoldExpiry(now, user.timeZone), selectedSlots, user);
+  const expiry = formatHoldExpiry(getHoldExpiry(now, user), selectedSlots, user);
   return <StatusLine icon="lock-clock" text={TEXT.formatOn(selectedSlots.length, expiry)} />;
 }

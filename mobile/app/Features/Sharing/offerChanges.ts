@@ -46,7 +46,7 @@ export function createOfferEdit(
   { message, sentTime }: { message: string; sentTime: number },
 ): ReversibleEdit {
   const { selectedSlots, query, offerId: sourceOfferId } = selection;
-  const holdExpiry = getHoldExpiry(sentTime, getUser(records).timeZone);
+  const holdExpiry = getHoldExpiry(sentTime, getUser(records));
   const fields: EditFields<'createSlotOffer'> = {
     slots: selectedSlots.map(toInstantRange),
     durationMin: query.durationMin,

@@ -6,7 +6,7 @@ import {
   getTimelineEnd,
   getUser,
   getWorkDate,
-  getWorkHours,
+  getWorkDay,
   getWorkPeriodOnDate,
   listDates,
   listScheduleItems,
@@ -38,7 +38,7 @@ export const SIGNED_OUT_SNAPSHOT: WidgetSnapshot = {
 function listDayBoundaries(user: User, now: number): number[] {
   const { timeZone } = user;
   return listDates(getWorkDate(now, user), LOADED_DAY_COUNT).flatMap((date) => [
-    getWorkPeriodOnDate({ date, timeZone, workHours: getWorkHours(user) }).end,
+    getWorkPeriodOnDate(getWorkDay(date, user)).end,
     getDayInterval(date, timeZone).end,
   ]);
 }

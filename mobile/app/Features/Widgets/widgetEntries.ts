@@ -5,9 +5,10 @@ import {
   DAY_MS,
   formatDate,
   formatTime,
+  getWorkDate,
+  getWorkDay,
   getWorkDayInterval,
-  getWorkHours,
-  getWorkPeriod,
+  getWorkPeriodOnDate,
   type LocalDate,
   type ScheduleItem,
   type TimelineEntry,
@@ -109,11 +110,7 @@ export function toWidgetEntry(
   items: readonly ScheduleItem[],
   user: User,
 ): WidgetEntry {
-  const period = getWorkPeriod({
-    now: time,
-    timeZone: user.timeZone,
-    workHours: getWorkHours(user),
-  });
+  const period = getWorkPeriodOnDate(getWorkDay(getWorkDate(time, user), user));
   const tomorrow = getWorkDayInterval(addDays(period.date, 1), user);
   const context: EntryContext = {
     user,

@@ -1,10 +1,7 @@
 import {
-  computeFreeTime,
   type FreeTime,
-  getBusyIntervals,
+  getFreeTimeOnDate,
   getUser,
-  getWorkHours,
-  getWorkPeriodOnDate,
   type Hold,
   listHolds,
   listScheduleItems,
@@ -26,12 +23,8 @@ export type DaySchedule = GridDay & {
 const scheduleCache = new WeakMap<RecordSet, { now: number; days: Map<LocalDate, DaySchedule> }>();
 
 function getFreeTime(records: RecordSet, date: LocalDate, now: number): FreeTime | null {
-  const user = getUser(records);
-  const hours = { timeZone: user.timeZone, workHours: getWorkHours(user) };
-  const period = getWorkPeriodOnDate({ date, ...hours });
-  if (period.end <= now) return null;
-  const busyIntervals = getBusyIntervals(records, period);
-  return computeFreeTime({ ...hours, now: Math.max(now, period.start), busyIntervals });
+  const freeTime = getFreeTimeOnDate(records, { date, now });
+  return freeTime.period.end > now ? freeTime : null;
 }
 
 function buildDaySchedule(records: RecordSet, date: LocalDate, now: number): DaySchedule {

@@ -7,7 +7,7 @@ import {
   getBusyIntervals,
   getPlanRange,
   getUser,
-  getWorkHours,
+  getWorkDay,
   type Goal,
   type Hold,
   type Interval,
@@ -63,7 +63,7 @@ export function buildPlanView(
 ): PlanView {
   const { date, now } = options;
   const user = getUser(records);
-  const day = { date, timeZone: user.timeZone, workHours: getWorkHours(user) };
+  const day = getWorkDay(date, user);
   const busyIntervals = [
     ...getBusyIntervals(records, getPlanRange(day)),
     ...proposedBlocks.map(toInterval),

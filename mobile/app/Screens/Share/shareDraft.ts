@@ -1,15 +1,16 @@
 import {
   DEFAULT_SLOT_QUERY,
+  getWorkDate,
+  getWorkDay,
   type Interval,
   intervalsOverlap,
-  isWeekend,
   preselectSlots,
   type SlotDay,
   type SlotOffer,
   type SlotQuery,
   type SlotSearch,
   toInterval,
-  toLocalDate,
+  type WorkSettings,
 } from '@daylark/core';
 import { createSlot } from '@Utils/createSlot';
 
@@ -86,13 +87,15 @@ export function discardPreselection(draft: ShareDraft): ShareDraft {
 export function createRefillDraft(
   draft: ShareDraft,
   offer: SlotOffer,
-  timeZone: string,
+  user: WorkSettings,
 ): ShareDraft {
   const { durationMin, windows, recipientTimeZone } = offer;
-  // A weekend-only range gives weekend slots while `includesWeekends` is false.
+  // A range of only days off gives slots on them while `includesWeekends` is false.
   const includesWeekends =
     offer.includesWeekends ||
-    offer.slots.some(({ start }) => isWeekend(toLocalDate(Date.parse(start), timeZone)));
+    offer.slots.some(
+      ({ start }) => !getWorkDay(getWorkDate(Date.parse(start), user), user).isWorkDay,
+    );
   return {
     query: { ...DEFAULT_SLOT_QUERY, durationMin, windows, includesWeekends, recipientTimeZone },
     selection: null,

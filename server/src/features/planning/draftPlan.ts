@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import {
   type Block,
   type DailyPlan,
+  type DraftMode,
   draftPlanForDate,
   filterRecords,
   type LocalDate,
@@ -54,8 +55,9 @@ function diffProposals(storedBlocks: Block[], draftedBlocks: Block[]): RecordCha
 export async function draftPlan(
   tx: UserTransaction,
   date: LocalDate,
-  { isScheduled = false } = {},
+  mode?: DraftMode,
 ): Promise<DailyPlan> {
+  const isScheduled = mode === 'scheduled';
   await finalizeUserBlocks(tx);
   const loader = await loadPlanningRecords(tx, date);
   const { records } = loader;
@@ -74,7 +76,7 @@ export async function draftPlan(
   };
   const storedBlocks = filterRecords(records.block, ({ planId }) => planId === previousPlan.id);
   const { blocks } = await loader.runWithRecords((planningRecords) =>
-    draftPlanForDate(planningRecords, { now: tx.now, date }),
+    draftPlanForDate(planningRecords, { now: tx.now, date, mode }),
   );
   const blockChanges = diffProposals(
     storedBlocks.filter(({ status }) => status === 'proposed'),

@@ -2,7 +2,7 @@ import {
   getDateRangeInterval,
   getPlanRange,
   getWeekStart,
-  getWorkHours,
+  getWorkDay,
   type LocalDate,
 } from '@daylark/core';
 import { eq, sql } from 'drizzle-orm';
@@ -32,7 +32,7 @@ export async function loadPlanningRecords(
     loader.loadRecords('block', isInPlan),
     loader.loadRecords('task', eq(tasks.status, 'todo')),
     loader.loadRecords('goal', eq(goals.status, 'active')),
-    loadUnavailableTime(loader, getPlanRange({ date, timeZone, workHours: getWorkHours(tx.user) })),
+    loadUnavailableTime(loader, getPlanRange(getWorkDay(date, tx.user))),
   ]);
   return loader;
 }

@@ -45,7 +45,7 @@ async function advanceSchedule({ db, user, now }: UserTransaction): Promise<Loca
 export async function runPlanSchedule(tx: UserTransaction): Promise<void> {
   await expireDrafts(tx);
   const dueDate = await advanceSchedule(tx);
-  if (dueDate) await draftPlan(tx, dueDate, { isScheduled: true });
+  if (dueDate) await draftPlan(tx, dueDate, 'scheduled');
 }
 
 /** A change of zone, hours or plan time moves the schedule, so the next tick recomputes it. */

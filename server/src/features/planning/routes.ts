@@ -1,5 +1,6 @@
 import {
   addDays,
+  booleanSchema,
   createObjectSchema,
   DomainError,
   getWorkDate,
@@ -19,16 +20,22 @@ import { draftPlan } from './draftPlan.ts';
 
 const MAX_DAYS_AHEAD = 14;
 
-const draftRequestSchema = createObjectSchema({ date: localDateSchema });
+const draftRequestSchema = createObjectSchema({
+  date: localDateSchema,
+  includesAllTasks: booleanSchema,
+});
 
 const handleDraft: WriteHandler = async (tx, request) => {
   const today = getWorkDate(tx.now, tx.user);
   const lastDate = addDays(today, MAX_DAYS_AHEAD);
-  const { date = today } = parseInput(draftRequestSchema, request.body);
+  const { date = today, includesAllTasks } = parseInput(draftRequestSchema, request.body);
   if (date < today || date > lastDate) {
     throw new DomainError('invalid_input', `date: must be from ${today} to ${lastDate}.`, 'date');
   }
-  return { status: 200, body: await draftPlan(tx, date) };
+  return {
+    status: 200,
+    body: await draftPlan(tx, date, includesAllTasks ? 'allTasks' : undefined),
+  };
 };
 
 const handleApproval: WriteHandler = async (tx, request) => {

@@ -9,7 +9,7 @@ import { COMPACT_FONT_SCALE } from '@Constants/Theme';
 import {
   formatWallTimeRange,
   formatWeekday,
-  getWorkHours,
+  getUsualHours,
   type TimeRange,
   toWeeklyHours,
   type Weekday,
@@ -48,7 +48,7 @@ export function WeeklyHoursField({ value, error, onChange }: WeeklyHoursFieldPro
   }
 
   function setEnabled(weekday: Weekday, isEnabled: boolean): void {
-    if (isEnabled) return setRanges([weekday], disabledHours[weekday] ?? [getWorkHours(user)]);
+    if (isEnabled) return setRanges([weekday], disabledHours[weekday] ?? [getUsualHours(user)]);
     const otherHours = { ...value };
     delete otherHours[weekday];
     setDisabledHours({ ...disabledHours, [weekday]: value[weekday] });

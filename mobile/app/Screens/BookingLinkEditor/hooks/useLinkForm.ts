@@ -4,8 +4,8 @@ import {
   BOOKING_LINK_DEFAULTS,
   type BookingLink,
   bookingLinkSchema,
-  getDefaultBookingHours,
   getDefaultCalendar,
+  getWeeklyWorkHours,
 } from '@daylark/core';
 import { useRecords } from '@Hooks/useRecords';
 import { useUser } from '@Hooks/useUser';
@@ -32,7 +32,7 @@ export function useLinkForm(link: BookingLink | undefined): EditorForm<LinkValue
   const [initialValues] = useState<LinkValues>(() => ({
     title: source.title,
     durationMin: source.durationMin,
-    hours: link?.hours ?? getDefaultBookingHours(user),
+    hours: link?.hours ?? getWeeklyWorkHours(user),
     windowDays: source.windowDays,
     minNoticeMin: source.minNoticeMin,
     bufferMin: source.bufferMin,

@@ -1,5 +1,12 @@
 import { guardPress } from '@Components/Pager/pressGuard';
-import { type Hold, type LocalDate, MINUTE_MS, type ScheduleItem, toEpoch } from '@daylark/core';
+import {
+  getWorkDay,
+  getWorkPeriodOnDate,
+  type Hold,
+  type LocalDate,
+  MINUTE_MS,
+  type ScheduleItem,
+} from '@daylark/core';
 import type { ColumnEntry } from '@Features/Events/layoutColumn';
 import { useNow } from '@Hooks/useNow';
 import { usePreference } from '@Hooks/usePreference';
@@ -29,7 +36,7 @@ const START_STEP_MS = 30 * MINUTE_MS;
 
 export function useCalendarState(): CalendarState {
   const navigation = useNavigation<RootNavigation>();
-  const { workStart, timeZone } = useUser();
+  const user = useUser();
   const today = useToday();
   const nextStart = Math.ceil(useNow() / START_STEP_MS) * START_STEP_MS;
   const [view, setView] = usePreference<CalendarView>('calendarView', 'day');
@@ -58,10 +65,11 @@ export function useCalendarState(): CalendarState {
       createItem: setNewItemSlot,
       createItemOnDate: (itemDate) =>
         setNewItemSlot({
-          start: itemDate === today ? nextStart : toEpoch(itemDate, workStart, timeZone),
+          start:
+            itemDate === today ? nextStart : getWorkPeriodOnDate(getWorkDay(itemDate, user)).start,
         }),
     }),
-    [navigation, selectDate, setView, today, nextStart, workStart, timeZone],
+    [navigation, selectDate, setView, today, nextStart, user],
   );
 
   function closeSheets(): void {

@@ -1,5 +1,5 @@
 import { TAB_BAR } from '@Constants/Theme';
-import { DAY_MIN, type LocalDate, toMinuteOfDay, type WallTime } from '@daylark/core';
+import { DAY_MIN, getWorkDay, type LocalDate, toMinuteOfDay, type User } from '@daylark/core';
 import { type GridRange, spansWholeDay, toGridMin } from '@Features/Events/timeGridLayout';
 import { GRID_TOP_PADDING, HOUR_HEIGHT, toPoints } from '@Features/Events/timeGridMetrics';
 import { useBottomInset } from '@Hooks/useBottomInset';
@@ -23,7 +23,7 @@ export type GridScroll = {
   visibleRange: GridRange;
 };
 
-function getFocusMin(days: readonly DaySchedule[], now: number, workStart: WallTime): number {
+function getFocusMin(days: readonly DaySchedule[], now: number, user: User): number {
   const currentDay = days.find((day) => now >= day.start && now < day.end);
   if (currentDay) return toGridMin(now, currentDay);
   // An item that began on the previous day is located by its end.
@@ -32,7 +32,10 @@ function getFocusMin(days: readonly DaySchedule[], now: number, workStart: WallT
       .filter((item) => !spansWholeDay(item))
       .map((item) => toGridMin(item.start < day.start ? item.end : item.start, day)),
   );
-  return Math.min(...itemMinutes, toMinuteOfDay(workStart));
+  return Math.min(
+    ...itemMinutes,
+    ...days.map(({ date }) => toMinuteOfDay(getWorkDay(date, user).workHours.start)),
+  );
 }
 
 /** A change of `date` scrolls to shortly before now, the first item or the start of work. */
@@ -42,14 +45,13 @@ export function useGridScroll(
   estimatedHeight: number,
 ): GridScroll {
   const now = useNow();
-  const { workStart } = useUser();
+  const user = useUser();
   const bottomInset = useBottomInset(true);
   const ref = useRef<ScrollView>(null);
   const metrics = useRef<ScrollMetrics>({ offset: 0, viewportHeight: 0, contentHeight: 0 }).current;
 
   const scrolledDateRef = useRef(date);
-  const focusOffset =
-    Math.max(0, Math.floor(getFocusMin(days, now, workStart) / 60) - 1) * HOUR_HEIGHT;
+  const focusOffset = Math.max(0, Math.floor(getFocusMin(days, now, user) / 60) - 1) * HOUR_HEIGHT;
 
   const viewportHeight = metrics.viewportHeight || estimatedHeight;
   const willScroll = scrolledDateRef.current !== date || metrics.contentHeight === 0;

@@ -7,8 +7,8 @@ import {
   DAY_WINDOWS,
   type DayWindow,
   formatWallTimeRange,
+  getUsualHours,
   getWindowRanges,
-  getWorkHours,
   type TimeRange,
 } from '@daylark/core';
 import { useUser } from '@Hooks/useUser';
@@ -25,7 +25,7 @@ export function WindowsField({ value, error, onChange }: WindowsFieldProps): Rea
   const formatHours = (range: TimeRange): string => formatWallTimeRange(range, user.clockFormat);
   const hint =
     value.length === 0
-      ? TEXT.noWindowsHint(formatHours(getWorkHours(user)))
+      ? TEXT.noWindowsHint(formatHours(getUsualHours(user)))
       : TEXT.windowsHint(getWindowRanges(value).map(formatHours));
 
   function toggleWindow(toggled: DayWindow): void {

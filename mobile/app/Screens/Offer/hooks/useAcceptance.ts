@@ -1,16 +1,17 @@
 import {
-  addDays,
   getDefaultOfferTitle,
+  getNextWorkDate,
   getSlotStatus,
   getUser,
+  getWorkDate,
+  getWorkDay,
+  getWorkPeriodOnDate,
   type Interval,
   listLineSlots,
   type OfferOption,
   type SlotAvailability,
   type SlotOffer,
-  toEpoch,
   toInstant,
-  toLocalDate,
 } from '@daylark/core';
 import { useFailedEdits } from '@Features/Sync/useFailedEdits';
 import { useNow } from '@Hooks/useNow';
@@ -92,8 +93,9 @@ export function useAcceptance(
     setTitle,
     openForm: (line) => showForm(line.start, isRange(line) ? null : line),
     openSuggestionForm() {
-      const { timeZone, workStart } = getUser(records);
-      const nextWorkStart = toEpoch(addDays(toLocalDate(now, timeZone), 1), workStart, timeZone);
+      const user = getUser(records);
+      const nextDate = getNextWorkDate(getWorkDate(now, user), user);
+      const nextWorkStart = getWorkPeriodOnDate(getWorkDay(nextDate, user)).start;
       const start = options.flatMap(({ freeSlots }) => freeSlots)[0]?.start ?? nextWorkStart;
       showForm('suggestion', createSlot(start, offer.durationMin));
     },

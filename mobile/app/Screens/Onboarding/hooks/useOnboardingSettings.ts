@@ -8,13 +8,16 @@ import { useState } from 'react';
 /** Finishing and skipping both save the settings, so a skipped page keeps its default. */
 export function useOnboardingSettings(): UserSettingsProps & { finishOnboarding: () => void } {
   const { device } = useServices();
-  const { id, timeZone, workStart, workEnd, planTime } = useUser();
+  const { id, timeZone, workStart, workEnd, workDays, dayHours, breakHours, planTime } = useUser();
   const submitEdit = useSubmitEdit();
   const [settings, setSettings] = useState<UserSettings>(() => ({
     timeZone: isTimeZone(device.getTimeZone()) ? device.getTimeZone() : timeZone,
     clockFormat: device.getClockFormat(),
     workStart,
     workEnd,
+    workDays,
+    dayHours,
+    breakHours,
     planTime,
   }));
 

@@ -4,7 +4,7 @@ import { ListRow } from '@Components/ListRow';
 import { Sheet } from '@Components/Sheet';
 import { CONTROLS_TEXT } from '@Constants/Text/controls';
 import { SETTINGS_TEXT } from '@Constants/Text/settings';
-import { formatWallTimeRange, getWorkHours } from '@daylark/core';
+import { formatWallTimeRange, getUsualHours } from '@daylark/core';
 import { WorkHoursFields } from '@Features/Settings/WorkHoursFields';
 import { useNow } from '@Hooks/useNow';
 import { useRecordTable } from '@Hooks/useRecordTable';
@@ -33,7 +33,7 @@ export function DaySection(): ReactElement {
         icon="briefcase-clock-outline"
         iconColor="accentBlue"
         title={SETTINGS_TEXT.workHours}
-        value={preventLineBreaks(formatWallTimeRange(getWorkHours(user), user.clockFormat))}
+        value={preventLineBreaks(formatWallTimeRange(getUsualHours(user), user.clockFormat))}
         renderSheet={(sheetProps) => (
           <Sheet
             {...sheetProps}

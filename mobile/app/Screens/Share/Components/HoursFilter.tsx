@@ -12,9 +12,9 @@ import {
   DAY_WINDOWS,
   type DayWindow,
   formatWallTimeRange,
+  getUsualHours,
   getWorkDate,
-  getWorkHours,
-  isWeekendOnlyRange,
+  hasOnlyDaysOff,
 } from '@daylark/core';
 import { useUser } from '@Hooks/useUser';
 import { type ReactElement, useState } from 'react';
@@ -31,7 +31,7 @@ export function HoursFilter({ search, slotCount, actions }: HoursFilterProps): R
   const user = useUser();
   const [isOpen, setIsOpen] = useState(false);
   const { range, windows, includesWeekends } = search.query;
-  const isWeekendOnly = isWeekendOnlyRange(range, getWorkDate(search.now, user));
+  const isWeekendOnly = hasOnlyDaysOff(range, getWorkDate(search.now, user), user);
   const label = includesWeekends
     ? TEXT.withWeekends(formatWindows(windows))
     : formatWindows(windows);
@@ -69,7 +69,7 @@ export function HoursFilter({ search, slotCount, actions }: HoursFilterProps): R
             option={{
               icon: 'briefcase-outline',
               label: TEXT.workHours,
-              subtitle: formatWallTimeRange(getWorkHours(user), user.clockFormat),
+              subtitle: formatWallTimeRange(getUsualHours(user), user.clockFormat),
             }}
             selected={windows.length === 0}
             onPress={() => actions.updateQuery({ windows: [] })}

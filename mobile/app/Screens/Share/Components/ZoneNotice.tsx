@@ -1,6 +1,6 @@
 import { Banner } from '@Components/Banner';
 import { SHARE_TEXT } from '@Constants/Text/share';
-import { formatDuration, getWorkHours } from '@daylark/core';
+import { formatDuration, getUsualHours } from '@daylark/core';
 import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';
 
@@ -31,7 +31,7 @@ export function ZoneNotice({ picker }: { picker: SlotPicker }): ReactElement | n
   const suggestedWindow =
     canPreselect &&
     windows.length === 0 &&
-    suggestRecipientWindow(getWorkHours(user), differenceMin);
+    suggestRecipientWindow(getUsualHours(user), differenceMin);
   if (!suggestedWindow) return <NoteLine icon="earth" text={text} />;
 
   return (

@@ -42,7 +42,7 @@ export type DraftActions = {
 
 /** The actions keep their identity while the draft changes, so that memoized cells skip renders. */
 export function useShareDraft(): [ShareDraft, DraftActions] {
-  const { timeZone } = useUser();
+  const user = useUser();
   const [savedDurationMin, saveDurationMin] = usePreference(
     'shareDurationMin',
     DEFAULT_SLOT_QUERY.durationMin,
@@ -127,7 +127,7 @@ export function useShareDraft(): [ShareDraft, DraftActions] {
         setDraft((current) => ({ ...current, selection: null }));
       },
       refreshPreselection: () => setDraft(discardPreselection),
-      startRefill: (offer) => setDraft((current) => createRefillDraft(current, offer, timeZone)),
+      startRefill: (offer) => setDraft((current) => createRefillDraft(current, offer, user)),
       resetDraft() {
         setDraft(({ refill }) =>
           refill && listManualSlots(refill.previousDraft).length > 0
@@ -136,7 +136,7 @@ export function useShareDraft(): [ShareDraft, DraftActions] {
         );
       },
     };
-  }, [saveDurationMin, timeZone]);
+  }, [saveDurationMin, user]);
 
   return [draft, actions];
 }

@@ -7,7 +7,7 @@ import {
   getDayInterval,
   getDurationMin,
   getUser,
-  getWorkHours,
+  getWorkDay,
   getWorkPeriodOnDate,
   type Interval,
   intervalsOverlap,
@@ -17,6 +17,7 @@ import {
   type LocalDate,
   resolveEnd,
   resolveStart,
+  subtractBreaks,
   subtractIntervals,
   type TimeSpec,
   toLocalDate,
@@ -36,7 +37,7 @@ function getAskedInterval(
 ): Interval {
   const user = getUser(records);
   const { timeZone } = user;
-  const workHours = when.dayPart ? DAY_PART_RANGES[when.dayPart] : getWorkHours(user);
+  const workHours = when.dayPart ? DAY_PART_RANGES[when.dayPart] : getWorkDay(date, user).workHours;
   const hours = getWorkPeriodOnDate({ date, timeZone, workHours });
   const day = getDayInterval(date, timeZone);
   if (!when.time) {
@@ -57,7 +58,10 @@ function getAskedInterval(
 function listAskedIntervals(when: TimeSpec, context: ResolutionContext): Interval[] {
   const firstDate = when.date ?? getToday(context);
   const lastDate = when.lastDate ?? when.date ?? addDays(firstDate, 1);
-  const intervals = listDates(firstDate, countDaysBetween(firstDate, lastDate) + 1)
+  const dates = listDates(firstDate, countDaysBetween(firstDate, lastDate) + 1);
+  const workDates = dates.filter((date) => getWorkDay(date, getUser(context.records)).isWorkDay);
+  const omitsDaysOff = when.lastDate && !when.time && !when.dayPart && workDates.length > 0;
+  const intervals = (omitsDaysOff ? workDates : dates)
     .map((date) => getAskedInterval(when, date, context))
     .map(({ start, end }) => ({ start: Math.max(start, context.now), end }))
     .filter(({ start, end }) => start < end);
@@ -66,15 +70,17 @@ function listAskedIntervals(when: TimeSpec, context: ResolutionContext): Interva
 
 export function answerAvailability(when: TimeSpec, context: ResolutionContext): Answer {
   const { records, now } = context;
-  const intervals = listAskedIntervals(limitPeriod(when), context);
-  const [first] = intervals;
-  const last = intervals.at(-1);
+  const askedIntervals = listAskedIntervals(limitPeriod(when), context);
+  const [first] = askedIntervals;
+  const last = askedIntervals.at(-1);
   if (!first || !last) return { text: TEXT.pastTime };
 
-  const { timeZone } = getUser(records);
+  const user = getUser(records);
+  const { timeZone } = user;
+  const intervals = subtractBreaks(askedIntervals, user);
   const range = { start: first.start, end: last.end };
   const isAsked = (other: Interval): boolean =>
-    intervals.some((interval) => intervalsOverlap(interval, other));
+    askedIntervals.some((interval) => intervalsOverlap(interval, other));
   const events = listScheduleItems(records, range).filter((item) => item.busy && isAsked(item));
   const notices = listHolds(records, { range, now }).some(isAsked) ? [TEXT.heldTime] : [];
   const period = formatPeriod(
@@ -83,7 +89,8 @@ export function answerAvailability(when: TimeSpec, context: ResolutionContext): 
     toLocalDate(last.start, timeZone),
   );
   const askedTime = first === last ? formatItemTime(context, first) : period;
-  if (events.length === 0) return { text: TEXT.free(askedTime), notices };
+  const hasBreak = subtractIntervals(askedIntervals, intervals).length > 0;
+  if (events.length === 0 && !hasBreak) return { text: TEXT.free(askedTime), notices };
 
   const freeIntervals = subtractIntervals(intervals, getBusyIntervals(records, range)).filter(
     (interval) => getDurationMin(interval) >= (when.durationMin ?? 1),

@@ -1,13 +1,11 @@
 import {
   type ClockTime,
-  computeFreeTime,
   formatCount,
   formatDuration,
   formatTime,
-  getBusyIntervals,
+  getFreeTimeOnDate,
   getUser,
-  getWorkHours,
-  getWorkPeriod,
+  getWorkDate,
   inferDayPart,
   isTaskOverdue,
   listScheduleItems,
@@ -109,11 +107,7 @@ function answerAgenda(when: TimeSpec, context: ResolutionContext): Answer {
     };
   }
   const user = getUser(records);
-  const day = { now, timeZone: user.timeZone, workHours: getWorkHours(user) };
-  const { freeMin } = computeFreeTime({
-    ...day,
-    busyIntervals: getBusyIntervals(records, getWorkPeriod(day)),
-  });
+  const { freeMin } = getFreeTimeOnDate(records, { now, date: getWorkDate(now, user) });
   const freeTimeText = freeMin > 0 ? `\n${TEXT.freeToday(formatDuration(freeMin))}` : '';
   return { text: TEXT.agenda(counts, TEXT.leftToday) + freeTimeText, events, tasks };
 }

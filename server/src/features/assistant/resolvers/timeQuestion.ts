@@ -7,7 +7,7 @@ import {
   getDateRangeInterval,
   getUnavailableIntervals,
   getUser,
-  getWorkHours,
+  getWeeklyWorkHours,
   inferDayPart,
   listDates,
   type LocalDate,
@@ -18,6 +18,7 @@ import {
   toWallTime,
   toWeeklyHours,
   WEEK_DAY_COUNT,
+  WEEKDAYS,
 } from '@daylark/core';
 
 import { TEXT } from '../text.ts';
@@ -73,7 +74,11 @@ export function listSlotChoices(
     now,
     timeZone,
     range,
-    weeklyHours: toWeeklyHours([dayPart ? DAY_PART_RANGES[dayPart] : getWorkHours(user)]),
+    weeklyHours: dayPart
+      ? toWeeklyHours([DAY_PART_RANGES[dayPart]])
+      : getWeeklyWorkHours(user, when.date ? WEEKDAYS : user.workDays),
+    // A request that names a part of the day, such as lunch, may use the break.
+    breakHours: dayPart ? null : user.breakHours,
     busyIntervals: getUnavailableIntervals(records, { range, now }),
     durationMin: when.durationMin || DEFAULT_DURATION_MIN,
   }).filter(({ start }) => /:[03]0$/.test(toWallTime(start, timeZone)));

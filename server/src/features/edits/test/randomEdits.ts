@@ -16,6 +16,7 @@ import { toTestInstant } from './testAccount.ts';
 /** Edits with consequences for blocks are the most frequent, and cascades the least. */
 const EDIT_WEIGHTS = {
   updateUser: 1,
+  answerAway: 3,
   updateCalendar: 2,
   createEvent: 4,
   updateEvent: 6,
@@ -75,6 +76,7 @@ export function resolveEditStep(
 
   const generators: Record<GeneratedType, () => GeneratedEdit> = {
     updateUser: () => [pickId('user'), { timeZone: pickItem(['UTC', 'Asia/Tokyo']) }],
+    answerAway: () => [pickId('event'), { isAway: pickItem([true, false]) }],
     updateCalendar: () => [
       pickId('calendar'),
       pickItem([{ isDefaultWrite: true }, { affectsAvailability: pickItem([true, false]) }]),
