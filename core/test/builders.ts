@@ -115,6 +115,7 @@ export const buildEvent = createBuilder<'event'>({
   readOnlyReason: null,
   writeStatus: 'synced',
   failedOperation: null,
+  overriddenEdit: null,
   updatedAt: CREATED_AT,
 });
 

@@ -1,10 +1,16 @@
 import type { RecordSet } from '../records/recordSet.ts';
-import type { Calendar, CalendarAccount } from '../schemas/entities/calendar.ts';
+import {
+  type Calendar,
+  type CalendarAccount,
+  type CalendarEvent,
+  isDeletedAtProvider,
+} from '../schemas/entities/calendar.ts';
 import { AREA_COLORS } from '../schemas/entities/life.ts';
-import { intervalsOverlap } from '../time/intervals.ts';
+import { intervalsOverlap, toInterval } from '../time/intervals.ts';
 import type { Interval } from '../time/types.ts';
 import { getBlockSubject } from './blockSubject.ts';
 import { listOccurrences, type Occurrence } from './occurrences.ts';
+import { selectNearRange } from './rangeIndex.ts';
 
 export type ScheduleItem = Occurrence & {
   title: string;
@@ -117,4 +123,22 @@ export function findConflicts(
       item.start < item.end &&
       intervalsOverlap(item, interval),
   );
+}
+
+/**
+ * The copies of `event` on other calendars, one for each. A calendar that is switched off, such as
+ * a phone's mirror of a connected account, has none.
+ */
+export function listEventCopies(records: RecordSet, event: CalendarEvent): CalendarEvent[] {
+  const copies = selectNearRange(records.event, toInterval(event)).filter((other) => {
+    const isEqual =
+      other.title === event.title && other.start === event.start && other.end === event.end;
+    if (!isEqual || other.calendarId === event.calendarId || isDeletedAtProvider(other)) {
+      return false;
+    }
+    const calendar = records.calendar.get(other.calendarId);
+    return calendar?.visible || calendar?.affectsAvailability;
+  });
+  copies.sort((first, second) => (first.id < second.id ? -1 : 1));
+  return [...new Map(copies.map((copy) => [copy.calendarId, copy])).values()];
 }

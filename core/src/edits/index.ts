@@ -1,3 +1,4 @@
+export * from './addEditBase.ts';
 export * from './applyEdit.ts';
 export * from './defaults.ts';
 export * from './defineEdit.ts';
@@ -7,6 +8,7 @@ export { type ShownBlock, toShownBlock } from './rules/approval.ts';
 export { assertSlotsFree } from './rules/availability.ts';
 export { syncBlockWithEvent } from './rules/blocks.ts';
 export * from './rules/bookings.ts';
+export { getSettledStatus, updateOverriddenEdit } from './rules/eventConflicts.ts';
 export * from './rules/eventPermissions.ts';
 export { insertEvent } from './rules/events.ts';
 export { closeOfferOfEvent } from './rules/offers.ts';

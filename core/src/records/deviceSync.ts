@@ -1,4 +1,9 @@
-import type { Calendar, CalendarEvent, EventWriteOperation } from '../schemas/entities/calendar.ts';
+import type {
+  Calendar,
+  CalendarEvent,
+  EventFields,
+  EventWriteOperation,
+} from '../schemas/entities/calendar.ts';
 import type { Interval } from '../time/types.ts';
 
 export type DeviceCalendar = {
@@ -13,12 +18,7 @@ export type DeviceCalendar = {
 /** The response to a calendar list; `window` is the range of events to upload. */
 export type DeviceCalendarListing = { calendars: Calendar[]; window: Interval };
 
-export type DeviceEventFields = Pick<
-  CalendarEvent,
-  'title' | 'start' | 'end' | 'allDay' | 'location' | 'busy'
->;
-
-export type DeviceEvent = DeviceEventFields &
+export type DeviceEvent = EventFields &
   Pick<CalendarEvent, 'isRecurring' | 'hasAttendees' | 'readOnlyReason'> & {
     externalId: string;
     /** The id of the write that created the event. */
@@ -34,5 +34,7 @@ export type DeviceWrite = {
   externalId: string | null;
   /** The event as the phone last reported it; for a create, the event to create. */
   baseEvent: CalendarEvent;
-  changedFields: Partial<DeviceEventFields>;
+  changedFields: Partial<EventFields>;
+  /** Also marks the event private and removes its alarms. */
+  isPrivate: boolean;
 };

@@ -1,4 +1,4 @@
-import type { TestContext, ValidationError } from 'yup';
+import { string, type TestContext, type ValidationError } from 'yup';
 
 import { isLocalDate } from '../time/index.ts';
 import { INPUT_LIMITS } from './limits.ts';
@@ -7,6 +7,7 @@ import {
   createEnumSchema,
   createObjectSchema,
   createOptionalTextSchema,
+  createStringSchema,
   idSchema,
   titleSchema,
 } from './primitives.ts';
@@ -59,9 +60,32 @@ export const eventTimesSchema = createObjectSchema(eventTimesShape).test(validat
 
 export const eventSchema = createObjectSchema(eventShape).test(validateEventTimes);
 
-/** The update rule checks the times with `eventTimesSchema`, after merging them into the event. */
-export const eventUpdateSchema = createObjectSchema(eventShape).partial();
+/** Only compared, never stored, so it accepts whatever an external calendar supplied. */
+const baseTextSchema = string().strict().typeError('This must be text.').defined();
+
+const eventBaseSchema = createObjectSchema({
+  title: baseTextSchema,
+  start: baseTextSchema,
+  end: baseTextSchema,
+  allDay: booleanSchema.required(),
+  location: baseTextSchema.nullable(),
+  busy: booleanSchema.required(),
+});
+
+/**
+ * `base` is the event as the user saw it; without it the edit overwrites. The update rule checks
+ * the times with `eventTimesSchema`, after merging them into `base`.
+ */
+export const eventUpdateSchema = createObjectSchema({
+  ...eventShape,
+  base: eventBaseSchema.default(undefined),
+}).partial();
+
+/** A checksum replaces `base`, since a DELETE's fields are in its URL, which proxies log. */
+export const eventDeletionSchema = createObjectSchema({ baseChecksum: createStringSchema() });
 
 export const eventWriteResolutionSchema = createObjectSchema({
-  action: createEnumSchema(['retry', 'discard', 'acknowledge']).required('Choose an action.'),
+  action: createEnumSchema(['retry', 'discard', 'acknowledge', 'reapply']).required(
+    'Choose an action.',
+  ),
 });

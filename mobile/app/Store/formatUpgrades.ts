@@ -25,6 +25,7 @@ function addHardDeadlineToRename(edit: StoredEdit, records: RecordSet): StoredEd
 const VERSION_2_STEPS: UpgradeStep[] = [
   addField('task', 'hasHardDeadline', deriveHardDeadline),
   rewriteEdit('updateTask', addHardDeadlineToRename),
+  addField('event', 'overriddenEdit', () => null),
   addField('user', 'workDays', (): Weekday[] => ['mon', 'tue', 'wed', 'thu', 'fri']),
   addField('user', 'dayHours', () => ({})),
   addField('user', 'breakHours', () => null),

@@ -1,4 +1,10 @@
-import { applyChanges, type Edit, EMPTY_RECORD_SET, type OmittedBlock } from '@daylark/core';
+import {
+  addEditBase,
+  applyChanges,
+  type Edit,
+  EMPTY_RECORD_SET,
+  type OmittedBlock,
+} from '@daylark/core';
 import type { AxiosInstance } from 'axios';
 
 import type { Clock } from '../Types/Services/clock';
@@ -128,7 +134,11 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
     submitEdits(edits) {
       let replica = getReplica();
       for (const edit of edits) {
-        replica = appendEdit(replica, { key: createId(), edit, queuedAt: clock.now() });
+        replica = appendEdit(replica, {
+          key: createId(),
+          edit: addEditBase(replica.records, edit),
+          queuedAt: clock.now(),
+        });
       }
       commitReplica(replica);
       void requestSync();

@@ -1,7 +1,10 @@
+import { listEventCopies } from '../../availability/index.ts';
+import { type EventChanges, mergeEventFields } from '../../records/index.ts';
 import {
   type CalendarEvent,
   DomainError,
-  emptySchema,
+  eventDeletionSchema,
+  type EventFields,
   eventSchema,
   eventTimesSchema,
   eventUpdateSchema,
@@ -13,6 +16,11 @@ import { getBuiltInCalendar } from '../defaults.ts';
 import { defineEdit } from '../defineEdit.ts';
 import type { EditContext } from '../editContext.ts';
 import { syncBlockWithEvent } from '../rules/blocks.ts';
+import {
+  computeEventChecksum,
+  setOverriddenEdit,
+  updateOverriddenEdit,
+} from '../rules/eventConflicts.ts';
 import { canChangeCalendar, getEventRestriction } from '../rules/eventPermissions.ts';
 import {
   assertCalendarWritable,
@@ -42,13 +50,58 @@ function changeCalendar(context: EditContext, id: string, calendarId: string): v
   patchEvent(context, event, { calendarId, externalId: null });
 }
 
-function changeTimes(context: EditContext, id: string, fields: Partial<CalendarEvent>): void {
-  const event = context.getRecord('event', id);
-  const { start = event.start, end = event.end, allDay } = fields;
-  if (start === event.start && end === event.end && allDay !== !event.allDay) return;
+/** `event` and those of its copies on other calendars that can be changed. */
+function listWritableCopies(context: EditContext, event: CalendarEvent): CalendarEvent[] {
+  const copies = listEventCopies(context.initialRecords, event).filter(
+    (copy) => !getEventRestriction(copy, context.findRecord('calendar', copy.calendarId)),
+  );
+  return [event, ...copies];
+}
+
+/** Validates the times in `fields`, and completes them from `base`. */
+function completeChanges(base: EventFields, fields: EventChanges): EventChanges {
+  const { start = base.start, end = base.end, allDay, ...otherFields } = fields;
+  if (start === base.start && end === base.end && allDay !== !base.allDay) return otherFields;
   const times = normalizeEventTimes(parseInput(eventTimesSchema, { start, end, allDay }));
-  patchEvent(context, event, times);
-  syncBlockWithEvent(context, id);
+  return { ...otherFields, ...times };
+}
+
+/** Applies the `fields` that no other writer has changed since `base`, and records the rest. */
+function mergeChanges(
+  context: EditContext,
+  id: string,
+  fields: EventChanges,
+  base?: EventFields,
+): void {
+  const event = getWritableEvent(context, id);
+  const merge = mergeEventFields(base ?? event, completeChanges(base ?? event, fields), event);
+  for (const copy of listWritableCopies(context, event)) {
+    patchEvent(context, copy, merge.accepted);
+    if (merge.accepted.start) syncBlockWithEvent(context, copy.id);
+  }
+  setOverriddenEdit(context, id, updateOverriddenEdit(event.overriddenEdit, merge));
+}
+
+function deleteWithCopies(context: EditContext, event: CalendarEvent): void {
+  for (const { id } of listWritableCopies(context, event)) {
+    context.deleteRecord('event', id);
+    syncBlockWithEvent(context, id);
+    closeOfferOfEvent(context, id);
+  }
+}
+
+function reapplyOverriddenEdit(context: EditContext, event: CalendarEvent): void {
+  const { id, calendarId, overriddenEdit } = event;
+  if (!overriddenEdit) return;
+  if (overriddenEdit.operation === 'delete') {
+    return deleteWithCopies(context, getWritableEvent(context, id));
+  }
+  if (overriddenEdit.operation === 'create') {
+    context.deleteRecord('event', id);
+    return insertEvent(context, id, { ...event, ...overriddenEdit.fields, calendarId });
+  }
+  mergeChanges(context, id, overriddenEdit.fields);
+  setOverriddenEdit(context, id, null);
 }
 
 const createEvent = defineEdit({
@@ -68,10 +121,9 @@ const updateEvent = defineEdit({
   method: 'PATCH',
   path: '/v1/events/:id',
   schema: eventUpdateSchema,
-  applyRule(context, id, { start, end, allDay, calendarId, ...fields }) {
-    patchEvent(context, getWritableEvent(context, id), fields);
+  applyRule(context, id, { calendarId, base, ...fields }) {
+    mergeChanges(context, id, fields, base);
     if (calendarId) changeCalendar(context, id, calendarId);
-    changeTimes(context, id, { start, end, allDay });
   },
 });
 
@@ -79,16 +131,17 @@ const deleteEvent = defineEdit({
   entity: 'event',
   method: 'DELETE',
   path: '/v1/events/:id',
-  schema: emptySchema,
-  applyRule(context, id) {
-    context.deleteRecord('event', getWritableEvent(context, id).id);
-    syncBlockWithEvent(context, id);
-    closeOfferOfEvent(context, id);
+  schema: eventDeletionSchema,
+  applyRule(context, id, { baseChecksum }) {
+    const event = getWritableEvent(context, id);
+    const isChanged = baseChecksum !== undefined && baseChecksum !== computeEventChecksum(event);
+    if (isChanged) setOverriddenEdit(context, id, { operation: 'delete', fields: {} });
+    else deleteWithCopies(context, event);
   },
 });
 
 /**
- * Changes only the status; the server then repeats the write or restores the provider's version.
+ * After `retry` the server repeats the write, and after `discard` restores the provider's version.
  * An action that no longer applies, as when another phone resolved the write, changes nothing.
  */
 const resolveEventWrite = defineEdit({
@@ -98,8 +151,12 @@ const resolveEventWrite = defineEdit({
   schema: eventWriteResolutionSchema,
   applyRule(context, id, { action }) {
     const event = context.getRecord('event', id);
-    if (event.writeStatus !== (action === 'acknowledge' ? 'overridden' : 'failed')) return;
-    if (isDeletedAtProvider(event)) return context.deleteRecord('event', id);
+    if (action === 'reapply') return reapplyOverriddenEdit(context, event);
+    if (action === 'acknowledge') {
+      if (isDeletedAtProvider(event)) return context.deleteRecord('event', id);
+      return setOverriddenEdit(context, id, null);
+    }
+    if (event.writeStatus !== 'failed') return;
     const isKeptLocally = action === 'discard' && event.failedOperation === 'create';
     context.updateRecord('event', id, {
       calendarId: isKeptLocally ? getBuiltInCalendar(context.initialRecords).id : event.calendarId,

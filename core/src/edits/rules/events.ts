@@ -52,6 +52,7 @@ export function insertEvent(context: EditContext, id: string, fields: EventInput
     isRecurring: false,
     hasAttendees: false,
     readOnlyReason: null,
+    overriddenEdit: null,
     ...getWriteState(context, calendarId),
     updatedAt: context.nowInstant,
   });
@@ -66,7 +67,7 @@ export function patchEvent(
   const fieldNames = Object.keys(fields) as (keyof CalendarEvent)[];
   if (fieldNames.every((name) => fields[name] === event[name])) return;
   const writeState = getWriteState(context, fields.calendarId ?? event.calendarId);
-  // An event kept from a disconnected account is unlinked, or reconnecting would undo this edit.
+  // An event kept from a disconnected account is unlinked; the server suspends the write.
   const isLocalOnly = event.source === 'app' && writeState.writeStatus === 'synced';
   context.updateRecord('event', event.id, {
     externalId: isLocalOnly ? null : event.externalId,

@@ -71,8 +71,19 @@ export type CalendarEvent = {
   writeStatus: EventWriteStatus;
   /** The undelivered operation; null unless `writeStatus` is `failed`. */
   failedOperation: EventWriteOperation | null;
+  /** The user's edit that lost to another writer, until it is acknowledged or reapplied. */
+  overriddenEdit: OverriddenEdit | null;
   updatedAt: Instant;
 };
+
+/** The fields that Daylark writes to an external calendar. */
+export type EventFields = Pick<
+  CalendarEvent,
+  'title' | 'start' | 'end' | 'allDay' | 'location' | 'busy'
+>;
+
+/** `fields` is empty for a `delete`, and complete for a `create`, which restores a deleted event. */
+export type OverriddenEdit = { operation: EventWriteOperation; fields: Partial<EventFields> };
 
 /**
  * Whether the record only reports that the provider deleted an event while the user's edit was

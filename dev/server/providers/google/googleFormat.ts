@@ -96,6 +96,7 @@ export function parseEventFields(body: GoogleEvent, storedEvent?: FakeEvent): Fa
     end,
     title: body.summary ?? undefined,
     location: body.location === '' ? null : body.location,
+    ...(body.visibility && { isPrivate: body.visibility === 'private' }),
     ...(body.transparency && { showAs: body.transparency === 'transparent' ? 'free' : 'busy' }),
   };
 }

@@ -104,5 +104,6 @@ export function parseEventFields(body: GraphEvent, storedEvent?: FakeEvent): Fak
     title: body.subject ?? undefined,
     location: body.location && (body.location.displayName || null),
     showAs: body.showAs ?? undefined,
+    ...(body.sensitivity && { isPrivate: body.sensitivity === 'private' }),
   };
 }

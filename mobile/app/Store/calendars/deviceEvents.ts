@@ -2,7 +2,7 @@ import {
   addDays,
   type DeviceCalendar,
   type DeviceEvent,
-  type DeviceEventFields,
+  type EventFields,
   getEventInterval,
   type ReadOnlyReason,
   toInstant,
@@ -20,7 +20,7 @@ import type {
 /** `timeZone` is the device's, not the user's. */
 export type DeviceEnvironment = { platform: DevicePlatform; timeZone: string };
 
-type EventTimes = Pick<DeviceEventFields, 'start' | 'end' | 'allDay'>;
+type EventTimes = Pick<EventFields, 'start' | 'end' | 'allDay'>;
 type NativeTimes = Pick<NativeEventDetails, 'startDate' | 'endDate' | 'allDay' | 'timeZone'>;
 
 const WRITE_MARKER_PATTERN = /\bdaylark:([0-9a-f-]{36})/;
@@ -135,7 +135,7 @@ function toNativeTimes(times: EventTimes, environment: DeviceEnvironment): Nativ
 }
 
 export function toNativeDetails(
-  fields: DeviceEventFields,
+  fields: EventFields,
   environment: DeviceEnvironment,
 ): NativeEventDetails {
   const { title, location, busy } = fields;
@@ -149,8 +149,8 @@ export function toNativeDetails(
 
 /** Only the details that `changedFields` affects. A change of time always includes `start`. */
 export function toNativeChanges(
-  baseFields: DeviceEventFields,
-  changedFields: Partial<DeviceEventFields>,
+  baseFields: EventFields,
+  changedFields: Partial<EventFields>,
   environment: DeviceEnvironment,
 ): Partial<NativeEventDetails> {
   const details = toNativeDetails({ ...baseFields, ...changedFields }, environment);

@@ -1,8 +1,8 @@
-import type { Calendar, DeviceEvent, Interval } from '@daylark/core';
+import { type Calendar, computeChecksum, type DeviceEvent, type Interval } from '@daylark/core';
 
 import { type DeviceContext, getNativeCalendar } from './deviceContext';
 import { getExternalId, toDeviceEvent } from './deviceEvents';
-import { computeChecksum, getChecksumKey } from './uploadChecksums';
+import { getChecksumKey } from './uploadChecksums';
 
 /** In UTF-16 code units of at most 3 bytes each, which keeps a page below the 1 MB body limit. */
 const MAX_PAGE_LENGTH = 120_000;

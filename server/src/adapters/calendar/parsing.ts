@@ -1,13 +1,13 @@
 import {
   addDays,
   colorSchema,
+  type EventFields,
   INPUT_LIMITS,
   isLocalDate,
   toInstant,
   truncateText,
 } from '@daylark/core';
 
-import type { EventFields } from './eventFields.ts';
 import { createInvalidBodyError, isJsonObject } from './responses.ts';
 import type { ProviderEvent, ProviderEventList } from './types.ts';
 

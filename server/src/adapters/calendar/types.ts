@@ -1,7 +1,11 @@
-import type { CalendarEvent, CalendarProvider, Interval } from '@daylark/core';
+import {
+  type CalendarEvent,
+  type CalendarProvider,
+  type EventFields,
+  type Interval,
+} from '@daylark/core';
 
 import type { OAuthClient } from '../../config.ts';
-import type { EventFields } from './eventFields.ts';
 
 export type OAuthProviderName = Exclude<CalendarProvider, 'device'>;
 
@@ -41,8 +45,12 @@ export type ProviderEventList = {
   malformedIds: string[];
 };
 
-/** `timeZone` is the user's, in which Outlook anchors an all-day event. */
-export type WriteOptions = { timeZone: string };
+export type WriteOptions = {
+  /** The user's zone, in which Outlook anchors an all-day event. */
+  timeZone: string;
+  /** Marks the event private and removes its reminders. */
+  isPrivate?: boolean;
+};
 
 /**
  * One account's calendars. `calendarId` and `externalId` are the provider's ids. A failed call

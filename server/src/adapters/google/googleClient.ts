@@ -17,6 +17,11 @@ import {
 const CALENDAR_PAGE_SIZE = 250;
 const EVENT_PAGE_SIZE = 2500;
 
+const PRIVATE_FIELDS: GoogleEvent = {
+  visibility: 'private',
+  reminders: { useDefault: false, overrides: [] },
+};
+
 type PageBody<Item> = { kind?: string; items?: Item[]; nextPageToken?: string };
 
 function iterateGooglePages<Item>(
@@ -76,8 +81,12 @@ export function createGoogleClient(sendRequest: GoogleSender): CalendarClient {
       return collectEvents(pages, parseGoogleEvent, isCancelled);
     },
 
-    async createEvent(calendarId, fields, { idempotencyKey }) {
-      const requestBody = { ...toGoogleBody(fields), id: toGoogleEventId(idempotencyKey) };
+    async createEvent(calendarId, fields, { idempotencyKey, isPrivate }) {
+      const requestBody = {
+        ...toGoogleBody(fields),
+        ...(isPrivate && PRIVATE_FIELDS),
+        id: toGoogleEventId(idempotencyKey),
+      };
       const response = await sendRequest((api, options) =>
         api.events.insert({ calendarId, requestBody }, options),
       );
@@ -86,12 +95,17 @@ export function createGoogleClient(sendRequest: GoogleSender): CalendarClient {
         : readEvent(response);
     },
 
-    async updateEvent(calendarId, { externalId, etag, hasAttendees }, changedFields) {
+    async updateEvent(
+      calendarId,
+      { externalId, etag, hasAttendees },
+      changedFields,
+      { isPrivate },
+    ) {
       const parameters = {
         calendarId,
         eventId: externalId,
         sendUpdates: hasAttendees ? 'all' : undefined,
-        requestBody: toGoogleBody(changedFields),
+        requestBody: { ...toGoogleBody(changedFields), ...(isPrivate && PRIVATE_FIELDS) },
       };
       const response = await sendRequest((api, { headers, signal }) =>
         api.events.patch(parameters, { headers: { ...headers, 'If-Match': etag }, signal }),

@@ -1,7 +1,6 @@
-import { isDateOnly, type ReadOnlyReason } from '@daylark/core';
+import { type EventFields, isDateOnly, type ReadOnlyReason } from '@daylark/core';
 import type { calendar_v3 } from '@googleapis/calendar';
 
-import type { EventFields } from '../calendar/eventFields.ts';
 import {
   isExternalId,
   parseAllDayTimes,

@@ -1,4 +1,4 @@
-import { idSchema, isDateOnly, toInstant } from '@daylark/core';
+import { type EventFields, idSchema, isDateOnly, toInstant } from '@daylark/core';
 import type {
   Calendar,
   CalendarColor,
@@ -6,7 +6,6 @@ import type {
   Event,
 } from '@microsoft/microsoft-graph-types';
 
-import type { EventFields } from '../calendar/eventFields.ts';
 import {
   type EventTimes,
   isExternalId,

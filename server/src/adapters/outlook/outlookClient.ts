@@ -1,6 +1,6 @@
+import { type EventFields } from '@daylark/core';
 import type { Calendar } from '@microsoft/microsoft-graph-types';
 
-import type { EventFields } from '../calendar/eventFields.ts';
 import { collectItems, iteratePages, toRequestWindow } from '../calendar/paging.ts';
 import { collectEvents, parseEventBody } from '../calendar/parsing.ts';
 import { ProviderError } from '../calendar/providerError.ts';
@@ -22,6 +22,8 @@ import {
 
 /** Graph allows 1000, but each event carries its whole description. */
 const PAGE_SIZE = 250;
+
+const PRIVATE_FIELDS: GraphEvent = { sensitivity: 'private', isReminderOn: false };
 
 type PageBody<Item> = { value?: Item[]; '@odata.nextLink'?: string };
 
@@ -69,8 +71,12 @@ export function createOutlookClient(apiUrl: string, sendRequest: RequestSender):
   }
 
   async function writeEvent(write: EventWrite): Promise<ProviderResponse> {
-    const { method, url, fields, timeZone, etag, transactionId } = write;
-    const body = { ...toGraphBody(fields, timeZone), transactionId };
+    const { method, url, fields, timeZone, etag, transactionId, isPrivate } = write;
+    const body = {
+      ...toGraphBody(fields, timeZone),
+      ...(isPrivate && PRIVATE_FIELDS),
+      transactionId,
+    };
     const response = await sendRequest(createGraphRequest(url, { method, body, etag }));
     // Graph accepts only some IANA zone names.
     const isZoneRefused =
@@ -104,27 +110,27 @@ export function createOutlookClient(apiUrl: string, sendRequest: RequestSender):
       return isItemMissing(response) ? null : readEvent(response);
     },
 
-    async createEvent(calendarId, fields, { idempotencyKey, timeZone }) {
+    async createEvent(calendarId, fields, { idempotencyKey, ...options }) {
       const response = await writeEvent({
         method: 'POST',
         url: `${getCalendarUrl(calendarId)}/events`,
         fields,
-        timeZone,
+        ...options,
         transactionId: idempotencyKey,
       });
       const existingId = getExistingEventId(response);
       if (!existingId) return readEvent(response);
       const url = getEventUrl(existingId);
-      const patchResponse = await writeEvent({ method: 'PATCH', url, fields, timeZone });
+      const patchResponse = await writeEvent({ method: 'PATCH', url, fields, ...options });
       return isItemMissing(patchResponse) ? null : readEvent(patchResponse);
     },
 
-    async updateEvent(_calendarId, currentEvent, changedFields, { timeZone }) {
+    async updateEvent(_calendarId, currentEvent, changedFields, options) {
       const response = await writeEvent({
         method: 'PATCH',
         url: getEventUrl(currentEvent.externalId),
         fields: completeTimeFields(currentEvent, changedFields),
-        timeZone,
+        ...options,
         etag: currentEvent.etag,
       });
       return readEvent(response);

@@ -19,7 +19,10 @@ export async function followMovedEvents(
     events.calendarId,
     listings.map(({ calendarId }) => calendarId),
   );
-  const isSyncedAppEvent = and(eq(events.source, 'app'), eq(events.writeStatus, 'synced'));
+  const isSyncedAppEvent = and(
+    eq(events.source, 'app'),
+    inArray(events.writeStatus, ['synced', 'overridden']),
+  );
   const appEvents = await selectRecords(
     tx.db,
     'event',

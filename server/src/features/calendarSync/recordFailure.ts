@@ -1,14 +1,17 @@
-import { HOUR_MS, toInstant } from '@daylark/core';
+import { HOUR_MS, MINUTE_MS, toInstant } from '@daylark/core';
 
 import { ProviderError } from '../../adapters/calendarProviders.ts';
 import type { UserTransaction } from '../../db/runUserTransaction.ts';
 import { updateAccount } from '../calendars/accounts.ts';
+import { listPendingWrites } from '../calendars/writeQueue.ts';
 import { type ProviderConnection, releaseLease } from './accountLease.ts';
 import { enqueueRetry, POLL_INTERVAL_MS } from './syncSchedule.ts';
 
 const RETRY_DELAYS_MS = [1000, 2000, 4000, 8000, 16_000];
 const MAX_JITTER_FRACTION = 0.25;
 const MAX_RETRY_AFTER_MS = HOUR_MS;
+/** Replaces the poll interval while writes wait for an outage to end. */
+const WRITE_RETRY_INTERVAL_MS = MINUTE_MS;
 
 /** Ends a failed run: schedules a retry, or sets the account's status until the next poll. */
 export async function recordFailure(
@@ -35,8 +38,11 @@ export async function recordFailure(
   await updateAccount(tx, accountId, {
     status: providerError?.kind === 'needsReauth' ? 'needsReauth' : 'error',
   });
+  const hasWaitingWrites =
+    providerError?.isRetryable &&
+    (await listPendingWrites(tx.db, tx.user.id, accountId)).length > 0;
   await releaseLease(tx.db, accountId, {
-    nextPollAt: toInstant(tx.now + POLL_INTERVAL_MS),
+    nextPollAt: toInstant(tx.now + (hasWaitingWrites ? WRITE_RETRY_INTERVAL_MS : POLL_INTERVAL_MS)),
     retryAt: retryAfterMs > 0 ? toInstant(tx.now + retryAfterMs) : null,
   });
 }

@@ -85,9 +85,12 @@ export function syncAccount(dependencies: Dependencies, payload: SyncPayload): P
   return runWithLease(dependencies, payload, async (lease) => {
     try {
       const client = await createClient(dependencies, lease);
-      await deliverWrites(lease, client);
+      const writeError = await deliverWrites(lease, client);
+      if (writeError?.retryAfterMs) throw writeError;
       const isPollDue = await lease.runTransaction((tx) => claimPoll(tx, accountId));
       if (isPollDue) await pollAccount(lease, client, getSyncWindow(clock.now()));
+      // Thrown after the poll, so that one unanswered write does not stop the account's reads.
+      if (writeError) throw writeError;
       await lease.runTransaction((tx) => recordSuccess(tx, accountId, isPollDue));
     } catch (err) {
       if (err instanceof LeaseLostError) return;

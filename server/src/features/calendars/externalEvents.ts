@@ -1,6 +1,5 @@
-import { type CalendarEvent, toInstant } from '@daylark/core';
+import { type CalendarEvent, type EventFields, hasEventFields, toInstant } from '@daylark/core';
 
-import { type EventFields, hasEventFields } from '../../adapters/calendar/eventFields.ts';
 import { parseAllDayTimes, parseEventText } from '../../adapters/calendar/parsing.ts';
 
 /** Instants outside four-digit years do not sort as strings. */

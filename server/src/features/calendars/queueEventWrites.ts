@@ -1,13 +1,17 @@
-import { type CalendarEvent, toDeletion, toUpsert } from '@daylark/core';
-import { and, eq, isNotNull } from 'drizzle-orm';
-
 import {
+  type CalendarEvent,
   diffEventFields,
   hasEventFields,
+  isDeletedAtProvider,
   pickEventFields,
-} from '../../adapters/calendar/eventFields.ts';
+  toDeletion,
+  toUpsert,
+} from '@daylark/core';
+import { and, eq, isNotNull } from 'drizzle-orm';
+
 import { selectRecords } from '../../db/records.ts';
 import type { RecordTransition, UserTransaction } from '../../db/runUserTransaction.ts';
+import { blocks } from '../planning/tables.ts';
 import { saveProviderChanges } from './saveProviderChanges.ts';
 import { calendars, eventWrites } from './tables.ts';
 import type { EventWrite } from './writeQueue.ts';
@@ -63,7 +67,7 @@ async function resolveFailedWrite(
 async function planWrites(tx: UserTransaction, transition: EventTransition): Promise<NewWrite[]> {
   const { previous, record } = transition;
   const failedWrite = await takeFailedWrite(tx, transition);
-  if (previous && previous.calendarId === record?.calendarId) {
+  if (previous && !isDeletedAtProvider(previous) && previous.calendarId === record?.calendarId) {
     if (failedWrite) return resolveFailedWrite(tx, failedWrite, record);
     const isEdited = record.writeStatus === 'pending' && !hasEventFields(previous, record);
     return isEdited ? [toUpdateWrite(previous, record)] : [];
@@ -74,6 +78,10 @@ async function planWrites(tx: UserTransaction, transition: EventTransition): Pro
   }
   if (record?.writeStatus === 'pending') writes.push({ operation: 'create', baseEvent: record });
   return writes;
+}
+
+async function isBlockEvent({ db, user }: UserTransaction, eventId: string): Promise<boolean> {
+  return (await selectRecords(db, 'block', user.id, eq(blocks.eventId, eventId))).length > 0;
 }
 
 /** Queues the external writes for the user's event changes, and returns the accounts affected. */
@@ -99,12 +107,17 @@ export async function queueEventWrites(
   const accountIds = new Set<string>();
   for (const transition of transitions) {
     for (const write of await planWrites(tx, transition)) {
-      const { calendarId, externalId } = write.baseEvent;
+      const { calendarId } = write.baseEvent;
       const accountId = externalCalendars.find(({ id }) => id === calendarId)?.accountId;
       if (!accountId) continue;
+      const { id: eventId, previous } = transition;
+      const isCreate = write.operation === 'create';
+      // A failed write's `baseEvent` can date from before the event's create completed.
+      const externalId = isCreate ? null : (previous?.externalId ?? null);
+      const isPrivate = isCreate && (await isBlockEvent(tx, eventId));
       await tx.db
         .insert(eventWrites)
-        .values({ ...write, userId, calendarId, externalId, eventId: transition.id });
+        .values({ ...write, userId, calendarId, externalId, eventId, isPrivate });
       accountIds.add(accountId);
     }
   }

@@ -2,16 +2,19 @@ import { randomUUID } from 'node:crypto';
 
 import {
   type CalendarEvent,
+  diffEventFields,
   getEventInterval,
+  getSettledStatus,
+  hasEventFields,
   type Interval,
   type RecordChange,
   toDeletion,
   toInstant,
   toUpsert,
+  updateOverriddenEdit,
 } from '@daylark/core';
 import { and, eq, inArray, isNotNull, isNull, type SQL } from 'drizzle-orm';
 
-import { hasEventFields } from '../../adapters/calendar/eventFields.ts';
 import { selectRecords } from '../../db/records.ts';
 import type { UserTransaction } from '../../db/runUserTransaction.ts';
 import {
@@ -104,20 +107,30 @@ function resolveLocalFields(
   state: StoredState,
   event: ExternalEvent,
   fields: SyncedFields,
-): Pick<CalendarEvent, 'id' | 'source' | 'writeStatus'> | undefined {
+): Pick<CalendarEvent, 'id' | 'source' | 'writeStatus' | 'overriddenEdit'> | undefined {
   const stored = state.storedEvents.get(fields.externalId);
   const write = state.writesByExternalId.get(fields.externalId);
   if (write) {
     // A pending write detects a conflict itself when it runs; a failed one may never run again.
     const isOverridden = stored && write.isFailed && !hasEventFields(fields, write.baseEvent);
     if (!isOverridden) return undefined;
-    const isDelivered = write.operation === 'update' && hasEventFields(fields, stored);
-    return { ...stored, writeStatus: isDelivered ? 'synced' : 'overridden' };
+    const overridden = diffEventFields(fields, diffEventFields(write.baseEvent, stored));
+    const overriddenEdit =
+      write.operation === 'delete'
+        ? { operation: write.operation, fields: {} }
+        : updateOverriddenEdit(stored.overriddenEdit, { accepted: {}, overridden });
+    const record = { ...stored, overriddenEdit };
+    return { ...record, writeStatus: getSettledStatus(record) };
   }
   if (stored) return hasSyncedFields(stored, fields) ? undefined : stored;
   if (isUnconfirmedCreate(state, event, fields)) return undefined;
   return (
-    findKeptEvent(state, fields) ?? { id: randomUUID(), source: 'provider', writeStatus: 'synced' }
+    findKeptEvent(state, fields) ?? {
+      id: randomUUID(),
+      source: 'provider',
+      writeStatus: 'synced',
+      overriddenEdit: null,
+    }
   );
 }
 
@@ -139,12 +152,13 @@ export async function reconcileEvents(
     const fields = normalizeEvent(event);
     const localFields = fields && resolveLocalFields(state, event, fields);
     if (!localFields) continue;
-    const { id, source, writeStatus } = localFields;
+    const { id, source, writeStatus, overriddenEdit } = localFields;
     providerChanges.push(
       toUpsert('event', {
         id,
         source,
         writeStatus,
+        overriddenEdit,
         calendarId,
         updatedAt,
         failedOperation: null,

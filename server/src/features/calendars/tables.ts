@@ -5,6 +5,8 @@ import {
   EVENT_SOURCES,
   EVENT_WRITE_OPERATIONS,
   EVENT_WRITE_STATUSES,
+  type EventFields,
+  type OverriddenEdit,
   READ_ONLY_REASONS,
 } from '@daylark/core';
 import {
@@ -18,7 +20,6 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import type { EventFields } from '../../adapters/calendar/eventFields.ts';
 import { instant, instantOrDate } from '../../db/columnTypes.ts';
 import { createSyncColumns, createSyncIndex, createUserIdColumn } from '../../db/userColumns.ts';
 
@@ -72,6 +73,7 @@ export const events = pgTable(
     readOnlyReason: text({ enum: READ_ONLY_REASONS }),
     writeStatus: text({ enum: EVENT_WRITE_STATUSES }).notNull().default('synced'),
     failedOperation: text({ enum: EVENT_WRITE_OPERATIONS }),
+    overriddenEdit: jsonb().$type<OverriddenEdit>(),
     updatedAt: instant().notNull(),
   },
   (table) => [
@@ -101,6 +103,8 @@ export const eventWrites = pgTable(
     baseEvent: jsonb().$type<CalendarEvent>().notNull(),
     /** Empty unless `operation` is `update`. */
     changedFields: jsonb().$type<Partial<EventFields>>().notNull().default({}),
+    /** Also marks the event private and removes the provider's reminders. Set for blocks. */
+    isPrivate: boolean().notNull().default(false),
     attemptCount: integer().notNull().default(0),
     /** A failed write waits for the user to retry or discard it. */
     isFailed: boolean().notNull().default(false),

@@ -1,3 +1,4 @@
+import { type EventChanges } from '@daylark/core';
 import { and, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
 
 import type { Queryable } from '../../db/database.ts';
@@ -17,6 +18,10 @@ export function selectWrites(tx: UserTransaction, condition: SQL): Promise<Event
     .orderBy(eventWrites.sequence);
 }
 
+export function combineChanges(writes: readonly EventWrite[]): EventChanges {
+  return writes.reduce((changes, write) => ({ ...changes, ...write.changedFields }), {});
+}
+
 export function matchWrites(writes: readonly EventWrite[]): SQL {
   return inArray(
     eventWrites.id,
@@ -32,8 +37,8 @@ export async function deleteWrites(
 }
 
 /**
- * The next write of each event on the account's calendars, in order. A write's result changes the
- * writes behind it, so read again until the list is empty.
+ * The next write of each event on the account's calendars, least attempted first. A write's result
+ * changes the writes behind it, so read again until the list is empty.
  */
 export async function listPendingWrites(
   db: Queryable,
@@ -51,5 +56,8 @@ export async function listPendingWrites(
     .orderBy(eventWrites.eventId, eventWrites.sequence);
   return rows
     .filter((row): row is PendingWrite => !row.isFailed && row.calendarExternalId !== null)
-    .sort((first, second) => first.sequence - second.sequence);
+    .sort(
+      (first, second) =>
+        first.attemptCount - second.attemptCount || first.sequence - second.sequence,
+    );
 }

@@ -1,14 +1,33 @@
 import { randomUUID } from 'node:crypto';
 
-import { type CalendarEvent, toDeletion, toInstant, toUpsert } from '@daylark/core';
+import {
+  type CalendarEvent,
+  type EventChanges,
+  getSettledStatus,
+  hasChanges,
+  hasEventFields,
+  mergeEventFields,
+  omitEventFields,
+  pickEventFields,
+  toDeletion,
+  toInstant,
+  toUpsert,
+  updateOverriddenEdit,
+} from '@daylark/core';
 import { and, eq, ne } from 'drizzle-orm';
 
 import { selectRecords } from '../../db/records.ts';
 import type { UserTransaction } from '../../db/runUserTransaction.ts';
-import { type ExternalEvent, normalizeEvent } from './externalEvents.ts';
+import { type ExternalEvent, normalizeEvent, type SyncedFields } from './externalEvents.ts';
 import { saveProviderChanges } from './saveProviderChanges.ts';
 import { events, eventWrites } from './tables.ts';
-import { deleteWrites, type EventWrite, matchWrites, selectWrites } from './writeQueue.ts';
+import {
+  combineChanges,
+  deleteWrites,
+  type EventWrite,
+  matchWrites,
+  selectWrites,
+} from './writeQueue.ts';
 
 /** A write, and what the user has since done to the same external event. */
 type WriteChain = {
@@ -18,6 +37,11 @@ type WriteChain = {
   /** Undefined once the user has deleted the event or moved it to another calendar. */
   event: CalendarEvent | undefined;
 };
+
+/** The user did not make such a write, so its failure is not reported. */
+function isPrivacyOnly({ operation, changedFields }: EventWrite): boolean {
+  return operation === 'update' && !hasChanges(changedFields);
+}
 
 /** Returns undefined for a write that already has a result, so a result can be reported twice. */
 async function loadWriteChain(
@@ -38,14 +62,12 @@ async function loadWriteChain(
   return { ...chain, event };
 }
 
-async function rebaseWrites(
+async function updateWrites(
   tx: UserTransaction,
   writes: EventWrite[],
-  baseEvent: CalendarEvent,
+  fields: Partial<EventWrite>,
 ): Promise<void> {
-  if (writes.length === 0) return;
-  const { externalId } = baseEvent;
-  await tx.db.update(eventWrites).set({ baseEvent, externalId }).where(matchWrites(writes));
+  if (writes.length > 0) await tx.db.update(eventWrites).set(fields).where(matchWrites(writes));
 }
 
 /** A poll can import an event whose create succeeded without an answer. */
@@ -74,18 +96,16 @@ export async function completeWrite(
   const { write, laterUpdates, laterDeletes, event } = chain;
   const externalId = result?.externalId ?? write.externalId;
   const syncedFields = result && 'start' in result ? normalizeEvent(result) : null;
-  const baseEvent = { ...write.baseEvent, ...write.changedFields, ...syncedFields, externalId };
   await deleteWrites(tx, [write]);
-  await rebaseWrites(tx, [...laterUpdates, ...laterDeletes], baseEvent);
+  // Later writes keep their `baseEvent`, so that they still detect the other writer's changes.
+  await updateWrites(tx, [...laterUpdates, ...laterDeletes], { externalId });
 
   const copies = await findImportedCopies(tx, write, externalId);
   const changes = copies.map(({ id }) => toDeletion('event', id));
-  if (event && laterUpdates.length > 0) {
-    changes.push(toUpsert('event', { ...event, externalId }));
-  } else if (event) {
-    changes.push(
-      toUpsert('event', { ...event, ...syncedFields, externalId, writeStatus: 'synced' }),
-    );
+  if (event) {
+    const record = { ...event, ...syncedFields, ...combineChanges(laterUpdates), externalId };
+    const writeStatus = laterUpdates.length > 0 ? 'pending' : getSettledStatus(record);
+    changes.push(toUpsert('event', { ...record, writeStatus }));
   }
   await saveProviderChanges(tx, changes);
 }
@@ -95,10 +115,19 @@ export async function completeWrite(
  * another calendar after a move, or reserved by a block that the user can still restore.
  */
 function createDetachedEvent(
-  { baseEvent }: EventWrite,
+  { baseEvent, calendarId, externalId }: EventWrite,
   fields: Partial<CalendarEvent>,
 ): CalendarEvent {
-  return { ...baseEvent, id: randomUUID(), source: 'provider', failedOperation: null, ...fields };
+  return {
+    ...baseEvent,
+    id: randomUUID(),
+    calendarId,
+    externalId,
+    source: 'provider',
+    failedOperation: null,
+    overriddenEdit: null,
+    ...fields,
+  };
 }
 
 /** Records a write that the external calendar refuses. An undeleted event becomes visible again. */
@@ -106,6 +135,7 @@ export async function failWrite(tx: UserTransaction, writeId: string): Promise<v
   const chain = await loadWriteChain(tx, writeId);
   if (!chain) return;
   const { write, laterUpdates, laterDeletes } = chain;
+  if (isPrivacyOnly(write)) return deleteWrites(tx, [write]);
   // A retry recomputes the changed fields from the event, which has these updates.
   await deleteWrites(tx, laterUpdates);
   const event = write.operation === 'delete' ? createDetachedEvent(write, {}) : chain.event;
@@ -121,36 +151,89 @@ export async function failWrite(tx: UserTransaction, writeId: string): Promise<v
     await deleteWrites(tx, [write, ...laterDeletes]);
   } else {
     await deleteWrites(tx, [write]);
-    await rebaseWrites(tx, laterDeletes, write.baseEvent);
+    await updateWrites(tx, laterDeletes, { baseEvent: write.baseEvent });
   }
 }
 
-/**
- * Drops an update or delete because the external event changed first, and leaves an `overridden`
- * event to tell the user. `externalEvent` is null when the external event was deleted.
- */
-export async function overrideWrite(
-  tx: UserTransaction,
-  writeId: string,
-  externalEvent: ExternalEvent | null,
-): Promise<void> {
+/** Drops the writes to an event that its external calendar deleted, and leaves a notice. */
+export async function recordExternalDeletion(tx: UserTransaction, writeId: string): Promise<void> {
   const chain = await loadWriteChain(tx, writeId);
   if (!chain) return;
   const { write, laterUpdates, laterDeletes, event } = chain;
   await deleteWrites(tx, [write, ...laterUpdates, ...laterDeletes]);
-  const status = { writeStatus: 'overridden', updatedAt: toInstant(tx.now) } as const;
-  if (externalEvent) {
-    const fields = { ...normalizeEvent(externalEvent), ...status };
-    const record = event ? { ...event, ...fields } : createDetachedEvent(write, fields);
-    await saveProviderChanges(tx, [toUpsert('event', record)]);
-  } else if (event) {
+  if (!event) return;
+  const changes = [toDeletion('event', event.id)];
+  if (![write, ...laterUpdates].every(isPrivacyOnly)) {
     // See `isDeletedAtProvider`.
     const notice = createDetachedEvent(write, {
-      ...status,
+      writeStatus: 'overridden',
+      overriddenEdit: { operation: 'create', fields: pickEventFields(event) },
+      updatedAt: toInstant(tx.now),
       externalId: null,
       busy: false,
       readOnlyReason: 'locked',
     });
-    await saveProviderChanges(tx, [toDeletion('event', event.id), toUpsert('event', notice)]);
+    changes.push(toUpsert('event', notice));
   }
+  await saveProviderChanges(tx, changes);
+}
+
+/** Returns whether the deletion stands. Otherwise the changed event becomes visible again. */
+async function mergeDeletion(
+  tx: UserTransaction,
+  write: EventWrite,
+  current: SyncedFields,
+): Promise<boolean> {
+  if (!current.readOnlyReason && hasEventFields(current, write.baseEvent)) return true;
+  await deleteWrites(tx, [write]);
+  const event = createDetachedEvent(write, {
+    ...current,
+    writeStatus: 'overridden',
+    overriddenEdit: { operation: 'delete', fields: {} },
+    updatedAt: toInstant(tx.now),
+  });
+  await saveProviderChanges(tx, [toUpsert('event', event)]);
+  return false;
+}
+
+/**
+ * Merges an update or delete with `externalEvent`, its calendar's current copy (null if deleted).
+ * Returns the changes still to send, or null if the write is resolved.
+ */
+export async function mergeWrite(
+  tx: UserTransaction,
+  writeId: string,
+  externalEvent: ExternalEvent | null,
+): Promise<EventChanges | null> {
+  const chain = await loadWriteChain(tx, writeId);
+  if (!chain) return null;
+  const { write, event } = chain;
+  if (!externalEvent) {
+    await recordExternalDeletion(tx, writeId);
+    return null;
+  }
+  const current = normalizeEvent(externalEvent);
+  if (!current) {
+    await failWrite(tx, writeId);
+    return null;
+  }
+  if (write.operation === 'delete') return (await mergeDeletion(tx, write, current)) ? {} : null;
+
+  const merge = mergeEventFields(write.baseEvent, write.changedFields, current);
+  const accepted = current.readOnlyReason ? {} : merge.accepted;
+  const overridden = omitEventFields({ ...merge.accepted, ...merge.overridden }, accepted);
+  if (event && hasChanges(overridden)) {
+    const overriddenEdit = updateOverriddenEdit(event.overriddenEdit, { accepted: {}, overridden });
+    const fields = { ...current, ...accepted, ...combineChanges(chain.laterUpdates) };
+    const updatedAt = toInstant(tx.now);
+    await saveProviderChanges(tx, [
+      toUpsert('event', { ...event, ...fields, overriddenEdit, updatedAt }),
+    ]);
+  }
+  if (!hasChanges(accepted) && !write.isPrivate) {
+    await completeWrite(tx, writeId, externalEvent);
+    return null;
+  }
+  await updateWrites(tx, [write], { changedFields: accepted });
+  return accepted;
 }

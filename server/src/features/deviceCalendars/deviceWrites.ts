@@ -1,10 +1,10 @@
-import type { DeviceEvent, DeviceWrite } from '@daylark/core';
+import { isDeepStrictEqual } from 'node:util';
 
-import { hasEventFields } from '../../adapters/calendar/eventFields.ts';
+import { type DeviceEvent, type DeviceWrite } from '@daylark/core';
+
 import type { UserTransaction } from '../../db/runUserTransaction.ts';
-import { normalizeEvent } from '../calendars/externalEvents.ts';
 import { listPendingWrites } from '../calendars/writeQueue.ts';
-import { completeWrite, overrideWrite } from '../calendars/writeResults.ts';
+import { mergeWrite } from '../calendars/writeResults.ts';
 
 export async function listDeviceWrites(
   tx: UserTransaction,
@@ -12,7 +12,7 @@ export async function listDeviceWrites(
 ): Promise<DeviceWrite[]> {
   const writes = await listPendingWrites(tx.db, tx.user.id, accountId);
   return writes.map(
-    ({ id, operation, calendarId, calendarExternalId, externalId, baseEvent, changedFields }) => ({
+    ({
       id,
       operation,
       calendarId,
@@ -20,29 +20,28 @@ export async function listDeviceWrites(
       externalId,
       baseEvent,
       changedFields,
+      isPrivate,
+    }) => ({
+      id,
+      operation,
+      calendarId,
+      calendarExternalId,
+      externalId,
+      baseEvent,
+      changedFields,
+      isPrivate,
     }),
   );
 }
 
 /**
- * Returns whether the phone may apply an update or delete to `event`, its current copy. Otherwise
- * resolves the write: as delivered if the copy already reflects it, or else as overridden.
+ * Returns whether the phone may apply `write` to `event`, its current copy. A write that the merge
+ * has narrowed is refused too, and the phone finds its remainder in the next listing.
  */
 export async function checkWrite(
   tx: UserTransaction,
   write: DeviceWrite,
   event: DeviceEvent | null,
 ): Promise<boolean> {
-  const fields = event && normalizeEvent(event);
-  const isDelivered =
-    write.operation === 'delete'
-      ? event === null
-      : fields !== null && hasEventFields(fields, write.changedFields);
-  if (isDelivered) {
-    await completeWrite(tx, write.id, event);
-    return false;
-  }
-  if (fields?.readOnlyReason === null && hasEventFields(fields, write.baseEvent)) return true;
-  await overrideWrite(tx, write.id, event);
-  return false;
+  return isDeepStrictEqual(await mergeWrite(tx, write.id, event), write.changedFields);
 }

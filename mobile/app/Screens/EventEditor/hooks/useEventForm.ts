@@ -5,6 +5,7 @@ import {
   eventSchema,
   eventUpdateSchema,
   getDefaultCalendar,
+  pickEventFields,
   titleSchema,
 } from '@daylark/core';
 import { useConfirmEventChange } from '@Features/Events/useConfirmEventChange';
@@ -34,6 +35,9 @@ export function useEventForm(
     busy: source.busy ?? true,
   }));
 
+  // A sync can change `event` while the form still shows these values.
+  const [base] = useState(() => event && pickEventFields(event));
+
   const form = useEditorForm<EventValues>({
     recordId: event?.id,
     initialValues,
@@ -45,7 +49,7 @@ export function useEventForm(
     ),
     coupledFields: ['start', 'end', 'allDay'],
     toCreateEdit: (id, fields) => ({ type: 'createEvent', id, fields }),
-    toUpdateEdit: (id, fields) => ({ type: 'updateEvent', id, fields }),
+    toUpdateEdit: (id, fields) => ({ type: 'updateEvent', id, fields: { ...fields, base } }),
     savedText: EVENT_EDITOR_TEXT.saved,
   });
 

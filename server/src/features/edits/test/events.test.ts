@@ -48,6 +48,7 @@ describe('events', () => {
         readOnlyReason: null,
         writeStatus: 'synced',
         failedOperation: null,
+        overriddenEdit: null,
         updatedAt: '2027-05-11T09:00:00.000Z',
       });
   });
