@@ -1,4 +1,4 @@
-import type { LocalDate } from '../time/types.ts';
+import type { LocalDate, Weekday } from '../time/types.ts';
 
 /** Character offsets; `end` is exclusive. */
 export type Span = { start: number; end: number };
@@ -18,8 +18,13 @@ export type DateMention = Span & {
   /** The inclusive end of a `range` or `period`. */
   lastDate?: LocalDate;
   form: 'day' | 'weekday' | 'range' | 'period';
-  /** The TIMEX expression, in which `X` marks what the text leaves out: `XXXX-03-15`. */
-  timex: string;
+  isMonth?: boolean;
+  /** The text gives no month: "the 15th". */
+  isDayOfMonth?: boolean;
+  /** The words can also be part of a title: "3/4", "for Christmas". Another date outranks them. */
+  isWeak?: boolean;
+  /** The words count from another date, here taken as today: "the next day", "that week". */
+  relativeUnit?: 'day' | 'week';
 };
 
 export type TimeMention = Span & { kind: 'time'; time: ClockTime };
@@ -28,7 +33,16 @@ export type DayPartMention = Span & { kind: 'dayPart'; dayPart: DayPart; isToday
 export type DurationMention = Span & { kind: 'duration'; durationMin: number; monthCount?: number };
 export type InvalidDateMention = Span & { kind: 'invalidDate' };
 export type AllDayMention = Span & { kind: 'allDay' };
-export type RecurrenceMention = Span & { kind: 'recurrence'; phrase: string };
+export type ZoneMention = Span & { kind: 'zone'; timeZone: string };
+
+/** With no `weekdays`, a weekly repeat falls on the weekday of its first date. */
+export type Repeat = {
+  frequency: 'DAILY' | 'WEEKLY' | 'MONTHLY' | 'YEARLY';
+  interval: number;
+  weekdays: Weekday[];
+};
+/** `repeat` is absent when no rule expresses the words: "hourly", "3 times a week". */
+export type RecurrenceMention = Span & { kind: 'recurrence'; phrase: string; repeat?: Repeat };
 
 export type Mention =
   | DateMention
@@ -37,6 +51,7 @@ export type Mention =
   | DurationMention
   | InvalidDateMention
   | AllDayMention
+  | ZoneMention
   | RecurrenceMention;
 
 export function getMatchSpan(match: RegExpExecArray): Span {

@@ -1,9 +1,10 @@
-import { addDays, getWeekday, isLocalDate, listDates } from '../time/dates.ts';
+import { addDays, countDaysBetween, getWeekday, getWeekStart, isLocalDate } from '../time/dates.ts';
 import type { LocalDate } from '../time/types.ts';
-import { WEEK_DAY_COUNT } from '../time/units.ts';
 import { toLocalDate } from '../time/zones.ts';
+import { advanceToWeekday } from './calendarDates.ts';
 import type { DateMention } from './mention.ts';
 import { regex } from './regex.ts';
+import { parseWeekday } from './scanWrittenDates.ts';
 import type { TimeSpec } from './timeSpec.ts';
 import {
   areAdjacent,
@@ -16,27 +17,62 @@ import {
   type TimeReading,
   type Utterance,
 } from './utterance.ts';
-import { WEEKDAY } from './vocabulary.ts';
+import { DESCRIBED_NOUN, WEEKDAY } from './vocabulary.ts';
 
 const WEEKDAY_PATTERN = regex`\b${WEEKDAY}\b`;
 
 /** The first date from `firstDate` that has the weekday of `date`. */
 export function alignWeekday(date: LocalDate, firstDate: LocalDate): LocalDate {
-  return (
-    listDates(firstDate, WEEK_DAY_COUNT).find((other) => getWeekday(other) === getWeekday(date)) ??
-    date
-  );
+  return advanceToWeekday(firstDate, getWeekday(date));
 }
 
 export function omitDates(spec: TimeSpec): TimeSpec {
-  const { date, lastDate, isPeriod, isWeekday, conflictingDate, hasInvalidDate, ...rest } = spec;
+  const {
+    date,
+    lastDate,
+    isPeriod,
+    isWeekday,
+    conflictingDate,
+    hasInvalidDate,
+    relativeUnit,
+    ...rest
+  } = spec;
   return rest;
+}
+
+/** Counts "the next day" or "Friday that week" from `baseDate`. Other dates are unchanged. */
+export function rebaseDates(
+  { relativeUnit, ...spec }: TimeSpec,
+  today: LocalDate,
+  baseDate: LocalDate,
+): TimeSpec {
+  if (!relativeUnit || !spec.date) return spec;
+  const dayCount =
+    relativeUnit === 'day'
+      ? countDaysBetween(today, baseDate)
+      : countDaysBetween(getWeekStart(today), getWeekStart(baseDate));
+  return {
+    ...spec,
+    date: addDays(spec.date, dayCount),
+    lastDate: spec.lastDate && addDays(spec.lastDate, dayCount),
+  };
 }
 
 /** Drops the dates that name something: "prepare Monday's slides tomorrow", "Sunday roast on Saturday". */
 function listDateMentions(utterance: Utterance): DateMention[] {
   const { text, mentions } = utterance;
-  return filterMentions(mentions, 'date').filter((mention, index, dates) => {
+  const allDates = filterMentions(mentions, 'date');
+  const hasExplicitDate = allDates.some(({ isWeak }) => !isWeak);
+  const isJoined = (mention: DateMention): boolean =>
+    allDates.some(
+      (other) =>
+        other !== mention &&
+        (formsRange(utterance, mention, other) || (mention.isMonth && other.isDayOfMonth)),
+    );
+  const candidates = allDates.filter(
+    (mention) => !mention.isWeak || !hasExplicitDate || isJoined(mention),
+  );
+  return candidates.filter((mention, index, dates) => {
     const next = dates[index + 1];
     if (!next) return true;
     const isAttribute =
@@ -44,7 +80,15 @@ function listDateMentions(utterance: Utterance): DateMention[] {
       isPrecededBy(text, next, 'on') &&
       !areAdjacent(utterance, mention, next) &&
       !/\bremind\b/i.test(text);
-    return !isAttribute && !isFollowedBy(text, mention, "'s");
+    const describesNoun =
+      mention.form === 'weekday' &&
+      next.form !== 'period' &&
+      isFollowedBy(text, mention, DESCRIBED_NOUN) &&
+      !isPrecededBy(text, mention, 'on|by|due|from|me') &&
+      !/\b(?:and|or|then|about|for|of|to|until|through)\b/i.test(
+        text.slice(mention.end, next.start),
+      );
+    return !isAttribute && !describesNoun && !isFollowedBy(text, mention, "'s");
   });
 }
 
@@ -61,12 +105,11 @@ function combineDates(
     const today = toLocalDate(utterance.now, utterance.timeZone);
     return alignWeekday(
       weekday.date,
-      period.date < today && today <= period.lastDate ? today : period.date,
+      !period.relativeUnit && period.date < today && today <= period.lastDate ? today : period.date,
     );
   }
   if (!areAdjacent(utterance, first, second)) return undefined;
-  const isDayOfMonth =
-    period && /^\w{4}-\d\d$/.test(period.timex) && day.timex.startsWith('XXXX-XX');
+  const isDayOfMonth = period?.isMonth && day.isDayOfMonth;
   const date = isDayOfMonth ? period.date.slice(0, 8) + day.date.slice(8) : day.date;
   return isLocalDate(date) ? date : undefined;
 }
@@ -77,11 +120,10 @@ function findConflictingDate(
   date: LocalDate,
 ): LocalDate | undefined {
   const words = mentions.map(({ start, end }) => text.slice(start, end)).join(' ');
-  const weekday = WEEKDAY_PATTERN.exec(words)?.[0].slice(0, 3).toLowerCase();
+  const name = WEEKDAY_PATTERN.exec(words)?.[0];
+  const weekday = name && parseWeekday(name);
   if (!weekday || weekday === getWeekday(date)) return undefined;
-  return listDates(addDays(date, -3), WEEK_DAY_COUNT).find(
-    (other) => getWeekday(other) === weekday,
-  );
+  return advanceToWeekday(addDays(date, -3), weekday);
 }
 
 export function readDates(utterance: Utterance): TimeReading {
@@ -101,6 +143,7 @@ export function readDates(utterance: Utterance): TimeReading {
   const spec = {
     date,
     ...(!combinedDate && { lastDate, isWeekday: form === 'weekday', isPeriod: form === 'period' }),
+    relativeUnit: usedMentions.find(({ relativeUnit }) => relativeUnit)?.relativeUnit,
     conflictingDate: findConflictingDate(utterance.text, usedMentions, date),
     ...readBound(utterance.text, first),
   };

@@ -2,6 +2,7 @@ import { addDays, addMonths } from '../time/dates.ts';
 import { DAY_MIN, MINUTE_MS } from '../time/units.ts';
 import { toMinuteOfDay } from '../time/wallTimes.ts';
 import { toLocalDate, toWallTime } from '../time/zones.ts';
+import { advanceToWeekday } from './calendarDates.ts';
 import type { Mention } from './mention.ts';
 import { readDates } from './readDates.ts';
 import { regex } from './regex.ts';
@@ -16,14 +17,12 @@ import {
   type TimeReading,
   type Utterance,
 } from './utterance.ts';
-import { DAY_NAME, DAY_PART } from './vocabulary.ts';
+import { DAY_NAME, DAY_PART, DESCRIBED_NOUN } from './vocabulary.ts';
 
 const WHOLE_DAY_PART_PATTERN = regex`
   ^(?:block|reserve|hold|keep)(?: out| off)? (?:(?:my|the|this|next) )?(?:${DAY_NAME}|${DAY_PART})\b
   |^(?:i'm|i am) (?:off|out|away|busy|unavailable)\b(?! (?:to|for)\b)
   |\b${DAY_PART} off$|\b(?:all|whole|entire) (?:${DAY_NAME} )?${DAY_PART}\b`;
-/** A noun that the word before it describes, other than the kind of record: "weekly report". */
-const DESCRIBED_NOUN = `(?!(?:at|on|in|to|for|from|by|until|starting|and|with|about|event|alarm|this|next|${DAY_NAME}|reminders?|alert|notification|tasks?|to-?dos?)\\b)[a-z]+`;
 
 function readClockTimes(utterance: Utterance): TimeReading {
   const { text } = utterance;
@@ -94,12 +93,58 @@ function readFlag({ mentions }: Utterance, kind: Mention['kind'], spec: TimeSpec
   return usedMentions.length > 0 ? { spec, usedMentions } : EMPTY_READING;
 }
 
-/** Combines the mentions of `utterance` into one description of a time. */
-export function readTimeSpec(utterance: Utterance): TimeReading {
+function readZone({ mentions }: Utterance): TimeReading {
+  const zones = filterMentions(mentions, 'zone');
+  return zones[0] ? { spec: { timeZone: zones[0].timeZone }, usedMentions: zones } : EMPTY_READING;
+}
+
+/** The repeat, its first date if it names weekdays, and its end: "until 28 May", "for 6 weeks". */
+export function readRepeat({ text, mentions, now, timeZone }: Utterance): TimeReading {
+  // In "weekly review" the adjective is part of the title.
+  const recurrences = filterMentions(mentions, 'recurrence').filter(
+    (mention) =>
+      !(/ly$|^everyday$/i.test(mention.phrase) && isFollowedBy(text, mention, DESCRIBED_NOUN)),
+  );
+  const repeat = recurrences.find((mention) => mention.repeat)?.repeat;
+  if (!repeat) return { spec: {}, usedMentions: recurrences };
+  const today = toLocalDate(now, timeZone);
+  const dates = filterMentions(mentions, 'date');
+  const end = dates.find((mention) => isPrecededBy(text, mention, 'until|through|ending(?: on)?'));
+  const [date] = repeat.weekdays.map((weekday) => advanceToWeekday(today, weekday)).sort();
+  const spec = { repeat, ...(date && { date, isWeekday: true }) };
+  if (end)
+    return {
+      spec: { ...spec, repeatLastDate: end.lastDate ?? end.date },
+      usedMentions: [...recurrences, end],
+    };
+
+  const length = filterMentions(mentions, 'duration').find(
+    (mention) => mention.durationMin > DAY_MIN && isPrecededBy(text, mention, 'for'),
+  );
+  if (!length) return { spec, usedMentions: recurrences };
+  const firstDate = dates[0]?.date ?? date ?? today;
+  const endDate = length.monthCount
+    ? addMonths(firstDate, length.monthCount)
+    : addDays(firstDate, Math.ceil(length.durationMin / DAY_MIN));
+  return {
+    spec: { ...spec, repeatLastDate: addDays(endDate, -1) },
+    usedMentions: [...recurrences, length],
+  };
+}
+
+/** Combines the mentions of `source` into one description of a time. */
+export function readTimeSpec(source: Utterance): TimeReading {
+  const repeat = readRepeat(source);
+  const utterance = {
+    ...source,
+    mentions: source.mentions.filter((mention) => !repeat.usedMentions.includes(mention)),
+  };
   const readings = [
+    repeat,
     readDayPart(utterance),
     readDates(utterance),
     readClockTimes(utterance),
+    readZone(utterance),
     readFlag(utterance, 'allDay', { allDay: true }),
     readFlag(utterance, 'invalidDate', { hasInvalidDate: true }),
   ];
@@ -107,13 +152,6 @@ export function readTimeSpec(utterance: Utterance): TimeReading {
   const durations = readDurations(utterance, base);
   return {
     spec: { ...base, ...durations.spec },
-    usedMentions: [
-      ...[...readings, durations].flatMap(({ usedMentions }) => usedMentions),
-      // In "weekly review" the adjective is part of the title.
-      ...filterMentions(utterance.mentions, 'recurrence').filter(
-        (mention) =>
-          !(mention.phrase.endsWith('ly') && isFollowedBy(utterance.text, mention, DESCRIBED_NOUN)),
-      ),
-    ],
+    usedMentions: [...readings, durations].flatMap(({ usedMentions }) => usedMentions),
   };
 }

@@ -23,7 +23,7 @@ const NON_TIME_SUFFIX = regex`
   |^[ -](?:on|to)[ -]one (?:with|meeting)\b`;
 const STRONG_PREFIX = regex`\b(?:at|around|until)(?: about)? $`;
 const WEAK_PREFIX = regex`
-  (?:^|\b(?:by|from|to|after|before|about|my|the|no|wait|meant?|actually|sorry|rather|say
+  (?:^|\b(?:by|due|from|to|after|before|about|my|the|no|wait|meant?|actually|sorry|rather|say
   |make (?:it|that)|morning|afternoon|evening|${DAY_NAME}(?:'s)?),? )$`;
 /** A number that counts something is followed by its noun, and not by one of these. */
 const PHRASE_END = regex`
@@ -67,10 +67,7 @@ function isBareHour(prefix: string, suffix: string, isOnlyNumber: boolean): bool
   return WEAK_PREFIX.test(prefix);
 }
 
-/**
- * Finds each clock time separately. The date library misses bare hours ("from 11 to 1", "after 3")
- * and reads "move my 3pm to 4pm" as one range.
- */
+/** Finds each clock time separately, since "move my 3pm to 4pm" is not a range. */
 export function recognizeTimes(text: string): TimeMention[] {
   const matches = [...text.matchAll(TIME_PATTERN)];
   const mentions: TimeMention[] = [];

@@ -3,6 +3,7 @@ import { DAY_WINDOW_RANGES } from '../time/hours.ts';
 import type { LocalDate, TimeRange } from '../time/types.ts';
 import { DAY_MIN, MINUTE_MS, WEEK_DAY_COUNT } from '../time/units.ts';
 import { resolveLocalTime, toLocalDate, toWallTime } from '../time/zones.ts';
+import { advanceToWeekday } from './calendarDates.ts';
 import type { ClockTime, DayPart } from './mention.ts';
 import type { TimeSpec, UserTime } from './timeSpec.ts';
 
@@ -68,7 +69,8 @@ export function resolveStart(
   when: TimeSpec,
   options: UserTime & { title: string; prefersDaytime?: boolean },
 ): number {
-  const { now, timeZone, title, prefersDaytime = DAYTIME_TITLE_PATTERN.test(title) } = options;
+  const { now, title, prefersDaytime = DAYTIME_TITLE_PATTERN.test(title) } = options;
+  const timeZone = when.timeZone ?? options.timeZone;
   const today = toLocalDate(now, timeZone);
   const date = when.date ?? today;
   const dayPart = when.dayPart ?? (time.isExact ? undefined : inferDayPart(title));
@@ -83,7 +85,13 @@ export function resolveStart(
   const minute = minuteBeforeEnd ?? selectReading(time, dayPart);
   const start = toTime(date, minute, timeZone);
   if (start + MINUTE_MS > now || date !== today) return start;
-  if (when.isWeekday) return toTime(addDays(date, WEEK_DAY_COUNT), minute, timeZone);
+  if (when.isWeekday) {
+    const weekdays = when.repeat?.weekdays ?? [];
+    const [nextDate] = weekdays
+      .map((weekday) => advanceToWeekday(addDays(date, 1), weekday))
+      .sort();
+    return toTime(nextDate ?? addDays(date, WEEK_DAY_COUNT), minute, timeZone);
+  }
 
   if (!time.isExact && !dayPart && minuteBeforeEnd === undefined && minute < HALF_DAY_MIN) {
     const eveningStart = toTime(date, minute + HALF_DAY_MIN, timeZone);
@@ -100,10 +108,10 @@ export function resolveStart(
 export function resolveEnd(
   start: number,
   when: TimeSpec,
-  timeZone: string,
+  userTimeZone: string,
   defaultDurationMin = DEFAULT_DURATION_MIN,
 ): number {
-  const { endTime, durationMin = defaultDurationMin } = when;
+  const { endTime, durationMin = defaultDurationMin, timeZone = userTimeZone } = when;
   const date = (!when.isPeriod && when.lastDate) || toLocalDate(start, timeZone);
   const minutes = endTime ? listReadings(endTime) : [];
   const ends = [...minutes, ...minutes.map((minute) => minute + DAY_MIN)].map((minute) =>

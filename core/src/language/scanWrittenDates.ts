@@ -16,6 +16,8 @@ export type WrittenDate = Span & {
   isRange: boolean;
   /** The later days of the same month in a list such as "May 3, 10 and 17". */
   listedDays: number[];
+  /** The end of a range within the month: "May 3-7". */
+  lastDay: number | null;
 };
 
 type DateFields = Pick<WrittenDate, 'month' | 'day' | 'year' | 'isOrderUnknown'>;
@@ -53,14 +55,23 @@ export function parseWeekday(text: string): Weekday | null {
   return WEEKDAYS.find((weekday) => weekday.startsWith(key)) ?? null;
 }
 
+/** 1 for January, and 0 when `name` is not a month's name or abbreviation. */
+export function parseMonth(name: string): number {
+  return MONTH_KEYS.indexOf(name.slice(0, 3).toLowerCase()) + 1;
+}
+
+/** Reads a numeric date in the given order, or in the only order that is possible. */
+export function applyDateOrder(date: WrittenDate, isDayFirst: boolean): WrittenDate {
+  const isSwapped = date.isOrderUnknown && (date.month > 12 || (isDayFirst && date.day <= 12));
+  return isSwapped ? { ...date, month: date.day, day: date.month } : date;
+}
+
 function readFields(groups: Partial<Record<string, string>>): DateFields {
   const yearText = groups.isoYear ?? groups.numericYear ?? groups.shortYear ?? groups.year;
   const monthName = groups.leadingMonth ?? groups.trailingMonth;
   return {
     year: yearText ? Number(yearText.padStart(4, '20')) : null,
-    month: monthName
-      ? MONTH_KEYS.indexOf(monthName.slice(0, 3).toLowerCase()) + 1
-      : Number(groups.isoMonth ?? groups.first),
+    month: monthName ? parseMonth(monthName) : Number(groups.isoMonth ?? groups.first),
     day: parseInt(groups.isoDay ?? groups.trailingDay ?? groups.leadingDay ?? groups.second ?? ''),
     isOrderUnknown: groups.first !== undefined,
   };
@@ -91,15 +102,13 @@ function readMatch(text: string, match: RegExpExecArray): WrittenDate | null {
   const isModalVerb = groups.trailingMonth === 'may' && /^ (?:be|not|also|have)\b/.test(suffix);
   if (isModalVerb) return null;
 
-  const before = WEEKDAY_PREFIX.exec(prefix);
-  const after = before ? null : WEEKDAY_SUFFIX.exec(suffix);
-  const weekdayText = before?.[1] ?? after?.[1] ?? after?.[2];
   const laterDays = groups.trailingDays ?? groups.leadingDays ?? '';
   return {
     ...fields,
-    start: match.index - (before?.[0].length ?? 0),
-    end: end + (after?.[0].length ?? 0),
-    weekday: weekdayText ? parseWeekday(weekdayText) : null,
+    start: match.index,
+    end,
+    weekday: null,
+    lastDay: Number(/(?:-|to|through) ?(\d+)/i.exec(laterDays)?.[1]) || null,
     isRange: laterDays !== '',
     listedDays: /-|to|through|or/.test(laterDays)
       ? []
@@ -107,16 +116,33 @@ function readMatch(text: string, match: RegExpExecArray): WrittenDate | null {
   };
 }
 
+/** Each date that names a day and a month, without its weekday, in time linear in `text`. */
+export function matchWrittenDates(text: string): WrittenDate[] {
+  if (!/\d/.test(text)) return [];
+  return [...text.matchAll(DATE_PATTERN)].flatMap((match) => readMatch(text, match) ?? []);
+}
+
+function includeWeekday(text: string, date: WrittenDate): WrittenDate {
+  const { start, end } = date;
+  const before = WEEKDAY_PREFIX.exec(text.slice(Math.max(0, start - CONTEXT_LENGTH), start));
+  const after = before ? null : WEEKDAY_SUFFIX.exec(text.slice(end, end + CONTEXT_LENGTH));
+  const weekdayText = before?.[1] ?? after?.[1] ?? after?.[2];
+  return {
+    ...date,
+    start: start - (before?.[0].length ?? 0),
+    end: end + (after?.[0].length ?? 0),
+    weekday: weekdayText ? parseWeekday(weekdayText) : null,
+  };
+}
+
 /**
- * Finds the dates that name a day and a month, in time linear in `text`. Unlike `recognizeDates`,
- * it resolves nothing, because a document's year and date order depend on all of its dates.
+ * The dates of a document, with their weekdays and with each range as one date. Nothing is
+ * resolved, because a document's year and date order depend on all of its dates.
  */
 export function scanWrittenDates(text: string): WrittenDate[] {
   const dates: WrittenDate[] = [];
-  if (!/\d/.test(text)) return dates;
-  for (const match of text.matchAll(DATE_PATTERN)) {
-    const date = readMatch(text, match);
-    if (!date) continue;
+  for (const match of matchWrittenDates(text)) {
+    const date = includeWeekday(text, match);
     const previous = dates.at(-1);
     if (previous && RANGE_GAP.test(text.slice(previous.end, date.start))) {
       previous.end = date.end;

@@ -129,9 +129,13 @@ const CLOCK_REWRITES: Rewrite[] = [
 ];
 
 /** Writes times, dates and durations in digits. Other numbers belong to the title and stay. */
+export const SPOKEN_NUMBER_REWRITES: Rewrite[] = [
+  ...RELATIVE_TIME_REWRITES,
+  ...DURATION_REWRITES,
+  ...DATE_REWRITES,
+  ...CLOCK_REWRITES,
+];
+
 export function convertSpokenNumbers(text: string): string {
-  return [RELATIVE_TIME_REWRITES, DURATION_REWRITES, DATE_REWRITES, CLOCK_REWRITES].reduce(
-    applyRewrites,
-    text,
-  );
+  return applyRewrites(text, SPOKEN_NUMBER_REWRITES);
 }

@@ -1,5 +1,5 @@
-import type { LocalDate } from '../time/types.ts';
-import type { ClockTime, DayPart } from './mention.ts';
+import type { DateOrder, LocalDate } from '../time/types.ts';
+import type { ClockTime, DayPart, Repeat } from './mention.ts';
 
 /** What a request says about a time. Absent fields were not said. */
 export type TimeSpec = {
@@ -25,7 +25,12 @@ export type TimeSpec = {
   allDay?: boolean;
   /** The zone in which `date`, `time` and `endTime` were given: "3pm ET". */
   timeZone?: string;
+  /** `date` counts from another date, here taken as today. `rebaseDates` supplies that date. */
+  relativeUnit?: 'day' | 'week';
+  repeat?: Repeat;
+  /** The inclusive end of `repeat`. */
+  repeatLastDate?: LocalDate;
 };
 
 /** `now` is epoch milliseconds. `dateOrder` defaults from `timeZone`. */
-export type UserTime = { now: number; timeZone: string; dateOrder?: 'dayFirst' | 'monthFirst' };
+export type UserTime = { now: number; timeZone: string; dateOrder?: DateOrder | null };

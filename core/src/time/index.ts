@@ -1,3 +1,4 @@
+export * from './dateOrder.ts';
 export * from './dates.ts';
 export * from './format.ts';
 export * from './hours.ts';

@@ -1,17 +1,15 @@
 import {
-  addDays,
-  getWeekday,
-  isLocalDate,
+  advanceToWeekday,
+  applyDateOrder,
+  buildDate,
   type LocalDate,
   scanWrittenDates,
   toEpochDay,
-  WEEK_DAY_COUNT,
   type Weekday,
-  WEEKDAYS,
   type WrittenDate,
 } from '@daylark/core';
 
-import { applyDateOrder, inferDateOrder } from './inferDateOrder.ts';
+import { inferDateOrder } from './inferDateOrder.ts';
 import { findTermDay, getNearestYear, inferCenterDay, matchesWeekday } from './inferYear.ts';
 
 /** With `onWeekday`, the first such weekday from `written` on: "due Friday" in a dated row. */
@@ -29,11 +27,6 @@ export type DateResolver = (reference: DateReference) => ResolvedDate | null;
 
 const MAX_DAYS_BEFORE_CENTER = 270;
 
-function advanceToWeekday(date: LocalDate, weekday: Weekday): LocalDate {
-  const offset = WEEKDAYS.indexOf(weekday) - WEEKDAYS.indexOf(getWeekday(date));
-  return addDays(date, (offset + WEEK_DAY_COUNT) % WEEK_DAY_COUNT);
-}
-
 function resolveDate(
   { written, onWeekday }: DateReference,
   { isDayFirst, centerDay }: { isDayFirst: boolean; centerDay: number },
@@ -42,10 +35,8 @@ function resolveDate(
   const nearestYear = getNearestYear(fields, centerDay);
   const printedYear = fields.year ?? nearestYear;
   const isMisprinted = !matchesWeekday(fields, printedYear) && matchesWeekday(fields, nearestYear);
-  const date = [isMisprinted ? nearestYear : printedYear, fields.month, fields.day]
-    .map((value) => String(value).padStart(2, '0'))
-    .join('-');
-  if (!isLocalDate(date)) return null;
+  const date = buildDate(isMisprinted ? nearestYear : printedYear, fields.month, fields.day);
+  if (!date) return null;
   return onWeekday ? advanceToWeekday(date, onWeekday) : date;
 }
 

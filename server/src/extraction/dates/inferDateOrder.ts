@@ -1,4 +1,4 @@
-import type { LocalDate, WrittenDate } from '@daylark/core';
+import { applyDateOrder, getDateOrder, type LocalDate, type WrittenDate } from '@daylark/core';
 
 import { countWhere, getMedian } from '../collections.ts';
 import { type CalendarDate, getNearestYear, inferCenterDay, matchesWeekday } from './inferYear.ts';
@@ -9,15 +9,6 @@ type OrderContext = { termDay: number | null; today: LocalDate; timeZone: string
 const MIN_SEQUENCE_LENGTH = 5;
 const MAX_CLASS_INTERVAL_DAYS = 14;
 const MIN_NAMED_DATE_COUNT = 4;
-/** North America and East Asia write the month first. */
-const MONTH_FIRST_ZONE =
-  /^(?:US\/|UTC|Pacific\/Honolulu|Asia\/(?:Manila|Shanghai|Taipei|Tokyo|Seoul)|America\/(?!Argentina|Sao_Paulo|Mexico_City|Bogota|Lima|Santiago|Caracas|Montevideo))/;
-
-/** Reads a numeric date in the given order, or in the only order that is possible. */
-export function applyDateOrder(date: WrittenDate, isDayFirst: boolean): CalendarDate {
-  const isSwapped = date.isOrderUnknown && (date.month > 12 || (isDayFirst && date.day <= 12));
-  return isSwapped ? { ...date, month: date.day, day: date.month } : date;
-}
 
 /** Whether consecutive dates advance by days, as class meetings do, and not by months. */
 function isSchedule(dates: readonly CalendarDate[]): boolean {
@@ -52,5 +43,5 @@ export function inferDateOrder(dates: readonly WrittenDate[], context: OrderCont
     .map((score, index) => score - (monthFirstScores[index] ?? 0))
     .find((value) => value !== 0);
   if (difference !== undefined) return { isDayFirst: difference > 0, isAmbiguous: false };
-  return { isDayFirst: !MONTH_FIRST_ZONE.test(context.timeZone), isAmbiguous: true };
+  return { isDayFirst: getDateOrder(context) === 'dayFirst', isAmbiguous: true };
 }

@@ -1,6 +1,7 @@
 import {
   DAY_NAME,
   type ExtractedItem,
+  findMentions,
   globalRegex,
   type LocalDate,
   MASK,
@@ -8,7 +9,6 @@ import {
   stripRepeatedly,
 } from '@daylark/core';
 
-import { findMentions } from '../../language/dates/findMentions.ts';
 import type { DateResolver } from '../dates/createDateResolver.ts';
 import { capitalizeText, countWords } from '../items/buildTitle.ts';
 import { classifyItem } from '../items/classifyItem.ts';

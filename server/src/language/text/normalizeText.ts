@@ -1,5 +1,6 @@
 import {
   applyRewrites,
+  CHARACTER_REWRITES,
   convertSpokenNumbers,
   DAY_NAME,
   type LocalDate,
@@ -12,20 +13,11 @@ import { COMMAND_VERB, DELETE_VERB, OCCASION_NOUN } from '../lexicon.ts';
 import { applySelfCorrections } from './selfCorrections.ts';
 import { correctSpelling } from './spelling.ts';
 
-const CHARACTER_REWRITES: Rewrite[] = [
-  [/[‘’`]/g, "'"],
-  [/[“”]/g, '"'],
-  [/[‐-―]/g, '-'],
+const PUNCTUATION_REWRITES: Rewrite[] = [
+  ...CHARACTER_REWRITES,
   [/…|\.{2,}/g, ', '],
   [/[\s\p{Cc}\p{Co}]+/gu, ' '],
   [/ ?([,.;!?-])(?:\1)+/g, '$1'],
-];
-
-/** Clock times in typed shorthand, which would otherwise read as a duration or a label. */
-const CLOCK_REWRITES: Rewrite[] = [
-  [/(?<=\bat )([01]?\d|2[0-3])h([0-5]\d)\b/gi, '$1:$2'],
-  [/(?<=\bat )([01]?\d|2[0-3])h\b/gi, '$1:00'],
-  [/(?<=(?:\b(?:at|tomorrow|tonight)|day) )((?:1[0-2]|[1-9])(?::[0-5]\d)?[ap])\b/g, '$1m'],
 ];
 
 const FILLER_REWRITES: Rewrite[] = [
@@ -62,22 +54,15 @@ const CLOSING_PATTERN = regex`
   (?:[,.;:!?-]|\b(?:thanks(?: a lot)?|thank you(?: (?:very|so) much)?|cheers|for me|if you (?:can|could|don't mind)
   |if possible|(?:will|would|could) you|ok|okay|instead|or so|i think|i guess|(?:day)?lark))$`;
 
-/** Normalizing the whole text would also change symbols in a title, such as a superscript. */
-function foldFullWidthForms(text: string): string {
-  return text.replace(/[\uff01-\uff5e]+/g, (characters) => characters.normalize('NFKC'));
-}
-
 function stripPoliteness(text: string): string {
   return stripRepeatedly(stripRepeatedly(text, CLOSING_PATTERN), OPENING_PATTERN);
 }
 
 /** Reduces speech or typing to the plain request. Letter case is kept for the title. */
 export function normalizeText(text: string, today: LocalDate): string {
-  const spelledText = correctSpelling(
-    applyRewrites(foldFullWidthForms(text), CHARACTER_REWRITES).trim(),
-  );
+  const spelledText = correctSpelling(applyRewrites(text, PUNCTUATION_REWRITES).trim());
   const plainText = convertSpokenNumbers(
-    stripPoliteness(applyRewrites(spelledText, [...FILLER_REWRITES, ...CLOCK_REWRITES])),
+    stripPoliteness(applyRewrites(spelledText, FILLER_REWRITES)),
   );
   return stripPoliteness(applySelfCorrections(plainText, today));
 }

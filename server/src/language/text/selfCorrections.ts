@@ -1,4 +1,5 @@
 import {
+  findMentions,
   getMatchSpan,
   globalRegex,
   type LocalDate,
@@ -8,8 +9,6 @@ import {
   regex,
   type Span,
 } from '@daylark/core';
-
-import { findMentions } from '../dates/findMentions.ts';
 
 const MAX_CORRECTION_COUNT = 3;
 

@@ -2,9 +2,8 @@ import {
   applyRewrites,
   DAY_NAME,
   globalRegex,
-  HOUR,
   type Rewrite,
-  TWO_DIGIT_WORD,
+  TIME_SPELLING_REWRITES,
   WEEKDAY,
 } from '@daylark/core';
 
@@ -34,14 +33,6 @@ const KEYWORD_TOLERANCES = Object.entries({
 });
 
 const VARIANT_SPELLINGS = {
-  today: 'to-day|2day|tday|todya',
-  tomorrow: 'to[ -]morrow|tmrw?|tmw|2moro|tomoz|tomoro',
-  tonight: 'to-night|tonite|2nite',
-  Monday: 'mon(?= (?:at|from|\\d)|$)|(?<=\\b(?:on|this|next|by|due|to) )mon|munday|mondy|monady',
-  Tuesday: 'tues?',
-  Wednesday: '(?<!(?:newly|get|be)[ -])weds?',
-  Thursday: 'thurs?|(?<!with )thu(?= (?:at|from|\\d))|(?<=\\b(?:on|this|next|by|due) )thu',
-  Friday: 'fri|firday|fryday|fridy|friady',
   calendar: 'calander|calender',
   meeting: 'meting|meetign|meeing|mtg',
   appointment: 'appt',
@@ -49,11 +40,6 @@ const VARIANT_SPELLINGS = {
   reminder: 'remider|remindr|remainder(?! of)',
   cancel: 'cancle|cansel|canel|cancell',
   delete: 'delet|delte|deleat|dleete',
-  minutes: 'minuts|mintues|minuites',
-  forty: 'fourty',
-  until: "'?till?|untill",
-  through: 'thru',
-  "o'clock": "o'? ?clock",
   "what's": 'whats|wats',
   "when's": 'whens',
   "don't": 'dont|do not',
@@ -65,8 +51,6 @@ const VARIANT_SPELLINGS = {
   'have to': 'gotta',
 };
 
-const END_OF_DAY = '(?:the )?end of (?:the )?day|eod|close of business';
-
 const HOUR_HOMOPHONES: Record<string, string> = { won: '1', to: '2', too: '2', for: '4', ate: '8' };
 
 const REWRITES: Rewrite[] = [
@@ -74,29 +58,11 @@ const REWRITES: Rewrite[] = [
     globalRegex`(?<![\w'])${variants}\b`,
     word,
   ]),
-  [globalRegex`(?<=\d|\b(?:${HOUR}|${TWO_DIGIT_WORD}|clock)\b)[ -]?([ap])(?:\. ?| )m\b\.?`, ' $1m'],
-  [/(?<=\b\d\d?:\d\d|\bat \d\d?)([ap])\b/gi, '$1m'],
-  [globalRegex`(?<=\d|\b${HOUR}|noon)[ -]?ish\b`, ''],
-  [/ ?@ ?(?=\d)/g, ' at '],
   [/\bw\/ ?/gi, 'with '],
-  [/\b(half|quarter)-(past|to)[ -]/gi, '$1 $2 '],
-  [
-    /(?<=\b(?:on|this|next|by|due|to) )sat\b|\bsat(?= (?:(?:at |from )?\d|morning|afternoon|evening|night))/gi,
-    'Saturday',
-  ],
-  [/(?<=\b(?:on|this|next|by|due|to) )sun\b(?! [b-z])|(?<!the )\bsun(?= (?:at )?\d)/gi, 'Sunday'],
   [/\b(my|this|next|the) weak(?=$|[.,?!])/gi, '$1 week'],
   [/^ad\b(?= an?\b)/i, 'add'],
-  [/\b(today|tomorrow|tonight)s\b/gi, "$1's"],
-  [globalRegex`\b(?:(?:this|the) )?(?:up)?coming (?=${WEEKDAY})`, 'this '],
-  [/\b(?:the|this) (?:(?:up)?coming week|week ahead)\b/gi, 'the next 7 days'],
   [globalRegex`(?<=\b(?:cancel|delete|remove|move|push|reschedule) )(${WEEKDAY})s\b`, "$1's"],
-  [globalRegex`\b(?:(?:on|every|all) )?(${WEEKDAY})s\b`, 'every $1'],
-  [
-    globalRegex`\b${END_OF_DAY} (?:on |(?=(?:this |next )?${DAY_NAME}))|(?<=${DAY_NAME}) ${END_OF_DAY}\b`,
-    '',
-  ],
-  [globalRegex`\b${END_OF_DAY}\b`, 'today'],
+  ...TIME_SPELLING_REWRITES,
   [
     globalRegex`(?<=\bat |\b(?:move|push)\b.* to )(won|too?|for|ate)(?=$|[.,?!]| (?:[ap]m|o'clock|thirty|fifteen)\b| ${DAY_NAME}\W*$)`,
     (word) => HOUR_HOMOPHONES[word.toLowerCase()] ?? word,

@@ -57,8 +57,8 @@ export function getSearchRange(
   return getDateRangeInterval(date, Math.min(dayCount, TITLE_SEARCH_DAY_COUNT), timeZone);
 }
 
-function startsAt(item: ScheduleItem, when: TimeSpec, timeZone: string): boolean {
-  const { time, endTime, bound, dayPart } = when;
+function startsAt(item: ScheduleItem, when: TimeSpec, userTimeZone: string): boolean {
+  const { time, endTime, bound, dayPart, timeZone = userTimeZone } = when;
   if (!time && !dayPart) return true;
   if (item.allDay) return false;
   if (time && (bound || endTime)) {

@@ -226,7 +226,7 @@ describe('the card', () => {
       'I heard more than one time, and I add one thing at a time. Only this will be saved.',
     ],
     ['call today at 8am', 'This time has already passed.'],
-    ['call at 3pm EST', 'I read the time in your own time zone.'],
+    ['call at 3pm their time', 'I read the time in your own time zone.'],
     [
       'lunch at 1 on my golf calendar',
       'I can’t add to a calendar called “golf”, so this goes on Daylark.',
