@@ -178,7 +178,7 @@ test('a redirect that starts the app finishes the connection', async ({ page, op
 
 test('Onboarding connects a calendar', async ({ page, openApp, api }) => {
   await openApp({ seed: (account) => account.updateUser({ onboarded: false }) });
-  for (const name of ['When is your day?', 'Wake up to a plan', 'Bring your calendars']) {
+  for (const name of ['When do you work?', 'Wake up to a plan', 'Bring your calendars']) {
     await getButtonContaining(page, 'Next').click();
     await expect(page.getByRole('heading', { name })).toBeVisible();
   }

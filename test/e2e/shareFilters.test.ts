@@ -33,7 +33,7 @@ test('each range lists its weekdays, and weekends only when switched on', async 
   await selectRadio(page, 'Next week');
   const weekdays = ['Mon 17 May', 'Tue 18 May', 'Wed 19 May', 'Thu 20 May', 'Fri 21 May'];
   await expect(headings).toHaveText(weekdays);
-  await toggleHours(page, 'Include weekends');
+  await toggleHours(page, 'Include days off');
   await expect(headings).toHaveText([...weekdays, 'Sat 22 May', 'Sun 23 May']);
 });
 
@@ -71,7 +71,7 @@ test('the duration is remembered, while hours, weekends and zone reset', async (
 }) => {
   await openApp({ path: '/share' });
   await selectDuration(page, '45 min');
-  await toggleHours(page, 'Evening', 'Include weekends');
+  await toggleHours(page, 'Evening', 'Include days off');
   await selectRecipientCity(page, 'Boston');
   await getButton(page, 'Send 3 slots').click();
   await completeShare(page);
@@ -111,7 +111,7 @@ test('a recipient zone adds their time and keeps the preselection out of their n
   await expect(getSlot(page, 'their time')).toHaveCount(0);
 });
 
-for (const change of ['Try next week', 'Make it 15 min', 'Try evening', 'Include weekends']) {
+for (const change of ['Try next week', 'Make it 15 min', 'Try evening', 'Include days off']) {
   test(`"${change}" gives slots in a fully booked week`, async ({ page, openApp }) => {
     await openApp({
       path: '/share',

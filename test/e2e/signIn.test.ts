@@ -40,16 +40,19 @@ test.describe('a new user in Tokyo', () => {
 
     await expect(page.getByRole('button', { name: /^Time zone, .*Tokyo/ })).toBeVisible();
     await page.getByRole('radio', { name: '24-hour' }).click();
-    await showNextPage(page, 'When is your day?');
+    await page.getByRole('textbox', { name: 'Your name' }).fill('Aiko');
+    await showNextPage(page, 'When do you work?');
     await pickTime(page, 'Day ends', '18:30');
-    await expect(page.getByText('9h 30m to plan each day')).toBeVisible();
+    await page.getByRole('switch', { name: 'Daily break' }).click();
     await showNextPage(page, 'Wake up to a plan');
     await pickTime(page, 'Draft my plan at', '06:30');
-    await showNextPage(page, 'Bring your calendars');
-    await showNextPage(page, 'Know when it’s ready');
     await getButton(page, 'Turn on notifications').click();
     await expect(page.getByText('Notifications are on.')).toBeVisible();
+    await showNextPage(page, 'Bring your calendars');
+    await showNextPage(page, 'What’s on your list?');
+    await page.getByRole('textbox', { name: 'First task' }).fill('Write the proposal');
     await getButton(page, 'Start planning').click();
+    await expect(page.getByText(/1 block · 30m · ready/)).toBeVisible();
 
     await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
     await getButton(page, 'Settings').click();
@@ -58,7 +61,14 @@ test.describe('a new user in Tokyo', () => {
     await expect
       .poll(() => account.listRecords('user'))
       .toMatchObject([
-        { clockFormat: '24h', workStart: '09:00', workEnd: '18:30', planTime: '06:30' },
+        {
+          name: 'Aiko',
+          breakHours: { start: '12:30', end: '13:30' },
+          clockFormat: '24h',
+          workStart: '09:00',
+          workEnd: '18:30',
+          planTime: '06:30',
+        },
       ]);
   });
 

@@ -1,4 +1,4 @@
-import type { PlanDraft, PlannedBlock } from '../planning/dailyPlan.ts';
+import type { PlanDraft, PlanItem, PlannedBlock } from '../planning/dailyPlan.ts';
 import { draftPlanForDate } from '../planning/planForDate.ts';
 import {
   applyChanges,
@@ -10,6 +10,11 @@ import {
 } from '../records/recordSet.ts';
 import { toInstantRange } from '../time/intervals.ts';
 import type { LocalDate } from '../time/types.ts';
+import { getWorkDay } from '../time/workWeek.ts';
+
+function getItemId({ taskId, goalId }: PlanItem): string | undefined {
+  return taskId ?? goalId;
+}
 
 /** The changes after which the planner treats `block` as approved. */
 function simulateApproval(userId: string, block: PlannedBlock): RecordChange[] {
@@ -35,7 +40,7 @@ export function draftWeekPlan(
   records: RecordSet,
   { now, dates }: { now: number; dates: readonly LocalDate[] },
 ): PlanDraft {
-  const userId = getUser(records).id;
+  const user = getUser(records);
   const plan: PlanDraft = { blocks: [], unplannedItems: [] };
   // Only a request for that one date asks for work on a day off.
   const mode = dates.length > 1 ? 'scheduled' : 'allTasks';
@@ -43,10 +48,16 @@ export function draftWeekPlan(
   for (const date of dates) {
     const { blocks, unplannedItems } = draftPlanForDate(plannedRecords, { now, date, mode });
     plan.blocks.push(...blocks);
-    plan.unplannedItems = unplannedItems;
+    // A day off does not consider every item, so it keeps the earlier reports of the others.
+    const consideredIds = new Set([...blocks, ...unplannedItems].map(getItemId));
+    const earlierItems = getWorkDay(date, user).isWorkDay ? [] : plan.unplannedItems;
+    plan.unplannedItems = [
+      ...earlierItems.filter((item) => !consideredIds.has(getItemId(item))),
+      ...unplannedItems,
+    ];
     plannedRecords = applyChanges(
       plannedRecords,
-      blocks.flatMap((block) => simulateApproval(userId, block)),
+      blocks.flatMap((block) => simulateApproval(user.id, block)),
     );
   }
   return plan;

@@ -14,6 +14,8 @@ export type LarkHeroProps = {
   icons: readonly [IconName, IconName, IconName];
   title: string;
   text: string;
+  /** Leaves more height to the content below. */
+  variant?: 'small' | 'textOnly';
 };
 
 /** `left`, `top` and `scale` are fractions of the illustration's diameter. */
@@ -26,23 +28,25 @@ const TILES = [
 const COMPACT_SCREEN_HEIGHT = 700;
 
 /** Lark among three icon tiles, above a title and a sentence. It fills the remaining height. */
-export function LarkHero({ pose, icons, title, text }: LarkHeroProps): ReactElement {
-  const isCompact = useSafeAreaFrame().height < COMPACT_SCREEN_HEIGHT;
+export function LarkHero({ pose, icons, title, text, variant }: LarkHeroProps): ReactElement {
+  const isCompact = useSafeAreaFrame().height < COMPACT_SCREEN_HEIGHT || variant === 'small';
   const size = isCompact ? 136 : 232;
 
   return (
     <View style={styles.hero}>
-      <View aria-hidden style={!isCompact && styles.illustration}>
-        <LarkIllustration pose={pose} size={size} />
-        {TILES.map(({ iconIndex, color, left, top, scale, rotate }) => (
-          <View
-            key={iconIndex}
-            style={[styles.tile, { left: left * size, top: top * size, transform: [{ rotate }] }]}
-          >
-            <IconTile icon={icons[iconIndex]} color={color} size={Math.round(scale * size)} />
-          </View>
-        ))}
-      </View>
+      {variant !== 'textOnly' && (
+        <View aria-hidden style={!isCompact && styles.illustration}>
+          <LarkIllustration pose={pose} size={size} />
+          {TILES.map(({ iconIndex, color, left, top, scale, rotate }) => (
+            <View
+              key={iconIndex}
+              style={[styles.tile, { left: left * size, top: top * size, transform: [{ rotate }] }]}
+            >
+              <IconTile icon={icons[iconIndex]} color={color} size={Math.round(scale * size)} />
+            </View>
+          ))}
+        </View>
+      )}
       <AppText role="heading" variant="display" style={styles.text}>
         {title}
       </AppText>

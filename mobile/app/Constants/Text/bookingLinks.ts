@@ -77,14 +77,8 @@ export const LINK_EDITOR_TEXT = {
   hours: {
     label: 'Hours',
     formatHint: (city: string) => `In ${city} time. Guests see their own time zone.`,
+    formatBreakHint: (range: string) => `Your break, ${range}, stays clear.`,
     unavailable: 'Unavailable',
-    formatTitle: (weekday: string) => `${weekday} hours`,
-    start: 'From',
-    end: 'Until',
-    overnight: 'The next day',
-    add: 'Add more hours',
-    formatRemoveLabel: (range: string) => `Remove ${range}`,
-    copy: 'Use on all available days',
   },
   preview: {
     title: 'Next bookable times',

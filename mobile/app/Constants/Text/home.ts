@@ -1,6 +1,10 @@
 import { formatCount, type PlanProgress } from '@daylark/core';
 import { preventLineBreaks } from '@Utils/preventLineBreaks';
 
+function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 export const HOME_TEXT = {
   title: 'Daylark',
   settings: 'Settings',
@@ -15,13 +19,17 @@ export const HOME_TEXT = {
     restOfToday: 'The rest of today',
     fullyBooked: 'Fully booked',
     dayOver: 'That’s it for today',
-    freeTomorrow: (duration: string): string => `${duration} free tomorrow`,
-    bookedTomorrow: 'Tomorrow is full',
+    freeNextDay: (duration: string, day: string): string => `${duration} free ${day}`,
+    bookedNextDay: (day: string): string => `${capitalize(day)} is full`,
     sendOpenTimes: 'Send open times',
   },
   plan: {
     today: { draft: 'Today’s plan', start: 'Plan my day' },
-    tomorrow: { draft: 'Tomorrow’s plan', start: 'Plan tomorrow' },
+    tomorrow: 'tomorrow',
+    nextDay: (day: string): { draft: string; start: string } => ({
+      draft: `${capitalize(day)}’s plan`,
+      start: `Plan ${day}`,
+    }),
     draftSummary: (blockCount: number, duration: string): string =>
       `${formatCount(blockCount, 'block')} · ${duration} · ready ${preventLineBreaks('to review')}`,
     approvedSummary: ({ doneCount, itemCount, missedCount }: PlanProgress): string => {

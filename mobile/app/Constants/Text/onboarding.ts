@@ -5,11 +5,11 @@ export const ONBOARDING_TEXT = {
   step: (stepNumber: number, stepCount: number) => `Step ${stepNumber} of ${stepCount}`,
   timeZone: {
     title: 'Hi, I’m Lark',
-    text: 'I find the time that’s really free. First, is this your time zone?',
+    text: 'I find the time that’s really free. First, a little about you.',
   },
   workHours: {
-    title: 'When is your day?',
-    text: 'I count free time and plan your tasks between these hours.',
+    title: 'When do you work?',
+    text: 'I plan your tasks in these hours. Tap a day to give it its own.',
   },
   planTime: {
     title: 'Wake up to a plan',
@@ -19,8 +19,10 @@ export const ONBOARDING_TEXT = {
     title: 'Bring your calendars',
     text: 'Once I can see your meetings, I’ll never offer a time that’s taken.',
   },
-  notifications: {
-    title: 'Know when it’s ready',
-    text: 'I’ll tell you when there’s a plan, a block is about to start or a task is due.',
+  tasks: {
+    title: 'What’s on your list?',
+    text: 'Add a task or two, and I’ll draft your first plan.',
   },
+  taskLabel: (index: number) => (index === 0 ? 'First task' : 'Another task'),
+  taskPlaceholder: (index: number) => (index === 0 ? 'Write the proposal' : 'Book the dentist'),
 };

@@ -9,7 +9,7 @@ export const PLAN_TEXT = {
   planRemainder: 'Plan the rest of the day',
   unchanged: 'Nothing changed. This is still the best fit.',
   planTomorrow: 'Plan tomorrow',
-  planNextDay: 'Plan the next day',
+  planNextDay: 'Plan the next work day',
   nothingAdded: {
     noFreeTime: 'No room left for the rest.',
     taskCap: 'The rest would pass your task limit.',

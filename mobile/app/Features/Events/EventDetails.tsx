@@ -24,6 +24,7 @@ import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AwaySwitch } from './AwaySwitch';
 import { formatBlockStatus, formatItemTime } from './formatScheduleItem';
 import { getReadOnlyText } from './getReadOnlyText';
 import { WriteStatusBanner } from './WriteStatusBanner';
@@ -77,6 +78,7 @@ export function EventDetails({ item, calendar, onOpenSubject }: EventDetailsProp
           title={formatItemTime(item, user)}
           subtitle={formatLongDate(toLocalDate(item.start, user.timeZone))}
         />
+        {item.allDay && <AwaySwitch item={item} />}
         {booking && <GuestRow booking={booking} />}
         {event?.location ? <ListRow icon="map-marker-outline" title={event.location} /> : null}
         {event?.isRecurring && (

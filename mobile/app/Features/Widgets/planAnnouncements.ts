@@ -75,7 +75,7 @@ function willDraftBlocks(records: RecordSet, date: LocalDate, now: number): bool
     if (task.status === 'todo' && task.estimateMin !== null) sampledTasks.set(task.id, task);
   }
   const hasBlocks = (candidate: RecordSet): boolean =>
-    draftPlanForDate(candidate, { now, date }).blocks.length > 0;
+    draftPlanForDate(candidate, { now, date, mode: 'scheduled' }).blocks.length > 0;
   // The server finalizes ended blocks first, so the task or goal of a block that has ended by `now` is planned.
   return (
     hasBlocks({ ...records, task: sampledTasks }) || hasBlocks(getFinalizedRecords(records, now))

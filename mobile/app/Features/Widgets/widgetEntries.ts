@@ -5,6 +5,7 @@ import {
   DAY_MS,
   formatDate,
   formatTime,
+  getNextWorkDate,
   getWorkDate,
   getWorkDay,
   getWorkDayInterval,
@@ -76,7 +77,7 @@ function createFreeHeadline({ user, today, todayItems }: EntryContext): Headline
   };
 }
 
-function createDoneHeadline({ today, tomorrowItems }: EntryContext): Headline {
+function createDoneHeadline({ user, today, tomorrowItems }: EntryContext): Headline {
   const text = WIDGETS_TEXT.done;
   const tomorrow = addDays(today, 1);
   const hasItems = tomorrowItems.length > 0;
@@ -88,7 +89,8 @@ function createDoneHeadline({ today, tomorrowItems }: EntryContext): Headline {
     inlineText: text.title,
     shortText: text.short,
     color: toWidgetColor('primaryText'),
-    url: APP_URL + (hasItems ? getCalendarPath(tomorrow) : getPlanPath(tomorrow)),
+    url:
+      APP_URL + (hasItems ? getCalendarPath(tomorrow) : getPlanPath(getNextWorkDate(today, user))),
     currentItem: null,
   };
 }

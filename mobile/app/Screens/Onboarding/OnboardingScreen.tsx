@@ -1,7 +1,10 @@
+import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
 import { IconButton } from '@Components/IconButton';
+import { KeyboardSafeView } from '@Components/KeyboardSafeView';
 import { CONTROLS_TEXT } from '@Constants/Text/controls';
 import { ONBOARDING_TEXT } from '@Constants/Text/onboarding';
+import { getWorkWeekError } from '@Features/Hours/workWeekForm';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -18,6 +21,7 @@ export function OnboardingScreen(): ReactElement {
   const styles = useStyles();
   const { finishOnboarding, ...settingsProps } = useOnboardingSettings();
   const { pageIndex, pageSize, showPage, scrollViewProps } = usePager();
+  const weekError = getWorkWeekError(settingsProps.settings);
   const isLastPage = pageIndex === ONBOARDING_PAGES.length - 1;
 
   return (
@@ -37,35 +41,39 @@ export function OnboardingScreen(): ReactElement {
           style={styles.skipButton}
         />
       </View>
-      <ScrollView
-        horizontal
-        pagingEnabled
-        bounces={false}
-        showsHorizontalScrollIndicator={false}
-        {...scrollViewProps}
-      >
-        {ONBOARDING_PAGES.map((page, index) => (
-          <OnboardingPage
-            key={page.title}
-            page={page}
-            size={pageSize}
-            isCurrent={index === pageIndex}
-            {...settingsProps}
-          />
-        ))}
-      </ScrollView>
-      <View style={styles.footer}>
-        <PageDots pageIndex={pageIndex} pageCount={ONBOARDING_PAGES.length} />
-        {isLastPage ? (
-          <RoundButton icon="check" label={ONBOARDING_TEXT.finish} onPress={finishOnboarding} />
-        ) : (
-          <RoundButton
-            icon="arrow-right"
-            label={ONBOARDING_TEXT.next}
-            onPress={() => showPage(pageIndex + 1)}
-          />
-        )}
-      </View>
+      <KeyboardSafeView style={styles.screen}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          horizontal
+          pagingEnabled
+          bounces={false}
+          showsHorizontalScrollIndicator={false}
+          {...scrollViewProps}
+        >
+          {ONBOARDING_PAGES.map((page, index) => (
+            <OnboardingPage
+              key={page.title}
+              page={page}
+              size={pageSize}
+              isCurrent={index === pageIndex}
+              {...settingsProps}
+            />
+          ))}
+        </ScrollView>
+        {weekError && <Banner tone="error" text={weekError} style={styles.error} />}
+        <View style={styles.footer}>
+          <PageDots pageIndex={pageIndex} pageCount={ONBOARDING_PAGES.length} />
+          {isLastPage ? (
+            <RoundButton icon="check" label={ONBOARDING_TEXT.finish} onPress={finishOnboarding} />
+          ) : (
+            <RoundButton
+              icon="arrow-right"
+              label={ONBOARDING_TEXT.next}
+              onPress={() => showPage(pageIndex + 1)}
+            />
+          )}
+        </View>
+      </KeyboardSafeView>
     </SafeAreaView>
   );
 }

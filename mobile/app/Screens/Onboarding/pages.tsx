@@ -1,34 +1,58 @@
+import { TextField } from '@Components/Fields/TextField';
 import type { LarkHeroProps } from '@Components/LarkHero';
 import { ONBOARDING_TEXT } from '@Constants/Text/onboarding';
+import { SETTINGS_TEXT } from '@Constants/Text/settings';
+import { INPUT_LIMITS } from '@daylark/core';
 import { ConnectOptions } from '@Features/Calendars/ConnectOptions';
 import { CALENDAR_HERO_ICONS } from '@Features/Calendars/providerStyles';
+import { WorkWeekFields } from '@Features/Hours/WorkWeekFields';
 import { ClockFields } from '@Features/Settings/ClockFields';
 import { NotificationPermission } from '@Features/Settings/NotificationPermission';
-import { TimeSettingField } from '@Features/Settings/TimeSettingField';
-import { WorkHoursFields } from '@Features/Settings/WorkHoursFields';
-import type { UserSettingsProps } from '@Types/userSettings';
+import { PlanTimeField } from '@Features/Settings/PlanTimeField';
 import type { ComponentType } from 'react';
 
-export type OnboardingPageConfig = LarkHeroProps & { Controls: ComponentType<UserSettingsProps> };
+import { FirstTaskFields } from './Components/FirstTaskFields';
+import type { OnboardingForm } from './hooks/useOnboardingSettings';
+
+export type OnboardingPageConfig = LarkHeroProps & { Controls: ComponentType<OnboardingForm> };
 
 export const ONBOARDING_PAGES: readonly OnboardingPageConfig[] = [
   {
     ...ONBOARDING_TEXT.timeZone,
     pose: 'default',
     icons: ['earth', 'clock-outline', 'map-marker-outline'],
-    Controls: ClockFields,
+    variant: 'small',
+    Controls: (form) => (
+      <>
+        <TextField
+          label={SETTINGS_TEXT.name}
+          autoComplete="name"
+          autoCapitalize="words"
+          maxLength={INPUT_LIMITS.personNameLength}
+          value={form.name}
+          onChange={form.onChangeName}
+        />
+        <ClockFields {...form} />
+      </>
+    ),
   },
   {
     ...ONBOARDING_TEXT.workHours,
     pose: 'listening',
     icons: ['briefcase-outline', 'school-outline', 'run'],
-    Controls: WorkHoursFields,
+    variant: 'textOnly',
+    Controls: WorkWeekFields,
   },
   {
     ...ONBOARDING_TEXT.planTime,
     pose: 'sleeping',
     icons: ['weather-sunset-up', 'coffee-outline', 'format-list-checks'],
-    Controls: (props) => <TimeSettingField name="planTime" {...props} />,
+    Controls: (form) => (
+      <>
+        <PlanTimeField {...form} />
+        <NotificationPermission />
+      </>
+    ),
   },
   {
     ...ONBOARDING_TEXT.calendars,
@@ -37,9 +61,10 @@ export const ONBOARDING_PAGES: readonly OnboardingPageConfig[] = [
     Controls: ConnectOptions,
   },
   {
-    ...ONBOARDING_TEXT.notifications,
+    ...ONBOARDING_TEXT.tasks,
     pose: 'celebrating',
-    icons: ['bell-outline', 'calendar-check-outline', 'check'],
-    Controls: NotificationPermission,
+    icons: ['pencil-outline', 'calendar-check-outline', 'check'],
+    variant: 'small',
+    Controls: FirstTaskFields,
   },
 ];

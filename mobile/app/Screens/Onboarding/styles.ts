@@ -14,6 +14,7 @@ export const useStyles = createThemedStyles(({ colors }) => ({
   page: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.screen },
   // A common height keeps Lark and the title level from page to page.
   controls: { minHeight: 140, gap: SPACING.md, marginBottom: SPACING.xxl },
+  error: { marginHorizontal: SPACING.screen },
   footer: { alignItems: 'center', gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.sm },
   dots: { flexDirection: 'row', gap: SPACING.sm },
   dot: { width: 8, height: 8, borderRadius: RADIUS.pill, backgroundColor: colors.outline },

@@ -12,8 +12,8 @@ import type { ReactElement } from 'react';
 
 import { useLinkForm } from '../hooks/useLinkForm';
 import { listLinkOptions } from '../linkOptions';
+import { LinkHoursField } from './LinkHoursField';
 import { SlotPreview } from './SlotPreview';
-import { WeeklyHoursField } from './WeeklyHoursField';
 
 const DURATION_PRESETS = [15, 30, 60];
 
@@ -38,7 +38,7 @@ export function LinkForm({ link }: { link: BookingLink | undefined }): ReactElem
         presets={DURATION_PRESETS}
         {...getFieldProps('durationMin')}
       />
-      <WeeklyHoursField {...getFieldProps('hours')} />
+      <LinkHoursField {...getFieldProps('hours')} />
       <SlotPreview values={values} />
       <FieldRow>
         <SelectField

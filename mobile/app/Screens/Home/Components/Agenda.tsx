@@ -3,6 +3,7 @@ import { IconButton } from '@Components/IconButton';
 import { ItemCard } from '@Components/ItemCard';
 import { SectionHeader } from '@Components/SectionHeader';
 import { HOME_TEXT } from '@Constants/Text/home';
+import { AWAY_TEXT } from '@Constants/Text/week';
 import {
   formatDuration,
   formatRelativeDate,
@@ -12,6 +13,7 @@ import {
 } from '@daylark/core';
 import { useHiddenBusyText } from '@Features/Calendars/hooks/useHiddenBusyText';
 import { EventDetailsSheet } from '@Features/Events/EventDetailsSheet';
+import { useAllDayItems } from '@Features/Events/useAllDayItems';
 import { useNow } from '@Hooks/useNow';
 import { useUser } from '@Hooks/useUser';
 import { useNavigation } from '@react-navigation/native';
@@ -40,10 +42,23 @@ export function Agenda(): ReactElement {
   const { timeZone } = useUser();
   const { currentItem, nextItem } = useAgenda();
   const hiddenBusyText = useHiddenBusyText(getDayInterval(toLocalDate(now, timeZone), timeZone));
+  const allDayItems = useAllDayItems(toLocalDate(now, timeZone)).filter(
+    ({ id }) => id !== currentItem?.id,
+  );
   const [openEventId, setOpenEventId] = useState<string | null>(null);
 
   return (
     <>
+      {allDayItems.map(({ id, title, busy }) => (
+        <ItemCard
+          key={id}
+          color="accentViolet"
+          icon={busy ? 'beach' : 'calendar-star'}
+          title={title}
+          caption={busy ? AWAY_TEXT.away : AWAY_TEXT.allDay}
+          onPress={() => setOpenEventId(id)}
+        />
+      ))}
       {currentItem && (
         <View role="region" aria-label={TEXT.now} style={styles.section}>
           <SectionHeader title={TEXT.now} />

@@ -1,4 +1,5 @@
 import { Button } from '@Components/Button';
+import { PromptCard } from '@Components/PromptCard';
 import { PLAN_TEXT } from '@Constants/Text/plan';
 import type { ScheduleItem } from '@daylark/core';
 import { formatItemTime } from '@Features/Events/formatScheduleItem';
@@ -11,7 +12,6 @@ import { type ReactElement, useState } from 'react';
 
 import { useBlockConflict } from '../hooks/useBlockConflict';
 import { MoveBlockSheet } from './MoveBlockSheet';
-import { PromptCard } from './PromptCard';
 
 const TEXT = PLAN_TEXT.conflict;
 

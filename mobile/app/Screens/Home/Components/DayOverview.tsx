@@ -1,6 +1,18 @@
-import { addDays, getWorkDate } from '@daylark/core';
+import { HOME_TEXT } from '@Constants/Text/home';
+import {
+  addDays,
+  getDateRangeInterval,
+  getNextWorkDate,
+  getWeekday,
+  getWorkDate,
+  INPUT_LIMITS,
+  listAwayQuestions,
+  WEEKDAY_NAMES,
+} from '@daylark/core';
+import { AwayPrompt } from '@Features/Events/AwayPrompt';
 import { useStoredPlan } from '@Features/Planning/useStoredPlan';
 import { useNow } from '@Hooks/useNow';
+import { useRecords } from '@Hooks/useRecords';
 import { useUser } from '@Hooks/useUser';
 import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';
@@ -11,16 +23,26 @@ import { BlockConflictPrompt } from './BlockConflictPrompt';
 import { FreeTimeCard } from './FreeTimeCard';
 import { PlanBanner } from './PlanBanner';
 
-/** Today's free time and plan; after working hours, tomorrow's. */
+const TEXT = HOME_TEXT.plan;
+
+/** Today's free time and plan; after working hours, the next work day's. */
 export function DayOverview(): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const now = useNow();
-  const today = getWorkDate(now, useUser());
-  const tomorrow = addDays(today, 1);
+  const user = useUser();
+  const records = useRecords();
+  const today = getWorkDate(now, user);
+  const nextDate = getNextWorkDate(today, user);
+  const nextDayName =
+    nextDate === addDays(today, 1) ? TEXT.tomorrow : WEEKDAY_NAMES[getWeekday(nextDate)];
+  const [awayQuestion] = listAwayQuestions(
+    records,
+    getDateRangeInterval(today, INPUT_LIMITS.windowDays.max, user.timeZone),
+  );
   const todayFreeTime = useFreeTime(today);
-  const tomorrowFreeTime = useFreeTime(tomorrow);
+  const nextFreeTime = useFreeTime(nextDate);
   const todayPlan = useStoredPlan(today);
-  const tomorrowPlan = useStoredPlan(tomorrow);
+  const nextPlan = useStoredPlan(nextDate);
 
   const isAfterHours = now >= todayFreeTime.period.end;
   // A goal's evening window can put a proposed block after working hours.
@@ -30,13 +52,16 @@ export function DayOverview(): ReactElement {
     <>
       <FreeTimeCard
         today={todayFreeTime}
-        tomorrow={isAfterHours ? tomorrowFreeTime : null}
+        nextDay={isAfterHours ? { ...nextFreeTime, name: nextDayName } : null}
         onShare={() => navigation.navigate('Tabs', { screen: 'Share' })}
       />
       {(!isAfterHours || hasUpcomingProposal) && (
-        <PlanBanner day="today" date={today} storedPlan={todayPlan} />
+        <PlanBanner text={TEXT.today} date={today} storedPlan={todayPlan} />
       )}
-      {isAfterHours && <PlanBanner day="tomorrow" date={tomorrow} storedPlan={tomorrowPlan} />}
+      {isAfterHours && (
+        <PlanBanner text={TEXT.nextDay(nextDayName)} date={nextDate} storedPlan={nextPlan} />
+      )}
+      {awayQuestion && <AwayPrompt event={awayQuestion.event} />}
       <BlockConflictPrompt />
     </>
   );

@@ -4,6 +4,7 @@ import { FreeBusyBar } from '@Components/FreeBusyBar';
 import { Icon } from '@Components/Icon';
 import { Touchable } from '@Components/Touchable';
 import { HOME_TEXT } from '@Constants/Text/home';
+import { WEEK_TEXT } from '@Constants/Text/week';
 import { COMPACT_FONT_SCALE, FONTS, SIZES, SPACING } from '@Constants/Theme';
 import {
   formatDuration,
@@ -11,6 +12,7 @@ import {
   formatTimeRange,
   type FreeTime,
   getDurationMin,
+  getWorkDay,
   type TimeFormatOptions,
 } from '@daylark/core';
 import { useIsNarrowScreen } from '@Hooks/useIsNarrowScreen';
@@ -32,10 +34,12 @@ const MIN_DETAILS_WIDTH = 132;
 /** A longer range, which has both AM and PM, needs smaller text to fit a narrow screen. */
 const MAX_FULL_SIZE_RANGE_LENGTH = '10:00–11:00 AM'.length;
 
+type NextDay = FreeTime & { name: string };
+
 type FreeTimeCardProps = {
   today: FreeTime;
   /** Set after working hours, when it replaces today's details beside the ring. */
-  tomorrow: FreeTime | null;
+  nextDay: NextDay | null;
   onShare: () => void;
 };
 
@@ -50,25 +54,31 @@ function getTodayHeadline(freeTime: FreeTime, options: TimeFormatOptions): Headl
   return { label: TEXT.longestStretch, value };
 }
 
-function getTomorrowHeadline({ freeMin }: FreeTime): Headline {
-  const value = freeMin > 0 ? TEXT.freeTomorrow(formatDuration(freeMin)) : TEXT.bookedTomorrow;
+function getNextDayHeadline({ freeMin, name }: NextDay): Headline {
+  const value =
+    freeMin > 0 ? TEXT.freeNextDay(formatDuration(freeMin), name) : TEXT.bookedNextDay(name);
   return { label: TEXT.dayOver, value };
 }
 
-export function FreeTimeCard({ today, tomorrow, onShare }: FreeTimeCardProps): ReactElement {
+export function FreeTimeCard({ today, nextDay, onShare }: FreeTimeCardProps): ReactElement {
   const user = useUser();
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = useIsNarrowScreen();
   const ringScale = clampValue(fontScale, 1, COMPACT_FONT_SCALE);
   const ringSize = Math.round(Math.min(MAX_RING_SIZE, width * RING_WIDTH_RATIO) * ringScale);
-  const { label, value } = tomorrow ? getTomorrowHeadline(tomorrow) : getTodayHeadline(today, user);
-  const { period, freeIntervals } = tomorrow ?? today;
-  const isValueCompact = isNarrow && !tomorrow && value.length > MAX_FULL_SIZE_RANGE_LENGTH;
+  const { label, value } = nextDay ? getNextDayHeadline(nextDay) : getTodayHeadline(today, user);
+  const { period, freeIntervals } = nextDay ?? today;
+  const isValueCompact = isNarrow && !nextDay && value.length > MAX_FULL_SIZE_RANGE_LENGTH;
 
   return (
     <Card style={styles.card}>
       <FreeTimeRing freeMin={today.freeMin} totalMin={today.totalMin} size={ringSize} />
       <View style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}>
+        {!getWorkDay(today.period.date, user).isWorkDay && (
+          <AppText variant="label" color="success">
+            {WEEK_TEXT.dayOff}
+          </AppText>
+        )}
         <AppText variant="caption" color="textMuted">
           {label}
         </AppText>

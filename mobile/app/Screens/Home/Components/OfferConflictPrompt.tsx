@@ -1,4 +1,5 @@
 import { Button } from '@Components/Button';
+import { PromptCard } from '@Components/PromptCard';
 import { OFFERS_TEXT } from '@Constants/Text/offers';
 import { formatConflicts } from '@Features/Offers/formatOffer';
 import { useOfferNavigation } from '@Features/Offers/useOfferNavigation';
@@ -8,7 +9,6 @@ import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';
 
 import { useOfferConflict } from '../hooks/useOfferConflict';
-import { PromptCard } from './PromptCard';
 
 const TEXT = OFFERS_TEXT.home;
 

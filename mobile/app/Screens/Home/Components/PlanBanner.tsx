@@ -14,7 +14,11 @@ import { View } from 'react-native';
 
 const TEXT = HOME_TEXT.plan;
 
-type PlanBannerProps = { day: 'today' | 'tomorrow'; date: LocalDate; storedPlan: StoredPlan };
+type PlanBannerProps = {
+  text: { draft: string; start: string };
+  date: LocalDate;
+  storedPlan: StoredPlan;
+};
 
 function formatSummary(storedPlan: StoredPlan): string {
   const { proposedBlocks, proposedMin, acceptedBlocks, progress } = storedPlan;
@@ -25,7 +29,7 @@ function formatSummary(storedPlan: StoredPlan): string {
   return TEXT.approvedSummary(progress);
 }
 
-export function PlanBanner({ day, date, storedPlan }: PlanBannerProps): ReactElement {
+export function PlanBanner({ text, date, storedPlan }: PlanBannerProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation<RootNavigation>();
   const isPending = storedPlan.proposedBlocks.length > 0;
@@ -44,7 +48,7 @@ export function PlanBanner({ day, date, storedPlan }: PlanBannerProps): ReactEle
       />
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={titleColor}>
-          {isPending || isApproved ? TEXT[day].draft : TEXT[day].start}
+          {isPending || isApproved ? text.draft : text.start}
         </AppText>
         <AppText variant="caption" color={detailColor}>
           {formatSummary(storedPlan)}

@@ -1,4 +1,5 @@
 import { Button } from '@Components/Button';
+import { PromptCard } from '@Components/PromptCard';
 import { HOME_TEXT } from '@Constants/Text/home';
 import {
   formatRelativeDate,
@@ -14,8 +15,6 @@ import { useRecords } from '@Hooks/useRecords';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
 import { type ReactElement, useMemo } from 'react';
-
-import { PromptCard } from './PromptCard';
 
 const TEXT = HOME_TEXT.session;
 

@@ -1,4 +1,5 @@
 import { Button } from '@Components/Button';
+import { PromptCard } from '@Components/PromptCard';
 import { HOME_TEXT } from '@Constants/Text/home';
 import { formatTime } from '@daylark/core';
 import { useNow } from '@Hooks/useNow';
@@ -8,7 +9,6 @@ import { getTimeZoneCity } from '@Utils/timeZones';
 import type { ReactElement } from 'react';
 
 import { useTimeZoneOffer } from '../hooks/useTimeZoneOffer';
-import { PromptCard } from './PromptCard';
 
 const TEXT = HOME_TEXT.timeZone;
 

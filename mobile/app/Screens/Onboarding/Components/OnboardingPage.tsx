@@ -1,13 +1,13 @@
 import { LarkHero } from '@Components/LarkHero';
-import type { UserSettingsProps } from '@Types/userSettings';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import type { OnboardingForm } from '../hooks/useOnboardingSettings';
 import type { PageSize } from '../hooks/usePager';
 import type { OnboardingPageConfig } from '../pages';
 import { useStyles } from '../styles';
 
-type OnboardingPageProps = UserSettingsProps & {
+type OnboardingPageProps = OnboardingForm & {
   page: OnboardingPageConfig;
   size: PageSize;
   /** Only the current page mounts its controls, so that focus cannot move off screen. */
@@ -23,7 +23,11 @@ export function OnboardingPage({
   const styles = useStyles();
   return (
     <View aria-hidden={!isCurrent} style={size}>
-      <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={styles.page}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={styles.page}
+      >
         <LarkHero {...heroProps} />
         <View style={styles.controls}>{isCurrent && <Controls {...settingsProps} />}</View>
       </ScrollView>

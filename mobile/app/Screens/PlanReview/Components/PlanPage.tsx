@@ -1,4 +1,6 @@
+import { Banner } from '@Components/Banner';
 import { Screen } from '@Components/Screen';
+import { WEEK_TEXT } from '@Constants/Text/week';
 import type { LocalDate } from '@daylark/core';
 import { SyncBanner } from '@Features/Sync/SyncBanner';
 import { QuickAddSheet } from '@Features/Tasks/QuickAddSheet';
@@ -33,6 +35,15 @@ export function PlanPage({ title, date }: { title: string; date: LocalDate }): R
     <Screen title={title} footer={hasBlocks && <PlanActions review={review} />}>
       <SyncBanner />
       <DraftBanner review={review} />
+      {review.planOtherTasks && (
+        <Banner
+          tone="info"
+          icon="beach"
+          text={WEEK_TEXT.dayOffPlan}
+          actionLabel={WEEK_TEXT.planOtherTasks}
+          onAction={review.planOtherTasks}
+        />
+      )}
       {hasBlocks ? (
         <>
           <PlanSummary review={review} />

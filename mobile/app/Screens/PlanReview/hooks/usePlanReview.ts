@@ -1,5 +1,6 @@
 import { PLAN_TEXT } from '@Constants/Text/plan';
-import { draftPlanForDate, listUnplannedItems, type LocalDate } from '@daylark/core';
+import { draftPlanForDate, isDayOffDraft, listUnplannedItems, type LocalDate } from '@daylark/core';
+import { useDraftRequest } from '@Features/Planning/useDraftRequest';
 import { type StoredPlan, useStoredPlan } from '@Features/Planning/useStoredPlan';
 import { useIsOnline } from '@Hooks/useIsOnline';
 import { useNow } from '@Hooks/useNow';
@@ -10,7 +11,6 @@ import { showNotice } from '@Utils/showNotice';
 import { useEffectEvent, useLayoutEffect, useMemo, useState } from 'react';
 
 import { buildPlanView, type PlanView } from '../buildPlanView';
-import { useDraftRequest } from './useDraftRequest';
 import { useNextPlanAction } from './useNextPlanAction';
 import { type PlanApproval, usePlanApproval } from './usePlanApproval';
 
@@ -29,6 +29,8 @@ export type PlanReview = StoredPlan &
     errorText: string | null;
     refreshCause: RefreshCause | null;
     regeneratePlan: () => void;
+    /** Null unless the draft omits tasks because its date is a day off. */
+    planOtherTasks: (() => void) | null;
     setBlockIncluded: (blockId: string, isIncluded: boolean) => void;
     setTaskEstimate: (taskId: string, estimateMin: number) => void;
   };
@@ -84,10 +86,10 @@ export function usePlanReview(date: LocalDate): PlanReview {
     showNotice({ text: PLAN_TEXT.nothingAdded[cause ?? 'noItems'], tone: 'info', ...action });
   }
 
-  async function regeneratePlan(): Promise<void> {
+  async function regeneratePlan(includesAllTasks?: boolean): Promise<void> {
     if (!isOnline) return showNotice({ text: PLAN_TEXT.needsConnection, tone: 'warning' });
     setRefreshCause(null);
-    const nextPlan = await requestDraft();
+    const nextPlan = await requestDraft({ includesAllTasks });
     if (!nextPlan || nextPlan.revision !== plan?.revision) return;
     setIncludesBacklog(true);
     if (nextPlan.status === 'approved') explainNothingAdded();
@@ -104,6 +106,7 @@ export function usePlanReview(date: LocalDate): PlanReview {
     errorText,
     refreshCause,
     regeneratePlan: () => void regeneratePlan(),
+    planOtherTasks: isDayOffDraft(records, { date }) ? () => void regeneratePlan(true) : null,
     setBlockIncluded(id, isIncluded) {
       submitEdit({
         type: 'updateBlock',

@@ -8,6 +8,7 @@ import {
   type SlotDay,
   type SlotSearch,
 } from '@daylark/core';
+import { useAllDayItems } from '@Features/Events/useAllDayItems';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,6 +23,7 @@ function formatAvailability(day: SlotDay, { query, now }: SlotSearch): string {
 }
 
 export function DayHeading({ day, search, today }: DayHeadingProps): ReactElement {
+  const allDayTitles = useAllDayItems(day.date).map(({ title }) => title);
   return (
     <View style={styles.row}>
       <AppText
@@ -34,11 +36,17 @@ export function DayHeading({ day, search, today }: DayHeadingProps): ReactElemen
       <AppText variant="caption" color="textMuted">
         {formatAvailability(day, search)}
       </AppText>
+      {allDayTitles.length > 0 && (
+        <AppText variant="caption" color="primaryText" numberOfLines={2} style={styles.allDay}>
+          {allDayTitles.join(' · ')}
+        </AppText>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  allDay: { width: '100%' },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

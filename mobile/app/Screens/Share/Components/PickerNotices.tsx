@@ -1,6 +1,9 @@
 import { Banner } from '@Components/Banner';
 import { SHARE_TEXT } from '@Constants/Text/share';
 import { SPACING } from '@Constants/Theme';
+import { getBoundingInterval, listAwayQuestions } from '@daylark/core';
+import { AwayPrompt } from '@Features/Events/AwayPrompt';
+import { useRecords } from '@Hooks/useRecords';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,10 +19,14 @@ export function PickerNotices({ picker }: { picker: SlotPicker }): ReactElement 
     (count, day) => count - day.selectedSlots.length,
     pickedSlots.length,
   );
-  if (canPreselect && outsideCount === 0 && recipientCity === null) return null;
+  const records = useRecords();
+  const range = getBoundingInterval(days.map((day) => day.range));
+  const [awayQuestion] = days.length > 0 ? listAwayQuestions(records, range) : [];
+  if (!awayQuestion && canPreselect && outsideCount === 0 && recipientCity === null) return null;
 
   return (
     <View style={styles.notices}>
+      {awayQuestion && <AwayPrompt event={awayQuestion.event} />}
       <ZoneNotice picker={picker} />
       {outsideCount > 0 && (
         <Banner

@@ -1,10 +1,11 @@
-import { Card } from '@Components/Card';
-import { ItemCard } from '@Components/ItemCard';
 import { SPACING } from '@Constants/Theme';
 import type { ComponentProps, PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-/** A question on Home. `children` are the buttons that answer it. */
+import { Card } from './Card';
+import { ItemCard } from './ItemCard';
+
+/** A question for the user. `children` are the buttons that answer it. */
 export function PromptCard({
   children,
   ...itemProps

@@ -1,11 +1,11 @@
 import { Button } from '@Components/Button';
 import { Sheet } from '@Components/Sheet';
-import { LINK_EDITOR_TEXT } from '@Constants/Text/bookingLinks';
 import { CONTROLS_TEXT } from '@Constants/Text/controls';
+import { HOURS_TEXT as TEXT } from '@Constants/Text/week';
 import {
+  type ClockFormat,
   DAY_MIN,
   fromMinuteOfDay,
-  INPUT_LIMITS,
   type TimeRange,
   toMinuteOfDay,
   type WallTime,
@@ -21,12 +21,12 @@ type DayHoursSheetProps = {
   /** Null closes the sheet. */
   weekday: Weekday | null;
   hours: WeeklyHours;
+  clockFormat: ClockFormat;
+  maxRangeCount: number;
   enabledWeekdays: Weekday[];
   onChange: (weekdays: Weekday[], ranges: TimeRange[]) => void;
   onClose: () => void;
 };
-
-const TEXT = LINK_EDITOR_TEXT.hours;
 
 function addHours(time: WallTime, hourCount: number): WallTime {
   return fromMinuteOfDay((toMinuteOfDay(time) + hourCount * 60) % DAY_MIN);
@@ -34,7 +34,7 @@ function addHours(time: WallTime, hourCount: number): WallTime {
 
 /** Each change applies to the form at once, so dismissing the sheet loses nothing. */
 export function DayHoursSheet(props: DayHoursSheetProps): ReactElement {
-  const { weekday, hours, enabledWeekdays, onChange, onClose } = props;
+  const { weekday, hours, clockFormat, maxRangeCount, enabledWeekdays, onChange, onClose } = props;
   const ranges = (weekday && hours[weekday]) ?? [];
   const lastEnd = ranges.at(-1)?.end;
   const differsFromOtherDays = enabledWeekdays.some(
@@ -73,6 +73,7 @@ export function DayHoursSheet(props: DayHoursSheetProps): ReactElement {
         <RangeFields
           key={index}
           range={range}
+          clockFormat={clockFormat}
           onChange={(changed) =>
             setRanges(ranges.map((other) => (other === range ? changed : other)))
           }
@@ -83,7 +84,7 @@ export function DayHoursSheet(props: DayHoursSheetProps): ReactElement {
           }
         />
       ))}
-      {lastEnd !== undefined && ranges.length < INPUT_LIMITS.hourRangesPerDay && (
+      {lastEnd !== undefined && ranges.length < maxRangeCount && (
         <Button
           variant="text"
           size="small"

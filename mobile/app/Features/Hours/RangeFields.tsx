@@ -1,25 +1,31 @@
 import { FieldRow } from '@Components/Editor/FieldRow';
 import { TimeField } from '@Components/Fields/TimeField';
 import { IconButton } from '@Components/IconButton';
-import { LINK_EDITOR_TEXT } from '@Constants/Text/bookingLinks';
-import { formatWallTimeRange, type TimeRange } from '@daylark/core';
-import { useUser } from '@Hooks/useUser';
+import { HOURS_TEXT as TEXT } from '@Constants/Text/week';
+import { type ClockFormat, formatWallTimeRange, type TimeRange } from '@daylark/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useStyles } from '../styles';
+import { useStyles } from './styles';
 
 type RangeFieldsProps = {
   range: TimeRange;
+  clockFormat: ClockFormat;
+  startLabel?: string;
+  endLabel?: string;
   onChange: (range: TimeRange) => void;
   onRemove?: () => void;
 };
 
-const TEXT = LINK_EDITOR_TEXT.hours;
-
-export function RangeFields({ range, onChange, onRemove }: RangeFieldsProps): ReactElement {
+export function RangeFields({
+  range,
+  clockFormat,
+  startLabel = TEXT.start,
+  endLabel = TEXT.end,
+  onChange,
+  onRemove,
+}: RangeFieldsProps): ReactElement {
   const styles = useStyles();
-  const { clockFormat } = useUser();
   const label = formatWallTimeRange(range, clockFormat);
 
   return (
@@ -27,13 +33,13 @@ export function RangeFields({ range, onChange, onRemove }: RangeFieldsProps): Re
       <View style={styles.rangeFields}>
         <FieldRow minFieldWidth={120}>
           <TimeField
-            label={TEXT.start}
+            label={startLabel}
             value={range.start}
             clockFormat={clockFormat}
             onChange={(start) => onChange({ ...range, start: start ?? range.start })}
           />
           <TimeField
-            label={TEXT.end}
+            label={endLabel}
             value={range.end}
             hint={range.end <= range.start ? TEXT.overnight : undefined}
             clockFormat={clockFormat}

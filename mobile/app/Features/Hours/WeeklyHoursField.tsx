@@ -1,15 +1,15 @@
 import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
-import { FieldFrame } from '@Components/Fields/FieldFrame';
+import { FieldFrame, type FieldProps } from '@Components/Fields/FieldFrame';
 import { Icon } from '@Components/Icon';
 import { Toggle } from '@Components/Toggle';
 import { Touchable } from '@Components/Touchable';
-import { LINK_EDITOR_TEXT } from '@Constants/Text/bookingLinks';
+import { HOURS_TEXT as TEXT } from '@Constants/Text/week';
 import { COMPACT_FONT_SCALE } from '@Constants/Theme';
 import {
   formatWallTimeRange,
   formatWeekday,
-  getUsualHours,
+  getWeekdayHours,
   type TimeRange,
   toWeeklyHours,
   type Weekday,
@@ -17,27 +17,32 @@ import {
   WEEKDAYS,
   type WeeklyHours,
 } from '@daylark/core';
-import { useTimeZoneCity } from '@Hooks/useTimeZoneCity';
-import { useUser } from '@Hooks/useUser';
+import type { UserSettings } from '@Types/userSettings';
 import { preventLineBreaks } from '@Utils/preventLineBreaks';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { useStyles } from '../styles';
 import { DayHoursSheet } from './DayHoursSheet';
+import { useStyles } from './styles';
 
-type WeeklyHoursFieldProps = {
+type WeeklyHoursFieldProps = FieldProps & {
   value: WeeklyHours;
-  error?: string;
+  /** Supplies the clock format, and the hours of a day that is switched on. */
+  settings: UserSettings;
+  disabledDayText: string;
+  maxRangeCount: number;
   onChange: (hours: WeeklyHours) => void;
 };
 
-const TEXT = LINK_EDITOR_TEXT.hours;
-
-export function WeeklyHoursField({ value, error, onChange }: WeeklyHoursFieldProps): ReactElement {
+export function WeeklyHoursField({
+  value,
+  settings,
+  disabledDayText,
+  maxRangeCount,
+  onChange,
+  ...fieldProps
+}: WeeklyHoursFieldProps): ReactElement {
   const styles = useStyles();
-  const user = useUser();
-  const [city] = useTimeZoneCity(user.timeZone);
   const [editedWeekday, setEditedWeekday] = useState<Weekday | null>(null);
   // The ranges of days that were switched off, which switching them on restores.
   const [disabledHours, setDisabledHours] = useState<WeeklyHours>({});
@@ -48,7 +53,8 @@ export function WeeklyHoursField({ value, error, onChange }: WeeklyHoursFieldPro
   }
 
   function setEnabled(weekday: Weekday, isEnabled: boolean): void {
-    if (isEnabled) return setRanges([weekday], disabledHours[weekday] ?? [getUsualHours(user)]);
+    if (isEnabled)
+      return setRanges([weekday], disabledHours[weekday] ?? [getWeekdayHours(weekday, settings)]);
     const otherHours = { ...value };
     delete otherHours[weekday];
     setDisabledHours({ ...disabledHours, [weekday]: value[weekday] });
@@ -61,15 +67,15 @@ export function WeeklyHoursField({ value, error, onChange }: WeeklyHoursFieldPro
   }
 
   return (
-    <FieldFrame label={TEXT.label} hint={TEXT.formatHint(city)} error={error}>
+    <FieldFrame {...fieldProps}>
       <Card style={styles.hoursCard}>
         {WEEKDAYS.map((weekday, index) => {
           const name = WEEKDAY_NAMES[weekday];
           const ranges = value[weekday] ?? [];
           const isEnabled = ranges.length > 0;
           const lines = isEnabled
-            ? ranges.map((range) => formatWallTimeRange(range, user.clockFormat))
-            : [TEXT.unavailable];
+            ? ranges.map((range) => formatWallTimeRange(range, settings.clockFormat))
+            : [disabledDayText];
           return (
             <View key={weekday} style={[styles.dayRow, index > 0 && styles.divider]}>
               <Toggle
@@ -102,6 +108,8 @@ export function WeeklyHoursField({ value, error, onChange }: WeeklyHoursFieldPro
       <DayHoursSheet
         weekday={editedWeekday}
         hours={value}
+        clockFormat={settings.clockFormat}
+        maxRangeCount={maxRangeCount}
         enabledWeekdays={enabledWeekdays}
         onChange={setRanges}
         onClose={() => setEditedWeekday(null)}
