@@ -5,6 +5,7 @@ export * from './dailyPlan.ts';
 export * from './dueDates.ts';
 export * from './goalProgress.ts';
 export * from './goalSessions.ts';
+export * from './misplacedBlocks.ts';
 export { getPlanRange } from './planDay.ts';
 export * from './planDraftTime.ts';
 export * from './planForDate.ts';

@@ -9,11 +9,12 @@ import { selectIsPro } from './selectors';
 export type VerificationOutcome =
   'active' | 'expired' | 'invalid_receipt' | 'receipt_in_use' | 'unverified';
 
-/** Sends the receipt to the server and pulls the resulting tier. It never rejects. */
-export async function verifyPurchase(
-  client: Client,
-  { receipt }: StorePurchase,
-): Promise<VerificationOutcome> {
+/** The latest receipt that this device sent, and whether the server has yet to judge it. */
+export type ReceiptState = { receipt: string; isUnverified: boolean };
+
+export const RECEIPT_STATE_KEY = 'receiptState';
+
+async function sendReceipt(client: Client, receipt: string): Promise<VerificationOutcome> {
   try {
     const { data } = await client.api.post<Entitlement>('/v1/purchases', { receipt });
     await client.requestSync();
@@ -23,4 +24,18 @@ export async function verifyPurchase(
     const code = getApiError(error)?.code;
     return code === 'invalid_receipt' || code === 'receipt_in_use' ? code : 'unverified';
   }
+}
+
+/** Sends the receipt to the server and pulls the resulting tier. It never rejects. */
+export async function verifyPurchase(
+  client: Client,
+  { receipt }: StorePurchase,
+): Promise<VerificationOutcome> {
+  const state = client.store.getState().preferences[RECEIPT_STATE_KEY] as ReceiptState | undefined;
+  if (state?.receipt !== receipt)
+    client.setPreference(RECEIPT_STATE_KEY, { receipt, isUnverified: true });
+  const outcome = await sendReceipt(client, receipt);
+  if (outcome !== 'unverified')
+    client.setPreference(RECEIPT_STATE_KEY, { receipt, isUnverified: false });
+  return outcome;
 }

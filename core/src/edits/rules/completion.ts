@@ -19,8 +19,13 @@ function listUnendedBlocks(context: EditContext, blocks: Block[]): Block[] {
 /** A running block's event ends now. The block keeps its own end, which `reopenBlock` restores. */
 export function completeBlock(context: EditContext, block: Block): void {
   const event = findWritableEvent(context, block);
-  const end = getCurrentMinute(context);
-  if (event && event.start < end && end < event.end) patchEvent(context, event, { end });
+  const currentMinute = getCurrentMinute(context);
+  if (event && event.start <= context.nowInstant) {
+    // An event cannot be empty, so one that started in this minute keeps that minute.
+    const end =
+      event.start < currentMinute ? currentMinute : toInstant(Date.parse(event.start) + MINUTE_MS);
+    if (end < event.end) patchEvent(context, event, { end });
+  }
   context.updateRecord('block', block.id, { status: 'completed' });
 }
 
@@ -28,9 +33,10 @@ export function completeBlock(context: EditContext, block: Block): void {
 export function reopenBlock(context: EditContext, block: Block): void {
   const event = findWritableEvent(context, block);
   const wasShortened = event !== undefined && event.end < block.end;
+  const start = event && event.end > context.nowInstant ? event.end : context.nowInstant;
   const canResume =
     block.end > context.nowInstant &&
-    (!wasShortened || areSlotsFree(context, [{ start: context.nowInstant, end: block.end }]));
+    (!wasShortened || areSlotsFree(context, [{ start, end: block.end }]));
   if (canResume && wasShortened) patchEvent(context, event, { end: block.end });
   context.updateRecord('block', block.id, { status: canResume ? 'approved' : 'missed' });
 }

@@ -25,11 +25,14 @@ export const EVENT_EDITOR_TEXT = {
   endTime: 'End time',
   calendar: 'Calendar',
   fixedCalendar: 'A synced event stays on the calendar it came from.',
+  hiddenCalendar: 'This calendar is hidden, so its events don’t show in Daylark.',
   location: 'Location',
   locationPlaceholder: 'A place or a link',
   busy: 'Busy',
   busyOn: 'Nothing else gets planned at this time',
   busyAllDay: 'Takes all of the day’s free time',
+  busyIgnored: (calendar: string): string =>
+    `“${calendar}” doesn’t count as busy, so this time stays free`,
   busyOff: 'This time still counts as free',
   conflict: (title: string, time: string, otherCount: number): string =>
     `Overlaps “${title}” (${time})${otherCount > 0 ? ` and ${otherCount} more` : ''}`,

@@ -31,6 +31,23 @@ export const SCHEDULING_TEXT = {
     title: 'The deadline has passed',
     text: 'Move or clear the deadline to find more time for this goal.',
   },
+  misplaced: {
+    banner: (count: number): string =>
+      `${formatCount(count, 'session')} no longer ${count === 1 ? 'fits' : 'fit'} your times.`,
+    review: 'Review',
+    title: 'Move to new times?',
+    cause: 'Your time zone, your hours or a goal changed after these were planned.',
+    previousTime: (slot: string): string => `Was: ${slot}`,
+    noSlot: 'No new time, so it’s removed',
+    apply: (movedCount: number, removedCount: number): string => {
+      if (movedCount === 0) return `Remove ${formatCount(removedCount, 'session')}`;
+      return removedCount > 0
+        ? `Move ${movedCount} and remove ${removedCount}`
+        : `Move ${formatCount(movedCount, 'session')}`;
+    },
+    keep: 'Keep the old times',
+    applied: 'Sessions updated',
+  },
   ok: 'OK',
   earliestSlot: 'Your earliest free time',
   otherTimes: 'Pick a time',

@@ -13,8 +13,11 @@ type CalendarFieldProps = {
 };
 
 export function CalendarField({ isFixed, ...fieldProps }: CalendarFieldProps): ReactElement {
+  const calendars = useRecordTable('calendar');
+  const isHidden = calendars.get(fieldProps.value)?.visible === false;
+  const hints = [isFixed && TEXT.fixedCalendar, isHidden && TEXT.hiddenCalendar].filter(Boolean);
   const options = filterRecords(
-    useRecordTable('calendar'),
+    calendars,
     ({ id, writable }) => id === fieldProps.value || (writable && !isFixed),
   )
     .sort((first, second) => first.name.localeCompare(second.name))
@@ -23,7 +26,7 @@ export function CalendarField({ isFixed, ...fieldProps }: CalendarFieldProps): R
   return (
     <SelectField
       label={TEXT.calendar}
-      hint={isFixed ? TEXT.fixedCalendar : undefined}
+      hint={hints.join(' ') || undefined}
       options={options}
       {...fieldProps}
     />

@@ -2,7 +2,9 @@ import {
   addDays,
   type CalendarEvent,
   countDaysBetween,
+  DAY_MS,
   HOUR_MS,
+  type Instant,
   isDateOnly,
   type LocalDate,
   MINUTE_MS,
@@ -36,6 +38,25 @@ export function moveStart(times: EventTimes, start: EventTimes['start']): EventT
     start,
     end: durationMs > 0 ? toInstant(Date.parse(start) + durationMs) : times.end,
   };
+}
+
+/**
+ * Picking only a new end time, for an event shorter than a day, takes that time's first occurrence
+ * after the start: 22:00 to 06:00 ends on the next day.
+ */
+export function resolveEnd(times: EventTimes, pickedEnd: Instant, timeZone: string): Instant {
+  const start = Date.parse(times.start);
+  const previousEnd = Date.parse(times.end);
+  const end = Date.parse(pickedEnd);
+  const isDatePicked = toLocalDate(end, timeZone) !== toLocalDate(previousEnd, timeZone);
+  if (isDatePicked || previousEnd - start >= DAY_MS) return pickedEnd;
+  const startDate = toLocalDate(start, timeZone);
+  const endTime = toWallTime(end, timeZone);
+  const sameDayEnd = toEpoch(startDate, endTime, timeZone);
+  // An end equal to the start is more likely a mistake than 24 hours, so it stays an error.
+  return toInstant(
+    sameDayEnd >= start ? sameDayEnd : toEpoch(addDays(startDate, 1), endTime, timeZone),
+  );
 }
 
 /** Covers every date that the timed event `times` touches. */

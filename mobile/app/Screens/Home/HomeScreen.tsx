@@ -5,6 +5,7 @@ import { SectionHeader } from '@Components/SectionHeader';
 import { ThemedRefreshControl } from '@Components/ThemedRefreshControl';
 import { HOME_TEXT } from '@Constants/Text/home';
 import { CalendarBanners } from '@Features/Calendars/CalendarBanners';
+import { MisplacedBlocksBanner } from '@Features/Planning/MisplacedBlocksBanner';
 import { SyncBanner } from '@Features/Sync/SyncBanner';
 import { QuickAddSheet } from '@Features/Tasks/QuickAddSheet';
 import { TaskRow } from '@Features/Tasks/TaskRow';
@@ -69,6 +70,7 @@ export function HomeScreen(): ReactElement {
             <CalendarBanners />
             <DateHeader onQuickAdd={openQuickAdd} />
             <TimeZonePrompt />
+            <MisplacedBlocksBanner />
             <DayOverview />
             <OfferConflictPrompt />
             <SessionPrompt />

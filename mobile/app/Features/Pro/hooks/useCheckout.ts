@@ -1,7 +1,13 @@
 import { useClient } from '@Hooks/useClient';
+import { usePreference } from '@Hooks/usePreference';
 import { useServices } from '@Hooks/useServices';
 import { useUser } from '@Hooks/useUser';
-import { type VerificationOutcome, verifyPurchase } from '@Store/verifyPurchase';
+import {
+  RECEIPT_STATE_KEY,
+  type ReceiptState,
+  type VerificationOutcome,
+  verifyPurchase,
+} from '@Store/verifyPurchase';
 import type { StoreOffer } from '@Types/services';
 import { useState } from 'react';
 
@@ -22,19 +28,24 @@ export function useCheckout(): Checkout {
   const user = useUser();
   const [runningAction, setRunningAction] = useState<CheckoutAction | null>(null);
   const [outcome, setOutcome] = useState<CheckoutOutcome | null>(null);
+  const [receiptState, setReceiptState] = usePreference<ReceiptState | null>(
+    RECEIPT_STATE_KEY,
+    null,
+  );
+  // While a paid purchase is unverified, no paywall may offer to sell it again.
+  const isUnverified = receiptState?.isUnverified && runningAction !== 'purchase';
 
   function runAction(action: CheckoutAction, getOutcome: () => Promise<CheckoutOutcome>): void {
     setRunningAction(action);
-    // While a paid purchase is unverified, the paywall must not offer to sell it again.
-    if (outcome !== 'unverified') setOutcome(null);
+    setOutcome(null);
     void getOutcome()
-      .then(setOutcome, () => setOutcome((previous) => previous ?? 'failed'))
+      .then(setOutcome, () => setOutcome('failed'))
       .finally(() => setRunningAction(null));
   }
 
   return {
     runningAction,
-    outcome,
+    outcome: isUnverified ? 'unverified' : outcome,
     purchaseOffer: ({ productId }) =>
       runAction('purchase', async () => {
         const result = await billing.purchase(productId, user.id);
@@ -45,7 +56,9 @@ export function useCheckout(): Checkout {
     restorePurchase: () =>
       runAction('restore', async () => {
         const purchase = await billing.restore();
-        return purchase ? verifyPurchase(client, purchase) : 'notFound';
+        if (purchase) return verifyPurchase(client, purchase);
+        setReceiptState(null);
+        return 'notFound';
       }),
   };
 }

@@ -9,6 +9,7 @@ import { useEventBooking } from '@Features/Booking/useEventBooking';
 import { CalendarField } from '@Features/Calendars/CalendarField';
 import { getItemDeletion } from '@Features/Events/getItemDeletion';
 import { useScheduleItem } from '@Features/Events/useScheduleItem';
+import { useRecordTable } from '@Hooks/useRecordTable';
 import type { ReactElement } from 'react';
 
 import { useEventForm } from '../hooks/useEventForm';
@@ -24,7 +25,12 @@ export function EventForm({ event, initialFields }: EventFormProps): ReactElemen
   const block = useScheduleItem(event?.id)?.block ?? null;
   const booking = useEventBooking(event?.id);
   const isCalendarFixed = event !== undefined && !canChangeCalendar(event);
-  const busyText = values.allDay ? TEXT.busyAllDay : TEXT.busyOn;
+  const calendar = useRecordTable('calendar').get(values.calendarId);
+  const takenText = values.allDay ? TEXT.busyAllDay : TEXT.busyOn;
+  const busyText =
+    calendar?.affectsAvailability === false && !booking
+      ? TEXT.busyIgnored(calendar.name)
+      : takenText;
 
   return (
     <EditorFrame

@@ -12,7 +12,7 @@ import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
 import { type ReactElement, useRef } from 'react';
 
-import { completeTimes, moveStart, toAllDayTimes, toTimedTimes } from '../eventTimes';
+import { completeTimes, moveStart, resolveEnd, toAllDayTimes, toTimedTimes } from '../eventTimes';
 import type { EventValues } from '../hooks/useEventForm';
 
 type EventTimeFieldsProps = { form: EditorForm<EventValues>; canBeAllDay: boolean };
@@ -71,6 +71,7 @@ export function EventTimeFields({ form, canBeAllDay }: EventTimeFieldsProps): Re
             timeLabel={TEXT.endTime}
             minDate={toLocalDate(Date.parse(values.start), timeZone)}
             {...form.getFieldProps('end')}
+            onChange={(end) => setFields({ end: resolveEnd(values, end, timeZone) })}
           />
           <ChipRow scroll>
             {DURATION_PRESETS_MIN.map((durationMin) => {

@@ -8,6 +8,7 @@ import { type Goal, TASK_STATUSES } from '@daylark/core';
 import { useAreaStyle } from '@Features/Life/hooks/useAreaStyle';
 import { useTaskColumns } from '@Features/Life/hooks/useTaskColumns';
 import { ItemList } from '@Features/Life/ItemList';
+import { MisplacedBlocksBanner } from '@Features/Planning/MisplacedBlocksBanner';
 import { SyncBanner } from '@Features/Sync/SyncBanner';
 import { TaskRow } from '@Features/Tasks/TaskRow';
 import type { ReactElement } from 'react';
@@ -32,6 +33,7 @@ export function GoalDetails({ goal }: { goal: Goal }): ReactElement {
   const header = (
     <View style={styles.header}>
       <SyncBanner />
+      <MisplacedBlocksBanner />
       <GoalOverview summary={summary} />
       {hasHistory && <WeeklyChart weeks={weeks} targetMin={goal.weeklyTargetMin} color={color} />}
       <GoalSessions sessions={sessions} color={color} />
