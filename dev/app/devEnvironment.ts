@@ -6,7 +6,7 @@ import { createFakeBilling } from './fakes/fakeBilling';
 import { createFakeIdentity } from './fakes/fakeIdentity';
 import { createFakeLauncher, type FakeLauncher } from './fakes/fakeLauncher';
 import { createFakePush, type FakePush } from './fakes/fakePush';
-import { createSwitchedConnectivity } from './fakes/switchedConnectivity';
+import { createSwitchedAdapter, createSwitchedConnectivity } from './fakes/switchedConnectivity';
 import { createObservable, type Observable } from './state/observable';
 import {
   createStoredObservable,
@@ -74,6 +74,7 @@ export function createDevEnvironment(platformServices: PlatformServices): DevEnv
         isOffline,
         syncTriggers,
       ),
+      httpAdapter: createSwitchedAdapter(isOffline),
       tokenStore: observeTokenStore(platformServices.tokenStore, isSignedOut),
       identity: createFakeIdentity(api),
       billing: createFakeBilling(clock, storage),

@@ -11,7 +11,10 @@ export function createMemoryStorage() {
 }
 
 function createMemoryTokenStore(session: Session | null) {
+  let unrevokedTokens: string[] = [];
   return {
+    loadUnrevokedTokens: async () => unrevokedTokens,
+    saveUnrevokedTokens: async (tokens: string[]) => void (unrevokedTokens = tokens),
     loadSession: async () => session,
     saveSession: async (nextSession: Session) => void (session = nextSession),
     clearSession: async () => void (session = null),

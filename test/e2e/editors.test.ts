@@ -210,7 +210,7 @@ test.describe('task editor', () => {
 });
 
 test.describe('event editor', () => {
-  test('names a conflict and refuses an end before the start', async ({ page, openApp }) => {
+  test('names a conflict and refuses an end equal to the start', async ({ page, openApp }) => {
     const account = await openApp({
       path: '/event',
       seed: (account) => account.createEvent(REVIEW),
@@ -220,7 +220,7 @@ test.describe('event editor', () => {
     await expect(page.getByRole('button', { name: 'End time, 11:30' })).toBeVisible();
     await expect(page.getByText('Overlaps “Design review” (10:00–11:00)')).toBeVisible();
 
-    await pickTime(page, 'End time', '10:00');
+    await pickTime(page, 'End time', '10:30');
     await clickButton(page, 'Save');
     await expect(page.getByText('The end must be after the start.')).toBeVisible();
 

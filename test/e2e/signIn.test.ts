@@ -163,7 +163,7 @@ test('an expired session returns to Sign-in and keeps the queue', async ({
   await quickAddTask(page, 'Book the dentist');
   await expiredAccount.sendRequest('DELETE', '/v1/auth/sessions/current');
   await setOffline(page, false);
-  await expect(page.getByText('Your changes are safe on this phone.')).toBeVisible();
+  await expect(page.getByText('sign in again to sync 1 change kept on this phone.')).toBeVisible();
 
   await requestLink(page, email);
   await redeemLink(page, api, email);

@@ -11,6 +11,14 @@ export const browserTokenStore: TokenStore = {
     localStorage.setItem(STORAGE_KEYS.session, JSON.stringify(session));
     return Promise.resolve();
   },
+  loadUnrevokedTokens() {
+    const json = localStorage.getItem(STORAGE_KEYS.unrevokedTokens);
+    return Promise.resolve(JSON.parse(json ?? '[]') as string[]);
+  },
+  saveUnrevokedTokens(tokens) {
+    localStorage.setItem(STORAGE_KEYS.unrevokedTokens, JSON.stringify(tokens));
+    return Promise.resolve();
+  },
   clearSession() {
     localStorage.removeItem(STORAGE_KEYS.session);
     return Promise.resolve();

@@ -1,4 +1,5 @@
 import type { Connectivity } from '@Types/services';
+import axios, { type AxiosAdapter, AxiosError } from 'axios';
 
 import type { Observable } from '../state/observable';
 
@@ -25,4 +26,13 @@ export function createSwitchedConnectivity(
       return () => subscriptions.forEach((unsubscribe) => unsubscribe());
     },
   };
+}
+
+/** Fails each request that starts while `isOffline` is set, as a phone without a network does. */
+export function createSwitchedAdapter(isOffline: Observable<boolean>): AxiosAdapter {
+  const sendRequest = axios.getAdapter(axios.defaults.adapter);
+  return (config) =>
+    isOffline.getValue()
+      ? Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config))
+      : sendRequest(config);
 }

@@ -8,6 +8,7 @@ export function observeTokenStore(
   isSignedOut: Observable<boolean>,
 ): TokenStore {
   return {
+    ...tokenStore,
     async loadSession() {
       const session = await tokenStore.loadSession();
       isSignedOut.setValue(session === null);

@@ -1,6 +1,7 @@
 /** Keys of JSON values in the app's storage. Browser tests write them to localStorage. */
 export const STORAGE_KEYS = {
   session: 'dev:session',
+  unrevokedTokens: 'dev:unrevokedTokens',
   frozenTime: 'dev:frozenTime',
   isOffline: 'dev:isOffline',
   pushPermission: 'dev:pushPermission',

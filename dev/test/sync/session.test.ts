@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
+import { createMemoryServices } from '../../../mobile/test/memoryServices';
 import { createTestServer, type TestServer } from '../../../server/test/createTestServer.ts';
 import { createNetworkError, listTaskTitles, startTestDevice, toSession } from './testDevice.ts';
 
@@ -72,4 +73,52 @@ test('deleting the account on one device erases the records cached on another', 
 
   expect(tablet.services.cacheStorage.getAllKeys()).toEqual([]);
   expect(tablet.getState().auth.session).toBeNull();
+});
+
+test('signing out offline revokes the session after a restart, and spares the next one', async () => {
+  const [ada, ben] = [await server.createUser(), await server.createUser()];
+  const device = await startTestDevice(server, ada);
+  device.setConnected(false);
+  device.setInterceptor((config) => Promise.reject(createNetworkError(config)));
+  await device.getClient().signOut();
+  await device.getClient().signIn(toSession(ben));
+  await device.restart();
+  expect((await ada.client.get('/v1/changes')).status).toBe(200);
+
+  device.setInterceptor(null);
+  device.setConnected(true);
+
+  await expect.poll(() => device.services.tokenStore.loadUnrevokedTokens()).toEqual([]);
+  expect((await ada.client.get('/v1/changes')).status).toBe(401);
+  expect((await ben.client.get('/v1/changes')).status).toBe(200);
+});
+
+test.each(['deleteAccount', 'requestSync'])(
+  'after a lost deletion response, %s reports the account as deleted and erases the queue',
+  async (method) => {
+    const device = await startTestDevice(server, await server.createUser());
+    device.setInterceptor(async (config, sendRequest) => {
+      if (config.url === '/v1/account') await sendRequest();
+      throw createNetworkError(config);
+    });
+    device.submitEdit('createTask', { title: 'Unsent' });
+    await expect(device.getClient().deleteAccount()).rejects.toThrow('Network Error');
+
+    device.setInterceptor(null);
+    await device.getClient()[method]();
+
+    expect(device.getState().auth.status).toBe('accountDeleted');
+    expect(device.services.storage.getAllKeys()).toEqual([]);
+  },
+);
+
+test('a deletion refused because the session has expired is not reported as done', async () => {
+  const user = await server.createUser();
+  const services = createMemoryServices(toSession({ ...user, expiresAt: '2027-05-01T00:00:00Z' }));
+  services.connectivity.setConnected(false);
+  const device = await startTestDevice(server, user, services);
+  await user.client.delete('/v1/auth/sessions/current');
+
+  await expect(device.getClient().deleteAccount()).rejects.toThrow();
+  expect(device.getState().auth.status).toBe('expired');
 });

@@ -2,6 +2,7 @@ import type { Session, TokenStore } from '@Types/services';
 import * as SecureStore from 'expo-secure-store';
 
 const SESSION_KEY = 'session';
+const UNREVOKED_TOKENS_KEY = 'unrevokedTokens';
 
 // The system can launch the app while the phone is locked.
 export const KEYCHAIN_OPTIONS = {
@@ -16,4 +17,10 @@ export const secureTokenStore: TokenStore = {
   saveSession: (session) =>
     SecureStore.setItemAsync(SESSION_KEY, JSON.stringify(session), KEYCHAIN_OPTIONS),
   clearSession: () => SecureStore.deleteItemAsync(SESSION_KEY, KEYCHAIN_OPTIONS),
+  async loadUnrevokedTokens() {
+    const json = await SecureStore.getItemAsync(UNREVOKED_TOKENS_KEY, KEYCHAIN_OPTIONS);
+    return JSON.parse(json ?? '[]') as string[];
+  },
+  saveUnrevokedTokens: (tokens) =>
+    SecureStore.setItemAsync(UNREVOKED_TOKENS_KEY, JSON.stringify(tokens), KEYCHAIN_OPTIONS),
 };

@@ -1,5 +1,11 @@
 import { APP_VERSION_HEADER } from '@daylark/core';
-import axios, { AxiosError, type AxiosInstance, type AxiosResponse, isAxiosError } from 'axios';
+import axios, {
+  type AxiosAdapter,
+  AxiosError,
+  type AxiosInstance,
+  type AxiosResponse,
+  isAxiosError,
+} from 'axios';
 
 import appConfig from '../../app.json';
 
@@ -8,6 +14,7 @@ const API_CONTENT_TYPE_PATTERN = /^(application\/json|text\/calendar)\b/;
 
 type ApiClientOptions = {
   apiUrl: string;
+  httpAdapter?: AxiosAdapter;
   createId: () => string;
   getToken: () => string | undefined;
   onUnauthorized: () => void;
@@ -23,9 +30,10 @@ function assertApiResponse(response: AxiosResponse): AxiosResponse {
 }
 
 export function createApiClient(options: ApiClientOptions): AxiosInstance {
-  const { apiUrl, createId, getToken, onUnauthorized } = options;
+  const { apiUrl, httpAdapter, createId, getToken, onUnauthorized } = options;
   const api = axios.create({
     baseURL: apiUrl,
+    adapter: httpAdapter,
     timeout: REQUEST_TIMEOUT_MS,
     headers: { [APP_VERSION_HEADER]: appConfig.expo.version },
   });
@@ -33,7 +41,7 @@ export function createApiClient(options: ApiClientOptions): AxiosInstance {
   api.interceptors.request.use(
     (config) => {
       const token = getToken();
-      if (token) config.headers.setAuthorization(`Bearer ${token}`);
+      if (token) config.headers.setAuthorization(`Bearer ${token}`, false);
       if (config.method !== 'get') config.headers.set('Idempotency-Key', createId(), false);
       return config;
     },

@@ -5,6 +5,7 @@ import type { Clock, Services, Session } from '../Types/services';
 import { createApiClient } from './apiClient';
 import { mergeOmittedBlocks, OMITTED_BLOCKS_KEY } from './omittedBlocks';
 import { clearRecordCache, createRecordCache } from './recordCache';
+import { createSessionRevoker } from './sessionRevoker';
 import {
   type AppStore,
   connectivityChanged,
@@ -22,9 +23,12 @@ const REFRESH_THRESHOLD_MS = 60 * DAY_MS;
 /** The server waits for calendar providers to revoke their grants before it answers. */
 const DELETION_TIMEOUT_MS = 60_000;
 
+/** A preference: the epoch milliseconds at which this device last asked to delete the account. */
+const DELETION_REQUEST_KEY = 'deletionRequestedAt';
+
 export type ClientOptions = Pick<
   Services,
-  'apiUrl' | 'storage' | 'cacheStorage' | 'tokenStore' | 'connectivity'
+  'apiUrl' | 'httpAdapter' | 'storage' | 'cacheStorage' | 'tokenStore' | 'connectivity'
 > & { clock: Pick<Clock, 'now'>; createId: () => string };
 
 export type Client = SyncEngine & {
@@ -36,7 +40,7 @@ export type Client = SyncEngine & {
   stop: () => void;
   setForeground: (isForeground: boolean) => void;
   signIn: (session: Session) => Promise<void>;
-  /** Revokes the session and erases the user's cache, queue and preferences. */
+  /** Erases the user's cache, queue and preferences, and revokes the session once online. */
   signOut: () => Promise<void>;
   /** Erases the account on the server and then on this device. If it rejects, the device keeps it. */
   deleteAccount: () => Promise<void>;
@@ -51,10 +55,12 @@ export function createClient(options: ClientOptions): Client {
   const store = createAppStore();
   const api = createApiClient({
     apiUrl,
+    httpAdapter: options.httpAdapter,
     createId,
     getToken: () => store.getState().auth.session?.token,
     onUnauthorized: expireSession,
   });
+  const revoker = createSessionRevoker(api, tokenStore);
   let activeUser: ActiveUser | null = null;
   let isForeground = true;
   let unsubscribeConnectivity: (() => void) | null = null;
@@ -113,20 +119,31 @@ export function createClient(options: ClientOptions): Client {
     await tokenStore.saveSession(data);
   }
 
-  function eraseLocalData(userStorage: UserStorage): void {
+  function eraseLocalData(userStorage: UserStorage, cause: 'signedOut' | 'accountDeleted'): void {
     deactivateUser();
     userStorage.editQueue.clear();
     userStorage.preferences.clear();
     clearRecordCache(cacheStorage);
-    store.dispatch(sessionEnded('signedOut'));
+    store.dispatch(sessionEnded(cause));
+  }
+
+  /** Whether a 401 results from this device's deletion request, whose response may be lost. */
+  function isDeletionConfirmed(): boolean {
+    const { auth, preferences, sync } = store.getState();
+    const requestedAt = preferences[DELETION_REQUEST_KEY];
+    if (typeof requestedAt !== 'number' || !auth.session) return false;
+    const hasSyncedSince = (sync.lastSyncAt ?? 0) > requestedAt + DELETION_TIMEOUT_MS;
+    return !hasSyncedSince && Date.parse(auth.session.expiresAt) > clock.now();
   }
 
   /** A 401 also follows the account's deletion on another device, so no cached record may stay. */
   function expireSession(): void {
+    void tokenStore.clearSession();
+    if (activeUser && isDeletionConfirmed())
+      return eraseLocalData(activeUser.userStorage, 'accountDeleted');
     deactivateUser();
     clearRecordCache(cacheStorage);
     store.dispatch(sessionEnded('expired'));
-    void tokenStore.clearSession();
   }
 
   return {
@@ -139,7 +156,7 @@ export function createClient(options: ClientOptions): Client {
     async start() {
       unsubscribeConnectivity = connectivity.subscribe((isConnected) => {
         store.dispatch(connectivityChanged(isConnected));
-        if (isConnected) void requestSync();
+        if (isConnected) void Promise.all([requestSync(), revoker.revokeTokens()]);
       });
       // An unreadable keychain, as after a restore to another phone, means signing in again.
       const session = await tokenStore.loadSession().catch(() => null);
@@ -150,6 +167,7 @@ export function createClient(options: ClientOptions): Client {
     stop() {
       unsubscribeConnectivity?.();
       unsubscribeConnectivity = null;
+      revoker.stop();
       deactivateUser();
     },
     setForeground(nextIsForeground) {
@@ -162,17 +180,21 @@ export function createClient(options: ClientOptions): Client {
     },
     async signOut() {
       const { userStorage } = getActiveUser();
+      const { session } = store.getState().auth;
+      if (session) await revoker.addToken(session.token);
       await tokenStore.clearSession();
-      // Signing out works offline too; the unrevoked session then lapses at its expiry.
-      api.delete('/v1/auth/sessions/current').catch(() => undefined);
-      eraseLocalData(userStorage);
+      eraseLocalData(userStorage, 'signedOut');
+      void revoker.revokeTokens();
     },
     async deleteAccount() {
       // Read first: a concurrent sync can get its 401, and end the session, before the response.
       const { userStorage } = getActiveUser();
-      await api.delete('/v1/account', { timeout: DELETION_TIMEOUT_MS });
+      setPreference(DELETION_REQUEST_KEY, clock.now());
+      await api.delete('/v1/account', { timeout: DELETION_TIMEOUT_MS }).catch((error: unknown) => {
+        if (store.getState().auth.status !== 'accountDeleted') throw error;
+      });
       await tokenStore.clearSession();
-      eraseLocalData(userStorage);
+      eraseLocalData(userStorage, 'accountDeleted');
     },
     setPreference,
   };

@@ -12,8 +12,10 @@ import type { Session } from '../Types/Services/tokenStore';
 import { createReplica, type Replica } from './replica';
 import type { Preferences } from './upgradeSteps';
 
+export type SessionEnd = 'signedOut' | 'expired' | 'accountDeleted';
+
 export type AuthState = {
-  status: 'loading' | 'signedIn' | 'signedOut' | 'expired';
+  status: 'loading' | 'signedIn' | SessionEnd;
   session: Session | null;
 };
 
@@ -46,7 +48,7 @@ const authSlice = createSlice({
       status: 'signedIn',
       session: payload,
     }),
-    sessionEnded: (_state, { payload }: PayloadAction<'signedOut' | 'expired'>): AuthState => ({
+    sessionEnded: (_state, { payload }: PayloadAction<SessionEnd>): AuthState => ({
       status: payload,
       session: null,
     }),

@@ -1,3 +1,5 @@
+import type { AxiosAdapter } from 'axios';
+
 import type { AuthBrowser } from './Services/authBrowser';
 import type { Billing } from './Services/billing';
 import type { Clipboard } from './Services/clipboard';
@@ -39,6 +41,8 @@ export type * from './Services/widgets';
 export type Services = {
   /** The API's origin, without a trailing slash. */
   apiUrl: string;
+  /** Sends the API's requests. The default is Axios's own. */
+  httpAdapter?: AxiosAdapter;
   clock: Clock;
   /** Data that exists only on this device: edit queues and preferences. */
   storage: KeyValueStorage;

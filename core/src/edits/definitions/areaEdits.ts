@@ -11,13 +11,11 @@ import { compareByOrder, getNextAreaColor, getNextOrder } from '../defaults.ts';
 import { defineEdit } from '../defineEdit.ts';
 import type { EditContext } from '../editContext.ts';
 import { deleteBoards } from '../rules/cascades.ts';
-import { getNextBoardOrder } from './boardEdits.ts';
+import { moveBoard } from './boardEdits.ts';
 
 function moveBoards(context: EditContext, boards: Board[], areaId: string): void {
   context.getRecord('area', areaId, 'moveToAreaId');
-  for (const board of boards.sort(compareByOrder)) {
-    context.updateRecord('board', board.id, { areaId, order: getNextBoardOrder(context, areaId) });
-  }
+  for (const board of boards.sort(compareByOrder)) moveBoard(context, board, areaId);
 }
 
 const createArea = defineEdit({

@@ -61,6 +61,13 @@ export const SETTINGS_TEXT = {
     ics: { title: 'Export events', subtitle: 'An .ics file for any calendar app' },
   },
   exportFailed: (cause: string) => `Nothing was exported. ${cause}`,
+  exportGap: {
+    title: (count: number) => `Export without ${formatCount(count, 'change')}?`,
+    text: (subjects: readonly string[]) =>
+      `The file won’t have what is saved only on this phone: ${subjects.join(', ')}.`,
+    moreSubjects: (count: number) => `and ${count} more`,
+    confirm: 'Export anyway',
+  },
   accountSection: 'Account',
   deletion: {
     action: 'Delete account',
@@ -70,7 +77,6 @@ export const SETTINGS_TEXT = {
       'It doesn’t cancel Daylark Pro. Cancel that in your app store first, or you’ll keep being charged.',
     confirm: 'Delete everything',
     cancel: 'Keep my account',
-    done: 'Your account has been deleted.',
   },
   signOut: 'Sign out',
   signOutTitle: 'Sign out and lose changes?',

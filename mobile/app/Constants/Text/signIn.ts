@@ -1,3 +1,5 @@
+import { formatCount } from '@daylark/core';
+
 export const SIGN_IN_TEXT = {
   appName: 'Daylark',
   tagline: 'Find the time that’s really free, and start each day with a plan.',
@@ -7,7 +9,11 @@ export const SIGN_IN_TEXT = {
   newAccountHint: 'New here? Signing in creates your account.',
   or: 'or',
   providers: { apple: 'Continue with Apple', google: 'Continue with Google' },
-  sessionExpired: 'Please sign in again. Your changes are safe on this phone.',
+  sessionExpired: (editCount: number) =>
+    editCount > 0
+      ? `Please sign in again to sync ${formatCount(editCount, 'change')} kept on this phone.`
+      : 'Please sign in again.',
+  accountDeleted: 'Your account has been deleted.',
   linkSentTitle: 'Check your inbox',
   linkSentText: (email: string) =>
     `We sent a link to ${email}. Open it on this phone within 15 minutes.`,

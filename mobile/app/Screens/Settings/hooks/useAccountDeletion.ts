@@ -28,7 +28,6 @@ export function useAccountDeletion(): { isDeleting: boolean; deleteAccount: () =
     setIsDeleting(true);
     fileShare.deleteSharedFiles();
     await client.deleteAccount();
-    showNotice({ text: TEXT.done, tone: 'success' });
   }
 
   return {

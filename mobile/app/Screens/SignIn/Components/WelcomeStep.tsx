@@ -3,8 +3,10 @@ import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
 import { LarkHero } from '@Components/LarkHero';
 import { SIGN_IN_TEXT } from '@Constants/Text/signIn';
+import { useAppSelector } from '@Hooks/useAppSelector';
 import { useServices } from '@Hooks/useServices';
 import { useSession } from '@Hooks/useSession';
+import { selectEditQueue } from '@Store/selectors';
 import { getErrorText } from '@Utils/getErrorText';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -19,6 +21,7 @@ export function WelcomeStep({ initialEmail, onLinkSent }: WelcomeStepProps): Rea
   const styles = useStyles();
   const { providers } = useServices().identity;
   const { status } = useSession();
+  const editCount = useAppSelector(selectEditQueue).length;
   const { activeMethod, error, sendLink, signInWithProvider } = useSignIn();
 
   async function submitEmail(email: string): Promise<void> {
@@ -36,8 +39,9 @@ export function WelcomeStep({ initialEmail, onLinkSent }: WelcomeStepProps): Rea
       {error ? (
         <Banner tone="error" text={getErrorText(error)} />
       ) : (
-        status === 'expired' && <Banner tone="info" text={SIGN_IN_TEXT.sessionExpired} />
+        status === 'expired' && <Banner tone="info" text={SIGN_IN_TEXT.sessionExpired(editCount)} />
       )}
+      {status === 'accountDeleted' && <Banner tone="success" text={SIGN_IN_TEXT.accountDeleted} />}
       <EmailForm
         initialEmail={initialEmail}
         isSending={activeMethod === 'email'}

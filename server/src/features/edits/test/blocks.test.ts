@@ -143,6 +143,16 @@ describe('updateBlock', () => {
     expect(await setStatus('approved')).toMatchObject(SLOT_TAKEN);
   });
 
+  test('a session marked done in its first minute frees the rest, and undoing takes it back', async () => {
+    const { account, goalId } = await createSubjects();
+    const id = await account.scheduleBlock({ goalId }, '10:00', '11:00');
+    setTime('10:00');
+    const finished = await account.commitEdit('updateBlock', id, { status: 'completed' });
+    expect(finished.event.get(id)).toMatchObject(toTestSlot('10:00', '10:01'));
+    const reopened = await account.commitEdit('updateBlock', id, { status: 'approved' });
+    expect(reopened.event.get(id)).toMatchObject(toTestSlot('10:00', '11:00'));
+  });
+
   test('a goal session is marked done after its time, and undoing leaves it missed', async () => {
     const { account, goalId } = await createSubjects();
     const id = await account.scheduleBlock({ goalId }, '10:00', '11:00');

@@ -65,6 +65,22 @@ describe('areas', () => {
     expect([records.goal.size, records.task.size, records.event.size]).toEqual([1, 1, 3]);
   });
 
+  test.each(['deleteArea', 'updateBoard'])(
+    '%s renames a moved board whose name is taken',
+    async (type) => {
+      const account = await createAccount();
+      const areaId = await account.createRecord('createArea', { name: 'Work' });
+      const boardId = await account.createRecord('createBoard', { name: 'Inbox', areaId });
+      const records = await (type === 'deleteArea'
+        ? account.commitEdit(type, areaId, { moveToAreaId: account.areaId })
+        : account.commitEdit(type, boardId, { areaId: account.areaId }));
+      expect([...records.board.values()].map(({ name }) => name).sort()).toEqual([
+        'Inbox',
+        'Inbox (Work)',
+      ]);
+    },
+  );
+
   test('an area cannot move its boards to itself', async () => {
     const { sendEdit, areaId } = await createAccount();
     const response = await sendEdit('deleteArea', areaId, { moveToAreaId: areaId });
