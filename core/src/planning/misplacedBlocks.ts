@@ -3,10 +3,10 @@ import { filterRecords, getUser, type RecordSet } from '../records/recordSet.ts'
 import type { Goal } from '../schemas/entities/life.ts';
 import type { Block } from '../schemas/entities/plan.ts';
 import { addDays, getWeekStart, listDates } from '../time/dates.ts';
-import { getWorkDate } from '../time/hours.ts';
 import { getDurationMin, subtractIntervals, toInterval } from '../time/intervals.ts';
 import type { Interval, LocalDate } from '../time/types.ts';
 import { MINUTE_MS, WEEK_DAY_COUNT } from '../time/units.ts';
+import { getWorkDate } from '../time/workWeek.ts';
 import { toLocalDate } from '../time/zones.ts';
 import { getDueTime } from './dueDates.ts';
 import { findDayIntervals, getDayContext } from './planDay.ts';
