@@ -23,8 +23,6 @@ export const SETTINGS_TEXT = {
   clockFormats: { '12h': '12-hour', '24h': '24-hour' },
   workStart: 'Day starts',
   workEnd: 'Day ends',
-  workDuration: (duration: string) => `${duration} to plan each day`,
-  overnightWorkDuration: (duration: string) => `${duration} to plan, ending the next day`,
   planTime: 'Draft my plan at',
   planSection: 'Daily plan',
   taskCap: 'Task limit',
