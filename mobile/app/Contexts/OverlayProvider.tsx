@@ -1,5 +1,6 @@
 import { ConfirmSheet } from '@Components/Overlay/ConfirmSheet';
 import { NoticeHost } from '@Components/Overlay/NoticeHost';
+import { TapShield } from '@Components/Overlay/TapShield';
 import { type ReactElement, type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -46,6 +47,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
           <ConfirmSheet options={confirmOptions} onResolve={resolveConfirmation} />
         </Portal.Host>
         <NoticeHost offset={noticeOffset} />
+        <TapShield />
       </ConfirmContext>
     </OverlayContext>
   );

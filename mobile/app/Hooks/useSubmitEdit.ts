@@ -4,6 +4,7 @@ import { getApiError } from '@Store/apiError';
 import { getEditLimitName } from '@Utils/getEditLimitName';
 import { getErrorText } from '@Utils/getErrorText';
 import { showNotice } from '@Utils/showNotice';
+import { shieldRecentPress } from '@Utils/tapShield';
 import { useCallback } from 'react';
 
 import { useClient } from './useClient';
@@ -20,6 +21,7 @@ export function useSubmitEdit(): SubmitEdit {
       const edits = [edit].flat();
       try {
         client.submitEdits(edits);
+        shieldRecentPress();
         return true;
       } catch (error) {
         const upgradeAction = getApiError(error)?.code === 'pro_required' && {

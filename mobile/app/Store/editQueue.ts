@@ -50,6 +50,12 @@ export function createQueuedEdit(input: QueuedEditInput): QueuedEdit {
   };
 }
 
+/** Lark's Confirm and its editor create a record under one id, so the later one updates it. */
+export function toUpdateEdit({ type, id, fields }: Edit): Edit | null {
+  if (type === 'createEvent') return { type: 'updateEvent', id, fields };
+  return type === 'createTask' ? { type: 'updateTask', id, fields } : null;
+}
+
 /** The edits to show and send: those that have not failed and do not depend on a failed one. */
 export function listPendingEdits(queue: EditQueue): EditQueue {
   const failedKeys = queue.filter(({ error }) => error).map(({ key }) => key);

@@ -9,7 +9,7 @@ import {
 import type { AxiosInstance } from 'axios';
 
 import { type ApiError, getApiError, isTargetMissing } from './apiError';
-import type { QueuedEdit } from './editQueue';
+import { type QueuedEdit, toUpdateEdit } from './editQueue';
 
 /** These say nothing about the edit itself. */
 const TRANSIENT_ERROR_CODES: readonly ErrorCode[] = [
@@ -45,7 +45,8 @@ export function createEditSender(
     return errorCount >= MAX_INTERNAL_ERROR_COUNT;
   }
 
-  return async ({ key, edit, queuedAt }) => {
+  const sendEdit: SendEdit = async (queuedEdit) => {
+    const { key, edit, queuedAt } = queuedEdit;
     const { method, path, body } = toHttpRequest(edit);
     const headers = { 'Idempotency-Key': key, [EDITED_AT_HEADER]: toInstant(queuedAt) };
     try {
@@ -63,8 +64,11 @@ export function createEditSender(
       if (isVoidWithoutTarget(edit) && isTargetMissing(apiError)) return null;
       // The server accepted this edit before a format upgrade rewrote its fields.
       if (apiError?.code === 'idempotency_key_reused') return null;
+      const updateEdit = apiError?.code === 'already_exists' && toUpdateEdit(edit);
+      if (updateEdit) return sendEdit({ ...queuedEdit, key: `${key}:update`, edit: updateEdit });
       if (apiError && isRefusal(key, apiError)) return apiError;
       throw error;
     }
   };
+  return sendEdit;
 }

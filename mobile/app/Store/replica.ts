@@ -2,11 +2,18 @@ import {
   applyChanges,
   applyEdit,
   type Edit,
+  getEditEntity,
   type RecordChange,
   type RecordSet,
 } from '@daylark/core';
 
-import { createQueuedEdit, type EditQueue, listPendingEdits, type QueuedEdit } from './editQueue';
+import {
+  createQueuedEdit,
+  type EditQueue,
+  listPendingEdits,
+  type QueuedEdit,
+  toUpdateEdit,
+} from './editQueue';
 import { createRecordDraft } from './recordDraft';
 
 /** One user's data on this device. `records` and `pendingIds` derive from the other two fields. */
@@ -35,12 +42,17 @@ export function appendEdit(
   input: Pick<QueuedEdit, 'key' | 'edit' | 'queuedAt'>,
 ): Replica {
   const { serverRecords, editQueue, records, pendingIds } = replica;
-  const changes = applyEdit(records, input.edit, input.queuedAt);
+  const isStored = records[getEditEntity(input.edit)].has(input.edit.id);
+  const edit = (isStored ? toUpdateEdit(input.edit) : null) ?? input.edit;
+  const changes = applyEdit(records, edit, input.queuedAt);
   return {
     serverRecords,
-    editQueue: [...editQueue, createQueuedEdit({ ...input, records, changes, queue: editQueue })],
+    editQueue: [
+      ...editQueue,
+      createQueuedEdit({ ...input, edit, records, changes, queue: editQueue }),
+    ],
     records: applyChanges(records, changes),
-    pendingIds: new Set([...pendingIds, ...listEditedIds(input.edit, changes)]),
+    pendingIds: new Set([...pendingIds, ...listEditedIds(edit, changes)]),
   };
 }
 

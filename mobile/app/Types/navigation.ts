@@ -14,13 +14,17 @@ export type TabParamList = {
 };
 
 /** An editor opens the record with the given id, or a new one prefilled from `initialFields`. */
+/** `newId` is the id under which an editor creates its record; by default a random one. */
+export type NewRecordParams = { newId?: string };
+
 export type RootStackParamList = {
   SignIn: { code?: string } | undefined;
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   PlanReview: { date?: LocalDate } | undefined;
-  EventEditor: { eventId?: string; initialFields?: Partial<CalendarEvent> } | undefined;
-  TaskEditor: { taskId?: string; initialFields?: Partial<Task> } | undefined;
+  EventEditor:
+    ({ eventId?: string; initialFields?: Partial<CalendarEvent> } & NewRecordParams) | undefined;
+  TaskEditor: ({ taskId?: string; initialFields?: Partial<Task> } & NewRecordParams) | undefined;
   GoalEditor: { goalId?: string; initialFields?: Partial<Goal> } | undefined;
   Offers: undefined;
   Offer: { offerId: string };

@@ -1,6 +1,8 @@
 import type { Edit } from '@daylark/core';
 import { useDiscardGuard } from '@Hooks/useDiscardGuard';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
+import { useRoute } from '@react-navigation/native';
+import type { NewRecordParams } from '@Types/navigation';
 import { createId } from '@Utils/createId';
 import { showNotice } from '@Utils/showNotice';
 import { prepareDataForValidation, useFormik } from 'formik';
@@ -60,7 +62,8 @@ export function useEditorForm<Values extends { title: string }>(
 ): EditorForm<Values> {
   const { recordId, schema } = options;
   const submitEdit = useSubmitEdit();
-  const [id] = useState(() => recordId ?? createId());
+  const params: NewRecordParams | undefined = useRoute().params;
+  const [id] = useState(() => recordId ?? params?.newId ?? createId());
   const [failureCount, setFailureCount] = useState(0);
   const isSavedRef = useRef(false);
   const formik = useFormik<Values>({

@@ -63,7 +63,7 @@ export function createGuestApiRouter(dependencies: Dependencies): Router {
       end: slot.end,
       guestName,
       guestEmail,
-      status: 'confirmed',
+      status: slot.status,
       confirmationPath: getGuestPath(slot),
     });
   });

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  type Booking,
   type BookingRequest,
   DomainError,
   EditContext,
   insertBooking,
-  type Instant,
 } from '@daylark/core';
 import { and, eq, isNull } from 'drizzle-orm';
 
@@ -15,11 +15,12 @@ import { RecordLoader } from '../edits/recordLoader.ts';
 import { loadSlotRecords } from './linkRecords.ts';
 import { bookings } from './tables.ts';
 
-export type BookedSlot = { start: Instant; end: Instant; guestToken: string };
+export type BookedSlot = Pick<Booking, 'start' | 'end' | 'status'> & { guestToken: string };
 
 /**
- * Recomputes the link's slots under the owner's lock and books `request.start`. A repetition of a
- * request, with the same `requestKey` or with none both times, returns the first one's booking.
+ * Recomputes the link's slots under the owner's lock and books `request.start`. A guest who repeats
+ * `requestKey` gets the first booking, even if it was moved or cancelled since. Without a key, only
+ * an identical confirmed booking counts as the first.
  */
 export async function bookSlot(
   tx: UserTransaction,
@@ -28,20 +29,28 @@ export async function bookSlot(
   requestKey?: string,
 ): Promise<BookedSlot> {
   const requestKeyHash = requestKey ? hashText(requestKey) : null;
+  const isRepetition = requestKeyHash
+    ? eq(bookings.requestKeyHash, requestKeyHash)
+    : and(
+        isNull(bookings.requestKeyHash),
+        eq(bookings.status, 'confirmed'),
+        eq(bookings.start, request.start),
+        eq(bookings.guestName, request.guestName),
+      );
   const [existingBooking] = await tx.db
-    .select({ start: bookings.start, end: bookings.end, guestToken: bookings.guestToken })
+    .select({
+      start: bookings.start,
+      end: bookings.end,
+      status: bookings.status,
+      guestToken: bookings.guestToken,
+    })
     .from(bookings)
     .where(
       and(
         eq(bookings.userId, tx.user.id),
         eq(bookings.linkId, linkId),
-        eq(bookings.status, 'confirmed'),
-        eq(bookings.start, request.start),
-        eq(bookings.guestName, request.guestName),
         eq(bookings.guestEmail, request.guestEmail),
-        requestKeyHash
-          ? eq(bookings.requestKeyHash, requestKeyHash)
-          : isNull(bookings.requestKeyHash),
+        isRepetition,
       ),
     );
   if (existingBooking) return existingBooking;
@@ -58,6 +67,6 @@ export async function bookSlot(
   insertBooking(context, { id, eventId: randomUUID(), link }, request);
   await tx.saveChanges(context.listChanges());
   await tx.db.update(bookings).set({ guestToken, requestKeyHash }).where(eq(bookings.id, id));
-  const { start, end } = context.getRecord('booking', id);
-  return { start, end, guestToken };
+  const { start, end, status } = context.getRecord('booking', id);
+  return { start, end, status, guestToken };
 }

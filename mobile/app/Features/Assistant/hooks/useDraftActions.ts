@@ -60,13 +60,13 @@ export function useDraftActions({ conversation, closeSheet }: Assistant): DraftA
     });
   }
 
-  function editDraft({ actionType, payload }: AssistantDraft): void {
+  function editDraft({ id, actionType, payload }: AssistantDraft): void {
     closeSheet();
     switch (actionType) {
       case 'createEvent':
-        return navigation.navigate('EventEditor', { initialFields: payload });
+        return navigation.navigate('EventEditor', { initialFields: payload, newId: id });
       case 'createTask':
-        return navigation.navigate('TaskEditor', { initialFields: payload });
+        return navigation.navigate('TaskEditor', { initialFields: payload, newId: id });
       case 'moveEvent': {
         const { eventId, start, end, allDay } = payload;
         const initialFields = start ? { start, end, allDay } : undefined;

@@ -55,6 +55,25 @@ test('a double tap books once and sends one mail to each side', async () => {
 });
 
 test.each([
+  ['moved', 'patch', { start: '2027-05-13T10:00:00Z', end: '2027-05-13T10:30:00Z' }, 'confirmed'],
+  ['cancelled', 'delete', undefined, 'cancelled'],
+])(
+  'a repeated request gets the first booking after it was %s',
+  async (_title, method, fields, status) => {
+    const owner = await createOwner();
+    const link = await createLink(owner);
+    const guest = { guestEmail: `${status}@example.com` };
+    const sendRequest = () => link.bookSlot(START, guest).set('Idempotency-Key', 'a').expect(201);
+    const { confirmationPath } = (await sendRequest()).body;
+    const [event] = (await listBookingRecords(owner)).events;
+    await owner.client[method](`/v1/events/${event.id}`).send(fields);
+
+    expect((await sendRequest()).body).toMatchObject({ confirmationPath, status });
+    expect((await listBookingRecords(owner)).bookings).toMatchObject([{ status }]);
+  },
+);
+
+test.each([
   ['guestEmail', 'sam@example'],
   ['guestEmail', 'sam@example.com, eve@example.com'],
   ['guestEmail', 'sam@example.com\r\nBcc: eve@example.com'],
