@@ -151,6 +151,7 @@ export const buildTask = createBuilder<'task'>({
   status: 'todo',
   hasHardDeadline: false,
   sourceImportId: null,
+  eventId: null,
   createdAt: CREATED_AT,
   completedAt: null,
 });

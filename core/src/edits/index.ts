@@ -12,5 +12,5 @@ export { getSettledStatus, updateOverriddenEdit } from './rules/eventConflicts.t
 export * from './rules/eventPermissions.ts';
 export { insertEvent } from './rules/events.ts';
 export { closeOfferOfEvent } from './rules/offers.ts';
-export { insertTask } from './rules/tasks.ts';
+export { insertTask, syncTasksWithEvent } from './rules/tasks.ts';
 export * from './toHttpRequest.ts';

@@ -55,10 +55,12 @@ export const importConfirmationSchema = createObjectSchema({
   items: array(
     createObjectSchema({
       ...itemShape,
-      /** The item's index in the job; null for one that the user added. */
+      /** The item's index in the job's `items` and then `otherItems`; null for one that the user added. */
       sourceIndex: createIntegerSchema(INPUT_LIMITS.order).nullable().default(null),
       /** Adds the task even if one already exists for the item at `sourceIndex`. */
       allowsDuplicate: booleanSchema.default(false),
+      /** Moves the source item's `movedTaskId`, if it has one, instead of adding a task. */
+      movesTask: booleanSchema.default(false),
     }),
   )
     .typeError('This must be a list.')

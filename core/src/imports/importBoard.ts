@@ -28,10 +28,12 @@ function findSchoolBoard(records: BoardRecords): Board | undefined {
  */
 export function getImportBoard(
   records: BoardRecords,
-  items: readonly Pick<ImportItem, 'existingTaskId'>[],
+  items: readonly Pick<ImportItem, 'existingTaskId' | 'movedTaskId'>[],
 ): Board {
   const defaultBoard = getDefaultBoard(records);
-  const existingTasks = items.flatMap((item) => records.task.get(item.existingTaskId ?? '') ?? []);
+  const existingTasks = items.flatMap(
+    (item) => records.task.get(item.existingTaskId ?? item.movedTaskId ?? '') ?? [],
+  );
   // A few matches can be another course's "Quiz 1".
   const existingTask = existingTasks.length * 2 >= items.length ? existingTasks[0] : undefined;
   const board = records.board.get((existingTask ?? findLastImportedTask(records))?.boardId ?? '');

@@ -33,6 +33,8 @@ export type ExtractedItem = {
 export type ImportItem = ExtractedItem & {
   /** The user's task that already stands for this item. */
   existingTaskId: string | null;
+  /** The task that an earlier version of the document gave this item, with another date or time. */
+  movedTaskId: string | null;
 };
 
 export const IMPORT_KINDS = ['pdf', 'photo'] as const;
@@ -55,8 +57,13 @@ export type ImportSummary = {
   /** The cause, when `status` is `failed`. */
   errorCode: ErrorCode | null;
   /** What the confirmation added, when `status` is `done`. */
-  result: { boardId: string; taskCount: number; eventCount: number } | null;
+  result: { boardId: string; taskCount: number; eventCount: number; movedCount?: number } | null;
   createdAt: Instant;
 };
 
-export type ImportJob = ImportSummary & { items: ImportItem[]; isDateOrderAmbiguous: boolean };
+export type ImportJob = ImportSummary & {
+  items: ImportItem[];
+  /** The dated lines that gave no item. As a `sourceIndex`, they count on from `items`. */
+  otherItems: ImportItem[];
+  isDateOrderAmbiguous: boolean;
+};

@@ -1,3 +1,4 @@
+import { getDueDate } from '../planning/dueDates.ts';
 import type { Task } from '../schemas/entities/life.ts';
 import { INPUT_LIMITS } from '../schemas/limits.ts';
 import { truncateText } from '../text/index.ts';
@@ -64,8 +65,20 @@ export function isPreparationItem(
 }
 
 /** Keeps a whole term's work out of today's plan. */
-export function getImportedStartDate(dueDate: LocalDate): LocalDate {
+function getImportedStartDate(dueDate: LocalDate): LocalDate {
   return addDays(dueDate, -START_LEAD_DAYS);
+}
+
+/** The start date once `due` changes: one that an import derived follows it, and any other stays. */
+export function getFollowingStartDate(
+  task: Pick<Task, 'due' | 'startDate' | 'sourceImportId'>,
+  due: Task['due'],
+  timeZone: string,
+): Task['startDate'] {
+  const deriveStartDate = (value: Task['due']): Task['startDate'] =>
+    value && getImportedStartDate(getDueDate(value, timeZone));
+  const isDerived = task.sourceImportId && task.startDate === deriveStartDate(task.due);
+  return isDerived ? deriveStartDate(due) : task.startDate;
 }
 
 /** A time without a date is ignored. */

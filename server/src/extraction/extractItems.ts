@@ -2,6 +2,8 @@ import type { ExtractedItem, LocalDate } from '@daylark/core';
 
 import type { DocumentPage } from '../adapters/documents/types.ts';
 import { createDateResolver } from './dates/createDateResolver.ts';
+import { findCourseKey } from './findCourseKey.ts';
+import { listOtherItems } from './items/listOtherItems.ts';
 import { classifyItem } from './items/classifyItem.ts';
 import { findCandidates } from './items/findCandidates.ts';
 import { type DatedCandidate, selectCandidates } from './items/selectCandidates.ts';
@@ -11,7 +13,13 @@ import { createOutlineReader } from './passages/createOutlineReader.ts';
 import { readTablePassages } from './passages/readTablePassages.ts';
 
 export type ExtractionOptions = { today: LocalDate; timeZone: string };
-export type Extraction = { items: ExtractedItem[]; isDateOrderAmbiguous: boolean };
+export type Extraction = {
+  items: ExtractedItem[];
+  /** The dated lines that gave no item. */
+  otherItems: ExtractedItem[];
+  courseKey: string | null;
+  isDateOrderAmbiguous: boolean;
+};
 
 /** Bounds the pairwise comparison of candidates. */
 const MAX_CANDIDATE_COUNT = 1000;
@@ -56,12 +64,14 @@ export function extractItems(
   const readParagraph = createOutlineReader();
   const candidates: DatedCandidate[] = [];
   const deadlineDates = new Map<Block, LocalDate[]>();
-  for (const block of blocks) {
+  const passagesByBlock = new Map(
+    blocks.map((block) => [
+      block,
+      block.kind === 'table' ? readTablePassages(block, block.page) : [readParagraph(block, block.page)],
+    ]),
+  );
+  for (const [block, passages] of passagesByBlock) {
     if (candidates.length >= MAX_CANDIDATE_COUNT) break;
-    const passages =
-      block.kind === 'table'
-        ? readTablePassages(block, block.page)
-        : [readParagraph(block, block.page)];
     for (const candidate of passages.flatMap(findCandidates)) {
       const resolved = resolveDate(candidate.reference);
       if (!resolved || resolved.isHistorical) continue;
@@ -75,8 +85,12 @@ export function extractItems(
   if (isNotes) {
     items.push(...readNoteItems(blocks, deadlineDates, { today: options.today, resolveDate }));
   }
+  const otherItems = listOtherItems([...passagesByBlock.values()].flat(), items, resolveDate);
+  const hasCoursework = items.some(({ type }) => type !== 'other');
   return {
     items: items.sort(compareDates),
-    isDateOrderAmbiguous: items.some(({ swappedDate }) => swappedDate !== null),
+    otherItems: otherItems.sort(compareDates),
+    courseKey: isNotes && !hasCoursework ? null : findCourseKey(documentText),
+    isDateOrderAmbiguous: [...items, ...otherItems].some(({ swappedDate }) => swappedDate !== null),
   };
 }

@@ -30,6 +30,7 @@ import {
   patchEvent,
 } from '../rules/events.ts';
 import { closeOfferOfEvent } from '../rules/offers.ts';
+import { syncTasksWithEvent } from '../rules/tasks.ts';
 
 function getWritableEvent(context: EditContext, id: string): CalendarEvent {
   const event = context.getRecord('event', id);
@@ -78,6 +79,8 @@ function mergeChanges(
   for (const copy of listWritableCopies(context, event)) {
     patchEvent(context, copy, merge.accepted);
     if (merge.accepted.start) syncBlockWithEvent(context, copy.id);
+    const { start = copy.start } = merge.accepted;
+    if (start !== copy.start) syncTasksWithEvent(context, { id: copy.id, start });
   }
   setOverriddenEdit(context, id, updateOverriddenEdit(event.overriddenEdit, merge));
 }

@@ -1,12 +1,14 @@
 import type { InferType } from 'yup';
 
-import type { Task, taskSchema, TaskStatus } from '../../schemas/index.ts';
+import { getFollowingStartDate } from '../../imports/importedRecords.ts';
+import { getUser } from '../../records/index.ts';
+import type { CalendarEvent, Task, taskSchema, TaskStatus } from '../../schemas/index.ts';
 import { getDefaultBoard } from '../defaults.ts';
 import type { EditContext } from '../editContext.ts';
 import { dismissBlock, isUpcoming, listSubjectBlocks, syncTaskStatus } from './blocks.ts';
 import { releaseBlocks, restoreBlocks } from './completion.ts';
 
-type TaskInput = InferType<typeof taskSchema> & Partial<Pick<Task, 'sourceImportId'>>;
+type TaskInput = InferType<typeof taskSchema> & Partial<Pick<Task, 'sourceImportId' | 'eventId'>>;
 
 export function assertParentsExist(
   context: EditContext,
@@ -33,9 +35,25 @@ export function insertTask(context: EditContext, id: string, fields: TaskInput):
     estimateMin: fields.estimateMin ?? null,
     status: isDone ? 'done' : 'todo',
     sourceImportId: fields.sourceImportId ?? null,
+    eventId: fields.eventId ?? null,
     createdAt: context.nowInstant,
     completedAt: isDone ? context.nowInstant : null,
   });
+}
+
+export function moveTaskDue(context: EditContext, task: Task, due: Task['due']): void {
+  const startDate = getFollowingStartDate(task, due, getUser(context.initialRecords).timeZone);
+  context.updateRecord('task', task.id, { due, startDate });
+}
+
+/** Makes each unfinished task that prepares for the event due at the event's start. */
+export function syncTasksWithEvent(
+  context: EditContext,
+  { id, start }: Pick<CalendarEvent, 'id' | 'start'>,
+): void {
+  for (const task of context.listByField('task', 'eventId', [id])) {
+    if (task.status !== 'done') moveTaskDue(context, task, start);
+  }
 }
 
 export function unscheduleTask(context: EditContext, taskId: string): void {

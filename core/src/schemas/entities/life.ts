@@ -70,6 +70,8 @@ export type Task = {
   estimateMin: number | null;
   status: TaskStatus;
   sourceImportId: string | null;
+  /** The event that the task prepares for, whose start `due` follows. It can have been deleted. */
+  eventId: string | null;
   createdAt: Instant;
   completedAt: Instant | null;
 };

@@ -20,11 +20,18 @@ export const IMPORT_TYPE_TEXT: Record<ImportItemType, { name: string; estimate: 
 };
 
 export const REVIEW_GROUP_TEXT: Record<ReviewGroup, { title: string; hint?: string }> = {
+  moved: { title: 'New date', hint: 'Checked ones move, with their calendar events.' },
   upcoming: { title: 'Coming up' },
   undated: { title: 'No date', hint: 'Keep them as they are, or tap one to give it a date.' },
   past: { title: 'Date has passed', hint: 'Any that you add will show as overdue.' },
   existing: { title: 'Already in Daylark', hint: 'Check one only if you want a second copy.' },
+  other: { title: 'Other dates', hint: 'Lark didn’t take these for deadlines. Check any that you need.' },
 };
+
+function formatChanges(addedCounts: string, movedCount: number): string {
+  if (!addedCounts) return `Move ${formatCount(movedCount, 'task')}`;
+  return movedCount > 0 ? `Add ${addedCounts}, move ${movedCount}` : `Add ${addedCounts}`;
+}
 
 export const IMPORT_TEXT = {
   title: 'Import',
@@ -97,7 +104,11 @@ export const IMPORT_TEXT = {
     formatSource: (line: string, page: number | null): string =>
       page ? `Page ${page}: “${line}”` : `“${line}”`,
     formatExisting: (boardLabel: string): string => `In ${boardLabel}`,
-    formatAddTasks: (taskCount: number): string => `Add ${formatCount(taskCount, 'task')}`,
+    formatAddTasks: (taskCount: number, movedCount: number): string =>
+      formatChanges(taskCount > 0 ? formatCount(taskCount, 'task') : '', movedCount),
+    formatMoved: (due: string): string => `Was due: ${due}`,
+    formatShowOthers: (itemCount: number): string => `Show ${itemCount}`,
+    hideOthers: 'Hide',
   },
   item: {
     editTitle: 'Edit item',
@@ -126,14 +137,18 @@ export const IMPORT_TEXT = {
     noEstimate: 'No estimate',
     formatType: (type: ImportItemType, itemCount: number): string =>
       `${IMPORT_TYPE_TEXT[type].estimate} (${itemCount})`,
-    formatAdd: (counts: string): string => `Add ${counts}`,
+    formatAdd: formatChanges,
   },
   success: {
     openBoard: 'Open board',
     done: 'Done',
     nothingNew: 'Another import added these items in the meantime, so nothing was added twice.',
-    formatTitle: (taskCount: number): string =>
-      taskCount > 0 ? `${formatCount(taskCount, 'task')} added` : 'Already added',
+    formatTitle: (taskCount: number, movedCount: number): string => {
+      if (taskCount + movedCount === 0) return 'Already added';
+      if (taskCount === 0) return `${formatCount(movedCount, 'task')} moved`;
+      return `${formatCount(taskCount, 'task')} added${movedCount > 0 ? `, ${movedCount} moved` : ''}`;
+    },
+    onlyMoved: 'Daily plans now work towards the new dates.',
     formatText: (boardLabel: string, eventCount: number): string =>
       [
         boardLabel && `Saved in ${boardLabel}.`,

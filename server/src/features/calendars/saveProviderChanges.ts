@@ -6,6 +6,7 @@ import {
   type RecordSet,
   selectByField,
   syncBlockWithEvent,
+  syncTasksWithEvent,
 } from '@daylark/core';
 
 import type { UserTransaction } from '../../db/runUserTransaction.ts';
@@ -21,6 +22,7 @@ function listConsequences(
   const deletedIds = changes.filter(({ record }) => !record).map(({ id }) => id);
   const linkedRecords = [
     ...selectByField(records.block, 'eventId', changedIds),
+    ...selectByField(records.task, 'eventId', changedIds),
     ...selectByField(records.slotOffer, 'eventId', deletedIds),
   ];
   const linkedIds = new Set(linkedRecords.map(({ eventId }) => eventId));
@@ -33,11 +35,12 @@ function listConsequences(
   for (const { id, record } of linkedChanges) {
     syncBlockWithEvent(context, id);
     if (!record) closeOfferOfEvent(context, id);
+    else if (record.start !== records.event.get(id)?.start) syncTasksWithEvent(context, record);
   }
   return context.listChanges();
 }
 
-/** Saves an external calendar's changes and confirmed deletions, with their blocks and offers. */
+/** Saves an external calendar's changes and confirmed deletions, with their blocks, tasks and offers. */
 export async function saveProviderChanges(
   tx: UserTransaction,
   changes: RecordChange<'event'>[],

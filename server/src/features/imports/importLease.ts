@@ -4,12 +4,13 @@ import { and, eq, lte, sql } from 'drizzle-orm';
 
 import { DATABASE_NOW } from '../../db/columnTypes.ts';
 import type { Database } from '../../db/database.ts';
+import type { Extraction } from '../../extraction/extractItems.ts';
 import { importFiles, importJobs, type ImportRow } from './tables.ts';
 
 const LEASE_EXPIRY = sql`now() + interval '20 seconds'`;
 
 export type ImportOutcome =
-  | ({ status: 'review' } & Pick<ImportRow, 'items' | 'isDateOrderAmbiguous' | 'readPageCount'>)
+  | ({ status: 'review' } & Extraction & Pick<ImportRow, 'readPageCount'>)
   | ({ status: 'failed' } & Pick<ImportRow, 'errorCode'>);
 
 /** Its writes have no effect once the import is deleted or another run holds the lease. */

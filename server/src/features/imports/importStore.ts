@@ -5,7 +5,7 @@ import type { Queryable } from '../../db/database.ts';
 import { markExistingItems } from './existingTasks.ts';
 import { importJobs, type ImportRow } from './tables.ts';
 
-type StoredImport = Pick<ImportRow, keyof ImportJob>;
+type StoredImport = Pick<ImportRow, keyof ImportJob | 'courseKey'>;
 
 const SUMMARY_COLUMNS = {
   id: importJobs.id,
@@ -30,9 +30,9 @@ export async function getStoredImport(
   userId: string,
   id: string,
 ): Promise<StoredImport> {
-  const { items, isDateOrderAmbiguous } = getTableColumns(importJobs);
+  const { items, otherItems, courseKey, isDateOrderAmbiguous } = getTableColumns(importJobs);
   const [row] = await db
-    .select({ ...SUMMARY_COLUMNS, items, isDateOrderAmbiguous })
+    .select({ ...SUMMARY_COLUMNS, items, otherItems, courseKey, isDateOrderAmbiguous })
     .from(importJobs)
     .where(matchImport(userId, id));
   if (!row) throw new DomainError('not_found', `id: no import has id ${id}.`, 'id');
@@ -41,8 +41,8 @@ export async function getStoredImport(
 
 /** Existing tasks are looked up on each read, since they can change while a review is open. */
 export async function getImportJob(db: Queryable, user: User, id: string): Promise<ImportJob> {
-  const row = await getStoredImport(db, user.id, id);
-  return { ...row, items: await markExistingItems(db, user, row.items) };
+  const { courseKey, ...row } = await getStoredImport(db, user.id, id);
+  return { ...row, ...(await markExistingItems(db, user, { ...row, courseKey })) };
 }
 
 /** Newest first. */

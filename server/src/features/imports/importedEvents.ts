@@ -22,20 +22,20 @@ function getEventKey(title: string, start: number): string {
 
 /**
  * Inserts the event of each item that has `eventMin`, unless a busy event with the same title and
- * start exists. Returns the number inserted.
+ * start exists. Returns the number inserted, and the id of each item's new or existing event.
  */
 export async function insertImportedEvents(
   { db, user }: UserTransaction,
   context: EditContext,
   { items, calendarId }: Pick<ImportConfirmation, 'items' | 'calendarId'>,
-): Promise<number> {
-  const drafts = items.flatMap((item) => {
+): Promise<{ eventCount: number; eventIds: (string | null)[] }> {
+  const drafts = items.map((item) => {
     const interval = getImportedEventInterval(item, user.timeZone);
-    return interval ? [{ ...interval, title: item.title }] : [];
+    return interval && { ...interval, title: item.title };
   });
-  if (drafts.length === 0) return 0;
+  const starts = drafts.flatMap((draft) => draft?.start ?? []);
+  if (starts.length === 0) return { eventCount: 0, eventIds: [] };
 
-  const starts = drafts.map(({ start }) => start);
   const records = await loadRecords(db, user.id, {
     calendar: true,
     event: inArray(events.start, starts.map(toInstant)),
@@ -43,18 +43,20 @@ export async function insertImportedEvents(
     block: sql`false`,
   });
   const range = { start: Math.min(...starts), end: Math.max(...starts) + 1 };
-  const draftsByKey = new Map(
-    drafts.map((draft) => [getEventKey(draft.title, draft.start), draft]),
-  );
-  for (const { title, busy, start } of listScheduleItems(records, range)) {
-    if (busy) draftsByKey.delete(getEventKey(title, start));
+  const eventIdsByKey = new Map<string, string>();
+  for (const { event, title, busy, start } of listScheduleItems(records, range)) {
+    if (event && busy) eventIdsByKey.set(getEventKey(title, start), event.id);
   }
-  for (const draft of draftsByKey.values()) {
-    insertEvent(context, randomUUID(), {
-      ...toInstantRange(draft),
-      title: draft.title,
-      calendarId,
-    });
-  }
-  return draftsByKey.size;
+  const existingCount = eventIdsByKey.size;
+  const eventIds = drafts.map((draft) => {
+    if (!draft) return null;
+    const key = getEventKey(draft.title, draft.start);
+    const existingId = eventIdsByKey.get(key);
+    if (existingId) return existingId;
+    const id = randomUUID();
+    insertEvent(context, id, { ...toInstantRange(draft), title: draft.title, calendarId });
+    eventIdsByKey.set(key, id);
+    return id;
+  });
+  return { eventCount: eventIdsByKey.size - existingCount, eventIds };
 }

@@ -1,6 +1,6 @@
-import { INPUT_LIMITS } from '@daylark/core';
+import { type ExtractedItem, INPUT_LIMITS } from '@daylark/core';
 
-import type { extractItems } from '../../extraction/extractItems.ts';
+import type { Extraction, extractItems } from '../../extraction/extractItems.ts';
 import { getWorkerUrl } from '../../paths.ts';
 import { createWorkerClient } from '../../workers/workerClient.ts';
 import { toStorableText } from './toStorableText.ts';
@@ -8,9 +8,18 @@ import { toStorableText } from './toStorableText.ts';
 const MAX_SOURCE_LINE_LENGTH = 1000;
 
 type ExtractionInput = Parameters<typeof extractItems>;
-type Extraction = ReturnType<typeof extractItems>;
 
 export type ItemExtractor = (...input: ExtractionInput) => Promise<Extraction>;
+
+function toStorableItems(items: ExtractedItem[]): ExtractedItem[] {
+  return items
+    .map((item) => ({
+      ...item,
+      title: toStorableText(item.title, INPUT_LIMITS.titleLength),
+      sourceLine: toStorableText(item.sourceLine, MAX_SOURCE_LINE_LENGTH),
+    }))
+    .filter(({ title }) => title !== '');
+}
 
 /** Runs `extractItems` in a worker thread, and limits its text to what a task can hold. */
 export function createItemExtractor(): ItemExtractor {
@@ -21,12 +30,11 @@ export function createItemExtractor(): ItemExtractor {
     unavailableCode: 'service_unavailable',
   });
   return async (...input) => {
-    const { items, isDateOrderAmbiguous } = await sendRequest(input);
-    const storableItems = items.map((item) => ({
-      ...item,
-      title: toStorableText(item.title, INPUT_LIMITS.titleLength),
-      sourceLine: toStorableText(item.sourceLine, MAX_SOURCE_LINE_LENGTH),
-    }));
-    return { items: storableItems.filter(({ title }) => title !== ''), isDateOrderAmbiguous };
+    const extraction = await sendRequest(input);
+    return {
+      ...extraction,
+      items: toStorableItems(extraction.items),
+      otherItems: toStorableItems(extraction.otherItems),
+    };
   };
 }

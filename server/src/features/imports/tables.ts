@@ -33,6 +33,9 @@ export const importJobs = pgTable(
     pageCount: integer().notNull(),
     readPageCount: integer().notNull().default(0),
     items: json().$type<ExtractedItem[]>().notNull().default([]),
+    otherItems: json().$type<ExtractedItem[]>().notNull().default([]),
+    /** See `findCourseKey`. */
+    courseKey: text(),
     isDateOrderAmbiguous: boolean().notNull().default(false),
     errorCode: text().$type<ErrorCode>(),
     result: json().$type<ImportSummary['result']>(),
@@ -71,6 +74,7 @@ export const importedItems = pgTable(
       .references(() => tasks.id, { onDelete: 'cascade' }),
     userId: createUserIdColumn(),
     itemKey: text().notNull(),
+    courseKey: text(),
   },
   (table) => [index().on(table.userId)],
 );

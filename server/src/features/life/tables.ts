@@ -65,6 +65,7 @@ export const tasks = pgTable(
     estimateMin: integer(),
     status: text({ enum: TASK_STATUSES }).notNull(),
     sourceImportId: uuid(),
+    eventId: uuid(),
     createdAt: instant().notNull(),
     completedAt: instant(),
   },

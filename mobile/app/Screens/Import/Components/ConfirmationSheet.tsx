@@ -18,6 +18,7 @@ import {
   type ImportConfirmation,
   type ImportItem,
   type ReviewItem,
+  toConfirmedItem,
 } from '@daylark/core';
 import { CalendarField } from '@Features/Calendars/CalendarField';
 import { BoardField } from '@Features/Life/BoardField';
@@ -59,22 +60,15 @@ export function ConfirmationSheet({
   const [isCreatingBoard, setIsCreatingBoard] = useState(false);
   const board = records.board.get(boardId) ?? getDefaultBoard(records);
   const calendar = records.calendar.get(calendarId) ?? getDefaultCalendar(records);
-  const eventCount = items.filter(({ eventMin }) => eventMin !== null).length;
+  const newItems = items.filter(({ group }) => group !== 'moved');
+  const eventCount = newItems.filter(({ eventMin }) => eventMin !== null).length;
 
   function submitConfirmation(): void {
     onConfirm({
       boardId: board.id,
       calendarId: calendar.id,
       estimates,
-      items: items.map(({ title, date, time, type, eventMin, index, source }) => ({
-        title,
-        date,
-        time,
-        type,
-        eventMin,
-        sourceIndex: source ? index : null,
-        allowsDuplicate: Boolean(source?.existingTaskId),
-      })),
+      items: items.map(toConfirmedItem),
     });
   }
 
@@ -86,7 +80,7 @@ export function ConfirmationSheet({
         onClose={onClose}
         footer={
           <Button
-            label={TEXT.formatAdd(formatCounts({ task: items.length, event: eventCount }))}
+            label={TEXT.formatAdd(formatCounts({ task: newItems.length, event: eventCount }), items.length - newItems.length)}
             loading={isSaving}
             onPress={submitConfirmation}
           />
@@ -112,7 +106,7 @@ export function ConfirmationSheet({
         </View>
         <FieldRow>
           {IMPORT_ITEM_TYPES.map((type) => {
-            const itemCount = items.filter((item) => item.type === type).length;
+            const itemCount = newItems.filter((item) => item.type === type).length;
             return (
               itemCount > 0 && (
                 <SelectField

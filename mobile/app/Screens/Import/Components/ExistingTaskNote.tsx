@@ -4,19 +4,38 @@ import { IMPORT_TEXT, REVIEW_GROUP_TEXT } from '@Constants/Text/imports';
 import { SIZES, SPACING } from '@Constants/Theme';
 import { getBoardLabel, useBoardOptions } from '@Features/Life/hooks/useBoardOptions';
 import { useRecordTable } from '@Hooks/useRecordTable';
+import { useToday } from '@Hooks/useToday';
+import { useUser } from '@Hooks/useUser';
+import { TASKS_TEXT } from '@Constants/Text/tasks';
+import { formatRelativeDate, formatWallTime, getDueDate, isDateOnly, toWallTime } from '@daylark/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-export function ExistingTaskNote({ taskId }: { taskId: string }): ReactElement {
+const TEXT = IMPORT_TEXT.review;
+
+type ExistingTaskNoteProps = { taskId: string; isMoved: boolean };
+
+export function ExistingTaskNote({ taskId, isMoved }: ExistingTaskNoteProps): ReactElement {
   const task = useRecordTable('task').get(taskId);
   const boardOptions = useBoardOptions();
+  const { timeZone, clockFormat } = useUser();
+  const today = useToday();
+  const color = isMoved ? 'warning' : 'success';
+
+  function formatNote(): string {
+    if (!task) return REVIEW_GROUP_TEXT[isMoved ? 'moved' : 'existing'].title;
+    if (!isMoved || !task.due) return TEXT.formatExisting(getBoardLabel(boardOptions, task.boardId));
+    const day = formatRelativeDate(getDueDate(task.due, timeZone), today);
+    if (isDateOnly(task.due)) return TEXT.formatMoved(day);
+    const time = formatWallTime(toWallTime(Date.parse(task.due), timeZone), clockFormat);
+    return TEXT.formatMoved(TASKS_TEXT.dayAtTime(day, time));
+  }
+
   return (
     <View style={styles.note}>
-      <Icon name="check-all" size={16} color="success" />
-      <AppText variant="caption" color="success" style={styles.text}>
-        {task
-          ? IMPORT_TEXT.review.formatExisting(getBoardLabel(boardOptions, task.boardId))
-          : REVIEW_GROUP_TEXT.existing.title}
+      <Icon name={isMoved ? 'calendar-arrow-right' : 'check-all'} size={16} color={color} />
+      <AppText variant="caption" color={color} style={styles.text}>
+        {formatNote()}
       </AppText>
     </View>
   );

@@ -4,7 +4,7 @@ import { SectionHeader } from '@Components/SectionHeader';
 import { IMPORT_TEXT, REVIEW_GROUP_TEXT } from '@Constants/Text/imports';
 import { SPACING } from '@Constants/Theme';
 import { type ImportJob, REVIEW_GROUPS, type ReviewGroup, type ReviewItem } from '@daylark/core';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import type { Review } from '../hooks/useReview';
@@ -24,28 +24,39 @@ type ReviewListProps = {
 
 export function ReviewList({ job, review, onEditItem, onAddItem }: ReviewListProps): ReactElement {
   const { items, overrideItems } = review;
-  const sections = REVIEW_GROUPS.map((key) => ({
-    key,
-    data: items.filter(({ group }) => group === key),
-  })).filter(({ data }) => data.length > 0);
+  const [showsOthers, setShowsOthers] = useState(job.items.length === 0);
+  // A checked item stays in sight while its list is folded.
+  const shownItems = items.filter(({ group, isSelected }) => group !== 'other' || showsOthers || isSelected);
+  const sections = REVIEW_GROUPS.filter((key) => items.some(({ group }) => group === key)).map(
+    (key) => ({ key, data: shownItems.filter(({ group }) => group === key) }),
+  );
 
   function renderSectionHeader({ key, data }: ReviewSection): ReactElement {
     const { title, hint } = REVIEW_GROUP_TEXT[key];
     const isEveryItemSelected = data.every(({ isSelected }) => isSelected);
-    const label = isEveryItemSelected ? TEXT.uncheckAll : TEXT.checkAll;
     const indexes = data.map(({ index }) => index);
+    const { label, onPress } =
+      key === 'other'
+        ? {
+            label: showsOthers ? TEXT.hideOthers : TEXT.formatShowOthers(job.otherItems.length),
+            onPress: () => setShowsOthers(!showsOthers),
+          }
+        : {
+            label: isEveryItemSelected ? TEXT.uncheckAll : TEXT.checkAll,
+            onPress: () => overrideItems(indexes, { isSelected: !isEveryItemSelected }),
+          };
     return (
       <View style={styles.sectionHeader}>
         <SectionHeader
           title={title}
           right={
-            data.length > 1 && (
+            (key === 'other' || data.length > 1) && (
               <Button
                 variant="text"
                 size="small"
                 label={label}
                 aria-label={`${label}: ${title}`}
-                onPress={() => overrideItems(indexes, { isSelected: !isEveryItemSelected })}
+                onPress={onPress}
                 style={styles.sectionButton}
               />
             )

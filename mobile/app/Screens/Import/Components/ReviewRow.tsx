@@ -31,9 +31,11 @@ export const ReviewRow = memo(function ReviewRow(props: ReviewRowProps): ReactEl
   const color = isSelected ? ITEM_APPEARANCE[type].color : 'textMuted';
   const day = date ? formatRelativeDate(date, today) : TEXT.noDate;
   const due = date && time ? TASKS_TEXT.dayAtTime(day, formatWallTime(time, clockFormat)) : day;
-  const existingTaskId = source?.existingTaskId;
+  const isMoved = props.group === 'moved';
+  const existingTaskId = source?.existingTaskId ?? source?.movedTaskId;
   const offersEvent =
     isSelected &&
+    !isMoved &&
     date !== null &&
     time !== null &&
     (eventMin !== null || isEventItem(type, source));
@@ -63,7 +65,7 @@ export const ReviewRow = memo(function ReviewRow(props: ReviewRowProps): ReactEl
       >
         {existingTaskId || offersEvent ? (
           <>
-            {existingTaskId ? <ExistingTaskNote taskId={existingTaskId} /> : null}
+            {existingTaskId ? <ExistingTaskNote taskId={existingTaskId} isMoved={isMoved} /> : null}
             {offersEvent && (
               <View
                 role="group"

@@ -2,7 +2,7 @@ import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
 import { Screen } from '@Components/Screen';
 import { IMPORT_TEXT } from '@Constants/Text/imports';
-import type { ImportItemFields, ImportJob } from '@daylark/core';
+import { type ImportItemFields, type ImportJob, toConfirmedItem } from '@daylark/core';
 import { useConfirm } from '@Hooks/useConfirm';
 import { useIsOnline } from '@Hooks/useIsOnline';
 import { type ReactElement, useState } from 'react';
@@ -26,12 +26,19 @@ export function ReviewStep({ job, actions }: ReviewStepProps): ReactElement {
   const [openSheet, setOpenSheet] = useState<number | 'newItem' | 'confirmation' | null>(null);
   const editedItem = review.items.find(({ index }) => index === openSheet);
   const selectedItems = review.items.filter(({ isSelected }) => isSelected);
+  const movedCount = selectedItems.filter(({ group }) => group === 'moved').length;
   const isEmpty = review.items.length === 0;
   const closeSheet = (): void => setOpenSheet(null);
   const openNewItem = (): void => setOpenSheet('newItem');
 
   async function requestDiscard(): Promise<void> {
     if (isEmpty || (await confirm(TEXT.discardConfirmation))) actions.discardJob();
+  }
+
+  /** Moved tasks keep their board and estimate, so moves alone need no further question. */
+  function confirmSelection(): void {
+    if (movedCount < selectedItems.length) setOpenSheet('confirmation');
+    else actions.confirmJob({ estimates: {}, items: selectedItems.map(toConfirmedItem) });
   }
 
   function saveItem(fields: ImportItemFields, changedFields: Partial<ImportItemFields>): void {
@@ -66,9 +73,10 @@ export function ReviewStep({ job, actions }: ReviewStepProps): ReactElement {
           />
         ) : (
           <Button
-            label={TEXT.formatAddTasks(selectedItems.length)}
+            label={TEXT.formatAddTasks(selectedItems.length - movedCount, movedCount)}
             disabled={!isOnline}
-            onPress={() => setOpenSheet('confirmation')}
+            loading={actions.isBusy && openSheet === null}
+            onPress={confirmSelection}
           />
         )
       }

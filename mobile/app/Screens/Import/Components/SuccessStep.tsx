@@ -24,18 +24,20 @@ export function SuccessStep({
   boardId,
   taskCount,
   eventCount,
+  movedCount = 0,
 }: SuccessStepProps): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const boardLabel = getBoardLabel(useBoardOptions(), boardId);
   const tasks = filterRecords(useRecordTable('task'), (task) => task.sourceImportId === importId);
   const previewTasks = sortByDue(tasks, useUser().timeZone).slice(0, PREVIEW_TASK_COUNT);
+  const noAdditionText = movedCount > 0 ? TEXT.onlyMoved : TEXT.nothingNew;
 
   return (
     <Screen
       title={IMPORT_TEXT.title}
       footer={
         <View style={styles.actions}>
-          {boardLabel !== '' && (
+          {boardLabel !== '' && (taskCount > 0 || movedCount === 0) && (
             <Button
               variant="secondary"
               label={TEXT.openBoard}
@@ -52,8 +54,8 @@ export function SuccessStep({
       }
     >
       <SuccessView
-        title={TEXT.formatTitle(taskCount)}
-        text={taskCount > 0 ? TEXT.formatText(boardLabel, eventCount) : TEXT.nothingNew}
+        title={TEXT.formatTitle(taskCount, movedCount)}
+        text={taskCount > 0 ? TEXT.formatText(boardLabel, eventCount) : noAdditionText}
       >
         {previewTasks.map((task) => (
           <TaskRow key={task.id} task={task} />

@@ -20,13 +20,13 @@ export type Review = {
 };
 
 /** Every change is stored at once, so the review survives leaving the screen or the app. */
-export function useReview({ id, items: sourceItems }: ImportJob): Review {
+export function useReview({ id, items, otherItems }: ImportJob): Review {
   const today = useToday();
   const { editsById, updateEdits } = useStoredImports();
   const edits = editsById[id] ?? EMPTY_REVIEW_EDITS;
 
   return {
-    items: useMemo(() => listReviewItems(sourceItems, edits, today), [sourceItems, edits, today]),
+    items: useMemo(() => listReviewItems({ items, otherItems }, edits, today), [items, otherItems, edits, today]),
     isDateOrderSwapped: edits.isDateOrderSwapped,
     setDateOrderSwapped: (isDateOrderSwapped) =>
       updateEdits(id, (current) => ({ ...current, isDateOrderSwapped })),

@@ -8,7 +8,7 @@ import { TASK_EDITOR_TEXT as TEXT } from '@Constants/Text/editors';
 import {
   getDefaultBoard,
   getDueDate,
-  getImportedStartDate,
+  getFollowingStartDate,
   INPUT_LIMITS,
   type Task,
 } from '@daylark/core';
@@ -41,12 +41,9 @@ export function TaskForm({ task, initialFields }: TaskFormProps): ReactElement {
   const startsAfterDue =
     due !== null && startDate !== null && startDate > getDueDate(due, timeZone);
 
-  /** A start date that an import derived from the due date follows it. */
   function changeDue(nextDue: Task['due']): void {
-    const deriveStartDate = (value: Task['due']): Task['startDate'] =>
-      value && getImportedStartDate(getDueDate(value, timeZone));
-    const isDerived = task?.sourceImportId && startDate === deriveStartDate(due);
-    form.setFields({ due: nextDue, startDate: isDerived ? deriveStartDate(nextDue) : startDate });
+    const fields = { due, startDate, sourceImportId: task?.sourceImportId ?? null };
+    form.setFields({ due: nextDue, startDate: getFollowingStartDate(fields, nextDue, timeZone) });
   }
 
   /** A new task that is still on the default board joins its goal's board. */

@@ -30,6 +30,7 @@ describe('tasks', () => {
       estimateMin: null,
       status: 'todo',
       sourceImportId: null,
+      eventId: null,
       createdAt: '2027-05-11T09:00:00.000Z',
       completedAt: null,
     });
