@@ -31,12 +31,9 @@ function createItem(
 }
 
 function listRows(items: ImportItem[], edits = EMPTY_REVIEW_EDITS) {
-  return listReviewItems(items, edits, TODAY).map(({ title, date, group, isSelected }) => [
-    title,
-    date,
-    group,
-    isSelected,
-  ]);
+  return listReviewItems({ items, otherItems: [] }, edits, TODAY).map(
+    ({ title, date, group, isSelected }) => [title, date, group, isSelected],
+  );
 }
 
 test('items sort by date, and past and existing ones start unselected', () => {
@@ -107,7 +104,27 @@ test.each<[string, Partial<ImportItem>, ReviewOverride, number | null]>([
 ])('the event length of %s', (_name, fields, override, expectedMin) => {
   const edits = overrideReviewItems(EMPTY_REVIEW_EDITS, [0], override);
 
-  const [item] = listReviewItems([createItem('Midterm', TODAY, fields)], edits, TODAY);
+  const [item] = listReviewItems(
+    { items: [createItem('Midterm', TODAY, fields)], otherItems: [] },
+    edits,
+    TODAY,
+  );
 
   expect(item?.eventMin).toBe(expectedMin);
+});
+
+test('other dates start unselected, and leave the indexes of added items unchanged', () => {
+  const job = {
+    items: [createItem('Essay', '2027-05-12')],
+    otherItems: [createItem('Field trip', '2027-05-13')],
+  };
+  const addedItems = [
+    { title: 'Lab', date: '2027-05-14', time: null, type: 'other', eventMin: null },
+  ];
+
+  expect(listReviewItems(job, { ...EMPTY_REVIEW_EDITS, addedItems }, TODAY)).toMatchObject([
+    { index: 0, sourceIndex: 0, group: 'upcoming', isSelected: true },
+    { index: -1, sourceIndex: 1, group: 'other', isSelected: false },
+    { index: 1, sourceIndex: null, group: 'upcoming', isSelected: true },
+  ]);
 });

@@ -108,5 +108,14 @@ export function listReviewItems(
 export function toConfirmedItem(item: ReviewItem): ImportConfirmation['items'][number] {
   const { title, date, time, type, eventMin, sourceIndex, source, group } = item;
   const allowsDuplicate = Boolean(source?.existingTaskId);
-  return { title, date, time, type, eventMin, sourceIndex, allowsDuplicate, movesTask: group === 'moved' };
+  return {
+    title,
+    date,
+    time,
+    type,
+    eventMin,
+    sourceIndex,
+    allowsDuplicate,
+    movesTask: group === 'moved',
+  };
 }

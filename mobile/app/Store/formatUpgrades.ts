@@ -1,4 +1,4 @@
-import type { Edit, RecordSet, Task, Weekday } from '@daylark/core';
+import { type Edit, type RecordSet, selectByField, type Task, type Weekday } from '@daylark/core';
 
 import type { EditQueue } from './editQueue';
 import {
@@ -22,6 +22,18 @@ function addHardDeadlineToRename(edit: StoredEdit, records: RecordSet): StoredEd
   return { ...edit, fields: { ...edit.fields, hasHardDeadline } };
 }
 
+/** Version 1 stored no link from an imported task to its event. The migration has the same rule. */
+function findPreparedEventId(
+  { title, due, sourceImportId }: Task,
+  records: RecordSet,
+): string | null {
+  if (sourceImportId === null) return null;
+  const eventIds = selectByField(records.event, 'start', due ? [due] : [])
+    .filter((event) => [`Study for ${event.title}`, `Prepare for ${event.title}`].includes(title))
+    .map(({ id }) => id);
+  return eventIds.sort()[0] ?? null;
+}
+
 const VERSION_2_STEPS: UpgradeStep[] = [
   addField('task', 'hasHardDeadline', deriveHardDeadline),
   rewriteEdit('updateTask', addHardDeadlineToRename),
@@ -31,6 +43,7 @@ const VERSION_2_STEPS: UpgradeStep[] = [
   addField('user', 'breakHours', () => null),
   addField('user', 'awayAnswers', () => ({})),
   addField('user', 'dateOrder', () => null),
+  addField('task', 'eventId', findPreparedEventId),
 ];
 
 /** The list at index n upgrades version n + 1. The steps of a released version never change. */

@@ -3,9 +3,9 @@ import type { ExtractedItem, LocalDate } from '@daylark/core';
 import type { DocumentPage } from '../adapters/documents/types.ts';
 import { createDateResolver } from './dates/createDateResolver.ts';
 import { findCourseKey } from './findCourseKey.ts';
-import { listOtherItems } from './items/listOtherItems.ts';
 import { classifyItem } from './items/classifyItem.ts';
 import { findCandidates } from './items/findCandidates.ts';
+import { listOtherItems } from './items/listOtherItems.ts';
 import { type DatedCandidate, selectCandidates } from './items/selectCandidates.ts';
 import { analyzeLayout, type Block } from './layout/analyzeLayout.ts';
 import { readNoteItems } from './notes/readNoteItems.ts';
@@ -67,7 +67,9 @@ export function extractItems(
   const passagesByBlock = new Map(
     blocks.map((block) => [
       block,
-      block.kind === 'table' ? readTablePassages(block, block.page) : [readParagraph(block, block.page)],
+      block.kind === 'table'
+        ? readTablePassages(block, block.page)
+        : [readParagraph(block, block.page)],
     ]),
   );
   for (const [block, passages] of passagesByBlock) {

@@ -25,7 +25,10 @@ export const REVIEW_GROUP_TEXT: Record<ReviewGroup, { title: string; hint?: stri
   undated: { title: 'No date', hint: 'Keep them as they are, or tap one to give it a date.' },
   past: { title: 'Date has passed', hint: 'Any that you add will show as overdue.' },
   existing: { title: 'Already in Daylark', hint: 'Check one only if you want a second copy.' },
-  other: { title: 'Other dates', hint: 'Lark didn’t take these for deadlines. Check any that you need.' },
+  other: {
+    title: 'Other dates',
+    hint: 'Lark didn’t take these for deadlines. Check any that you need.',
+  },
 };
 
 function formatChanges(addedCounts: string, movedCount: number): string {

@@ -1,5 +1,6 @@
-import { type ExtractedItem, groupBy } from '@daylark/core';
+import type { ExtractedItem } from '@daylark/core';
 
+import { groupBy } from '../collections.ts';
 import type { DateReference, DateResolver } from '../dates/createDateResolver.ts';
 import { WORK_PHRASE_START } from '../lexicon.ts';
 import type { Passage } from '../passages/passage.ts';
@@ -26,11 +27,19 @@ const MENTIONS_WORK = new RegExp(`${WORK_PHRASE_START}|\\b(?:due|deadline|final)
 /** The work that `clause` names, or else its first words. */
 function getLineTitle(clause: string): string {
   const [subject = ''] = clause.split(/\b(?:due|deadline)\b/i);
-  const name = buildTitle(subject) ?? cleanName(clause).split(' ').slice(0, MAX_TITLE_WORD_COUNT).join(' ');
+  const name =
+    buildTitle(subject) ?? cleanName(clause).split(' ').slice(0, MAX_TITLE_WORD_COUNT).join(' ');
   return /\p{L}{3}|\p{L} ?#?\d/u.test(name) ? capitalizeText(name) : '';
 }
 
-function listDatedLines({ text, contextDate, role, heading, sourcePrefix, page }: Passage): DatedLine[] {
+function listDatedLines({
+  text,
+  contextDate,
+  role,
+  heading,
+  sourcePrefix,
+  page,
+}: Passage): DatedLine[] {
   const tokenized = tokenizeDates(text.slice(0, MAX_PASSAGE_LENGTH));
   const listOwnDates = (part: string): DateReference[] =>
     listTokens(part, tokenized).flatMap(({ date }) => (date ? [{ written: date }] : []));
@@ -43,14 +52,26 @@ function listDatedLines({ text, contextDate, role, heading, sourcePrefix, page }
       const references = ownDates.length > 0 || !contextDate ? ownDates : [contextDate];
       let title = getLineTitle(clause);
       if (ownDates.length > 0) {
-        title ||= previousTitle || getLineTitle(tokenizeDates(heading.slice(0, MAX_CLAUSE_LENGTH)).text) || sourceLine;
+        title ||=
+          previousTitle ||
+          getLineTitle(tokenizeDates(heading.slice(0, MAX_CLAUSE_LENGTH)).text) ||
+          sourceLine;
       }
       if (!title) return [];
       previousTitle = title;
       const timing = findItemTime(clause, tokenized);
       const isEvent = isEventClause({ title, time: timing.time }, clause);
-      const isDistinct = ownDates.length > 0 || role === 'due' || role === 'work' || MENTIONS_WORK.test(clause);
-      return references.map((reference) => ({ ...timing, title, isEvent, sourceLine, page, reference, isDistinct }));
+      const isDistinct =
+        ownDates.length > 0 || role === 'due' || role === 'work' || MENTIONS_WORK.test(clause);
+      return references.map((reference) => ({
+        ...timing,
+        title,
+        isEvent,
+        sourceLine,
+        page,
+        reference,
+        isDistinct,
+      }));
     });
   });
 }
@@ -78,7 +99,8 @@ export function listOtherItems(
       const sameDayItems = itemsByDate.get(date) ?? [];
       const isListed = sameDayItems.some(
         ({ title, sourceLine }) =>
-          isSameWork(parseWorkName(title), name) || (sourceLine === line.sourceLine && !MENTIONS_WORK.test(line.title)),
+          isSameWork(parseWorkName(title), name) ||
+          (sourceLine === line.sourceLine && !MENTIONS_WORK.test(line.title)),
       );
       if (isListed) continue;
       if (!isDistinct) topicDates.add(date);

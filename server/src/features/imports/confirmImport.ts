@@ -45,7 +45,9 @@ export async function confirmImport(
   const moves = confirmedItems.flatMap(({ source, ...item }) =>
     item.movesTask && source?.movedTaskId ? [{ taskId: source.movedTaskId, item, source }] : [],
   );
-  const items = confirmedItems.filter(({ movesTask, source }) => !(movesTask && source?.movedTaskId));
+  const items = confirmedItems.filter(
+    ({ movesTask, source }) => !(movesTask && source?.movedTaskId),
+  );
   const moveChanges = await new RecordLoader(tx).runWithRecords((storedRecords) => {
     const moveContext = new EditContext(storedRecords, tx.now);
     for (const { taskId, item } of moves) moveImportedTask(moveContext, taskId, item);
@@ -63,7 +65,10 @@ export async function confirmImport(
   const context = new EditContext(records, tx.now);
   const boardId = confirmation.boardId ?? getDefaultBoard(records).id;
   const estimates = { ...DEFAULT_IMPORT_ESTIMATES, ...confirmation.estimates };
-  const { eventCount, eventIds } = await insertImportedEvents(tx, context, { ...confirmation, items });
+  const { eventCount, eventIds } = await insertImportedEvents(tx, context, {
+    ...confirmation,
+    items,
+  });
   const itemKeysByTaskId = new Map(moves.map(({ taskId, source }) => [taskId, getItemKey(source)]));
   for (const [index, { source, ...item }] of items.entries()) {
     const taskId = randomUUID();
@@ -81,16 +86,21 @@ export async function confirmImport(
   }
 
   await tx.saveChanges([...moveChanges, ...context.listChanges()]);
-  const importedRows = [...itemKeysByTaskId].map(([taskId, itemKey]) => ({ taskId, userId: user.id, itemKey, courseKey }));
+  const importedRows = [...itemKeysByTaskId].map(([taskId, itemKey]) => ({
+    taskId,
+    userId: user.id,
+    itemKey,
+    courseKey,
+  }));
   if (importedRows.length > 0) {
     await db
       .insert(importedItems)
       .values(importedRows)
-      .onConflictDoUpdate({ target: importedItems.taskId, set: { itemKey: sql`excluded.item_key`, courseKey } });
+      .onConflictDoUpdate({
+        target: importedItems.taskId,
+        set: { itemKey: sql`excluded.item_key`, courseKey },
+      });
   }
   const result = { boardId, taskCount: items.length, eventCount, movedCount: moves.length };
-  await db
-    .update(importJobs)
-    .set({ status: 'done', result })
-    .where(matchImport(user.id, id));
+  await db.update(importJobs).set({ status: 'done', result }).where(matchImport(user.id, id));
 }

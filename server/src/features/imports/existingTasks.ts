@@ -1,7 +1,6 @@
 import {
   type ExtractedItem,
   getDueDate,
-  groupBy,
   getImportedTaskTitle,
   type ImportItem,
   type ImportJob,
@@ -15,6 +14,7 @@ import {
 import { eq, getTableColumns } from 'drizzle-orm';
 
 import type { Queryable } from '../../db/database.ts';
+import { groupBy } from '../../extraction/collections.ts';
 import { isCourseCode } from '../../extraction/findCourseKey.ts';
 import { tasks } from '../life/tables.ts';
 import { importedItems, type ImportRow } from './tables.ts';

@@ -80,7 +80,10 @@ export function ConfirmationSheet({
         onClose={onClose}
         footer={
           <Button
-            label={TEXT.formatAdd(formatCounts({ task: newItems.length, event: eventCount }), items.length - newItems.length)}
+            label={TEXT.formatAdd(
+              formatCounts({ task: newItems.length, event: eventCount }),
+              items.length - newItems.length,
+            )}
             loading={isSaving}
             onPress={submitConfirmation}
           />

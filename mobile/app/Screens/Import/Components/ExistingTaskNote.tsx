@@ -3,11 +3,10 @@ import { Icon } from '@Components/Icon';
 import { IMPORT_TEXT, REVIEW_GROUP_TEXT } from '@Constants/Text/imports';
 import { SIZES, SPACING } from '@Constants/Theme';
 import { getBoardLabel, useBoardOptions } from '@Features/Life/hooks/useBoardOptions';
+import { formatDue } from '@Features/Tasks/formatDue';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
-import { TASKS_TEXT } from '@Constants/Text/tasks';
-import { formatRelativeDate, formatWallTime, getDueDate, isDateOnly, toWallTime } from '@daylark/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,17 +17,15 @@ type ExistingTaskNoteProps = { taskId: string; isMoved: boolean };
 export function ExistingTaskNote({ taskId, isMoved }: ExistingTaskNoteProps): ReactElement {
   const task = useRecordTable('task').get(taskId);
   const boardOptions = useBoardOptions();
-  const { timeZone, clockFormat } = useUser();
+  const user = useUser();
   const today = useToday();
   const color = isMoved ? 'warning' : 'success';
 
   function formatNote(): string {
     if (!task) return REVIEW_GROUP_TEXT[isMoved ? 'moved' : 'existing'].title;
-    if (!isMoved || !task.due) return TEXT.formatExisting(getBoardLabel(boardOptions, task.boardId));
-    const day = formatRelativeDate(getDueDate(task.due, timeZone), today);
-    if (isDateOnly(task.due)) return TEXT.formatMoved(day);
-    const time = formatWallTime(toWallTime(Date.parse(task.due), timeZone), clockFormat);
-    return TEXT.formatMoved(TASKS_TEXT.dayAtTime(day, time));
+    return isMoved && task.due
+      ? TEXT.formatMoved(formatDue(task.due, today, user))
+      : TEXT.formatExisting(getBoardLabel(boardOptions, task.boardId));
   }
 
   return (

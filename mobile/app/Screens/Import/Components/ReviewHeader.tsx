@@ -13,8 +13,13 @@ import { OfflineBanner } from './OfflineBanner';
 
 const TEXT = IMPORT_TEXT.review;
 
-function formatSwapExample({ items, otherItems }: ImportJob, isSwapped: boolean): string | undefined {
-  const item = [...items, ...otherItems].find(({ date, swappedDate }) => swappedDate && swappedDate !== date);
+function formatSwapExample(
+  { items, otherItems }: ImportJob,
+  isSwapped: boolean,
+): string | undefined {
+  const item = [...items, ...otherItems].find(
+    ({ date, swappedDate }) => swappedDate && swappedDate !== date,
+  );
   if (!item?.date || !item.swappedDate) return undefined;
   const [date, swappedDate] = [formatDate(item.date), formatDate(item.swappedDate)];
   return isSwapped

@@ -26,7 +26,9 @@ export function ReviewList({ job, review, onEditItem, onAddItem }: ReviewListPro
   const { items, overrideItems } = review;
   const [showsOthers, setShowsOthers] = useState(job.items.length === 0);
   // A checked item stays in sight while its list is folded.
-  const shownItems = items.filter(({ group, isSelected }) => group !== 'other' || showsOthers || isSelected);
+  const shownItems = items.filter(
+    ({ group, isSelected }) => group !== 'other' || showsOthers || isSelected,
+  );
   const sections = REVIEW_GROUPS.filter((key) => items.some(({ group }) => group === key)).map(
     (key) => ({ key, data: shownItems.filter(({ group }) => group === key) }),
   );

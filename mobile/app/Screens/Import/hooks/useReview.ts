@@ -26,7 +26,10 @@ export function useReview({ id, items, otherItems }: ImportJob): Review {
   const edits = editsById[id] ?? EMPTY_REVIEW_EDITS;
 
   return {
-    items: useMemo(() => listReviewItems({ items, otherItems }, edits, today), [items, otherItems, edits, today]),
+    items: useMemo(
+      () => listReviewItems({ items, otherItems }, edits, today),
+      [items, otherItems, edits, today],
+    ),
     isDateOrderSwapped: edits.isDateOrderSwapped,
     setDateOrderSwapped: (isDateOrderSwapped) =>
       updateEdits(id, (current) => ({ ...current, isDateOrderSwapped })),
