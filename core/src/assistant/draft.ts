@@ -1,5 +1,6 @@
 import type { CalendarEvent } from '../schemas/entities/calendar.ts';
-import type { Task } from '../schemas/entities/life.ts';
+import type { Goal, Task } from '../schemas/entities/life.ts';
+import type { SlotQuery } from '../sharing/types.ts';
 import type { Instant } from '../time/types.ts';
 
 export type AssistantActionType =
@@ -53,7 +54,16 @@ export type AnswerItem = {
   color: string | null;
 };
 
-export type QueryPayload = { answer: string; items: AnswerItem[] };
+/** What a request says about a message of open times. `label` names its recipient. */
+export type SharePrefill = { query: Partial<SlotQuery>; label?: string; slotCount?: number };
+
+/** A request that another screen serves, with the values that the screen starts with. */
+export type Handover =
+  | { screen: 'replan' }
+  | { screen: 'share'; prefill: SharePrefill }
+  | { screen: 'goal'; fields: Pick<Goal, 'title' | 'weeklyTargetMin' | 'sessionMin' | 'windows'> };
+
+export type QueryPayload = { answer: string; items: AnswerItem[]; handover?: Handover };
 
 export type AssistantPayloads = {
   createEvent: EventPayload;
@@ -83,7 +93,7 @@ export type AssistantDraft = PartialAssistantAction & {
   userId: string;
   /** The first request; empty for a clip without speech. */
   transcript: string;
-  /** The answers given to questions, oldest first. */
+  /** The answers and corrections, oldest first. */
   replies: string[];
   status: AssistantDraftStatus;
   /** Present while the draft needs an answer before it can be confirmed. */

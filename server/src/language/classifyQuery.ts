@@ -17,7 +17,7 @@ const TOPIC_PATTERNS: [QueryTopic, RegExp][] = [
   ],
   [
     'event',
-    regex`\b(?:when|where|what (?:time|day|date)|which day|how long|coming up|upcoming)\b|^(?:(?:do|did|have) (?:i|we)|is|are|was|has)|\b(?:about|details (?:of|for|on)) (?:my|the)\b`,
+    regex`\b(?:when|where|what (?:time|day|date)|which day|how long|coming up|upcoming)\b|^(?:(?:do|did|have) (?:i|we)|is|are|was|has|will|who|find|search)|\b(?:about|details (?:of|for|on)) (?:my|the)\b`,
   ],
   [
     'agenda',

@@ -8,7 +8,9 @@ import {
   CREATE_VERB,
   DELETE_VERB,
   ENTRY_NOUN,
+  EVENT_NOUN,
   EVENT_REFERENCE,
+  FUNCTION_WORD,
   MOVE_VERB,
   OCCASION_NOUN,
   PLANNER_NOUN,
@@ -24,7 +26,7 @@ const HELP_PATTERN = regex`^(?:help(?: me)?|what (?:else )?(?:can|do) (?:you do|
 
 const OTHER_DOMAIN_PATTERN = regex`
   ^(?:(?:turn|switch) (?:on|off|up|down|the)\b(?!.*\b${PLANNER_NOUN}\b)|(?:set|start) (?:an? |the )?(?:${MASK}+ )?timer\b
-  |(?:navigate|translate|define|calculate|convert|sing|google|rename|extend|shorten|mute)\b
+  |(?:navigate|translate|define|calculate|convert|sing|google|rename|extend|shorten|mute)\b(?!-|(?<=google) (?!${FUNCTION_WORD}\b)\w+ (?:\w+ )?${MASK})
   |(?:don't|never) (?:${DELETE_VERB}|${MOVE_VERB}|${CREATE_VERB})\b|what day is it$
   |(?:what|which|how many)\b.*\b(?:have i (?:done|finished|completed)|did i (?:finish|complete|get done))\b
   |mark\b.*\b(?:not (?:done|complete|finished)|undone|incomplete)$|make\b.*\b(?:longer|shorter)$
@@ -53,6 +55,14 @@ const EVENT_WORD_PATTERN = regex`\b(?:${ENTRY_NOUN}|${OCCASION_NOUN}|meet)\b`;
 const MEETING_PATTERN = regex`^(?:${CREATE_VERB} )?(?:an? )?(?:meeting|appointment)(?! (?:notes|minutes|agenda))`;
 const LISTING_PATTERN = regex`\b(?:${CALENDAR_NOUN}|events|meetings|appointments|reminders|plans|tasks|list|upcoming|availability|free time|things to do|^(?:every|any)thing|details|info|information|pending|(?:time|location) of|(?:do|did|have) i|am i|(?:is|are) there|${QUESTION_WORD}|next ${ENTRY_NOUN})\b|^(?:free|busy) (?:\w+ )?${MASK}`;
 
+/** Words that only modify an event's noun: "Google interview", "task force meeting". */
+const NOUN_PHRASE_PATTERN = regex`^(?!(?:new|need|have|got|calendar|event|${REMINDER_NOUN})\b)(?:(?!${FUNCTION_WORD}\b)[\w-]+ ){1,3}${EVENT_NOUN}(?: (?:on|at|from|this|next))* ${MASK}`;
+
+/** Whether the text names an event and holds no command, whatever its first word can also mean. */
+export function isNounPhrase(maskedText: string): boolean {
+  return NOUN_PHRASE_PATTERN.test(maskedText) && !findEarliestCue(maskedText);
+}
+
 function describesTask(maskedText: string, when: TimeSpec): boolean {
   if (CALENDAR_WORD_PATTERN.test(maskedText)) return false;
   if (
@@ -67,6 +77,7 @@ function describesTask(maskedText: string, when: TimeSpec): boolean {
 /** `maskedText` is the normalized request with its expressions of time masked. */
 export function classifyRequest(maskedText: string, when: TimeSpec): RequestClass {
   if (HELP_PATTERN.test(maskedText)) return 'help';
+  if (when.time && !when.bound && isNounPhrase(maskedText)) return 'createEvent';
   if (OTHER_DOMAIN_PATTERN.test(maskedText)) return 'unsupported';
   const namesOnlyDays = !when.time && !when.durationMin && !when.dayPart && !when.allDay;
   const isPlanObject = when.isPeriod || /plan|week|day|tasks|goals|^organi/i.test(maskedText);

@@ -29,15 +29,15 @@ const REMOVALS: Rewrite[] = [
   [/ +/g, ' '],
 ];
 
-const COMMAND_PATTERN = regex`^${CREATE_VERB}\b(?!'| and\b)(?: (?:me|us)(?: in| down)?(?: for)?\b)?`;
+const COMMAND_PATTERN = regex`^${CREATE_VERB}\b(?!['-]| and\b)(?: (?:me|us)(?: in| down)?(?: for)?\b)?`;
 /** After one of these, the rest is the title, even when it starts with a command verb. */
 const TASK_FRAME_PATTERN = regex`
   ^(?:(?:remind|alert|notify|ping|nudge|warn|tell)(?: me| us)?|let me know|remember(?: me)?|don't (?:let me )?forget|note to self
   |i(?:'d| would)? (?:like|want|need) to be (?:reminded|notified)|make sure(?: that)?(?: i)?|make a note)\b
   [:,]?(?: (?:to|about|of|that|for)\b)?`;
 const NOUN_FRAME_PATTERN = regex`
-  ^(?:(?:give|send|get) me |(?:can|could) i (?:get|have) )?(?:(?:an?|the|this) )?(?:new )?(?:calendar )?(?:event|entry|item|alarm|(?:my )?calendar|${TASK_NOUN}|${REMINDER_NOUN}|(?:some )?time(?= (?:for|to)\b))
-  \b(?! with\b| force\b)(?: item\b)?[:,]?(?: (?:to remind me(?: to| about| of)?|to|for|about|of|that)\b)?`;
+  ^(?:(?:give|send|get) me |(?:can|could) i (?:get|have) )?(?:(?:an?|the|this) )?(?:new )?(?:calendar )?(?:event|entry|item|alarm|goal(?: is)?|(?:my )?calendar|${TASK_NOUN}|${REMINDER_NOUN}|(?:some )?time(?= (?:for|to)\b))
+  \b(?! with\b)(?: item\b)?[:,]?(?: (?:to remind me(?: to| about| of)?|to|for|about|of|that)\b)?`;
 const SUBJECT_PATTERN = regex`
   ^(?:(?:(?:i|we)(?:'ve| have|'ll| will|'d| would)? )?(?:really |still )?(?:(?:need|have|got|want|like|ought) to|must|should)
   |(?:i|we)(?:'ve| have|'ll| will|'d| would)? (?:have|got|need|want|like|(?:just )?(?:booked|scheduled|arranged|fixed|ordered|(?:signed up|registered|paid) for))

@@ -27,6 +27,8 @@ const REMIND_VERB = 'remind|alert|notify|ping|nudge|warn';
 
 /** The cue that starts earliest decides, so "remind me to cancel the gym" is a task. */
 const CUES: [Cue, RegExp][] = [
+  // "Cancel the dentist and move it to Friday" deletes nothing
+  ['moveEvent', regex`^${DELETE_VERB}\b.*\b${MOVE_VERB} (?:it|that)\b`],
   // "Find the dentist and cancel it"
   [
     'deleteEvent',
@@ -50,11 +52,14 @@ const CUES: [Cue, RegExp][] = [
     regex`${CLAUSE_START}(?:(?:do|did|have|will|should|can|could) (?:i|we)(?!(?<=(?:can|could) \w+) (?:get|have) an? (?:${REMINDER_NOUN}|${ENTRY_NOUN}))|am i|(?:is|are|was|were|will) there|do you (?:know|have|see))\b`,
   ],
   // A yes-or-no question
-  ['query', regex`^(?:is|are|was|were|does|did|has|any|anything|will (?:my|the|it)|have you)\b`],
+  [
+    'query',
+    regex`^(?:is|are|was|were|does|did|has|any|anything|will \w+ (?:be|attend|come)|will (?:my|the|it)|have you)\b`,
+  ],
   // A verb that asks for information
   [
     'query',
-    regex`^(?:show(?! at\b)|list|display|describe|explain|summari[sz]e|recap|verify|know|hear|find out|let me (?:see|hear)|i wonder|(?:tell|give|brief|update|inform) me(?! to\b| when it| an? (?:${MASK}+ )?${REMINDER_NOUN}|.*${MASK} (?:before|in advance))|(?:walk|run|talk|take) me through|look up|pull up|bring up|(?:fill|catch) me (?:in|up)|(?:get|bring) me up to|got any(?:thing)?|check for|(?:check|read(?: out| me)?) ${MASK}+$|remind me (?:of|about) my next ${ENTRY_NOUN}$)\b`,
+    regex`^(?:show(?! at\b)|list|display|describe|explain|summari[sz]e|recap|verify|know|hear|find out|let me (?:see|hear)|i wonder|(?:tell|give|brief|update|inform) me(?! to\b| when it| an? (?:${MASK}+ )?${REMINDER_NOUN}|.*${MASK} (?:before|in advance))|(?:walk|run|talk|take) me through|look up|search for|find (?:my|our)|pull up|bring up|(?:fill|catch) me (?:in|up)|(?:get|bring) me up to|got any(?:thing)?|check for|(?:check|read(?: out| me)?) ${MASK}+$|remind me (?:of|about) my next ${ENTRY_NOUN}$)\b`,
   ],
   // A verb that asks for information only about the planner
   [
@@ -71,8 +76,11 @@ const CUES: [Cue, RegExp][] = [
     'query',
     regex`^(?:remind me|let me know) (?:(?:of|about) )?(?:(?:all|any) (?:of )?)?(?:my |the )?(?:${MASK}+(?:'s)? |upcoming |pending )?(?:${CALENDAR_NOUN}|events|meetings|appointments|plans|tasks|reminders)\b`,
   ],
-  // A verb that always deletes
-  ['deleteEvent', regex`(?<!\b(?:about|${ENTRY_NOUN} to|${OCCASION_NOUN} to) )\b${DELETE_VERB}\b`],
+  // A verb that always deletes, as a command or with the planner as its object
+  [
+    'deleteEvent',
+    regex`(?:${CLAUSE_START}|(?<=${REPORTED_WISH} ))${DELETE_VERB}\b|(?<!\b(?:about|might|may|could|whether to|not|${ENTRY_NOUN} to|${OCCASION_NOUN} to) )\b${DELETE_VERB}\b(?:(?: it| that| this)?$|.*\b${PLANNER_NOUN}\b)`,
+  ],
   // A verb that deletes given its object
   [
     'deleteEvent',
@@ -96,17 +104,19 @@ const CUES: [Cue, RegExp][] = [
   // A verb that always moves
   [
     'moveEvent',
-    regex`${CLAUSE_START}${MOVE_VERB}\b(?! (?:house|day|at|from)\b|(?<=shift) (?:on )?${MASK}+(?: |$))|\b(?:reschedule|postpone)\b`,
+    regex`${CLAUSE_START}${MOVE_VERB}\b(?! (?:house|day|at|from)\b|(?<=shift) (?:on )?${MASK}+(?: |$))|\b(?:reschedule|postpone)\b|\bmove ${EVENT_REFERENCE}.* to (?:the )?${MASK}`,
   ],
-  // A verb that moves given a direction
+  // A verb that moves given a direction, a new time, or an event and no other new value
   [
     'moveEvent',
-    regex`${CLAUSE_START}${WEAK_MOVE_VERB}\b.*(?:\b(?:forward|earlier|later$|the (?:time|date) of)\b|\bback (?:by |to )?${MASK})`,
+    regex`${CLAUSE_START}(?:${WEAK_MOVE_VERB}\b.*(?:\b(?:forward|earlier|later$|the (?:time|date) of)\b|\bback (?:by |to )?${MASK})
+    |(?:make|start)\b.*${MASK} (?:earlier|later)$
+    |(?:change|switch|swap|slide|update|adjust|modify|edit)\b(?:.* to (?:\w+ ){0,2}${MASK}| (?!.*\b(?:name|title|location|notes|agenda|slides)\b)${EVENT_REFERENCE}(?:$| (?:on|at|from|for|to|and)\b| ${MASK})))`,
   ],
-  // "Change it to 4", "it was postponed"
+  // A time that replaces another: "lunch at 1 instead of 2", "it was postponed"
   [
     'moveEvent',
-    regex`^(?:make|start)\b.*${MASK} (?:earlier|later)$|^(?:change|switch|swap|slide|update)\b.* to (?:the )?${MASK}|(?:'s|\b(?:is|was|been|got|has)) ${MOVED}\b`,
+    regex`^(?!add|create|schedule|book|set|${REMIND_VERB}).*${MASK},? (?:instead of|rather than|not) (?:at |on )?${MASK}+$|(?:'s|\b(?:is|was|been|got|has)) ${MOVED}\b`,
   ],
   // "Jo wants to move the call", "Jo moved the call to 4"
   [
@@ -131,7 +141,9 @@ const CUES: [Cue, RegExp][] = [
 ];
 
 export function findEarliestCue(maskedText: string): Cue | undefined {
-  const matches = CUES.map(([cue, pattern]) => ({ cue, index: maskedText.search(pattern) }));
+  // The underscore removes the word boundary, so that the "move" of "move-in" is no verb.
+  const text = maskedText.replace(/^([a-z]+)-(?=[a-z]+ (?!an? ))/i, '$1_');
+  const matches = CUES.map(([cue, pattern]) => ({ cue, index: text.search(pattern) }));
   return matches
     .filter(({ index }) => index >= 0)
     .sort((first, second) => first.index - second.index)[0]?.cue;

@@ -9,14 +9,21 @@ import {
 } from '@daylark/core';
 
 import { classifyQuery } from './classifyQuery.ts';
-import { classifyRequest } from './classifyRequest.ts';
+import { classifyRequest, isNounPhrase } from './classifyRequest.ts';
 import { dropLeadingRemark } from './dropLeadingRemark.ts';
-import { extractCalendarName, extractTitle, formatTitle } from './extractTitle.ts';
+import {
+  extractCalendarName,
+  extractTitle,
+  formatTitle,
+  removeTimePhrases,
+} from './extractTitle.ts';
 import type { Interpretation } from './interpretation.ts';
-import { EVENT_REFERENCE, REPORTED_WISH, TASK_NOUN } from './lexicon.ts';
+import { CALENDAR_NOUN, ENTRY_NOUN, OCCASION_NOUN, REPORTED_WISH, TASK_NOUN } from './lexicon.ts';
 import { parseUtterance, restoreQuotation } from './parseUtterance.ts';
 import { readCompletion } from './readCompletion.ts';
 import { readEventDescription } from './readEventDescription.ts';
+import { readExclusion } from './readExclusion.ts';
+import { readHandover } from './readHandover.ts';
 import { readMove } from './readMove.ts';
 
 /** In a task these verbs are the work itself: "book flights by Friday". */
@@ -28,11 +35,19 @@ const FURTHER_TIME_PATTERN = regex`${MASK}(?!${MASK}).*\b(?:and|or|then)\b`;
 
 const TASK_REFERENCE_PATTERN = regex`\b(?:${TASK_NOUN}|due|list)\b`;
 
-/** The group can be an event or a physical object: "Tom needs to move the sofa". */
-const AMBIGUOUS_MOVE_PATTERN = regex`${REPORTED_WISH} (?:move|shift|rearrange) (?!${MASK}|\w+ ${MASK}|${EVENT_REFERENCE}(?<!${MASK})\b)(.+)`;
+/**
+ * A verb of physical work whose object is no calendar entry: "Tom needs to move the sofa", "remove
+ * Sam from lunch". The groups are the reported wish, and the object of a move.
+ */
+const PHYSICAL_ACTION_PATTERN = regex`
+  (?:^|(${REPORTED_WISH} ))(?:(?:move|shift|rearrange) (?!(?:\S+ ){0,3}(?:${ENTRY_NOUN}|${OCCASION_NOUN})\b|(?:\w+ )?${MASK}(?<!(?<!my|the|our) ${MASK})|${MASK})(.+)
+  |(?:remove|delete|erase|drop|take|scratch|strike) (?:(?!${ENTRY_NOUN}\b|${OCCASION_NOUN}\b|${MASK})\S+ )+(?:from|off|out of) (?!.*\b(?:${CALENDAR_NOUN}|${TASK_NOUN}|list|events|reminders|appointments)\b|(?:the |my )?${MASK}))`;
 
 export function interpretRequest(input: string, userTime: UserTime): Interpretation {
   const utterance = dropLeadingRemark(parseUtterance(input, userTime));
+  const handover = readHandover(utterance);
+  if (handover) return { ...handover, title: restoreQuotation(handover.title, input) };
+
   const { text, mentions } = utterance;
   const maskedText = maskSpans(text, mentions);
   const { spec: when, usedMentions } = readTimeSpec(utterance);
@@ -53,12 +68,22 @@ export function interpretRequest(input: string, userTime: UserTime): Interpretat
 
   const topic = TASK_REFERENCE_PATTERN.test(maskedText) ? 'tasks' : undefined;
   const actionType = classifyRequest(maskedText, when);
+  const toTitle = (words: string): string => formatTitle(restoreQuotation(words, input));
+  const titleText = maskSpans(text, usedMentions);
+  const physicalAction = PHYSICAL_ACTION_PATTERN.exec(maskedText);
+  const fallback = physicalAction && {
+    fallbackTitle: toTitle(extractTitle(titleText, { keepsVerb: true })),
+    isReported: physicalAction[1] !== undefined,
+  };
   switch (actionType) {
     case 'createEvent':
     case 'createTask': {
       const keepsVerb = actionType === 'createTask' && TASK_VERB_PATTERN.test(text);
-      const words = extractTitle(maskSpans(text, usedMentions), { keepsVerb });
-      const title = formatTitle(restoreQuotation(words, input));
+      const title = toTitle(
+        actionType === 'createEvent' && isNounPhrase(maskedText)
+          ? removeTimePhrases(titleText)
+          : extractTitle(titleText, { keepsVerb }),
+      );
       const namesFurtherTimes = mentions.some(
         (mention) =>
           !usedMentions.includes(mention) &&
@@ -84,17 +109,23 @@ export function interpretRequest(input: string, userTime: UserTime): Interpretat
         recurrence,
         topic,
       };
-      const object = AMBIGUOUS_MOVE_PATTERN.exec(maskedText)?.[1];
+      const object = physicalAction?.[2];
       if (!object || (move.when.date ?? move.when.time ?? move.shiftMin)) return move;
-      const words = extractTitle(maskSpans(text, usedMentions));
+      const title = restoreQuotation(readEventDescription(object).title, input);
+      return { ...move, ...fallback, title };
+    }
+    case 'deleteEvent': {
+      const { exclusion, remainder } = readExclusion(utterance);
+      const deletion: Interpretation = { actionType, ...description, when: {}, recurrence, topic };
+      if (!exclusion) return { ...deletion, ...fallback, target: when };
+      const { title } = readEventDescription(maskSpans(remainder.text, remainder.mentions));
       return {
-        ...move,
-        title: restoreQuotation(readEventDescription(object).title, input),
-        fallbackTitle: formatTitle(restoreQuotation(words, input)),
+        ...deletion,
+        title: restoreQuotation(title, input),
+        target: readTimeSpec(remainder).spec,
+        exclusions: [exclusion],
       };
     }
-    case 'deleteEvent':
-      return { actionType, ...description, target: when, when: {}, recurrence, topic };
     case 'planWeek':
       return { actionType, title: '', when };
     case 'query':

@@ -1,4 +1,4 @@
-import type { AssistantActionType, TimeSpec } from '@daylark/core';
+import { type AssistantActionType, type TimeSpec } from '@daylark/core';
 
 export type QueryTopic =
   | 'agenda'
@@ -8,8 +8,13 @@ export type QueryTopic =
   | 'tasks'
   | 'overdue'
   | 'completion'
+  | 'replan'
+  | 'share'
+  | 'goal'
   | 'help'
   | 'unsupported';
+
+export type EventExclusion = { eventId: string } | { title: string; when: TimeSpec };
 
 /** The meaning of a request, before it is compared with the user's records. */
 export type Interpretation = {
@@ -22,8 +27,16 @@ export type Interpretation = {
   target?: TimeSpec;
   /** The event to move or delete, once it is known. */
   eventId?: string;
-  /** Set on a move that is a new event with this title, at `target`, unless `title` names an event. */
+  /** The events that the user ruled out, as in "not Friday, the other one". */
+  exclusions?: EventExclusion[];
+  /** The title of the new record that a move or deletion means when `title` names no event. */
   fallbackTitle?: string;
+  /** The fallback is an event even without a time: "Tom needs to move the sofa on Saturday". */
+  isReported?: boolean;
+  /** `when.date` gives only a weekday, which is counted from the date of the moved event. */
+  weekdayAnchor?: 'sameWeek' | 'before' | 'after';
+  /** The number of times to share, or of a goal's sessions in a week. */
+  count?: number;
   /** Negative for earlier. */
   shiftMin?: number;
   /** The words that ask for repetition. */
@@ -39,7 +52,7 @@ export type Interpretation = {
   isBulk?: boolean;
 };
 
-/** The possible meanings of an answer; the question decides which of them applies. */
+/** The possible meanings of text that follows a draft; the draft decides which of them applies. */
 export type Reply = {
   isCancellation: boolean;
   isAffirmation: boolean;
@@ -48,4 +61,10 @@ export type Reply = {
   title: string;
   when: TimeSpec;
   shiftMin?: number;
+  /** What follows "not". */
+  exclusion?: EventExclusion;
+  /** `reference` points at something known ("the other one"), and `name` gives a title ("call it X"). */
+  form: 'request' | 'reference' | 'name' | 'phrase';
+  /** The text read as a request of its own. */
+  request: Interpretation;
 };

@@ -1,6 +1,5 @@
-// Word classes, as regular expression fragments.
-
 import { MASK } from '@daylark/core';
+// Word classes, as regular expression fragments.
 
 function joinWords(words: string): string {
   return words.trim().split(/,\s*/).join('|');
@@ -80,6 +79,11 @@ export const OCCASION_NOUN = joinWords(`
   session, practice, rehearsal, dentist, doctor, haircut, gym, workout, yoga, flight, trip, concert,
   holiday, vacation, date, game, demo, presentation, call, review, visit, kick-?off, seminar,
   tutorial`);
+
+export const EVENT_NOUN = `${ENTRY_NOUN}|${OCCASION_NOUN}`;
+
+export const FUNCTION_WORD = joinWords(`
+  a, an, the, my, our, this, that, i, we, me, it, there, is, to, for, of, about, on, at, in, with`);
 
 /** An event that exists already: "the call with Jo", "my 3pm". */
 export const EVENT_REFERENCE = String.raw`(?:the|our|my|that) (?:\S+ ){0,2}(?:${ENTRY_NOUN}|${OCCASION_NOUN}|${MASK}+)(?: with \S+)?`;

@@ -13,6 +13,11 @@ export function parseUtterance(input: string, userTime: UserTime): Utterance {
   return { ...userTime, text, mentions: findMentions(text, today) };
 }
 
+/** `utterance` without the words that `pattern` matches. */
+export function omitWords(utterance: Utterance, pattern: RegExp | string): Utterance {
+  return parseUtterance(utterance.text.replace(pattern, ' '), utterance);
+}
+
 /** Puts the quoted words of `input` back into a `title` taken from its utterance. */
 export function restoreQuotation(title: string, input: string): string {
   const quotation = QUOTATION_PATTERN.exec(input)?.[1] ?? '';

@@ -11,7 +11,9 @@ import {
 import type { UserTransaction } from '../../db/runUserTransaction.ts';
 import type { Interpretation, Reply } from '../../language/interpretation.ts';
 import { countUsedRequests, getChoiceId, getDraftRow, saveDraftRow } from './draftStore.ts';
+import { getCorrectionChanges } from './resolvers/getCorrectionChanges.ts';
 import { getReplyChanges } from './resolvers/getReplyChanges.ts';
+import { isNewRequest } from './resolvers/isNewRequest.ts';
 import type { Question, Resolution } from './resolvers/resolution.ts';
 import { resolveWithRecords } from './resolveWithRecords.ts';
 import type { DraftRow } from './tables.ts';
@@ -116,7 +118,10 @@ export async function answerWithChoice(
   return saveAnswer(tx, row, choice.label, choice.changes);
 }
 
-/** An answer that is silent or beside the point changes nothing, and its notice is not stored. */
+/**
+ * Answers, corrects or cancels the draft. A new request cancels it and returns a new draft. A reply
+ * that is silent or unrelated changes nothing, and its notice is not stored.
+ */
 export async function answerWithReply(
   tx: UserTransaction,
   draftId: string,
@@ -124,11 +129,21 @@ export async function answerWithReply(
   reply: Reply,
 ): Promise<DraftRow> {
   const row = await getDraftRow(tx.db, tx.user.id, draftId);
-  const question = getOpenQuestion(row);
+  const { status, interpretation, resolution } = row;
+  if (status !== 'pending')
+    throw new DomainError('invalid_state', `draftId: draft ${draftId} is ${status}.`, 'draftId');
   if (!text) return addNotice(row, TEXT.notHeard);
   if (reply.isCancellation) return saveDraftRow(tx.db, { ...row, status: 'cancelled' });
-  const changes = getReplyChanges(row.interpretation, question, reply);
-  return changes ? saveAnswer(tx, row, text, changes) : addNotice(row, TEXT.replyNotUnderstood);
+  if (isNewRequest(interpretation, resolution, reply)) {
+    await saveDraftRow(tx.db, { ...row, status: 'cancelled' });
+    return createDraft(tx, text, reply.request);
+  }
+  const { question } = resolution;
+  const changes = question
+    ? getReplyChanges(interpretation, question, reply)
+    : getCorrectionChanges(interpretation, resolution, reply, tx.user.timeZone);
+  if (changes) return saveAnswer(tx, row, text, changes);
+  return addNotice(row, question ? TEXT.replyNotUnderstood : TEXT.correctionNotUnderstood);
 }
 
 /** Cancelling a draft that has nothing left to save changes nothing. */

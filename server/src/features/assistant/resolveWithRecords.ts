@@ -24,6 +24,7 @@ import { goals, tasks } from '../life/tables.ts';
 import { blocks, dailyPlans } from '../planning/tables.ts';
 import { canChangeTask } from './resolvers/answerTaskChange.ts';
 import type { Resolution } from './resolvers/resolution.ts';
+import { resolveHandover } from './resolvers/resolveHandover.ts';
 import { resolveRequest } from './resolvers/resolveRequest.ts';
 import { listPlanDates } from './resolvers/resolveWeekPlan.ts';
 import {
@@ -138,7 +139,7 @@ async function loadRequestRecords(
   userTime: UserTime,
 ): Promise<void> {
   const { actionType, topic, title, when, target, eventId } = interpretation;
-  if (topic === 'help' || topic === 'unsupported') return;
+  if (topic === 'help' || topic === 'unsupported' || resolveHandover(interpretation)) return;
   for (const entity of ['area', 'board', 'calendarAccount'] as const)
     await loader.loadRecords(entity);
   const listsTasks = actionType === 'query' && topic !== 'availability';

@@ -62,7 +62,10 @@ async function prepareDraftWrite(
   const userTime = { now: clock.now(), timeZone: (await loadUser(dependencies, request)).timeZone };
   if (draftId) {
     const reply = await requestInterpreter.interpretReply(text, userTime);
-    return async (tx) => toResult(await answerWithReply(tx, draftId, text, reply));
+    return async (tx) => {
+      const row = await answerWithReply(tx, draftId, text, reply);
+      return toResult(row, row.id === draftId ? 200 : 201);
+    };
   }
   const interpretation = await requestInterpreter.interpretRequest(text, userTime);
   return async (tx) => toResult(await createDraft(tx, text, interpretation), 201);

@@ -14,6 +14,7 @@ export const TEXT = {
   help: 'Here’s what I can do.',
   unsupported: 'I can’t help with that one. Here’s what I can do.',
   replyNotUnderstood: 'I didn’t understand that answer. Pick one, or say it another way.',
+  correctionNotUnderstood: 'I didn’t change anything. Tap Confirm, or tell me what to change.',
   draftChanged: 'Your schedule changed, so I updated this. Have another look.',
   outOfRange: 'That date is too far away for me to plan.',
 
@@ -35,6 +36,8 @@ export const TEXT = {
   askOneEvent: 'I change one event at a time. Which one?',
   allDay: 'All day',
 
+  partOfEvent: (title: string): string =>
+    `I can’t remove a person or a detail from “${title}”, so I left it as it is.`,
   eventNotFound: 'I couldn’t find that event on your calendar.',
   readOnly: (title: string, calendarName: string): string =>
     `“${title}” on ${calendarName} can’t be changed from Daylark.`,
@@ -63,6 +66,12 @@ export const TEXT = {
   taskNotFound: 'I couldn’t find that among your open tasks.',
   openToMove: 'That’s a task. Open it to change when it’s due.',
   openToDelete: 'That’s a task. Mark it done, or open it to delete it.',
+
+  handovers: {
+    replan: 'Let’s fit the rest of your day in. Open today’s plan.',
+    share: 'Pick the times to send in Share.',
+    goal: 'That’s a weekly goal. Save it in Life, and I’ll plan time for it.',
+  },
 
   nothingToPlan:
     'I found nothing to fit into those days. I plan goals, and tasks that have an estimate.',

@@ -38,6 +38,7 @@ const VARIANT_SPELLINGS = {
   appointment: 'appt',
   remind: 'remnd|remid|reming|remaind|re-mind',
   reminder: 'remider|remindr|remainder(?! of)',
+  reschedule: 're[ -]schedule|re-arrange|re-book',
   cancel: 'cancle|cansel|canel|cancell',
   delete: 'delet|delte|deleat|dleete',
   "what's": 'whats|wats',

@@ -1,4 +1,4 @@
-import type { ScheduleItem } from '@daylark/core';
+import { type ScheduleItem } from '@daylark/core';
 
 import type { Interpretation } from '../../../language/interpretation.ts';
 import { listKeywords } from '../../../language/text/matchTitle.ts';
@@ -62,9 +62,16 @@ export function answerTaskChange(
   if (isPartial) return undefined;
   if (actionType === 'createTask') return { text: getCompletionText(tasks.length), tasks };
   // "Move the essay" moves the task's block, but "move the essay deadline" must not.
+  // "Delete Essay" is the whole title of the task, and only a part of "Essay workshop".
+  const isWholeTitle = (item: { title: string }): boolean =>
+    listKeywords(item.title).length <= listKeywords(title).length;
   const eventMatches = searchEvents(context, title, {});
   const describesEvent =
-    !eventMatches.isPartial && eventMatches.items.some(({ block }) => topic !== 'tasks' || !block);
+    topic !== 'tasks' &&
+    !eventMatches.isPartial &&
+    (eventMatches.items.some(isWholeTitle) ||
+      !tasks.some(isWholeTitle) ||
+      (interpretation.target?.date ?? interpretation.target?.time));
   if (describesEvent) return undefined;
   return { text: actionType === 'moveEvent' ? TEXT.openToMove : TEXT.openToDelete, tasks };
 }

@@ -19,6 +19,10 @@ function selectDate(known: TimeSpec, date: LocalDate): LocalDate {
   return candidates.find((candidate) => getWeekday(candidate) === getWeekday(date)) ?? date;
 }
 
+export function namesTime({ date, time, dayPart, allDay }: TimeSpec): boolean {
+  return Boolean(date ?? time ?? dayPart ?? allDay);
+}
+
 export function mergeTimeSpecs(known: TimeSpec, answer: TimeSpec): TimeSpec {
   if (!answer.date) return { ...known, ...answer };
   return {
@@ -37,25 +41,33 @@ export function getReplyChanges(
   const choice = findChoice(question, reply);
   if (choice) return choice.changes;
 
-  const { title, when, shiftMin } = reply;
-  const hasTime = Boolean(when.date ?? when.time ?? when.dayPart ?? when.allDay);
+  const { title, when, shiftMin, exclusion } = reply;
+  const hasTime = namesTime(when);
   const describesEvent = hasTime || listKeywords(title).length > 0;
+  const exclusions = (interpretation.exclusions ?? []).concat(exclusion ?? []);
   switch (question.subject) {
     case 'title':
       return title ? { title, when: mergeTimeSpecs(interpretation.when, when) } : undefined;
     case 'when':
-      if (shiftMin && interpretation.actionType === 'moveEvent') return { shiftMin, when: {} };
+      if (interpretation.actionType === 'moveEvent' && !hasTime && (shiftMin ?? when.durationMin))
+        return { shiftMin: shiftMin ?? when.durationMin, when: {} };
       return hasTime
-        ? { when: mergeTimeSpecs(interpretation.when, when), shiftMin: undefined }
+        ? {
+            when: mergeTimeSpecs(interpretation.when, when),
+            shiftMin: undefined,
+            weekdayAnchor: when.date ? undefined : interpretation.weekdayAnchor,
+          }
         : undefined;
     case 'matchingEvent':
-      return describesEvent
+      return describesEvent || exclusion
         ? {
             title: `${interpretation.title} ${title}`,
             target: mergeTimeSpecs(interpretation.target ?? {}, when),
+            exclusions,
           }
         : undefined;
     case 'otherEvent':
-      return describesEvent ? { title, target: when, position: undefined } : undefined;
+      if (describesEvent) return { title, target: when, position: undefined, exclusions };
+      return exclusion && { exclusions };
   }
 }

@@ -12,6 +12,7 @@ import {
   getEventRestriction,
   getUser,
   getWeekday,
+  getWeekStart,
   listDates,
   type LocalDate,
   MINUTE_MS,
@@ -33,12 +34,28 @@ import type { Question, Resolution, ResolutionContext } from './resolution.ts';
 import { selectEvent } from './selectEvent.ts';
 import { createDayQuestion, listSlotChoices } from './timeQuestion.ts';
 
+function findAnchoredDate(
+  weekdayDate: LocalDate,
+  anchor: NonNullable<Interpretation['weekdayAnchor']>,
+  eventDate: LocalDate,
+): LocalDate | undefined {
+  const firstDate = {
+    sameWeek: getWeekStart(eventDate),
+    before: addDays(eventDate, -WEEK_DAY_COUNT),
+    after: addDays(eventDate, 1),
+  }[anchor];
+  return listDates(firstDate, WEEK_DAY_COUNT).find(
+    (date) => getWeekday(date) === getWeekday(weekdayDate),
+  );
+}
+
 /** "To next week" keeps the weekday. Any other period names no single date. */
 function findDestinationDate(
-  { when, shiftMin = 0 }: Interpretation,
+  { when, shiftMin = 0, weekdayAnchor }: Interpretation,
   eventDate: LocalDate,
 ): LocalDate | undefined {
   if (!when.date) return addDays(eventDate, Math.trunc(shiftMin / DAY_MIN));
+  if (weekdayAnchor) return findAnchoredDate(when.date, weekdayAnchor, eventDate);
   if (!when.isPeriod || !when.lastDate) return when.date;
   if (countDaysBetween(when.date, when.lastDate) !== WEEK_DAY_COUNT - 1) return undefined;
   return listDates(when.date, WEEK_DAY_COUNT).find(
@@ -47,7 +64,7 @@ function findDestinationDate(
 }
 
 /** An evening event moved "to 8" stays in the evening, and an early one moved "to 6" stays early. */
-function inferDestinationDayPart(
+export function inferDestinationDayPart(
   wallTime: string,
   { time, dayPart }: TimeSpec,
 ): DayPart | undefined {

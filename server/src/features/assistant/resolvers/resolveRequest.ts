@@ -8,27 +8,38 @@ import { answerTaskChange } from './answerTaskChange.ts';
 import { mergeTimeSpecs } from './getReplyChanges.ts';
 import type { Resolution, ResolutionContext } from './resolution.ts';
 import { resolveEventChange } from './resolveEventChange.ts';
+import { resolveHandover } from './resolveHandover.ts';
 import { resolveNewEvent } from './resolveNewEvent.ts';
 import { resolveNewTask } from './resolveNewTask.ts';
 import { resolveWeekPlan } from './resolveWeekPlan.ts';
 import { searchEvents } from './searchEvents.ts';
+import { searchTasks } from './searchTasks.ts';
 import { findDateQuestion } from './timeQuestion.ts';
 
-/** Converts a move with a `fallbackTitle` to a new event when no event matches its `title`. */
-function applyMoveFallback(move: Interpretation, context: ResolutionContext): Interpretation {
-  const { fallbackTitle, eventId, title, target = {}, when, recurrence } = move;
-  if (!fallbackTitle || eventId) return move;
-  if ([target, {}].some((spec) => !searchEvents(context, title, spec).isPartial)) return move;
+/** Converts a move or deletion with a `fallbackTitle` to a new record when nothing matches its `title`. */
+function applyFallback(change: Interpretation, context: ResolutionContext): Interpretation {
+  const { actionType, fallbackTitle, isReported, eventId, title, target = {}, recurrence } = change;
+  if (!fallbackTitle || eventId || !searchTasks(context, title).isPartial) return change;
+  const hasMatch = [target, {}].some((spec) => {
+    const { items, isPartial } = searchEvents(context, title, spec);
+    // "Remove Alex from lunch" is about the lunch although its title does not name Alex.
+    return actionType === 'deleteEvent' ? items.length > 0 : !isPartial;
+  });
+  if (hasMatch) return change;
+  // `change.when` holds the answers to the draft's questions.
+  const when = mergeTimeSpecs(target, change.when);
+  const isEvent = isReported || when.time;
   return {
-    actionType: 'createEvent',
+    actionType: isEvent ? 'createEvent' : 'createTask',
     title: fallbackTitle,
-    // `when` holds the answers to the draft's questions.
-    when: mergeTimeSpecs(target, when),
+    when,
     recurrence,
   };
 }
 
 function resolveAction(interpretation: Interpretation, context: ResolutionContext): Resolution {
+  const handover = resolveHandover(interpretation);
+  if (handover) return handover;
   const taskAnswer = answerTaskChange(interpretation, context);
   if (taskAnswer) return toQueryResolution(context, taskAnswer);
   const { actionType } = interpretation;
@@ -49,7 +60,7 @@ function resolveAction(interpretation: Interpretation, context: ResolutionContex
 
 /** Turns an interpretation into a proposed change, an answer or a question. It writes nothing. */
 export function resolveRequest(request: Interpretation, context: ResolutionContext): Resolution {
-  const interpretation = applyMoveFallback(request, context);
+  const interpretation = applyFallback(request, context);
   const { actionType, when } = interpretation;
   const years = [when.date, when.lastDate].flatMap((date) => (date ? parseInt(date) : []));
   if (years.some((year) => year < INPUT_LIMITS.year.min || year > INPUT_LIMITS.year.max)) {

@@ -1,4 +1,4 @@
-import { type CalendarEvent, DAY_MS, type ScheduleItem } from '@daylark/core';
+import { type CalendarEvent, DAY_MS, type ScheduleItem, type TimeSpec } from '@daylark/core';
 
 import type { Interpretation } from '../../../language/interpretation.ts';
 import { listKeywords } from '../../../language/text/matchTitle.ts';
@@ -58,6 +58,22 @@ function getUnambiguousPosition(
   return items.some(({ title }) => containsWords(title, position)) ? undefined : position;
 }
 
+/** `searchEvents` without the events that the user ruled out. */
+function searchCandidates(
+  context: ResolutionContext,
+  { exclusions = [] }: Interpretation,
+  title: string,
+  when: TimeSpec,
+): ReturnType<typeof searchEvents> {
+  const excludedIds = exclusions.flatMap((exclusion) => {
+    if ('eventId' in exclusion) return exclusion.eventId;
+    const search = searchEvents(context, `${title} ${exclusion.title}`, exclusion.when);
+    return search.isPartial ? [] : search.items.map(({ id }) => id);
+  });
+  const { items, isPartial } = searchEvents(context, title, when);
+  return { items: items.filter(({ id }) => !excludedIds.includes(id)), isPartial };
+}
+
 /** Selects an event only when the request describes exactly one. */
 export function selectEvent(
   interpretation: Interpretation,
@@ -69,7 +85,12 @@ export function selectEvent(
     return event ? { event } : { message: TEXT.eventNotFound };
   }
 
-  const search = searchEvents(context, title, target);
+  const search = searchCandidates(context, interpretation, title, target);
+  const [bestMatch] = search.items;
+  // "Remove Sam from lunch" names a part of an event, unlike "delete the delivery from Acme".
+  const removesPart = interpretation.actionType === 'deleteEvent' && interpretation.fallbackTitle;
+  if (removesPart && bestMatch && !containsWords(bestMatch.title, title))
+    return { message: TEXT.partOfEvent(bestMatch.title) };
   const position = getUnambiguousPosition(interpretation, search.items);
   const matches = filterByPosition(search.items, position, context.now);
   // "My 3pm" is the next 3pm; one on a later day is only a suggestion.
@@ -78,12 +99,14 @@ export function selectEvent(
   const items = nextMatches.length > 0 ? nextMatches : matches;
   if (items.length === 0) {
     const sameTitleItems =
-      listKeywords(title).length > 0 ? searchEvents(context, title, {}).items : [];
+      listKeywords(title).length > 0
+        ? searchCandidates(context, interpretation, title, {}).items
+        : [];
     const { date, lastDate } = target;
     const alternatives =
       sameTitleItems.length > 0
         ? sameTitleItems
-        : searchEvents(context, '', { date, lastDate }).items;
+        : searchCandidates(context, interpretation, '', { date, lastDate }).items;
     return askForEvent(context, alternatives, { text: TEXT.askOtherEvent, subject: 'otherEvent' });
   }
   if (search.isPartial || target.hasInvalidDate || target.conflictingDate)
@@ -94,7 +117,8 @@ export function selectEvent(
     // A day alone does not identify an event: "tomorrow's meeting" is not tomorrow's birthday.
     const isTitleKnown = listKeywords(title).length > 0 || containsWords(item.title, title);
     const isTimeKnown = nextMatches.length > 0 || (target.date && target.time);
-    if (isTitleKnown || isTimeKnown || position) return { event: item.event };
+    const namesTask = interpretation.topic === 'tasks';
+    if (!namesTask && (isTitleKnown || isTimeKnown || position)) return { event: item.event };
     return askForEvent(context, items, { text: TEXT.askThisEvent, subject: 'otherEvent' });
   }
   const text = items.length > MAX_CHOICE_COUNT ? TEXT.askWhichOfMany : TEXT.askWhichEvent;
