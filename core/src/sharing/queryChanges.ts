@@ -61,7 +61,7 @@ function findSuggestion(
   return null;
 }
 
-/** A custom weekend moves to the next weekend, and a weekday search never moves to a weekend. */
+/** Custom days off move a week later, and a search of work days never moves to days off. */
 function listNextRanges({ query, today, user }: SuggestionContext): SlotRange[] {
   const { range, includesWeekends } = query;
   const isWeekendOnly = hasOnlyDaysOff(range, today, user);

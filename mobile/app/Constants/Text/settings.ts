@@ -47,7 +47,7 @@ export const SETTINGS_TEXT = {
   reminderOnTime: 'On time',
   reminderLead: (duration: string) => `${duration} before`,
   dueDateReminder: 'Tasks due today',
-  dueDateReminderHint: (time: string) => `At ${time}, for tasks with no set time`,
+  dueDateReminderHint: 'When your day starts, for tasks with no set time',
   liveActivity: 'Live countdown',
   liveActivityHint: 'Your current block on the lock screen',
   appearanceSection: 'Appearance',

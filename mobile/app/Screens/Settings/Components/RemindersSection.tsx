@@ -2,10 +2,9 @@ import type { IconName } from '@Components/Icon';
 import { OptionSheet } from '@Components/OptionSheet';
 import { SwitchRow } from '@Components/SwitchRow';
 import { SETTINGS_TEXT } from '@Constants/Text/settings';
-import { formatDuration, formatWallTime } from '@daylark/core';
+import { formatDuration } from '@daylark/core';
 import { useLiveActivitySetting } from '@Features/Widgets/hooks/useLiveActivitySetting';
 import { useReminderSettings } from '@Features/Widgets/hooks/useReminderSettings';
-import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';
 
 import { PickerRow } from './PickerRow';
@@ -50,7 +49,6 @@ function LeadRow({ choices, value, onChange, ...rowProps }: LeadRowProps): React
 }
 
 export function RemindersSection(): ReactElement {
-  const { workStart, clockFormat } = useUser();
   const [settings, setSettings] = useReminderSettings();
   const [isLiveActivityEnabled, setIsLiveActivityEnabled] = useLiveActivitySetting();
 
@@ -74,7 +72,7 @@ export function RemindersSection(): ReactElement {
         icon="calendar-today-outline"
         iconColor="success"
         title={SETTINGS_TEXT.dueDateReminder}
-        subtitle={SETTINGS_TEXT.dueDateReminderHint(formatWallTime(workStart, clockFormat))}
+        subtitle={SETTINGS_TEXT.dueDateReminderHint}
         value={settings.remindsOnDueDate}
         onChange={(remindsOnDueDate) => setSettings({ ...settings, remindsOnDueDate })}
       />
