@@ -2,7 +2,9 @@ import { rawTimeZones } from '@vvo/tzdb';
 import moment from 'moment-timezone';
 
 import { normalizeSearchText } from '../life/search.ts';
-import { isTimeZone } from '../time/zones.ts';
+import { formatTime, formatUtcOffset, formatWeekday, type TimeFormatOptions } from '../time/format.ts';
+import { getWeekday } from '../time/dates.ts';
+import { isTimeZone, toLocalDate } from '../time/zones.ts';
 
 /** The most common meaning of each name. A standard or daylight name means the region's clock. */
 const ZONE_ABBREVIATIONS: Record<string, string> = {
@@ -35,48 +37,30 @@ const ZONE_ABBREVIATIONS: Record<string, string> = {
 /** Several regions with different clocks use each of these. */
 const SHARED_ABBREVIATIONS = new Set(['ist', 'cst', 'cdt', 'bst', 'mst', 'pst', 'ast', 'gst']);
 
-/** Places that people name, and that tzdb lacks or divides between several zones. */
-export const EXTRA_PLACES: Partial<Record<string, string[]>> = {
-  'America/Los_Angeles': [
-    'San Francisco',
-    'Seattle',
-    'Portland',
-    'Las Vegas',
-    'California',
-    'LA',
-    'SF',
-    'West Coast',
-  ],
-  'America/Chicago': ['Austin', 'Minneapolis', 'Nashville', 'Texas'],
-  'America/New_York': [
-    'Boston',
-    'Washington',
-    'Miami',
-    'Atlanta',
-    'Philadelphia',
-    'NY',
-    'NYC',
-    'East Coast',
-  ],
+/** Frequently named cities that are not among the four largest of their zone in tzdb. */
+export const EXTRA_CITIES: Partial<Record<string, string[]>> = {
+  'America/Los_Angeles': ['San Francisco', 'Seattle', 'Portland', 'Las Vegas'],
+  'America/Chicago': ['Austin', 'Minneapolis', 'Nashville'],
+  'America/New_York': ['Boston', 'Washington', 'Miami', 'Atlanta', 'Philadelphia'],
+  'Asia/Kolkata': ['New Delhi', 'Bangalore', 'Chennai', 'Pune'],
+  'Europe/London': ['Manchester', 'Edinburgh'],
+};
+
+/** Regions and short names that tzdb lacks, or divides between several zones. */
+export const ZONE_REGIONS: Partial<Record<string, string[]>> = {
+  'America/Los_Angeles': ['California', 'LA', 'SF', 'West Coast'],
+  'America/Chicago': ['Texas'],
+  'America/New_York': ['NY', 'NYC', 'East Coast'],
   'America/Phoenix': ['Arizona'],
   'Pacific/Honolulu': ['Hawaii'],
   'Pacific/Auckland': ['New Zealand', 'NZ'],
   'Asia/Dubai': ['UAE'],
-  'Asia/Kolkata': ['New Delhi', 'Bangalore', 'Chennai', 'Pune'],
   'Asia/Shanghai': ['China'],
+  'Europe/Berlin': ['Germany'],
   'Europe/Lisbon': ['Portugal'],
   'Europe/Madrid': ['Spain'],
   'Europe/Paris': ['Central European'],
-  'Europe/London': [
-    'Manchester',
-    'Edinburgh',
-    'UK',
-    'Britain',
-    'British',
-    'England',
-    'Scotland',
-    'Wales',
-  ],
+  'Europe/London': ['UK', 'Britain', 'British', 'England', 'Scotland', 'Wales'],
 };
 
 /** Zones without daylight saving time, for the offsets that have no `Etc/GMT` zone. */
@@ -104,6 +88,18 @@ export function getTimeZoneCity(timeZone: string): string {
   return timeZone.slice(timeZone.lastIndexOf('/') + 1).replace(/_/g, ' ');
 }
 
+/** `15:00 in New York` or `Wed 09:00 (GMT+9)`; the weekday shows when it is not the user's. */
+export function formatZoneTime(time: number, timeZone: string, user: TimeFormatOptions): string {
+  const date = toLocalDate(time, timeZone);
+  return [
+    date !== toLocalDate(time, user.timeZone) && formatWeekday(getWeekday(date)),
+    formatTime(time, { timeZone, clockFormat: user.clockFormat }),
+    /^(?:Etc|UTC)/.test(timeZone) ? `(${formatUtcOffset(time, timeZone)})` : `in ${getTimeZoneCity(timeZone)}`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
 /** A later entry wins: "Birmingham" is a main city of one zone, but "London" names a zone. */
 function indexPlaces(): Map<string, string> {
   const countryZones = new Map<string, string>();
@@ -116,7 +112,7 @@ function indexPlaces(): Map<string, string> {
     ),
     ...[...countryZones].filter(([, name]) => name !== ''),
     ...rawTimeZones.map(({ name }) => [getTimeZoneCity(name), name] as const),
-    ...Object.entries(EXTRA_PLACES).flatMap(([name, places = []]) =>
+    ...[...Object.entries(EXTRA_CITIES), ...Object.entries(ZONE_REGIONS)].flatMap(([name, places = []]) =>
       places.map((place) => [place, name] as const),
     ),
   ];

@@ -1,6 +1,7 @@
 import { FONTS, RADIUS, SIZES, SPACING } from '@Constants/Theme';
 import { useControlColor } from '@Hooks/useControlColor';
 import { useTheme } from '@Hooks/useTheme';
+import { addAlpha } from '@Utils/color';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,6 +16,8 @@ type ChipProps = {
   selected?: boolean;
   /** Defaults to `radio` when `selected` is given, else `button`. Multi-select uses `checkbox`. */
   role?: 'button' | 'radio' | 'checkbox';
+  /** Tints the chip and adds a cross, for a value that a tap removes. */
+  removable?: boolean;
   disabled?: boolean;
   onPress: () => void;
 };
@@ -25,13 +28,15 @@ export function Chip({
   icon,
   selected,
   role: explicitRole,
+  removable,
   disabled,
   onPress,
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
   const controlColor = useControlColor();
   const role = explicitRole ?? (selected === undefined ? 'button' : 'radio');
-  const color = selected ? 'onPrimary' : 'text';
+  const color = selected ? 'onPrimary' : removable ? 'primaryText' : 'text';
+  const restingColor = removable ? addAlpha(colors.primary, 0.14) : controlColor;
 
   return (
     <Touchable
@@ -42,11 +47,12 @@ export function Chip({
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View style={[styles.pill, { backgroundColor: selected ? colors.primary : controlColor }]}>
+      <View style={[styles.pill, { backgroundColor: selected ? colors.primary : restingColor }]}>
         {icon && <Icon name={icon} size={16} color={color} />}
         <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
           {label}
         </AppText>
+        {removable && <Icon name="close" size={16} color={color} />}
       </View>
     </Touchable>
   );

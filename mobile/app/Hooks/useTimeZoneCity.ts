@@ -1,4 +1,4 @@
-import { getTimeZoneCity } from '@Utils/timeZones';
+import { getTimeZoneCity } from '@daylark/core';
 
 import { useKeptTimeZone } from './useKeptTimeZone';
 import { usePreference } from './usePreference';

@@ -1,5 +1,5 @@
 import { FIELDS_TEXT } from '@Constants/Text/controls';
-import { normalizeSearchText } from '@daylark/core';
+import { EXTRA_CITIES, ZONE_REGIONS, findTimeZoneByName, getTimeZoneCity, normalizeSearchText } from '@daylark/core';
 import { type RawTimeZone, rawTimeZones } from '@vvo/tzdb';
 
 export type TimeZoneOption = { timeZone: string; city: string; region: string };
@@ -44,20 +44,7 @@ const COMMON_TIME_ZONES = new Set([
   'UTC',
 ]);
 
-const COUNTRY_ALIASES: Partial<Record<string, string[]>> = {
-  AE: ['UAE'],
-  GB: ['UK', 'Britain', 'England', 'Scotland', 'Wales'],
-  US: ['US', 'USA'],
-};
-
-/** Frequently searched cities that are not among the four largest of their zone in tzdb. */
-const EXTRA_CITIES: Partial<Record<string, string[]>> = {
-  'America/Los_Angeles': ['San Francisco', 'Seattle', 'Portland', 'Las Vegas'],
-  'America/Chicago': ['Austin', 'Minneapolis', 'Nashville'],
-  'America/New_York': ['Boston', 'Washington', 'Miami', 'Atlanta', 'Philadelphia'],
-  'Asia/Kolkata': ['New Delhi', 'Bangalore', 'Chennai', 'Pune'],
-  'Europe/London': ['Manchester', 'Edinburgh'],
-};
+const COUNTRY_ALIASES: Partial<Record<string, string[]>> = { US: ['US', 'USA'] };
 
 const ZONES: Zone[] = [
   ...rawTimeZones,
@@ -80,11 +67,6 @@ function toSearchText(text: string): string {
   return ` ${letters.replace(/[\s,/_-]+/g, ' ').trim()}`;
 }
 
-/** 'America/New_York' gives 'New York'. */
-export function getTimeZoneCity(timeZone: string): string {
-  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replace(/_/g, ' ');
-}
-
 function createSearchEntry(zone: Zone): SearchEntry {
   // Aliases outside the zone's own area, such as 'US/Pacific', do not name a city.
   const areaPrefix = `${zone.name.split('/')[0]}/`;
@@ -98,6 +80,7 @@ function createSearchEntry(zone: Zone): SearchEntry {
     zone.countryName,
     zone.abbreviation,
     zone.dstAbbreviation ?? '',
+    ...(ZONE_REGIONS[zone.name] ?? []),
     ...(COUNTRY_ALIASES[zone.countryCode] ?? []),
   ].filter(Boolean);
   return {
@@ -126,15 +109,18 @@ function createOption(
 
 /**
  * The zones in which every word of `query` begins a word of a city, country or zone name, best
- * match first. `selectedTimeZone` keeps its own IANA name, and leads the list for an empty query.
+ * match first, led by the zone that typed text would mean by `query`.
+ * `selectedTimeZone` keeps its own IANA name, and leads the list for an empty query.
  */
 export function searchTimeZones(query: string, selectedTimeZone: string | null): TimeZoneOption[] {
   searchEntries ??= ZONES.map(createSearchEntry);
   const queryText = toSearchText(query);
   const words = queryText.match(/ \S+/g) ?? [];
 
+  const namedTimeZone = findTimeZoneByName(query, selectedTimeZone ?? undefined) ?? '';
+
   return searchEntries
-    .filter(({ searchText }) => words.every((word) => searchText.includes(word)))
+    .filter(({ zone, searchText }) => zone.group.includes(namedTimeZone) || words.every((word) => searchText.includes(word)))
     .map(({ zone, cities, keywords }) => {
       const isSelected = selectedTimeZone !== null && zone.group.includes(selectedTimeZone);
       const city =
@@ -152,7 +138,7 @@ export function searchTimeZones(query: string, selectedTimeZone: string | null):
           isSelected ? selectedTimeZone : zone.name,
           isKeywordMatch ? undefined : city?.name,
         ),
-        score: (isExactMatch ? 4 : 0) + (COMMON_TIME_ZONES.has(zone.name) ? 2 : 0) + (city ? 1 : 0),
+        score: (zone.group.includes(namedTimeZone) ? 8 : 0) + (isExactMatch ? 4 : 0) + (COMMON_TIME_ZONES.has(zone.name) ? 2 : 0) + (city ? 1 : 0),
       };
     })
     .sort((first, second) => second.score - first.score)

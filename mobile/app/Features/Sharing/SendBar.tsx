@@ -1,10 +1,9 @@
 import { Button } from '@Components/Button';
 import { TimeZoneSheet } from '@Components/Fields/TimeZoneSheet';
 import { SLOT_MESSAGE_TEXT as TEXT } from '@Constants/Text/slotMessage';
-import { type Interval, overlapsNight } from '@daylark/core';
+import { getTimeZoneCity, type Interval, overlapsNight } from '@daylark/core';
 import { useClient } from '@Hooks/useClient';
 import { useNow } from '@Hooks/useNow';
-import { getTimeZoneCity } from '@Utils/timeZones';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 

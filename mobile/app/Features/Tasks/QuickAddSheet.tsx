@@ -6,16 +6,15 @@ import { QUICK_ADD_TEXT } from '@Constants/Text/quickAdd';
 import { SPACING } from '@Constants/Theme';
 import { getDefaultBoard } from '@daylark/core';
 import { useRecords } from '@Hooks/useRecords';
-import { useSubmitEdit } from '@Hooks/useSubmitEdit';
 import { useToday } from '@Hooks/useToday';
 import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';
-import { createId } from '@Utils/createId';
 import { showNotice } from '@Utils/showNotice';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type QuickTaskFields, QuickTaskForm } from './QuickTaskForm';
+import { QuickTaskForm } from './QuickTaskForm';
+import { useQuickAdd } from './useQuickAdd';
 
 const EDITORS = [
   {
@@ -39,41 +38,36 @@ export function QuickAddSheet({ visible, onClose }: QuickAddSheetProps): ReactEl
   const navigation = useNavigation<RootNavigation>();
   const records = useRecords();
   const today = useToday();
-  const submitEdit = useSubmitEdit();
-  // The form unmounts with the sheet; this copy restores an unsaved title on reopening.
-  const [draftTitle, setDraftTitle] = useState('');
+  // The form unmounts with the sheet, so the state here restores unsaved text on reopening.
+  const quickAdd = useQuickAdd(today);
+  const { tasks, text, choices } = quickAdd;
 
-  function clearAndClose(): void {
-    setDraftTitle('');
+  function addTasks(): boolean {
+    const taskIds = quickAdd.saveTasks();
+    if (!taskIds) return false;
+    const board = getDefaultBoard(records);
     onClose();
-  }
-
-  function addTask(fields: QuickTaskFields): boolean {
-    const taskId = createId();
-    if (!submitEdit({ type: 'createTask', id: taskId, fields })) return false;
-    clearAndClose();
     showNotice({
-      text: QUICK_ADD_TEXT.added(getDefaultBoard(records).name),
+      text: QUICK_ADD_TEXT.added(taskIds.length, board.name),
       tone: 'success',
       actionLabel: QUICK_ADD_TEXT.open,
-      onAction: () => navigation.navigate('TaskEditor', { taskId }),
+      onAction: () =>
+        taskIds.length > 1 ? navigation.navigate('Board', { boardId: board.id }) : navigation.navigate('TaskEditor', { taskId: taskIds[0] }),
     });
     return true;
   }
 
   function openEditor(route: (typeof EDITORS)[number]['route']): void {
-    clearAndClose();
-    navigation.navigate(route, draftTitle ? { initialFields: { title: draftTitle } } : undefined);
+    quickAdd.reset();
+    onClose();
+    if (route === 'TaskEditor') navigation.navigate(route, { initialFields: tasks[0]?.fields ?? choices });
+    else navigation.navigate(route, text ? { initialFields: { title: text.trim() } } : undefined);
   }
 
   return (
     <Sheet visible={visible} onClose={onClose} title={QUICK_ADD_TEXT.title}>
-      <QuickTaskForm
-        today={today}
-        initialTitle={draftTitle}
-        onTitleChange={setDraftTitle}
-        onSubmit={addTask}
-      />
+      <QuickTaskForm today={today} quickAdd={quickAdd} onSubmit={addTasks} />
+      {!quickAdd.isList && (<>
       <AppText variant="label" color="textMuted" style={styles.editorsLabel}>
         {QUICK_ADD_TEXT.editorsLabel}
       </AppText>
@@ -86,7 +80,7 @@ export function QuickAddSheet({ visible, onClose }: QuickAddSheetProps): ReactEl
             </AppText>
           </Card>
         ))}
-      </View>
+      </View></>)}
     </Sheet>
   );
 }

@@ -2,29 +2,29 @@ import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { Chip } from '@Components/Chip';
 import { ChipRow } from '@Components/ChipRow';
-import { TextField } from '@Components/Fields/TextField';
+import { FieldFrame } from '@Components/Fields/FieldFrame';
+import { HighlightedInput } from '@Components/Fields/HighlightedInput';
 import { QUICK_ADD_TEXT } from '@Constants/Text/quickAdd';
 import { SPACING } from '@Constants/Theme';
-import { addDays, type LocalDate, type Task, taskSchema } from '@daylark/core';
-import { useFormik } from 'formik';
-import type { ReactElement, ReactNode } from 'react';
+import { addDays, type LocalDate } from '@daylark/core';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EstimateChips } from './EstimateChips';
-
-export type QuickTaskFields = Pick<Task, 'title' | 'due' | 'estimateMin'>;
+import { QuickTaskPreview } from './QuickTaskPreview';
+import { ReadingChip } from './ReadingChip';
+import type { QuickAdd } from './useQuickAdd';
 
 type QuickTaskFormProps = {
   today: LocalDate;
-  initialTitle: string;
-  onTitleChange: (title: string) => void;
-  /** Returns whether the task was saved. */
-  onSubmit: (fields: QuickTaskFields) => boolean;
+  quickAdd: QuickAdd;
+  /** Returns whether the tasks were saved. */
+  onSubmit: () => boolean;
 };
 
 function OptionGroup({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View role="group" aria-label={label} style={styles.group}>
       <AppText variant="label" color="textMuted" style={styles.groupLabel}>
         {label}
       </AppText>
@@ -33,19 +33,11 @@ function OptionGroup({ label, children }: { label: string; children: ReactNode }
   );
 }
 
-export function QuickTaskForm({
-  today,
-  initialTitle,
-  onTitleChange,
-  onSubmit,
-}: QuickTaskFormProps): ReactElement {
-  const form = useFormik<QuickTaskFields>({
-    initialValues: { title: initialTitle, due: today, estimateMin: null },
-    validationSchema: taskSchema,
-    // `isSubmitting` stays true after a save, so a second tap on the closing sheet adds nothing.
-    onSubmit: (fields, { setSubmitting }) => setSubmitting(onSubmit(fields)),
-  });
-  const { title, due, estimateMin } = form.values;
+export function QuickTaskForm({ today, quickAdd, onSubmit }: QuickTaskFormProps): ReactElement {
+  // A second tap on the closing sheet must add nothing.
+  const isSaved = useRef(false);
+  const { tasks, isList, choices, error, updateChoices } = quickAdd;
+  const task = isList ? undefined : tasks[0];
   const dueOptions = [
     { label: QUICK_ADD_TEXT.today, value: today },
     { label: QUICK_ADD_TEXT.tomorrow, value: addDays(today, 1) },
@@ -53,47 +45,53 @@ export function QuickTaskForm({
   ];
 
   function submitForm(): void {
-    if (!form.isSubmitting) void form.submitForm();
+    if (!isSaved.current) isSaved.current = onSubmit();
   }
 
   return (
     <View style={styles.form}>
-      <TextField
-        autoFocus
-        label={QUICK_ADD_TEXT.titleLabel}
-        placeholder={QUICK_ADD_TEXT.titlePlaceholder}
-        returnKeyType="done"
-        value={title}
-        error={form.touched.title ? form.errors.title : undefined}
-        onChange={(text) => {
-          void form.setFieldValue('title', text);
-          onTitleChange(text);
-        }}
-        onSubmitEditing={submitForm}
-      />
+      <FieldFrame label={QUICK_ADD_TEXT.titleLabel} error={error}>
+        <HighlightedInput
+          autoFocus
+          label={QUICK_ADD_TEXT.titleLabel}
+          placeholder={QUICK_ADD_TEXT.titlePlaceholder}
+          value={quickAdd.text}
+          highlights={quickAdd.highlights}
+          hasError={error !== undefined}
+          onChange={quickAdd.setText}
+          onSubmit={submitForm}
+        />
+      </FieldFrame>
+      {isList && <QuickTaskPreview tasks={tasks} />}
       <View style={styles.groups}>
+        {isList && (
+          <AppText variant="caption" color="textMuted">
+            {QUICK_ADD_TEXT.listChoices}
+          </AppText>
+        )}
         <OptionGroup label={QUICK_ADD_TEXT.due}>
           <ChipRow>
-            {dueOptions.map(({ label, value }) => (
-              <Chip
-                key={label}
-                label={label}
-                selected={value === due}
-                onPress={() => void form.setFieldValue('due', value)}
-              />
-            ))}
+            {task?.reading.due ? (
+              <ReadingChip task={task} field="due" />
+            ) : (
+              dueOptions.map(({ label, value }) => (
+                <Chip key={label} label={label} selected={value === choices.due} onPress={() => updateChoices({ due: value })} />
+              ))
+            )}
           </ChipRow>
         </OptionGroup>
         <OptionGroup label={QUICK_ADD_TEXT.estimate}>
-          <EstimateChips
-            value={estimateMin}
-            onSelect={(value) =>
-              void form.setFieldValue('estimateMin', value === estimateMin ? null : value)
-            }
-          />
+          {task?.reading.estimateMin ? (
+            <ReadingChip task={task} field="estimateMin" />
+          ) : (
+            <EstimateChips
+              value={choices.estimateMin}
+              onSelect={(value) => updateChoices({ estimateMin: value === choices.estimateMin ? null : value })}
+            />
+          )}
         </OptionGroup>
       </View>
-      <Button icon="plus" label={QUICK_ADD_TEXT.addTask} onPress={submitForm} />
+      <Button icon="plus" label={QUICK_ADD_TEXT.addTasks(tasks.length)} onPress={submitForm} />
     </View>
   );
 }

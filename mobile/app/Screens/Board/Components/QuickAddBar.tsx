@@ -1,82 +1,78 @@
 import { AppText } from '@Components/AppText';
+import { ChipRow } from '@Components/ChipRow';
+import { HighlightedInput } from '@Components/Fields/HighlightedInput';
 import { Icon } from '@Components/Icon';
 import { IconButton } from '@Components/IconButton';
 import { Touchable } from '@Components/Touchable';
 import { BOARD_TEXT as TEXT } from '@Constants/Text/boards';
-import { LIFE_TEXT } from '@Constants/Text/life';
+import { QUICK_ADD_TEXT } from '@Constants/Text/quickAdd';
 import { RADIUS, SIZES } from '@Constants/Theme';
-import { taskSchema } from '@daylark/core';
-import { InputBar } from '@Features/Life/InputBar';
+import { QuickTaskPreview } from '@Features/Tasks/QuickTaskPreview';
+import { ReadingChip } from '@Features/Tasks/ReadingChip';
+import { useQuickAdd } from '@Features/Tasks/useQuickAdd';
 import { useDiscardGuard } from '@Hooks/useDiscardGuard';
-import { useSubmitEdit } from '@Hooks/useSubmitEdit';
 import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';
-import { createId } from '@Utils/createId';
 import { createThemedStyles } from '@Utils/createThemedStyles';
-import { useFormik } from 'formik';
 import { type ReactElement, useRef } from 'react';
-import type { TextInput } from 'react-native';
+import { Keyboard, type TextInput } from 'react-native';
 
 type QuickAddBarProps = { boardId: string; onAdded: (taskId: string) => void };
 
 export function QuickAddBar({ boardId, onAdded }: QuickAddBarProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation<RootNavigation>();
-  const submitEdit = useSubmitEdit();
   const inputRef = useRef<TextInput>(null);
-  const form = useFormik({
-    initialValues: { title: '' },
-    validationSchema: taskSchema,
-    onSubmit: (values, { resetForm }) => {
-      const id = createId();
-      if (!submitEdit({ type: 'createTask', id, fields: { ...values, boardId } })) return;
-      resetForm();
-      onAdded(id);
-    },
-  });
-  const { title } = form.values;
-  const hasTitle = title.trim() !== '';
-  const error = hasTitle ? form.errors.title : undefined;
-  useDiscardGuard(hasTitle);
+  const quickAdd = useQuickAdd(null);
+  const { text, tasks, isList, error } = quickAdd;
+  const task = isList ? undefined : tasks[0];
+  const hasText = text.trim() !== '';
+  useDiscardGuard(hasText);
 
-  function submitForm(): void {
-    if (hasTitle) void form.submitForm();
+  function addTasks(): void {
+    if (hasText) quickAdd.saveTasks(boardId)?.reverse().forEach(onAdded);
     inputRef.current?.focus();
   }
 
   function openEditor(): void {
-    navigation.navigate('TaskEditor', { initialFields: { boardId, title } });
-    form.resetForm();
+    navigation.navigate('TaskEditor', { initialFields: { boardId, ...task?.fields } });
+    quickAdd.reset();
   }
 
   return (
     <>
+      {isList && <QuickTaskPreview tasks={tasks} />}
+      {task && (task.reading.due ?? task.reading.estimateMin) ? (
+        <ChipRow>
+          <ReadingChip task={task} field="due" />
+          <ReadingChip task={task} field="estimateMin" />
+        </ChipRow>
+      ) : null}
       {error ? (
         <AppText role="alert" variant="caption" color="error">
           {error}
         </AppText>
       ) : null}
-      <InputBar
+      <HighlightedInput
         ref={inputRef}
         label={TEXT.quickAddLabel}
         placeholder={TEXT.quickAddPlaceholder}
-        returnKeyType="done"
-        // react-native-web does not implement `submitBehavior`, which supersedes this prop.
-        blurOnSubmit={!hasTitle}
-        value={title}
+        value={text}
+        highlights={quickAdd.highlights}
         hasError={error !== undefined}
-        onChangeText={(text) => void form.setFieldValue('title', text)}
-        onSubmitEditing={hasTitle ? submitForm : undefined}
+        onChange={quickAdd.setText}
+        onSubmit={hasText ? addTasks : () => Keyboard.dismiss()}
         right={
           <>
             <IconButton
+              disabled={isList}
               icon="tune-variant"
               variant="plain"
               color="textMuted"
               label={TEXT.addWithDetails}
               onPress={openEditor}
             />
-            <Touchable aria-label={LIFE_TEXT.addTask} onPress={submitForm} style={styles.submit}>
+            <Touchable aria-label={QUICK_ADD_TEXT.addTasks(tasks.length)} onPress={addTasks} style={styles.submit}>
               <Icon name="plus" color="onPrimary" />
             </Touchable>
           </>

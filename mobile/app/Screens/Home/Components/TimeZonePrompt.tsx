@@ -1,11 +1,10 @@
 import { Button } from '@Components/Button';
 import { PromptCard } from '@Components/PromptCard';
 import { HOME_TEXT } from '@Constants/Text/home';
-import { formatTime } from '@daylark/core';
+import { getTimeZoneCity, formatTime } from '@daylark/core';
 import { useNow } from '@Hooks/useNow';
 import { useUser } from '@Hooks/useUser';
 import { showNotice } from '@Utils/showNotice';
-import { getTimeZoneCity } from '@Utils/timeZones';
 import type { ReactElement } from 'react';
 
 import { useTimeZoneOffer } from '../hooks/useTimeZoneOffer';

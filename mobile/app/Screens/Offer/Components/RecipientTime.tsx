@@ -1,8 +1,7 @@
 import { OFFERS_TEXT } from '@Constants/Text/offers';
-import { formatDate, formatTimeRange, type Interval, toLocalDate } from '@daylark/core';
+import { getTimeZoneCity, formatDate, formatTimeRange, type Interval, toLocalDate } from '@daylark/core';
 import { StatusLine } from '@Features/Sharing/StatusLine';
 import { useUser } from '@Hooks/useUser';
-import { getTimeZoneCity } from '@Utils/timeZones';
 import type { ReactElement } from 'react';
 
 type RecipientTimeProps = { slot: Interval; timeZone: string | null };

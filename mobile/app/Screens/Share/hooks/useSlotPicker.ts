@@ -1,21 +1,10 @@
-import {
-  getSlotStatus,
-  type Interval,
-  isPreselectable,
-  listOfferedSlots,
-  listSlotDays,
-  overlapsNight,
-  type RecordSet,
-  type SlotOffer,
-  type SlotSearch,
-} from '@daylark/core';
+import { getTimeZoneCity, getSlotStatus, type Interval, isPreselectable, listOfferedSlots, listSlotDays, overlapsNight, type RecordSet, type SlotOffer, type SlotSearch } from '@daylark/core';
 import { useHasLargeText } from '@Features/Sharing/hooks/useHasLargeText';
 import { useIsNarrowScreen } from '@Hooks/useIsNarrowScreen';
 import { useNow } from '@Hooks/useNow';
 import { useRecords } from '@Hooks/useRecords';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
-import { getTimeZoneCity } from '@Utils/timeZones';
 import { useMemo } from 'react';
 
 import type { SlotFormat } from '../formatPicker';
