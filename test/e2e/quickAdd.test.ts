@@ -1,5 +1,5 @@
 import { expect, test } from './support/index.ts';
-import { addBoardTask, openBoard } from './support/life.ts';
+import { openBoard } from './support/life.ts';
 
 async function typeQuickAdd(page, text) {
   await page.getByRole('button', { name: 'Quick add' }).click();
@@ -18,12 +18,12 @@ test('one line gives a task its due time and estimate', async ({ page, openApp }
 
 test('removing a chip returns its words to the title', async ({ page, openApp }) => {
   const account = await openApp();
-  await typeQuickAdd(page, 'Book the 2h massage Friday');
+  await typeQuickAdd(page, 'Book massage 2h Friday');
   await page.getByRole('button', { name: 'Remove 2h' }).click();
   await page.getByRole('button', { name: 'Add task' }).click();
   await expect
     .poll(() => account.listRecords('task'))
-    .toMatchObject([{ title: 'Book the 2h massage', due: '2027-05-14', estimateMin: null }]);
+    .toMatchObject([{ title: 'Book massage 2h', due: '2027-05-14', estimateMin: null }]);
 });
 
 test('a named zone shows both times', async ({ page, openApp }) => {
@@ -40,7 +40,11 @@ test('pasted lines become several tasks after a preview', async ({ page, openApp
   await page.getByRole('radio', { name: 'No date' }).click();
   await page.getByRole('button', { name: 'Add 2 tasks' }).click();
   await expect
-    .poll(async () => (await account.listRecords('task')).map(({ title, due, estimateMin }) => [title, due, estimateMin]).sort())
+    .poll(async () =>
+      (await account.listRecords('task'))
+        .map(({ title, due, estimateMin }) => [title, due, estimateMin])
+        .sort(),
+    )
     .toEqual([
       ['Buy milk', null, null],
       ['Essay', '2027-05-14', 120],
@@ -61,7 +65,8 @@ test('typed and chosen values carry into the full editor', async ({ page, openAp
 test('a board reads the line too', async ({ page, openApp }) => {
   const account = await openApp({ path: '/life' });
   await openBoard(page, 'Personal', 'Inbox');
-  await addBoardTask(page, 'Budget 45m tomorrow');
+  await page.getByRole('textbox', { name: 'New task' }).fill('Budget 45m tomorrow');
+  await page.keyboard.press('Enter');
   await expect
     .poll(() => account.listRecords('task'))
     .toMatchObject([{ title: 'Budget', due: '2027-05-12', estimateMin: 45 }]);

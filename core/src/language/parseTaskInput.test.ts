@@ -43,6 +43,9 @@ const CASES = [
   ['Read "Friday Night Lights" tomorrow', 'Read "Friday Night Lights"', '2027-03-09'],
   ['"Tomorrow at 5" by Friday', 'Tomorrow at 5', '2027-03-12'],
   ['Problems 1-5 Friday', 'Problems 1-5', '2027-03-12'],
+  ['Ask about the 3pm meeting tomorrow', 'Ask about the 3pm meeting', '2027-03-09'],
+  ['Prepare 5 minute talk Friday', 'Prepare 5 minute talk', '2027-03-12'],
+  ['Dentist Thursday 14h30', 'Dentist', toInstant('03-11T14:30')],
   ['Weekly report 1h', 'Weekly report', null, 60],
 ];
 
@@ -78,6 +81,8 @@ test.each([
   'Look at 3 flats',
   'Read John 3:16',
   'Call May',
+  'Review the weekend plans',
+  'Notes for Monday class',
   'Buy sun cream',
   'Study for the SAT',
   "Prepare Friday's slides",

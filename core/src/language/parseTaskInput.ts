@@ -73,9 +73,20 @@ function isDueTime(utterance: Utterance, mention: Mention & { kind: 'time' }): b
   );
 }
 
+/** "The 3pm meeting", "for Monday class" and "5 minute talk" name something. */
+function describesNoun({ text }: Utterance, mention: Mention): boolean {
+  if (mention.start === 0 || !isFollowedBy(text, mention, DESCRIBED_NOUN)) return false;
+  const words = text.slice(mention.start, mention.end);
+  return (
+    /^the \D*$|(?:minute|hour)$/i.test(words) ||
+    isPrecededBy(text, mention, mention.kind === 'date' ? 'an?|the|my|for' : 'an?|the|my')
+  );
+}
+
 /** The field that `mention` can give, or null when its words belong to the title. */
 function getField(utterance: Utterance, mention: Mention): TaskInputField | null {
   const { text } = utterance;
+  if (mention.kind !== 'recurrence' && describesNoun(utterance, mention)) return null;
   switch (mention.kind) {
     case 'recurrence':
       return mention.repeat ? 'recurrence' : null;

@@ -13,10 +13,10 @@ type TrackedText = { text: string; origins: Span[] };
 /** `text` is normalized, and `toSourceSpan` maps its offsets back to the text as it was typed. */
 export type SourceUtterance = Utterance & { toSourceSpan: (span: Span) => Span };
 
-/** Replaces a quotation, a link or an address with one character that no rule reads. */
+/** Replaces a quotation, a link or an address with a character that no rule reads. It is in Latin-1, because V8 compiles each pattern again for wider text. */
 const LITERAL_REWRITE: Rewrite = [
   /(?<!\w)"[^"]+"|\b(?:https?:\/\/|www\.)\S+|(?<!\S)[^\s@]+@[a-z]\S+|[\ue000-\uf8ff]/gi,
-  '\ufffc',
+  '¤',
 ];
 
 const REWRITES = [

@@ -55,7 +55,10 @@ export const TIME_SPELLING_REWRITES: Rewrite[] = [
   [/(?<=\b\d\d?:\d\d|\bat \d\d?)([ap])\b/gi, '$1m'],
   [/(?<=(?:\b(?:tomorrow|tonight)|day) )(1[0-2]|[1-9])([ap])\b/g, '$1$2m'],
   // These would otherwise read as a duration.
-  [/(?<=\bat )([01]?\d|2[0-3])h([0-5]\d)?\b/gi, (_, hour, minutes = '00') => `${hour}:${minutes}`],
+  [
+    /(?<=\bat |(?:day|tomorrow) (?=(?:1[3-9]|2\d)h\d))([01]?\d|2[0-3])h([0-5]\d)?\b/gi,
+    (_, hour, minutes = '00') => `${hour}:${minutes}`,
+  ],
   [globalRegex`(\d|\b${HOUR}|noon)[ -]?ish\b`, '$1'],
   [/\b(half|quarter)-(past|to)[ -]/gi, '$1 $2 '],
   [

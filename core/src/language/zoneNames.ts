@@ -2,8 +2,13 @@ import { rawTimeZones } from '@vvo/tzdb';
 import moment from 'moment-timezone';
 
 import { normalizeSearchText } from '../life/search.ts';
-import { formatTime, formatUtcOffset, formatWeekday, type TimeFormatOptions } from '../time/format.ts';
 import { getWeekday } from '../time/dates.ts';
+import {
+  formatTime,
+  formatUtcOffset,
+  formatWeekday,
+  type TimeFormatOptions,
+} from '../time/format.ts';
 import { isTimeZone, toLocalDate } from '../time/zones.ts';
 
 /** The most common meaning of each name. A standard or daylight name means the region's clock. */
@@ -94,7 +99,9 @@ export function formatZoneTime(time: number, timeZone: string, user: TimeFormatO
   return [
     date !== toLocalDate(time, user.timeZone) && formatWeekday(getWeekday(date)),
     formatTime(time, { timeZone, clockFormat: user.clockFormat }),
-    /^(?:Etc|UTC)/.test(timeZone) ? `(${formatUtcOffset(time, timeZone)})` : `in ${getTimeZoneCity(timeZone)}`,
+    /^(?:Etc|UTC)/.test(timeZone)
+      ? `(${formatUtcOffset(time, timeZone)})`
+      : `in ${getTimeZoneCity(timeZone)}`,
   ]
     .filter(Boolean)
     .join(' ');
@@ -112,8 +119,8 @@ function indexPlaces(): Map<string, string> {
     ),
     ...[...countryZones].filter(([, name]) => name !== ''),
     ...rawTimeZones.map(({ name }) => [getTimeZoneCity(name), name] as const),
-    ...[...Object.entries(EXTRA_CITIES), ...Object.entries(ZONE_REGIONS)].flatMap(([name, places = []]) =>
-      places.map((place) => [place, name] as const),
+    ...[...Object.entries(EXTRA_CITIES), ...Object.entries(ZONE_REGIONS)].flatMap(
+      ([name, places = []]) => places.map((place) => [place, name] as const),
     ),
   ];
   return new Map(entries.map(([place, name]) => [normalizeSearchText(place), name]));

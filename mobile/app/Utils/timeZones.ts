@@ -1,5 +1,11 @@
 import { FIELDS_TEXT } from '@Constants/Text/controls';
-import { EXTRA_CITIES, ZONE_REGIONS, findTimeZoneByName, getTimeZoneCity, normalizeSearchText } from '@daylark/core';
+import {
+  EXTRA_CITIES,
+  findTimeZoneByName,
+  getTimeZoneCity,
+  normalizeSearchText,
+  ZONE_REGIONS,
+} from '@daylark/core';
 import { type RawTimeZone, rawTimeZones } from '@vvo/tzdb';
 
 export type TimeZoneOption = { timeZone: string; city: string; region: string };
@@ -120,7 +126,10 @@ export function searchTimeZones(query: string, selectedTimeZone: string | null):
   const namedTimeZone = findTimeZoneByName(query, selectedTimeZone ?? undefined) ?? '';
 
   return searchEntries
-    .filter(({ zone, searchText }) => zone.group.includes(namedTimeZone) || words.every((word) => searchText.includes(word)))
+    .filter(
+      ({ zone, searchText }) =>
+        zone.group.includes(namedTimeZone) || words.every((word) => searchText.includes(word)),
+    )
     .map(({ zone, cities, keywords }) => {
       const isSelected = selectedTimeZone !== null && zone.group.includes(selectedTimeZone);
       const city =
@@ -138,7 +147,11 @@ export function searchTimeZones(query: string, selectedTimeZone: string | null):
           isSelected ? selectedTimeZone : zone.name,
           isKeywordMatch ? undefined : city?.name,
         ),
-        score: (zone.group.includes(namedTimeZone) ? 8 : 0) + (isExactMatch ? 4 : 0) + (COMMON_TIME_ZONES.has(zone.name) ? 2 : 0) + (city ? 1 : 0),
+        score:
+          (zone.group.includes(namedTimeZone) ? 8 : 0) +
+          (isExactMatch ? 4 : 0) +
+          (COMMON_TIME_ZONES.has(zone.name) ? 2 : 0) +
+          (city ? 1 : 0),
       };
     })
     .sort((first, second) => second.score - first.score)

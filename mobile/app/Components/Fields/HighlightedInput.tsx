@@ -3,7 +3,15 @@ import type { Span } from '@daylark/core';
 import { useTheme } from '@Hooks/useTheme';
 import { addAlpha } from '@Utils/color';
 import { Fragment, type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { Platform, ScrollView, StyleSheet, Text, TextInput, type TextInputProps, View } from 'react-native';
+import {
+  Platform,
+  ScrollView,
+  StyleSheet,
+  Text,
+  TextInput,
+  type TextInputProps,
+  View,
+} from 'react-native';
 
 import { useFieldBoxStyle } from './useFieldBoxStyle';
 
@@ -25,16 +33,33 @@ type HighlightedInputProps = Pick<TextInputProps, 'autoFocus' | 'placeholder'> &
  * Return submits, and pasted text keeps its line breaks. A transparent copy of the text lies behind
  * the input, where it draws the highlights and sets the height.
  */
-export function HighlightedInput({ label, value, highlights, hasError, right, onChange, onSubmit, ...inputProps }: HighlightedInputProps): ReactElement {
+export function HighlightedInput({
+  label,
+  value,
+  highlights,
+  hasError,
+  right,
+  onChange,
+  onSubmit,
+  ...inputProps
+}: HighlightedInputProps): ReactElement {
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const highlightStyle = [styles.highlight, { backgroundColor: addAlpha(colors.primaryText, 0.24) }];
+  const highlightStyle = [
+    styles.highlight,
+    { backgroundColor: addAlpha(colors.primaryText, 0.24) },
+  ];
 
   return (
     <View style={[useFieldBoxStyle(hasError, isFocused), styles.box]}>
       <ScrollView keyboardShouldPersistTaps="handled" nestedScrollEnabled style={styles.scrollView}>
         <View>
-          <Text aria-hidden maxFontSizeMultiplier={2} textBreakStrategy="simple" style={[styles.text, styles.copy]}>
+          <Text
+            aria-hidden
+            maxFontSizeMultiplier={2}
+            textBreakStrategy="simple"
+            style={[styles.text, styles.copy]}
+          >
             {highlights.map(({ start, end }, index) => (
               <Fragment key={start}>
                 {value.slice(highlights[index - 1]?.end ?? 0, start)}

@@ -13,7 +13,8 @@ export const QUICK_ADD_TEXT = {
   taskError: (position: number, message: string): string => `Task ${position}: ${message}`,
   tooManyLines: (limit: number): string => `Add at most ${limit} lines at a time.`,
   addTasks: (count: number): string => (count > 1 ? `Add ${count} tasks` : 'Add task'),
-  added: (count: number, boardName: string): string => `${count > 1 ? `${count} tasks` : 'Task'} added to ${boardName}`,
+  added: (count: number, boardName: string): string =>
+    `${count > 1 ? `${count} tasks` : 'Task'} added to ${boardName}`,
   open: 'Open',
   editorsLabel: 'Or add it with all the details',
   newEvent: 'New event',

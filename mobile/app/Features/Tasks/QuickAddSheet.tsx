@@ -52,7 +52,9 @@ export function QuickAddSheet({ visible, onClose }: QuickAddSheetProps): ReactEl
       tone: 'success',
       actionLabel: QUICK_ADD_TEXT.open,
       onAction: () =>
-        taskIds.length > 1 ? navigation.navigate('Board', { boardId: board.id }) : navigation.navigate('TaskEditor', { taskId: taskIds[0] }),
+        taskIds.length > 1
+          ? navigation.navigate('Board', { boardId: board.id })
+          : navigation.navigate('TaskEditor', { taskId: taskIds[0] }),
     });
     return true;
   }
@@ -60,27 +62,36 @@ export function QuickAddSheet({ visible, onClose }: QuickAddSheetProps): ReactEl
   function openEditor(route: (typeof EDITORS)[number]['route']): void {
     quickAdd.reset();
     onClose();
-    if (route === 'TaskEditor') navigation.navigate(route, { initialFields: tasks[0]?.fields ?? choices });
+    if (route === 'TaskEditor')
+      navigation.navigate(route, { initialFields: tasks[0]?.fields ?? choices });
     else navigation.navigate(route, text ? { initialFields: { title: text.trim() } } : undefined);
   }
 
   return (
     <Sheet visible={visible} onClose={onClose} title={QUICK_ADD_TEXT.title}>
       <QuickTaskForm today={today} quickAdd={quickAdd} onSubmit={addTasks} />
-      {!quickAdd.isList && (<>
-      <AppText variant="label" color="textMuted" style={styles.editorsLabel}>
-        {QUICK_ADD_TEXT.editorsLabel}
-      </AppText>
-      <View style={styles.editors}>
-        {EDITORS.map(({ route, label, icon, color }) => (
-          <Card key={route} color={color} onPress={() => openEditor(route)} style={styles.editor}>
-            <IconTile icon={icon} color={color} size={40} />
-            <AppText variant="label" style={styles.editorLabel}>
-              {label}
-            </AppText>
-          </Card>
-        ))}
-      </View></>)}
+      {!quickAdd.isList && (
+        <>
+          <AppText variant="label" color="textMuted" style={styles.editorsLabel}>
+            {QUICK_ADD_TEXT.editorsLabel}
+          </AppText>
+          <View style={styles.editors}>
+            {EDITORS.map(({ route, label, icon, color }) => (
+              <Card
+                key={route}
+                color={color}
+                onPress={() => openEditor(route)}
+                style={styles.editor}
+              >
+                <IconTile icon={icon} color={color} size={40} />
+                <AppText variant="label" style={styles.editorLabel}>
+                  {label}
+                </AppText>
+              </Card>
+            ))}
+          </View>
+        </>
+      )}
     </Sheet>
   );
 }

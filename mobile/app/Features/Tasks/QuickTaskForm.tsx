@@ -75,7 +75,12 @@ export function QuickTaskForm({ today, quickAdd, onSubmit }: QuickTaskFormProps)
               <ReadingChip task={task} field="due" />
             ) : (
               dueOptions.map(({ label, value }) => (
-                <Chip key={label} label={label} selected={value === choices.due} onPress={() => updateChoices({ due: value })} />
+                <Chip
+                  key={label}
+                  label={label}
+                  selected={value === choices.due}
+                  onPress={() => updateChoices({ due: value })}
+                />
               ))
             )}
           </ChipRow>
@@ -86,7 +91,9 @@ export function QuickTaskForm({ today, quickAdd, onSubmit }: QuickTaskFormProps)
           ) : (
             <EstimateChips
               value={choices.estimateMin}
-              onSelect={(value) => updateChoices({ estimateMin: value === choices.estimateMin ? null : value })}
+              onSelect={(value) =>
+                updateChoices({ estimateMin: value === choices.estimateMin ? null : value })
+              }
             />
           )}
         </OptionGroup>

@@ -13,7 +13,13 @@ import type { QuickTask } from './useQuickAdd';
 export function QuickTaskPreview({ tasks }: { tasks: QuickTask[] }): ReactElement {
   const styles = useStyles();
   return (
-    <ScrollView role="list" aria-label={QUICK_ADD_TEXT.taskCount(tasks.length)} keyboardShouldPersistTaps="handled" nestedScrollEnabled style={styles.list}>
+    <ScrollView
+      role="list"
+      aria-label={QUICK_ADD_TEXT.taskCount(tasks.length)}
+      keyboardShouldPersistTaps="handled"
+      nestedScrollEnabled
+      style={styles.list}
+    >
       {tasks.map((task, index) => (
         <View key={index} role="listitem" style={styles.row}>
           <AppText variant="label" numberOfLines={2} style={styles.title}>

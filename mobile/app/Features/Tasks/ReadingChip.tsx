@@ -1,7 +1,14 @@
 import { AppText } from '@Components/AppText';
 import { Chip } from '@Components/Chip';
 import { QUICK_ADD_TEXT } from '@Constants/Text/quickAdd';
-import { formatDuration, formatRelativeDate, formatTime, formatZoneTime, getDueDate, isDateOnly } from '@daylark/core';
+import {
+  formatDuration,
+  formatRelativeDate,
+  formatTime,
+  formatZoneTime,
+  getDueDate,
+  isDateOnly,
+} from '@daylark/core';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';
@@ -10,13 +17,25 @@ import { StyleSheet } from 'react-native';
 import type { QuickTask, ReadField } from './useQuickAdd';
 
 /** What the typed words gave for `field`. A tap returns them to the title. */
-export function ReadingChip({ task, field }: { task: QuickTask; field: ReadField }): ReactElement | null {
+export function ReadingChip({
+  task,
+  field,
+}: {
+  task: QuickTask;
+  field: ReadField;
+}): ReactElement | null {
   const user = useUser();
   const today = useToday();
   const { due, estimateMin, namedTimeZone } = task.reading;
   const dueTime = field === 'due' && due && !isDateOnly(due) ? Date.parse(due) : null;
-  const dueParts = [due && formatRelativeDate(getDueDate(due, user.timeZone), today), dueTime && formatTime(dueTime, user)];
-  const label = field === 'due' ? dueParts.filter(Boolean).join(', ') : estimateMin && formatDuration(estimateMin);
+  const dueParts = [
+    due && formatRelativeDate(getDueDate(due, user.timeZone), today),
+    dueTime && formatTime(dueTime, user),
+  ];
+  const label =
+    field === 'due'
+      ? dueParts.filter(Boolean).join(', ')
+      : estimateMin && formatDuration(estimateMin);
   if (!label) return null;
 
   return (

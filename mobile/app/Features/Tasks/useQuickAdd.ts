@@ -1,5 +1,13 @@
 import { QUICK_ADD_TEXT } from '@Constants/Text/quickAdd';
-import { readTaskInput, type Span, splitTaskLines, type Task, type TaskReading, taskSchema, type UserTime } from '@daylark/core';
+import {
+  readTaskInput,
+  type Span,
+  splitTaskLines,
+  type Task,
+  type TaskReading,
+  taskSchema,
+  type UserTime,
+} from '@daylark/core';
 import { useNow } from '@Hooks/useNow';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
 import { useUser } from '@Hooks/useUser';
@@ -36,7 +44,12 @@ export type QuickAdd = {
   saveTasks: (boardId?: string) => string[] | null;
 };
 
-type Draft = { text: string; removalKeys: string[]; choices: Partial<QuickTaskChoices>; error?: string };
+type Draft = {
+  text: string;
+  removalKeys: string[];
+  choices: Partial<QuickTaskChoices>;
+  error?: string;
+};
 
 const MAX_LINE_COUNT = 50;
 const EMPTY_DRAFT: Draft = { text: '', removalKeys: [], choices: {} };
@@ -45,15 +58,31 @@ const READ_FIELDS: ReadField[] = ['due', 'estimateMin'];
 const UNSTORED_FIELDS = ['recurrence'] as const;
 
 /** A removal applies to the words that were read, so other words are read again. */
-function getRemovalKey(line: string, lineIndex: number, { spans }: TaskReading, field: ReadField): string {
-  const words = spans.filter((span) => span.field === field).map(({ start, end }) => line.slice(start, end));
+function getRemovalKey(
+  line: string,
+  lineIndex: number,
+  { spans }: TaskReading,
+  field: ReadField,
+): string {
+  const words = spans
+    .filter((span) => span.field === field)
+    .map(({ start, end }) => line.slice(start, end));
   return [lineIndex, field, ...words].join(' ');
 }
 
-function readLine(line: string, lineIndex: number, removalKeys: string[], userTime: UserTime): TaskReading {
+function readLine(
+  line: string,
+  lineIndex: number,
+  removalKeys: string[],
+  userTime: UserTime,
+): TaskReading {
   const reading = readTaskInput(line, userTime, UNSTORED_FIELDS);
-  const removedFields = READ_FIELDS.filter((field) => removalKeys.includes(getRemovalKey(line, lineIndex, reading, field)));
-  return removedFields.length > 0 ? readTaskInput(line, userTime, [...UNSTORED_FIELDS, ...removedFields]) : reading;
+  const removedFields = READ_FIELDS.filter((field) =>
+    removalKeys.includes(getRemovalKey(line, lineIndex, reading, field)),
+  );
+  return removedFields.length > 0
+    ? readTaskInput(line, userTime, [...UNSTORED_FIELDS, ...removedFields])
+    : reading;
 }
 
 /** The spans of every line as offsets into `text`. */
@@ -62,7 +91,12 @@ function listHighlights(text: string, lines: string[], tasks: QuickTask[]): Span
   return lines.flatMap((line, index) => {
     const offset = text.indexOf(line, searchStart);
     searchStart = offset + line.length;
-    return tasks[index]?.reading.spans.map(({ start, end }) => ({ start: start + offset, end: end + offset })) ?? [];
+    return (
+      tasks[index]?.reading.spans.map(({ start, end }) => ({
+        start: start + offset,
+        end: end + offset,
+      })) ?? []
+    );
   });
 }
 
@@ -72,7 +106,9 @@ function findError(fieldsList: QuickTaskFields[]): string | undefined {
       taskSchema.validateSync(fields);
     } catch (error) {
       if (!ValidationError.isError(error)) throw error;
-      return fieldsList.length > 1 ? QUICK_ADD_TEXT.taskError(index + 1, error.message) : error.message;
+      return fieldsList.length > 1
+        ? QUICK_ADD_TEXT.taskError(index + 1, error.message)
+        : error.message;
     }
   }
   return undefined;
@@ -86,26 +122,40 @@ export function useQuickAdd(defaultDue: Task['due']): QuickAdd {
   const { text, removalKeys } = draft;
   const choices = { due: defaultDue, estimateMin: null, ...draft.choices };
   const allLines = splitTaskLines(text);
-  const limitError = allLines.length > MAX_LINE_COUNT ? QUICK_ADD_TEXT.tooManyLines(MAX_LINE_COUNT) : undefined;
+  const limitError =
+    allLines.length > MAX_LINE_COUNT ? QUICK_ADD_TEXT.tooManyLines(MAX_LINE_COUNT) : undefined;
   const lines = limitError ? [] : allLines;
 
   const tasks = lines.map((line, index): QuickTask => {
     const reading = readLine(line, index, removalKeys, userTime);
     return {
       reading,
-      fields: { title: reading.title, due: reading.due ?? choices.due, estimateMin: reading.estimateMin ?? choices.estimateMin },
-      removeField: (field) => setDraft({ ...draft, removalKeys: [...removalKeys, getRemovalKey(line, index, reading, field)] }),
+      fields: {
+        title: reading.title,
+        due: reading.due ?? choices.due,
+        estimateMin: reading.estimateMin ?? choices.estimateMin,
+      },
+      removeField: (field) =>
+        setDraft({
+          ...draft,
+          removalKeys: [...removalKeys, getRemovalKey(line, index, reading, field)],
+        }),
     };
   });
 
   function saveTasks(boardId?: string): string[] | null {
     const fieldsList = tasks.map(({ fields }) => fields);
-    const error = limitError ?? findError(tasks.length > 0 ? fieldsList : [{ ...choices, title: '' }]);
+    const error =
+      limitError ?? findError(tasks.length > 0 ? fieldsList : [{ ...choices, title: '' }]);
     if (error) {
       setDraft({ ...draft, error });
       return null;
     }
-    const edits = fieldsList.map((fields) => ({ type: 'createTask' as const, id: createId(), fields: { ...fields, ...(boardId && { boardId }) } }));
+    const edits = fieldsList.map((fields) => ({
+      type: 'createTask' as const,
+      id: createId(),
+      fields: { ...fields, ...(boardId && { boardId }) },
+    }));
     if (!submitEdit(edits)) return null;
     setDraft(EMPTY_DRAFT);
     return edits.map(({ id }) => id);
@@ -118,7 +168,12 @@ export function useQuickAdd(defaultDue: Task['due']): QuickAdd {
     isList: allLines.length > 1,
     choices,
     error: limitError ?? draft.error,
-    setText: (nextText) => setDraft({ text: nextText, choices: draft.choices, removalKeys: nextText ? removalKeys : [] }),
+    setText: (nextText) =>
+      setDraft({
+        text: nextText,
+        choices: draft.choices,
+        removalKeys: nextText ? removalKeys : [],
+      }),
     updateChoices: (changes) => setDraft({ ...draft, choices: { ...draft.choices, ...changes } }),
     reset: () => setDraft(EMPTY_DRAFT),
     saveTasks,

@@ -72,7 +72,11 @@ export function QuickAddBar({ boardId, onAdded }: QuickAddBarProps): ReactElemen
               label={TEXT.addWithDetails}
               onPress={openEditor}
             />
-            <Touchable aria-label={QUICK_ADD_TEXT.addTasks(tasks.length)} onPress={addTasks} style={styles.submit}>
+            <Touchable
+              aria-label={QUICK_ADD_TEXT.addTasks(tasks.length)}
+              onPress={addTasks}
+              style={styles.submit}
+            >
               <Icon name="plus" color="onPrimary" />
             </Touchable>
           </>

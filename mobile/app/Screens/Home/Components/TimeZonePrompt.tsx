@@ -1,7 +1,7 @@
 import { Button } from '@Components/Button';
 import { PromptCard } from '@Components/PromptCard';
 import { HOME_TEXT } from '@Constants/Text/home';
-import { getTimeZoneCity, formatTime } from '@daylark/core';
+import { formatTime, getTimeZoneCity } from '@daylark/core';
 import { useNow } from '@Hooks/useNow';
 import { useUser } from '@Hooks/useUser';
 import { showNotice } from '@Utils/showNotice';

@@ -1,5 +1,11 @@
 import { OFFERS_TEXT } from '@Constants/Text/offers';
-import { getTimeZoneCity, formatDate, formatTimeRange, type Interval, toLocalDate } from '@daylark/core';
+import {
+  formatDate,
+  formatTimeRange,
+  getTimeZoneCity,
+  type Interval,
+  toLocalDate,
+} from '@daylark/core';
 import { StatusLine } from '@Features/Sharing/StatusLine';
 import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';

@@ -1,4 +1,15 @@
-import { getTimeZoneCity, getSlotStatus, type Interval, isPreselectable, listOfferedSlots, listSlotDays, overlapsNight, type RecordSet, type SlotOffer, type SlotSearch } from '@daylark/core';
+import {
+  getSlotStatus,
+  getTimeZoneCity,
+  type Interval,
+  isPreselectable,
+  listOfferedSlots,
+  listSlotDays,
+  overlapsNight,
+  type RecordSet,
+  type SlotOffer,
+  type SlotSearch,
+} from '@daylark/core';
 import { useHasLargeText } from '@Features/Sharing/hooks/useHasLargeText';
 import { useIsNarrowScreen } from '@Hooks/useIsNarrowScreen';
 import { useNow } from '@Hooks/useNow';
