@@ -52,7 +52,7 @@ test.describe('a new user in Tokyo', () => {
     await showNextPage(page, 'What’s on your list?');
     await page.getByRole('textbox', { name: 'First task' }).fill('Write the proposal');
     await getButton(page, 'Start planning').click();
-    await expect(page.getByText(/1 block · 30m · ready/)).toBeVisible();
+    await expect(page.getByText(/1 block · 30\smin · ready/)).toBeVisible();
 
     await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
     await getButton(page, 'Settings').click();
