@@ -10,6 +10,7 @@ import { FEATURES } from './features/index.ts';
 import { handleWrite } from './http/handleWrite.ts';
 import { getIdParam } from './http/params.ts';
 import { createRateLimiter } from './http/rateLimiter.ts';
+import { getNetworkKey } from './http/rateLimitKeys.ts';
 import { enqueueJob } from './jobs/enqueueJob.ts';
 import { createLogger } from './logger.ts';
 
@@ -37,7 +38,7 @@ const feature = {
       tx.db.execute(sql`select pg_terminate_backend(pg_backend_pid())`),
     );
     return router.get('/v1/test/limited', async (request, response) => {
-      await limitByIp(request.ip);
+      await limitByIp(getNetworkKey(request));
       response.end();
     });
   },
@@ -162,6 +163,10 @@ test('a rate limit counts the address that the trusted proxy reports', async () 
   await sendFrom('192.0.2.1').expect(200);
   await sendFrom('192.0.2.9, 192.0.2.1').expect(429);
   await sendFrom('192.0.2.2').expect(200);
+  await sendFrom('::ffff:192.0.2.2').expect(429);
+  await sendFrom('2001:db8:0:1::1').expect(200);
+  await sendFrom('2001:DB8:0:1:ffff::2').expect(429);
+  await sendFrom('2001:db8:0:2::1').expect(200);
 });
 
 test('CORS allows only the configured origins', async () => {

@@ -7,6 +7,7 @@ import type { Dependencies } from './dependencies.ts';
 import { rejectOutdatedApp } from './http/appVersion.ts';
 import { requireSession } from './http/authentication.ts';
 import { createErrorHandler, rejectUnknownRoute } from './http/errors.ts';
+import { limitConcurrentRequests, limitWriteRate } from './http/limitUserRequests.ts';
 import { logRequests } from './http/logRequests.ts';
 import { parseJsonBody, rejectUnknownContentType } from './http/parseJsonBody.ts';
 
@@ -40,15 +41,22 @@ export function createApp(dependencies: Dependencies): Express {
     }),
     compression(),
     disableCaching,
-    parseJsonBody,
   );
 
-  const publicRouter = Router().use(skipForPrivatePath);
+  const publicRouter = Router().use(skipForPrivatePath, parseJsonBody);
   for (const { createPublicRouter } of features) {
     if (createPublicRouter) publicRouter.use(createPublicRouter(dependencies));
   }
   app.use(publicRouter);
-  app.use('/v1', requireSession(dependencies), rejectOutdatedApp, rejectUnknownContentType);
+  app.use(
+    '/v1',
+    requireSession(dependencies),
+    rejectOutdatedApp,
+    rejectUnknownContentType,
+    limitConcurrentRequests(dependencies),
+    parseJsonBody,
+    limitWriteRate(dependencies),
+  );
   for (const { createPrivateRouter } of features) {
     if (createPrivateRouter) app.use(createPrivateRouter(dependencies));
   }

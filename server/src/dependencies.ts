@@ -33,6 +33,9 @@ export type Dependencies = {
   features: readonly Feature[];
 };
 
+/** Each group has job slots of its own. `internal` jobs, such as plans, use only the database. */
+export type JobGroup = 'internal' | 'mail' | 'providers' | 'documents';
+
 export type PeriodicJob = {
   name: string;
   /** Five crontab fields, in UTC. */
@@ -49,6 +52,8 @@ export type Feature = {
   createPublicRouter?: (dependencies: Dependencies) => Router;
   createPrivateRouter?: (dependencies: Dependencies) => Router;
   createJobs?: (dependencies: Dependencies) => TaskList;
+  /** By job name. Other jobs, and periodic jobs, are `internal`. */
+  jobGroups?: Record<string, JobGroup>;
   periodicJobs?: PeriodicJob[];
   changeListeners?: ChangeListener[];
 };

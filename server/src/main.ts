@@ -17,13 +17,8 @@ await runService(async () => {
   const worker = config.role === 'api' ? null : await startWorker(dependencies);
   logger.info({ role: config.role, url: api?.url }, 'Daylark started');
 
-  // Exiting lets the process manager restart a worker that stopped on an unrecoverable error.
-  const exitWithFailure = (): never => process.exit(1);
-  worker?.events.once('stop', exitWithFailure);
-
   return {
     async stop() {
-      worker?.events.off('stop', exitWithFailure);
       await Promise.all([api?.stop(), worker?.stop()]);
       await database.$client.end();
       logger.info('Daylark stopped');

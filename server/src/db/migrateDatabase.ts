@@ -6,9 +6,12 @@ import { ConfigError } from '../config.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { createJobLogger } from '../jobs/createJobLogger.ts';
 import { MIGRATIONS_DIRECTORY } from '../paths.ts';
+import { createDatabase } from './database.ts';
 
 /** Migrates the application and job schemas. An advisory lock serializes concurrent callers. */
-export async function migrateDatabase({ database, logger }: Dependencies): Promise<void> {
+export async function migrateDatabase({ config, logger }: Dependencies): Promise<void> {
+  // A migration, or the wait for another process's, can take minutes.
+  const database = createDatabase(config, logger, { hasTimeouts: false });
   const client = await database.$client.connect().catch((error: NodeJS.ErrnoException) => {
     throw new ConfigError(`Cannot connect to DATABASE_URL (${error.message || error.code}).`);
   });
@@ -17,7 +20,8 @@ export async function migrateDatabase({ database, logger }: Dependencies): Promi
     await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_DIRECTORY });
     await runMigrations({ pgPool: database.$client, logger: createJobLogger(logger) });
   } finally {
-    // Destroying the connection releases the lock.
-    client.release(true);
+    client.release();
+    // Closing the connection releases the lock.
+    await database.$client.end();
   }
 }

@@ -1,6 +1,13 @@
-import { type EntityMap, type EntityName, type RecordChange, type User } from '@daylark/core';
+import {
+  DomainError,
+  type EntityMap,
+  type EntityName,
+  type RecordChange,
+  type User,
+} from '@daylark/core';
 import { sql } from 'drizzle-orm';
 
+import { createFairQueue, type FairQueue } from '../fairQueue.ts';
 import { checkpoints } from '../features/changes/tables.ts';
 import { users } from '../features/users/tables.ts';
 import { enqueueJob, type JobOptions } from '../jobs/enqueueJob.ts';
@@ -46,6 +53,30 @@ export type TransactionDependencies = {
   database: Queryable;
 };
 
+const QUEUE_TIMEOUT_MS = 10_000;
+
+const queuesByDatabase = new WeakMap<Queryable, FairQueue>();
+
+/** Queues the user's transactions in memory, so that at most one of them holds a connection. */
+async function runQueuedTransaction<Result>(
+  database: Queryable,
+  userId: string,
+  callback: (db: Queryable) => Promise<Result>,
+): Promise<Result> {
+  const queue = queuesByDatabase.get(database) ?? createFairQueue({ maxRunningCountPerKey: 1 });
+  queuesByDatabase.set(database, queue);
+  const controller = new AbortController();
+  const timer = setTimeout(() => {
+    const message = `The account has been locked for ${QUEUE_TIMEOUT_MS} ms.`;
+    controller.abort(new DomainError('service_unavailable', message));
+  }, QUEUE_TIMEOUT_MS);
+  try {
+    return await queue.enqueueTask(userId, () => database.transaction(callback), controller.signal);
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
 async function incrementChangeVersion(db: Queryable, userId: string): Promise<number> {
   const { rows } = await db.execute<{ change_version: string }>(sql`
     with superseded as (
@@ -80,7 +111,7 @@ export function runUserTransaction<Result>(
   callback: (tx: UserTransaction) => Promise<Result>,
 ): Promise<Result> {
   const listeners = features.flatMap((feature) => feature.changeListeners ?? []);
-  return database.transaction(async (db) => {
+  return runQueuedTransaction(database, userId, async (db) => {
     let version: number | undefined;
     const tx: UserTransaction = {
       db,

@@ -65,7 +65,9 @@ function translateUnexpectedError(error: unknown): DomainError {
     case '23': // integrity constraint violation
       return new DomainError('invalid_state', 'The request conflicts with existing records.');
     case '08': // connection exception
+    case '25': // invalid transaction state, as after idle_in_transaction_session_timeout
     case '53': // insufficient resources
+    case '55': // object not in prerequisite state, as after lock_timeout
     case '57': // operator intervention
       return new DomainError('service_unavailable', 'The database is unavailable.');
     default:

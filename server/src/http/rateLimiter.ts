@@ -1,6 +1,10 @@
 import { DomainError } from '@daylark/core';
 import { getTableName } from 'drizzle-orm';
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import {
+  type RateLimiterAbstract,
+  RateLimiterPostgres,
+  RateLimiterRes,
+} from 'rate-limiter-flexible';
 
 import type { Dependencies } from '../dependencies.ts';
 import { hashText } from '../secrets.ts';
@@ -8,8 +12,8 @@ import { rateLimits } from './tables.ts';
 
 export type RateLimit = { name: string; maxRequests: number; windowMin: number };
 
-/** Counts a request for `key` (an IP address, e-mail address or user id), or throws past the limit. */
-export type RateLimiter = (key: string | undefined) => Promise<void>;
+/** Counts a request for `key`, or throws past the limit. `refundRequest` reverts the count. */
+export type RateLimiter = (key: string) => Promise<{ refundRequest: () => Promise<unknown> }>;
 
 export class RateLimitError extends DomainError {
   readonly retryAfterSec: number;
@@ -18,6 +22,17 @@ export class RateLimitError extends DomainError {
     super('rate_limited', message);
     this.retryAfterSec = retryAfterSec;
   }
+}
+
+/** Throws a RateLimitError with `message` when `key` has too few points left. */
+export async function consumePoints(
+  limiter: RateLimiterAbstract,
+  { key, points, message }: { key: string; points: number; message: string },
+): Promise<void> {
+  await limiter.consume(key, points).catch((rejection: unknown) => {
+    if (!(rejection instanceof RateLimiterRes)) throw rejection;
+    throw new RateLimitError(message, Math.ceil(rejection.msBeforeNext / 1000));
+  });
 }
 
 /** The limiter queries the pool, so call it outside `runUserTransaction`. */
@@ -36,13 +51,10 @@ export function createRateLimiter(
     points,
     duration: windowMin * 60,
   });
-  return async (key = '') => {
-    await limiter.consume(hashText(key)).catch((rejection: unknown) => {
-      if (!(rejection instanceof RateLimiterRes)) throw rejection;
-      throw new RateLimitError(
-        `The ${name} limit of ${points} requests in ${windowMin} minutes is exceeded.`,
-        Math.ceil(rejection.msBeforeNext / 1000),
-      );
-    });
+  const message = `The ${name} limit of ${points} requests in ${windowMin} minutes is exceeded.`;
+  return async (text) => {
+    const key = hashText(text);
+    await consumePoints(limiter, { key, points: 1, message });
+    return { refundRequest: () => limiter.reward(key) };
   };
 }

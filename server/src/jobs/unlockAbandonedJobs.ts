@@ -5,7 +5,7 @@ import type { Dependencies } from '../dependencies.ts';
 const LOCK_TIMEOUT_MIN = 2;
 
 /**
- * graphile-worker keeps a killed process's jobs locked for 4 hours. A process whose newest lock has
+ * graphile-worker keeps a killed process's jobs locked for 4 hours. A job group whose newest lock has
  * timed out is dead, or runs only long jobs: imports and polls, whose leases make a second run a no-op.
  */
 export async function unlockAbandonedJobs({ database }: Dependencies): Promise<void> {

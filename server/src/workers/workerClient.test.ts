@@ -30,6 +30,19 @@ test('queued requests get their own replies, and overload is refused before any 
   expect((await replies).map(({ command }) => command)).toEqual(['a', 'b', 'c']);
 });
 
+test('another user’s request waits only for the running one', async () => {
+  const { sendRequest } = createClient();
+  const answeredCommands = [];
+
+  await Promise.all(
+    ['a1', 'a2', 'b1'].map(async (command) => {
+      answeredCommands.push((await sendRequest(command, { userId: command[0] })).command);
+    }),
+  );
+
+  expect(answeredCommands).toEqual(['a1', 'b1', 'a2']);
+});
+
 test('a request with a lower limit is refused while the thread is busy', async () => {
   const { sendRequest } = createClient();
   const reply = sendRequest('a');
@@ -66,9 +79,10 @@ test('a blocked thread is replaced at the timeout', async () => {
 
   vi.useFakeTimers();
   const blockedReply = sendRequest('block');
-  vi.advanceTimersByTime(30_000).useRealTimers();
+  const rejection = expect(blockedReply).rejects.toMatchObject(UNAVAILABLE);
+  (await vi.advanceTimersByTimeAsync(30_000)).useRealTimers();
 
-  await expect(blockedReply).rejects.toMatchObject(UNAVAILABLE);
+  await rejection;
   expect(await sendRequest('b')).toMatchObject({ command: 'b' });
 });
 

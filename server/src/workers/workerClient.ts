@@ -2,6 +2,7 @@ import { Worker } from 'node:worker_threads';
 
 import { DomainError, type ErrorCode } from '@daylark/core';
 
+import { createFairQueue } from '../fairQueue.ts';
 import type { WorkerReply } from './serveRequests.ts';
 
 export type WorkerClientOptions = {
@@ -16,6 +17,8 @@ export type WorkerClientOptions = {
 };
 
 export type WorkerRequestOptions = {
+  /** Requests of different users run round-robin. */
+  userId?: string;
   /** Drops the request if it aborts before the request starts. */
   signal?: AbortSignal;
   /** A lower limit than the client's, for work that must not delay other requests. */
@@ -28,12 +31,7 @@ export type WorkerClient<Input, Output> = {
   stop: () => Promise<void>;
 };
 
-type PendingRequest<Input, Output> = {
-  input: Input;
-  signal: AbortSignal | undefined;
-  resolve: (output: Output) => void;
-  reject: (error: Error) => void;
-};
+type RunningRequest<Output> = { resolve: (output: Output) => void; reject: (error: Error) => void };
 
 function spawnThread(workerUrl: URL): Worker {
   // V8's default young generation keeps about 25 MB more resident in each thread.
@@ -55,8 +53,10 @@ export function createWorkerClient<Input, Output>(
   options: WorkerClientOptions,
 ): WorkerClient<Input, Output> {
   const { workerUrl, timeoutMs, unavailableCode } = options;
-  /** The first entry is the running request. */
-  const queue: PendingRequest<Input, Output>[] = [];
+  const { enqueueTask } = createFairQueue({ maxRunningCount: 1 });
+  let pendingCount = 0;
+  let stopCount = 0;
+  let runningRequest: RunningRequest<Output> | undefined;
   let thread: Worker | undefined;
   let timer: NodeJS.Timeout | undefined;
 
@@ -73,16 +73,14 @@ export function createWorkerClient<Input, Output>(
 
   function handleFailure(cause: unknown): void {
     void terminateThread();
-    queue.shift()?.reject(createUnavailableError('The worker thread failed or timed out.', cause));
-    runNextRequest();
+    runningRequest?.reject(createUnavailableError('The worker thread failed or timed out.', cause));
   }
 
   function handleReply(reply: WorkerReply<Output>): void {
     clearTimeout(timer);
-    const request = queue.shift();
-    if ('output' in reply) request?.resolve(reply.output);
-    else request?.reject(new DomainError(reply.error.code, reply.error.message, reply.error.field));
-    runNextRequest();
+    if ('output' in reply) return runningRequest?.resolve(reply.output);
+    const { code, message, field } = reply.error;
+    runningRequest?.reject(new DomainError(code, message, field));
   }
 
   function startThread(): Worker {
@@ -97,31 +95,43 @@ export function createWorkerClient<Input, Output>(
     return newThread;
   }
 
-  function runNextRequest(): void {
-    while (queue[0]?.signal?.aborted) {
-      queue.shift()?.reject(createUnavailableError('The request was aborted in the queue.'));
-    }
-    if (!queue[0]) return;
-    thread ??= startThread();
-    timer = setTimeout(() => handleFailure(new Error(`No reply in ${timeoutMs} ms.`)), timeoutMs);
-    thread.postMessage(queue[0].input);
+  function runRequest(input: Input): Promise<Output> {
+    return new Promise((resolve, reject) => {
+      runningRequest = { resolve, reject };
+      thread ??= startThread();
+      timer = setTimeout(() => handleFailure(new Error(`No reply in ${timeoutMs} ms.`)), timeoutMs);
+      thread.postMessage(input);
+    });
   }
 
   return {
-    sendRequest: (input, { signal, maxPendingCount = options.maxPendingCount } = {}) =>
-      new Promise((resolve, reject) => {
-        if (queue.length >= maxPendingCount) {
-          throw createUnavailableError(
-            `The limit of ${maxPendingCount} pending requests is reached.`,
-          );
-        }
-        queue.push({ input, signal, resolve, reject });
-        if (queue.length === 1) runNextRequest();
-      }),
-    async stop() {
-      for (const { reject } of queue.splice(0)) {
-        reject(createUnavailableError('The worker thread was stopped.'));
+    async sendRequest(
+      input,
+      { userId = '', signal, maxPendingCount = options.maxPendingCount } = {},
+    ) {
+      if (pendingCount >= maxPendingCount) {
+        throw createUnavailableError(
+          `The limit of ${maxPendingCount} pending requests is reached.`,
+        );
       }
+      const initialStopCount = stopCount;
+      const runUnlessStopped = (): Promise<Output> => {
+        if (stopCount === initialStopCount) return runRequest(input);
+        throw createUnavailableError('The worker thread was stopped.');
+      };
+      pendingCount += 1;
+      try {
+        return await enqueueTask(userId, runUnlessStopped, signal);
+      } catch (error) {
+        if (error !== signal?.reason) throw error;
+        throw createUnavailableError('The request was aborted in the queue.');
+      } finally {
+        pendingCount -= 1;
+      }
+    },
+    async stop() {
+      stopCount += 1;
+      runningRequest?.reject(createUnavailableError('The worker thread was stopped.'));
       await terminateThread();
     },
   };

@@ -1,5 +1,6 @@
 import { fork } from 'node:child_process';
 import { readFileSync } from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { deflateSync } from 'node:zlib';
 
 import sharp from 'sharp';
@@ -109,6 +110,21 @@ test('pages of all files come in order, with progress after each', async () => {
     { completedPageCount: 2, pageCount: 3 },
     { completedPageCount: 3, pageCount: 3 },
   ]);
+});
+
+test('a long read yields to another user between pages, and resumes at its next page', async () => {
+  const progress = [];
+  const readPages = (userId: string, pageCount: number, delayMs: number) =>
+    reader.readPages([createTextPdf(pageCount)], {
+      userId,
+      onPage: ({ completedPageCount }) =>
+        sleep(delayMs, void progress.push(userId + completedPageCount)),
+    });
+
+  const [pages] = await Promise.all([readPages('long', 2, 1100), readPages('short', 2, 0)]);
+
+  expect(progress).toEqual(['long1', 'short1', 'short2', 'long2']);
+  expect(pages.map(listLines)).toEqual([['Week 1'], ['Week 2']]);
 });
 
 test('a decompression bomb stops at the memory limit, and the next file is read', async () => {

@@ -1,10 +1,10 @@
 import { INPUT_LIMITS } from '@daylark/core';
 
+import { createFairQueue } from '../../fairQueue.ts';
 import { getWorkerUrl } from '../../paths.ts';
 import { identifyFiles } from './identifyFiles.ts';
-import { createConcurrencyLimiter } from './process/concurrencyLimiter.ts';
 import { type ProcessLimits, runDocumentProcess } from './process/runDocumentProcess.ts';
-import type { DocumentReader } from './types.ts';
+import type { DocumentPage, DocumentReader } from './types.ts';
 
 export type * from './types.ts';
 
@@ -13,7 +13,9 @@ const DEFAULT_LIMITS: ProcessLimits = {
   totalTimeoutMs: 300_000,
   maxMemoryMb: 768,
 };
-const CONCURRENCY = { maxRunningCount: 2, maxWaitingCount: 16 };
+
+/** Long enough for all pages of a text PDF, and about one page of OCR. */
+const TIME_SLICE_MS = 1000;
 
 /**
  * Runs each request in a process of its own. A worker thread would not do: its limits leave out
@@ -24,28 +26,39 @@ export function createDocumentReader(limitOverrides: Partial<ProcessLimits> = {}
   const limits = { ...DEFAULT_LIMITS, ...limitOverrides };
   const maxPixelCount = INPUT_LIMITS.importPixels;
   // Separate queues keep an upload's inspection from waiting behind a long OCR run.
-  const enqueueInspection = createConcurrencyLimiter(CONCURRENCY);
-  const enqueueRead = createConcurrencyLimiter(CONCURRENCY);
+  const inspectionQueue = createFairQueue({ maxRunningCount: 2 });
+  const readQueue = createFairQueue({ maxRunningCount: 1 });
 
   return {
-    async inspectFiles(contents) {
+    async inspectFiles(contents, userId = '') {
       const files = identifyFiles(contents);
-      const { pageCount } = await enqueueInspection(() =>
-        runDocumentProcess({ action: 'inspect', files, maxPixelCount }, { workerUrl, limits }),
+      const { pageCount } = await inspectionQueue.enqueueTask(userId, () =>
+        runDocumentProcess(
+          { action: 'inspect', files, maxPixelCount, firstPageIndex: 0 },
+          { workerUrl, limits },
+        ),
       );
       return { kind: files.some(({ kind }) => kind === 'pdf') ? 'pdf' : 'photo', pageCount };
     },
-    async readPages(contents, options = {}) {
+    async readPages(contents, { userId = '', ...options } = {}) {
       const files = identifyFiles(contents);
-      const { pages } = await enqueueRead(
-        () =>
-          runDocumentProcess(
-            { action: 'read', files, maxPixelCount },
-            { ...options, workerUrl, limits },
-          ),
-        options.signal,
-      );
-      return pages;
+      // A preempted read resumes in a new process, so that one process's memory is in use at a time.
+      const shouldYield = (elapsedMs: number): boolean =>
+        elapsedMs >= TIME_SLICE_MS && readQueue.isOtherKeyWaiting(userId);
+      const pages: DocumentPage[] = [];
+      for (;;) {
+        const result = await readQueue.enqueueTask(
+          userId,
+          () =>
+            runDocumentProcess(
+              { action: 'read', files, maxPixelCount, firstPageIndex: pages.length },
+              { ...options, workerUrl, limits, shouldYield },
+            ),
+          options.signal,
+        );
+        pages.push(...result.pages);
+        if (pages.length === result.pageCount) return pages;
+      }
     },
   };
 }

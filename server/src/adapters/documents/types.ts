@@ -26,6 +26,8 @@ export type DocumentSummary = { kind: 'pdf' | 'photo'; pageCount: number };
 export type ReadProgress = { completedPageCount: number; pageCount: number };
 
 export type ReadOptions = {
+  /** Reads for different users alternate between pages. */
+  userId?: string;
   /** Called in order after each page, and awaited. A rejection ends the read with that error. */
   onPage?: (progress: ReadProgress) => void | Promise<void>;
   /** Ends the read at once and rejects it with the signal's reason. */
@@ -35,7 +37,7 @@ export type ReadOptions = {
 /** Both methods take the contents of PDF and image files, and reject with a `DocumentError`. */
 export type DocumentReader = {
   /** Checks formats and limits without reading any page's content. */
-  inspectFiles: (files: readonly Uint8Array[]) => Promise<DocumentSummary>;
+  inspectFiles: (files: readonly Uint8Array[], userId?: string) => Promise<DocumentSummary>;
   /** Returns the pages of all files in order. It repeats the checks of `inspectFiles`. */
   readPages: (files: readonly Uint8Array[], options?: ReadOptions) => Promise<DocumentPage[]>;
 };

@@ -2,13 +2,15 @@ import { getWorkerUrl } from '../../paths.ts';
 import { createWorkerClient } from '../../workers/workerClient.ts';
 import type { WavClip } from './parseWav.ts';
 
-const MAX_PENDING_CLIP_COUNT = 8;
+const MAX_PENDING_CLIP_COUNT = 16;
 /** The app stops waiting after 20 s; the margin lets a slow first load finish for the next clip. */
 const TIMEOUT_MS = 60_000;
 
 export type TranscribeOptions = {
   /** Marks the clip of an unfinished recording, which is refused unless the recognizer is idle. */
   isPartial?: boolean;
+  /** Clips of different users run round-robin. */
+  userId?: string;
   signal?: AbortSignal;
 };
 
@@ -28,8 +30,8 @@ export function createSpeechRecognizer(): SpeechRecognizer {
     unavailableCode: 'assistant_unavailable',
   });
   return {
-    transcribeClip: (clip, { isPartial, signal } = {}) =>
-      client.sendRequest(clip, { signal, maxPendingCount: isPartial ? 1 : undefined }),
+    transcribeClip: (clip, { isPartial, ...options } = {}) =>
+      client.sendRequest(clip, { ...options, maxPendingCount: isPartial ? 1 : undefined }),
     stop: client.stop,
   };
 }

@@ -11,4 +11,5 @@ export const authFeature: Feature = {
     [REVOKE_APPLE_GRANT_JOB]: (payload) =>
       revokeAppleGrant(dependencies, (payload as { encryptedGrant: string }).encryptedGrant),
   }),
+  jobGroups: { [SEND_MAGIC_LINK_JOB]: 'mail', [REVOKE_APPLE_GRANT_JOB]: 'providers' },
 };

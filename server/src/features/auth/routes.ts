@@ -11,6 +11,7 @@ import { IDENTITY_PROVIDER_NAMES } from '../../adapters/identity.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getSession } from '../../http/authentication.ts';
 import { createRateLimiter } from '../../http/rateLimiter.ts';
+import { getMailboxKey, getNetworkKey } from '../../http/rateLimitKeys.ts';
 import { createAppAssociationRouter } from './appAssociation.ts';
 import { relayGoogleCallback } from './googleCallback.ts';
 import { issueNonce, signInWithIdentityToken } from './identitySignIn.ts';
@@ -49,8 +50,8 @@ export function createSignInRouter(dependencies: Dependencies): Router {
 
   router.post('/v1/auth/magic-links', async (request, response) => {
     const input = parseInput(magicLinkSchema, request.body);
-    await limitLinksByIp(request.ip);
-    await limitLinksByEmail(input.email);
+    await limitLinksByIp(getNetworkKey(request));
+    await limitLinksByEmail(getMailboxKey(input.email));
     await requestMagicLink(dependencies, input);
     response.status(202).json({});
   });
@@ -60,14 +61,14 @@ export function createSignInRouter(dependencies: Dependencies): Router {
 
   router.post('/v1/auth/nonces', async (request, response) => {
     const { verifier } = parseInput(nonceSchema, request.body);
-    await limitSignInsByIp(request.ip);
+    await limitSignInsByIp(getNetworkKey(request));
     response.status(201).json({ nonce: await issueNonce(dependencies, verifier) });
   });
 
   router.post('/v1/auth/google/callback', relayGoogleCallback(dependencies.config));
 
   router.post('/v1/auth/sessions', async (request, response) => {
-    await limitSignInsByIp(request.ip);
+    await limitSignInsByIp(getNetworkKey(request));
     const grant =
       'provider' in request.body
         ? await signInWithIdentityToken(dependencies, parseInput(identitySchema, request.body))

@@ -13,6 +13,7 @@ import { Router } from 'express';
 import { runUserTransaction } from '../../db/runUserTransaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createRateLimiter } from '../../http/rateLimiter.ts';
+import { getMailboxKey, getNetworkKey } from '../../http/rateLimitKeys.ts';
 import { refreshStaleAccounts } from '../calendarSync/index.ts';
 import { bookSlot } from './bookSlot.ts';
 import { getGuestPath } from './guestBooking.ts';
@@ -41,7 +42,7 @@ export function createGuestApiRouter(dependencies: Dependencies): Router {
   const router = Router();
 
   router.get('/v1/public/links/:slug/slots', async (request, response) => {
-    await limitListingsByIp(request.ip);
+    await limitListingsByIp(getNetworkKey(request));
     const { link, loader } = await getRefreshedLink(dependencies, request.params.slug);
     assertLinkAccepting(loader.records, link);
     await loadSlotRecords(loader, link);
@@ -52,8 +53,8 @@ export function createGuestApiRouter(dependencies: Dependencies): Router {
   router.post('/v1/public/links/:slug/bookings', async (request, response) => {
     const bookingRequest = parseInput(bookingRequestSchema, request.body);
     const { guestName, guestEmail } = bookingRequest;
-    await limitBookingsByIp(request.ip);
-    await limitBookingsByEmail(guestEmail);
+    await limitBookingsByIp(getNetworkKey(request));
+    await limitBookingsByEmail(getMailboxKey(guestEmail));
     const { link, owner } = await getRefreshedLink(dependencies, request.params.slug);
     const slot = await runUserTransaction(dependencies, owner.id, (tx) =>
       bookSlot(tx, link.id, bookingRequest, request.get('Idempotency-Key')),

@@ -21,6 +21,7 @@ export const bookingFeature: Feature = {
     [BOOKING_MAIL_JOB]: (payload) => sendBookingMail(dependencies, payload as MailPayload),
     [FINAL_CANCELLATION_JOB]: (payload) => dependencies.mailer.sendMail(payload as Mail),
   }),
+  jobGroups: { [BOOKING_MAIL_JOB]: 'mail', [FINAL_CANCELLATION_JOB]: 'mail' },
   periodicJobs: [{ name: 'deleteUnsentLinks', cron: '41 3 * * *', run: deleteUnsentLinks }],
   changeListeners: [bookedEventListener, bookingMailListener, calendarDeletionListener],
 };

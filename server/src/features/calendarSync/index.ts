@@ -37,6 +37,7 @@ export const calendarSyncFeature: Feature = {
   createJobs: (dependencies) => ({
     [SYNC_JOB]: (payload) => syncAccount(dependencies, payload as SyncPayload),
   }),
+  jobGroups: { [SYNC_JOB]: 'providers' },
   periodicJobs: [
     { name: 'enqueueDueSyncs', cron: '* * * * *', run: enqueueDueSyncs },
     { name: 'deleteExpiredAuthorizations', cron: '23 * * * *', run: deleteExpiredAuthorizations },

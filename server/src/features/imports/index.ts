@@ -5,6 +5,7 @@ import { createImportsRouter } from './routes.ts';
 export const importsFeature: Feature = {
   createPrivateRouter: createImportsRouter,
   createJobs: createImportJobs,
+  jobGroups: { readImport: 'documents' },
   periodicJobs: [
     { name: 'deleteExpiredImports', cron: '29 * * * *', run: deleteExpiredImports },
     { name: 'resumeStalledImports', cron: '* * * * *', run: resumeStalledImports },

@@ -1,6 +1,7 @@
 import { type ExtractedItem, INPUT_LIMITS } from '@daylark/core';
 
 import type { Extraction, extractItems } from '../../extraction/extractItems.ts';
+import { DOCUMENT_JOB_CONCURRENCY } from '../../jobs/startWorker.ts';
 import { getWorkerUrl } from '../../paths.ts';
 import { createWorkerClient } from '../../workers/workerClient.ts';
 import { toStorableText } from './toStorableText.ts';
@@ -25,7 +26,7 @@ function toStorableItems(items: ExtractedItem[]): ExtractedItem[] {
 export function createItemExtractor(): ItemExtractor {
   const { sendRequest } = createWorkerClient<ExtractionInput, Extraction>({
     workerUrl: getWorkerUrl('extractionWorker'),
-    maxPendingCount: 1,
+    maxPendingCount: DOCUMENT_JOB_CONCURRENCY,
     timeoutMs: 60_000,
     unavailableCode: 'service_unavailable',
   });

@@ -20,26 +20,26 @@ const RETENTION_DAYS: Record<ImportStatus, number> = {
 };
 
 export function createReadJobRequest(ids: ImportIds): JobRequest {
-  return { name: 'readImport', payload: ids, jobKey: `readImport:${ids.importId}`, priority: 1 };
+  return { name: 'readImport', payload: ids, jobKey: `readImport:${ids.importId}` };
 }
 
 export function createImportJobs(dependencies: Dependencies): TaskList {
   const extractItems = createItemExtractor();
-  let isReading = false;
+  const activeUserIds = new Set<string>();
   return {
     async readImport(payload) {
       const ids = payload as ImportIds;
-      // A process reads one document at a time. Waiting here would take the job slots that mail needs.
-      if (isReading) {
+      // One import runs for each user. Waiting here would take the job slots of other users.
+      if (activeUserIds.has(ids.userId)) {
         const runAt = Date.now() + BUSY_DELAY_MS;
         await enqueueJobs(dependencies.database, [{ ...createReadJobRequest(ids), runAt }]);
         return;
       }
-      isReading = true;
+      activeUserIds.add(ids.userId);
       try {
         await readImport({ ...dependencies, extractItems }, ids);
       } finally {
-        isReading = false;
+        activeUserIds.delete(ids.userId);
       }
     },
   };

@@ -48,7 +48,7 @@ async function extractUpload(
       .where(eq(importFiles.importId, importId))
       .orderBy(importFiles.fileIndex);
     const files = fileRows.map(({ content }) => content);
-    const pages = await documentReader.readPages(files, { onPage, signal });
+    const pages = await documentReader.readPages(files, { userId, onPage, signal });
     const today = toLocalDate(clock.now(), timeZone);
     const extraction = await extractItems(pages, { today, timeZone });
     return { ...extraction, status: 'review', readPageCount: pages.length };

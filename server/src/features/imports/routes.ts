@@ -73,7 +73,7 @@ export function createImportsRouter(dependencies: Dependencies): Router {
       INPUT_LIMITS.titleLength,
     );
     const files = uploadedFiles.map(({ buffer }) => buffer);
-    const { kind, pageCount } = await documentReader.inspectFiles(files);
+    const { kind, pageCount } = await documentReader.inspectFiles(files, getUserId(request));
     // The client cancelled during the inspection, so its DELETE request found nothing to delete.
     if (response.closed) return;
     await runWrite(request, (tx) => createImport(tx, { id, fileName, kind, pageCount, files }));

@@ -14,7 +14,7 @@ type UserPayload = { userId: string };
 const FINALIZE_JOB = 'settleUserBlocks';
 const SCHEDULE_JOB = 'runPlanSchedule';
 
-/** A morning's backlog of plans must not delay sign-in e-mails and provider writes. */
+/** A morning's backlog of plans must not delay the periodic jobs. */
 const BATCH_PRIORITY = 10;
 
 function createUserTask(

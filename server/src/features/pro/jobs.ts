@@ -9,7 +9,7 @@ import { updateEntitlement } from './entitlement.ts';
 import { savePurchase } from './purchases.ts';
 import { entitlements, subscriptions } from './tables.ts';
 
-const REFRESH_JOB = 'refreshEntitlement';
+export const REFRESH_JOB = 'refreshEntitlement';
 
 /** How long a subscription outlasts its period while the store cannot confirm a renewal. */
 const GRACE_PERIOD_MS = 3 * DAY_MS;

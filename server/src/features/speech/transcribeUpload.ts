@@ -4,6 +4,7 @@ import type { Request } from 'express';
 import { parseWav } from '../../adapters/speech/parseWav.ts';
 import type { TranscribeOptions } from '../../adapters/speech/speechRecognizer.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { getUserId } from '../../http/authentication.ts';
 import { getUploadedFiles, receiveFiles } from '../../http/receiveFiles.ts';
 
 /** Holds the longest clip as 96 kHz stereo with 32-bit samples. */
@@ -38,5 +39,9 @@ export async function transcribeUpload(
 
   const disconnection = new AbortController();
   request.res?.once('close', () => disconnection.abort());
-  return speechRecognizer.transcribeClip(clip, { isPartial, signal: disconnection.signal });
+  return speechRecognizer.transcribeClip(clip, {
+    isPartial,
+    userId: getUserId(request),
+    signal: disconnection.signal,
+  });
 }

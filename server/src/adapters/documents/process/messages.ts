@@ -6,6 +6,8 @@ export type DocumentRequest = {
   action: 'inspect' | 'read';
   files: DocumentFile[];
   maxPixelCount: number;
+  /** Counts across all files. Earlier pages are not read. */
+  firstPageIndex: number;
 };
 
 /** A request gets 'opened', then for a read one 'page' for each page. A failure ends the replies. */

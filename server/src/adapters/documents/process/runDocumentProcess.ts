@@ -14,7 +14,12 @@ export type ProcessLimits = {
   maxMemoryMb: number;
 };
 
-type ProcessOptions = ReadOptions & { workerUrl: URL; limits: ProcessLimits };
+type ProcessOptions = ReadOptions & {
+  workerUrl: URL;
+  limits: ProcessLimits;
+  /** Called after each page with the time since the files opened. True ends the read there. */
+  shouldYield?: (elapsedMs: number) => boolean;
+};
 type ProcessResult = { pageCount: number; pages: DocumentPage[] };
 
 /** Returns the modules that a process needs to load first when it runs from TypeScript source. */
@@ -57,7 +62,7 @@ export async function runDocumentProcess(
   request: DocumentRequest,
   options: ProcessOptions,
 ): Promise<ProcessResult> {
-  const { limits, signal, onPage } = options;
+  const { limits, signal, onPage, shouldYield } = options;
   signal?.throwIfAborted();
   const child = spawnProcess(request, options);
   const closed = new Promise((resolve) => child.once('close', resolve));
@@ -78,6 +83,7 @@ export async function runDocumentProcess(
   try {
     child.send(request);
     const result: ProcessResult = { pageCount: 0, pages: [] };
+    let openTime = 0;
     for await (const event of on(child, 'message', { signal: controller.signal })) {
       signal?.throwIfAborted();
       const [reply] = event as [DocumentReply];
@@ -87,11 +93,15 @@ export async function runDocumentProcess(
       if (reply.type === 'opened') {
         assertPageCount(reply.pageCount);
         result.pageCount = reply.pageCount;
+        openTime = performance.now();
+        if (request.action === 'inspect') break;
       } else {
         result.pages.push(reply.page);
-        await onPage?.({ completedPageCount: result.pages.length, pageCount: result.pageCount });
+        const completedPageCount = request.firstPageIndex + result.pages.length;
+        await onPage?.({ completedPageCount, pageCount: result.pageCount });
+        if (completedPageCount === result.pageCount) break;
+        if (shouldYield?.(performance.now() - openTime)) break;
       }
-      if (request.action === 'inspect' || result.pages.length === result.pageCount) break;
     }
     return result;
   } catch (error) {

@@ -20,6 +20,7 @@ export async function* serveDocumentRequest({
   action,
   files,
   maxPixelCount,
+  firstPageIndex,
 }: DocumentRequest): AsyncGenerator<DocumentReply> {
   try {
     const documents: OpenDocument[] = [];
@@ -28,10 +29,11 @@ export async function* serveDocumentRequest({
     yield { type: 'opened', pageCount };
     if (action === 'inspect') return;
 
-    for (const document of documents) {
-      for (let pageIndex = 0; pageIndex < document.pageCount; pageIndex += 1) {
-        yield { type: 'page', page: await document.readPage(pageIndex) };
-      }
+    const pages = documents.flatMap((document) =>
+      Array.from({ length: document.pageCount }, (_, pageIndex) => ({ document, pageIndex })),
+    );
+    for (const { document, pageIndex } of pages.slice(firstPageIndex)) {
+      yield { type: 'page', page: await document.readPage(pageIndex) };
     }
   } catch (error) {
     yield error instanceof DocumentRefusal
