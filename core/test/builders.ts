@@ -199,6 +199,7 @@ export const buildBookingLink = createBuilder<'bookingLink'>({
   windowDays: 14,
   bufferMin: 10,
   minNoticeMin: 0,
+  maxBookingsPerDay: null,
   hours: { thu: [{ start: '09:00', end: '17:00' }] },
   calendarId: CALENDAR_ID,
   active: true,

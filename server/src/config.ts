@@ -26,6 +26,7 @@ export type Config = {
   corsOrigins: string[];
   trustedProxyCount: number;
   rateLimitMultiplier: number;
+  accountQuota: { recordCount: number; byteCount: number };
   /** Has no trailing slash. */
   appleUrl: string;
   appleClientIds: string[];
@@ -94,6 +95,8 @@ const environmentSchema = object({
   CORS_ORIGINS: string().default(''),
   TRUSTED_PROXY_COUNT: integerSchema.min(0).default(0),
   RATE_LIMIT_MULTIPLIER: integerSchema.min(1).default(1),
+  ACCOUNT_MAX_RECORDS: integerSchema.min(1).default(200_000),
+  ACCOUNT_MAX_MEGABYTES: integerSchema.min(1).default(100),
   APPLE_URL: createUrlSchema('https:', 'http:').default('https://appleid.apple.com'),
   APPLE_CLIENT_IDS: string().default(''),
   APPLE_TEAM_ID: createDependentSchema('APPLE_CLIENT_IDS'),
@@ -160,6 +163,10 @@ export function parseConfig(environment: Environment): Config {
       corsOrigins: splitList(settings.CORS_ORIGINS),
       trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
       rateLimitMultiplier: settings.RATE_LIMIT_MULTIPLIER,
+      accountQuota: {
+        recordCount: settings.ACCOUNT_MAX_RECORDS,
+        byteCount: settings.ACCOUNT_MAX_MEGABYTES * 1_000_000,
+      },
       appleUrl: trimTrailingSlashes(settings.APPLE_URL),
       appleClientIds: splitList(settings.APPLE_CLIENT_IDS),
       appleSigningKey: toAppleSigningKey(

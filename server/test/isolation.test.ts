@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { sql } from 'drizzle-orm';
 import pg from 'pg';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
@@ -74,8 +75,12 @@ test('a silent failover heals for requests and jobs', { timeout: 120_000 }, asyn
   expect(await sendRequests()).toContain(503);
 
   expect(await sendRequests()).toEqual([200, 200, 200]);
-  await enqueueTestJob();
-  await vi.waitUntil(() => runJob.mock.calls.length === 2, WAIT_OPTIONS);
+  const { database } = server.dependencies;
+  await enqueueJob(database, 'runJob', {}, { jobKey: 'later' });
+  await expect
+    .poll(() => database.$count(sql`graphile_worker.jobs`, sql`key = 'later'`), WAIT_OPTIONS)
+    .toBe(0);
+  expect(runJob).toHaveBeenCalledTimes(2);
 });
 
 test('jobs run and complete while the API’s pool is exhausted', async () => {

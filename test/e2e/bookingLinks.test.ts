@@ -92,6 +92,33 @@ test('a link is deactivated and deleted, and its booking remains', async ({
   await expect(getGroup(page, 'Maya Okafor')).toContainText('Intro call');
 });
 
+test('a link gets a daily maximum, and all its bookings are cancelled offline', async ({
+  page,
+  openApp,
+  api,
+}) => {
+  const account = await api.createAccount({ tier: 'pro' });
+  const slug = await createLink(account);
+  const listStarts = async () =>
+    (await listBookableStarts(api, slug)).filter((start) => start.startsWith('2027-05-12'));
+  await bookSlot(api, slug, BOOKED_START);
+  await bookSlot(api, slug, (await listStarts()).at(-1));
+  await openApp({ account, path: '/booking-links' });
+  await getButton(page, 'Edit').click();
+  await pickOption(page, 'Most bookings a day', '2');
+  await getButton(page, 'Save').click();
+  await expect.poll(listStarts).toEqual([]);
+
+  await setOffline(page, true);
+  await getButton(page, 'Cancel all 2 bookings').click();
+  await getButton(page, 'Cancel bookings').click();
+  await expect(page.getByText('No bookings coming up')).toBeVisible();
+  await setOffline(page, false);
+
+  await expect.poll(listStarts).toContain(BOOKED_START);
+  expect(await account.listRecords('event')).toEqual([]);
+});
+
 test('a new booking appears without a restart and can be cancelled', async ({
   page,
   openApp,

@@ -7,6 +7,8 @@ export const BOOKING_LINK_DEFAULTS = {
   windowDays: 14,
   bufferMin: 10,
   minNoticeMin: 0,
+  /** Eight hours of 15-minute meetings. */
+  maxBookingsPerDay: 32,
   active: true,
 } as const;
 

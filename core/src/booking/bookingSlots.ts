@@ -5,15 +5,21 @@ import { listOfferSlots } from '../offers/offerSlots.ts';
 import { getUser, type RecordSet } from '../records/recordSet.ts';
 import type { BookingLink } from '../schemas/entities/booking.ts';
 import { containsInterval, padInterval, subtractIntervals, toInterval } from '../time/intervals.ts';
-import type { Interval } from '../time/types.ts';
+import type { Interval, LocalDate } from '../time/types.ts';
 import { MINUTE_MS } from '../time/units.ts';
 import { getDateRangeInterval, toLocalDate } from '../time/zones.ts';
 
 /** The fields that determine a link's slots, which an unsaved form also has. */
 export type BookingRules = Pick<
   BookingLink,
-  'durationMin' | 'windowDays' | 'bufferMin' | 'minNoticeMin' | 'hours' | 'offerId'
->;
+  | 'durationMin'
+  | 'windowDays'
+  | 'bufferMin'
+  | 'minNoticeMin'
+  | 'maxBookingsPerDay'
+  | 'hours'
+  | 'offerId'
+> & { id?: string };
 
 function listSlotsOfOffer(records: Pick<RecordSet, 'slotOffer'>, offerId: string): Interval[] {
   const offer = records.slotOffer.get(offerId);
@@ -32,6 +38,19 @@ export function getBookingRange(
     ? listSlotsOfOffer(records, link.offerId)
     : [getDateRangeInterval(toLocalDate(now, timeZone), link.windowDays, timeZone)];
   return { start, end: Math.max(start, ...intervals.map(({ end }) => end)) };
+}
+
+/** The dates on which `link` has reached its `maxBookingsPerDay`. */
+function listFullDates(records: RecordSet, { id, maxBookingsPerDay }: BookingRules): LocalDate[] {
+  if (maxBookingsPerDay === null) return [];
+  const { timeZone } = getUser(records);
+  const countsByDate = new Map<LocalDate, number>();
+  records.booking.forEach(({ linkId, status, start }) => {
+    if (linkId !== id || status !== 'confirmed') return;
+    const date = toLocalDate(Date.parse(start), timeZone);
+    countsByDate.set(date, (countsByDate.get(date) ?? 0) + 1);
+  });
+  return [...countsByDate].filter(([, count]) => count >= maxBookingsPerDay).map(([date]) => date);
 }
 
 /** The free slots of `link` in time order, whether or not it is accepting bookings. */
@@ -55,6 +74,9 @@ export function listBookingSlots(records: RecordSet, link: BookingRules, now: nu
     );
   }
   const { timeZone, breakHours } = getUser(records);
+  const fullDays = listFullDates(records, link).map((date) =>
+    getDateRangeInterval(date, 1, timeZone),
+  );
   return findOpenSlots({
     now,
     timeZone,
@@ -64,5 +86,5 @@ export function listBookingSlots(records: RecordSet, link: BookingRules, now: nu
     busyIntervals: [...busyIntervals, ...listAwayQuestions(records, range)],
     durationMin,
     bufferMin,
-  });
+  }).filter(({ start }) => !fullDays.some((day) => day.start <= start && start < day.end));
 }

@@ -45,6 +45,7 @@ const linkShape = {
   windowDays: createIntegerSchema(INPUT_LIMITS.windowDays, 'days'),
   bufferMin: createIntegerSchema(INPUT_LIMITS.bufferMin, 'minutes'),
   minNoticeMin: createIntegerSchema(INPUT_LIMITS.minNoticeMin, 'minutes'),
+  maxBookingsPerDay: createIntegerSchema(INPUT_LIMITS.maxBookingsPerDay, 'bookings').nullable(),
   hours: weeklyHoursSchema,
   calendarId: idSchema,
   active: booleanSchema,

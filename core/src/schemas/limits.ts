@@ -49,6 +49,7 @@ export const INPUT_LIMITS = {
   windowDays: { min: 1, max: 60 },
   bufferMin: { min: 0, max: 240 },
   minNoticeMin: { min: 0, max: 30 * 24 * 60 },
+  maxBookingsPerDay: { min: 1, max: 24 * 60 },
   hourRangesPerDay: 8,
   syncMonthsBack: 3,
   syncMonthsAhead: 12,

@@ -44,6 +44,7 @@ const VERSION_2_STEPS: UpgradeStep[] = [
   addField('user', 'awayAnswers', () => ({})),
   addField('user', 'dateOrder', () => null),
   addField('task', 'eventId', findPreparedEventId),
+  addField('bookingLink', 'maxBookingsPerDay', () => null),
 ];
 
 /** The list at index n upgrades version n + 1. The steps of a released version never change. */

@@ -29,6 +29,10 @@ async function fetchJson<Body>(url: string, options?: RequestInit): Promise<ApiR
 
 export function getFailureText({ code }: ApiFailure): string {
   if (code === 'rate_limited') return 'That’s a lot of tries. Please wait a while and try again.';
+  if (code === 'too_many_bookings') {
+    return 'You already have several bookings here. Cancel one from its e-mail to book another.';
+  }
+  if (code === 'quota_exceeded') return 'This calendar can’t take new bookings right now.';
   return code
     ? 'Something went wrong on our side. Please try again.'
     : 'We couldn’t reach Daylark. Check your connection and try again.';

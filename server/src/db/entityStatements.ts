@@ -5,6 +5,9 @@ import type { PgTable } from 'drizzle-orm/pg-core';
 
 import { getEntityTable } from './entityTables.ts';
 
+/** Stands for a record's field names and its columns of fixed size. */
+export const RECORD_OVERHEAD_BYTES = 200;
+
 type StatementFragments = {
   table: SQL;
   ownerColumn: SQL;
@@ -12,6 +15,8 @@ type StatementFragments = {
   selectFrom: SQL;
   /** Copies the record's columns and its version from the `excluded` row. */
   upsertAssignments: SQL;
+  /** A record's approximate size, uncompressed. */
+  byteCount: SQL;
   /** Includes the server-only columns. */
   columnNames: { field: string; columnName: string }[];
 };
@@ -29,7 +34,11 @@ function buildFragments(entity: EntityName): StatementFragments {
     .filter((field) => field !== 'id')
     .map(quoteName)
     .map((column) => `${column} = excluded.${column}`);
+  const lengths = Object.entries(recordColumns)
+    .filter(([, column]) => /^(text|json)|\[\]$/.test(column.getSQLType()))
+    .map(([field]) => `coalesce(octet_length(${quoteName(field)}::text), 0)`);
   return {
+    byteCount: sql.raw(`(${[RECORD_OVERHEAD_BYTES, ...lengths].join(' + ')})`),
     table: sql.raw(tableName),
     ownerColumn: sql.raw(`${tableName}.${quoteName(ownerColumn.name)}`),
     selectFrom: sql.raw(`select ${selections.join()} from ${tableName}`),

@@ -30,7 +30,13 @@ function defineEntityTable<Table extends SyncedTable, Omitted extends keyof Tabl
 
 /** Fails to compile when a table lacks a field of its entity's record type. */
 export const ENTITY_TABLES: { [Entity in EntityName]: EntityTable<keyof EntityMap[Entity]> } = {
-  user: defineEntityTable(users, ['version', 'changeVersion', 'checkpointId']),
+  user: defineEntityTable(users, [
+    'version',
+    'changeVersion',
+    'checkpointId',
+    'estimatedRecordCount',
+    'estimatedByteCount',
+  ]),
   calendarAccount: defineEntityTable(calendarAccounts, ['version']),
   calendar: defineEntityTable(calendars, ['version', 'userId']),
   event: defineEntityTable(events, ['version', 'userId']),

@@ -11,6 +11,13 @@ import { createFairQueue, type FairQueue } from '../fairQueue.ts';
 import { checkpoints } from '../features/changes/tables.ts';
 import { users } from '../features/users/tables.ts';
 import { enqueueJob, type JobOptions } from '../jobs/enqueueJob.ts';
+import {
+  type AccountSize,
+  enforceQuota,
+  estimateGrowth,
+  isWithinQuota,
+  measureAccount,
+} from './accountQuota.ts';
 import type { Queryable } from './database.ts';
 import { lockUser, selectRecordsById } from './records.ts';
 import { writeChanges } from './writeChanges.ts';
@@ -51,6 +58,8 @@ export type TransactionDependencies = {
   clock: { now: () => number };
   features: readonly { changeListeners?: ChangeListener[] }[];
   database: Queryable;
+  /** Without it, no quota applies. */
+  config?: { accountQuota: AccountSize };
 };
 
 const QUEUE_TIMEOUT_MS = 10_000;
@@ -77,15 +86,31 @@ async function runQueuedTransaction<Result>(
   }
 }
 
-async function incrementChangeVersion(db: Queryable, userId: string): Promise<number> {
-  const { rows } = await db.execute<{ change_version: string }>(sql`
-    with superseded as (
-      insert into ${checkpoints} (user_id, id, version)
-      select id, checkpoint_id, change_version from ${users} where id = ${userId}
-    )
-    update ${users} set change_version = change_version + 1, checkpoint_id = default
-    where id = ${userId} returning change_version`);
-  return Number(rows[0]?.change_version);
+type Counters = { version: number; estimatedSize: AccountSize | null };
+
+/** Adds `growth` to the size estimate. A transaction's first save also starts a change version. */
+async function updateCounters(
+  db: Queryable,
+  userId: string,
+  growth: AccountSize,
+  isFirstSave: boolean,
+): Promise<Counters> {
+  const saveCheckpoint = sql`with superseded as (
+    insert into ${checkpoints} (user_id, id, version)
+    select id, checkpoint_id, change_version from ${users} where id = ${userId}
+  )`;
+  const startVersion = sql`change_version = change_version + 1, checkpoint_id = default,`;
+  const { rows } = await db.execute<Counters>(sql`
+    ${saveCheckpoint.if(isFirstSave)}
+    update ${users} set ${startVersion.if(isFirstSave)}
+      estimated_record_count = estimated_record_count + ${growth.recordCount},
+      estimated_byte_count = estimated_byte_count + ${growth.byteCount}
+    where id = ${userId}
+    returning change_version::float8 as version, case when estimated_byte_count is not null then
+      json_build_object('recordCount', estimated_record_count, 'byteCount', estimated_byte_count)
+    end as "estimatedSize"`);
+  if (!rows[0]) throw new DomainError('not_found', `User ${userId} does not exist.`);
+  return rows[0];
 }
 
 async function loadTransitions(
@@ -106,13 +131,15 @@ async function loadTransitions(
  * and orders the change feed. `callback` must query only `tx.db` and make no network call.
  */
 export function runUserTransaction<Result>(
-  { database, clock, features }: TransactionDependencies,
+  { database, clock, features, config }: TransactionDependencies,
   userId: string,
   callback: (tx: UserTransaction) => Promise<Result>,
 ): Promise<Result> {
   const listeners = features.flatMap((feature) => feature.changeListeners ?? []);
   return runQueuedTransaction(database, userId, async (db) => {
-    let version: number | undefined;
+    const quota = config?.accountQuota;
+    let hasChanges = false;
+    let initialSize: AccountSize | undefined;
     const tx: UserTransaction = {
       db,
       user: await lockUser(db, userId),
@@ -130,7 +157,12 @@ export function runUserTransaction<Result>(
           transitionsByEntity[entity] ??= await loadTransitions(tx, entity, changes);
         }
 
-        version ??= await incrementChangeVersion(db, userId);
+        const growth = estimateGrowth(changes);
+        const { version, estimatedSize } = await updateCounters(db, userId, growth, !hasChanges);
+        hasChanges = true;
+        if (quota && !isWithinQuota(estimatedSize, quota)) {
+          initialSize ??= await measureAccount(db, userId);
+        }
         await writeChanges({ db, userId, version }, changes);
         tx.user = changes.find((change) => change.entity === 'user')?.record ?? tx.user;
 
@@ -140,6 +172,8 @@ export function runUserTransaction<Result>(
         }
       },
     };
-    return callback(tx);
+    const result = await callback(tx);
+    if (quota && initialSize) await enforceQuota(db, userId, { initialSize, quota });
+    return result;
   });
 }

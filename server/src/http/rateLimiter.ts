@@ -54,7 +54,12 @@ export function createRateLimiter(
   const message = `The ${name} limit of ${points} requests in ${windowMin} minutes is exceeded.`;
   return async (text) => {
     const key = hashText(text);
-    await consumePoints(limiter, { key, points: 1, message });
-    return { refundRequest: () => limiter.reward(key) };
+    const refundRequest = (): Promise<unknown> => limiter.reward(key);
+    await consumePoints(limiter, { key, points: 1, message }).catch(async (error: unknown) => {
+      // Refused requests would otherwise use up the points that others refund.
+      if (error instanceof RateLimitError) await refundRequest();
+      throw error;
+    });
+    return { refundRequest };
   };
 }

@@ -15,33 +15,38 @@ const PRESET = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
  * result. `unlockAbandonedJobs` releases that job.
  */
 export async function superviseRunner(options: RunnerOptions, logger: Logger): Promise<Service> {
-  const startRunner = (): Promise<Runner> =>
-    run({ ...options, preset: PRESET, noHandleSignals: true });
-  let runner = await startRunner();
+  let runner: Runner | undefined;
+  let restart: Promise<void> | undefined;
   let isStopping = false;
 
-  async function restartUntilStopped(): Promise<void> {
-    for (;;) {
-      await runner.promise.catch(() => undefined);
+  async function startRunner(): Promise<void> {
+    const newRunner = await run({ ...options, preset: PRESET, noHandleSignals: true });
+    runner = newRunner;
+    // Not `runner.promise`: after two failed saves, graphile-worker's shutdown never settles.
+    newRunner.events.once('pool:gracefulShutdown', () => {
       if (isStopping) return;
       logger.warn('Job runner stopped; restarting');
+      runner = undefined;
+      newRunner.stop().catch(() => undefined);
+      restart = restartRunner();
+    });
+  }
+
+  async function restartRunner(): Promise<void> {
+    while (!runner && !isStopping) {
       await sleep(RESTART_DELAY_MS);
-      try {
-        runner = await startRunner();
-        if (isStopping) await runner.stop();
-      } catch (err) {
-        logger.warn({ err }, 'Job runner failed to start');
-      }
+      await startRunner().catch((err: unknown) =>
+        logger.warn({ err }, 'Job runner failed to start'),
+      );
     }
   }
 
-  const supervision = restartUntilStopped();
+  await startRunner();
   return {
     async stop() {
       isStopping = true;
-      // Rejects if the runner has already stopped.
-      await runner.stop().catch(() => undefined);
-      await supervision;
+      await restart;
+      await runner?.stop();
     },
   };
 }

@@ -10,6 +10,8 @@ export type WorkerClientOptions = {
   workerUrl: URL;
   /** The most requests that run or wait at one time. Further ones are refused at once. */
   maxPendingCount: number;
+  /** The most requests of one user that wait. The default is no limit of its own. */
+  maxWaitingCountPerUser?: number;
   /** Limits one request's run time, which for the first request includes the thread's start-up. */
   timeoutMs: number;
   /** The code of the DomainError for overload, timeout and crash. */
@@ -53,7 +55,14 @@ export function createWorkerClient<Input, Output>(
   options: WorkerClientOptions,
 ): WorkerClient<Input, Output> {
   const { workerUrl, timeoutMs, unavailableCode } = options;
-  const { enqueueTask } = createFairQueue({ maxRunningCount: 1 });
+  const { enqueueTask } = createFairQueue({
+    maxRunningCount: 1,
+    maxWaitingCountPerKey: options.maxWaitingCountPerUser,
+    createOverloadError: () =>
+      createUnavailableError(
+        `The user already has ${options.maxWaitingCountPerUser} waiting requests.`,
+      ),
+  });
   let pendingCount = 0;
   let stopCount = 0;
   let runningRequest: RunningRequest<Output> | undefined;

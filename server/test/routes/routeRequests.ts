@@ -49,6 +49,7 @@ const LINK = {
   windowDays: 14,
   bufferMin: 10,
   minNoticeMin: 60,
+  maxBookingsPerDay: 8,
   hours: { wed: [{ start: '09:00', end: '17:00' }] },
   active: true,
 };
@@ -122,6 +123,7 @@ export const PRIVATE_REQUESTS: Record<string, RouteRequest> = {
   },
   'POST /v1/events/:id/resolve-write': { params: { id: '$event' }, body: { action: 'retry' } },
   'POST /v1/events/:id/away': { params: { id: '$allDayEvent' }, body: { isAway: true } },
+  'POST /v1/booking-links/:id/cancel-bookings': { params: { id: '$link' } },
   'POST /v1/bookings/:id/cancel': { params: { id: '$booking' } },
   'POST /v1/blocks': {
     body: { id: '$new:block', taskId: '$task', blocks: [{ id: '$new:block', ...SLOT }] },

@@ -76,9 +76,24 @@ const cancelBooking = defineEdit({
   },
 });
 
+/** Cancels the link's bookings that have not started. */
+const cancelLinkBookings = defineEdit({
+  entity: 'bookingLink',
+  method: 'POST',
+  path: '/v1/booking-links/:id/cancel-bookings',
+  schema: emptySchema,
+  applyRule(context, id) {
+    const link = context.getRecord('bookingLink', id);
+    for (const booking of context.listByField('booking', 'linkId', [link.id])) {
+      if (Date.parse(booking.start) > context.now) applyCancellation(context, booking.id, 'owner');
+    }
+  },
+});
+
 export const bookingEdits = {
   createBookingLink,
   updateBookingLink,
   deleteBookingLink,
   cancelBooking,
+  cancelLinkBookings,
 };

@@ -17,6 +17,8 @@ export type BookingLink = {
   windowDays: number;
   bufferMin: number;
   minNoticeMin: number;
+  /** Limits the confirmed bookings that start on one date in the owner's zone. Null is no limit. */
+  maxBookingsPerDay: number | null;
   hours: WeeklyHours;
   calendarId: string;
   active: boolean;

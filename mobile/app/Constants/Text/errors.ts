@@ -23,6 +23,7 @@ export const ERROR_CODE_TEXT: Partial<Record<ErrorCode, string>> = {
   plan_stale: 'Your day has changed since this plan was drafted.',
   slot_taken: 'That time is no longer free.',
   payload_too_large: 'That’s too large to send.',
+  quota_exceeded: 'Your account is full. Delete old events or tasks, then try again.',
   app_outdated: 'Update Daylark in your app store to continue.',
   rate_limited: 'Too many tries. Wait a few minutes and try again.',
   invalid_audio: 'That recording couldn’t be read. Please try again.',

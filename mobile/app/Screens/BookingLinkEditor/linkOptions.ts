@@ -14,16 +14,17 @@ const FIELD_CHOICES = {
     presets: [0, 30, 60, 120, 240, 720, DAY_MIN, 2 * DAY_MIN, 7 * DAY_MIN],
     formatValue: formatMinutes,
   },
+  maxBookingsPerDay: { presets: [1, 2, 3, 4, 6, 8, 12, 16, 32], formatValue: String },
   bufferMin: { presets: [0, 5, 10, 15, 20, 30, 45, 60], formatValue: formatMinutes },
 };
 
 /** The presets of `fieldName`, plus `currentValue`, which the API may have set to any number. */
 export function listLinkOptions(
   fieldName: keyof typeof FIELD_CHOICES,
-  currentValue: number,
+  currentValue: number | null,
 ): Option<number>[] {
   const { presets, formatValue } = FIELD_CHOICES[fieldName];
-  return [...new Set([...presets, currentValue])]
+  return [...new Set(presets.concat(currentValue ?? []))]
     .sort((first, second) => first - second)
     .map((value) => ({ value, label: formatValue(value) }));
 }

@@ -3,6 +3,7 @@ import { createWorkerClient } from '../../workers/workerClient.ts';
 import type { WavClip } from './parseWav.ts';
 
 const MAX_PENDING_CLIP_COUNT = 16;
+const MAX_WAITING_COUNT_PER_USER = 2;
 /** The app stops waiting after 20 s; the margin lets a slow first load finish for the next clip. */
 const TIMEOUT_MS = 60_000;
 
@@ -26,6 +27,7 @@ export function createSpeechRecognizer(): SpeechRecognizer {
   const client = createWorkerClient<WavClip, string>({
     workerUrl: getWorkerUrl('speechWorker'),
     maxPendingCount: MAX_PENDING_CLIP_COUNT,
+    maxWaitingCountPerUser: MAX_WAITING_COUNT_PER_USER,
     timeoutMs: TIMEOUT_MS,
     unavailableCode: 'assistant_unavailable',
   });

@@ -1,11 +1,11 @@
 import { toInstant } from '@daylark/core';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import { toCamelCase } from 'drizzle-orm/casing';
 
 import type { Queryable } from '../../db/database.ts';
 import { isExcludedFromExport } from '../../db/excludeFromExport.ts';
+import { readBatches } from '../../db/readBatches.ts';
 import { selectRecords } from '../../db/records.ts';
-import type { Dependencies } from '../../dependencies.ts';
 
 export type ExportedTable = { tableName: string; columnNames: string[] };
 
@@ -24,36 +24,30 @@ export async function listExportedTables(db: Queryable): Promise<ExportedTable[]
   }));
 }
 
-async function selectUserRows(
-  db: Queryable,
-  { tableName, columnNames }: ExportedTable,
-  userId: string,
-): Promise<object[]> {
+function buildRowQuery({ tableName, columnNames }: ExportedTable, userId: string): SQL {
   const fields = columnNames.map(
     (columnName) =>
       sql`${sql.identifier(columnName)} as ${sql.identifier(toCamelCase(columnName))}`,
   );
-  const { rows } = await db.execute<{ record: object }>(sql`
-    select to_json(user_row) as record from (
-      select ${sql.join(fields, sql`, `)} from ${sql.identifier(tableName)} where user_id = ${userId}
-    ) user_row`);
-  return rows.map(({ record }) => record);
+  return sql`select ${sql.join(fields, sql`, `)} from ${sql.identifier(tableName)} where user_id = ${userId}`;
 }
 
-/** Returns the user and the user's rows by table, all from one snapshot. */
-export function exportAccount(
-  { clock, database }: Dependencies,
+/** Yields the parts of one JSON object: the user, and the user's rows by table. */
+export async function* exportAccount(
+  db: Queryable,
   userId: string,
-): Promise<Record<string, unknown>> {
-  return database.transaction(
-    async (db) => {
-      const [user] = await selectRecords(db, 'user', userId);
-      const accountData: Record<string, unknown> = { exportedAt: toInstant(clock.now()), user };
-      for (const table of await listExportedTables(db)) {
-        accountData[toCamelCase(table.tableName)] = await selectUserRows(db, table, userId);
-      }
-      return accountData;
-    },
-    { isolationLevel: 'repeatable read', accessMode: 'read only' },
-  );
+  now: number,
+): AsyncGenerator<string> {
+  const [user] = await selectRecords(db, 'user', userId);
+  yield `{"exportedAt":"${toInstant(now)}","user":${JSON.stringify(user ?? null)}`;
+  for (const table of await listExportedTables(db)) {
+    yield `,"${toCamelCase(table.tableName)}":[`;
+    let separator = '';
+    for await (const rows of readBatches(db, buildRowQuery(table, userId))) {
+      yield separator + rows.join();
+      separator = ',';
+    }
+    yield ']';
+  }
+  yield '}';
 }

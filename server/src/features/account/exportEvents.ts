@@ -1,13 +1,12 @@
-import { setImmediate } from 'node:timers/promises';
-
 import { type CalendarEvent, isDeletedAtProvider } from '@daylark/core';
+import { sql } from 'drizzle-orm';
 import { foldLines, ICalCalendar, ICalEvent, ICalEventTransparency } from 'ical-generator';
 
-import { selectRecords } from '../../db/records.ts';
-import type { Dependencies } from '../../dependencies.ts';
+import type { Queryable } from '../../db/database.ts';
+import { ENTITY_STATEMENTS } from '../../db/entityStatements.ts';
+import { readBatches } from '../../db/readBatches.ts';
 
-/** Bounds the time for which serializing blocks the event loop. */
-const BATCH_SIZE = 500;
+const LAST_LINE = 'END:VCALENDAR';
 const MAX_LINE_BYTES = 74;
 
 function serializeEvent(event: CalendarEvent, calendar: ICalCalendar): string {
@@ -29,19 +28,21 @@ function serializeEvent(event: CalendarEvent, calendar: ICalCalendar): string {
     .join('\r\n');
 }
 
-/** Returns the user's events as an iCalendar document, with times in UTC. */
-export async function exportEvents({ database }: Dependencies, userId: string): Promise<string> {
-  const records = await selectRecords(database, 'event', userId);
-  const events = records.filter((event) => !isDeletedAtProvider(event));
+/** Yields the parts of an iCalendar document of the user's events, with times in UTC. */
+export async function* exportEvents(db: Queryable, userId: string): AsyncGenerator<string> {
   const calendar = new ICalCalendar({
     name: 'Daylark',
     prodId: { company: 'Daylark', product: 'Daylark' },
   });
-  // ICalCalendar passes every line to foldLines, which takes seconds for thousands of events.
-  let eventsText = '';
-  for (const [index, event] of events.entries()) {
-    if (index % BATCH_SIZE === 0) await setImmediate();
-    eventsText += serializeEvent(event, calendar);
+  const [header = '', trailer = ''] = calendar.toString().split(LAST_LINE);
+  yield header;
+  const { selectFrom, ownerColumn } = ENTITY_STATEMENTS.event;
+  for await (const rows of readBatches(db, sql`${selectFrom} where ${ownerColumn} = ${userId}`)) {
+    yield rows
+      .map((row) => JSON.parse(row) as CalendarEvent)
+      .filter((event) => !isDeletedAtProvider(event))
+      .map((event) => serializeEvent(event, calendar))
+      .join('');
   }
-  return calendar.toString().replace('END:VCALENDAR', (lastLine) => eventsText + lastLine);
+  yield LAST_LINE + trailer;
 }

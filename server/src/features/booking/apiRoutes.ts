@@ -17,13 +17,16 @@ import { getMailboxKey, getNetworkKey } from '../../http/rateLimitKeys.ts';
 import { refreshStaleAccounts } from '../calendarSync/index.ts';
 import { bookSlot } from './bookSlot.ts';
 import { getGuestPath } from './guestBooking.ts';
+import {
+  assertGuestWithinLimit,
+  BOOKINGS_PER_NETWORK,
+  LISTINGS_PER_NETWORK,
+  REQUESTS_PER_MAILBOX,
+  REQUESTS_PER_NETWORK,
+} from './guestLimits.ts';
 import { findLinkBySlug, loadSlotRecords, type PublicLink } from './linkRecords.ts';
 
 const PROVIDER_REFRESH = { maxAgeMs: MINUTE_MS, timeoutMs: 2500 };
-
-const LISTINGS_PER_IP = { name: 'booking-slots-ip', maxRequests: 300, windowMin: 15 };
-const BOOKINGS_PER_IP = { name: 'booking-ip', maxRequests: 30, windowMin: 60 };
-const BOOKINGS_PER_EMAIL = { name: 'booking-email', maxRequests: 10, windowMin: 60 };
 
 /** If a provider fails or exceeds the timeout, its cached events apply. */
 async function getRefreshedLink(dependencies: Dependencies, slug: string): Promise<PublicLink> {
@@ -36,13 +39,14 @@ async function getRefreshedLink(dependencies: Dependencies, slug: string): Promi
 }
 
 export function createGuestApiRouter(dependencies: Dependencies): Router {
-  const limitListingsByIp = createRateLimiter(dependencies, LISTINGS_PER_IP);
-  const limitBookingsByIp = createRateLimiter(dependencies, BOOKINGS_PER_IP);
-  const limitBookingsByEmail = createRateLimiter(dependencies, BOOKINGS_PER_EMAIL);
+  const limitListings = createRateLimiter(dependencies, LISTINGS_PER_NETWORK);
+  const limitRequestsByNetwork = createRateLimiter(dependencies, REQUESTS_PER_NETWORK);
+  const limitRequestsByMailbox = createRateLimiter(dependencies, REQUESTS_PER_MAILBOX);
+  const limitBookings = createRateLimiter(dependencies, BOOKINGS_PER_NETWORK);
   const router = Router();
 
   router.get('/v1/public/links/:slug/slots', async (request, response) => {
-    await limitListingsByIp(getNetworkKey(request));
+    await limitListings(getNetworkKey(request));
     const { link, loader } = await getRefreshedLink(dependencies, request.params.slug);
     assertLinkAccepting(loader.records, link);
     await loadSlotRecords(loader, link);
@@ -53,12 +57,23 @@ export function createGuestApiRouter(dependencies: Dependencies): Router {
   router.post('/v1/public/links/:slug/bookings', async (request, response) => {
     const bookingRequest = parseInput(bookingRequestSchema, request.body);
     const { guestName, guestEmail } = bookingRequest;
-    await limitBookingsByIp(getNetworkKey(request));
-    await limitBookingsByEmail(getMailboxKey(guestEmail));
+    await limitRequestsByNetwork(getNetworkKey(request));
+    await limitRequestsByMailbox(getMailboxKey(guestEmail));
     const { link, owner } = await getRefreshedLink(dependencies, request.params.slug);
-    const slot = await runUserTransaction(dependencies, owner.id, (tx) =>
-      bookSlot(tx, link.id, bookingRequest, request.get('Idempotency-Key')),
-    );
+    const { refundRequest } = await limitBookings(`${link.id} ${getNetworkKey(request)}`);
+    const slot = await runUserTransaction(dependencies, owner.id, async (tx) => {
+      const bookedSlot = await bookSlot(
+        tx,
+        link.id,
+        bookingRequest,
+        request.get('Idempotency-Key'),
+      );
+      await assertGuestWithinLimit(tx, dependencies.config, { linkId: link.id, guestEmail });
+      return bookedSlot;
+    }).catch(async (error: unknown) => {
+      await refundRequest();
+      throw error;
+    });
     response.status(201).json({
       start: slot.start,
       end: slot.end,

@@ -1,9 +1,9 @@
 import {
   type BookingLink,
+  DAY_MS,
   getBookingRange,
   getBookingUrl,
   isLinkAccepting,
-  MINUTE_MS,
   padInterval,
   type User,
 } from '@daylark/core';
@@ -51,10 +51,10 @@ export async function findLinkBySlug(
 /** Loads what `listBookingSlots` reads. `loader` must already hold the link's offer. */
 export async function loadSlotRecords(loader: RecordLoader, link: BookingLink): Promise<void> {
   const range = getBookingRange(loader.records, link, loader.tx.now);
-  const bufferMs = link.bufferMin * MINUTE_MS;
   await Promise.all([
     loadUnavailableTime(loader, range, link.bufferMin),
-    loader.loadRange('booking', padInterval(range, bufferMs)),
+    // The daily maximum counts the bookings of whole dates, which can last 25 hours.
+    loader.loadRange('booking', padInterval(range, 2 * DAY_MS)),
   ]);
 }
 

@@ -15,6 +15,7 @@ export const bookingLinks = pgTable(
     windowDays: integer().notNull(),
     bufferMin: integer().notNull(),
     minNoticeMin: integer().notNull(),
+    maxBookingsPerDay: integer(),
     hours: jsonb().$type<WeeklyHours>().notNull(),
     /** Not a foreign key: a change listener reassigns it after the calendar is deleted. */
     calendarId: uuid().notNull(),

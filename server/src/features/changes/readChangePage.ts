@@ -2,13 +2,17 @@ import { type ChangePage, ENTITY_NAMES, type RecordChange } from '@daylark/core'
 import { and, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Database, Queryable } from '../../db/database.ts';
-import { getEntityTable } from '../../db/entityTables.ts';
+import { ENTITY_STATEMENTS, RECORD_OVERHEAD_BYTES } from '../../db/entityStatements.ts';
 import { selectRecordsById } from '../../db/records.ts';
 import { users } from '../users/tables.ts';
 import { type ChangeKey, createCursorError, type Cursor, encodeCursor } from './cursor.ts';
 import { checkpoints, tombstones } from './tables.ts';
 
 const PAGE_SIZE = 1000;
+const PAGE_BYTES = 1_000_000;
+
+/** `totalBytes` is the size of the records up to and including this one. */
+type SizedKey = ChangeKey & { totalBytes: number };
 
 type KeyRange = {
   afterRecordVersion: number;
@@ -21,30 +25,42 @@ async function selectChangeKeys(
   db: Queryable,
   userId: string,
   { afterRecordVersion, afterTombstoneVersion, afterKey }: KeyRange,
-): Promise<ChangeKey[]> {
+): Promise<SizedKey[]> {
   const selectKeys = (
     table: SQLWrapper,
     owner: SQLWrapper,
     entity: SQL,
+    byteCount: SQL,
     afterVersion: number,
   ): SQL => {
     const isAfterKey = afterKey
       ? sql`(version, id, ${entity}) > (${afterKey.version}, ${afterKey.id}, ${afterKey.entity})`
       : sql`true`;
     return sql`(
-      select version, id, ${entity} as entity from ${table}
+      select version, id, ${entity} as entity, ${byteCount} as byte_count from ${table}
       where ${owner} = ${userId} and version > ${afterVersion} and ${isAfterKey}
       order by version, id, entity limit ${PAGE_SIZE + 1})`;
   };
   const selections = ENTITY_NAMES.map((entity) => {
-    const { table, ownerColumn } = getEntityTable(entity);
-    return selectKeys(table, ownerColumn, sql`${entity}::text`, afterRecordVersion);
+    const { table, ownerColumn, byteCount } = ENTITY_STATEMENTS[entity];
+    return selectKeys(table, ownerColumn, sql`${entity}::text`, byteCount, afterRecordVersion);
   });
-  selections.push(selectKeys(tombstones, tombstones.userId, sql`entity`, afterTombstoneVersion));
-  const { rows } = await db.execute<Omit<ChangeKey, 'version'> & { version: string }>(
-    sql`${sql.join(selections, sql` union all `)} order by version, id, entity limit ${PAGE_SIZE + 1}`,
+  selections.push(
+    selectKeys(
+      tombstones,
+      tombstones.userId,
+      sql`entity`,
+      sql`${RECORD_OVERHEAD_BYTES}::int`,
+      afterTombstoneVersion,
+    ),
   );
-  return rows.map((row) => ({ ...row, version: Number(row.version) }));
+  const { rows } = await db.execute<SizedKey>(sql`
+    select version::float8, id, entity,
+      sum(byte_count) over (order by keys.version, id, entity)::float8 as "totalBytes"
+    from (
+      ${sql.join(selections, sql` union all `)} order by version, id, entity limit ${PAGE_SIZE + 1}
+    ) keys order by keys.version, id, entity`);
+  return rows;
 }
 
 /** Looks up tombstoned ids too, since a deleted id can have been created again. */
@@ -95,9 +111,12 @@ async function selectChangePage(
     afterTombstoneVersion: baseVersion,
     afterKey: cursor?.page?.lastKey,
   });
-  const lastKey = keys.length > PAGE_SIZE ? keys[PAGE_SIZE - 1] : undefined;
+  const pageKeys = keys
+    .slice(0, PAGE_SIZE)
+    .filter(({ totalBytes }, index) => index === 0 || totalBytes <= PAGE_BYTES);
+  const lastKey = pageKeys.length < keys.length ? pageKeys.at(-1) : undefined;
   return {
-    changes: await loadChanges(db, userId, keys.slice(0, PAGE_SIZE)),
+    changes: await loadChanges(db, userId, pageKeys),
     cursor: encodeCursor(
       lastKey
         ? { baseCheckpointId, page: { checkpointId: head.id, lastKey } }

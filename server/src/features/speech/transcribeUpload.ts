@@ -6,6 +6,7 @@ import type { TranscribeOptions } from '../../adapters/speech/speechRecognizer.t
 import type { Dependencies } from '../../dependencies.ts';
 import { getUserId } from '../../http/authentication.ts';
 import { getUploadedFiles, receiveFiles } from '../../http/receiveFiles.ts';
+import { assertTranscriptionAllowed } from './assertTranscriptionAllowed.ts';
 
 /** Holds the longest clip as 96 kHz stereo with 32-bit samples. */
 const MAX_AUDIO_BYTES = 24 * 1024 * 1024;
@@ -23,9 +24,9 @@ export function hasAudio(request: Request): boolean {
 
 /** Returns the words in the file that `receiveAudio` read, or '' for silence and noise. */
 export async function transcribeUpload(
-  { speechRecognizer }: Dependencies,
+  dependencies: Dependencies,
   request: Request,
-  { isPartial }: Pick<TranscribeOptions, 'isPartial'> = {},
+  { isPartial = false }: Pick<TranscribeOptions, 'isPartial'> = {},
 ): Promise<string> {
   const [file] = getUploadedFiles(request);
   if (!file) throw new DomainError('invalid_input', 'audio: a WAV file is required.', 'audio');
@@ -39,7 +40,8 @@ export async function transcribeUpload(
 
   const disconnection = new AbortController();
   request.res?.once('close', () => disconnection.abort());
-  return speechRecognizer.transcribeClip(clip, {
+  await assertTranscriptionAllowed(dependencies, request, isPartial);
+  return dependencies.speechRecognizer.transcribeClip(clip, {
     isPartial,
     userId: getUserId(request),
     signal: disconnection.signal,

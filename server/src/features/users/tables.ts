@@ -19,6 +19,9 @@ export const users = pgTable('users', {
   changeVersion: bigint({ mode: 'number' }).notNull().default(0),
   /** The random id of the current `changeVersion`; see `checkpoints`. */
   checkpointId: uuid().notNull().defaultRandom(),
+  /** Upper estimates of the account's size, or null until it is first measured. */
+  estimatedRecordCount: bigint({ mode: 'number' }),
+  estimatedByteCount: bigint({ mode: 'number' }),
   email: text().notNull().unique(),
   name: text(),
   timeZone: text().notNull(),

@@ -16,6 +16,7 @@ import { LinkHoursField } from './LinkHoursField';
 import { SlotPreview } from './SlotPreview';
 
 const DURATION_PRESETS = [15, 30, 60];
+const NO_LIMIT_OPTION = { value: null, label: TEXT.noLimit };
 
 function getLinkDeletion({ id, title }: BookingLink): Deletion {
   return {
@@ -39,7 +40,7 @@ export function LinkForm({ link }: { link: BookingLink | undefined }): ReactElem
         {...getFieldProps('durationMin')}
       />
       <LinkHoursField {...getFieldProps('hours')} />
-      <SlotPreview values={values} />
+      <SlotPreview linkId={link?.id} values={values} />
       <FieldRow>
         <SelectField
           label={TEXT.window}
@@ -58,8 +59,16 @@ export function LinkForm({ link }: { link: BookingLink | undefined }): ReactElem
           options={listLinkOptions('bufferMin', values.bufferMin)}
           {...getFieldProps('bufferMin')}
         />
-        <CalendarField isFixed={false} {...getFieldProps('calendarId')} />
+        <SelectField<number | null>
+          label={TEXT.dailyMaximum}
+          options={[
+            ...listLinkOptions('maxBookingsPerDay', values.maxBookingsPerDay),
+            NO_LIMIT_OPTION,
+          ]}
+          {...getFieldProps('maxBookingsPerDay')}
+        />
       </FieldRow>
+      <CalendarField isFixed={false} {...getFieldProps('calendarId')} />
       <SwitchRow
         icon="link-variant"
         title={TEXT.active}

@@ -20,6 +20,8 @@ import { useWindowDimensions, View } from 'react-native';
 import type { LinkValues } from '../hooks/useLinkForm';
 import { useStyles } from '../styles';
 
+type SlotPreviewProps = { linkId: string | undefined; values: LinkValues };
+
 const TEXT = LINK_EDITOR_TEXT.preview;
 const MAX_DAY_COUNT = 3;
 /** Points that the margins, the date and the overflow count take from each row. */
@@ -38,18 +40,28 @@ function groupFirstStarts(slots: readonly Interval[], timeZone: string): [LocalD
 }
 
 /** What a guest would be offered with the unsaved `values`, were the link active. */
-export function SlotPreview({ values }: { values: LinkValues }): ReactElement {
+export function SlotPreview({ linkId, values }: SlotPreviewProps): ReactElement {
   const styles = useStyles();
   const records = useRecords();
   const user = useUser();
   const now = useNow();
   const today = useToday();
   const { width, fontScale } = useWindowDimensions();
-  const { durationMin, hours, windowDays, minNoticeMin, bufferMin } = values;
+  const { durationMin, hours, windowDays, minNoticeMin, bufferMin, maxBookingsPerDay } = values;
   const slots = useMemo(() => {
-    const rules = { durationMin, hours, windowDays, minNoticeMin, bufferMin, offerId: null };
-    return listBookingSlots(records, rules, now);
-  }, [records, now, durationMin, hours, windowDays, minNoticeMin, bufferMin]);
+    const rules = { durationMin, hours, windowDays, minNoticeMin, bufferMin, maxBookingsPerDay };
+    return listBookingSlots(records, { ...rules, id: linkId, offerId: null }, now);
+  }, [
+    records,
+    now,
+    durationMin,
+    hours,
+    windowDays,
+    minNoticeMin,
+    bufferMin,
+    maxBookingsPerDay,
+    linkId,
+  ]);
   const pillCount = Math.max(
     1,
     Math.floor((width / fontScale - RESERVED_WIDTH) / PILL_WIDTHS[user.clockFormat]),

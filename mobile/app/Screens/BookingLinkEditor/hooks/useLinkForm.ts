@@ -18,6 +18,7 @@ export type LinkValues = Pick<
   | 'hours'
   | 'windowDays'
   | 'minNoticeMin'
+  | 'maxBookingsPerDay'
   | 'bufferMin'
   | 'calendarId'
   | 'active'
@@ -35,6 +36,7 @@ export function useLinkForm(link: BookingLink | undefined): EditorForm<LinkValue
     hours: link?.hours ?? getWeeklyWorkHours(user),
     windowDays: source.windowDays,
     minNoticeMin: source.minNoticeMin,
+    maxBookingsPerDay: source.maxBookingsPerDay,
     bufferMin: source.bufferMin,
     calendarId: link?.calendarId ?? getDefaultCalendar(records).id,
     active: source.active,

@@ -17,6 +17,7 @@ import { View } from 'react-native';
 
 import { useLinkActions } from '../hooks/useLinkActions';
 import { styles } from '../styles';
+import { CancelAllButton } from './CancelAllButton';
 
 const TEXT = BOOKING_LINKS_TEXT.link;
 
@@ -80,6 +81,7 @@ export function LinkCard({ link }: { link: BookingLink }): ReactElement {
           />
           <SyncMarker recordId={link.id} />
         </View>
+        <CancelAllButton link={link} />
       </ItemCard>
     </View>
   );

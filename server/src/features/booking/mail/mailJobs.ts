@@ -3,12 +3,16 @@ import { eq, sql } from 'drizzle-orm';
 
 import type { ChangeListener } from '../../../db/runUserTransaction.ts';
 import type { Dependencies } from '../../../dependencies.ts';
+import { createRateLimiter, RateLimitError } from '../../../http/rateLimiter.ts';
+import { enqueueJob } from '../../../jobs/enqueueJob.ts';
 import { findGuestBooking } from '../guestBooking.ts';
 import { findRebookingUrl } from '../linkRecords.ts';
 import { bookings } from '../tables.ts';
 import { type BookingChange, createGuestMail, createOwnerMail, getMessageId } from './messages.ts';
 
 export const BOOKING_MAIL_JOB = 'sendBookingMail';
+
+const CHANGE_MAIL_LIMIT = { name: 'booking-change-mail', maxRequests: 3, windowMin: 10 };
 
 /** `sequence` is the booking's when `change` happened. */
 export type MailPayload = {
@@ -49,11 +53,29 @@ export const bookingMailListener: ChangeListener<'booking'> = {
   },
 };
 
+/** Past a booking's limit, enqueues the job again for the end of the window and returns true. */
+async function deferChangeMail(
+  dependencies: Dependencies,
+  payload: MailPayload,
+  owner: string,
+): Promise<boolean> {
+  try {
+    await createRateLimiter(dependencies, CHANGE_MAIL_LIMIT)(payload.bookingId);
+    return false;
+  } catch (error) {
+    if (!(error instanceof RateLimitError)) throw error;
+    const runAt = Date.now() + error.retryAfterSec * 1000;
+    await enqueueJob(dependencies.database, BOOKING_MAIL_JOB, payload, { runAt, owner });
+    return true;
+  }
+}
+
 /** Retries can run out of order, so a job whose change has been superseded sends nothing. */
 export async function sendBookingMail(
   dependencies: Dependencies,
-  { bookingId, recipient, change, sequence }: MailPayload,
+  payload: MailPayload,
 ): Promise<void> {
+  const { bookingId, recipient, change, sequence } = payload;
   const { config, database, mailer } = dependencies;
   const isBooking = eq(bookings.id, bookingId);
   const guestBooking = await findGuestBooking(database, isBooking);
@@ -67,6 +89,7 @@ export async function sendBookingMail(
     return;
   }
   if (booking.sequence !== sequence || booking.mailedSequence === sequence) return;
+  if (sequence > 0 && (await deferChangeMail(dependencies, payload, booking.userId))) return;
   const reportedChange = booking.mailedSequence === null ? booking.status : change;
   const rebookingUrl =
     reportedChange === 'cancelled'

@@ -20,6 +20,7 @@ describe('a link', () => {
       windowDays: 14,
       bufferMin: 10,
       minNoticeMin: 0,
+      maxBookingsPerDay: 32,
       calendarId: getDefaultCalendar(await owner.getRecords()).id,
     });
     expect(link.hours).toEqual({
