@@ -34,7 +34,7 @@ function listDeliveryTimes(now, { user = {}, previousAnnouncements = [], ...reco
 }
 
 test('announces at planTime on the chosen weekdays, across a DST change', () => {
-  const user = { planNotificationDays: ['sat', 'mon'] };
+  const user = { planNotificationDays: ['sat', 'mon'], workDays: ['mon', 'sat'] };
   expect(listDeliveryTimes('2027-03-26T12:00:00Z', { user })).toEqual([
     '2027-03-27T07:00:00.000Z',
     '2027-03-29T06:00:00.000Z',
@@ -58,6 +58,11 @@ test('announces the plan that will pick up a task whose block is missed meanwhil
   expect(listDeliveryTimes(AFTER_PLAN_TIME, { user, task, block })).toEqual([
     '2027-05-12T06:00:00.000Z',
   ]);
+});
+
+test('does not announce a day off on which nothing is due', () => {
+  const user = { planNotificationDays: ['sat'] };
+  expect(listDeliveryTimes(BEFORE_PLAN_TIME, { user })).toEqual([]);
 });
 
 test('does not announce a date that was approved in advance', () => {
