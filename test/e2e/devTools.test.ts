@@ -50,6 +50,15 @@ test.describe('on a wide window', () => {
     await expect.poll(() => account.listRecords('task')).toHaveLength(1);
   });
 
+  test('the offline switch also fails a direct request', async ({ page, openApp }) => {
+    await openApp();
+    const app = page.frameLocator('iframe');
+    await app.getByRole('button', { name: 'Settings' }).click();
+    await page.getByRole('switch', { name: 'Offline' }).click();
+    await app.getByRole('button', { name: 'Export everything' }).click();
+    await expect(app.getByText('Nothing was exported. Can’t reach Daylark.')).toBeVisible();
+  });
+
   test('the next morning brings a notification that opens the plan', async ({ page, openApp }) => {
     await openApp({ sample: true, pushPermission: 'granted' });
     const app = page.frameLocator('iframe');

@@ -36,7 +36,7 @@ test.describe('holds', () => {
     await page.getByRole('textbox', { name: 'Event title' }).fill('Coffee with Sam');
     await clickButton(page, 'Add to calendar');
     await expect(
-      page.getByText('Added to your Daylark calendar. The other times are yours again.'),
+      page.getByText('Event added to your Daylark calendar. The other times are yours again.'),
     ).toBeVisible();
     await expect
       .poll(() => listEventSummaries(account))
@@ -160,7 +160,7 @@ test.describe('They picked this', () => {
     await pickSlot(page, 'Tomorrow, 10:00–10:30');
     await expect(page.getByText('Offline · calendar last checked just now')).toBeVisible();
     await clickButton(page, 'Add to calendar');
-    await expect(page.getByText('Saved on this phone. Daylark checks it once more')).toBeVisible();
+    await expect(page.getByText('Event saved on this phone. Waiting to sync.')).toBeVisible();
 
     await setOffline(page, false);
     await expect(getButtonContaining(page, 'Discard')).toBeVisible();

@@ -88,6 +88,18 @@ for (const recovery of ['a restart', 'the retry delay']) {
   });
 }
 
+test('a reopened paywall does not sell an unverified purchase again', async ({ page, openApp }) => {
+  await openApp({ path: '/pro' });
+  await page.route(PURCHASE_URL_PATTERN, (route) => route.abort());
+  await answerStoreSheet(page, 'Confirm purchase');
+  await expect(page.getByRole('status')).toContainText('no need to buy again');
+
+  await reloadApp(page);
+
+  await expect(page.getByText('no need to buy again')).toBeVisible();
+  await expect(getButtonContaining(page, 'Subscribe for')).toBeHidden();
+});
+
 test('Restore moves a subscription only after its first account is deleted', async ({
   page,
   openApp,

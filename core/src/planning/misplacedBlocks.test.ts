@@ -63,3 +63,12 @@ it('gives blocks distinct slots and keeps a task before its due time', () => {
     'Wed 12 May 10:15-11:15',
   ]);
 });
+
+it('moves a task off a new day off, to the nearest work day', () => {
+  const task = [buildTask()];
+  const block = [
+    buildBlock({ taskId: task[0].id, ...buildInstantRange('10:00-11:00', '2027-05-14') }),
+  ];
+  const user = { workDays: ['mon', 'tue', 'wed', 'thu'] };
+  expect(listMoves({ user, task, block })).toEqual(['Thu 13 May 09:00-10:00']);
+});

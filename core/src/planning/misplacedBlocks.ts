@@ -9,7 +9,7 @@ import { MINUTE_MS, WEEK_DAY_COUNT } from '../time/units.ts';
 import { getWorkDate } from '../time/workWeek.ts';
 import { toLocalDate } from '../time/zones.ts';
 import { getDueTime } from './dueDates.ts';
-import { findDayIntervals, getDayContext } from './planDay.ts';
+import { findDayIntervals, getDayContext, isDayUsable } from './planDay.ts';
 
 /** `slot` is null when no free time is left for the block. */
 export type BlockMove = { block: Block; slot: Interval | null };
@@ -27,6 +27,7 @@ function isWithinHours(records: RecordSet, block: Block): boolean {
     .filter((date) => date <= (goal?.deadline ?? date))
     .flatMap((date) => {
       const context = getDayContext(records, { now: start, date });
+      if (!isDayUsable(context, goal?.windows)) return [];
       return findDayIntervals({ ...context, busyIntervals: [] }, goal?.windows);
     })
     .some((hours) => hours.start <= start && end <= hours.end);
@@ -79,10 +80,12 @@ export function proposeBlockMoves(
   return blocks.map((block) => {
     const due = records.task.get(block.taskId ?? '')?.due;
     const dueTime = due ? getDueTime(due, getUser(records).timeZone) : Infinity;
+    const windows = findGoal(records, block)?.windows;
     const latestEnd = Math.max(dueTime, Date.parse(block.end));
     for (const date of listCandidateDates(records, block, now)) {
       const context = getDayContext(records, { now, date, ignoredEventId: block.eventId });
-      const dayIntervals = findDayIntervals(context, findGoal(records, block)?.windows);
+      if (!isDayUsable(context, windows)) continue;
+      const dayIntervals = findDayIntervals(context, windows);
       const openIntervals = subtractIntervals(dayIntervals, takenSlots, BUFFER_MIN * MINUTE_MS);
       const [slot] = generateSlots(openIntervals, getDurationMin(toInterval(block)));
       if (slot && slot.end <= latestEnd) {

@@ -1,9 +1,12 @@
+import { formatAccountSource } from '@Constants/Text/calendarAccounts';
 import { PRO_TEXT } from '@Constants/Text/pro';
+import { SYNC_TEXT } from '@Constants/Text/sync';
 import type { Edit } from '@daylark/core';
 import { getApiError } from '@Store/apiError';
+import { findBlockedAccount } from '@Utils/findBlockedAccount';
 import { getEditLimitName } from '@Utils/getEditLimitName';
 import { getErrorText } from '@Utils/getErrorText';
-import { showNotice } from '@Utils/showNotice';
+import { setNoticeCaveat, showNotice } from '@Utils/showNotice';
 import { shieldRecentPress } from '@Utils/tapShield';
 import { useCallback } from 'react';
 
@@ -19,9 +22,15 @@ export function useSubmitEdit(): SubmitEdit {
   return useCallback(
     (edit) => {
       const edits = [edit].flat();
+      const previousRecords = client.store.getState().replica.records;
       try {
         client.submitEdits(edits);
         shieldRecentPress();
+        const account = findBlockedAccount(
+          previousRecords,
+          client.store.getState().replica.records,
+        );
+        if (account) setNoticeCaveat(SYNC_TEXT.waitingFor(formatAccountSource(account)));
         return true;
       } catch (error) {
         const upgradeAction = getApiError(error)?.code === 'pro_required' && {

@@ -13,9 +13,22 @@ const LONG_DURATION_MS = 6000;
 const SAME_ACTION_MS = 500;
 
 let lastShownAt = 0;
+let caveat = { text: '', setAt: -Infinity };
+
+/** Appends `text` to the success notice of the current action, and makes that notice a warning. */
+export function setNoticeCaveat(text: string): void {
+  caveat = { text, setAt: performance.now() };
+}
+
+function applyCaveat(notice: Notice): Notice {
+  const isSuccess = (notice.tone ?? 'success') === 'success';
+  if (!isSuccess || performance.now() - caveat.setAt > SAME_ACTION_MS) return notice;
+  return { ...notice, tone: 'warning', text: `${notice.text.replace(/\.$/, '')}. ${caveat.text}` };
+}
 
 /** Shows a flash message, replacing the current one. `tone` defaults to `success`. */
-export function showNotice(notice: Notice): void {
+export function showNotice(requestedNotice: Notice): void {
+  const notice = applyCaveat(requestedNotice);
   const { text, tone = 'success', onAction } = notice;
   const duration = tone === 'success' && !onAction ? SHORT_DURATION_MS : LONG_DURATION_MS;
   const message: NoticeMessage = { message: text, duration, notice };

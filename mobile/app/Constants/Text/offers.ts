@@ -105,8 +105,7 @@ export const OFFERS_TEXT = {
   },
   success: {
     title: 'It’s booked',
-    saved: (calendar: string): string => `Added to your ${calendar} calendar.`,
-    queued: 'Saved on this phone. Daylark checks it once more when you’re back online.',
+    subject: 'Event',
     released: 'The other times are yours again.',
     alsoOffered: (name: string): string => `You offered this time to ${name} too.`,
     sendConfirmation: 'Send a confirmation',

@@ -17,6 +17,7 @@ export const SYNC_TEXT = {
   outdated: 'Update Daylark in your app store to sync again.',
   nothingQueued: 'You can keep planning.',
   queued: (count: number) => `${formatCount(count, 'change')} will sync later.`,
+  waitingFor: (source: string) => `Waiting for ${source}.`,
   writeStages: {
     queued: (subject: string) => `${subject} saved on this phone. Waiting to sync.`,
     refused: (subject: string, calendar: string) =>

@@ -15,8 +15,8 @@ function getConstraintKey({ taskId, goalId }: Block): string {
 }
 
 function getConstraints(records: RecordSet): Constraints {
-  const { timeZone, workStart, workEnd } = getUser(records);
-  const workHours = [workStart, workEnd];
+  const { timeZone, workStart, workEnd, workDays, dayHours, breakHours } = getUser(records);
+  const workHours = JSON.stringify([workStart, workEnd, workDays, dayHours, breakHours]);
   const constraints: Constraints = { [TASKS_KEY]: [timeZone, workHours].join() };
   for (const { id, windows, deadline } of records.goal.values()) {
     constraints[id] = [timeZone, windows.length > 0 ? windows : workHours, deadline].join();

@@ -77,7 +77,7 @@ export function createCancelledNotice(
     heading: 'Booking cancelled',
     paragraphs: [
       guestBooking.booking.cancelledBy === 'guest'
-        ? `You cancelled this booking, and we’ve told ${ownerName}.`
+        ? `You cancelled this booking, and ${ownerName} gets an e-mail about it.`
         : `${ownerName} cancelled this booking.`,
     ],
     details: listGuestDetails(guestBooking),

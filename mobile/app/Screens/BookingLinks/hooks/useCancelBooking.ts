@@ -1,14 +1,15 @@
 import { BOOKING_TEXT as TEXT } from '@Constants/Text/bookingLinks';
 import type { Booking } from '@daylark/core';
+import { useAppSelector } from '@Hooks/useAppSelector';
 import { useConfirm } from '@Hooks/useConfirm';
-import { useIsOnline } from '@Hooks/useIsOnline';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
+import { selectIsSyncInterrupted } from '@Store/selectors';
 import { showNotice } from '@Utils/showNotice';
 
 export function useCancelBooking(): (booking: Booking, slotText: string) => Promise<void> {
   const confirm = useConfirm();
   const submitEdit = useSubmitEdit();
-  const isOnline = useIsOnline();
+  const isInterrupted = useAppSelector(selectIsSyncInterrupted);
 
   return async ({ id, guestName }, slotText) => {
     const isConfirmed = await confirm({
@@ -19,6 +20,6 @@ export function useCancelBooking(): (booking: Booking, slotText: string) => Prom
       destructive: true,
     });
     if (!isConfirmed || !submitEdit({ type: 'cancelBooking', id, fields: {} })) return;
-    showNotice({ text: isOnline ? TEXT.cancelled : TEXT.cancelledOffline });
+    showNotice({ text: isInterrupted ? TEXT.cancelledOffline : TEXT.cancelled });
   };
 }

@@ -3,13 +3,12 @@ import { Button } from '@Components/Button';
 import { Screen } from '@Components/Screen';
 import { SuccessView } from '@Components/SuccessView';
 import { OFFERS_TEXT } from '@Constants/Text/offers';
-import { getDefaultCalendar, type ScheduleItem, type SlotOffer, toLocalDate } from '@daylark/core';
+import { type ScheduleItem, type SlotOffer, toLocalDate } from '@daylark/core';
 import { truncateName } from '@Features/Offers/formatOffer';
 import { useOfferNavigation } from '@Features/Offers/useOfferNavigation';
 import { useOverlappingOffers } from '@Features/Offers/useOverlappingOffers';
-import { useIsOnline } from '@Hooks/useIsOnline';
-import { useRecords } from '@Hooks/useRecords';
-import { useSyncState } from '@Hooks/useSyncState';
+import { useWriteProgress } from '@Features/Sync/useWriteProgress';
+import { formatWriteProgress } from '@Features/Sync/writeProgress';
 import { useUser } from '@Hooks/useUser';
 import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';
@@ -29,12 +28,10 @@ export function AcceptSuccess({ offer, item }: AcceptSuccessProps): ReactElement
   const navigation = useNavigation<RootNavigation>();
   const { resendOffer } = useOfferNavigation();
   const { undoAcceptance } = useOfferActions(offer);
-  const records = useRecords();
   const date = toLocalDate(item.start, useUser().timeZone);
-  const isOnline = useIsOnline();
-  const isQueued = useSyncState(offer.id) === 'pending' && !isOnline;
+  const progress = useWriteProgress([item.id]);
   const overlappingOffers = useOverlappingOffers(item, offer.id);
-  const savedText = TEXT.saved(getDefaultCalendar(records).name);
+  const savedText = progress ? formatWriteProgress(TEXT.subject, progress) : '';
   const text = offer.slots.length > 1 ? `${savedText} ${TEXT.released}` : savedText;
 
   return (
@@ -52,7 +49,7 @@ export function AcceptSuccess({ offer, item }: AcceptSuccessProps): ReactElement
         </View>
       }
     >
-      <SuccessView title={TEXT.title} text={isQueued ? TEXT.queued : text}>
+      <SuccessView title={TEXT.title} text={text}>
         <BookedEventCard item={item} />
         {overlappingOffers.map(({ id, label }) => (
           <Banner

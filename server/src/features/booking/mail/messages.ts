@@ -105,8 +105,8 @@ export function createOwnerMail(config: Config, guestBooking: GuestBooking): Mai
     heading: isConfirmed ? 'You have a new booking' : 'Booking cancelled',
     paragraphs: [
       isConfirmed
-        ? `${guestName} picked a time. It’s already on your calendar.`
-        : `${guestName} cancelled, so this time is free again.`,
+        ? `${guestName} picked a time. It’s saved in Daylark.`
+        : `${guestName} cancelled, so the booking no longer takes this time.`,
     ],
     details: listOwnerDetails(guestBooking),
     footnote: `Reply to this e-mail to reach ${guestName}.`,

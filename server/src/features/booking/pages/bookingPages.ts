@@ -37,7 +37,9 @@ export function renderConfirmationPage(guestBooking: GuestBooking): string {
   return renderNoticePage(
     {
       heading: 'You’re booked',
-      paragraphs: [`Your invitation is on its way to ${booking.guestEmail}.`],
+      paragraphs: [
+        `Your invitation ${booking.mailedSequence === booking.sequence ? 'was sent' : 'is on its way'} to ${booking.guestEmail}.`,
+      ],
       details: listGuestDetails(guestBooking),
       action: { label: 'Add to calendar', url: `${path}/${CALENDAR_FILE_NAME}` },
       secondaryAction: { label: 'Cancel booking', url: `${path}/cancel` },
