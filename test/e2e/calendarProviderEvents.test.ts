@@ -128,7 +128,7 @@ test('details say when the provider’s edit replaced the user’s', async ({ pa
   await syncApp(page);
 
   await getButton(page, /^Retro/).click();
-  await expect(page.getByRole('dialog')).toContainText('so your edit wasn’t kept');
+  await expect(page.getByRole('dialog')).toContainText('so your version wasn’t kept');
   await getButton(page, 'Got it').click();
   await expect.poll(getEvent).toMatchObject({ writeStatus: 'synced' });
 });

@@ -59,7 +59,7 @@ test('opening Share syncs, and offers Reconnect when the grant is revoked', asyn
   await expect.poll(() => listEventTitles(account)).toEqual(['Dentist', 'Retro']);
 });
 
-test('Home says when the provider’s edit replaced the user’s', async ({
+test('Home says when the provider’s edit replaced the user’s, and reapplies it', async ({
   page,
   connection: { account, google },
 }) => {
@@ -70,10 +70,14 @@ test('Home says when the provider’s edit replaced the user’s', async ({
   await syncApp(page);
 
   await expect(
-    page.getByText(/^“Orthodontist” changed in .* so your edit wasn’t kept/),
+    page.getByText(
+      '“Orthodontist” changed elsewhere first, so your version wasn’t kept: “Check-up”.',
+    ),
   ).toBeVisible();
-  await getButtonContaining(page, 'Got it').click();
-  await expect.poll(() => account.listRecords('event')).toMatchObject([{ writeStatus: 'synced' }]);
+  await getButtonContaining(page, 'Use my version').click();
+  await expect
+    .poll(() => account.listRecords('event'))
+    .toMatchObject([{ title: 'Check-up', writeStatus: 'synced' }]);
 });
 
 test('Home shows a write that the provider refused, and retries it', async ({
@@ -90,4 +94,18 @@ test('Home shows a write that the provider refused, and retries it', async ({
   await getButtonContaining(page, /^Review$/).click();
   await getButtonContaining(page, 'Try again').click();
   await expect.poll(google.listEvents).toMatchObject([{ title: 'Check-up' }]);
+});
+
+test('disconnecting warns about changes that have not reached the account', async ({
+  page,
+  connection: { account, google },
+}) => {
+  const [event] = await account.listRecords('event');
+  await google.revokeGrant();
+  await account.submitEdit('updateEvent', { title: 'Check-up' }, event.id);
+  await page.goto('/calendars');
+
+  await getButtonContaining(page, `Disconnect ${google.email}`).click();
+
+  await expect(page.getByText(/Your changes to 1 event haven’t reached/)).toBeVisible();
 });

@@ -205,3 +205,37 @@ test('moving a block’s event past the sync window moves the block', async () =
 
   expect(phone.getRecords().block.get(id)).toMatchObject({ status: 'approved', ...times });
 });
+
+test('a block’s event that moves to another calendar and day stays one event', async () => {
+  const store = createCalendarStore();
+  const phone = await connectPhone(server, store);
+  const id = await scheduleBlock(phone);
+  const times = { start: '2027-05-14T10:00:00.000Z', end: '2027-05-14T11:00:00.000Z' };
+  updateStoredEvents(store, { ...times, calendarId: '3' });
+  await phone.syncPhone();
+
+  expect(phone.listEvents()).toMatchObject([{ id, ...times }]);
+  expect(phone.getRecords().block.get(id)).toMatchObject({ status: 'approved', ...times });
+});
+
+test('a block is written to the phone as private', async () => {
+  const store = createCalendarStore();
+  await scheduleBlock(await connectPhone(server, store));
+
+  expect(store.loadEvents()).toMatchObject([{ isPrivate: true }]);
+});
+
+test('an edit merges by field with a change in the phone’s calendar', async () => {
+  const store = createCalendarStore();
+  const phone = await connectPhone(server, store);
+  const id = createLunch(phone);
+  await phone.syncPhone();
+  updateStoredEvents(store, { title: 'Brunch' });
+  phone.submitEdit('updateEvent', { title: 'Tea', location: 'Cafe' }, id);
+  await phone.syncPhone();
+
+  expect(store.loadEvents()).toMatchObject([{ title: 'Brunch', location: 'Cafe' }]);
+  expect(phone.listEvents()).toMatchObject([
+    { title: 'Brunch', location: 'Cafe', overriddenEdit: { fields: { title: 'Tea' } } },
+  ]);
+});

@@ -3,6 +3,7 @@ import type { DeviceCalendars, NativeCalendar, NativeEvent } from '@Types/servic
 import {
   Availability,
   EntityTypes,
+  EventAccessLevel,
   ExpoCalendar,
   ExpoCalendarEvent,
   getCalendarPermissions,
@@ -12,6 +13,8 @@ import {
 import { Platform } from 'react-native';
 
 const AVAILABILITIES = { busy: Availability.BUSY, free: Availability.FREE };
+
+const PRIVATE_DETAILS = { accessLevel: EventAccessLevel.PRIVATE, alarms: [] };
 
 // The library's fields are getters on native objects, so they are copied one by one.
 function copyCalendar(calendar: ExpoCalendar): NativeCalendar {
@@ -79,17 +82,26 @@ export function createDeviceCalendars(): DeviceCalendars {
         if (isNotFoundError(error)) return null;
         throw error;
       }),
-    async createEvent(calendarId, details) {
+    async createEvent(calendarId, { isPrivate, ...details }) {
       const calendar = await ExpoCalendar.get(calendarId);
       const availability = AVAILABILITIES[details.availability];
       const location = details.location ?? undefined;
-      return (await calendar.createEvent({ ...details, location, availability })).id;
+      return (
+        await calendar.createEvent({
+          ...details,
+          ...(isPrivate && PRIVATE_DETAILS),
+          location,
+          availability,
+        })
+      ).id;
     },
-    async updateEvent(event, { availability, ...details }) {
+    async updateEvent(event, { availability, isPrivate, ...details }) {
       const instance = await getInstance(event);
-      await instance.update(
-        availability ? { ...details, availability: AVAILABILITIES[availability] } : details,
-      );
+      await instance.update({
+        ...details,
+        ...(isPrivate && PRIVATE_DETAILS),
+        ...(availability && { availability: AVAILABILITIES[availability] }),
+      });
     },
     deleteEvent: async (event) => (await getInstance(event)).delete(),
   };

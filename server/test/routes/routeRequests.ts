@@ -146,6 +146,7 @@ export const PRIVATE_REQUESTS: Record<string, RouteRequest> = {
   'GET /v1/calendar-providers': {},
   'POST /v1/calendar-authorizations': { body: { provider: 'google', accountId: '$googleAccount' } },
   'POST /v1/calendar-accounts': { body: { code: '$connectionCode' } },
+  'GET /v1/calendar-accounts/:id/undelivered-events': { params: { id: '$deviceAccount' } },
   'DELETE /v1/calendar-accounts/:id': { params: { id: '$deviceAccount' } },
   'POST /v1/calendar-syncs': {},
   'POST /v1/device-accounts': {

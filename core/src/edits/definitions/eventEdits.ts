@@ -1,4 +1,3 @@
-import { listEventCopies } from '../../availability/index.ts';
 import { type EventChanges, mergeEventFields } from '../../records/index.ts';
 import {
   type CalendarEvent,
@@ -26,6 +25,7 @@ import {
   assertCalendarWritable,
   createReadOnlyCalendarError,
   insertEvent,
+  listWritableCopies,
   normalizeEventTimes,
   patchEvent,
 } from '../rules/events.ts';
@@ -49,14 +49,6 @@ function changeCalendar(context: EditContext, id: string, calendarId: string): v
     throw new DomainError('invalid_input', message, 'calendarId');
   }
   patchEvent(context, event, { calendarId, externalId: null });
-}
-
-/** `event` and those of its copies on other calendars that can be changed. */
-function listWritableCopies(context: EditContext, event: CalendarEvent): CalendarEvent[] {
-  const copies = listEventCopies(context.initialRecords, event).filter(
-    (copy) => !getEventRestriction(copy, context.findRecord('calendar', copy.calendarId)),
-  );
-  return [event, ...copies];
 }
 
 /** Validates the times in `fields`, and completes them from `base`. */

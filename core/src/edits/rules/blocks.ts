@@ -9,7 +9,7 @@ import {
 import { intervalsOverlap, toInterval } from '../../time/index.ts';
 import type { EditContext, OmissionCause } from '../editContext.ts';
 import { getEventRestriction } from './eventPermissions.ts';
-import { insertEvent, patchEvent } from './events.ts';
+import { insertEvent, listWritableCopies, patchEvent } from './events.ts';
 
 /** The task or goal that a block gives time to. */
 export function findSubject(context: EditContext, block: Block): Task | Goal | undefined {
@@ -92,7 +92,10 @@ export function approveBlock(context: EditContext, block: Block): void {
 
 function deleteBlockEvent(context: EditContext, block: Block): void {
   const event = findWritableEvent(context, block);
-  if (event) context.deleteRecord('event', event.id);
+  for (const copy of event ? listWritableCopies(context, event) : []) {
+    // A copy made in Daylark can belong to another block, or to a booking.
+    if (copy === event || copy.source === 'provider') context.deleteRecord('event', copy.id);
+  }
 }
 
 function markDismissed(context: EditContext, block: Block): void {

@@ -1,9 +1,11 @@
 import type { InferType } from 'yup';
 
+import { listEventCopies } from '../../availability/index.ts';
 import { type CalendarEvent, DomainError, type eventSchema } from '../../schemas/index.ts';
 import { addDays, isLocalDate } from '../../time/index.ts';
 import { getDefaultCalendar } from '../defaults.ts';
 import type { EditContext } from '../editContext.ts';
+import { getEventRestriction } from './eventPermissions.ts';
 
 type EventInput = InferType<typeof eventSchema>;
 type TimeField = 'start' | 'end' | 'allDay';
@@ -75,4 +77,12 @@ export function patchEvent(
     ...writeState,
     updatedAt: context.nowInstant,
   });
+}
+
+/** `event` and those of its copies on other calendars that can be changed. */
+export function listWritableCopies(context: EditContext, event: CalendarEvent): CalendarEvent[] {
+  const copies = listEventCopies(context.initialRecords, event).filter(
+    (copy) => !getEventRestriction(copy, context.findRecord('calendar', copy.calendarId)),
+  );
+  return [event, ...copies];
 }

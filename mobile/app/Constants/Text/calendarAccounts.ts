@@ -106,17 +106,14 @@ export const CALENDAR_ACCOUNTS_TEXT = {
     title: 'Disconnect this account?',
     formatText: (name: string) =>
       `Events from ${name} leave Daylark and stop counting as busy. Nothing is deleted from the calendars themselves.`,
+    formatUndelivered: (count: number) =>
+      `Your changes to ${count === 1 ? '1 event' : `${count} events`} haven’t reached this account yet, and won’t while it’s disconnected.`,
     formatDone: (name: string) => `${name} is disconnected`,
   },
   writes: {
     formatFailed: (title: string, calendar: string) => `Couldn’t save “${title}” to ${calendar}.`,
-    formatOverridden: (title: string, calendar: string) =>
-      `“${title}” changed in ${calendar} first, so your edit wasn’t kept.`,
-    formatDeleted: (title: string, calendar: string) =>
-      `“${title}” was deleted in ${calendar}, so your edit wasn’t saved.`,
     formatRemaining: (count: number) => (count > 0 ? ` (${count} more)` : ''),
     review: 'Review',
-    acknowledge: 'Got it',
     sheetTitle: 'This change didn’t arrive',
     retry: 'Try again',
     discard: 'Discard my change',

@@ -50,8 +50,17 @@ export const SCHEDULE_TEXT = {
   },
   write: {
     pending: (calendar: string): string => `Saved in Daylark, and on its way to “${calendar}”.`,
-    overridden: (calendar: string): string =>
-      `This event changed in “${calendar}” first, so your edit wasn’t kept.`,
+    overridden: {
+      update: (title: string, version: string): string =>
+        version
+          ? `“${title}” changed elsewhere first, so your version wasn’t kept: ${version}.`
+          : `“${title}” changed elsewhere first, so your edit wasn’t kept.`,
+      delete: (title: string): string => `“${title}” changed elsewhere, so it wasn’t deleted.`,
+      create: (title: string, version: string): string =>
+        `“${title}” was deleted in its calendar, so your edit wasn’t saved${version && `: ${version}`}.`,
+    },
+    reapply: { update: 'Use my version', delete: 'Delete anyway', create: 'Add it back' },
+    noLocation: 'no place',
     failed: {
       create: (calendar: string): string =>
         `Couldn’t add this to “${calendar}”. Discard keeps it in Daylark only.`,
@@ -63,6 +72,14 @@ export const SCHEDULE_TEXT = {
     retry: 'Retry',
     discard: 'Discard',
     acknowledge: 'Got it',
+  },
+  copies: {
+    writable: 'Also in this calendar',
+    readOnly: 'Also in this calendar, as a read-only copy',
+    changeTitle: 'Change this event?',
+    confirmChange: 'Change it',
+    formatUnchanged: (calendar: string): string =>
+      `The copy in “${calendar}” stays as it is, since Daylark can’t change it.`,
   },
   deleteEventTitle: 'Delete this event?',
   deleteEventText: (title: string): string => `“${title}” will be removed from your calendar.`,

@@ -7,6 +7,7 @@ import {
   listStaleAccounts,
   type RecordSet,
 } from '@daylark/core';
+import { isOverridden } from '@Features/Events/OverriddenEditBanner';
 import { useNow } from '@Hooks/useNow';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useNavigation } from '@react-navigation/native';
@@ -24,7 +25,7 @@ const TEXT = CALENDAR_ACCOUNTS_TEXT.stale;
 function listWriteProblems(events: RecordSet['event']): CalendarEvent[] {
   return filterRecords(
     events,
-    ({ writeStatus }) => writeStatus === 'failed' || writeStatus === 'overridden',
+    (event) => event.writeStatus === 'failed' || isOverridden(event),
   ).sort((left, right) => left.start.localeCompare(right.start) || left.id.localeCompare(right.id));
 }
 

@@ -1,12 +1,8 @@
 import { Banner } from '@Components/Banner';
 import { type Option, OptionSheet } from '@Components/OptionSheet';
 import { CALENDAR_ACCOUNTS_TEXT } from '@Constants/Text/calendarAccounts';
-import {
-  type CalendarEvent,
-  type EditFields,
-  isDeletedAtProvider,
-  truncateText,
-} from '@daylark/core';
+import { type CalendarEvent, type EditFields, truncateText } from '@daylark/core';
+import { OverriddenEditBanner } from '@Features/Events/OverriddenEditBanner';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
 import { type ReactElement, useState } from 'react';
@@ -14,7 +10,7 @@ import { type ReactElement, useState } from 'react';
 type WriteAction = EditFields<'resolveEventWrite'>['action'];
 
 type WriteProblemBannerProps = {
-  /** Its `writeStatus` is `failed` or `overridden`. */
+  /** Its write has failed or was overridden. */
   event: CalendarEvent;
   remainingCount: number;
 };
@@ -34,24 +30,20 @@ export function WriteProblemBanner({
   const submitEdit = useSubmitEdit();
   const calendarName = useRecordTable('calendar').get(event.calendarId)?.name ?? '';
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const isFailed = event.writeStatus === 'failed';
-  const formatConflict = isDeletedAtProvider(event) ? TEXT.formatDeleted : TEXT.formatOverridden;
-  const formatProblem = isFailed ? TEXT.formatFailed : formatConflict;
+  const suffix = TEXT.formatRemaining(remainingCount);
 
   function resolveWrite(action: WriteAction): void {
     submitEdit({ type: 'resolveEventWrite', id: event.id, fields: { action } });
   }
 
+  if (event.writeStatus !== 'failed') return <OverriddenEditBanner event={event} suffix={suffix} />;
   return (
     <>
       <Banner
-        tone={isFailed ? 'error' : 'info'}
-        text={
-          formatProblem(truncateText(event.title, MAX_TITLE_LENGTH), calendarName) +
-          TEXT.formatRemaining(remainingCount)
-        }
-        actionLabel={isFailed ? TEXT.review : TEXT.acknowledge}
-        onAction={() => (isFailed ? setIsSheetVisible(true) : resolveWrite('acknowledge'))}
+        tone="error"
+        text={TEXT.formatFailed(truncateText(event.title, MAX_TITLE_LENGTH), calendarName) + suffix}
+        actionLabel={TEXT.review}
+        onAction={() => setIsSheetVisible(true)}
       />
       <OptionSheet
         visible={isSheetVisible}

@@ -12,6 +12,7 @@ import {
   formatLongDate,
   getBlockSubject,
   getDurationMin,
+  listEventCopies,
   type ScheduleItem,
   toLocalDate,
 } from '@daylark/core';
@@ -47,6 +48,7 @@ export function EventDetails({ item, calendar, onOpenSubject }: EventDetailsProp
   const booking = useEventBooking(event?.id);
   const area = block && getBlockSubject(records, block).area;
   const readOnlyText = getReadOnlyText(event, records.calendar);
+  const copies = event ? listEventCopies(records, event) : [];
   const availability = item.busy ? TEXT.busy : TEXT.free;
   const summary = [
     block ? formatBlockStatus(block) : availability,
@@ -103,6 +105,16 @@ export function EventDetails({ item, calendar, onOpenSubject }: EventDetailsProp
             subtitle={TEXT.calendar}
           />
         )}
+        {copies.map((copy) => (
+          <ListRow
+            key={copy.id}
+            icon="calendar-multiple"
+            title={records.calendar.get(copy.calendarId)?.name ?? ''}
+            subtitle={
+              getReadOnlyText(copy, records.calendar) ? TEXT.copies.readOnly : TEXT.copies.writable
+            }
+          />
+        ))}
         {block && area && (
           <ListRow
             icon={block.taskId ? 'checkbox-marked-circle-outline' : 'flag-outline'}

@@ -1,12 +1,11 @@
 import { Banner } from '@Components/Banner';
-import { Button } from '@Components/Button';
 import { SCHEDULE_TEXT } from '@Constants/Text/schedule';
-import { RADIUS, SPACING } from '@Constants/Theme';
 import type { CalendarEvent, EditFields } from '@daylark/core';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
-import { createThemedStyles } from '@Utils/createThemedStyles';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+
+import { ChoiceBanner } from './ChoiceBanner';
+import { isOverridden, OverriddenEditBanner } from './OverriddenEditBanner';
 
 type WriteStatusBannerProps = { event: CalendarEvent; calendarName: string };
 
@@ -17,55 +16,23 @@ export function WriteStatusBanner({
   event,
   calendarName,
 }: WriteStatusBannerProps): ReactElement | null {
-  const styles = useStyles();
   const submitEdit = useSubmitEdit();
 
   function resolveWrite(action: EditFields<'resolveEventWrite'>['action']): void {
     submitEdit({ type: 'resolveEventWrite', id: event.id, fields: { action } });
   }
 
-  switch (event.writeStatus) {
-    case 'synced':
-      return null;
-    case 'pending':
-      return <Banner tone="info" icon="cloud-upload-outline" text={TEXT.pending(calendarName)} />;
-    case 'overridden':
-      return (
-        <Banner
-          tone="warning"
-          text={TEXT.overridden(calendarName)}
-          actionLabel={TEXT.acknowledge}
-          onAction={() => resolveWrite('acknowledge')}
-        />
-      );
-    case 'failed':
-      return (
-        <View style={styles.failure}>
-          <Banner
-            tone="error"
-            text={TEXT.failed[event.failedOperation ?? 'update'](calendarName)}
-          />
-          <View style={styles.actions}>
-            <Button
-              variant="text"
-              size="small"
-              label={TEXT.discard}
-              onPress={() => resolveWrite('discard')}
-            />
-            <Button size="small" label={TEXT.retry} onPress={() => resolveWrite('retry')} />
-          </View>
-        </View>
-      );
+  if (event.writeStatus === 'failed') {
+    return (
+      <ChoiceBanner
+        tone="error"
+        text={TEXT.failed[event.failedOperation ?? 'update'](calendarName)}
+        secondary={{ label: TEXT.discard, onPress: () => resolveWrite('discard') }}
+        primary={{ label: TEXT.retry, onPress: () => resolveWrite('retry') }}
+      />
+    );
   }
+  if (isOverridden(event)) return <OverriddenEditBanner event={event} />;
+  if (event.writeStatus !== 'pending') return null;
+  return <Banner tone="info" icon="cloud-upload-outline" text={TEXT.pending(calendarName)} />;
 }
-
-const useStyles = createThemedStyles(({ getTint }) => ({
-  failure: { borderRadius: RADIUS.card, backgroundColor: getTint('error') },
-  actions: {
-    flexDirection: 'row',
-    justifyContent: 'flex-end',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
-    paddingBottom: SPACING.sm,
-  },
-}));

@@ -45,16 +45,21 @@ async function applyWrite(
   target: NativeEvent | null,
 ): Promise<string> {
   const { id, operation, baseEvent, changedFields, calendarExternalId } = write;
+  const privacy = write.isPrivate && { isPrivate: true };
   if (!target) {
-    const details = { ...toNativeDetails(baseEvent, environment), notes: formatWriteMarker(id) };
+    const details = {
+      ...toNativeDetails(baseEvent, environment),
+      ...privacy,
+      notes: formatWriteMarker(id),
+    };
     return deviceCalendars.createEvent(calendarExternalId, details);
   }
   if (operation === 'delete') await deviceCalendars.deleteEvent(target);
   if (operation === 'update') {
-    await deviceCalendars.updateEvent(
-      target,
-      toNativeChanges(baseEvent, changedFields, environment),
-    );
+    await deviceCalendars.updateEvent(target, {
+      ...toNativeChanges(baseEvent, changedFields, environment),
+      ...privacy,
+    });
   }
   return getExternalId(target);
 }

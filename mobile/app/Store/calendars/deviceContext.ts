@@ -1,3 +1,5 @@
+import type { Calendar } from '@daylark/core';
+
 import type { DeviceCalendars, KeyValueStorage, NativeCalendar } from '../../Types/services';
 import type { DeviceEnvironment } from './deviceEvents';
 
@@ -13,6 +15,8 @@ export type DeviceContext = {
   sendRequest: SendDeviceRequest;
   deviceCalendars: DeviceCalendars;
   nativeCalendars: NativeCalendar[];
+  /** The server's records of `nativeCalendars`. */
+  calendars: Calendar[];
   environment: DeviceEnvironment;
   cacheStorage: KeyValueStorage;
   createId: () => string;

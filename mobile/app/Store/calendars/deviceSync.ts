@@ -65,6 +65,7 @@ export function createDeviceSync(options: DeviceSyncOptions): DeviceSync {
       sendRequest,
       deviceCalendars,
       nativeCalendars,
+      calendars,
       environment,
       cacheStorage,
       createId,

@@ -26,18 +26,20 @@ function splitIntoPages(events: readonly DeviceEvent[]): DeviceEvent[][] {
   return pages;
 }
 
-/** An unlisted event may have moved out of the window, so only a lookup confirms its deletion. */
+/** An unlisted event may have left the window or its calendar, so it is looked up by id. */
 async function reportMissingEvent(
   context: DeviceContext,
   calendar: Calendar,
   externalId: string,
 ): Promise<void> {
   const event = await context.deviceCalendars.findEvent(externalId);
-  if (event && (event.calendarId !== calendar.externalId || getExternalId(event) !== externalId))
-    return;
-  const nativeCalendar = getNativeCalendar(context, calendar.externalId);
+  const currentCalendar = event
+    ? context.calendars.find((candidate) => candidate.externalId === event.calendarId)
+    : calendar;
+  if (!currentCalendar || (event && getExternalId(event) !== externalId)) return;
+  const nativeCalendar = getNativeCalendar(context, currentCalendar.externalId);
   await context.sendRequest('post', 'lookups', {
-    calendarId: calendar.id,
+    calendarId: currentCalendar.id,
     events: event ? [toDeviceEvent(event, nativeCalendar, context.environment)] : [],
     deletedExternalIds: event ? [] : [externalId],
   });

@@ -50,6 +50,8 @@ export type NativeEventDetails = {
   allDay: boolean;
   timeZone: string;
   availability: 'busy' | 'free';
+  /** Removes the alarms and, on Android, marks the event private. iOS has no such setting. */
+  isPrivate?: boolean;
 };
 
 /** Reads and writes reject without permission. */

@@ -13,6 +13,7 @@ import { getUserId } from '../../http/authentication.ts';
 import { getIdParam } from '../../http/params.ts';
 import { createRateLimiter } from '../../http/rateLimiter.ts';
 import { getAccount } from '../calendars/accounts.ts';
+import { countUndeliveredEvents } from '../calendars/writeQueue.ts';
 import { CALLBACK_PATH, receiveCallback, startAuthorization } from './authorizations.ts';
 import { connectAccount } from './connectAccount.ts';
 import { disconnectAccount } from './grants.ts';
@@ -79,6 +80,14 @@ export function createCalendarSyncRouter(dependencies: Dependencies): Router {
       getAccount(tx, accountId),
     );
     response.status(201).json(account);
+  });
+
+  router.get('/v1/calendar-accounts/:id/undelivered-events', async (request, response) => {
+    const count = await runUserTransaction(dependencies, getUserId(request), async (tx) => {
+      const account = await getAccount(tx, getIdParam(request));
+      return countUndeliveredEvents(tx, account.id);
+    });
+    response.json({ count });
   });
 
   router.delete('/v1/calendar-accounts/:id', async (request, response) => {

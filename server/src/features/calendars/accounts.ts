@@ -18,6 +18,7 @@ import { loadRecords, selectRecords } from '../../db/records.ts';
 import type { UserTransaction } from '../../db/runUserTransaction.ts';
 import { executeEdit } from '../edits/executeEdit.ts';
 import { SYNC_ORIGINS } from './origins.ts';
+import { suspendWrites } from './suspendedWrites.ts';
 import { calendarAccounts, calendars, events } from './tables.ts';
 
 /** Throws `pro_required` unless the user's tier allows one more account. */
@@ -67,7 +68,7 @@ export async function restoreDefaultCalendar(tx: UserTransaction): Promise<void>
  * time. It keeps `externalId`, by which `reconcileEvents` takes it back when it is listed again.
  */
 function toKeptEventUpsert(records: RecordSet, event: CalendarEvent): RecordChange {
-  // Taking an event back would undo its undelivered edit.
+  // An event with an undelivered edit is taken back by its suspended write instead.
   const isUndelivered = event.writeStatus === 'pending' || event.writeStatus === 'failed';
   return toUpsert('event', {
     ...event,
@@ -83,6 +84,7 @@ function toKeptEventUpsert(records: RecordSet, event: CalendarEvent): RecordChan
 
 export async function removeCalendars(tx: UserTransaction, calendarIds: string[]): Promise<void> {
   if (calendarIds.length === 0) return;
+  await suspendWrites(tx, calendarIds);
   const records = await loadRecords(tx.db, tx.user.id, {
     calendar: true,
     event: inArray(events.calendarId, calendarIds),

@@ -69,7 +69,9 @@ async function planWrites(tx: UserTransaction, transition: EventTransition): Pro
   const failedWrite = await takeFailedWrite(tx, transition);
   if (previous && !isDeletedAtProvider(previous) && previous.calendarId === record?.calendarId) {
     if (failedWrite) return resolveFailedWrite(tx, failedWrite, record);
-    const isEdited = record.writeStatus === 'pending' && !hasEventFields(previous, record);
+    const isUnlinked = previous.externalId !== null && record.externalId === null;
+    const isEdited =
+      (record.writeStatus === 'pending' || isUnlinked) && !hasEventFields(previous, record);
     return isEdited ? [toUpdateWrite(previous, record)] : [];
   }
   const writes: NewWrite[] = [];
@@ -109,16 +111,16 @@ export async function queueEventWrites(
     for (const write of await planWrites(tx, transition)) {
       const { calendarId } = write.baseEvent;
       const accountId = externalCalendars.find(({ id }) => id === calendarId)?.accountId;
-      if (!accountId) continue;
       const { id: eventId, previous } = transition;
       const isCreate = write.operation === 'create';
       // A failed write's `baseEvent` can date from before the event's create completed.
       const externalId = isCreate ? null : (previous?.externalId ?? null);
       const isPrivate = isCreate && (await isBlockEvent(tx, eventId));
+      // Without an account the event is a kept one, and its write starts suspended.
       await tx.db
         .insert(eventWrites)
         .values({ ...write, userId, calendarId, externalId, eventId, isPrivate });
-      accountIds.add(accountId);
+      if (accountId) accountIds.add(accountId);
     }
   }
   return [...accountIds];

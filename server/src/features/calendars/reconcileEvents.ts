@@ -25,6 +25,7 @@ import {
 } from './externalEvents.ts';
 import { SYNC_ORIGINS } from './origins.ts';
 import { saveProviderChanges } from './saveProviderChanges.ts';
+import { isSameEvent, resumeWrites } from './suspendedWrites.ts';
 import { calendars, events, eventWrites } from './tables.ts';
 import { deleteWrites, type EventWrite, selectWrites } from './writeQueue.ts';
 
@@ -93,13 +94,12 @@ function isUnconfirmedCreate(
   );
 }
 
-/** A phone's ids are small integers that another phone reuses, so the id alone is no proof. */
 function findKeptEvent(
   { keptEvents }: StoredState,
   fields: SyncedFields,
 ): CalendarEvent | undefined {
   const event = keptEvents.get(fields.externalId);
-  return event?.title === fields.title || event?.start === fields.start ? event : undefined;
+  return event && isSameEvent(event, fields) ? event : undefined;
 }
 
 /** Returns the fields that Daylark decides, or undefined when no row needs writing. */
@@ -140,6 +140,7 @@ export async function reconcileEvents(
   listing: EventListing,
 ): Promise<ReconciliationResult> {
   const { calendarId, window } = listing;
+  await resumeWrites(tx, calendarId, listing.events);
   const state = await loadStoredState(tx, calendarId);
   const updatedAt = toInstant(tx.now);
   const providerChanges: RecordChange<'event'>[] = [];

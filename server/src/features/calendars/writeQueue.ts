@@ -1,4 +1,4 @@
-import { type EventChanges } from '@daylark/core';
+import { type EventChanges, hasChanges } from '@daylark/core';
 import { and, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
 
 import type { Queryable } from '../../db/database.ts';
@@ -16,6 +16,11 @@ export function selectWrites(tx: UserTransaction, condition: SQL): Promise<Event
     .from(eventWrites)
     .where(and(eq(eventWrites.userId, tx.user.id), condition))
     .orderBy(eventWrites.sequence);
+}
+
+/** The user did not make such a write, so its failure is not reported. */
+export function isPrivacyOnly({ operation, changedFields }: EventWrite): boolean {
+  return operation === 'update' && !hasChanges(changedFields);
 }
 
 export function combineChanges(writes: readonly EventWrite[]): EventChanges {
@@ -60,4 +65,18 @@ export async function listPendingWrites(
       (first, second) =>
         first.attemptCount - second.attemptCount || first.sequence - second.sequence,
     );
+}
+
+/** How many events have a change by the user that the account's calendars have not received. */
+export async function countUndeliveredEvents(
+  { db, user }: UserTransaction,
+  accountId: string,
+): Promise<number> {
+  const writes = await db
+    .select(getTableColumns(eventWrites))
+    .from(eventWrites)
+    .innerJoin(calendars, eq(calendars.id, eventWrites.calendarId))
+    .where(and(eq(eventWrites.userId, user.id), eq(calendars.accountId, accountId)));
+  return new Set(writes.filter((write) => !isPrivacyOnly(write)).map(({ eventId }) => eventId))
+    .size;
 }

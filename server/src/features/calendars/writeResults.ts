@@ -25,6 +25,7 @@ import {
   combineChanges,
   deleteWrites,
   type EventWrite,
+  isPrivacyOnly,
   matchWrites,
   selectWrites,
 } from './writeQueue.ts';
@@ -37,11 +38,6 @@ type WriteChain = {
   /** Undefined once the user has deleted the event or moved it to another calendar. */
   event: CalendarEvent | undefined;
 };
-
-/** The user did not make such a write, so its failure is not reported. */
-function isPrivacyOnly({ operation, changedFields }: EventWrite): boolean {
-  return operation === 'update' && !hasChanges(changedFields);
-}
 
 /** Returns undefined for a write that already has a result, so a result can be reported twice. */
 async function loadWriteChain(

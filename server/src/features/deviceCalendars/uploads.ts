@@ -1,5 +1,5 @@
-import { type DeviceEvent, DomainError, type Interval } from '@daylark/core';
-import { and, eq, gte } from 'drizzle-orm';
+import { type DeviceEvent, DomainError, type Interval, toDeletion, toUpsert } from '@daylark/core';
+import { and, eq, gte, inArray } from 'drizzle-orm';
 
 import { selectRecords } from '../../db/records.ts';
 import type { UserTransaction } from '../../db/runUserTransaction.ts';
@@ -8,8 +8,9 @@ import {
   reconcileEvents,
   type ReconciliationResult,
 } from '../calendars/reconcileEvents.ts';
+import { saveProviderChanges } from '../calendars/saveProviderChanges.ts';
 import { pruneEvents } from '../calendars/syncWindow.ts';
-import { calendars } from '../calendars/tables.ts';
+import { calendars, events } from '../calendars/tables.ts';
 import { deviceUploadPages as pages } from './tables.ts';
 
 type UploadPage = {
@@ -66,10 +67,36 @@ export async function saveUploadPage(
   if (!page.isLastPage) return { missingExternalIds: [] };
 
   const stagedPages = await tx.db.delete(pages).where(eq(pages.calendarId, calendarId)).returning();
-  const events = stagedPages.flatMap(({ eventsJson }) => JSON.parse(eventsJson) as DeviceEvent[]);
-  const result = await reconcileEvents(tx, { calendarId, window, events });
+  const listedEvents = stagedPages.flatMap(
+    ({ eventsJson }) => JSON.parse(eventsJson) as DeviceEvent[],
+  );
+  const result = await reconcileEvents(tx, { calendarId, window, events: listedEvents });
   await pruneEvents(tx, [calendarId]);
   return result;
+}
+
+/**
+ * Reassigns an event made in Daylark that the phone found on `calendarId`, and removes the copy
+ * that an upload of that calendar has imported. A phone's event ids are unique across calendars.
+ */
+async function followMovedEvent(
+  tx: UserTransaction,
+  accountId: string,
+  calendarId: string,
+  externalId: string,
+): Promise<void> {
+  const calendarIds = tx.db
+    .select({ id: calendars.id })
+    .from(calendars)
+    .where(eq(calendars.accountId, accountId));
+  const condition = and(inArray(events.calendarId, calendarIds), eq(events.externalId, externalId));
+  const matches = await selectRecords(tx.db, 'event', tx.user.id, condition);
+  const movedEvent = matches.find(({ source }) => source === 'app');
+  if (!movedEvent || movedEvent.calendarId === calendarId) return;
+  await saveProviderChanges(tx, [
+    ...matches.filter((event) => event !== movedEvent).map(({ id }) => toDeletion('event', id)),
+    toUpsert('event', { ...movedEvent, calendarId }),
+  ]);
 }
 
 /** Applies what the phone found when it looked up an upload's `missingExternalIds` by id. */
@@ -79,5 +106,8 @@ export async function saveLookupResult(
   result: LookupResult,
 ): Promise<void> {
   await assertAccountCalendar(tx, accountId, result.calendarId);
+  for (const { externalId } of result.events) {
+    await followMovedEvent(tx, accountId, result.calendarId, externalId);
+  }
   await reconcileEvents(tx, { ...result, window: EMPTY_WINDOW });
 }

@@ -72,10 +72,14 @@ export function useAccountActions(): AccountActions {
   }
 
   async function disconnectAccount({ id, name }: CalendarAccount): Promise<void> {
-    const { title, action, formatText, formatDone } = TEXT.disconnect;
-    const options = { title, text: formatText(name), confirmLabel: action, destructive: true };
-    if (!(await confirm(options))) return;
-    await api.delete(`/v1/calendar-accounts/${id}`);
+    const { title, action, formatText, formatUndelivered, formatDone } = TEXT.disconnect;
+    // Sends this phone's queue first, so that the count includes it.
+    await requestSync();
+    const path = `/v1/calendar-accounts/${id}`;
+    const { count } = (await api.get<{ count: number }>(`${path}/undelivered-events`)).data;
+    const text = count > 0 ? `${formatUndelivered(count)} ${formatText(name)}` : formatText(name);
+    if (!(await confirm({ title, text, confirmLabel: action, destructive: true }))) return;
+    await api.delete(path);
     await requestSync();
     showNotice({ text: formatDone(name) });
   }

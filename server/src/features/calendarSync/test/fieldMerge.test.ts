@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { addEditBase, type Edit, MINUTE_MS } from '@daylark/core';
 import { beforeEach, describe, expect, test } from 'vitest';
 
@@ -7,6 +9,10 @@ import { setUpSyncTests } from './setUpSyncTests.ts';
 
 const { server, advanceClock } = await setUpSyncTests();
 
+const MIGRATION_URL = new URL(
+  '../../../../migrations/0004_event_merge_and_privacy.sql',
+  import.meta.url,
+);
 const USER_TIMES = toUtcRange('10:00-11:30');
 const PROVIDER_TIMES = toUtcRange('10:00-11:00', '2027-05-17');
 
@@ -138,5 +144,25 @@ describe.each(OAUTH_PROVIDERS)('%s', (provider) => {
         ? { reminders: { useDefault: false, overrides: [] } }
         : { isReminderOn: false },
     );
+  });
+
+  test('the migration makes an upcoming block private, and keeps its provider changes', async () => {
+    await account.scheduleBlock();
+    await account.createEvent();
+    account.fake.updateEvent(account.fake.listEvents()[0].id, { isPrivate: false, title: 'Draft' });
+    const statements = (await readFile(MIGRATION_URL, 'utf8')).split('--> statement-breakpoint');
+    const backfill = statements.at(-1)?.replace('now()', "'2027-05-11'") ?? '';
+
+    await server.dependencies.database.$client.query(backfill);
+    await account.syncAccount();
+
+    expect(account.fake.listEvents()).toMatchObject([
+      { title: 'Draft', isPrivate: true },
+      { isPrivate: false },
+    ]);
+    expect(await account.listEvents()).toMatchObject([
+      { title: 'Draft', writeStatus: 'synced' },
+      {},
+    ]);
   });
 });
