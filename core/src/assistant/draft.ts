@@ -54,13 +54,10 @@ export type AnswerItem = {
   color: string | null;
 };
 
-/** What a request says about a message of open times. `label` names its recipient. */
-export type SharePrefill = { query: Partial<SlotQuery>; label?: string; slotCount?: number };
-
 /** A request that another screen serves, with the values that the screen starts with. */
 export type Handover =
   | { screen: 'replan' }
-  | { screen: 'share'; prefill: SharePrefill }
+  | { screen: 'share'; query: Partial<SlotQuery> }
   | { screen: 'goal'; fields: Pick<Goal, 'title' | 'weeklyTargetMin' | 'sessionMin' | 'windows'> };
 
 export type QueryPayload = { answer: string; items: AnswerItem[]; handover?: Handover };

@@ -22,7 +22,7 @@ function excludeUnusualStarts(candidates: SlotCandidate[]): SlotCandidate[] {
  * The slots that a new message starts with, in time order. The result is empty, although `days`
  * has slots, when each of them is too soon, held, or in the recipient's night.
  */
-export function preselectSlots(days: readonly SlotDay[], { now }: SlotSearch): Interval[] {
+export function preselectSlots(days: readonly SlotDay[], { now, query }: SlotSearch): Interval[] {
   const [firstDay] = days;
   if (!firstDay) return [];
   // `days` may have been listed before `now`.
@@ -33,6 +33,6 @@ export function preselectSlots(days: readonly SlotDay[], { now }: SlotSearch): I
       .filter((slot) => isPreselectable(slot) && slot.start >= earliestStart)
       .map((slot) => ({ slot, dayOffset }));
   });
-  const slots = selectSpreadSlots(excludeUnusualStarts(candidates), PRESELECTED_SLOT_COUNT);
+  const slots = selectSpreadSlots(excludeUnusualStarts(candidates), query.preselectionCount ?? PRESELECTED_SLOT_COUNT);
   return slots.map(({ start, end }) => ({ start, end }));
 }

@@ -17,6 +17,10 @@ export type SlotQuery = {
   /** Whether the user's days off are searched. */
   includesWeekends: boolean;
   recipientTimeZone: string | null;
+  /** Becomes the label of a new offer. */
+  recipientName?: string;
+  /** Replaces the default number of preselected slots. */
+  preselectionCount?: number;
 };
 
 export type SlotSearch = {

@@ -1,4 +1,4 @@
-import type { CalendarEvent, Goal, LimitName, LocalDate, Task } from '@daylark/core';
+import type { CalendarEvent, Goal, LimitName, LocalDate, SlotQuery, Task } from '@daylark/core';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -8,8 +8,8 @@ import type {
 export type TabParamList = {
   Home: undefined;
   Calendar: { date?: LocalDate } | undefined;
-  /** `offerId` refills that offer with fresh times; `date` searches that day. */
-  Share: { offerId?: string; date?: LocalDate } | undefined;
+  /** `offerId` refills that offer with fresh times; `date` searches that day; `query` starts a message. */
+  Share: { offerId?: string; date?: LocalDate; query?: Partial<SlotQuery> } | undefined;
   Life: undefined;
 };
 

@@ -7,7 +7,8 @@ export type Notice = { text: string; tone?: Tone; actionLabel?: string; onAction
 export type NoticeMessage = MessageOptions & { notice: Notice };
 
 const SHORT_DURATION_MS = 2500;
-const LONG_DURATION_MS = 6000;
+/** How long a notice with an action shows. */
+export const LONG_DURATION_MS = 6000;
 
 /** A notice and a sheet that appear within this time are results of the same action. */
 const SAME_ACTION_MS = 500;

@@ -65,6 +65,7 @@ export const SHARE_TEXT = {
   },
   notices: {
     refill: (label: string | null) => `Fresh times${label ? ` for ${label}` : ''}`,
+    recipient: (name: string): string => `Times for ${name}`,
     refillEffect: 'Replaces the earlier ones',
     cancelRefill: 'Cancel',
     outsideSlots: (selectedCount: number) =>

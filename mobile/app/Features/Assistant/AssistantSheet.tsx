@@ -1,7 +1,7 @@
 import { Banner } from '@Components/Banner';
 import { Sheet } from '@Components/Sheet';
 import { ASSISTANT_TEXT } from '@Constants/Text/assistant';
-import { isCompleteDraft } from '@daylark/core';
+import { type AssistantDraft, isCompleteDraft } from '@daylark/core';
 import { type ReactElement, useState } from 'react';
 
 import { AssistantHeader } from './AssistantHeader';
@@ -13,6 +13,11 @@ import { useDraftActions } from './hooks/useDraftActions';
 import { isMicrophoneProblem, ProblemView } from './ProblemView';
 import { RequestField } from './RequestField';
 import { Transcript } from './Transcript';
+
+function getFieldText(draft: AssistantDraft | undefined): { label: string; placeholder?: string } {
+  if (draft?.status !== 'pending') return ASSISTANT_TEXT.fields.request;
+  return draft.question ? ASSISTANT_TEXT.fields.answer : ASSISTANT_TEXT.fields.correction;
+}
 
 export function AssistantSheet({ assistant }: { assistant: Assistant }): ReactElement {
   const { phase, problem, conversation, voice, closeSheet } = assistant;
@@ -70,7 +75,7 @@ export function AssistantSheet({ assistant }: { assistant: Assistant }): ReactEl
       <>
         {!isFieldCollapsed && (
           <RequestField
-            isReply={Boolean(draft?.question)}
+            {...getFieldText(draft)}
             autoFocus={isConfirmable}
             value={conversation.typedText}
             onChange={conversation.setTypedText}

@@ -23,6 +23,7 @@ type DraftViewProps = {
 export function DraftView({ draft, onSend, onOpenItem, onClose }: DraftViewProps): ReactElement {
   const { answer, items = [] } = draft.actionType === 'query' ? draft.payload : {};
   const responseText = draft.message ?? draft.question ?? answer;
+  const transcript = [draft.transcript, ...draft.replies.slice(-1)].join(' … ');
   // Notices below a long card would be out of view.
   const hasLongCard = draft.actionType === 'planWeek';
   const notices = draft.notices.map((notice) => <Banner key={notice} tone="info" text={notice} />);
@@ -35,7 +36,7 @@ export function DraftView({ draft, onSend, onOpenItem, onClose }: DraftViewProps
 
   return (
     <>
-      {draft.transcript ? <Transcript text={draft.transcript} /> : null}
+      {transcript ? <Transcript text={transcript} /> : null}
       {responseText ? (
         <AppText variant="bodyStrong" color="primaryText" style={styles.response}>
           {responseText}

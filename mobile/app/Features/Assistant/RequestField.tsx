@@ -9,7 +9,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 type RequestFieldProps = {
-  isReply: boolean;
+  label: string;
+  placeholder?: string;
   autoFocus: boolean;
   value: string;
   onChange: (text: string) => void;
@@ -17,7 +18,6 @@ type RequestFieldProps = {
 };
 
 export function RequestField({
-  isReply,
   onSubmit,
   ...fieldProps
 }: RequestFieldProps): ReactElement {
@@ -32,8 +32,6 @@ export function RequestField({
     <View style={styles.row}>
       <TextField
         {...fieldProps}
-        label={isReply ? ASSISTANT_TEXT.replyLabel : ASSISTANT_TEXT.requestLabel}
-        placeholder={isReply ? undefined : ASSISTANT_TEXT.requestPlaceholder}
         maxLength={INPUT_LIMITS.assistantTextLength}
         enterKeyHint="send"
         onSubmitEditing={submitText}

@@ -13,7 +13,7 @@ export type AssistantInput = {
   choiceId?: AssistantChoice['id'];
 };
 
-/** With `draftId`, `input` answers that draft's question. */
+/** With `draftId`, `input` answers, corrects or replaces that draft. */
 export async function requestDraft(
   api: AxiosInstance,
   { text, wavFile, choiceId }: AssistantInput,

@@ -61,7 +61,7 @@ export function createOfferEdit(
 
   const offer = records.slotOffer.get(id);
   if (!offer) {
-    const label = sourceOfferId && records.slotOffer.get(sourceOfferId)?.label;
+    const label = sourceOfferId ? records.slotOffer.get(sourceOfferId)?.label : query.recipientName;
     return {
       edit: { type: 'createSlotOffer', id, fields: { ...fields, label } },
       undoEdit: { type: 'deleteSlotOffer', id, fields: {} },

@@ -12,7 +12,7 @@ import { DayList } from './Components/DayList';
 import { FilterBar } from './Components/FilterBar';
 import { FooterFrame } from './Components/FooterFrame';
 import { LinksButton, ViewButtons } from './Components/HeaderButtons';
-import { RefillBar } from './Components/RefillBar';
+import { RecipientBar } from './Components/RecipientBar';
 import { SelectedSlotList } from './Components/SelectedSlotList';
 import { Timeline } from './Components/Timeline';
 import { useShareRoute } from './hooks/useShareRoute';
@@ -22,6 +22,7 @@ export function ShareScreen(): ReactElement {
   const isNarrow = useIsNarrowScreen();
   const picker = useSlotPicker();
   const { actions, search, selection, refilledOffer, recipientCity } = picker;
+  const { recipientName } = search.query;
   const [showsTimeline, setShowsTimeline] = usePreference('shareShowsTimeline', false);
   // Null while the "Add a time" sheet is closed.
   const [addTimeRequest, setAddTimeRequest] = useState<{ date?: LocalDate } | null>(null);
@@ -52,7 +53,7 @@ export function ShareScreen(): ReactElement {
         </FooterFrame>
       }
     >
-      {refilledOffer && <RefillBar label={refilledOffer.label} onCancel={actions.resetDraft} />}
+      {(refilledOffer ?? recipientName) && <RecipientBar label={refilledOffer?.label ?? recipientName ?? null} isRefill={refilledOffer !== null} onCancel={actions.resetDraft} />}
       <FilterBar
         search={search}
         slotCount={picker.slotCount}

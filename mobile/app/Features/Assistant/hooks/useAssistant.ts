@@ -1,3 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
+import type { RootNavigation } from '@Types/navigation';
+import { openHandover } from '../openHandover';
 import { useIsOnline } from '@Hooks/useIsOnline';
 import { useOpenPaywall } from '@Hooks/useOpenPaywall';
 import { useEffect, useState } from 'react';
@@ -47,13 +50,17 @@ export function useAssistant(): Assistant {
   const isOnline = useIsOnline();
   const openPaywall = useOpenPaywall();
   const voice = useVoiceInput();
-  const conversation = useConversation();
+  const navigation = useNavigation<RootNavigation>();
+  const conversation = useConversation((handover) => {
+    setIsOpen(false);
+    openHandover(navigation, handover);
+  });
   const { draft, input, activity, sendInput, setProblem } = conversation;
   const { cancelCapture, finishCapture } = voice;
   const remainingCount = useRemainingRequests(isOpen, draft?.id);
   const phase = getPhase(voice, conversation);
-  // The answer to a question does not count against the limit.
-  const isOverLimit = remainingCount === 0 && !draft?.question;
+  // An answer or a correction does not count against the limit.
+  const isOverLimit = remainingCount === 0 && draft?.status !== 'pending';
 
   useEffect(() => {
     // The count arrives just after a hold on the tab bar has started the microphone.

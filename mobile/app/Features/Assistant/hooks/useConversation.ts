@@ -1,4 +1,4 @@
-import type { AssistantDraft, ErrorCode } from '@daylark/core';
+import type { AssistantDraft, ErrorCode, Handover } from '@daylark/core';
 import { useApiClient } from '@Hooks/useApiClient';
 import { useClient } from '@Hooks/useClient';
 import { useOpenPaywall } from '@Hooks/useOpenPaywall';
@@ -37,23 +37,27 @@ export type Conversation = ConversationState & {
   /** The text field's value. It is kept until the server accepts it, also while the sheet is closed. */
   typedText: string;
   setTypedText: (text: string) => void;
-  /** Answers the open question if there is one, and otherwise starts a new draft. */
+  /** The server decides whether `input` answers, corrects or replaces a pending draft. */
   sendInput: (input: AssistantInput) => Promise<void>;
   /** Calls `onSaved` once the change is in the app's records. */
   confirmDraft: (onSaved: (isStillShown: boolean) => void) => Promise<void>;
+  /** Keeps `resetConversation` from cancelling the draft, which the caller then resolves. */
+  detachDraft: () => void;
   setProblem: (problem: AssistantProblem | undefined) => void;
   /** Abandons any request, and cancels the pending draft. */
   resetConversation: () => void;
 };
 
-export function useConversation(): Conversation {
+export function useConversation(onHandover: (handover: Handover) => void): Conversation {
   const api = useApiClient();
   const client = useClient();
   const openPaywall = useOpenPaywall();
   const [state, setState] = useState<ConversationState>({});
   const [typedText, setTypedText] = useState('');
   const controllerRef = useRef<AbortController>(null);
-  const { draft, activity } = state;
+  // A ref, because the callback that closes the sheet after Confirm is from an earlier render.
+  const detachedDraftIdRef = useRef<string>(null);
+  const { draft } = state;
   const pendingDraft = draft?.status === 'pending' ? draft : undefined;
 
   function replaceAbortSignal(): AbortSignal {
@@ -63,24 +67,24 @@ export function useConversation(): Conversation {
   }
 
   function cancelPendingDraft(): void {
-    if (!pendingDraft || activity === 'confirming') return;
+    if (!pendingDraft || pendingDraft.id === detachedDraftIdRef.current) return;
     // A draft that stays pending writes nothing, so a failure needs no report.
     resolveDraft(api, pendingDraft.id, 'cancel').catch(() => undefined);
   }
 
   function showDraft(nextDraft: AssistantDraft): void {
-    if (pendingDraft && nextDraft.transcript === '') {
-      // An accidental hold must not discard the draft on screen.
-      setState({ draft, errorText: nextDraft.message });
-      return;
-    }
-    if (nextDraft.id !== pendingDraft?.id) cancelPendingDraft();
-    setState(nextDraft.status === 'cancelled' ? {} : { draft: nextDraft });
+    const handover = nextDraft.actionType === 'query' ? nextDraft.payload.handover : undefined;
+    setState(handover || nextDraft.status === 'cancelled' ? {} : { draft: nextDraft });
+    if (handover) onHandover(handover);
+  }
+
+  function detachDraft(): void {
+    detachedDraftIdRef.current = pendingDraft?.id ?? null;
   }
 
   async function postInput(input: AssistantInput, onLimit?: () => void): Promise<void> {
     const signal = replaceAbortSignal();
-    const draftId = pendingDraft?.question ? pendingDraft.id : undefined;
+    const draftId = pendingDraft?.id;
     setState({ draft, input, activity: 'sending' });
     try {
       showDraft(await requestDraft(api, input, { draftId, signal }));
@@ -109,12 +113,14 @@ export function useConversation(): Conversation {
     if (!pendingDraft) return;
     // Closing the sheet does not abort the write; `signal` only tells whether that happened.
     const signal = replaceAbortSignal();
+    detachDraft();
     setState({ draft, activity: 'confirming' });
     try {
       await resolveDraft(api, pendingDraft.id, 'confirm');
       await client.requestSync();
       onSaved(!signal.aborted);
     } catch (error) {
+      detachedDraftIdRef.current = null;
       const errorText = getErrorText(error);
       const refreshedDraft =
         getApiError(error)?.code === 'plan_stale' &&
@@ -130,6 +136,7 @@ export function useConversation(): Conversation {
     setTypedText,
     sendInput,
     confirmDraft,
+    detachDraft,
     setProblem: (problem) => setState((current) => ({ draft: current.draft, problem })),
     resetConversation() {
       controllerRef.current?.abort();

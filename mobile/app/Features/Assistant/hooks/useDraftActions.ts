@@ -14,6 +14,7 @@ import type { RootNavigation } from '@Types/navigation';
 import { showNotice } from '@Utils/showNotice';
 
 import type { Assistant } from './useAssistant';
+import { useConfirmDeletionDraft } from './useConfirmDeletionDraft';
 
 export type DraftActions = {
   confirmDraft: (draft: AssistantDraft) => void;
@@ -25,7 +26,9 @@ export type DraftActions = {
 };
 
 /** The actions that leave the sheet. */
-export function useDraftActions({ conversation, closeSheet }: Assistant): DraftActions {
+export function useDraftActions(assistant: Assistant): DraftActions {
+  const { conversation, closeSheet } = assistant;
+  const confirmDeletion = useConfirmDeletionDraft(assistant);
   const navigation = useNavigation<RootNavigation>();
   const { timeZone } = useUser();
   const events = useRecordTable('event');
@@ -48,14 +51,13 @@ export function useDraftActions({ conversation, closeSheet }: Assistant): DraftA
   function confirmDraft(draft: AssistantDraft): void {
     const { actionType } = draft;
     if (actionType === 'query' || !isCompleteDraft(draft)) return;
+    if (draft.actionType === 'deleteEvent') return confirmDeletion(draft.id, draft.payload);
     void conversation.confirmDraft((isStillShown) => {
       if (isStillShown) closeSheet();
       showNotice({
         text: DRAFT_TEXT.actions[actionType].saved,
-        ...(actionType !== 'deleteEvent' && {
-          actionLabel: ASSISTANT_TEXT.view,
-          onAction: () => showSavedChange(draft),
-        }),
+        actionLabel: ASSISTANT_TEXT.view,
+        onAction: () => showSavedChange(draft),
       });
     });
   }

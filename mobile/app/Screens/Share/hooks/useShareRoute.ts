@@ -25,11 +25,13 @@ function createDayRange(date: LocalDate, today: LocalDate): SlotRange {
 export function useShareRoute({
   startRefill,
   updateQuery,
+  preselectSlots,
+  resetDraft,
   refreshPreselection,
 }: DraftActions): void {
   const navigation = useNavigation<BottomTabNavigationProp<TabParamList, 'Share'>>();
   const { key: routeKey, params } = useRoute<RouteProp<TabParamList, 'Share'>>();
-  const { offerId, date } = params ?? {};
+  const { offerId, date, query } = params ?? {};
   const offer = useRecordTable('slotOffer').get(offerId ?? '');
   const today = getWorkDate(useNow(), useUser());
 
@@ -39,6 +41,15 @@ export function useShareRoute({
     if (date) updateQuery({ range: createDayRange(date, today) });
     navigation.setParams({ offerId: undefined, date: undefined });
   }, [offer, date, today, navigation, startRefill, updateQuery]);
+
+  useLayoutEffect(() => {
+    if (!query) return;
+    resetDraft();
+    updateQuery(query);
+    // Offers Undo when this replaces slots that the user had picked.
+    preselectSlots();
+    navigation.setParams({ query: undefined });
+  }, [query, navigation, resetDraft, updateQuery, preselectSlots]);
 
   useEffect(() => {
     // A stack screen above the tab does not count: Undo after sending returns to the same selected slots.

@@ -6,7 +6,7 @@ import {
   GOAL_DEFAULTS,
   type Handover,
   INPUT_LIMITS,
-  type TimeSpec,
+  type TimeSpec, truncateText,
 } from '@daylark/core';
 
 import type { Interpretation } from '../../../language/interpretation.ts';
@@ -25,11 +25,12 @@ function createShareHandover({ title, when, count }: Interpretation): Handover {
   const { date, lastDate, durationMin } = when;
   const query = {
     windows: listWindows(when),
+    recipientName: truncateText(title, INPUT_LIMITS.personNameLength) || undefined,
+    preselectionCount: count ? Math.min(count, INPUT_LIMITS.slotsPerMessage) : undefined,
     ...(date && { range: createCustomRange(date, countDaysBetween(date, lastDate ?? date) + 1) }),
     ...(durationMin && { durationMin: clampValue(durationMin, INPUT_LIMITS.slotDurationMin) }),
   };
-  const slotCount = count && Math.min(count, INPUT_LIMITS.slotsPerMessage);
-  return { screen: 'share', prefill: { query, label: title || undefined, slotCount } };
+  return { screen: 'share', query };
 }
 
 /** With a `count` the length is that of one session, and without one it is the weekly total. */
