@@ -46,7 +46,11 @@ test('an event that a copy cannot replace is deleted only after Undo has gone', 
   const account = await openApp({
     async seed(account) {
       const goal = await account.createGoal({ title: 'Swim', weeklyTargetMin: 60, sessionMin: 60 });
-      const block = { id: randomUUID(), start: '2027-05-12T08:00:00Z', end: '2027-05-12T09:00:00Z' };
+      const block = {
+        id: randomUUID(),
+        start: '2027-05-12T08:00:00Z',
+        end: '2027-05-12T09:00:00Z',
+      };
       await account.submitEdit('scheduleBlocks', { goalId: goal.id, blocks: [block] }, block.id);
     },
   });

@@ -33,6 +33,9 @@ export function preselectSlots(days: readonly SlotDay[], { now, query }: SlotSea
       .filter((slot) => isPreselectable(slot) && slot.start >= earliestStart)
       .map((slot) => ({ slot, dayOffset }));
   });
-  const slots = selectSpreadSlots(excludeUnusualStarts(candidates), query.preselectionCount ?? PRESELECTED_SLOT_COUNT);
+  const slots = selectSpreadSlots(
+    excludeUnusualStarts(candidates),
+    query.preselectionCount ?? PRESELECTED_SLOT_COUNT,
+  );
   return slots.map(({ start, end }) => ({ start, end }));
 }

@@ -18,8 +18,8 @@ const CLAUSE_BOUNDARY_PATTERN = regex`(?<!\b(?:dr|mrs?|ms|prof|st))[.!;] |(?:,? 
 const STATEMENT_PATTERN = /^(?:i'm|i am|i feel|(?:i|it|that) was)\b/i;
 const PRONOUN_PATTERN = /\b(?:it|them|that$)\b(?!')/i;
 
-function parseClause(text: string, { now, timeZone }: Utterance): Clause {
-  const utterance = parseUtterance(text, { now, timeZone });
+function parseClause(text: string, userTime: Utterance): Clause {
+  const utterance = parseUtterance(text, userTime);
   const maskedText = maskSpans(utterance.text, utterance.mentions);
   const when = readTimeSpec(utterance).spec;
   const cue = findEarliestCue(maskedText);

@@ -10,7 +10,7 @@ const QUOTATION_TOKEN = '\ufffc';
 export function parseUtterance(input: string, userTime: UserTime): Utterance {
   const today = toLocalDate(userTime.now, userTime.timeZone);
   const text = normalizeText(input.replace(QUOTATION_PATTERN, QUOTATION_TOKEN), today);
-  return { ...userTime, text, mentions: findMentions(text, today) };
+  return { ...userTime, text, mentions: findMentions(text, today, userTime) };
 }
 
 /** `utterance` without the words that `pattern` matches. */

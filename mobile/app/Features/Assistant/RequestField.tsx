@@ -17,10 +17,7 @@ type RequestFieldProps = {
   onSubmit: (text: string) => void;
 };
 
-export function RequestField({
-  onSubmit,
-  ...fieldProps
-}: RequestFieldProps): ReactElement {
+export function RequestField({ onSubmit, ...fieldProps }: RequestFieldProps): ReactElement {
   const styles = useStyles();
   const text = fieldProps.value.trim();
 

@@ -53,7 +53,13 @@ export function ShareScreen(): ReactElement {
         </FooterFrame>
       }
     >
-      {(refilledOffer ?? recipientName) && <RecipientBar label={refilledOffer?.label ?? recipientName ?? null} isRefill={refilledOffer !== null} onCancel={actions.resetDraft} />}
+      {(refilledOffer ?? recipientName) && (
+        <RecipientBar
+          label={refilledOffer?.label ?? recipientName ?? null}
+          isRefill={refilledOffer !== null}
+          onCancel={actions.resetDraft}
+        />
+      )}
       <FilterBar
         search={search}
         slotCount={picker.slotCount}

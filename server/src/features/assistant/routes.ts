@@ -59,7 +59,8 @@ async function prepareDraftWrite(
 
   const { requestInterpreter, clock } = dependencies;
   const text = typedText || (await transcribeUpload(dependencies, request));
-  const userTime = { now: clock.now(), timeZone: (await loadUser(dependencies, request)).timeZone };
+  const { timeZone, dateOrder } = await loadUser(dependencies, request);
+  const userTime = { now: clock.now(), timeZone, dateOrder };
   if (draftId) {
     const reply = await requestInterpreter.interpretReply(text, userTime);
     return async (tx) => {

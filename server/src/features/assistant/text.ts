@@ -52,7 +52,9 @@ export const TEXT = {
     'I heard more than one time, and I add one thing at a time. Only this will be saved.',
   oneOccurrence: 'Only this occurrence changes, not the ones on other days.',
   attendees: 'The other attendees will be told.',
-  otherTimeZone: 'I read the time in your own time zone.',
+  otherTimeZone: (zoneTime: string, userTime: string): string =>
+    `${zoneTime} is ${userTime} your time.`,
+  unknownTimeZone: 'I read the time in your own time zone.',
   pastTime: 'This time has already passed.',
   heldTime: 'You’re holding some of this time for an offer you sent.',
   calendarNotFound: (name: string, calendarName: string): string =>

@@ -1,12 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
-import type { RootNavigation } from '@Types/navigation';
-import { openHandover } from '../openHandover';
 import { useIsOnline } from '@Hooks/useIsOnline';
 import { useOpenPaywall } from '@Hooks/useOpenPaywall';
+import { useNavigation } from '@react-navigation/native';
+import type { RootNavigation } from '@Types/navigation';
 import { useEffect, useState } from 'react';
 import { Keyboard, type PressableProps } from 'react-native';
 
 import type { CaptureResult } from '../audio/startClipCapture';
+import { openHandover } from '../openHandover';
 import { type AssistantProblem, type Conversation, useConversation } from './useConversation';
 import { useRemainingRequests } from './useRemainingRequests';
 import { useVoiceInput, type VoiceInput } from './useVoiceInput';

@@ -20,9 +20,11 @@ export function RecipientBar({ label, isRefill, onCancel }: RecipientBarProps): 
         <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {isRefill ? TEXT.refill(label) : TEXT.recipient(label ?? '')}
         </AppText>
-        {isRefill && <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {TEXT.refillEffect}
-        </AppText>}
+        {isRefill && (
+          <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            {TEXT.refillEffect}
+          </AppText>
+        )}
       </View>
       <Button variant="text" size="small" label={TEXT.cancelRefill} onPress={onCancel} />
     </Card>

@@ -22,8 +22,10 @@ function correctTime(
   known: TimeSpec,
   { payload }: Resolution,
   { when, shiftMin = 0 }: Reply,
-  timeZone: string,
+  userTimeZone: string,
 ): TimeSpec {
+  // After "3pm ET", "make it 4" is in that zone too.
+  const timeZone = known.timeZone ?? userTimeZone;
   const { due, start = due, end, before } = payload as Partial<MovePayload & TaskPayload>;
   if (!start || isDateOnly(start))
     return mergeTimeSpecs({ ...known, date: start ?? undefined }, when);
@@ -37,6 +39,7 @@ function correctTime(
   const keepsDate = before && date === getDueDate(before.start, timeZone);
   return {
     date: keepsDate ? undefined : date,
+    timeZone: known.timeZone,
     // A part of the day alone ("in the morning") drops the hour, so Lark asks for one.
     ...(!when.dayPart && { time: { minuteOfDay: toMinuteOfDay(wallTime), isExact: true } }),
     durationMin: end

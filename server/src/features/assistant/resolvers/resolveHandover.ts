@@ -6,7 +6,8 @@ import {
   GOAL_DEFAULTS,
   type Handover,
   INPUT_LIMITS,
-  type TimeSpec, truncateText,
+  type TimeSpec,
+  truncateText,
 } from '@daylark/core';
 
 import type { Interpretation } from '../../../language/interpretation.ts';

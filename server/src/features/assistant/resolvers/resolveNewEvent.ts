@@ -28,9 +28,6 @@ import { createDayQuestion, listSlotChoices } from './timeQuestion.ts';
 const ALL_DAY_TITLE_PATTERN =
   /\b(?:birthday|anniversary|holiday|vacation|trip|(?:day|time) off|out of (?:the )?office|(?:annual|paid|sick|parental) leave)\b/i;
 
-const TIME_ZONE_PATTERN =
-  /\b(?:[ecmp][sd]t|gmt|utc|bst|ces?t|ist|(?:eastern|central|mountain|pacific|uk|their|his|her) time)\b/i;
-
 export function createTitleQuestion(text: string, titles: string[]): Question {
   return {
     text,
@@ -121,7 +118,7 @@ export function resolveNewEvent(request: Interpretation, context: ResolutionCont
   const question = findQuestion(interpretation, context);
   const { conflicts = [], notices = [] } =
     times && !question ? checkEventTimes(context, times) : {};
-  if (TIME_ZONE_PATTERN.test(title)) notices.push(TEXT.otherTimeZone);
+  if (/\b(?:their|his|her) time\b/i.test(title)) notices.push(TEXT.unknownTimeZone);
   if (recurrence) notices.push(TEXT.repeatingEvent(recurrence));
   else if (interpretation.isBulk) notices.push(TEXT.severalTimes);
   if (calendarName && !namedCalendar)

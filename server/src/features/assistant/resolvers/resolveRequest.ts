@@ -1,4 +1,12 @@
-import { INPUT_LIMITS } from '@daylark/core';
+import {
+  type EventPayload,
+  formatTime,
+  formatZoneTime,
+  getUser,
+  INPUT_LIMITS,
+  resolveStart,
+  type TaskPayload,
+} from '@daylark/core';
 
 import type { Interpretation } from '../../../language/interpretation.ts';
 import { TEXT } from '../text.ts';
@@ -58,6 +66,25 @@ function resolveAction(interpretation: Interpretation, context: ResolutionContex
   }
 }
 
+/** Gives both times when the request names another time zone. */
+function addZoneNotice(
+  resolution: Resolution,
+  { title, when }: Interpretation,
+  { records, now }: ResolutionContext,
+): Resolution {
+  const user = getUser(records);
+  if (!when.time || !when.timeZone || when.timeZone === user.timeZone) return resolution;
+  const { due, start = due } = resolution.payload as Partial<EventPayload & TaskPayload>;
+  const time = start
+    ? Date.parse(start)
+    : resolveStart(when.time, when, { now, timeZone: user.timeZone, title });
+  const notice = TEXT.otherTimeZone(
+    formatZoneTime(time, when.timeZone, user),
+    formatTime(time, user),
+  );
+  return { ...resolution, notices: [notice, ...(resolution.notices ?? [])] };
+}
+
 /** Turns an interpretation into a proposed change, an answer or a question. It writes nothing. */
 export function resolveRequest(request: Interpretation, context: ResolutionContext): Resolution {
   const interpretation = applyFallback(request, context);
@@ -68,7 +95,8 @@ export function resolveRequest(request: Interpretation, context: ResolutionConte
   }
   const resolution = resolveAction(interpretation, context);
   const question = findDateQuestion(context, when);
-  if (!question || resolution.message) return resolution;
+  if (resolution.message) return resolution;
+  if (!question) return addZoneNotice(resolution, interpretation, context);
   return resolution.actionType === 'query'
     ? { actionType: 'query', payload: {}, question }
     : { ...resolution, question };

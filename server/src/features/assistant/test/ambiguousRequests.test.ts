@@ -4,6 +4,7 @@ import { buildRecords, buildTask } from '../../../../../core/test/builders.ts';
 import { buildMayEvent, describeResolution, resolveText } from './sampleWeek.ts';
 
 const records = buildRecords({
+  user: { clockFormat: '24h' },
   event: [
     buildMayEvent('Lunch with Sam', 12, '12:00-13:00'),
     buildMayEvent('Essay workshop', 13, '10:00-11:00'),
@@ -54,6 +55,36 @@ it.each([
   );
 });
 
+describe('on Monday 8 March in London', () => {
+  const resolveInMarch = (text: string) =>
+    resolveText(text, { records, now: Date.parse('2027-03-08T09:00:00Z') });
+
+  it.each([
+    ['Dentist on 4/5 at 10am', 'Dentist | 05-04 10:00 to 11:00'],
+    ['Call with Dana tomorrow at 3pm EST', 'Call with Dana | 03-09 20:00 to 21:00'],
+    ['Remind me to buy 3/4 inch screws', 'Buy 3/4 inch screws'],
+    ['Q3 planning Friday at 2', 'Q3 planning | 03-12 14:00 to 15:00'],
+    ['Black Friday planning tomorrow at 2', 'Black Friday planning | 03-09 14:00 to 15:00'],
+  ])('reads "%s" as %s', (text, expected) => {
+    expect(describeResolution(resolveInMarch(text))).toBe(expected);
+  });
+
+  it.each([
+    'Call with Dana tomorrow at 3pm EST',
+    'Remind me to call Dana tomorrow at 3pm ET',
+    'Move the haircut to tomorrow at 3pm ET',
+    'Am I free Tuesday at 3pm ET?',
+  ])('gives both times for "%s"', (text) => {
+    expect(resolveInMarch(text).notices).toEqual(['15:00 in New York is 20:00 your time.']);
+  });
+
+  it('answers about the user’s own hour', () => {
+    expect(resolveInMarch('Am I free Tuesday at 3pm ET?').payload.answer).toBe(
+      'You’re free tomorrow, 20:00–21:00.',
+    );
+  });
+});
+
 describe('a deletion', () => {
   it.each(['Delete the task Essay', 'Delete essay'])('"%s" means the task', (text) => {
     expect(resolveText(text, { records }).payload.items).toMatchObject([
@@ -100,7 +131,11 @@ describe('a hand-over', () => {
   it.each([
     [
       'send Dana three times next week',
-      { recipientName: 'Dana', preselectionCount: 3, range: { firstDate: '2027-05-17', lastDate: '2027-05-23' } },
+      {
+        recipientName: 'Dana',
+        preselectionCount: 3,
+        range: { firstDate: '2027-05-17', lastDate: '2027-05-23' },
+      },
     ],
     [
       'share my availability with Lee for Friday afternoon',

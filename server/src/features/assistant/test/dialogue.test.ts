@@ -30,6 +30,7 @@ describe('a correction', () => {
     ['lunch with Sam at 1', 'not 1, 2', 'Lunch with Sam', '05-11T14:00', '05-11T15:00'],
     ['lunch with Sam at 1', 'No, lunch at 2', 'Lunch with Sam', '05-11T14:00', '05-11T15:00'],
     ['call Friday at 7pm', 'can you change it to 8?', 'Call', '05-14T20:00', '05-14T21:00'],
+    ['call Friday at 3pm ET', 'make it 4', 'Call', '05-14T20:00', '05-14T21:00'],
     ['call at 8am', 'make it ten', 'Call', '05-12T10:00', '05-12T11:00'],
     ['workshop Friday 2 to 4', '3 would be better', 'Workshop', '05-14T15:00', '05-14T17:00'],
   ])('amends "%s" with "%s"', async (request, text, title, start, end) => {
@@ -118,6 +119,14 @@ it.each(['cancel the dentist', 'lunch tomorrow', 'lunch at 1'])(
     expect(body).toMatchObject({ actionType: 'createEvent', payload: { title: 'Yoga' } });
   },
 );
+
+it.each([
+  ['dayFirst', '2027-07-06T10:00:00.000Z'],
+  ['monthFirst', '2027-06-07T10:00:00.000Z'],
+] as const)('reads a numeric date in the account’s order, %s', async (dateOrder, start) => {
+  const { requestDraft } = await createAssistantAccount(server, { dateOrder });
+  expect((await requestDraft('dentist on 6/7 at 10am')).payload).toMatchObject({ start });
+});
 
 it('keeps the draft when a new request is over the daily limit', async () => {
   for (let count = 0; count < 4; count += 1) await account.requestDraft('what’s left today');
