@@ -3,6 +3,7 @@ import { parseWeekday, regex, WRITTEN_WEEKDAY } from '@daylark/core';
 import type { DateReference } from '../dates/createDateResolver.ts';
 import { DUE_CUE, RELEASE_CUE, SUBMIT_VERB, WORK_NOUN, WORK_NUMBER } from '../lexicon.ts';
 import type { Passage } from '../passages/passage.ts';
+import { applyRevision, separateMovedDates } from './applyRevision.ts';
 import { buildTitle, countWords, expandNumberList, toSingular } from './buildTitle.ts';
 import { formatSourceLine } from './formatSourceLine.ts';
 import { isEventClause } from './isEventClause.ts';
@@ -25,6 +26,8 @@ export type Candidate = ItemTime & {
   reference: DateReference;
   /** False when the date comes from a row or a heading. */
   hasOwnDate: boolean;
+  /** Whether the document says that the work has moved to this date. */
+  isRevised: boolean;
   isEvent: boolean;
   sourceLine: string;
   page: number;
@@ -59,7 +62,7 @@ function readHeadingTitle(heading: string): string | null {
 
 /** Shares a predicate across a list: "HW 1 and Lab 2 due", "Due: HW 1, Lab 2". */
 function parseClauses(clauses: Clause[], passage: Passage): (Statement | null)[] {
-  const statements = clauses.map(({ text }) => parseClause(text, passage.role));
+  const statements = clauses.map(({ text }) => parseClause(text, passage));
   const sharePredicate = (index: number, sourceIndex: number): void => {
     const [statement, source] = [statements[index], statements[sourceIndex]];
     if (!statement || statement.kind === 'event' || source?.kind !== 'deadline') return;
@@ -121,28 +124,30 @@ function pairTitles(
   });
 }
 
-/** Only an event takes its row's time, since the hour of a class is not that of a deadline. */
+/** A deadline takes its row's time only from a due date, since the hour of a class is not its own. */
 function readTiming(
   { title, clause, ...ownTime }: ItemTime & { title: string; clause: string },
-  rowTimeText = '',
+  { rowTimeText = '', hasDueDate }: Pick<Passage, 'rowTimeText' | 'hasDueDate'>,
 ): ItemTime & Pick<Candidate, 'isEvent'> {
   const rowText = tokenizeDates(rowTimeText.slice(0, MAX_SENTENCE_LENGTH));
   const eventTime = ownTime.time ? ownTime : findItemTime(rowText.text, rowText);
   const isEvent = isEventClause({ title, time: eventTime.time }, clause);
-  return { ...(isEvent ? eventTime : ownTime), isEvent };
+  return { ...(isEvent || hasDueDate ? eventTime : ownTime), isEvent };
 }
 
 /** Finds each piece of work in `passage` that has a date of its own or inherits one. */
 export function findCandidates(passage: Passage): Candidate[] {
   const listsWork = passage.role === 'due' || passage.role === 'work';
   if (!listsWork && !RELEVANT_TEXT.test(passage.text)) return [];
-  const tokenized = tokenizeDates(passage.text.slice(0, MAX_PASSAGE_LENGTH));
+  const tokenized = tokenizeDates(separateMovedDates(passage.text).slice(0, MAX_PASSAGE_LENGTH));
   if (!passage.contextDate && !HAS_DATE.test(tokenized.text)) return [];
 
   const candidates: Candidate[] = [];
   let antecedent = readHeadingTitle(passage.heading);
   for (const sentence of splitSentences(tokenized.text)) {
-    const clauses = splitClauses(completeOrdinals(sentence.slice(0, MAX_SENTENCE_LENGTH)));
+    const text = sentence.slice(0, MAX_SENTENCE_LENGTH);
+    const revisedText = applyRevision(text);
+    const clauses = splitClauses(completeOrdinals(revisedText ?? text));
     const sourceLine = formatSourceLine(restoreTokens(sentence, tokenized), passage.sourcePrefix);
     for (const [index, statement] of parseClauses(clauses, passage).entries()) {
       const title: string | null = statement?.title ?? antecedent;
@@ -154,9 +159,10 @@ export function findCandidates(passage: Passage): Candidate[] {
       const references = hasOwnDate ? ownDates : listInheritedDates(statement, clause, passage);
       const ownTime = findItemTime(statement.dateText, tokenized);
       const fields = {
-        ...readTiming({ ...ownTime, title, clause }, hasOwnDate ? '' : passage.rowTimeText),
+        ...readTiming({ ...ownTime, title, clause }, hasOwnDate ? {} : passage),
         kind: statement.kind,
         hasOwnDate,
+        isRevised: revisedText !== null,
         sourceLine,
         page: passage.page,
       };

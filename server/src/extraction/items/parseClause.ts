@@ -9,7 +9,7 @@ import {
   SUBMIT_VERB,
   WORK_PHRASE_START,
 } from '../lexicon.ts';
-import type { PassageRole } from '../passages/passage.ts';
+import type { Passage } from '../passages/passage.ts';
 import { buildTitle, cleanName, countWords } from './buildTitle.ts';
 import { findEvent } from './findEvent.ts';
 import { DATE, TIME } from './tokenizeDates.ts';
@@ -27,6 +27,8 @@ export type Statement = {
   /** The part of the clause that can hold the statement's date and time. */
   dateText: string;
 };
+
+type ClauseContext = Pick<Passage, 'role' | 'isKeyDate'>;
 
 const MAX_LABEL_WORD_COUNT = 14;
 
@@ -58,7 +60,15 @@ const CONTINUED = /\b(?:continued|cont'?d?|con't)\b/i;
 const ADMINISTRATION =
   /\b(?:add\/drop|drop\/add|drop|withdraw\w*|registration|tuition|enroll?ment|pass\/fail|grades (?:are )?due)\b/i;
 /** Deadlines for a special arrangement name the work, but apply to few students. */
-const ARRANGEMENT = /\b(?:accommodations?|regrades?|deadline to request|requests? for)\b/i;
+const ARRANGEMENT = regex`
+  \b(?:accommodations?|regrades?|deadline to request|requests? (?:for|an?)|(?:notify|inform) (?:me|us|the)
+  |(?:${EVENT_NOUN}|make-?up|extension) (?:requests?|conflicts?|appeals?|petitions?))\b`;
+const CANCELLATION = regex`
+  ${WORK_PHRASE_START}[^a-z]*(?:(?:on|due|is|was|has been)[^a-z]+){0,3}cancell?ed\b`;
+/** What a list of key dates holds besides work. */
+const TERM_CALENDAR = regex`
+  \b(?:class(?:es)?|lectures?|instruction|semester|term|quarter|course|days?|weeks?|period|recess|vacation
+  |thanksgiving|easter|closed|begins?|ends?|commencement|graduation|grades|guest|review|census)\b`;
 const READING = regex`
   ^(?:optional\W+)?(?:read(?:ings?)?\b(?! (?:response|reflection|${EVENT_NOUN}))
   |review (?!of|${WORK_PHRASE_START}|#?\d\d?\b)|skim\b|ch(?:ap(?:ter)?)?s?\b|pp?\.|watch\b)
@@ -114,7 +124,7 @@ function parseRequest(text: string): Statement | null {
   };
 }
 
-function parseLabel(text: string, role: PassageRole): Statement | null {
+function parseLabel(text: string, { role, isKeyDate }: ClauseContext): Statement | null {
   const name = cleanName(text);
   const release = RELEASE.exec(text);
   const title = buildTitle(release?.index ? text.slice(0, release.index) : text);
@@ -130,7 +140,7 @@ function parseLabel(text: string, role: PassageRole): Statement | null {
     isListed &&
     countWords(textBeforeDate) <= MAX_LABEL_WORD_COUNT &&
     (role === 'work'
-      ? WORK.test(head) || SERIES_MEMBER.test(head)
+      ? WORK.test(head) || SERIES_MEMBER.test(head) || (isKeyDate && !TERM_CALENDAR.test(text))
       : DELIVERABLE_LABEL.test(head) || (HAS_DATE.test(text) && WORK.test(head) && isGraded)) &&
     !CLASSWORK.test(head) &&
     !/ will (?!be)/.test(head);
@@ -141,14 +151,19 @@ function parseLabel(text: string, role: PassageRole): Statement | null {
 }
 
 /** Reads what one clause says about a piece of work. */
-export function parseClause(text: string, role: PassageRole): Statement | null {
-  if (ARRANGEMENT.test(text) || (ADMINISTRATION.test(text) && !WORK.test(text))) return null;
+export function parseClause(text: string, context: ClauseContext): Statement | null {
+  if (
+    ARRANGEMENT.test(text) ||
+    CANCELLATION.test(text) ||
+    (ADMINISTRATION.test(text) && !WORK.test(text))
+  )
+    return null;
   const cue = DUE.exec(text);
   if (cue) return parseDeadline(text, cue);
   const request = parseRequest(text);
   if (request) return request;
   if (SCHEDULING.test(text)) return { kind: 'event', title: null, dateText: text };
-  const label = parseLabel(text, role);
+  const label = parseLabel(text, context);
   const event = label?.kind === 'deadline' ? null : findEvent(text);
   return event ? { kind: 'event', ...event } : label;
 }

@@ -7,10 +7,18 @@ import { isSameWork, parseWorkName, type WorkName } from './workNames.ts';
 export type DatedCandidate = Candidate & ResolvedDate;
 type Entry = DatedCandidate & { name: WorkName; confidence: number; epochDay: number };
 
-/** A stated deadline outranks a label, a printed date an inherited one, and a day a range. */
-function getConfidence({ kind, hasOwnDate, reference }: Candidate): number {
+/**
+ * A revised date outranks all others, a stated deadline a label, a printed date an inherited one,
+ * and a day a range.
+ */
+function getConfidence({ kind, hasOwnDate, isRevised, reference }: Candidate): number {
   const isExactDay = !reference.written.isRange || Boolean(reference.onWeekday);
-  return 3 * Number(kind !== 'label') + 2 * Number(hasOwnDate) + 2 * Number(isExactDay);
+  return (
+    8 * Number(isRevised) +
+    3 * Number(kind !== 'label') +
+    2 * Number(hasOwnDate) +
+    2 * Number(isExactDay)
+  );
 }
 
 /** Whether `entry` dates the work that `selected` dates more reliably on another day. */
@@ -25,6 +33,7 @@ function isSuperseded(entry: Entry, selected: Entry): boolean {
   }
   if (name.number !== selectedName.number) return false;
   if (name.series !== selectedName.series) return false;
+  if (selected.isRevised) return true;
   // Work without a number can recur: a "Journal" in every row.
   if (entry.kind === 'label' && (name.number || selected.kind !== 'label')) return true;
   // A row's date can stand for its whole week.

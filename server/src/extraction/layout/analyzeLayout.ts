@@ -10,6 +10,7 @@ import { normalizePage } from './normalizePage.ts';
 import { removeRunningLines } from './removeRunningLines.ts';
 import { splitPageColumns } from './splitPageColumns.ts';
 import { findHeaderRange, type Header } from './tableHeaders.ts';
+import { isWorkHeaderRow, transposeWorkTable } from './transposeWorkTable.ts';
 
 type Content = ({ kind: 'paragraph' } & Paragraph) | ({ kind: 'table' } & Table);
 /** `page` starts at 1. */
@@ -24,7 +25,15 @@ const MAX_INTERRUPTION_LINE_COUNT = 8;
 const MIN_RIGHT_EDGE = 0.75 * PAGE_WIDTH;
 
 /** Starts a region at its header row, so that a caption above it does not distort the columns. */
-function splitAtHeader(region: Region): (Region & { headerLineCount: number })[] {
+function splitAtHeader(region: Region): (Region & { headerLineCount: number; table?: Table })[] {
+  const workRowIndex = region.isTabular ? region.lines.findIndex(isWorkHeaderRow) : -1;
+  const table = workRowIndex >= 0 && transposeWorkTable(region.lines.slice(workRowIndex));
+  if (table) {
+    return [
+      ...splitAtHeader({ ...region, lines: region.lines.slice(0, workRowIndex) }),
+      { ...region, headerLineCount: 0, table },
+    ];
+  }
   const range = region.isTabular ? findHeaderRange(region.lines) : null;
   if (!range) return [{ ...region, headerLineCount: 0 }];
   return [
@@ -37,12 +46,13 @@ function readFlow(flow: Line[], rules: Rules, rightEdge: number, state: Continua
   const parts: (Table | Line[])[] = [];
   for (const region of findTableRegions(flow, rules.vertical).flatMap(splitAtHeader)) {
     const table =
-      region.isTabular &&
-      buildTable(region.lines, {
-        headerLineCount: region.headerLineCount,
-        previousHeaders: state.textLineCount > MAX_INTERRUPTION_LINE_COUNT ? [] : state.headers,
-        horizontalRules: rules.horizontal,
-      });
+      region.table ??
+      (region.isTabular &&
+        buildTable(region.lines, {
+          headerLineCount: region.headerLineCount,
+          previousHeaders: state.textLineCount > MAX_INTERRUPTION_LINE_COUNT ? [] : state.headers,
+          horizontalRules: rules.horizontal,
+        }));
     const lastPart = parts.at(-1);
     if (table) parts.push(table);
     else if (Array.isArray(lastPart)) lastPart.push(...region.lines);

@@ -1,6 +1,12 @@
 import { findMaxBy } from '../collections.ts';
 import { buildParagraphs, type Paragraph } from './buildParagraphs.ts';
-import { completeDates, findDateLines, findKeyLines, isDateColumn } from './dateColumns.ts';
+import {
+  completeDates,
+  findDateLines,
+  findKeyLines,
+  findWeekdayLines,
+  isDateColumn,
+} from './dateColumns.ts';
 import { type Column, findTableColumns } from './findTableColumns.ts';
 import { findTableRows } from './findTableRows.ts';
 import { type Box, containsX, getCenterX, type Line } from './geometry.ts';
@@ -22,16 +28,24 @@ const MIN_RULED_ROW_COUNT = 3;
 function findRows(
   lines: Line[],
   dateColumns: Column[],
-  first: Column,
+  columns: [Column, ...Column[]],
   rules: readonly Box[],
 ): number[][] {
+  const [first] = columns;
   // The leftmost date column is the key, unless another has far more dates.
   const keyColumn = findMaxBy(
     dateColumns,
     (column) => findDateLines(column).length * (column === dateColumns[0] ? 1.5 : 1),
   );
   const keyRules = rules.filter((rule) => containsX(rule, getCenterX(keyColumn ?? first)));
-  if (keyColumn) return findTableRows(lines, findKeyLines(keyColumn), keyRules);
+  if (keyColumn) {
+    // Beside a column of weeks, each weekday starts a row.
+    const keyLines = findMaxBy(
+      [findKeyLines(keyColumn), ...columns.map(findWeekdayLines)],
+      ({ length }) => length,
+    );
+    return findTableRows(lines, keyLines ?? [], keyRules);
+  }
   const ruledRows = findTableRows(lines, [], keyRules);
   if (ruledRows.length >= MIN_RULED_ROW_COUNT) return ruledRows;
   const anchors = first.fragments.flatMap((fragment, index) => (fragment ? [index] : []));
@@ -59,7 +73,12 @@ export function buildTable(lines: readonly Line[], options: TableOptions): Table
       : headerLineCount > 0 || (headers !== null && columns.length > 2);
   if (!isTable || !columns[0]) return null;
 
-  const rows = findRows(lines.slice(headerLineCount), dateColumns, columns[0], horizontalRules);
+  const rows = findRows(
+    lines.slice(headerLineCount),
+    dateColumns,
+    [columns[0], ...columns.slice(1)],
+    horizontalRules,
+  );
   return {
     headers,
     dateColumnIndexes: dateColumns.map((column) => columns.indexOf(column)),

@@ -10,6 +10,7 @@ const DAY_NUMBER = regex`^(${WEEKDAY_LABEL}?)(\d\d?(?:st|nd|rd|th)?)$`;
 const MONTH_NAME = regex`\b${MONTH}\b`;
 const DATE_PLACEHOLDER =
   /^(?:TB[ACD]|To be|Ongoing|Weekly|Various|Varies|Throughout|Exam period)\b/;
+const WEEKDAY_ONLY = regex`^(?:${WRITTEN_WEEKDAY}|[MTWRF]|Tu|Th)\.?$`;
 const MONTH_ONLY = regex`^${MONTH}\.?$`;
 
 function rewriteFragments(
@@ -76,6 +77,16 @@ export function findKeyLines(column: Column): number[] {
   return column.fragments.flatMap((fragment, index) =>
     dateLines.has(index) || DATE_PLACEHOLDER.test(fragment?.text ?? '') ? [index] : [],
   );
+}
+
+export function isWeekdayLabel(text = ''): boolean {
+  return WEEKDAY_ONLY.test(text);
+}
+
+/** The lines that hold only a weekday, if `column` is one of weekdays. */
+export function findWeekdayLines({ fragments }: Column): number[] {
+  const indexes = fragments.flatMap((box, index) => (isWeekdayLabel(box?.text) ? [index] : []));
+  return indexes.length > countWhere(fragments, Boolean) / 2 ? indexes : [];
 }
 
 export function isDateColumn(column: Column): boolean {

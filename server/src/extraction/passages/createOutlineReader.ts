@@ -147,6 +147,7 @@ export function createOutlineReader(): OutlineReader {
       text: text.slice(leadingDate?.end ?? 0),
       contextDate: dateScope && { written: dateScope.value, onWeekday: weekday },
       role: roleScope?.value ?? 'text',
+      isKeyDate: roleScope?.value === 'work' && scanWrittenDates(text).length > 0,
       heading: headingScope?.value ?? '',
       sourcePrefix:
         dateScope && (leadingDate || !ownDate)

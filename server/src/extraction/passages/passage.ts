@@ -14,6 +14,10 @@ export type Passage = {
   contextDate: DateReference | null;
   /** The cells of its table row that can hold the row's clock time. */
   rowTimeText?: string;
+  /** Whether its row's date is a due date, so that the row's time is the deadline's. */
+  hasDueDate?: boolean;
+  /** Whether it is listed under a heading such as "Important dates". */
+  isKeyDate?: boolean;
   role: PassageRole;
   /** The nearest text above that can name the subject of a bare "Due May 3". */
   heading: string;

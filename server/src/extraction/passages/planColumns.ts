@@ -12,7 +12,12 @@ import {
 } from '../lexicon.ts';
 import type { PassageRole } from './passage.ts';
 
-export type ColumnPlan = { header: string; role: PassageRole; dateColumnIndex: number | undefined };
+export type ColumnPlan = {
+  header: string;
+  role: PassageRole;
+  dateColumnIndex: number | undefined;
+  hasDueDate?: boolean;
+};
 
 const DUE_HEADER = regex`${DUE_CUE}|deliverable|submi(?:t|ssion)|(?:hand|turn)[ -]in`;
 const RELEASE_HEADER = regex`${RELEASE_CUE}|^(?:set|start|late)\b`;
@@ -78,7 +83,8 @@ export function planColumns({ headers, dateColumnIndexes, rows }: Table): Column
         (plan) =>
           (classIndexes.length === 0 || plan === plans[0]) && !COUNTER_HEADER.test(plan.header),
       );
-    if (namePlan) Object.assign(namePlan, { role: 'due', dateColumnIndex: dueIndex });
+    if (namePlan)
+      Object.assign(namePlan, { role: 'due', dateColumnIndex: dueIndex, hasDueDate: true });
   }
   return plans;
 }

@@ -1,17 +1,21 @@
 import { globalRegex, parseWeekday, regex, scanWrittenDates, WRITTEN_WEEKDAY } from '@daylark/core';
 
 import type { Cell, Table } from '../layout/buildTable.ts';
+import { isWeekdayLabel } from '../layout/dateColumns.ts';
 import { DUE_CUE, WORK_NOUN } from '../lexicon.ts';
 import { createOutlineReader } from './createOutlineReader.ts';
 import type { Passage, PassageRole } from './passage.ts';
 import { type ColumnPlan, isWorkCell, planColumns } from './planColumns.ts';
 
+type TableContext = { page: number; hasWeekDates: boolean };
+
+const MAX_DATE_CELL_LENGTH = 48;
 const WEEKDAY_HEADER = regex`^${WRITTEN_WEEKDAY}\b|(?<=due |\()${WRITTEN_WEEKDAY}\b`;
 const HEADER_FILLER = globalRegex`${DUE_CUE}|\bdates?\b|\(.*|#|(?<=\w{3})s\b`;
 const WORK_NAME = regex`\b${WORK_NOUN}(?![a-z])`;
 const SERIES_NUMBER = /^#?\d\d?(?:(?:, ?| & | and )\d\d?)?(?:$|:| due| \()/i;
 const SERIES_HEADER = regex`^(?!assignment|deliverable|milestone|task|activity)${WORK_NOUN}$`;
-const TIME_HEADER = /^(?:(?:exam|start|end|finish) )?time$|^(?:start|end|finish)s?$/i;
+const TIME_HEADER = /^(?:(?:exam|start|end|finish|due) )?time$|^(?:start|end|finish)s?$/i;
 
 function getCellText(cell: Cell = []): string {
   return cell.map(({ text }) => text).join('\n');
@@ -30,13 +34,38 @@ function addSeriesName(text: string, seriesName: string, role: PassageRole): str
 function getRowTimeText(row: Cell[], plans: ColumnPlan[], plan: ColumnPlan): string {
   const dateText = getCellText(row[plan.dateColumnIndex ?? -1]);
   const timeCells = row.filter((_, index) => TIME_HEADER.test(plans[index]?.header ?? ''));
-  return `${timeCells.map(getCellText).join(' - ')}; ${WORK_NAME.test(dateText) ? '' : dateText}`;
+  const dueHeader = plan.hasDueDate ? plans[plan.dateColumnIndex ?? -1]?.header : '';
+  return `${timeCells.map(getCellText).join(' - ')}; ${WORK_NAME.test(dateText) ? '' : dateText}; ${dueHeader}`;
 }
 
-function readCell(row: Cell[], index: number, plan: ColumnPlan, page: number): Passage[] {
+function findRowWeekday(row: Cell[]): string | undefined {
+  return row.map(getCellText).find(isWeekdayLabel);
+}
+
+/** Repeats a week's date in the rows of its later weekdays. */
+function fillWeekDates({ rows, dateColumnIndexes: [dateIndex] }: Table): Cell[][] {
+  if (dateIndex === undefined) return rows;
+  let dateCell: Cell = [];
+  return rows.map((row) => {
+    if (row[dateIndex]?.length) dateCell = row[dateIndex];
+    return findRowWeekday(row) ? row.with(dateIndex, dateCell) : row;
+  });
+}
+
+function readCell(
+  row: Cell[],
+  index: number,
+  plan: ColumnPlan,
+  { page, hasWeekDates }: TableContext,
+): Passage[] {
   const dateText = getCellText(row[plan.dateColumnIndex ?? -1]);
   const [written] = scanWrittenDates(dateText);
-  const weekdayText = WEEKDAY_HEADER.exec(plan.header)?.[0];
+  const weekdayText =
+    WEEKDAY_HEADER.exec(plan.header)?.[0] ?? (hasWeekDates ? findRowWeekday(row) : undefined);
+  const quotedDate =
+    WORK_NAME.test(dateText) || dateText.length > MAX_DATE_CELL_LENGTH
+      ? dateText.slice(written?.start, written?.end)
+      : dateText;
   const rowDate = written && { written, onWeekday: weekdayText ? parseWeekday(weekdayText) : null };
   const seriesName = plan.header.replace(HEADER_FILLER, '').trim();
   const readParagraph = createOutlineReader();
@@ -47,7 +76,8 @@ function readCell(row: Cell[], index: number, plan: ColumnPlan, page: number): P
       contextDate: passage.contextDate ?? rowDate ?? null,
       role: passage.role === 'text' ? plan.role : passage.role,
       heading: passage.heading || (WORK_NAME.test(seriesName) ? seriesName : ''),
-      sourcePrefix: passage.sourcePrefix || dateText.slice(written?.start, written?.end),
+      sourcePrefix: passage.sourcePrefix || quotedDate,
+      hasDueDate: plan.hasDueDate,
       page,
     };
   });
@@ -65,12 +95,19 @@ function readKeyedRow(row: Cell[], page: number): Passage[] | null {
 /** Gives each cell the date of its row and the role of its column. */
 export function readTablePassages(table: Table, page: number): Passage[] {
   const plans = planColumns(table);
-  return table.rows.flatMap((row) => {
+  const [dateIndex = -1] = table.dateColumnIndexes;
+  const hasWeekDates =
+    /\bweek|\bwk\b/i.test(plans[dateIndex]?.header ?? '') ||
+    table.rows.some((row) => scanWrittenDates(getCellText(row[dateIndex]))[0]?.isRange);
+  return (hasWeekDates ? fillWeekDates(table) : table.rows).flatMap((row) => {
     const keyedPassages = table.dateColumnIndexes.length === 0 ? readKeyedRow(row, page) : null;
     if (keyedPassages) return keyedPassages;
     return plans.flatMap((plan, index) => {
       const rowTimeText = getRowTimeText(row, plans, plan);
-      return readCell(row, index, plan, page).map((passage) => ({ ...passage, rowTimeText }));
+      return readCell(row, index, plan, { page, hasWeekDates }).map((passage) => ({
+        ...passage,
+        rowTimeText,
+      }));
     });
   });
 }
