@@ -107,7 +107,6 @@ export function useAcceptance(
         eventId,
         start: toInstant(slot.start),
         ...(isSuggestion && { end: toInstant(slot.end) }),
-        acceptedAt: toInstant(now),
         title: title.trim() || defaultTitle,
       };
       if (!submitEdit({ type: 'acceptSlotOffer', id: offer.id, fields })) return;

@@ -60,9 +60,13 @@ export function usePlanApproval(
     void syncRecords();
   }
 
+  // If the server omitted a block, the plan's page shows instead, and its SyncBanner names it.
+  const isFullySaved =
+    plan?.status === 'approved' && submittedBlocks?.every(({ id }) => records.block.has(id));
+
   return {
     approvePlan,
     isApproving: isSyncing,
-    approvedBlocks: !isSyncing && plan?.status === 'approved' ? submittedBlocks : null,
+    approvedBlocks: !isSyncing && isFullySaved ? submittedBlocks : null,
   };
 }
