@@ -6,7 +6,7 @@ import { expect, test, vi } from 'vitest';
 
 import { fetchRecords } from '../../../server/test/createTestServer.ts';
 import { startServerProcess } from './serverProcess.ts';
-import { createNetworkError, startTestDevice } from './testDevice.ts';
+import { setNetworkFault, startTestDevice } from './testDevice.ts';
 
 const SEED = 20270511;
 const EDIT_COUNT = 1000;
@@ -46,16 +46,6 @@ const stepArbitrary = fc.record({
   waitsForSync: fc.boolean(),
   serverFaultDelayMs: fc.nat(15),
 });
-
-function setNetworkFault(device, fault: string) {
-  device.setInterceptor(async (config, sendRequest) => {
-    if (fault === 'lostRequest') throw createNetworkError(config);
-    const response = await sendRequest();
-    if (fault === 'lostResponse') throw createNetworkError(config);
-    return response;
-  });
-  device.setConnected(fault !== 'offline');
-}
 
 /** Submits the step's edit, and applies it to `model`, the expected records by id. */
 function submitStep(device, model, { deviceIndex, entity, action, recordIndex }, text: string) {

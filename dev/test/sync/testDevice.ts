@@ -81,6 +81,16 @@ export async function startTestDevice(
   };
 }
 
+export function setNetworkFault(device, fault: string) {
+  device.setInterceptor(async (config, sendRequest) => {
+    if (fault === 'lostRequest') throw createNetworkError(config);
+    const response = await sendRequest();
+    if (fault === 'lostResponse') throw createNetworkError(config);
+    return response;
+  });
+  device.setConnected(fault !== 'offline');
+}
+
 export function listTaskTitles(records) {
   return [...records.task.values()].map(({ title }) => title).sort();
 }
