@@ -108,6 +108,7 @@ export const IMPORT_JOB: ImportJob = {
   result: null,
   createdAt: '2027-05-11T07:00:00.000Z',
   isDateOrderAmbiguous: true,
+  otherItems: [],
   items: [
     {
       title: 'Final essay',
@@ -120,6 +121,7 @@ export const IMPORT_JOB: ImportJob = {
       page: 2,
       swappedDate: '2027-07-06',
       existingTaskId: null,
+      movedTaskId: null,
     },
   ],
 };
