@@ -201,8 +201,8 @@ describe(
           .post('/v1/public/links/unknown-slug/bookings')
           .set('X-Forwarded-For', forwardedFor)
           .send({ start: new Date(), guestName: 'Sam', guestEmail: `${randomUUID()}@example.com` });
-      for (let index = 0; index < 30; index += 1) {
-        await sendBooking(`198.51.100.${index}, 192.0.2.1`).expect(404);
+      for (let index = 0; index < 300; index += 1) {
+        await sendBooking(`198.51.100.${index % 256}, 192.0.2.1`).expect(404);
       }
 
       await sendBooking('198.51.100.99, 192.0.2.1').expect(429).expect('Retry-After', /^\d+$/);

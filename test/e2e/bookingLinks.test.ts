@@ -97,15 +97,20 @@ test('a link gets a daily maximum, and all its bookings are cancelled offline', 
   openApp,
   api,
 }) => {
-  const account = await api.createAccount({ tier: 'pro' });
-  const slug = await createLink(account);
+  let slug = '';
   const listStarts = async () =>
     (await listBookableStarts(api, slug)).filter((start) => start.startsWith('2027-05-12'));
-  await bookSlot(api, slug, BOOKED_START);
-  await bookSlot(api, slug, (await listStarts()).at(-1));
-  await openApp({ account, path: '/booking-links' });
+  const account = await openApp({
+    tier: 'pro',
+    path: '/booking-links',
+    async seed(owner) {
+      slug = await createLink(owner);
+      await bookSlot(api, slug, BOOKED_START);
+      await bookSlot(api, slug, (await listStarts()).at(-1));
+    },
+  });
   await getButton(page, 'Edit').click();
-  await pickOption(page, 'Most bookings a day', '2');
+  await pickOption(page, 'Most bookings a day', /^2$/);
   await getButton(page, 'Save').click();
   await expect.poll(listStarts).toEqual([]);
 

@@ -12,6 +12,7 @@ import { runUserTransaction, type UserTransaction } from '../db/runUserTransacti
 import type { Dependencies } from '../dependencies.ts';
 import { hashText } from '../secrets.ts';
 import { getUserId } from './authentication.ts';
+import { countStoredResponse } from './limitUserRequests.ts';
 import { idempotencyKeys, type WriteResult } from './tables.ts';
 
 const KEY_HEADER = 'Idempotency-Key';
@@ -56,8 +57,10 @@ async function runWriteOnce(
 
   const result = await write(tx, request);
   // A refusal is not stored, so that the same request can succeed once its cause is removed.
-  if (result.status < 400)
+  if (result.status < 400) {
     await tx.db.insert(idempotencyKeys).values({ userId, key, requestHash, result });
+    await countStoredResponse(request, result.body);
+  }
   return result;
 }
 

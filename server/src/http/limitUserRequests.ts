@@ -37,6 +37,14 @@ function getJsonByteCount(request: Request): number {
   return request.is('json') ? Buffer.byteLength(JSON.stringify(request.body)) : 0;
 }
 
+const byteLimitersByRequest = new WeakMap<Request, RateLimiterMemory>();
+
+/** A small request can store a large response under its Idempotency-Key, so that counts too. */
+export async function countStoredResponse(request: Request, body: unknown): Promise<void> {
+  const byteCount = Buffer.byteLength(JSON.stringify(body ?? null));
+  await byteLimitersByRequest.get(request)?.penalty(getUserId(request), byteCount);
+}
+
 /** Counts in this process's memory, because a shared counter would add a query to every write. */
 export function limitWriteRate({ config }: Dependencies): RequestHandler {
   const createLimiter = (maxPoints: number): RateLimiterMemory =>
@@ -52,6 +60,7 @@ export function limitWriteRate({ config }: Dependencies): RequestHandler {
       const key = getUserId(request);
       await consumePoints(countLimiter, { key, points: 1, message });
       await consumePoints(byteLimiter, { key, points: getJsonByteCount(request), message });
+      byteLimitersByRequest.set(request, byteLimiter);
     }
     next();
   };
