@@ -117,7 +117,11 @@ test(
       { timeout: 60_000 },
     );
 
-    const storedRecords = new Map([...serverRecords.task, ...serverRecords.event]);
+    // A deletion loses to the other device's earlier update, and the event then reports it.
+    const storedEvents = [...serverRecords.event].filter(
+      ([, { overriddenEdit }]) => overriddenEdit?.operation !== 'delete',
+    );
+    const storedRecords = new Map([...serverRecords.task, ...storedEvents]);
     expect(storedRecords.size).toBe(model.size);
     for (const [id, { fields }] of model) expect(storedRecords.get(id)).toMatchObject(fields);
 
