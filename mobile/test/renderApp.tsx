@@ -66,6 +66,7 @@ export function renderApp(records?: RecordSet) {
     device: {
       getTimeZone: () => 'Europe/London',
       getClockFormat: () => '24h',
+      getDateOrder: () => 'dayFirst',
       openSettings: jest.fn(),
     },
     share: { shareText: jest.fn(async () => 'shared' as const) },

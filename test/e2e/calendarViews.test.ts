@@ -177,7 +177,7 @@ test('an all-day event stays on its date in every view and zone', async ({ page,
     timeZone: 'America/Los_Angeles',
     seed: seedEvents(['Holiday', '2027-06-15', '2027-06-16']),
   });
-  const expected = { title: 'Holiday', date: 'Tuesday 15 June', shortDate: 'Tue 15 Jun' };
+  const expected = { title: 'Holiday', date: 'Tuesday, June 15', shortDate: 'Tue, Jun 15' };
   await expectEventOnlyOn(page, expected);
 
   // The marker shows when the change of zone has reached the app.

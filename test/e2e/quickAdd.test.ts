@@ -71,3 +71,16 @@ test('a board reads the line too', async ({ page, openApp }) => {
     .poll(() => account.listRecords('task'))
     .toMatchObject([{ title: 'Budget', due: '2027-05-12', estimateMin: 45 }]);
 });
+
+test('the date order in Settings decides what 6/7 means, and how dates show', async ({
+  page,
+  openApp,
+}) => {
+  await openApp();
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await page.getByRole('radio', { name: 'Month first' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByText('Tuesday, May 11')).toBeVisible();
+  await typeQuickAdd(page, 'Dentist 6/7');
+  await expect(page.getByRole('button', { name: 'Remove Mon, Jun 7' })).toBeVisible();
+});

@@ -24,7 +24,7 @@ export type DateMention = Span & {
   /** The words can also be part of a title: "3/4", "for Christmas". Another date outranks them. */
   isWeak?: boolean;
   /** The words count from another date, here taken as today: "the next day", "that week". */
-  relativeUnit?: 'day' | 'week';
+  isRelative?: boolean;
 };
 
 export type TimeMention = Span & { kind: 'time'; time: ClockTime };

@@ -106,7 +106,7 @@ function getField(utterance: Utterance, mention: Mention): TaskInputField | null
           mention,
           'about|re|since|(?<!(?:morning|afternoon|evening|\\d\\w*) )of',
         ) ||
-        mention.relativeUnit !== undefined ||
+        mention.isRelative === true ||
         VAGUE_DATE_PATTERN.test(text.slice(mention.start, mention.end)) ||
         // The past is what a task is about, unless it is given as the deadline.
         (/^(?:last|past|yesterday)\b(?!.* of )/i.test(text.slice(mention.start, mention.end)) &&

@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween, getWeekday, getWeekStart, isLocalDate } from '../time/dates.ts';
+import { addDays, getWeekday, isLocalDate } from '../time/dates.ts';
 import type { LocalDate } from '../time/types.ts';
 import { toLocalDate } from '../time/zones.ts';
 import { advanceToWeekday } from './calendarDates.ts';
@@ -27,35 +27,8 @@ export function alignWeekday(date: LocalDate, firstDate: LocalDate): LocalDate {
 }
 
 export function omitDates(spec: TimeSpec): TimeSpec {
-  const {
-    date,
-    lastDate,
-    isPeriod,
-    isWeekday,
-    conflictingDate,
-    hasInvalidDate,
-    relativeUnit,
-    ...rest
-  } = spec;
+  const { date, lastDate, isPeriod, isWeekday, conflictingDate, hasInvalidDate, ...rest } = spec;
   return rest;
-}
-
-/** Counts "the next day" or "Friday that week" from `baseDate`. Other dates are unchanged. */
-export function rebaseDates(
-  { relativeUnit, ...spec }: TimeSpec,
-  today: LocalDate,
-  baseDate: LocalDate,
-): TimeSpec {
-  if (!relativeUnit || !spec.date) return spec;
-  const dayCount =
-    relativeUnit === 'day'
-      ? countDaysBetween(today, baseDate)
-      : countDaysBetween(getWeekStart(today), getWeekStart(baseDate));
-  return {
-    ...spec,
-    date: addDays(spec.date, dayCount),
-    lastDate: spec.lastDate && addDays(spec.lastDate, dayCount),
-  };
 }
 
 /** Drops the dates that name something: "prepare Monday's slides tomorrow", "Sunday roast on Saturday". */
@@ -105,7 +78,7 @@ function combineDates(
     const today = toLocalDate(utterance.now, utterance.timeZone);
     return alignWeekday(
       weekday.date,
-      !period.relativeUnit && period.date < today && today <= period.lastDate ? today : period.date,
+      !period.isRelative && period.date < today && today <= period.lastDate ? today : period.date,
     );
   }
   if (!areAdjacent(utterance, first, second)) return undefined;
@@ -143,7 +116,6 @@ export function readDates(utterance: Utterance): TimeReading {
   const spec = {
     date,
     ...(!combinedDate && { lastDate, isWeekday: form === 'weekday', isPeriod: form === 'period' }),
-    relativeUnit: usedMentions.find(({ relativeUnit }) => relativeUnit)?.relativeUnit,
     conflictingDate: findConflictingDate(utterance.text, usedMentions, date),
     ...readBound(utterance.text, first),
   };

@@ -142,8 +142,8 @@ const DATE_RULES: DateRule[] = [
     (today, direction, unit, leadingUnit, trailingDirection) => {
       const offset = OFFSETS[direction || trailingDirection] ?? 0;
       return (unit || leadingUnit) === 'day'
-        ? { date: addDays(today, offset), form: 'day', relativeUnit: 'day' }
-        : { ...getPeriod(today, 'week', offset), relativeUnit: 'week' };
+        ? { date: addDays(today, offset), form: 'day', isRelative: true }
+        : { ...getPeriod(today, 'week', offset), isRelative: true };
     },
   ],
   [

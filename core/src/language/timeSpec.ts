@@ -25,8 +25,6 @@ export type TimeSpec = {
   allDay?: boolean;
   /** The zone in which `date`, `time` and `endTime` were given: "3pm ET". */
   timeZone?: string;
-  /** `date` counts from another date, here taken as today. `rebaseDates` supplies that date. */
-  relativeUnit?: 'day' | 'week';
   repeat?: Repeat;
   /** The inclusive end of `repeat`. */
   repeatLastDate?: LocalDate;

@@ -1,8 +1,9 @@
+import { type DateFormatOptions, getDateOrder } from './dateOrder.ts';
 import { countDaysBetween, getDayOfMonth, getWeekday } from './dates.ts';
 import type { ClockFormat, Interval, LocalDate, TimeRange, WallTime, Weekday } from './types.ts';
 import { getUtcOffsetMin, toWallTime } from './zones.ts';
 
-export type TimeFormatOptions = { timeZone: string; clockFormat: ClockFormat };
+export type TimeFormatOptions = DateFormatOptions & { clockFormat: ClockFormat };
 
 export const WEEKDAY_NAMES: Readonly<Record<Weekday, string>> = {
   mon: 'Monday',
@@ -88,16 +89,49 @@ export function formatWeekday(weekday: Weekday): string {
   return WEEKDAY_NAMES[weekday].slice(0, 3);
 }
 
-/** `Tue 11 May`. */
-export function formatDate(date: LocalDate): string {
-  const { weekday, day, month } = getDateParts(date);
-  return `${formatWeekday(weekday)} ${day} ${month.slice(0, 3)}`;
+function isMonthFirst(options: DateFormatOptions | undefined): boolean {
+  return options !== undefined && getDateOrder(options) === 'monthFirst';
 }
 
-/** `Tuesday 11 May`. */
-export function formatLongDate(date: LocalDate): string {
+/** `11 May` or `May 11`. Text that belongs to no account omits `options`, and is day first. */
+export function formatDayAndMonth(date: LocalDate, options?: DateFormatOptions): string {
+  const { day, month } = getDateParts(date);
+  return isMonthFirst(options) ? `${month.slice(0, 3)} ${day}` : `${day} ${month.slice(0, 3)}`;
+}
+
+/** `Tue 11 May` or `Tue, May 11`. */
+export function formatDate(date: LocalDate, options?: DateFormatOptions): string {
+  const separator = isMonthFirst(options) ? ', ' : ' ';
+  return formatWeekday(getWeekday(date)) + separator + formatDayAndMonth(date, options);
+}
+
+/** `Tue 11 May 2027` or `Tue, May 11, 2027`. */
+export function formatDateWithYear(date: LocalDate, options?: DateFormatOptions): string {
+  return `${formatDate(date, options)}${isMonthFirst(options) ? ',' : ''} ${date.slice(0, 4)}`;
+}
+
+/** `Tuesday 11 May` or `Tuesday, May 11`. */
+export function formatLongDate(date: LocalDate, options?: DateFormatOptions): string {
   const { weekday, day, month } = getDateParts(date);
-  return `${WEEKDAY_NAMES[weekday]} ${day} ${month}`;
+  return (
+    WEEKDAY_NAMES[weekday] + (isMonthFirst(options) ? `, ${month} ${day}` : ` ${day} ${month}`)
+  );
+}
+
+/** `Sat 15 May`, `15–20 May` or `28 May – 3 Jun`; month first, `May 15–20`. */
+export function formatDateRange(
+  { firstDate, lastDate }: { firstDate: LocalDate; lastDate: LocalDate },
+  options?: DateFormatOptions,
+): string {
+  if (firstDate === lastDate) return formatDate(firstDate, options);
+  const [first, last] = [
+    formatDayAndMonth(firstDate, options),
+    formatDayAndMonth(lastDate, options),
+  ];
+  if (!lastDate.startsWith(firstDate.slice(0, 7))) return `${first} – ${last}`;
+  return isMonthFirst(options)
+    ? `${first}–${getDayOfMonth(lastDate)}`
+    : `${getDayOfMonth(firstDate)}–${last}`;
 }
 
 /** `May 2027`. */
@@ -107,11 +141,15 @@ export function formatMonth(date: LocalDate): string {
 }
 
 /** `Today`, `Tomorrow`, `Yesterday` or `Tue 11 May`, with the year when it differs from today's. */
-export function formatRelativeDate(date: LocalDate, today: LocalDate): string {
+export function formatRelativeDate(
+  date: LocalDate,
+  today: LocalDate,
+  options?: DateFormatOptions,
+): string {
   const relativeName = RELATIVE_DATE_NAMES.get(countDaysBetween(today, date));
   if (relativeName) return relativeName;
   const { year } = getDateParts(date);
-  return today.startsWith(year) ? formatDate(date) : `${formatDate(date)} ${year}`;
+  return today.startsWith(year) ? formatDate(date, options) : formatDateWithYear(date, options);
 }
 
 /** `45 min`, `1h` or `5h 30m`. */

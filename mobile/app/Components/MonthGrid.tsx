@@ -8,6 +8,7 @@ import {
   type LocalDate,
   WEEK_DAY_COUNT,
 } from '@daylark/core';
+import { useUser } from '@Hooks/useUser';
 import { createThemedStyles } from '@Utils/createThemedStyles';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -49,6 +50,7 @@ export function MonthGrid({
   maxDate,
   onSelect,
 }: MonthGridProps): ReactElement {
+  const user = useUser();
   const styles = useStyles();
 
   function renderDay(date: LocalDate): ReactElement {
@@ -64,7 +66,7 @@ export function MonthGrid({
       <Touchable
         key={date}
         role="radio"
-        aria-label={formatLongDate(date)}
+        aria-label={formatLongDate(date, user)}
         aria-checked={isInRange}
         disabled={date < (minDate ?? date) || date > (maxDate ?? date)}
         onPress={() => onSelect(date)}

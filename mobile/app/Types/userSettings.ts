@@ -1,6 +1,9 @@
 import type { User, WorkWeek } from '@daylark/core';
 
-export type UserSettings = Pick<User, 'timeZone' | 'clockFormat' | keyof WorkWeek | 'planTime'>;
+export type UserSettings = Pick<
+  User,
+  'timeZone' | 'clockFormat' | 'dateOrder' | keyof WorkWeek | 'planTime'
+>;
 
 /** The props of a group of fields that Onboarding and Settings share. */
 export type UserSettingsProps = {

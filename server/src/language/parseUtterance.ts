@@ -1,6 +1,5 @@
-import { toLocalDate, type UserTime, type Utterance } from '@daylark/core';
+import { findMentions, toLocalDate, type UserTime, type Utterance } from '@daylark/core';
 
-import { findMentions } from './dates/findMentions.ts';
 import { normalizeText } from './text/normalizeText.ts';
 
 const QUOTATION_PATTERN = /["“]\s*([^"“”\s][^"“”]*)["”]/;

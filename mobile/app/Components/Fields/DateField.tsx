@@ -1,4 +1,5 @@
 import { formatRelativeDate, type LocalDate } from '@daylark/core';
+import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';
 
 import { DateSheet } from './DateSheet';
@@ -16,11 +17,12 @@ export function DateField({
   onChange,
   ...fieldProps
 }: DateFieldProps): ReactElement {
+  const user = useUser();
   return (
     <PickerField
       {...fieldProps}
       icon="calendar-blank-outline"
-      text={value && formatRelativeDate(value, today)}
+      text={value && formatRelativeDate(value, today, user)}
       onClear={clearable ? () => onChange(null) : undefined}
       renderSheet={(visibility) => (
         <DateSheet

@@ -5,9 +5,16 @@ import { ChipRow } from '@Components/ChipRow';
 import { MonthGrid } from '@Components/MonthGrid';
 import { Sheet } from '@Components/Sheet';
 import { CONTROLS_TEXT, FIELDS_TEXT } from '@Constants/Text/controls';
-import { addDays, type DateBounds, getWeekStart, type LocalDate, WEEKDAYS } from '@daylark/core';
+import {
+  addDays,
+  type DateBounds,
+  formatDateRange,
+  getWeekStart,
+  type LocalDate,
+  WEEKDAYS,
+} from '@daylark/core';
 import { useSheetDraft } from '@Hooks/useSheetDraft';
-import { formatDateRange } from '@Utils/dateRange';
+import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -46,6 +53,7 @@ export function DateRangeSheet({
   maxDayCount,
   onSelect,
 }: DateRangeSheetProps): ReactElement {
+  const user = useUser();
   const [month, setMonth] = useSheetDraft(visible, value?.firstDate ?? today);
   const [range, setRange] = useSheetDraft(visible, value);
   // The first date of a range whose last date is still to be tapped.
@@ -69,7 +77,7 @@ export function DateRangeSheet({
       title={title}
       footer={
         <Button
-          label={range ? TEXT.formatConfirm(formatDateRange(range)) : CONTROLS_TEXT.done}
+          label={range ? TEXT.formatConfirm(formatDateRange(range, user)) : CONTROLS_TEXT.done}
           disabled={!range}
           onPress={() => range && confirmRange(range)}
         />

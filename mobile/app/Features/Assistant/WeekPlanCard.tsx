@@ -40,7 +40,7 @@ export function WeekPlanCard({ plan }: { plan: WeekPlanPayload }): ReactElement 
         <Fragment key={interval.start}>
           {date !== rows[index - 1]?.date && (
             <AppText variant="caption" color="textMuted" style={index > 0 && styles.laterDate}>
-              {formatRelativeDate(date, today)}
+              {formatRelativeDate(date, today, user)}
             </AppText>
           )}
           <View style={styles.row}>

@@ -3,11 +3,15 @@ import { PromptCard } from '@Components/PromptCard';
 import { AWAY_TEXT as TEXT } from '@Constants/Text/week';
 import { addDays, type CalendarEvent, formatDate } from '@daylark/core';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
+import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';
 
 export function AwayPrompt({ event }: { event: CalendarEvent }): ReactElement {
+  const user = useUser();
   const submitEdit = useSubmitEdit();
-  const dates = [...new Set([event.start, addDays(event.end, -1)])].map((date) => formatDate(date));
+  const dates = [...new Set([event.start, addDays(event.end, -1)])].map((date) =>
+    formatDate(date, user),
+  );
 
   function answerAway(isAway: boolean): void {
     submitEdit({ type: 'answerAway', id: event.id, fields: { isAway } });

@@ -10,6 +10,7 @@ import {
   type TimeFormatOptions,
 } from '@daylark/core';
 import { HoldTile } from '@Features/Offers/HoldTile';
+import { useUser } from '@Hooks/useUser';
 import { createThemedStyles } from '@Utils/createThemedStyles';
 import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import { View } from 'react-native';
@@ -60,6 +61,7 @@ export function DayColumn({
   onPressOverflow,
   children,
 }: DayColumnProps): ReactElement {
+  const user = useUser();
   const styles = useStyles();
   const tiles = layoutColumn(day, width);
   const pageKey = `${day.date} ${width}`;
@@ -101,7 +103,7 @@ export function DayColumn({
   }
 
   return (
-    <View role="group" aria-label={formatLongDate(day.date)} style={{ width }}>
+    <View role="group" aria-label={formatLongDate(day.date, user)} style={{ width }}>
       {day.clockChange && (
         <View style={[styles.clockChange, toFrame(day.clockChange)]}>
           <AppText

@@ -9,6 +9,7 @@ import {
   type LocalDate,
 } from '@daylark/core';
 import { useTheme } from '@Hooks/useTheme';
+import { useUser } from '@Hooks/useUser';
 import { createThemedStyles } from '@Utils/createThemedStyles';
 import type { ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
@@ -36,6 +37,7 @@ export function DayStrip({
   onSelect,
   style,
 }: DayStripProps): ReactElement {
+  const user = useUser();
   const styles = useStyles();
   const { getAccent } = useTheme();
 
@@ -48,7 +50,7 @@ export function DayStrip({
           <Touchable
             key={date}
             role="radio"
-            aria-label={formatLongDate(date)}
+            aria-label={formatLongDate(date, user)}
             aria-checked={isSelected}
             onPress={() => onSelect(date)}
             style={styles.day}

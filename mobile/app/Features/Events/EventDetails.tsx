@@ -78,7 +78,7 @@ export function EventDetails({ item, calendar, onOpenSubject }: EventDetailsProp
         <ListRow
           icon="clock-outline"
           title={formatItemTime(item, user)}
-          subtitle={formatLongDate(toLocalDate(item.start, user.timeZone))}
+          subtitle={formatLongDate(toLocalDate(item.start, user.timeZone), user)}
         />
         {item.allDay && <AwaySwitch item={item} />}
         {booking && <GuestRow booking={booking} />}

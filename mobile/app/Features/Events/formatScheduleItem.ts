@@ -21,10 +21,11 @@ export function formatItemTime(
   if (firstDate === lastDate) {
     return item.allDay ? SCHEDULE_TEXT.allDay : formatTimeRange(item, options);
   }
-  if (item.allDay) return `${formatDate(firstDate)} – ${formatDate(lastDate)}`;
+  if (item.allDay) return `${formatDate(firstDate, options)} – ${formatDate(lastDate, options)}`;
   return [item.start, item.end]
     .map(
-      (time) => `${formatDate(toLocalDate(time, options.timeZone))} ${formatTime(time, options)}`,
+      (time) =>
+        `${formatDate(toLocalDate(time, options.timeZone), options)} ${formatTime(time, options)}`,
     )
     .join(' – ');
 }

@@ -24,7 +24,7 @@ const MAX_INLINE_NAME_LENGTH = 32;
 function formatDateTime(time: number, now: number, options: TimeFormatOptions): string {
   const today = toLocalDate(now, options.timeZone);
   const date = toLocalDate(time, options.timeZone);
-  const day = formatRelativeDate(date, today);
+  const day = formatRelativeDate(date, today, options);
   const isRelative = Math.abs(countDaysBetween(today, date)) <= 1;
   return TEXT.dateTime(isRelative ? day.toLowerCase() : day, formatTime(time, options));
 }

@@ -39,7 +39,7 @@ export function SessionList(props: SessionListProps): ReactElement | null {
             dashed
             color={isSelected ? color : 'textMuted'}
             icon={icon}
-            title={formatSlotDate(session, today, timeFormat.timeZone)}
+            title={formatSlotDate(session, today, timeFormat)}
             subtitle={formatTimeRange(session, timeFormat)}
             right={
               <Toggle

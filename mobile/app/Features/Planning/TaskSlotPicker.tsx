@@ -23,7 +23,7 @@ type TaskSlotPickerProps = {
 
 export function TaskSlotPicker(props: TaskSlotPickerProps): ReactElement {
   const { slots, selectedSlot, today, timeFormat, onSelect } = props;
-  const getDateText = (slot: TaskSlot): string => formatSlotDate(slot, today, timeFormat.timeZone);
+  const getDateText = (slot: TaskSlot): string => formatSlotDate(slot, today, timeFormat);
 
   function renderChip(slot: TaskSlot): ReactElement {
     const slotText = formatSlot(slot, today, timeFormat);

@@ -1,4 +1,5 @@
 import {
+  type DateFormatOptions,
   formatRelativeDate,
   formatTimeRange,
   type Interval,
@@ -8,11 +9,15 @@ import {
 } from '@daylark/core';
 
 /** `Tomorrow`. */
-export function formatSlotDate(slot: Interval, today: LocalDate, timeZone: string): string {
-  return formatRelativeDate(toLocalDate(slot.start, timeZone), today);
+export function formatSlotDate(
+  slot: Interval,
+  today: LocalDate,
+  options: DateFormatOptions,
+): string {
+  return formatRelativeDate(toLocalDate(slot.start, options.timeZone), today, options);
 }
 
 /** `Tomorrow, 09:00–10:00`. */
 export function formatSlot(slot: Interval, today: LocalDate, options: TimeFormatOptions): string {
-  return `${formatSlotDate(slot, today, options.timeZone)}, ${formatTimeRange(slot, options)}`;
+  return `${formatSlotDate(slot, today, options)}, ${formatTimeRange(slot, options)}`;
 }

@@ -23,7 +23,7 @@ export function SlotProblemCard({ problem, onRemove, onKeep }: SlotProblemCardPr
   const user = useUser();
   const { slot, status, conflicts, replacement } = problem;
   const formatSlot = (interval: Interval): string =>
-    `${formatDate(toLocalDate(interval.start, user.timeZone))}, ${formatTimeRange(interval, user)}`;
+    `${formatDate(toLocalDate(interval.start, user.timeZone), user)}, ${formatTimeRange(interval, user)}`;
 
   return (
     <Card color="warning" label={formatSlot(slot)} style={styles.card}>

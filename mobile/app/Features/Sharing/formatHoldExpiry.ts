@@ -14,6 +14,6 @@ export function formatHoldExpiry(
   options: TimeFormatOptions,
 ): string | null {
   if (slots.every(({ end }) => end <= expiry)) return null;
-  const date = formatDate(toLocalDate(expiry, options.timeZone));
+  const date = formatDate(toLocalDate(expiry, options.timeZone), options);
   return [date, formatTime(expiry, options)].map(preventLineBreaks).join(', ');
 }

@@ -24,7 +24,7 @@ export function OmittedBlocksCard({ blocks, onChange }: OmittedBlocksCardProps):
 
   function formatBlock({ title, start, cause }: OmittedBlock): string {
     const time = Date.parse(start);
-    const dateTime = `${formatDate(toLocalDate(time, user.timeZone))}, ${formatTime(time, user)}`;
+    const dateTime = `${formatDate(toLocalDate(time, user.timeZone), user)}, ${formatTime(time, user)}`;
     return `${SYNC_TEXT.omittedBlock(title, dateTime)} ${SYNC_TEXT.omissionCauses[cause]}`;
   }
 

@@ -29,7 +29,7 @@ export function ReadingChip({
   const { due, estimateMin, namedTimeZone } = task.reading;
   const dueTime = field === 'due' && due && !isDateOnly(due) ? Date.parse(due) : null;
   const dueParts = [
-    due && formatRelativeDate(getDueDate(due, user.timeZone), today),
+    due && formatRelativeDate(getDueDate(due, user.timeZone), today, user),
     dueTime && formatTime(dueTime, user),
   ];
   const label =

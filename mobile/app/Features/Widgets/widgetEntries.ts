@@ -39,7 +39,7 @@ function formatEnd({ allDay, start, end }: ScheduleItem, { user, time }: EntryCo
   if (allDay) return WIDGETS_TEXT.allDay;
   const endDate = toLocalDate(end, user.timeZone);
   const needsDate = end - start >= DAY_MS && endDate !== toLocalDate(time, user.timeZone);
-  return WIDGETS_TEXT.until(needsDate ? formatDate(endDate) : formatTime(end, user));
+  return WIDGETS_TEXT.until(needsDate ? formatDate(endDate, user) : formatTime(end, user));
 }
 
 function createBusyHeadline(item: ScheduleItem, context: EntryContext): Headline {
@@ -66,7 +66,7 @@ function createFreeHeadline({ user, today, todayItems }: EntryContext): Headline
   const title = firstItem ? text.titleUntil(formatTime(firstItem.start, user)) : text.title;
   return {
     state: 'free',
-    label: formatDate(today),
+    label: formatDate(today, user),
     title,
     detail: firstItem ? text.remaining(todayItems.length) : text.detail,
     inlineText: firstItem ? title : text.inline,
@@ -83,7 +83,7 @@ function createDoneHeadline({ user, today, tomorrowItems }: EntryContext): Headl
   const hasItems = tomorrowItems.length > 0;
   return {
     state: 'done',
-    label: formatDate(today),
+    label: formatDate(today, user),
     title: text.title,
     detail: hasItems ? text.upcoming(tomorrowItems.length) : text.detail,
     inlineText: text.title,

@@ -3,13 +3,14 @@ import {
   addDays,
   addMonths,
   countDaysBetween,
+  type DateFormatOptions,
+  formatDateRange,
   formatRelativeDate,
   getWeekStart,
   listDates,
   type LocalDate,
   WEEK_DAY_COUNT,
 } from '@daylark/core';
-import { formatDateRange } from '@Utils/dateRange';
 
 export const CALENDAR_VIEWS = ['day', 'threeDay', 'week', 'month', 'agenda'] as const;
 export type CalendarView = (typeof CALENDAR_VIEWS)[number];
@@ -38,12 +39,17 @@ export function listPeriodDates(view: CalendarView, date: LocalDate): LocalDate[
 }
 
 /** `Tomorrow`, `This week`, `17–23 May` or `31 May – 6 Jun`. */
-export function formatPeriod(view: CalendarView, date: LocalDate, today: LocalDate): string {
-  if (view === 'day') return formatRelativeDate(date, today);
+export function formatPeriod(
+  view: CalendarView,
+  date: LocalDate,
+  today: LocalDate,
+  options: DateFormatOptions,
+): string {
+  if (view === 'day') return formatRelativeDate(date, today, options);
   const firstDate = getPeriodStart(view, date);
   const isCurrent = firstDate === getPeriodStart(view, today);
   if (isCurrent && view === 'week') return TEXT.thisWeek;
   if (isCurrent && view === 'month') return TEXT.thisMonth;
   const lastDate = addDays(stepDate(view, firstDate, 1), -1);
-  return formatDateRange({ firstDate, lastDate });
+  return formatDateRange({ firstDate, lastDate }, options);
 }

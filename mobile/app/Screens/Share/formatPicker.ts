@@ -1,9 +1,12 @@
 import { SHARE_TEXT as TEXT } from '@Constants/Text/share';
 import {
   countDaysBetween,
+  type DateFormatOptions,
   DAY_WINDOWS,
   type DayWindow,
   formatDate,
+  formatDateRange,
+  formatDayAndMonth,
   formatTime,
   formatTimeRange,
   formatWeekday,
@@ -15,7 +18,6 @@ import {
   toLocalDate,
   WEEK_DAY_COUNT,
 } from '@daylark/core';
-import { formatDateRange, formatDayAndMonth } from '@Utils/dateRange';
 
 import type { PickerSlot } from './pickerDays';
 
@@ -26,8 +28,10 @@ export type SlotFormat = TimeFormatOptions & {
   showsIcons: boolean;
 };
 
-export function formatRange(range: SlotRange): string {
-  return range.preset === 'custom' ? formatDateRange(range) : TEXT.filters.ranges[range.preset];
+export function formatRange(range: SlotRange, format: DateFormatOptions): string {
+  return range.preset === 'custom'
+    ? formatDateRange(range, format)
+    : TEXT.filters.ranges[range.preset];
 }
 
 export function formatWindows(windows: readonly DayWindow[]): string {
@@ -65,7 +69,7 @@ export function formatShortRecipientTime(time: number, format: SlotFormat): stri
 export function formatSlotLabel(slot: PickerSlot, format: SlotFormat): string {
   const recipientTime = formatRecipientTime(slot.start, format);
   return [
-    formatDate(toLocalDate(slot.start, format.timeZone)),
+    formatDate(toLocalDate(slot.start, format.timeZone), format),
     formatTimeRange(slot, format),
     recipientTime && TEXT.slot.recipientTime(recipientTime),
     slot.isRecipientNight && TEXT.slot.recipientNight,
@@ -81,5 +85,5 @@ export function formatShortSlot({ start }: Interval, format: SlotFormat): string
   const date = toLocalDate(start, format.timeZone);
   const dayOffset = countDaysBetween(format.today, date);
   const isWithinWeek = dayOffset >= 0 && dayOffset < WEEK_DAY_COUNT;
-  return `${isWithinWeek ? formatWeekday(getWeekday(date)) : formatDayAndMonth(date)} ${formatTime(start, format)}`;
+  return `${isWithinWeek ? formatWeekday(getWeekday(date)) : formatDayAndMonth(date, format)} ${formatTime(start, format)}`;
 }

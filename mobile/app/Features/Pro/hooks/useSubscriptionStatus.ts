@@ -1,5 +1,11 @@
 import { PRO_TEXT } from '@Constants/Text/pro';
-import { type Entitlement, formatDate, GRANTED_PRODUCT_ID, toLocalDate } from '@daylark/core';
+import {
+  type DateFormatOptions,
+  type Entitlement,
+  formatDateWithYear,
+  GRANTED_PRODUCT_ID,
+  toLocalDate,
+} from '@daylark/core';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useUser } from '@Hooks/useUser';
 
@@ -12,12 +18,12 @@ type SubscriptionStatus = {
 
 function formatExpiry(
   { active, inTrial, expiresAt }: Entitlement,
-  timeZone: string,
+  options: DateFormatOptions,
 ): string | null {
   if (!expiresAt) return null;
   // `expiresAt` is exclusive, so an expiry at midnight belongs to the day before.
-  const date = toLocalDate(Date.parse(expiresAt) - 1, timeZone);
-  const dateText = `${formatDate(date)} ${date.slice(0, 4)}`;
+  const date = toLocalDate(Date.parse(expiresAt) - 1, options.timeZone);
+  const dateText = formatDateWithYear(date, options);
   if (!active) return PRO_TEXT.endedOn(dateText);
   return inTrial ? PRO_TEXT.trialUntil(dateText) : PRO_TEXT.activeUntil(dateText);
 }
@@ -28,6 +34,6 @@ export function useSubscriptionStatus(): SubscriptionStatus {
   return {
     isPro: user.tier === 'pro',
     isStoreManaged: entitlement !== undefined && entitlement.productId !== GRANTED_PRODUCT_ID,
-    expiryText: entitlement ? formatExpiry(entitlement, user.timeZone) : null,
+    expiryText: entitlement ? formatExpiry(entitlement, user) : null,
   };
 }

@@ -81,7 +81,7 @@ export function SlotPreview({ linkId, values }: SlotPreviewProps): ReactElement 
       {groupFirstStarts(slots, user.timeZone).map(([date, starts]) => (
         <View key={date} style={styles.previewRow}>
           <AppText variant="label" color="textMuted" style={styles.previewDate}>
-            {formatRelativeDate(date, today)}
+            {formatRelativeDate(date, today, user)}
           </AppText>
           {starts.slice(0, pillCount).map((start) => (
             <View key={start} style={styles.timePill}>

@@ -3,6 +3,7 @@ import { CALENDAR_TEXT as TEXT } from '@Constants/Text/calendar';
 import { SPACING } from '@Constants/Theme';
 import { formatDuration, formatRelativeDate } from '@daylark/core';
 import { useToday } from '@Hooks/useToday';
+import { useUser } from '@Hooks/useUser';
 import { createThemedStyles } from '@Utils/createThemedStyles';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -12,6 +13,7 @@ import type { DaySchedule } from '../daySchedule';
 export const AgendaHeading = memo(function AgendaHeading(props: {
   day: DaySchedule;
 }): ReactElement {
+  const user = useUser();
   const { date, items, holds, freeTime } = props.day;
   const styles = useStyles();
   const today = useToday();
@@ -24,7 +26,7 @@ export const AgendaHeading = memo(function AgendaHeading(props: {
           variant="bodyStrong"
           color={date === today ? 'primaryText' : 'text'}
         >
-          {formatRelativeDate(date, today)}
+          {formatRelativeDate(date, today, user)}
         </AppText>
         <View style={styles.line} />
         {freeTime?.freeMin ? (

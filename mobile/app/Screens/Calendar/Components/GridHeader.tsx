@@ -35,6 +35,7 @@ type ColumnHeadingProps = {
 type GridHeaderProps = Omit<GridPageProps, 'width'> & { pager: SwipePager };
 
 function ColumnHeading({ day, isNarrow, onPress }: ColumnHeadingProps): ReactElement {
+  const user = useUser();
   const styles = useStyles();
   const maxFontScale = useFittingFontScale();
   const { date, freeTime } = day;
@@ -44,7 +45,7 @@ function ColumnHeading({ day, isNarrow, onPress }: ColumnHeadingProps): ReactEle
 
   return (
     <Touchable
-      aria-label={[formatLongDate(date), freeText].filter(Boolean).join(', ')}
+      aria-label={[formatLongDate(date, user), freeText].filter(Boolean).join(', ')}
       onPress={() => onPress(date)}
       style={styles.columnHeading}
     >

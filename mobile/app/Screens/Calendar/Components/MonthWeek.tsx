@@ -7,6 +7,7 @@ import { formatLongDate, type LocalDate } from '@daylark/core';
 import { getItemFill } from '@Features/Events/itemAppearance';
 import { useTheme } from '@Hooks/useTheme';
 import { useToday } from '@Hooks/useToday';
+import { useUser } from '@Hooks/useUser';
 import { createThemedStyles } from '@Utils/createThemedStyles';
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
@@ -39,6 +40,7 @@ function toBarText(title: string): string {
 
 /** One row of the month. Each day is one target; the bars are drawn over the days. */
 export function MonthWeek({ dates, month, width, height, actions }: MonthWeekProps): ReactElement {
+  const user = useUser();
   const styles = useStyles();
   const theme = useTheme();
   const today = useToday();
@@ -77,7 +79,7 @@ export function MonthWeek({ dates, month, width, height, actions }: MonthWeekPro
       {days.map(({ date, items }, index) => (
         <Touchable
           key={index}
-          aria-label={`${formatLongDate(date)}, ${TEXT.eventCount(items.length)}`}
+          aria-label={`${formatLongDate(date, user)}, ${TEXT.eventCount(items.length)}`}
           onPress={() => actions.openDay(date)}
           onLongPress={() => actions.createItemOnDate(date)}
           style={styles.day}

@@ -1,5 +1,6 @@
 import { Sheet } from '@Components/Sheet';
 import { formatLongDate } from '@daylark/core';
+import { useUser } from '@Hooks/useUser';
 import { type ReactElement, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
@@ -19,6 +20,7 @@ type OverflowSheetProps = {
 const INITIAL_ROW_COUNT = 14;
 
 export function OverflowSheet({ overflow, actions, onClose }: OverflowSheetProps): ReactElement {
+  const user = useUser();
   const [day] = useDaySchedules(overflow ? [overflow.date] : []);
   const entries = day
     ? listDayEntries(day).filter((entry) => overflow?.entryKeys.has(getEntryKey(entry)))
@@ -26,7 +28,11 @@ export function OverflowSheet({ overflow, actions, onClose }: OverflowSheetProps
   const rowCount = useDeferredValue(overflow) === overflow ? entries.length : INITIAL_ROW_COUNT;
 
   return (
-    <Sheet visible={entries.length > 0} onClose={onClose} title={day && formatLongDate(day.date)}>
+    <Sheet
+      visible={entries.length > 0}
+      onClose={onClose}
+      title={day && formatLongDate(day.date, user)}
+    >
       <View>
         {day &&
           entries

@@ -7,6 +7,7 @@ import { Touchable } from '@Components/Touchable';
 import { CALENDAR_TEXT as TEXT } from '@Constants/Text/calendar';
 import { formatDuration, type LocalDate } from '@daylark/core';
 import { useToday } from '@Hooks/useToday';
+import { useUser } from '@Hooks/useUser';
 import { preventLineBreaks } from '@Utils/preventLineBreaks';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
@@ -25,11 +26,12 @@ type PeriodBarProps = {
 
 /** Names and sums up the visible dates, and holds the tap alternatives to swiping. */
 export function PeriodBar({ view, date, onSelect, onStep }: PeriodBarProps): ReactElement {
+  const user = useUser();
   const styles = useStyles();
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const days = useDaySchedules(listPeriodDates(view, date));
-  const period = formatPeriod(view, date, today);
+  const period = formatPeriod(view, date, today, user);
   const countText = TEXT.eventCount(listDistinctItems(days).length);
   const freeMin = days.reduce((sum, day) => sum + (day.freeTime?.freeMin ?? 0), 0);
   const freeText = freeMin > 0 ? TEXT.freeTime(formatDuration(freeMin)) : null;

@@ -6,6 +6,7 @@ import { GOAL_EDITOR_TEXT } from '@Constants/Text/editors';
 import { GOAL_TEXT as TEXT } from '@Constants/Text/goals';
 import { RADIUS, SPACING } from '@Constants/Theme';
 import {
+  type DateFormatOptions,
   formatDuration,
   formatRelativeDate,
   type Goal,
@@ -19,20 +20,26 @@ import { getBoardLabel, useBoardOptions } from '@Features/Life/hooks/useBoardOpt
 import { PROGRESS_FIELDS, useProgressColors } from '@Features/Life/hooks/useProgressColors';
 import { SyncMarker } from '@Features/Sync/SyncMarker';
 import { useToday } from '@Hooks/useToday';
+import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-function formatGoalSettings({ sessionMin, windows, deadline }: Goal, today: LocalDate): string {
+function formatGoalSettings(
+  { sessionMin, windows, deadline }: Goal,
+  today: LocalDate,
+  options: DateFormatOptions,
+): string {
   return [
     TEXT.sessionLength(formatDuration(sessionMin)),
     windows.map((name) => GOAL_EDITOR_TEXT.windowNames[name]).join(', '),
-    deadline && TEXT.deadline(formatRelativeDate(deadline, today)),
+    deadline && TEXT.deadline(formatRelativeDate(deadline, today, options)),
   ]
     .filter(Boolean)
     .join(' · ');
 }
 
 export function GoalOverview({ summary }: { summary: GoalSummary }): ReactElement {
+  const user = useUser();
   const { goal, state } = summary;
   const { color, icon } = useAreaStyle(goal);
   const fills = useProgressColors(color);
@@ -51,7 +58,7 @@ export function GoalOverview({ summary }: { summary: GoalSummary }): ReactElemen
             {boardLabel}
           </AppText>
           <AppText variant="caption" color="textMuted">
-            {formatGoalSettings(goal, today)}
+            {formatGoalSettings(goal, today, user)}
           </AppText>
           <SyncMarker recordId={goal.id} />
         </View>

@@ -2,10 +2,10 @@ import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
 import { GOAL_TEXT as TEXT } from '@Constants/Text/goals';
 import { RADIUS, SPACING } from '@Constants/Theme';
-import { formatDuration, type GoalWeek } from '@daylark/core';
+import { formatDayAndMonth, formatDuration, type GoalWeek } from '@daylark/core';
 import { formatCompactDuration, formatProgressLabel } from '@Features/Life/formatLife';
 import { useProgressColors } from '@Features/Life/hooks/useProgressColors';
-import { formatDayAndMonth } from '@Utils/dateRange';
+import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,6 +15,7 @@ const PLOT_HEIGHT = 72;
 
 /** Each bar's track is the weekly target, and grows when the week exceeds it. */
 export function WeeklyChart({ weeks, targetMin, color }: WeeklyChartProps): ReactElement {
+  const user = useUser();
   const fills = useProgressColors(color);
   const scaleMin = Math.max(targetMin, ...weeks.map((week) => week.doneMin + week.scheduledMin));
   const totalDoneMin = weeks.reduce((sum, { doneMin }) => sum + doneMin, 0);
@@ -22,7 +23,7 @@ export function WeeklyChart({ weeks, targetMin, color }: WeeklyChartProps): Reac
 
   function renderWeek(week: GoalWeek, index: number): ReactElement {
     const { weekStart, doneMin, scheduledMin, remainingMin } = week;
-    const dateText = formatDayAndMonth(weekStart);
+    const dateText = formatDayAndMonth(weekStart, user);
     const isCurrent = index === weeks.length - 1;
     const labelProps = {
       variant: 'caption',

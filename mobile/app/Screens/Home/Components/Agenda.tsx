@@ -5,6 +5,7 @@ import { SectionHeader } from '@Components/SectionHeader';
 import { HOME_TEXT } from '@Constants/Text/home';
 import { AWAY_TEXT } from '@Constants/Text/week';
 import {
+  type DateFormatOptions,
   formatDuration,
   formatRelativeDate,
   getDayInterval,
@@ -28,18 +29,20 @@ import { CurrentItemCard } from './CurrentItemCard';
 
 const TEXT = HOME_TEXT.agenda;
 
-function formatCountdown(start: number, now: number, timeZone: string): string {
+function formatCountdown(start: number, now: number, options: DateFormatOptions): string {
+  const { timeZone } = options;
   const date = toLocalDate(start, timeZone);
   const today = toLocalDate(now, timeZone);
   return date === today
     ? TEXT.startsIn(formatDuration(Math.ceil((start - now) / MINUTE_MS)))
-    : formatRelativeDate(date, today);
+    : formatRelativeDate(date, today, options);
 }
 
 export function Agenda(): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const now = useNow();
-  const { timeZone } = useUser();
+  const user = useUser();
+  const { timeZone } = user;
   const { currentItem, nextItem } = useAgenda();
   const hiddenBusyText = useHiddenBusyText(getDayInterval(toLocalDate(now, timeZone), timeZone));
   const allDayItems = useAllDayItems(toLocalDate(now, timeZone)).filter(
@@ -70,7 +73,7 @@ export function Agenda(): ReactElement {
         {nextItem ? (
           <AgendaItemCard
             item={nextItem}
-            countdown={formatCountdown(nextItem.start, now, timeZone)}
+            countdown={formatCountdown(nextItem.start, now, user)}
             dashed={nextItem.block !== null}
             onOpen={setOpenEventId}
           />

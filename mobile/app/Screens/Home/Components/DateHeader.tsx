@@ -4,10 +4,12 @@ import { HOME_TEXT } from '@Constants/Text/home';
 import { SPACING } from '@Constants/Theme';
 import { formatLongDate } from '@daylark/core';
 import { useToday } from '@Hooks/useToday';
+import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 export function DateHeader({ onQuickAdd }: { onQuickAdd: () => void }): ReactElement {
+  const user = useUser();
   const today = useToday();
   return (
     <View style={styles.row}>
@@ -16,7 +18,7 @@ export function DateHeader({ onQuickAdd }: { onQuickAdd: () => void }): ReactEle
           {HOME_TEXT.today}
         </AppText>
         <AppText role="heading" variant="heading">
-          {formatLongDate(today)}
+          {formatLongDate(today, user)}
         </AppText>
       </View>
       <IconButton icon="plus" label={HOME_TEXT.quickAdd} onPress={onQuickAdd} />

@@ -30,7 +30,7 @@ export function SessionPrompt(): ReactElement | null {
 
   const { title, icon, color } = getBlockAppearance(records, block);
   const interval = toInterval(block);
-  const day = formatRelativeDate(toLocalDate(interval.start, user.timeZone), today);
+  const day = formatRelativeDate(toLocalDate(interval.start, user.timeZone), today, user);
 
   return (
     <PromptCard

@@ -4,7 +4,8 @@ import { Lark } from '@Components/Lark';
 import { SwitchRow } from '@Components/SwitchRow';
 import { IMPORT_TEXT } from '@Constants/Text/imports';
 import { SPACING } from '@Constants/Theme';
-import { formatDate, type ImportJob } from '@daylark/core';
+import { type DateFormatOptions, formatDate, type ImportJob } from '@daylark/core';
+import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,18 +17,23 @@ const TEXT = IMPORT_TEXT.review;
 function formatSwapExample(
   { items, otherItems }: ImportJob,
   isSwapped: boolean,
+  options: DateFormatOptions,
 ): string | undefined {
   const item = [...items, ...otherItems].find(
     ({ date, swappedDate }) => swappedDate && swappedDate !== date,
   );
   if (!item?.date || !item.swappedDate) return undefined;
-  const [date, swappedDate] = [formatDate(item.date), formatDate(item.swappedDate)];
+  const [date, swappedDate] = [
+    formatDate(item.date, options),
+    formatDate(item.swappedDate, options),
+  ];
   return isSwapped
     ? TEXT.formatSwapExample(swappedDate, date)
     : TEXT.formatSwapExample(date, swappedDate);
 }
 
 export function ReviewHeader({ job, review }: { job: ImportJob; review: Review }): ReactElement {
+  const user = useUser();
   return (
     <View style={styles.header}>
       <OfflineBanner text={TEXT.offline} />
@@ -52,7 +58,7 @@ export function ReviewHeader({ job, review }: { job: ImportJob; review: Review }
           </AppText>
           <SwitchRow
             title={TEXT.swapDates}
-            subtitle={formatSwapExample(job, review.isDateOrderSwapped)}
+            subtitle={formatSwapExample(job, review.isDateOrderSwapped, user)}
             value={review.isDateOrderSwapped}
             onChange={review.setDateOrderSwapped}
           />

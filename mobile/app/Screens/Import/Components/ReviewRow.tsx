@@ -27,9 +27,10 @@ export const ReviewRow = memo(function ReviewRow(props: ReviewRowProps): ReactEl
   const { index, title, date, time, type, eventMin, source, isSelected, showsPage } = props;
   const { colors } = useTheme();
   const today = useToday();
-  const { clockFormat } = useUser();
+  const user = useUser();
+  const { clockFormat } = user;
   const color = isSelected ? ITEM_APPEARANCE[type].color : 'textMuted';
-  const day = date ? formatRelativeDate(date, today) : TEXT.noDate;
+  const day = date ? formatRelativeDate(date, today, user) : TEXT.noDate;
   const due = date && time ? TASKS_TEXT.dayAtTime(day, formatWallTime(time, clockFormat)) : day;
   const isMoved = props.group === 'moved';
   const existingTaskId = source?.existingTaskId ?? source?.movedTaskId;

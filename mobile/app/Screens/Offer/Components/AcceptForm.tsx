@@ -42,7 +42,7 @@ export function AcceptForm({ offer, option, acceptance }: AcceptFormProps): Reac
     <>
       <Card dashed color={isFree ? 'primaryText' : 'warning'}>
         <AppText variant="label" color="textMuted">
-          {formatLongDate(toLocalDate(selection.start, user.timeZone))}
+          {formatLongDate(toLocalDate(selection.start, user.timeZone), user)}
         </AppText>
         <AppText variant="title" style={!isFree && styles.unavailableTime}>
           {formatTimeRange(selection, user)}

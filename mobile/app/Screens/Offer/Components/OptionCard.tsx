@@ -51,7 +51,7 @@ export function OptionCard({ offer, option, onPick }: OptionCardProps): ReactEle
     >
       <View style={styles.optionText}>
         <AppText variant="label" color="textMuted">
-          {formatDate(toLocalDate(option.start, user.timeZone))}
+          {formatDate(toLocalDate(option.start, user.timeZone), user)}
         </AppText>
         <AppText
           variant="heading"

@@ -19,7 +19,7 @@ export function RecipientTime({ slot, timeZone }: RecipientTimeProps): ReactElem
   const date = toLocalDate(slot.start, timeZone);
   const range = formatTimeRange(slot, { timeZone, clockFormat: user.clockFormat });
   const time =
-    date === toLocalDate(slot.start, user.timeZone) ? range : `${formatDate(date)}, ${range}`;
+    date === toLocalDate(slot.start, user.timeZone) ? range : `${formatDate(date, user)}, ${range}`;
   return (
     <StatusLine
       icon="earth"

@@ -36,7 +36,9 @@ export function SentSlotsCard({ offer }: { offer: SlotOffer }): ReactElement {
     <Card label={TEXT.times} style={styles.card}>
       {visibleLines.map((line) => (
         <View key={`${line.start}-${line.end}`} style={styles.slot}>
-          <AppText variant="label">{formatDate(toLocalDate(line.start, user.timeZone))}</AppText>
+          <AppText variant="label">
+            {formatDate(toLocalDate(line.start, user.timeZone), user)}
+          </AppText>
           <AppText variant="label" color="primaryText">
             {formatTimeRange(line, user)}
           </AppText>

@@ -45,6 +45,7 @@ export function useOnboardingSettings(): OnboardingForm & { finishOnboarding: ()
   const [settings, setSettings] = useState<UserSettings>(() => ({
     timeZone: isTimeZone(device.getTimeZone()) ? device.getTimeZone() : timeZone,
     clockFormat: device.getClockFormat(),
+    dateOrder: device.getDateOrder(),
     ...pickWorkWeek(user),
     planTime,
   }));

@@ -9,6 +9,7 @@ import {
   type SlotSearch,
 } from '@daylark/core';
 import { useAllDayItems } from '@Features/Events/useAllDayItems';
+import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,6 +24,7 @@ function formatAvailability(day: SlotDay, { query, now }: SlotSearch): string {
 }
 
 export function DayHeading({ day, search, today }: DayHeadingProps): ReactElement {
+  const user = useUser();
   const allDayTitles = useAllDayItems(day.date).map(({ title }) => title);
   return (
     <View style={styles.row}>
@@ -31,7 +33,7 @@ export function DayHeading({ day, search, today }: DayHeadingProps): ReactElemen
         variant="bodyStrong"
         color={day.slots.length > 0 ? 'text' : 'textMuted'}
       >
-        {day.date === today ? SHARE_TEXT.filters.ranges.today : formatDate(day.date)}
+        {day.date === today ? SHARE_TEXT.filters.ranges.today : formatDate(day.date, user)}
       </AppText>
       <AppText variant="caption" color="textMuted">
         {formatAvailability(day, search)}

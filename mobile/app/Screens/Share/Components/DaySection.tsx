@@ -3,6 +3,7 @@ import { FreeBusyBar } from '@Components/FreeBusyBar';
 import { SHARE_TEXT } from '@Constants/Text/share';
 import { SPACING } from '@Constants/Theme';
 import { formatDate, formatLongDate, type LocalDate } from '@daylark/core';
+import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -28,12 +29,13 @@ type DayActionProps = {
 const TEXT = SHARE_TEXT.day;
 
 function DayAction({ name, date, onPress }: DayActionProps): ReactElement {
+  const user = useUser();
   return (
     <Button
       variant="text"
       size="small"
       label={TEXT[name]}
-      aria-label={TEXT[`${name}Label`](formatDate(date))}
+      aria-label={TEXT[`${name}Label`](formatDate(date, user))}
       onPress={() => onPress(date)}
       style={styles.action}
     />
@@ -47,13 +49,14 @@ export function DaySection({
   onToggleExpanded,
   onAddTime,
 }: DaySectionProps): ReactElement {
+  const user = useUser();
   const { format, search, selection, actions } = picker;
   const allSlots = listAllSlots(day);
   const slots = isExpanded ? allSlots : listCollapsedSlots(day, selection.pinnedStarts);
   const canCollapse = isExpanded && allSlots.length > COLUMN_COUNT;
 
   return (
-    <View role="group" aria-label={formatLongDate(day.date)} style={styles.section}>
+    <View role="group" aria-label={formatLongDate(day.date, user)} style={styles.section}>
       <DayHeading day={day} search={search} today={format.today} />
       <FreeBusyBar
         range={day.range}

@@ -22,10 +22,13 @@ function getCause({ days, search }: SlotPicker): keyof typeof TEXT.causes {
   return days.every(({ range }) => range.end <= search.now) ? 'over' : 'busy';
 }
 
-function describeChange(change: QueryChange): { icon: IconName; title: string } {
+function describeChange(
+  change: QueryChange,
+  { format }: SlotPicker,
+): { icon: IconName; title: string } {
   switch (change.type) {
     case 'range': {
-      const rangeText = formatRange(change.range);
+      const rangeText = formatRange(change.range, format);
       const title = TEXT.changeTo(
         change.range.preset === 'custom' ? rangeText : rangeText.toLowerCase(),
       );
@@ -68,7 +71,7 @@ export function NoFitCard({ picker }: { picker: SlotPicker }): ReactElement {
       {suggestions.map(({ change, query, slotCount }) => (
         <View key={change.type} style={styles.suggestion}>
           <ListRow
-            {...describeChange(change)}
+            {...describeChange(change, picker)}
             iconColor="primaryText"
             value={TEXT.slotCount(slotCount)}
             onPress={() => actions.updateQuery(query)}

@@ -5,6 +5,7 @@ import { type Option, OptionSheet } from '@Components/OptionSheet';
 import { SHARE_TEXT } from '@Constants/Text/share';
 import { INPUT_LIMITS, SLOT_RANGE_PRESETS, type SlotRange } from '@daylark/core';
 import { useToday } from '@Hooks/useToday';
+import { useUser } from '@Hooks/useUser';
 import { type ReactElement, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -26,12 +27,13 @@ const OPTIONS: Option<SlotRange['preset']>[] = [
 ];
 
 export function RangeFilter({ range, compact = false, onChange }: RangeFilterProps): ReactElement {
+  const user = useUser();
   const today = useToday();
   const [openSheet, setOpenSheet] = useState<'menu' | 'dates' | null>(null);
   const scrollRef = useRef<ScrollView>(null);
   const animated = !useReducedMotion();
   const isNearEnd = range.preset === 'nextWeek' || range.preset === 'custom';
-  const rangeText = formatRange(range);
+  const rangeText = formatRange(range, user);
 
   // Keeps the selected chip in view.
   useChangeEffect(rangeText, () => {

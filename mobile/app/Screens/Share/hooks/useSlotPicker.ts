@@ -61,7 +61,7 @@ export function useSlotPicker(): SlotPicker {
   const records = useRecords();
   const now = useNow();
   const today = useToday();
-  const { timeZone, clockFormat } = useUser();
+  const { timeZone, clockFormat, dateOrder } = useUser();
   const isNarrow = useIsNarrowScreen();
   const showsIcons = !useHasLargeText() && !(isNarrow && clockFormat === '12h');
   const [draft, actions] = useShareDraft();
@@ -88,8 +88,8 @@ export function useSlotPicker(): SlotPicker {
     [slotDays, pickedSlots, timeZone],
   );
   const format = useMemo(
-    () => ({ timeZone, clockFormat, recipientTimeZone, today, showsIcons }),
-    [timeZone, clockFormat, recipientTimeZone, today, showsIcons],
+    () => ({ timeZone, clockFormat, dateOrder, recipientTimeZone, today, showsIcons }),
+    [timeZone, clockFormat, dateOrder, recipientTimeZone, today, showsIcons],
   );
 
   return {

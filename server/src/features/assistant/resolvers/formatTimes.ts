@@ -19,8 +19,9 @@ export function getToday({ records, now }: ResolutionContext): LocalDate {
 
 /** For the middle of a sentence: `today`, `on Thu 13 May` or `from Mon 17 May to Sun 23 May`. */
 export function formatPeriod(context: ResolutionContext, date: LocalDate, lastDate = date): string {
-  if (lastDate !== date) return `from ${formatDate(date)} to ${formatDate(lastDate)}`;
-  const text = formatRelativeDate(date, getToday(context));
+  const user = getUser(context.records);
+  if (lastDate !== date) return `from ${formatDate(date, user)} to ${formatDate(lastDate, user)}`;
+  const text = formatRelativeDate(date, getToday(context), user);
   return /\d/.test(text) ? `on ${text}` : text.toLowerCase();
 }
 

@@ -1,1 +1,0 @@
-export { findMentions } from '@daylark/core';
