@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 
 import { createTestServer, type TestServer } from '../../../server/test/createTestServer.ts';
 import {
@@ -91,6 +91,26 @@ test('a refused edit holds back only its dependents, and Retry sends them', asyn
   await device.requestSync();
   expect(listTaskTitles(await user.getRecords())).toEqual(['Buy milk', 'Sow beans']);
   expect(device.getQueue()).toEqual([]);
+});
+
+test('an edit that a full account refuses is kept, and Retry sends it after a deletion', async () => {
+  const { user, device } = await createDeviceWithUser();
+  const oldTaskId = device.submitEdit('createTask', { title: 'Old', notes: 'a'.repeat(6000) });
+  await device.requestSync();
+  const { config } = server.dependencies;
+  const { accountQuota } = config;
+  onTestFinished(() => void (config.accountQuota = accountQuota));
+  config.accountQuota = { ...accountQuota, byteCount: 10_000 };
+  device.submitEdit('createTask', { title: 'New', notes: 'b'.repeat(6000) });
+  await device.requestSync();
+  await device.restart();
+  expect(device.getFailedEdits()).toMatchObject([{ error: { code: 'quota_exceeded' } }]);
+
+  device.submitEdit('deleteTask', {}, oldTaskId);
+  await device.requestSync();
+  device.getClient().retryEdit(device.getFailedEdits()[0].key);
+  await device.requestSync();
+  expect(listTaskTitles(await user.getRecords())).toEqual(['New']);
 });
 
 test('Discard removes a refused edit with its dependents', async () => {
