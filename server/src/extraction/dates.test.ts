@@ -64,6 +64,11 @@ describe('day and month order', () => {
     expect(isDateOrderAmbiguous).toBe(false);
   });
 
+  it("without evidence prefers the account's order to the zone's", () => {
+    const { items } = extractText('Essay due 11/10', { dateOrder: 'dayFirst' });
+    expect(items[0]).toMatchObject({ date: '2027-10-11', swappedDate: '2027-11-10' });
+  });
+
   it.each([
     ['America/Chicago', '2027-11-10', '2027-10-11'],
     ['Europe/London', '2027-10-11', '2027-11-10'],

@@ -1,4 +1,4 @@
-import type { ExtractedItem, LocalDate } from '@daylark/core';
+import type { DateFormatOptions, ExtractedItem, LocalDate } from '@daylark/core';
 
 import type { DocumentPage } from '../adapters/documents/types.ts';
 import { createDateResolver } from './dates/createDateResolver.ts';
@@ -12,7 +12,7 @@ import { readNoteItems } from './notes/readNoteItems.ts';
 import { createOutlineReader } from './passages/createOutlineReader.ts';
 import { readTablePassages } from './passages/readTablePassages.ts';
 
-export type ExtractionOptions = { today: LocalDate; timeZone: string };
+export type ExtractionOptions = DateFormatOptions & { today: LocalDate };
 export type Extraction = {
   items: ExtractedItem[];
   /** The dated lines that gave no item. */

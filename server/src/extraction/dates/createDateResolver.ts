@@ -2,6 +2,7 @@ import {
   advanceToWeekday,
   applyDateOrder,
   buildDate,
+  type DateFormatOptions,
   type LocalDate,
   scanWrittenDates,
   toEpochDay,
@@ -43,7 +44,7 @@ function resolveDate(
 /** Infers the year and the day and month order from the whole of `documentText`. */
 export function createDateResolver(
   documentText: string,
-  options: { today: LocalDate; timeZone: string },
+  options: DateFormatOptions & { today: LocalDate },
 ): DateResolver {
   const dates = scanWrittenDates(documentText);
   const termDay = findTermDay(documentText);

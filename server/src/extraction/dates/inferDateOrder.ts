@@ -1,10 +1,16 @@
-import { applyDateOrder, getDateOrder, type LocalDate, type WrittenDate } from '@daylark/core';
+import {
+  applyDateOrder,
+  type DateFormatOptions,
+  getDateOrder,
+  type LocalDate,
+  type WrittenDate,
+} from '@daylark/core';
 
 import { countWhere, getMedian } from '../collections.ts';
 import { type CalendarDate, getNearestYear, inferCenterDay, matchesWeekday } from './inferYear.ts';
 
 export type DateOrder = { isDayFirst: boolean; isAmbiguous: boolean };
-type OrderContext = { termDay: number | null; today: LocalDate; timeZone: string };
+type OrderContext = DateFormatOptions & { termDay: number | null; today: LocalDate };
 
 const MIN_SEQUENCE_LENGTH = 5;
 const MAX_CLASS_INTERVAL_DAYS = 14;

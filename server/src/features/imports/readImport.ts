@@ -41,7 +41,7 @@ async function extractUpload(
 
   const heartbeatTimer = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
   try {
-    const { timeZone } = getUser(await loadRecords(database, userId, {}));
+    const { timeZone, dateOrder } = getUser(await loadRecords(database, userId, {}));
     const fileRows = await database
       .select()
       .from(importFiles)
@@ -50,7 +50,7 @@ async function extractUpload(
     const files = fileRows.map(({ content }) => content);
     const pages = await documentReader.readPages(files, { userId, onPage, signal });
     const today = toLocalDate(clock.now(), timeZone);
-    const extraction = await extractItems(pages, { today, timeZone });
+    const extraction = await extractItems(pages, { today, timeZone, dateOrder });
     return { ...extraction, status: 'review', readPageCount: pages.length };
   } catch (error) {
     const isRefusal = error instanceof DomainError;
