@@ -30,7 +30,10 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
           Life: 'life',
         },
       },
-      PlanReview: { path: 'plan', ...DATE_PARAMS },
+      PlanReview: {
+        path: 'plan',
+        parse: { ...DATE_PARAMS.parse, isReplan: (text: string) => text === 'true' },
+      },
       EventEditor: { path: 'event', ...EDITOR_PARAMS },
       TaskEditor: { path: 'task', ...EDITOR_PARAMS },
       GoalEditor: { path: 'goal', ...EDITOR_PARAMS },

@@ -21,7 +21,8 @@ export type RootStackParamList = {
   SignIn: { code?: string } | undefined;
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  PlanReview: { date?: LocalDate } | undefined;
+  /** `isReplan` drafts today's missed and upcoming blocks again. */
+  PlanReview: { date?: LocalDate; isReplan?: boolean } | undefined;
   EventEditor:
     ({ eventId?: string; initialFields?: Partial<CalendarEvent> } & NewRecordParams) | undefined;
   TaskEditor: ({ taskId?: string; initialFields?: Partial<Task> } & NewRecordParams) | undefined;

@@ -1,16 +1,11 @@
 import type { Handover } from '@daylark/core';
 import type { RootNavigation } from '@Types/navigation';
 
-/** Without a date, Plan Review opens today's plan. */
-function openReplan(navigation: RootNavigation): void {
-  navigation.navigate('PlanReview');
-}
-
 /** Opens the screen that serves the request, with the request's values. */
 export function openHandover(navigation: RootNavigation, handover: Handover): void {
   switch (handover.screen) {
     case 'replan':
-      return openReplan(navigation);
+      return navigation.navigate('PlanReview', { isReplan: true });
     case 'share':
       return navigation.popTo('Tabs', { screen: 'Share', params: { query: handover.query } });
     case 'goal':
