@@ -7,7 +7,7 @@ import {
   submitText,
   typeRequest,
 } from './support/assistant.ts';
-import { expect, getButton, test } from './support/index.ts';
+import { completeShare, expect, getButton, test } from './support/index.ts';
 
 test('a correction amends the draft, and no cancel request follows Confirm', async ({
   page,
@@ -73,6 +73,7 @@ test('a request to send times opens Share filled in', async ({ page, openApp }) 
 
   await expect(page.getByText('Times for Dana')).toBeVisible();
   await page.getByRole('button', { name: /^Send 2/ }).click();
+  await completeShare(page);
 
   await expect
     .poll(() => account.listRecords('slotOffer'))

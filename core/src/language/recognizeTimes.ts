@@ -21,7 +21,7 @@ const NON_TIME_SUFFIX = regex`
   ^(?:${CONNECTOR}\d+\w*)? (?:of )?${MONTH}\b(?! (?:the )?\d\d?(?!\d))
   |^ (?:(?!(?:on|in|at)\b)\w+ ){1,2}(?:street|st|road|rd|avenue|ave|lane|square)\b
   |^[ -](?:on|to)[ -]one (?:with|meeting)\b`;
-const STRONG_PREFIX = regex`\b(?:at|around|until|(?<=\d(?: ?[ap]m)? )instead of)(?: about)? $`;
+const STRONG_PREFIX = regex`\b(?:at|around|until|(?<=\d(?: ?[ap]m)?,? )(?:instead of|not))(?: about)? $`;
 const WEAK_PREFIX = regex`
   (?:^|\b(?:by|due|from|to|after|before|about|my|the|no|wait|meant?|actually|sorry|rather|say
   |make (?:it|that)|morning|afternoon|evening|${DAY_NAME}(?:'s)?),? )$`;

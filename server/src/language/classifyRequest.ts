@@ -41,7 +41,7 @@ const PLAN_PATTERN = regex`
   (?: ?(?:\b(?:out|in|up|for|of|all|my|the|our|and|rest|remainder|whole|entire|work|week|day|ahead|tasks|goals|me)\b|${MASK}))*$`;
 
 /** "Make the call 4pm", "make my 3pm 90 minutes" */
-const RETIMING_PATTERN = regex`^make ${EVENT_REFERENCE} ${MASK}+$`;
+const RETIMING_PATTERN = regex`^make (?:${EVENT_REFERENCE} ${MASK}+|(?=my )${EVENT_REFERENCE}(?: (?:at|on) ${MASK}+)+)$`;
 
 const TASK_WORD_PATTERN = regex`\b(?:${TASK_NOUN}|${REMINDER_NOUN}|alarm|due|(?:my|the|a|to) (?:\w+ )?list|a note)\b`;
 const CALENDAR_WORD_PATTERN = regex`\b(?:(?<!\ba )(?:calendar|diary)|(?:an|new|calendar) (?:event|entry))\b`;

@@ -111,7 +111,7 @@ const CUES: [Cue, RegExp][] = [
     'moveEvent',
     regex`${CLAUSE_START}(?:${WEAK_MOVE_VERB}\b.*(?:\b(?:forward|earlier|later$|the (?:time|date) of)\b|\bback (?:by |to )?${MASK})
     |(?:make|start)\b.*${MASK} (?:earlier|later)$
-    |(?:change|switch|swap|slide|update|adjust|modify|edit)\b(?:.* to (?:\w+ ){0,2}${MASK}| (?!.*\b(?:name|title|location|notes|agenda|slides)\b)${EVENT_REFERENCE}(?:$| (?:on|at|from|for|to|and)\b| ${MASK})))`,
+    |(?:change|switch|swap|slide|update(?= my| our|.* to )|adjust|modify)\b(?:.* to (?:\w+ ){0,2}${MASK}| (?!.*\b(?:name|title|location|notes|agenda|slides)\b)${EVENT_REFERENCE}(?:$| (?:on|at|from|for|to|and)\b| ${MASK})))`,
   ],
   // A time that replaces another: "lunch at 1 instead of 2", "it was postponed"
   [

@@ -18,7 +18,7 @@ import {
   removeTimePhrases,
 } from './extractTitle.ts';
 import type { Interpretation } from './interpretation.ts';
-import { CALENDAR_NOUN, ENTRY_NOUN, OCCASION_NOUN, REPORTED_WISH, TASK_NOUN } from './lexicon.ts';
+import { CALENDAR_NOUN, ENTRY_NOUN, OCCASION_NOUN, REMINDER_NOUN, REPORTED_WISH, TASK_NOUN } from './lexicon.ts';
 import { parseUtterance, restoreQuotation } from './parseUtterance.ts';
 import { readCompletion } from './readCompletion.ts';
 import { readEventDescription } from './readEventDescription.ts';
@@ -33,7 +33,7 @@ const TASK_VERB_PATTERN =
 /** Ends where a second time follows: "gym Monday and Wednesday", "lunch at 1 and dinner at 7". */
 const FURTHER_TIME_PATTERN = regex`${MASK}(?!${MASK}).*\b(?:and|or|then)\b`;
 
-const TASK_REFERENCE_PATTERN = regex`\b(?:${TASK_NOUN}|due|list)\b`;
+const TASK_REFERENCE_PATTERN = regex`\b(?:${TASK_NOUN}|due|list|${REMINDER_NOUN} (?:for|about|to))\b`;
 
 /**
  * A verb of physical work whose object is no calendar entry: "Tom needs to move the sofa", "remove

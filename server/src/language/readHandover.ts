@@ -23,8 +23,10 @@ const FREQUENCY_PATTERN =
 function readShare(utterance: Utterance): Interpretation | undefined {
   const [match, before = '', after = ''] =
     SHARE_PATTERN.exec(maskSpans(utterance.text, utterance.mentions)) ?? [];
-  // "Send Jo the train times" is a task: it has an object of its own before "times".
-  if (!match || / the /i.test(before) || after.startsWith(' a ')) return undefined;
+  // In "send Jo the train times" the words after the recipient make it another kind of time.
+  const kind = before.trim().split(' ').slice(1).join(' ');
+  const hasOtherObject = !QUANTITY_PATTERN.test(before) && readEventDescription(kind).title !== '';
+  if (!match || hasOtherObject) return undefined;
   const count = QUANTITY_PATTERN.exec(before)?.[1];
   const recipient = before.replace(QUANTITY_PATTERN, '');
   const [title = ''] = [recipient, after.split(/ (?:to|with) (?!meet|talk)/i)[1] ?? '']
@@ -47,7 +49,7 @@ function readGoal(utterance: Utterance): Interpretation | undefined {
   const maskedText = maskSpans(remainder.text, usedMentions);
   const cue = findEarliestCue(maskedText);
   // With a clock time it is a repeating event, which the planner must not place elsewhere.
-  if (when.time || (cue && !cue.startsWith('create'))) return undefined;
+  if (when.time || (cue && cue !== 'create')) return undefined;
   const countWord = adverb ? String(adverb.toLowerCase() === 'once' ? 1 : 2) : cardinal;
   return {
     actionType: 'query',

@@ -33,7 +33,7 @@ const FILLER_REWRITES: Rewrite[] = [
 const REQUEST_START = [
   '(?:can|could|would|will) you|(?:remind|tell|show|give) me|i (?:want|need|would like)',
   "what(?:'s| is| are| do| time)|when(?:'s| is)|how many|do i have|am i|(?:is|are) there",
-  `add|create|${DELETE_VERB}|(?:${COMMAND_VERB}) (?:an?|my|all|everything)`,
+  `add|create|(?![a-z]+ing )(?:${DELETE_VERB})|(?:${COMMAND_VERB}) (?:an?|my|all|everything)`,
 ].join('|');
 const SENTENCE_WORD = `what|when|where|which|how|who|check|see|show|list|know|me|i|we|never|noon|daily|weekly|monthly|everyday|${DAY_NAME}|${OCCASION_NOUN}|${COMMAND_VERB}`;
 

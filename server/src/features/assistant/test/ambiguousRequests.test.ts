@@ -33,6 +33,9 @@ it.each([
   ['Move the sofa on Saturday at 10', 'createEvent: Move the sofa | 05-15 10:00 to 11:00'],
   ['Remove the stain from the carpet', 'createTask: Remove the stain from the carpet'],
   ['Call the gym to cancel my membership', 'createTask: Call the gym to cancel my membership'],
+  ['Email HR about stock options', 'createTask: Email HR about stock options'],
+  ['Update the demo for Friday', 'createTask: Update the demo | 05-14'],
+  ['Noise cancelling demo Friday at 2', 'createEvent: Noise cancelling demo | 05-14 14:00 to 15:00'],
   ['Send Jo the train times', 'createTask: Send Jo the train times'],
 ])('the first word of "%s" is no command', (text, expected) => {
   expect(describeText(text)).toBe(expected);
@@ -107,6 +110,7 @@ describe('a deletion', () => {
 
   it.each([
     ['Delete the task haircut', 'Do you mean this one?'],
+    ['Cancel the reminder for the haircut', 'Do you mean this one?'],
     ['Remove lunch from my calendar', 'Lunch with Sam | 05-12 12:00 to 13:00'],
     ['Delete the delivery from Acme', 'Delivery from Acme | 05-13 15:00 to 16:00'],
     ['Cancel the gym, but not Friday', 'Gym | 05-13 18:00 to 19:00'],

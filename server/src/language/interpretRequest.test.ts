@@ -1,0 +1,92 @@
+import { describe, expect, it } from 'vitest';
+
+import { interpretReply } from './interpretReply.ts';
+import { interpretRequest } from './interpretRequest.ts';
+
+/** Monday 8 March. */
+const USER_TIME = { now: Date.parse('2027-03-08T09:00:00Z'), timeZone: 'Europe/London' };
+
+describe('interpretRequest', () => {
+  it.each([
+    [
+      'um, please add lunch with Sam tomorrow at 1pm on my work calendar',
+      {
+        actionType: 'createEvent',
+        title: 'Lunch with Sam',
+        calendarName: 'work',
+        when: { date: '2027-03-09', time: { minuteOfDay: 780, isExact: true } },
+      },
+    ],
+    [
+      'add "Cancel culture on Friday" tomorrow',
+      { actionType: 'createEvent', title: 'Cancel culture on Friday', when: { date: '2027-03-09' } },
+    ],
+    [
+      'remind me to cancel the gym by Friday',
+      { actionType: 'createTask', title: 'Cancel the gym', when: { date: '2027-03-12' } },
+    ],
+    [
+      'move the review from Thursday to Friday',
+      {
+        actionType: 'moveEvent',
+        title: 'review',
+        target: { date: '2027-03-11' },
+        when: { date: '2027-03-12' },
+      },
+    ],
+    [
+      'Friday’s lunch is at 1pm, not 2',
+      {
+        actionType: 'moveEvent',
+        target: { date: '2027-03-12', time: { minuteOfDay: 120 } },
+        when: { time: { minuteOfDay: 780 } },
+      },
+    ],
+    [
+      'make my Friday appointment on Saturday at 3pm instead',
+      { actionType: 'moveEvent', target: { date: '2027-03-12' }, when: { date: '2027-03-13' } },
+    ],
+    ['bring the review forward an hour', { actionType: 'moveEvent', shiftMin: -60 }],
+    ['move the haircut to the day before', { title: 'haircut', shiftMin: -1440 }],
+    ['move the haircut to Friday that week', { title: 'haircut', weekdayAnchor: 'sameWeek' }],
+    [
+      'move the desk to the garage',
+      { actionType: 'moveEvent', fallbackTitle: 'Move the desk to the garage' },
+    ],
+    [
+      'cancel the gym, but not Friday',
+      { actionType: 'deleteEvent', title: 'gym', exclusions: [{ when: { date: '2027-03-12' } }] },
+    ],
+    ['delete the task Essay', { actionType: 'deleteEvent', title: 'Essay', topic: 'tasks' }],
+    ['plan next week', { actionType: 'planWeek', when: { date: '2027-03-15' } }],
+    ['when is my next lecture', { actionType: 'query', topic: 'event', position: 'next' }],
+    ['am I free tomorrow', { actionType: 'query', topic: 'availability' }],
+    ['I finished the essay', { actionType: 'query', topic: 'completion', title: 'essay' }],
+    ['we’re running late', { topic: 'replan' }],
+    ['send four slots to Dana', { topic: 'share', title: 'Dana', count: 4 }],
+    ['gym 3x a week', { topic: 'goal', title: 'Gym', count: 3 }],
+    ['remind me to water the plants twice a week', { actionType: 'createTask' }],
+    ['don’t cancel the dentist', { topic: 'unsupported' }],
+  ])('reads "%s"', (text, expected) => {
+    expect(interpretRequest(text, USER_TIME)).toMatchObject(expected);
+  });
+});
+
+describe('interpretReply', () => {
+  it.each([
+    ['No, make it 2pm', { form: 'phrase', title: '', when: { time: { minuteOfDay: 840 } } }],
+    ['Friday works', { form: 'phrase', title: '', when: { date: '2027-03-12' } }],
+    ['ten minutes earlier', { shiftMin: -10, when: { durationMin: undefined } }],
+    ['the second one', { choiceIndex: 1 }],
+    [
+      'not Friday, the other one',
+      { form: 'reference', exclusion: { when: { date: '2027-03-12' } } },
+    ],
+    ['call it Budget review', { form: 'name', title: 'Budget review' }],
+    ['When is the dentist?', { form: 'request', request: { actionType: 'query' } }],
+    ['no, never mind', { isCancellation: true }],
+    ['Yes.', { isAffirmation: true, isCancellation: false }],
+  ])('reads "%s"', (text, expected) => {
+    expect(interpretReply(text, USER_TIME)).toMatchObject(expected);
+  });
+});
