@@ -45,14 +45,14 @@ const RETIMING_PATTERN = regex`^make (?:${EVENT_REFERENCE} ${MASK}+|(?=my )${EVE
 
 const TASK_WORD_PATTERN = regex`\b(?:${TASK_NOUN}|${REMINDER_NOUN}|alarm|due|(?:my|the|a|to) (?:\w+ )?list|a note)\b`;
 const CALENDAR_WORD_PATTERN = regex`\b(?:(?<!\ba )(?:calendar|diary)|(?:an|new|calendar) (?:event|entry))\b`;
-const OBLIGATION_PATTERN = regex`\b(?:(?:need|have|got|ought) to|i must|i should)\b`;
+const OBLIGATION_PATTERN = regex`\b(?:(?:need|have|got|ought) to|i must|i should)\b(?! (?:meet|attend|go(?! (?:over|through))|spend|be at)\b)`;
 const CHORE_PATTERN = regex`^(?:${MASK}+,? )?(?:add )?(?:${CHORE_VERB}\b(?! with\b|'s)|${WEAK_CHORE_VERB}\b(?!(?: (?!the|my|for)\w+)? (?:${ENTRY_NOUN}|${OCCASION_NOUN})\b)|follow up\b|book (?:the |a |my )?(?:flight|ticket|hotel)s?\b)`;
 /** "Start the new job on June 1", "start on Monday at Acme" */
 const FIRST_DAY_PATTERN = regex`
   ^(?:${MASK}+,? )?(?:add )?start (?:on (?:the )?${MASK}+(?: |$)
   |the (?:(?!for |of )\S+ ){0,2}${COMMITMENT_NOUN}(?:$| (?:on|at|in|with|from) | ${MASK}))`;
 const EVENT_WORD_PATTERN = regex`\b(?:${ENTRY_NOUN}|${OCCASION_NOUN}|meet)\b`;
-const MEETING_PATTERN = regex`^(?:${CREATE_VERB} )?(?:an? )?(?:meeting|appointment)(?! (?:notes|minutes|agenda))`;
+const MEETING_PATTERN = regex`^(?:${CREATE_VERB} )?(?:an? (?:\w+ )?)?(?:meeting|appointment)(?! (?:notes|minutes|agenda))`;
 const LISTING_PATTERN = regex`\b(?:${CALENDAR_NOUN}|events|meetings|appointments|reminders|plans|tasks|list|upcoming|availability|free time|things to do|^(?:every|any)thing|details|info|information|pending|(?:time|location) of|(?:do|did|have) i|am i|(?:is|are) there|${QUESTION_WORD}|next ${ENTRY_NOUN})\b|^(?:free|busy) (?:\w+ )?${MASK}`;
 
 /** Words that only modify an event's noun: "Google interview", "task force meeting". */

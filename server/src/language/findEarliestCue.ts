@@ -22,13 +22,13 @@ type Cue = 'query' | 'deleteEvent' | 'moveEvent' | 'createTask' | 'create';
 /** Where an imperative can begin: at the start, after a leading time, or after another clause. */
 const CLAUSE_START = String.raw`^|(?<=[,.;] |${MASK} |\b(?:so|and|then|you) )`;
 const DELETED = 'cancell?ed|called off|deleted|removed|cleared|erased|wiped|taken off';
-const MOVED = 'moved|rescheduled|postponed|pushed|delayed';
+const MOVED = 'moved|rescheduled|postponed|pushed|delayed|bumped';
 const REMIND_VERB = 'remind|alert|notify|ping|nudge|warn';
 
 /** The cue that starts earliest decides, so "remind me to cancel the gym" is a task. */
 const CUES: [Cue, RegExp][] = [
   // "Cancel the dentist and move it to Friday" deletes nothing
-  ['moveEvent', regex`^${DELETE_VERB}\b.*\b${MOVE_VERB} (?:it|that)\b`],
+  ['moveEvent', regex`^${DELETE_VERB}\b.*\b${MOVE_VERB} (?:it|that|for|to)\b`],
   // "Find the dentist and cancel it"
   [
     'deleteEvent',
@@ -59,7 +59,7 @@ const CUES: [Cue, RegExp][] = [
   // A verb that asks for information
   [
     'query',
-    regex`^(?:show(?! at\b)|list|display|describe|explain|summari[sz]e|recap|verify|know|hear|find out|let me (?:see|hear)|i wonder|(?:tell|give|brief|update|inform) me(?! to\b| when it| an? (?:${MASK}+ )?${REMINDER_NOUN}|.*${MASK} (?:before|in advance))|(?:walk|run|talk|take) me through|look up|search for|find (?:my|our)|pull up|bring up|(?:fill|catch) me (?:in|up)|(?:get|bring) me up to|got any(?:thing)?|check for|(?:check|read(?: out| me)?) ${MASK}+$|remind me (?:of|about) my next ${ENTRY_NOUN}$)\b`,
+    regex`^(?:show(?! at\b|.*\bas (?:busy|away|out)\b)|list|display|describe|explain|summari[sz]e|recap|verify|know|hear|find out|let me (?:see|hear)|i wonder|(?:tell|give|brief|update|inform) me(?! to\b| when it| an? (?:${MASK}+ )?${REMINDER_NOUN}|.*${MASK} (?:before|in advance))|(?:walk|run|talk|take) me through|look (?:up|for)|search(?! committee)|find (?:my|our|an event)|pull up|bring up|(?:fill|catch) me (?:in|up)|(?:get|bring) me up to|got any(?:thing)?|check for|(?:check|read(?: out| me)?) ${MASK}+$|remind me (?:of|about) my next ${ENTRY_NOUN}$)\b`,
   ],
   // A verb that asks for information only about the planner
   [
@@ -116,12 +116,12 @@ const CUES: [Cue, RegExp][] = [
   // A time that replaces another: "lunch at 1 instead of 2", "it was postponed"
   [
     'moveEvent',
-    regex`^(?!add|create|schedule|book|set|${REMIND_VERB}).*${MASK},? (?:instead of|rather than|not) (?:at |on )?${MASK}+$|(?:'s|\b(?:is|was|been|got|has)) ${MOVED}\b`,
+    regex`^(?!add|create|schedule|book|set|${REMIND_VERB}).*${MASK},? (?:instead of|rather than|not) (?:at |on )?${MASK}+$|(?:'s|\b(?:is|was|be|been|got|has)) ${MOVED}\b`,
   ],
   // "Jo wants to move the call", "Jo moved the call to 4"
   [
     'moveEvent',
-    regex`${REPORTED_WISH} ${MOVE_VERB} (?:the|our|my|${MASK})|\b${MOVED}\b.* (?:to|until|by) (?:the )?${MASK}`,
+    regex`${REPORTED_WISH} ${MOVE_VERB} (?:the|our|my|${MASK})|\b(?:${MOVED}|changed|changing)\b.* (?:to|until|by) (?:the )?${MASK}`,
   ],
   // "The call is now at 4", "the call is running 10 minutes late"
   [

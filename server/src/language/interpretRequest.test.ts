@@ -19,7 +19,11 @@ describe('interpretRequest', () => {
     ],
     [
       'add "Cancel culture on Friday" tomorrow',
-      { actionType: 'createEvent', title: 'Cancel culture on Friday', when: { date: '2027-03-09' } },
+      {
+        actionType: 'createEvent',
+        title: 'Cancel culture on Friday',
+        when: { date: '2027-03-09' },
+      },
     ],
     [
       'remind me to cancel the gym by Friday',
@@ -46,6 +50,14 @@ describe('interpretRequest', () => {
       'make my Friday appointment on Saturday at 3pm instead',
       { actionType: 'moveEvent', target: { date: '2027-03-12' }, when: { date: '2027-03-13' } },
     ],
+    [
+      'move the consulting to be on Tuesday',
+      { actionType: 'moveEvent', when: { date: '2027-03-09' } },
+    ],
+    ['lunch needs to be at 1pm', { actionType: 'moveEvent', title: 'lunch' }],
+    ['is there any way to move the review', { actionType: 'moveEvent', title: 'review' }],
+    ['I need to meet Kim on Friday', { actionType: 'createEvent', title: 'Meet Kim' }],
+    ['look for the soccer game', { actionType: 'query', title: 'soccer game' }],
     ['bring the review forward an hour', { actionType: 'moveEvent', shiftMin: -60 }],
     ['move the haircut to the day before', { title: 'haircut', shiftMin: -1440 }],
     ['move the haircut to Friday that week', { title: 'haircut', weekdayAnchor: 'sameWeek' }],

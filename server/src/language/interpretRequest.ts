@@ -18,7 +18,14 @@ import {
   removeTimePhrases,
 } from './extractTitle.ts';
 import type { Interpretation } from './interpretation.ts';
-import { CALENDAR_NOUN, ENTRY_NOUN, OCCASION_NOUN, REMINDER_NOUN, REPORTED_WISH, TASK_NOUN } from './lexicon.ts';
+import {
+  CALENDAR_NOUN,
+  ENTRY_NOUN,
+  OCCASION_NOUN,
+  REMINDER_NOUN,
+  REPORTED_WISH,
+  TASK_NOUN,
+} from './lexicon.ts';
 import { parseUtterance, restoreQuotation } from './parseUtterance.ts';
 import { readCompletion } from './readCompletion.ts';
 import { readEventDescription } from './readEventDescription.ts';
@@ -40,7 +47,7 @@ const TASK_REFERENCE_PATTERN = regex`\b(?:${TASK_NOUN}|due|list|${REMINDER_NOUN}
  * Sam from lunch". The groups are the reported wish, and the object of a move.
  */
 const PHYSICAL_ACTION_PATTERN = regex`
-  (?:^|(${REPORTED_WISH} ))(?:(?:move|shift|rearrange) (?!(?:\S+ ){0,3}(?:${ENTRY_NOUN}|${OCCASION_NOUN})\b|(?:\w+ )?${MASK}(?<!(?<!my|the|our) ${MASK})|${MASK})(.+)
+  (?:^|(${REPORTED_WISH} ))(?:(?:move|shift|rearrange) (?!.* to (?:be|not|sometime)\b|(?:\S+ ){0,3}(?:${ENTRY_NOUN}|${OCCASION_NOUN})\b|(?:\w+ )?${MASK}(?<!(?<!my|the|our) ${MASK})|${MASK})(.+)
   |(?:remove|delete|erase|drop|take|scratch|strike) (?:(?!${ENTRY_NOUN}\b|${OCCASION_NOUN}\b|${MASK})\S+ )+(?:from|off|out of) (?!.*\b(?:${CALENDAR_NOUN}|${TASK_NOUN}|list|events|reminders|appointments)\b|(?:the |my )?${MASK}))`;
 
 export function interpretRequest(input: string, userTime: UserTime): Interpretation {

@@ -33,7 +33,8 @@ export const WEAK_MOVE_VERB = 'change|switch|swap|bring|pull|put|slide|update';
 export const REPORTED_WISH = String.raw`(?<!\b(?:i|we)) (?:wants?|needs?|has|asked(?: me)?|would like) to`;
 
 /** Precedes the time to which something has changed: "the call is now at 4". */
-export const NEW_TIME_LEAD_IN = "(?:(?:'s| is| are) now(?: due)?| now (?:starts|due))(?: at| on)?";
+export const NEW_TIME_LEAD_IN =
+  "(?:(?:'s| is| are) now(?: due)?| now (?:starts|due)|(?<!\\b(?:i|we)) (?:needs? to|has to|should) be)(?: at| on)?";
 
 export const COMMAND_VERB = [
   CREATE_VERB,

@@ -22,7 +22,7 @@ const EARLIER_PATTERN =
   /\b(?:earlier|sooner|early$)\b|^(?!push).*(?:\bforward\b|(?<!stand|catch|check|follow|meet) up\b)|^(?:bring|pull)\b/i;
 
 const REPLACED_TIME_LEAD_IN = '(?:instead of|rather than|not)(?: at| on)?';
-const DESTINATION_LEAD_IN = `(?:to|until|into)(?: (?:start at|be at|(?:the )?same time(?: on)?|sometime))?|${NEW_TIME_LEAD_IN}`;
+const DESTINATION_LEAD_IN = `(?:to|until|into)(?: (?:start at|be(?: at| on| in)?|(?:the )?same time(?: on)?|sometime))?|${NEW_TIME_LEAD_IN}`;
 /** No preposition marks the new time or length in "make my 3pm 90 minutes". */
 const UNMARKED_DESTINATION_PATTERN = /^(?:make|\w+ we (?:do|have))\b(?!.*\b(?:earlier|later)$)/i;
 

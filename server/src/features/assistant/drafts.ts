@@ -130,14 +130,15 @@ export async function answerWithReply(
 ): Promise<DraftRow> {
   const row = await getDraftRow(tx.db, tx.user.id, draftId);
   const { status, interpretation, resolution } = row;
+  // After a lost response the app can still show a draft that is confirmed or replaced.
+  if (text && !reply.isCancellation && isNewRequest(interpretation, resolution, reply)) {
+    if (status === 'pending') await saveDraftRow(tx.db, { ...row, status: 'cancelled' });
+    return createDraft(tx, text, reply.request);
+  }
   if (status !== 'pending')
     throw new DomainError('invalid_state', `draftId: draft ${draftId} is ${status}.`, 'draftId');
   if (!text) return addNotice(row, TEXT.notHeard);
   if (reply.isCancellation) return saveDraftRow(tx.db, { ...row, status: 'cancelled' });
-  if (isNewRequest(interpretation, resolution, reply)) {
-    await saveDraftRow(tx.db, { ...row, status: 'cancelled' });
-    return createDraft(tx, text, reply.request);
-  }
   const { question } = resolution;
   const changes = question
     ? getReplyChanges(interpretation, question, reply)

@@ -5,7 +5,7 @@ const STOP_WORDS = new Set(
   dont not no any anything anymore all everything something some else other more much many few
   what whats when whens where wheres which who whos whom how hows if whether
   at on in into for from to of off with about by and or so up out over until as than then again
-  tell show give find know see let remind look looks looking like need want supposed able make attend
+  tell show give find know see let remind look looks looking like need needs want supposed able make attend
   go going coming happening planned scheduled booked set lined doing left remaining rest still
   next first last upcoming pending now currently later earlier sooner back forward ahead longer
   time times long start starts begin begins end ends finish day days week month thing things stuff

@@ -30,12 +30,16 @@ it.each([
   ['Drop-in session Friday at 2', 'createEvent: Drop-in session | 05-14 14:00 to 15:00'],
   ['Set-up call Friday at 2', 'createEvent: Set-up call | 05-14 14:00 to 15:00'],
   ['Move the spare desk to the garage', 'createTask: Move the spare desk to the garage'],
+  ['Move the desk to the garage on Friday', 'createTask: Move the desk to the garage | 05-14'],
   ['Move the sofa on Saturday at 10', 'createEvent: Move the sofa | 05-15 10:00 to 11:00'],
   ['Remove the stain from the carpet', 'createTask: Remove the stain from the carpet'],
   ['Call the gym to cancel my membership', 'createTask: Call the gym to cancel my membership'],
   ['Email HR about stock options', 'createTask: Email HR about stock options'],
   ['Update the demo for Friday', 'createTask: Update the demo | 05-14'],
-  ['Noise cancelling demo Friday at 2', 'createEvent: Noise cancelling demo | 05-14 14:00 to 15:00'],
+  [
+    'Noise cancelling demo Friday at 2',
+    'createEvent: Noise cancelling demo | 05-14 14:00 to 15:00',
+  ],
   ['Send Jo the train times', 'createTask: Send Jo the train times'],
 ])('the first word of "%s" is no command', (text, expected) => {
   expect(describeText(text)).toBe(expected);

@@ -128,6 +128,14 @@ it.each([
   expect((await requestDraft('dentist on 6/7 at 10am')).payload).toMatchObject({ start });
 });
 
+it('takes a new request under a confirmed draft, but no correction', async () => {
+  const draft = await account.requestDraft('lunch at 1');
+  await account.confirmDraft(draft).expect(200);
+  await account.postDraft({ draftId: draft.id, text: 'make it 2' }).expect(409);
+  await account.postDraft({ draftId: draft.id, text: 'dinner at 7' }).expect(201);
+  expect((await account.getDraft(draft)).status).toBe('confirmed');
+});
+
 it('keeps the draft when a new request is over the daily limit', async () => {
   for (let count = 0; count < 4; count += 1) await account.requestDraft('what’s left today');
   const draft = await account.requestDraft('lunch at 1');
