@@ -102,11 +102,25 @@ describe('the iOS project', () => {
     },
   );
 
-  it('registers the deep-link scheme and live activities, and no background mode', () => {
+  it('registers the deep-link scheme and live activities', () => {
     const plist = readPlist('ios/Daylark/Info.plist');
     expect(plist).toContain('<key>CFBundleURLSchemes</key><array><string>daylark</string>');
     expect(plist).toContain('<key>NSSupportsLiveActivities</key><true/>');
-    expect(plist).not.toContain('UIBackgroundModes');
+  });
+
+  it('adopts the scene life cycle, without which iOS 27 stops the app at launch', () => {
+    const plist = readPlist('ios/Daylark/Info.plist');
+    expect(plist).toContain('<key>UIApplicationSceneManifest</key>');
+    expect(plist).toContain('<string>EXExpoAppSceneDelegate</string>');
+    expect(readProjectFile('ios/Daylark/AppDelegate.swift')).not.toContain('UIWindow(frame:');
+  });
+
+  it('permits the background task, and no background audio', () => {
+    const plist = readPlist('ios/Daylark/Info.plist');
+    const [modes] = listCaptures(plist, /UIBackgroundModes<\/key><array>(.+?)<\/array>/g);
+    expect(modes).toContain('<string>processing</string>');
+    expect(modes).not.toContain('audio');
+    expect(plist).toContain('<string>com.expo.modules.backgroundtask.processing</string>');
   });
 
   it('associates the app with the API’s host', () => {
