@@ -150,6 +150,7 @@ export const buildTask = createBuilder<'task'>({
   estimateMin: 60,
   status: 'todo',
   hasHardDeadline: false,
+  isSingleSession: false,
   sourceImportId: null,
   eventId: null,
   createdAt: CREATED_AT,

@@ -1,64 +1,39 @@
-import type { PlanDraft, PlanItem, PlannedBlock } from '../planning/dailyPlan.ts';
-import { draftPlanForDate } from '../planning/planForDate.ts';
-import {
-  applyChanges,
-  getUser,
-  type RecordChange,
-  type RecordSet,
-  toDeletion,
-  toUpsert,
-} from '../records/recordSet.ts';
-import { toInstantRange } from '../time/intervals.ts';
+import type { PlanDraft, PlannedBlock, UnplannedItem } from '../planning/dailyPlan.ts';
+import { createDueByPredicate } from '../planning/dueDates.ts';
+import { draftPlanForDate, getPlanItemId, simulateApproval } from '../planning/planForDate.ts';
+import { listTaskRisks, type TaskRisk } from '../planning/taskRisks.ts';
+import { getUser, type RecordSet } from '../records/recordSet.ts';
 import type { LocalDate } from '../time/types.ts';
-import { getWorkDay } from '../time/workWeek.ts';
-
-function getItemId({ taskId, goalId }: PlanItem): string | undefined {
-  return taskId ?? goalId;
-}
-
-/** The changes after which the planner treats `block` as approved. */
-function simulateApproval(userId: string, block: PlannedBlock): RecordChange[] {
-  const { taskId = null, goalId = null } = block;
-  const upsert = toUpsert('block', {
-    ...toInstantRange(block),
-    id: `planned-${block.start}`,
-    userId,
-    taskId,
-    goalId,
-    eventId: null,
-    planId: null,
-    status: 'approved',
-  });
-  return taskId ? [upsert, toDeletion('task', taskId)] : [upsert];
-}
 
 /**
  * Drafts each of the ascending `dates` as if the earlier drafts were approved. `unplannedItems`
- * holds what is still due or behind on the last date.
+ * holds the goals, and the tasks due by the last date, that lack time and are not in `risks`.
  */
 export function draftWeekPlan(
   records: RecordSet,
   { now, dates }: { now: number; dates: readonly LocalDate[] },
-): PlanDraft {
-  const user = getUser(records);
-  const plan: PlanDraft = { blocks: [], unplannedItems: [] };
+): PlanDraft & { risks: TaskRisk[] } {
   // Only a request for that one date asks for work on a day off.
   const mode = dates.length > 1 ? 'scheduled' : 'allTasks';
+  const blocks: PlannedBlock[] = [];
+  const itemsById = new Map<string, UnplannedItem>();
   let plannedRecords = records;
   for (const date of dates) {
-    const { blocks, unplannedItems } = draftPlanForDate(plannedRecords, { now, date, mode });
-    plan.blocks.push(...blocks);
-    // A day off does not consider every item, so it keeps the earlier reports of the others.
-    const consideredIds = new Set([...blocks, ...unplannedItems].map(getItemId));
-    const earlierItems = getWorkDay(date, user).isWorkDay ? [] : plan.unplannedItems;
-    plan.unplannedItems = [
-      ...earlierItems.filter((item) => !consideredIds.has(getItemId(item))),
-      ...unplannedItems,
-    ];
-    plannedRecords = applyChanges(
-      plannedRecords,
-      blocks.flatMap((block) => simulateApproval(user.id, block)),
-    );
+    const draft = draftPlanForDate(plannedRecords, { now, date, mode });
+    blocks.push(...draft.blocks);
+    for (const block of draft.blocks) itemsById.delete(getPlanItemId(block));
+    for (const item of draft.unplannedItems) {
+      if (item.cause !== 'dayOff') itemsById.set(getPlanItemId(item), item);
+    }
+    plannedRecords = simulateApproval(plannedRecords, draft.blocks);
   }
-  return plan;
+
+  const risks = listTaskRisks(records, { now });
+  for (const { taskId } of risks) itemsById.delete(taskId);
+  const isDue = createDueByPredicate(dates[dates.length - 1] ?? '', getUser(records));
+  const unplannedItems = [...itemsById.values()].filter(({ taskId, cause }) => {
+    const task = taskId === undefined ? undefined : records.task.get(taskId);
+    return cause !== 'expired' && (!task || isDue(task));
+  });
+  return { blocks, unplannedItems, risks };
 }

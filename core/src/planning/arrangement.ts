@@ -4,6 +4,8 @@ export type ArrangementItem = {
   starts: readonly number[];
   /** The distance from the item's start to the earliest start of the next item. */
   span: number;
+  /** For a short task, the distance to the next short task; otherwise null. */
+  shortSpan: number | null;
   latestStart: number;
 };
 
@@ -16,6 +18,7 @@ export type SearchResult = {
 /** Interchangeable items. Placing them by ascending `latestStart` loses no arrangement. */
 type ItemGroup = {
   span: number;
+  shortSpan: number | null;
   members: { itemIndex: number; latestStart: number }[];
   placedCount: number;
   /** The first allowed start at or after each step, indexed from the search's first step. */
@@ -27,6 +30,7 @@ type ItemGroup = {
 function areInterchangeable(first: ArrangementItem, second: ArrangementItem): boolean {
   return (
     first.span === second.span &&
+    first.shortSpan === second.shortSpan &&
     first.starts.length === second.starts.length &&
     first.starts.every((start, index) => start === second.starts[index])
   );
@@ -51,10 +55,10 @@ function groupItems(items: readonly ArrangementItem[], firstStep: number): ItemG
 
   const groups: ItemGroup[] = [];
   let stateWeight = 1;
-  membersByFirstItem.forEach((members, { starts, span }) => {
+  membersByFirstItem.forEach((members, { starts, span, shortSpan }) => {
     members.sort((a, b) => a.latestStart - b.latestStart || a.itemIndex - b.itemIndex);
     const nextStarts = listNextStarts(starts, firstStep);
-    groups.push({ span, members, placedCount: 0, nextStarts, stateWeight });
+    groups.push({ span, shortSpan, members, placedCount: 0, nextStarts, stateWeight });
     stateWeight *= members.length + 1;
   });
   return groups;
@@ -91,43 +95,63 @@ export function findArrangement(
   const starts = new Array<number>(items.length).fill(0);
   let nodeCount = 0;
 
+  function getNextStart(group: ItemGroup, step: number, shortStep: number): number | undefined {
+    return group.nextStarts[(group.shortSpan === null ? step : shortStep) - firstStep];
+  }
+
   /** The earliest end among the remaining items, or null if one of them can no longer start. */
-  function findEarliestEnd(step: number): number | null {
+  function findEarliestEnd(step: number, shortStep: number): number | null {
     let earliestEnd = Infinity;
     for (const group of groups) {
       const member = group.members[group.placedCount];
       if (!member) continue;
-      const start = group.nextStarts[step - firstStep];
+      const start = getNextStart(group, step, shortStep);
       if (start === undefined || start > member.latestStart) return null;
       earliestEnd = Math.min(earliestEnd, start + group.span);
     }
     return earliestEnd;
   }
 
-  function placeRemaining(step: number, remainingSpan: number, state: number): boolean {
+  /** A short task may start from `shortStep`, which is `step` or one less. */
+  function placeRemaining(
+    step: number,
+    shortStep: number,
+    remainingSpan: number,
+    state: number,
+  ): boolean {
     if (remainingSpan === 0) return true;
-    if (remainingSpan > (capacities[step - firstStep] ?? 0) || nodeCount >= nodeLimit) return false;
-    if ((failedStepsByState.get(state) ?? Infinity) <= step) return false;
+    if (remainingSpan > (capacities[shortStep - firstStep] ?? 0) || nodeCount >= nodeLimit)
+      return false;
+    if ((failedStepsByState.get(state) ?? Infinity) <= step + shortStep) return false;
     nodeCount += 1;
-    failedStepsByState.set(state, step);
-    const earliestEnd = findEarliestEnd(step);
+    failedStepsByState.set(state, step + shortStep);
+    const earliestEnd = findEarliestEnd(step, shortStep);
     if (earliestEnd === null) return false;
 
     for (const group of groups) {
       const member = group.members[group.placedCount];
-      const start = group.nextStarts[step - firstStep];
+      const start = getNextStart(group, step, shortStep);
       // If another item fits wholly before this start, placing that one first is never worse.
       if (!member || start === undefined || start >= earliestEnd) continue;
       const { span, stateWeight } = group;
+      const leastSpan = group.shortSpan ?? span;
       starts[member.itemIndex] = start;
       group.placedCount += 1;
-      if (placeRemaining(start + span, remainingSpan - span, state + stateWeight)) return true;
+      if (
+        placeRemaining(
+          start + span,
+          start + leastSpan,
+          remainingSpan - leastSpan,
+          state + stateWeight,
+        )
+      )
+        return true;
       group.placedCount -= 1;
     }
     return false;
   }
 
-  const totalSpan = items.reduce((sum, { span }) => sum + span, 0);
-  const isFound = placeRemaining(firstStep, totalSpan, 0);
+  const totalSpan = items.reduce((sum, { span, shortSpan }) => sum + (shortSpan ?? span), 0);
+  const isFound = placeRemaining(firstStep, firstStep, totalSpan, 0);
   return { starts: isFound ? starts : null, nodeCount };
 }

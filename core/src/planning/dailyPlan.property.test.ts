@@ -10,8 +10,10 @@ const WINDOW_MINUTES = { morning: [480, 720], afternoon: [720, 1020] };
 
 const toTime = (minute) => MIDNIGHT + minute * MINUTE_MS;
 const toMinute = (time) => (time - MIDNIGHT) / MINUTE_MS;
-const areBuffered = (first, second) =>
-  first.end + 10 <= second.start || second.end + 10 <= first.start;
+function areBuffered(first, second) {
+  const bufferMin = first.isShort && second.isShort ? 0 : 10;
+  return first.end + bufferMin <= second.start || second.end + bufferMin <= first.start;
+}
 
 const duration = fc.constantFrom(5, 20, 30, 35, 45, 60, 90, 120);
 const dayArbitrary = fc.record({
@@ -43,7 +45,11 @@ function listItems(day) {
   return [...tasks, ...goals].map((item, index) => {
     const [firstStart, lastEnd] = WINDOW_MINUTES[item.window] ?? [540, day.workEnd];
     const slots = Array.from({ length: 96 }, (_, step) => step * 15)
-      .map((start) => ({ start, end: start + item.durationMin }))
+      .map((start) => ({
+        start,
+        end: start + item.durationMin,
+        isShort: !item.isGoal && item.durationMin <= 30,
+      }))
       .filter(({ start, end }) => start >= Math.max(firstStart, day.now) && end <= lastEnd)
       .filter((slot) => day.busy.every((busy) => areBuffered(slot, busy)));
     return { ...item, id: `item${index}`, slots };
@@ -75,7 +81,11 @@ function draftSlotsById(day, items) {
   return new Map(
     blocks.map(({ taskId, goalId, start, end }) => [
       taskId ?? goalId,
-      { start: toMinute(start), end: toMinute(end) },
+      {
+        start: toMinute(start),
+        end: toMinute(end),
+        isShort: Boolean(taskId) && end - start <= 30 * MINUTE_MS,
+      },
     ]),
   );
 }

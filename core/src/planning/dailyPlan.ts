@@ -1,11 +1,24 @@
 import { getWorkPeriod } from '../time/hours.ts';
-import { subtractIntervals } from '../time/intervals.ts';
+import { getDurationMin, subtractIntervals } from '../time/intervals.ts';
 import type { DayWindow, Interval, LocalDate, TimeRange } from '../time/types.ts';
-import { DayLayout } from './dayLayout.ts';
 import { type Due, groupByDueTime } from './dueDates.ts';
-import { findDayIntervals } from './planDay.ts';
+import { findDayIntervals, sumMinutes } from './planDay.ts';
+import { type PlanItem, SessionLayout, type SessionTask } from './sessionLayout.ts';
 
-export type PlanTask = { id: string; estimateMin?: number | null; due?: Due | null };
+export type PlanTask = {
+  id: string;
+  /** The minutes that remain. */
+  estimateMin?: number | null;
+  due?: Due | null;
+  hasHardDeadline?: boolean;
+  isSplittable?: boolean;
+  /** The minutes to plan ahead of goals and whatever the load; defaults to all. */
+  requiredMin?: number;
+  /** The minutes to plan if the load allows, `requiredMin` included. */
+  shareMin?: number;
+  /** Whether the task waits for another day rather than be split to reach `shareMin`. */
+  prefersWhole?: boolean;
+};
 
 export type PlanGoal = {
   id: string;
@@ -16,8 +29,7 @@ export type PlanGoal = {
   remainingMin: number;
 };
 
-/** Exactly one of the ids is set. */
-export type PlanItem = { taskId?: string; goalId?: string };
+export type { PlanItem };
 
 export type PlannedBlock = PlanItem & Interval;
 
@@ -25,10 +37,23 @@ export type PlannedBlock = PlanItem & Interval;
  * - `noEstimate`: the task has no estimate.
  * - `noFreeTime`: no arrangement of the day has room for the item.
  * - `taskCap`: the task would exceed the user's daily cap.
+ * - `canWait`: the day has its load, and no deadline needs the task today.
+ * - `notStarted`: the task's start date is later.
+ * - `dayOff`: the draft of a day off holds only what is due that day.
+ * - `expired`: the task's hard deadline has passed.
  * - `notDrafted`: the stored draft lacks the item, but a regenerated one would include it.
  * - `dismissed`: a block of the item was dismissed in this plan.
  */
-export type UnplannedCause = 'noEstimate' | 'noFreeTime' | 'taskCap' | 'notDrafted' | 'dismissed';
+export type UnplannedCause =
+  | 'noEstimate'
+  | 'noFreeTime'
+  | 'taskCap'
+  | 'canWait'
+  | 'notStarted'
+  | 'dayOff'
+  | 'expired'
+  | 'notDrafted'
+  | 'dismissed';
 
 export type UnplannedItem = PlanItem & { cause: UnplannedCause };
 
@@ -47,52 +72,113 @@ export type DailyPlanOptions = {
   date?: LocalDate;
   /** The most minutes of tasks to plan; defaults to no cap. */
   taskCapMin?: number;
-  /** The tasks that are omitted rather than planned past their due time. */
-  hardDeadlineTaskIds?: ReadonlySet<string>;
+  /** The minutes of tasks at which work ahead stops. */
+  loadMin?: number;
+  /** Kept clear unless `deadlineSessions` or an unsplittable item needs it. */
+  lunch?: Interval | null;
+  /** A valid layout of the work without which a deadline is missed. */
+  deadlineSessions?: readonly (Interval & { taskId: string })[];
 };
 
-/** Returns `intervals` itself when nothing is cut, because `DayLayout` caches by identity. */
-function clipIntervals(intervals: Interval[], endTime: number): Interval[] {
-  return intervals.some(({ end }) => end > endTime)
-    ? subtractIntervals(intervals, [{ start: endTime, end: Infinity }])
-    : intervals;
+type DayTask = PlanTask & SessionTask;
+
+/** Lays out the work of `deadlineSessions` in the most comfortable way that holds all of it. */
+function layOutDeadlines(
+  { deadlineSessions = [], taskCapMin = Infinity }: DailyPlanOptions,
+  tasks: readonly DayTask[],
+  intervals: { work: Interval[]; relaxed: Interval[] },
+): SessionLayout {
+  const listSessions = ({ id }: DayTask): Interval[] =>
+    deadlineSessions.filter(({ taskId }) => taskId === id);
+  const taskIds = new Set(deadlineSessions.map(({ taskId }) => taskId));
+  const deadlineTasks = tasks.filter(({ id }) => taskIds.has(id));
+  const attempts = [
+    { openIntervals: intervals.relaxed, isMinimal: false },
+    { openIntervals: intervals.relaxed, isMinimal: true },
+    { openIntervals: intervals.work, isMinimal: true },
+  ];
+  for (const { openIntervals, isMinimal } of attempts) {
+    const layout = new SessionLayout(taskCapMin);
+    const isComplete = deadlineTasks.every((task) => {
+      const leastMin = sumMinutes(listSessions(task));
+      const targetMin = isMinimal ? leastMin : (task.requiredMin ?? leastMin);
+      layout.addSessions({ ...task, hasHardDeadline: true }, targetMin, openIntervals);
+      return layout.getPlannedMin(task) >= leastMin;
+    });
+    if (isComplete) return layout;
+  }
+  const layout = new SessionLayout(taskCapMin);
+  for (const task of deadlineTasks) {
+    for (const session of listSessions(task))
+      layout.addSession(task, getDurationMin(session), [session]);
+  }
+  return layout;
 }
 
 /**
- * Plans tasks by due time, then one session for each goal, furthest behind first. `blocks` are in
- * time order, and `unplannedItems` lists every other item in priority order.
+ * Plans required work by due time, then one session for each goal, furthest behind first, then work
+ * ahead. `blocks` are in time order, and `unplannedItems` lists every other item in priority order.
  */
 export function draftDailyPlan(options: DailyPlanOptions): PlanDraft {
-  const { timeZone, tasks, goals } = options;
+  const { lunch, taskCapMin = Infinity, loadMin = Infinity } = options;
   const context = { ...options, date: options.date ?? getWorkPeriod(options).date };
-  const workIntervals = findDayIntervals(context);
-  const layout = new DayLayout<PlanItem>();
-  const unplannedItems: UnplannedItem[] = [];
+  const subtractLunch = (intervals: Interval[]): Interval[] =>
+    lunch ? subtractIntervals(intervals, [lunch]) : intervals;
+  const work = findDayIntervals(context);
+  const relaxed = subtractLunch(work);
+  const tasks = groupByDueTime(options.tasks, options.timeZone).flatMap(
+    ({ dueTime, tasks: dueTasks }) =>
+      dueTasks.map((task): DayTask => ({ ...task, estimateMin: task.estimateMin ?? 0, dueTime })),
+  );
 
-  let remainingCapMin = options.taskCapMin ?? Infinity;
-  for (const { dueTime, tasks: dueTasks } of groupByDueTime(tasks, timeZone)) {
-    for (const { id: taskId, estimateMin } of dueTasks) {
-      if (!estimateMin || estimateMin > remainingCapMin) {
-        unplannedItems.push({ taskId, cause: estimateMin ? 'taskCap' : 'noEstimate' });
-        continue;
-      }
-      const openIntervals = options.hardDeadlineTaskIds?.has(taskId)
-        ? clipIntervals(workIntervals, dueTime)
-        : workIntervals;
-      const request = { durationMin: estimateMin, openIntervals, dueTime };
-      if (layout.addItem({ taskId }, request)) remainingCapMin -= estimateMin;
-      else unplannedItems.push({ taskId, cause: 'noFreeTime' });
-    }
+  const layout = layOutDeadlines(options, tasks, { work, relaxed });
+  for (const task of tasks) {
+    const { requiredMin = task.estimateMin } = task;
+    if (requiredMin === 0) continue;
+    layout.addSessions(task, requiredMin, relaxed);
+    if (lunch && !task.isSplittable) layout.addSessions(task, requiredMin, work);
   }
 
-  const goalsBehind = goals
+  const unplannedGoals = options.goals
     .filter(({ remainingMin }) => remainingMin > 0)
-    .sort((first, second) => second.remainingMin - first.remainingMin);
-  for (const { id: goalId, sessionMin, windows } of goalsBehind) {
-    const openIntervals = windows.length > 0 ? findDayIntervals(context, windows) : workIntervals;
-    const request = { durationMin: sessionMin, openIntervals, dueTime: Infinity };
-    if (!layout.addItem({ goalId }, request)) unplannedItems.push({ goalId, cause: 'noFreeTime' });
-  }
+    .sort((first, second) => second.remainingMin - first.remainingMin)
+    .filter(({ id: goalId, sessionMin: durationMin, windows }) => {
+      const intervals = windows.length > 0 ? findDayIntervals(context, windows) : work;
+      return ![subtractLunch(intervals), intervals].some((openIntervals) =>
+        layout.addItem(
+          { goalId },
+          { durationMin, openIntervals, dueTime: Infinity, isShort: false },
+        ),
+      );
+    });
 
+  const unplannedItems: UnplannedItem[] = [];
+  for (const task of tasks) {
+    const { id: taskId, estimateMin, requiredMin = estimateMin, shareMin = 0 } = task;
+    const canSplit = task.isSplittable && !task.prefersWhole;
+    // A first task may exceed the load, or one that is longer than any day's load would never start.
+    const roomMin =
+      layout.taskMin === 0 && loadMin > 0 && !canSplit ? Infinity : loadMin - layout.taskMin;
+    if (shareMin > 0 && roomMin > 0) {
+      layout.addSessions(
+        task,
+        Math.min(shareMin, layout.getPlannedMin(task) + roomMin),
+        relaxed,
+        canSplit,
+      );
+    }
+    if (layout.getPlannedMin(task) > 0) continue;
+    let cause: UnplannedCause = 'noFreeTime';
+    if (estimateMin === 0) cause = 'noEstimate';
+    else if (Math.min(estimateMin, Math.max(requiredMin, shareMin)) > taskCapMin - layout.taskMin)
+      cause = 'taskCap';
+    else if (requiredMin === 0 && (shareMin === 0 || shareMin > roomMin)) cause = 'canWait';
+    unplannedItems.push({ taskId, cause });
+  }
+  for (const { id } of unplannedGoals) unplannedItems.push({ goalId: id, cause: 'noFreeTime' });
+
+  layout.sortItems(({ taskId }) =>
+    taskId ? tasks.findIndex(({ id }) => id === taskId) : tasks.length,
+  );
   return { blocks: layout.listBlocks(), unplannedItems };
 }

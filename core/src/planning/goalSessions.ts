@@ -1,13 +1,13 @@
 import { BUFFER_MIN, generateSlots } from '../availability/openSlots.ts';
 import { getUser, type RecordSet } from '../records/recordSet.ts';
 import type { Goal } from '../schemas/entities/life.ts';
-import { addDays, getWeekStart, listDates } from '../time/dates.ts';
+import { addDays, countDaysBetween, getWeekStart } from '../time/dates.ts';
 import { subtractIntervals } from '../time/intervals.ts';
 import type { Interval, LocalDate } from '../time/types.ts';
 import { MINUTE_MS, WEEK_DAY_COUNT } from '../time/units.ts';
-import { getWorkDate, getWorkDay } from '../time/workWeek.ts';
+import { getWorkDate } from '../time/workWeek.ts';
 import { getGoalProgress, listGoalBlocks } from './goalProgress.ts';
-import { findDayIntervals, getDayContext, isDayUsable } from './planDay.ts';
+import { findDayIntervals, isDayUsable, listWorkloadDays, type WorkloadDay } from './planDay.ts';
 
 const SHORTER_SESSION_MINS = [180, 120, 90, 60, 45, 30, 15];
 const SHORTER_SESSION_COUNT = 3;
@@ -34,35 +34,86 @@ export type GoalProposal = {
   shorterSessionMins: number[];
 };
 
-type GoalDay = { openIntervals: Interval[]; sessionCount: number };
+/** `sessionCount` is the number of the goal's booked sessions on that day. */
+type GoalDay = { isOpen: boolean; openIntervals: Interval[]; sessionCount: number };
 
-function listGoalDays(
-  records: RecordSet,
-  { goal, now, weekStart }: { goal: SessionGoal; now: number; weekStart: LocalDate },
-): GoalDay[] {
-  const user = getUser(records);
-  const today = getWorkDate(now, user);
-  return listDates(weekStart, WEEK_DAY_COUNT)
-    .filter((date) => isDayUsable(getWorkDay(date, user), goal.windows))
-    .filter((date) => date >= today && (goal.deadline === null || date <= goal.deadline))
-    .map((date) => ({
-      openIntervals: findDayIntervals(getDayContext(records, { now, date }), goal.windows),
-      sessionCount: listGoalBlocks(records, goal, { firstDate: date, dayCount: 1 }).length,
-    }));
+function countBits(mask: number): number {
+  return mask === 0 ? 0 : 1 + countBits(mask & (mask - 1));
 }
 
-/** Covers `targetMin` by repeatedly taking the earliest slot among the least used days. */
+/**
+ * The indexes of `count` open days without a session, or of all if there are fewer. The choice has
+ * the fewest and shortest runs of consecutive sessions, and then the earliest days.
+ */
+function selectSpreadDays(days: readonly GoalDay[], sessionMin: number, count: number): number[] {
+  // The first day has the highest bit, so a larger mask has earlier days.
+  const toBit = (index: number): number => 1 << (days.length - 1 - index);
+  const toMask = (isIncluded: (day: GoalDay) => boolean): number =>
+    days.reduce((mask, day, index) => (isIncluded(day) ? mask | toBit(index) : mask), 0);
+  const bookedMask = toMask(({ sessionCount }) => sessionCount > 0);
+  const openMask =
+    ~bookedMask & toMask((day) => generateSlots(day.openIntervals, sessionMin).length > 0);
+  const dayCount = Math.min(count, countBits(openMask));
+  let best = { mask: 0, runCost: Infinity };
+  for (let mask = openMask; mask > 0; mask = (mask - 1) & openMask) {
+    if (countBits(mask) !== dayCount) continue;
+    const pairs = (mask | bookedMask) & ((mask | bookedMask) >> 1);
+    const runCost = countBits(pairs) + countBits(pairs & (pairs >> 1));
+    if (runCost < best.runCost) best = { mask, runCost };
+  }
+  return days.flatMap((_day, index) => (best.mask & toBit(index) ? [index] : []));
+}
+
+/** `days` with the day before them, which counts only for its booked sessions. */
+function listGoalDays(
+  records: RecordSet,
+  goal: SessionGoal,
+  days: readonly WorkloadDay[],
+): GoalDay[] {
+  const countSessions = (firstDate: LocalDate): number =>
+    listGoalBlocks(records, goal, { firstDate, dayCount: 1 }).length;
+  const goalDays = days.map((day) => {
+    const isOpen = isDayUsable(day, goal.windows) && day.date <= (goal.deadline ?? day.date);
+    const openIntervals = isOpen ? findDayIntervals(day, goal.windows) : [];
+    return { isOpen, openIntervals, sessionCount: countSessions(day.date) };
+  });
+  const sessionCount = days[0] ? countSessions(addDays(days[0].date, -1)) : 0;
+  return [{ isOpen: false, openIntervals: [], sessionCount }, ...goalDays];
+}
+
+/** The number of days from `date` to its week's Sunday. */
+export function countWeekDaysLeft(date: LocalDate): number {
+  return WEEK_DAY_COUNT - countDaysBetween(getWeekStart(date), date);
+}
+
+/** Whether the first of `days`, which end on a Sunday, is one of the goal's days this week. */
+export function isSessionDue(
+  records: RecordSet,
+  goal: SessionGoal & { remainingMin: number },
+  days: readonly WorkloadDay[],
+): boolean {
+  const count = Math.ceil(goal.remainingMin / goal.sessionMin);
+  const goalDays = listGoalDays(records, goal, days);
+  const { isOpen, sessionCount } = goalDays[1] as GoalDay;
+  if (!isOpen || sessionCount > 0) return false;
+  const indexes = selectSpreadDays(goalDays, goal.sessionMin, count);
+  return indexes.includes(1) || indexes.length < count;
+}
+
+/** Covers `targetMin` with the earliest slots of spread days, then of the least used days. */
 function distributeSessions(
   goalDays: readonly GoalDay[],
   sessionMin: number,
   targetMin: number,
 ): Interval[] {
+  const count = Math.ceil(targetMin / sessionMin);
   let days = goalDays.map((day) => ({ ...day }));
+  const spreadDays = selectSpreadDays(days, sessionMin, count).map((index) => days[index]);
   const sessions: Interval[] = [];
-  while (days.length > 0 && sessions.length * sessionMin < targetMin) {
-    const day = days.reduce((best, other) =>
-      other.sessionCount < best.sessionCount ? other : best,
-    );
+  while (days.length > 0 && sessions.length < count) {
+    const day =
+      spreadDays.pop() ??
+      days.reduce((best, other) => (other.sessionCount < best.sessionCount ? other : best));
     const [slot] = generateSlots(day.openIntervals, sessionMin);
     if (slot) {
       sessions.push(slot);
@@ -90,7 +141,13 @@ export function proposeGoalSessions(
     return { outcome, sessions: [], remainingMin, shortfallMin: 0, shorterSessionMins: [] };
   }
 
-  const days = listGoalDays(records, { goal, now, weekStart });
+  const listDaysFrom = (date: LocalDate): GoalDay[] =>
+    listGoalDays(
+      records,
+      goal,
+      listWorkloadDays(records, { now, date, dayCount: countWeekDaysLeft(date) }),
+    );
+  const days = listDaysFrom(today);
   const slots = distributeSessions(days, sessionMin, remainingMin);
   const sessions = slots.map((slot) => ({ ...slot, isNextWeek: false }));
 
@@ -99,7 +156,7 @@ export function proposeGoalSessions(
   const { doneMin, scheduledMin } = getGoalProgress(records, goal, nextWeekStart);
   const overflowMin = remainingMin - slots.length * sessionMin - doneMin - scheduledMin;
   if (overflowMin > 0) {
-    const nextWeekDays = listGoalDays(records, { goal, now, weekStart: nextWeekStart });
+    const nextWeekDays = listDaysFrom(nextWeekStart);
     const nextWeekSlots = distributeSessions(nextWeekDays, sessionMin, overflowMin);
     sessions.push(...nextWeekSlots.map((slot) => ({ ...slot, isNextWeek: true })));
   }

@@ -1,11 +1,33 @@
 import { getUnavailableIntervals } from '../availability/busyIntervals.ts';
-import { findOpenIntervals } from '../availability/openSlots.ts';
+import {
+  BUFFER_MIN,
+  findOpenIntervals,
+  roundUpToSlotStep,
+  SLOT_STEP_MS,
+} from '../availability/openSlots.ts';
 import { getUser, type RecordSet } from '../records/recordSet.ts';
-import { getWeekday } from '../time/dates.ts';
-import { getWindowRanges, getWorkPeriodOnDate, toWeeklyHours } from '../time/hours.ts';
+import { getWeekday, listDates, toEpochDay } from '../time/dates.ts';
+import {
+  getWindowRanges,
+  getWorkPeriodOnDate,
+  resolveTimeRange,
+  toWeeklyHours,
+} from '../time/hours.ts';
+import {
+  containsInterval,
+  getBoundingInterval,
+  getDurationMin,
+  intervalsOverlap,
+  padInterval,
+  subtractIntervals,
+} from '../time/intervals.ts';
 import type { DayWindow, Interval, LocalDate, TimeRange } from '../time/types.ts';
-import { getWorkDay, type WorkDay } from '../time/workWeek.ts';
+import { MINUTE_MS } from '../time/units.ts';
+import { getWorkDay, getWorkDayInterval, type WorkDay } from '../time/workWeek.ts';
 import { getDayInterval } from '../time/zones.ts';
+import { listBookedBlocks, sumBlockMinutes } from './bookedBlocks.ts';
+import type { ForecastDay } from './forecast.ts';
+import { MAX_SESSION_MIN, MIN_SESSION_MIN } from './taskProgress.ts';
 
 type PlanDay = {
   date: LocalDate;
@@ -14,7 +36,21 @@ type PlanDay = {
   breakHours?: TimeRange | null;
 };
 
-type DayContext = PlanDay & { now: number; busyIntervals: readonly Interval[] };
+export type DayContext = PlanDay & { now: number; busyIntervals: readonly Interval[] };
+
+export type WorkloadDay = DayContext &
+  WorkDay &
+  ForecastDay & {
+    /** Null if the day has a break, its hours do not span lunch time, or no lunch fits. */
+    lunch: Interval | null;
+    /** The minutes of tasks that are already booked. */
+    bookedMin: number;
+  };
+
+const LUNCH_WINDOW: TimeRange = { start: '11:30', end: '14:00' };
+const LUNCH_MS = 45 * MINUTE_MS;
+/** Quarter hours from the start of `LUNCH_WINDOW`, by distance from 12:30. */
+const LUNCH_OFFSETS = [4, 3, 5, 2, 6, 7, 1, 0];
 
 /** The time in which blocks for `date` can lie: its working hours and its goal windows. */
 export function getPlanRange(day: PlanDay): Interval {
@@ -50,4 +86,85 @@ export function getDayContext(
   const range = getPlanRange(day);
   const busyIntervals = getUnavailableIntervals(records, { range, now, ignoredEventId });
   return { ...day, now, busyIntervals };
+}
+
+/** A remainder that is too short for a session is lost, and one under a full session is a nuisance. */
+function getFragmentCost(durationMs: number): number {
+  const durationMin = durationMs / MINUTE_MS;
+  return durationMin >= MAX_SESSION_MIN ? 0 : Math.max(0, Math.min(durationMin, MIN_SESSION_MIN));
+}
+
+/** The clear time for lunch that breaks up `openIntervals` least. */
+function findLunch(context: DayContext, openIntervals: readonly Interval[]): Interval | null {
+  const { date, timeZone, breakHours, busyIntervals } = context;
+  if (breakHours) return null;
+  const window = resolveTimeRange(toEpochDay(date), LUNCH_WINDOW, timeZone);
+  if (!containsInterval(getWorkPeriodOnDate(context), window)) return null;
+  let best: { lunch: Interval | null; cost: number } = { lunch: null, cost: Infinity };
+  for (const offset of LUNCH_OFFSETS) {
+    const start = window.start + offset * SLOT_STEP_MS;
+    const lunch = { start, end: start + LUNCH_MS };
+    if (busyIntervals.some((busy) => intervalsOverlap(busy, lunch))) continue;
+    const gap = openIntervals.find((open) => intervalsOverlap(open, lunch)) ?? lunch;
+    const cost =
+      getFragmentCost(start - roundUpToSlotStep(gap.start)) + getFragmentCost(gap.end - lunch.end);
+    if (cost < best.cost) best = { lunch, cost };
+    if (cost === 0) break;
+  }
+  return best.lunch;
+}
+
+/** `dayCount` days from `date`, read from the records in one pass. */
+export function listWorkloadDays(
+  records: RecordSet,
+  options: {
+    now: number;
+    date: LocalDate;
+    dayCount: number;
+    extraWorkDates?: readonly LocalDate[];
+  },
+): WorkloadDay[] {
+  const { now, extraWorkDates } = options;
+  const user = getUser(records);
+  const workDays = listDates(options.date, options.dayCount).map((date) => getWorkDay(date, user));
+  const ranges = workDays.map(getPlanRange);
+  const range = getBoundingInterval(ranges);
+  const unavailableIntervals = getUnavailableIntervals(records, { range, now });
+  const taskBlocks = listBookedBlocks(records, range).filter(({ taskId }) => taskId !== null);
+  const taskStarts = taskBlocks.map(({ start }) => Date.parse(start));
+  let firstBusyIndex = 0;
+  let dayStart = getWorkDayInterval(options.date, user).start;
+
+  return workDays.map((workDay, index) => {
+    const dayRange = ranges[index] as Interval;
+    const { start, end } = padInterval(dayRange, BUFFER_MIN * MINUTE_MS);
+    while ((unavailableIntervals[firstBusyIndex]?.end ?? Infinity) <= start) firstBusyIndex += 1;
+    let endBusyIndex = firstBusyIndex;
+    while ((unavailableIntervals[endBusyIndex]?.start ?? Infinity) < end) endBusyIndex += 1;
+    const busyIntervals = unavailableIntervals.slice(firstBusyIndex, endBusyIndex);
+    const context = { ...workDay, now, busyIntervals };
+    const openIntervals = findDayIntervals(context);
+    const lunch = findLunch(context, openIntervals);
+    const bookedMin = sumBlockMinutes(
+      taskBlocks.filter((_block, blockIndex) => {
+        const blockStart = taskStarts[blockIndex] as number;
+        return blockStart >= dayStart && blockStart < dayRange.end;
+      }),
+    );
+    dayStart = dayRange.end;
+    return {
+      ...context,
+      isWorkDay: workDay.isWorkDay || (extraWorkDates?.includes(workDay.date) ?? false),
+      end: dayRange.end,
+      openIntervals,
+      relaxedIntervals: lunch ? subtractIntervals(openIntervals, [lunch]) : openIntervals,
+      lunch,
+      bookedMin,
+      taskCapMin: (user.dailyTaskCapMin ?? Infinity) - bookedMin,
+    };
+  });
+}
+
+export function sumMinutes(intervals: readonly Interval[]): number {
+  return intervals.reduce((sum, interval) => sum + getDurationMin(interval), 0);
 }

@@ -30,7 +30,7 @@ function draftLines(lists) {
 
 describe('draftPlanForDate', () => {
   const twoGaps = {
-    user: { workEnd: '13:30' },
+    user: { workEnd: '13:30', dailyTaskCapMin: 150 },
     event: [buildEvent(buildInstantRange('11:10-12:50'))],
   };
 
@@ -45,8 +45,8 @@ describe('draftPlanForDate', () => {
       '09:00-10:00 due',
       '10:15-11:15 old',
       '11:30-12:30 new',
-      '12:45-13:45 study',
-      '14:00-15:00 run',
+      '13:15-14:15 study',
+      '14:30-15:30 run',
     ]);
   });
 
@@ -69,12 +69,15 @@ describe('draftPlanForDate', () => {
   it('omits tasks that are done, scheduled, not started or dismissed', () => {
     const task = [
       buildTask({ status: 'done' }),
-      buildTask({ status: 'scheduled' }),
+      buildTask({ id: 'booked', status: 'scheduled' }),
       buildTask({ startDate: '2027-05-12' }),
       buildTask({ id: 'dismissed' }),
       buildTask({ id: 'open', startDate: TEST_DATE }),
     ];
-    const block = [buildBlock({ taskId: 'dismissed', status: 'dismissed', planId: plan.id })];
+    const block = [
+      buildBlock({ taskId: 'dismissed', status: 'dismissed', planId: plan.id }),
+      buildBlock({ taskId: 'booked', ...buildInstantRange('10:00-11:00', '2027-05-12') }),
+    ];
     expect(draftLines({ task, block, dailyPlan: [plan] })).toEqual(['09:00-10:00 open']);
   });
 
@@ -117,8 +120,8 @@ describe('the preparation for an imported event', () => {
   it.each([
     ['2027-05-11T09:00:00.000Z', TEST_DATE, ['09:00-10:00'], []],
     ['2027-05-11T08:45:00.000Z', TEST_DATE, [], ['noFreeTime']],
-    ['2027-05-11T05:00:00.000Z', TEST_DATE, [], []],
-    ['2027-05-11T14:00:00.000Z', '2027-05-12', [], []],
+    ['2027-05-11T05:00:00.000Z', TEST_DATE, [], ['expired']],
+    ['2027-05-11T14:00:00.000Z', '2027-05-12', [], ['expired']],
   ])('due %s, on %s, has the blocks %j and the causes %j', (due, date, hours, causes) => {
     const records = buildRecords({ task: [buildTask({ ...PREPARATION_FIELDS, due })] });
     const { blocks, unplannedItems } = draftPlanForDate(records, { ...options, date });
@@ -138,8 +141,8 @@ describe('listUnplannedItems', () => {
         buildTask({ id: 'a', due: TEST_DATE }),
         buildTask({ id: 'b', due: TEST_DATE }),
         buildTask({ id: 'c', due: TEST_DATE, estimateMin: null }),
-        buildTask({ id: 'd', due: TEST_DATE, estimateMin: 90 }),
-        buildTask({ id: 'e', due: '2027-05-12', estimateMin: null }),
+        buildTask({ id: 'd', due: TEST_DATE, estimateMin: 90, isSingleSession: true }),
+        buildTask({ id: 'e', due: '2027-05-19', estimateMin: null }),
       ],
     });
     expect(listUnplannedItems(records, options)).toEqual([

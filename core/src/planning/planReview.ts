@@ -15,6 +15,7 @@ import { getWorkDate, getWorkDay } from '../time/workWeek.ts';
 import { type Due, getDueTime } from './dueDates.ts';
 import { getGoalProgress } from './goalProgress.ts';
 import { findDayIntervals, getPlanRange, isDayUsable } from './planDay.ts';
+import { getTaskProgress, isTaskSplittable } from './taskProgress.ts';
 
 /** How long after its start a proposed block can still be approved. */
 export const APPROVAL_GRACE_MIN = 10;
@@ -60,12 +61,23 @@ function isBlockObsolete(records: RecordSet, { taskId, goalId }: Block): boolean
 }
 
 /** Whether `block` differs in length from its task or goal, or lies outside their dates or hours. */
-function isBlockMismatched(records: RecordSet, block: Block, date: LocalDate): boolean {
+function isBlockMismatched(
+  records: RecordSet,
+  block: Block,
+  date: LocalDate,
+  now: number,
+): boolean {
   const task = block.taskId ? records.task.get(block.taskId) : undefined;
   const goal = !block.taskId && block.goalId ? records.goal.get(block.goalId) : undefined;
   if (!task && !goal) return false;
   const interval = toInterval(block);
-  if (getDurationMin(interval) !== (task?.estimateMin ?? goal?.sessionMin)) return true;
+  const durationMin = getDurationMin(interval);
+  if (goal && durationMin !== goal.sessionMin) return true;
+  if (task) {
+    const { remainingMin } = getTaskProgress(records, task, now);
+    if (isTaskSplittable(task) ? durationMin > remainingMin : durationMin !== remainingMin)
+      return true;
+  }
   if (date < (task?.startDate ?? date) || date > (goal?.deadline ?? date)) return true;
 
   const user = getUser(records);
@@ -98,7 +110,7 @@ export function listStaleBlocks(records: RecordSet, { planId, now }: PlanCheckOp
       (proposal) =>
         proposal.start < now - APPROVAL_GRACE_MIN * MINUTE_MS ||
         isBlockObsolete(records, proposal.block) ||
-        (date !== undefined && isBlockMismatched(records, proposal.block, date)) ||
+        (date !== undefined && isBlockMismatched(records, proposal.block, date, now)) ||
         takenIntervals.some((other) => other !== proposal && intervalsOverlap(proposal, other)),
     )
     .map(({ block }) => block);

@@ -21,9 +21,9 @@ describe('proposeGoalSessions', () => {
     return { ...proposal, lines: proposal.sessions.map(formatDatedHours) };
   }
 
-  it("covers the target with the earliest slot of each day in the goal's window", () => {
+  it("leaves a day between sessions, at the earliest slot in the goal's window", () => {
     const { lines } = proposeSessions({ windows: ['evening'] });
-    expect(lines).toEqual(['Tue 11 May 17:00-18:00', 'Wed 12 May 17:00-18:00']);
+    expect(lines).toEqual(['Tue 11 May 17:00-18:00', 'Thu 13 May 17:00-18:00']);
   });
 
   it('joins adjacent windows', () => {
@@ -34,7 +34,7 @@ describe('proposeGoalSessions', () => {
 
   it('subtracts approved minutes and prefers a day with no session', () => {
     const { lines } = proposeSessions({}, { block: [buildBlock({ goalId: 'run' })] });
-    expect(lines).toEqual(['Wed 12 May 09:00-10:00']);
+    expect(lines).toEqual(['Thu 13 May 09:00-10:00']);
   });
 
   it('uses a day again only when the days before the deadline run out', () => {
@@ -61,7 +61,7 @@ describe('proposeGoalSessions', () => {
   it('offers next week and shorter sessions when nothing fits this week', () => {
     expect(proposeSessions({}, { now: buildTime('16:15', '2027-05-14') })).toMatchObject({
       outcome: 'noFreeTime',
-      lines: ['Mon 17 May 09:00-10:00', 'Tue 18 May 09:00-10:00'],
+      lines: ['Mon 17 May 09:00-10:00', 'Wed 19 May 09:00-10:00'],
       sessions: [{ isNextWeek: true }, { isNextWeek: true }],
       shorterSessionMins: [45, 30, 15],
     });

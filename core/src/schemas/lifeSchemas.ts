@@ -50,6 +50,7 @@ export const taskSchema = createObjectSchema({
   notes: createOptionalTextSchema(INPUT_LIMITS.notesLength),
   due: dateOrInstantSchema.nullable(),
   hasHardDeadline: booleanSchema,
+  isSingleSession: booleanSchema,
   startDate: localDateSchema.nullable(),
   estimateMin: createIntegerSchema(INPUT_LIMITS.estimateMin, 'minutes').nullable(),
   status: createEnumSchema(TASK_STATUSES),

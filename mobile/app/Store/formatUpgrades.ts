@@ -36,6 +36,7 @@ function findPreparedEventId(
 
 const VERSION_2_STEPS: UpgradeStep[] = [
   addField('task', 'hasHardDeadline', deriveHardDeadline),
+  addField('task', 'isSingleSession', () => false),
   rewriteEdit('updateTask', addHardDeadlineToRename),
   addField('event', 'overriddenEdit', () => null),
   addField('user', 'workDays', (): Weekday[] => ['mon', 'tue', 'wed', 'thu', 'fri']),

@@ -31,6 +31,7 @@ export function insertTask(context: EditContext, id: string, fields: TaskInput):
     notes: fields.notes ?? null,
     due: fields.due ?? null,
     hasHardDeadline: fields.hasHardDeadline ?? false,
+    isSingleSession: fields.isSingleSession ?? false,
     startDate: fields.startDate ?? null,
     estimateMin: fields.estimateMin ?? null,
     status: isDone ? 'done' : 'todo',

@@ -65,6 +65,8 @@ export type Task = {
   due: InstantOrDate | null;
   /** Time after `due` is of no use, as for an exam's preparation, so no plan offers it. */
   hasHardDeadline: boolean;
+  /** "In one sitting": no plan splits the task into sessions. */
+  isSingleSession: boolean;
   /** Daily plans before this date omit the task. */
   startDate: LocalDate | null;
   estimateMin: number | null;

@@ -1,16 +1,5 @@
-import {
-  addDays,
-  DAY_MS,
-  getDateRangeInterval,
-  getWeekStart,
-  type Interval,
-  type LocalDate,
-  type TimeSpec,
-  toInstant,
-  type UserTime,
-  WEEK_DAY_COUNT,
-} from '@daylark/core';
-import { and, desc, eq, inArray, isNotNull, isNull, lte, ne, or, type SQL, sql } from 'drizzle-orm';
+import { DAY_MS, type Interval, toInstant, type UserTime } from '@daylark/core';
+import { and, desc, eq, inArray, ne, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import { overlapsRange } from '../../db/overlapsRange.ts';
@@ -20,13 +9,12 @@ import { listKeywords } from '../../language/text/matchTitle.ts';
 import { events } from '../calendars/tables.ts';
 import { loadUnavailableTime } from '../edits/loadUnavailableTime.ts';
 import { RecordLoader } from '../edits/recordLoader.ts';
-import { goals, tasks } from '../life/tables.ts';
-import { blocks, dailyPlans } from '../planning/tables.ts';
+import { tasks } from '../life/tables.ts';
+import { blocks } from '../planning/tables.ts';
 import { canChangeTask } from './resolvers/answerTaskChange.ts';
 import type { Resolution } from './resolvers/resolution.ts';
 import { resolveHandover } from './resolvers/resolveHandover.ts';
 import { resolveRequest } from './resolvers/resolveRequest.ts';
-import { listPlanDates } from './resolvers/resolveWeekPlan.ts';
 import {
   getSearchRange,
   limitPeriod,
@@ -35,8 +23,6 @@ import {
 } from './resolvers/searchEvents.ts';
 
 const MAX_DISTANT_EVENT_COUNT = 200;
-/** More than a week can hold, and few enough to plan without stalling the event loop. */
-const MAX_PLAN_TASK_COUNT = 500;
 const KEYWORD_PREFIX_LENGTH = 3;
 
 /** Working hours and "tonight" can end on the following day. */
@@ -69,41 +55,6 @@ async function loadDistantEvents(
     .limit(MAX_DISTANT_EVENT_COUNT);
   await loader.loadRecords('event', inArray(events.id, ids));
   await loader.loadRecords('block', inArray(blocks.eventId, ids));
-}
-
-/** The most urgent tasks that can be planned, and the due ones that lack an estimate. */
-async function loadPlanTasks(loader: RecordLoader, lastDate: LocalDate): Promise<void> {
-  const { db, user } = loader.tx;
-  const isOpen = and(
-    eq(tasks.status, 'todo'),
-    or(isNull(tasks.startDate), lte(tasks.startDate, lastDate)),
-  );
-  const ids = db
-    .select({ id: tasks.id })
-    .from(tasks)
-    .where(and(eq(tasks.userId, user.id), isOpen, isNotNull(tasks.estimateMin)))
-    .orderBy(tasks.due, tasks.createdAt, tasks.id)
-    .limit(MAX_PLAN_TASK_COUNT);
-  await loader.loadRecords('task', inArray(tasks.id, ids));
-  await loader.loadRecords(
-    'task',
-    and(isOpen, isNull(tasks.estimateMin), lte(tasks.due, addDays(lastDate, 2))),
-  );
-}
-
-async function loadWeekRecords(loader: RecordLoader, when: TimeSpec, now: number): Promise<void> {
-  const { user } = loader.tx;
-  const dates = listPlanDates(when, user, now);
-  await loader.loadRecords('dailyPlan', inArray(dailyPlans.date, dates));
-  const lastDate = dates.at(-1);
-  if (lastDate) await loadPlanTasks(loader, lastDate);
-  await loader.loadRecords('goal', eq(goals.status, 'active'));
-  for (const weekStart of new Set(dates.map(getWeekStart))) {
-    await loadUnavailableTime(
-      loader,
-      extendByOneDay(getDateRangeInterval(weekStart, WEEK_DAY_COUNT, user.timeZone)),
-    );
-  }
 }
 
 async function loadOpenTasks(loader: RecordLoader, condition?: SQL): Promise<void> {
@@ -147,7 +98,7 @@ async function loadRequestRecords(
   if (listsTasks || canChangeTask(interpretation))
     await loadOpenTasks(loader, sql`${countPrefixMatches(tasks.title, listKeywords(title))} > 0`);
   if (actionType === 'createTask') return;
-  if (actionType === 'planWeek') return loadWeekRecords(loader, when, userTime.now);
+  if (actionType === 'planWeek') return loadOpenTasks(loader);
 
   for (const spec of target && (target.date ?? when.date) ? [when, target] : [when]) {
     await loadUnavailableTime(

@@ -81,6 +81,7 @@ export const TEXT = {
   planOutOfRange: 'I can plan from today to the end of next week.',
   notPlanned: {
     noEstimate: (titles: string): string => `Not planned without an estimate: ${titles}.`,
+    late: (titles: string): string => `Can’t be finished in time: ${titles}.`,
     noRoom: (titles: string): string => `No room for: ${titles}.`,
   },
   moreTitles: (titles: string, count: number): string => `${titles} and ${count} more`,

@@ -61,6 +61,7 @@ export const tasks = pgTable(
     notes: text(),
     due: instantOrDate(),
     hasHardDeadline: boolean().notNull().default(false),
+    isSingleSession: boolean().notNull().default(false),
     startDate: date(),
     estimateMin: integer(),
     status: text({ enum: TASK_STATUSES }).notNull(),

@@ -35,7 +35,9 @@ function toProposedBlock(plan: DailyPlan, plannedBlock: PlannedBlock): Block {
 
 /** A subject's block keeps its id when it moves, so a queued dismissal of it still applies. */
 function diffProposals(storedBlocks: Block[], draftedBlocks: Block[]): RecordChange[] {
-  const unmatchedBlocks = new Set(storedBlocks);
+  const unmatchedBlocks = new Set(
+    storedBlocks.toSorted((first, second) => first.start.localeCompare(second.start)),
+  );
   const upserts = draftedBlocks.flatMap((block) => {
     const stored = [...unmatchedBlocks].find(
       ({ taskId, goalId }) => taskId === block.taskId && goalId === block.goalId,

@@ -1,11 +1,12 @@
 import {
+  addDays,
+  FORECAST_DAY_COUNT,
   getDateRangeInterval,
-  getPlanRange,
   getWeekStart,
-  getWorkDay,
   type LocalDate,
+  WEEK_DAY_COUNT,
 } from '@daylark/core';
-import { eq, sql } from 'drizzle-orm';
+import { eq, ne, or, sql } from 'drizzle-orm';
 
 import type { UserTransaction } from '../../db/runUserTransaction.ts';
 import { loadUnavailableTime } from '../edits/loadUnavailableTime.ts';
@@ -13,8 +14,8 @@ import { RecordLoader } from '../edits/recordLoader.ts';
 import { goals, tasks } from '../life/tables.ts';
 import { blocks, dailyPlans } from './tables.ts';
 
-/** Sunday's working hours may end on the following Monday. */
-const WEEK_SPAN_DAY_COUNT = 8;
+/** From the Sunday before the date's week to the morning after the forecast's last night shift. */
+const DAY_COUNT = WEEK_DAY_COUNT + FORECAST_DAY_COUNT + 1;
 
 /** Loads in one statement the records that `draftPlanForDate` usually reads for `date`. */
 export async function loadPlanningRecords(
@@ -23,16 +24,17 @@ export async function loadPlanningRecords(
 ): Promise<RecordLoader> {
   const { timeZone } = tx.user;
   const loader = new RecordLoader(tx);
-  const week = getDateRangeInterval(getWeekStart(date), WEEK_SPAN_DAY_COUNT, timeZone);
+  const range = getDateRangeInterval(addDays(getWeekStart(date), -1), DAY_COUNT, timeZone);
   const isInPlan = sql`${blocks.planId} = (
     select id from ${dailyPlans} where user_id = ${tx.user.id} and date = ${date})`;
+  const isOfOpenTask = sql`${blocks.taskId} in (
+    select id from ${tasks} where user_id = ${tx.user.id} and status <> 'done')`;
   await Promise.all([
     loader.loadRecords('dailyPlan', eq(dailyPlans.date, date)),
-    loader.loadRange('block', week),
-    loader.loadRecords('block', isInPlan),
-    loader.loadRecords('task', eq(tasks.status, 'todo')),
+    loader.loadRecords('block', or(isInPlan, isOfOpenTask)),
+    loader.loadRecords('task', ne(tasks.status, 'done')),
     loader.loadRecords('goal', eq(goals.status, 'active')),
-    loadUnavailableTime(loader, getPlanRange(getWorkDay(date, tx.user))),
+    loadUnavailableTime(loader, range),
   ]);
   return loader;
 }

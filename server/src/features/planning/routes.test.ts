@@ -33,7 +33,7 @@ describe('drafting', () => {
     expect(await account.describeBlocks()).toEqual([
       '09:00 Budget proposed',
       '11:15 Essay proposed',
-      '13:00 Run proposed',
+      '14:00 Run proposed',
     ]);
     const { event, task } = await account.getRecords();
     expect(event.size).toBe(1);
@@ -71,7 +71,7 @@ describe('drafting', () => {
     expect(await account.draftPlan()).toMatchObject({ status: 'approved' });
     await account.createTask('Invoice', 30);
     expect(await account.draftPlan()).toMatchObject({ status: 'draft' });
-    expect(await account.describeBlocks()).toContain('14:15 Invoice proposed');
+    expect(await account.describeBlocks()).toContain('15:15 Invoice proposed');
   });
 
   it.each(['2027-05-10', '2027-05-26', '2027-02-30', 5])('refuses the date %s', async (date) => {

@@ -6,7 +6,7 @@ import {
   getUnavailableIntervals,
   getUser,
   type Interval,
-  listTodoTasks,
+  listUnfinishedTasks,
   MINUTE_MS,
   type RecordSet,
   sortByDue,
@@ -52,7 +52,11 @@ export function useBlockOptions(start: number, query: string): BlockOptions {
   const now = useNow();
   const { timeZone } = getUser(records);
   const tasks = useMemo(
-    () => sortByDue(listTodoTasks(records.task), timeZone),
+    () =>
+      sortByDue(
+        listUnfinishedTasks(records.task).filter(({ status }) => status === 'todo'),
+        timeZone,
+      ),
     [records.task, timeZone],
   );
   const goals = filterRecords(records.goal, ({ status }) => status === 'active').sort(

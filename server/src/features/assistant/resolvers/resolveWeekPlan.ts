@@ -11,7 +11,6 @@ import {
   type RecordSet,
   type TimeSpec,
   toInstantRange,
-  type UnplannedItem,
   type User,
   WEEK_DAY_COUNT,
 } from '@daylark/core';
@@ -23,7 +22,7 @@ import type { Resolution, ResolutionContext } from './resolution.ts';
 const MAX_LISTED_TITLE_COUNT = 3;
 
 /** The requested dates from today to the end of next week. On Sunday "my week" is the coming one. */
-export function listPlanDates(when: TimeSpec, user: User, now: number): LocalDate[] {
+function listPlanDates(when: TimeSpec, user: User, now: number): LocalDate[] {
   const today = getWorkDate(now, user);
   const firstDate = when.date ?? today;
   const isCurrentWeek = !when.date || (when.isPeriod && when.date === getWeekStart(today));
@@ -35,11 +34,17 @@ export function listPlanDates(when: TimeSpec, user: User, now: number): LocalDat
   );
 }
 
-function listUnplannedNotices(records: RecordSet, items: UnplannedItem[]): string[] {
-  return (['noRoom', 'noEstimate'] as const).flatMap((reason) => {
-    const group = items.filter(
-      ({ cause }) => (cause === 'noEstimate') === (reason === 'noEstimate'),
-    );
+function listUnplannedNotices(
+  records: RecordSet,
+  plan: ReturnType<typeof draftWeekPlan>,
+): string[] {
+  const groups = {
+    late: plan.risks,
+    noRoom: plan.unplannedItems.filter(({ cause }) => cause !== 'noEstimate'),
+    noEstimate: plan.unplannedItems.filter(({ cause }) => cause === 'noEstimate'),
+  };
+  return (['late', 'noRoom', 'noEstimate'] as const).flatMap((reason) => {
+    const group = groups[reason];
     if (group.length === 0) return [];
     const titles = group
       .slice(0, MAX_LISTED_TITLE_COUNT)
@@ -73,11 +78,12 @@ export function resolveWeekPlan(
       ...toInstantRange(block),
     };
   });
-  const lacksTime = plan.unplannedItems.some(({ cause }) => cause !== 'noEstimate');
+  const lacksTime =
+    plan.risks.length > 0 || plan.unplannedItems.some(({ cause }) => cause !== 'noEstimate');
   return {
     actionType,
     payload: { calendarId: calendar.id, calendarName: calendar.name, blocks },
-    notices: listUnplannedNotices(records, plan.unplannedItems),
+    notices: listUnplannedNotices(records, plan),
     ...(blocks.length === 0 && { message: lacksTime ? TEXT.noTimeToPlan : TEXT.nothingToPlan }),
   };
 }

@@ -38,10 +38,10 @@ describe('week plans', () => {
     'schedule my tasks',
   ])('spreads a goal over the days and stops at its target for "%s"', (text) => {
     const resolution = resolveText(text, { records: buildRecords({ goal: [goal] }) });
-    expect(describeBlocks(resolution)).toEqual(['05-11 17:00–18:00 Run', '05-12 17:00–18:00 Run']);
+    expect(describeBlocks(resolution)).toEqual(['05-11 17:00–18:00 Run', '05-13 17:00–18:00 Run']);
   });
 
-  it('plans each task once, around events, and not before its start date', () => {
+  it('plans all of each task, around events, and not before its start date', () => {
     const records = buildRecords({
       event: [buildMayEvent('Workshop', 11, '09:00-15:00')],
       task: [
@@ -51,8 +51,10 @@ describe('week plans', () => {
       ],
     });
     expect(describeBlocks(resolveText('plan my week', { records }))).toEqual([
-      '05-11 15:15–15:45 Form',
-      '05-12 09:00–13:00 Report',
+      '05-11 15:15–16:30 Report',
+      '05-12 09:00–10:30 Report',
+      '05-12 10:45–12:00 Report',
+      '05-12 13:15–13:45 Form',
       '05-14 09:00–10:00 Pack',
     ]);
   });
@@ -71,7 +73,7 @@ describe('week plans', () => {
     ['plan my week', buildTime('21:30', '2027-05-16')],
   ])('starts on Monday for "%s" at %i', (text, now) => {
     const resolution = resolveText(text, { records: buildRecords({ goal: [goal] }), now });
-    expect(describeBlocks(resolution)).toEqual(['05-17 17:00–18:00 Run', '05-18 17:00–18:00 Run']);
+    expect(describeBlocks(resolution)).toEqual(['05-17 17:00–18:00 Run', '05-19 17:00–18:00 Run']);
   });
 
   it('plans one day on request', () => {
@@ -81,12 +83,12 @@ describe('week plans', () => {
 
   it('says what is due and was left out', () => {
     const task = [
-      buildTask({ title: 'Thesis', estimateMin: 600, due: '2027-05-14' }),
+      buildTask({ title: 'Thesis', estimateMin: 600, isSingleSession: true, due: '2027-05-14' }),
       buildTask({ title: 'Essay', estimateMin: null, due: '2027-05-14' }),
     ];
     expect(resolveText('plan my week', { records: buildRecords({ task }) })).toMatchObject({
       message: 'There’s no free time that fits your tasks and goals on those days.',
-      notices: ['No room for: Thesis.', 'Not planned without an estimate: Essay.'],
+      notices: ['Can’t be finished in time: Thesis.', 'Not planned without an estimate: Essay.'],
     });
   });
 

@@ -26,6 +26,7 @@ describe('tasks', () => {
       notes: null,
       due: null,
       hasHardDeadline: false,
+      isSingleSession: false,
       startDate: null,
       estimateMin: null,
       status: 'todo',

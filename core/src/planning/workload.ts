@@ -1,0 +1,79 @@
+import { filterRecords, getUser, type RecordSet, type RecordTable } from '../records/recordSet.ts';
+import type { Task } from '../schemas/entities/life.ts';
+import type { Block } from '../schemas/entities/plan.ts';
+import { addDays, countDaysBetween } from '../time/dates.ts';
+import type { LocalDate } from '../time/types.ts';
+import { getWorkDate, getWorkDayInterval } from '../time/workWeek.ts';
+import { compareByCreation, groupByDueTime } from './dueDates.ts';
+import { type Forecast, FORECAST_DAY_COUNT, type ForecastTask, forecastWork } from './forecast.ts';
+import { listWorkloadDays, type WorkloadDay } from './planDay.ts';
+import { computeTaskProgress, groupBlocksByTask, isTaskSplittable } from './taskProgress.ts';
+
+/** `dueTime` is `Infinity` for an undated task. */
+export type WorkloadTask = ForecastTask & { task: Task; blocks: readonly Block[] };
+
+export type Workload = {
+  /** From the first date to the last due date within `FORECAST_DAY_COUNT` days. */
+  days: WorkloadDay[];
+  /** The open tasks by due time, then oldest first. */
+  tasks: WorkloadTask[];
+  forecast: Forecast;
+};
+
+export type WorkloadOptions = {
+  now: number;
+  /** The first date; defaults to today. */
+  date?: LocalDate;
+  /** The least number of `days`. */
+  dayCount?: number;
+  /** Days off to treat as work days. */
+  extraWorkDates?: readonly LocalDate[];
+  /** The tasks that get no time on the first date. */
+  excludedIds?: ReadonlySet<string>;
+};
+
+const NO_BLOCKS: readonly Block[] = [];
+
+const openTaskCache = new WeakMap<RecordTable<'task'>, Task[]>();
+
+/** Oldest first. */
+export function listUnfinishedTasks(table: RecordTable<'task'>): readonly Task[] {
+  let tasks = openTaskCache.get(table);
+  if (!tasks) {
+    tasks = filterRecords(table, ({ status }) => status !== 'done').sort(compareByCreation);
+    openTaskCache.set(table, tasks);
+  }
+  return tasks;
+}
+
+/** Reads the open tasks and the coming days from `records`, and forecasts them. */
+export function getWorkload(records: RecordSet, options: WorkloadOptions): Workload {
+  const user = getUser(records);
+  const { now, date = getWorkDate(now, user), excludedIds } = options;
+  const firstDay = getWorkDayInterval(date, user);
+  const openTasks = listUnfinishedTasks(records.task);
+  const blocksByTaskId = groupBlocksByTask(records, openTasks);
+  const tasks: WorkloadTask[] = [];
+  for (const { dueTime, tasks: dueTasks } of groupByDueTime(openTasks, user.timeZone)) {
+    for (const task of dueTasks) {
+      const { id, startDate } = task;
+      const blocks = blocksByTaskId.get(id) ?? NO_BLOCKS;
+      const { remainingMin } = computeTaskProgress(task, blocks, now);
+      let earliestTime = excludedIds?.has(id) ? firstDay.end : firstDay.start;
+      if (startDate && startDate > date) earliestTime = getWorkDayInterval(startDate, user).start;
+      const isSplittable = isTaskSplittable(task);
+      tasks.push({ id, task, blocks, remainingMin, earliestTime, dueTime, isSplittable });
+    }
+  }
+
+  const startTime = Math.max(now, firstDay.start);
+  const horizon = getWorkDayInterval(addDays(date, FORECAST_DAY_COUNT - 1), user).end;
+  const forecastTasks = tasks.filter(
+    ({ remainingMin, dueTime }) => remainingMin > 0 && dueTime > startTime && dueTime <= horizon,
+  );
+  const lastDueTime = forecastTasks[forecastTasks.length - 1]?.dueTime;
+  const lastDate = lastDueTime ? getWorkDate(lastDueTime - 1, user) : date;
+  const dayCount = Math.max(countDaysBetween(date, lastDate) + 1, options.dayCount ?? 1);
+  const days = listWorkloadDays(records, { ...options, date, dayCount });
+  return { days, tasks, forecast: forecastWork(days, forecastTasks) };
+}

@@ -1,0 +1,1 @@
+ALTER TABLE "tasks" ADD COLUMN "is_single_session" boolean DEFAULT false NOT NULL;
