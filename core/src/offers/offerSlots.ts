@@ -1,6 +1,6 @@
 import { generateSlots } from '../availability/openSlots.ts';
 import type { SlotOffer } from '../schemas/entities/offer.ts';
-import { containsInterval, mergeIntervals, toInterval } from '../time/intervals.ts';
+import { containsInterval, getDurationMin, mergeIntervals, toInterval } from '../time/intervals.ts';
 import type { Interval } from '../time/types.ts';
 import { MINUTE_MS } from '../time/units.ts';
 
@@ -10,9 +10,11 @@ function sortDistinctSlots(slots: readonly Interval[]): Interval[] {
   return [...slotsByStart.values()].sort((first, second) => first.start - second.start);
 }
 
-/** The slots as picked, in time order. */
-export function listOfferSlots({ slots }: SlotOffer): Interval[] {
-  return sortDistinctSlots(slots.map(toInterval));
+/** The slots as picked, in time order. A picked range gives every quarter hour that fits. */
+export function listOfferSlots({ slots, isJoined, durationMin }: SlotOffer): Interval[] {
+  const expandRange = (slot: Interval): Interval[] =>
+    isJoined && getDurationMin(slot) > durationMin ? generateSlots([slot], durationMin) : [slot];
+  return sortDistinctSlots(slots.map(toInterval).flatMap(expandRange));
 }
 
 /** The interval of each line of the offer's message, in time order. */
@@ -24,7 +26,7 @@ export function listOfferLines({ slots, isJoined }: SlotOffer): Interval[] {
 /** The slots of one line: for a joined range, its selected slots and every quarter hour that fits. */
 export function listLineSlots(offer: SlotOffer, line: Interval): Interval[] {
   if (!offer.isJoined) return [line];
-  const selectedSlots = offer.slots.map(toInterval).filter((slot) => containsInterval(line, slot));
+  const selectedSlots = listOfferSlots(offer).filter((slot) => containsInterval(line, slot));
   return sortDistinctSlots([...generateSlots([line], offer.durationMin), ...selectedSlots]);
 }
 

@@ -63,9 +63,13 @@ describe.each(SHARING_ZONE_DATES)('slot lines in %s around %s', (timeZone, cente
   it("agrees with Intl on the sender's day, times and offset", () => {
     const property = fc.property(fc.record({ slot, clockFormat }), (input) => {
       const { date, times, offset } = zone.formatParts(input.slot, input.clockFormat);
-      expect(formatSlotLine(input.slot, { timeZone, clockFormat: input.clockFormat })).toBe(
-        `${date}, ${times} (${offset})`,
-      );
+      expect(
+        formatSlotLine(input.slot, {
+          timeZone,
+          clockFormat: input.clockFormat,
+          dateOrder: 'dayFirst',
+        }),
+      ).toBe(`${date}, ${times} (${offset})`);
     });
     fc.assert(property, PARAMETERS);
   });
@@ -81,6 +85,7 @@ describe.each(SHARING_ZONE_DATES)('slot lines in %s around %s', (timeZone, cente
       const isSameClock = JSON.stringify(sender) === JSON.stringify(recipient);
 
       const [senderText, recipientText] = formatSlotLine(input.slot, {
+        dateOrder: 'dayFirst',
         timeZone: senderZone.timeZone,
         recipientTimeZone: recipientZone.timeZone,
         clockFormat: input.clockFormat,

@@ -26,7 +26,7 @@ function addOffer(
   context: SampleContext,
   { label, ageMs, ...options }: SampleOffer,
 ): Pick<SlotOffer, 'id' | 'slots'> {
-  const { timeZone, clockFormat } = getUser(context.records);
+  const user = getUser(context.records);
   const sentTime = context.now - ageMs;
   const query: SlotQuery = {
     ...options,
@@ -48,14 +48,14 @@ function addOffer(
     message: formatSlotMessage(selectedSlots, {
       greeting: `Hi ${label}, would one of these work?`,
       signOff: 'Alex',
-      clockFormat,
-      timeZone,
-      recipientTimeZone: null,
-      joinsAdjacent: false,
+      ...user,
+      style: 'standard',
+      durationMin: options.durationMin,
+      now: sentTime,
       showsRecipientTime: false,
     }),
     sentAt: toInstant(sentTime),
-    holdUntil: toInstant(getHoldExpiry(sentTime, getUser(context.records))),
+    holdUntil: toInstant(getHoldExpiry(sentTime, user)),
   });
   return { id, slots };
 }

@@ -34,6 +34,14 @@ function findPreparedEventId(
   return eventIds.sort()[0] ?? null;
 }
 
+/** Messages follow the account's clock, and ranges replace both joining and the timeline view. */
+function removeShareSettings(preferences: Preferences): Preferences {
+  const { shareShowsTimeline, ...rest } = preferences;
+  if (!rest.messageSettings) return rest;
+  const { clockFormat, joinsAdjacent, ...messageSettings } = rest.messageSettings as Preferences;
+  return { ...rest, messageSettings };
+}
+
 const VERSION_2_STEPS: UpgradeStep[] = [
   addField('task', 'hasHardDeadline', deriveHardDeadline),
   addField('task', 'isSingleSession', () => false),
@@ -44,6 +52,7 @@ const VERSION_2_STEPS: UpgradeStep[] = [
   addField('user', 'breakHours', () => null),
   addField('user', 'awayAnswers', () => ({})),
   addField('user', 'dateOrder', () => null),
+  { upgradePreferences: removeShareSettings },
   addField('task', 'eventId', findPreparedEventId),
   addField('bookingLink', 'maxBookingsPerDay', () => null),
 ];

@@ -12,7 +12,7 @@ export type SlotOffer = {
   /** The slots as picked, before any joining. */
   slots: { start: Instant; end: Instant }[];
   durationMin: number;
-  /** Whether the message joins adjacent slots into ranges. */
+  /** Whether adjacent slots merge into ranges, and a slot longer than `durationMin` is one. */
   isJoined: boolean;
   /** An empty list means the user's working hours. */
   windows: DayWindow[];

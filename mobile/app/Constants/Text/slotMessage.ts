@@ -1,4 +1,10 @@
-import { type CalendarProvider, formatCount, HOLD_HOURS } from '@daylark/core';
+import {
+  type CalendarAccount,
+  type CalendarProvider,
+  formatCount,
+  HOLD_HOURS,
+  type MessageStyle,
+} from '@daylark/core';
 import { formatAge } from '@Utils/formatAge';
 
 const CALENDAR_NAMES: Record<CalendarProvider, string> = {
@@ -6,6 +12,10 @@ const CALENDAR_NAMES: Record<CalendarProvider, string> = {
   outlook: 'Outlook',
   device: 'Your phone’s calendar',
 };
+
+function formatCopyAge(ageMs: number | null): string {
+  return ageMs === null ? 'a while ago' : formatAge(ageMs);
+}
 
 function formatTimesPhrase(count: number): string {
   return count === 1 ? 'this time' : 'these times';
@@ -18,8 +28,16 @@ export const SLOT_MESSAGE_TEXT = {
   send: 'Send',
   formatSendLabel: (count: number) => (count === 0 ? 'Send' : `Send ${formatCount(count, 'slot')}`),
   noSelection: 'Pick at least one time to send',
-  formatGreeting: (lineCount: number) =>
-    lineCount === 1 ? 'Would this work for you?' : 'Would any of these work for you?',
+  /** `duration` is given for a message with a range, whose lines do not state the length. */
+  formatGreeting: (lineCount: number, duration: string | null) =>
+    `Would ${duration ? `${duration} in ` : ''}${
+      lineCount > 1 ? 'any of these' : `this${duration ? ' window' : ''}`
+    } work for you?`,
+  styles: {
+    standard: 'Standard',
+    theirTime: 'Their time',
+    casual: 'Casual',
+  } satisfies Record<MessageStyle, string>,
   failures: {
     share: 'Couldn’t open the share sheet. Try Copy in Preview.',
     copy: 'Couldn’t copy your message. Try again.',
@@ -39,8 +57,8 @@ export const SLOT_MESSAGE_TEXT = {
     included: 'With a link to pick one',
     omitted: 'The link is left out while you’re offline',
     guestTitle: 'Meeting',
-    formatInvitation: (count: number, url: string) =>
-      `${count === 1 ? 'Book it' : 'Pick one'} here:\n${url}`,
+    formatInvitation: (hasChoice: boolean, url: string) =>
+      `${hasChoice ? 'Pick one' : 'Book it'} here:\n${url}`,
     failure: {
       title: 'Send without the link?',
       text: 'Daylark couldn’t set up your link just now. Your times can still go out as text.',
@@ -59,8 +77,21 @@ export const SLOT_MESSAGE_TEXT = {
     zone: 'Their time zone',
     formatNightWarning: (count: number) => `${formatCount(count, 'time')} at night for them`,
     recipientTime: 'Show their time too',
-    twelveHourClock: '12-hour clock',
-    join: 'Join back-to-back times',
+    style: 'Wording',
+  },
+  check: {
+    running: 'Checking your calendars…',
+    formatPassed: (ageMs: number) => `Free in all your calendars, checked ${formatAge(ageMs)}`,
+    formatCacheAge: (isOnline: boolean, ageMs: number | null) =>
+      `${isOnline ? 'No answer' : 'Offline'} · calendar last checked ${formatCopyAge(ageMs)}`,
+    formatUnanswered: ({ provider, name, status }: CalendarAccount, ageMs: number | null) =>
+      `${provider === 'device' ? `The calendar on ${name}` : `${CALENDAR_NAMES[provider]} (${name})`} ${
+        status === 'needsReauth' ? 'needs reconnecting' : 'didn’t answer'
+      } · last checked ${formatCopyAge(ageMs)}`,
+    incomplete: 'Couldn’t check everything',
+    consequence: 'Anything added since then may clash.',
+    sendAnyway: 'Send anyway',
+    copyAnyway: 'Copy anyway',
   },
   freshness: {
     unchecked: 'Free at last sync',

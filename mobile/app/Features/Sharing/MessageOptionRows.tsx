@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import type { MessageDraft } from './hooks/useMessageDraft';
 import { LinkOptionRow } from './LinkOptionRow';
+import { StyleControl } from './StyleControl';
 import { WordingEditor } from './WordingEditor';
 
 type MessageOptionRowsProps = {
@@ -29,6 +30,7 @@ export function MessageOptionRows({
   const hasNightSlots = nightSlotCount > 0;
   return (
     <View>
+      <StyleControl value={settings.style} onChange={(style) => updateSettings({ style })} />
       <WordingEditor draft={draft} />
       <ListRow
         icon={hasNightSlots ? 'weather-night' : 'earth'}
@@ -38,7 +40,7 @@ export function MessageOptionRows({
         value={recipientCity ?? undefined}
         onPress={onEditTimeZone}
       />
-      {recipientCity ? (
+      {recipientCity && settings.style === 'standard' ? (
         <SwitchRow
           icon="account-clock-outline"
           title={TEXT.recipientTime}
@@ -46,18 +48,6 @@ export function MessageOptionRows({
           onChange={(showsRecipientTime) => updateSettings({ showsRecipientTime })}
         />
       ) : null}
-      <SwitchRow
-        icon="clock-outline"
-        title={TEXT.twelveHourClock}
-        value={settings.clockFormat === '12h'}
-        onChange={(isOn) => updateSettings({ clockFormat: isOn ? '12h' : '24h' })}
-      />
-      <SwitchRow
-        icon="arrow-collapse-vertical"
-        title={TEXT.join}
-        value={settings.joinsAdjacent}
-        onChange={(joinsAdjacent) => updateSettings({ joinsAdjacent })}
-      />
       <SwitchRow
         icon="lock-clock"
         title={SLOT_MESSAGE_TEXT.hold.title}

@@ -5,8 +5,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { actionStyles } from './actionStyles';
-import { FreshnessBadge } from './FreshnessBadge';
-import { FreshnessWarnings } from './FreshnessWarnings';
+import { CheckStatus } from './CheckStatus';
+import type { CalendarCheck } from './hooks/useCalendarCheck';
 import type { MessageSender } from './hooks/useSendMessage';
 import { getProblemKey, type SlotProblems } from './hooks/useSlotProblems';
 import { MessageBubble } from './MessageBubble';
@@ -18,6 +18,7 @@ type MessageSheetProps = {
   text: string;
   slotProblems: SlotProblems;
   sender: MessageSender;
+  check: CalendarCheck;
   /** The option rows. */
   children: ReactNode;
 };
@@ -60,6 +61,7 @@ export function MessageSheet({
   text,
   slotProblems,
   sender,
+  check,
   children,
 }: MessageSheetProps): ReactElement {
   const { problems, removeSlot, keepSlot } = slotProblems;
@@ -72,8 +74,7 @@ export function MessageSheet({
       title={TEXT.title}
       footer={
         <>
-          <FreshnessBadge problemCount={problems.length} />
-          <FreshnessWarnings />
+          <CheckStatus check={check} isFree={!hasProblems} />
           {hasProblems ? <ReplaceButton {...slotProblems} /> : <SendButtons {...sender} />}
         </>
       }

@@ -2,14 +2,14 @@ import { Button } from '@Components/Button';
 import { TimeZoneSheet } from '@Components/Fields/TimeZoneSheet';
 import { SLOT_MESSAGE_TEXT as TEXT } from '@Constants/Text/slotMessage';
 import { getTimeZoneCity, type Interval, overlapsNight } from '@daylark/core';
-import { useClient } from '@Hooks/useClient';
 import { useNow } from '@Hooks/useNow';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { actionStyles } from './actionStyles';
-import { FreshnessWarnings } from './FreshnessWarnings';
+import { CheckStatus } from './CheckStatus';
 import { HoldLine } from './HoldLine';
+import { useCalendarCheck } from './hooks/useCalendarCheck';
 import { useMessageDraft } from './hooks/useMessageDraft';
 import { useSendMessage } from './hooks/useSendMessage';
 import { useSlotProblems } from './hooks/useSlotProblems';
@@ -40,7 +40,7 @@ export function SendBar({
   const { selectedSlots, query } = selection;
   const { recipientTimeZone } = query;
   const now = useNow();
-  const { requestSync } = useClient();
+  const check = useCalendarCheck();
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   const [isZoneSheetOpen, setIsZoneSheetOpen] = useState(false);
   const draft = useMessageDraft(selection);
@@ -48,6 +48,7 @@ export function SendBar({
   const sender = useSendMessage({
     selection,
     draft,
+    check,
     validateSelection: slotProblems.validateSelection,
     pinSelection: () => onSelectionChange([...selectedSlots]),
     onInvalid: () => setIsPreviewOpen(true),
@@ -60,12 +61,12 @@ export function SendBar({
 
   function openPreview(): void {
     setIsPreviewOpen(true);
-    void requestSync();
+    check.startCheck();
   }
 
   return (
     <>
-      <FreshnessWarnings />
+      <CheckStatus check={check} isFree={false} />
       {problemCount > 0 ? (
         <StatusLine
           icon="alert-outline"
@@ -93,6 +94,7 @@ export function SendBar({
         text={draft.previewText}
         slotProblems={slotProblems}
         sender={sender}
+        check={check}
       >
         <MessageOptionRows
           draft={draft}

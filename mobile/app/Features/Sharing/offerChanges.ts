@@ -6,6 +6,7 @@ import {
   filterRecords,
   getHoldExpiry,
   getUser,
+  isSlotRange,
   type RecordSet,
   type SlotOffer,
   toInstant,
@@ -50,7 +51,7 @@ export function createOfferEdit(
   const fields: EditFields<'createSlotOffer'> = {
     slots: selectedSlots.map(toInstantRange),
     durationMin: query.durationMin,
-    isJoined: settings.joinsAdjacent,
+    isJoined: selectedSlots.some((slot) => isSlotRange(slot, query.durationMin)),
     windows: [...query.windows],
     includesWeekends: query.includesWeekends,
     recipientTimeZone: query.recipientTimeZone,

@@ -1,7 +1,6 @@
 import { Screen } from '@Components/Screen';
 import { SHARE_TEXT as TEXT } from '@Constants/Text/share';
 import type { LocalDate } from '@daylark/core';
-import { useSyncCalendarsOnFocus } from '@Features/Calendars/hooks/useSyncCalendarsOnFocus';
 import { SendBar } from '@Features/Sharing/SendBar';
 import { useIsNarrowScreen } from '@Hooks/useIsNarrowScreen';
 import { usePreference } from '@Hooks/usePreference';
@@ -30,7 +29,6 @@ export function ShareScreen(): ReactElement {
   const firstDate = picker.days[0]?.date ?? picker.format.today;
   const SlotView = showsTimeline && picker.days.length > 0 ? Timeline : DayList;
   useShareRoute(actions);
-  useSyncCalendarsOnFocus();
 
   return (
     <Screen

@@ -40,13 +40,14 @@ export function createCalendarSync(
   const syncPendingWrites = serializeTask(async () => {
     if (await hasPendingWrites()) await syncDevice();
   });
-  const syncProviders = serializeTask(async () => {
+
+  /** Calls may overlap: one that waits for a slow provider must not delay the next. */
+  async function syncProviders(): Promise<void> {
     const accounts = [...store.getState().replica.records.calendarAccount.values()];
     if (!accounts.some(({ provider, status }) => provider !== 'device' && status !== 'needsReauth'))
       return;
-    await api.post('/v1/calendar-syncs', {});
-    await requestSync();
-  });
+    await api.post('/v1/calendar-syncs', {}).then(requestSync, () => undefined);
+  }
 
   async function syncCalendars(): Promise<void> {
     lastStartTime = options.clock.now();

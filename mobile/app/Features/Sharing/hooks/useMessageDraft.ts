@@ -1,6 +1,13 @@
 import { SLOT_MESSAGE_TEXT } from '@Constants/Text/slotMessage';
-import { formatSlotMessage, getBookingUrl, mergeIntervals } from '@daylark/core';
+import {
+  formatDuration,
+  formatSlotMessage,
+  getBookingUrl,
+  isSlotRange,
+  listMessageLines,
+} from '@daylark/core';
 import { useIsOnline } from '@Hooks/useIsOnline';
+import { useNow } from '@Hooks/useNow';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useServices } from '@Hooks/useServices';
 import { useUser } from '@Hooks/useUser';
@@ -26,33 +33,43 @@ export type MessageDraft = {
 
 export function useMessageDraft(selection: SlotSelection): MessageDraft {
   const { selectedSlots, query } = selection;
-  const { timeZone, tier } = useUser();
+  const { durationMin, recipientTimeZone } = query;
+  const user = useUser();
+  const now = useNow();
   const { apiUrl } = useServices();
   const isOnline = useIsOnline();
   const offerId = findRefillableOfferId(useRecordTable('slotOffer'), selection);
   const link = findOfferLink(useRecordTable('bookingLink'), offerId);
   const [stored, setStored] = useStoredSettings();
-  const lineCount = stored.joinsAdjacent
-    ? mergeIntervals(selectedSlots).length
-    : selectedSlots.length;
+  const style = stored.style ?? 'standard';
+  const hasRange = selectedSlots.some((slot) => isSlotRange(slot, durationMin));
+  const defaultGreeting = SLOT_MESSAGE_TEXT.formatGreeting(
+    listMessageLines(selectedSlots, durationMin).length,
+    hasRange ? formatDuration(durationMin) : null,
+  );
   const settings: MessageSettings = {
-    greeting: stored.greeting ?? SLOT_MESSAGE_TEXT.formatGreeting(lineCount),
+    style,
+    greeting: stored.greeting ?? (style === 'casual' ? '' : defaultGreeting),
     signOff: stored.signOff ?? '',
-    clockFormat: stored.clockFormat ?? '24h',
-    joinsAdjacent: stored.joinsAdjacent ?? false,
     showsRecipientTime: stored.showsRecipientTime ?? true,
     holdsSlots: stored.holdsSlots ?? true,
-    addsLink: tier === 'pro' && (stored.addsLink ?? false),
+    addsLink: user.tier === 'pro' && (stored.addsLink ?? false),
   };
   const includesLink = settings.addsLink && isOnline;
   const previewUrl = includesLink ? getBookingUrl(apiUrl, link?.slug || SLUG_PLACEHOLDER) : null;
 
   function formatMessage(linkUrl: string | null): string {
-    const { recipientTimeZone } = query;
     const linkText = linkUrl
-      ? SLOT_MESSAGE_TEXT.link.formatInvitation(selectedSlots.length, linkUrl)
+      ? SLOT_MESSAGE_TEXT.link.formatInvitation(hasRange || selectedSlots.length > 1, linkUrl)
       : '';
-    return formatSlotMessage(selectedSlots, { ...settings, timeZone, recipientTimeZone, linkText });
+    return formatSlotMessage(selectedSlots, {
+      ...user,
+      ...settings,
+      durationMin,
+      recipientTimeZone,
+      now,
+      linkText,
+    });
   }
 
   return {

@@ -4,6 +4,7 @@ import { useServices } from '@Hooks/useServices';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
 import type { Replica } from '@Store/replica';
 
+import { waitWithTimeout } from '../checkCalendars';
 import {
   createLinkEdit,
   createOfferEdit,
@@ -11,7 +12,6 @@ import {
   type OutgoingOffer,
   type ReversibleEdit,
 } from '../offerChanges';
-import { syncWithTimeout } from '../syncWithTimeout';
 
 const CONFIRMATION_TIMEOUT_MS = 5_000;
 
@@ -35,7 +35,7 @@ export function usePublishOffer(): PublishOffer {
     async function commitEdit({ edit, undoEdit }: ReversibleEdit): Promise<boolean> {
       if (!submitEdit(edit)) return false;
       const editKey = getReplica().editQueue.at(-1)?.key;
-      await syncWithTimeout(client, CONFIRMATION_TIMEOUT_MS);
+      await waitWithTimeout(client.requestSync(), CONFIRMATION_TIMEOUT_MS);
       const queuedEdit = getReplica().editQueue.find(({ key }) => key === editKey);
       // An unanswered edit may have been committed, so only a refused one is discarded.
       if (queuedEdit?.error) client.discardEdit(queuedEdit.key);

@@ -4,26 +4,24 @@ import { useClient } from '@Hooks/useClient';
 import { useConfirm } from '@Hooks/useConfirm';
 import { useServices } from '@Hooks/useServices';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';
 import type { ShareResult } from '@Types/services';
 import { createId } from '@Utils/createId';
 import { showNotice } from '@Utils/showNotice';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { createOfferEdit, findRefillableOfferId, type OutgoingOffer } from '../offerChanges';
-import { syncWithTimeout } from '../syncWithTimeout';
 import type { SendMethod, SlotSelection } from '../types';
+import type { CalendarCheck } from './useCalendarCheck';
 import { useLastSend } from './useLastSend';
 import type { MessageDraft } from './useMessageDraft';
 import { usePublishOffer } from './usePublishOffer';
 
-/** After this long without a response, the selected slots are checked against the cache. */
-const SYNC_TIMEOUT_MS = 400;
-
 type SendMessageOptions = {
   selection: SlotSelection;
   draft: MessageDraft;
+  check: CalendarCheck;
   validateSelection: () => boolean;
   /** Makes the selected slots manual, so that preselection does not move off them once they are offered. */
   pinSelection: () => void;
@@ -41,20 +39,24 @@ export type MessageSender = {
 };
 
 export function useSendMessage(options: SendMessageOptions): MessageSender {
-  const { selection, draft, validateSelection, pinSelection, onInvalid, onDelivered, onSent } =
-    options;
+  const {
+    selection,
+    draft,
+    check,
+    validateSelection,
+    pinSelection,
+    onInvalid,
+    onDelivered,
+    onSent,
+  } = options;
   const navigation = useNavigation<RootNavigation>();
   const client = useClient();
-  const { requestSync } = client;
   const { share, clipboard, clock } = useServices();
   const confirm = useConfirm();
   const submitEdit = useSubmitEdit();
   const publishOffer = usePublishOffer();
   const [, setLastSend] = useLastSend();
   const [pendingMethod, setPendingMethod] = useState<SendMethod | null>(null);
-
-  // On a slow network, this sync finishes while the user is still picking.
-  useFocusEffect(useCallback(() => void requestSync(), [requestSync]));
 
   function getRecords(): RecordSet {
     return client.store.getState().replica.records;
@@ -120,10 +122,16 @@ export function useSendMessage(options: SendMessageOptions): MessageSender {
   async function sendMessage(method: SendMethod): Promise<void> {
     if (pendingMethod) return;
     setPendingMethod(method);
-    await syncWithTimeout(client, SYNC_TIMEOUT_MS);
+    const isVerified = await check.verifyTimes({
+      confirmLabel: SLOT_MESSAGE_TEXT.check[method === 'copy' ? 'copyAnyway' : 'sendAnyway'],
+      validate() {
+        const isValid = validateSelection();
+        if (!isValid) onInvalid();
+        return isValid;
+      },
+    });
     setPendingMethod(null);
-    if (!navigation.isFocused()) return;
-    if (!validateSelection()) return onInvalid();
+    if (!isVerified) return;
     await (draft.includesLink ? sendWithLink(method) : sendWithoutLink(method));
   }
 

@@ -1,7 +1,6 @@
 import { Button } from '@Components/Button';
 import { OFFERS_TEXT } from '@Constants/Text/offers';
 import { formatSlotLine, type Interval, type SlotOffer } from '@daylark/core';
-import { useStoredSettings } from '@Features/Sharing/hooks/useStoredSettings';
 import { useNow } from '@Hooks/useNow';
 import { useServices } from '@Hooks/useServices';
 import { useUser } from '@Hooks/useUser';
@@ -15,14 +14,13 @@ type ConfirmationButtonProps = { offer: SlotOffer; slot: Interval };
 /** Shares the agreed time with the recipient. Renders nothing once `slot` has started. */
 export function ConfirmationButton({ offer, slot }: ConfirmationButtonProps): ReactElement | null {
   const { share } = useServices();
-  const { timeZone } = useUser();
-  const [{ clockFormat }] = useStoredSettings();
+  const user = useUser();
   const now = useNow();
   if (slot.start < now) return null;
 
   function shareConfirmation(): void {
     const { recipientTimeZone } = offer;
-    const line = formatSlotLine(slot, { timeZone, clockFormat, recipientTimeZone });
+    const line = formatSlotLine(slot, { ...user, recipientTimeZone });
     share
       .shareText(TEXT.confirmation(line))
       .catch(() => showNotice({ text: TEXT.shareFailed, tone: 'error' }));
