@@ -4,7 +4,6 @@ import {
   DomainError,
   isLinkAccepting,
   listBookingSlots,
-  MINUTE_MS,
   parseInput,
   toInstantRange,
 } from '@daylark/core';
@@ -14,7 +13,6 @@ import { runUserTransaction } from '../../db/runUserTransaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createRateLimiter } from '../../http/rateLimiter.ts';
 import { getMailboxKey, getNetworkKey } from '../../http/rateLimitKeys.ts';
-import { refreshStaleAccounts } from '../calendarSync/index.ts';
 import { bookSlot } from './bookSlot.ts';
 import { getGuestPath } from './guestBooking.ts';
 import {
@@ -24,16 +22,14 @@ import {
   REQUESTS_PER_MAILBOX,
   REQUESTS_PER_NETWORK,
 } from './guestLimits.ts';
-import { findLinkBySlug, loadSlotRecords, type PublicLink } from './linkRecords.ts';
+import { findLinkBySlug, loadSlotRecords, type PublicLink, refreshProviders } from './linkRecords.ts';
+import { assertBookingNotSuspended } from './staleCalendars.ts';
 
-const PROVIDER_REFRESH = { maxAgeMs: MINUTE_MS, timeoutMs: 2500 };
-
-/** If a provider fails or exceeds the timeout, its cached events apply. */
 async function getRefreshedLink(dependencies: Dependencies, slug: string): Promise<PublicLink> {
   const publicLink = await findLinkBySlug(dependencies, slug);
   if (!publicLink) throw new DomainError('not_found', 'slug: no bookingLink has this slug.');
   if (isLinkAccepting(publicLink.loader.records, publicLink.link)) {
-    await refreshStaleAccounts(dependencies, publicLink.owner.id, PROVIDER_REFRESH);
+    await refreshProviders(dependencies, publicLink.owner.id);
   }
   return publicLink;
 }
@@ -49,6 +45,7 @@ export function createGuestApiRouter(dependencies: Dependencies): Router {
     await limitListings(getNetworkKey(request));
     const { link, loader } = await getRefreshedLink(dependencies, request.params.slug);
     assertLinkAccepting(loader.records, link);
+    await assertBookingNotSuspended(loader.tx);
     await loadSlotRecords(loader, link);
     const slots = listBookingSlots(loader.records, link, loader.tx.now);
     response.json({ slots: slots.map(toInstantRange) });

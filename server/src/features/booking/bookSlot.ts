@@ -13,6 +13,7 @@ import type { UserTransaction } from '../../db/runUserTransaction.ts';
 import { hashText } from '../../secrets.ts';
 import { RecordLoader } from '../edits/recordLoader.ts';
 import { loadSlotRecords } from './linkRecords.ts';
+import { assertBookingNotSuspended } from './staleCalendars.ts';
 import { bookings } from './tables.ts';
 
 export type BookedSlot = Pick<Booking, 'start' | 'end' | 'status'> & { guestToken: string };
@@ -58,6 +59,7 @@ export async function bookSlot(
   const loader = new RecordLoader(tx);
   const [link] = await loader.loadByIds('bookingLink', [linkId]);
   if (!link) throw new DomainError('not_found', 'slug: the bookingLink was deleted.');
+  await assertBookingNotSuspended(tx);
   await loader.loadByIds('slotOffer', [link.offerId]);
   await loadSlotRecords(loader, link);
 

@@ -4,6 +4,7 @@ import {
   getBookingRange,
   getBookingUrl,
   isLinkAccepting,
+  MINUTE_MS,
   padInterval,
   type User,
 } from '@daylark/core';
@@ -11,12 +12,16 @@ import { eq, type SQL } from 'drizzle-orm';
 
 import { ENTITY_TABLES } from '../../db/entityTables.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { refreshStaleAccounts } from '../calendarSync/index.ts';
 import { loadUnavailableTime } from '../edits/loadUnavailableTime.ts';
 import { RecordLoader } from '../edits/recordLoader.ts';
 import { users } from '../users/tables.ts';
+import { isBookingSuspended } from './staleCalendars.ts';
 import { bookingLinks } from './tables.ts';
 
 const SLUG_PATTERN = /^[\w-]{8,32}$/;
+
+const PROVIDER_REFRESH = { maxAgeMs: MINUTE_MS, timeoutMs: 2500 };
 
 /** `loader` reads without the owner's lock, and already holds what `isLinkAccepting` needs. */
 export type PublicLink = { link: BookingLink; owner: User; loader: RecordLoader };
@@ -58,12 +63,28 @@ export async function loadSlotRecords(loader: RecordLoader, link: BookingLink): 
   ]);
 }
 
+/** If a provider fails or exceeds the timeout, its cached events apply. */
+export async function refreshProviders(dependencies: Dependencies, userId: string): Promise<void> {
+  await refreshStaleAccounts(dependencies, userId, PROVIDER_REFRESH);
+}
+
+/** Whether a guest can book. It waits for the providers only if the answer would be no. */
+export async function isLinkOpen(
+  dependencies: Dependencies,
+  { link, owner, loader }: PublicLink,
+): Promise<boolean> {
+  if (!isLinkAccepting(loader.records, link)) return false;
+  if (!(await isBookingSuspended(loader.tx))) return true;
+  await refreshProviders(dependencies, owner.id);
+  return !(await isBookingSuspended(loader.tx));
+}
+
 /** The link's URL, provided that the link still exists and accepts bookings. */
 export async function findRebookingUrl(
   dependencies: Dependencies,
   linkId: string,
 ): Promise<string | undefined> {
   const publicLink = await findPublicLink(dependencies, eq(bookingLinks.id, linkId));
-  if (!publicLink || !isLinkAccepting(publicLink.loader.records, publicLink.link)) return undefined;
+  if (!publicLink || !(await isLinkOpen(dependencies, publicLink))) return undefined;
   return getBookingUrl(dependencies.config.publicUrl, publicLink.link.slug);
 }

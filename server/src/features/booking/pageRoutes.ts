@@ -1,4 +1,4 @@
-import { applyCancellation, EditContext, hasBookingEnded, isLinkAccepting } from '@daylark/core';
+import { applyCancellation, EditContext, hasBookingEnded } from '@daylark/core';
 import { type RequestHandler, type Response, Router } from 'express';
 
 import { runUserTransaction } from '../../db/runUserTransaction.ts';
@@ -7,7 +7,7 @@ import { servePageScript } from '../../html/servePageScript.ts';
 import { RecordLoader } from '../edits/recordLoader.ts';
 import { CALENDAR_FILE_NAME, createCalendarFile } from './calendarFile.ts';
 import { findBookingByToken, getGuestPath, type GuestBooking } from './guestBooking.ts';
-import { findLinkBySlug, findRebookingUrl } from './linkRecords.ts';
+import { findLinkBySlug, findRebookingUrl, isLinkOpen } from './linkRecords.ts';
 import {
   renderCancellationPage,
   renderCancelledPage,
@@ -53,7 +53,7 @@ export function createGuestPageRouter(dependencies: Dependencies): Router {
     const publicLink = await findLinkBySlug(dependencies, request.params.slug);
     if (!publicLink) {
       response.status(404).send(renderNotFoundPage());
-    } else if (isLinkAccepting(publicLink.loader.records, publicLink.link)) {
+    } else if (await isLinkOpen(dependencies, publicLink)) {
       response.send(renderLinkPage(publicLink, config.publicUrl, clock.now()));
     } else {
       response.send(renderInactivePage(publicLink));

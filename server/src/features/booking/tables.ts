@@ -3,7 +3,8 @@ import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm
 
 import { instant } from '../../db/columnTypes.ts';
 import { excludeFromExport } from '../../db/excludeFromExport.ts';
-import { createSyncColumns, createSyncIndex } from '../../db/userColumns.ts';
+import { createSyncColumns, createSyncIndex, createUserIdColumn } from '../../db/userColumns.ts';
+import { calendarAccounts } from '../calendars/tables.ts';
 
 export const bookingLinks = pgTable(
   'booking_links',
@@ -59,3 +60,19 @@ export const bookings = pgTable(
   ],
 );
 excludeFromExport(bookings.guestToken, bookings.requestKeyHash);
+
+/** The last mail about an account's stale calendars, so that each is sent once. */
+export const staleCalendarNotices = pgTable(
+  'stale_calendar_notices',
+  {
+    accountId: uuid()
+      .primaryKey()
+      .references(() => calendarAccounts.id, { onDelete: 'cascade' }),
+    userId: createUserIdColumn(),
+    /** The account's `lastSyncAt` when the mail was sent. */
+    lastSyncAt: instant(),
+    /** Whether the mail said that the links had stopped taking bookings. */
+    isSuspended: boolean().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
