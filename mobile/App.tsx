@@ -1,6 +1,6 @@
 import { ErrorBoundary } from '@Components/ErrorBoundary';
 import { SplashScreenController } from '@Components/SplashScreenController';
-import { DataProvider } from '@Contexts/DataProvider';
+import { DataProvider, type DataSources } from '@Contexts/DataProvider';
 import { PaywallProvider } from '@Contexts/PaywallProvider';
 import { UiProvider } from '@Contexts/UiProvider';
 import { CalendarSyncScheduler } from '@Features/Calendars/CalendarSyncScheduler';
@@ -10,13 +10,12 @@ import { PurchaseSync } from '@Features/Pro/PurchaseSync';
 import { PushScheduler } from '@Features/Widgets/PushScheduler';
 import { WidgetSync } from '@Features/Widgets/WidgetSync';
 import { Routes } from '@Routes/Routes';
-import type { Services } from '@Types/services';
 import type { ReactElement } from 'react';
 
-export function App({ services }: { services: Services }): ReactElement {
+export function App({ services, sharedDataLayer }: DataSources): ReactElement {
   // UiProvider is innermost because sheets render their content in its portal.
   return (
-    <DataProvider services={services}>
+    <DataProvider services={services} sharedDataLayer={sharedDataLayer}>
       <PaywallProvider>
         <UiProvider storage={services.storage}>
           <ErrorBoundary>

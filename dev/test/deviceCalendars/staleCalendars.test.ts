@@ -1,7 +1,7 @@
-import { createConnectedAccount } from '@daylark/server/src/features/calendarSync/test/IMPORT';
 import { expect, test } from 'vitest';
 
 import { setUpBookingTests } from '../../../server/src/features/booking/test/bookingFixture.ts';
+import { createConnectedAccount } from '../../../server/src/features/calendarSync/test/connectedAccount.ts';
 import { connectPhone, createCalendarStore } from './testPhone';
 
 // The clock starts on Tuesday 11 May 2027 at 09:00.
@@ -20,7 +20,9 @@ async function createPhoneOwner(linkFields = {}) {
 async function listMailAt(time, { email }) {
   server.clock.setTime(time);
   await server.runPeriodicJobs();
-  return (await listMessages(email)).filter(({ subject }) => [WARNING, SUSPENSION].includes(subject));
+  return (await listMessages(email)).filter(({ subject }) =>
+    [WARNING, SUSPENSION].includes(subject),
+  );
 }
 
 test('the owner is told once after 24 hours, once after 72, and again after a later lapse', async () => {

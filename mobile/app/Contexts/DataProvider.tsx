@@ -1,5 +1,4 @@
-import { createCalendarSync } from '@Store/calendars/calendarSync';
-import { createClient } from '@Store/client';
+import { createDataLayer, type DataLayer } from '@Store/dataLayer';
 import type { Services } from '@Types/services';
 import { createId } from '@Utils/createId';
 import { type PropsWithChildren, type ReactElement, useEffect, useMemo } from 'react';
@@ -9,25 +8,35 @@ import { Provider } from 'react-redux';
 import { CalendarSyncContext, ClientContext, ServicesContext } from './appContexts';
 import { NowProvider } from './NowProvider';
 
-type DataProviderProps = PropsWithChildren<{ services: Services }>;
+export type DataSources = {
+  services: Services;
+  /** Outlives the screens, for the background task. The default lasts as long as they do. */
+  sharedDataLayer?: DataLayer;
+};
 
-export function DataProvider({ services, children }: DataProviderProps): ReactElement {
-  const client = useMemo(() => createClient({ ...services, createId }), [services]);
-  const calendarSync = useMemo(
-    () => createCalendarSync({ ...services, client, createId }),
-    [services, client],
+export function DataProvider({
+  services,
+  sharedDataLayer,
+  children,
+}: PropsWithChildren<DataSources>): ReactElement {
+  const dataLayer = useMemo(
+    () => sharedDataLayer ?? createDataLayer({ ...services, createId }),
+    [services, sharedDataLayer],
   );
+  const { client, calendarSync } = dataLayer;
 
   useEffect(() => {
-    void client.start();
+    dataLayer.client.setForeground(true);
+    void dataLayer.start();
     const subscription = AppState.addEventListener('change', (state) =>
-      client.setForeground(state === 'active'),
+      dataLayer.client.setForeground(state === 'active'),
     );
     return () => {
       subscription.remove();
-      client.stop();
+      dataLayer.client.setForeground(false);
+      if (!sharedDataLayer) dataLayer.stop();
     };
-  }, [client]);
+  }, [dataLayer, sharedDataLayer]);
 
   return (
     <ServicesContext value={services}>

@@ -22,7 +22,12 @@ import {
   REQUESTS_PER_MAILBOX,
   REQUESTS_PER_NETWORK,
 } from './guestLimits.ts';
-import { findLinkBySlug, loadSlotRecords, type PublicLink, refreshProviders } from './linkRecords.ts';
+import {
+  findLinkBySlug,
+  loadSlotRecords,
+  type PublicLink,
+  refreshProviders,
+} from './linkRecords.ts';
 import { assertBookingNotSuspended } from './staleCalendars.ts';
 
 async function getRefreshedLink(dependencies: Dependencies, slug: string): Promise<PublicLink> {

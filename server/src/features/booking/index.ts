@@ -12,7 +12,12 @@ import {
   type MailPayload,
   sendBookingMail,
 } from './mail/mailJobs.ts';
-import { enqueueStaleCalendarMails, sendStaleCalendarMail, STALE_CALENDAR_JOB, type StaleCalendarPayload } from './mail/staleCalendarMail.ts';
+import {
+  enqueueStaleCalendarMails,
+  sendStaleCalendarMail,
+  STALE_CALENDAR_JOB,
+  type StaleCalendarPayload,
+} from './mail/staleCalendarMail.ts';
 import { createGuestPageRouter } from './pageRoutes.ts';
 
 export const bookingFeature: Feature = {
@@ -21,9 +26,17 @@ export const bookingFeature: Feature = {
   createJobs: (dependencies) => ({
     [BOOKING_MAIL_JOB]: (payload) => sendBookingMail(dependencies, payload as MailPayload),
     [FINAL_CANCELLATION_JOB]: (payload) => dependencies.mailer.sendMail(payload as Mail),
-    [STALE_CALENDAR_JOB]: (payload) => sendStaleCalendarMail(dependencies, payload as StaleCalendarPayload),
+    [STALE_CALENDAR_JOB]: (payload) =>
+      sendStaleCalendarMail(dependencies, payload as StaleCalendarPayload),
   }),
-  jobGroups: { [BOOKING_MAIL_JOB]: 'mail', [FINAL_CANCELLATION_JOB]: 'mail', [STALE_CALENDAR_JOB]: 'mail' },
-  periodicJobs: [{ name: 'deleteUnsentLinks', cron: '41 3 * * *', run: deleteUnsentLinks }, { name: 'enqueueStaleCalendarMails', cron: '*/15 * * * *', run: enqueueStaleCalendarMails }],
+  jobGroups: {
+    [BOOKING_MAIL_JOB]: 'mail',
+    [FINAL_CANCELLATION_JOB]: 'mail',
+    [STALE_CALENDAR_JOB]: 'mail',
+  },
+  periodicJobs: [
+    { name: 'deleteUnsentLinks', cron: '41 3 * * *', run: deleteUnsentLinks },
+    { name: 'enqueueStaleCalendarMails', cron: '*/15 * * * *', run: enqueueStaleCalendarMails },
+  ],
   changeListeners: [bookedEventListener, bookingMailListener, calendarDeletionListener],
 };

@@ -18,7 +18,9 @@ export function matchStaleAccounts(cutoffTime: number): SQL {
 /** Whether the user's busy time is too old for any of their links to take a booking. */
 export async function isBookingSuspended({ db, user, now }: RecordLoader['tx']): Promise<boolean> {
   const isStale = matchStaleAccounts(now - SUSPENSION_AGE_MS);
-  return (await db.$count(calendarAccounts, and(eq(calendarAccounts.userId, user.id), isStale))) > 0;
+  return (
+    (await db.$count(calendarAccounts, and(eq(calendarAccounts.userId, user.id), isStale))) > 0
+  );
 }
 
 /** The error is a paused link's, since the state of the calendars is the owner's business. */

@@ -1,5 +1,7 @@
 import { usePreference } from '@Hooks/usePreference';
 
+import { LIVE_ACTIVITY_PREFERENCE } from '../preferences';
+
 export function useLiveActivitySetting(): [boolean, (isEnabled: boolean) => void] {
-  return usePreference('isLiveActivityEnabled', true);
+  return usePreference(LIVE_ACTIVITY_PREFERENCE.key, LIVE_ACTIVITY_PREFERENCE.defaultValue);
 }

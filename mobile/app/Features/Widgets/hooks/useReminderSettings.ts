@@ -1,6 +1,8 @@
-import { DEFAULT_REMINDER_SETTINGS, type ReminderSettings } from '@daylark/core';
+import type { ReminderSettings } from '@daylark/core';
 import { usePreference } from '@Hooks/usePreference';
 
+import { REMINDER_PREFERENCE } from '../preferences';
+
 export function useReminderSettings(): [ReminderSettings, (settings: ReminderSettings) => void] {
-  return usePreference('reminderSettings', DEFAULT_REMINDER_SETTINGS);
+  return usePreference(REMINDER_PREFERENCE.key, REMINDER_PREFERENCE.defaultValue);
 }

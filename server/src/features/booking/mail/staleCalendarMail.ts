@@ -58,9 +58,7 @@ async function selectDueNotices(
     .innerJoin(users, eq(users.id, calendarAccounts.userId))
     .leftJoin(notices, eq(notices.accountId, calendarAccounts.id))
     .where(and(condition, matchStaleAccounts(now - WARNING_AGE_MS), exists(openLinks), isUnsent));
-  return (rows as DueNotice[]).filter(({ owner }) =>
-    isWithinLimit(owner.tier, 'bookingLinks', 0),
-  );
+  return (rows as DueNotice[]).filter(({ owner }) => isWithinLimit(owner.tier, 'bookingLinks', 0));
 }
 
 function formatDateTime(time: number, owner: User): string {
