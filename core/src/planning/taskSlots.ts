@@ -26,7 +26,9 @@ type SlotSearch = {
   due?: Due | null;
   /** Defaults to the working hours. */
   windows?: readonly DayWindow[];
+  firstDate?: LocalDate | null;
   lastDate?: LocalDate | null;
+  hasHardDeadline?: boolean;
   ignoredEventId?: string | null;
 };
 
@@ -39,10 +41,14 @@ function selectDistinctSlots(slots: readonly Interval[]): Interval[] {
 }
 
 function findDistinctSlots(records: RecordSet, search: SlotSearch): TaskSlot[] {
-  const { now, durationMin, due, windows, lastDate, ignoredEventId } = search;
+  const { now, durationMin, due, windows, firstDate, lastDate, ignoredEventId } = search;
   const user = getUser(records);
+  const today = getWorkDate(now, user);
   const slots: Interval[] = [];
-  for (const date of listDates(getWorkDate(now, user), TASK_SEARCH_DAY_COUNT)) {
+  for (const date of listDates(
+    firstDate && firstDate > today ? firstDate : today,
+    TASK_SEARCH_DAY_COUNT,
+  )) {
     if (slots.length >= TASK_SLOT_COUNT || date > (lastDate ?? date)) break;
     const context = getDayContext(records, { now, date, ignoredEventId });
     if (!isDayUsable(context, windows)) continue;
@@ -51,17 +57,19 @@ function findDistinctSlots(records: RecordSet, search: SlotSearch): TaskSlot[] {
   }
   const dueTime = due ? getDueTime(due, user.timeZone) : Infinity;
   return slots
+    .filter(({ end }) => !search.hasHardDeadline || end <= dueTime)
     .slice(0, TASK_SLOT_COUNT)
     .map((slot) => ({ ...slot, isAfterDue: slot.end > dueTime }));
 }
 
-/** "Schedule it": the earliest slot in working hours, then alternatives, all in time order. */
+/** "Schedule it": the earliest slot from the task's start date, then alternatives, all in time order. */
 export function proposeTaskSlots(
   records: RecordSet,
-  { task, now }: { task: Pick<Task, 'due' | 'estimateMin'>; now: number },
+  { task, now }: { task: Pick<Task, 'due' | 'estimateMin'> & Partial<Task>; now: number },
 ): TaskSlot[] {
   const durationMin = task.estimateMin ?? DEFAULT_TASK_ESTIMATE_MIN;
-  return findDistinctSlots(records, { now, durationMin, due: task.due });
+  const { due, hasHardDeadline, startDate: firstDate } = task;
+  return findDistinctSlots(records, { now, durationMin, due, hasHardDeadline, firstDate });
 }
 
 /**
@@ -79,6 +87,8 @@ export function proposeBlockSlots(
     now,
     durationMin: getDurationMin(toInterval(block)),
     due: task?.due,
+    hasHardDeadline: task?.hasHardDeadline,
+    firstDate: task?.startDate,
     windows: goal?.windows,
     lastDate: goal?.deadline,
     ignoredEventId: eventId,
