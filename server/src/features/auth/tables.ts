@@ -29,6 +29,10 @@ export const magicLinks = pgTable(
     email: text().notNull(),
     /** Binds the code to the installation that requested it. */
     verifierHash: text().notNull(),
+    /** Null for a link that was sent without a short code. */
+    shortCodeHash: text(),
+    /** The attempts at the short code. They do not affect the link. */
+    attemptCount: integer().notNull().default(0),
     expiresAt: instant().notNull(),
   },
   (table) => [index().on(table.email)],
