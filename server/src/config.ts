@@ -23,6 +23,9 @@ export type Config = {
   appUrl: string;
   smtpUrl: string;
   mailFrom: string;
+  /** The address in `mailFrom`, without its display name. */
+  senderAddress: string;
+  operator: { name: string; email: string; termsUrl: string | null };
   corsOrigins: string[];
   trustedProxyCount: number;
   rateLimitMultiplier: number;
@@ -92,6 +95,9 @@ const environmentSchema = object({
     .default('daylark://'),
   SMTP_URL: createUrlSchema('smtps:', 'smtp:'),
   MAIL_FROM: string().required('${path} is not set'),
+  OPERATOR_NAME: string(),
+  OPERATOR_EMAIL: string().email('${path} must be an e-mail address'),
+  TERMS_URL: createUrlSchema('https:', 'http:').optional(),
   CORS_ORIGINS: string().default(''),
   TRUSTED_PROXY_COUNT: integerSchema.min(0).default(0),
   RATE_LIMIT_MULTIPLIER: integerSchema.min(1).default(1),
@@ -149,6 +155,7 @@ export function parseConfig(environment: Environment): Config {
     const settings = environmentSchema.validateSync(Object.fromEntries(definedEntries), {
       abortEarly: false,
     });
+    const senderAddress = /<([^<>]+)>\s*$/.exec(settings.MAIL_FROM)?.[1] ?? settings.MAIL_FROM;
     return {
       role: settings.ROLE,
       host: settings.HOST,
@@ -160,6 +167,12 @@ export function parseConfig(environment: Environment): Config {
       appUrl: settings.APP_URL.replace(/\/?$/, '/'),
       smtpUrl: settings.SMTP_URL,
       mailFrom: settings.MAIL_FROM,
+      senderAddress,
+      operator: {
+        name: settings.OPERATOR_NAME ?? `the operator of ${new URL(settings.PUBLIC_URL).host}`,
+        email: settings.OPERATOR_EMAIL ?? senderAddress,
+        termsUrl: settings.TERMS_URL ?? null,
+      },
       corsOrigins: splitList(settings.CORS_ORIGINS),
       trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
       rateLimitMultiplier: settings.RATE_LIMIT_MULTIPLIER,

@@ -20,9 +20,17 @@ export function toSingleLine(text: string): string {
   return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 }
 
+/** Apple's Hide My Email relay bounces mail from any sender that the operator has not registered. */
+const RELAY_ADDRESS_PATTERN = /@(privaterelay\.appleid\.com|private\.icloud\.com)$/;
+
+/** The address at which a guest reaches the owner, if there is one. */
+export function getOwnerAddress({ email }: User): string | undefined {
+  return RELAY_ADDRESS_PATTERN.test(email) ? undefined : email;
+}
+
 /** For guests who have booked. The link's public page never shows the owner's address. */
-export function getOwnerName({ name, email }: User): string {
-  return toSingleLine(name ?? '') || email;
+export function getOwnerName(owner: User, fallbackName = 'Your host'): string {
+  return toSingleLine(owner.name ?? '') || (getOwnerAddress(owner) ?? fallbackName);
 }
 
 /** The event's title in the guest's calendar. */
@@ -72,13 +80,13 @@ export function createCancelledNotice(
   guestBooking: GuestBooking,
   rebookingUrl: string | undefined,
 ): Notice {
-  const ownerName = getOwnerName(guestBooking.owner);
+  const { booking, owner } = guestBooking;
   return {
     heading: 'Booking cancelled',
     paragraphs: [
-      guestBooking.booking.cancelledBy === 'guest'
-        ? `You cancelled this booking, and ${ownerName} gets an e-mail about it.`
-        : `${ownerName} cancelled this booking.`,
+      booking.cancelledBy === 'guest'
+        ? `You cancelled this booking, and ${getOwnerName(owner, 'your host')} gets an e-mail about it.`
+        : `${getOwnerName(owner)} cancelled this booking.`,
     ],
     details: listGuestDetails(guestBooking),
     action: rebookingUrl ? { label: 'Book another time', url: rebookingUrl } : undefined,

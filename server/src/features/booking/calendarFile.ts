@@ -5,7 +5,8 @@ import {
   ICalEventStatus,
 } from 'ical-generator';
 
-import { getGuestEventTitle, getOwnerName, toSingleLine } from './bookingText.ts';
+import type { Config } from '../../config.ts';
+import { getGuestEventTitle, getOwnerAddress, getOwnerName, toSingleLine } from './bookingText.ts';
 import { getGuestPath, type GuestBooking } from './guestBooking.ts';
 
 export const CALENDAR_FILE_NAME = 'invite.ics';
@@ -13,7 +14,7 @@ export const CALENDAR_FILE_NAME = 'invite.ics';
 /** `PUBLISH` is for a download; an e-mail carries `REQUEST` or `CANCEL`. */
 type CalendarFileOptions = {
   method: 'PUBLISH' | 'REQUEST' | 'CANCEL';
-  publicUrl: string;
+  config: Config;
   now: number;
 };
 
@@ -25,9 +26,10 @@ function toParameterValue(text: string): string {
 /** Every version has the booking's id as its UID, so calendars update one event. */
 export function createCalendarFile(
   guestBooking: GuestBooking,
-  { method, publicUrl, now }: CalendarFileOptions,
+  { method, config: { publicUrl, senderAddress }, now }: CalendarFileOptions,
 ): string {
   const { booking, owner } = guestBooking;
+  const ownerAddress = getOwnerAddress(owner);
   const calendar = new ICalCalendar({
     prodId: { company: 'Daylark', product: 'Daylark' },
     method: ICalCalendarMethod[method],
@@ -40,7 +42,12 @@ export function createCalendarFile(
     end: new Date(booking.end),
     summary: getGuestEventTitle(guestBooking),
     description: `View or cancel this booking: ${publicUrl}${getGuestPath(booking)}`,
-    organizer: { name: toParameterValue(getOwnerName(owner)), email: owner.email },
+    organizer: {
+      name: toParameterValue(getOwnerName(owner)),
+      email: ownerAddress ?? senderAddress,
+      // RFC 6047: a message whose sender is not the organizer names the sender in SENT-BY.
+      sentBy: ownerAddress && senderAddress,
+    },
     status: booking.status === 'confirmed' ? ICalEventStatus.CONFIRMED : ICalEventStatus.CANCELLED,
   });
   if (method !== 'PUBLISH') {
@@ -51,5 +58,6 @@ export function createCalendarFile(
       rsvp: false,
     });
   }
-  return calendar.toString();
+  // RFC 5545 ends every line with CRLF; ical-generator omits the last one.
+  return `${calendar.toString()}\r\n`;
 }

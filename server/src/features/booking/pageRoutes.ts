@@ -78,7 +78,7 @@ export function createGuestPageRouter(dependencies: Dependencies): Router {
   router.get(
     `/bookings/:token/${CALENDAR_FILE_NAME}`,
     handleBooking((guestBooking, response) => {
-      const options = { method: 'PUBLISH', publicUrl: config.publicUrl, now: clock.now() } as const;
+      const options = { method: 'PUBLISH', config, now: clock.now() } as const;
       response.attachment(CALENDAR_FILE_NAME).send(createCalendarFile(guestBooking, options));
     }),
   );

@@ -16,6 +16,7 @@ import { renderMail } from '../../../html/renderMail.ts';
 import {
   createCancelledNotice,
   getGuestTimeFormat,
+  getOwnerAddress,
   getOwnerName,
   listGuestDetails,
   listOwnerDetails,
@@ -83,15 +84,17 @@ export function createGuestMail(
     : createConfirmedNotice(guestBooking, change, publicUrl);
   const method = isCancelled ? 'CANCEL' : 'REQUEST';
   const ownerName = getOwnerName(owner);
+  const address = getOwnerAddress(owner);
+  const footnote = address && `Reply to this e-mail to reach ${ownerName}.`;
   return {
     to: booking.guestEmail,
-    replyTo: { name: ownerName, address: owner.email },
+    replyTo: address && { name: ownerName, address },
     subject: formatSubject(GUEST_SUBJECT_PREFIXES[change], booking, getGuestTimeFormat(booking)),
-    ...renderMail({ ...notice, footnote: `Reply to this e-mail to reach ${ownerName}.` }, config),
+    ...renderMail({ ...notice, footnote }, config),
     icalEvent: {
       method,
       filename: CALENDAR_FILE_NAME,
-      content: createCalendarFile(guestBooking, { method, publicUrl, now: clock.now() }),
+      content: createCalendarFile(guestBooking, { method, config, now: clock.now() }),
     },
   };
 }

@@ -52,7 +52,9 @@ export function renderCancellationPage(guestBooking: GuestBooking): string {
   return renderNoticePage(
     {
       heading: 'Cancel this booking?',
-      paragraphs: [`We’ll tell ${getOwnerName(guestBooking.owner)} and free up the time.`],
+      paragraphs: [
+        `We’ll tell ${getOwnerName(guestBooking.owner, 'your host')} and free up the time.`,
+      ],
       details: listGuestDetails(guestBooking),
       secondaryAction: { label: 'Keep booking', url: getGuestPath(guestBooking.booking) },
     },
