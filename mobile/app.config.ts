@@ -9,7 +9,7 @@ export default function addVerifiedLinks({ config }: ConfigContext): Partial<Exp
 
   return {
     ...config,
-    ios: { ...config.ios, associatedDomains: [`applinks:${host}`] },
+    ios: { ...config.ios, associatedDomains: [`applinks:${host}`, `webcredentials:${host}`] },
     android: {
       ...config.android,
       intentFilters: [

@@ -106,6 +106,29 @@ h1 {
   overflow: visible;
 }
 
+.document {
+  display: grid;
+  gap: 12px;
+  padding: 12px 0 48px;
+}
+
+.document h2 {
+  margin-top: 16px;
+  font-size: 1.25rem;
+  font-weight: 600;
+}
+
+.document ul {
+  display: grid;
+  gap: 8px;
+  padding-left: 20px;
+  color: var(--text-muted);
+}
+
+.document a {
+  color: var(--primary-text);
+}
+
 .details {
   display: grid;
   grid-template-columns: max-content 1fr;

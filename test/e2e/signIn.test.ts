@@ -106,6 +106,57 @@ test('a mistyped address or a lost connection keeps what was typed', async ({ pa
   await expect(page.getByRole('textbox', { name: 'E-mail' })).toHaveValue('ada@example.com');
 });
 
+test('someone who reads mail elsewhere types the code, and gets a new one after five tries', async ({
+  page,
+  openApp,
+  api,
+}) => {
+  const { email } = await openApp({ signedIn: false });
+  const codeField = page.getByRole('textbox', { name: 'Code' });
+  const readCode = async () => /\d{4} \d{4}/.exec((await api.waitForMessage(email)).text)[0];
+  await requestLink(page, email);
+  const firstCode = await readCode();
+
+  await codeField.fill('123');
+  await getButton(page, 'Sign in').click();
+  await expect(page.getByText('The code has 8 digits.')).toBeVisible();
+  for (let count = 1; count <= 5; count += 1) {
+    await codeField.clear();
+    await codeField.fill(firstCode.replace(/\d/, (digit) => String(9 - digit)));
+    await expect(
+      page.getByText(count < 5 ? 'That isn’t the code' : 'too many tries'),
+    ).toBeVisible();
+  }
+
+  await getButton(page, 'Send it again').click();
+  await expect(codeField).toHaveValue('');
+  await expect.poll(readCode).not.toBe(firstCode);
+  await codeField.pressSequentially(await readCode());
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
+for (const [path, signedIn] of [
+  ['/', false],
+  ['/settings', true],
+  ['/pro', true],
+]) {
+  test(`${path} links to the privacy page and the terms`, async ({ page, context, openApp }) => {
+    await openApp({ path, signedIn });
+
+    for (const [label, heading] of [
+      ['Privacy policy', 'Privacy'],
+      ['Terms of use', 'No terms published'],
+    ]) {
+      const [popup] = await Promise.all([
+        context.waitForEvent('page'),
+        getButton(page, label).click(),
+      ]);
+      await expect(popup.getByRole('heading', { level: 1 })).toHaveText(heading);
+      await popup.close();
+    }
+  });
+}
+
 test('a used link is refused and offers a new one', async ({ page, openApp, api }) => {
   const { email } = await openApp({ signedIn: false });
   await requestLink(page, email);

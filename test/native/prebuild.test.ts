@@ -125,7 +125,7 @@ describe('the iOS project', () => {
 
   it('associates the app with the API’s host', () => {
     expect(readPlist('ios/Daylark/Daylark.entitlements')).toContain(
-      'associated-domains</key><array><string>applinks:daylark.example.com</string></array>',
+      'associated-domains</key><array><string>applinks:daylark.example.com</string><string>webcredentials:daylark.example.com</string></array>',
     );
   });
 

@@ -10,6 +10,7 @@ export const ERROR_STATUSES = {
   file_corrupt: 400,
   unauthorized: 401,
   invalid_code: 401,
+  wrong_code: 401,
   invalid_identity_token: 401,
   invalid_verifier: 401,
   pro_required: 402,

@@ -124,4 +124,16 @@ export const emailSchema = createStringSchema((text) => text.toLowerCase())
   .email(EMAIL_MESSAGE)
   .matches(EMAIL_SEGMENTS_PATTERN, { message: EMAIL_MESSAGE, excludeEmptyString: true });
 
+export const SHORT_CODE_LENGTH = 8;
+
+/** The sign-in code that a user types. Separators are dropped, and full-width digits converted. */
+export const shortCodeSchema = createStringSchema((text) =>
+  text.normalize('NFKC').replace(/[\s-]/g, ''),
+)
+  .required('Enter the code from the e-mail.')
+  .matches(new RegExp(`^\\d{${SHORT_CODE_LENGTH}}$`), {
+    message: `The code has ${SHORT_CODE_LENGTH} digits.`,
+    excludeEmptyString: true,
+  });
+
 export const titleSchema = createTextSchema(INPUT_LIMITS.titleLength).required('Add a title.');

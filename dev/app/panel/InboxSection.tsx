@@ -19,9 +19,11 @@ function openUrl(url: string): void {
 
 function MessageCard({ message }: { message: MailMessage }): ReactElement {
   const urls = [...new Set(message.text.match(URL_PATTERN))];
+  const [code] = /^\d{4} \d{4}$/m.exec(message.text) ?? [];
   return (
     <Card label={message.subject}>
       <ListRow icon="email-outline" title={message.subject} subtitle={`To ${message.to}`} />
+      {code && <ListRow icon="key-outline" title={code} subtitle="Code to type" />}
       {urls.map((url, index) => (
         <Button
           key={url}

@@ -6,14 +6,24 @@ import { discovery as googleDiscovery } from 'expo-auth-session/providers/google
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 
+import { AppleButton } from './AppleButton';
+
 type IdentityOptions = { apiUrl: string; googleClientId?: string };
+
+/** iOS returns from the browser to a verified https address from 17.4 on. */
+function supportsVerifiedReturn(): boolean {
+  if (Platform.OS !== 'ios') return true;
+  const [major = 0, minor = 0] = Platform.Version.split('.').map(Number);
+  return major > 17 || (major === 17 && minor >= 4);
+}
 
 export function createIdentity({ apiUrl, googleClientId = '' }: IdentityOptions): Identity {
   const providers: IdentityProviderName[] = [];
   if (Platform.OS === 'ios') providers.push('apple');
-  if (googleClientId) providers.push('google');
+  if (googleClientId && supportsVerifiedReturn()) providers.push('google');
 
   return {
+    AppleButton,
     providers,
     requestCredential: (provider, nonce) =>
       provider === 'apple'
@@ -52,7 +62,11 @@ async function requestGoogleCredential(
     extraParams: { nonce, response_mode: 'form_post' },
   });
   const authUrl = await request.makeAuthUrlAsync(googleDiscovery);
-  const browserResult = await openAuthSessionAsync(authUrl, `${APP_URL}google-sign-in`);
+  // Android receives the scheme through an intent that names this app's package.
+  const returnUrl = `${Platform.OS === 'ios' ? `${apiUrl}/` : APP_URL}google-sign-in`;
+  const browserResult = await openAuthSessionAsync(authUrl, returnUrl, {
+    preferUniversalLinks: true,
+  });
   if (browserResult.type !== 'success') return null;
 
   const result = request.parseReturnUrl(browserResult.url);

@@ -11,6 +11,7 @@ import { deviceCalendarsFeature } from './deviceCalendars/index.ts';
 import { editsFeature } from './edits/index.ts';
 import { healthFeature } from './health/index.ts';
 import { importsFeature } from './imports/index.ts';
+import { legalFeature } from './legal/index.ts';
 import { planningFeature } from './planning/index.ts';
 import { proFeature } from './pro/index.ts';
 import { speechFeature } from './speech/index.ts';
@@ -18,6 +19,7 @@ import { speechFeature } from './speech/index.ts';
 export const FEATURES: readonly Feature[] = [
   healthFeature,
   assetsFeature,
+  legalFeature,
   authFeature,
   changesFeature,
   editsFeature,

@@ -7,6 +7,8 @@ export type NoticeDetail = { label: string; lines: string[] };
 export type Notice = {
   heading: string;
   paragraphs: string[];
+  /** A code for the reader to type. Mails only. */
+  code?: string;
   details?: NoticeDetail[];
   action?: NoticeAction;
   secondaryAction?: NoticeAction;

@@ -10,6 +10,7 @@ const STYLES = {
   card: 'padding:32px 24px;border-radius:15px;background:#FFFFFF;color:#26282A',
   heading: 'margin:16px 0 12px;font-size:26px;line-height:32px',
   paragraph: 'margin:0 0 12px;font-size:16px;line-height:24px;color:#5F6365;word-break:break-word',
+  code: 'margin:8px 0;padding:16px 8px;border-radius:15px;background:#F1F1F0;font-size:30px;line-height:36px;font-weight:600;letter-spacing:3px;white-space:nowrap',
   button:
     'display:inline-block;margin-top:12px;padding:14px 36px;border-radius:25px;background:#405DF0;color:#FFFFFF;font-size:17px;font-weight:600;line-height:22px;text-decoration:none',
   details: 'margin:8px 0;padding:8px 16px;border-radius:15px;background:#F1F1F0;text-align:left',
@@ -22,12 +23,12 @@ const STYLES = {
 const SIGNATURE = 'Daylark · Time for what matters';
 
 function renderText(notice: Notice): string {
-  const { heading, paragraphs, details, action, secondaryAction, footnote } = notice;
+  const { heading, paragraphs, code, details, action, secondaryAction, footnote } = notice;
   const detailText = details?.map(({ label, lines }) => `${label}: ${lines.join(', ')}`).join('\n');
   const actionTexts = [action, secondaryAction].map(
     (link) => link && `${link.label}:\n${link.url}`,
   );
-  return [heading, ...paragraphs, detailText, ...actionTexts, footnote, SIGNATURE]
+  return [heading, ...paragraphs, code, detailText, ...actionTexts, footnote, SIGNATURE]
     .filter(Boolean)
     .join('\n\n');
 }
@@ -48,7 +49,7 @@ function renderDetails(details: NoticeDetail[]): Html {
 }
 
 function renderHtml(notice: Notice, publicUrl: string): string {
-  const { heading, paragraphs, details, action, secondaryAction, footnote } = notice;
+  const { heading, paragraphs, code, details, action, secondaryAction, footnote } = notice;
   return html`<!doctype html>
     <html lang="en">
       <head>
@@ -63,6 +64,7 @@ function renderHtml(notice: Notice, publicUrl: string): string {
               <img src="${publicUrl}/assets/lark.png" width="88" height="88" alt="Daylark" />
               <h1 style="${STYLES.heading}">${heading}</h1>
               ${paragraphs.map((text) => html`<p style="${STYLES.paragraph}">${text}</p>`)}
+              ${code && html`<p style="${STYLES.code}">${code}</p>`}
               ${details && renderDetails(details)}
               ${action && html`<a href="${action.url}" style="${STYLES.button}">${action.label}</a>`}
               ${secondaryAction && html`<div><a href="${secondaryAction.url}" style="${STYLES.link}">${secondaryAction.label}</a></div>`}

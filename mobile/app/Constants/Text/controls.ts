@@ -1,4 +1,5 @@
 export const CONTROLS_TEXT = {
+  legalLinks: { privacy: 'Privacy policy', terms: 'Terms of use' },
   back: 'Back',
   close: 'Close',
   cancel: 'Cancel',

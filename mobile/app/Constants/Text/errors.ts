@@ -12,6 +12,7 @@ export const ERROR_CODE_TEXT: Partial<Record<ErrorCode, string>> = {
   invalid_input: 'Some of the details aren’t valid.',
   unauthorized: 'Please sign in again.',
   invalid_code: 'This link has expired or was already used. Ask for a new one.',
+  wrong_code: 'That isn’t the code we sent. Check it and try again.',
   invalid_identity_token: 'We couldn’t confirm that account. Sign in by e-mail instead.',
   invalid_verifier: 'A link works only on the phone that asked for it. Ask for a new one here.',
   pro_required: 'This needs Daylark Pro.',

@@ -8,7 +8,7 @@ export const SIGN_IN_TEXT = {
   sendLink: 'Send my link',
   newAccountHint: 'New here? Signing in creates your account.',
   or: 'or',
-  providers: { apple: 'Continue with Apple', google: 'Continue with Google' },
+  googleButton: 'Continue with Google',
   sessionExpired: (editCount: number) =>
     editCount > 0
       ? `Please sign in again to sync ${formatCount(editCount, 'change')} kept on this phone.`
@@ -16,9 +16,14 @@ export const SIGN_IN_TEXT = {
   accountDeleted: 'Your account has been deleted.',
   linkSentTitle: 'Check your inbox',
   linkSentText: (email: string) =>
-    `We sent a link to ${email}. Open it on this phone within 15 minutes.`,
+    `We sent a link to ${email}. Open it on this phone, or type the code from that e-mail.`,
+  codeLabel: 'Code',
+  codePlaceholder: '8 digits',
+  codeHint: 'It works for 15 minutes.',
+  submitCode: 'Sign in',
+  codeEnded: 'This code has expired or had too many tries. Tap “Send it again”.',
   resendLink: 'Send it again',
-  linkResent: 'A new link is on its way.',
+  linkResent: 'A new e-mail is on its way.',
   changeEmail: 'Use a different address',
   redeeming: 'Signing you in…',
   redeemFailedTitle: 'Not signed in yet',

@@ -1,3 +1,4 @@
+import { LegalLinks } from '@Components/LegalLinks';
 import { Screen } from '@Components/Screen';
 import { SETTINGS_TEXT } from '@Constants/Text/settings';
 import { SyncBanner } from '@Features/Sync/SyncBanner';
@@ -26,6 +27,7 @@ export function SettingsScreen(): ReactElement {
       <AppearanceSection />
       <ExportSection />
       <AccountSection />
+      <LegalLinks />
     </Screen>
   );
 }

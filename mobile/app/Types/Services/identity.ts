@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+
 export type IdentityProviderName = 'apple' | 'google';
 
 export type IdentityCredential = {
@@ -6,7 +8,11 @@ export type IdentityCredential = {
   authorizationCode?: string;
 };
 
+export type BrandButtonProps = { isDark: boolean; onPress: () => void };
+
 export type Identity = {
+  /** The system's Sign in with Apple button, which is a native view. */
+  AppleButton: ComponentType<BrandButtonProps>;
   /** The providers that this device and build can use, in display order. */
   providers: readonly IdentityProviderName[];
   /** The credential's token carries `nonce`. Resolves to null when the user cancels. */

@@ -17,6 +17,7 @@ test('iOS may open only the sign-in path in the app', async () => {
       applinks: {
         details: [{ appIDs: ['DEVTEAM123.daylark-dev'], components: [{ '/': '/sign-in' }] }],
       },
+      webcredentials: { apps: ['DEVTEAM123.daylark-dev'] },
     });
 });
 

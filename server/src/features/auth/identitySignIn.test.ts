@@ -109,11 +109,25 @@ test('a provider without a client id accepts no token', async () => {
   });
 });
 
-test('Google’s form post is relayed to the app with only the known fields', async () => {
+test.each([
+  [
+    'Mozilla/5.0 (Linux; Android 10; K) Chrome/140.0.0.0 Mobile',
+    'intent://google-sign-in#id_token=a.b.c&state=x%26y%23Intent%3B#Intent;scheme=daylark;package=app.daylark;end',
+  ],
+  [
+    'Mozilla/5.0 (iPhone; CPU iPhone OS 18_6 like Mac OS X) Safari/604.1',
+    `${server.url}/google-sign-in#id_token=a.b.c&state=x%26y%23Intent%3B`,
+  ],
+])('Google’s known fields are relayed to Daylark alone for %s', async (userAgent, location) => {
   await server.client
     .post('/v1/auth/google/callback')
+    .set('User-Agent', userAgent)
     .type('form')
-    .send({ id_token: 'a.b.c', state: 'x&y', authuser: '0' })
+    .send({ id_token: 'a.b.c', state: 'x&y#Intent;', authuser: '0' })
     .expect(303)
-    .expect('Location', 'daylark://google-sign-in#id_token=a.b.c&state=x%26y');
+    .expect('Location', location);
+});
+
+test('a Google return that no app takes says what to do', async () => {
+  await server.client.get('/google-sign-in').expect(200, /Update Daylark/);
 });

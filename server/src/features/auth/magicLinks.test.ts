@@ -55,7 +55,6 @@ test('a mail scanner leaves the code unused, and the owner uses it once', async 
   await server.client.get(`/sign-in?code=${code}`).expect(200);
   const page = await server.client.get(`/sign-in?code=${code}`).expect(200);
 
-  expect(page.text).toContain(`href="daylark://sign-in?code=${code}"`);
   expect(page.text).not.toMatch(/<script|http-equiv|token/i);
   expect(page.headers).toMatchObject({
     'cache-control': 'no-store',
@@ -84,6 +83,19 @@ test('a code without its installation’s verifier is refused and stays usable',
     .send({ code, verifier: otherVerifier })
     .expect(401, /invalid_verifier/);
   await redeemCode(code).expect(201);
+});
+
+test('the page hands the code only to the Android app’s package, never to a bare scheme', async () => {
+  const code = await requestCode('scheme@example.com');
+  const loadPage = async (userAgent) =>
+    (await server.client.get(`/sign-in?code=${code}`).set('User-Agent', userAgent)).text;
+
+  expect(await loadPage('Mozilla/5.0 (Linux; Android 10; K)')).toContain(
+    `href="intent://sign-in?code=${code}#Intent;scheme=daylark;package=app.daylark;end"`,
+  );
+  const iosPage = await loadPage('Mozilla/5.0 (iPhone; CPU iPhone OS 18_6 like Mac OS X)');
+  expect(iosPage).toContain('type the code');
+  expect(iosPage).not.toContain(code);
 });
 
 test('a link lasts 15 minutes', async () => {

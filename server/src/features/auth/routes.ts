@@ -4,6 +4,7 @@ import {
   createTextSchema,
   emailSchema,
   parseInput,
+  shortCodeSchema,
 } from '@daylark/core';
 import { Router } from 'express';
 
@@ -13,10 +14,10 @@ import { getSession } from '../../http/authentication.ts';
 import { createRateLimiter } from '../../http/rateLimiter.ts';
 import { getMailboxKey, getNetworkKey } from '../../http/rateLimitKeys.ts';
 import { createAppAssociationRouter } from './appAssociation.ts';
-import { relayGoogleCallback } from './googleCallback.ts';
+import { relayGoogleCallback, serveGoogleReturnPage } from './googleCallback.ts';
 import { issueNonce, signInWithIdentityToken } from './identitySignIn.ts';
-import { redeemMagicLink, requestMagicLink } from './magicLinks.ts';
-import { deleteSession, refreshSession } from './sessions.ts';
+import { redeemMagicLink, redeemShortCode, requestMagicLink } from './magicLinks.ts';
+import { deleteSession, refreshSession, type SessionGrant } from './sessions.ts';
 import { serveSignInPage } from './signInPage.ts';
 
 const MAX_CREDENTIAL_LENGTH = 8192;
@@ -34,6 +35,11 @@ const verifierSchema = credentialSchema.min(MIN_VERIFIER_LENGTH);
 const magicLinkSchema = createObjectSchema({ email: emailSchema, verifier: verifierSchema });
 const nonceSchema = createObjectSchema({ verifier: verifierSchema });
 const codeSchema = createObjectSchema({ code: credentialSchema, verifier: verifierSchema });
+const typedCodeSchema = createObjectSchema({
+  email: emailSchema,
+  shortCode: shortCodeSchema,
+  verifier: verifierSchema,
+});
 const identitySchema = createObjectSchema({
   provider: createEnumSchema(IDENTITY_PROVIDER_NAMES).required(),
   identityToken: credentialSchema,
@@ -41,6 +47,15 @@ const identitySchema = createObjectSchema({
   nonce: credentialSchema,
   verifier: verifierSchema,
 });
+
+function redeemCredentials(dependencies: Dependencies, body: object): Promise<SessionGrant> {
+  if ('provider' in body) {
+    return signInWithIdentityToken(dependencies, parseInput(identitySchema, body));
+  }
+  return 'shortCode' in body
+    ? redeemShortCode(dependencies, parseInput(typedCodeSchema, body))
+    : redeemMagicLink(dependencies, parseInput(codeSchema, body));
+}
 
 export function createSignInRouter(dependencies: Dependencies): Router {
   const limitLinksByEmail = createRateLimiter(dependencies, LINKS_PER_EMAIL);
@@ -66,14 +81,11 @@ export function createSignInRouter(dependencies: Dependencies): Router {
   });
 
   router.post('/v1/auth/google/callback', relayGoogleCallback(dependencies.config));
+  router.get('/google-sign-in', serveGoogleReturnPage);
 
   router.post('/v1/auth/sessions', async (request, response) => {
     await limitSignInsByIp(getNetworkKey(request));
-    const grant =
-      'provider' in request.body
-        ? await signInWithIdentityToken(dependencies, parseInput(identitySchema, request.body))
-        : await redeemMagicLink(dependencies, parseInput(codeSchema, request.body));
-    response.status(201).json(grant);
+    response.status(201).json(await redeemCredentials(dependencies, request.body as object));
   });
 
   return router;

@@ -3,14 +3,15 @@ import type { RequestHandler } from 'express';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Notice } from '../../html/notice.ts';
 import { renderNoticePage } from '../../html/renderPage.ts';
+import { bindAppLink } from './bindAppLink.ts';
 import { isCodeValid, MAGIC_LINK_LIFETIME_MIN } from './magicLinks.ts';
 
-function createValidNotice(appUrl: string, code: string): Notice {
+function createValidNotice(url: string | undefined): Notice {
   return {
     heading: 'You’re nearly in',
-    paragraphs: ['Open the app to finish signing in.'],
-    action: { label: 'Open Daylark', url: `${appUrl}sign-in?code=${encodeURIComponent(code)}` },
-    footnote: 'Nothing happening? Open the e-mail on the phone where you asked for it.',
+    paragraphs: ['Go back to Daylark on your phone, and type the code from the e-mail.'],
+    action: url ? { label: 'Open Daylark', url } : undefined,
+    footnote: 'Nowhere to type it? Update Daylark, then ask for a new e-mail.',
   };
 }
 
@@ -26,12 +27,14 @@ function createExpiredNotice(appUrl: string): Notice {
 
 /** Only reads the code, because mail scanners open the link before its recipient does. */
 export function serveSignInPage(dependencies: Dependencies): RequestHandler {
-  const { appUrl } = dependencies.config;
-  return async ({ query: { code } }, response) => {
+  const { config } = dependencies;
+  return async (request, response) => {
+    const { code } = request.query;
     if (typeof code === 'string' && (await isCodeValid(dependencies, code))) {
-      response.send(renderNoticePage(createValidNotice(appUrl, code)));
+      const url = bindAppLink(config, request, `sign-in?code=${encodeURIComponent(code)}`);
+      response.send(renderNoticePage(createValidNotice(url)));
     } else {
-      response.status(410).send(renderNoticePage(createExpiredNotice(appUrl)));
+      response.status(410).send(renderNoticePage(createExpiredNotice(config.appUrl)));
     }
   };
 }

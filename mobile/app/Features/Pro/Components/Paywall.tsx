@@ -1,6 +1,7 @@
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { IconButton } from '@Components/IconButton';
+import { LegalLinks } from '@Components/LegalLinks';
 import { Screen } from '@Components/Screen';
 import { CONTROLS_TEXT } from '@Constants/Text/controls';
 import { PRO_TEXT } from '@Constants/Text/pro';
@@ -50,6 +51,7 @@ export function Paywall({ limitName, onClose }: PaywallProps): ReactElement {
       <AppText variant="caption" color="textMuted" style={styles.centeredText}>
         {PRO_TEXT.dataPromise}
       </AppText>
+      <LegalLinks />
     </Screen>
   );
 }

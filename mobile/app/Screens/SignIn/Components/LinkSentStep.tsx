@@ -7,17 +7,21 @@ import { getErrorText } from '@Utils/getErrorText';
 import { type ReactElement, useState } from 'react';
 
 import { useSignIn } from '../hooks/useSignIn';
+import { CodeForm } from './CodeForm';
 
 type LinkSentStepProps = { email: string; onRestart: () => void };
 
 export function LinkSentStep({ email, onRestart }: LinkSentStepProps): ReactElement {
   const { activeMethod, error, sendLink } = useSignIn();
   const [isResent, setIsResent] = useState(false);
+  const [resendCount, setResendCount] = useState(0);
   useAnnouncement(isResent ? SIGN_IN_TEXT.linkResent : undefined);
 
   async function resendLink(): Promise<void> {
     setIsResent(false);
-    setIsResent(await sendLink(email));
+    if (!(await sendLink(email))) return;
+    setIsResent(true);
+    setResendCount(resendCount + 1);
   }
 
   return (
@@ -30,6 +34,7 @@ export function LinkSentStep({ email, onRestart }: LinkSentStepProps): ReactElem
       />
       {error ? <Banner tone="error" text={getErrorText(error)} /> : null}
       {isResent && <Banner tone="success" text={SIGN_IN_TEXT.linkResent} />}
+      <CodeForm key={resendCount} email={email} />
       <Button
         variant="secondary"
         icon="refresh"

@@ -1,7 +1,7 @@
 import { AppText } from '@Components/AppText';
 import { Banner } from '@Components/Banner';
-import { Button } from '@Components/Button';
 import { LarkHero } from '@Components/LarkHero';
+import { LegalLinks } from '@Components/LegalLinks';
 import { SIGN_IN_TEXT } from '@Constants/Text/signIn';
 import { useAppSelector } from '@Hooks/useAppSelector';
 import { useServices } from '@Hooks/useServices';
@@ -14,6 +14,7 @@ import { View } from 'react-native';
 import { useSignIn } from '../hooks/useSignIn';
 import { useStyles } from '../styles';
 import { EmailForm } from './EmailForm';
+import { ProviderButton } from './ProviderButton';
 
 type WelcomeStepProps = { initialEmail: string; onLinkSent: (email: string) => void };
 
@@ -57,18 +58,19 @@ export function WelcomeStep({ initialEmail, onLinkSent }: WelcomeStepProps): Rea
         </View>
       )}
       {providers.map((provider) => (
-        <Button
+        <ProviderButton
           key={provider}
-          variant="secondary"
-          icon={provider}
-          label={SIGN_IN_TEXT.providers[provider]}
-          loading={activeMethod === provider}
+          provider={provider}
+          isLoading={activeMethod === provider}
           onPress={() => void signInWithProvider(provider)}
         />
       ))}
-      <AppText variant="caption" color="textMuted" style={styles.footnote}>
-        {SIGN_IN_TEXT.newAccountHint}
-      </AppText>
+      <View>
+        <AppText variant="caption" color="textMuted" style={styles.footnote}>
+          {SIGN_IN_TEXT.newAccountHint}
+        </AppText>
+        <LegalLinks />
+      </View>
     </>
   );
 }

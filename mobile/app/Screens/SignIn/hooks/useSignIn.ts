@@ -16,6 +16,7 @@ type SignIn = {
   /** Each resolves to false, and sets `error`, when its request fails. */
   sendLink: (email: string) => Promise<boolean>;
   redeemCode: (code: string) => Promise<boolean>;
+  redeemShortCode: (email: string, shortCode: string) => Promise<boolean>;
   signInWithProvider: (provider: IdentityProviderName) => Promise<boolean>;
 };
 
@@ -56,6 +57,8 @@ export function useSignIn(): SignIn {
     sendLink: (email) =>
       runRequest('email', () => postWithVerifier('/v1/auth/magic-links', { email })),
     redeemCode: (code) => runRequest('email', () => createSession({ code })),
+    redeemShortCode: (email, shortCode) =>
+      runRequest('email', () => createSession({ email, shortCode })),
     signInWithProvider: (provider) =>
       runRequest(provider, async () => {
         const { nonce } = await postWithVerifier<{ nonce: string }>('/v1/auth/nonces');
