@@ -160,6 +160,7 @@ describe('the iOS project', () => {
         { class: 'SnapshotStoreModule' },
         { class: 'LiveActivityModule' },
         { class: 'WatchActionsModule' },
+        { class: 'ShortcutsModule' },
       ],
       appDelegateSubscribers: ['WidgetsAppDelegateSubscriber'],
     });
@@ -222,7 +223,14 @@ describe('the Android project', () => {
   it('autolinks the local module', async () => {
     const { modules } = await runAutolinking('resolve', 'android');
     expect(modules.find((module) => module.packageName === 'widgets')).toMatchObject({
-      projects: [{ modules: [{ classifier: 'app.daylark.widgets.SnapshotStoreModule' }] }],
+      projects: [
+        {
+          modules: [
+            { classifier: 'app.daylark.widgets.SnapshotStoreModule' },
+            { classifier: 'app.daylark.widgets.ShortcutsModule' },
+          ],
+        },
+      ],
     });
   });
 });

@@ -77,12 +77,26 @@ describe('the timeline payload', () => {
   });
 });
 
+it('reads a shortcut from the intent that expo-quick-actions builds', () => {
+  const librarySource = readSource(
+    'node_modules/expo-quick-actions/android/src/main/java/expo/modules/quickactions/ExpoQuickActionsModule.kt',
+  );
+  const constants = listCaptures(
+    readSource(`${KOTLIN_DIRECTORY}/ShortcutsModule.kt`),
+    /const val \w+ = (".+")/g,
+  );
+  expect(constants).toHaveLength(2);
+  for (const constant of constants) expect(librarySource).toContain(constant);
+});
+
 describe('the Expo modules', () => {
   const moduleTypes = parseTypeScriptDeclarations(readSource(`${MODULE_DIRECTORY}/src/types.ts`));
 
   it.each([
     ['SnapshotStoreModule', 'kt', KOTLIN_DIRECTORY],
     ['SnapshotStoreModule', 'swift', SWIFT_DIRECTORY],
+    ['ShortcutsModule', 'kt', KOTLIN_DIRECTORY],
+    ['ShortcutsModule', 'swift', SWIFT_DIRECTORY],
     ['LiveActivityModule', 'swift', SWIFT_DIRECTORY],
     ['WatchActionsModule', 'swift', SWIFT_DIRECTORY],
   ])('%s.%s has the name and functions that TypeScript uses', (typeName, extension, directory) => {

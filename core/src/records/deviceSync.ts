@@ -13,6 +13,8 @@ export type DeviceCalendar = {
   writable: boolean;
   /** The name of the phone account that holds the calendar. */
   sourceName: string;
+  /** The phone lists no events for it. */
+  isHidden?: boolean;
 };
 
 /** The response to a calendar list; `window` is the range of events to upload. */

@@ -23,6 +23,7 @@ export type FakeDeviceEvent = {
   ownerResponse?: string;
   guestResponse?: string;
   isWeekly?: boolean;
+  hasMalformedRule?: boolean;
   /** The original starts of a series' deleted and detached instances. */
   excludedStarts?: Instant[];
   /** Set on a detached instance, which shares the id of its series. */

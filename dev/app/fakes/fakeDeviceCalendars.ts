@@ -1,5 +1,6 @@
+import type { Interval } from '@daylark/core';
 import type { DeviceEnvironment } from '@Store/calendars/deviceEvents';
-import type { DeviceCalendars, DevicePlatform, NativeEvent } from '@Types/services';
+import type { DeviceCalendars, DevicePlatform, NativeCalendar, NativeEvent } from '@Types/services';
 
 import type { Observable } from '../state/observable';
 import { createStoredObservable, type ObservableStorage } from '../state/observableStorage';
@@ -21,6 +22,8 @@ export type FakeDeviceCalendars = DeviceCalendars & {
   permission: Observable<Permission>;
   /** Null until the first change; `loadEvents` then returns the initial events. */
   storedEvents: Observable<FakeDeviceEvent[] | null>;
+  /** Changes a calendar as the phone would: hiding it, or replacing its id in a full sync. */
+  updateCalendar: (id: string, fields: Partial<NativeCalendar>) => void;
   loadEvents: () => FakeDeviceEvent[];
   saveEvents: (events: FakeDeviceEvent[]) => void;
   /** Adds an event as the phone's calendar app would, and returns its id. */
@@ -56,6 +59,25 @@ export function createFakeDeviceCalendars(
 
   function getEnvironment(): DeviceEnvironment {
     return { platform: platform.getValue(), timeZone: getTimeZone() };
+  }
+
+  const calendarChanges = new Map<string, Partial<NativeCalendar>>();
+
+  function loadCalendars(): NativeCalendar[] {
+    return listFakeCalendars(platform.getValue()).map((calendar) => ({
+      ...calendar,
+      ...calendarChanges.get(calendar.id),
+    }));
+  }
+
+  /** Like Android, lists nothing for a hidden calendar and throws on a malformed series. */
+  function listEvents(calendarId: string, range: Interval): NativeEvent[] {
+    if (loadCalendars().some(({ id, isHidden }) => id === calendarId && isHidden)) return [];
+    const events = loadEvents().filter((event) => event.calendarId === calendarId);
+    if (events.some(({ hasMalformedRule }) => hasMalformedRule)) {
+      throw new Error(`Calendar ${calendarId} has a malformed recurrence rule.`);
+    }
+    return events.flatMap((event) => listInstances(event, range, getEnvironment()));
   }
 
   function loadEvents(): FakeDeviceEvent[] {
@@ -97,21 +119,19 @@ export function createFakeDeviceCalendars(
     loadEvents,
     saveEvents,
     addEvent,
+    updateCalendar: (id, fields) => void calendarChanges.set(id, fields),
     getPlatform: platform.getValue,
     hasPermission: () => Promise.resolve(permission.getValue() === 'granted'),
     requestPermission() {
       if (permission.getValue() === 'undetermined') permission.setValue('granted');
       return Promise.resolve(permission.getValue() === 'granted');
     },
-    listCalendars: () => runWithPermission(() => listFakeCalendars(platform.getValue())),
-    listEvents: (calendarId, range) =>
-      runWithPermission(() =>
-        loadEvents()
-          .filter((event) => event.calendarId === calendarId)
-          .flatMap((event) => listInstances(event, range, getEnvironment())),
-      ),
+    listCalendars: () => runWithPermission(loadCalendars),
+    listEvents: (calendarId, range) => runWithPermission(() => listEvents(calendarId, range)),
     findEvent: (id) =>
       runWithPermission(() => {
+        // The worst case of iOS, which is asked for an identifier of another kind.
+        if (platform.getValue() === 'ios') return null;
         const event = loadEvents().find((candidate) => candidate.id === id);
         return event ? toNativeEvent(event, getEnvironment()) : null;
       }),

@@ -38,8 +38,9 @@ test.each([
   'an all-day event from %s in %s is on 20 and 21 July only',
   async (platform, timeZone, startDate, endDate) => {
     const store = createCalendarStore(platform, timeZone);
-    const id = store.addEvent({ title: 'Trip', start: '2027-07-20', end: '2027-07-22' });
-    expect(await store.findEvent(id)).toMatchObject({ startDate, endDate, allDay: true });
+    store.addEvent({ title: 'Trip', start: '2027-07-20', end: '2027-07-22' });
+    const events = await store.listEvents('1', getDayInterval('2027-07-20', timeZone));
+    expect(events).toMatchObject([{ startDate, endDate, allDay: true }]);
 
     const phone = await connectPhone(server, store);
 
@@ -187,4 +188,63 @@ test('unstorable characters in a title do not stop an upload', async () => {
   const phone = await connectPhone(server, store);
 
   expect(phone.listEvents()).toMatchObject([{ title: 'Tea 🍵' }]);
+});
+
+test('a calendar that Android hides keeps its busy time and stops counting as synced', async () => {
+  const store = createCalendarStore('android', 'UTC', [DENTIST]);
+  const phone = await connectPhone(server, store);
+  store.updateCalendar('1', { isHidden: true });
+  await phone.syncPhone();
+
+  expect(phone.listEvents()).toMatchObject([{ title: 'Dentist', busy: true }]);
+  expect(phone.getAccount().status).toBe('error');
+  expect(phone.getState().preferences.deviceCalendarProblems).toEqual({
+    [phone.calendarId]: 'hidden',
+  });
+
+  store.updateCalendar('1', { isHidden: false });
+  await phone.syncPhone();
+  expect(phone.getAccount().status).toBe('active');
+  expect(phone.getState().preferences.deviceCalendarProblems).toEqual({});
+});
+
+test('a calendar that is hidden when the phone connects starts switched off', async () => {
+  const store = createCalendarStore('android');
+  store.updateCalendar('1', { isHidden: true });
+  const phone = await connectPhone(server, store);
+
+  const calendar = phone.getRecords().calendar.get(phone.calendarId);
+  expect(calendar).toMatchObject({ visible: false, affectsAvailability: false });
+  expect(phone.getAccount().status).toBe('active');
+});
+
+test.each([
+  ['1', 'error'],
+  ['2', 'active'],
+])(
+  'a malformed series on calendar %s stops no other, and the account is %s',
+  async (id, status) => {
+    const store = createCalendarStore('android');
+    store.addEvent({ ...DENTIST, title: 'Series', hasMalformedRule: true }, id);
+    store.addEvent(DENTIST, '3');
+    const phone = await connectPhone(server, store);
+
+    expect(phone.listEvents()).toMatchObject([{ title: 'Dentist' }]);
+    expect(phone.getAccount().status).toBe(status);
+    expect(Object.values(phone.getState().preferences.deviceCalendarProblems)).toEqual(['failed']);
+  },
+);
+
+test('a calendar that iOS gives a new id keeps its switches and stays the default', async () => {
+  const store = createCalendarStore();
+  const phone = await connectPhone(server, store);
+  const settings = { visible: false, affectsAvailability: false, isDefaultWrite: true };
+  phone.submitEdit('updateCalendar', settings, phone.calendarId);
+  store.updateCalendar('1', { id: 'replaced' });
+  await phone.syncPhone();
+
+  const calendars = [...phone.getRecords().calendar.values()];
+  expect(calendars.filter(({ isDefaultWrite }) => isDefaultWrite)).toMatchObject([
+    { name: 'Home', externalId: 'replaced', ...settings },
+  ]);
 });

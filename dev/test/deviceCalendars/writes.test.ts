@@ -93,7 +93,6 @@ test('an edit of one iOS instance leaves the rest of its series', async () => {
 
 test('an edit reaches an iOS event that findEvent misses', async () => {
   const store = createCalendarStore('ios', 'UTC', [{ title: 'Lunch', ...TIMES }]);
-  vi.spyOn(store, 'findEvent').mockResolvedValue(null);
   const phone = await connectPhone(server, store);
   phone.submitEdit('updateEvent', { title: 'Brunch' }, phone.listEvents()[0].id);
   await phone.syncPhone();
@@ -196,7 +195,7 @@ test('deleting a block’s event on the phone dismisses the block', async () => 
 });
 
 test('moving a block’s event past the sync window moves the block', async () => {
-  const store = createCalendarStore();
+  const store = createCalendarStore('android');
   const phone = await connectPhone(server, store);
   const id = await scheduleBlock(phone);
   const times = { start: '2029-01-10T10:00:00.000Z', end: '2029-01-10T11:00:00.000Z' };
@@ -238,4 +237,49 @@ test('an edit merges by field with a change in the phone’s calendar', async ()
   expect(phone.listEvents()).toMatchObject([
     { title: 'Brunch', location: 'Cafe', overriddenEdit: { fields: { title: 'Tea' } } },
   ]);
+});
+
+describe.each(PLATFORMS)('on %s, a block whose event gets a new id', (platform) => {
+  const times = { start: '2027-05-14T10:00:00.000Z', end: '2027-05-14T11:00:00.000Z' };
+
+  test.each(['1', '3'])('follows it to another day on calendar %s', async (calendarId) => {
+    const store = createCalendarStore(platform);
+    const phone = await connectPhone(server, store);
+    const id = await scheduleBlock(phone);
+    updateStoredEvents(store, { ...times, id: 'replaced', calendarId });
+    await phone.syncPhone();
+
+    expect(phone.listEvents()).toMatchObject([{ id, externalId: 'replaced', ...times }]);
+    expect(phone.getRecords().block.get(id)).toMatchObject({ status: 'approved', ...times });
+  });
+
+  test.each(['1', '3'])('delivers a waiting edit to it on calendar %s', async (calendarId) => {
+    const store = createCalendarStore(platform);
+    const phone = await connectPhone(server, store);
+    const id = await scheduleBlock(phone);
+    updateStoredEvents(store, { id: 'replaced', calendarId });
+    phone.submitEdit('updateEvent', times, id);
+    await phone.syncPhone();
+
+    expect(store.loadEvents()).toMatchObject([{ id: 'replaced', ...times }]);
+    expect(phone.listEvents()).toMatchObject([{ id, writeStatus: 'synced', ...times }]);
+  });
+});
+
+test('a write to a calendar that Android hides waits, and holds up no other calendar', async () => {
+  const store = createCalendarStore('android');
+  const phone = await connectPhone(server, store);
+  const calendars = [...phone.getRecords().calendar.values()];
+  store.updateCalendar('1', { isHidden: true });
+  createLunch(phone);
+  createLunch(phone, {
+    title: 'Tea',
+    calendarId: calendars.find(({ externalId }) => externalId === '3').id,
+  });
+  await phone.syncPhone();
+  expect(store.loadEvents()).toMatchObject([{ title: 'Tea' }]);
+
+  store.updateCalendar('1', { isHidden: false });
+  await phone.syncPhone();
+  expect(store.loadEvents()).toMatchObject([{ title: 'Tea' }, { title: 'Lunch' }]);
 });

@@ -2,6 +2,8 @@ import type { QuickAction, QuickActions } from '@Types/services';
 import * as ExpoQuickActions from 'expo-quick-actions';
 import { Platform } from 'react-native';
 
+import { loadWidgetModules } from '../../modules/widgets';
+
 /** The Android names are those of the expo-quick-actions plugin in app.json. */
 const ICONS: Record<QuickAction['path'], { ios: string; android: string }> = {
   share: { ios: 'symbol:paperplane', android: 'shortcut_share' },
@@ -10,7 +12,8 @@ const ICONS: Record<QuickAction['path'], { ios: string; android: string }> = {
 };
 
 export function createQuickActions(): QuickActions {
-  let launchAction = ExpoQuickActions.initial;
+  // The library's `initial` is fixed when JavaScript starts, which may be for a widget or a task.
+  const { shortcuts } = loadWidgetModules();
 
   return {
     setActions: (actions) =>
@@ -18,9 +21,12 @@ export function createQuickActions(): QuickActions {
         actions.map(({ path, title }) => ({ id: path, title, icon: Platform.select(ICONS[path]) })),
       ),
     receive(listener) {
-      if (launchAction) listener(launchAction.id);
-      launchAction = undefined;
-      const subscription = ExpoQuickActions.addListener(({ id }) => listener(id));
+      void shortcuts?.takePendingShortcut().then((id) => id && listener(id));
+      const subscription = ExpoQuickActions.addListener(({ id }) => {
+        // iOS also keeps this one as pending, where the next listener would find it.
+        void shortcuts?.takePendingShortcut();
+        listener(id);
+      });
       return () => subscription.remove();
     },
   };

@@ -77,6 +77,10 @@ export const CALENDAR_ACCOUNTS_TEXT = {
     readOnly: 'Read-only',
     hiddenButBusy: 'Hidden, still busy',
     switchedOff: 'Off',
+    problems: {
+      hidden: 'Not syncing. Show and sync it in your phone’s calendar app.',
+      failed: 'Couldn’t sync this calendar.',
+    },
     none: 'No calendars here yet.',
   },
   status: {

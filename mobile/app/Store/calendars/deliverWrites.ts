@@ -1,16 +1,21 @@
 import { DAY_MS, type DeviceWrite, getEventInterval } from '@daylark/core';
 
 import type { NativeEvent } from '../../Types/services';
-import { type DeviceContext, getNativeCalendar, type SendDeviceRequest } from './deviceContext';
+import {
+  type DeviceContext,
+  getNativeCalendar,
+  runForCalendar,
+  type SendDeviceRequest,
+} from './deviceContext';
 import {
   formatWriteMarker,
   getExternalId,
-  parseWriteMarker,
   toDeviceEvent,
   toNativeChanges,
   toNativeDetails,
 } from './deviceEvents';
-import { getChecksumKey } from './uploadChecksums';
+import { findListedEvent, listWritableEvents } from './searchEvents';
+import { getChecksumKey, loadMarkers } from './uploadState';
 
 /** How far from its last known time an event is searched for when no lookup by id finds it. */
 const SEARCH_MARGIN_MS = 31 * DAY_MS;
@@ -21,9 +26,10 @@ export async function fetchWrites(sendRequest: SendDeviceRequest): Promise<Devic
 
 /** For a create, finds the event of an earlier attempt whose result never reached the server. */
 async function findTargetEvent(
-  { deviceCalendars, environment }: DeviceContext,
+  context: DeviceContext,
   write: DeviceWrite,
 ): Promise<NativeEvent | null> {
+  const { deviceCalendars, environment, cacheStorage } = context;
   const { id, externalId, baseEvent, calendarExternalId } = write;
   if (externalId !== null && !baseEvent.isRecurring) {
     const event = await deviceCalendars.findEvent(externalId);
@@ -32,9 +38,14 @@ async function findTargetEvent(
   const { start, end } = getEventInterval(baseEvent, environment.timeZone);
   const range = { start: start - SEARCH_MARGIN_MS, end: end + SEARCH_MARGIN_MS };
   const events = await deviceCalendars.listEvents(calendarExternalId, range);
+  if (externalId === null) return findListedEvent(events, null, id);
+  // The instances of a series share one marker.
+  const marker = baseEvent.isRecurring
+    ? undefined
+    : loadMarkers(cacheStorage, write.calendarId)[externalId];
   return (
-    events.find((event) => parseWriteMarker(event) === id || getExternalId(event) === externalId) ??
-    null
+    findListedEvent(events, externalId, marker) ??
+    findListedEvent(await listWritableEvents(context, range), externalId, marker)
   );
 }
 
@@ -86,14 +97,18 @@ async function deliverWrite(context: DeviceContext, write: DeviceWrite): Promise
   else await sendRequest('post', `${path}/complete`, { externalId });
 }
 
-/** The server lists one write for each event, so the list is read until it is empty. */
+/** The server lists one write for each event, so the list is read until none can be delivered. */
 export async function deliverWrites(context: DeviceContext): Promise<void> {
-  let writes = await fetchWrites(context.sendRequest);
+  const fetchDeliverableWrites = async (): Promise<DeviceWrite[]> =>
+    (await fetchWrites(context.sendRequest)).filter(
+      ({ calendarId }) => !context.problems[calendarId],
+    );
+  let writes = await fetchDeliverableWrites();
   while (writes.length > 0) {
     for (const write of writes) {
       context.cacheStorage.remove(getChecksumKey(write.calendarId));
-      await deliverWrite(context, write);
+      await runForCalendar(context, write.calendarId, () => deliverWrite(context, write));
     }
-    writes = await fetchWrites(context.sendRequest);
+    writes = await fetchDeliverableWrites();
   }
 }

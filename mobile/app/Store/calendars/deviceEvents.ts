@@ -59,13 +59,14 @@ export function getExternalId({
 }
 
 export function toDeviceCalendar(calendar: NativeCalendar): DeviceCalendar {
-  const { id, title, color = null, allowsModifications, sourceName } = calendar;
+  const { id, title, color = null, allowsModifications, sourceName, isHidden } = calendar;
   return {
     externalId: id,
     name: sanitizeText(title),
     color,
     writable: allowsModifications,
     sourceName: sanitizeText(sourceName),
+    isHidden,
   };
 }
 

@@ -10,16 +10,22 @@ import { isNetworkError } from '../apiError';
 import type { Client } from '../client';
 import { INSTALLATION_ID_KEY } from '../installationId';
 import { deliverWrites, fetchWrites } from './deliverWrites';
-import type { DeviceContext, SendDeviceRequest } from './deviceContext';
+import {
+  CALENDAR_PROBLEMS_KEY,
+  type CalendarProblems,
+  type DeviceContext,
+  runForCalendar,
+  type SendDeviceRequest,
+} from './deviceContext';
 import { toDeviceCalendar } from './deviceEvents';
 import { uploadCalendar } from './uploadCalendar';
-import { clearChecksums } from './uploadChecksums';
+import { clearUploadState } from './uploadState';
 
 export type DeviceSyncOptions = Pick<
   Services,
   'storage' | 'cacheStorage' | 'deviceCalendars' | 'device'
 > & {
-  client: Pick<Client, 'api' | 'store' | 'requestSync'>;
+  client: Pick<Client, 'api' | 'store' | 'requestSync' | 'setPreference'>;
   createId: () => string;
 };
 
@@ -33,7 +39,7 @@ export type DeviceSync = {
 };
 
 /** The events of a calendar that is switched off stay on the phone. */
-function isSwitchedOn({ visible, affectsAvailability, isDefaultWrite }: Calendar): boolean {
+export function isSwitchedOn({ visible, affectsAvailability, isDefaultWrite }: Calendar): boolean {
   return visible || affectsAvailability || isDefaultWrite;
 }
 
@@ -55,13 +61,20 @@ export function createDeviceSync(options: DeviceSyncOptions): DeviceSync {
     };
   }
 
-  async function exchangeEvents(sendRequest: SendDeviceRequest): Promise<void> {
+  /** Resolves to whether every calendar that counts as busy is up to date. */
+  async function exchangeEvents(sendRequest: SendDeviceRequest): Promise<boolean> {
     const nativeCalendars = await deviceCalendars.listCalendars();
     const { calendars, window } = await sendRequest<DeviceCalendarListing>('put', 'calendars', {
       calendars: nativeCalendars.map(toDeviceCalendar),
     });
     const environment = { platform: deviceCalendars.getPlatform(), timeZone: device.getTimeZone() };
+    const problems: CalendarProblems = {};
+    for (const { id, externalId } of calendars) {
+      if (nativeCalendars.some((native) => native.id === externalId && native.isHidden))
+        problems[id] = 'hidden';
+    }
     const context: DeviceContext = {
+      problems,
       sendRequest,
       deviceCalendars,
       nativeCalendars,
@@ -72,8 +85,11 @@ export function createDeviceSync(options: DeviceSyncOptions): DeviceSync {
     };
     await deliverWrites(context);
     for (const calendar of calendars.filter(isSwitchedOn)) {
-      await uploadCalendar(context, calendar, window);
+      await runForCalendar(context, calendar.id, () => uploadCalendar(context, calendar, window));
     }
+    // The user may have signed out during the sync.
+    if (createAccountClient()) client.setPreference(CALENDAR_PROBLEMS_KEY, problems);
+    return calendars.every(({ id, affectsAvailability }) => !affectsAvailability || !problems[id]);
   }
 
   return {
@@ -82,16 +98,16 @@ export function createDeviceSync(options: DeviceSyncOptions): DeviceSync {
       const installationId = storage.getString(INSTALLATION_ID_KEY) ?? createId();
       storage.set(INSTALLATION_ID_KEY, installationId);
       // Another installation may have uploaded since this one last owned the account.
-      clearChecksums(cacheStorage);
+      clearUploadState(cacheStorage);
       const body = { ...fields, installationId };
       return (await client.api.post<CalendarAccount>('/v1/device-accounts', body)).data;
     },
     async syncAccount() {
       const sendRequest = createAccountClient();
       if (!sendRequest) return;
-      let status: CalendarAccountStatus = 'active';
+      let status: CalendarAccountStatus;
       try {
-        await exchangeEvents(sendRequest);
+        status = (await exchangeEvents(sendRequest)) ? 'active' : 'error';
       } catch (error) {
         if (isNetworkError(error)) throw error;
         status = (await deviceCalendars.hasPermission()) ? 'error' : 'needsReauth';

@@ -1,8 +1,10 @@
 import { type Calendar, computeChecksum, type DeviceEvent, type Interval } from '@daylark/core';
 
+import type { NativeEvent } from '../../Types/services';
 import { type DeviceContext, getNativeCalendar } from './deviceContext';
 import { getExternalId, toDeviceEvent } from './deviceEvents';
-import { getChecksumKey } from './uploadChecksums';
+import { findListedEvent, listWritableEvents } from './searchEvents';
+import { getChecksumKey, loadMarkers, saveMarkers, type WriteMarkers } from './uploadState';
 
 /** In UTF-16 code units of at most 3 bytes each, which keeps a page below the 1 MB body limit. */
 const MAX_PAGE_LENGTH = 120_000;
@@ -26,23 +28,44 @@ function splitIntoPages(events: readonly DeviceEvent[]): DeviceEvent[][] {
   return pages;
 }
 
-/** An unlisted event may have left the window or its calendar, so it is looked up by id. */
-async function reportMissingEvent(
+/** An unlisted event may have left the window or its calendar, or have a new id. */
+async function reportMissingEvents(
   context: DeviceContext,
   calendar: Calendar,
-  externalId: string,
+  externalIds: readonly string[],
+  window: Interval,
 ): Promise<void> {
-  const event = await context.deviceCalendars.findEvent(externalId);
-  const currentCalendar = event
-    ? context.calendars.find((candidate) => candidate.externalId === event.calendarId)
-    : calendar;
-  if (!currentCalendar || (event && getExternalId(event) !== externalId)) return;
-  const nativeCalendar = getNativeCalendar(context, currentCalendar.externalId);
-  await context.sendRequest('post', 'lookups', {
-    calendarId: currentCalendar.id,
-    events: event ? [toDeviceEvent(event, nativeCalendar, context.environment)] : [],
-    deletedExternalIds: event ? [] : [externalId],
-  });
+  const markers = loadMarkers(context.cacheStorage, calendar.id);
+  let listedEvents: NativeEvent[] | undefined;
+  for (const externalId of externalIds) {
+    const event =
+      (await context.deviceCalendars.findEvent(externalId)) ??
+      findListedEvent(
+        (listedEvents ??= await listWritableEvents(context, window)),
+        externalId,
+        markers[externalId],
+      );
+    const currentCalendar = event
+      ? context.calendars.find((candidate) => candidate.externalId === event.calendarId)
+      : calendar;
+    // An event that became a series is neither deleted nor one of the series' instances.
+    if (!currentCalendar || (event?.isRecurring && getExternalId(event) !== externalId)) continue;
+    const nativeCalendar = getNativeCalendar(context, currentCalendar.externalId);
+    await context.sendRequest('post', 'lookups', {
+      calendarId: currentCalendar.id,
+      events: event ? [toDeviceEvent(event, nativeCalendar, context.environment)] : [],
+      deletedExternalIds: event ? [] : [externalId],
+      previousExternalId: externalId,
+    });
+  }
+}
+
+function collectMarkers(events: readonly DeviceEvent[]): WriteMarkers {
+  return Object.fromEntries(
+    events.flatMap(({ externalId, idempotencyKey }) =>
+      idempotencyKey ? [[externalId, idempotencyKey]] : [],
+    ),
+  );
 }
 
 /** Sends nothing if the events equal the last complete upload's. `window` changes once a day. */
@@ -62,6 +85,8 @@ export async function uploadCalendar(
 
   // The server can commit this upload without the response arriving.
   cacheStorage.remove(checksumKey);
+  const markers = collectMarkers(events);
+  saveMarkers(cacheStorage, calendar.id, { ...loadMarkers(cacheStorage, calendar.id), ...markers });
   const upload = { calendarId: calendar.id, uploadId: context.createId(), window };
   const pages = splitIntoPages(events);
   for (const [pageIndex, pageEvents] of pages.entries()) {
@@ -72,9 +97,8 @@ export async function uploadCalendar(
       events: pageEvents,
     };
     const { missingExternalIds } = await sendRequest<UploadResult>('post', 'uploads', page);
-    for (const externalId of missingExternalIds) {
-      await reportMissingEvent(context, calendar, externalId);
-    }
+    await reportMissingEvents(context, calendar, missingExternalIds, window);
   }
+  saveMarkers(cacheStorage, calendar.id, markers);
   cacheStorage.set(checksumKey, checksum);
 }

@@ -11,6 +11,8 @@ export type NativeCalendar = {
   sourceName: string;
   /** Android only. */
   ownerAccount?: string | null;
+  /** Android only: hidden or not synced in the phone's calendar app, so it lists no events. */
+  isHidden?: boolean;
 };
 
 export type NativeAttendee = {

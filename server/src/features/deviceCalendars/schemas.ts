@@ -54,6 +54,7 @@ const calendarSchema = createObjectSchema({
   color: rawTextSchema.nullable(),
   writable: flagSchema,
   sourceName: rawTextSchema,
+  isHidden: booleanSchema,
 });
 
 export const installationSchema = createObjectSchema({ installationId: requiredIdSchema });
@@ -85,6 +86,7 @@ export const lookupSchema = createObjectSchema({
   calendarId: requiredIdSchema,
   events: createListSchema(eventSchema, MAX_EVENTS_PER_PAGE),
   deletedExternalIds: createListSchema(externalIdSchema, MAX_EVENTS_PER_PAGE),
+  previousExternalId: externalIdSchema.optional(),
 });
 
 export const writeCheckSchema = createObjectSchema({ event: eventSchema.nullable() });

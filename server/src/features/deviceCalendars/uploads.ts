@@ -23,7 +23,13 @@ type UploadPage = {
   events: DeviceEvent[];
 };
 
-type LookupResult = { calendarId: string; events: DeviceEvent[]; deletedExternalIds: string[] };
+type LookupResult = {
+  calendarId: string;
+  events: DeviceEvent[];
+  deletedExternalIds: string[];
+  /** The id under which the event in `events` is stored. The default is its current id. */
+  previousExternalId?: string;
+};
 
 async function assertAccountCalendar(
   tx: UserTransaction,
@@ -76,26 +82,32 @@ export async function saveUploadPage(
 }
 
 /**
- * Reassigns an event made in Daylark that the phone found on `calendarId`, and removes the copy
- * that an upload of that calendar has imported. A phone's event ids are unique across calendars.
+ * Reassigns an event made in Daylark that the phone found on `calendarId` as `externalId`, and
+ * removes the copy that an upload has imported. A phone's event ids are unique across calendars.
  */
 async function followMovedEvent(
   tx: UserTransaction,
   accountId: string,
-  calendarId: string,
   externalId: string,
+  { calendarId, previousExternalId = externalId }: LookupResult,
 ): Promise<void> {
   const calendarIds = tx.db
     .select({ id: calendars.id })
     .from(calendars)
     .where(eq(calendars.accountId, accountId));
-  const condition = and(inArray(events.calendarId, calendarIds), eq(events.externalId, externalId));
+  const condition = and(
+    inArray(events.calendarId, calendarIds),
+    inArray(events.externalId, [previousExternalId, externalId]),
+  );
   const matches = await selectRecords(tx.db, 'event', tx.user.id, condition);
-  const movedEvent = matches.find(({ source }) => source === 'app');
-  if (!movedEvent || movedEvent.calendarId === calendarId) return;
+  const movedEvent = matches.find(
+    (event) => event.source === 'app' && event.externalId === previousExternalId,
+  );
+  if (!movedEvent || (movedEvent.calendarId === calendarId && previousExternalId === externalId))
+    return;
   await saveProviderChanges(tx, [
     ...matches.filter((event) => event !== movedEvent).map(({ id }) => toDeletion('event', id)),
-    toUpsert('event', { ...movedEvent, calendarId }),
+    toUpsert('event', { ...movedEvent, calendarId, externalId }),
   ]);
 }
 
@@ -107,7 +119,7 @@ export async function saveLookupResult(
 ): Promise<void> {
   await assertAccountCalendar(tx, accountId, result.calendarId);
   for (const { externalId } of result.events) {
-    await followMovedEvent(tx, accountId, result.calendarId, externalId);
+    await followMovedEvent(tx, accountId, externalId, result);
   }
   await reconcileEvents(tx, { ...result, window: EMPTY_WINDOW });
 }

@@ -4,7 +4,10 @@ import { Toggle } from '@Components/Toggle';
 import { CALENDAR_ACCOUNTS_TEXT } from '@Constants/Text/calendarAccounts';
 import type { Calendar, EditFields } from '@daylark/core';
 import { SyncMarker } from '@Features/Sync/SyncMarker';
+import { usePreference } from '@Hooks/usePreference';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
+import { CALENDAR_PROBLEMS_KEY, type CalendarProblems } from '@Store/calendars/deviceContext';
+import { isSwitchedOn } from '@Store/calendars/deviceSync';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -31,6 +34,8 @@ export function CalendarRow({ calendar }: { calendar: Calendar }): ReactElement 
   const styles = useStyles();
   const submitEdit = useSubmitEdit();
   const caption = formatCaption(calendar);
+  const [problems] = usePreference<CalendarProblems>(CALENDAR_PROBLEMS_KEY, {});
+  const problem = isSwitchedOn(calendar) && problems[calendar.id];
   // An e-mail address would wrap in the middle of a word.
   const lineCount = calendar.name.includes(' ') ? 2 : 1;
 
@@ -55,6 +60,11 @@ export function CalendarRow({ calendar }: { calendar: Calendar }): ReactElement 
             {caption}
           </AppText>
         ) : null}
+        {problem && (
+          <AppText variant="caption" color="warning">
+            {TEXT.problems[problem]}
+          </AppText>
+        )}
       </View>
       <SyncMarker recordId={calendar.id} />
       <Toggle
