@@ -38,6 +38,16 @@ describe('finalizeEndedBlocks', () => {
     expect(listStatusChanges('11:00', 'scheduled')).toEqual(['block missed', 'task todo']);
   });
 
+  it('returns a scheduled task to todo when its blocks do not cover its estimate', () => {
+    const records = buildRecords({
+      task: [buildTask({ id: 'a', status: 'scheduled', estimateMin: 600 })],
+      block: [buildBlock({ taskId: 'a' })],
+    });
+    expect(finalizeEndedBlocks(records, buildTime('09:00'))).toMatchObject([
+      { entity: 'task', record: { status: 'todo' } },
+    ]);
+  });
+
   it('keeps a task scheduled while it has a later block', () => {
     const laterBlock = buildBlock({ taskId: 'a', ...buildInstantRange('14:00-15:00') });
     expect(listStatusChanges('11:00', 'scheduled', [laterBlock])).toEqual(['block missed']);
@@ -49,13 +59,24 @@ describe('listOpenTasks', () => {
     [1, 'todo', '2027-05-11'],
     [0, 'scheduled', '2027-05-11'],
     [0, 'done', '2027-05-11'],
-    [0, 'todo', '2027-05-12'],
+    [1, 'todo', '2027-05-12'],
   ])('lists %i undated %s task on %s after a block missed on 11 May', (count, status, date) => {
     const records = buildRecords({
       task: [buildTask({ id: 'a', status }), buildTask()],
       block: [buildBlock({ taskId: 'a', status: 'missed' })],
     });
     expect(listOpenTasks(records, buildTime('12:00', date))).toHaveLength(count);
+  });
+
+  it('omits a missed task once a later session is completed', () => {
+    const records = buildRecords({
+      task: [buildTask({ id: 'a', estimateMin: 600 })],
+      block: [
+        buildBlock({ taskId: 'a', status: 'missed' }),
+        buildBlock({ taskId: 'a', status: 'completed', ...buildInstantRange('14:00-15:00') }),
+      ],
+    });
+    expect(listOpenTasks(records, buildTime('16:00'))).toEqual([]);
   });
 
   it('lists a task due on the calendar date while working hours run past midnight', () => {

@@ -1,6 +1,6 @@
 import { filterRecords, getUser, type RecordSet } from '../records/recordSet.ts';
 import type { Task } from '../schemas/entities/life.ts';
-import { isDateOnly } from '../time/dates.ts';
+import { addDays, isDateOnly } from '../time/dates.ts';
 import { toInstant } from '../time/intervals.ts';
 import type { Instant, LocalDate } from '../time/types.ts';
 import { getWorkDate, getWorkDayInterval, type WorkSettings } from '../time/workWeek.ts';
@@ -76,18 +76,19 @@ export function sortByDue<Value extends { due?: Due | null }>(
 }
 
 /**
- * The unfinished tasks that are due today, are overdue or had a block missed today, by due time and
- * then oldest first.
+ * The unfinished tasks that are overdue, missed, or due today or within `dayCount` days after it, by
+ * due time and then oldest first.
  */
 export function listOpenTasks(
   records: Pick<RecordSet, 'user' | 'task' | 'block'>,
   now: number,
+  dayCount = 0,
 ): Task[] {
   const user = getUser(records);
-  const isDue = createDueByPredicate(getWorkDate(now, user), user);
+  const isDue = createDueByPredicate(addDays(getWorkDate(now, user), dayCount), user);
   // After midnight in overnight hours, the calendar date is a day ahead of the work date.
   const calendarDate = toLocalDate(now, user.timeZone);
-  const missedBlocks = getMissedTaskBlocks(records, now);
+  const missedBlocks = getMissedTaskBlocks(records);
   const tasks = filterRecords(
     records.task,
     (task) =>

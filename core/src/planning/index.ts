@@ -13,6 +13,7 @@ export * from './planForDate.ts';
 export * from './planProgress.ts';
 export * from './planReview.ts';
 export * from './remedies.ts';
+export * from './restOfDay.ts';
 export * from './taskProgress.ts';
 export * from './taskRisks.ts';
 export { proposeTaskSessions } from './taskSessions.ts';

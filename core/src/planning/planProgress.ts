@@ -5,7 +5,8 @@ export type PlanProgress = { itemCount: number; doneCount: number; missedCount: 
 
 /**
  * Counts each task or goal among an approved plan's `blocks` once. A finished task is done even if
- * finishing it early released its block, and an item that was given time again is not missed.
+ * finishing it early released its block, and an item with an upcoming session is neither done nor
+ * missed.
  */
 export function getPlanProgress(
   blocks: readonly Block[],
@@ -23,7 +24,7 @@ export function getPlanProgress(
   }
   return {
     itemCount: new Set([...doneIds, ...upcomingIds, ...missedIds]).size,
-    doneCount: doneIds.size,
+    doneCount: [...doneIds].filter((id) => !upcomingIds.has(id)).length,
     missedCount: [...missedIds].filter((id) => !doneIds.has(id) && !upcomingIds.has(id)).length,
   };
 }

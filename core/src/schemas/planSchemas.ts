@@ -33,6 +33,7 @@ const newBlockSchema = createObjectSchema({ id: requiredIdSchema, ...slotShape }
 export const blockScheduleSchema = createObjectSchema({
   ...subjectShape,
   blocks: createSlotListSchema(newBlockSchema, INPUT_LIMITS.blocksPerRequest),
+  keepsExisting: booleanSchema,
 }).test(validateSubject);
 
 export const blockUpdateSchema = createObjectSchema({

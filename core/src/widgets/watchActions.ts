@@ -1,4 +1,5 @@
 import type { Edit } from '../edits/index.ts';
+import { finishesTask } from '../planning/blockStatus.ts';
 import type { RecordSet } from '../records/recordSet.ts';
 
 /**
@@ -14,8 +15,8 @@ export function getMarkDoneEdit(records: RecordSet, blockId: string): Edit | nul
   if (block.status === 'approved' || block.status === 'missed') {
     return { type: 'updateBlock', id: block.id, fields: { status: 'completed' } };
   }
-  // The block has left the calendar, but its task was still finished.
-  return task && task.status !== 'done'
+  // The block has left the calendar, but its task was still finished if this was its last session.
+  return task && task.status !== 'done' && finishesTask(records, block, Date.parse(block.start))
     ? { type: 'updateTask', id: task.id, fields: { status: 'done' } }
     : null;
 }

@@ -9,33 +9,41 @@ import { type LocalDate, toLocalDate } from '../../time/index.ts';
 import { defineEdit } from '../defineEdit.ts';
 import type { EditContext } from '../editContext.ts';
 import { areSlotsFree, assertSlotsFree } from '../rules/availability.ts';
-import { approveBlock, listSubjectBlocks, omitBlock } from '../rules/blocks.ts';
+import {
+  approveBlock,
+  findPlanIdAt,
+  isTaskFullyScheduled,
+  listSubjectBlocks,
+  omitBlock,
+} from '../rules/blocks.ts';
 import { setBlockStatus } from '../rules/blockStatus.ts';
 import { unscheduleTask } from '../rules/tasks.ts';
 
-/** Deletes the proposals that `block` would double: its task's, or its goal's on the same day. */
+/** Deletes the proposals that `block` would double: that day's, or all if its task is covered. */
 function deleteSupersededProposals(context: EditContext, block: Block): void {
   const { timeZone } = getUser(context.initialRecords);
   const getDate = ({ start }: Block): LocalDate => toLocalDate(Date.parse(start), timeZone);
   const subjectBlocks = block.taskId
     ? listSubjectBlocks(context, 'taskId', block.taskId)
     : context.listByField('block', 'goalId', block.goalId ? [block.goalId] : []);
+  const isCovered = block.taskId !== null && isTaskFullyScheduled(context, block.taskId);
   for (const proposal of subjectBlocks.filter(({ status }) => status === 'proposed')) {
-    if (block.taskId || getDate(proposal) === getDate(block))
+    if (isCovered || getDate(proposal) === getDate(block))
       context.deleteRecord('block', proposal.id);
   }
 }
 
 /**
- * A goal's new sessions join its others. A task's new blocks replace its upcoming ones. A delayed
- * edit keeps the blocks that are still free, and is refused only if none is.
+ * A goal's new sessions join its others. A task's new blocks replace its upcoming ones, unless
+ * `keepsExisting` is set. A delayed edit keeps the blocks that are still free, and is refused only
+ * if none is.
  */
 const scheduleBlocks = defineEdit({
   entity: 'block',
   method: 'POST',
   path: '/v1/blocks',
   schema: blockScheduleSchema,
-  applyRule(context, id, { taskId = null, goalId = null, blocks: slots }) {
+  applyRule(context, id, { taskId = null, goalId = null, blocks: slots, keepsExisting }) {
     if (slots[0]?.id !== id) {
       throw new DomainError('invalid_input', 'id: This must equal blocks[0].id.', 'id');
     }
@@ -43,7 +51,10 @@ const scheduleBlocks = defineEdit({
     if (goalId) context.getRecord('goal', goalId, 'goalId');
     // Checked first, so that a repeated edit is not reported as a conflict with its own blocks.
     for (const slot of slots) context.assertIdUnused('block', slot.id);
-    if (taskId) unscheduleTask(context, taskId);
+    const replacedBlocks = taskId && !keepsExisting ? unscheduleTask(context, taskId) : [];
+    const wasPlanned = replacedBlocks.some(({ planId }) => planId !== null);
+    // A dismissed block that stayed in its plan would mean that the user left the task out.
+    for (const block of replacedBlocks) context.updateRecord('block', block.id, { planId: null });
     const freeSlots = context.isDelayed
       ? slots.filter((slot) => areSlotsFree(context, [slot]))
       : [];
@@ -53,7 +64,8 @@ const scheduleBlocks = defineEdit({
 
     const owner = { userId: getUser(context.initialRecords).id, taskId, goalId };
     for (const slot of slots) {
-      const block: Block = { ...slot, ...owner, eventId: null, planId: null, status: 'approved' };
+      const planId = wasPlanned ? findPlanIdAt(context, slot.start, null) : null;
+      const block: Block = { ...slot, ...owner, eventId: null, planId, status: 'approved' };
       if (!keptSlots.includes(slot)) {
         omitBlock(context, block, 'slotTaken');
         continue;

@@ -1,6 +1,6 @@
 import { emptySchema, taskSchema } from '../../schemas/index.ts';
 import { defineEdit } from '../defineEdit.ts';
-import { listSubjectBlocks, renameFutureEvents } from '../rules/blocks.ts';
+import { listSubjectBlocks, renameFutureEvents, syncTaskStatus } from '../rules/blocks.ts';
 import { deleteTasks } from '../rules/cascades.ts';
 import { assertParentsExist, insertTask, setTaskStatus } from '../rules/tasks.ts';
 
@@ -25,6 +25,7 @@ const updateTask = defineEdit({
       renameFutureEvents(context, listSubjectBlocks(context, 'taskId', id), task.title);
     }
     if (status) setTaskStatus(context, task, status);
+    if (fields.estimateMin !== undefined) syncTaskStatus(context, id);
   },
 });
 

@@ -1,3 +1,4 @@
+import { isLastSession } from '../../planning/index.ts';
 import { type Block, type BlockStatus, DomainError } from '../../schemas/index.ts';
 import type { EditContext } from '../editContext.ts';
 import { assertSlotsFree } from './availability.ts';
@@ -6,6 +7,7 @@ import {
   dismissBlock,
   getOpenSubject,
   isTaskFullyScheduled,
+  listSubjectBlocks,
   overlapsProposedBlock,
   syncTaskStatus,
 } from './blocks.ts';
@@ -29,7 +31,7 @@ function restoreProposal(context: EditContext, block: Block): void {
   if (context.findRecord('dailyPlan', block.planId)?.status !== 'draft') {
     throw createStateError(block, 'is not part of a draft plan');
   }
-  if (getOpenSubject(context, block).status === 'scheduled') {
+  if (isTaskFullyScheduled(context, getOpenSubject(context, block).id)) {
     throw createStateError(block, 'belongs to a task that is already scheduled');
   }
   if (overlapsProposedBlock(context, block)) {
@@ -53,8 +55,8 @@ function undoDismissal(context: EditContext, block: Block): void {
 }
 
 /**
- * Completing a task's block finishes the task, and undoing that reopens it. `approved` and `missed`
- * both mean "neither done nor dismissed": the clock decides which of the two results.
+ * Completing a task's last session finishes the task, and undoing that reopens it. `approved` and
+ * `missed` both mean "neither done nor dismissed": the clock decides which of the two results.
  */
 export function setBlockStatus(context: EditContext, block: Block, status: BlockStatus): void {
   if (status === block.status) return;
@@ -66,11 +68,13 @@ export function setBlockStatus(context: EditContext, block: Block, status: Block
 
   const task = context.findRecord('task', block.taskId);
   if (status === 'completed') {
-    if (task) setTaskStatus(context, task, 'done');
+    const hasStarted = block.start <= context.nowInstant;
+    const blocks = task ? listSubjectBlocks(context, 'taskId', task.id) : [];
+    const finishesTask = task && isLastSession(task, block, { blocks, now: context.now });
     // Finishing the task releases a block that has not started.
-    const current = context.getRecord('block', block.id);
-    if (current.status !== 'dismissed') completeBlock(context, current);
-    return;
+    if (hasStarted || !finishesTask) completeBlock(context, block);
+    if (finishesTask) setTaskStatus(context, task, 'done');
+    return syncTaskStatus(context, block.taskId);
   }
 
   const reopensTask = task?.status === 'done' && ['completed', 'dismissed'].includes(block.status);

@@ -1,4 +1,5 @@
-import { sumBlockMinutes } from '../../planning/index.ts';
+import { getOpenTaskStatus } from '../../planning/index.ts';
+import { getUser } from '../../records/index.ts';
 import {
   type Block,
   type CalendarEvent,
@@ -6,7 +7,7 @@ import {
   type Goal,
   type Task,
 } from '../../schemas/index.ts';
-import { intervalsOverlap, toInterval } from '../../time/index.ts';
+import { getWorkDate, type Instant, intervalsOverlap, toInterval } from '../../time/index.ts';
 import type { EditContext, OmissionCause } from '../editContext.ts';
 import { getEventRestriction } from './eventPermissions.ts';
 import { insertEvent, listWritableCopies, patchEvent } from './events.ts';
@@ -40,14 +41,11 @@ export function findWritableEvent(context: EditContext, block: Block): CalendarE
   return event && !getEventRestriction(event, calendar) ? event : undefined;
 }
 
-/** An open task is `scheduled` exactly while it has an approved block that has not ended. */
 export function syncTaskStatus(context: EditContext, taskId: string | null): void {
   const task = context.findRecord('task', taskId);
   if (!task || task.status === 'done') return;
-  const isScheduled = listSubjectBlocks(context, 'taskId', task.id).some((block) =>
-    isUpcoming(context, block),
-  );
-  context.updateRecord('task', task.id, { status: isScheduled ? 'scheduled' : 'todo' });
+  const blocks = listSubjectBlocks(context, 'taskId', task.id);
+  context.updateRecord('task', task.id, { status: getOpenTaskStatus(task, blocks, context.now) });
 }
 
 /** Whether `block` is approved and has not ended. */
@@ -55,17 +53,28 @@ export function isUpcoming(context: EditContext, block: Block): boolean {
   return block.status === 'approved' && block.end > context.nowInstant;
 }
 
-/** Whether the task's upcoming blocks, other than `ignoredIds`, cover its estimate. */
+/** Whether the task's upcoming blocks, other than `ignoredIds`, cover its remaining time. */
 export function isTaskFullyScheduled(
   context: EditContext,
   taskId: string,
   ignoredIds?: ReadonlySet<string>,
 ): boolean {
+  const task = context.findRecord('task', taskId);
   const blocks = listSubjectBlocks(context, 'taskId', taskId).filter(
-    (block) => isUpcoming(context, block) && !ignoredIds?.has(block.id),
+    ({ id, status }) => status === 'completed' || !ignoredIds?.has(id),
   );
-  const estimateMin = context.findRecord('task', taskId)?.estimateMin ?? 0;
-  return blocks.length > 0 && sumBlockMinutes(blocks) >= estimateMin;
+  return task !== undefined && getOpenTaskStatus(task, blocks, context.now) === 'scheduled';
+}
+
+/** The plan of the day on which `start` lies: `planId` if it is that day's, else an approved one. */
+export function findPlanIdAt(
+  context: EditContext,
+  start: Instant,
+  planId: string | null,
+): string | null {
+  const date = getWorkDate(Date.parse(start), getUser(context.initialRecords));
+  const [plan] = context.listByField('dailyPlan', 'date', [date]);
+  return plan && (plan.id === planId || plan.status === 'approved') ? plan.id : null;
 }
 
 /** Names in the edit's response a block that the edit could not write. */
@@ -145,6 +154,8 @@ export function syncBlockWithEvent(context: EditContext, eventId: string): void 
 
   const isRescheduled = block.status === 'missed' && event.end > context.nowInstant;
   const status = isRescheduled ? 'approved' : block.status;
-  context.updateRecord('block', block.id, { start: event.start, end: event.end, status });
+  const { start, end } = event;
+  const planId = start === block.start ? block.planId : findPlanIdAt(context, start, block.planId);
+  context.updateRecord('block', block.id, { start, end, status, planId });
   syncTaskStatus(context, block.taskId);
 }

@@ -1,5 +1,5 @@
 import type { Block } from '../../schemas/index.ts';
-import { type Instant, MINUTE_MS, toInstant } from '../../time/index.ts';
+import { DAY_MS, type Instant, MINUTE_MS, toInstant } from '../../time/index.ts';
 import type { EditContext } from '../editContext.ts';
 import { areSlotsFree } from './availability.ts';
 import { approveBlock, dismissBlock, findWritableEvent, overlapsProposedBlock } from './blocks.ts';
@@ -27,6 +27,16 @@ export function completeBlock(context: EditContext, block: Block): void {
     if (end < event.end) patchEvent(context, event, { end });
   }
   context.updateRecord('block', block.id, { status: 'completed' });
+}
+
+/** A task that is finished within a day of its latest session was finished in that session. */
+export function completeEndedSession(context: EditContext, blocks: Block[]): void {
+  const [latestBlock] = blocks
+    .filter(({ status }) => status !== 'proposed' && status !== 'dismissed')
+    .filter(({ start }) => start <= context.nowInstant)
+    .sort((left, right) => (left.start + left.id > right.start + right.id ? -1 : 1));
+  if (!latestBlock || latestBlock.end > context.nowInstant) return;
+  if (context.now - Date.parse(latestBlock.end) < DAY_MS) completeBlock(context, latestBlock);
 }
 
 /** Reverses `completeBlock`. The block is missed if it has ended or its remainder was taken. */

@@ -2,11 +2,11 @@ import type { InferType } from 'yup';
 
 import { getFollowingStartDate } from '../../imports/importedRecords.ts';
 import { getUser } from '../../records/index.ts';
-import type { CalendarEvent, Task, taskSchema, TaskStatus } from '../../schemas/index.ts';
+import type { Block, CalendarEvent, Task, taskSchema, TaskStatus } from '../../schemas/index.ts';
 import { getDefaultBoard } from '../defaults.ts';
 import type { EditContext } from '../editContext.ts';
 import { dismissBlock, isUpcoming, listSubjectBlocks, syncTaskStatus } from './blocks.ts';
-import { releaseBlocks, restoreBlocks } from './completion.ts';
+import { completeEndedSession, releaseBlocks, restoreBlocks } from './completion.ts';
 
 type TaskInput = InferType<typeof taskSchema> & Partial<Pick<Task, 'sourceImportId' | 'eventId'>>;
 
@@ -57,10 +57,13 @@ export function syncTasksWithEvent(
   }
 }
 
-export function unscheduleTask(context: EditContext, taskId: string): void {
-  for (const block of listSubjectBlocks(context, 'taskId', taskId)) {
-    if (isUpcoming(context, block)) dismissBlock(context, block);
-  }
+/** Returns the blocks that it dismissed. */
+export function unscheduleTask(context: EditContext, taskId: string): Block[] {
+  const blocks = listSubjectBlocks(context, 'taskId', taskId).filter((block) =>
+    isUpcoming(context, block),
+  );
+  for (const block of blocks) dismissBlock(context, block);
+  return blocks;
 }
 
 /** Finishes, reopens or unschedules a task. Only its blocks can make it `scheduled`. */
@@ -69,6 +72,7 @@ export function setTaskStatus(context: EditContext, task: Task, status: TaskStat
   const blocks = listSubjectBlocks(context, 'taskId', task.id);
   if (status === 'done') {
     context.updateRecord('task', task.id, { status, completedAt: context.nowInstant });
+    completeEndedSession(context, blocks);
     releaseBlocks(context, blocks);
   } else if (task.status === 'done') {
     context.updateRecord('task', task.id, { status: 'todo', completedAt: null });

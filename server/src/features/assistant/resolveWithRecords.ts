@@ -71,6 +71,24 @@ async function loadDueTasks(
   await loadOpenTasks(loader, asksForAll ? undefined : sql`${tasks.due} < ${dueLimit}`);
 }
 
+/** Every block of the unfinished tasks that have one which ended without being marked done. */
+async function loadMissedTaskBlocks(loader: RecordLoader, now: number): Promise<void> {
+  const { db, user } = loader.tx;
+  const taskIds = db
+    .select({ id: tasks.id })
+    .from(blocks)
+    .innerJoin(tasks, and(eq(tasks.userId, blocks.userId), eq(tasks.id, blocks.taskId)))
+    .where(
+      and(
+        eq(blocks.userId, user.id),
+        ne(tasks.status, 'done'),
+        inArray(blocks.status, ['approved', 'missed']),
+        sql`${blocks.end} <= ${toInstant(now)}`,
+      ),
+    );
+  await loader.loadRecords('block', inArray(blocks.taskId, taskIds));
+}
+
 /** A block takes the colour of its task's or goal's area. */
 async function loadBlockSubjects(loader: RecordLoader): Promise<void> {
   const loadedBlocks = [...loader.loadedRecords.block.values()];
@@ -115,6 +133,7 @@ async function loadRequestRecords(
       getSearchRange(target ?? when, userTime, TITLE_SEARCH_DAY_COUNT),
     );
   }
+  if (listsTasks) await loadMissedTaskBlocks(loader, userTime.now);
   if (actionType === 'query') await loadBlockSubjects(loader);
 }
 

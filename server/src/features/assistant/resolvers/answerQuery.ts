@@ -3,11 +3,14 @@ import {
   formatCount,
   formatDuration,
   formatTime,
+  getFinalizedRecords,
   getFreeTimeOnDate,
   getUser,
   getWorkDate,
   inferDayPart,
   isTaskOverdue,
+  listOpenTasks,
+  listRemainingItems,
   listScheduleItems,
   resolveStart,
   type ScheduleItem,
@@ -84,32 +87,40 @@ function answerMoment(time: ClockTime, when: TimeSpec, context: ResolutionContex
   );
 }
 
+/** The lists that Home shows, less the sessions that are done. */
+function answerRestOfToday({ records, now }: ResolutionContext): Answer {
+  const events = listRemainingItems(records, now).filter(
+    ({ block }) => block?.status !== 'completed',
+  );
+  const tasks = listOpenTasks(getFinalizedRecords(records, now), now);
+  const date = getWorkDate(now, getUser(records));
+  const { freeMin } = getFreeTimeOnDate(records, { now, date });
+  const freeTimeText = freeMin > 0 ? `\n${TEXT.freeToday(formatDuration(freeMin))}` : '';
+  return {
+    text: TEXT.agenda(formatCounts(events, tasks), TEXT.leftToday) + freeTimeText,
+    events,
+    tasks,
+  };
+}
+
 function answerAgenda(when: TimeSpec, context: ResolutionContext): Answer {
   if (when.time && !when.bound && !when.endTime && !when.lastDate)
     return answerMoment(when.time, when, context);
-  const { records, now } = context;
+  const { now } = context;
   const today = getToday(context);
   const { date = today, lastDate = date } = when;
   const includesToday = date <= today && lastDate >= today;
   const isWholeDay = !when.time && !when.dayPart;
+  if (isWholeDay && lastDate === today) return answerRestOfToday(context);
+
   const events = searchEvents(context, '', { ...when, date }).items.filter(
     ({ end }) => !includesToday || !isWholeDay || end > now,
   );
   const tasks = isWholeDay ? listDueTasks({ date, lastDate }, context) : [];
   const counts = formatCounts(events, tasks);
 
-  if (!isWholeDay || lastDate !== today) {
-    const period = formatPeriod(context, includesToday && isWholeDay ? today : date, lastDate);
-    return {
-      text: TEXT.agenda(counts, isWholeDay ? period : TEXT.partOfDay(period)),
-      events,
-      tasks,
-    };
-  }
-  const user = getUser(records);
-  const { freeMin } = getFreeTimeOnDate(records, { now, date: getWorkDate(now, user) });
-  const freeTimeText = freeMin > 0 ? `\n${TEXT.freeToday(formatDuration(freeMin))}` : '';
-  return { text: TEXT.agenda(counts, TEXT.leftToday) + freeTimeText, events, tasks };
+  const period = formatPeriod(context, includesToday && isWholeDay ? today : date, lastDate);
+  return { text: TEXT.agenda(counts, isWholeDay ? period : TEXT.partOfDay(period)), events, tasks };
 }
 
 /** Finds an event, or else a task, by title or position. */
