@@ -24,6 +24,7 @@ import { SearchScreen } from '@Screens/Search/SearchScreen';
 import { SettingsScreen } from '@Screens/Settings/SettingsScreen';
 import { SignInScreen } from '@Screens/SignIn/SignInScreen';
 import { TaskEditorScreen } from '@Screens/TaskEditor/TaskEditorScreen';
+import { TasksScreen } from '@Screens/Tasks/TasksScreen';
 import { type AppPhase, selectAppPhase } from '@Store/selectors';
 import type { RootStackParamList } from '@Types/navigation';
 import { type ReactElement, useEffect, useState } from 'react';
@@ -85,6 +86,7 @@ function RootStack({ phase }: { phase: AppPhase }): ReactElement {
             <Stack.Screen name="Board" component={BoardScreen} />
             <Stack.Screen name="Goal" component={GoalScreen} />
             <Stack.Screen name="Search" component={SearchScreen} />
+            <Stack.Screen name="Tasks" component={TasksScreen} />
             <Stack.Screen name="Paywall" component={PaywallScreen} />
             <Stack.Screen name="BookingLinks" component={BookingLinksScreen} />
             <Stack.Screen name="BookingLinkEditor" component={BookingLinkEditorScreen} />

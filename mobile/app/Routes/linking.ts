@@ -45,6 +45,7 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
       Board: 'board',
       Goal: 'goal-progress',
       Search: 'search',
+      Tasks: 'tasks',
       Paywall: 'pro',
       BookingLinks: 'booking-links',
       BookingLinkEditor: 'booking-link',

@@ -40,15 +40,16 @@ const selectFinalizationTime = createSelector(
 
 const selectFinalizedTables = createSelector(
   [selectBlockTable, selectTaskTable, selectFinalizationTime],
-  (block, task, time) =>
-    time === 0 ? null : getFinalizedRecords({ ...EMPTY_RECORD_SET, block, task }, time),
+  (block, task, time) => getFinalizedRecords({ ...EMPTY_RECORD_SET, block, task }, time),
 );
 
 /** The replica's records at `now`, with the ended blocks finalized ahead of the server. */
 export const selectRecords = createSelector(
   [selectReplicaRecords, selectFinalizedTables],
   (records, tables): RecordSet =>
-    tables ? { ...records, block: tables.block, task: tables.task } : records,
+    tables.block === records.block && tables.task === records.task
+      ? records
+      : { ...records, block: tables.block, task: tables.task },
 );
 
 export function selectEditQueue(state: RootState): EditQueue {

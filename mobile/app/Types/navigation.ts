@@ -35,6 +35,7 @@ export type RootStackParamList = {
   Board: { boardId: string };
   Goal: { goalId: string };
   Search: undefined;
+  Tasks: undefined;
   Paywall: { limitName?: LimitName } | undefined;
   BookingLinks: undefined;
   BookingLinkEditor: { linkId?: string } | undefined;

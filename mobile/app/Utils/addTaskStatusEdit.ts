@@ -1,4 +1,4 @@
-import type { Edit } from '@daylark/core';
+import { type Edit, finishesTask } from '@daylark/core';
 
 import type { Replica } from '../Store/replica';
 
@@ -9,9 +9,11 @@ import type { Replica } from '../Store/replica';
 export function addTaskStatusEdit({ records, serverRecords }: Replica, edit: Edit): Edit[] {
   if (edit.type !== 'updateBlock' || serverRecords.block.get(edit.id)?.eventId) return [edit];
   const block = records.block.get(edit.id);
-  const isDone = edit.fields.status === 'completed';
-  const isReopened = block?.status === 'completed' && edit.fields.status !== 'dismissed';
-  if (!block?.taskId || !(isDone || isReopened)) return [edit];
+  if (!block?.taskId) return [edit];
+  const isDone =
+    edit.fields.status === 'completed' && finishesTask(records, block, Date.parse(block.start));
+  const isReopened = block.status === 'completed' && edit.fields.status !== 'dismissed';
+  if (!isDone && !isReopened) return [edit];
   // Unlike `todo`, `scheduled` reopens a task without dismissing its blocks.
   return [
     edit,

@@ -1,4 +1,4 @@
-import { formatCount } from '@daylark/core';
+import { formatCount, formatDuration, type TaskProgress } from '@daylark/core';
 
 export const EDITOR_TEXT = {
   title: 'Title',
@@ -46,6 +46,19 @@ export const TASK_EDITOR_TEXT = {
   titlePlaceholder: 'What needs doing?',
   estimate: 'Estimate',
   estimateHint: 'With an estimate, this task can join your daily plan.',
+  progress: ({ doneMin, scheduledMin, remainingMin }: TaskProgress): string =>
+    [
+      doneMin > 0 && `${formatDuration(doneMin)} done`,
+      scheduledMin > 0 && `${formatDuration(scheduledMin)} booked`,
+      remainingMin > 0 && `${formatDuration(remainingMin)} to plan`,
+    ]
+      .filter(Boolean)
+      .join(' · '),
+  singleSession: 'In one sitting',
+  singleSessionOn: 'It waits for a gap that holds all of it.',
+  singleSessionOff: 'It can be split into sessions.',
+  hardDeadline: 'Hard deadline',
+  hardDeadlineHint: 'Never plan it after it’s due.',
   dueDate: 'Due date',
   noDueDate: 'No due date',
   dueTime: 'Due time',

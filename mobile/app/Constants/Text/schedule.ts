@@ -17,7 +17,6 @@ export const SCHEDULE_TEXT = {
   delete: 'Delete',
   markDone: 'Mark done',
   markNotDone: 'Mark not done',
-  markedDone: 'Marked done',
   undo: 'Undo',
   readOnly: (calendarName: string): string =>
     `“${calendarName}” is read-only, so this event can’t be changed here.`,

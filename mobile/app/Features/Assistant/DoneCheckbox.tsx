@@ -1,5 +1,4 @@
 import { Checkbox } from '@Components/Checkbox';
-import { SCHEDULE_TEXT } from '@Constants/Text/schedule';
 import { TASKS_TEXT } from '@Constants/Text/tasks';
 import { SPACING } from '@Constants/Theme';
 import type { AnswerItem } from '@daylark/core';
@@ -28,7 +27,7 @@ export function DoneCheckbox({ item, onDone }: DoneCheckboxProps): ReactElement 
   function setDone(isDone: boolean): void {
     if (isDone && onDone) {
       onDone();
-      if (session) setBlockStatus(session, 'completed', SCHEDULE_TEXT.markedDone);
+      if (session) setBlockStatus(session, 'completed', TASKS_TEXT.markedDone);
       else setTaskDone(true);
     } else if (session) setBlockStatus(session, isDone ? 'completed' : 'approved');
     else submitEdit({ type: 'updateTask', id, fields: { status: isDone ? 'done' : 'todo' } });

@@ -19,6 +19,7 @@ import {
 import { GuestRow } from '@Features/Booking/GuestRow';
 import { useEventBooking } from '@Features/Booking/useEventBooking';
 import { SyncMarker } from '@Features/Sync/SyncMarker';
+import { formatSessionProgress } from '@Features/Tasks/formatSessionProgress';
 import { useRecords } from '@Hooks/useRecords';
 import { useTheme } from '@Hooks/useTheme';
 import { useUser } from '@Hooks/useUser';
@@ -53,6 +54,7 @@ export function EventDetails({ item, calendar, onOpenSubject }: EventDetailsProp
   const summary = [
     block ? formatBlockStatus(block) : availability,
     !item.allDay && formatDuration(getDurationMin(item)),
+    block && formatSessionProgress(records, block),
   ];
 
   return (

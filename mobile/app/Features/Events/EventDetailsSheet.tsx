@@ -15,7 +15,7 @@ import { EventDetails } from './EventDetails';
 import { getItemDeletion } from './getItemDeletion';
 import { getReadOnlyText } from './getReadOnlyText';
 import { useScheduleItem } from './useScheduleItem';
-import { useSetBlockStatus } from './useSetBlockStatus';
+import { useCompleteBlock, useSetBlockStatus } from './useSetBlockStatus';
 
 type EventDetailsSheetProps = {
   /** A ScheduleItem's id; null closes the sheet. */
@@ -26,6 +26,7 @@ type EventDetailsSheetProps = {
 export function EventDetailsSheet({ eventId, onClose }: EventDetailsSheetProps): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const calendars = useRecordTable('calendar');
+  const completeBlock = useCompleteBlock();
   const setBlockStatus = useSetBlockStatus();
   const confirmDeletion = useConfirmDeletion();
   const item = useScheduleItem(eventId);
@@ -48,7 +49,7 @@ export function EventDetailsSheet({ eventId, onClose }: EventDetailsSheetProps):
 
   function toggleDone(currentBlock: Block): void {
     if (isDone) setBlockStatus(currentBlock, 'approved');
-    else if (setBlockStatus(currentBlock, 'completed', TEXT.markedDone)) onClose();
+    else if (completeBlock(currentBlock)) onClose();
   }
 
   const footer = item && (block || isWritable) && (

@@ -1,5 +1,12 @@
 import { SCHEDULE_TEXT } from '@Constants/Text/schedule';
-import type { Block, BlockStatus, Edit } from '@daylark/core';
+import { TASKS_TEXT } from '@Constants/Text/tasks';
+import {
+  type Block,
+  type BlockStatus,
+  type Edit,
+  getTaskProgress,
+  sumBlockMinutes,
+} from '@daylark/core';
 import { useClient } from '@Hooks/useClient';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
 import { addTaskStatusEdit } from '@Utils/addTaskStatusEdit';
@@ -26,5 +33,20 @@ export function useSetBlockStatus(): SetBlockStatus {
       });
     }
     return isSaved;
+  };
+}
+
+/** Marks a session done, with a notice that says what is left of its task and offers Undo. */
+export function useCompleteBlock(): (block: Block) => boolean {
+  const { store } = useClient();
+  const setBlockStatus = useSetBlockStatus();
+
+  return (block) => {
+    const { records } = store.getState().replica;
+    const task = block.taskId ? records.task.get(block.taskId) : undefined;
+    const doneMin = task ? getTaskProgress(records, task, Date.parse(block.end)).doneMin : 0;
+    const leftMin = (task?.estimateMin ?? 0) - doneMin - sumBlockMinutes([block]);
+    const text = leftMin > 0 ? TASKS_TEXT.sessionDone(leftMin) : TASKS_TEXT.markedDone;
+    return setBlockStatus(block, 'completed', text);
   };
 }

@@ -7,6 +7,12 @@ import {
   DEFAULT_TASK_ESTIMATE_MIN,
   type Edit,
   formatDuration,
+  getTaskProgress,
+  INPUT_LIMITS,
+  type Interval,
+  isTaskSplittable,
+  MAX_SESSION_MIN,
+  proposeTaskSessions,
   proposeTaskSlots,
   type Task,
   TASK_SEARCH_DAY_COUNT,
@@ -19,14 +25,15 @@ import { useSubmitEdit } from '@Hooks/useSubmitEdit';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
 import { showNotice } from '@Utils/showNotice';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { createScheduleEdit } from './createScheduleEdit';
 import { formatSlot } from './formatSlot';
+import { TaskSessionsSheet } from './TaskSessionsSheet';
 import { TaskSlotPicker } from './TaskSlotPicker';
 
 type ScheduleTaskSheetProps = {
-  task: Pick<Task, 'id' | 'title' | 'boardId' | 'due' | 'estimateMin'> | null;
+  task: Task | null;
   visible: boolean;
   onClose: () => void;
   /** Replaces `useSubmitEdit`, so that an editor can save `task` in the same step. */
@@ -46,13 +53,53 @@ export function ScheduleTaskSheet({
   const submitEdit = useSubmitEdit();
   const areaStyle = useAreaStyle(task);
   const [selectedStart, setSelectedStart] = useSheetDraft<number | null>(visible, null);
-  const slots = useMemo(
-    () => (visible && task ? proposeTaskSlots(records, { task, now }) : []),
-    [visible, records, task, now],
-  );
+  const progress = task && getTaskProgress(records, { ...task, status: 'todo' }, now);
+  const doneMin = progress?.doneMin ?? 0;
+  const estimateMin = task?.estimateMin ?? 0;
+  const unfinishedMin = estimateMin > doneMin ? estimateMin - doneMin : DEFAULT_TASK_ESTIMATE_MIN;
+  const { slots, sessions } = useMemo(() => {
+    if (!visible || !task) return { slots: [], sessions: [] };
+    const isSplittable = isTaskSplittable(task);
+    const wholeSlots =
+      isSplittable && unfinishedMin > MAX_SESSION_MIN
+        ? []
+        : proposeTaskSlots(records, { task: { ...task, estimateMin: unfinishedMin }, now });
+    if (!isSplittable || wholeSlots[0]?.isAfterDue === false)
+      return { slots: wholeSlots, sessions: [] };
+    const parts = proposeTaskSessions(records, { task: { ...task, status: 'todo' }, now });
+    // A late task stays whole unless splitting it meets the due time.
+    const isSplit = wholeSlots.length === 0 || parts.every(({ isAfterDue }) => !isAfterDue);
+    return {
+      slots: wholeSlots,
+      sessions: isSplit ? parts.slice(0, INPUT_LIMITS.blocksPerRequest) : [],
+    };
+  }, [visible, records, task, unfinishedMin, now]);
   const slot = slots.find(({ start }) => start === selectedStart) ?? slots[0];
-  const duration = formatDuration(task?.estimateMin ?? DEFAULT_TASK_ESTIMATE_MIN);
+  const duration = formatDuration(unfinishedMin);
   const sheetProps = { visible: visible && task !== null, onClose, title: TEXT.scheduleIt };
+
+  function confirmSlots(intervals: Interval[], text: string): void {
+    if (!task || !(onSubmit ?? submitEdit)(createScheduleEdit({ taskId: task.id }, intervals)))
+      return;
+    showNotice({ text });
+    onClose();
+  }
+
+  // It stays mounted while it closes, since `sessions` is empty from then on.
+  const [isSplit, setIsSplit] = useState(false);
+  if (visible && isSplit !== sessions.length > 0) setIsSplit(!isSplit);
+  if (task && isSplit) {
+    return (
+      <TaskSessionsSheet
+        task={task}
+        sessions={sessions}
+        unfinishedMin={unfinishedMin}
+        visible={visible}
+        onClose={onClose}
+        onConfirm={confirmSlots}
+      />
+    );
+  }
 
   if (!task || !slot) {
     return (
@@ -73,11 +120,7 @@ export function ScheduleTaskSheet({
   const slotText = formatSlot(slot, today, user);
   const caption = slot === slots[0] ? `${duration} · ${TEXT.earliestSlot}` : duration;
 
-  const confirmSlot = (): void => {
-    if (!(onSubmit ?? submitEdit)(createScheduleEdit({ taskId: task.id }, [slot]))) return;
-    showNotice({ text: TEXT.scheduled(slotText) });
-    onClose();
-  };
+  const confirmSlot = (): void => confirmSlots([slot], TEXT.scheduled(slotText));
 
   return (
     <Sheet {...sheetProps} footer={<Button label={TEXT.confirmSlot} onPress={confirmSlot} />}>

@@ -4,7 +4,7 @@ import { Toggle } from '@Components/Toggle';
 import { SPACING } from '@Constants/Theme';
 import {
   formatTimeRange,
-  type GoalSession,
+  type Interval,
   type LocalDate,
   type TimeFormatOptions,
 } from '@daylark/core';
@@ -14,16 +14,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatSlot, formatSlotDate } from './formatSlot';
 
-type SessionListProps = AreaStyle & {
+type SessionListProps<Session> = AreaStyle & {
   title: string;
-  sessions: readonly GoalSession[];
-  selectedSessions: readonly GoalSession[];
+  sessions: readonly Session[];
+  selectedSessions: readonly Session[];
   today: LocalDate;
   timeFormat: TimeFormatOptions;
-  onToggle: (session: GoalSession) => void;
+  onToggle: (session: Session) => void;
 };
 
-export function SessionList(props: SessionListProps): ReactElement | null {
+export function SessionList<Session extends Interval>(
+  props: SessionListProps<Session>,
+): ReactElement | null {
   const { title, sessions, selectedSessions, color, icon, today, timeFormat, onToggle } = props;
   if (sessions.length === 0) return null;
   return (

@@ -1,7 +1,5 @@
 import { AppText } from '@Components/AppText';
-import { Card } from '@Components/Card';
 import { Checkbox } from '@Components/Checkbox';
-import { Icon } from '@Components/Icon';
 import { Touchable } from '@Components/Touchable';
 import { TASKS_TEXT } from '@Constants/Text/tasks';
 import { SPACING } from '@Constants/Theme';
@@ -10,9 +8,11 @@ import {
   formatDuration,
   formatTime,
   getItemArea,
+  getTaskProgress,
   isTaskOverdue,
   type Task,
   toInterval,
+  toLocalDate,
 } from '@daylark/core';
 import { formatSlot } from '@Features/Planning/formatSlot';
 import { SyncMarker } from '@Features/Sync/SyncMarker';
@@ -22,15 +22,25 @@ import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
 import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';
+import { createThemedStyles } from '@Utils/createThemedStyles';
 import { preventLineBreaks } from '@Utils/preventLineBreaks';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatShortDue } from './formatDue';
+import { formatDayPhrase, formatShortDue } from './formatDue';
 import { MoveButton } from './MoveButton';
 import { useSetTaskDone } from './useSetTaskDone';
 
 const SEPARATOR = ' · ';
+
+const OUTLOOK_COLORS = {
+  onTrack: 'success',
+  atRisk: 'warning',
+  overdue: 'error',
+  unknown: 'textMuted',
+} as const;
+
+export type TaskOutlook = keyof typeof OUTLOOK_COLORS;
 
 type TaskRowProps = {
   task: Task;
@@ -38,6 +48,7 @@ type TaskRowProps = {
   parentName?: string | null;
   /** The task's approved or missed block, whose time the row shows. */
   block?: Block;
+  outlook?: TaskOutlook;
   /** Adds a Move button and a long press. */
   onMove?: (task: Task) => void;
 };
@@ -46,8 +57,10 @@ export const TaskRow = memo(function TaskRow({
   task,
   parentName,
   block,
+  outlook,
   onMove,
 }: TaskRowProps): ReactElement {
+  const styles = useStyles();
   const navigation = useNavigation<RootNavigation>();
   const user = useUser();
   const now = useNow();
@@ -60,24 +73,41 @@ export const TaskRow = memo(function TaskRow({
   const isOverdue = isTaskOverdue(task, { now, timeZone: user.timeZone });
   const formatDueLabel = isOverdue ? TASKS_TEXT.wasDue : TASKS_TEXT.due;
   const dueText = task.due && formatDueLabel(formatShortDue(task.due, today, user));
-  const estimateText = task.estimateMin && preventLineBreaks(formatDuration(task.estimateMin));
+  const { doneMin } = getTaskProgress({ block: useRecordTable('block') }, task, now);
+  const hasProgress = !isDone && doneMin > 0;
+  const estimateText =
+    task.estimateMin &&
+    preventLineBreaks(
+      hasProgress
+        ? TASKS_TEXT.progress(doneMin, task.estimateMin)
+        : formatDuration(task.estimateMin),
+    );
+  const formatMiss = (start: number): string => {
+    const date = toLocalDate(start, user.timeZone);
+    return date === today
+      ? TASKS_TEXT.missed(formatTime(start, user))
+      : TASKS_TEXT.missedOn(formatDayPhrase(date, today, user));
+  };
   const isScheduled = task.status === 'scheduled';
-  const slotText = isScheduled && block ? formatSlot(toInterval(block), today, user) : null;
+  const slotText =
+    !isDone && block?.status === 'approved' ? formatSlot(toInterval(block), today, user) : null;
   const details = [
     parentName === undefined ? area?.name : parentName,
-    isScheduled && !slotText ? TASKS_TEXT.scheduled : estimateText,
+    isScheduled && !slotText && !hasProgress ? TASKS_TEXT.scheduled : estimateText,
   ]
     .filter(Boolean)
     .join(SEPARATOR);
 
   return (
-    <Card style={styles.card}>
-      <Checkbox
-        checked={isDone}
-        color={area?.color}
-        label={TASKS_TEXT.markDone(task.title)}
-        onChange={setTaskDone}
-      />
+    <View style={styles.row}>
+      <View style={styles.checkbox}>
+        <Checkbox
+          checked={isDone}
+          color={area?.color}
+          label={TASKS_TEXT.markDone(task.title)}
+          onChange={setTaskDone}
+        />
+      </View>
       <Touchable
         onPress={() => navigation.navigate('TaskEditor', { taskId: task.id })}
         onLongPress={onMove && (() => onMove(task))}
@@ -99,7 +129,7 @@ export const TaskRow = memo(function TaskRow({
           ) : null}
           {missedBlock && (
             <AppText variant="label" color="warning">
-              {TASKS_TEXT.missed(formatTime(Date.parse(missedBlock.start), user))}
+              {formatMiss(Date.parse(missedBlock.start))}
             </AppText>
           )}
           {dueText || details ? (
@@ -113,24 +143,35 @@ export const TaskRow = memo(function TaskRow({
           ) : null}
         </View>
         <SyncMarker recordId={task.id} />
-        {!onMove && <Icon name="chevron-right" color="textMuted" />}
+        {outlook && (
+          <AppText variant="caption" color={OUTLOOK_COLORS[outlook]} style={styles.outlook}>
+            {TASKS_TEXT.outlook[outlook]}
+          </AppText>
+        )}
       </Touchable>
       {onMove && <MoveButton title={task.title} onPress={() => onMove(task)} />}
-    </Card>
+    </View>
   );
 });
 
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: 0, paddingLeft: SPACING.xxs },
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.track,
+  },
   content: {
     flex: 1,
     minHeight: 58,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
-    padding: SPACING.sm,
-    paddingLeft: SPACING.xxs,
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
   },
+  // Aligns the circle, which is inset in its target, with the screen margin.
+  checkbox: { marginLeft: -10 },
   text: { flex: 1 },
+  outlook: { maxWidth: '30%', textAlign: 'right' },
   doneTitle: { textDecorationLine: 'line-through' },
-});
+}));

@@ -11,7 +11,11 @@ import {
 } from '@daylark/core';
 
 /** For use inside a sentence: `today`, `yesterday` or `Tue 11 May`. */
-function formatDayPhrase(date: LocalDate, today: LocalDate, options: TimeFormatOptions): string {
+export function formatDayPhrase(
+  date: LocalDate,
+  today: LocalDate,
+  options: TimeFormatOptions,
+): string {
   const text = formatRelativeDate(date, today, options);
   return Math.abs(countDaysBetween(today, date)) <= 1 ? text.toLowerCase() : text;
 }

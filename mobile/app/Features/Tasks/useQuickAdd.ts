@@ -1,5 +1,6 @@
 import { QUICK_ADD_TEXT } from '@Constants/Text/quickAdd';
 import {
+  DEFAULT_TASK_ESTIMATE_MIN,
   readTaskInput,
   type Span,
   splitTaskLines,
@@ -120,7 +121,7 @@ export function useQuickAdd(defaultDue: Task['due']): QuickAdd {
   const submitEdit = useSubmitEdit();
   const [draft, setDraft] = useState(EMPTY_DRAFT);
   const { text, removalKeys } = draft;
-  const choices = { due: defaultDue, estimateMin: null, ...draft.choices };
+  const choices = { due: defaultDue, estimateMin: DEFAULT_TASK_ESTIMATE_MIN, ...draft.choices };
   const allLines = splitTaskLines(text);
   const limitError =
     allLines.length > MAX_LINE_COUNT ? QUICK_ADD_TEXT.tooManyLines(MAX_LINE_COUNT) : undefined;

@@ -20,6 +20,7 @@ import {
 import { getAgendaPriority, isAgendaItem } from '@Utils/agendaItems';
 
 import { createPromptEntry, toWidgetEntry } from './widgetEntries';
+import { addSessionLabel } from './widgetItems';
 
 /** Tomorrow evening's entry looks one day further. */
 const LOADED_DAY_COUNT = 3;
@@ -56,9 +57,9 @@ export function buildWidgetSnapshot(
   const { timeZone } = user;
   const range = getDateRangeInterval(toLocalDate(now, timeZone), LOADED_DAY_COUNT, timeZone);
   // Hidden busy time is kept, or a widget would call it free.
-  const items = listScheduleItems(records, range).filter(
-    (item) => (item.visible || item.busy) && isAgendaItem(item),
-  );
+  const items = listScheduleItems(records, range)
+    .filter((item) => (item.visible || item.busy) && isAgendaItem(item))
+    .map((item) => addSessionLabel(records, item));
   const timeline = buildWidgetTimeline({ now, timeZone, items, getPriority: getAgendaPriority });
   const timelineEnd = getTimelineEnd(now, timeZone);
   const startTimes = [

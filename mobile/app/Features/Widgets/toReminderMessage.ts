@@ -1,4 +1,5 @@
 import { NOTIFICATIONS_TEXT } from '@Constants/Text/notifications';
+import { TASKS_TEXT } from '@Constants/Text/tasks';
 import {
   type BlockReminder,
   type DueReminder,
@@ -6,6 +7,7 @@ import {
   formatTimeRange,
   getBlockSubject,
   getDurationMin,
+  getTaskProgress,
   getUser,
   type RecordSet,
   type Reminder,
@@ -13,6 +15,7 @@ import {
   toLocalDate,
 } from '@daylark/core';
 import { formatDue } from '@Features/Tasks/formatDue';
+import { formatSessionProgress } from '@Features/Tasks/formatSessionProgress';
 import type { PushMessage, ScheduledPushMessage } from '@Types/services';
 
 import { getBlockPath, getTaskPath, HOME_PATH } from './linkPaths';
@@ -22,7 +25,9 @@ const LISTED_TITLE_COUNT = 3;
 function createBlockMessage(records: RecordSet, { block, deliverAt }: BlockReminder): PushMessage {
   const user = getUser(records);
   const interval = toInterval(block);
-  const timeText = formatTimeRange(interval, user);
+  const timeText = [formatTimeRange(interval, user), formatSessionProgress(records, block)]
+    .filter(Boolean)
+    .join(' · ');
   const leadMin = getDurationMin({ start: deliverAt, end: interval.start });
   return {
     id: `block:${block.id}`,
@@ -43,7 +48,10 @@ function createDueMessage(records: RecordSet, reminder: DueReminder): PushMessag
   const dueText = formatDue(due, toLocalDate(deliverAt, user.timeZone), user);
   if (tasks.length === 1) {
     const [task] = tasks;
-    const body = NOTIFICATIONS_TEXT.dueBody(dueText);
+    const { doneMin } = getTaskProgress(records, task, deliverAt);
+    const progressText =
+      task.estimateMin && doneMin > 0 && TASKS_TEXT.progress(doneMin, task.estimateMin);
+    const body = [NOTIFICATIONS_TEXT.dueBody(dueText), progressText].filter(Boolean).join(' · ');
     return { id, title: task.title, body, path: getTaskPath(task.id) };
   }
   const titles = tasks.slice(0, LISTED_TITLE_COUNT).map(({ title }) => title);

@@ -1,8 +1,11 @@
 import { APP_URL } from '@Constants/links';
+import { TASKS_TEXT } from '@Constants/Text/tasks';
 import { WIDGETS_TEXT } from '@Constants/Text/widgets';
 import type { ThemeColor } from '@Constants/Theme';
 import {
   formatTimeRange,
+  getSessionPosition,
+  type RecordSet,
   type ScheduleItem,
   toLocalDate,
   truncateText,
@@ -19,6 +22,14 @@ const MAX_TITLE_LENGTH = 60;
 
 export function toWidgetColor(color: ThemeColor): WidgetColor {
   return { light: LIGHT_PALETTE.getAccent(color), dark: DARK_PALETTE.getAccent(color) };
+}
+
+/** Appends to the title of a task's session what is left after it, within the title's limit. */
+export function addSessionLabel(records: RecordSet, item: ScheduleItem): ScheduleItem {
+  const position = item.block && getSessionPosition(records, item.block);
+  if (!position?.minutesAfter) return item;
+  const suffix = ` · ${TASKS_TEXT.leftAfter(position.minutesAfter)}`;
+  return { ...item, title: truncateText(item.title, MAX_TITLE_LENGTH - suffix.length) + suffix };
 }
 
 /** `item` as shown at `time`. An event on a hidden calendar keeps its time, but not its title. */

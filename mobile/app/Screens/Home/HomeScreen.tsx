@@ -1,7 +1,6 @@
 import { EmptyState } from '@Components/EmptyState';
 import { IconButton } from '@Components/IconButton';
 import { Screen } from '@Components/Screen';
-import { SectionHeader } from '@Components/SectionHeader';
 import { ThemedRefreshControl } from '@Components/ThemedRefreshControl';
 import { HOME_TEXT } from '@Constants/Text/home';
 import { CalendarBanners } from '@Features/Calendars/CalendarBanners';
@@ -18,24 +17,21 @@ import { FlatList, View } from 'react-native';
 
 import { Agenda } from './Components/Agenda';
 import { AwaitingOffers } from './Components/AwaitingOffers';
-import { DateHeader } from './Components/DateHeader';
 import { DayOverview } from './Components/DayOverview';
+import { DueSoonHeader } from './Components/DueSoonHeader';
 import { OfferConflictPrompt } from './Components/OfferConflictPrompt';
 import { SessionPrompt } from './Components/SessionPrompt';
-import { ThemeSwitch } from './Components/ThemeSwitch';
 import { TimeZonePrompt } from './Components/TimeZonePrompt';
-import { useOpenTasks } from './hooks/useOpenTasks';
+import { useDateTitle } from './hooks/useDateTitle';
+import { useDueSoon } from './hooks/useDueSoon';
 import { styles } from './styles';
-
-function TaskSeparator(): ReactElement {
-  return <View style={styles.separator} />;
-}
 
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const bottomInset = useBottomInset(true);
   const { syncCalendars, isSyncing } = useSync();
-  const { tasks, missedBlocksByTaskId } = useOpenTasks();
+  const title = useDateTitle();
+  const { rows, risks } = useDueSoon();
   const [isQuickAddVisible, setIsQuickAddVisible] = useState(false);
   const openQuickAdd = (): void => setIsQuickAddVisible(true);
 
@@ -43,7 +39,7 @@ export function HomeScreen(): ReactElement {
     <Screen
       isTab
       scroll={false}
-      title={HOME_TEXT.title}
+      title={title}
       left={
         <IconButton
           icon="cog-outline"
@@ -51,11 +47,12 @@ export function HomeScreen(): ReactElement {
           onPress={() => navigation.navigate('Settings')}
         />
       }
-      right={<ThemeSwitch />}
+      right={<IconButton icon="plus" label={HOME_TEXT.quickAdd} onPress={openQuickAdd} />}
     >
       <FlatList
-        data={tasks}
-        renderItem={({ item }) => <TaskRow task={item} block={missedBlocksByTaskId.get(item.id)} />}
+        data={rows}
+        keyExtractor={({ task }) => task.id}
+        renderItem={({ item }) => <TaskRow {...item} parentName={null} />}
         initialNumToRender={6}
         windowSize={5}
         showsVerticalScrollIndicator={false}
@@ -63,12 +60,10 @@ export function HomeScreen(): ReactElement {
         refreshControl={
           <ThemedRefreshControl refreshing={isSyncing} onRefresh={() => void syncCalendars()} />
         }
-        ItemSeparatorComponent={TaskSeparator}
         ListHeaderComponent={
           <View style={styles.header}>
             <SyncBanner />
             <CalendarBanners />
-            <DateHeader onQuickAdd={openQuickAdd} />
             <TimeZonePrompt />
             <MisplacedBlocksBanner />
             <DayOverview />
@@ -76,21 +71,20 @@ export function HomeScreen(): ReactElement {
             <SessionPrompt />
             <Agenda />
             <AwaitingOffers />
-            <SectionHeader
-              title={HOME_TEXT.tasks.title}
-              right={tasks.length > 0 ? HOME_TEXT.tasks.count(tasks.length) : null}
-            />
+            <DueSoonHeader risks={risks} />
           </View>
         }
         ListEmptyComponent={
-          <EmptyState
-            compact
-            pose="sleeping"
-            title={HOME_TEXT.tasks.emptyTitle}
-            text={HOME_TEXT.tasks.emptyText}
-            actionLabel={HOME_TEXT.tasks.add}
-            onAction={openQuickAdd}
-          />
+          risks.length > 0 ? null : (
+            <EmptyState
+              compact
+              pose="sleeping"
+              title={HOME_TEXT.tasks.emptyTitle}
+              text={HOME_TEXT.tasks.emptyText}
+              actionLabel={HOME_TEXT.tasks.add}
+              onAction={openQuickAdd}
+            />
+          )
         }
       />
       <QuickAddSheet visible={isQuickAddVisible} onClose={() => setIsQuickAddVisible(false)} />

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 
 export const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.screen },
-  header: { gap: 10, paddingBottom: SPACING.sm },
+  header: { gap: 10, paddingBottom: SPACING.xxs },
   section: { gap: SPACING.sm },
+  list: { marginTop: SPACING.xs },
   // Keeps the 44-point target from making the section's header taller than the others.
   sectionAction: { marginVertical: -10, marginRight: -SPACING.sm },
-  separator: { height: SPACING.sm },
 });

@@ -52,7 +52,8 @@ export function NewItemSheet({ slot, onClose }: NewItemSheetProps): ReactElement
   }
 
   function createBlock({ kind, record }: BlockOption, interval: Interval): void {
-    const subject = kind === 'task' ? { taskId: record.id } : { goalId: record.id };
+    const subject =
+      kind === 'task' ? { taskId: record.id, keepsExisting: true } : { goalId: record.id };
     const edit = createScheduleEdit(subject, [interval]);
     if (!submitEdit(edit)) return;
     onClose();

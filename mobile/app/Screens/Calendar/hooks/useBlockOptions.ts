@@ -3,10 +3,13 @@ import {
   DEFAULT_TASK_ESTIMATE_MIN,
   filterRecords,
   getDayInterval,
+  getTaskProgress,
   getUnavailableIntervals,
   getUser,
   type Interval,
+  isTaskSplittable,
   listUnfinishedTasks,
+  MAX_SESSION_MIN,
   MINUTE_MS,
   type RecordSet,
   sortByDue,
@@ -20,7 +23,7 @@ import { useMemo } from 'react';
 export type BlockOption = {
   kind: 'task' | 'goal';
   record: { id: string; title: string; boardId: string };
-  /** The task's estimate or the goal's session length. */
+  /** A session of what remains of the task, or the goal's session length. */
   durationMin: number;
 };
 
@@ -76,7 +79,10 @@ export function useBlockOptions(start: number, query: string): BlockOptions {
         .map<BlockOption>((record) => ({
           kind: 'task',
           record,
-          durationMin: record.estimateMin ?? DEFAULT_TASK_ESTIMATE_MIN,
+          durationMin: Math.min(
+            getTaskProgress(records, record, now).remainingMin || DEFAULT_TASK_ESTIMATE_MIN,
+            isTaskSplittable(record) ? MAX_SESSION_MIN : Infinity,
+          ),
         })),
       ...goals
         .filter(matchesQuery)

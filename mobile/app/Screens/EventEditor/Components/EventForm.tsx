@@ -16,6 +16,7 @@ import { useEventForm } from '../hooks/useEventForm';
 import { ConflictBanner } from './ConflictBanner';
 import { EventTimeFields } from './EventTimeFields';
 import { OfferedTimeBanner } from './OfferedTimeBanner';
+import { TaskRiskBanner } from './TaskRiskBanner';
 
 type EventFormProps = { event: CalendarEvent | undefined; initialFields?: Partial<CalendarEvent> };
 
@@ -44,6 +45,7 @@ export function EventForm({ event, initialFields }: EventFormProps): ReactElemen
       <EventTimeFields form={form} canBeAllDay={!block} />
       {values.busy && <ConflictBanner eventId={form.id} times={values} />}
       {values.busy && <OfferedTimeBanner times={values} />}
+      {values.busy && <TaskRiskBanner eventId={form.id} values={values} />}
       <TextField
         label={TEXT.location}
         placeholder={TEXT.locationPlaceholder}

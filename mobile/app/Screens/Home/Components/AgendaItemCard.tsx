@@ -6,6 +6,7 @@ import { SPACING } from '@Constants/Theme';
 import { getBlockSubject, type ScheduleItem } from '@daylark/core';
 import { formatItemTime } from '@Features/Events/formatScheduleItem';
 import { SyncMarker } from '@Features/Sync/SyncMarker';
+import { formatSessionProgress } from '@Features/Tasks/formatSessionProgress';
 import { useIsNarrowScreen } from '@Hooks/useIsNarrowScreen';
 import { useRecords } from '@Hooks/useRecords';
 import { useUser } from '@Hooks/useUser';
@@ -29,7 +30,13 @@ export function AgendaItemCard({
   const user = useUser();
   // On a narrow screen, a countdown beside the title would leave the title a word per line.
   const isNarrow = useIsNarrowScreen();
-  const caption = [isNarrow && countdown, item.event?.location].filter(Boolean).join(' · ');
+  const caption = [
+    isNarrow && countdown,
+    item.block && formatSessionProgress(records, item.block),
+    item.event?.location,
+  ]
+    .filter(Boolean)
+    .join(' · ');
   const area = item.block && getBlockSubject(records, item.block).area;
 
   return (

@@ -1,13 +1,16 @@
 import { Button } from '@Components/Button';
 import { PromptCard } from '@Components/PromptCard';
+import { HOME_TEXT } from '@Constants/Text/home';
 import { PLAN_TEXT } from '@Constants/Text/plan';
-import type { ScheduleItem } from '@daylark/core';
+import { getWorkDate, type ScheduleItem } from '@daylark/core';
 import { formatItemTime } from '@Features/Events/formatScheduleItem';
 import { useMoveItem } from '@Features/Events/useMoveItem';
 import { useScheduleItem } from '@Features/Events/useScheduleItem';
 import { formatSlot } from '@Features/Planning/formatSlot';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
+import { useNavigation } from '@react-navigation/native';
+import type { RootNavigation } from '@Types/navigation';
 import { type ReactElement, useState } from 'react';
 
 import { useBlockConflict } from '../hooks/useBlockConflict';
@@ -16,6 +19,7 @@ import { MoveBlockSheet } from './MoveBlockSheet';
 const TEXT = PLAN_TEXT.conflict;
 
 export function BlockConflictPrompt(): ReactElement {
+  const navigation = useNavigation<RootNavigation>();
   const user = useUser();
   const today = useToday();
   const conflict = useBlockConflict();
@@ -45,9 +49,18 @@ export function BlockConflictPrompt(): ReactElement {
           />
           <Button
             size="small"
-            icon="calendar-arrow-right"
+            variant="secondary"
             label={TEXT.move}
             onPress={() => startMove(conflict.blockItem)}
+          />
+          <Button
+            size="small"
+            icon="refresh"
+            label={HOME_TEXT.agenda.replan}
+            onPress={() => {
+              const date = getWorkDate(conflict.blockItem.start, user);
+              navigation.navigate('PlanReview', { date, isReplan: true });
+            }}
           />
         </PromptCard>
       )}

@@ -5,7 +5,7 @@ import { ProgressBar } from '@Components/ProgressBar';
 import { HOME_TEXT } from '@Constants/Text/home';
 import { SPACING } from '@Constants/Theme';
 import { DAY_MS, formatDuration, MINUTE_MS, type ScheduleItem } from '@daylark/core';
-import { useSetBlockStatus } from '@Features/Events/useSetBlockStatus';
+import { useCompleteBlock } from '@Features/Events/useSetBlockStatus';
 import { useNow } from '@Hooks/useNow';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,7 +16,7 @@ type CurrentItemCardProps = { item: ScheduleItem; onOpen: (eventId: string) => v
 
 export function CurrentItemCard({ item, onOpen }: CurrentItemCardProps): ReactElement {
   const now = useNow();
-  const setBlockStatus = useSetBlockStatus();
+  const completeBlock = useCompleteBlock();
   const { block, color, start, end, allDay } = item;
   const hasProgress = !allDay && end - now <= DAY_MS;
 
@@ -36,7 +36,7 @@ export function CurrentItemCard({ item, onOpen }: CurrentItemCardProps): ReactEl
               size="small"
               icon="check"
               label={HOME_TEXT.agenda.markDone}
-              onPress={() => setBlockStatus(block, 'completed', HOME_TEXT.agenda.markedDone)}
+              onPress={() => completeBlock(block)}
             />
           )}
         </View>

@@ -10,6 +10,7 @@ import {
   WEEKDAY_NAMES,
 } from '@daylark/core';
 import { AwayPrompt } from '@Features/Events/AwayPrompt';
+import { useAllDayItems } from '@Features/Events/useAllDayItems';
 import { useStoredPlan } from '@Features/Planning/useStoredPlan';
 import { useNow } from '@Hooks/useNow';
 import { useRecords } from '@Hooks/useRecords';
@@ -48,17 +49,23 @@ export function DayOverview(): ReactElement {
   // A goal's evening window can put a proposed block after working hours.
   const hasUpcomingProposal = todayPlan.proposedBlocks.some(({ end }) => Date.parse(end) > now);
 
+  const isApproved = todayPlan.acceptedBlocks.length > 0;
+  const isAway = useAllDayItems(today).some(({ busy }) => busy);
+  const isAwayNextDay = useAllDayItems(nextDate).some(({ busy }) => busy);
+
   return (
     <>
       <FreeTimeCard
-        today={todayFreeTime}
-        nextDay={isAfterHours ? { ...nextFreeTime, name: nextDayName } : null}
+        today={{ ...todayFreeTime, isAway }}
+        nextDay={
+          isAfterHours ? { ...nextFreeTime, name: nextDayName, isAway: isAwayNextDay } : null
+        }
         onShare={() => navigation.navigate('Tabs', { screen: 'Share' })}
       />
-      {(!isAfterHours || hasUpcomingProposal) && (
+      {(hasUpcomingProposal || (!isAfterHours && !isApproved && !isAway)) && (
         <PlanBanner text={TEXT.today} date={today} storedPlan={todayPlan} />
       )}
-      {isAfterHours && (
+      {isAfterHours && !isAwayNextDay && (
         <PlanBanner text={TEXT.nextDay(nextDayName)} date={nextDate} storedPlan={nextPlan} />
       )}
       {awayQuestion && <AwayPrompt event={awayQuestion.event} />}

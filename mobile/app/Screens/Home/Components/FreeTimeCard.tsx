@@ -13,6 +13,7 @@ import {
   type FreeTime,
   getDurationMin,
   getWorkDay,
+  listUsableGaps,
   type TimeFormatOptions,
 } from '@daylark/core';
 import { useIsNarrowScreen } from '@Hooks/useIsNarrowScreen';
@@ -34,10 +35,12 @@ const MIN_DETAILS_WIDTH = 132;
 /** A longer range, which has both AM and PM, needs smaller text to fit a narrow screen. */
 const MAX_FULL_SIZE_RANGE_LENGTH = '10:00–11:00 AM'.length;
 
-type NextDay = FreeTime & { name: string };
+type Day = FreeTime & { isAway: boolean };
+
+type NextDay = Day & { name: string };
 
 type FreeTimeCardProps = {
-  today: FreeTime;
+  today: Day;
   /** Set after working hours, when it replaces today's details beside the ring. */
   nextDay: NextDay | null;
   onShare: () => void;
@@ -45,8 +48,12 @@ type FreeTimeCardProps = {
 
 type Headline = { label: string; value: string };
 
-function getTodayHeadline(freeTime: FreeTime, options: TimeFormatOptions): Headline {
+function getTodayHeadline(freeTime: Day, options: TimeFormatOptions): Headline {
+  if (freeTime.isAway) return { label: TEXT.restOfToday, value: TEXT.away };
   if (freeTime.freeMin === 0) return { label: TEXT.restOfToday, value: TEXT.fullyBooked };
+  if (listUsableGaps(freeTime.freeIntervals).length === 0) {
+    return { label: TEXT.restOfToday, value: TEXT.noSlot };
+  }
   const longestInterval = freeTime.freeIntervals.reduce((longest, interval) =>
     getDurationMin(interval) > getDurationMin(longest) ? interval : longest,
   );
@@ -54,7 +61,8 @@ function getTodayHeadline(freeTime: FreeTime, options: TimeFormatOptions): Headl
   return { label: TEXT.longestStretch, value };
 }
 
-function getNextDayHeadline({ freeMin, name }: NextDay): Headline {
+function getNextDayHeadline({ freeMin, name, isAway }: NextDay): Headline {
+  if (isAway) return { label: TEXT.dayOver, value: TEXT.awayNextDay(name) };
   const value =
     freeMin > 0 ? TEXT.freeNextDay(formatDuration(freeMin), name) : TEXT.bookedNextDay(name);
   return { label: TEXT.dayOver, value };

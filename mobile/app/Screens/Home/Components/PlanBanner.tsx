@@ -20,7 +20,7 @@ type PlanBannerProps = {
   storedPlan: StoredPlan;
 };
 
-function formatSummary(storedPlan: StoredPlan): string {
+export function formatPlanSummary(storedPlan: StoredPlan): string {
   const { proposedBlocks, proposedMin, acceptedBlocks, progress } = storedPlan;
   if (proposedBlocks.length > 0) {
     return TEXT.draftSummary(proposedBlocks.length, formatDuration(proposedMin));
@@ -51,7 +51,7 @@ export function PlanBanner({ text, date, storedPlan }: PlanBannerProps): ReactEl
           {isPending || isApproved ? text.draft : text.start}
         </AppText>
         <AppText variant="caption" color={detailColor}>
-          {formatSummary(storedPlan)}
+          {formatPlanSummary(storedPlan)}
         </AppText>
       </View>
       <Icon name="chevron-right" size={24} color={detailColor} />

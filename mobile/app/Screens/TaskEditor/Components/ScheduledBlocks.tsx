@@ -15,7 +15,10 @@ export function ScheduledBlocks({ taskId }: { taskId: string }): ReactNode {
   const setBlockStatus = useSetBlockStatus();
   const table = useRecordTable('block');
   const blocks = useMemo(
-    () => filterRecords(table, (block) => block.taskId === taskId && block.status === 'approved'),
+    () =>
+      filterRecords(table, (block) => block.taskId === taskId && block.status === 'approved').sort(
+        (first, second) => Date.parse(first.start) - Date.parse(second.start),
+      ),
     [table, taskId],
   );
 

@@ -10,19 +10,22 @@ import {
   getDueDate,
   getFollowingStartDate,
   INPUT_LIMITS,
+  isTaskSplittable,
   type Task,
 } from '@daylark/core';
 import { BoardField } from '@Features/Life/BoardField';
+import type { RemedyAction } from '@Features/Planning/remedyActions';
 import { ScheduleTaskSheet } from '@Features/Planning/ScheduleTaskSheet';
 import { useRecords } from '@Hooks/useRecords';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
 import { type ReactElement, useState } from 'react';
 
-import { useTaskForm } from '../hooks/useTaskForm';
+import { usePlannedTask, useTaskForm } from '../hooks/useTaskForm';
 import { DueFields } from './DueFields';
 import { GoalField } from './GoalField';
 import { ScheduledBlocks } from './ScheduledBlocks';
+import { TaskOutlook } from './TaskOutlook';
 
 type TaskFormProps = { task: Task | undefined; initialFields?: Partial<Task> };
 
@@ -31,6 +34,7 @@ const ESTIMATE_PRESETS_MIN = [15, 30, 60, 120];
 export function TaskForm({ task, initialFields }: TaskFormProps): ReactElement {
   const form = useTaskForm(task, initialFields);
   const { values, getFieldProps } = form;
+  const plannedTask = usePlannedTask(task, form);
   const { due, startDate } = values;
   const { timeZone } = useUser();
   const records = useRecords();
@@ -51,6 +55,11 @@ export function TaskForm({ task, initialFields }: TaskFormProps): ReactElement {
     const followsGoal = !task && values.boardId === getDefaultBoard(records).id;
     const goal = followsGoal && goalId ? records.goal.get(goalId) : undefined;
     form.setFields({ goalId, boardId: goal?.boardId ?? values.boardId });
+  }
+
+  function applyRemedy({ fields, edits }: RemedyAction): void {
+    if (fields) return form.setFields(fields);
+    void form.validateValues().then((isValid) => isValid && form.submitWith(...edits));
   }
 
   return (
@@ -93,6 +102,25 @@ export function TaskForm({ task, initialFields }: TaskFormProps): ReactElement {
         {...getFieldProps('estimateMin')}
       />
       <DueFields {...getFieldProps('due')} onChange={changeDue} />
+      <TaskOutlook task={plannedTask} onRemedy={applyRemedy} />
+      {isTaskSplittable({ ...values, isSingleSession: false }) && (
+        <SwitchRow
+          icon="timer-sand"
+          title={TEXT.singleSession}
+          subtitle={values.isSingleSession ? TEXT.singleSessionOn : TEXT.singleSessionOff}
+          value={values.isSingleSession}
+          onChange={(isSingleSession) => form.setFields({ isSingleSession })}
+        />
+      )}
+      {due !== null && (
+        <SwitchRow
+          icon="flag-checkered"
+          title={TEXT.hardDeadline}
+          subtitle={TEXT.hardDeadlineHint}
+          value={values.hasHardDeadline}
+          onChange={(hasHardDeadline) => form.setFields({ hasHardDeadline })}
+        />
+      )}
       <DateField
         clearable
         label={TEXT.startDate}
@@ -112,7 +140,7 @@ export function TaskForm({ task, initialFields }: TaskFormProps): ReactElement {
         value={values.notes ?? ''}
       />
       <ScheduleTaskSheet
-        task={{ id: form.id, ...values }}
+        task={{ ...plannedTask, title: values.title }}
         visible={isScheduling}
         onClose={() => setIsScheduling(false)}
         onSubmit={form.submitWith}

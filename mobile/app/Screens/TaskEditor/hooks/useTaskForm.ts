@@ -1,11 +1,28 @@
 import { type EditorForm, useEditorForm } from '@Components/Editor/useEditorForm';
 import { TASK_EDITOR_TEXT } from '@Constants/Text/editors';
-import { getDefaultBoard, type Task, taskSchema } from '@daylark/core';
+import {
+  DEFAULT_TASK_ESTIMATE_MIN,
+  getDefaultBoard,
+  type Task,
+  taskSchema,
+  toInstant,
+} from '@daylark/core';
+import { useNow } from '@Hooks/useNow';
 import { useRecords } from '@Hooks/useRecords';
+import { useMemo } from 'react';
 
 type TaskValues = Pick<
   Task,
-  'title' | 'notes' | 'due' | 'startDate' | 'estimateMin' | 'boardId' | 'goalId' | 'status'
+  | 'title'
+  | 'notes'
+  | 'due'
+  | 'startDate'
+  | 'estimateMin'
+  | 'boardId'
+  | 'goalId'
+  | 'status'
+  | 'isSingleSession'
+  | 'hasHardDeadline'
 >;
 
 export function useTaskForm(
@@ -22,7 +39,9 @@ export function useTaskForm(
       notes: source.notes ?? null,
       due: source.due ?? null,
       startDate: source.startDate ?? null,
-      estimateMin: source.estimateMin ?? null,
+      estimateMin: source.estimateMin ?? (task ? null : DEFAULT_TASK_ESTIMATE_MIN),
+      isSingleSession: source.isSingleSession ?? false,
+      hasHardDeadline: source.hasHardDeadline ?? false,
       boardId: source.boardId ?? getDefaultBoard(records).id,
       goalId: source.goalId ?? null,
       status: source.status ?? 'todo',
@@ -32,4 +51,49 @@ export function useTaskForm(
     toUpdateEdit: (id, fields) => ({ type: 'updateTask', id, fields }),
     savedText: TASK_EDITOR_TEXT.saved,
   });
+}
+
+/** The task as the planner would see it after a save. Typing a title or notes keeps its identity. */
+export function usePlannedTask(
+  task: Task | undefined,
+  { id, values }: EditorForm<TaskValues>,
+): Task {
+  const now = useNow();
+  const { due, startDate, estimateMin, isSingleSession, hasHardDeadline } = values;
+  const { boardId, goalId, status } = values;
+  return useMemo(
+    () => ({
+      title: '',
+      notes: null,
+      sourceImportId: null,
+      eventId: null,
+      createdAt: toInstant(now),
+      completedAt: null,
+      ...task,
+      ...{
+        id,
+        due,
+        startDate,
+        estimateMin,
+        isSingleSession,
+        hasHardDeadline,
+        boardId,
+        goalId,
+        status,
+      },
+    }),
+    [
+      task,
+      now,
+      id,
+      due,
+      startDate,
+      estimateMin,
+      isSingleSession,
+      hasHardDeadline,
+      boardId,
+      goalId,
+      status,
+    ],
+  );
 }

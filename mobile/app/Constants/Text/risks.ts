@@ -1,0 +1,44 @@
+import { formatCount, formatDuration, truncateText } from '@daylark/core';
+
+const MAX_TITLE_LENGTH = 32;
+
+export const RISK_TEXT = {
+  title: (title: string): string => `${truncateText(title, MAX_TITLE_LENGTH)} won’t fit`,
+  lateTitle: (title: string): string =>
+    `${truncateText(title, MAX_TITLE_LENGTH)} is booked too late`,
+  unnamedTask: 'This task',
+  shortfall: (remainingMin: number, availableMin: number, limit: string): string =>
+    availableMin > 0
+      ? `${formatDuration(remainingMin)} left, ${formatDuration(availableMin)} free ${limit}`
+      : `${formatDuration(remainingMin)} left, no free time that fits ${limit}`,
+  bookedLate: (due: string): string => `It’s due ${due}, and a session ends after that`,
+  today: 'today',
+  byEndOf: (day: string): string => `by the end of ${day}`,
+  before: (time: string): string => `before ${time}`,
+  makeRoom: 'Make room',
+  makeRoomLabel: (title: string): string => `Make room for ${title}`,
+  changeDue: 'Change due date',
+  openTask: 'Open task',
+  intro: 'Any one of these puts it back on track.',
+  noRemedy: 'No single change is enough. Move or drop something else, or trim this task.',
+  applied: 'Back on track',
+  remedies: {
+    dayOff: (duration: string): string => `Use ${duration} of a day off`,
+    releaseHolds: (count: number): string => `Release ${formatCount(count, 'hold')}`,
+    releaseHoldsHint: 'The times that you offered can be planned again.',
+    liftCap: 'Lift your daily limit',
+    liftCapHint: 'Turns off “Plan at most” in Settings.',
+    unschedule: 'Plan it again',
+    unscheduleHint: 'Frees its sessions, so your daily plans can fit it in earlier.',
+    allowSplitting: 'Split it into sessions',
+    allowSplittingHint: 'Turns off “In one sitting”.',
+    clearStartDate: 'Start right away',
+    clearStartDateHint: 'Clears its start date.',
+    changeDue: (due: string): string => `Make it due ${due}`,
+    reduceEstimate: (duration: string): string => `Trim it to ${duration}`,
+  },
+  eventWarning: (title: string, otherCount: number): string => {
+    const others = otherCount > 0 ? ` and ${formatCount(otherCount, 'other task')}` : '';
+    return `With this event, “${truncateText(title, MAX_TITLE_LENGTH)}”${others} can’t be finished in time.`;
+  },
+} as const;
