@@ -16,6 +16,8 @@ const GAP_CANDIDATE_LIMIT = 10;
 const GAP_NODE_LIMIT = 80;
 const SEARCH_NODE_LIMIT = 12_000;
 const REPAIR_NODE_LIMIT = 3_000;
+/** With more items than this beyond all capacity, a search would change little. */
+const MAX_REPAIRED_EXCESS_COUNT = 20;
 
 /** `gaps` are in time order, and `capMins` holds each day's cap by `dayIndex`. */
 export type Supply = { gaps: readonly Gap[]; capMins: readonly number[] };
@@ -193,19 +195,19 @@ export function admitItems(items: readonly WorkItem[], supply: Supply): Admissio
     pieces.reduce((sum, { durationMin }) => sum + durationMin, 0);
   const isPossible = (item: WorkItem): boolean =>
     sumMinutes(emptyPacking.findPieces(item)) === item.durationMin;
-  const isWithinAllBounds = items.every((item, index) => {
-    if (!isWithinBound(item, index) || !isPossible(item)) return false;
+  const excessCount = items.filter((item, index) => {
+    if (!isWithinBound(item, index)) return true;
     spanMin += getMinimumSpan(item);
-    return true;
-  });
-  if (isWithinAllBounds) {
+    return false;
+  }).length;
+  if (excessCount === 0 && items.every(isPossible)) {
     const { pieces, leftovers } = searchPacking(items, supply, SEARCH_NODE_LIMIT);
     if (leftovers.length === 0) return { pieces, availableMins };
   }
 
   const admittedItems: WorkItem[] = [];
   let packing = new EarliestPacking(supply, []);
-  let remainingNodeCount = SEARCH_NODE_LIMIT;
+  let remainingNodeCount = excessCount > MAX_REPAIRED_EXCESS_COUNT ? 0 : SEARCH_NODE_LIMIT;
   spanMin = 0;
   items.forEach((item, index) => {
     const pieces = packing.findPieces(item);
