@@ -15,7 +15,7 @@ test('a fresh account replaces the sample and opens at Home', async ({ page, ope
   await page.getByRole('button', { name: 'Dev tools' }).click();
   await page.getByRole('button', { name: 'Start a fresh account' }).click();
 
-  await expect(page.getByText('Nothing due today')).toBeVisible();
+  await expect(page.getByText('Nothing due in the next 7 days')).toBeVisible();
   await expect(page.getByRole('complementary', { name: 'Dev panel' })).toBeHidden();
 });
 
@@ -82,6 +82,6 @@ test.describe('on a wide window', () => {
     await page.getByRole('button', { name: 'Open the link' }).first().click();
     await page.getByRole('link').click();
 
-    await expect(app.getByText('Nothing due today')).toBeVisible();
+    await expect(app.getByText('Nothing due in the next 7 days')).toBeVisible();
   });
 });

@@ -176,7 +176,7 @@ test.describe('They picked this', () => {
         ['Meeting with Sam', '2027-05-13T14:00:00.000Z', '2027-05-13T14:30:00.000Z'],
       ]);
     await clickButton(page, 'Done');
-    await expect(getHeading(page, 'Daylark')).toBeVisible();
+    await expect(getHeading(page, 'Due soon')).toBeVisible();
     await expect(getButtonContaining(page, 'Discard')).toHaveCount(0);
   });
 

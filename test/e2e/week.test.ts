@@ -75,5 +75,5 @@ test('Home labels a day off, and an all-day event opens with its away switch', a
   await expect(page.getByText('Day off')).toBeVisible();
   await getButtonContaining(page, 'Design fair').click();
   await page.getByRole('switch', { name: 'I’m away' }).click();
-  await expect(page.getByText('Fully booked')).toBeAttached();
+  await expect(page.getByText('You’re away')).toBeAttached();
 });

@@ -40,9 +40,16 @@ function createTaskMoveEdits(
 ): UndoableEdits {
   const todoEdit = createTaskStatusEdit(task.id, 'todo');
   const doneEdit = createTaskStatusEdit(task.id, 'done');
-  if (column === 'done') return { edits: [doneEdit], undoEdits: [todoEdit] };
-
   const blocks = filterRecords(records.block, ({ taskId }) => taskId === task.id);
+  if (column === 'done') {
+    // Finishing the task can complete a session that had ended unmarked.
+    const missEdits = blocks
+      .filter(
+        ({ status, end }) => ['approved', 'missed'].includes(status) && Date.parse(end) <= now,
+      )
+      .map(({ id }): Edit => ({ type: 'updateBlock', id, fields: { status: 'missed' } }));
+    return { edits: [doneEdit], undoEdits: [todoEdit, ...missEdits] };
+  }
   if (task.status !== 'done') return { ...createUnscheduleEdits(blocks, now), edits: [todoEdit] };
   // Reopening restores the task's released blocks, so a second edit unschedules it.
   return { edits: blocks.length > 0 ? [todoEdit, todoEdit] : [todoEdit], undoEdits: [doneEdit] };

@@ -2,6 +2,11 @@ import { formatCount, formatDuration, truncateText } from '@daylark/core';
 
 const MAX_TITLE_LENGTH = 32;
 
+function formatTasks(title: string, otherCount: number): string {
+  const others = otherCount > 0 ? ` and ${formatCount(otherCount, 'other task')}` : '';
+  return `“${truncateText(title, MAX_TITLE_LENGTH)}”${others}`;
+}
+
 export const RISK_TEXT = {
   title: (title: string): string => `${truncateText(title, MAX_TITLE_LENGTH)} won’t fit`,
   lateTitle: (title: string): string =>
@@ -28,8 +33,7 @@ export const RISK_TEXT = {
     releaseHoldsHint: 'The times that you offered can be planned again.',
     liftCap: 'Lift your daily limit',
     liftCapHint: 'Turns off “Plan at most” in Settings.',
-    unschedule: 'Plan it again',
-    unscheduleHint: 'Frees its sessions, so your daily plans can fit it in earlier.',
+    reschedule: 'Book it earlier',
     allowSplitting: 'Split it into sessions',
     allowSplittingHint: 'Turns off “In one sitting”.',
     clearStartDate: 'Start right away',
@@ -37,8 +41,8 @@ export const RISK_TEXT = {
     changeDue: (due: string): string => `Make it due ${due}`,
     reduceEstimate: (duration: string): string => `Trim it to ${duration}`,
   },
-  eventWarning: (title: string, otherCount: number): string => {
-    const others = otherCount > 0 ? ` and ${formatCount(otherCount, 'other task')}` : '';
-    return `With this event, “${truncateText(title, MAX_TITLE_LENGTH)}”${others} can’t be finished in time.`;
-  },
+  eventWarning: (title: string, otherCount: number): string =>
+    `With this event, ${formatTasks(title, otherCount)} can’t be finished in time.`,
+  holdWarning: (title: string, otherCount: number): string =>
+    `With these times held, ${formatTasks(title, otherCount)} won’t fit`,
 } as const;

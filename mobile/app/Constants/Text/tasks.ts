@@ -1,4 +1,5 @@
 import { formatDuration, type SessionPosition } from '@daylark/core';
+import { preventLineBreaks } from '@Utils/preventLineBreaks';
 
 export const TASKS_TEXT = {
   due: (when: string): string => `Due ${when}`,
@@ -13,7 +14,8 @@ export const TASKS_TEXT = {
   session: ({ sessionNumber, sessionCount }: SessionPosition): string =>
     sessionCount ? `Session ${sessionNumber} of ${sessionCount}` : `Session ${sessionNumber}`,
   leftAfter: (minutes: number): string => `${formatDuration(minutes)} left after this`,
-  sessionDone: (minutes: number): string => `Session done · ${formatDuration(minutes)} left`,
+  sessionDone: (minutes: number): string =>
+    `Session done · ${preventLineBreaks(`${formatDuration(minutes)} left`)}`,
   outlook: { onTrack: 'On track', atRisk: 'Won’t fit', overdue: 'Overdue', unknown: 'No estimate' },
   all: {
     title: 'All tasks',

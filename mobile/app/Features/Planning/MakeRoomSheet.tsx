@@ -29,8 +29,8 @@ export function MakeRoomSheet(props: MakeRoomSheetProps): ReactElement {
   const actions = useMemo(
     () =>
       isReady && visible
-        ? listRemedies(records, { taskId: task.id, now }).map((remedy) =>
-            toRemedyAction(remedy, { records, task, today }),
+        ? listRemedies(records, { taskId: task.id, now }).flatMap(
+            (remedy) => toRemedyAction(remedy, { records, task, today, now }) ?? [],
           )
         : null,
     [isReady, visible, records, task, now, today],

@@ -14,6 +14,7 @@ import {
 } from '@daylark/core';
 import { useSubmitWithUndo } from '@Features/Life/hooks/useSubmitWithUndo';
 import { formatDue } from '@Features/Tasks/formatDue';
+import { useIsNarrowScreen } from '@Hooks/useIsNarrowScreen';
 import { useRecords } from '@Hooks/useRecords';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
@@ -24,6 +25,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { MakeRoomSheet } from './MakeRoomSheet';
 import type { RemedyAction } from './remedyActions';
+
+const ICON_SIZE = 24;
+const ICON_GAP = 10;
 
 type TaskRiskCardProps = {
   risk: TaskRisk;
@@ -44,6 +48,7 @@ export function TaskRiskCard({ risk, editor }: TaskRiskCardProps): ReactElement 
   const navigation = useNavigation<RootNavigation>();
   const storedRecords = useRecords();
   const user = useUser();
+  const isNarrow = useIsNarrowScreen();
   const today = useToday();
   const submitWithUndo = useSubmitWithUndo();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -57,13 +62,13 @@ export function TaskRiskCard({ risk, editor }: TaskRiskCardProps): ReactElement 
 
   return (
     <Card color="warning" label={title} style={styles.card}>
-      <Icon name="alert-outline" size={24} color="warning" />
+      <Icon name="alert-outline" size={ICON_SIZE} color="warning" />
       <View style={styles.content}>
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="caption" color="textMuted">
           {summary}
         </AppText>
-        <View style={styles.actions}>
+        <View style={[styles.actions, isNarrow && styles.wideActions]}>
           <Button
             size="small"
             label={TEXT.makeRoom}
@@ -93,7 +98,13 @@ export function TaskRiskCard({ risk, editor }: TaskRiskCardProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'flex-start', gap: 10, paddingBottom: SPACING.sm },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: ICON_GAP,
+    paddingBottom: SPACING.sm,
+  },
+  wideActions: { marginLeft: -ICON_SIZE - ICON_GAP },
   content: { flex: 1, gap: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, marginTop: SPACING.xs },
 });

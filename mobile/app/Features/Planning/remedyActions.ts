@@ -5,7 +5,9 @@ import {
   formatDuration,
   getDurationMin,
   getUser,
+  type Interval,
   type LocalDate,
+  proposeTaskSessions,
   type RecordSet,
   type Remedy,
   selectByField,
@@ -26,7 +28,7 @@ export type RemedyFields = Partial<
 /** `fields` is set when the remedy changes nothing but the task. */
 export type RemedyAction = UndoableEdits & { option: OptionContent; fields?: RemedyFields };
 
-type RemedyContext = { records: RecordSet; task: Task; today: LocalDate };
+type RemedyContext = { records: RecordSet; task: Task; today: LocalDate; now: number };
 
 function createBlockEdits(
   blocks: readonly { id: string }[],
@@ -46,12 +48,14 @@ function createFieldAction(task: Task, fields: RemedyFields, option: OptionConte
   };
 }
 
-/** The row that offers `remedy`, with the edits that apply and undo it. */
+/** The row that offers `remedy`, with the edits that apply and undo it; null if it has none. */
 export function toRemedyAction(
   remedy: Remedy,
-  { records, task, today }: RemedyContext,
-): RemedyAction {
+  { records, task, today, now }: RemedyContext,
+): RemedyAction | null {
   const user = getUser(records);
+  const formatSessions = (sessions: readonly Interval[]): string =>
+    sessions.map((session) => formatSlot(session, today, user)).join('\n');
   switch (remedy.type) {
     case 'useDayOff': {
       const { sessions } = remedy;
@@ -61,7 +65,7 @@ export function toRemedyAction(
         option: {
           icon: 'calendar-weekend-outline',
           label: TEXT.dayOff(formatDuration(totalMin)),
-          subtitle: sessions.map((session) => formatSlot(session, today, user)).join('\n'),
+          subtitle: formatSessions(sessions),
         },
         edits: [edit],
         undoEdits: createBlockEdits(edit.fields.blocks, 'dismissed'),
@@ -99,10 +103,16 @@ export function toRemedyAction(
       const blocks = selectByField(records.block, 'taskId', [task.id]).filter(
         ({ status }) => status === 'approved',
       );
+      const sessions = proposeTaskSessions(records, { task, now });
+      if (sessions.length === 0 || sessions.some(({ isAfterDue }) => isAfterDue)) return null;
+      const edit = createScheduleEdit({ taskId: task.id }, sessions);
       return {
-        option: { icon: 'refresh', label: TEXT.unschedule, subtitle: TEXT.unscheduleHint },
-        edits: createBlockEdits(blocks, 'dismissed'),
-        undoEdits: createBlockEdits(blocks, 'approved'),
+        option: { icon: 'refresh', label: TEXT.reschedule, subtitle: formatSessions(sessions) },
+        edits: [edit],
+        undoEdits: [
+          ...createBlockEdits(edit.fields.blocks, 'dismissed'),
+          ...createBlockEdits(blocks, 'approved'),
+        ],
       };
     }
     case 'allowSplitting':

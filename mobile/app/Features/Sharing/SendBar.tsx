@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { actionStyles } from './actionStyles';
 import { CheckStatus } from './CheckStatus';
 import { HoldLine } from './HoldLine';
+import { HoldRiskLine } from './HoldRiskLine';
 import { useCalendarCheck } from './hooks/useCalendarCheck';
 import { useMessageDraft } from './hooks/useMessageDraft';
 import { useSendMessage } from './hooks/useSendMessage';
@@ -76,6 +77,7 @@ export function SendBar({
       ) : (
         <HoldLine selectedSlots={selectedSlots} holdsSlots={draft.settings.holdsSlots} />
       )}
+      {!isEmpty && <HoldRiskLine selection={selection} settings={draft.settings} />}
       {!isEmpty && <LinkLine draft={draft} />}
       <View style={actionStyles.row}>
         <PreviewButton selectedCount={selectedSlots.length} onPress={openPreview} />

@@ -67,7 +67,7 @@ export const TaskRow = memo(function TaskRow({
   const today = useToday();
   const area = getItemArea({ area: useRecordTable('area'), board: useRecordTable('board') }, task);
   const missedBlock = block?.status === 'missed' ? block : undefined;
-  const setTaskDone = useSetTaskDone(task.id, missedBlock);
+  const setTaskDone = useSetTaskDone(task.id);
 
   const isDone = task.status === 'done';
   const isOverdue = isTaskOverdue(task, { now, timeZone: user.timeZone });

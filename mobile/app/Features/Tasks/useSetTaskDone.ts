@@ -1,33 +1,27 @@
 import { TASKS_TEXT } from '@Constants/Text/tasks';
-import type { Block, Edit } from '@daylark/core';
+import { createColumnMoveEdits, createTaskStatusEdit } from '@daylark/core';
+import { useClient } from '@Hooks/useClient';
+import { useServices } from '@Hooks/useServices';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
 import { showNotice } from '@Utils/showNotice';
 
-/**
- * Finishes or reopens a task, and `missedBlock` with it, so that a task ticked off late counts in
- * its plan. Finishing shows a notice with Undo.
- */
-export function useSetTaskDone(taskId: string, missedBlock?: Block): (isDone: boolean) => void {
+/** Finishes or reopens a task. Finishing shows a notice with Undo. */
+export function useSetTaskDone(taskId: string): (isDone: boolean) => void {
+  const { store } = useClient();
+  const { clock } = useServices();
   const submitEdit = useSubmitEdit();
 
-  function submitStatus(isDone: boolean): boolean {
-    const edits: Edit[] = [
-      { type: 'updateTask', id: taskId, fields: { status: isDone ? 'done' : 'todo' } },
-    ];
-    if (missedBlock) {
-      const status = isDone ? 'completed' : 'missed';
-      edits.push({ type: 'updateBlock', id: missedBlock.id, fields: { status } });
-    }
-    return submitEdit(edits);
-  }
-
   return (isDone) => {
-    if (!submitStatus(isDone) || !isDone) return;
+    const { records } = store.getState().replica;
+    const task = records.task.get(taskId);
+    if (!task || !isDone) return void submitEdit(createTaskStatusEdit(taskId, 'todo'));
+    const move = createColumnMoveEdits(records, task, { column: 'done', now: clock.now() });
+    if (!submitEdit(move.edits)) return;
     showNotice({
       text: TASKS_TEXT.done,
       tone: 'success',
       actionLabel: TASKS_TEXT.undo,
-      onAction: () => submitStatus(false),
+      onAction: () => submitEdit(move.undoEdits),
     });
   };
 }

@@ -39,6 +39,14 @@ function formatEntries({ entries }) {
 }
 
 describe('buildWidgetSnapshot', () => {
+  test('says what is left of a long task after its session', () => {
+    const snapshot = buildSnapshot(
+      { task: [{ ...task, estimateMin: 240 }], block: [block] },
+      '10:15',
+    );
+    expect(snapshot.entries[0].title).toBe('Essay · 3h left after this');
+  });
+
   test('words every state through tomorrow, and then becomes out of date', () => {
     const event = [
       buildEvent({ title: 'Dinner', ...buildInstantRange('19:00-21:00', '2027-05-12') }),

@@ -106,3 +106,21 @@ it('saves a drafted task although a similar one was added before Confirm', async
 
   expect((await account.getRecords()).task.get(draft.id)?.title).toBe('Finish the slides');
 });
+
+it('counts a missed task and no finished session as left today', async () => {
+  const account = await createAssistantAccount(server);
+  const createBlock = async (taskId: string, hour: number) => {
+    const id = randomUUID();
+    const blocks = [{ id, start: `2027-05-11T${hour}:00:00Z`, end: `2027-05-11T${hour}:30:00Z` }];
+    await account.createRecord('/v1/blocks', { id, taskId, blocks });
+    return id;
+  };
+  await createBlock(await account.createTask('Logo', 30, '2027-05-28'), 10);
+  const sessionId = await createBlock(await account.createTask('Essay', 300, '2027-05-28'), 15);
+  await account.client.patch(`/v1/blocks/${sessionId}`).send({ status: 'completed' }).expect(200);
+  server.clock.setTime('2027-05-11T12:00:00Z');
+
+  expect((await account.requestDraft('what’s left today')).payload.items).toMatchObject([
+    { kind: 'task', title: 'Logo' },
+  ]);
+});

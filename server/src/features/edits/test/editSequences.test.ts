@@ -1,4 +1,4 @@
-import type { RecordSet } from '@daylark/core';
+import { getTaskProgress, type RecordSet } from '@daylark/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
