@@ -8,6 +8,7 @@ export * from './life/index.ts';
 export * from './offers/index.ts';
 export * from './planning/index.ts';
 export * from './records/index.ts';
+export * from './repeats/index.ts';
 export * from './schemas/index.ts';
 export * from './sharing/index.ts';
 export * from './text/index.ts';

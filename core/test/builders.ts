@@ -111,6 +111,8 @@ export const buildEvent = createBuilder<'event'>({
   busy: true,
   source: 'app',
   isRecurring: false,
+  seriesId: null,
+  seriesDate: null,
   hasAttendees: false,
   readOnlyReason: null,
   writeStatus: 'synced',

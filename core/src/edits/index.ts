@@ -2,6 +2,7 @@ export * from './addEditBase.ts';
 export * from './applyEdit.ts';
 export * from './defaults.ts';
 export * from './defineEdit.ts';
+export { createSeriesUndoEdit } from './definitions/seriesEdits.ts';
 export * from './editContext.ts';
 export * from './registry.ts';
 export { type ShownBlock, toShownBlock } from './rules/approval.ts';
@@ -12,5 +13,6 @@ export { getSettledStatus, updateOverriddenEdit } from './rules/eventConflicts.t
 export * from './rules/eventPermissions.ts';
 export { insertEvent } from './rules/events.ts';
 export { closeOfferOfEvent } from './rules/offers.ts';
+export { getSeriesHorizon, saveSeries } from './rules/series.ts';
 export { insertTask, syncTasksWithEvent } from './rules/tasks.ts';
 export * from './toHttpRequest.ts';

@@ -6,12 +6,14 @@ import { eventEdits } from './definitions/eventEdits.ts';
 import { goalEdits } from './definitions/goalEdits.ts';
 import { offerEdits } from './definitions/offerEdits.ts';
 import { planEdits } from './definitions/planEdits.ts';
+import { seriesEdits } from './definitions/seriesEdits.ts';
 import { settingsEdits } from './definitions/settingsEdits.ts';
 import { taskEdits } from './definitions/taskEdits.ts';
 
 export const EDIT_DEFINITIONS = {
   ...settingsEdits,
   ...eventEdits,
+  ...seriesEdits,
   ...areaEdits,
   ...boardEdits,
   ...goalEdits,

@@ -1,4 +1,4 @@
-import { getWeekday } from '../time/dates.ts';
+import { getDayOfMonth, getWeekday } from '../time/dates.ts';
 import { type LocalDate, type Weekday, WEEKDAYS } from '../time/types.ts';
 import { getMatchSpan, type RecurrenceMention, type Repeat } from './mention.ts';
 import { globalRegex } from './regex.ts';
@@ -68,6 +68,16 @@ export function recognizeRepeats(text: string): RecurrenceMention[] {
   }));
 }
 
+const SHORTEST_MONTH_LENGTH = 28;
+
+/** RFC 5545 skips a month that lacks the date; these parts take that month's last day instead. */
+function formatMonthEndParts({ frequency }: Repeat, firstDate: LocalDate): string | false {
+  if (frequency === 'YEARLY') return firstDate.endsWith('-02-29') && 'BYMONTH=2;BYMONTHDAY=-1';
+  const day = getDayOfMonth(firstDate);
+  if (frequency !== 'MONTHLY' || day <= SHORTEST_MONTH_LENGTH) return false;
+  return day === 31 ? 'BYMONTHDAY=-1' : `BYMONTHDAY=28,29${day === 30 ? ',30' : ''};BYSETPOS=-1`;
+}
+
 /**
  * The RFC 5545 rule of a series that starts on `firstDate`. `until` is a date for a series of
  * dates, and otherwise a UTC instant.
@@ -80,6 +90,7 @@ export function formatRecurrenceRule(repeat: Repeat, firstDate: LocalDate, until
     `FREQ=${frequency}`,
     interval > 1 && `INTERVAL=${interval}`,
     frequency === 'WEEKLY' && `BYDAY=${dayCodes.join(',')}`,
+    formatMonthEndParts(repeat, firstDate),
     until && `UNTIL=${until.replace(/[-:]|\.\d+/g, '')}`,
   ]
     .filter(Boolean)

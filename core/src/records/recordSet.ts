@@ -5,6 +5,7 @@ import type { Entitlement } from '../schemas/entities/entitlement.ts';
 import type { Area, Board, Goal, Task } from '../schemas/entities/life.ts';
 import type { SlotOffer } from '../schemas/entities/offer.ts';
 import type { Block, DailyPlan } from '../schemas/entities/plan.ts';
+import type { EventSeries } from '../schemas/entities/series.ts';
 import type { User } from '../schemas/entities/user.ts';
 import { getTableForRead, PartialTable } from './partialTable.ts';
 
@@ -13,6 +14,7 @@ export type EntityMap = {
   user: User;
   calendarAccount: CalendarAccount;
   calendar: Calendar;
+  eventSeries: EventSeries;
   event: CalendarEvent;
   area: Area;
   board: Board;
@@ -44,6 +46,7 @@ export const EMPTY_RECORD_SET: RecordSet = {
   user: new Map(),
   calendarAccount: new Map(),
   calendar: new Map(),
+  eventSeries: new Map(),
   event: new Map(),
   area: new Map(),
   board: new Map(),

@@ -1,4 +1,4 @@
-import { string, type TestContext, type ValidationError } from 'yup';
+import { array, string, type TestContext, type ValidationError } from 'yup';
 
 import { isLocalDate } from '../time/index.ts';
 import { INPUT_LIMITS } from './limits.ts';
@@ -11,7 +11,8 @@ import {
   idSchema,
   titleSchema,
 } from './primitives.ts';
-import { dateOrInstantSchema } from './timeSchemas.ts';
+import { recurrenceSchema, scopeSchema, seriesSchema } from './seriesSchemas.ts';
+import { dateOrInstantSchema, localDateSchema } from './timeSchemas.ts';
 
 export const END_BEFORE_START_MESSAGE = 'The end must be after the start.';
 
@@ -33,6 +34,7 @@ const eventShape = {
   calendarId: idSchema,
   location: createOptionalTextSchema(INPUT_LIMITS.locationLength),
   busy: booleanSchema,
+  recurrence: recurrenceSchema,
 };
 
 /** An omitted `allDay` follows the form of `start`. */
@@ -79,10 +81,28 @@ const eventBaseSchema = createObjectSchema({
 export const eventUpdateSchema = createObjectSchema({
   ...eventShape,
   base: eventBaseSchema.default(undefined),
+  scope: scopeSchema,
 }).partial();
 
 /** A checksum replaces `base`, since a DELETE's fields are in its URL, which proxies log. */
-export const eventDeletionSchema = createObjectSchema({ baseChecksum: createStringSchema() });
+export const eventDeletionSchema = createObjectSchema({
+  baseChecksum: createStringSchema(),
+  scope: scopeSchema,
+});
+
+/** `occurrences` holds the events whose fields `series` does not give. */
+export const seriesRestorationSchema = createObjectSchema({
+  series: seriesSchema.required(),
+  occurrences: array(
+    createObjectSchema({
+      seriesDate: localDateSchema.required(),
+      fields: eventSchema.required(),
+    }).required(),
+  )
+    .required()
+    .max(INPUT_LIMITS.occurrencesPerEdit),
+  baseChecksum: createStringSchema().required(),
+});
 
 export const eventWriteResolutionSchema = createObjectSchema({
   action: createEnumSchema(['retry', 'discard', 'acknowledge', 'reapply']).required(

@@ -51,6 +51,10 @@ export const INPUT_LIMITS = {
   minNoticeMin: { min: 0, max: 30 * 24 * 60 },
   maxBookingsPerDay: { min: 1, max: 24 * 60 },
   hourRangesPerDay: 8,
+  ruleLength: 200,
+  occurrenceDays: 366,
+  occurrencesPerEdit: 5000,
+  segmentsPerSeries: 200,
   syncMonthsBack: 3,
   syncMonthsAhead: 12,
 } as const;

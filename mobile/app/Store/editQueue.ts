@@ -52,7 +52,8 @@ export function createQueuedEdit(input: QueuedEditInput): QueuedEdit {
 
 /** Lark's Confirm and its editor create a record under one id, so the later one updates it. */
 export function toUpdateEdit({ type, id, fields }: Edit): Edit | null {
-  if (type === 'createEvent') return { type: 'updateEvent', id, fields };
+  if (type === 'createEvent')
+    return { type: 'updateEvent', id, fields: { ...fields, scope: 'all' } };
   return type === 'createTask' ? { type: 'updateTask', id, fields } : null;
 }
 

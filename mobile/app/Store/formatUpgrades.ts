@@ -55,6 +55,8 @@ const VERSION_2_STEPS: UpgradeStep[] = [
   { upgradePreferences: removeShareSettings },
   addField('task', 'eventId', findPreparedEventId),
   addField('bookingLink', 'maxBookingsPerDay', () => null),
+  addField('event', 'seriesId', () => null),
+  addField('event', 'seriesDate', () => null),
 ];
 
 /** The list at index n upgrades version n + 1. The steps of a released version never change. */

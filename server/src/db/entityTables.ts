@@ -8,6 +8,7 @@ import { areas, boards, goals, tasks } from '../features/life/tables.ts';
 import { slotOffers } from '../features/offers/tables.ts';
 import { blocks, dailyPlans } from '../features/planning/tables.ts';
 import { entitlements } from '../features/pro/tables.ts';
+import { eventSeries } from '../features/repeats/tables.ts';
 import { users } from '../features/users/tables.ts';
 
 type SyncedTable = PgTable & { id: PgColumn; version: PgColumn; userId?: PgColumn };
@@ -39,6 +40,7 @@ export const ENTITY_TABLES: { [Entity in EntityName]: EntityTable<keyof EntityMa
   ]),
   calendarAccount: defineEntityTable(calendarAccounts, ['version']),
   calendar: defineEntityTable(calendars, ['version', 'userId']),
+  eventSeries: defineEntityTable(eventSeries, ['version', 'userId']),
   event: defineEntityTable(events, ['version', 'userId']),
   area: defineEntityTable(areas, ['version']),
   board: defineEntityTable(boards, ['version', 'userId']),

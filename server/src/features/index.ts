@@ -14,6 +14,7 @@ import { importsFeature } from './imports/index.ts';
 import { legalFeature } from './legal/index.ts';
 import { planningFeature } from './planning/index.ts';
 import { proFeature } from './pro/index.ts';
+import { repeatsFeature } from './repeats/index.ts';
 import { speechFeature } from './speech/index.ts';
 
 export const FEATURES: readonly Feature[] = [
@@ -23,6 +24,7 @@ export const FEATURES: readonly Feature[] = [
   authFeature,
   changesFeature,
   editsFeature,
+  repeatsFeature,
   planningFeature,
   calendarSyncFeature,
   deviceCalendarsFeature,

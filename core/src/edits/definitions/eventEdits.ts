@@ -1,4 +1,5 @@
 import { type EventChanges, mergeEventFields } from '../../records/index.ts';
+import { findSeriesMember, getMemberRule } from '../../repeats/index.ts';
 import {
   type CalendarEvent,
   DomainError,
@@ -10,6 +11,7 @@ import {
   eventWriteResolutionSchema,
   isDeletedAtProvider,
   parseInput,
+  type SeriesScope,
 } from '../../schemas/index.ts';
 import { getBuiltInCalendar } from '../defaults.ts';
 import { defineEdit } from '../defineEdit.ts';
@@ -30,6 +32,8 @@ import {
   patchEvent,
 } from '../rules/events.ts';
 import { closeOfferOfEvent } from '../rules/offers.ts';
+import { deleteOccurrences, excludeOccurrence, startSeries } from '../rules/series.ts';
+import { changeOccurrences, stopSeries } from '../rules/seriesChanges.ts';
 import { syncTasksWithEvent } from '../rules/tasks.ts';
 
 function getWritableEvent(context: EditContext, id: string): CalendarEvent {
@@ -77,8 +81,55 @@ function mergeChanges(
   setOverriddenEdit(context, id, updateOverriddenEdit(event.overriddenEdit, merge));
 }
 
-function deleteWithCopies(context: EditContext, event: CalendarEvent): void {
-  for (const { id } of listWritableCopies(context, event)) {
+/** A provider's series, a block and a booking each have their own schedule. */
+function repeatEvent(context: EditContext, id: string, rule: string): void {
+  const event = context.getRecord('event', id);
+  const isLinked =
+    context.listByField('block', 'eventId', [id]).length > 0 ||
+    context.listByField('booking', 'eventId', [id]).length > 0;
+  if (isLinked || !canChangeCalendar(event)) {
+    throw new DomainError('invalid_input', 'recurrence: This event can’t repeat.', 'recurrence');
+  }
+  startSeries(context, event, rule);
+}
+
+type ScopedChange = { scope?: SeriesScope; base?: EventFields; recurrence?: string | null };
+
+/** `scope` counts only for an occurrence of one of Daylark's own series. */
+function changeEvents(
+  context: EditContext,
+  id: string,
+  fields: EventChanges,
+  { scope = 'single', base, recurrence }: ScopedChange,
+): void {
+  const event = getWritableEvent(context, id);
+  const member = findSeriesMember(context.initialRecords, event);
+  if (!member) return mergeChanges(context, id, fields, base);
+  if (scope === 'single') {
+    if (recurrence !== undefined && recurrence !== getMemberRule(member)) {
+      const message = 'scope: A change to recurrence needs the scope following or all.';
+      throw new DomainError('invalid_input', message, 'scope');
+    }
+    return mergeChanges(context, id, fields, base);
+  }
+  if (recurrence === null) {
+    stopSeries(context, event, member, scope);
+    return mergeChanges(context, id, fields, base);
+  }
+  const changes = completeChanges(base ?? event, fields);
+  changeOccurrences(context, event, member, { scope, changes, base, rule: recurrence });
+}
+
+function deleteEvents(
+  context: EditContext,
+  event: CalendarEvent,
+  scope: SeriesScope = 'single',
+): void {
+  const member = findSeriesMember(context.initialRecords, event);
+  if (member && scope !== 'single') return deleteOccurrences(context, member, scope);
+  for (const copy of listWritableCopies(context, event)) {
+    const { id } = copy;
+    excludeOccurrence(context, copy);
     context.deleteRecord('event', id);
     syncBlockWithEvent(context, id);
     closeOfferOfEvent(context, id);
@@ -89,14 +140,14 @@ function reapplyOverriddenEdit(context: EditContext, event: CalendarEvent): void
   const { id, calendarId, overriddenEdit } = event;
   if (!overriddenEdit) return;
   if (overriddenEdit.operation === 'delete') {
-    return deleteWithCopies(context, getWritableEvent(context, id));
+    return deleteEvents(context, getWritableEvent(context, id), overriddenEdit.scope);
   }
   if (overriddenEdit.operation === 'create') {
     context.deleteRecord('event', id);
     return insertEvent(context, id, { ...event, ...overriddenEdit.fields, calendarId });
   }
-  mergeChanges(context, id, overriddenEdit.fields);
   setOverriddenEdit(context, id, null);
+  changeEvents(context, id, overriddenEdit.fields, { scope: overriddenEdit.scope });
 }
 
 const createEvent = defineEdit({
@@ -107,7 +158,10 @@ const createEvent = defineEdit({
   applyRule(context, id, fields) {
     // A block's id is reserved for the event that its approval writes.
     context.assertIdUnused('block', id);
-    insertEvent(context, id, fields);
+    if (!fields.recurrence) return insertEvent(context, id, fields);
+    const { calendarId = getBuiltInCalendar(context.initialRecords).id } = fields;
+    insertEvent(context, id, { ...fields, calendarId });
+    startSeries(context, context.getRecord('event', id), fields.recurrence);
   },
 });
 
@@ -116,9 +170,11 @@ const updateEvent = defineEdit({
   method: 'PATCH',
   path: '/v1/events/:id',
   schema: eventUpdateSchema,
-  applyRule(context, id, { calendarId, base, ...fields }) {
-    mergeChanges(context, id, fields, base);
-    if (calendarId) changeCalendar(context, id, calendarId);
+  applyRule(context, id, { calendarId, base, scope, recurrence, ...fields }) {
+    const { seriesId } = context.getRecord('event', id);
+    changeEvents(context, id, fields, { scope, base, recurrence });
+    if (calendarId) changeCalendar(context, context.resultId ?? id, calendarId);
+    if (recurrence && !seriesId) repeatEvent(context, id, recurrence);
   },
 });
 
@@ -127,11 +183,12 @@ const deleteEvent = defineEdit({
   method: 'DELETE',
   path: '/v1/events/:id',
   schema: eventDeletionSchema,
-  applyRule(context, id, { baseChecksum }) {
+  applyRule(context, id, { baseChecksum, scope }) {
     const event = getWritableEvent(context, id);
     const isChanged = baseChecksum !== undefined && baseChecksum !== computeEventChecksum(event);
-    if (isChanged) setOverriddenEdit(context, id, { operation: 'delete', fields: {} });
-    else deleteWithCopies(context, event);
+    if (isChanged)
+      setOverriddenEdit(context, id, { operation: 'delete', fields: {}, ...(scope && { scope }) });
+    else deleteEvents(context, event, scope);
   },
 });
 

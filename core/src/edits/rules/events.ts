@@ -1,7 +1,12 @@
 import type { InferType } from 'yup';
 
 import { listEventCopies } from '../../availability/index.ts';
-import { type CalendarEvent, DomainError, type eventSchema } from '../../schemas/index.ts';
+import {
+  type CalendarEvent,
+  DomainError,
+  type EventFields,
+  type eventSchema,
+} from '../../schemas/index.ts';
 import { addDays, isLocalDate } from '../../time/index.ts';
 import { getDefaultCalendar } from '../defaults.ts';
 import type { EditContext } from '../editContext.ts';
@@ -39,25 +44,35 @@ function getWriteState(
   return { writeStatus: accountId ? 'pending' : 'synced', failedOperation: null };
 }
 
-export function insertEvent(context: EditContext, id: string, fields: EventInput): void {
-  const calendarId = fields.calendarId ?? getDefaultCalendar(context.initialRecords).id;
-  assertCalendarWritable(context, calendarId);
-  context.insertRecord('event', {
+export function createAppEvent(
+  context: EditContext,
+  id: string,
+  calendarId: string,
+  fields: EventFields,
+): CalendarEvent {
+  return {
     id,
     calendarId,
     externalId: null,
-    title: fields.title,
-    ...normalizeEventTimes(fields),
-    location: fields.location ?? null,
-    busy: fields.busy ?? true,
+    ...fields,
     source: 'app',
     isRecurring: false,
+    seriesId: null,
+    seriesDate: null,
     hasAttendees: false,
     readOnlyReason: null,
     overriddenEdit: null,
     ...getWriteState(context, calendarId),
     updatedAt: context.nowInstant,
-  });
+  };
+}
+
+export function insertEvent(context: EditContext, id: string, input: EventInput): void {
+  const calendarId = input.calendarId ?? getDefaultCalendar(context.initialRecords).id;
+  assertCalendarWritable(context, calendarId);
+  const { title, location = null, busy = true } = input;
+  const fields = { title, ...normalizeEventTimes(input), location, busy };
+  context.insertRecord('event', createAppEvent(context, id, calendarId, fields));
 }
 
 /** Writes nothing, and so keeps `updatedAt`, when no value in `fields` differs. */

@@ -1,4 +1,5 @@
-import type { Instant } from '../../time/types.ts';
+import type { Instant, LocalDate } from '../../time/types.ts';
+import type { SeriesScope } from './series.ts';
 
 /** An `Instant` or a `LocalDate`. */
 export type InstantOrDate = string;
@@ -62,8 +63,11 @@ export type CalendarEvent = {
   location: string | null;
   busy: boolean;
   source: EventSource;
-  /** An occurrence of a series. An edit changes only this occurrence. */
+  /** An occurrence of a series, which is an external calendar's unless `seriesId` is set. */
   isRecurring: boolean;
+  seriesId: string | null;
+  /** The date that the series gave this occurrence, even if it has moved since. */
+  seriesDate: LocalDate | null;
   hasAttendees: boolean;
   /** Why the event cannot be edited even on a writable calendar. */
   readOnlyReason: ReadOnlyReason | null;
@@ -83,7 +87,11 @@ export type EventFields = Pick<
 >;
 
 /** `fields` is empty for a `delete`, and complete for a `create`, which restores a deleted event. */
-export type OverriddenEdit = { operation: EventWriteOperation; fields: Partial<EventFields> };
+export type OverriddenEdit = {
+  operation: EventWriteOperation;
+  fields: Partial<EventFields>;
+  scope?: SeriesScope;
+};
 
 /**
  * Whether the record only reports that the provider deleted an event while the user's edit was

@@ -163,6 +163,8 @@ export async function reconcileEvents(
         calendarId,
         updatedAt,
         failedOperation: null,
+        seriesId: null,
+        seriesDate: null,
         ...fields,
       }),
     );

@@ -9,9 +9,11 @@ import {
   type OverriddenEdit,
   READ_ONLY_REASONS,
 } from '@daylark/core';
+import { sql } from 'drizzle-orm';
 import {
   bigserial,
   boolean,
+  date,
   index,
   integer,
   jsonb,
@@ -69,6 +71,8 @@ export const events = pgTable(
     busy: boolean().notNull(),
     source: text({ enum: EVENT_SOURCES }).notNull(),
     isRecurring: boolean().notNull().default(false),
+    seriesId: uuid(),
+    seriesDate: date(),
     hasAttendees: boolean().notNull().default(false),
     readOnlyReason: text({ enum: READ_ONLY_REASONS }),
     writeStatus: text({ enum: EVENT_WRITE_STATUSES }).notNull().default('synced'),
@@ -80,6 +84,9 @@ export const events = pgTable(
     createSyncIndex(table),
     index().on(table.userId, table.end, table.start),
     index().on(table.calendarId, table.externalId),
+    index()
+      .on(table.seriesId)
+      .where(sql`series_id is not null`),
   ],
 );
 

@@ -21,7 +21,9 @@ export function readEdit(type: EditType, request: Request): Edit {
   const definition = EDIT_DEFINITIONS[type];
   const body = request.body as Record<string, unknown>;
   const id = isCreateDefinition(definition) ? body.id : request.params.id;
-  const fields = definition.method === 'DELETE' ? { ...body, ...request.query } : body;
+  const { scope } = request.query;
+  const queryFields = definition.method === 'DELETE' ? request.query : scope && { scope };
+  const fields = queryFields ? { ...body, ...queryFields } : body;
   return { type, id, fields } as Edit;
 }
 

@@ -49,6 +49,8 @@ describe('events', () => {
         writeStatus: 'synced',
         failedOperation: null,
         overriddenEdit: null,
+        seriesId: null,
+        seriesDate: null,
         updatedAt: '2027-05-11T09:00:00.000Z',
       });
   });

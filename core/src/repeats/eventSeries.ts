@@ -1,0 +1,113 @@
+import type { RecordSet } from '../records/recordSet.ts';
+import type { CalendarEvent, EventFields } from '../schemas/entities/calendar.ts';
+import type { EventSeries, SeriesSegment } from '../schemas/entities/series.ts';
+import { addDays, countDaysBetween, toEpochDay } from '../time/dates.ts';
+import { toInstant } from '../time/intervals.ts';
+import type { LocalDate } from '../time/types.ts';
+import { DAY_MS, MINUTE_MS } from '../time/units.ts';
+import { resolveLocalTime } from '../time/zones.ts';
+import { toLocalStart } from './repeat.ts';
+import { listRuleDates, setRuleLastDate } from './ruleDates.ts';
+
+type SegmentTimes = Pick<SeriesSegment, 'allDay' | 'startMin' | 'durationMin'>;
+
+/** An event of a series, with the series. `date` is the date that the rule gave it. */
+export type SeriesMember = { series: EventSeries; date: LocalDate };
+
+const DAY_MIN = DAY_MS / MINUTE_MS;
+/** Odd, so that distinct offsets give distinct ids, and large, so that similar ids stay apart. */
+const ID_STEP = 0x9e3779b1;
+
+/**
+ * The UUID `offset` steps from `id`. Only the first 32 bits change, so the app's cache, which
+ * groups records by their last digits, rewrites one bucket for a whole series.
+ */
+export function deriveId(id: string, offset: number): string {
+  const prefix = (parseInt(id.slice(0, 8), 16) + Math.imul(offset, ID_STEP)) >>> 0;
+  return prefix.toString(16).padStart(8, '0') + id.slice(8);
+}
+
+export function getOccurrenceId({ id, originDate }: EventSeries, date: LocalDate): string {
+  return deriveId(id, countDaysBetween(originDate, date));
+}
+
+export function findSeriesMember(
+  records: Pick<RecordSet, 'eventSeries'>,
+  event: CalendarEvent | null | undefined,
+): SeriesMember | undefined {
+  const series = event?.seriesId ? records.eventSeries.get(event.seriesId) : undefined;
+  return series && event?.seriesDate ? { series, date: event.seriesDate } : undefined;
+}
+
+export function getSegment({ series: { segments }, date }: SeriesMember): SeriesSegment {
+  return segments.reduce((match, segment) => (segment.firstDate <= date ? segment : match));
+}
+
+export function getSeriesLastDate({ segments }: EventSeries): LocalDate | null {
+  return segments.at(-1)?.lastDate ?? null;
+}
+
+/** The rule of the member's segment, with the end of the whole series. */
+export function getMemberRule(member: SeriesMember): string {
+  return setRuleLastDate(getSegment(member).pattern, getSeriesLastDate(member.series));
+}
+
+export function toSegmentTimes(
+  { start, end, allDay }: Pick<EventFields, 'start' | 'end' | 'allDay'>,
+  timeZone: string,
+): SegmentTimes {
+  const localStart = toLocalStart(start, timeZone);
+  const localEnd = toLocalStart(end, timeZone);
+  const dayCount = countDaysBetween(localStart.firstDate, localEnd.firstDate);
+  const wallClockMin = dayCount * DAY_MIN + localEnd.startMin - localStart.startMin;
+  // In the hour that DST repeats, the end can read earlier than the start.
+  const elapsedMin = Math.ceil((Date.parse(end) - Date.parse(start)) / MINUTE_MS);
+  const durationMin = wallClockMin > 0 ? wallClockMin : elapsedMin;
+  return { allDay, startMin: localStart.startMin, durationMin };
+}
+
+/** The fields that the member has unless it was changed alone. */
+export function getMemberFields(member: SeriesMember): EventFields {
+  const { series, date } = member;
+  const { title, location, busy, allDay, startMin, durationMin } = getSegment(member);
+  if (allDay) {
+    const end = addDays(date, Math.ceil(durationMin / DAY_MIN));
+    return { title, start: date, end, allDay, location, busy };
+  }
+  const epochDay = toEpochDay(date);
+  const start = resolveLocalTime(epochDay, startMin, series.timeZone);
+  const wallClockEnd = resolveLocalTime(epochDay, startMin + durationMin, series.timeZone);
+  // A start that DST skips moves forward, possibly past the end.
+  const end = wallClockEnd > start ? wallClockEnd : start + durationMin * MINUTE_MS;
+  return { title, start: toInstant(start), end: toInstant(end), allDay, location, busy };
+}
+
+/** The dates of `segments` up to `maxDate`, in order, including excluded ones. */
+export function listSegmentDates(
+  segments: readonly SeriesSegment[],
+  maxDate: LocalDate,
+): LocalDate[] {
+  return segments.flatMap(({ pattern, firstDate, lastDate }) =>
+    listRuleDates(pattern, firstDate, lastDate && lastDate < maxDate ? lastDate : maxDate),
+  );
+}
+
+/** The part of `segments` before `date`. */
+export function sliceSegmentsBefore(
+  segments: readonly SeriesSegment[],
+  date: LocalDate,
+): SeriesSegment[] {
+  return segments
+    .filter(({ firstDate }) => firstDate < date)
+    .map((segment) =>
+      segment.lastDate && segment.lastDate < date
+        ? segment
+        : { ...segment, lastDate: addDays(date, -1) },
+    );
+}
+
+/** The part of the series that starts with `member`. */
+export function sliceSegmentsFrom(member: SeriesMember): SeriesSegment[] {
+  const laterSegments = member.series.segments.filter(({ firstDate }) => firstDate > member.date);
+  return [{ ...getSegment(member), firstDate: member.date }, ...laterSegments];
+}

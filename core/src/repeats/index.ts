@@ -1,0 +1,4 @@
+export * from './eventSeries.ts';
+export * from './repeat.ts';
+export * from './reviseSeries.ts';
+export * from './ruleDates.ts';

@@ -1,0 +1,73 @@
+import * as rruleModule from 'rrule';
+
+import { INPUT_LIMITS } from '../schemas/limits.ts';
+import { addDays, fromEpochDay, toEpochDay } from '../time/dates.ts';
+import type { LocalDate } from '../time/types.ts';
+import { DAY_MS } from '../time/units.ts';
+import { resolveLocalTime, toLocalDate } from '../time/zones.ts';
+import { formatRuleParts, getUntilDate, parseRuleParts } from './ruleSyntax.ts';
+
+/** Node loads the package's CommonJS build, whose exports are only under `default`. */
+const { RRule } = (
+  'RRule' in rruleModule ? rruleModule : Reflect.get(rruleModule, 'default')
+) as typeof rruleModule;
+
+const MAX_DATE = `${INPUT_LIMITS.year.max}-12-31`;
+
+/** The start of each occurrence; `startMin` is the wall-clock minute of the day, 0 for a date. */
+type RuleStart = { firstDate: LocalDate; startMin: number; timeZone: string };
+
+/** Expands dates only, as UTC midnights, so that the library's zone handling is never used. */
+function createRule(pattern: string, firstDate: LocalDate, lastDate: LocalDate): rruleModule.RRule {
+  const bounds = { dtstart: new Date(firstDate), until: new Date(lastDate) };
+  return new RRule({ ...RRule.parseString(pattern), ...bounds }, true);
+}
+
+function toDate(midnight: Date): LocalDate {
+  return fromEpochDay(midnight.getTime() / DAY_MS);
+}
+
+/** `pattern` is a rule without UNTIL. `firstDate` is listed only if it matches. */
+export function listRuleDates(
+  pattern: string,
+  firstDate: LocalDate,
+  lastDate: LocalDate,
+): LocalDate[] {
+  return createRule(pattern, firstDate, lastDate).all().map(toDate);
+}
+
+/** The first date on or after `minDate` of `pattern` started on `firstDate`. */
+export function findRuleDate(
+  pattern: string,
+  firstDate: LocalDate,
+  minDate = firstDate,
+): LocalDate | null {
+  const midnight = createRule(pattern, firstDate, MAX_DATE).after(new Date(minDate), true);
+  return midnight && toDate(midnight);
+}
+
+/** `rule` without COUNT and UNTIL. */
+export function getRulePattern(rule: string): string {
+  return formatRuleParts({ ...parseRuleParts(rule), COUNT: undefined, UNTIL: undefined });
+}
+
+/** The last date on which `rule` allows an occurrence, or null if it has no end. */
+export function getRuleLastDate(
+  rule: string,
+  { firstDate, startMin, timeZone }: RuleStart,
+): LocalDate | null {
+  const { COUNT, UNTIL } = parseRuleParts(rule);
+  if (COUNT) return listRuleDates(rule, firstDate, MAX_DATE).at(-1) ?? firstDate;
+  if (!UNTIL) return null;
+  const date = getUntilDate(UNTIL);
+  if (!UNTIL.endsWith('Z')) return date;
+  const until = Date.parse(date + UNTIL.slice(8).replace(/(\d\d)(\d\d)(\d\d)/, '$1:$2:$3'));
+  const localDate = toLocalDate(until, timeZone);
+  const isStartInTime = resolveLocalTime(toEpochDay(localDate), startMin, timeZone) <= until;
+  return isStartInTime ? localDate : addDays(localDate, -1);
+}
+
+export function setRuleLastDate(rule: string, lastDate: LocalDate | null): string {
+  const UNTIL = lastDate?.replaceAll('-', '');
+  return formatRuleParts({ ...parseRuleParts(rule), COUNT: undefined, UNTIL });
+}
