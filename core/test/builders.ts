@@ -153,6 +153,8 @@ export const buildTask = createBuilder<'task'>({
   status: 'todo',
   hasHardDeadline: false,
   isSingleSession: false,
+  recurrence: null,
+  recurrenceTimeZone: null,
   sourceImportId: null,
   eventId: null,
   createdAt: CREATED_AT,

@@ -5,6 +5,7 @@ import { EditContext, type EditOptions, type OmittedBlock } from './editContext.
 import { type Edit, EDIT_DEFINITIONS, type EditType } from './registry.ts';
 import { syncBookingsWithEvents } from './rules/bookings.ts';
 import { runAtEditTime } from './rules/finalization.ts';
+import { syncRepeatingTasks } from './rules/taskRepeats.ts';
 
 export type UnparsedEdit = { type: EditType; id: unknown; fields: unknown };
 
@@ -50,6 +51,7 @@ export function applyParsedEdit(
   const definition: EditDefinition = EDIT_DEFINITIONS[type];
   const context = new EditContext(records, now, options);
   runAtEditTime(context, () => definition.applyRule(context, id, fields));
+  syncRepeatingTasks(context);
   const eventTransitions = context
     .listChanges()
     .filter((change) => change.entity === 'event')

@@ -99,6 +99,11 @@ export class EditContext {
     return this.mergeWrites(entity, matches, (record) => valueSet.has(record[field]));
   }
 
+  /** The records of `entity` that this edit has inserted or updated so far. */
+  listWrittenRecords<Entity extends EntityName>(entity: Entity): EntityMap[Entity][] {
+    return this.mergeWrites(entity, [], () => true);
+  }
+
   assertIdUnused(entity: EntityName, id: string): void {
     if (this.findRecord(entity, id)) {
       throw new DomainError('already_exists', `id: ${entity} ${id} already exists.`, 'id');

@@ -13,6 +13,6 @@ export { getSettledStatus, updateOverriddenEdit } from './rules/eventConflicts.t
 export * from './rules/eventPermissions.ts';
 export { insertEvent } from './rules/events.ts';
 export { closeOfferOfEvent } from './rules/offers.ts';
-export { getSeriesHorizon, saveSeries } from './rules/series.ts';
+export { computeSeriesChecksum, getSeriesHorizon, saveSeries } from './rules/series.ts';
 export { insertTask, syncTasksWithEvent } from './rules/tasks.ts';
 export * from './toHttpRequest.ts';

@@ -1,10 +1,11 @@
 import { filterRecords, getUser, type RecordSet, type RecordTable } from '../records/recordSet.ts';
+import { listComingOccurrences } from '../repeats/taskRepeats.ts';
 import type { Task } from '../schemas/entities/life.ts';
 import type { Block } from '../schemas/entities/plan.ts';
 import { addDays, countDaysBetween } from '../time/dates.ts';
 import type { LocalDate } from '../time/types.ts';
-import { getWorkDate, getWorkDayInterval } from '../time/workWeek.ts';
-import { compareByCreation, groupByDueTime } from './dueDates.ts';
+import { getWorkDate, getWorkDayInterval, type WorkSettings } from '../time/workWeek.ts';
+import { compareByCreation, getDueTime, groupByDueTime } from './dueDates.ts';
 import { type Forecast, FORECAST_DAY_COUNT, type ForecastTask, forecastWork } from './forecast.ts';
 import { listWorkloadDays, type WorkloadDay } from './planDay.ts';
 import { computeTaskProgress, groupBlocksByTask, isTaskSplittable } from './taskProgress.ts';
@@ -46,6 +47,32 @@ export function listUnfinishedTasks(table: RecordTable<'task'>): readonly Task[]
   return tasks;
 }
 
+/**
+ * The occurrences that finishing the repeating `tasks` will create. They exist only in the
+ * forecast, where they take time from the days after `date`.
+ */
+function listComingTasks(
+  tasks: readonly Task[],
+  user: WorkSettings,
+  { now, date }: { now: number; date: LocalDate },
+): ForecastTask[] {
+  const { timeZone } = user;
+  const maxDate = addDays(date, FORECAST_DAY_COUNT - 1);
+  const minTime = getWorkDayInterval(addDays(date, 1), user).start;
+  return tasks
+    .filter(({ recurrence, estimateMin }) => recurrence && estimateMin)
+    .flatMap((task) =>
+      listComingOccurrences(task, { now, timeZone, maxDate }).map(({ id, due, startDate }) => ({
+        id,
+        remainingMin: task.estimateMin ?? 0,
+        earliestTime: Math.max(minTime, getWorkDayInterval(startDate, user).start),
+        dueTime: getDueTime(due, timeZone),
+        isSplittable: isTaskSplittable(task),
+      })),
+    )
+    .filter(({ dueTime }) => dueTime > minTime);
+}
+
 /** Reads the open tasks and the coming days from `records`, and forecasts them. */
 export function getWorkload(records: RecordSet, options: WorkloadOptions): Workload {
   const user = getUser(records);
@@ -68,9 +95,11 @@ export function getWorkload(records: RecordSet, options: WorkloadOptions): Workl
 
   const startTime = Math.max(now, firstDay.start);
   const horizon = getWorkDayInterval(addDays(date, FORECAST_DAY_COUNT - 1), user).end;
-  const forecastTasks = tasks.filter(
+  const comingTasks = listComingTasks(openTasks, user, { now, date });
+  const forecastTasks = [...tasks, ...comingTasks].filter(
     ({ remainingMin, dueTime }) => remainingMin > 0 && dueTime > startTime && dueTime <= horizon,
   );
+  if (comingTasks.length > 0) forecastTasks.sort((left, right) => left.dueTime - right.dueTime);
   const lastDueTime = forecastTasks[forecastTasks.length - 1]?.dueTime;
   const lastDate = lastDueTime ? getWorkDate(lastDueTime - 1, user) : date;
   const dayCount = Math.max(countDaysBetween(date, lastDate) + 1, options.dayCount ?? 1);

@@ -4,7 +4,7 @@ import type { EventSeries, SeriesSegment } from '../schemas/entities/series.ts';
 import { addDays, countDaysBetween, toEpochDay } from '../time/dates.ts';
 import { toInstant } from '../time/intervals.ts';
 import type { LocalDate } from '../time/types.ts';
-import { DAY_MS, MINUTE_MS } from '../time/units.ts';
+import { DAY_MIN, MINUTE_MS } from '../time/units.ts';
 import { resolveLocalTime } from '../time/zones.ts';
 import { toLocalStart } from './repeat.ts';
 import { listRuleDates, setRuleLastDate } from './ruleDates.ts';
@@ -14,7 +14,6 @@ type SegmentTimes = Pick<SeriesSegment, 'allDay' | 'startMin' | 'durationMin'>;
 /** An event of a series, with the series. `date` is the date that the rule gave it. */
 export type SeriesMember = { series: EventSeries; date: LocalDate };
 
-const DAY_MIN = DAY_MS / MINUTE_MS;
 /** Odd, so that distinct offsets give distinct ids, and large, so that similar ids stay apart. */
 const ID_STEP = 0x9e3779b1;
 

@@ -2,3 +2,4 @@ export * from './eventSeries.ts';
 export * from './repeat.ts';
 export * from './reviseSeries.ts';
 export * from './ruleDates.ts';
+export * from './taskRepeats.ts';

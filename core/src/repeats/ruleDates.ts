@@ -46,6 +46,18 @@ export function findRuleDate(
   return midnight && toDate(midnight);
 }
 
+/** The dates after `afterDate` up to `maxDate`; without `maxDate`, only the first of them. */
+export function listRuleDatesAfter(
+  pattern: string,
+  firstDate: LocalDate,
+  afterDate: LocalDate,
+  maxDate?: LocalDate,
+): LocalDate[] {
+  if (maxDate) return listRuleDates(pattern, firstDate, maxDate).filter((date) => date > afterDate);
+  const date = findRuleDate(pattern, firstDate, addDays(afterDate, 1));
+  return date ? [date] : [];
+}
+
 /** `rule` without COUNT and UNTIL. */
 export function getRulePattern(rule: string): string {
   return formatRuleParts({ ...parseRuleParts(rule), COUNT: undefined, UNTIL: undefined });

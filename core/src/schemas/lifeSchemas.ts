@@ -13,6 +13,7 @@ import {
   idSchema,
   titleSchema,
 } from './primitives.ts';
+import { recurrenceSchema } from './seriesSchemas.ts';
 import { dateOrInstantSchema, localDateSchema } from './timeSchemas.ts';
 
 const nameSchema = createTextSchema(INPUT_LIMITS.nameLength).required('Add a name.');
@@ -51,6 +52,7 @@ export const taskSchema = createObjectSchema({
   due: dateOrInstantSchema.nullable(),
   hasHardDeadline: booleanSchema,
   isSingleSession: booleanSchema,
+  recurrence: recurrenceSchema,
   startDate: localDateSchema.nullable(),
   estimateMin: createIntegerSchema(INPUT_LIMITS.estimateMin, 'minutes').nullable(),
   status: createEnumSchema(TASK_STATUSES),

@@ -2,6 +2,7 @@ import { array } from 'yup';
 
 import { getRulePattern } from '../repeats/ruleDates.ts';
 import { findRuleProblem } from '../repeats/ruleSyntax.ts';
+import { DAY_MIN } from '../time/units.ts';
 import { SERIES_SCOPES, type SeriesSegment } from './entities/series.ts';
 import { INPUT_LIMITS } from './limits.ts';
 import {
@@ -14,8 +15,6 @@ import {
   titleSchema,
 } from './primitives.ts';
 import { localDateSchema, timeZoneSchema } from './timeSchemas.ts';
-
-const DAY_MIN = 24 * 60;
 
 export const scopeSchema = createEnumSchema(SERIES_SCOPES);
 

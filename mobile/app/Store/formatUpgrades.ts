@@ -57,6 +57,8 @@ const VERSION_2_STEPS: UpgradeStep[] = [
   addField('bookingLink', 'maxBookingsPerDay', () => null),
   addField('event', 'seriesId', () => null),
   addField('event', 'seriesDate', () => null),
+  addField('task', 'recurrence', () => null),
+  addField('task', 'recurrenceTimeZone', () => null),
 ];
 
 /** The list at index n upgrades version n + 1. The steps of a released version never change. */

@@ -1,3 +1,5 @@
+import { computeSeriesChecksum } from '@daylark/core';
+
 /**
  * A valid request for each route. `$task` stands for the id of one of the caller's tasks, and
  * `$new:task` for an unused id where the request creates a task; see `routeAccount.ts`.
@@ -22,6 +24,12 @@ const EVENT = {
   allDay: false,
   location: 'Office',
   busy: true,
+};
+const SERIES = {
+  timeZone: 'UTC',
+  originDate: '2027-06-07',
+  segments: [{ pattern: 'FREQ=DAILY', firstDate: '2027-06-07', lastDate: '2027-06-08', title: 'Call', location: 'Office', busy: true, allDay: true, startMin: 0, durationMin: 1440 }],
+  excludedDates: [],
 };
 const GOAL = {
   title: 'Run',
@@ -122,6 +130,10 @@ export const PRIVATE_REQUESTS: Record<string, RouteRequest> = {
     body: { eventId: '$new:event', ...SLOT, title: 'Call', acceptedAt: '2027-05-11T09:00:00Z' },
   },
   'POST /v1/events/:id/resolve-write': { params: { id: '$event' }, body: { action: 'retry' } },
+  'POST /v1/event-series/:id/restore': {
+    params: { id: '$series' },
+    body: { series: SERIES, occurrences: [], baseChecksum: computeSeriesChecksum(SERIES) },
+  },
   'POST /v1/events/:id/away': { params: { id: '$allDayEvent' }, body: { isAway: true } },
   'POST /v1/booking-links/:id/cancel-bookings': { params: { id: '$link' } },
   'POST /v1/bookings/:id/cancel': { params: { id: '$booking' } },

@@ -14,6 +14,7 @@ const restoreEventSeries = defineEdit({
   applyRule(context, id, { series: fields, occurrences, baseChecksum }) {
     const current = context.findRecord('eventSeries', id);
     if (computeSeriesChecksum(current) !== baseChecksum) {
+      if (!current) throw new DomainError('not_found', `id: no eventSeries has id ${id}.`, 'id');
       const message = `baseChecksum: series ${id} has changed since the edit that this undoes.`;
       throw new DomainError('invalid_state', message, 'baseChecksum');
     }

@@ -25,7 +25,7 @@ import {
   INPUT_LIMITS,
   type SeriesScope,
 } from '../../schemas/index.ts';
-import { addMonths, DAY_MS, type LocalDate, MINUTE_MS, toLocalDate } from '../../time/index.ts';
+import { addMonths, DAY_MIN, type LocalDate, toLocalDate } from '../../time/index.ts';
 import { getBuiltInCalendar } from '../defaults.ts';
 import type { EditContext } from '../editContext.ts';
 import { createAppEvent, patchEvent } from './events.ts';
@@ -56,7 +56,7 @@ function assertWithinLimits({ segments }: EventSeries, newEventCount: number): v
   if (newEventCount > occurrencesPerEdit) {
     refuse('start', `A repeat can add at most ${occurrencesPerEdit} events. Start it later.`);
   }
-  if (segments.some(({ durationMin }) => durationMin * MINUTE_MS > occurrenceDays * DAY_MS)) {
+  if (segments.some(({ durationMin }) => durationMin > occurrenceDays * DAY_MIN)) {
     refuse('end', `A repeating event can last at most ${occurrenceDays} days.`);
   }
   if (segments.length > segmentsPerSeries) {

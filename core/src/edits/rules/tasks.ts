@@ -32,6 +32,8 @@ export function insertTask(context: EditContext, id: string, fields: TaskInput):
     due: fields.due ?? null,
     hasHardDeadline: fields.hasHardDeadline ?? false,
     isSingleSession: fields.isSingleSession ?? false,
+    recurrence: fields.recurrence ?? null,
+    recurrenceTimeZone: null,
     startDate: fields.startDate ?? null,
     estimateMin: fields.estimateMin ?? null,
     status: isDone ? 'done' : 'todo',

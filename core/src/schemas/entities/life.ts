@@ -67,6 +67,10 @@ export type Task = {
   hasHardDeadline: boolean;
   /** "In one sitting": no plan splits the task into sessions. */
   isSingleSession: boolean;
+  /** An RFC 5545 rule that counts from `due`. Finishing the task creates the next occurrence. */
+  recurrence: string | null;
+  /** The zone in which `recurrence` keeps the time of `due`. */
+  recurrenceTimeZone: string | null;
   /** Daily plans before this date omit the task. */
   startDate: LocalDate | null;
   estimateMin: number | null;

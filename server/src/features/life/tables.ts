@@ -62,6 +62,8 @@ export const tasks = pgTable(
     due: instantOrDate(),
     hasHardDeadline: boolean().notNull().default(false),
     isSingleSession: boolean().notNull().default(false),
+    recurrence: text(),
+    recurrenceTimeZone: text(),
     startDate: date(),
     estimateMin: integer(),
     status: text({ enum: TASK_STATUSES }).notNull(),

@@ -27,6 +27,8 @@ describe('tasks', () => {
       due: null,
       hasHardDeadline: false,
       isSingleSession: false,
+      recurrence: null,
+      recurrenceTimeZone: null,
       startDate: null,
       estimateMin: null,
       status: 'todo',
