@@ -96,7 +96,7 @@ export function getWorkload(records: RecordSet, options: WorkloadOptions): Workl
   const startTime = Math.max(now, firstDay.start);
   const horizon = getWorkDayInterval(addDays(date, FORECAST_DAY_COUNT - 1), user).end;
   const comingTasks = listComingTasks(openTasks, user, { now, date });
-  const forecastTasks = [...tasks, ...comingTasks].filter(
+  const forecastTasks = [...comingTasks, ...tasks].filter(
     ({ remainingMin, dueTime }) => remainingMin > 0 && dueTime > startTime && dueTime <= horizon,
   );
   if (comingTasks.length > 0) forecastTasks.sort((left, right) => left.dueTime - right.dueTime);

@@ -14,7 +14,8 @@ function createAccount(fields) {
   };
   submitEdit('createTask', id, { title: 'Problem set', estimateMin: 120, ...fields });
   const listOpenTasks = () => [...records.task.values()].filter(({ status }) => status !== 'done');
-  const finishTask = (date) => submitEdit('updateTask', listOpenTasks()[0].id, { status: 'done' }, date);
+  const finishTask = (date) =>
+    submitEdit('updateTask', listOpenTasks()[0].id, { status: 'done' }, date);
   return { id, submitEdit, listOpenTasks, finishTask };
 }
 
@@ -60,7 +61,9 @@ test('a due time keeps its wall-clock time across DST and a change of the accoun
 });
 
 test('a repeat without a due date starts on its first date, and ends after COUNT', () => {
-  const { finishTask, listOpenTasks } = createAccount({ recurrence: 'FREQ=WEEKLY;BYDAY=FR;COUNT=2' });
+  const { finishTask, listOpenTasks } = createAccount({
+    recurrence: 'FREQ=WEEKLY;BYDAY=FR;COUNT=2',
+  });
   expect(listOpenTasks()).toMatchObject([{ due: '2027-05-14' }]);
   finishTask('2027-05-11');
   expect(listOpenTasks()).toMatchObject([{ due: '2027-05-21' }]);

@@ -5,7 +5,12 @@ import type { LocalDate } from '../time/types.ts';
 import { resolveLocalTime, toLocalDate } from '../time/zones.ts';
 import { deriveId } from './eventSeries.ts';
 import { toLocalStart } from './repeat.ts';
-import { getRuleLastDate, getRulePattern, listRuleDatesAfter, setRuleLastDate } from './ruleDates.ts';
+import {
+  getRuleLastDate,
+  getRulePattern,
+  listRuleDatesAfter,
+  setRuleLastDate,
+} from './ruleDates.ts';
 import { parseRuleParts } from './ruleSyntax.ts';
 
 /** The fields in which an occurrence differs from the one before it. */

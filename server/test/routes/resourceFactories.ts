@@ -37,7 +37,12 @@ export const RESOURCE_FACTORIES: Record<string, ResourceFactory> = {
     start: '2027-06-01',
     end: '2027-06-03',
   }),
-  series: createRouteFactory('POST /v1/events', { allDay: true, start: '2027-06-07', end: '2027-06-08', recurrence: 'FREQ=DAILY;COUNT=2' }),
+  series: createRouteFactory('POST /v1/events', {
+    allDay: true,
+    start: '2027-06-07',
+    end: '2027-06-08',
+    recurrence: 'FREQ=DAILY;COUNT=2',
+  }),
   goal: createRouteFactory('POST /v1/goals', { boardId: undefined }),
   task: createRouteFactory('POST /v1/tasks', { boardId: undefined, goalId: undefined }),
   block: createRouteFactory('POST /v1/blocks'),

@@ -28,7 +28,19 @@ const EVENT = {
 const SERIES = {
   timeZone: 'UTC',
   originDate: '2027-06-07',
-  segments: [{ pattern: 'FREQ=DAILY', firstDate: '2027-06-07', lastDate: '2027-06-08', title: 'Call', location: 'Office', busy: true, allDay: true, startMin: 0, durationMin: 1440 }],
+  segments: [
+    {
+      pattern: 'FREQ=DAILY',
+      firstDate: '2027-06-07',
+      lastDate: '2027-06-08',
+      title: 'Call',
+      location: 'Office',
+      busy: true,
+      allDay: true,
+      startMin: 0,
+      durationMin: 1440,
+    },
+  ],
   excludedDates: [],
 };
 const GOAL = {

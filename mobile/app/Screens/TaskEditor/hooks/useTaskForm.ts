@@ -67,6 +67,8 @@ export function usePlannedTask(
       notes: null,
       sourceImportId: null,
       eventId: null,
+      recurrence: null,
+      recurrenceTimeZone: null,
       createdAt: toInstant(now),
       completedAt: null,
       ...task,
