@@ -48,6 +48,9 @@ export class CalendarStore {
   timeZone = 'UTC';
   /** Increases with every change, and is the source of etags. */
   protected revision = 0;
+  private syncTokenGeneration = 0;
+  /** By calendar id, the revision at the first page of the latest list. */
+  private readonly listRevisions = new Map<string, number>();
   /** Keeps the cost of a paged list linear in the number of events. */
   private cachedRange = { key: '', events: [] as FakeEvent[] };
 
@@ -66,7 +69,7 @@ export class CalendarStore {
     const { name, role = 'owner', color = null } = fields;
     this.revision += 1;
     const id = fields.id ?? createCalendarId(this.provider, this.id + this.revision, role);
-    const calendar = { id, name, role, color };
+    const calendar = { ...fields, id, name, role, color };
     this.calendars.set(id, calendar);
     return calendar;
   }
@@ -108,7 +111,11 @@ export class CalendarStore {
   updateEvent(id: string, fields: Partial<FakeEvent>): FakeEvent {
     const event = this.events.get(id);
     if (!event) throw new RangeError(`Event ${id} does not exist.`);
-    return this.saveEvent({ ...event, ...omitUndefined(fields) });
+    const isMoved = (fields.calendarId ?? event.calendarId) !== event.calendarId;
+    const formerCalendarIds = isMoved
+      ? [...(event.formerCalendarIds ?? []), event.calendarId]
+      : event.formerCalendarIds;
+    return this.saveEvent({ ...event, ...omitUndefined({ ...fields, formerCalendarIds }) });
   }
 
   deleteEvent(id: string): FakeEvent {
@@ -129,6 +136,27 @@ export class CalendarStore {
       this.cachedRange = { key, events };
     }
     return this.cachedRange.events;
+  }
+
+  /** Call it for every page. The token marks the first one, so a change during paging is not lost. */
+  createSyncToken(calendarId: string, pageNumber: number): string {
+    if (pageNumber === 1) this.listRevisions.set(calendarId, this.revision);
+    return `${this.syncTokenGeneration}.${this.listRevisions.get(calendarId) ?? 0}`;
+  }
+
+  expireSyncTokens(): void {
+    this.syncTokenGeneration += 1;
+  }
+
+  /** An event that left the calendar is returned as deleted. Returns null for an expired token. */
+  listChangedEvents(calendarId: string, syncToken: string): FakeEvent[] | null {
+    const [generation, revision = 0] = syncToken.split('.').map(Number);
+    if (generation !== this.syncTokenGeneration) return null;
+    return [...this.events.values()].flatMap((event) => {
+      if (event.revision <= revision) return [];
+      if (event.calendarId === calendarId) return event;
+      return event.formerCalendarIds?.includes(calendarId) ? { ...event, isDeleted: true } : [];
+    });
   }
 
   private saveEvent(fields: Omit<FakeEvent, 'revision' | 'updatedAt'>): FakeEvent {

@@ -19,7 +19,11 @@ export class FakeAccount extends CalendarStore {
   pageSize = 25;
   /** Outlook only. */
   hasMailbox = true;
+  /** Outlook only: a lookup finds an event in Deleted Items, which no document rules out. */
+  findsDeletedEvents = false;
   openRequestCount = 0;
+  /** Every request, with the token endpoint's and those refused for their token. */
+  readonly traffic = { requestCount: 0, byteCount: 0 };
   faults: Fault[] = [];
   readonly requests: RecordedRequest[] = [];
   private readonly tokens = new Map<string, FakeToken>();

@@ -31,7 +31,7 @@ export type ApiDialect = ErrorDialect & {
   assertAllowed: (account: FakeAccount, operation: Operation, scopes: string[]) => void;
 };
 
-export type ApiHandler = (account: FakeAccount, request: Request) => FakeResult;
+export type ApiHandler = (account: FakeAccount, request: Request, scopes: string[]) => FakeResult;
 
 type Exchange = {
   provider: FakeProvider;
@@ -52,6 +52,19 @@ const SHARED_FAULT_RESULTS: Partial<Record<FaultType, FakeResult>> = {
 export function readText(parameters: unknown, name: string): string {
   const value = (parameters as Record<string, unknown> | undefined)?.[name];
   return typeof value === 'string' ? value : '';
+}
+
+function recordTraffic(account: FakeAccount | undefined, response: Response): void {
+  if (!account) return;
+  account.traffic.requestCount += 1;
+  account.traffic.byteCount += Number(response.get('Content-Length') ?? 0);
+}
+
+/** Applies a comma-separated field list, as Google's `fields` and Graph's `$select` do. */
+export function selectFields(resource: object, fieldList: string | undefined): object {
+  if (!fieldList) return resource;
+  const names = new Set(fieldList.split(','));
+  return Object.fromEntries(Object.entries(resource).filter(([name]) => names.has(name)));
 }
 
 function computeResult(
@@ -91,6 +104,7 @@ export async function respondWithFaults(
   if (fault?.retryAfterSec !== undefined) response.set('Retry-After', String(fault.retryAfterSec));
   if (fault?.type === 'dropResponse') response.destroy();
   else response.status(result.status).send(result.body);
+  recordTraffic(account, response);
 }
 
 /** Returns a factory of Express handlers that authenticate the bearer token. */
@@ -104,13 +118,14 @@ export function createHandlerFactory(
     const token = owner?.findValidToken(tokenValue);
     if (!owner || token?.type !== 'access') {
       const error = new FakeApiError(401, dialect.invalidTokenCode);
-      return response.status(error.status).json(dialect.renderError(error));
+      response.status(error.status).json(dialect.renderError(error));
+      return recordTraffic(owner, response);
     }
     owner.openRequestCount += 1;
     response.once('close', () => (owner.openRequestCount -= 1));
     return respondWithFaults({ provider, dialect, account: owner, operation, response }, () => {
       dialect.assertAllowed(owner, operation, token.scopes);
-      return handleRequest(owner, request);
+      return handleRequest(owner, request, token.scopes);
     });
   };
 }

@@ -33,7 +33,7 @@ export type Authorization = {
 export type OAuthDialect = ConsentContent & {
   /** Both return the body of the token response. */
   redeemCode: (authorization: Authorization) => object | Promise<object>;
-  refreshTokens: (account: FakeAccount, scopes: string[]) => object;
+  refreshTokens: (account: FakeAccount, scopes: string[], requestedScope: string) => object;
 };
 
 const TOKEN_DIALECT: ErrorDialect = {
@@ -138,7 +138,10 @@ export function createOAuthRouter(
       }
       const token = account?.findValidToken(readField('refresh_token'));
       if (readField('grant_type') === 'refresh_token' && account && token?.type === 'refresh') {
-        return { status: 200, body: dialect.refreshTokens(account, token.scopes) };
+        return {
+          status: 200,
+          body: dialect.refreshTokens(account, token.scopes, readField('scope')),
+        };
       }
       throw new FakeApiError(400, 'invalid_grant');
     });

@@ -73,6 +73,12 @@ export type FakeCalendar = {
   name: string;
   role: (typeof CALENDAR_ROLES)[number];
   color: string | null;
+  /** Google only: hidden from the account's calendar list. */
+  isHidden?: boolean;
+  /** Google only: someone else's calendar that this account manages. */
+  dataOwner?: string;
+  /** Outlook only: delta queries are refused. */
+  isUntracked?: boolean;
 };
 
 /** One model for both providers; each fake renders it in its own format. */
@@ -99,6 +105,8 @@ export type FakeEvent = {
   seriesId: string | null;
   /** The Graph `transactionId` and the request body that it came with. */
   transaction: { id: string; body: string } | null;
+  /** The calendars that the event has left, whose change lists report it as removed. */
+  formerCalendarIds?: string[];
   revision: number;
   updatedAt: number;
 };

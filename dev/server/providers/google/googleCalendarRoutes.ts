@@ -10,9 +10,10 @@ import {
   FakeApiError,
   isEtagStale,
   readText,
+  selectFields,
 } from '../fakeHttp.ts';
 import type { FakeProvider } from '../fakeProvider.ts';
-import { CALENDAR_PAGE_SIZE, selectPage } from '../paging.ts';
+import { CALENDAR_PAGE_SIZE, getPageNumber, selectPage } from '../paging.ts';
 import type { FakeCalendar, FakeEvent } from '../types.ts';
 import {
   getGoogleEtag,
@@ -72,7 +73,10 @@ function collapseSeries(events: FakeEvent[]): FakeEvent[] {
 }
 
 const listCalendars: ApiHandler = (account, request) => {
-  const page = selectPage([...account.calendars.values()], request, CALENDAR_PAGE_SIZE);
+  const calendars = [...account.calendars.values()].filter(
+    ({ isHidden }) => !isHidden || request.query.showHidden === 'true',
+  );
+  const page = selectPage(calendars, request, CALENDAR_PAGE_SIZE);
   const items = page.items.map((calendar) => renderCalendar(account, calendar));
   return {
     status: 200,
@@ -80,31 +84,47 @@ const listCalendars: ApiHandler = (account, request) => {
   };
 };
 
-const listEvents: ApiHandler = (account, request) => {
-  const { query } = request;
-  const calendar = requireCalendar(account, request);
+/** Changes include deletions, and are not limited to the first request's bounds. */
+function selectEvents(
+  account: FakeAccount,
+  calendarId: string,
+  query: Request['query'],
+): FakeEvent[] {
   if (query.syncToken) {
-    throw query.timeMin || query.timeMax
-      ? new FakeApiError(400, 'invalid')
-      : new FakeApiError(410, 'fullSyncRequired');
+    if (query.timeMin || query.timeMax) throw new FakeApiError(400, 'invalid');
+    const changes = account.listChangedEvents(calendarId, readText(query, 'syncToken'));
+    if (!changes) throw new FakeApiError(410, 'fullSyncRequired');
+    return changes;
   }
   const start = query.timeMin ? parseOffsetTime(readText(query, 'timeMin')) : -Infinity;
   const end = query.timeMax ? parseOffsetTime(readText(query, 'timeMax')) : Infinity;
   if (end <= start) throw new FakeApiError(400, 'timeRangeEmpty');
-  const occurrences = account.listEventsInRange(calendar.id, { start, end });
+  return account.listEventsInRange(calendarId, { start, end });
+}
+
+const listEvents: ApiHandler = (account, request) => {
+  const { query } = request;
+  const calendar = requireCalendar(account, request);
+  const occurrences = selectEvents(account, calendar.id, query);
   const events = query.singleEvents === 'true' ? occurrences : collapseSeries(occurrences);
   const pageSize = Math.min(account.pageSize, Number(query.maxResults) || DEFAULT_PAGE_SIZE);
   const page = selectPage(events, request, pageSize);
+  const [, pageFields, eventFields] = /^(.*items)\((.*)\)$/.exec(readText(query, 'fields')) ?? [];
   // Google's default order is unspecified.
-  const items = page.items.filter((event) => !event.isCancelled).reverse();
+  const items = page.items
+    .filter((event) => Boolean(query.syncToken) || !event.isCancelled)
+    .reverse()
+    .map((event) => selectFields(renderEvent(account, event), eventFields));
+  const syncToken = account.createSyncToken(calendar.id, getPageNumber(request));
   const body = {
     kind: 'calendar#events',
     timeZone: account.timeZone,
     accessRole: calendar.role,
-    items: items.length > 0 ? items.map((event) => renderEvent(account, event)) : undefined,
+    items: items.length > 0 ? items : undefined,
     nextPageToken: page.nextToken,
+    nextSyncToken: page.nextToken ? undefined : syncToken,
   };
-  return { status: 200, body };
+  return { status: 200, body: selectFields(body, pageFields) };
 };
 
 const getEvent: ApiHandler = (account, request) => ({

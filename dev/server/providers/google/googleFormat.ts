@@ -39,6 +39,10 @@ export function renderCalendar(account: FakeAccount, calendar: FakeCalendar): ob
     backgroundColor: calendar.color ?? undefined,
     timeZone: account.timeZone,
     accessRole: calendar.role,
+    hidden: calendar.isHidden || undefined,
+    dataOwner: calendar.id.endsWith('@group.calendar.google.com')
+      ? (calendar.dataOwner ?? account.email)
+      : undefined,
     primary: calendar.id === account.primaryCalendarId || undefined,
   };
 }

@@ -1,10 +1,18 @@
-import { isDateOnly, isTimeZone, toEpoch, toInstant } from '@daylark/core';
+import {
+  type Interval,
+  intervalsOverlap,
+  isDateOnly,
+  isTimeZone,
+  toEpoch,
+  toInstant,
+  toInterval,
+} from '@daylark/core';
 import type { GraphEvent } from '@daylark/server/src/adapters/outlook/graphResources.ts';
 import type { Request } from 'express';
 
 import { isWritable } from '../calendarStore.ts';
 import type { FakeAccount } from '../fakeAccount.ts';
-import { FakeApiError } from '../fakeHttp.ts';
+import { FakeApiError, selectFields } from '../fakeHttp.ts';
 import type { FakeCalendar, FakeEvent, FakeEventInput } from '../types.ts';
 
 type GraphTime = GraphEvent['start'];
@@ -25,9 +33,12 @@ export function getGraphEtag({ revision }: FakeEvent): string {
   return `W/"${revision}"`;
 }
 
+/** The account owns its read-only holiday and birthday calendars. */
+export function isShared({ role }: FakeCalendar): boolean {
+  return role !== 'owner' && role !== 'reader';
+}
+
 export function renderCalendar(account: FakeAccount, calendar: FakeCalendar): object {
-  // The account owns its read-only holiday and birthday calendars.
-  const isOwned = calendar.role === 'owner' || calendar.role === 'reader';
   return {
     id: calendar.id,
     name: calendar.name,
@@ -35,7 +46,7 @@ export function renderCalendar(account: FakeAccount, calendar: FakeCalendar): ob
     hexColor: calendar.color ?? '',
     canEdit: isWritable(calendar),
     isDefaultCalendar: calendar.id === account.primaryCalendarId,
-    owner: { address: isOwned ? account.email : 'colleague@example.com' },
+    owner: { address: isShared(calendar) ? 'colleague@example.com' : account.email },
   };
 }
 
@@ -69,6 +80,28 @@ export function renderEvent(event: FakeEvent, request: Request): GraphEvent {
     location: { displayName: event.location ?? '' },
     lastModifiedDateTime: toInstant(event.updatedAt).replace('Z', '0000Z'),
   };
+}
+
+/**
+ * A delta query gives an occurrence only its times, beside its series' master. A deleted occurrence
+ * shows only as a changed master, and a deleted series as the removal of its master.
+ */
+export function renderChange(
+  account: FakeAccount,
+  event: FakeEvent,
+  range: Interval,
+  request: Request,
+): object[] {
+  const { id, seriesId } = event;
+  const isRemoved = event.isDeleted || !intervalsOverlap(toInterval(event), range);
+  const removal = { id: seriesId ?? id, '@removed': { reason: 'deleted' } };
+  const resource = renderEvent(event, request);
+  if (!seriesId) return [isRemoved ? removal : resource];
+  if (isRemoved && !account.listEvents().some((other) => other.seriesId === seriesId))
+    return [removal];
+  const master = { ...resource, id: seriesId, type: 'seriesMaster', seriesMasterId: null };
+  const occurrence = selectFields(resource, '@odata.etag,id,type,seriesMasterId,start,end');
+  return isRemoved ? [master] : [master, occurrence];
 }
 
 function createInvalidRequestError(): FakeApiError {

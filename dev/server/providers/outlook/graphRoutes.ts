@@ -1,3 +1,4 @@
+import type { Interval } from '@daylark/core';
 import type { GraphEvent } from '@daylark/server/src/adapters/outlook/graphResources.ts';
 import { json, type Request, Router } from 'express';
 
@@ -11,18 +12,21 @@ import {
   type FakeResult,
   isEtagStale,
   readText,
+  selectFields,
 } from '../fakeHttp.ts';
 import type { FakeProvider } from '../fakeProvider.ts';
-import { CALENDAR_PAGE_SIZE, selectPage } from '../paging.ts';
+import { CALENDAR_PAGE_SIZE, getPageNumber, selectPage } from '../paging.ts';
 import type { FakeCalendar, FakeEvent } from '../types.ts';
 import {
   getGraphEtag,
+  isShared,
   MUTABLE_ID_PREFIX,
   parseEventFields,
   renderCalendar,
+  renderChange,
   renderEvent,
 } from './graphFormat.ts';
-import { CALENDARS_SCOPE, PROFILE_SCOPE } from './microsoftOAuth.ts';
+import { CALENDARS_SCOPE, PROFILE_SCOPE, SHARED_SCOPE } from './microsoftOAuth.ts';
 
 const DEFAULT_PAGE_SIZE = 10;
 const MAX_CONCURRENT_REQUESTS = 4;
@@ -54,20 +58,26 @@ const DIALECT: ApiDialect = {
 function requireCalendar(
   account: FakeAccount,
   request: Request,
+  scopes: string[],
   calendarId = readText(request.params, 'calendarId'),
 ): FakeCalendar {
   const calendar = account.calendars.get(calendarId);
   if (!calendar) throw new FakeApiError(404, 'ErrorItemNotFound');
-  if (request.method !== 'GET' && !isWritable(calendar))
-    throw new FakeApiError(403, 'ErrorAccessDenied');
+  const canWrite = isWritable(calendar) && (!isShared(calendar) || scopes.includes(SHARED_SCOPE));
+  if (request.method !== 'GET' && !canWrite) throw new FakeApiError(403, 'ErrorAccessDenied');
   return calendar;
 }
 
-function requireEvent(account: FakeAccount, request: Request): FakeEvent {
+function requireEvent(account: FakeAccount, request: Request, scopes: string[]): FakeEvent {
   const eventId = readText(request.params, 'eventId').replace(MUTABLE_ID_PREFIX, '');
   const event = account.events.get(eventId);
-  if (!event || event.isDeleted) throw new FakeApiError(404, 'ErrorItemNotFound');
-  requireCalendar(account, request, event.calendarId);
+  if (!event || (event.isDeleted && !account.findsDeletedEvents))
+    throw new FakeApiError(404, 'ErrorItemNotFound');
+  // An event of a shared calendar is in its owner's mailbox.
+  const calendar = account.calendars.get(event.calendarId);
+  if (calendar && isShared(calendar) && request.params.calendarId !== calendar.id)
+    throw new FakeApiError(404, 'ErrorItemNotFound');
+  requireCalendar(account, request, scopes, event.calendarId);
   if (isEtagStale(request, getGraphEtag(event)))
     throw new FakeApiError(412, 'ErrorIrresolvableConflict');
   return event;
@@ -81,9 +91,17 @@ function parseBound(request: Request, name: string): number {
   return time;
 }
 
+function parseRange(request: Request): Interval {
+  return { start: parseBound(request, 'startDateTime'), end: parseBound(request, 'endDateTime') };
+}
+
+function getRequestUrl(request: Request): URL {
+  return new URL(request.originalUrl, `${request.protocol}://${request.host}`);
+}
+
 function createPageResult(request: Request, value: object[], nextToken?: string): FakeResult {
   if (!nextToken) return { status: 200, body: { value } };
-  const nextUrl = new URL(request.originalUrl, `${request.protocol}://${request.host}`);
+  const nextUrl = getRequestUrl(request);
   nextUrl.searchParams.set('$skiptoken', nextToken);
   return { status: 200, body: { value, '@odata.nextLink': nextUrl.href } };
 }
@@ -100,24 +118,52 @@ const listCalendars: ApiHandler = (account, request) => {
   return createPageResult(request, items, page.nextToken);
 };
 
-const listEvents: ApiHandler = (account, request) => {
-  const events = account.listEventsInRange(requireCalendar(account, request).id, {
-    start: parseBound(request, 'startDateTime'),
-    end: parseBound(request, 'endDateTime'),
-  });
+const listEvents: ApiHandler = (account, request, scopes) => {
+  const events = account.listEventsInRange(
+    requireCalendar(account, request, scopes).id,
+    parseRange(request),
+  );
   const pageSize = Math.min(account.pageSize, Number(request.query.$top) || DEFAULT_PAGE_SIZE);
   const page = selectPage(events, request, pageSize);
-  const items = page.items.map((event) => renderEvent(event, request));
+  const selection = readText(request.query, '$select');
+  const items = page.items.map((event) =>
+    selectFields(renderEvent(event, request), selection && `@odata.etag,id,${selection}`),
+  );
   return createPageResult(request, items, page.nextToken);
 };
 
-const getEvent: ApiHandler = (account, request) => ({
+const listChanges: ApiHandler = (account, request, scopes) => {
+  const { id, isUntracked } = requireCalendar(account, request, scopes);
+  if (isUntracked || request.query.$select || request.query.$top)
+    throw new FakeApiError(400, 'ErrorInvalidUrlQuery');
+  const range = parseRange(request);
+  const deltaToken = readText(request.query, '$deltatoken');
+  const events = deltaToken
+    ? account.listChangedEvents(id, deltaToken)
+    : account.listEventsInRange(id, range);
+  if (!events) throw new FakeApiError(410, 'SyncStateNotFound');
+  const requestedSize = Number(/odata\.maxpagesize=(\d+)/.exec(request.get('Prefer') ?? '')?.[1]);
+  const page = selectPage(
+    events,
+    request,
+    Math.min(account.pageSize, requestedSize || DEFAULT_PAGE_SIZE),
+  );
+  const value = page.items.flatMap((event) => renderChange(account, event, range, request));
+  const nextDeltaToken = account.createSyncToken(id, getPageNumber(request));
+  if (page.nextToken) return createPageResult(request, value, page.nextToken);
+  const deltaUrl = getRequestUrl(request);
+  deltaUrl.searchParams.delete('$skiptoken');
+  deltaUrl.searchParams.set('$deltatoken', nextDeltaToken);
+  return { status: 200, body: { value, '@odata.deltaLink': deltaUrl.href } };
+};
+
+const getEvent: ApiHandler = (account, request, scopes) => ({
   status: 200,
-  body: renderEvent(requireEvent(account, request), request),
+  body: renderEvent(requireEvent(account, request, scopes), request),
 });
 
-const createEvent: ApiHandler = (account, request) => {
-  const calendarId = requireCalendar(account, request).id;
+const createEvent: ApiHandler = (account, request, scopes) => {
+  const calendarId = requireCalendar(account, request, scopes).id;
   const body = request.body as GraphEvent;
   const fields = parseEventFields(body);
   const transaction = body.transactionId
@@ -138,14 +184,14 @@ const createEvent: ApiHandler = (account, request) => {
   return { status: 201, body: renderEvent(event, request) };
 };
 
-const updateEvent: ApiHandler = (account, request) => {
-  const event = requireEvent(account, request);
+const updateEvent: ApiHandler = (account, request, scopes) => {
+  const event = requireEvent(account, request, scopes);
   const fields = parseEventFields(request.body as GraphEvent, event);
   return { status: 200, body: renderEvent(account.updateEvent(event.id, fields), request) };
 };
 
-const deleteEvent: ApiHandler = (account, request) => {
-  account.deleteEvent(requireEvent(account, request).id);
+const deleteEvent: ApiHandler = (account, request, scopes) => {
+  account.deleteEvent(requireEvent(account, request, scopes).id);
   return { status: 204 };
 };
 
@@ -156,8 +202,12 @@ export function createGraphRouter(provider: FakeProvider): Router {
     .get('/me', createHandler('getProfile', getProfile))
     .get('/me/calendars', createHandler('listCalendars', listCalendars))
     .get('/me/calendars/:calendarId/calendarView', createHandler('listEvents', listEvents))
+    .get('/me/calendars/:calendarId/calendarView/delta', createHandler('listEvents', listChanges))
     .post('/me/calendars/:calendarId/events', createHandler('createEvent', createEvent))
-    .get('/me/events/:eventId', createHandler('getEvent', getEvent))
-    .patch('/me/events/:eventId', createHandler('updateEvent', updateEvent))
-    .delete('/me/events/:eventId', createHandler('deleteEvent', deleteEvent));
+    .get('/me{/calendars/:calendarId}/events/:eventId', createHandler('getEvent', getEvent))
+    .patch('/me{/calendars/:calendarId}/events/:eventId', createHandler('updateEvent', updateEvent))
+    .delete(
+      '/me{/calendars/:calendarId}/events/:eventId',
+      createHandler('deleteEvent', deleteEvent),
+    );
 }

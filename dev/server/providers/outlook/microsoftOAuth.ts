@@ -3,9 +3,11 @@ import { randomInt } from 'node:crypto';
 import { DAY_MS } from '@daylark/core';
 
 import type { FakeAccount } from '../fakeAccount.ts';
+import { FakeApiError } from '../fakeHttp.ts';
 import type { OAuthDialect } from '../oauthRoutes.ts';
 
 export const CALENDARS_SCOPE = 'Calendars.ReadWrite';
+export const SHARED_SCOPE = 'Calendars.ReadWrite.Shared';
 export const PROFILE_SCOPE = 'User.Read';
 const OFFLINE_SCOPE = 'offline_access';
 const ACCESS_TOKEN_LIFETIME_SEC = { min: 3600, max: 5400 };
@@ -34,9 +36,17 @@ export const MICROSOFT_OAUTH_DIALECT: OAuthDialect = {
   defaultEmail: 'alex.rivera@northwind.example',
   permissions: [
     { scope: CALENDARS_SCOPE, label: 'Read and change your calendars', isOptional: false },
+    { scope: SHARED_SCOPE, label: 'Change calendars shared with you', isOptional: true },
     { scope: PROFILE_SCOPE, label: 'See your name and address', isOptional: false },
     { scope: OFFLINE_SCOPE, label: 'Keep access while you’re away', isOptional: false },
   ],
   redeemCode: ({ account, scopes }) => issueTokens(account, scopes),
-  refreshTokens: issueTokens,
+  refreshTokens(account, grantedScopes, requestedScope) {
+    // Documented as optional, but refreshes without it have been reported to fail.
+    if (!requestedScope) throw new FakeApiError(400, 'invalid_request');
+    const scopes = requestedScope.split(' ');
+    if (scopes.some((scope) => !grantedScopes.includes(scope)))
+      throw new FakeApiError(400, 'invalid_grant');
+    return issueTokens(account, scopes);
+  },
 };

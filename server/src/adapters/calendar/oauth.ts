@@ -19,6 +19,8 @@ type FlowOptions = AdapterOptions & {
   /** The provider's own parameters of the authorization request, including `scope`. */
   authorizationParameters: Record<string, string>;
   hasRequiredScopes: (grantedScopes: string[]) => boolean;
+  /** The provider's own parameters of a token request. `tokens` is absent in the code exchange. */
+  getTokenParameters?: (tokens?: ProviderTokens) => Record<string, string>;
 };
 
 export type OAuthFlow = {
@@ -76,12 +78,17 @@ export function createOAuthFlow(options: FlowOptions): OAuthFlow {
     });
   }
 
-  async function refreshTokens({ refreshToken }: ProviderTokens): Promise<ProviderTokens> {
+  async function refreshTokens(tokens: ProviderTokens): Promise<ProviderTokens> {
+    const { refreshToken } = tokens;
     const result = await callEndpoint((library, configuration) =>
-      library.refreshTokenGrant(configuration, refreshToken),
+      library.refreshTokenGrant(configuration, refreshToken, options.getTokenParameters?.(tokens)),
     );
     // Microsoft returns a new refresh token each time, and Google never does.
-    return { accessToken: result.access_token, refreshToken: result.refresh_token ?? refreshToken };
+    return {
+      ...tokens,
+      accessToken: result.access_token,
+      refreshToken: result.refresh_token ?? refreshToken,
+    };
   }
 
   return {
@@ -103,17 +110,26 @@ export function createOAuthFlow(options: FlowOptions): OAuthFlow {
       const callbackUrl = new URL(redirectUri);
       callbackUrl.searchParams.set('code', code);
       const result = await callEndpoint((library, configuration) =>
-        library.authorizationCodeGrant(configuration, callbackUrl, {
-          pkceCodeVerifier: codeVerifier,
-        }),
+        library.authorizationCodeGrant(
+          configuration,
+          callbackUrl,
+          {
+            pkceCodeVerifier: codeVerifier,
+          },
+          options.getTokenParameters?.(),
+        ),
       );
+      const scopes = result.scope?.split(' ');
       // An absent `scope` means that every requested scope was granted.
-      const hasScopes =
-        result.scope === undefined || options.hasRequiredScopes(result.scope.split(' '));
+      const hasScopes = !scopes || options.hasRequiredScopes(scopes);
       if (!hasScopes || !result.refresh_token) {
         throw new ProviderError('missingScope', 'The grant lacks calendar or offline access.');
       }
-      const tokens = { accessToken: result.access_token, refreshToken: result.refresh_token };
+      const tokens = {
+        accessToken: result.access_token,
+        refreshToken: result.refresh_token,
+        scopes,
+      };
       return { tokens, claims: result.claims() };
     },
 

@@ -8,8 +8,10 @@ import {
   truncateText,
 } from '@daylark/core';
 
+import type { Pages } from './paging.ts';
+import { ProviderError } from './providerError.ts';
 import { createInvalidBodyError, isJsonObject } from './responses.ts';
-import type { ProviderEvent, ProviderEventList } from './types.ts';
+import type { ProviderChanges, ProviderEvent, TrackedEventList } from './types.ts';
 
 const UNTITLED_EVENT_TITLE = 'Busy';
 const UNTITLED_CALENDAR_NAME = 'Calendar';
@@ -82,22 +84,58 @@ export function parseEventBody<Resource>(
   return event;
 }
 
+export type EventFormat<Resource> = {
+  parseEvent: EventParser<Resource>;
+  isRemoved: (resource: Resource) => boolean;
+  isInSeries: (resource: Resource) => boolean;
+};
+
 /** Parses each page as it arrives, so that only one page of full resources is in memory. */
 export async function collectEvents<Resource extends { id?: unknown }>(
-  pages: AsyncIterable<Resource[]>,
-  parseEvent: EventParser<Resource>,
-  isDeleted?: (resource: Resource) => boolean,
-): Promise<ProviderEventList> {
-  // An edit during paging can put one event on two pages.
+  pages: Pages<Resource>,
+  { parseEvent, isRemoved, isInSeries }: EventFormat<Resource>,
+): Promise<TrackedEventList & Pick<ProviderChanges, 'removedIds' | 'hasSeriesChange'>> {
+  // An edit during paging can put one event on two pages; the later one holds.
   const eventsById = new Map<string, ProviderEvent>();
+  const removedIds = new Set<string>();
   const malformedIds: string[] = [];
-  for await (const resources of pages) {
-    for (const resource of resources) {
-      if (isDeleted?.(resource)) continue;
+  let hasSeriesChange = false;
+  let syncToken: string | null = null;
+  for await (const page of pages) {
+    syncToken = page.syncToken;
+    for (const resource of page.items) {
+      const { id } = resource;
+      if (!isExternalId(id)) continue;
+      if (isRemoved(resource)) {
+        eventsById.delete(id);
+        removedIds.add(id);
+        continue;
+      }
+      removedIds.delete(id);
+      hasSeriesChange ||= isInSeries(resource);
       const event = parseEvent(resource);
-      if (event) eventsById.set(event.externalId, event);
-      else if (isExternalId(resource.id)) malformedIds.push(resource.id);
+      if (event) eventsById.set(id, event);
+      else malformedIds.push(id);
     }
   }
-  return { events: [...eventsById.values()], malformedIds };
+  const events = [...eventsById.values()];
+  return { events, malformedIds, removedIds: [...removedIds], hasSeriesChange, syncToken };
+}
+
+/** Returns null if the provider refuses the sync token, or sends no new one. */
+export async function collectChanges<Resource extends { id?: unknown }>(
+  pages: Pages<Resource>,
+  format: EventFormat<Resource>,
+): Promise<ProviderChanges | null> {
+  try {
+    const { syncToken, ...changes } = await collectEvents(pages, format);
+    return syncToken ? { ...changes, syncToken } : null;
+  } catch (error) {
+    if (
+      error instanceof ProviderError &&
+      (error.status === 410 || error.kind === 'rejected' || error.kind === 'notFound')
+    )
+      return null;
+    throw error;
+  }
 }

@@ -19,11 +19,19 @@ export class ProviderError extends Error {
   readonly kind: ProviderErrorKind;
   /** From the `Retry-After` header; null if the provider sent none. */
   readonly retryAfterMs: number | null;
+  /** The response's HTTP status; null if there was no failed response. */
+  readonly status: number | null;
 
-  constructor(kind: ProviderErrorKind, message: string, retryAfterMs: number | null = null) {
+  constructor(
+    kind: ProviderErrorKind,
+    message: string,
+    retryAfterMs: number | null = null,
+    status: number | null = null,
+  ) {
     super(message);
     this.name = 'ProviderError';
     this.kind = kind;
+    this.status = status;
     this.retryAfterMs = retryAfterMs;
   }
 

@@ -43,6 +43,7 @@ export function createResponseError(
     kind ?? ERROR_KINDS_BY_STATUS[status] ?? (isClientError ? 'rejected' : 'unavailable'),
     `The provider responded with status ${status}${ERROR_CODE_PATTERN.test(code) ? ` (${code})` : ''}.`,
     parseRetryAfterMs(headers),
+    status,
   );
 }
 

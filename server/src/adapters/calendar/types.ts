@@ -9,7 +9,12 @@ import type { OAuthClient } from '../../config.ts';
 
 export type OAuthProviderName = Exclude<CalendarProvider, 'device'>;
 
-export type ProviderTokens = { accessToken: string; refreshToken: string };
+export type ProviderTokens = {
+  accessToken: string;
+  refreshToken: string;
+  /** The scopes granted at consent. Absent in older grants, and if the provider did not list them. */
+  scopes?: string[];
+};
 
 export type ProviderGrant = {
   tokens: ProviderTokens;
@@ -27,6 +32,8 @@ export type ProviderCalendar = {
   isPrimary: boolean;
   /** The switch's initial value: false for holidays, birthdays and other people's calendars. */
   affectsAvailability: boolean;
+  /** The switch's initial value; true by default. */
+  visible?: boolean;
 };
 
 /** Text fits `INPUT_LIMITS`, the title is never empty, and instants are in `toInstant` form. */
@@ -45,8 +52,20 @@ export type ProviderEventList = {
   malformedIds: string[];
 };
 
+/** `syncToken` is null for a calendar whose changes the provider does not track. */
+export type TrackedEventList = ProviderEventList & { syncToken: string | null };
+
+/** `events` may lie outside the tracked range. */
+export type ProviderChanges = ProviderEventList & {
+  /** Events that were deleted, or left the calendar or the range. An id may be a whole series'. */
+  removedIds: string[];
+  /** Neither provider reports a series' occurrences fully, so `events` is then incomplete. */
+  hasSeriesChange: boolean;
+  syncToken: string;
+};
+
 export type WriteOptions = {
-  /** The user's zone, in which Outlook anchors an all-day event. */
+  /** The user's zone, in which Outlook anchors the event. */
   timeZone: string;
   /** Marks the event private and removes its reminders. */
   isPrivate?: boolean;
@@ -60,6 +79,10 @@ export type CalendarClient = {
   listCalendars: () => Promise<ProviderCalendar[]>;
   /** Every occurrence in `range`, widened by one day at each end. Rejects if any page fails. */
   listEvents: (calendarId: string, range: Interval) => Promise<ProviderEventList>;
+  /** Like `listEvents`, with the token for the changes that follow. */
+  trackEvents: (calendarId: string, range: Interval) => Promise<TrackedEventList>;
+  /** Null means that the provider no longer accepts `syncToken`. */
+  listChanges: (calendarId: string, syncToken: string) => Promise<ProviderChanges | null>;
   /** Null means that the provider confirms the deletion. */
   getEvent: (calendarId: string, externalId: string) => Promise<ProviderEvent | null>;
   /**

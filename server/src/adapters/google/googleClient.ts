@@ -1,36 +1,53 @@
 import type { calendar_v3 } from '@googleapis/calendar';
 
-import { collectItems, iteratePages, toRequestWindow } from '../calendar/paging.ts';
-import { collectEvents, parseEventBody } from '../calendar/parsing.ts';
+import { collectItems, iteratePages, type Pages, toRequestWindow } from '../calendar/paging.ts';
+import { collectChanges, collectEvents, parseEventBody } from '../calendar/parsing.ts';
 import { createResponseError, type ProviderResponse } from '../calendar/responses.ts';
 import type { CalendarClient, ProviderCalendar, ProviderEvent } from '../calendar/types.ts';
 import { getErrorReason, type GoogleSender, readGoogleBody } from './googleRequests.ts';
 import {
+  GOOGLE_EVENT_FIELDS,
+  GOOGLE_EVENT_FORMAT,
   type GoogleEvent,
   isCancelled,
-  parseGoogleCalendar,
+  parseGoogleCalendars,
   parseGoogleEvent,
   toGoogleBody,
   toGoogleEventId,
 } from './googleResources.ts';
 
 const CALENDAR_PAGE_SIZE = 250;
-const EVENT_PAGE_SIZE = 2500;
+
+/** A request with a sync token must repeat the first request's parameters, less its bounds. */
+const EVENT_LIST_PARAMETERS = {
+  singleEvents: true,
+  maxResults: 2500,
+  fields: `kind,nextPageToken,nextSyncToken,items(${GOOGLE_EVENT_FIELDS})`,
+};
 
 const PRIVATE_FIELDS: GoogleEvent = {
   visibility: 'private',
   reminders: { useDefault: false, overrides: [] },
 };
 
-type PageBody<Item> = { kind?: string; items?: Item[]; nextPageToken?: string };
+type PageBody<Item> = {
+  kind?: string;
+  items?: Item[];
+  nextPageToken?: string;
+  nextSyncToken?: string;
+};
 
 function iterateGooglePages<Item>(
   fetchPage: (pageToken: string | undefined) => Promise<ProviderResponse>,
-): AsyncGenerator<Item[]> {
+): Pages<Item> {
   return iteratePages(async (pageToken) => {
     const body = readGoogleBody<PageBody<Item>>(await fetchPage(pageToken));
     // `kind` tells an empty page that omits `items` from a body that is no page at all.
-    return { items: body?.items ?? (body?.kind ? [] : undefined), nextCursor: body?.nextPageToken };
+    return {
+      items: body?.items ?? (body?.kind ? [] : undefined),
+      nextCursor: body?.nextPageToken,
+      syncToken: body?.nextSyncToken,
+    };
   });
 }
 
@@ -46,10 +63,13 @@ export function createGoogleClient(sendRequest: GoogleSender): CalendarClient {
   async function listCalendars(): Promise<ProviderCalendar[]> {
     const pages = iterateGooglePages<calendar_v3.Schema$CalendarListEntry>((pageToken) =>
       sendRequest((api, options) =>
-        api.calendarList.list({ maxResults: CALENDAR_PAGE_SIZE, pageToken }, options),
+        api.calendarList.list(
+          { maxResults: CALENDAR_PAGE_SIZE, showHidden: true, pageToken },
+          options,
+        ),
       ),
     );
-    return (await collectItems(pages)).flatMap((entry) => parseGoogleCalendar(entry) ?? []);
+    return parseGoogleCalendars(await collectItems(pages));
   }
 
   async function hasCalendar(calendarId: string): Promise<boolean> {
@@ -66,20 +86,27 @@ export function createGoogleClient(sendRequest: GoogleSender): CalendarClient {
     return readEvent(response);
   }
 
+  function iterateEventPages(query: calendar_v3.Params$Resource$Events$List): Pages<GoogleEvent> {
+    return iterateGooglePages((pageToken) =>
+      sendRequest((api, options) =>
+        api.events.list({ ...EVENT_LIST_PARAMETERS, ...query, pageToken }, options),
+      ),
+    );
+  }
+
+  const trackEvents: CalendarClient['trackEvents'] = (calendarId, range) => {
+    const { start: timeMin, end: timeMax } = toRequestWindow(range);
+    return collectEvents(iterateEventPages({ calendarId, timeMin, timeMax }), GOOGLE_EVENT_FORMAT);
+  };
+
   return {
     listCalendars,
     getEvent,
+    listEvents: trackEvents,
+    trackEvents,
 
-    listEvents(calendarId, range) {
-      const { start: timeMin, end: timeMax } = toRequestWindow(range);
-      const query = { calendarId, timeMin, timeMax, singleEvents: true };
-      const pages = iterateGooglePages<GoogleEvent>((pageToken) =>
-        sendRequest((api, options) =>
-          api.events.list({ ...query, maxResults: EVENT_PAGE_SIZE, pageToken }, options),
-        ),
-      );
-      return collectEvents(pages, parseGoogleEvent, isCancelled);
-    },
+    listChanges: (calendarId, syncToken) =>
+      collectChanges(iterateEventPages({ calendarId, syncToken }), GOOGLE_EVENT_FORMAT),
 
     async createEvent(calendarId, fields, { idempotencyKey, isPrivate }) {
       const requestBody = {

@@ -2,6 +2,7 @@ import { type EventFields, isDateOnly, type ReadOnlyReason } from '@daylark/core
 import type { calendar_v3 } from '@googleapis/calendar';
 
 import {
+  type EventFormat,
   isExternalId,
   parseAllDayTimes,
   parseCalendarName,
@@ -26,21 +27,29 @@ export function toGoogleEventId(idempotencyKey: string): string {
   return idempotencyKey.replaceAll('-', '').toLowerCase();
 }
 
-export function parseGoogleCalendar(
-  entry: calendar_v3.Schema$CalendarListEntry,
-): ProviderCalendar | null {
-  if (!isExternalId(entry.id) || entry.deleted) return null;
-  const isPrimary = entry.primary === true;
-  const isOwnSecondary =
-    entry.accessRole === 'owner' && entry.id.endsWith(SECONDARY_CALENDAR_SUFFIX);
-  return {
-    externalId: entry.id,
-    name: parseCalendarName(entry.summaryOverride || entry.summary),
-    color: parseColor(entry.backgroundColor) ?? DEFAULT_COLOR,
-    writable: WRITER_ROLES.has(entry.accessRole),
-    isPrimary,
-    affectsAvailability: isPrimary || isOwnSecondary,
-  };
+export function parseGoogleCalendars(
+  entries: calendar_v3.Schema$CalendarListEntry[],
+): ProviderCalendar[] {
+  const accountAddress = entries.find(({ primary }) => primary)?.id?.toLowerCase();
+  return entries.flatMap((entry) => {
+    if (!isExternalId(entry.id) || entry.deleted) return [];
+    const isPrimary = entry.primary === true;
+    // The `owner` role means manager, and several people can hold it.
+    const isOwnSecondary =
+      entry.accessRole === 'owner' &&
+      entry.id.endsWith(SECONDARY_CALENDAR_SUFFIX) &&
+      (!entry.dataOwner || entry.dataOwner.toLowerCase() === accountAddress);
+    const visible = isPrimary || !entry.hidden;
+    return {
+      externalId: entry.id,
+      name: parseCalendarName(entry.summaryOverride || entry.summary),
+      color: parseColor(entry.backgroundColor) ?? DEFAULT_COLOR,
+      writable: WRITER_ROLES.has(entry.accessRole),
+      isPrimary,
+      visible,
+      affectsAvailability: isPrimary || (isOwnSecondary && visible),
+    };
+  });
 }
 
 export function isCancelled(event: GoogleEvent | null | undefined): boolean {
@@ -76,6 +85,16 @@ export function parseGoogleEvent(event: GoogleEvent): ProviderEvent | null {
     readOnlyReason: getReadOnlyReason(event),
   };
 }
+
+/** The fields that `GOOGLE_EVENT_FORMAT` reads. */
+export const GOOGLE_EVENT_FIELDS =
+  'id,etag,status,summary,location,start,end,transparency,visibility,eventType,locked,recurringEventId,organizer,attendees,guestsCanModify';
+
+export const GOOGLE_EVENT_FORMAT: EventFormat<GoogleEvent> = {
+  parseEvent: parseGoogleEvent,
+  isRemoved: isCancelled,
+  isInSeries: ({ recurringEventId }) => Boolean(recurringEventId),
+};
 
 /** A patch merges objects, so null removes the form that the event had before. */
 function toGoogleTime(value: string): calendar_v3.Schema$EventDateTime {

@@ -4,7 +4,7 @@ import { createResponseError, isSuccessful, type ProviderResponse } from '../cal
 
 type GraphError = { code?: string; '@event.existingEventId'?: string };
 
-type GraphRequestOptions = { method?: string; body?: object; etag?: string };
+type GraphRequestOptions = { method?: string; body?: object; etag?: string; pageSize?: number };
 
 const ERROR_KINDS_BY_CODE = new Map<string | undefined, ProviderErrorKind>([
   ['MailboxNotEnabledForRESTAPI', 'accountError'],
@@ -30,7 +30,7 @@ export function readGraphBody<Body>(response: ProviderResponse): Body | null {
 
 export function createGraphRequest(
   url: string,
-  { method, body, etag }: GraphRequestOptions = {},
+  { method, body, etag, pageSize }: GraphRequestOptions = {},
 ): ProviderRequest {
   return async ({ headers, signal }) => {
     const response = await fetch(url, {
@@ -39,7 +39,7 @@ export function createGraphRequest(
       headers: {
         ...headers,
         // Without it, an event's id changes when the event moves to another calendar.
-        Prefer: 'IdType="ImmutableId"',
+        Prefer: `IdType="ImmutableId"${pageSize ? `, odata.maxpagesize=${pageSize}` : ''}`,
         ...(body && { 'Content-Type': 'application/json' }),
         ...(etag && { 'If-Match': etag }),
       },

@@ -1,4 +1,11 @@
-import { type EventFields, idSchema, isDateOnly, toInstant } from '@daylark/core';
+import {
+  type EventFields,
+  getUtcOffsetMin,
+  idSchema,
+  isDateOnly,
+  MINUTE_MS,
+  toInstant,
+} from '@daylark/core';
 import type {
   Calendar,
   CalendarColor,
@@ -7,6 +14,7 @@ import type {
 } from '@microsoft/microsoft-graph-types';
 
 import {
+  type EventFormat,
   type EventTimes,
   isExternalId,
   parseAllDayTimes,
@@ -17,7 +25,7 @@ import {
 } from '../calendar/parsing.ts';
 import type { ProviderCalendar, ProviderEvent } from '../calendar/types.ts';
 
-export type GraphEvent = Event & { '@odata.etag'?: string };
+export type GraphEvent = Event & { '@odata.etag'?: string; '@removed'?: object };
 
 /** For a calendar with no chosen colour. Outlook's own blue is too close to Google's. */
 const DEFAULT_COLOR = '#B07CE8';
@@ -34,15 +42,19 @@ const NAMED_COLORS = new Map<CalendarColor | null | undefined, string>([
 ]);
 const FREE_STATUSES = new Set<unknown>(['free', 'workingElsewhere']);
 
-export function parseGraphCalendars(calendars: Calendar[]): ProviderCalendar[] {
+export function parseGraphCalendars(
+  calendars: Calendar[],
+  hasSharedScope: boolean,
+): ProviderCalendar[] {
   const getOwner = (calendar?: Calendar): string | undefined =>
     calendar?.owner?.address?.toLowerCase();
   // A personal account's calendars can be owned by an internal alias, not the sign-in address.
   const accountOwner = getOwner(calendars.find((calendar) => calendar.isDefaultCalendar));
   return calendars.flatMap((calendar) => {
     if (!isExternalId(calendar.id)) return [];
-    const writable = calendar.canEdit === true;
     const isPrimary = calendar.isDefaultCalendar === true;
+    const isOwned = isPrimary || getOwner(calendar) === accountOwner;
+    const writable = calendar.canEdit === true && (isOwned || hasSharedScope);
     const name = parseCalendarName(calendar.name);
     return {
       externalId: calendar.id,
@@ -52,7 +64,7 @@ export function parseGraphCalendars(calendars: Calendar[]): ProviderCalendar[] {
       writable,
       isPrimary,
       // The account owns its holiday and birthday calendars too, but cannot edit them.
-      affectsAvailability: isPrimary || (writable && getOwner(calendar) === accountOwner),
+      affectsAvailability: isPrimary || (writable && isOwned),
     };
   });
 }
@@ -84,21 +96,32 @@ export function parseGraphEvent(event: GraphEvent): ProviderEvent | null {
   };
 }
 
-function toGraphTime(value: string, allDayTimeZone: string): DateTimeTimeZone {
-  return isDateOnly(value)
-    ? { dateTime: `${value}T00:00:00`, timeZone: allDayTimeZone }
-    : { dateTime: toInstant(Date.parse(value)).replace('Z', ''), timeZone: 'UTC' };
+/** The fields that `GRAPH_EVENT_FORMAT` reads, apart from the id and etag that Graph always sends. */
+export const GRAPH_EVENT_FIELDS =
+  'subject,location,start,end,isAllDay,showAs,isCancelled,responseStatus,type,attendees,isOrganizer,transactionId';
+
+export const GRAPH_EVENT_FORMAT: EventFormat<GraphEvent> = {
+  parseEvent: parseGraphEvent,
+  isRemoved: (event) => '@removed' in event,
+  isInSeries: ({ type }) => type !== 'singleInstance',
+};
+
+function toGraphTime(value: string, timeZone: string): DateTimeTimeZone {
+  if (isDateOnly(value)) return { dateTime: `${value}T00:00:00`, timeZone };
+  const time = Date.parse(value);
+  const localTime = time + getUtcOffsetMin(time, timeZone) * MINUTE_MS;
+  return { dateTime: toInstant(localTime).replace('Z', ''), timeZone };
 }
 
 /** Includes only the keys that `fields` has. */
-export function toGraphBody(fields: Partial<EventFields>, allDayTimeZone: string): GraphEvent {
+export function toGraphBody(fields: Partial<EventFields>, timeZone: string): GraphEvent {
   const { title, location, busy, start, end, allDay } = fields;
   return {
     ...(title !== undefined && { subject: title }),
     ...(location !== undefined && { location: { displayName: location ?? '' } }),
     ...(busy !== undefined && { showAs: busy ? 'busy' : 'free' }),
-    ...(start !== undefined && { start: toGraphTime(start, allDayTimeZone) }),
-    ...(end !== undefined && { end: toGraphTime(end, allDayTimeZone) }),
+    ...(start !== undefined && { start: toGraphTime(start, timeZone) }),
+    ...(end !== undefined && { end: toGraphTime(end, timeZone) }),
     ...(allDay !== undefined && { isAllDay: allDay }),
   };
 }

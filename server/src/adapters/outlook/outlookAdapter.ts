@@ -9,6 +9,7 @@ import type {
   AdapterOptions,
   CalendarProviderAdapter,
   ProviderEndpoints,
+  ProviderTokens,
 } from '../calendar/types.ts';
 import { createGraphRequest, readGraphBody } from './graphRequests.ts';
 import { createOutlookClient } from './outlookClient.ts';
@@ -21,17 +22,27 @@ export const OUTLOOK_ENDPOINTS: ProviderEndpoints = {
 
 /** A granted scope can have the Graph origin as a prefix. */
 const CALENDAR_SCOPE_PATTERN = /(^|\/)Calendars\.ReadWrite$/i;
+const SHARED_SCOPE_PATTERN = /(^|\/)Calendars\.ReadWrite\.Shared$/i;
+
+// `openid` is omitted: an ID token's issuer varies by tenant, and /me identifies the account.
+const REQUIRED_SCOPES = 'offline_access User.Read Calendars.ReadWrite';
+const REQUESTED_SCOPES = `${REQUIRED_SCOPES} Calendars.ReadWrite.Shared`;
+
+/** Whether the grant allows writes to calendars that other people share. */
+function hasSharedScope({ scopes = [] }: ProviderTokens): boolean {
+  return scopes.some((scope) => SHARED_SCOPE_PATTERN.test(scope));
+}
 
 export function createOutlookAdapter(options: AdapterOptions): CalendarProviderAdapter {
   const { apiUrl } = options.endpoints;
   const oauth = createOAuthFlow({
     ...options,
     issuer: 'https://login.microsoftonline.com/common/v2.0',
-    authorizationParameters: {
-      // `openid` is omitted: an ID token's issuer varies by tenant, and /me identifies the account.
-      scope: 'offline_access User.Read Calendars.ReadWrite',
-      response_mode: 'query',
-    },
+    authorizationParameters: { scope: REQUESTED_SCOPES, response_mode: 'query' },
+    // A refresh that names a scope without consent is refused.
+    getTokenParameters: (tokens) => ({
+      scope: !tokens || hasSharedScope(tokens) ? REQUESTED_SCOPES : REQUIRED_SCOPES,
+    }),
     hasRequiredScopes: (scopes) => scopes.some((scope) => CALENDAR_SCOPE_PATTERN.test(scope)),
   });
 
@@ -53,6 +64,11 @@ export function createOutlookAdapter(options: AdapterOptions): CalendarProviderA
     // Microsoft's only revocation signs the user out of every app, so the tokens are just deleted.
     revokeGrant: () => Promise.resolve(),
 
-    createClient: (clientOptions) => createOutlookClient(apiUrl, oauth.createSender(clientOptions)),
+    createClient: (clientOptions) =>
+      createOutlookClient(
+        apiUrl,
+        oauth.createSender(clientOptions),
+        hasSharedScope(clientOptions.tokens),
+      ),
   };
 }

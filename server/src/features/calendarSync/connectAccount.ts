@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { type CalendarAccount, DomainError, type ErrorCode, toUpsert } from '@daylark/core';
+import {
+  type CalendarAccount,
+  DomainError,
+  type ErrorCode,
+  toInstant,
+  toUpsert,
+} from '@daylark/core';
 import { and, eq } from 'drizzle-orm';
 
 import {
@@ -77,6 +83,8 @@ async function saveConnection(
   // Clearing the lease stops a run that still holds the old tokens from committing.
   const state = {
     encryptedTokens,
+    syncStates: {},
+    lastUsedAt: toInstant(tx.now),
     nextPollAt: null,
     failureCount: 0,
     retryAt: null,

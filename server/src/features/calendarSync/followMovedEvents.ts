@@ -3,7 +3,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 
 import { selectRecords } from '../../db/records.ts';
 import type { UserTransaction } from '../../db/runUserTransaction.ts';
-import type { EventListing } from '../calendars/reconcileEvents.ts';
+import { EMPTY_WINDOW, type EventListing } from '../calendars/reconcileEvents.ts';
 import { saveProviderChanges } from '../calendars/saveProviderChanges.ts';
 import { events } from '../calendars/tables.ts';
 
@@ -15,9 +15,10 @@ export async function followMovedEvents(
   tx: UserTransaction,
   listings: readonly EventListing[],
 ): Promise<void> {
+  // Only a full listing shows that an event has left its calendar.
   const isListedCalendar = inArray(
     events.calendarId,
-    listings.map(({ calendarId }) => calendarId),
+    listings.filter(({ window }) => window !== EMPTY_WINDOW).map(({ calendarId }) => calendarId),
   );
   const isSyncedAppEvent = and(
     eq(events.source, 'app'),

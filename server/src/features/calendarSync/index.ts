@@ -5,11 +5,13 @@ import type { Feature } from '../../dependencies.ts';
 import { isSyncOrigin } from '../calendars/origins.ts';
 import { queueEventWrites } from '../calendars/queueEventWrites.ts';
 import { deleteExpiredAuthorizations } from './authorizations.ts';
+import { recordUse } from './pollTimes.ts';
 import { createCalendarSyncRouter, createCallbackRouter } from './routes.ts';
 import { syncAccount } from './syncAccount.ts';
 import {
   enqueueDueSyncs,
   enqueueSyncs,
+  requestPolls,
   selectReadyAccountIds,
   SYNC_JOB,
   type SyncPayload,
@@ -31,6 +33,32 @@ const writeBackListener: ChangeListener<'event'> = {
   },
 };
 
+/** A calendar that was off has not been polled, so its events are out of date. */
+const calendarSwitchListener: ChangeListener<'calendar'> = {
+  entity: 'calendar',
+  async handleChanges({ db, now }, transitions) {
+    const accountIds = transitions.flatMap(({ previous, record }) => {
+      const wasOff = previous && !previous.visible && !previous.affectsAvailability;
+      return wasOff && (record?.visible || record?.affectsAvailability)
+        ? (record.accountId ?? [])
+        : [];
+    });
+    if (accountIds.length === 0) return;
+    const condition = inArray(providerConnections.accountId, accountIds);
+    await requestPolls(db, await selectReadyAccountIds(db, now, condition));
+  },
+};
+
+const linkActivationListener: ChangeListener<'bookingLink'> = {
+  entity: 'bookingLink',
+  async handleChanges({ db, user, now }, transitions) {
+    const isActivated = transitions.some(
+      ({ previous, record }) => record?.active && !previous?.active,
+    );
+    if (isActivated) await recordUse(db, user.id, now);
+  },
+};
+
 export const calendarSyncFeature: Feature = {
   createPublicRouter: createCallbackRouter,
   createPrivateRouter: createCalendarSyncRouter,
@@ -42,5 +70,5 @@ export const calendarSyncFeature: Feature = {
     { name: 'enqueueDueSyncs', cron: '* * * * *', run: enqueueDueSyncs },
     { name: 'deleteExpiredAuthorizations', cron: '23 * * * *', run: deleteExpiredAuthorizations },
   ],
-  changeListeners: [writeBackListener],
+  changeListeners: [writeBackListener, calendarSwitchListener, linkActivationListener],
 };

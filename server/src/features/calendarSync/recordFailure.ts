@@ -5,7 +5,8 @@ import type { UserTransaction } from '../../db/runUserTransaction.ts';
 import { updateAccount } from '../calendars/accounts.ts';
 import { listPendingWrites } from '../calendars/writeQueue.ts';
 import { type ProviderConnection, releaseLease } from './accountLease.ts';
-import { enqueueRetry, POLL_INTERVAL_MS } from './syncSchedule.ts';
+import { getNextPollTime } from './pollTimes.ts';
+import { enqueueRetry } from './syncSchedule.ts';
 
 const RETRY_DELAYS_MS = [1000, 2000, 4000, 8000, 16_000];
 const MAX_JITTER_FRACTION = 0.25;
@@ -42,7 +43,11 @@ export async function recordFailure(
     providerError?.isRetryable &&
     (await listPendingWrites(tx.db, tx.user.id, accountId)).length > 0;
   await releaseLease(tx.db, accountId, {
-    nextPollAt: toInstant(tx.now + (hasWaitingWrites ? WRITE_RETRY_INTERVAL_MS : POLL_INTERVAL_MS)),
+    nextPollAt: toInstant(
+      hasWaitingWrites
+        ? tx.now + WRITE_RETRY_INTERVAL_MS
+        : await getNextPollTime(tx, accountId, 'failed'),
+    ),
     retryAt: retryAfterMs > 0 ? toInstant(tx.now + retryAfterMs) : null,
   });
 }

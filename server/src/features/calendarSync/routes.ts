@@ -17,6 +17,7 @@ import { countUndeliveredEvents } from '../calendars/writeQueue.ts';
 import { CALLBACK_PATH, receiveCallback, startAuthorization } from './authorizations.ts';
 import { connectAccount } from './connectAccount.ts';
 import { disconnectAccount } from './grants.ts';
+import { recordUse } from './pollTimes.ts';
 import { refreshStaleAccounts, waitForPolls } from './syncSchedule.ts';
 import { OAUTH_PROVIDERS } from './tables.ts';
 
@@ -98,6 +99,7 @@ export function createCalendarSyncRouter(dependencies: Dependencies): Router {
   router.post('/v1/calendar-syncs', async (request, response) => {
     const userId = getUserId(request);
     await limitSyncs(userId);
+    await recordUse(dependencies.database, userId, dependencies.clock.now());
     const options = { maxAgeMs: 0, timeoutMs: POLL_TIMEOUT_MS };
     response.json({ isFinished: await refreshStaleAccounts(dependencies, userId, options) });
   });

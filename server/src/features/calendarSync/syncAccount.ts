@@ -14,8 +14,9 @@ import { type AccountLease, LeaseLostError, releaseLease, runWithLease } from '.
 import { deliverWrites } from './deliverWrites.ts';
 import { decryptJson, encryptJson } from './encryption.ts';
 import { pollAccount } from './pollAccount.ts';
+import { getNextPollTime, matchPollDue } from './pollTimes.ts';
 import { recordFailure } from './recordFailure.ts';
-import { enqueueSyncs, matchPollDue, POLL_INTERVAL_MS, type SyncPayload } from './syncSchedule.ts';
+import { enqueueSyncs, type SyncPayload } from './syncSchedule.ts';
 import { providerConnections } from './tables.ts';
 
 async function createClient(
@@ -57,14 +58,15 @@ async function claimPoll({ db, now }: UserTransaction, accountId: string): Promi
 }
 
 async function recordSuccess(
-  { db, now, user }: UserTransaction,
+  tx: UserTransaction,
   accountId: string,
   hasPolled: boolean,
 ): Promise<void> {
+  const { db, user } = tx;
   if (hasPolled) {
     await db
       .update(providerConnections)
-      .set({ nextPollAt: toInstant(now + POLL_INTERVAL_MS) })
+      .set({ nextPollAt: toInstant(await getNextPollTime(tx, accountId, 'succeeded')) })
       .where(
         and(
           eq(providerConnections.accountId, accountId),

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { MINUTE_MS, toInstant } from '@daylark/core';
+import { toInstant } from '@daylark/core';
 import { and, eq, gt, inArray, isNull, lt, lte, ne, or, type SQL, sql } from 'drizzle-orm';
 
 import { DATABASE_NOW } from '../../db/columnTypes.ts';
@@ -8,10 +8,10 @@ import type { Queryable } from '../../db/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { enqueueJobs } from '../../jobs/enqueueJob.ts';
 import { calendarAccounts } from '../calendars/tables.ts';
+import { matchPollDue } from './pollTimes.ts';
 import { providerConnections } from './tables.ts';
 
 export const SYNC_JOB = 'syncCalendarAccount';
-export const POLL_INTERVAL_MS = 15 * MINUTE_MS;
 
 /** Scheduled polls yield to the writes and refreshes that a user is waiting for. */
 const SCHEDULED_PRIORITY = 10;
@@ -20,12 +20,7 @@ const COMPLETION_CHECK_INTERVAL_MS = 50;
 /** `isRetry` marks the job that ends a backoff; every other job waits for that one. */
 export type SyncPayload = { accountId: string; isRetry?: boolean };
 
-const { accountId: accountIdColumn, leaseExpiresAt, nextPollAt, retryAt } = providerConnections;
-
-/** Also matches a poll that is implausibly far away, as after the clock is set back. */
-export function matchPollDue(now: number): SQL {
-  return sql`(${nextPollAt} is null or ${nextPollAt} <= ${toInstant(now)} or ${nextPollAt} > ${toInstant(now + 2 * POLL_INTERVAL_MS)})`;
-}
+const { accountId: accountIdColumn, leaseExpiresAt, retryAt } = providerConnections;
 
 export function matchBackoffElapsed(now: number): SQL {
   return sql`(${retryAt} is null or ${retryAt} <= ${toInstant(now)})`;
@@ -59,6 +54,14 @@ export function enqueueSyncs(
       priority,
     })),
   );
+}
+
+export async function requestPolls(db: Queryable, accountIds: string[]): Promise<void> {
+  await db
+    .update(providerConnections)
+    .set({ nextPollAt: null })
+    .where(inArray(accountIdColumn, accountIds));
+  await enqueueSyncs(db, accountIds);
 }
 
 export function enqueueRetry(db: Queryable, accountId: string, delayMs: number): Promise<void> {
@@ -123,10 +126,6 @@ export async function refreshStaleAccounts(
     and(eq(providerConnections.userId, userId), isStale),
   );
   if (accountIds.length === 0) return true;
-  await database
-    .update(providerConnections)
-    .set({ nextPollAt: null })
-    .where(inArray(accountIdColumn, accountIds));
-  await enqueueSyncs(database, accountIds);
+  await requestPolls(database, accountIds);
   return waitForPolls(dependencies, accountIds, timeoutMs);
 }

@@ -1,4 +1,4 @@
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant } from '../../db/columnTypes.ts';
 import { excludeFromExport } from '../../db/excludeFromExport.ts';
@@ -28,6 +28,9 @@ excludeFromExport(
   calendarAuthorizations.codeHash,
 );
 
+/** `trackedAt` is the epoch time of the full listing that began the chain of sync tokens. */
+export type SyncState = { syncToken: string | null; trackedAt: number };
+
 /** The tokens and the sync schedule of a Google or Outlook account. */
 export const providerConnections = pgTable(
   'provider_connections',
@@ -38,6 +41,10 @@ export const providerConnections = pgTable(
     userId: createUserIdColumn(),
     provider: text({ enum: OAUTH_PROVIDERS }).notNull(),
     encryptedTokens: text().notNull(),
+    /** By calendar id. */
+    syncStates: jsonb().$type<Record<string, SyncState>>().notNull().default({}),
+    /** When the user last connected, asked for a sync or opened a booking link to guests. */
+    lastUsedAt: instant(),
     /** Null requests a poll now. */
     nextPollAt: instant(),
     /** The number of consecutive failed runs. */
@@ -51,4 +58,4 @@ export const providerConnections = pgTable(
   (table) => [index().on(table.userId), index().on(table.nextPollAt)],
 );
 
-excludeFromExport(providerConnections.encryptedTokens);
+excludeFromExport(providerConnections.encryptedTokens, providerConnections.syncStates);

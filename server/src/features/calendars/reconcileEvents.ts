@@ -39,6 +39,8 @@ export type EventListing = {
   events: readonly ExternalEvent[];
   /** Events whose deletion was confirmed by id. */
   deletedExternalIds?: readonly string[];
+  /** Events that are known not to be listed, where `window` does not say so. */
+  unlistedExternalIds?: readonly string[];
   /** Events that were listed but could not be parsed; their stored copies stay. */
   skippedExternalIds?: readonly string[];
 };
@@ -171,6 +173,7 @@ export async function reconcileEvents(
   }
 
   const deletedIds = new Set(listing.deletedExternalIds);
+  const unlistedIds = new Set(listing.unlistedExternalIds);
   const unlistedDeletions: RecordChange<'event'>[] = [];
   const missingExternalIds: string[] = [];
   for (const [externalId, event] of state.storedEvents) {
@@ -178,7 +181,7 @@ export async function reconcileEvents(
       continue;
     const { start, end } = getEventInterval(event, tx.user.timeZone);
     if (deletedIds.has(externalId)) providerChanges.push(toDeletion('event', event.id));
-    else if (start >= window.end || end <= window.start) continue;
+    else if ((start >= window.end || end <= window.start) && !unlistedIds.has(externalId)) continue;
     else if (event.source === 'app') missingExternalIds.push(externalId);
     else unlistedDeletions.push(toDeletion('event', event.id));
   }

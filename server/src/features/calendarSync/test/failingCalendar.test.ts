@@ -21,11 +21,12 @@ describe.each(OAUTH_PROVIDERS)('a %s calendar that keeps answering 5xx', (provid
     const { createClient } = adapter;
     vi.spyOn(adapter, 'createClient').mockImplementation((options) => {
       const client = createClient(options);
-      const listEvents = (calendarId, window) =>
+      const breakMethod = (name) => (calendarId, argument) =>
         calendarId === failingId
           ? Promise.reject(new ProviderError('unavailable', 'Status 503.'))
-          : client.listEvents(calendarId, window);
-      return { ...client, listEvents };
+          : client[name](calendarId, argument);
+      const names = ['listEvents', 'trackEvents', 'listChanges'];
+      return { ...client, ...Object.fromEntries(names.map((name) => [name, breakMethod(name)])) };
     });
     return { ...account, failingId };
   }

@@ -63,6 +63,7 @@ describe.each(OAUTH_PROVIDERS)('%s', (provider) => {
     expect(await listEvents()).toHaveLength(23);
 
     fake.deleteEvent(deletedEvent.id);
+    fake.expireSyncTokens();
     fake.addFault({ type: 'serverError', operation: 'listEvents', pageNumber: 2 });
     await syncAccount();
     expect(await listEvents()).toHaveLength(23);

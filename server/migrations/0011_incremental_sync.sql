@@ -1,0 +1,2 @@
+ALTER TABLE "provider_connections" ADD COLUMN "sync_states" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint
+ALTER TABLE "provider_connections" ADD COLUMN "last_used_at" timestamp with time zone;
