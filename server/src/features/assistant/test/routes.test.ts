@@ -140,7 +140,7 @@ describe('week plans', () => {
     expect(await account.describeEvents()).toEqual([
       '05-11T09:00 Report',
       '05-11T17:00 Run',
-      '05-12T17:00 Run',
+      '05-13T17:00 Run',
     ]);
     expect(await account.describeBlocks()).toEqual([
       '09:00 Report approved',
@@ -152,11 +152,11 @@ describe('week plans', () => {
 
   it('plans again when a block’s time was taken', async () => {
     const draft = await account.requestDraft('Plan my week');
-    await account.createEvent('Concert', '05-12T17:00');
+    await account.createEvent('Concert', '05-13T17:00');
     await account.confirmDraft(draft).expect(409);
     expect(await account.describeBlocks()).toEqual([]);
     await account.confirmDraft(draft).expect(200);
-    expect(await account.describeEvents()).toContain('05-12T18:15 Run');
+    expect(await account.describeEvents()).toContain('05-13T18:15 Run');
   });
 
   it('plans again when the first block began more than 10 minutes ago', async () => {
