@@ -63,7 +63,7 @@ const SHEET_CASES = [
   { title: 'Event', path: 'calendar', button: /^Design review/ },
   { title: 'Add to your calendar', path: 'calendar', button: 'Add an event or a block' },
   { title: 'Your message', path: 'share', button: 'Preview' },
-  { title: 'Add a time', path: 'share', button: 'Add a time' },
+  { title: 'Add a time', path: 'share', button: 'Add your own time' },
   { title: 'What time of day?', path: 'share', button: /^Hours/ },
   { title: 'Their time zone', path: 'share', button: 'Their zone' },
   { title: 'Book this time', path: `offer?offerId=${OFFER_ID}`, button: /^They picked this/ },
@@ -163,7 +163,7 @@ test('each calendar view and the slot timeline render', async () => {
     expect(listNativeViolations()).toEqual([]);
   }
   await pressControl('tab', 'Share');
-  await pressControl('button', 'Show timeline');
+  await pressControl('radio', 'Friends');
   expect(listNativeViolations()).toEqual([]);
 });
 

@@ -74,7 +74,7 @@ const FLOWS: Record<string, { options: OpenAppOptions; steps: Step[] }> = {
       { route: 'BookingLinkEditor', actions: ['New link'], text: 'Next bookable times' },
       { route: 'Offers', actions: ['Back', 'Back', 'Sent times'], text: 'Earlier' },
       { route: 'Offer', actions: [/^Priya/], text: 'Which time did they pick?' },
-      { actions: ['Back', 'Back', 'Show timeline'], text: 'Stand-up' },
+      { actions: ['Back', 'Back'], text: 'Friends' },
       { actions: ['Preview'], text: 'Your message' },
       { route: 'OfferSent', actions: ['Send', completeShare], text: 'On its way!' },
     ],

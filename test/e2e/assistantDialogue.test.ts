@@ -71,7 +71,7 @@ test('a request to send times opens Share filled in', async ({ page, openApp }) 
   const account = await openApp();
   await typeRequest(page, 'Send Dana two times next week');
 
-  await expect(page.getByText('Times for Dana')).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: 'Times for Dana' })).toBeChecked();
   await page.getByRole('button', { name: /^Send 2/ }).click();
   await completeShare(page);
 

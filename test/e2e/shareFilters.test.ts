@@ -3,6 +3,7 @@ import {
   expectSelectedSlots,
   getSlot,
   listSelectedSlots,
+  selectDays,
   selectDuration,
   selectRadio,
   selectRecipientCity,
@@ -26,11 +27,11 @@ test('each range lists its weekdays, and weekends only when switched on', async 
     'Fri 14 May',
     'Mon 17 May',
   ]);
-  await selectRadio(page, 'Today');
+  await selectDays(page, 'Today');
   await expect(headings).toHaveText(['Today']);
-  await selectRadio(page, 'Tomorrow');
+  await selectDays(page, 'Tomorrow');
   await expect(headings).toHaveText(['Wed 12 May']);
-  await selectRadio(page, 'Next week');
+  await selectDays(page, 'Next week');
   const weekdays = ['Mon 17 May', 'Tue 18 May', 'Wed 19 May', 'Thu 20 May', 'Fri 21 May'];
   await expect(headings).toHaveText(weekdays);
   await toggleHours(page, 'Include days off');
@@ -39,7 +40,7 @@ test('each range lists its weekdays, and weekends only when switched on', async 
 
 test('a custom range ends at most 60 days after it starts', async ({ page, openApp }) => {
   await openApp({ path: '/share' });
-  await selectRadio(page, 'Pick dates');
+  await selectDays(page, 'Pick dates');
   await selectRadio(page, 'Wednesday 12 May');
   await getButton(page, 'Next month').click();
   await getButton(page, 'Next month').click();
@@ -47,7 +48,7 @@ test('a custom range ends at most 60 days after it starts', async ({ page, openA
   await expect(page.getByText('Add a last day, for up to 60 days.')).toBeVisible();
   await selectRadio(page, 'Saturday 10 July');
   await getButton(page, 'Show 12 May – 10 Jul').click();
-  await expect(page.getByRole('radio', { name: '12 May – 10 Jul' })).toBeChecked();
+  await expect(getButton(page, 'Days, 12 May – 10 Jul')).toBeVisible();
 });
 
 test('a Saturday evening with a custom duration needs no weekends switch', async ({
@@ -55,7 +56,7 @@ test('a Saturday evening with a custom duration needs no weekends switch', async
   openApp,
 }) => {
   await openApp({ path: '/share' });
-  await selectRadio(page, 'Pick dates');
+  await selectDays(page, 'Pick dates');
   await selectRadio(page, 'Saturday 15 May');
   await getButton(page, 'Show Sat 15 May').click();
   await toggleHours(page, 'Evening');
@@ -137,3 +138,41 @@ for (const change of ['Try next week', 'Make it 15 min', 'Try evening', 'Include
     await expect(getButton(page, /^Send \d slots?$/)).toBeEnabled();
   });
 }
+
+test('times for a friend take three taps from Home, and read as a chat message', async ({ page, openApp }) => {
+  await openApp({ seed: (account) => account.updateUser({ clockFormat: '12h' }) });
+  await getButton(page, 'Send open times').click();
+  await selectRadio(page, 'Friends');
+  await getButton(page, 'Send 3 slots').click();
+  expect(await completeShare(page)).toBe('FRIENDS');
+
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Send open times').click();
+  await expect(page.getByRole('radio', { name: 'Work' })).toBeChecked();
+  await getButton(page, 'Send 3 slots').click();
+  expect(await completeShare(page)).toContain('Would any of these work for you?');
+});
+
+test('a recent person brings back their zone, length and style', async ({ page, openApp }) => {
+  const account = await openApp({ path: '/share' });
+  await selectDuration(page, '45 min');
+  await selectRecipientCity(page, 'New York');
+  await getButton(page, 'Preview').click();
+  await selectRadio(page, 'Their time');
+  await getButton(page, 'Send').click();
+  await completeShare(page);
+  await page.getByRole('textbox', { name: 'Who did it go to?' }).fill('Dana');
+  await getButton(page, 'Send times to someone else').click();
+  await selectDuration(page, '15 min');
+  await getButton(page, 'Preview').click();
+  await selectRadio(page, 'Standard');
+  await getButton(page, 'Close').click();
+
+  await page.getByRole('checkbox', { name: 'Times for Dana' }).click();
+  await expect(getButton(page, 'Length, 45 min')).toBeVisible();
+  await getButton(page, 'Send 3 slots').click();
+  expect(await completeShare(page)).toMatch(/\n\w+, May \d+, [\d:]+–[\d:]+ AM ET\n/);
+  await expect
+    .poll(() => account.listRecords('slotOffer'))
+    .toMatchObject([{ label: 'Dana' }, { label: 'Dana' }]);
+});

@@ -12,7 +12,7 @@ import {
 } from './support/index.ts';
 import { getOfferCard } from './support/offers.ts';
 import { purchasePro } from './support/purchases.ts';
-import { selectRadio } from './support/sharePicker.ts';
+import { selectDays } from './support/sharePicker.ts';
 
 const SHARE_OPTIONS = { seed: seedBusyWeek, path: '/share', tier: 'pro' } as const;
 const PICKED_STARTS = [
@@ -95,8 +95,8 @@ test('Send again gives the same link fresh times, and Undo restores them', async
   await getButton(page, 'Done').click();
   await getOfferCard(page, 'Sam').click();
   await getButton(page, 'Send again').click();
-  await expect(page.getByText('Fresh times for Sam')).toBeVisible();
-  await selectRadio(page, 'Next week');
+  await expect(page.getByText('Sending again to Sam')).toBeVisible();
+  await selectDays(page, 'Next week');
   await getButton(page, 'Send 3 slots').click();
 
   expect(getSlug(await completeShare(page))).toBe(slug);
@@ -136,4 +136,30 @@ test('a free user gets the link after buying Pro', async ({ page, openApp }) => 
   await purchasePro(page);
 
   await expect(page.getByTestId('message-text')).toContainText('Pick one here:');
+});
+
+test('Undo after a guest has booked shows the booking and deletes nothing', async ({ page, openApp, api }) => {
+  const account = await openApp(SHARE_OPTIONS);
+  await bookSlot(api, getSlug(await shareWithLink(page)), PICKED_STARTS[1]);
+  await getButton(page, 'Undo').click();
+
+  await expect(page.getByText('Maya Okafor has already picked a time.')).toBeVisible();
+  expect(await account.listRecords('slotOffer')).toMatchObject([{ status: 'accepted' }]);
+});
+
+test('Send again without the link says that the earlier one still books', async ({ page, openApp, api }) => {
+  await openApp(SHARE_OPTIONS);
+  const slug = getSlug(await shareWithLink(page));
+  await getButton(page, 'Done').click();
+  await getOfferCard(page, '3 times offered').click();
+  await getButton(page, 'Send again').click();
+  await toggleLink(page);
+  await getButton(page, 'Close').click();
+  await expect(page.getByText('The link you sent before will show these times')).toBeVisible();
+  await getButton(page, 'Send 3 slots').click();
+  await completeShare(page);
+
+  await getButton(page, 'Turn it off').click();
+  await expect(page.getByText('The link you sent is off, so it takes no bookings.')).toBeVisible();
+  await expect.poll(() => listBookableStarts(api, slug)).toEqual([]);
 });

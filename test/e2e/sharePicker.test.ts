@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { INPUT_LIMITS } from '@daylark/core';
 import type { Locator } from '@playwright/test';
 
@@ -14,8 +16,9 @@ import {
   expectSelectedSlots,
   getSlot,
   listSelectedSlots,
+  selectDays,
   selectDuration,
-  selectRadio,
+  selectRecipientCity,
   toggleHours,
 } from './support/sharePicker.ts';
 
@@ -74,22 +77,71 @@ test('a toggle moves no cell, and More reaches every slot of a day', async ({ pa
   await expect(getSlot(page, 'Fri 14 May, 12:45–')).toBeChecked();
 });
 
-test('the timeline shows the same selection and every slot beside the events', async ({
-  page,
-  openApp,
-}) => {
-  await openApp({ path: '/share', seed: createDentistEvent });
-  await pickOnly(page, 'Wed 12 May, 09:15–');
-  await getButton(page, 'Show timeline').click();
-  await expect(page.getByLabel('Dentist, 10:00–16:00')).toBeVisible();
-  await expect(page.getByRole('checkbox')).toHaveText([/09:00/, /09:15/, /16:15/, /16:30/]);
-  await expect(getSlot(page, 'Wed 12 May, 09:15–')).toBeChecked();
+test('a tap on a free stretch offers all of it, and the answer books one slot', async ({ page, openApp }) => {
+  const account = await openApp({
+    path: WEDNESDAY_PATH,
+    seed: (seeded) => seeded.createEvent({ title: 'Workshop', ...buildWednesdaySlot('09:00', '13:50') }),
+  });
+  const stretch = page.getByRole('switch', { name: 'Any time Wed 12 May, 14:00–17:00' });
+  await stretch.click();
+  await expectSelectedSlots(page, ['Wed 12 May, 14:00–17:00']);
+  await getSlot(page, 'Wed 12 May, 15:00–').click();
+  await expectSelectedSlots(page, ['Wed 12 May, 15:00–15:30']);
+  await stretch.click();
+  await selectDuration(page, '1h');
+  await getButton(page, 'Send 1 slot').click();
+  expect(await completeShare(page)).toBe(
+    'Would 1h in this window work for you?\n\nWed 12 May, 14:00–17:00 (GMT+1)',
+  );
 
-  await selectRadio(page, 'Thursday 13 May');
-  await getSlot(page, 'Thu 13 May, 13:45–').click();
-  await getButton(page, 'Show list').click();
-  await expect(getSlot(page, 'Thu 13 May, 13:45–')).toBeChecked();
-  await expectSelectedSlots(page, ['Wed 12 May, 09:15–09:45', 'Thu 13 May, 13:45–14:15']);
+  await expect.poll(() => account.listRecords('slotOffer')).toHaveLength(1);
+  const [{ id, slots }] = await account.listRecords('slotOffer');
+  await account.submitEdit('acceptSlotOffer', { eventId: randomUUID(), start: slots[0].start }, id);
+  expect(await account.listRecords('event')).toContainEqual(
+    expect.objectContaining({ start: '2027-05-12T13:00:00.000Z', end: '2027-05-12T14:00:00.000Z' }),
+  );
+});
+
+test('time that a deadline needs is not preselected, and sending it asks first', async ({ page, openApp }) => {
+  await openApp({
+    path: WEDNESDAY_PATH,
+    seed: (account) =>
+      account.createTask({ title: 'Grant report', estimateMin: 450, startDate: '2027-05-12', due: '2027-05-12' }),
+  });
+  await expect(page.getByText('Your deadlines need the free time on these days')).toBeVisible();
+  await page.getByRole('switch', { name: /^Any time/ }).click();
+  await getButton(page, 'Send 1 slot').click();
+  await expect(page.getByText('“Grant report” won’t fit: 7h 30m left')).toBeVisible();
+  await getButton(page, 'Send anyway').click();
+  expect(await completeShare(page)).toContain('Wed 12 May, 09:00–17:00');
+});
+
+test('a hand-edited draft is replaced after a day', async ({ page, openApp, api }) => {
+  await openApp({ path: WEDNESDAY_PATH });
+  await pickOnly(page, 'Wed 12 May, 11:00–');
+  await selectRecipientCity(page, 'Berlin');
+  await api.setClock('2027-05-18T09:00:00+01:00');
+
+  await expect(getButton(page, 'Their zone')).toBeVisible();
+  await expect(getButton(page, 'Remove Wed 19 May, 09:00–09:30')).toBeVisible();
+});
+
+test('an abandoned Send again resumes from the tab, but Home starts a new offer', async ({ page, openApp }) => {
+  const account = await openApp({ path: '/offers', seed: createOffer });
+  await getButton(page, /Sam/).click();
+  await getButton(page, 'Send again').click();
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await page.getByRole('tab', { name: 'Share' }).click();
+  await expect(page.getByText('Sending again to Sam')).toBeVisible();
+  await expect(getSlot(page, 'Wed 12 May, 09:00–')).toBeChecked();
+
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await getButton(page, 'Send open times').click();
+  await getButton(page, 'Send 3 slots').click();
+  await completeShare(page);
+  await expect
+    .poll(async () => (await account.listRecords('slotOffer')).map(({ label }) => label).sort())
+    .toEqual(['Sam', null]);
 });
 
 test('manual slots survive every filter, and Start over can be undone', async ({
@@ -100,7 +152,7 @@ test('manual slots survive every filter, and Start over can be undone', async ({
   await pickOnly(page, 'Wed 12 May, 11:00–');
   await toggleHours(page, 'Evening');
   await expect(getSlot(page, 'Wed 12 May, 11:00–')).toBeChecked();
-  await selectRadio(page, 'Next week');
+  await selectDays(page, 'Next week');
   await expect(page.getByText('Keeping 1 pick from other days')).toBeVisible();
   await selectDuration(page, '1h');
   await expect(page.getByText('Your picks now last 1h')).toBeVisible();
@@ -156,7 +208,7 @@ test('a time added by hand may be any free time, and a taken one names its confl
 }) => {
   await openApp({ path: '/share', seed: createDentistEvent });
   await getButton(page, 'Clear').click();
-  await getButton(page, 'Add a time').click();
+  await getButton(page, 'Add your own time').click();
   await pickTime(page, 'Starts', '08:00');
   await expect(page.getByRole('alert')).toContainText('That time has passed.');
   await pickDate(page, 'Day', '2027-05-12');
@@ -166,7 +218,7 @@ test('a time added by hand may be any free time, and a taken one names its confl
   await getButton(page, 'Use Wed 16:15 instead').click();
   await getButton(page, 'Add this time').click();
 
-  await getButton(page, 'Add a time').click();
+  await getButton(page, 'Add your own time').click();
   await pickDate(page, 'Day', '2027-05-30');
   await pickTime(page, 'Starts', '22:10');
   await getButton(page, 'Add this time').click();
@@ -182,7 +234,7 @@ test('the 31st selected slot is refused with the limit', async ({ page, openApp 
   await expect(getButton(page, 'Send 30 slots')).toBeEnabled();
 });
 
-test('Send again refills the offer with other times, then restores the unsent slots', async ({
+test('Send again keeps the offer’s free times, then restores the unsent slots', async ({
   page,
   openApp,
 }) => {
@@ -200,11 +252,11 @@ test('Send again refills the offer with other times, then restores the unsent sl
   await getButton(page, /Sam/).click();
   await getButton(page, 'Send again').click();
 
-  await expect(page.getByText('Fresh times for Sam')).toBeVisible();
+  await expect(page.getByText('Sending again to Sam')).toBeVisible();
   await expect(getButton(page, 'Length, 1h')).toBeVisible();
   await expect(getButton(page, 'Hours, Evening')).toBeVisible();
   await expect(getSlot(page, 'Offered to')).toHaveCount(0);
-  expect(await listSelectedSlots(page)).not.toContain('Wed 12 May, 17:00–18:00');
+  expect(await listSelectedSlots(page)).toContain('Wed 12 May, 17:00–18:00');
   await getButton(page, 'Send 3 slots').click();
   const message = await completeShare(page);
   await expect
@@ -220,7 +272,7 @@ test('a selected slot more than 60 days from another is refused, so the message 
   openApp,
 }) => {
   const account = await openApp({ path: WEDNESDAY_PATH });
-  await getButton(page, 'Add a time').click();
+  await getButton(page, 'Add your own time').click();
   await pickDate(page, 'Day', '2027-07-20');
   await getButton(page, 'Add this time').click();
   await expect(page.getByText('within 60 days of each other')).toBeVisible();

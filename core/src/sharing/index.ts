@@ -1,5 +1,7 @@
+export { listHoldRisks, preselectSafeSlots } from './holdRisks.ts';
 export * from './preselection.ts';
 export * from './queryChanges.ts';
+export * from './resending.ts';
 export * from './slotChecks.ts';
 export { OFFICE_MINUTES, overlapsNight } from './slotCost.ts';
 export * from './slotDays.ts';

@@ -17,9 +17,9 @@ import {
   padInterval,
   subtractIntervals,
 } from '../time/intervals.ts';
-import type { Interval } from '../time/types.ts';
+import { DAY_WINDOWS, type Interval, type Weekday, type WeeklyHours } from '../time/types.ts';
 import { DAY_MS, MINUTE_MS } from '../time/units.ts';
-import { getWeeklyWorkHours, getWorkDate } from '../time/workWeek.ts';
+import { getWeeklyWorkHours, getWorkDate, type WorkSettings } from '../time/workWeek.ts';
 import { MIN_NOTICE_MIN } from './preselection.ts';
 import { listQueryDates } from './slotQuery.ts';
 import type { SlotDay, SlotQuery, SlotSearch } from './types.ts';
@@ -48,6 +48,15 @@ type BusyTimeReader = (range: Interval) => Interval[];
 const BUFFER_MS = BUFFER_MIN * MINUTE_MS;
 const UNBOUNDED: Interval = { start: -Infinity, end: Infinity };
 
+function getQueryHours(query: SlotQuery, weekdays: Weekday[], user: WorkSettings): WeeklyHours {
+  if (query.windows.length === 0) return getWeeklyWorkHours(user, weekdays);
+  const daysOff = weekdays.filter((day) => query.isLeisure && !user.workDays.includes(day));
+  return {
+    ...toWeeklyHours(getWindowRanges(query.windows), weekdays),
+    ...toWeeklyHours(getWindowRanges(DAY_WINDOWS), daysOff),
+  };
+}
+
 function findOpenTime(
   records: RecordSet,
   { query, now, offerId }: SlotSearch,
@@ -57,10 +66,7 @@ function findOpenTime(
   const { timeZone } = user;
   const dates = listQueryDates(query, getWorkDate(now, user), user);
   const weekdays = dates.map(getWeekday);
-  const weeklyHours =
-    query.windows.length > 0
-      ? toWeeklyHours(getWindowRanges(query.windows), weekdays)
-      : getWeeklyWorkHours(user, weekdays);
+  const weeklyHours = getQueryHours(query, weekdays, user);
   const days = dates.map((date) => {
     const epochDay = toEpochDay(date);
     const dayHours = weeklyHours[getWeekday(date)] ?? [];
@@ -75,7 +81,13 @@ function findOpenTime(
   const offeredSlots = listOfferedSlots(records, { range: paddedRange, now }).filter(
     ({ offer }) => offer.id !== offerId,
   );
-  const hourIntervals = subtractBreaks(expandWeeklyHours(weeklyHours, range, timeZone), user);
+  const queryIntervals = expandWeeklyHours(weeklyHours, range, timeZone);
+  const hourIntervals = query.isLeisure
+    ? subtractIntervals(
+        queryIntervals,
+        expandWeeklyHours(getWeeklyWorkHours(user, user.workDays), range, timeZone),
+      )
+    : subtractBreaks(queryIntervals, user);
   const busyIntervals = readBusyTime(paddedRange);
   const openIntervals = subtractIntervals(hourIntervals, busyIntervals, BUFFER_MS);
   const proposableIntervals = subtractIntervals(openIntervals, [
@@ -112,7 +124,7 @@ export function createOpenTimeFinder(records: RecordSet, search: SlotSearch): Op
   const readBusyTime = createBusyTimeReader(records);
   const cache = new Map<string, OpenTime>();
   return (query, bounds = UNBOUNDED) => {
-    const key = JSON.stringify([query.range, query.windows, query.includesWeekends, bounds]);
+    const key = JSON.stringify([query.range, query.windows, query.includesWeekends, query.isLeisure, bounds]);
     const openTime =
       cache.get(key) ?? findOpenTime(records, { ...search, query }, { bounds, readBusyTime });
     cache.set(key, openTime);

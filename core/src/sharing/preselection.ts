@@ -1,15 +1,21 @@
 import { countDaysBetween } from '../time/dates.ts';
+import { mergeIntervals } from '../time/intervals.ts';
 import type { Interval } from '../time/types.ts';
 import { MINUTE_MS } from '../time/units.ts';
 import { selectSpreadSlots, type SlotCandidate } from './slotSpread.ts';
 import type { ShareSlot, SlotDay, SlotSearch } from './types.ts';
 
-const PRESELECTED_SLOT_COUNT = 3;
+export const PRESELECTED_SLOT_COUNT = 3;
 /** The least time from now to a slot that Daylark proposes. The user can pick an earlier one. */
 export const MIN_NOTICE_MIN = 60;
 
 export function isPreselectable(slot: ShareSlot): boolean {
   return slot.isProposable && !slot.isRecipientNight;
+}
+
+/** The stretches of `day` that can be offered whole, in time order. */
+export function listOpenStretches({ slots }: SlotDay): Interval[] {
+  return mergeIntervals(slots.filter(isPreselectable));
 }
 
 /** A cost alone would not exclude them, because the selection first maximizes the slot count. */

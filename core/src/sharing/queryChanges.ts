@@ -52,6 +52,7 @@ function findSuggestion(
   for (const change of changes) {
     const { type, ...fields } = change;
     const query = { ...context.query, ...fields };
+    if (type === 'windows' && query.isLeisure) query.isLeisure = false;
     const openTime = context.findOpenTime(query);
     if (findPreselectableSlot(openTime, query)) {
       const slotCount = generateSlots(openTime.openIntervals, query.durationMin).length;

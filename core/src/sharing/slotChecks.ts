@@ -5,13 +5,15 @@ import { getUser, type RecordSet } from '../records/recordSet.ts';
 import {
   getDurationMin,
   intervalsOverlap,
+  mergeIntervals,
   padInterval,
   subtractIntervals,
 } from '../time/intervals.ts';
 import { DAY_WINDOWS, type Interval } from '../time/types.ts';
-import { DAY_MS } from '../time/units.ts';
+import { DAY_MS, MINUTE_MS } from '../time/units.ts';
 import { getWorkDate, getWorkDay } from '../time/workWeek.ts';
 import { createOpenTimeFinder, type OpenTime, type OpenTimeFinder } from './openTime.ts';
+import { isSlotRange } from './slotMessage.ts';
 import { overlapsNight } from './slotCost.ts';
 import { createCustomRange } from './slotQuery.ts';
 import type { SlotQuery, SlotSearch } from './types.ts';
@@ -20,7 +22,7 @@ export type SlotProblem = {
   slot: Interval;
   status: 'taken' | 'past';
   conflicts: ScheduleItem[];
-  /** The nearest free slot of the same length. It overlaps no other slot or replacement. */
+  /** The nearest free slot, which overlaps no other, or the longest free part of a range. */
   replacement: Interval | null;
 };
 
@@ -78,8 +80,24 @@ function findNearestSlot(
   );
 }
 
+/** The longest part of `range` that can still be offered. */
+function findLongestRemainder(range: Interval, context: ReplacementContext): Interval | undefined {
+  const { search, findOpenTime, usedSlots } = context;
+  const [query = search.query] = listReplacementQueries(range, context);
+  const { proposableIntervals, offeredSlots } = findOpenTime(query, range);
+  const openIntervals = subtractIntervals(proposableIntervals, [...offeredSlots, ...usedSlots]);
+  return mergeIntervals(generateSlots(openIntervals, search.query.durationMin)).sort(
+    (first, second) => getDurationMin(second) - getDurationMin(first),
+  )[0];
+}
+
 function findReplacement(selectedSlot: Interval, context: ReplacementContext): Interval | null {
-  const { findOpenTime } = context;
+  const { findOpenTime, search } = context;
+  if (isSlotRange(selectedSlot, search.query.durationMin)) {
+    const { start } = selectedSlot;
+    const firstSlot = { start, end: start + search.query.durationMin * MINUTE_MS };
+    return findLongestRemainder(selectedSlot, context) ?? findReplacement(firstSlot, context);
+  }
   for (const query of listReplacementQueries(selectedSlot, context)) {
     const slot =
       findNearestSlot(selectedSlot, findOpenTime(query, getNearbyBounds(selectedSlot)), context) ??

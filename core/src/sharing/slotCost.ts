@@ -34,6 +34,7 @@ export const COSTS = {
   lunch: 3,
   quarterHour: 2,
   recipientEarlyPerHour: 2,
+  leisureOnWorkDay: 2,
   recipientLatePerHour: 1,
   delayPerDay: 1,
   longStretch: 1,

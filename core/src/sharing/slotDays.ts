@@ -24,7 +24,7 @@ import type { ShareSlot, SlotDay, SlotSearch } from './types.ts';
 
 const FEATURED_SLOT_COUNT = 3;
 
-type DayContext = CostContext & Pick<OpenTime, 'proposableIntervals' | 'offeredSlots'>;
+type DayContext = CostContext & Pick<OpenTime, 'proposableIntervals' | 'offeredSlots'> & { baseCost: number };
 
 function filterOverlapping<Item extends Interval>(items: readonly Item[], range: Interval): Item[] {
   return items.filter((item) => intervalsOverlap(item, range));
@@ -58,6 +58,7 @@ function toShareSlot(slot: Interval, context: DayContext): ShareSlot {
   const isRecipientNight = overlapsNight(slot, context.recipientTimeZone);
   const isUnusualStart = hasUnusualStart(slot, context);
   const cost =
+    context.baseCost +
     getTimingCost(slot, context) +
     (isProposable && !isRecipientNight ? 0 : COSTS.notPreselectable) +
     (stretch && context.isWorkPeriod ? getFragmentationCost(slot, stretch) : 0) +
@@ -89,6 +90,7 @@ export function listSlotDays(records: RecordSet, search: SlotSearch): SlotDay[] 
       timeZone,
       recipientTimeZone,
       isDayOff,
+      baseCost: search.query.isLeisure && !isDayOff ? COSTS.leisureOnWorkDay : 0,
       isWorkPeriod: windows.length === 0 && !isDayOff,
       draftBlocks: filterOverlapping(draftBlocks, slotRange),
       proposableIntervals: sliceOverlapping(openTime.proposableIntervals, slotRange),

@@ -15,6 +15,16 @@ export const DEFAULT_SLOT_QUERY: SlotQuery = {
   recipientTimeZone: null,
 };
 
+export const AUDIENCES = ['work', 'friends'] as const;
+export type Audience = (typeof AUDIENCES)[number];
+
+export type SlotHours = Pick<SlotQuery, 'windows' | 'includesWeekends' | 'isLeisure'>;
+
+export const AUDIENCE_HOURS: Readonly<Record<Audience, SlotHours>> = {
+  work: { windows: [], includesWeekends: false, isLeisure: false },
+  friends: { windows: ['evening'], includesWeekends: true, isLeisure: true },
+};
+
 function toDateBounds(firstDate: LocalDate, dayCount: number): DateBounds {
   return { firstDate, lastDate: addDays(firstDate, dayCount - 1) };
 }

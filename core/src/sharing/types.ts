@@ -16,6 +16,8 @@ export type SlotQuery = {
   windows: DayWindow[];
   /** Whether the user's days off are searched. */
   includesWeekends: boolean;
+  /** Searches days off from morning to evening, and `windows` only outside a work day's hours. */
+  isLeisure?: boolean;
   recipientTimeZone: string | null;
   /** Becomes the label of a new offer. */
   recipientName?: string;

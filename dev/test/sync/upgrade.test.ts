@@ -6,7 +6,7 @@ import pg from 'pg';
 import supertest from 'supertest';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
-import { upgradeRecords } from '../../../mobile/app/Store/formatUpgrades';
+import { upgradePreferences, upgradeRecords } from '../../../mobile/app/Store/formatUpgrades';
 import { createMemoryServices } from '../../../mobile/test/memoryServices';
 import { createTestDatabaseUrl, fetchRecords } from '../../../server/test/createTestServer.ts';
 import { dropDatabase, ensureDatabase } from '../../server/ensureDatabase.ts';
@@ -147,4 +147,16 @@ test('the server compares app versions by number, and an outdated app can sign o
     await client.get('/v1/changes').set(APP_VERSION_HEADER, version).expect(status);
   }
   await client.delete('/v1/auth/sessions/current').set(APP_VERSION_HEADER, '0.1.0').expect(204);
+});
+
+test('message settings lose their own clock and joining, and keep the rest', () => {
+  const preferences = {
+    shareShowsTimeline: true,
+    shareDurationMin: 45,
+    messageSettings: { clockFormat: '12h', joinsAdjacent: true, signOff: 'Alex' },
+  };
+  expect(upgradePreferences(preferences, 1)).toEqual({
+    shareDurationMin: 45,
+    messageSettings: { signOff: 'Alex' },
+  });
 });

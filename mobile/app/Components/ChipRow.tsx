@@ -1,19 +1,17 @@
 import { SPACING } from '@Constants/Theme';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 type ChipRowProps = {
   /** Scrolls on one line that extends over the screen margins, instead of wrapping. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 };
 
-export function ChipRow({ scroll = false, scrollRef, children }: ChipRowProps): ReactElement {
+export function ChipRow({ scroll = false, children }: ChipRowProps): ReactElement {
   if (!scroll) return <View style={styles.wrappingRow}>{children}</View>;
   return (
     <ScrollView
-      ref={scrollRef}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}

@@ -60,7 +60,7 @@ export async function returnToForeground(page: Page) {
 }
 
 /** Changes the phone's calendars outside the app. `events` are on its Home calendar. */
-export async function updatePhone(
+export async function writePhoneState(
   page: Page,
   { platform, permission, events }: { platform?; permission?; events? },
 ) {
@@ -75,6 +75,10 @@ export async function updatePhone(
   await page.evaluate((values) => {
     for (const [key, value] of values) localStorage.setItem(key, JSON.stringify(value));
   }, entries);
+}
+
+export async function updatePhone(page: Page, state: Parameters<typeof writePhoneState>[1]) {
+  await writePhoneState(page, state);
   await returnToForeground(page);
 }
 

@@ -22,6 +22,11 @@ export async function selectRadio(page: Page, name: string): Promise<void> {
   await page.getByRole('radio', { name, exact: true }).click();
 }
 
+export async function selectDays(page: Page, name: string): Promise<void> {
+  await getButton(page, /^Days, /).click();
+  await selectRadio(page, name);
+}
+
 export async function selectDuration(page: Page, name: string): Promise<void> {
   await getButton(page, /^Length, /).click();
   await selectRadio(page, name);

@@ -43,6 +43,4 @@ export const RISK_TEXT = {
   },
   eventWarning: (title: string, otherCount: number): string =>
     `With this event, ${formatTasks(title, otherCount)} can’t be finished in time.`,
-  holdWarning: (title: string, otherCount: number): string =>
-    `With these times held, ${formatTasks(title, otherCount)} won’t fit`,
 } as const;

@@ -3,8 +3,7 @@ import { formatCount } from '@daylark/core';
 export const SHARE_TEXT = {
   title: 'Share slots',
   shortTitle: 'Share',
-  showTimeline: 'Show timeline',
-  showList: 'Show list',
+  audiences: { work: 'Work', friends: 'Friends' },
   filters: {
     ranges: {
       today: 'Today',
@@ -35,6 +34,7 @@ export const SHARE_TEXT = {
     full: 'Fully booked',
     noRoom: (duration: string) => `No room for ${duration}`,
     onlyAtNight: 'Only free during their night',
+    rangeLabel: (date: string, times: string) => `Any time ${date}, ${times}`,
     more: 'More',
     moreLabel: (date: string) => `More times, ${date}`,
     fewer: 'Fewer',
@@ -64,12 +64,16 @@ export const SHARE_TEXT = {
     resized: (duration: string) => `Your picks now last ${duration}`,
   },
   notices: {
-    refill: (label: string | null) => `Fresh times${label ? ` for ${label}` : ''}`,
+    refill: (label: string | null) => `Sending again${label ? ` to ${label}` : ''}`,
     recipient: (name: string): string => `Times for ${name}`,
-    refillEffect: 'Replaces the earlier ones',
+    refillEffect: 'Replaces your earlier offer',
     cancelRefill: 'Cancel',
     outsideSlots: (selectedCount: number) =>
       `Keeping ${formatCount(selectedCount, 'pick')} from other days`,
+    reservedForTasks: 'Your deadlines need the free time on these days, so nothing is picked.',
+    laterDays: 'Try later days',
+    betterHours: (difference: string, hours: string) =>
+      `${difference.replace(/\.$/, '')}. Your ${hours} suits you both.`,
     startOver: 'Start over',
     clocksChange: 'The clocks change during these days. Their times allow for it.',
     sameClock: (city: string) => `${city} is on the same time as you`,

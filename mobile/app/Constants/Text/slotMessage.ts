@@ -1,7 +1,7 @@
 import {
   type CalendarAccount,
   type CalendarProvider,
-  formatCount,
+  formatCount, formatDuration, type TaskRisk, truncateText,
   HOLD_HOURS,
   type MessageStyle,
 } from '@daylark/core';
@@ -55,7 +55,14 @@ export const SLOT_MESSAGE_TEXT = {
     proHint: 'Pro',
     offlineHint: 'Left out while you’re offline',
     included: 'With a link to pick one',
+    earlier: 'The link you sent before will show these times',
     omitted: 'The link is left out while you’re offline',
+    states: {
+      earlier: 'The link in your earlier message now books these times.',
+      turnOff: 'Turn it off',
+      off: 'The link you sent is off, so it takes no bookings.',
+      noPro: 'Pro has ended, so the link you sent takes no bookings.',
+    },
     guestTitle: 'Meeting',
     formatInvitation: (hasChoice: boolean, url: string) =>
       `${hasChoice ? 'Pick one' : 'Book it'} here:\n${url}`,
@@ -105,7 +112,15 @@ export const SLOT_MESSAGE_TEXT = {
         needsReauth ? 'needs reconnecting' : 'isn’t syncing'
       }, so new events may be missing`,
   },
+  risk: {
+    title: 'A deadline needs this time',
+    formatText: (title: string, { remainingMin, availableMin }: TaskRisk, otherCount: number) =>
+      `With these times held, “${truncateText(title, 60)}” won’t fit: ${formatDuration(remainingMin)} left, ${formatDuration(availableMin)} free before it’s due.${
+        otherCount > 0 ? ` The same goes for ${formatCount(otherCount, 'other task')}.` : ''
+      }`,
+  },
   problems: {
+    formatKept: (count: number) => `Includes ${formatCount(count, 'taken time')} that you kept`,
     formatSummary: (count: number) =>
       `${formatCount(count, 'time')} ${count === 1 ? 'isn’t' : 'aren’t'} free`,
     formatHint: (count: number) =>
@@ -148,6 +163,10 @@ export const SLOT_MESSAGE_TEXT = {
     done: 'Done',
     deleted: 'Undone. Nothing is held.',
     deletedWithLink: 'Undone. Nothing is held, and the link no longer works.',
+    unconfirmed: 'Undone here. The link changes once Daylark is back online, and a booking stays.',
+    bookedTitle: 'It’s booked',
+    formatBooked: (name: string | undefined) =>
+      `${name ?? 'Someone'} has already picked a time. It’s on your calendar.`,
     restored: 'Undone. The offer has its earlier times.',
     missingTitle: 'This offer is gone',
     missingText: 'It was undone or deleted.',

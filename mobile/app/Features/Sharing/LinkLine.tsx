@@ -7,7 +7,8 @@ import { StatusLine } from './StatusLine';
 const TEXT = SLOT_MESSAGE_TEXT.link;
 
 export function LinkLine({ draft }: { draft: MessageDraft }): ReactElement | null {
-  if (!draft.settings.addsLink) return null;
   if (draft.includesLink) return <StatusLine icon="link-variant" text={TEXT.included} />;
+  if (draft.hasEarlierLink) return <StatusLine icon="link-variant" text={TEXT.earlier} />;
+  if (!draft.settings.addsLink) return null;
   return <StatusLine icon="link-variant-off" color="warning" text={TEXT.omitted} />;
 }

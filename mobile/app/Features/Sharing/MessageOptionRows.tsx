@@ -15,6 +15,7 @@ type MessageOptionRowsProps = {
   recipientCity: string | null;
   /** How many selected slots overlap the recipient's night. */
   nightSlotCount: number;
+  onStyleChange?: () => void;
   onEditTimeZone: () => void;
 };
 
@@ -24,13 +25,17 @@ export function MessageOptionRows({
   draft,
   recipientCity,
   nightSlotCount,
+  onStyleChange,
   onEditTimeZone,
 }: MessageOptionRowsProps): ReactElement {
   const { settings, updateSettings } = draft;
   const hasNightSlots = nightSlotCount > 0;
   return (
     <View>
-      <StyleControl value={settings.style} onChange={(style) => updateSettings({ style })} />
+      <StyleControl value={settings.style} onChange={(style) => {
+ updateSettings({ style });
+ onStyleChange?.();
+ }} />
       <WordingEditor draft={draft} />
       <ListRow
         icon={hasNightSlots ? 'weather-night' : 'earth'}

@@ -11,6 +11,7 @@ import type { MessageSender } from './hooks/useSendMessage';
 import { getProblemKey, type SlotProblems } from './hooks/useSlotProblems';
 import { MessageBubble } from './MessageBubble';
 import { SlotProblemCard } from './SlotProblemCard';
+import { StatusLine } from './StatusLine';
 
 type MessageSheetProps = {
   visible: boolean;
@@ -64,7 +65,7 @@ export function MessageSheet({
   check,
   children,
 }: MessageSheetProps): ReactElement {
-  const { problems, removeSlot, keepSlot } = slotProblems;
+  const { problems, keptCount, removeSlot, keepSlot } = slotProblems;
   const hasProblems = problems.length > 0;
 
   return (
@@ -74,7 +75,8 @@ export function MessageSheet({
       title={TEXT.title}
       footer={
         <>
-          <CheckStatus check={check} isFree={!hasProblems} />
+          <CheckStatus check={check} isFree={!hasProblems && keptCount === 0} />
+          {keptCount > 0 && <StatusLine icon="alert-outline" color="warning" text={TEXT.problems.formatKept(keptCount)} />}
           {hasProblems ? <ReplaceButton {...slotProblems} /> : <SendButtons {...sender} />}
         </>
       }

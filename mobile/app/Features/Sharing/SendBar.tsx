@@ -9,7 +9,6 @@ import { View } from 'react-native';
 import { actionStyles } from './actionStyles';
 import { CheckStatus } from './CheckStatus';
 import { HoldLine } from './HoldLine';
-import { HoldRiskLine } from './HoldRiskLine';
 import { useCalendarCheck } from './hooks/useCalendarCheck';
 import { useMessageDraft } from './hooks/useMessageDraft';
 import { useSendMessage } from './hooks/useSendMessage';
@@ -24,6 +23,8 @@ import type { SlotSelection } from './types';
 type SendBarProps = SlotSelection & {
   /** The city that the user chose the zone by. Defaults to the city in the zone's name. */
   recipientCity?: string | null;
+  /** Called when the user chooses a style, which then replaces `style`. */
+  onStyleChange?: () => void;
   onSelectionChange: (selectedSlots: Interval[]) => void;
   onRecipientTimeZoneChange: (timeZone: string | null, city?: string) => void;
   /** Called when the user leaves the success screen without undoing the send. */
@@ -33,6 +34,7 @@ type SendBarProps = SlotSelection & {
 /** The footer of the Share screen, with the message sheet and the send flow. */
 export function SendBar({
   recipientCity,
+  onStyleChange,
   onSelectionChange,
   onRecipientTimeZoneChange,
   onSent,
@@ -56,6 +58,7 @@ export function SendBar({
     onDelivered: () => setIsPreviewOpen(false),
     onSent,
   });
+  const { keptCount } = slotProblems;
   const problemCount = slotProblems.problems.length;
   const isEmpty = selectedSlots.length === 0;
   if (isEmpty && isPreviewOpen) setIsPreviewOpen(false);
@@ -65,19 +68,20 @@ export function SendBar({
     check.startCheck();
   }
 
+  function renderStatus(): ReactElement {
+    if (sender.pendingMethod && check.isChecking)
+      return <StatusLine icon="sync" text={TEXT.check.running} />;
+    if (problemCount + keptCount === 0)
+      return <HoldLine selectedSlots={selectedSlots} holdsSlots={draft.settings.holdsSlots} />;
+    const text =
+      problemCount > 0 ? TEXT.problems.formatHint(problemCount) : TEXT.problems.formatKept(keptCount);
+    return <StatusLine icon="alert-outline" color="warning" text={text} />;
+  }
+
   return (
     <>
       <CheckStatus check={check} isFree={false} />
-      {problemCount > 0 ? (
-        <StatusLine
-          icon="alert-outline"
-          color="warning"
-          text={TEXT.problems.formatHint(problemCount)}
-        />
-      ) : (
-        <HoldLine selectedSlots={selectedSlots} holdsSlots={draft.settings.holdsSlots} />
-      )}
-      {!isEmpty && <HoldRiskLine selection={selection} settings={draft.settings} />}
+      {renderStatus()}
       {!isEmpty && <LinkLine draft={draft} />}
       <View style={actionStyles.row}>
         <PreviewButton selectedCount={selectedSlots.length} onPress={openPreview} />
@@ -105,6 +109,7 @@ export function SendBar({
             selectedSlots.filter((selectedSlot) => overlapsNight(selectedSlot, recipientTimeZone))
               .length
           }
+          onStyleChange={onStyleChange}
           onEditTimeZone={() => setIsZoneSheetOpen(true)}
         />
       </MessageSheet>

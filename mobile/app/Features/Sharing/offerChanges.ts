@@ -84,8 +84,8 @@ export function createLinkEdit(records: RecordSet, offer: OutgoingOffer): Revers
   const id = link?.id ?? createId();
   if (link) {
     return {
-      edit: { type: 'updateBookingLink', id, fields: { durationMin } },
-      undoEdit: { type: 'updateBookingLink', id, fields: { durationMin: link.durationMin } },
+      edit: { type: 'updateBookingLink', id, fields: { durationMin, active: true } },
+      undoEdit: { type: 'updateBookingLink', id, fields: { durationMin: link.durationMin, active: link.active } },
     };
   }
   const fields = { title: SLOT_MESSAGE_TEXT.link.guestTitle, durationMin, offerId: offer.id };

@@ -1,4 +1,4 @@
-import type { Interval, MessageOptions, SlotQuery } from '@daylark/core';
+import type { Interval, MessageOptions, MessageStyle, SlotQuery } from '@daylark/core';
 
 export type SendMethod = 'share' | 'copy';
 
@@ -9,4 +9,6 @@ export type SlotSelection = {
   query: SlotQuery;
   /** The offer that is being sent again. */
   offerId?: string;
+  /** Overrides the remembered style. */
+  style?: MessageStyle;
 };

@@ -6,6 +6,10 @@ import { SuccessView } from '@Components/SuccessView';
 import { SLOT_MESSAGE_TEXT } from '@Constants/Text/slotMessage';
 import { INPUT_LIMITS, isOfferHeld } from '@daylark/core';
 import { useHasLiveLink } from '@Features/Offers/useHasLiveLink';
+import { useEventBooking } from '@Features/Booking/useEventBooking';
+import { usePollBookings } from '@Features/Booking/usePollBookings';
+import { OfferCard } from '@Features/Offers/OfferCard';
+import { OfferLinkBanner } from '@Features/Offers/OfferLinkBanner';
 import { actionStyles } from '@Features/Sharing/actionStyles';
 import { SyncMarker } from '@Features/Sync/SyncMarker';
 import { useIsOnline } from '@Hooks/useIsOnline';
@@ -23,10 +27,12 @@ export function OfferSentScreen({ navigation, route }: ScreenProps<'OfferSent'>)
   // A deep link can omit the params.
   const { offerId, method: methodParam } = { ...route.params };
   const method = methodParam === 'copy' ? 'copy' : 'share';
-  const { offer, label, setLabel, saveLabel, undoSend } = useSentOffer(offerId);
+  const { offer, label, setLabel, saveLabel, undoSend, isUndoing } = useSentOffer(offerId);
   const now = useNow();
   const isOnline = useIsOnline();
   const hasLiveLink = useHasLiveLink(offer);
+  const booking = useEventBooking(offer?.eventId ?? null);
+  usePollBookings(hasLiveLink);
   const openShare = (): void => navigation.popTo('Tabs', { screen: 'Share' });
 
   if (!offer) {
@@ -45,6 +51,8 @@ export function OfferSentScreen({ navigation, route }: ScreenProps<'OfferSent'>)
   const holdState = TEXT.formatHoldState(isOfferHeld(offer, now), offer.slots.length);
   const onlineText = hasLiveLink && method === 'share' ? TEXT.linkText : TEXT.texts[method];
   const nextStep = isOnline ? onlineText : TEXT.offlineText;
+  const isBooked = offer.status === 'accepted';
+  const sentTitle = isOnline ? TEXT.titles[method] : TEXT.offlineTitles[method];
 
   return (
     <Screen
@@ -57,7 +65,8 @@ export function OfferSentScreen({ navigation, route }: ScreenProps<'OfferSent'>)
               variant="secondary"
               icon="undo"
               label={TEXT.undo}
-              onPress={undoSend}
+              loading={isUndoing}
+              onPress={() => void undoSend()}
               style={actionStyles.secondary}
             />
           )}
@@ -70,10 +79,11 @@ export function OfferSentScreen({ navigation, route }: ScreenProps<'OfferSent'>)
       }
     >
       <SuccessView
-        title={isOnline ? TEXT.titles[method] : TEXT.offlineTitles[method]}
-        text={`${holdState} ${nextStep}`}
+        title={isBooked ? TEXT.bookedTitle : sentTitle}
+        text={isBooked ? TEXT.formatBooked(booking?.guestName) : `${holdState} ${nextStep}`}
       >
-        <SentSlotsCard offer={offer} />
+        {isBooked ? <OfferCard offer={offer} /> : <SentSlotsCard offer={offer} />}
+        {!hasLiveLink && <OfferLinkBanner offer={offer} />}
         <TextField
           label={TEXT.label}
           placeholder={TEXT.labelPlaceholder}

@@ -3,17 +3,15 @@ import { SHARE_TEXT as TEXT } from '@Constants/Text/share';
 import type { LocalDate } from '@daylark/core';
 import { SendBar } from '@Features/Sharing/SendBar';
 import { useIsNarrowScreen } from '@Hooks/useIsNarrowScreen';
-import { usePreference } from '@Hooks/usePreference';
 import { type ReactElement, useState } from 'react';
 
 import { AddTimeSheet } from './Components/AddTimeSheet';
 import { DayList } from './Components/DayList';
 import { FilterBar } from './Components/FilterBar';
 import { FooterFrame } from './Components/FooterFrame';
-import { LinksButton, ViewButtons } from './Components/HeaderButtons';
-import { RecipientBar } from './Components/RecipientBar';
+import { LinksButton, HistoryButton } from './Components/HeaderButtons';
+import { RefillBar } from './Components/RefillBar';
 import { SelectedSlotList } from './Components/SelectedSlotList';
-import { Timeline } from './Components/Timeline';
 import { useShareRoute } from './hooks/useShareRoute';
 import { useSlotPicker } from './hooks/useSlotPicker';
 
@@ -21,13 +19,10 @@ export function ShareScreen(): ReactElement {
   const isNarrow = useIsNarrowScreen();
   const picker = useSlotPicker();
   const { actions, search, selection, refilledOffer, recipientCity } = picker;
-  const { recipientName } = search.query;
-  const [showsTimeline, setShowsTimeline] = usePreference('shareShowsTimeline', false);
   // Null while the "Add a time" sheet is closed.
   const [addTimeRequest, setAddTimeRequest] = useState<{ date?: LocalDate } | null>(null);
   const openAddTime = (date?: LocalDate): void => setAddTimeRequest({ date });
   const firstDate = picker.days[0]?.date ?? picker.format.today;
-  const SlotView = showsTimeline && picker.days.length > 0 ? Timeline : DayList;
   useShareRoute(actions);
 
   return (
@@ -35,7 +30,7 @@ export function ShareScreen(): ReactElement {
       isTab
       scroll={false}
       title={isNarrow ? TEXT.shortTitle : TEXT.title}
-      left={<ViewButtons showsTimeline={showsTimeline} onChange={setShowsTimeline} />}
+      left={<HistoryButton />}
       right={<LinksButton />}
       footer={
         <FooterFrame>
@@ -43,7 +38,9 @@ export function ShareScreen(): ReactElement {
             selectedSlots={selection.selectedSlots}
             query={search.query}
             offerId={refilledOffer?.id}
+            style={picker.style}
             recipientCity={recipientCity}
+            onStyleChange={actions.clearStyle}
             onSelectionChange={actions.setSelectedSlots}
             onRecipientTimeZoneChange={actions.setRecipientZone}
             onSent={actions.resetDraft}
@@ -51,21 +48,9 @@ export function ShareScreen(): ReactElement {
         </FooterFrame>
       }
     >
-      {(refilledOffer ?? recipientName) && (
-        <RecipientBar
-          label={refilledOffer?.label ?? recipientName ?? null}
-          isRefill={refilledOffer !== null}
-          onCancel={actions.resetDraft}
-        />
-      )}
-      <FilterBar
-        search={search}
-        slotCount={picker.slotCount}
-        recipientCity={recipientCity}
-        actions={actions}
-        onAddTime={openAddTime}
-      />
-      <SlotView picker={picker} onAddTime={openAddTime} />
+      {refilledOffer && <RefillBar label={refilledOffer.label} onCancel={actions.resetDraft} />}
+      <FilterBar picker={picker} />
+      <DayList picker={picker} onAddTime={openAddTime} />
       <SelectedSlotList picker={picker} />
       <AddTimeSheet
         visible={addTimeRequest !== null}

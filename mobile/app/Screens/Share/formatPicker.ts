@@ -12,6 +12,7 @@ import {
   formatWeekday,
   getWeekday,
   type Interval,
+  isSlotRange,
   type LocalDate,
   type SlotRange,
   type TimeFormatOptions,
@@ -24,6 +25,7 @@ import type { PickerSlot } from './pickerDays';
 export type SlotFormat = TimeFormatOptions & {
   recipientTimeZone: string | null;
   today: LocalDate;
+  durationMin: number;
   /** Whether a cell is wide enough for an icon beside its time. */
   showsIcons: boolean;
 };
@@ -80,10 +82,12 @@ export function formatSlotLabel(slot: PickerSlot, format: SlotFormat): string {
     .join(', ');
 }
 
-/** `Wed 10:00` within a week from today, else `24 May 10:00`. */
-export function formatShortSlot({ start }: Interval, format: SlotFormat): string {
+/** `Wed 10:00` within a week from today, else `24 May 10:00`. A range has its end too. */
+export function formatShortSlot(slot: Interval, format: SlotFormat): string {
+  const { start } = slot;
+  const time = isSlotRange(slot, format.durationMin) ? formatTimeRange(slot, format) : formatTime(start, format);
   const date = toLocalDate(start, format.timeZone);
   const dayOffset = countDaysBetween(format.today, date);
   const isWithinWeek = dayOffset >= 0 && dayOffset < WEEK_DAY_COUNT;
-  return `${isWithinWeek ? formatWeekday(getWeekday(date)) : formatDayAndMonth(date, format)} ${formatTime(start, format)}`;
+  return `${isWithinWeek ? formatWeekday(getWeekday(date)) : formatDayAndMonth(date, format)} ${time}`;
 }

@@ -2,7 +2,7 @@ import {
   type Interval,
   MINUTE_MS,
   type ShareSlot,
-  SLOT_STEP_MS,
+  isSlotRange,
   type SlotDay,
   type SlotProblem,
   toLocalDate,
@@ -16,7 +16,7 @@ export type PickerSlot = Pick<ShareSlot, 'start' | 'end' | 'offer' | 'isRecipien
   problem?: SlotProblem['status'];
 };
 
-export type PickerDay = SlotDay & { selectedSlots: readonly PickerSlot[] };
+export type PickerDay = SlotDay & Record<'selectedSlots' | 'selectedRanges', readonly PickerSlot[]>;
 
 export const COLUMN_COUNT = 4;
 
@@ -28,17 +28,21 @@ function compareStarts(first: Interval, second: Interval): number {
 export function groupSlotsByDay(
   days: readonly SlotDay[],
   selectedSlots: readonly PickerSlot[],
-  timeZone: string,
+  { timeZone, durationMin }: { timeZone: string; durationMin: number },
 ): PickerDay[] {
   const pickDates = selectedSlots.map(
     ({ start }) =>
       days.find(({ range }) => range.start <= start && start < range.end)?.date ??
       toLocalDate(start, timeZone),
   );
-  return days.map((day) => ({
-    ...day,
-    selectedSlots: selectedSlots.filter((_, index) => pickDates[index] === day.date),
-  }));
+  return days.map((day) => {
+    const slots = selectedSlots.filter((_, index) => pickDates[index] === day.date);
+    return {
+      ...day,
+      selectedSlots: slots.filter((slot) => !isSlotRange(slot, durationMin)),
+      selectedRanges: slots.filter((slot) => isSlotRange(slot, durationMin)),
+    };
+  });
 }
 
 /** The slots and selected slots of `day` in time order. A selected slot replaces the slot with the same start. */
@@ -70,8 +74,4 @@ export function listCollapsedSlots(
 /** The start of the wall-clock hour that contains `time`. */
 export function getHourStart(time: number, timeZone: string): number {
   return time - (toMinuteOfDay(toWallTime(time, timeZone)) % 60) * MINUTE_MS;
-}
-
-export function startsOnQuarterHour({ start }: Interval): boolean {
-  return start % SLOT_STEP_MS === 0;
 }

@@ -11,6 +11,7 @@ import {
 } from '@daylark/core';
 
 const MIN_OVERLAP_MIN = 60;
+const SUFFICIENT_OVERLAP_MIN = 120;
 
 /** The recipient's UTC offset less the user's; null when DST changes it within `days`. */
 export function getOffsetDifferenceMin(
@@ -46,11 +47,12 @@ export function suggestRecipientWindow(
   workHours: TimeRange,
   differenceMin: number,
 ): DayWindow | null {
-  if (getOfficeOverlapMin(workHours, differenceMin) >= MIN_OVERLAP_MIN) return null;
+  const workOverlapMin = getOfficeOverlapMin(workHours, differenceMin);
+  if (workOverlapMin >= SUFFICIENT_OVERLAP_MIN) return null;
   const getOverlapMin = (name: DayWindow): number =>
     getOfficeOverlapMin(DAY_WINDOW_RANGES[name], differenceMin);
   const [bestWindow = null] = DAY_WINDOWS.filter(
-    (name) => getOverlapMin(name) >= MIN_OVERLAP_MIN,
+    (name) => getOverlapMin(name) >= MIN_OVERLAP_MIN && getOverlapMin(name) > workOverlapMin,
   ).sort((first, second) => getOverlapMin(second) - getOverlapMin(first));
   return bestWindow;
 }

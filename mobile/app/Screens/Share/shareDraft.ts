@@ -1,21 +1,17 @@
 import {
+  type Audience,
   DEFAULT_SLOT_QUERY,
-  getWorkDate,
-  getWorkDay,
+  getDurationMin,
   type Interval,
   intervalsOverlap,
-  preselectSlots,
-  type SlotDay,
-  type SlotOffer,
+  isSlotRange,
+  type MessageStyle,
   type SlotQuery,
-  type SlotSearch,
-  toInterval,
-  type WorkSettings,
 } from '@daylark/core';
 import { createSlot } from '@Utils/createSlot';
 
 export type Selection = {
-  /** In time order. Each lasts the query's `durationMin`, so `start` identifies a selected slot. */
+  /** In time order, with distinct starts. One that outlasts the query's `durationMin` is a range. */
   selectedSlots: readonly Interval[];
   /** The start of each current or removed slot. Its cell stays visible, so no toggle moves a row. */
   pinnedStarts: ReadonlySet<number>;
@@ -30,36 +26,64 @@ export type ShareDraft = {
   selection: Selection | null;
   /** The city by which the user found `query.recipientTimeZone`. */
   recipientCity: string | null;
+  /** The style last used for this recipient. It overrides the remembered one. */
+  style?: MessageStyle;
   /** Set by "Send again"; `previousDraft` is restored when that ends. */
-  refill: { offerId: string; previousDraft: ShareDraft } | null;
+  refill: { offerId: string; keepsFreeTimes: boolean; previousDraft: ShareDraft } | null;
+  editTime: number;
 };
 
-function createSelection(slots: readonly Interval[], isManual: boolean): Selection {
+export function createSelection(
+  slots: readonly Interval[],
+  { durationMin, isManual }: { durationMin: number; isManual: boolean },
+): Selection {
   const slotsByStart = new Map(slots.map(({ start, end }) => [start, { start, end }]));
   const selectedSlots = [...slotsByStart.values()].sort(
     (first, second) => first.start - second.start,
   );
-  return { selectedSlots, pinnedStarts: new Set(slotsByStart.keys()), isManual };
+  const singleSlots = selectedSlots.filter((slot) => !isSlotRange(slot, durationMin));
+  return { selectedSlots, pinnedStarts: new Set(singleSlots.map(({ start }) => start)), isManual };
 }
 
-export function createDraft(durationMin: number): ShareDraft {
+export function createDraft(durationMin: number, editTime: number): ShareDraft {
   const query = { ...DEFAULT_SLOT_QUERY, durationMin };
-  return { query, selection: null, recipientCity: null, refill: null };
+  return { query, selection: null, recipientCity: null, refill: null, editTime };
+}
+
+/** Null for hours that the user chose by hand. */
+export function getAudience({ windows, includesWeekends, isLeisure }: SlotQuery): Audience | null {
+  if (isLeisure) return 'friends';
+  return windows.length === 0 && !includesWeekends ? 'work' : null;
 }
 
 export function listManualSlots({ selection }: ShareDraft): readonly Interval[] {
   return selection?.isManual ? selection.selectedSlots : [];
 }
 
-/** Null once a preselected slot has passed, as when the app is resumed on a later day. */
+/** Null once a preselected slot has passed, as when the app is resumed later. */
 export function getCurrentSelection({ selection }: ShareDraft, now: number): Selection | null {
   const isExpired =
     !selection?.isManual && selection?.selectedSlots.some(({ start }) => start < now);
   return isExpired ? null : selection;
 }
 
+/** Removes `slot` if it is selected. Else adds it, and a range displaces or yields to overlaps. */
+export function toggleInterval(
+  selectedSlots: readonly Interval[],
+  slot: Interval,
+  durationMin: number,
+): Interval[] {
+  const otherSlots = selectedSlots.filter(
+    ({ start, end }) => start !== slot.start || end !== slot.end,
+  );
+  if (otherSlots.length < selectedSlots.length) return otherSlots;
+  const isDisplaced = (other: Interval): boolean =>
+    intervalsOverlap(other, slot) && [other, slot].some((item) => isSlotRange(item, durationMin));
+  return [...otherSlots.filter((other) => !isDisplaced(other)), slot];
+}
+
 export function applySelection(draft: ShareDraft, selectedSlots: readonly Interval[]): ShareDraft {
-  const selection = createSelection(selectedSlots, true);
+  const selection = createSelection(selectedSlots, { ...draft.query, isManual: true });
   const pinnedStarts = new Set([
     ...(draft.selection?.pinnedStarts ?? []),
     ...selection.pinnedStarts,
@@ -67,57 +91,33 @@ export function applySelection(draft: ShareDraft, selectedSlots: readonly Interv
   return { ...draft, selection: { ...selection, pinnedStarts } };
 }
 
-/** Manual slots keep their starts and take the new duration; a preselection is discarded. */
+/** Slots keep their starts. A range stays as it is while `durationMin` fits inside it. */
+export function resizeSlots(
+  slots: readonly Interval[],
+  previousDurationMin: number,
+  durationMin: number,
+): Interval[] {
+  return slots.map((slot) =>
+    getDurationMin(slot) > Math.max(previousDurationMin, durationMin)
+      ? slot
+      : createSlot(slot.start, durationMin),
+  );
+}
+
+/** Discards the selection, and the earlier times that "Send again" kept. */
+export function discardSelection(draft: ShareDraft): ShareDraft {
+  const refill = draft.refill && { ...draft.refill, keepsFreeTimes: false };
+  return { ...draft, refill, selection: null };
+}
+
+/** Manual slots are resized; a preselection is discarded. */
 export function applyQueryChanges(draft: ShareDraft, changes: Partial<SlotQuery>): ShareDraft {
   const query = { ...draft.query, ...changes };
-  const selectedSlots = listManualSlots(draft).map(({ start }) =>
-    createSlot(start, query.durationMin),
-  );
-  return {
-    ...draft,
-    query,
-    selection: selectedSlots.length > 0 ? createSelection(selectedSlots, true) : null,
-  };
+  const slots = resizeSlots(listManualSlots(draft), draft.query.durationMin, query.durationMin);
+  const nextDraft = { ...discardSelection(draft), query };
+  return slots.length > 0 ? applySelection(nextDraft, slots) : nextDraft;
 }
 
 export function discardPreselection(draft: ShareDraft): ShareDraft {
   return listManualSlots(draft).length > 0 ? draft : { ...draft, selection: null };
-}
-
-export function createRefillDraft(
-  draft: ShareDraft,
-  offer: SlotOffer,
-  user: WorkSettings,
-): ShareDraft {
-  const { durationMin, windows, recipientTimeZone } = offer;
-  // A range of only days off gives slots on them while `includesWeekends` is false.
-  const includesWeekends =
-    offer.includesWeekends ||
-    offer.slots.some(
-      ({ start }) => !getWorkDay(getWorkDate(Date.parse(start), user), user).isWorkDay,
-    );
-  return {
-    query: { ...DEFAULT_SLOT_QUERY, durationMin, windows, includesWeekends, recipientTimeZone },
-    selection: null,
-    recipientCity: null,
-    refill: { offerId: offer.id, previousDraft: draft.refill?.previousDraft ?? draft },
-  };
-}
-
-/** Avoids the times that `previousOffer` already proposed, unless no other time fits. */
-export function createPreselection(
-  days: readonly SlotDay[],
-  search: SlotSearch,
-  previousOffer: SlotOffer | null,
-): Selection {
-  if (!previousOffer) return createSelection(preselectSlots(days, search), false);
-  const previousSlots = previousOffer.slots.map(toInterval);
-  const freshDays = days.map((day) => ({
-    ...day,
-    slots: day.slots.filter(
-      (slot) => !previousSlots.some((other) => intervalsOverlap(other, slot)),
-    ),
-  }));
-  const freshSlots = preselectSlots(freshDays, search);
-  return createSelection(freshSlots.length > 0 ? freshSlots : preselectSlots(days, search), false);
 }

@@ -26,6 +26,8 @@ export type MessageDraft = {
   settings: MessageSettings;
   /** Whether `settings.addsLink` applies now. It does not offline. */
   includesLink: boolean;
+  /** Whether the link of an earlier message will offer the new times. */
+  hasEarlierLink: boolean;
   hasCustomWording: boolean;
   /** Persists `changes`. An undefined value restores that setting's default. */
   updateSettings: (changes: Partial<MessageSettings>) => void;
@@ -40,8 +42,8 @@ export function useMessageDraft(selection: SlotSelection): MessageDraft {
   const isOnline = useIsOnline();
   const offerId = findRefillableOfferId(useRecordTable('slotOffer'), selection);
   const link = findOfferLink(useRecordTable('bookingLink'), offerId);
-  const [stored, setStored] = useStoredSettings();
-  const style = stored.style ?? 'standard';
+  const [stored, setStored] = useStoredSettings(query.isLeisure);
+  const style = selection.style ?? stored.style ?? (query.isLeisure ? 'casual' : 'standard');
   const hasRange = selectedSlots.some((slot) => isSlotRange(slot, durationMin));
   const defaultGreeting = SLOT_MESSAGE_TEXT.formatGreeting(
     listMessageLines(selectedSlots, durationMin).length,
@@ -77,6 +79,7 @@ export function useMessageDraft(selection: SlotSelection): MessageDraft {
     formatMessage,
     settings,
     includesLink,
+    hasEarlierLink: link?.active === true && user.tier === 'pro',
     hasCustomWording: stored.greeting !== undefined || Boolean(stored.signOff),
     updateSettings: (changes) => setStored({ ...stored, ...changes }),
   };

@@ -1,5 +1,5 @@
 import { SLOT_MESSAGE_TEXT } from '@Constants/Text/slotMessage';
-import type { Edit, RecordSet } from '@daylark/core';
+import { type Edit, listHoldRisks, type RecordSet } from '@daylark/core';
 import { useClient } from '@Hooks/useClient';
 import { useConfirm } from '@Hooks/useConfirm';
 import { useServices } from '@Hooks/useServices';
@@ -7,11 +7,13 @@ import { useSubmitEdit } from '@Hooks/useSubmitEdit';
 import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';
 import type { ShareResult } from '@Types/services';
+import { selectRecords } from '@Store/selectors';
 import { createId } from '@Utils/createId';
 import { showNotice } from '@Utils/showNotice';
 import { useState } from 'react';
 
 import { createOfferEdit, findRefillableOfferId, type OutgoingOffer } from '../offerChanges';
+import { saveOfferStyle } from '../offerStyles';
 import type { SendMethod, SlotSelection } from '../types';
 import type { CalendarCheck } from './useCalendarCheck';
 import { useLastSend } from './useLastSend';
@@ -81,6 +83,7 @@ export function useSendMessage(options: SendMessageOptions): MessageSender {
   /** Defers `onSent` until the tabs regain focus, so that Undo returns to the same selection. */
   function showSuccessScreen(offerId: string, method: SendMethod, undoEdits: Edit[]): void {
     setLastSend({ offerId, undoEdits });
+    saveOfferStyle(client, { offerId, style: draft.settings.style });
     const getOfferMessage = (): string | undefined => getRecords().slotOffer.get(offerId)?.message;
     const sentMessage = getOfferMessage();
     const unsubscribe = navigation.getParent()?.addListener('focus', () => {
@@ -119,11 +122,25 @@ export function useSendMessage(options: SendMessageOptions): MessageSender {
     }
   }
 
+  /** Resolves to true at once unless holding the selected slots puts a deadline at risk. */
+  async function confirmRisks(confirmLabel: string): Promise<boolean> {
+    if (!draft.settings.holdsSlots) return true;
+    const now = clock.now();
+    const records = selectRecords(client.store.getState(), now);
+    const risks = listHoldRisks(records, selection.selectedSlots, { ...selection, now });
+    const [risk] = risks;
+    if (!risk) return true;
+    const taskTitle = records.task.get(risk.taskId)?.title ?? '';
+    const text = SLOT_MESSAGE_TEXT.risk.formatText(taskTitle, risk, risks.length - 1);
+    return confirm({ title: SLOT_MESSAGE_TEXT.risk.title, text, confirmLabel });
+  }
+
   async function sendMessage(method: SendMethod): Promise<void> {
     if (pendingMethod) return;
     setPendingMethod(method);
+    const confirmLabel = SLOT_MESSAGE_TEXT.check[method === 'copy' ? 'copyAnyway' : 'sendAnyway'];
     const isVerified = await check.verifyTimes({
-      confirmLabel: SLOT_MESSAGE_TEXT.check[method === 'copy' ? 'copyAnyway' : 'sendAnyway'],
+      confirmLabel,
       validate() {
         const isValid = validateSelection();
         if (!isValid) onInvalid();
@@ -131,7 +148,7 @@ export function useSendMessage(options: SendMessageOptions): MessageSender {
       },
     });
     setPendingMethod(null);
-    if (!isVerified) return;
+    if (!isVerified || !(await confirmRisks(confirmLabel))) return;
     await (draft.includesLink ? sendWithLink(method) : sendWithoutLink(method));
   }
 

@@ -10,6 +10,7 @@ import type { SlotSelection } from '../types';
 export type SlotProblems = {
   /** The selected slots that are taken or past, except those that the user chose to keep. */
   problems: SlotProblem[];
+  keptCount: number;
   /** Checks against the store and the clock as they are now, and returns whether all selected slots pass. */
   validateSelection: () => boolean;
   /** Swaps each problem's selected slot for its replacement, and removes a selected slot that has none. */
@@ -41,13 +42,15 @@ export function useSlotProblems(
   const now = validatedAt.tickTime === tickTime ? validatedAt.time : tickTime;
   const isUnresolved = (problem: SlotProblem): boolean =>
     !keptKeys.includes(getProblemKey(problem));
-  const problems = useMemo(
+  const allProblems = useMemo(
     () => checkSelectedSlots(records, selectedSlots, { query, now, offerId }),
     [now, offerId, selectedSlots, query, records],
-  ).filter(isUnresolved);
+  );
+  const problems = allProblems.filter(isUnresolved);
 
   return {
     problems,
+    keptCount: allProblems.length - problems.length,
     validateSelection() {
       const search = { query, offerId, now: clock.now() };
       setValidatedAt({ tickTime, time: search.now });

@@ -1,6 +1,9 @@
 import { SLOT_MESSAGE_TEXT } from '@Constants/Text/slotMessage';
 import type { Edit, SlotOffer } from '@daylark/core';
 import { useLastSend } from '@Features/Sharing/hooks/useLastSend';
+import { waitWithTimeout } from '@Features/Sharing/checkCalendars';
+import { findOfferLink } from '@Features/Sharing/offerChanges';
+import { selectIsSyncInterrupted } from '@Store/selectors';
 import { useClient } from '@Hooks/useClient';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
@@ -15,10 +18,12 @@ type SentOffer = {
   /** Also runs when the screen closes, by whatever means. */
   saveLabel: () => void;
   /** Null unless this offer is the latest one sent from this device, and is not yet booked. */
-  undoSend: (() => void) | null;
+  undoSend: (() => Promise<void>) | null;
+  isUndoing: boolean;
 };
 
 const TEXT = SLOT_MESSAGE_TEXT.sent;
+const PULL_TIMEOUT_MS = 3_000;
 
 function getUndoneText(undoEdits: readonly Edit[]): string {
   const types = undoEdits.map(({ type }) => type);
@@ -28,12 +33,13 @@ function getUndoneText(undoEdits: readonly Edit[]): string {
 
 export function useSentOffer(offerId: string): SentOffer {
   const navigation = useNavigation();
-  const { store } = useClient();
+  const { store, requestSync } = useClient();
   const submitEdit = useSubmitEdit();
   const offer = useRecordTable('slotOffer').get(offerId);
   const [lastSend, setLastSend] = useLastSend();
   // Keeps the content in place during the exit transition after Undo.
   const [undoneOffer, setUndoneOffer] = useState<SlotOffer>();
+  const [isUndoing, setIsUndoing] = useState(false);
   const [labelDraft, setLabel] = useState<string | null>(null);
 
   function saveLabel(): void {
@@ -47,12 +53,24 @@ export function useSentOffer(offerId: string): SentOffer {
   const handleBeforeRemove = useEffectEvent(saveLabel);
   useEffect(() => navigation.addListener('beforeRemove', () => handleBeforeRemove()), [navigation]);
 
-  function undoSend(): void {
+  /** Resolves to false if a guest's booking may be unknown to this device. */
+  async function pullBookings(): Promise<boolean> {
+    if (!findOfferLink(store.getState().replica.records.bookingLink, offerId)) return true;
+    setIsUndoing(true);
+    const isFinished = await waitWithTimeout(requestSync(), PULL_TIMEOUT_MS);
+    setIsUndoing(false);
+    return isFinished && !selectIsSyncInterrupted(store.getState());
+  }
+
+  async function undoSend(): Promise<void> {
+    const isCurrent = await pullBookings();
+    // The screen now shows the booking.
+    if (store.getState().replica.records.slotOffer.get(offerId)?.status === 'accepted') return;
     if (!lastSend || !submitEdit(lastSend.undoEdits)) return;
     setUndoneOffer(offer);
     setLastSend(null);
-    showNotice({ text: getUndoneText(lastSend.undoEdits) });
-    navigation.goBack();
+    showNotice({ text: isCurrent ? getUndoneText(lastSend.undoEdits) : TEXT.unconfirmed });
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   const canUndo = lastSend?.offerId === offerId && offer?.status !== 'accepted';
@@ -62,6 +80,7 @@ export function useSentOffer(offerId: string): SentOffer {
     label: labelDraft ?? offer?.label ?? '',
     setLabel,
     saveLabel,
+    isUndoing,
     undoSend: undoneOffer || canUndo ? undoSend : null,
   };
 }

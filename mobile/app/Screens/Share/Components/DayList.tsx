@@ -1,3 +1,5 @@
+import { Button } from '@Components/Button';
+import { SHARE_TEXT } from '@Constants/Text/share';
 import { SPACING } from '@Constants/Theme';
 import type { LocalDate } from '@daylark/core';
 import { type ReactElement, useRef, useState } from 'react';
@@ -5,7 +7,6 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { useChangeEffect } from '../hooks/useChangeEffect';
 import type { PickerDay } from '../pickerDays';
-import { AddTimeButton } from './AddTimeButton';
 import { DaySection } from './DaySection';
 import { PickerNotices } from './PickerNotices';
 import type { PickerViewProps } from './types';
@@ -44,7 +45,7 @@ export function DayList({ picker, onAddTime }: PickerViewProps): ReactElement {
         />
       )}
       ListHeaderComponent={<PickerNotices picker={picker} />}
-      ListFooterComponent={<AddTimeButton onPress={onAddTime} />}
+      ListFooterComponent={<Button variant="text" size="small" icon="plus" label={SHARE_TEXT.addTime.open} onPress={() => onAddTime()} />}
       initialNumToRender={4}
       maxToRenderPerBatch={5}
       windowSize={3}

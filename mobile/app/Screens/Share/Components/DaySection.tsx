@@ -1,5 +1,4 @@
 import { Button } from '@Components/Button';
-import { FreeBusyBar } from '@Components/FreeBusyBar';
 import { SHARE_TEXT } from '@Constants/Text/share';
 import { SPACING } from '@Constants/Theme';
 import { formatDate, formatLongDate, type LocalDate } from '@daylark/core';
@@ -8,6 +7,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLUMN_COUNT, listAllSlots, listCollapsedSlots, type PickerDay } from '../pickerDays';
+import { DayBar } from './DayBar';
 import { DayHeading } from './DayHeading';
 import { NoteLine } from './NoteLine';
 import { OfferNotes } from './OfferNotes';
@@ -58,11 +58,7 @@ export function DaySection({
   return (
     <View role="group" aria-label={formatLongDate(day.date, user)} style={styles.section}>
       <DayHeading day={day} search={search} today={format.today} />
-      <FreeBusyBar
-        range={day.range}
-        freeIntervals={day.freeIntervals}
-        highlightedIntervals={day.selectedSlots}
-      />
+      <DayBar day={day} format={format} onToggle={actions.toggleSlot} />
       <View style={styles.grid}>
         {slots.length === 0 && allSlots.length > 0 && (
           <View style={styles.nightNote}>
@@ -91,7 +87,7 @@ export function DaySection({
 }
 
 const styles = StyleSheet.create({
-  section: { gap: SPACING.sm, paddingBottom: SPACING.lg },
+  section: { gap: SPACING.xxs, paddingBottom: SPACING.lg },
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',

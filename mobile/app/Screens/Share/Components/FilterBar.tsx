@@ -1,6 +1,4 @@
-import { Chip } from '@Components/Chip';
 import { ChipRow } from '@Components/ChipRow';
-import { SHARE_TEXT as TEXT } from '@Constants/Text/share';
 import { SPACING } from '@Constants/Theme';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -9,42 +7,40 @@ import type { SlotPicker } from '../hooks/useSlotPicker';
 import { DurationFilter } from './DurationFilter';
 import { HoursFilter } from './HoursFilter';
 import { RangeFilter } from './RangeFilter';
+import { AudienceChips, PeopleChips } from './RecipientChips';
 import { ZoneFilter } from './ZoneFilter';
 
-type FilterBarProps = Pick<SlotPicker, 'search' | 'slotCount' | 'recipientCity' | 'actions'> & {
-  onAddTime: () => void;
-};
+/** In a shorter window the chips share one row, which leaves more height for the slots. */
+const MIN_TWO_ROW_HEIGHT = 640;
 
-/** In a shorter window the filters share one row, which leaves more height for the slots. */
-const MIN_TWO_ROW_HEIGHT = 700;
-
-export function FilterBar({
-  search,
-  slotCount,
-  recipientCity,
-  actions,
-  onAddTime,
-}: FilterBarProps): ReactElement {
-  const { range, durationMin, recipientTimeZone } = search.query;
+export function FilterBar({ picker }: { picker: SlotPicker }): ReactElement {
+  const { search, slotCount, recipientCity, refilledOffer, actions } = picker;
+  const { query } = search;
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height / fontScale < MIN_TWO_ROW_HEIGHT;
-  const rangeFilter = (
-    <RangeFilter range={range} compact={isCompact} onChange={actions.updateQuery} />
-  );
+  // "Send again" has its recipient.
+  const audienceChips = !refilledOffer && <AudienceChips query={query} actions={actions} />;
+  const peopleChips = !refilledOffer && <PeopleChips query={query} actions={actions} />;
 
   return (
     <View style={styles.bar}>
-      {!isCompact && rangeFilter}
+      {!isCompact && !refilledOffer && (
+        <ChipRow scroll>
+          {audienceChips}
+          {peopleChips}
+        </ChipRow>
+      )}
       <ChipRow scroll>
-        {isCompact && rangeFilter}
-        <DurationFilter durationMin={durationMin} onChange={actions.setDuration} />
-        <HoursFilter search={search} slotCount={slotCount} actions={actions} />
+        {isCompact && audienceChips}
+        {isCompact && peopleChips}
+        <RangeFilter range={query.range} onChange={actions.updateQuery} />
+        <DurationFilter durationMin={query.durationMin} onChange={actions.setDuration} />
         <ZoneFilter
-          timeZone={recipientTimeZone}
+          timeZone={query.recipientTimeZone}
           city={recipientCity}
           onChange={actions.setRecipientZone}
         />
-        <Chip icon="plus" label={TEXT.addTime.title} onPress={onAddTime} />
+        <HoursFilter search={search} slotCount={slotCount} actions={actions} />
       </ChipRow>
     </View>
   );

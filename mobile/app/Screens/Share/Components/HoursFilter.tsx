@@ -15,6 +15,7 @@ import {
   getUsualHours,
   getWorkDate,
   hasOnlyDaysOff,
+  type SlotHours,
 } from '@daylark/core';
 import { useUser } from '@Hooks/useUser';
 import { type ReactElement, useState } from 'react';
@@ -22,6 +23,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatWindows } from '../formatPicker';
 import type { SlotPicker } from '../hooks/useSlotPicker';
+import { getAudience } from '../shareDraft';
 
 type HoursFilterProps = Pick<SlotPicker, 'search' | 'slotCount' | 'actions'>;
 
@@ -32,12 +34,17 @@ export function HoursFilter({ search, slotCount, actions }: HoursFilterProps): R
   const [isOpen, setIsOpen] = useState(false);
   const { range, windows, includesWeekends } = search.query;
   const isWeekendOnly = hasOnlyDaysOff(range, getWorkDate(search.now, user), user);
-  const label = includesWeekends
-    ? TEXT.withWeekends(formatWindows(windows))
-    : formatWindows(windows);
+  const hoursText = formatWindows(windows);
+  const label = includesWeekends ? TEXT.withWeekends(hoursText) : hoursText;
+  // The Work and Friends chips already state their hours.
+  const isCustom = getAudience(search.query) === null;
+
+  function updateHours(changes: Partial<SlotHours>): void {
+    actions.updateQuery({ ...changes, isLeisure: false });
+  }
 
   function toggleWindow(toggled: DayWindow): void {
-    actions.updateQuery({
+    updateHours({
       windows: DAY_WINDOWS.filter((name) => windows.includes(name) !== (name === toggled)),
     });
   }
@@ -47,9 +54,9 @@ export function HoursFilter({ search, slotCount, actions }: HoursFilterProps): R
       <Chip
         role="button"
         icon="weather-sunset"
-        label={label}
+        label={isCustom ? label : TEXT.hours}
         aria-label={`${TEXT.hours}, ${label}`}
-        selected={includesWeekends || windows.length > 0}
+        selected={isCustom}
         onPress={() => setIsOpen(true)}
       />
       <Sheet
@@ -72,7 +79,7 @@ export function HoursFilter({ search, slotCount, actions }: HoursFilterProps): R
               subtitle: formatWallTimeRange(getUsualHours(user), user.clockFormat),
             }}
             selected={windows.length === 0}
-            onPress={() => actions.updateQuery({ windows: [] })}
+            onPress={() => updateHours({ windows: [] })}
           />
           {DAY_WINDOWS.map((name) => (
             <OptionRow
@@ -95,7 +102,7 @@ export function HoursFilter({ search, slotCount, actions }: HoursFilterProps): R
             subtitle={isWeekendOnly ? TEXT.weekendOnlyRange : undefined}
             value={includesWeekends || isWeekendOnly}
             disabled={isWeekendOnly}
-            onChange={(value) => actions.updateQuery({ includesWeekends: value })}
+            onChange={(value) => updateHours({ includesWeekends: value })}
           />
         </View>
       </Sheet>

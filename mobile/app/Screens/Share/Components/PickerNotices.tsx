@@ -1,7 +1,7 @@
 import { Banner } from '@Components/Banner';
 import { SHARE_TEXT } from '@Constants/Text/share';
 import { SPACING } from '@Constants/Theme';
-import { getBoundingInterval, listAwayQuestions } from '@daylark/core';
+import { addDays, createCustomRange, getBoundingInterval, listAwayQuestions, WEEK_DAY_COUNT } from '@daylark/core';
 import { AwayPrompt } from '@Features/Events/AwayPrompt';
 import { useRecords } from '@Hooks/useRecords';
 import type { ReactElement } from 'react';
@@ -14,15 +14,17 @@ import { ZoneNotice } from './ZoneNotice';
 const TEXT = SHARE_TEXT.notices;
 
 export function PickerNotices({ picker }: { picker: SlotPicker }): ReactElement | null {
-  const { days, pickedSlots, canPreselect, recipientCity, actions } = picker;
+  const { days, pickedSlots, canPreselect, isReservedForTasks, recipientCity, actions } = picker;
   const outsideCount = days.reduce(
-    (count, day) => count - day.selectedSlots.length,
+    (count, day) => count - day.selectedSlots.length - day.selectedRanges.length,
     pickedSlots.length,
   );
   const records = useRecords();
   const range = getBoundingInterval(days.map((day) => day.range));
   const [awayQuestion] = days.length > 0 ? listAwayQuestions(records, range) : [];
-  if (!awayQuestion && canPreselect && outsideCount === 0 && recipientCity === null) return null;
+  const hasPreselection = canPreselect && !isReservedForTasks;
+  if (!awayQuestion && hasPreselection && outsideCount === 0 && recipientCity === null) return null;
+  const dayAfter = addDays(days.at(-1)?.date ?? picker.format.today, 1);
 
   return (
     <View style={styles.notices}>
@@ -35,6 +37,14 @@ export function PickerNotices({ picker }: { picker: SlotPicker }): ReactElement 
           text={TEXT.outsideSlots(outsideCount)}
           actionLabel={TEXT.startOver}
           onAction={actions.preselectSlots}
+        />
+      )}
+      {isReservedForTasks && (
+        <Banner
+          tone="warning"
+          text={TEXT.reservedForTasks}
+          actionLabel={TEXT.laterDays}
+          onAction={() => actions.updateQuery({ range: createCustomRange(dayAfter, WEEK_DAY_COUNT) })}
         />
       )}
       {!canPreselect && <NoFitCard picker={picker} />}

@@ -64,7 +64,7 @@ export function SelectedSlotList({ picker }: { picker: SlotPicker }): ReactEleme
         <AppText variant="caption" color="textMuted" style={styles.hint}>
           {TEXT.empty}
         </AppText>
-        {canPreselect && (
+        {canPreselect && !picker.isReservedForTasks && (
           <Button
             variant="text"
             size="small"

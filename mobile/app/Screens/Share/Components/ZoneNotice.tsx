@@ -24,21 +24,23 @@ export function ZoneNotice({ picker }: { picker: SlotPicker }): ReactElement | n
   if (recipientTimeZone === null || recipientCity === null || days.length === 0) return null;
 
   const differenceMin = getOffsetDifferenceMin(days, user.timeZone, recipientTimeZone);
-  if (differenceMin === null) return <NoteLine icon="earth" text={TEXT.clocksChange} />;
-
-  const text = formatDifference(recipientCity, differenceMin);
+  const text =
+    differenceMin === null ? TEXT.clocksChange : formatDifference(recipientCity, differenceMin);
   // Without a preselection, NoFitCard makes the suggestions.
   const suggestedWindow =
     canPreselect &&
     windows.length === 0 &&
-    suggestRecipientWindow(getUsualHours(user), differenceMin);
+    suggestRecipientWindow(
+      getUsualHours(user),
+      differenceMin ?? getOffsetDifferenceMin(days.slice(-1), user.timeZone, recipientTimeZone) ?? 0,
+    );
   if (!suggestedWindow) return <NoteLine icon="earth" text={text} />;
 
   return (
     <Banner
       tone="info"
       icon="earth"
-      text={text}
+      text={TEXT.betterHours(text, formatWindows([suggestedWindow]).toLowerCase())}
       actionLabel={SHARE_TEXT.noFit.changeTo(formatWindows([suggestedWindow]).toLowerCase())}
       onAction={() => actions.updateQuery({ windows: [suggestedWindow] })}
     />

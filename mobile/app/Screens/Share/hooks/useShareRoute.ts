@@ -1,5 +1,8 @@
 import {
+  AUDIENCE_HOURS,
   countDaysBetween,
+  listLatestOffers,
+  normalizeSearchText,
   createCustomRange,
   getWorkDate,
   type LocalDate,
@@ -11,7 +14,7 @@ import { useUser } from '@Hooks/useUser';
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
 import type { TabParamList } from '@Types/navigation';
-import { useEffect, useLayoutEffect } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 
 import type { DraftActions } from './useShareDraft';
 
@@ -21,50 +24,65 @@ function createDayRange(date: LocalDate, today: LocalDate): SlotRange {
   return { preset: dayOffset === 1 ? 'tomorrow' : 'today' };
 }
 
-/** Applies the route's params once, and renews a preselection on return from another tab. */
-export function useShareRoute({
-  startRefill,
-  updateQuery,
-  preselectSlots,
-  resetDraft,
-  refreshPreselection,
-}: DraftActions): void {
+/**
+ * Applies the route's params once. On return from another tab, the tab button resumes the draft,
+ * while a link such as Home's "Send open times" starts a message.
+ */
+export function useShareRoute(actions: DraftActions): void {
   const navigation = useNavigation<BottomTabNavigationProp<TabParamList, 'Share'>>();
   const { key: routeKey, params } = useRoute<RouteProp<TabParamList, 'Share'>>();
   const { offerId, date, query } = params ?? {};
-  const offer = useRecordTable('slotOffer').get(offerId ?? '');
+  const slotOffer = useRecordTable('slotOffer');
+  const offer = slotOffer.get(offerId ?? '');
   const today = getWorkDate(useNow(), useUser());
+  // A stack screen above the tab does not count: Undo after sending returns to the same draft.
+  const hasLeftTabRef = useRef(false);
+
+  const applyParams = useEffectEvent(() => {
+    hasLeftTabRef.current = false;
+    if (offer) actions.startRefill(offer);
+    if (date) {
+      actions.startMessage();
+      actions.updateQuery({ range: createDayRange(date, today) });
+    }
+    if (query) {
+      const name = normalizeSearchText(query.recipientName ?? '');
+      const latestOffer = listLatestOffers({ slotOffer }).find(
+        ({ label }) => normalizeSearchText(label ?? '') === name,
+      );
+      actions.resetDraft();
+      // Both offer Undo when they replace slots that the user had picked.
+      if (latestOffer) actions.setRecipient(latestOffer);
+      else actions.preselectSlots();
+      const { windows, ...fields } = query;
+      actions.updateQuery(windows?.length ? { ...AUDIENCE_HOURS.work, ...query } : fields);
+    }
+    navigation.setParams({ offerId: undefined, date: undefined, query: undefined });
+  });
 
   useLayoutEffect(() => {
-    if (!offer && !date) return;
-    if (offer) startRefill(offer);
-    if (date) updateQuery({ range: createDayRange(date, today) });
-    navigation.setParams({ offerId: undefined, date: undefined });
-  }, [offer, date, today, navigation, startRefill, updateQuery]);
-
-  useLayoutEffect(() => {
-    if (!query) return;
-    resetDraft();
-    updateQuery(query);
-    // Offers Undo when this replaces slots that the user had picked.
-    preselectSlots();
-    navigation.setParams({ query: undefined });
-  }, [query, navigation, resetDraft, updateQuery, preselectSlots]);
+    if (offer ?? date ?? query) applyParams();
+  }, [offer, date, query]);
 
   useEffect(() => {
-    // A stack screen above the tab does not count: Undo after sending returns to the same selected slots.
-    let hasLeftTab = false;
-    const removeStateListener = navigation.addListener('state', () => {
-      const { routes, index } = navigation.getState();
-      if (routes[index]?.key !== routeKey) hasLeftTab = true;
-    });
-    const removeFocusListener = navigation.addListener('focus', () => {
-      if (hasLeftTab) refreshPreselection();
-      hasLeftTab = false;
-    });
-    return () => {
-      removeStateListener();
-      removeFocusListener();
-    };
-  }, [navigation, routeKey, refreshPreselection]);
+    let isTabPress = false;
+    const removeListeners = [
+      navigation.addListener('state', () => {
+        const { routes, index } = navigation.getState();
+        if (routes[index]?.key !== routeKey) hasLeftTabRef.current = true;
+      }),
+      navigation.addListener('tabPress', () => {
+        isTabPress = !navigation.isFocused();
+      }),
+      navigation.addListener('focus', () => {
+        if (hasLeftTabRef.current) {
+          if (!isTabPress) actions.startMessage();
+          actions.refreshPreselection();
+        }
+        hasLeftTabRef.current = false;
+        isTabPress = false;
+      }),
+    ];
+    return () => removeListeners.forEach((removeListener) => removeListener());
+  }, [navigation, routeKey, actions]);
 }

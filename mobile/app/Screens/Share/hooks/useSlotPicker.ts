@@ -5,7 +5,11 @@ import {
   isPreselectable,
   listOfferedSlots,
   listSlotDays,
+  type MessageStyle,
   overlapsNight,
+  preselectResendSlots,
+  preselectSafeSlots,
+  type SlotDay,
   type RecordSet,
   type SlotOffer,
   type SlotSearch,
@@ -20,7 +24,7 @@ import { useMemo } from 'react';
 
 import type { SlotFormat } from '../formatPicker';
 import { groupSlotsByDay, type PickerDay, type PickerSlot } from '../pickerDays';
-import { createPreselection, getCurrentSelection, type Selection } from '../shareDraft';
+import { createSelection, getCurrentSelection, type Selection, type ShareDraft } from '../shareDraft';
 import { type DraftActions, useShareDraft } from './useShareDraft';
 
 export type SlotPicker = {
@@ -28,6 +32,9 @@ export type SlotPicker = {
   days: PickerDay[];
   slotCount: number;
   canPreselect: boolean;
+  /** Whether nothing is preselected because deadlines need all the free time. */
+  isReservedForTasks: boolean;
+  style: MessageStyle | undefined;
   selection: Selection;
   /** `selection.selectedSlots`, checked against the current records. */
   pickedSlots: PickerSlot[];
@@ -57,6 +64,18 @@ export function describeSlot(
   };
 }
 
+function createPreselection(
+  records: RecordSet,
+  days: readonly SlotDay[],
+  { refill, ...search }: SlotSearch & Pick<ShareDraft, 'refill'>,
+): Selection {
+  const offer = refill && records.slotOffer.get(refill.offerId);
+  const slots = offer
+    ? preselectResendSlots(records, days, { ...search, ...refill, offer })
+    : preselectSafeSlots(records, days, search);
+  return createSelection(slots, { ...search.query, isManual: false });
+}
+
 export function useSlotPicker(): SlotPicker {
   const records = useRecords();
   const now = useNow();
@@ -66,7 +85,7 @@ export function useSlotPicker(): SlotPicker {
   const showsIcons = !useHasLargeText() && !(isNarrow && clockFormat === '12h');
   const [draft, actions] = useShareDraft();
   const { query, refill } = draft;
-  const { recipientTimeZone } = query;
+  const { recipientTimeZone, durationMin } = query;
   const refilledOffer = (refill && records.slotOffer.get(refill.offerId)) ?? null;
   const offerId = refilledOffer?.id;
 
@@ -75,7 +94,7 @@ export function useSlotPicker(): SlotPicker {
 
   // The preselection is stored, so that a sync marks a taken slot instead of replacing it.
   const storedSelection = getCurrentSelection(draft, now);
-  const selection = storedSelection ?? createPreselection(slotDays, search, refilledOffer);
+  const selection = storedSelection ?? createPreselection(records, slotDays, { ...search, refill });
   if (!storedSelection) actions.setSelection(selection);
 
   const { selectedSlots } = selection;
@@ -84,19 +103,22 @@ export function useSlotPicker(): SlotPicker {
     [selectedSlots, records, search],
   );
   const days = useMemo(
-    () => groupSlotsByDay(slotDays, pickedSlots, timeZone),
-    [slotDays, pickedSlots, timeZone],
+    () => groupSlotsByDay(slotDays, pickedSlots, { timeZone, durationMin }),
+    [slotDays, pickedSlots, timeZone, durationMin],
   );
   const format = useMemo(
-    () => ({ timeZone, clockFormat, dateOrder, recipientTimeZone, today, showsIcons }),
-    [timeZone, clockFormat, dateOrder, recipientTimeZone, today, showsIcons],
+    () => ({ timeZone, clockFormat, dateOrder, recipientTimeZone, today, showsIcons, durationMin }),
+    [timeZone, clockFormat, dateOrder, recipientTimeZone, today, showsIcons, durationMin],
   );
+  const canPreselect = slotDays.some((day) => day.slots.some(isPreselectable));
 
   return {
     search,
     days,
     slotCount: slotDays.reduce((count, day) => count + day.slots.length, 0),
-    canPreselect: slotDays.some((day) => day.slots.some(isPreselectable)),
+    canPreselect,
+    isReservedForTasks: canPreselect && !selection.isManual && selectedSlots.length === 0,
+    style: draft.style,
     selection,
     pickedSlots,
     refilledOffer,

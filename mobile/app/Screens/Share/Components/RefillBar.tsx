@@ -7,24 +7,22 @@ import { COMPACT_FONT_SCALE, SPACING } from '@Constants/Theme';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-type RecipientBarProps = { label: string | null; isRefill: boolean; onCancel: () => void };
+type RefillBarProps = { label: string | null; onCancel: () => void };
 
 const TEXT = SHARE_TEXT.notices;
 
 /** Unlike a Banner, its height is bounded, because it stays above the scrolling slots. */
-export function RecipientBar({ label, isRefill, onCancel }: RecipientBarProps): ReactElement {
+export function RefillBar({ label, onCancel }: RefillBarProps): ReactElement {
   return (
     <Card color="primaryText" style={styles.bar}>
-      <Icon name={isRefill ? 'refresh' : 'account-outline'} size={20} color="primaryText" />
+      <Icon name="refresh" size={20} color="primaryText" />
       <View style={styles.text}>
         <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {isRefill ? TEXT.refill(label) : TEXT.recipient(label ?? '')}
+          {TEXT.refill(label)}
         </AppText>
-        {isRefill && (
           <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {TEXT.refillEffect}
           </AppText>
-        )}
       </View>
       <Button variant="text" size="small" label={TEXT.cancelRefill} onPress={onCancel} />
     </Card>
