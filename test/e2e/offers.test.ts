@@ -230,7 +230,10 @@ test.describe('Home', () => {
     await expect(warning).toContainText('Thu 13 May, 15:00–15:30');
   });
 
-  test('Send again refills the same offer with free times', async ({ page, openApp }) => {
+  test('Send again keeps the free times of the same offer and replaces the taken one', async ({
+    page,
+    openApp,
+  }) => {
     const account = await openApp({
       seed: async (account) => {
         await createOffer(account);
@@ -244,9 +247,9 @@ test.describe('Home', () => {
       [
         'Would any of these work for you?',
         '',
-        'Thu 13 May, 09:00–09:30 (GMT+1)',
-        'Fri 14 May, 16:30–17:00 (GMT+1)',
-        'Mon 17 May, 09:00–09:30 (GMT+1)',
+        'Tue 11 May, 11:00–11:30 (GMT+1)',
+        'Thu 13 May, 15:00–15:30 (GMT+1)',
+        'Fri 14 May, 09:00–09:30 (GMT+1)',
       ].join('\n'),
     );
     await expect

@@ -139,12 +139,15 @@ for (const change of ['Try next week', 'Make it 15 min', 'Try evening', 'Include
   });
 }
 
-test('times for a friend take three taps from Home, and read as a chat message', async ({ page, openApp }) => {
+test('times for a friend take three taps from Home, and read as a chat message', async ({
+  page,
+  openApp,
+}) => {
   await openApp({ seed: (account) => account.updateUser({ clockFormat: '12h' }) });
   await getButton(page, 'Send open times').click();
   await selectRadio(page, 'Friends');
   await getButton(page, 'Send 3 slots').click();
-  expect(await completeShare(page)).toBe('FRIENDS');
+  expect(await completeShare(page)).toBe('Wed 6pm, Thu 8pm or Sat 10am?');
 
   await getButton(page, 'Done').click();
   await getButton(page, 'Send open times').click();

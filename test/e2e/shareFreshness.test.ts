@@ -4,7 +4,13 @@ import { type ChangePage, toUpsert } from '@daylark/core';
 import type { Page } from '@playwright/test';
 
 import { BUSY_WEEK_MESSAGE, seedBusyWeek } from './support/busyWeek.ts';
-import { connectPhone, connectProvider, createProviderAccount, updatePhone, writePhoneState } from './support/calendarAccounts.ts';
+import {
+  connectPhone,
+  connectProvider,
+  createProviderAccount,
+  updatePhone,
+  writePhoneState,
+} from './support/calendarAccounts.ts';
 import {
   completeShare,
   expect,
@@ -53,7 +59,11 @@ test('Send finds a slot taken since the last sync and offers the nearest', async
 });
 
 for (const name of ['Google', 'Outlook'] as const) {
-  test(`Send finds an event that landed in ${name} after Share opened`, async ({ page, openApp, api }) => {
+  test(`Send finds an event that landed in ${name} after Share opened`, async ({
+    page,
+    openApp,
+    api,
+  }) => {
     await openApp({ ...SHARE_OPTIONS, path: '/calendars' });
     const provider = await createProviderAccount(api, name);
     await connectProvider(page, provider);
@@ -66,7 +76,10 @@ for (const name of ['Google', 'Outlook'] as const) {
   });
 }
 
-test('Send finds an event that landed on the phone after Share opened', async ({ page, openApp }) => {
+test('Send finds an event that landed on the phone after Share opened', async ({
+  page,
+  openApp,
+}) => {
   await openApp({ ...SHARE_OPTIONS, path: '/calendars' });
   await updatePhone(page, { events: [] });
   await connectPhone(page);
@@ -77,7 +90,11 @@ test('Send finds an event that landed on the phone after Share opened', async ({
   await expect(getProblemCard(page)).toContainText('Taken by “Dentist”');
 });
 
-test('a calendar that hangs is named with its age, and the others still count', async ({ page, openApp, api }) => {
+test('a calendar that hangs is named with its age, and the others still count', async ({
+  page,
+  openApp,
+  api,
+}) => {
   await openApp({ ...SHARE_OPTIONS, path: '/calendars', tier: 'pro' });
   const google = await createProviderAccount(api, 'Google');
   const outlook = await createProviderAccount(api, 'Outlook');

@@ -138,7 +138,11 @@ test('a free user gets the link after buying Pro', async ({ page, openApp }) => 
   await expect(page.getByTestId('message-text')).toContainText('Pick one here:');
 });
 
-test('Undo after a guest has booked shows the booking and deletes nothing', async ({ page, openApp, api }) => {
+test('Undo after a guest has booked shows the booking and deletes nothing', async ({
+  page,
+  openApp,
+  api,
+}) => {
   const account = await openApp(SHARE_OPTIONS);
   await bookSlot(api, getSlug(await shareWithLink(page)), PICKED_STARTS[1]);
   await getButton(page, 'Undo').click();
@@ -147,7 +151,11 @@ test('Undo after a guest has booked shows the booking and deletes nothing', asyn
   expect(await account.listRecords('slotOffer')).toMatchObject([{ status: 'accepted' }]);
 });
 
-test('Send again without the link says that the earlier one still books', async ({ page, openApp, api }) => {
+test('Send again without the link says that the earlier one still books', async ({
+  page,
+  openApp,
+  api,
+}) => {
   await openApp(SHARE_OPTIONS);
   const slug = getSlug(await shareWithLink(page));
   await getButton(page, 'Done').click();

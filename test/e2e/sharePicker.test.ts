@@ -77,10 +77,14 @@ test('a toggle moves no cell, and More reaches every slot of a day', async ({ pa
   await expect(getSlot(page, 'Fri 14 May, 12:45–')).toBeChecked();
 });
 
-test('a tap on a free stretch offers all of it, and the answer books one slot', async ({ page, openApp }) => {
+test('a tap on a free stretch offers all of it, and the answer books one slot', async ({
+  page,
+  openApp,
+}) => {
   const account = await openApp({
     path: WEDNESDAY_PATH,
-    seed: (seeded) => seeded.createEvent({ title: 'Workshop', ...buildWednesdaySlot('09:00', '13:50') }),
+    seed: (seeded) =>
+      seeded.createEvent({ title: 'Workshop', ...buildWednesdaySlot('09:00', '13:50') }),
   });
   const stretch = page.getByRole('switch', { name: 'Any time Wed 12 May, 14:00–17:00' });
   await stretch.click();
@@ -102,11 +106,19 @@ test('a tap on a free stretch offers all of it, and the answer books one slot', 
   );
 });
 
-test('time that a deadline needs is not preselected, and sending it asks first', async ({ page, openApp }) => {
+test('time that a deadline needs is not preselected, and sending it asks first', async ({
+  page,
+  openApp,
+}) => {
   await openApp({
     path: WEDNESDAY_PATH,
     seed: (account) =>
-      account.createTask({ title: 'Grant report', estimateMin: 450, startDate: '2027-05-12', due: '2027-05-12' }),
+      account.createTask({
+        title: 'Grant report',
+        estimateMin: 450,
+        startDate: '2027-05-12',
+        due: '2027-05-12',
+      }),
   });
   await expect(page.getByText('Your deadlines need the free time on these days')).toBeVisible();
   await page.getByRole('switch', { name: /^Any time/ }).click();
@@ -126,7 +138,10 @@ test('a hand-edited draft is replaced after a day', async ({ page, openApp, api 
   await expect(getButton(page, 'Remove Wed 19 May, 09:00–09:30')).toBeVisible();
 });
 
-test('an abandoned Send again resumes from the tab, but Home starts a new offer', async ({ page, openApp }) => {
+test('an abandoned Send again resumes from the tab, but Home starts a new offer', async ({
+  page,
+  openApp,
+}) => {
   const account = await openApp({ path: '/offers', seed: createOffer });
   await getButton(page, /Sam/).click();
   await getButton(page, 'Send again').click();

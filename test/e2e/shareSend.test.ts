@@ -49,10 +49,7 @@ test('two taps from Home share a message, whose times are then held', async ({ p
     ]);
 });
 
-test('the wording and the style change the text and are remembered', async ({
-  page,
-  openApp,
-}) => {
+test('the wording and the style change the text and are remembered', async ({ page, openApp }) => {
   await openApp(SHARE_OPTIONS);
   await page.getByRole('checkbox', { name: /^Wed 12 May, 10:30–11:00/ }).click();
   await getButton(page, 'Preview').click();
@@ -72,7 +69,7 @@ Fri 14 May, 09:00–09:30 (GMT+1)`,
   await selectRadio(page, 'Casual');
   const expectedText = `Coffee <3?
 
-Wed 10:00, 10:30, Thu 15:00 or Fri 09:00?
+Wed 10:00, Wed 10:30, Thu 15:00 or Fri 09:00?
 
 Cheers, Zoë`;
   await expectPreview(page, expectedText);
@@ -83,7 +80,7 @@ Cheers, Zoë`;
   await expect(getButton(page, 'Send 4 slots')).toBeVisible();
   await openPath(page, '/share');
   await getButton(page, 'Preview').click();
-  await expectPreview(page, expectedText.replace(' 10:30,', ''));
+  await expectPreview(page, expectedText.replace(' Wed 10:30,', ''));
   await selectRadio(page, 'Standard');
   await getButton(page, 'Greeting and sign-off').click();
   await getButton(page, 'Reset wording').click();

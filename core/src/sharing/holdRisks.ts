@@ -1,5 +1,5 @@
 import { BUFFER_MIN } from '../availability/openSlots.ts';
-import { listNewRisks, type TaskRisk } from '../planning/taskRisks.ts';
+import { listTaskRisks, type TaskRisk } from '../planning/taskRisks.ts';
 import { getWorkload, type Workload } from '../planning/workload.ts';
 import { getUser, type RecordSet } from '../records/recordSet.ts';
 import type { SlotOffer } from '../schemas/entities/offer.ts';
@@ -53,10 +53,13 @@ export function listHoldRisks(
   slots: readonly Interval[],
   search: SlotSearch,
 ): TaskRisk[] {
-  const sessions = listSessionIntervals(getCachedWorkload(records, search.now));
+  const workload = getCachedWorkload(records, search.now);
+  const sessions = listSessionIntervals(workload);
   // The forecast's schedule stays valid unless a slot touches it.
   if (!slots.some((slot) => overlapsAny(slot, sessions))) return [];
-  return listNewRisks(records, addHold(records, slots, search), search.now);
+  return listTaskRisks(addHold(records, slots, search), { now: search.now }).filter(
+    ({ taskId, isBookedLate }) => !isBookedLate && !workload.forecast.availableMins.has(taskId),
+  );
 }
 
 /** The open working time before the due time of a task that already lacks time. */

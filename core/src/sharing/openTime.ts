@@ -124,7 +124,13 @@ export function createOpenTimeFinder(records: RecordSet, search: SlotSearch): Op
   const readBusyTime = createBusyTimeReader(records);
   const cache = new Map<string, OpenTime>();
   return (query, bounds = UNBOUNDED) => {
-    const key = JSON.stringify([query.range, query.windows, query.includesWeekends, query.isLeisure, bounds]);
+    const key = JSON.stringify([
+      query.range,
+      query.windows,
+      query.includesWeekends,
+      query.isLeisure,
+      bounds,
+    ]);
     const openTime =
       cache.get(key) ?? findOpenTime(records, { ...search, query }, { bounds, readBusyTime });
     cache.set(key, openTime);

@@ -1,4 +1,6 @@
+import { normalizeSearchText } from '../life/search.ts';
 import { getSlotStatus, listOfferLines } from '../offers/index.ts';
+import { compareOffers } from '../offers/offerOptions.ts';
 import type { RecordSet } from '../records/recordSet.ts';
 import type { SlotOffer } from '../schemas/entities/offer.ts';
 import { INPUT_LIMITS } from '../schemas/limits.ts';
@@ -7,8 +9,6 @@ import { intervalsOverlap } from '../time/intervals.ts';
 import type { Interval, LocalDate } from '../time/types.ts';
 import { MINUTE_MS, WEEK_DAY_COUNT } from '../time/units.ts';
 import { getWorkDate, getWorkDay, type WorkSettings } from '../time/workWeek.ts';
-import { compareOffers } from '../offers/offerOptions.ts';
-import { normalizeSearchText } from '../life/search.ts';
 import { excludeSlots, preselectSafeSlots } from './holdRisks.ts';
 import { MIN_NOTICE_MIN } from './preselection.ts';
 import { createCustomRange, DEFAULT_SLOT_QUERY, getRangeBounds } from './slotQuery.ts';

@@ -108,7 +108,11 @@ describe('checkSelectedSlots', () => {
   it('keeps the day and length of a selected slot added outside the query', () => {
     const records = buildRecords({ event: buildEvents(SATURDAY, '17:00-18:30') });
     expect(
-      listReplacements(records, [buildInterval('18:00-20:00', SATURDAY)], buildSearch({ durationMin: 120 })),
+      listReplacements(
+        records,
+        [buildInterval('18:00-20:00', SATURDAY)],
+        buildSearch({ durationMin: 120 }),
+      ),
     ).toEqual(['Sat 15 May 18:45-20:45']);
   });
 

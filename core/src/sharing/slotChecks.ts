@@ -13,8 +13,8 @@ import { DAY_WINDOWS, type Interval } from '../time/types.ts';
 import { DAY_MS, MINUTE_MS } from '../time/units.ts';
 import { getWorkDate, getWorkDay } from '../time/workWeek.ts';
 import { createOpenTimeFinder, type OpenTime, type OpenTimeFinder } from './openTime.ts';
-import { isSlotRange } from './slotMessage.ts';
 import { overlapsNight } from './slotCost.ts';
+import { isSlotRange } from './slotMessage.ts';
 import { createCustomRange } from './slotQuery.ts';
 import type { SlotQuery, SlotSearch } from './types.ts';
 

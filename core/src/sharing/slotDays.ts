@@ -24,7 +24,8 @@ import type { ShareSlot, SlotDay, SlotSearch } from './types.ts';
 
 const FEATURED_SLOT_COUNT = 3;
 
-type DayContext = CostContext & Pick<OpenTime, 'proposableIntervals' | 'offeredSlots'> & { baseCost: number };
+type DayContext = CostContext &
+  Pick<OpenTime, 'proposableIntervals' | 'offeredSlots'> & { baseCost: number };
 
 function filterOverlapping<Item extends Interval>(items: readonly Item[], range: Interval): Item[] {
   return items.filter((item) => intervalsOverlap(item, range));

@@ -136,7 +136,7 @@ function formatCasualList(
       ? formatTimeRange(slot, format)
       : formatTime(slot.start, format);
     const timeText = omitZeroMinutes(times, format).replace(/ /g, '').toLowerCase();
-    if (date === dates[index - 1]) return timeText;
+    if (index === slots.length - 1 && date === dates[index - 1]) return timeText;
     return countDaysBetween(today, date) < WEEK_DAY_COUNT
       ? `${formatWeekday(getWeekday(date))} ${timeText}`
       : `${formatDate(date, format).replace(',', '')} at ${timeText}`;

@@ -1,9 +1,12 @@
 import {
   type CalendarAccount,
   type CalendarProvider,
-  formatCount, formatDuration, type TaskRisk, truncateText,
+  formatCount,
+  formatDuration,
   HOLD_HOURS,
   type MessageStyle,
+  type TaskRisk,
+  truncateText,
 } from '@daylark/core';
 import { formatAge } from '@Utils/formatAge';
 

@@ -1,9 +1,11 @@
+import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
 import { Icon } from '@Components/Icon';
 import { ItemCard } from '@Components/ItemCard';
+import { Touchable } from '@Components/Touchable';
 import { BOOKING_TEXT } from '@Constants/Text/bookingLinks';
 import { OFFERS_TEXT as TEXT } from '@Constants/Text/offers';
-import { SPACING } from '@Constants/Theme';
+import { RADIUS, SPACING } from '@Constants/Theme';
 import { getEventInterval, type SlotOffer } from '@daylark/core';
 import { useEventBooking } from '@Features/Booking/useEventBooking';
 import { formatSlot } from '@Features/Planning/formatSlot';
@@ -11,6 +13,7 @@ import { SyncMarker } from '@Features/Sync/SyncMarker';
 import { useNow } from '@Hooks/useNow';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useSyncState } from '@Hooks/useSyncState';
+import { useTheme } from '@Hooks/useTheme';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';
@@ -22,7 +25,9 @@ import { OptionPills } from './OptionPills';
 import { useOfferNavigation } from './useOfferNavigation';
 import { useOfferOptions } from './useOfferOptions';
 
+/** A card while the offer awaits an answer, and a plain row afterwards. */
 export function OfferCard({ offer }: { offer: SlotOffer }): ReactElement {
+  const { colors } = useTheme();
   const user = useUser();
   const now = useNow();
   const today = useToday();
@@ -43,21 +48,43 @@ export function OfferCard({ offer }: { offer: SlotOffer }): ReactElement {
     return `${status} · ${slot}`;
   }
 
+  const title = offer.label ?? event?.title ?? TEXT.unlabelled(options.length);
+  const caption = formatOfferCaption(offer, now, user);
+
+  if (phase !== 'awaiting') {
+    return (
+      <Touchable onPress={() => openOffer(offer.id)} style={styles.row}>
+        <View style={[styles.edge, { backgroundColor: colors[appearance.color] }]} />
+        <View style={styles.rowText}>
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {title}
+          </AppText>
+          <AppText variant="label" color={appearance.color}>
+            {formatSubtitle()}
+          </AppText>
+          <AppText variant="caption" color="textMuted">
+            {caption}
+          </AppText>
+          <SyncMarker recordId={offer.id} />
+        </View>
+        <Icon name="chevron-right" color="textMuted" />
+      </Touchable>
+    );
+  }
+
   return (
     <Card color={appearance.color} onPress={() => openOffer(offer.id)} style={styles.card}>
       <ItemCard
         {...appearance}
-        title={offer.label ?? event?.title ?? TEXT.unlabelled(options.length)}
+        title={title}
         subtitle={formatSubtitle()}
-        caption={formatOfferCaption(offer, now, user)}
+        caption={caption}
         right={<Icon name="chevron-right" color="textMuted" />}
       />
-      {phase === 'awaiting' && (
-        <OptionPills
-          durationMin={offer.durationMin}
-          options={options.filter(({ status }) => status !== 'past')}
-        />
-      )}
+      <OptionPills
+        durationMin={offer.durationMin}
+        options={options.filter(({ status }) => status !== 'past')}
+      />
       {showsSyncMarker && (
         <View style={styles.syncMarker}>
           <SyncMarker recordId={offer.id} />
@@ -69,5 +96,8 @@ export function OfferCard({ offer }: { offer: SlotOffer }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { padding: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.xs },
+  edge: { alignSelf: 'stretch', width: 4, borderRadius: RADIUS.pill },
+  rowText: { flex: 1, alignItems: 'flex-start' },
   syncMarker: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
 });

@@ -16,7 +16,9 @@ export function OfferLinkBanner({ offer }: { offer: SlotOffer }): ReactElement |
   const link = findOfferLink(records.bookingLink, offer.id);
   if (!link?.slug || offer.status !== 'open') return null;
   if (!isLinkAccepting(records, link))
-    return <Banner tone="warning" icon="link-variant-off" text={link.active ? TEXT.noPro : TEXT.off} />;
+    return (
+      <Banner tone="warning" icon="link-variant-off" text={link.active ? TEXT.noPro : TEXT.off} />
+    );
   if (offer.message.includes(link.slug))
     return <Banner tone="info" icon="link-variant" text={OFFERS_TEXT.offer.liveLink} />;
   return (
@@ -25,7 +27,9 @@ export function OfferLinkBanner({ offer }: { offer: SlotOffer }): ReactElement |
       icon="link-variant"
       text={TEXT.earlier}
       actionLabel={TEXT.turnOff}
-      onAction={() => submitEdit({ type: 'updateBookingLink', id: link.id, fields: { active: false } })}
+      onAction={() =>
+        submitEdit({ type: 'updateBookingLink', id: link.id, fields: { active: false } })
+      }
     />
   );
 }

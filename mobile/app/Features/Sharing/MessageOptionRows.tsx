@@ -32,10 +32,13 @@ export function MessageOptionRows({
   const hasNightSlots = nightSlotCount > 0;
   return (
     <View>
-      <StyleControl value={settings.style} onChange={(style) => {
- updateSettings({ style });
- onStyleChange?.();
- }} />
+      <StyleControl
+        value={settings.style}
+        onChange={(style) => {
+          updateSettings({ style });
+          onStyleChange?.();
+        }}
+      />
       <WordingEditor draft={draft} />
       <ListRow
         icon={hasNightSlots ? 'weather-night' : 'earth'}

@@ -76,7 +76,13 @@ export function MessageSheet({
       footer={
         <>
           <CheckStatus check={check} isFree={!hasProblems && keptCount === 0} />
-          {keptCount > 0 && <StatusLine icon="alert-outline" color="warning" text={TEXT.problems.formatKept(keptCount)} />}
+          {keptCount > 0 && (
+            <StatusLine
+              icon="alert-outline"
+              color="warning"
+              text={TEXT.problems.formatKept(keptCount)}
+            />
+          )}
           {hasProblems ? <ReplaceButton {...slotProblems} /> : <SendButtons {...sender} />}
         </>
       }

@@ -74,7 +74,9 @@ export function SendBar({
     if (problemCount + keptCount === 0)
       return <HoldLine selectedSlots={selectedSlots} holdsSlots={draft.settings.holdsSlots} />;
     const text =
-      problemCount > 0 ? TEXT.problems.formatHint(problemCount) : TEXT.problems.formatKept(keptCount);
+      problemCount > 0
+        ? TEXT.problems.formatHint(problemCount)
+        : TEXT.problems.formatKept(keptCount);
     return <StatusLine icon="alert-outline" color="warning" text={text} />;
   }
 

@@ -85,7 +85,11 @@ export function createLinkEdit(records: RecordSet, offer: OutgoingOffer): Revers
   if (link) {
     return {
       edit: { type: 'updateBookingLink', id, fields: { durationMin, active: true } },
-      undoEdit: { type: 'updateBookingLink', id, fields: { durationMin: link.durationMin, active: link.active } },
+      undoEdit: {
+        type: 'updateBookingLink',
+        id,
+        fields: { durationMin: link.durationMin, active: link.active },
+      },
     };
   }
   const fields = { title: SLOT_MESSAGE_TEXT.link.guestTitle, durationMin, offerId: offer.id };

@@ -9,7 +9,7 @@ import { AddTimeSheet } from './Components/AddTimeSheet';
 import { DayList } from './Components/DayList';
 import { FilterBar } from './Components/FilterBar';
 import { FooterFrame } from './Components/FooterFrame';
-import { LinksButton, HistoryButton } from './Components/HeaderButtons';
+import { HistoryButton, LinksButton } from './Components/HeaderButtons';
 import { RefillBar } from './Components/RefillBar';
 import { SelectedSlotList } from './Components/SelectedSlotList';
 import { useShareRoute } from './hooks/useShareRoute';

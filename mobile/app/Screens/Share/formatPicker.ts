@@ -85,7 +85,9 @@ export function formatSlotLabel(slot: PickerSlot, format: SlotFormat): string {
 /** `Wed 10:00` within a week from today, else `24 May 10:00`. A range has its end too. */
 export function formatShortSlot(slot: Interval, format: SlotFormat): string {
   const { start } = slot;
-  const time = isSlotRange(slot, format.durationMin) ? formatTimeRange(slot, format) : formatTime(start, format);
+  const time = isSlotRange(slot, format.durationMin)
+    ? formatTimeRange(slot, format)
+    : formatTime(start, format);
   const date = toLocalDate(start, format.timeZone);
   const dayOffset = countDaysBetween(format.today, date);
   const isWithinWeek = dayOffset >= 0 && dayOffset < WEEK_DAY_COUNT;

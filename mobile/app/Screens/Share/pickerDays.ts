@@ -1,8 +1,8 @@
 import {
   type Interval,
+  isSlotRange,
   MINUTE_MS,
   type ShareSlot,
-  isSlotRange,
   type SlotDay,
   type SlotProblem,
   toLocalDate,

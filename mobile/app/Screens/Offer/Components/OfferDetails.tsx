@@ -10,7 +10,6 @@ import { GuestRow } from '@Features/Booking/GuestRow';
 import { useEventBooking } from '@Features/Booking/useEventBooking';
 import { usePollBookings } from '@Features/Booking/usePollBookings';
 import { useScheduleItem } from '@Features/Events/useScheduleItem';
-import { OfferLinkBanner } from '@Features/Offers/OfferLinkBanner';
 import { getOfferPhase } from '@Features/Offers/offerPhase';
 import { useHasLiveLink } from '@Features/Offers/useHasLiveLink';
 import { useOfferNavigation } from '@Features/Offers/useOfferNavigation';
@@ -49,7 +48,8 @@ export function OfferDetails({ offer, onAccepted }: OfferDetailsProps): ReactEle
   const hasFreeOption = options.some(({ status }) => status === 'free');
   const canAccept = isAwaiting && hasFreeOption;
   const booking = useEventBooking(offer.eventId);
-  usePollBookings(useHasLiveLink(offer) && canAccept);
+  const hasLiveLink = useHasLiveLink(offer) && canAccept;
+  usePollBookings(hasLiveLink);
 
   const footer = phase !== 'accepted' && (
     <View style={styles.actions}>
@@ -106,7 +106,7 @@ export function OfferDetails({ offer, onAccepted }: OfferDetailsProps): ReactEle
       ) : (
         <View style={styles.section}>
           {isAwaiting && !hasFreeOption && <Banner tone="warning" text={TEXT.noneFree} />}
-          {canAccept && <OfferLinkBanner offer={offer} />}
+          {hasLiveLink && <Banner tone="info" icon="link-variant" text={TEXT.liveLink} />}
           <SectionHeader title={canAccept ? TEXT.question : TEXT.offeredTimes} />
           {options.map((option) => (
             <OptionCard

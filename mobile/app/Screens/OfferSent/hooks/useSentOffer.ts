@@ -1,13 +1,13 @@
 import { SLOT_MESSAGE_TEXT } from '@Constants/Text/slotMessage';
 import type { Edit, SlotOffer } from '@daylark/core';
-import { useLastSend } from '@Features/Sharing/hooks/useLastSend';
 import { waitWithTimeout } from '@Features/Sharing/checkCalendars';
+import { useLastSend } from '@Features/Sharing/hooks/useLastSend';
 import { findOfferLink } from '@Features/Sharing/offerChanges';
-import { selectIsSyncInterrupted } from '@Store/selectors';
 import { useClient } from '@Hooks/useClient';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
 import { useNavigation } from '@react-navigation/native';
+import { selectIsSyncInterrupted } from '@Store/selectors';
 import { showNotice } from '@Utils/showNotice';
 import { useEffect, useEffectEvent, useState } from 'react';
 

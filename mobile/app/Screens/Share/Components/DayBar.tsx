@@ -25,7 +25,8 @@ type DayBarProps = { day: PickerDay; format: SlotFormat; onToggle: (range: Inter
 /** As many touch targets as the narrowest screen holds with gaps between them. */
 const MAX_TARGET_COUNT = 5;
 const BAR_HEIGHT = 24;
-const LABEL_CHARACTER_WIDTH = 7;
+const LABEL_CHARACTER_WIDTH = 6.5;
+const ICON_SIZE = 14;
 
 /** The day's hours from left to right. A tap on a free stretch offers all of it. */
 export function DayBar({ day, format, onToggle }: DayBarProps): ReactElement {
@@ -48,7 +49,11 @@ export function DayBar({ day, format, onToggle }: DayBarProps): ReactElement {
     const selectedRange = selectedRanges.find((other) => intervalsOverlap(other, stretch));
     const isPicked = selectedRange !== undefined && !selectedRange.problem;
     const times = formatTimeRange(isPicked ? selectedRange : stretch, format);
-    const showsTimes = times.length * LABEL_CHARACTER_WIDTH * fontScale + 20 < flex * pointsPerMin;
+    const labelWidth = Math.max(SIZES.touchTarget, flex * pointsPerMin) - SPACING.sm;
+    const getTextWidth = (text: string): number => text.length * LABEL_CHARACTER_WIDTH * fontScale;
+    const shortTimes = times.replace(/:00| [AP]M/g, '');
+    const label = [times, shortTimes].find((text) => getTextWidth(text) <= labelWidth);
+    const showsIcon = !label || getTextWidth(label) + ICON_SIZE <= labelWidth;
     const color = isPicked ? 'onPrimary' : 'success';
     return (
       <Touchable
@@ -59,10 +64,10 @@ export function DayBar({ day, format, onToggle }: DayBarProps): ReactElement {
         style={[styles.target, { flex }]}
       >
         <View style={[styles.stretch, isPicked && styles.picked]}>
-          <Icon name={isPicked ? 'check' : 'plus'} size={14} color={color} />
-          {showsTimes && (
+          {showsIcon && <Icon name={isPicked ? 'check' : 'plus'} size={ICON_SIZE} color={color} />}
+          {label && (
             <AppText variant="caption" color={color} numberOfLines={1} style={styles.times}>
-              {times}
+              {label}
             </AppText>
           )}
         </View>
@@ -106,5 +111,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: blendColors(colors.background, colors.success, 0.13),
   },
   picked: { backgroundColor: colors.primary },
-  times: { flexShrink: 1, fontFamily: FONTS.semiBold },
+  times: { flexShrink: 1, fontFamily: FONTS.semiBold, letterSpacing: 0 },
 }));

@@ -45,7 +45,15 @@ export function DayList({ picker, onAddTime }: PickerViewProps): ReactElement {
         />
       )}
       ListHeaderComponent={<PickerNotices picker={picker} />}
-      ListFooterComponent={<Button variant="text" size="small" icon="plus" label={SHARE_TEXT.addTime.open} onPress={() => onAddTime()} />}
+      ListFooterComponent={
+        <Button
+          variant="text"
+          size="small"
+          icon="plus"
+          label={SHARE_TEXT.addTime.open}
+          onPress={() => onAddTime()}
+        />
+      }
       initialNumToRender={4}
       maxToRenderPerBatch={5}
       windowSize={3}

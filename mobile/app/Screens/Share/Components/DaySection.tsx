@@ -87,12 +87,13 @@ export function DaySection({
 }
 
 const styles = StyleSheet.create({
-  section: { gap: SPACING.xxs, paddingBottom: SPACING.lg },
+  section: { paddingBottom: SPACING.sm },
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     rowGap: SPACING.sm,
     marginHorizontal: -SPACING.xs,
+    paddingBottom: SPACING.sm,
   },
   nightNote: { flex: 1, justifyContent: 'center', paddingLeft: SPACING.xs },
   action: { minWidth: `${100 / COLUMN_COUNT}%` },

@@ -14,4 +14,5 @@ export function FooterFrame({ children }: { children: ReactNode }): ReactElement
   );
 }
 
-const styles = StyleSheet.create({ frame: { gap: SPACING.sm } });
+// The padding keeps Send clear of the badge on the tab bar's raised button.
+const styles = StyleSheet.create({ frame: { gap: SPACING.sm, paddingBottom: SPACING.sm } });

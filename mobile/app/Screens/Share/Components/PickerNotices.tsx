@@ -1,7 +1,13 @@
 import { Banner } from '@Components/Banner';
 import { SHARE_TEXT } from '@Constants/Text/share';
 import { SPACING } from '@Constants/Theme';
-import { addDays, createCustomRange, getBoundingInterval, listAwayQuestions, WEEK_DAY_COUNT } from '@daylark/core';
+import {
+  addDays,
+  createCustomRange,
+  getBoundingInterval,
+  listAwayQuestions,
+  WEEK_DAY_COUNT,
+} from '@daylark/core';
 import { AwayPrompt } from '@Features/Events/AwayPrompt';
 import { useRecords } from '@Hooks/useRecords';
 import type { ReactElement } from 'react';
@@ -44,7 +50,9 @@ export function PickerNotices({ picker }: { picker: SlotPicker }): ReactElement 
           tone="warning"
           text={TEXT.reservedForTasks}
           actionLabel={TEXT.laterDays}
-          onAction={() => actions.updateQuery({ range: createCustomRange(dayAfter, WEEK_DAY_COUNT) })}
+          onAction={() =>
+            actions.updateQuery({ range: createCustomRange(dayAfter, WEEK_DAY_COUNT) })
+          }
         />
       )}
       {!canPreselect && <NoFitCard picker={picker} />}

@@ -33,12 +33,12 @@ export function RangeFilter({ range, onChange }: RangeFilterProps): ReactElement
 
   return (
     <>
-        <Chip
-          icon="calendar-blank-outline"
-          label={rangeText}
-          aria-label={`${TEXT.days}, ${rangeText}`}
-          onPress={() => setOpenSheet('menu')}
-        />
+      <Chip
+        icon="calendar-blank-outline"
+        label={rangeText}
+        aria-label={`${TEXT.days}, ${rangeText}`}
+        onPress={() => setOpenSheet('menu')}
+      />
       <OptionSheet
         visible={openSheet === 'menu'}
         onClose={() => setOpenSheet(null)}

@@ -20,9 +20,9 @@ export function RefillBar({ label, onCancel }: RefillBarProps): ReactElement {
         <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {TEXT.refill(label)}
         </AppText>
-          <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-            {TEXT.refillEffect}
-          </AppText>
+        <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {TEXT.refillEffect}
+        </AppText>
       </View>
       <Button variant="text" size="small" label={TEXT.cancelRefill} onPress={onCancel} />
     </Card>

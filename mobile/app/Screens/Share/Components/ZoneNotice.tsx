@@ -32,7 +32,9 @@ export function ZoneNotice({ picker }: { picker: SlotPicker }): ReactElement | n
     windows.length === 0 &&
     suggestRecipientWindow(
       getUsualHours(user),
-      differenceMin ?? getOffsetDifferenceMin(days.slice(-1), user.timeZone, recipientTimeZone) ?? 0,
+      differenceMin ??
+        getOffsetDifferenceMin(days.slice(-1), user.timeZone, recipientTimeZone) ??
+        0,
     );
   if (!suggestedWindow) return <NoteLine icon="earth" text={text} />;
 

@@ -1,11 +1,11 @@
 import {
   AUDIENCE_HOURS,
   countDaysBetween,
-  listLatestOffers,
-  normalizeSearchText,
   createCustomRange,
   getWorkDate,
+  listLatestOffers,
   type LocalDate,
+  normalizeSearchText,
   type SlotRange,
 } from '@daylark/core';
 import { useNow } from '@Hooks/useNow';

@@ -9,8 +9,8 @@ import {
   overlapsNight,
   preselectResendSlots,
   preselectSafeSlots,
-  type SlotDay,
   type RecordSet,
+  type SlotDay,
   type SlotOffer,
   type SlotSearch,
 } from '@daylark/core';
@@ -24,7 +24,12 @@ import { useMemo } from 'react';
 
 import type { SlotFormat } from '../formatPicker';
 import { groupSlotsByDay, type PickerDay, type PickerSlot } from '../pickerDays';
-import { createSelection, getCurrentSelection, type Selection, type ShareDraft } from '../shareDraft';
+import {
+  createSelection,
+  getCurrentSelection,
+  type Selection,
+  type ShareDraft,
+} from '../shareDraft';
 import { type DraftActions, useShareDraft } from './useShareDraft';
 
 export type SlotPicker = {
