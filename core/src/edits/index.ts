@@ -4,6 +4,7 @@ export * from './defaults.ts';
 export * from './defineEdit.ts';
 export { createSeriesUndoEdit } from './definitions/seriesEdits.ts';
 export * from './editContext.ts';
+export * from './planApproval.ts';
 export * from './registry.ts';
 export { type ShownBlock, toShownBlock } from './rules/approval.ts';
 export { assertSlotsFree } from './rules/availability.ts';

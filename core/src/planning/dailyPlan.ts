@@ -41,7 +41,7 @@ export type PlannedBlock = PlanItem & Interval;
  * - `notStarted`: the task's start date is later.
  * - `dayOff`: the draft of a day off holds only what is due that day.
  * - `expired`: the task's hard deadline has passed.
- * - `notDrafted`: the stored draft lacks the item, but a regenerated one would include it.
+ * - `notDrafted`: the approved plan lacks the item, but a further draft would include it.
  * - `dismissed`: a block of the item was dismissed in this plan.
  */
 export type UnplannedCause =

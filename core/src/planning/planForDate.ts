@@ -286,24 +286,3 @@ export function createNamedItemPredicate(
     );
   };
 }
-
-/** What the stored plan for `date` lacks: the named items and, with `includesBacklog`, then the rest. */
-export function listUnplannedItems(
-  records: RecordSet,
-  options: PlanDateOptions & { includesBacklog?: boolean },
-): UnplannedItem[] {
-  const { blocks, unplannedItems, riskIds } = draftPlanForDate(records, options);
-  const proposedBlocks = listPlanBlocks(records, options.date).filter(
-    ({ status }) => status === 'proposed',
-  );
-  const listedIds = new Set(proposedBlocks.map(getPlanItemId));
-  const items = [
-    ...blocks.map(({ start, end, ...item }): UnplannedItem => ({ ...item, cause: 'notDrafted' })),
-    ...unplannedItems,
-  ].filter((item) => !listedIds.has(getPlanItemId(item)) && listedIds.add(getPlanItemId(item)));
-  const isNamed = createNamedItemPredicate(records, { date: options.date, riskIds });
-  return [
-    ...items.filter(isNamed),
-    ...(options.includesBacklog ? items.filter((item) => !isNamed(item)) : []),
-  ];
-}

@@ -21,8 +21,8 @@ export type RootStackParamList = {
   SignIn: { code?: string } | undefined;
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  /** `isReplan` drafts today's missed and upcoming blocks again. */
-  PlanReview: { date?: LocalDate; isReplan?: boolean } | undefined;
+  /** `isReplan` drafts the missed and upcoming blocks again; `lastDate` reviews several days at once. */
+  PlanReview: { date?: LocalDate; lastDate?: LocalDate; isReplan?: boolean } | undefined;
   EventEditor:
     ({ eventId?: string; initialFields?: Partial<CalendarEvent> } & NewRecordParams) | undefined;
   TaskEditor: ({ taskId?: string; initialFields?: Partial<Task> } & NewRecordParams) | undefined;

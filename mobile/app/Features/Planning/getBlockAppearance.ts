@@ -5,7 +5,10 @@ import { type Block, getBlockSubject, type RecordSet } from '@daylark/core';
 
 type BlockAppearance = { title: string; icon: IconName; color: ThemeColor };
 
-export function getBlockAppearance(records: RecordSet, block: Block): BlockAppearance {
+export function getBlockAppearance(
+  records: RecordSet,
+  block: Partial<Pick<Block, 'taskId' | 'goalId' | 'eventId'>>,
+): BlockAppearance {
   const { title, area } = getBlockSubject(records, block);
   return area
     ? { title, icon: AREA_ICON_NAMES[area.icon], color: area.color }

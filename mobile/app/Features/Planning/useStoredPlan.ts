@@ -1,49 +1,55 @@
 import {
   type Block,
-  type BlockStatus,
   type DailyPlan,
-  filterRecords,
   getPlanProgress,
+  getWorkDate,
+  listPlanDayBlocks,
   type LocalDate,
   type PlanProgress,
-  sumBlockMinutes,
+  selectIncludedBlocks,
+  sumMinutes,
+  toInstantRange,
+  toInterval,
 } from '@daylark/core';
 import { useRecordTable } from '@Hooks/useRecordTable';
+import { useUser } from '@Hooks/useUser';
 import { useMemo } from 'react';
 
-/** Each list is in time order. */
+import { usePlanChoices } from './usePlanChoices';
+
 export type StoredPlan = {
   plan: DailyPlan | undefined;
-  proposedBlocks: Block[];
+  /** The pending draft: as the user shaped it on this phone, or else as the server stored it. */
+  proposedBlocks: Pick<Block, 'start' | 'end'>[];
   proposedMin: number;
-  /** The blocks that approval wrote, whether upcoming, completed or missed. */
+  /** The blocks that an approval wrote and that now lie on the date, in time order. */
   acceptedBlocks: Block[];
-  dismissedBlocks: Block[];
   progress: PlanProgress;
 };
 
 export function useStoredPlan(date: LocalDate): StoredPlan {
-  const planTable = useRecordTable('dailyPlan');
-  const blockTable = useRecordTable('block');
+  const profile = useUser();
+  const user = useRecordTable('user');
+  const dailyPlan = useRecordTable('dailyPlan');
+  const block = useRecordTable('block');
   const taskTable = useRecordTable('task');
+  const choices = usePlanChoices().choicesByKey[date];
 
   return useMemo(() => {
-    const [plan] = filterRecords(
-      planTable,
-      (record) => record.date === date && record.status !== 'expired',
+    const stored = listPlanDayBlocks({ user, dailyPlan, block }, date);
+    const { plan, acceptedBlocks } = stored;
+    const proposedBlocks = choices?.isComplete
+      ? selectIncludedBlocks(choices.blocks).map(toInstantRange)
+      : stored.proposedBlocks;
+    const dismissedBlocks = stored.dismissedBlocks.filter(
+      ({ start }) => getWorkDate(Date.parse(start), profile) === date,
     );
-    const blocks = plan ? filterRecords(blockTable, ({ planId }) => planId === plan.id) : [];
-    blocks.sort((first, second) => Date.parse(first.start) - Date.parse(second.start));
-    const filterByStatus = (...statuses: BlockStatus[]): Block[] =>
-      blocks.filter(({ status }) => statuses.includes(status));
-    const proposedBlocks = filterByStatus('proposed');
     return {
       plan,
       proposedBlocks,
-      proposedMin: sumBlockMinutes(proposedBlocks),
-      acceptedBlocks: filterByStatus('approved', 'completed', 'missed'),
-      dismissedBlocks: filterByStatus('dismissed'),
-      progress: getPlanProgress(blocks, taskTable),
+      proposedMin: sumMinutes(proposedBlocks.map(toInterval)),
+      acceptedBlocks,
+      progress: getPlanProgress([...acceptedBlocks, ...dismissedBlocks], taskTable),
     };
-  }, [planTable, blockTable, taskTable, date]);
+  }, [profile, user, dailyPlan, block, taskTable, choices, date]);
 }

@@ -6,7 +6,9 @@ import {
   getPlanDraftTime,
   getUser,
   getWeekday,
+  getWorkDay,
   listDates,
+  listUnfinishedTasks,
   type LocalDate,
   type RecordSet,
   type Task,
@@ -67,17 +69,30 @@ function getDeliveryTime(records: RecordSet, date: LocalDate, now: number): numb
   return remainingBlocks.length > 0 ? now : null;
 }
 
-/** If a sample of the tasks gives a block, all of them do, so the full draft is rarely needed. */
+/** If a sample of the tasks gives a block, all of them do, so the full forecast is rarely needed. */
 function willDraftBlocks(records: RecordSet, date: LocalDate, now: number): boolean {
-  const sampledTasks = new Map<string, Task>();
-  for (const task of records.task.values()) {
-    if (sampledTasks.size === TASK_SAMPLE_SIZE) break;
-    if (task.status === 'todo' && task.estimateMin !== null) sampledTasks.set(task.id, task);
+  const hasBlocks = (candidate: RecordSet, tasks: readonly Task[]): boolean => {
+    const task = new Map(tasks.map((record) => [record.id, record]));
+    return (
+      draftPlanForDate({ ...candidate, task }, { now, date, mode: 'scheduled' }).blocks.length > 0
+    );
+  };
+  // Instants and dates compare as text. The margin of a day covers every time zone.
+  const [firstDue, endDue] = [addDays(date, -1), addDays(date, 2)];
+  const { isWorkDay } = getWorkDay(date, getUser(records));
+  const isNear = ({ due }: Task): boolean =>
+    isWorkDay ? due === null || due < endDue : due !== null && due >= firstDue && due < endDue;
+
+  const sampledTasks: Task[] = [];
+  for (const task of listUnfinishedTasks(records.task)) {
+    if (sampledTasks.length === TASK_SAMPLE_SIZE) break;
+    if (task.status === 'todo' && task.estimateMin !== null && isNear(task))
+      sampledTasks.push(task);
   }
-  const hasBlocks = (candidate: RecordSet): boolean =>
-    draftPlanForDate(candidate, { now, date, mode: 'scheduled' }).blocks.length > 0;
-  // The server finalizes ended blocks first, so the task or goal of a block that has ended by `now` is planned.
-  return (
-    hasBlocks({ ...records, task: sampledTasks }) || hasBlocks(getFinalizedRecords(records, now))
-  );
+  if (hasBlocks(records, sampledTasks)) return true;
+
+  // The server finalizes ended blocks first, so the subject of a block that has ended is planned.
+  const finalizedRecords = getFinalizedRecords(records, now);
+  const tasks = listUnfinishedTasks(finalizedRecords.task);
+  return hasBlocks(finalizedRecords, isWorkDay ? tasks : tasks.filter(isNear));
 }

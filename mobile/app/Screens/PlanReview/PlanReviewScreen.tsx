@@ -1,29 +1,41 @@
 import { PLAN_TEXT } from '@Constants/Text/plan';
-import {
-  addDays,
-  type DateFormatOptions,
-  formatDate,
-  getWorkDate,
-  isLocalDate,
-  type LocalDate,
-} from '@daylark/core';
+import { addDays, formatDate, getWorkDate, isLocalDate, type LocalDate } from '@daylark/core';
+import { usePlanChoices } from '@Features/Planning/usePlanChoices';
 import { useNow } from '@Hooks/useNow';
 import { useUser } from '@Hooks/useUser';
 import type { ScreenProps } from '@Types/navigation';
 import type { ReactElement } from 'react';
+import { useState } from 'react';
 
 import { PlanPage } from './Components/PlanPage';
-
-function formatTitle(date: LocalDate, today: LocalDate, options: DateFormatOptions): string {
-  if (date === today) return PLAN_TEXT.todayTitle;
-  return date === addDays(today, 1) ? PLAN_TEXT.tomorrowTitle : formatDate(date, options);
-}
 
 export function PlanReviewScreen({ route }: ScreenProps<'PlanReview'>): ReactElement {
   const user = useUser();
   const today = getWorkDate(useNow(), user);
+  const { choicesByKey } = usePlanChoices();
+  const { date: requestedDate = today, lastDate = '', isReplan = false } = route.params ?? {};
+  const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
   // A link or an old notification can carry a malformed or past date.
-  const requestedDate = route.params?.date ?? today;
-  const date = isLocalDate(requestedDate) && requestedDate > today ? requestedDate : today;
-  return <PlanPage key={date} date={date} title={formatTitle(date, today, user)} />;
+  const firstDate = isLocalDate(requestedDate) && requestedDate > today ? requestedDate : today;
+  const isWeek = lastDate > firstDate;
+  const date = isWeek && selectedDate && selectedDate >= firstDate ? selectedDate : firstDate;
+  const otherDates = Object.keys(choicesByKey).filter(
+    (key) => isLocalDate(key) && key !== date && key >= firstDate && key <= lastDate,
+  );
+
+  function formatTitle(): string {
+    if (isReplan) return PLAN_TEXT.replan;
+    if (isWeek) return PLAN_TEXT.weekTitle;
+    if (date === today) return PLAN_TEXT.todayTitle;
+    return date === addDays(today, 1) ? PLAN_TEXT.tomorrowTitle : formatDate(date, user);
+  }
+
+  return (
+    <PlanPage
+      key={`${date}-${isReplan}`}
+      title={formatTitle()}
+      scope={{ date, isReplan, otherDates }}
+      onSelectDate={setSelectedDate}
+    />
+  );
 }

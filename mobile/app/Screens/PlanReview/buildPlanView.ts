@@ -1,117 +1,98 @@
 import {
-  APPROVAL_GRACE_MIN,
-  type Block,
-  BUFFER_MIN,
-  computeFreeTime,
+  createNamedItemPredicate,
+  type DraftBlock,
   type FreeTime,
-  getBusyIntervals,
-  getPlanRange,
+  getFreeTimeOnDate,
+  getPlanItemId,
+  getTaskProgress,
   getUser,
-  getWorkDay,
   type Goal,
-  type Hold,
-  type Interval,
-  intervalsOverlap,
-  listHolds,
-  listScheduleItems,
-  listStaleBlocks,
-  listUnplannedItems,
+  isTaskOverdue,
+  listUnfinishedTasks,
   type LocalDate,
-  mergeIntervals,
-  MINUTE_MS,
   type RecordSet,
-  type ScheduleItem,
+  type ReviewDraft,
+  selectIncludedBlocks,
+  simulateApproval,
   type Task,
-  toInterval,
   type UnplannedCause,
+  type UnplannedItem,
 } from '@daylark/core';
-import type { StoredPlan } from '@Features/Planning/useStoredPlan';
 
-export type TimelineEntry = { id: string; start: number } & (
-  { block: Block } | { item: ScheduleItem } | { hold: Hold }
-);
+import { buildTimeline, type TimelineSegment } from './buildTimeline';
 
 export type PlanSubject = { type: 'task'; record: Task } | { type: 'goal'; record: Goal };
 
 export type UnplannedEntry = PlanSubject & { cause: UnplannedCause };
 
 export type PlanView = {
-  /** The plan's blocks and the busy items and holds around them, in time order. Empty without a block. */
-  timeline: TimelineEntry[];
-  meetingCount: number;
-  staleBlocks: Block[];
-  /** What remains free once the proposed blocks are approved. */
+  /** The records as they will be after approval. */
+  plannedRecords: RecordSet;
+  includedBlocks: DraftBlock[];
+  timeline: TimelineSegment[];
+  /** What remains free after approval. */
   freeTime: FreeTime;
-  unplannedEntries: UnplannedEntry[];
+  overdueCount: number;
+  /** False without a deadline, and while one cannot be judged for lack of an estimate. */
+  hasKnownDeadlines: boolean;
+  /** The unplanned items that show by name, and the rest. Neither has one that shows as a block. */
+  namedEntries: UnplannedEntry[];
+  backlogEntries: UnplannedEntry[];
 };
 
-/** The task or goal with the given id, if it still needs time. */
-function findOpenSubject(
+function toEntries(
   records: RecordSet,
-  { taskId, goalId }: Partial<Pick<Block, 'taskId' | 'goalId'>>,
-): PlanSubject | undefined {
-  const task = taskId ? records.task.get(taskId) : undefined;
-  if (task) return task.status === 'todo' ? { type: 'task', record: task } : undefined;
-  const goal = goalId ? records.goal.get(goalId) : undefined;
-  return goal?.status === 'active' ? { type: 'goal', record: goal } : undefined;
+  { taskId = '', goalId = '', cause }: UnplannedItem,
+): UnplannedEntry[] {
+  const task = records.task.get(taskId);
+  if (task) return [{ type: 'task', record: task, cause }];
+  const goal = records.goal.get(goalId);
+  return goal ? [{ type: 'goal', record: goal, cause }] : [];
 }
 
 export function buildPlanView(
-  records: RecordSet,
-  { plan, proposedBlocks, acceptedBlocks, dismissedBlocks }: StoredPlan,
-  options: { date: LocalDate; now: number; includesBacklog: boolean },
+  { records, blocks, unplannedItems, riskIds, replanBlocks }: ReviewDraft,
+  { date, now }: { date: LocalDate; now: number },
 ): PlanView {
-  const { date, now } = options;
   const user = getUser(records);
-  const day = getWorkDay(date, user);
-  const busyIntervals = [
-    ...getBusyIntervals(records, getPlanRange(day)),
-    ...proposedBlocks.map(toInterval),
-  ];
-  const freeTime = computeFreeTime({ ...day, now, busyIntervals });
+  const includedBlocks = selectIncludedBlocks(blocks);
+  const plannedRecords = simulateApproval(records, includedBlocks);
+  const freeTime = getFreeTimeOnDate(plannedRecords, { date, now });
+  const timeline = buildTimeline(records, { date, now, blocks, freeTime });
 
-  // A dismissed block keeps its toggle while its time is free and ahead; then it is unplanned.
-  const omittedBlocks = dismissedBlocks.filter(
-    (block) => plan?.status === 'draft' && findOpenSubject(records, block),
-  );
-  const holds = listHolds(records, { range: getPlanRange(day), now });
-  const bufferedIntervals = mergeIntervals([...busyIntervals, ...holds], BUFFER_MIN * MINUTE_MS);
-  const isRestorable = (block: Block): boolean =>
-    Date.parse(block.start) >= now - APPROVAL_GRACE_MIN * MINUTE_MS &&
-    !bufferedIntervals.some((interval) => intervalsOverlap(interval, toInterval(block)));
-  const restorableBlocks = omittedBlocks.filter(isRestorable);
-  const blocks = [...acceptedBlocks, ...proposedBlocks, ...restorableBlocks];
-  const blockEntries = blocks.map((block) => ({ id: block.id, ...toInterval(block), block }));
-
-  const range: Interval = {
-    start: Math.min(
-      Math.max(now, freeTime.period.start),
-      ...blockEntries.map(({ start }) => start),
+  const isUrgent = createNamedItemPredicate(records, { date, riskIds });
+  const replanIds = new Set(replanBlocks.map(getPlanItemId));
+  const isNamed = (item: UnplannedItem): boolean =>
+    isUrgent(item) || replanIds.has(getPlanItemId(item));
+  const shownIds = new Set(
+    timeline.flatMap(({ entries }) =>
+      entries.flatMap((entry) => ('block' in entry ? getPlanItemId(entry.block) : [])),
     ),
-    end: Math.max(freeTime.period.end, ...blockEntries.map(({ end }) => end)),
-  };
-  const busyItems = (blocks.length > 0 ? listScheduleItems(records, range) : []).filter(
-    ({ busy, block }) => busy && block?.planId !== plan?.id,
   );
-  const itemEntries = busyItems.map((item) => ({ id: item.id, start: item.start, item }));
-  const holdEntries = holds
-    .filter((hold) => blocks.length > 0 && intervalsOverlap(hold, range))
-    .map((hold) => ({ id: `${hold.offer.id}-${hold.start}`, start: hold.start, hold }));
-
-  const restorableIds = new Set(restorableBlocks.map(({ taskId, goalId }) => taskId ?? goalId));
+  const items = unplannedItems.filter((item) => !shownIds.has(getPlanItemId(item)));
+  const datedTasks = listUnfinishedTasks(records.task).filter(({ due }) => due !== null);
 
   return {
-    timeline: [...itemEntries, ...holdEntries, ...blockEntries].sort(
-      (first, second) => first.start - second.start,
-    ),
-    meetingCount: busyItems.filter(({ block }) => block === null).length,
-    staleBlocks: plan ? listStaleBlocks(records, { planId: plan.id, now }) : [],
+    plannedRecords,
+    includedBlocks,
+    timeline,
     freeTime,
-    unplannedEntries: listUnplannedItems(records, options).flatMap((item) => {
-      const subject = findOpenSubject(records, item);
-      return subject && !restorableIds.has(subject.record.id)
-        ? [{ ...subject, cause: item.cause }]
-        : [];
-    }),
+    overdueCount: datedTasks.filter((task) => isTaskOverdue(task, { now, timeZone: user.timeZone }))
+      .length,
+    hasKnownDeadlines:
+      datedTasks.length > 0 && datedTasks.every(({ estimateMin }) => estimateMin !== null),
+    namedEntries: items.filter(isNamed).flatMap((item) => toEntries(records, item)),
+    backlogEntries: items
+      .filter((item) => !isNamed(item))
+      .flatMap((item) => toEntries(records, item)),
   };
+}
+
+/** A goal's session length, or what remains of a task. */
+export function getUnplannedMin(
+  records: RecordSet,
+  { type, record }: PlanSubject,
+  now: number,
+): number {
+  return type === 'task' ? getTaskProgress(records, record, now).remainingMin : record.sessionMin;
 }

@@ -7,6 +7,7 @@ import {
   isCompleteDraft,
   truncateText,
 } from '@daylark/core';
+import { usePlanChoices } from '@Features/Planning/usePlanChoices';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useUser } from '@Hooks/useUser';
 import { useNavigation } from '@react-navigation/native';
@@ -31,6 +32,7 @@ export function useDraftActions(assistant: Assistant): DraftActions {
   const confirmDeletion = useConfirmDeletionDraft(assistant);
   const navigation = useNavigation<RootNavigation>();
   const { timeZone } = useUser();
+  const { storeBlocks } = usePlanChoices();
   const events = useRecordTable('event');
 
   /** `start` is an instant or a date. */
@@ -77,7 +79,7 @@ export function useDraftActions(assistant: Assistant): DraftActions {
       case 'deleteEvent':
         return navigation.navigate('EventEditor', { eventId: payload.eventId });
       case 'planWeek':
-        return navigation.navigate('PlanReview', toDateParams(payload.blocks?.[0]?.start));
+        return navigation.navigate('PlanReview', storeBlocks(payload.blocks ?? []));
       case 'query':
         return undefined;
     }

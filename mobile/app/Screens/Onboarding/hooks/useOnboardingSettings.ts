@@ -9,10 +9,11 @@ import {
   type LocalDate,
 } from '@daylark/core';
 import { pickWorkWeek } from '@Features/Hours/workWeekForm';
-import { useDraftRequest } from '@Features/Planning/useDraftRequest';
+import { useApiClient } from '@Hooks/useApiClient';
 import { useNow } from '@Hooks/useNow';
 import { useServices } from '@Hooks/useServices';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
+import { useSync } from '@Hooks/useSync';
 import { useUser } from '@Hooks/useUser';
 import type { UserSettings, UserSettingsProps } from '@Types/userSettings';
 import { createId } from '@Utils/createId';
@@ -51,7 +52,16 @@ export function useOnboardingSettings(): OnboardingForm & { finishOnboarding: ()
   }));
   const [name, setName] = useState(user.name ?? '');
   const [tasks, setTasks] = useState([EMPTY_TASK, EMPTY_TASK]);
-  const { requestDraft } = useDraftRequest(getFirstPlanDate(settings, useNow()));
+  const api = useApiClient();
+  const { syncRecords } = useSync();
+  const firstPlanDate = getFirstPlanDate(settings, useNow());
+
+  async function requestDraft(): Promise<void> {
+    // The server drafts from its own records, so the queued edits must reach it first.
+    await syncRecords();
+    await api.post('/v1/plans', { date: firstPlanDate });
+    await syncRecords();
+  }
 
   function finishOnboarding(): void {
     const taskEdits = tasks
@@ -60,7 +70,7 @@ export function useOnboardingSettings(): OnboardingForm & { finishOnboarding: ()
     const fields = { ...settings, name, onboarded: true };
     const isSaved = submitEdit([...taskEdits, { type: 'updateUser', id, fields }]);
     // If the request fails, Home offers to plan the day.
-    if (isSaved && taskEdits.length > 0) void requestDraft();
+    if (isSaved && taskEdits.length > 0) requestDraft().catch(() => undefined);
   }
 
   return {

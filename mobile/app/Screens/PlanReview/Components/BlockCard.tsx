@@ -1,55 +1,55 @@
-import { Icon } from '@Components/Icon';
-import { ItemCard } from '@Components/ItemCard';
+import { Card } from '@Components/Card';
 import { Toggle } from '@Components/Toggle';
 import { PLAN_TEXT } from '@Constants/Text/plan';
-import { type Block, formatTimeRange, toInterval } from '@daylark/core';
+import { type DraftBlock, formatTimeRange, toInterval } from '@daylark/core';
 import { getBlockAppearance } from '@Features/Planning/getBlockAppearance';
-import { SyncMarker } from '@Features/Sync/SyncMarker';
-import { useRecords } from '@Hooks/useRecords';
-import { useToday } from '@Hooks/useToday';
+import { useNow } from '@Hooks/useNow';
 import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';
 
 import { formatBlockCaption } from '../formatBlockCaption';
+import type { PlanReview } from '../hooks/usePlanReview';
+import { styles } from '../styles';
+import { TileText } from './TileText';
 
-type BlockCardProps = {
-  block: Block;
-  isStale: boolean;
-  onToggle: (blockId: string, isIncluded: boolean) => void;
-  onOpen: (eventId: string) => void;
-};
+const TEXT = PLAN_TEXT.block;
 
-export function BlockCard({ block, isStale, onToggle, onOpen }: BlockCardProps): ReactElement {
-  const records = useRecords();
+type BlockCardProps = { block: DraftBlock; review: PlanReview; onPress: () => void };
+
+export function BlockCard({ block, review, onPress }: BlockCardProps): ReactElement {
   const user = useUser();
-  const today = useToday();
-  const { title, icon, color } = getBlockAppearance(records, block);
-  const { id, status, eventId } = block;
-  const statusColor = status === 'dismissed' || status === 'missed' ? 'outline' : color;
+  const now = useNow();
+  const { plannedRecords, draft, isReplan } = review;
+  const { title, color } = getBlockAppearance(plannedRecords, block);
+  const { isExcluded = false } = block;
+  const time = formatTimeRange(block, user);
 
-  function renderAccessory(): ReactElement {
-    if (status === 'completed') return <Icon name="check-circle" size={24} color="success" />;
-    if (status === 'missed') return <Icon name="clock-alert-outline" size={24} color="warning" />;
-    if (status === 'approved') return <SyncMarker recordId={id} />;
-    return (
-      <Toggle
-        label={PLAN_TEXT.block.include(title)}
-        value={status === 'proposed'}
-        onChange={(isIncluded) => onToggle(id, isIncluded)}
-      />
-    );
+  function formatChange(): string | undefined {
+    if (!isReplan || isExcluded) return undefined;
+    const booked = draft.bookedBlocks.get(block);
+    if (!booked) return TEXT.added;
+    const previousTime = formatTimeRange(toInterval(booked), user);
+    return previousTime === time ? undefined : TEXT.moved(previousTime);
   }
 
   return (
-    <ItemCard
-      dashed
-      color={isStale ? 'warning' : statusColor}
-      icon={icon}
-      title={title}
-      subtitle={formatTimeRange(toInterval(block), user)}
-      caption={isStale ? PLAN_TEXT.block.stale : formatBlockCaption(records, block, today)}
-      right={renderAccessory()}
-      onPress={eventId ? () => onOpen(eventId) : undefined}
-    />
+    <Card dashed color={isExcluded ? 'outline' : color} style={styles.tile}>
+      <TileText
+        title={title}
+        lines={
+          isExcluded
+            ? [`${time} · ${TEXT.excluded}`]
+            : formatBlockCaption(plannedRecords, block, now)
+        }
+        note={formatChange()}
+        isMuted={isExcluded}
+        onPress={onPress}
+      />
+      <Toggle
+        label={TEXT.include(title)}
+        value={!isExcluded}
+        onChange={(isIncluded) => review.setBlockIncluded(block, isIncluded)}
+      />
+    </Card>
   );
 }

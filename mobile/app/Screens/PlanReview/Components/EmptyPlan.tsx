@@ -1,5 +1,4 @@
 import { EmptyState } from '@Components/EmptyState';
-import { LoadingState } from '@Components/LoadingState';
 import { PLAN_TEXT } from '@Constants/Text/plan';
 import { useNow } from '@Hooks/useNow';
 import type { ReactElement } from 'react';
@@ -16,9 +15,9 @@ export function EmptyPlan({ review, onQuickAdd }: EmptyPlanProps): ReactElement 
   const now = useNow();
   const { period, freeMin } = review.freeTime;
   const nextPlanAction = useNextPlanAction(period.date);
-  const hasUnplannedEntries = review.unplannedEntries.length > 0;
+  const entries = [...review.namedEntries, ...review.backlogEntries];
+  const hasUnplannedEntries = entries.length > 0;
 
-  if (review.isDrafting) return <LoadingState text={PLAN_TEXT.drafting} />;
   if (freeMin === 0) {
     return (
       <EmptyState
@@ -30,7 +29,7 @@ export function EmptyPlan({ review, onQuickAdd }: EmptyPlanProps): ReactElement 
     );
   }
   if (hasUnplannedEntries) {
-    return review.unplannedEntries.every(({ cause }) => cause === 'noFreeTime') ? (
+    return entries.every(({ cause }) => cause === 'noFreeTime') ? (
       <EmptyState compact pose="sleeping" {...TEXT.noFit} {...nextPlanAction} />
     ) : (
       <EmptyState compact title={TEXT.noBlocksTitle} text={TEXT.noBlocksText} />

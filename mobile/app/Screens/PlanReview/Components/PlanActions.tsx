@@ -1,35 +1,83 @@
 import { Button } from '@Components/Button';
+import { OptionSheet } from '@Components/OptionSheet';
 import { PLAN_TEXT } from '@Constants/Text/plan';
-import type { ReactElement } from 'react';
+import { formatDuration } from '@daylark/core';
+import { useNavigation } from '@react-navigation/native';
+import type { RootNavigation } from '@Types/navigation';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import type { PlanReview } from '../hooks/usePlanReview';
+import type { PlanApproval } from '../hooks/usePlanApproval';
+import type { LoadOption, PlanReview } from '../hooks/usePlanReview';
 import { styles } from '../styles';
 
-export function PlanActions({ review }: { review: PlanReview }): ReactElement {
-  const { plan, proposedBlocks, isStale, isDrafting, isApproving } = review;
-  const isDraft = plan?.status === 'draft' || isApproving;
+const LOAD_ICONS = {
+  lighter: 'feather',
+  usual: 'scale-balance',
+  fuller: 'lightning-bolt-outline',
+} as const;
+
+type PlanActionsProps = { review: PlanReview; approval: PlanApproval };
+
+export function PlanActions({ review, approval }: PlanActionsProps): ReactElement {
+  const navigation = useNavigation<RootNavigation>();
+  const [loadOptions, setLoadOptions] = useState<LoadOption[]>([]);
+  const { isApproving, approvePlan } = approval;
+  const isApproved = review.draft.isApproved && !isApproving;
+
+  function renderPrimaryAction(): ReactElement {
+    if (isApproved) {
+      return (
+        <Button
+          label={PLAN_TEXT.replan}
+          onPress={() => navigation.setParams({ isReplan: true })}
+          style={styles.primaryAction}
+        />
+      );
+    }
+    if (review.isReplan && !review.hasChanges && !isApproving) {
+      return (
+        <Button
+          label={PLAN_TEXT.success.done}
+          onPress={() => navigation.goBack()}
+          style={styles.primaryAction}
+        />
+      );
+    }
+    return (
+      <Button
+        label={review.otherDates.length > 0 ? PLAN_TEXT.approveWeek : PLAN_TEXT.approveAll}
+        loading={isApproving}
+        disabled={!review.hasChanges && !isApproving}
+        onPress={approvePlan}
+        style={styles.primaryAction}
+      />
+    );
+  }
 
   return (
     <View style={styles.actions}>
       <Button
         variant="secondary"
-        icon="refresh"
-        label={isDraft ? PLAN_TEXT.regenerate : PLAN_TEXT.planRemainder}
-        loading={isDrafting}
+        icon={isApproved ? 'plus' : 'refresh'}
+        label={isApproved ? PLAN_TEXT.planMore : PLAN_TEXT.regenerate}
         disabled={isApproving}
-        onPress={review.regeneratePlan}
+        onPress={() => setLoadOptions(review.regeneratePlan())}
         style={styles.secondaryAction}
       />
-      {isDraft && (
-        <Button
-          label={PLAN_TEXT.approveAll}
-          loading={isApproving}
-          disabled={isDrafting || isStale || proposedBlocks.length === 0}
-          onPress={review.approvePlan}
-          style={styles.primaryAction}
-        />
-      )}
+      {renderPrimaryAction()}
+      <OptionSheet
+        visible={loadOptions.length > 0}
+        title={PLAN_TEXT.load.title}
+        options={loadOptions.map(({ load, plannedMin }, index) => ({
+          value: index,
+          icon: LOAD_ICONS[load ?? 'usual'],
+          label: PLAN_TEXT.load[load ?? 'usual'],
+          subtitle: plannedMin > 0 ? PLAN_TEXT.load.planned(formatDuration(plannedMin)) : undefined,
+        }))}
+        onClose={() => setLoadOptions([])}
+        onSelect={(index) => review.setLoad(loadOptions[index]?.load)}
+      />
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { Card } from '@Components/Card';
 import { Screen } from '@Components/Screen';
 import { SuccessView } from '@Components/SuccessView';
 import { PLAN_TEXT } from '@Constants/Text/plan';
-import { type Block, type DailyPlan, formatTimeRange, toInterval } from '@daylark/core';
+import { type Block, formatTimeRange, type LocalDate, toInterval } from '@daylark/core';
 import { getBlockAppearance } from '@Features/Planning/getBlockAppearance';
 import { useWriteProgress } from '@Features/Sync/useWriteProgress';
 import { formatWriteProgress } from '@Features/Sync/writeProgress';
@@ -20,9 +20,9 @@ import { TimelineRow } from './TimelineRow';
 
 const TEXT = PLAN_TEXT.success;
 
-type PlanSuccessProps = { title: string; plan: DailyPlan; blocks: Block[] };
+type PlanSuccessProps = { title: string; date: LocalDate; blocks: Block[] };
 
-export function PlanSuccess({ title, plan, blocks }: PlanSuccessProps): ReactElement {
+export function PlanSuccess({ title, date, blocks }: PlanSuccessProps): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const records = useRecords();
   const user = useUser();
@@ -39,9 +39,7 @@ export function PlanSuccess({ title, plan, blocks }: PlanSuccessProps): ReactEle
           <Button
             variant="secondary"
             label={TEXT.viewCalendar}
-            onPress={() =>
-              navigation.popTo('Tabs', { screen: 'Calendar', params: { date: plan.date } })
-            }
+            onPress={() => navigation.popTo('Tabs', { screen: 'Calendar', params: { date } })}
             style={styles.secondaryAction}
           />
           <Button

@@ -8,22 +8,16 @@ type TimelineRowProps = {
   icon: IconName;
   time: string;
   title: string;
-  /** Colours the icon and the time. Without it the whole row is muted. */
-  accentColor?: ThemeColor;
+  /** Colours the icon and the time. */
+  accentColor: ThemeColor;
 };
 
 export function TimelineRow({ icon, time, title, accentColor }: TimelineRowProps): ReactElement {
-  const timeColor = accentColor ?? 'textMuted';
   return (
     <View style={styles.row}>
-      <Icon name={icon} size={18} color={timeColor} />
-      <AppText
-        variant="label"
-        color={accentColor ? 'text' : 'textMuted'}
-        numberOfLines={2}
-        style={styles.text}
-      >
-        <AppText variant="label" color={timeColor}>
+      <Icon name={icon} size={18} color={accentColor} />
+      <AppText variant="label" numberOfLines={2} style={styles.text}>
+        <AppText variant="label" color={accentColor}>
           {time}
         </AppText>
         {` · ${title}`}

@@ -3,69 +3,86 @@ import { Card } from '@Components/Card';
 import { Chip } from '@Components/Chip';
 import { ChipRow } from '@Components/ChipRow';
 import { PLAN_TEXT } from '@Constants/Text/plan';
+import { TASKS_TEXT } from '@Constants/Text/tasks';
 import { SPACING } from '@Constants/Theme';
-import { formatDuration, type User } from '@daylark/core';
+import { formatDuration, isTaskSplittable, MIN_SESSION_MIN } from '@daylark/core';
 import { EstimateChips } from '@Features/Tasks/EstimateChips';
+import { formatDue } from '@Features/Tasks/formatDue';
+import { useNow } from '@Hooks/useNow';
+import { useSubmitEdit } from '@Hooks/useSubmitEdit';
+import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
+import { useNavigation } from '@react-navigation/native';
+import type { RootNavigation } from '@Types/navigation';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { UnplannedEntry } from '../buildPlanView';
+import { getUnplannedMin, type UnplannedEntry } from '../buildPlanView';
+import type { PlanReview } from '../hooks/usePlanReview';
 
 const TEXT = PLAN_TEXT.unplanned;
 
-type UnplannedCardProps = {
-  entry: UnplannedEntry;
-  onEstimate: (estimateMin: number) => void;
-  onAddToPlan: () => void;
-  onSchedule: () => void;
-  onEdit: () => void;
-};
+type UnplannedCardProps = { entry: UnplannedEntry; review: PlanReview; onSchedule: () => void };
 
-function formatCause({ cause, type, record }: UnplannedEntry, user: User): string {
-  if (cause === 'taskCap') return TEXT.taskCap(formatDuration(user.dailyTaskCapMin ?? 0));
-  if (cause !== 'noFreeTime') return TEXT[cause];
-  const durationMin = type === 'task' ? record.estimateMin : record.sessionMin;
-  return TEXT.noFreeTime(formatDuration(durationMin ?? 0));
-}
-
-function Remedies({
-  entry,
-  onEstimate,
-  onAddToPlan,
-  onSchedule,
-  onEdit,
-}: UnplannedCardProps): ReactElement {
-  if (entry.cause === 'noEstimate') return <EstimateChips onSelect={onEstimate} />;
-  const isTask = entry.type === 'task';
-  return (
-    <ChipRow>
-      {entry.cause === 'notDrafted' ? (
-        <Chip icon="plus" label={TEXT.addToPlan} onPress={onAddToPlan} />
-      ) : (
-        <Chip
-          icon="calendar-search"
-          label={isTask ? TEXT.scheduleTask : TEXT.findTime}
-          onPress={onSchedule}
-        />
-      )}
-      <Chip label={isTask ? TEXT.editTask : TEXT.editGoal} onPress={onEdit} />
-    </ChipRow>
-  );
-}
-
-export function UnplannedCard(props: UnplannedCardProps): ReactElement {
+export function UnplannedCard({ entry, review, onSchedule }: UnplannedCardProps): ReactElement {
+  const navigation = useNavigation<RootNavigation>();
   const user = useUser();
-  const { title } = props.entry.record;
+  const now = useNow();
+  const today = useToday();
+  const submitEdit = useSubmitEdit();
+  const { cause } = entry;
+  const { id, title } = entry.record;
+  const task = entry.type === 'task' ? entry.record : null;
+
+  function formatCause(): string {
+    if (cause === 'taskCap') return TEXT.taskCap(formatDuration(user.dailyTaskCapMin ?? 0));
+    if (cause === 'notStarted')
+      return TEXT.notStarted(formatDue(task?.startDate ?? today, today, user));
+    if (cause === 'canWait' && review.draft.riskIds.has(id)) return TEXT.atRisk;
+    if (cause !== 'noFreeTime') return TEXT[cause];
+    const unplannedMin = getUnplannedMin(review.plannedRecords, entry, now);
+    return TEXT.noFreeTime(
+      formatDuration(
+        task && isTaskSplittable(task) ? Math.min(unplannedMin, MIN_SESSION_MIN) : unplannedMin,
+      ),
+    );
+  }
+
+  function openEditor(): void {
+    if (task) navigation.navigate('TaskEditor', { taskId: id });
+    else navigation.navigate('GoalEditor', { goalId: id });
+  }
+
+  const dueText = task?.due ? `${TASKS_TEXT.due(formatDue(task.due, today, user))}. ` : '';
   return (
     <Card label={title} style={styles.card}>
       <AppText variant="bodyStrong" numberOfLines={2}>
         {title}
       </AppText>
       <AppText variant="caption" color="textMuted" style={styles.cause}>
-        {formatCause(props.entry, user)}
+        {dueText + formatCause()}
       </AppText>
-      <Remedies {...props} />
+      {cause === 'noEstimate' ? (
+        <EstimateChips
+          onSelect={(estimateMin) =>
+            submitEdit({ type: 'updateTask', id, fields: { estimateMin } })
+          }
+        />
+      ) : (
+        <ChipRow>
+          {cause === 'noFreeTime' && (
+            <Chip
+              icon="calendar-search"
+              label={task ? TEXT.scheduleTask : TEXT.findTime}
+              onPress={onSchedule}
+            />
+          )}
+          {cause !== 'noFreeTime' && cause !== 'expired' && (
+            <Chip icon="plus" label={TEXT.addToPlan} onPress={() => review.addSubject(entry)} />
+          )}
+          <Chip label={task ? TEXT.editTask : TEXT.editGoal} onPress={openEditor} />
+        </ChipRow>
+      )}
     </Card>
   );
 }

@@ -1,121 +1,171 @@
 import { PLAN_TEXT } from '@Constants/Text/plan';
-import { draftPlanForDate, isDayOffDraft, listUnplannedItems, type LocalDate } from '@daylark/core';
-import { useDraftRequest } from '@Features/Planning/useDraftRequest';
-import { type StoredPlan, useStoredPlan } from '@Features/Planning/useStoredPlan';
-import { useIsOnline } from '@Hooks/useIsOnline';
+import {
+  APPROVAL_GRACE_MIN,
+  type DraftBlock,
+  draftForReview,
+  findItemSlot,
+  formatTimeRange,
+  getPlanItemId,
+  type Interval,
+  isDayOffDraft,
+  listDraftRisks,
+  type LocalDate,
+  MINUTE_MS,
+  type PlanChoices,
+  releaseDraftBlocks,
+  type ReviewDraft,
+  selectIncludedBlocks,
+  setDraftBlock,
+  simulateApproval,
+  sumMinutes,
+  type TaskRisk,
+} from '@daylark/core';
+import { getChoicesKey, usePlanChoices } from '@Features/Planning/usePlanChoices';
 import { useNow } from '@Hooks/useNow';
 import { useRecords } from '@Hooks/useRecords';
-import { useSubmitEdit } from '@Hooks/useSubmitEdit';
-import { useIsFocused } from '@react-navigation/native';
+import { useUser } from '@Hooks/useUser';
 import { showNotice } from '@Utils/showNotice';
-import { useEffectEvent, useLayoutEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
-import { buildPlanView, type PlanView } from '../buildPlanView';
-import { useNextPlanAction } from './useNextPlanAction';
-import { type PlanApproval, usePlanApproval } from './usePlanApproval';
+import { buildPlanView, type PlanSubject, type PlanView } from '../buildPlanView';
 
-/** Why the draft was replaced without a tap on Regenerate. */
-type RefreshCause = 'refreshed' | 'approvalRefused';
+/** `otherDates` are the days of a week plan that are approved together with `date`. */
+export type PlanScope = { date: LocalDate; isReplan: boolean; otherDates: readonly LocalDate[] };
 
-/** When planning again adds nothing, the notice gives the first of these that applies. */
-const NOTICE_CAUSES = ['noFreeTime', 'taskCap', 'noEstimate', 'dismissed'] as const;
+export type LoadOption = { load: PlanChoices['load']; plannedMin: number };
 
-export type PlanReview = StoredPlan &
-  PlanView &
-  PlanApproval & {
-    isOnline: boolean;
-    isStale: boolean;
-    isDrafting: boolean;
-    errorText: string | null;
-    refreshCause: RefreshCause | null;
-    regeneratePlan: () => void;
+export type PlanReview = PlanScope &
+  PlanView & {
+    draft: ReviewDraft;
+    /** The risks that remain after approval; null in the first render. */
+    risks: TaskRisk[] | null;
+    /** Whether approval would write anything. */
+    hasChanges: boolean;
+    /** The blocks that a replan moves or adds. */
+    movedCount: number;
+    /** Drafts again from now. If that changes nothing, it returns the loads that would. */
+    regeneratePlan: () => LoadOption[];
+    setLoad: (load: PlanChoices['load']) => void;
     /** Null unless the draft omits tasks because its date is a day off. */
     planOtherTasks: (() => void) | null;
-    setBlockIncluded: (blockId: string, isIncluded: boolean) => void;
-    setTaskEstimate: (taskId: string, estimateMin: number) => void;
+    /** Stores the draft as it is shown. */
+    keepDraft: () => void;
+    setBlockIncluded: (block: DraftBlock, isIncluded: boolean) => void;
+    setBlockTime: (block: DraftBlock, interval: Interval) => void;
+    addSubject: (subject: PlanSubject) => void;
   };
 
-export function usePlanReview(date: LocalDate): PlanReview {
-  const records = useRecords();
+const LOADS = ['lighter', undefined, 'fuller'] as const;
+
+function serializeBlocks({ blocks }: ReviewDraft): string {
+  return selectIncludedBlocks(blocks)
+    .map((block) => [getPlanItemId(block), block.start, block.end].join())
+    .join();
+}
+
+export function usePlanReview(scope: PlanScope): PlanReview {
+  const { date, isReplan, otherDates } = scope;
+  const storedRecords = useRecords();
+  const user = useUser();
   const now = useNow();
-  const isOnline = useIsOnline();
-  const isFocused = useIsFocused();
-  const submitEdit = useSubmitEdit();
-  const storedPlan = useStoredPlan(date);
-  const { requestDraft, isDrafting, errorText } = useDraftRequest(date);
-  const [refreshCause, setRefreshCause] = useState<RefreshCause | null>(null);
-  const [includesBacklog, setIncludesBacklog] = useState(false);
-  const nextPlanAction = useNextPlanAction(date);
-  const { plan } = storedPlan;
+  const { choicesByKey, updateChoices } = usePlanChoices();
+  const choicesKey = getChoicesKey(date, isReplan);
+  const choices = choicesByKey[choicesKey];
 
-  const { view, isStale, needsDraft } = useMemo(() => {
-    const { plan } = storedPlan;
-    const view = buildPlanView(records, storedPlan, { date, now, includesBacklog });
-    const isStale = view.staleBlocks.length > 0;
-    const needsDraft =
-      !plan ||
-      isStale ||
-      (view.timeline.length === 0 && draftPlanForDate(records, { date, now }).blocks.length > 0);
-    return { view, isStale, needsDraft };
-  }, [records, storedPlan, date, now, includesBacklog]);
+  // The draft holds still while the user reads it, for as long as its first block can be approved.
+  const [draftedAt, setDraftedAt] = useState(now);
+  if (Math.abs(now - draftedAt) >= APPROVAL_GRACE_MIN * MINUTE_MS) setDraftedAt(now);
 
-  // A day that has free time and no block explains every open task, and goes on doing so as it fills.
-  const isEmpty = !needsDraft && view.timeline.length === 0 && view.freeTime.freeMin > 0;
-  if (isEmpty && !includesBacklog) setIncludesBacklog(true);
+  const records = useMemo(() => {
+    const otherBlocks = otherDates.flatMap((otherDate) => choicesByKey[otherDate]?.blocks ?? []);
+    return simulateApproval(storedRecords, selectIncludedBlocks(otherBlocks));
+  }, [storedRecords, otherDates, choicesByKey]);
+  const draftOptions = { date, now, isReplan };
+  const draft = useMemo(() => {
+    // A chosen block can be older than the draft, so it is judged at the current time.
+    const hasExpiredBlock = choices?.blocks.some(({ start }) => start < draftedAt) ?? isReplan;
+    return draftForReview(records, {
+      date,
+      isReplan,
+      choices,
+      now: hasExpiredBlock ? now : draftedAt,
+    });
+  }, [records, date, isReplan, choices, draftedAt, now]);
+  const view = useMemo(() => buildPlanView(draft, { date, now }), [draft, date, now]);
 
-  function refreshDraft(cause: RefreshCause | null): void {
-    setRefreshCause(cause);
-    if (isOnline) void requestDraft();
-  }
-
-  const approval = usePlanApproval(storedPlan, () => refreshDraft('approvalRefused'));
-
-  // One request each time the condition becomes true, so a failing server is not polled.
-  const shouldDraft = needsDraft && isOnline && isFocused;
-  const startDraft = useEffectEvent(() =>
-    refreshDraft(isStale ? (refreshCause ?? 'refreshed') : null),
+  // The second forecast runs in a deferred render, so a tap is painted before it.
+  const deferredDraft = useDeferredValue<ReviewDraft | null>(draft, null);
+  const risks = useMemo(
+    () => deferredDraft && listDraftRisks(deferredDraft, { date, now }),
+    [deferredDraft, date, now],
   );
-  useLayoutEffect(() => {
-    if (shouldDraft) startDraft();
-  }, [shouldDraft]);
 
-  function explainNothingAdded(): void {
-    const items = listUnplannedItems(records, { date, now, includesBacklog: true });
-    const cause = NOTICE_CAUSES.find((candidate) => items.some((item) => item.cause === candidate));
-    const action = (cause === 'noFreeTime' || cause === 'taskCap') && nextPlanAction;
-    showNotice({ text: PLAN_TEXT.nothingAdded[cause ?? 'noItems'], tone: 'info', ...action });
+  function saveChoices(nextChoices: PlanChoices): void {
+    updateChoices({ [choicesKey]: nextChoices });
   }
 
-  async function regeneratePlan(includesAllTasks?: boolean): Promise<void> {
-    if (!isOnline) return showNotice({ text: PLAN_TEXT.needsConnection, tone: 'warning' });
-    setRefreshCause(null);
-    const nextPlan = await requestDraft({ includesAllTasks });
-    if (!nextPlan || nextPlan.revision !== plan?.revision) return;
-    setIncludesBacklog(true);
-    if (nextPlan.status === 'approved') explainNothingAdded();
-    else showNotice({ text: PLAN_TEXT.unchanged, tone: 'info' });
+  function changeBlock(previous: DraftBlock | undefined, block: DraftBlock): void {
+    saveChoices(setDraftBlock(choices, draft.blocks, { previous, block }));
   }
+
+  const releasedChoices = releaseDraftBlocks(choices, draft.blocks);
+
+  function regeneratePlan(): LoadOption[] {
+    const shownBlocks = serializeBlocks(draft);
+    const draftWithLoad = (load: PlanChoices['load']): ReviewDraft =>
+      draftForReview(records, { ...draftOptions, choices: { ...releasedChoices, load } });
+    setDraftedAt(now);
+    if (serializeBlocks(draftWithLoad(choices?.load)) !== shownBlocks) {
+      saveChoices(releasedChoices);
+      showNotice({ text: PLAN_TEXT.redrafted, tone: 'info' });
+      return [];
+    }
+    const options = LOADS.flatMap((load) => {
+      const plannedMin = sumMinutes(selectIncludedBlocks(draftWithLoad(load).blocks));
+      return plannedMin === sumMinutes(view.includedBlocks) ? [] : [{ load, plannedMin }];
+    });
+    if (options.length === 0) {
+      showNotice({
+        text: draft.isApproved ? PLAN_TEXT.nothingAdded : PLAN_TEXT.unchanged,
+        tone: 'info',
+      });
+    }
+    return options;
+  }
+
+  function addSubject({ type, record }: PlanSubject): void {
+    const item = type === 'task' ? { taskId: record.id } : { goalId: record.id };
+    const slot = findItemSlot(draft.records, item, { date, now, blocks: view.includedBlocks });
+    if (!slot) return showNotice({ text: PLAN_TEXT.add.noRoom, tone: 'warning' });
+    changeBlock(undefined, { ...item, ...slot, isPinned: true });
+    showNotice({ text: PLAN_TEXT.add.added(record.title, formatTimeRange(slot, user)) });
+  }
+
+  const movedCount = view.includedBlocks.filter((block) => {
+    const booked = draft.bookedBlocks.get(block);
+    return (
+      !booked || Date.parse(booked.start) !== block.start || Date.parse(booked.end) !== block.end
+    );
+  }).length;
 
   return {
-    ...storedPlan,
+    ...scope,
     ...view,
-    ...approval,
-    isOnline,
-    isStale,
-    isDrafting,
-    errorText,
-    refreshCause,
-    regeneratePlan: () => void regeneratePlan(),
-    planOtherTasks: isDayOffDraft(records, { date }) ? () => void regeneratePlan(true) : null,
-    setBlockIncluded(id, isIncluded) {
-      submitEdit({
-        type: 'updateBlock',
-        id,
-        fields: { status: isIncluded ? 'proposed' : 'dismissed' },
-      });
-    },
-    setTaskEstimate(id, estimateMin) {
-      if (submitEdit({ type: 'updateTask', id, fields: { estimateMin } })) refreshDraft(null);
-    },
+    draft,
+    risks,
+    movedCount,
+    hasChanges: movedCount + draft.removedBlocks.length + otherDates.length > 0,
+    regeneratePlan,
+    setLoad: (load) => saveChoices({ ...releasedChoices, load }),
+    planOtherTasks:
+      !draft.isApproved && isDayOffDraft(draft.records, { date, mode: draft.mode })
+        ? () => saveChoices({ ...releasedChoices, includesAllTasks: true })
+        : null,
+    keepDraft: () => saveChoices({ ...choices, blocks: draft.blocks, isComplete: true }),
+    setBlockIncluded: (block, isIncluded) =>
+      changeBlock(block, { ...block, isExcluded: !isIncluded }),
+    setBlockTime: (block, { start, end }) =>
+      changeBlock(block, { ...block, start, end, isPinned: true, isExcluded: false }),
+    addSubject,
   };
 }
