@@ -1,3 +1,4 @@
+export * from './answers/index.ts';
 export * from './assistant/index.ts';
 export * from './availability/index.ts';
 export * from './booking/index.ts';

@@ -2,6 +2,7 @@ export * from './calendarDates.ts';
 export * from './findMentions.ts';
 export * from './mention.ts';
 export * from './parseTaskInput.ts';
+export * from './proposals/parseProposedTimes.ts';
 export * from './readDates.ts';
 export * from './readSourceText.ts';
 export * from './readTimeSpec.ts';

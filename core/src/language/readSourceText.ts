@@ -19,7 +19,7 @@ const LITERAL_REWRITE: Rewrite = [
   '¤',
 ];
 
-const REWRITES = [
+export const SOURCE_REWRITES = [
   ...CHARACTER_REWRITES,
   LITERAL_REWRITE,
   ...TIME_SPELLING_REWRITES,
@@ -56,8 +56,12 @@ function applyTrackedRewrite(source: TrackedText, [pattern, replacement]: Rewrit
 }
 
 /** Finds the dates, times, zones, lengths and repeats in typed or pasted text. */
-export function readSourceText(source: string, userTime: UserTime): SourceUtterance {
-  const { text, origins } = REWRITES.reduce(applyTrackedRewrite, {
+export function readSourceText(
+  source: string,
+  userTime: UserTime,
+  rewrites: readonly Rewrite[] = SOURCE_REWRITES,
+): SourceUtterance {
+  const { text, origins } = rewrites.reduce(applyTrackedRewrite, {
     text: source,
     origins: Array.from({ length: source.length }, (_, start) => ({ start, end: start + 1 })),
   });

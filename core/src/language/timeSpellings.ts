@@ -15,7 +15,7 @@ export const CHARACTER_REWRITES: Rewrite[] = [
 
 const AFTER_DAY_CUE = '(?<=\\b(?:on|this|next|by|due|to|every|until|before):? )';
 const NOT_AFTER_ARTICLE = '(?<!\\b(?:the|an?|some|with|for|i|we|s?he|they) )';
-const BEFORE_DAY_CUE = `(?=\\.?$|[,/?)-]|\\.? (?:\\d|[&@(-]|(?:at|from|by|and|or|to|until|this|next|the \\d+\\w*|noon|${DAY_PART}|${MONTH}|${WEEKDAY})\\b))`;
+const BEFORE_DAY_CUE = `(?=\\.?$|[,/?)-]|\\.? (?:\\d|[&@(-]|(?:at|from|by|and|or|to|until|this|next|the \\d+\\w*|noon|after|before|works?|morn|arvo|aft|eve|nite|[ap]m|${DAY_PART}|${MONTH}|${WEEKDAY})\\b))`;
 
 /** An abbreviation that is also a word or a name is a day only beside a word that suggests one. */
 function requireDayCue(abbreviation: string): string {
@@ -24,7 +24,7 @@ function requireDayCue(abbreviation: string): string {
 
 const VARIANT_SPELLINGS = {
   today: 'to-day|2day|tday|todya',
-  tomorrow: 'to[ -]morrow|tmrw?|tmw|2moro|tomoz|tomm?orr?ow?',
+  tomorrow: 'to[ -]morrow|tmrw?|tmw|2moro|tomoz|tmoz|tmrow|2morr?ow?|tomm?orr?ow?',
   tonight: 'to-night|tonite|2nite',
   Tuesday: 'tues?',
   Wednesday: '(?<!(?:newly|get|be)[ -])weds?',
@@ -37,6 +37,15 @@ const VARIANT_SPELLINGS = {
   forty: 'fourty',
   until: "'?till?|untill",
   through: 'thru',
+  between: 'b/t|btwn',
+  next: 'nxt',
+  before: 'b4(?= \\d| noon| lunch)',
+  week: '(?<=\\b(?:this|next) )wk',
+  weekend: 'wke?nd',
+  morning: `(?<=(?:${DAY_NAME}) )morn`,
+  afternoon: `arvo|(?<=(?:${DAY_NAME}|this) )aft`,
+  evening: `(?<=(?:${DAY_NAME}|this) )eve`,
+  night: `(?<=(?:${DAY_NAME}) )nite`,
   "o'clock": "o'? ?clock",
   'end of the week': 'eow',
   'end of the month': 'eom',

@@ -1,0 +1,2 @@
+export * from './answerOptions.ts';
+export * from './nearestSlots.ts';

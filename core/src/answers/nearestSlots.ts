@@ -1,0 +1,58 @@
+import { getUser, type RecordSet } from '../records/recordSet.ts';
+import { isPreselectable, type ShareSlot } from '../sharing/index.ts';
+import { DAY_MS, HOUR_MS, type Interval, toLocalDate } from '../time/index.ts';
+import {
+  type AnswerOption,
+  type AnswerSearch,
+  findSlotCaveat,
+  listShareSlots,
+  SOCIAL_HOURS,
+} from './answerOptions.ts';
+
+const SLOT_COUNT = 3;
+const DAYS_BEFORE_MS = 2 * DAY_MS;
+const DAYS_AFTER_MS = 14 * DAY_MS;
+/** Moving by a day counts as much as moving the time of day by this much. */
+const DAY_DISTANCE_MS = 2 * HOUR_MS;
+/** Converts Share's cost, whose unit is a day of delay, so that it only separates similar slots. */
+const COST_DISTANCE_MS = HOUR_MS / 6;
+
+function getDistanceMs(slot: Interval, { start, end }: Interval): number {
+  const offsetMs = slot.start < start ? slot.start - start : Math.max(0, slot.end - end);
+  const dayCount = Math.round(offsetMs / DAY_MS);
+  const timeOfDayMs = end - start >= DAY_MS ? 0 : Math.abs(offsetMs - dayCount * DAY_MS);
+  return Math.abs(dayCount) * DAY_DISTANCE_MS + timeOfDayMs;
+}
+
+/** The free slots nearest to what was proposed, on different days and in time order. */
+export function listNearestSlots(
+  records: RecordSet,
+  options: readonly AnswerOption[],
+  search: AnswerSearch,
+): Interval[] {
+  if (options.length === 0) return [];
+  const { timeZone } = getUser(records);
+  const targets = options.map(({ interval }) => interval);
+  const start = Math.max(search.now, Math.min(...targets.map((target) => target.start)));
+  const range = { start: Math.max(search.now, start - DAYS_BEFORE_MS), end: start + DAYS_AFTER_MS };
+  // A proposal of evenings or days off is answered with such times too.
+  const isSocial = targets.every((target) => {
+    const middle = (target.start + Math.min(target.end, target.start + DAY_MS)) / 2;
+    const caveat = findSlotCaveat(records, { start: middle, end: middle + 1 }, search);
+    return caveat === 'dayOff' || (caveat === 'outsideHours' && target.end - target.start < DAY_MS);
+  });
+  const getRank = (slot: ShareSlot): number =>
+    Math.min(...targets.map((target) => getDistanceMs(slot, target))) + slot.cost * COST_DISTANCE_MS;
+  const rankedSlots = listShareSlots(records, range, search, isSocial ? SOCIAL_HOURS : {})
+    .filter(isPreselectable)
+    .map((slot) => ({ slot, rank: getRank(slot) }))
+    .sort((first, second) => first.rank - second.rank);
+
+  const slotsByDate = new Map<string, Interval>();
+  for (const { slot } of rankedSlots) {
+    const date = toLocalDate(slot.start, timeZone);
+    if (!slotsByDate.has(date)) slotsByDate.set(date, { start: slot.start, end: slot.end });
+    if (slotsByDate.size === SLOT_COUNT) break;
+  }
+  return [...slotsByDate.values()].sort((first, second) => first.start - second.start);
+}

@@ -1,0 +1,96 @@
+import { MASK, type Span } from '../mention.ts';
+import { globalRegex, regex } from '../regex.ts';
+
+/** What a clause does with its times. An `unmarked` clause has words, but no cue among them. */
+export type Stance = 'proposal' | 'refusal' | 'remark' | 'unmarked';
+
+export type Clause = Span & { text: string; sentenceIndex: number; stance: Stance };
+
+const MOVE_VERB = 'mov(?:e|ing)|reschedul(?:e|ing)|push|chang(?:e|ing)|switch|postpone|bump';
+const OPENER = `(?:how|what) a?bout|how's|hbu|let'?s|(?:can|could|shall|should) (?:we|you|u)|are you|r u|would you`;
+const SUBJECT = `i|i'm|im|we|he|she|they`;
+
+const BOUNDARY_PATTERN = globalRegex`
+  (?<sentenceEnd>[.?!;]+)|,|(?<!${MASK}) - | - (?!${MASK})|--
+  |(?=\((?:since|because|but|not|${SUBJECT})\b)
+  |(?= (?:but|so|since|because|b/c|however|although|though|unless|otherwise|if|when|while|whereas|except
+  |other than|apart from|besides|instead of|(?<=(?:better|easier) )than|rather than|${OPENER}|(?:and|as|or|then|before|after|that) ${SUBJECT}
+  |and (?:will|am|can|could|would|have|back|free|available|out|busy)|(?<=${MASK} )not)\b)
+  |(?<=\b${MOVE_VERB}\b[^.?!;,]{0,50})(?= (?:to|until|for) ${MASK})`;
+
+/** Negative words that refuse nothing. */
+const IDIOM_PATTERN = globalRegex`
+  \b(?:why (?:not|don'?t)|(?:if|or) not(?! ${MASK})|if (?:that|this|it|those|these) (?:doesn'?t|does not|don'?t|won'?t) work|not (?:sure|a problem|too|bad)|no (?:problem|worries)|can'?t wait
+  |don'?t (?:know|mind|you)|(?:have|got) (?:nothing|no)|nothing (?:booked|scheduled))\b`;
+const REFUSAL_PATTERN = regex`
+  n't\b|\b(?:not|cannot|cant|wont|dont|doesnt|isnt|unable|unavailable|no good|no longer|impossible|busy|booked|full|packed
+  |slammed|swamped|bad|tough|tight|conflicts?|tied up|cancel\w*|except|other than|apart from|besides|instead of|rather than|(?<=^ )than
+  |(?:am|'m|im|is|are|'re|be) (?:(?!hanging|going|working|eating|coming)\w+ )?(?:out|off|away|gone|travell?ing|on (?:vacation|holiday|leave)|in (?:an? )?(?:meetings?|class|training|court))
+  |out of (?:the )?(?:office|town)|(?:anything|any ?time|any day) but
+  |(?:${SUBJECT}|'ve) (?:\w+ )?(?:have|has|got) (?:an?|another|\w+ing) (?!(?:\w+ )?(?:slot|opening|window|gap|hour|time)))\b`;
+/** The time that is being moved, or one that gives a reason. */
+const BACKGROUND_PATTERN = regex`\b${MOVE_VERB}\b[^]*${MASK}|^ ?\(?(?:since|because|b/c)\b`;
+const REMARK_PATTERN = regex`
+  \b(?:was(?! (?:thinking|hoping|wondering))|were|got|had|sent|received|left|called|spoke|spent|looked|talked|met|missed|last|ago|due|deadline|says
+  |(?:am|'m|be) (?:back|in (?!(?:the office|town|all|on|at|by|until|from|after|before|most|and|for)\b)[a-z]+)|how (?:is|was) (?:the|your) (?!schedule|calendar|day|week|early|late)[a-z]+
+  |who|where|why|${SUBJECT} (?:just |already )?(?!need|wanted|wondered|hoped)[a-z]+ed|(?:is|are) scheduled|(?:will|'ll) (?:\w+ )?(?:confirm|send|know|check|forward|e-?mail|let you|get back)|let me know by)\b`;
+const STRONG_PROPOSAL_PATTERN = regex`
+  \b(?:${OPENER}|availab\w+|avail|have (?:some |the )?(?:time|an? (?:slot|opening|gap|window))|alternat\w+|options?|free|open|works?|suits?|prefer\w*|propos\w+|suggest\w*|convenient
+  |(?:can|could|able to) (?:\w+ )?(?:do|meet|make|talk|come|chat|speak))\b|^ (?:to|until|for) ${MASK}`;
+const PROPOSAL_PATTERN = regex`
+  \?|\b(?:good|fine|ok|okay|great|perfect|better|best|ideal|maybe|perhaps|possibl[ey]|try|wanna|want to|like to|up for|does
+  |how (?:is|would)|get together|meet|shoot for|see you|${MASK} (?:too|as well)|(?:am|'m|im|be|are) (?:around|in|here)(?! [a-z]))\b`;
+/** A clause of only these words is an item of a list, and takes the stance of the rest of it. */
+const LIST_WORD_PATTERN = globalRegex`
+  ${MASK}|[^a-z]|\b(?:or|and|at|on|in|the|of|from|to|between|after|before|until|around|about|either|then|say|also|any|some|time
+  |anytime|sometime|all|most|day|early|late|later|earlier|your|my|please|preferably|especially|ideally)\b`;
+
+const LIST_END_PATTERN = regex`^ (?:or|and) (?:on |at )?${MASK}`;
+const CONTRAST_PATTERN = /^ (?:but|not|except|other than|apart from|just not)\b/i;
+
+function readStance(clauseText: string): Stance | undefined {
+  const text = clauseText.replace(IDIOM_PATTERN, 'maybe');
+  if (REFUSAL_PATTERN.test(text)) return 'refusal';
+  if (BACKGROUND_PATTERN.test(text)) return 'remark';
+  if (STRONG_PROPOSAL_PATTERN.test(text)) return 'proposal';
+  if (REMARK_PATTERN.test(text)) return 'remark';
+  if (PROPOSAL_PATTERN.test(text)) return 'proposal';
+  return text.replace(LIST_WORD_PATTERN, '') === '' ? undefined : 'unmarked';
+}
+
+/** Splits `maskedText`, in which `MASK` covers every time, and reads each clause's stance. */
+export function listClauses(maskedText: string): Clause[] {
+  const clauses: (Omit<Clause, 'stance'> & { stance?: Stance })[] = [];
+  let [start, sentenceIndex] = [0, 0];
+  const addClause = (end: number): void => {
+    const text = maskedText.slice(start, end);
+    if (text !== '') clauses.push({ start, end, text, sentenceIndex, stance: readStance(text) });
+    start = end;
+  };
+  for (const match of maskedText.matchAll(BOUNDARY_PATTERN)) {
+    addClause(match.index + match[0].length);
+    if (match.groups?.sentenceEnd) sentenceIndex += 1;
+  }
+  addClause(maskedText.length);
+
+  const results: Clause[] = [];
+  clauses.forEach((clause, index) => {
+    const isSource = (other: (typeof clauses)[number]): boolean =>
+      other.sentenceIndex === clause.sentenceIndex &&
+      other.stance !== undefined &&
+      (other.stance !== 'unmarked' || other.text.includes(MASK));
+    const earlier = results.filter(isSource).at(-1);
+    const next = clause.text.endsWith(',') ? clauses.slice(index + 1).find(isSource) : undefined;
+    const later = next && CONTRAST_PATTERN.test(next.text) ? undefined : next;
+    const source = earlier?.text.includes(MASK) ? earlier : (later ?? earlier);
+    const startsList =
+      clause.stance === 'unmarked' &&
+      later?.stance === 'proposal' &&
+      LIST_END_PATTERN.test(later.text);
+    const isContrast = /^ but\b/i.test(clause.text) && earlier?.stance === 'refusal';
+    if (startsList || (isContrast && clause.stance === 'unmarked'))
+      results.push({ ...clause, stance: 'proposal' });
+    else results.push({ ...clause, stance: clause.stance ?? source?.stance ?? 'proposal' });
+  });
+  return results;
+}

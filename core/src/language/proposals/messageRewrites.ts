@@ -1,0 +1,81 @@
+import { SOURCE_REWRITES } from '../readSourceText.ts';
+import { globalRegex, type Rewrite } from '../regex.ts';
+import { DAY_NAME, HOUR, MONTH, parseNumber, WEEKDAY, WRITTEN_WEEKDAY } from '../vocabulary.ts';
+import { ZONE_ABBREVIATION } from '../zoneNames.ts';
+
+const DAY = String.raw`(?:3[01]|[12]\d|0?[1-9])(?:st|nd|rd|th)?`;
+const ORDINAL_DAY = String.raw`\d\d?(?:st|nd|rd|th)`;
+const LIST_SEPARATOR = ',? (?:or|and|&) (?:the )?|, (?:the )?';
+const CLOCK_SUFFIX = String.raw`[:./]\d| ?[ap]m\b| o'clock| ?(?:-|to) ?\d`;
+const CLOCK = String.raw`\d:\d\d|\d ?[ap]m|noon`;
+const HOUR_LEAD = `do|say|try|is|does|would|will|maybe|like|about|around|after|before|until|past|or|but|ok|okay|free|available|prefer|${DAY_NAME}`;
+const HOUR_FOLLOWER = `works?|sounds?|suits?|looks?|it is|is|would|be|ok|okay|good|fine|then|onwards?|or|if|on|instead|please|my time|your time|[ecmp][sd]?t|${DAY_NAME}`;
+
+/** These run on the text as it was pasted, while it still has its line breaks. */
+const LAYOUT_REWRITES: Rewrite[] = [
+  // A quoted earlier message, and the header, timestamp or signature of this one, propose nothing.
+  [/^(?:On .{6,120}wrote:|-+ ?Original Message)[^]*|^(?:>|(?:Sent|Date|From|To|Cc): ).*/gim, ' '],
+  [
+    /(?<=[^]{40}\n)(?:(?:kind |best |warm )?regards|best(?: wishes)?|cheers|sincerely|(?:many )?thanks|--)[, ]*\r?\n[^]*/gi,
+    ' ',
+  ],
+  [/\[[^\]\n]*\d:\d\d[^\]\n]*\]|\b\d\d\/\d\d\/(?:\d\d){1,2} \d\d:\d\d(?::\d\d)?(?: [AP]M)?/g, ' '],
+  [/^[ \t]*(?:\d[.)]|[•*–-])(?= \S)/gm, ';'],
+  [/(?<=[^\s,.?!:;])[ \t\r]*\n(?=\s*[A-Z\d])/g, '; '],
+  [/["“”*_]/g, ' '],
+  [/^half (?=\d\d?\b(?! ?h))/gi, 'half past '],
+  [/(?<=\d)--(?=\d)/g, '-'],
+  [/~(?=\d)/g, 'around '],
+  [/(?<![\d:.])\b(1[0-2]|[1-9])[ -]?ish\b/gi, '$1:00'],
+  // The period of "p.m." can also end its sentence.
+  [
+    globalRegex`(?<=\b[ap]\.m)\.(?= (?!(?:${DAY_NAME}|${WRITTEN_WEEKDAY}|${MONTH}|${ZONE_ABBREVIATION}|(?:\w+ ){1,2}time)\b)(\w[^]))`,
+    (period, next) => (/^[A-Z][a-z' ]/.test(next) ? '. .' : period),
+  ],
+  [
+    globalRegex`(?<=\b${WRITTEN_WEEKDAY})\.(?=,| (?:or|and|at|on|the|morning|afternoon|evening|night|[ap]\.?m)\b)`,
+    '',
+  ],
+];
+
+/** In a message about meeting, numbers and abbreviations need less context than in a title. */
+const SHORTHAND_REWRITES: Rewrite[] = [
+  [/\b(?:btw|bet\.?)(?= \d[\d:]* ?(?:[ap]m)?(?: and |-| - ))/gi, 'between'],
+  [/\ball week\b/gi, 'this week'],
+  [globalRegex`\b(${MONTH})\.(?=\d)`, '$1 '],
+  [globalRegex`\b(${WEEKDAY}) week\b(?! of)`, '1 week on $1'],
+  [
+    globalRegex`(?<=${DAY_NAME} )([7-9]|1\d|2[0-2])h([0-5]\d)?\b`,
+    (_, hour, minutes = '00') => `${hour}:${minutes}`,
+  ],
+  [globalRegex`(?<=\b(?:${DAY_NAME}|this|in the|any ?time) )a\.?m\b\.?`, 'morning'],
+  [globalRegex`(?<=\b(?:${DAY_NAME}|this|in the|any ?time) )p\.?m\b\.?`, 'afternoon'],
+  [globalRegex`(?<=\b(?:the|${MONTH}) )(2?[23])d\b`, '$1th'],
+  [
+    globalRegex`(?<=\b(${MONTH})\.? ${DAY}(?:${LIST_SEPARATOR}${DAY}){0,6}${LIST_SEPARATOR})(${DAY})\b(?!${CLOCK_SUFFIX}| (?:of )?${MONTH}\b)(?<!\d ${MONTH} [^]{0,9})`,
+    '$1 $2',
+  ],
+  [
+    globalRegex`(?<![:\d/]|\b${MONTH} )\b(${DAY})(?=(?:${LIST_SEPARATOR}${DAY}){1,6} (?:of )?(${MONTH})\b(?! \d\d?\b(?!${CLOCK_SUFFIX})))`,
+    '$1 $2',
+  ],
+  [
+    globalRegex`(?<=(?:${ORDINAL_DAY},?(?: or| and)?|\babout) )(${ORDINAL_DAY})\b(?! (?:of )?${MONTH}\b)`,
+    'the $1',
+  ],
+  [
+    globalRegex`(?<=\b${HOUR_LEAD} |\bbetween |\bfrom |\d(?: to | and | ?- ?))(1[0-8]|0?[1-9])(00|15|30|45)\b(?![:/,]\d| [a-z]+s\b(?<!works|sounds|is))`,
+    '$1:$2',
+  ],
+  [
+    globalRegex`(?<=^|[,.?!;] |\b${HOUR_LEAD} |${CLOCK}(?:, | and |/))(?<!\b${MONTH}\.? |\d,? ${WEEKDAY} )(${HOUR})(?=$|[?!;)]|[,.](?!\d)| ${HOUR_FOLLOWER}\b)(?<!one|maybe [a-z]+)`,
+    (_, hour) => `${parseNumber(hour)}:00`,
+  ],
+  [
+    globalRegex`(?<![\w:/.-]|\b${MONTH}\.? )(1[0-2]|[1-9])(?=(?:, | or |/)\d\d?(?::\d\d| ?[ap]m))`,
+    '$1:00',
+  ],
+  [/(?<=\d(?:[ap]m)?)\/(?=\d\d?(?::\d\d| ?[ap]m))/gi, ' or '],
+];
+
+export const MESSAGE_REWRITES = [...LAYOUT_REWRITES, ...SOURCE_REWRITES, ...SHORTHAND_REWRITES];

@@ -1,0 +1,109 @@
+import { describe, expect, it } from 'vitest';
+
+import { buildInterval, buildTime } from '../../../test/builders.ts';
+import { formatDate, toLocalDate, toWallTime } from '../../time/index.ts';
+import { parseProposedTimes } from './parseProposedTimes.ts';
+
+// Tuesday 11 May 2027, 09:00 in London.
+const CONTEXT = { now: buildTime('09:00'), timeZone: 'Europe/London' };
+
+function formatLocalTime(time: number) {
+  return `${formatDate(toLocalDate(time, CONTEXT.timeZone)).slice(0, -4)} ${toWallTime(time, CONTEXT.timeZone)}`;
+}
+
+function readTimes(text: string, context = {}) {
+  return parseProposedTimes(text, { ...CONTEXT, ...context })
+    .times.map(({ start, end }) => [start, end].filter(Boolean).map(formatLocalTime).join('–'))
+    .join(', ');
+}
+
+describe('parseProposedTimes', () => {
+  it.each([
+    ['tmrw?', 'Wed 12 00:00–Thu 13 00:00'],
+    ['thurs 2ish', 'Thu 13 14:00'],
+    ['after work?', 'Tue 11 17:00–Tue 11 21:00'],
+    ['2nite at 8?', 'Tue 11 20:00'],
+    ['drinks fri at 7?', 'Fri 14 19:00'],
+    ['is 3 ok?', 'Tue 11 15:00'],
+    ['wed 2-4 or fri b4 11', 'Wed 12 14:00–Wed 12 16:00, Fri 14 00:00–Fri 14 11:00'],
+    ['a week on Thursday at 10?', 'Thu 20 10:00'],
+    ['the week after next?', 'Mon 24 00:00–Sat 29 00:00'],
+    ['sat arvo?', 'Sat 15 12:00–Sat 15 17:00'],
+  ])('reads the shorthand %j', (text, expected) => {
+    expect(readTimes(text)).toBe(expected);
+  });
+
+  it.each([
+    ['Wed or Thu at 4pm?', 'Wed 12 16:00, Thu 13 16:00'],
+    ['3 or 4 on Friday?', 'Fri 14 15:00, Fri 14 16:00'],
+    ['Wed at 10, 11 or 2?', 'Wed 12 10:00, Wed 12 11:00, Wed 12 14:00'],
+    ['Friday morning is fine. How about 9:30?', 'Fri 14 09:30'],
+    ['Next week is good. Mon or Wed at 10?', 'Mon 17 10:00, Wed 19 10:00'],
+    ['May 20 or 21 at noon?', 'Thu 20 12:00, Fri 21 12:00'],
+    ['Thursday or Friday next week at 9?', 'Thu 20 09:00, Fri 21 09:00'],
+    ['The 20th works, at 10 a.m. Eastern', 'Thu 20 15:00'],
+    ['Fancy lunch? How about Friday?', 'Fri 14 12:00–Fri 14 13:30'],
+    ['I can do:\n- Wed 2pm\n- Thu 11am', 'Wed 12 14:00, Thu 13 11:00'],
+  ])('shares a day or an hour along %j', (text, expected) => {
+    expect(readTimes(text)).toBe(expected);
+  });
+
+  it.each([
+    ['Can’t do Wednesday, but Thursday at 3 works.', 'Thu 13 15:00'],
+    ['Can we move our Wednesday call to Friday at 4?', 'Fri 14 16:00'],
+    ['I’m busy until 3 tomorrow, how about 4?', 'Wed 12 16:00'],
+    ['Friday at 2?\n\nOn Mon, 10 May 2027 at 16:02, Alex wrote:\n> Thursday at 3?', 'Fri 14 14:00'],
+    ['Thursday at 3 would be better than Wednesday', 'Thu 13 15:00'],
+    ['I can’t meet until 3 tomorrow', 'Wed 12 15:00–Thu 13 00:00'],
+    ['I sent the 3 files this morning.', ''],
+    ['Thanks, see you soon!', ''],
+  ])('leaves out the times that %j refuses or only mentions', (text, expected) => {
+    expect(readTimes(text)).toBe(expected);
+  });
+
+  it('applies a stated zone to the whole message, and reports spans and refusals', () => {
+    const text = 'Could you do 45 minutes Wed 9am ET, or Thursday morning? Not Friday.';
+    const reading = parseProposedTimes(text, CONTEXT);
+    expect(readTimes(text)).toBe('Wed 12 14:00, Thu 13 13:00–Thu 13 17:00');
+    expect(reading.times.map(({ span }) => text.slice(span.start, span.end))).toEqual([
+      'Wed 9am ET',
+      'Thursday morning',
+    ]);
+    expect(reading).toMatchObject({
+      timeZone: 'America/New_York',
+      durationMin: 45,
+      refusedIntervals: [
+        { start: buildTime('05:00', '2027-05-14'), end: buildTime('05:00', '2027-05-15') },
+      ],
+    });
+  });
+
+  it.each([
+    ['Thursday at 9', 'Thu 13 14:00'],
+    ['Thursday at 9 your time', 'Thu 13 09:00'],
+    ['Thursday 9am PT / 12pm ET', 'Thu 13 17:00'],
+  ])('reads %j from a sender in New York', (text, expected) => {
+    expect(readTimes(text, { senderTimeZone: 'America/New_York' })).toBe(expected);
+  });
+
+  it('moves a time that has passed today to its next occurrence', () => {
+    const context = { now: buildTime('15:00') };
+    expect(readTimes('Tuesday morning?', context)).toBe('Tue 18 08:00–Tue 18 12:00');
+    expect(readTimes('How about 11?', context)).toBe('Wed 12 11:00');
+  });
+
+  it.each([
+    ['the second one', 'Thu 20 15:00–Thu 20 15:30'],
+    ['Option 1 please', 'Wed 19 10:00–Wed 19 10:30'],
+    ['Not the first one, but the last works', 'Thu 20 15:00–Thu 20 15:30'],
+    ['Thursday works', 'Thu 20 00:00–Fri 21 00:00'],
+    ['10 is good', 'Wed 19 10:00'],
+    ['Either works!', 'Wed 19 10:00–Wed 19 10:30, Thu 20 15:00–Thu 20 15:30'],
+  ])('reads %j against an offer for next week', (text, expected) => {
+    const offeredLines = [
+      buildInterval('10:00-10:30', '2027-05-19'),
+      buildInterval('15:00-15:30', '2027-05-20'),
+    ];
+    expect(readTimes(text, { offeredLines })).toBe(expected);
+  });
+});

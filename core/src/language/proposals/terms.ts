@@ -1,0 +1,220 @@
+import { addDays, getWeekday } from '../../time/dates.ts';
+import type { LocalDate, TimeRange } from '../../time/types.ts';
+import { DAY_MIN } from '../../time/units.ts';
+import { advanceToWeekday } from '../calendarDates.ts';
+import {
+  type ClockTime,
+  type DateMention,
+  type DayPart,
+  getMatchSpan,
+  maskSpans,
+  type Span,
+} from '../mention.ts';
+import { alignWeekday } from '../readDates.ts';
+import { globalRegex, regex } from '../regex.ts';
+import { DAY_PART_RANGES } from '../resolveTime.ts';
+import { filterMentions, isFollowedBy, isPrecededBy, type Utterance } from '../utterance.ts';
+import { RANGE_CONNECTOR } from '../vocabulary.ts';
+
+export type DayTerm = Span & Pick<DateMention, 'date' | 'lastDate' | 'form'> & { kind: 'day' };
+export type ClockTerm = Span & {
+  kind: 'clock';
+  time: ClockTime;
+  endTime?: ClockTime;
+  bound?: 'after' | 'before';
+  timeZone?: string;
+  /** The sender converted it: "3pm your time". */
+  isReaderTime: boolean;
+};
+/** `isActivity` marks a meal, which implies its hours only if the message gives no others. */
+export type PartTerm = Span & {
+  kind: 'part';
+  dayPart: DayPart;
+  hours: TimeRange;
+  isActivity: boolean;
+  isToday: boolean;
+};
+export type Term = DayTerm | ClockTerm | PartTerm;
+
+/** In order of precedence. */
+const PARTS: [words: string, DayPart, TimeRange, isActivity?: boolean][] = [
+  ['after lunch', 'afternoon', { start: '13:00', end: '17:00' }],
+  ['before lunch|mornings?', 'morning', DAY_PART_RANGES.morning],
+  ['first thing', 'morning', { start: '08:00', end: '10:00' }],
+  ['afternoons?', 'afternoon', DAY_PART_RANGES.afternoon],
+  ['after work|evenings?|tonight|night', 'evening', DAY_PART_RANGES.evening],
+  ['lunch(?: ?time)?', 'midday', { start: '12:00', end: '13:30' }, true],
+  ['breakfast', 'morning', { start: '07:00', end: '10:00' }, true],
+  ['dinner|supper|drinks', 'evening', DAY_PART_RANGES.evening, true],
+];
+const PART_PATTERN = globalRegex`
+  (?<!\b(?:good|last|yesterday|every|each) )\b(?:this )?(${PARTS.map(([words]) => words).join('|')})\b(?<!^morning)`;
+
+const RANGE_GAP = regex`^${RANGE_CONNECTOR}(?:the |about |around )?$`;
+const APPOSITION_GAP = /^[ ,(]*(?:the |which is )?$/i;
+const AFTER_PREFIX =
+  /\b(?:after|past|from|(?:not|no) (?:before|until|earlier than)) (?:about |around )?$/i;
+const BEFORE_PREFIX = /\b(?:before|until|up to|prior to|no later than) (?:about |around )?$/i;
+const AFTER_SUFFIX =
+  /^(?: (?:or|and) (?:later|after)\b(?! (?:on |in |\d))| onwards?\b| on(?=$|[.,?!])|\+)/i;
+const BEFORE_SUFFIX = /^ or (?:earlier|before)\b(?! \d)/i;
+/** These have a date only relative to something else, or name no day on which to meet. */
+const VAGUE_DATE = /^(?:(?:the )?rest of )?(?:the|my|this) day$|^(?:the|my) week$|month|year/i;
+
+function isRangeGap(text: string, first: Span, second: Span): boolean {
+  const gap = text.slice(first.end, second.start);
+  return RANGE_GAP.test(gap) || (gap === ' and ' && /between $/i.test(text.slice(0, first.start)));
+}
+
+function toDayTerm(text: string, mention: DateMention, today: LocalDate): DayTerm {
+  const { start, end, form } = mention;
+  const date = mention.date < today && form !== 'day' ? today : mention.date;
+  // A week means its work days, unless only its weekend is left.
+  const isWeek = form === 'period' && /week\b/i.test(text.slice(start, end));
+  const friday = advanceToWeekday(mention.date, 'fri');
+  const lastDate = isWeek && friday >= date ? friday : mention.lastDate;
+  return { kind: 'day', start, end, form, date, lastDate };
+}
+
+/** Joins "Mon-Wed" into a range, and "Wednesday (February 7)" into its more exact date. */
+function joinDays(text: string, first: DayTerm, second: DayTerm): DayTerm | undefined {
+  const span = { start: first.start, end: second.end };
+  if (first.lastDate || second.lastDate) return undefined;
+  if (isRangeGap(text, first, second)) {
+    const lastDate =
+      second.form === 'weekday' ? alignWeekday(second.date, first.date) : second.date;
+    return lastDate > first.date ? { ...first, ...span, lastDate } : undefined;
+  }
+  const isSameDay =
+    APPOSITION_GAP.test(text.slice(first.end, second.start)) &&
+    getWeekday(first.date) === getWeekday(second.date);
+  return isSameDay ? { ...(second.form === 'weekday' ? first : second), ...span } : undefined;
+}
+
+function listDayTerms({ text, mentions }: Utterance, today: LocalDate): DayTerm[] {
+  const terms: DayTerm[] = [];
+  for (const mention of filterMentions(mentions, 'date')) {
+    const isIgnored =
+      mention.isMonth ||
+      mention.isRelative ||
+      (mention.lastDate ?? mention.date) < today ||
+      VAGUE_DATE.test(text.slice(mention.start, mention.end)) ||
+      isFollowedBy(text, mention, "'s(?! (?:at|good|fine|ok|great|better|best|out|bad|no))") ||
+      isPrecededBy(text, mention, 'by|since');
+    if (isIgnored) continue;
+    const term = toDayTerm(text, mention, today);
+    const previous = terms.at(-1);
+    const joined = previous && joinDays(text, previous, term);
+    if (joined) terms.pop();
+    terms.push(joined ?? term);
+  }
+  for (const mention of filterMentions(mentions, 'duration')) {
+    const { start, end } = mention;
+    const dayCount = mention.durationMin / DAY_MIN;
+    if (!Number.isInteger(dayCount)) continue;
+    // "A week on Tuesday", or else "in 2 weeks".
+    const base = terms.find((term) =>
+      /^ (?:(?:from|on) )?$/i.test(text.slice(end, Math.max(end, term.start))),
+    );
+    if (base && !isPrecededBy(text, mention, 'for')) {
+      const lastDate = base.lastDate && addDays(base.lastDate, dayCount);
+      Object.assign(base, {
+        start,
+        form: lastDate ? base.form : 'day',
+        date: addDays(base.date, dayCount),
+        lastDate,
+      });
+    } else if (isPrecededBy(text, mention, 'in')) {
+      terms.push({ kind: 'day', start, end, form: 'day', date: addDays(today, dayCount) });
+    }
+  }
+  return terms;
+}
+
+function addBound(text: string, term: ClockTerm): ClockTerm {
+  if (term.endTime) return term;
+  const [prefix, suffix] = [text.slice(0, term.start), text.slice(term.end)];
+  for (const [bound, prefixPattern, suffixPattern] of [
+    ['after', AFTER_PREFIX, AFTER_SUFFIX],
+    ['before', BEFORE_PREFIX, BEFORE_SUFFIX],
+  ] as const) {
+    const start = prefixPattern.exec(prefix)?.index ?? term.start;
+    const end = term.end + (suffixPattern.exec(suffix)?.[0].length ?? 0);
+    if (start < term.start || end > term.end) return { ...term, start, end, bound };
+  }
+  return term;
+}
+
+function hasZone({ timeZone, isReaderTime }: ClockTerm): boolean {
+  return timeZone !== undefined || isReaderTime;
+}
+
+/** "5 pm ET (3 pm Calgary)" and "3pm (9am your time)" are one time. The one with a zone stays. */
+function removeConversions(text: string, terms: ClockTerm[]): ClockTerm[] {
+  const removedTerms = new Set<ClockTerm>();
+  terms.forEach((term, index) => {
+    const previous = terms[index - 1];
+    if (!previous) return;
+    const gap = text.slice(previous.end, term.start);
+    if (
+      /^[ ,/·=-]+$/.test(gap) &&
+      hasZone(previous) &&
+      hasZone(term) &&
+      previous.timeZone !== term.timeZone
+    ) {
+      removedTerms.add(term);
+    } else if (/^[^.?!(]{0,24}\($/.test(gap)) {
+      const end = `${text})`.indexOf(')', term.start);
+      const converted = terms.filter(({ start }) => start >= term.start && start < end);
+      const originals = terms.slice(Math.max(0, index - converted.length), index);
+      if (hasZone(previous)) converted.forEach((each) => removedTerms.add(each));
+      else if (converted.some(hasZone)) originals.forEach((each) => removedTerms.add(each));
+    }
+  });
+  return terms.filter((term) => !removedTerms.has(term));
+}
+
+function listClockTerms({ text, mentions }: Utterance): ClockTerm[] {
+  const zones = filterMentions(mentions, 'zone');
+  const terms: ClockTerm[] = [];
+  for (const { start, end, time } of filterMentions(mentions, 'time')) {
+    // "To prepare for the 10:00" names another meeting.
+    if (/\b(?:for|of|before|after) (?:the|our|your) $/i.test(text.slice(0, start))) continue;
+    const zone = zones.find((other) => other.start >= end && other.start <= end + 2);
+    const readerSuffix = /^ \(?(?:your|ur) time\)?/i.exec(text.slice(end))?.[0] ?? '';
+    const ending = {
+      end: zone?.end ?? end + readerSuffix.length,
+      isReaderTime: readerSuffix !== '',
+      ...(zone && { timeZone: zone.timeZone }),
+    };
+    const previous = terms.at(-1);
+    const isOtherZone = previous?.timeZone && zone && zone.timeZone !== previous.timeZone;
+    if (
+      previous &&
+      !previous.endTime &&
+      !isOtherZone &&
+      isRangeGap(text, previous, { start, end })
+    ) {
+      Object.assign(previous, ending, { endTime: time });
+    } else terms.push({ kind: 'clock', start, time, ...ending });
+  }
+  return removeConversions(text, terms).map((term) => addBound(text, term));
+}
+
+function listPartTerms(text: string): PartTerm[] {
+  return [...text.matchAll(PART_PATTERN)].flatMap((match): PartTerm[] => {
+    const part = PARTS.find(([words]) => regex`^${words}$`.test(match[1] ?? ''));
+    if (!part) return [];
+    const [, dayPart, hours, isActivity = false] = part;
+    const isToday = !isActivity && /^(?:this|tonight)/i.test(match[0]);
+    return [{ kind: 'part', ...getMatchSpan(match), dayPart, hours, isActivity, isToday }];
+  });
+}
+
+/** The days, clock times and parts of the day in a message, in order, with ranges joined. */
+export function listTerms(utterance: Utterance, today: LocalDate): Term[] {
+  const terms = [...listDayTerms(utterance, today), ...listClockTerms(utterance)];
+  return [...terms, ...listPartTerms(maskSpans(utterance.text, terms))].sort(
+    (first, second) => first.start - second.start,
+  );
+}
