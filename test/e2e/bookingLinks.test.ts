@@ -16,6 +16,7 @@ import { getPaywall, purchasePro } from './support/purchases.ts';
 
 const BOOKED_START = '2027-05-12T09:00:00.000Z';
 
+const setOwnerName = (account) => account.updateUser({ name: 'Alex Morgan' });
 const getGroup = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
 const getSwitch = (page: Page, name: string) => page.getByRole('switch', { name, exact: true });
 const fillTitle = (page: Page, title: string) =>
@@ -30,6 +31,8 @@ test('a link with two ranges a day is created, copied and shared', async ({
   const account = await openApp({ tier: 'pro', path: '/share' });
   await getButton(page, 'Booking links').click();
   await getButton(page, 'Create a link').click();
+  await page.getByRole('textbox', { name: 'Your name' }).fill('Alex Morgan');
+  await getButton(page, 'Continue').click();
   await expect(getButton(page, 'Minimum notice, 2 hours')).toBeVisible();
   await expect(getGroup(page, 'Next bookable times')).toContainText('Today11:00');
 
@@ -58,10 +61,11 @@ test('a link with two ranges a day is created, copied and shared', async ({
   const [link] = await account.listRecords('bookingLink');
   expect(link).toMatchObject({ windowDays: 7, minNoticeMin: 120, bufferMin: 10, active: true });
   expect(link.hours).toEqual({ mon: ranges, tue: ranges, wed: ranges });
+  expect(await account.listRecords('user')).toMatchObject([{ name: 'Alex Morgan' }]);
 });
 
 test('a link without a title or hours is not saved', async ({ page, openApp }) => {
-  const account = await openApp({ tier: 'pro', path: '/booking-link' });
+  const account = await openApp({ tier: 'pro', path: '/booking-link', seed: setOwnerName });
   for (const name of ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday']) {
     await getSwitch(page, name).click();
   }
@@ -187,7 +191,7 @@ test('a past booking whose event was deleted is not a button', async ({ page, op
 });
 
 test('a link created offline can be copied only after it syncs', async ({ page, openApp }) => {
-  await openApp({ tier: 'pro', path: '/booking-links' });
+  await openApp({ tier: 'pro', path: '/booking-links', seed: setOwnerName });
   await setOffline(page, true);
   await expect(page.getByText('You’re offline. Your links still work')).toBeVisible();
   await getButton(page, 'New link').click();
@@ -200,7 +204,7 @@ test('a link created offline can be copied only after it syncs', async ({ page, 
 });
 
 test('a free user reaches the editor through the paywall', async ({ page, openApp }) => {
-  await openApp({ path: '/booking-links' });
+  await openApp({ path: '/booking-links', seed: setOwnerName });
   await getButton(page, 'Get links with Pro').click();
   await purchasePro(page);
 

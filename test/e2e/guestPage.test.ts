@@ -168,3 +168,23 @@ test('a link that is switched off while a guest types says "Not accepting bookin
   await expect(page.getByRole('heading', { name: 'Not accepting bookings' })).toBeVisible();
   expect(await owner.listRecords('event')).toEqual([]);
 });
+
+test('a guest is asked again when the link was shortened while the form was open', async ({
+  page,
+  api,
+}) => {
+  const { owner, link, url } = await createOwnerWithLink(api);
+  await page.goto(url);
+  await expect(page.getByText('Pick a time with Alex Morgan')).toBeVisible();
+  await pickGuestSlot(page, 'Wednesday 12 May', '10:00');
+  await fillGuestForm(page, 'Jo Müller', 'info@müller.example');
+  await owner.submitEdit('updateBookingLink', { durationMin: 15 }, link.id);
+  await getConfirmButton(page).click();
+
+  await expect(page.getByText('The length of this meeting has changed.')).toBeVisible();
+  await expect(page.getByText('10:00–10:15')).toBeVisible();
+  await expect(page.getByText('30 min')).toBeHidden();
+  expect(await owner.listRecords('booking')).toEqual([]);
+  await getConfirmButton(page).click();
+  await expect(page.getByRole('heading', CONFIRMATION)).toBeVisible();
+});

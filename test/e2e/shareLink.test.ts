@@ -14,7 +14,11 @@ import { getOfferCard } from './support/offers.ts';
 import { purchasePro } from './support/purchases.ts';
 import { selectDays } from './support/sharePicker.ts';
 
-const SHARE_OPTIONS = { seed: seedBusyWeek, path: '/share', tier: 'pro' } as const;
+const SHARE_OPTIONS = {
+  seed: (account) => Promise.all([seedBusyWeek(account), account.updateUser({ name: 'Alex' })]),
+  path: '/share',
+  tier: 'pro',
+} as const;
 const PICKED_STARTS = [
   '2027-05-12T09:00:00.000Z',
   '2027-05-13T14:00:00.000Z',

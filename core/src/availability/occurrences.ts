@@ -34,8 +34,13 @@ function isInRange({ start, end }: Interval, range: Interval): boolean {
   return start < range.end && (end > range.start || start === range.start);
 }
 
-function isEventBusy(records: RecordSet, event: CalendarEvent): boolean {
-  return event.busy && (records.calendar.get(event.calendarId)?.affectsAvailability ?? true);
+function isEventBusy(records: RecordSet, event: CalendarEvent, range: Interval): boolean {
+  if (!event.busy) return false;
+  if (records.calendar.get(event.calendarId)?.affectsAvailability ?? true) return true;
+  // A guest expects the owner to come, whichever calendar holds the event.
+  return selectNearRange(records.booking, range).some(
+    ({ eventId, status }) => eventId === event.id && status === 'confirmed',
+  );
 }
 
 /** The events and accepted blocks in `range`, unsorted. A block takes its event's times. */
@@ -60,7 +65,7 @@ export function listOccurrences(records: RecordSet, range: Interval): Occurrence
     const { start, end } = getEventInterval(event, timeZone);
     const block = blocksByEventId.get(event.id) ?? null;
     const isAway = event.allDay && awayAnswers[event.id] === true;
-    const busy = block?.status === 'approved' || isAway || isEventBusy(records, event);
+    const busy = block?.status === 'approved' || isAway || isEventBusy(records, event, range);
     occurrences.push({ start, end, id: event.id, busy, event, block });
   }
 

@@ -2,6 +2,8 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import {
+  buildBooking,
+  buildCalendar,
   buildEvent,
   buildInstantRange,
   buildInterval,
@@ -35,6 +37,20 @@ describe('getSlotStatus', () => {
     const { status, conflicts } = getSlotStatus(records, buildInterval(hours), buildTime('09:00'));
     expect([status, conflicts.map(({ title }) => title)]).toEqual([expectedStatus, expectedTitles]);
   });
+});
+
+it('counts a guest’s booking as taken on a calendar that does not count as busy', () => {
+  const calendar = buildCalendar({ affectsAvailability: false });
+  const times = buildInstantRange('11:00-11:30');
+  const event = buildEvent({ calendarId: calendar.id, ...times });
+  const getStatus = (booking) =>
+    getSlotStatus(
+      buildRecords({ calendar: [calendar], event: [event], booking }),
+      buildInterval('11:00-11:30'),
+      buildTime('09:00'),
+    ).status;
+  expect(getStatus([])).toBe('free');
+  expect(getStatus([buildBooking({ eventId: event.id, ...times })])).toBe('taken');
 });
 
 describe('listOfferOptions', () => {

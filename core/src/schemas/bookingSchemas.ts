@@ -14,7 +14,7 @@ import {
   titleSchema,
 } from './primitives.ts';
 import { slotShape } from './slotSchemas.ts';
-import { timeRangeSchema } from './timeSchemas.ts';
+import { instantSchema, timeRangeSchema } from './timeSchemas.ts';
 
 const dayHoursSchema = array(timeRangeSchema)
   .typeError('This must be a list.')
@@ -58,6 +58,8 @@ export const bookingLinkUpdateSchema = createObjectSchema(linkShape).partial();
 /** What a guest submits. `timeZone` and `clockFormat` only format the guest's e-mails. */
 export const bookingRequestSchema = createObjectSchema({
   start: slotShape.start,
+  /** The end that the guest saw. A slot whose length has changed since is refused. */
+  end: instantSchema,
   guestName: createTextSchema(INPUT_LIMITS.personNameLength)
     .transform((value: unknown) => (typeof value === 'string' ? value.replace(/\s+/g, ' ') : value))
     .required('Enter your name.'),

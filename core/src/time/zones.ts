@@ -101,3 +101,16 @@ export function getDateRangeInterval(
 export function getDayInterval(date: LocalDate, timeZone: string): Interval {
   return getDateRangeInterval(date, 1, timeZone);
 }
+
+/** The dates that `interval` covers, if it starts and ends with a day in `timeZone`. */
+export function findWholeDates(
+  { start, end }: Interval,
+  timeZone: string,
+): { firstDate: LocalDate; lastDate: LocalDate } | undefined {
+  const [firstDate, lastDate] = [toLocalDate(start, timeZone), toLocalDate(end - 1, timeZone)];
+  const isWhole =
+    end > start &&
+    getDayInterval(firstDate, timeZone).start === start &&
+    getDayInterval(lastDate, timeZone).end === end;
+  return isWhole ? { firstDate, lastDate } : undefined;
+}

@@ -74,12 +74,17 @@ async function loadSlots(): Promise<void> {
 async function submitBooking(details: GuestDetails): Promise<ApiFailure | undefined> {
   const result = await api.createBooking({
     start: pickedSlot?.start ?? '',
+    end: pickedSlot?.end,
     ...details,
     ...getFormat(),
   });
   if ('confirmationPath' in result) return void location.replace(result.confirmationPath);
   if (isLinkUnavailable(result.error)) return void location.reload();
-  if (result.error.code === 'slot_taken') {
+  if (result.error.field === 'end') {
+    // The same start is still free, so the form returns with its new end.
+    getElement('duration').hidden = true;
+    await loadSlots();
+  } else if (result.error.code === 'slot_taken') {
     history.replaceState(null, '');
     slotTakenBanner.hidden = false;
     slotTakenBanner.focus();

@@ -19,6 +19,9 @@ const FIELD_ERRORS: Record<string, string> = {
   guestEmail: 'Enter a valid e-mail address, like name@example.com.',
 };
 
+const LENGTH_CHANGED_TEXT =
+  'The length of this meeting has changed. Check the new time above, and confirm if it still suits you.';
+
 function setFieldValidity(input: HTMLInputElement, isValid: boolean): void {
   input.setAttribute('aria-invalid', String(!isValid));
   getElement(`${input.id}-error`).textContent = isValid ? '' : (FIELD_ERRORS[input.id] ?? '');
@@ -56,6 +59,7 @@ export function mountGuestForm(onSubmit: SubmitHandler): GuestForm {
     setSubmitting(false);
     const rejectedInputs = inputs.filter(({ id }) => id === failure.field);
     if (rejectedInputs.length > 0) showInvalidInputs(rejectedInputs);
+    else if (failure.field === 'end') formError.textContent = LENGTH_CHANGED_TEXT;
     else if (failure.code !== 'slot_taken') formError.textContent = getFailureText(failure);
   }
 

@@ -51,6 +51,9 @@ export function insertBooking(
   );
   // One code for every cause, so that a refusal does not reveal when the owner has events.
   if (!slot) throw new DomainError('slot_taken', 'start: the slot is not available.', 'start');
+  if (request.end && Date.parse(request.end) !== slot.end) {
+    throw new DomainError('slot_taken', 'end: the length of the slot has changed.', 'end');
+  }
 
   const { guestName, guestEmail, timeZone = '' } = request;
   const owner = getUser(records);

@@ -1,6 +1,14 @@
 import { formatCount } from '@daylark/core';
 
 export const BOOKING_LINKS_TEXT = {
+  ownerName: {
+    title: 'Who are guests meeting?',
+    field: 'Your name',
+    hint: 'Guests see it on your link’s page and in their invitation.',
+    save: 'Continue',
+    missing: 'Your links don’t say who you are.',
+    add: 'Add your name',
+  },
   title: 'Booking links',
   shortTitle: 'Links',
   create: 'New link',

@@ -5,16 +5,21 @@ import { useAppSelector } from '@Hooks/useAppSelector';
 import { useIsOnline } from '@Hooks/useIsOnline';
 import { useOpenPaywall } from '@Hooks/useOpenPaywall';
 import { useRecordTable } from '@Hooks/useRecordTable';
+import { useUser } from '@Hooks/useUser';
 import { selectIsPro } from '@Store/selectors';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-/** The offline, failed-edit and expired-Pro banners. `style` applies to each. */
+import { OwnerNameSheet } from './OwnerNameSheet';
+
+/** The offline, failed-edit, missing-name and expired-Pro banners. `style` applies to each. */
 export function LinkNotices({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
   const isOnline = useIsOnline();
   const isPro = useAppSelector(selectIsPro);
   const hasLinks = useRecordTable('bookingLink').size > 0;
   const openPaywall = useOpenPaywall();
+  const { name } = useUser();
+  const [isAskingName, setIsAskingName] = useState(false);
 
   return (
     <>
@@ -23,6 +28,17 @@ export function LinkNotices({ style }: { style?: StyleProp<ViewStyle> }): ReactE
       ) : (
         <Banner tone="warning" icon="cloud-off-outline" text={TEXT.offline} style={style} />
       )}
+      {hasLinks && isPro && !name && (
+        <Banner
+          tone="warning"
+          icon="account-question-outline"
+          text={TEXT.ownerName.missing}
+          actionLabel={TEXT.ownerName.add}
+          onAction={() => setIsAskingName(true)}
+          style={style}
+        />
+      )}
+      <OwnerNameSheet visible={isAskingName && !name} onClose={() => setIsAskingName(false)} />
       {hasLinks && !isPro && (
         <Banner
           tone="warning"

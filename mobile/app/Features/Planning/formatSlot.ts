@@ -1,5 +1,8 @@
+import { SCHEDULE_TEXT } from '@Constants/Text/schedule';
 import {
   type DateFormatOptions,
+  findWholeDates,
+  formatDateRange,
   formatRelativeDate,
   formatTimeRange,
   type Interval,
@@ -17,7 +20,12 @@ export function formatSlotDate(
   return formatRelativeDate(toLocalDate(slot.start, options.timeZone), today, options);
 }
 
-/** `Tomorrow, 09:00–10:00`. */
+/** `Tomorrow, 09:00–10:00` or `Tomorrow, All day`. */
 export function formatSlot(slot: Interval, today: LocalDate, options: TimeFormatOptions): string {
-  return `${formatSlotDate(slot, today, options)}, ${formatTimeRange(slot, options)}`;
+  const dates = findWholeDates(slot, options.timeZone);
+  const day =
+    dates && dates.lastDate > dates.firstDate
+      ? formatDateRange(dates, options)
+      : formatSlotDate(slot, today, options);
+  return `${day}, ${dates ? SCHEDULE_TEXT.allDay : formatTimeRange(slot, options)}`;
 }

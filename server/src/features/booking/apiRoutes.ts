@@ -1,3 +1,5 @@
+import { domainToASCII } from 'node:url';
+
 import {
   assertLinkAccepting,
   bookingRequestSchema,
@@ -30,6 +32,16 @@ import {
 } from './linkRecords.ts';
 import { assertBookingNotSuspended } from './staleCalendars.ts';
 
+/** Converts an internationalized domain to the ASCII form that mail uses, as Chromium's forms do. */
+function encodeGuestDomain(body: unknown): unknown {
+  const { guestEmail }: { guestEmail?: unknown } = Object(body) as object;
+  if (typeof guestEmail !== 'string') return body;
+  const address = guestEmail
+    .trim()
+    .replace(/(?<=@)[\p{L}\p{M}\d.-]+$/u, (domain) => domainToASCII(domain));
+  return { ...(body as object), guestEmail: address };
+}
+
 async function getRefreshedLink(dependencies: Dependencies, slug: string): Promise<PublicLink> {
   const publicLink = await findLinkBySlug(dependencies, slug);
   if (!publicLink) throw new DomainError('not_found', 'slug: no bookingLink has this slug.');
@@ -57,7 +69,7 @@ export function createGuestApiRouter(dependencies: Dependencies): Router {
   });
 
   router.post('/v1/public/links/:slug/bookings', async (request, response) => {
-    const bookingRequest = parseInput(bookingRequestSchema, request.body);
+    const bookingRequest = parseInput(bookingRequestSchema, encodeGuestDomain(request.body));
     const { guestName, guestEmail } = bookingRequest;
     await limitRequestsByNetwork(getNetworkKey(request));
     await limitRequestsByMailbox(getMailboxKey(guestEmail));

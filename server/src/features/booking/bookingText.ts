@@ -1,10 +1,12 @@
 import {
   type Booking,
   DAY_MS,
+  findWholeDates,
   formatLongDate,
   formatTime,
   formatTimeRange,
   formatUtcOffset,
+  type LocalDate,
   type TimeFormatOptions,
   toInterval,
   toLocalDate,
@@ -42,13 +44,21 @@ export function getGuestTimeFormat(booking: Booking): TimeFormatOptions {
   return { timeZone: booking.guestTimeZone, clockFormat: booking.guestClockFormat };
 }
 
-function formatTimeLines(booking: Booking, format: TimeFormatOptions): string[] {
+function formatFullDate(date: LocalDate): string {
+  return `${formatLongDate(date)} ${date.slice(0, 4)}`;
+}
+
+function formatTimeLines({ booking, owner }: GuestBooking, format: TimeFormatOptions): string[] {
+  const dates = findWholeDates(toInterval(booking), owner.timeZone);
+  if (dates) {
+    return [
+      [...new Set([dates.firstDate, dates.lastDate])].map(formatFullDate).join(' to '),
+      'All day',
+    ];
+  }
   const { timeZone } = format;
   const { start, end } = toInterval(booking);
-  const formatDay = (time: number): string => {
-    const date = toLocalDate(time, timeZone);
-    return `${formatLongDate(date)} ${date.slice(0, 4)}`;
-  };
+  const formatDay = (time: number): string => formatFullDate(toLocalDate(time, timeZone));
   const times =
     end - start < DAY_MS
       ? formatTimeRange({ start, end }, format)
@@ -62,7 +72,7 @@ function formatTimeLines(booking: Booking, format: TimeFormatOptions): string[] 
 export function listGuestDetails({ booking, owner }: GuestBooking): NoticeDetail[] {
   return [
     { label: 'What', lines: [toSingleLine(booking.title)] },
-    { label: 'When', lines: formatTimeLines(booking, getGuestTimeFormat(booking)) },
+    { label: 'When', lines: formatTimeLines({ booking, owner }, getGuestTimeFormat(booking)) },
     { label: 'With', lines: [getOwnerName(owner)] },
   ];
 }
@@ -70,7 +80,7 @@ export function listGuestDetails({ booking, owner }: GuestBooking): NoticeDetail
 export function listOwnerDetails({ booking, owner }: GuestBooking): NoticeDetail[] {
   return [
     { label: 'What', lines: [toSingleLine(booking.title)] },
-    { label: 'When', lines: formatTimeLines(booking, owner) },
+    { label: 'When', lines: formatTimeLines({ booking, owner }, owner) },
     { label: 'With', lines: [toSingleLine(booking.guestName), booking.guestEmail] },
   ];
 }

@@ -1,3 +1,4 @@
+import { addDays, findWholeDates, toInterval } from '@daylark/core';
 import {
   ICalAttendeeStatus,
   ICalCalendar,
@@ -30,6 +31,7 @@ export function createCalendarFile(
 ): string {
   const { booking, owner } = guestBooking;
   const ownerAddress = getOwnerAddress(owner);
+  const dates = findWholeDates(toInterval(booking), owner.timeZone);
   const calendar = new ICalCalendar({
     prodId: { company: 'Daylark', product: 'Daylark' },
     method: ICalCalendarMethod[method],
@@ -38,8 +40,9 @@ export function createCalendarFile(
     id: booking.id,
     sequence: booking.sequence,
     stamp: new Date(now),
-    start: new Date(booking.start),
-    end: new Date(booking.end),
+    allDay: dates !== undefined,
+    start: new Date(dates?.firstDate ?? booking.start),
+    end: new Date(dates ? addDays(dates.lastDate, 1) : booking.end),
     summary: getGuestEventTitle(guestBooking),
     description: `View or cancel this booking: ${publicUrl}${getGuestPath(booking)}`,
     organizer: {

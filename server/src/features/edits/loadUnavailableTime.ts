@@ -15,6 +15,7 @@ export async function loadUnavailableTime(
     loader.loadRecords('calendar'),
     loader.loadRange('event', bufferedRange),
     loader.loadRange('block', bufferedRange),
+    loader.loadRange('booking', bufferedRange),
     loader.loadRecords(
       'slotOffer',
       and(eq(slotOffers.status, 'open'), gt(slotOffers.holdUntil, toInstant(loader.tx.now))),

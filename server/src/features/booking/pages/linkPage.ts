@@ -103,7 +103,7 @@ export function renderLinkPage(
           <div>
             <p>${invitation}</p>
             <h1 class="${link.title.length > LONG_TITLE_LENGTH && 'long'}">${link.title}</h1>
-            <p class="duration">${renderIcon('clock')} ${duration}</p>
+            <p id="duration" class="duration">${renderIcon('clock')} ${duration}</p>
           </div>
         </div>
         ${TIME_SETTINGS}

@@ -151,3 +151,22 @@ test('disconnecting the account keeps the booking and moves the link to the buil
   await link.bookSlot().expect(409);
   await link.bookSlot('2027-05-12T14:00Z').expect(201);
 });
+
+test('a booked event that becomes all day is all day for the guest, in any zone', async () => {
+  const owner = await createOwner({ timeZone: 'Europe/London' });
+  const link = await createLink(owner);
+  const { confirmationPath } = (await link.bookSlot(START, { timeZone: 'Asia/Tokyo' }).expect(201))
+    .body;
+  const { events } = await listBookingRecords(owner);
+  await owner.client
+    .patch(`/v1/events/${events[0].id}`)
+    .send({ allDay: true, start: '2027-05-12', end: '2027-05-13' })
+    .expect(200);
+
+  expect((await server.client.get(confirmationPath)).text).toMatch(
+    /Wednesday 12 May 2027[^]*All day/,
+  );
+  expect((await server.client.get(`${confirmationPath}/invite.ics`)).text).toContain(
+    'DTSTART;VALUE=DATE:20270512\r\nDTEND;VALUE=DATE:20270513',
+  );
+});

@@ -127,3 +127,9 @@ test(
     expect(await listBookingRecords(owner)).toMatchObject({ bookings: [{}], events: [{}] });
   },
 );
+
+test('an address with an internationalized domain is accepted in its ASCII form', async () => {
+  const link = await createLink(await createOwner());
+  const { body } = await link.bookSlot(START, { guestEmail: 'Info@Müller.example' }).expect(201);
+  expect(body.guestEmail).toBe('info@xn--mller-kva.example');
+});
