@@ -70,7 +70,7 @@ export function renderApp(records?: RecordSet) {
       openSettings: jest.fn(),
     },
     share: { shareText: jest.fn(async () => 'shared' as const) },
-    clipboard: { copyText: jest.fn(async () => undefined) },
+    clipboard: { copyText: jest.fn(async () => undefined), readText: jest.fn(async () => '') },
   };
   render(<App services={services} />);
 

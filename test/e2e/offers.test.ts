@@ -32,7 +32,7 @@ test.describe('holds', () => {
     await expect(getHoldSwitch(page)).toContainText('Held until Thu 13 May, 09:00');
 
     await pickSlot(page, 'Tomorrow, 10:00–10:30');
-    await expect(page.getByText('Still free, checked just now')).toBeVisible();
+    await expect(page.getByText('Free in all your calendars, checked just now')).toBeVisible();
     await page.getByRole('textbox', { name: 'Event title' }).fill('Coffee with Sam');
     await clickButton(page, 'Add to calendar');
     await expect(
@@ -129,7 +129,7 @@ test.describe('They picked this', () => {
       .toContainEqual(['Meeting with Sam', '2027-05-12T09:45:00.000Z', '2027-05-12T10:15:00.000Z']);
   });
 
-  test('the fresh check refuses a slot that was taken since the last sync', async ({
+  test('a slot that was taken since the last sync is booked only on request', async ({
     page,
     openApp,
   }) => {
@@ -138,9 +138,10 @@ test.describe('They picked this', () => {
     let resumePulls;
     const pullsResumed = new Promise((resolve) => (resumePulls = resolve));
     await page.route('**/v1/changes*', (route) => pullsResumed.then(() => route.continue()));
-    await createConflict(account);
     await pickSlot(page, 'Tomorrow, 10:00–10:30');
-    await expect(page.getByText('Checking your calendar…')).toBeVisible();
+    await createConflict(account);
+    await clickButton(page, 'Add to calendar');
+    await expect(page.getByText('Checking your calendars…')).toBeVisible();
     resumePulls();
 
     await expect(page.getByRole('alert')).toContainText('This time now clashes with Dentist.');
@@ -149,7 +150,11 @@ test.describe('They picked this', () => {
     await expect(page.getByRole('group', { name: 'Tomorrow, 10:00–10:30' })).toContainText(
       'Taken by Dentist',
     );
-    await expect(getButtonContaining(page, 'They picked this')).toHaveCount(2);
+    expect(await account.listRecords('event')).toHaveLength(1);
+
+    await pickSlot(page, 'Tomorrow, 10:00–10:30');
+    await clickButton(page, 'Book anyway');
+    await expect.poll(() => account.listRecords('event')).toHaveLength(2);
   });
 
   test('a stale offline acceptance is reported and books nothing', async ({ page, openApp }) => {

@@ -70,7 +70,8 @@ export function findSlotCaveat(
   const workDay = getWorkDay(getWorkDate(slot.start, user), user);
   const isInHours = containsInterval(getWorkPeriodOnDate(workDay), slot);
   if (!isInHours && overlapsNight({ ...slot, end: slot.start }, user.timeZone)) return 'night';
-  if (listHolds(records, { range: slot, now }).some((hold) => hold.offer.id !== offer?.id)) return 'held';
+  if (listHolds(records, { range: slot, now }).some((hold) => hold.offer.id !== offer?.id))
+    return 'held';
   if (listAwayQuestions(records, slot).length > 0) return 'away';
   if (!workDay.isWorkDay) return 'dayOff';
   return isInHours ? null : 'outsideHours';
@@ -101,18 +102,25 @@ export function listShareSlots(
 /** The query options that search all hours in which people meet, on every day. */
 export const SOCIAL_HOURS = { windows: [...DAY_WINDOWS], includesWeekends: true };
 
-function listWindowSlots(records: RecordSet, windows: Interval[], search: AnswerSearch): Interval[] {
+function listWindowSlots(
+  records: RecordSet,
+  windows: Interval[],
+  search: AnswerSearch,
+): Interval[] {
   const [first] = windows;
   if (!first) return [];
   const { timeZone } = getUser(records);
   const range = getBoundingInterval(windows);
   const rankSlots = (slots: ShareSlot[]): Interval[] =>
     slots
-      .filter((slot) => isPreselectable(slot) && windows.some((window) => containsInterval(window, slot)))
+      .filter(
+        (slot) => isPreselectable(slot) && windows.some((window) => containsInterval(window, slot)),
+      )
       .sort((left, right) => left.cost - right.cost);
   const namesHours = getDurationMin(first) <= MAX_HOURS_WINDOW_MIN;
   const isEvening =
-    toWallTime(first.start, search.recipientTimeZone ?? timeZone) >= DAY_WINDOW_RANGES.evening.start;
+    toWallTime(first.start, search.recipientTimeZone ?? timeZone) >=
+    DAY_WINDOW_RANGES.evening.start;
 
   const workSlots = isEvening ? [] : rankSlots(listShareSlots(records, range, search));
   if (workSlots.length > 0 || !(namesHours || isEvening)) return workSlots;
@@ -131,7 +139,8 @@ function selectDisjointSlots(slots: Interval[]): Interval[] {
   const selected: Interval[] = [];
   for (const { start, end } of slots) {
     if (selected.length === MAX_WINDOW_SLOT_COUNT) break;
-    if (!selected.some((other) => intervalsOverlap(other, { start, end }))) selected.push({ start, end });
+    if (!selected.some((other) => intervalsOverlap(other, { start, end })))
+      selected.push({ start, end });
   }
   return selected;
 }
@@ -143,14 +152,21 @@ function checkSlot(records: RecordSet, slot: Interval, now: number): AnswerOptio
 }
 
 /** In a reply to an offer, a window that holds offered slots means those slots. */
-export function getAnswerOption(records: RecordSet, time: TimeWindow, search: AnswerSearch): AnswerOption {
+export function getAnswerOption(
+  records: RecordSet,
+  time: TimeWindow,
+  search: AnswerSearch,
+): AnswerOption {
   const { now, durationMin, offer } = search;
   const { start } = time;
   const slotEnd = start + durationMin * MINUTE_MS;
-  if (time.end === null || time.end <= slotEnd) return checkSlot(records, { start, end: time.end ?? slotEnd }, now);
+  if (time.end === null || time.end <= slotEnd)
+    return checkSlot(records, { start, end: time.end ?? slotEnd }, now);
 
   const interval = { start, end: time.end };
-  const offeredSlots = (offer ? listOfferSlots(offer) : []).filter((slot) => containsInterval(interval, slot));
+  const offeredSlots = (offer ? listOfferSlots(offer) : []).filter((slot) =>
+    containsInterval(interval, slot),
+  );
   const [onlySlot, otherSlot] = offeredSlots;
   if (onlySlot && !otherSlot) return checkSlot(records, onlySlot, now);
   const slots = selectDisjointSlots(
@@ -158,7 +174,8 @@ export function getAnswerOption(records: RecordSet, time: TimeWindow, search: An
       ? offeredSlots.filter((slot) => getSlotStatus(records, slot, now).status === 'free')
       : listWindowSlots(records, time.mealIntervals ?? [interval], search),
   );
-  const status = slots.length > 0 ? 'free' : interval.end - durationMin * MINUTE_MS < now ? 'past' : 'taken';
+  const status =
+    slots.length > 0 ? 'free' : interval.end - durationMin * MINUTE_MS < now ? 'past' : 'taken';
   return { status, conflicts: [], interval, isWindow: true, slots };
 }
 

@@ -1,2 +1,3 @@
 export * from './answerOptions.ts';
 export * from './nearestSlots.ts';
+export * from './offerReplies.ts';

@@ -13,7 +13,7 @@ const SLOT_COUNT = 3;
 const DAYS_BEFORE_MS = 2 * DAY_MS;
 const DAYS_AFTER_MS = 14 * DAY_MS;
 /** Moving by a day counts as much as moving the time of day by this much. */
-const DAY_DISTANCE_MS = 2 * HOUR_MS;
+const DAY_DISTANCE_MS = HOUR_MS;
 /** Converts Share's cost, whose unit is a day of delay, so that it only separates similar slots. */
 const COST_DISTANCE_MS = HOUR_MS / 6;
 
@@ -42,7 +42,8 @@ export function listNearestSlots(
     return caveat === 'dayOff' || (caveat === 'outsideHours' && target.end - target.start < DAY_MS);
   });
   const getRank = (slot: ShareSlot): number =>
-    Math.min(...targets.map((target) => getDistanceMs(slot, target))) + slot.cost * COST_DISTANCE_MS;
+    Math.min(...targets.map((target) => getDistanceMs(slot, target))) +
+    slot.cost * COST_DISTANCE_MS;
   const rankedSlots = listShareSlots(records, range, search, isSocial ? SOCIAL_HOURS : {})
     .filter(isPreselectable)
     .map((slot) => ({ slot, rank: getRank(slot) }))

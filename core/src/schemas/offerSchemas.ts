@@ -8,6 +8,7 @@ import {
   createObjectSchema,
   createOptionalTextSchema,
   createTextSchema,
+  idSchema,
   requiredIdSchema,
 } from './primitives.ts';
 import { createSlotListSchema, slotShape, validateSlotTimes } from './slotSchemas.ts';
@@ -65,5 +66,9 @@ export const offerAcceptanceSchema = createObjectSchema({
   start: slotShape.start,
   end: instantSchema,
   title: createOptionalTextSchema(INPUT_LIMITS.titleLength),
+  calendarId: idSchema,
+  location: createOptionalTextSchema(INPUT_LIMITS.locationLength),
+  /** Books the slot although an event overlaps it. */
+  allowsOverlap: booleanSchema,
   acceptedAt: instantSchema,
 }).test(validateSlotTimes);

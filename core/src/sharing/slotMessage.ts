@@ -83,6 +83,18 @@ function omitZeroMinutes(text: string, { clockFormat }: TimeFormatOptions): stri
   return clockFormat === '12h' ? text.replace(/:00/g, '') : text;
 }
 
+/** `9 AM`, or `Thu 9 AM` on another date than the sender's. Null when their clocks agree. */
+export function formatRecipientTime(time: number, options: SlotLineOptions): string | null {
+  const format = getRecipientFormat(options);
+  if (formatUtcOffset(time, format.timeZone) === formatUtcOffset(time, options.timeZone))
+    return null;
+  const date = toLocalDate(time, format.timeZone);
+  const text = omitZeroMinutes(formatTime(time, format), format);
+  return date === toLocalDate(time, options.timeZone)
+    ? text
+    : `${formatWeekday(getWeekday(date))} ${text}`;
+}
+
 /**
  * `Tue 4 May, 10:00–10:30 (GMT+1)`, with the date and offset of the slot's start. A
  * `recipientTimeZone` whose clock differs appends ` · 18:00–18:30 your time (GMT+9)`, with the

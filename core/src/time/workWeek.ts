@@ -85,6 +85,11 @@ function getMinutesBetween(start: WallTime, end: WallTime): number {
 }
 
 /** The length of `range` on a day without a DST transition. */
+/** When the user's next work day after the current one starts. Epoch milliseconds. */
+export function getNextWorkStart(now: number, user: WorkSettings): number {
+  return getWorkPeriodOnDate(getWorkDay(getNextWorkDate(getWorkDate(now, user), user), user)).start;
+}
+
 export function getRangeMin({ start, end }: TimeRange): number {
   return getMinutesBetween(start, end) || DAY_MIN;
 }

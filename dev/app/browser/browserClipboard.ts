@@ -13,6 +13,7 @@ export const copiedText = createStoredObservable<string | null>(
 
 /** Writes to the computer's clipboard, and keeps the text for the dev panel. */
 export const browserClipboard: Clipboard = {
+  ...clipboard,
   async copyText(text) {
     await clipboard.copyText(text);
     copiedText.setValue(text);

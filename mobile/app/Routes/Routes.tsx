@@ -4,6 +4,7 @@ import { useNavigationTheme } from '@Hooks/useNavigationTheme';
 import { useServices } from '@Hooks/useServices';
 import { NavigationContainer, useLinkTo } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AnswerScreen } from '@Screens/Answer/AnswerScreen';
 import { AreaScreen } from '@Screens/Area/AreaScreen';
 import { BoardScreen } from '@Screens/Board/BoardScreen';
 import { BookingLinkEditorScreen } from '@Screens/BookingLinkEditor/BookingLinkEditorScreen';
@@ -80,6 +81,7 @@ function RootStack({ phase }: { phase: AppPhase }): ReactElement {
             <Stack.Screen name="GoalEditor" component={GoalEditorScreen} />
             <Stack.Screen name="Offers" component={OffersScreen} />
             <Stack.Screen name="Offer" component={OfferScreen} />
+            <Stack.Screen name="Answer" component={AnswerScreen} />
             <Stack.Screen name="OfferSent" component={OfferSentScreen} />
             <Stack.Screen name="CalendarAccounts" component={CalendarAccountsScreen} />
             <Stack.Screen name="Area" component={AreaScreen} />

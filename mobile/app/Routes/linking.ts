@@ -39,6 +39,7 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
       GoalEditor: { path: 'goal', ...EDITOR_PARAMS },
       Offers: 'offers',
       Offer: 'offer',
+      Answer: 'answer',
       OfferSent: 'offer-sent',
       CalendarAccounts: { path: 'calendars', alias: ['calendar-connected'] },
       Area: 'area',

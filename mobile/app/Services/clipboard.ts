@@ -1,7 +1,8 @@
 import type { Clipboard } from '@Types/services';
-import { setStringAsync } from 'expo-clipboard';
+import { getStringAsync, setStringAsync } from 'expo-clipboard';
 
 export const clipboard: Clipboard = {
+  readText: () => getStringAsync(),
   async copyText(text) {
     if (!(await setStringAsync(text))) throw new Error('setStringAsync returned false.');
   },

@@ -29,6 +29,8 @@ export type RootStackParamList = {
   GoalEditor: { goalId?: string; initialFields?: Partial<Goal> } | undefined;
   Offers: undefined;
   Offer: { offerId: string };
+  /** `offerId` is the offer that the message answers. */
+  Answer: { offerId?: string } | undefined;
   OfferSent: { offerId: string; method: 'share' | 'copy' };
   CalendarAccounts: { code?: string; error?: string } | undefined;
   Area: { areaId: string };

@@ -76,18 +76,20 @@ const acceptSlotOffer = defineEdit({
   method: 'POST',
   path: '/v1/slot-offers/:id/accept',
   schema: offerAcceptanceSchema,
-  applyRule(context, id, { eventId, start, end, title, acceptedAt }) {
+  applyRule(context, id, { eventId, title, calendarId, location, ...choice }) {
     const offer = context.getRecord('slotOffer', id);
     if (offer.status === 'accepted') {
       // A second device reports the same answer under its own `eventId`.
       const acceptedStart = context.findRecord('event', offer.eventId)?.start;
-      if (eventId === offer.eventId || start === acceptedStart) return;
+      if (eventId === offer.eventId || choice.start === acceptedStart) return;
       throw createAcceptedError(id);
     }
-    const slot = getAcceptableSlot(context, offer, { start, end, acceptedAt });
+    const slot = getAcceptableSlot(context, offer, choice);
     context.assertIdUnused('block', eventId);
     insertEvent(context, eventId, {
       title: title ?? getDefaultOfferTitle(offer),
+      calendarId,
+      location,
       ...toInstantRange(slot),
     });
     context.updateRecord('slotOffer', id, { status: 'accepted', eventId });

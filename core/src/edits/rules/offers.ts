@@ -14,8 +14,9 @@ export function getAcceptableSlot(
   {
     start,
     end,
+    allowsOverlap,
     acceptedAt = context.nowInstant,
-  }: { start: Instant; end?: Instant; acceptedAt?: Instant },
+  }: { start: Instant; end?: Instant; allowsOverlap?: boolean; acceptedAt?: Instant },
 ): Interval {
   const slot = end ? toInterval({ start, end }) : findOfferedSlot(offer, Date.parse(start));
   if (!slot) {
@@ -24,6 +25,7 @@ export function getAcceptableSlot(
   }
   const isPast = slot.start < Date.parse(acceptedAt) - START_GRACE_MS;
   const isTaken =
+    !allowsOverlap &&
     !hasStartedBeforeArrival(context, slot) &&
     findConflicts(context.initialRecords, slot).length > 0;
   if (isPast || isTaken) {

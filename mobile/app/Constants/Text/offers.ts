@@ -84,16 +84,18 @@ export const OFFERS_TEXT = {
   },
   accept: {
     title: 'Book this time',
-    checking: 'Checking your calendar…',
     start: 'When does it start?',
     startMissing: 'Choose a start',
     eventTitle: 'Event title',
-    destination: (calendar: string): string => `Goes on your ${calendar} calendar.`,
+    person: 'With',
+    location: 'Place or link',
+    locationPlaceholder: 'Optional',
     taken: (conflict: string): string => `This time now clashes with ${conflict}.`,
     past: 'This time has passed.',
     alsoOffered: (name: string): string =>
       `You also offered this time to ${name}. You can send them fresh times next.`,
     confirm: 'Add to calendar',
+    bookAnyway: 'Book anyway',
     back: 'See the other times',
   },
   suggestion: {

@@ -5,12 +5,6 @@ export const styles = StyleSheet.create({
   section: { gap: SPACING.sm },
   actions: { flexDirection: 'row', gap: SPACING.sm },
   action: { flexGrow: 1, flexShrink: 1 },
-  centeredActions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: SPACING.md,
-  },
   settingsCard: { paddingVertical: SPACING.xs },
   optionCard: {
     flexDirection: 'row',

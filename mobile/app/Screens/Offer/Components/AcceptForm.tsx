@@ -14,17 +14,14 @@ import {
   toLocalDate,
 } from '@daylark/core';
 import { formatConflicts, formatRecipients } from '@Features/Offers/formatOffer';
+import { MeetingFields } from '@Features/Offers/MeetingFields';
 import { useOverlappingOffers } from '@Features/Offers/useOverlappingOffers';
-import { FreshnessBadge } from '@Features/Sharing/FreshnessBadge';
-import { FreshnessWarnings } from '@Features/Sharing/FreshnessWarnings';
-import { StatusLine } from '@Features/Sharing/StatusLine';
 import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Acceptance } from '../hooks/useAcceptance';
 import { styles } from '../styles';
-import { EventTitleField } from './EventTitleField';
 import { RecipientTime } from './RecipientTime';
 
 const TEXT = OFFERS_TEXT.accept;
@@ -48,19 +45,13 @@ export function AcceptForm({ offer, option, acceptance }: AcceptFormProps): Reac
           {formatTimeRange(selection, user)}
         </AppText>
         <View style={styles.notes}>
-          {isFree &&
-            (acceptance.isChecking ? (
-              <StatusLine icon="sync" text={TEXT.checking} />
-            ) : (
-              <FreshnessBadge problemCount={0} />
-            ))}
           <RecipientTime slot={selection} timeZone={offer.recipientTimeZone} />
         </View>
       </Card>
       {!isFree && <Banner tone="error" text={conflict ? TEXT.taken(conflict) : TEXT.past} />}
-      {option.status === 'free' && (
+      {option.status !== 'past' && (
         <>
-          {acceptance.isRange && (
+          {acceptance.isRange && option.status === 'free' && (
             <FieldFrame label={TEXT.start}>
               <ChipRow>
                 {option.freeSlots.map((slot) => (
@@ -74,7 +65,7 @@ export function AcceptForm({ offer, option, acceptance }: AcceptFormProps): Reac
               </ChipRow>
             </FieldFrame>
           )}
-          <EventTitleField acceptance={acceptance} />
+          <MeetingFields details={acceptance.details} />
         </>
       )}
       {isFree && acceptance.slot && otherRecipients ? (
@@ -84,7 +75,6 @@ export function AcceptForm({ offer, option, acceptance }: AcceptFormProps): Reac
           text={TEXT.alsoOffered(otherRecipients)}
         />
       ) : null}
-      {isFree && <FreshnessWarnings />}
     </>
   );
 }

@@ -4,12 +4,14 @@ import { Card } from '@Components/Card';
 import { IconButton } from '@Components/IconButton';
 import { Screen } from '@Components/Screen';
 import { SectionHeader } from '@Components/SectionHeader';
+import { ANSWER_TEXT } from '@Constants/Text/answer';
 import { OFFERS_TEXT } from '@Constants/Text/offers';
 import type { SlotOffer } from '@daylark/core';
 import { GuestRow } from '@Features/Booking/GuestRow';
 import { useEventBooking } from '@Features/Booking/useEventBooking';
 import { usePollBookings } from '@Features/Booking/usePollBookings';
 import { useScheduleItem } from '@Features/Events/useScheduleItem';
+import { BookedEventCard } from '@Features/Offers/BookedEventCard';
 import { getOfferPhase } from '@Features/Offers/offerPhase';
 import { useHasLiveLink } from '@Features/Offers/useHasLiveLink';
 import { useOfferNavigation } from '@Features/Offers/useOfferNavigation';
@@ -25,7 +27,6 @@ import { useAcceptance } from '../hooks/useAcceptance';
 import { useOfferActions } from '../hooks/useOfferActions';
 import { styles } from '../styles';
 import { AcceptSheet } from './AcceptSheet';
-import { BookedEventCard } from './BookedEventCard';
 import { ConfirmationButton } from './ConfirmationButton';
 import { HoldCard } from './HoldCard';
 import { OfferHeader } from './OfferHeader';
@@ -38,7 +39,7 @@ type OfferDetailsProps = { offer: SlotOffer; onAccepted: (eventId: string) => vo
 
 export function OfferDetails({ offer, onAccepted }: OfferDetailsProps): ReactElement {
   const { syncRecords, isSyncing } = useSync();
-  const { resendOffer } = useOfferNavigation();
+  const { resendOffer, answerMessage } = useOfferNavigation();
   const { closeOffer, reopenOffer, deleteOffer } = useOfferActions(offer);
   const options = useOfferOptions(offer);
   const acceptance = useAcceptance(offer, options, onAccepted);
@@ -107,6 +108,14 @@ export function OfferDetails({ offer, onAccepted }: OfferDetailsProps): ReactEle
         <View style={styles.section}>
           {isAwaiting && !hasFreeOption && <Banner tone="warning" text={TEXT.noneFree} />}
           {hasLiveLink && <Banner tone="info" icon="link-variant" text={TEXT.liveLink} />}
+          {offer.status === 'open' && (
+            <Button
+              variant="secondary"
+              icon="message-reply-text-outline"
+              label={ANSWER_TEXT.offerEntry}
+              onPress={() => answerMessage(offer.id)}
+            />
+          )}
           <SectionHeader title={canAccept ? TEXT.question : TEXT.offeredTimes} />
           {options.map((option) => (
             <OptionCard

@@ -41,7 +41,7 @@ export function OptionCard({ offer, option, onPick }: OptionCardProps): ReactEle
   const user = useUser();
   const label = formatSlot(option, useToday(), user);
   const otherRecipients = formatRecipients(useOverlappingOffers(option, offer.id));
-  const canPick = offer.status === 'open' && option.status === 'free';
+  const canPick = offer.status === 'open' && option.status !== 'past';
 
   return (
     <Card
@@ -70,6 +70,7 @@ export function OptionCard({ offer, option, onPick }: OptionCardProps): ReactEle
       </View>
       {canPick && (
         <Button
+          variant={option.status === 'free' ? 'primary' : 'secondary'}
           size="small"
           label={TEXT.selectedSlot}
           aria-label={TEXT.slotLabel(label)}

@@ -1,19 +1,18 @@
 import { Banner } from '@Components/Banner';
-import { Button } from '@Components/Button';
 import { Sheet } from '@Components/Sheet';
 import { OFFERS_TEXT } from '@Constants/Text/offers';
 import { formatTimeRange, type SlotOffer, toInstant } from '@daylark/core';
 import { formatConflicts, formatRecipients } from '@Features/Offers/formatOffer';
+import { MeetingFields } from '@Features/Offers/MeetingFields';
 import { useOverlappingOffers } from '@Features/Offers/useOverlappingOffers';
 import { InstantFields } from '@Features/Planning/InstantFields';
-import { FreshnessWarnings } from '@Features/Sharing/FreshnessWarnings';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
 import { createSlot } from '@Utils/createSlot';
 import type { ReactElement } from 'react';
 
 import type { Acceptance } from '../hooks/useAcceptance';
-import { EventTitleField } from './EventTitleField';
+import { AcceptFooter } from './AcceptFooter';
 import { RecipientTime } from './RecipientTime';
 
 const TEXT = OFFERS_TEXT.accept;
@@ -52,31 +51,21 @@ function SuggestedTimeForm({ offer, acceptance, slot }: SuggestedTimeFormProps):
           text={TEXT.alsoOffered(otherRecipients)}
         />
       ) : null}
-      <EventTitleField acceptance={acceptance} />
-      <FreshnessWarnings />
+      <MeetingFields details={acceptance.details} />
     </>
   );
 }
 
 /** Books the offer at a time that is not one of its slots. */
 export function SuggestedTimeSheet({ offer, acceptance }: SuggestedTimeSheetProps): ReactElement {
-  const { slot, isSuggestion, isBlocked, closeForm, submitForm } = acceptance;
-  const isFree = slot?.status === 'free';
+  const { slot, isSuggestion, closeForm } = acceptance;
 
   return (
     <Sheet
       visible={isSuggestion && offer.status === 'open'}
       onClose={closeForm}
       title={OFFERS_TEXT.suggestion.title}
-      footer={
-        <Button
-          icon="calendar-check"
-          label={TEXT.confirm}
-          disabled={!isFree}
-          loading={isFree && isBlocked}
-          onPress={submitForm}
-        />
-      }
+      footer={<AcceptFooter acceptance={acceptance} />}
     >
       {slot && <SuggestedTimeForm offer={offer} acceptance={acceptance} slot={slot} />}
     </Sheet>
