@@ -13,6 +13,7 @@ import type { SlotOffer } from '../schemas/index.ts';
 import {
   DEFAULT_SLOT_QUERY,
   isPreselectable,
+  listHoldRisks,
   listSlotDays,
   overlapsNight,
   type ShareSlot,
@@ -55,11 +56,16 @@ export type AnswerOption = SlotAvailability & {
 };
 
 /** Why a free slot may not suit the user, in descending order of weight. */
-export type SlotCaveat = 'night' | 'held' | 'away' | 'dayOff' | 'outsideHours';
+export type SlotCaveat = 'night' | 'held' | 'deadline' | 'away' | 'dayOff' | 'outsideHours';
 
 const MAX_WINDOW_SLOT_COUNT = 4;
 /** A window up to this long names hours. A longer one names a day, and means its usual hours. */
 const MAX_HOURS_WINDOW_MIN = 6 * 60;
+
+/** Whether a task that can be finished in time no longer could, once `slots` are taken. */
+export function risksDeadline(records: RecordSet, slots: readonly Interval[], { now, offer }: Pick<AnswerSearch, 'now' | 'offer'>): boolean {
+  return listHoldRisks(records, slots, { query: DEFAULT_SLOT_QUERY, now, offerId: offer?.id }).length > 0;
+}
 
 export function findSlotCaveat(
   records: RecordSet,
@@ -72,6 +78,7 @@ export function findSlotCaveat(
   if (!isInHours && overlapsNight({ ...slot, end: slot.start }, user.timeZone)) return 'night';
   if (listHolds(records, { range: slot, now }).some((hold) => hold.offer.id !== offer?.id))
     return 'held';
+  if (risksDeadline(records, [slot], { now, offer })) return 'deadline';
   if (listAwayQuestions(records, slot).length > 0) return 'away';
   if (!workDay.isWorkDay) return 'dayOff';
   return isInHours ? null : 'outsideHours';
@@ -179,14 +186,14 @@ export function getAnswerOption(
   return { status, conflicts: [], interval, isWindow: true, slots };
 }
 
-/** The first free slot with the least caveat. One at night, or held for another person, is never chosen. */
+/** The first free slot with the least caveat. One at night, held, or needed for a deadline is never chosen. */
 export function findBestSlot(
   records: RecordSet,
   options: readonly AnswerOption[],
   search: AnswerSearch,
 ): Interval | undefined {
   const candidates = options.flatMap(({ slots }) =>
-    slots.slice(0, 1).map((slot) => ({ slot, caveat: findSlotCaveat(records, slot, search) })),
+    slots.map((slot) => ({ slot, caveat: findSlotCaveat(records, slot, search) })),
   );
   return [null, 'outsideHours', 'dayOff', 'away']
     .map((caveat) => candidates.find((candidate) => candidate.caveat === caveat)?.slot)

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { buildRecords, buildTime, TEST_TIME_ZONE } from '../../test/builders.ts';
+import { buildRecords, buildTask, buildTime, TEST_TIME_ZONE } from '../../test/builders.ts';
 import { buildEvents, buildHeldOffer, THURSDAY, WEDNESDAY } from '../../test/slotSearch.ts';
 import { formatDate, formatTimeRange, toLocalDate } from '../time/index.ts';
 import {
@@ -73,6 +73,13 @@ describe('answering a message', () => {
     ],
   ])('lists a time that is %s as free, but does not choose it', (_, text, recordLists) => {
     expect(answerMessage(text, recordLists)).toMatchObject({ statuses: ['free'], best: undefined });
+  });
+
+  it('neither chooses nor offers time that a deadline needs', () => {
+    const task = [buildTask({ estimateMin: 465, due: '2027-05-11' })];
+    const { statuses, best, nearest } = answerMessage('Today at 2?', { task });
+    expect([statuses, best]).toEqual([['free'], undefined]);
+    expect(nearest).toEqual(['Wed 12 14:00–14:30', 'Thu 13 14:00–14:30', 'Fri 14 14:00–14:30']);
   });
 
   it('offers the nearest times on days that the sender did not rule out', () => {

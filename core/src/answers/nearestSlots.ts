@@ -1,11 +1,11 @@
 import { getUser, type RecordSet } from '../records/recordSet.ts';
 import { isPreselectable, type ShareSlot } from '../sharing/index.ts';
-import { DAY_MS, HOUR_MS, type Interval, toLocalDate } from '../time/index.ts';
+import { containsInterval, getWorkDate, getWorkDay, getWorkPeriodOnDate, DAY_MS, HOUR_MS, type Interval, toLocalDate } from '../time/index.ts';
 import {
   type AnswerOption,
   type AnswerSearch,
-  findSlotCaveat,
   listShareSlots,
+  risksDeadline,
   SOCIAL_HOURS,
 } from './answerOptions.ts';
 
@@ -31,15 +31,16 @@ export function listNearestSlots(
   search: AnswerSearch,
 ): Interval[] {
   if (options.length === 0) return [];
-  const { timeZone } = getUser(records);
+  const user = getUser(records);
   const targets = options.map(({ interval }) => interval);
   const start = Math.max(search.now, Math.min(...targets.map((target) => target.start)));
   const range = { start: Math.max(search.now, start - DAYS_BEFORE_MS), end: start + DAYS_AFTER_MS };
   // A proposal of evenings or days off is answered with such times too.
   const isSocial = targets.every((target) => {
     const middle = (target.start + Math.min(target.end, target.start + DAY_MS)) / 2;
-    const caveat = findSlotCaveat(records, { start: middle, end: middle + 1 }, search);
-    return caveat === 'dayOff' || (caveat === 'outsideHours' && target.end - target.start < DAY_MS);
+    const workDay = getWorkDay(getWorkDate(middle, user), user);
+    const isInHours = containsInterval(getWorkPeriodOnDate(workDay), { start: middle, end: middle });
+    return !workDay.isWorkDay || (!isInHours && target.end - target.start < DAY_MS);
   });
   const getRank = (slot: ShareSlot): number =>
     Math.min(...targets.map((target) => getDistanceMs(slot, target))) +
@@ -49,11 +50,14 @@ export function listNearestSlots(
     .map((slot) => ({ slot, rank: getRank(slot) }))
     .sort((first, second) => first.rank - second.rank);
 
-  const slotsByDate = new Map<string, Interval>();
+  const slots: Interval[] = [];
+  const triedDates = new Set<string>();
   for (const { slot } of rankedSlots) {
-    const date = toLocalDate(slot.start, timeZone);
-    if (!slotsByDate.has(date)) slotsByDate.set(date, { start: slot.start, end: slot.end });
-    if (slotsByDate.size === SLOT_COUNT) break;
+    const date = toLocalDate(slot.start, user.timeZone);
+    if (triedDates.has(date)) continue;
+    triedDates.add(date);
+    if (!risksDeadline(records, [...slots, slot], search)) slots.push({ start: slot.start, end: slot.end });
+    if (slots.length === SLOT_COUNT) break;
   }
-  return [...slotsByDate.values()].sort((first, second) => first.start - second.start);
+  return slots.sort((first, second) => first.start - second.start);
 }

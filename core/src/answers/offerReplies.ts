@@ -35,7 +35,7 @@ export function parseReply(
   return isQuoted ? quoted : reading;
 }
 
-/** The newest awaiting offer that has a time which the message names or selects. */
+/** The newest awaiting offer that has every time which the message names or selects. */
 export function findMatchingOffer(
   records: Pick<RecordSet, 'slotOffer'>,
   message: string,
@@ -43,7 +43,10 @@ export function findMatchingOffer(
 ): OfferMatch | undefined {
   if (message === '') return undefined;
   const [offer, otherOffer] = listAwaitingOffers(records, context.now).filter(
-    (each) => countOfferedTimes(each, parseReply(message, each, context)) > 0,
+    (each) => {
+ const reading = parseReply(message, each, context);
+ return reading.times.length > 0 && countOfferedTimes(each, reading) === reading.times.length;
+},
   );
   return (
     offer && {

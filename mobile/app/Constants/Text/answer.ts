@@ -2,6 +2,7 @@ import type { SlotCaveat } from '@daylark/core';
 
 export const ANSWER_TEXT = {
   title: 'Answer a message',
+  shortTitle: 'Answer',
   offerEntry: 'Paste their answer',
   field: 'Their message',
   placeholder: 'Paste or type what they wrote',
@@ -26,7 +27,7 @@ export const ANSWER_TEXT = {
     duration: 'Length',
     zone: 'Their time zone',
     noZone: 'Your zone',
-    person: 'With whom?',
+    person: 'Who?',
     details: 'Name, calendar and place',
   },
   details: 'This meeting',
@@ -40,6 +41,7 @@ export const ANSWER_TEXT = {
   caveats: {
     night: 'Free, but at night',
     held: 'Free, but held for someone else',
+    deadline: 'Free, but a deadline needs this time',
     away: 'Free, but you may be away',
     dayOff: 'Free, on your day off',
     outsideHours: 'Free, outside your working hours',
@@ -51,6 +53,7 @@ export const ANSWER_TEXT = {
   useTime: 'Use this time',
   removeTime: 'Leave it out',
   reply: 'Your reply',
+  suggestOthers: 'Suggest other times',
   acceptance: (time: string): string => `${time} works for me.`,
   refusal: (timeCount: number): string =>
     `Sorry, I can’t make ${timeCount === 1 ? 'that' : 'those times'}.`,

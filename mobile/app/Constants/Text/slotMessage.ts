@@ -103,18 +103,6 @@ export const SLOT_MESSAGE_TEXT = {
     sendAnyway: 'Send anyway',
     copyAnyway: 'Copy anyway',
   },
-  freshness: {
-    unchecked: 'Free at last sync',
-    formatCurrent: (ageMs: number) => `Still free, checked ${formatAge(ageMs)}`,
-    formatCacheAge: (isOnline: boolean, ageMs: number | null) => {
-      const age = ageMs === null ? 'a while ago' : formatAge(ageMs);
-      return `${isOnline ? 'Calendar' : 'Offline · calendar'} last checked ${age}`;
-    },
-    formatAccountWarning: (provider: CalendarProvider, needsReauth: boolean) =>
-      `${CALENDAR_NAMES[provider]} ${
-        needsReauth ? 'needs reconnecting' : 'isn’t syncing'
-      }, so new events may be missing`,
-  },
   risk: {
     title: 'A deadline needs this time',
     formatText: (title: string, { remainingMin, availableMin }: TaskRisk, otherCount: number) =>

@@ -13,6 +13,7 @@ import { truncateName } from '@Features/Offers/formatOffer';
 import { useMeetingDetails } from '@Features/Offers/useMeetingDetails';
 import { useCalendarCheck } from '@Features/Sharing/hooks/useCalendarCheck';
 import { MessageBubble } from '@Features/Sharing/MessageBubble';
+import { useIsNarrowScreen } from '@Hooks/useIsNarrowScreen';
 import { useServices } from '@Hooks/useServices';
 import type { ScreenProps } from '@Types/navigation';
 import { showNotice } from '@Utils/showNotice';
@@ -35,6 +36,7 @@ export function AnswerScreen({ navigation, route }: ScreenProps<'Answer'>): Reac
   // The event disappears if the server rejects it, which brings the times back.
   const bookedItem = useScheduleItem(reply.booked?.eventId ?? null);
   const { text, rows, matchingOffer } = answer;
+  const title = useIsNarrowScreen() ? TEXT.shortTitle : TEXT.title;
   const isEmpty = text.trim() === '' && rows.length === 0;
 
   async function pasteMessage(): Promise<void> {
@@ -48,7 +50,7 @@ export function AnswerScreen({ navigation, route }: ScreenProps<'Answer'>): Reac
     const { isShared } = reply.booked;
     return (
       <BookedScreen
-        title={TEXT.title}
+        title={title}
         item={bookedItem}
         note={isShared ? null : TEXT.unsent}
         replyButton={
@@ -67,7 +69,7 @@ export function AnswerScreen({ navigation, route }: ScreenProps<'Answer'>): Reac
 
   return (
     <Screen
-      title={TEXT.title}
+      title={title}
       right={
         <IconButton
           icon="clipboard-outline"
@@ -136,7 +138,7 @@ export function AnswerScreen({ navigation, route }: ScreenProps<'Answer'>): Reac
       {!isEmpty && <TimeList answer={answer} name={details.label} />}
       {rows.length > 0 && (
         <View style={styles.section}>
-          <SectionHeader title={TEXT.reply} />
+          <SectionHeader title={TEXT.reply} right={answer.slot && <Button variant="text" size="small" label={TEXT.suggestOthers} onPress={() => answer.selectStart(null)} style={styles.headerAction} />} />
           {!answer.slot && answer.nearestSlots.length === 0 && (
             <Banner tone="warning" text={TEXT.noAlternative} />
           )}

@@ -16,11 +16,16 @@ import {
   toWallTime,
 } from '@daylark/core';
 import { formatConflicts } from '@Features/Offers/formatOffer';
+import { preventLineBreaks } from '@Utils/preventLineBreaks';
 
 type Recipient = { recipientTimeZone: string | null; name: string | null };
 
 /** The shortest local day. */
 const MIN_DAY_MS = DAY_MS - HOUR_MS;
+
+export function formatStart(time: number, user: TimeFormatOptions): string {
+  return `${formatDate(toLocalDate(time, user.timeZone), user)}, ${formatTime(time, user)}`;
+}
 
 /** `Wed 12 May, 14:00–14:30`, `Thu 13 May, after 15:00` or `17–21 May`. */
 export function formatRowTitle(interval: Interval, user: TimeFormatOptions): string {
@@ -40,7 +45,7 @@ export function formatRowTitle(interval: Interval, user: TimeFormatOptions): str
     return `${date}, ${TEXT.after(formatTime(start, user))}`;
   if (isLong && toWallTime(start, timeZone) === '00:00')
     return `${date}, ${TEXT.before(formatTime(end, user))}`;
-  return `${date}, ${formatTimeRange(interval, user)}`;
+  return `${date}, ${preventLineBreaks(formatTimeRange(interval, user))}`;
 }
 
 function formatStatus({ status, conflicts }: AnswerOption, caveat: SlotCaveat | null): string {

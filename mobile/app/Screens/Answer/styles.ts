@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 export const styles = StyleSheet.create({
   message: { gap: SPACING.xs },
   section: { gap: SPACING.sm },
-  addButton: { alignSelf: 'flex-start', marginLeft: -SPACING.sm, marginVertical: -SPACING.sm },
+  headerAction: { marginVertical: -SPACING.sm },
   reply: { alignSelf: 'flex-end', maxWidth: '90%' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   action: { flexGrow: 1 },

@@ -9,7 +9,7 @@ import { AddTimeSheet } from './Components/AddTimeSheet';
 import { DayList } from './Components/DayList';
 import { FilterBar } from './Components/FilterBar';
 import { FooterFrame } from './Components/FooterFrame';
-import { HistoryButton, LinksButton } from './Components/HeaderButtons';
+import { AnswerButton, HistoryButton, LinksButton } from './Components/HeaderButtons';
 import { RefillBar } from './Components/RefillBar';
 import { SelectedSlotList } from './Components/SelectedSlotList';
 import { useShareRoute } from './hooks/useShareRoute';
@@ -30,7 +30,7 @@ export function ShareScreen(): ReactElement {
       isTab
       scroll={false}
       title={isNarrow ? TEXT.shortTitle : TEXT.title}
-      left={<HistoryButton />}
+      left={<><HistoryButton /><AnswerButton /></>}
       right={<LinksButton />}
       footer={
         <FooterFrame>

@@ -27,7 +27,7 @@ export function MeetingChips({ answer, details }: MeetingChipsProps): ReactEleme
 
   return (
     <>
-      <ChipRow>
+      <ChipRow scroll>
         <Chip
           icon="timer-outline"
           label={formatDuration(durationMin)}

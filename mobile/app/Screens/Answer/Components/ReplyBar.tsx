@@ -2,6 +2,7 @@ import { Button } from '@Components/Button';
 import { ANSWER_TEXT as TEXT } from '@Constants/Text/answer';
 import { CheckStatus } from '@Features/Sharing/CheckStatus';
 import type { CalendarCheck } from '@Features/Sharing/hooks/useCalendarCheck';
+import { useIsNarrowScreen } from '@Hooks/useIsNarrowScreen';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -17,6 +18,7 @@ export function ReplyBar({
   check,
 }: ReplyBarProps): ReactElement {
   const { pendingAction, sendReply } = reply;
+  const isNarrow = useIsNarrowScreen();
   const hasTime = slot !== undefined || nearestSlots.length > 0;
   const mainAction = slot ? 'book' : 'counterOffer';
 
@@ -35,7 +37,7 @@ export function ReplyBar({
         )}
         {hasTime && (
           <Button
-            icon="send-outline"
+            icon={isNarrow ? undefined : 'send-outline'}
             label={slot ? TEXT.bookAndReply : TEXT.sendCounterOffer}
             loading={pendingAction === mainAction}
             onPress={() => void sendReply(mainAction)}

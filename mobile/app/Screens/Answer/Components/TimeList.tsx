@@ -29,9 +29,14 @@ export function TimeList({ answer, name }: TimeListProps): ReactElement {
     setDraft(null);
   }
 
+  const addButton = (
+    <Button variant="text" size="small" icon="plus" label={TEXT.addTime} style={styles.headerAction}
+      onPress={() => setDraft({ key: createId(), start: getNextWorkStart(answer.search.now, user) })} />
+  );
+
   return (
     <View style={styles.section}>
-      {answer.rows.length > 0 && <SectionHeader title={TEXT.times} />}
+      {answer.rows.length > 0 ? <SectionHeader title={TEXT.times} right={addButton} /> : addButton}
       <View role="radiogroup" aria-label={TEXT.times} style={styles.section}>
         {answer.rows.map((row) => (
           <TimeRow
@@ -43,16 +48,6 @@ export function TimeList({ answer, name }: TimeListProps): ReactElement {
           />
         ))}
       </View>
-      <Button
-        variant="text"
-        size="small"
-        icon="plus"
-        label={TEXT.addTime}
-        onPress={() =>
-          setDraft({ key: createId(), start: getNextWorkStart(answer.search.now, user) })
-        }
-        style={styles.addButton}
-      />
       <Sheet
         visible={draft !== null}
         onClose={() => setDraft(null)}

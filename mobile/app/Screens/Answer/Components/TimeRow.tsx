@@ -13,7 +13,7 @@ import { createThemedStyles } from '@Utils/createThemedStyles';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatRowCaption, formatRowTitle } from '../formatRow';
+import { formatRowCaption, formatRowTitle, formatStart } from '../formatRow';
 import type { Answer, AnswerRow } from '../hooks/useAnswer';
 
 type TimeRowProps = {
@@ -31,7 +31,7 @@ export function TimeRow({ answer, row, name, onEdit }: TimeRowProps): ReactEleme
   const freeSlot = selectedSlot ?? row.slots[0];
   const interval = freeSlot ?? row.interval;
   const caveat = freeSlot ? findSlotCaveat(records, freeSlot, answer.search) : null;
-  const title = formatRowTitle(interval, user);
+  const title = freeSlot || row.isWindow ? formatRowTitle(interval, user) : formatStart(interval.start, user);
   const caption = formatRowCaption(
     row,
     { slot: freeSlot ?? (row.isWindow ? undefined : interval), caveat },
@@ -76,7 +76,7 @@ export function TimeRow({ answer, row, name, onEdit }: TimeRowProps): ReactEleme
             <AppText
               variant="caption"
               color={
-                caveat === 'night' || caveat === 'held' || caveat === 'away'
+                caveat && caveat !== 'dayOff' && caveat !== 'outsideHours'
                   ? 'warning'
                   : 'textMuted'
               }

@@ -34,7 +34,8 @@ export type Answer = {
   setOfferId: (offerId: string) => void;
   setDurationMin: (durationMin: number) => void;
   setTimeZone: (timeZone: string | null) => void;
-  selectStart: (start: number) => void;
+  /** Null declines every proposed time. */
+  selectStart: (start: number | null) => void;
   /** Replaces the time with `key`, or adds one under a new key. A null `start` removes it. */
   correctTime: (key: string, start: number | null) => void;
 };
@@ -53,7 +54,7 @@ export function useAnswer(initialOfferId: string | undefined): Answer {
   const [offerId, setOfferId] = useState(initialOfferId);
   const [chosenDurationMin, setDurationMin] = useState<number>();
   const [chosenTimeZone, setTimeZone] = useState<string | null>(null);
-  const [selectedStart, selectStart] = useState<number>();
+  const [selectedStart, selectStart] = useState<number | null>();
   const [corrections, setCorrections] = useState<Record<string, number | null>>({});
 
   const { timeZone, dateOrder } = getUser(records);
@@ -89,7 +90,8 @@ export function useAnswer(initialOfferId: string | undefined): Answer {
     key,
     ...getAnswerOption(records, time, search),
   }));
-  const slot =
+  const isDeclined = selectedStart === null;
+  const slot = isDeclined ? undefined :
     rows.flatMap(({ slots }) => slots).find(({ start }) => start === selectedStart) ??
     findBestSlot(records, rows, search);
 
@@ -100,11 +102,13 @@ export function useAnswer(initialOfferId: string | undefined): Answer {
     matchingOffer: offer ? undefined : match?.offer,
     rows,
     slot,
-    nearestSlots: slot ? [] : listNearestSlots(records, rows, search),
+    nearestSlots: slot ? [] : listNearestSlots(records, rows, { ...search, refusedIntervals: [...search.refusedIntervals, ...rows.map(({ interval }) => interval)] }),
     setText(nextText) {
       setText(nextText);
-      // Corrections survive typing, but not a different message.
-      if (nextText === '' || Math.abs(nextText.length - text.length) > 1) setCorrections({});
+      // Choices survive typing, but not a different message.
+      if (nextText !== '' && Math.abs(nextText.length - text.length) <= 1) return;
+      setCorrections({});
+      selectStart(undefined);
     },
     setOfferId,
     setDurationMin,

@@ -12,6 +12,7 @@ import { useEventBooking } from '@Features/Booking/useEventBooking';
 import { usePollBookings } from '@Features/Booking/usePollBookings';
 import { useScheduleItem } from '@Features/Events/useScheduleItem';
 import { BookedEventCard } from '@Features/Offers/BookedEventCard';
+import { OfferLinkBanner } from '@Features/Offers/OfferLinkBanner';
 import { getOfferPhase } from '@Features/Offers/offerPhase';
 import { useHasLiveLink } from '@Features/Offers/useHasLiveLink';
 import { useOfferNavigation } from '@Features/Offers/useOfferNavigation';
@@ -107,7 +108,7 @@ export function OfferDetails({ offer, onAccepted }: OfferDetailsProps): ReactEle
       ) : (
         <View style={styles.section}>
           {isAwaiting && !hasFreeOption && <Banner tone="warning" text={TEXT.noneFree} />}
-          {hasLiveLink && <Banner tone="info" icon="link-variant" text={TEXT.liveLink} />}
+          {canAccept && <OfferLinkBanner offer={offer} />}
           {offer.status === 'open' && (
             <Button
               variant="secondary"

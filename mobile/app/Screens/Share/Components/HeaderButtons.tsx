@@ -1,5 +1,7 @@
 import { Button } from '@Components/Button';
 import { IconButton } from '@Components/IconButton';
+import { ANSWER_TEXT } from '@Constants/Text/answer';
+import { useOfferNavigation } from '@Features/Offers/useOfferNavigation';
 import { BOOKING_LINKS_TEXT } from '@Constants/Text/bookingLinks';
 import { OFFERS_TEXT } from '@Constants/Text/offers';
 import { useHasLargeText } from '@Features/Sharing/hooks/useHasLargeText';
@@ -16,6 +18,11 @@ export function HistoryButton(): ReactElement {
       onPress={() => navigation.navigate('Offers')}
     />
   );
+}
+
+export function AnswerButton(): ReactElement {
+  const { answerMessage } = useOfferNavigation();
+  return <IconButton icon="message-reply-text-outline" label={ANSWER_TEXT.title} onPress={answerMessage} />;
 }
 
 export function LinksButton(): ReactElement {
