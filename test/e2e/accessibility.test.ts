@@ -75,7 +75,11 @@ const FLOWS: Record<string, { options: OpenAppOptions; steps: Step[] }> = {
       { route: 'Offers', actions: ['Back', 'Back', 'Sent times'], text: 'Earlier' },
       { route: 'Offer', actions: [/^Priya/], text: 'Which time did they pick?' },
       { actions: ['Back', 'Back'], text: 'Friends' },
-      { route: 'Answer', actions: ['Answer a message', fillField('Their message', 'Wed 9am ET or Thursday?')], text: 'Your reply' },
+      {
+        route: 'Answer',
+        actions: ['Answer a message', fillField('Their message', 'Wed 9am ET or Thursday?')],
+        text: 'Your reply',
+      },
       { actions: ['Back', 'Preview'], text: 'Your message' },
       { route: 'OfferSent', actions: ['Send', completeShare], text: 'On its way!' },
     ],

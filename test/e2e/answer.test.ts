@@ -32,23 +32,24 @@ async function pasteMessage(page: Page, text: string) {
   await clickButton(page, 'Paste their message');
 }
 
-test('a pasted message is booked and answered in their zone, and is never uploaded', async ({
+test('three taps from Home book and answer a copied message, which is never uploaded', async ({
   page,
   openApp,
 }) => {
-  const account = await openApp({ seed: seedDentist, path: '/answer' });
+  const account = await openApp({ seed: seedDentist });
+  await clickButton(page, 'Answer a message');
   const requestBodies: string[] = [];
   page.on('request', (request) => requestBodies.push(request.url() + (request.postData() ?? '')));
   await pasteMessage(page, MESSAGE);
   await expect(page.getByRole('radio')).toHaveText([
-    /Wed 12 May, 14:00–14:309 AM for them · Taken by Dentist/,
-    /Thu 13 May, 14:00–14:309 AM for them · Free/,
+    /Wed 12 May, 14:009 AM for them · Taken by Dentist/,
+    /Thu 13 May, 16:30–17:0011:30 AM for them · Free/,
   ]);
   await clickButton(page, 'Book and reply');
-  expect(await completeShare(page)).toBe('Thursday, May 13 at 9 AM ET works for me.');
+  expect(await completeShare(page)).toBe('Thursday, May 13 at 11:30 AM ET works for me.');
   await expect
     .poll(() => listEventSummaries(account))
-    .toContainEqual(['Meeting', '2027-05-13T13:00:00.000Z', '2027-05-13T13:30:00.000Z']);
+    .toContainEqual(['Meeting', '2027-05-13T15:30:00.000Z', '2027-05-13T16:00:00.000Z']);
   expect(requestBodies.join()).not.toContain('Friday');
 
   await clickButton(page, 'Undo');
@@ -63,7 +64,7 @@ test('offline, the event takes the name and place, and an unsent reply stays at 
   const account = await openApp({ path: '/answer' });
   await setOffline(page, true);
   await getMessageField(page).fill('thurs 2ish?');
-  await getButtonContaining(page, 'With whom?').click();
+  await getButtonContaining(page, 'Who?').click();
   await page.getByRole('textbox', { name: 'With' }).fill('Dana');
   await page.getByRole('textbox', { name: 'Place or link' }).fill('Studio');
   await clickButton(page, 'Done');

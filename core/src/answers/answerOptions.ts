@@ -63,8 +63,14 @@ const MAX_WINDOW_SLOT_COUNT = 4;
 const MAX_HOURS_WINDOW_MIN = 6 * 60;
 
 /** Whether a task that can be finished in time no longer could, once `slots` are taken. */
-export function risksDeadline(records: RecordSet, slots: readonly Interval[], { now, offer }: Pick<AnswerSearch, 'now' | 'offer'>): boolean {
-  return listHoldRisks(records, slots, { query: DEFAULT_SLOT_QUERY, now, offerId: offer?.id }).length > 0;
+export function risksDeadline(
+  records: RecordSet,
+  slots: readonly Interval[],
+  { now, offer }: Pick<AnswerSearch, 'now' | 'offer'>,
+): boolean {
+  return (
+    listHoldRisks(records, slots, { query: DEFAULT_SLOT_QUERY, now, offerId: offer?.id }).length > 0
+  );
 }
 
 export function findSlotCaveat(

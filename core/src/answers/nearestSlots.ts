@@ -1,6 +1,15 @@
 import { getUser, type RecordSet } from '../records/recordSet.ts';
 import { isPreselectable, type ShareSlot } from '../sharing/index.ts';
-import { containsInterval, getWorkDate, getWorkDay, getWorkPeriodOnDate, DAY_MS, HOUR_MS, type Interval, toLocalDate } from '../time/index.ts';
+import {
+  containsInterval,
+  DAY_MS,
+  getWorkDate,
+  getWorkDay,
+  getWorkPeriodOnDate,
+  HOUR_MS,
+  type Interval,
+  toLocalDate,
+} from '../time/index.ts';
 import {
   type AnswerOption,
   type AnswerSearch,
@@ -39,7 +48,10 @@ export function listNearestSlots(
   const isSocial = targets.every((target) => {
     const middle = (target.start + Math.min(target.end, target.start + DAY_MS)) / 2;
     const workDay = getWorkDay(getWorkDate(middle, user), user);
-    const isInHours = containsInterval(getWorkPeriodOnDate(workDay), { start: middle, end: middle });
+    const isInHours = containsInterval(getWorkPeriodOnDate(workDay), {
+      start: middle,
+      end: middle,
+    });
     return !workDay.isWorkDay || (!isInHours && target.end - target.start < DAY_MS);
   });
   const getRank = (slot: ShareSlot): number =>
@@ -56,7 +68,8 @@ export function listNearestSlots(
     const date = toLocalDate(slot.start, user.timeZone);
     if (triedDates.has(date)) continue;
     triedDates.add(date);
-    if (!risksDeadline(records, [...slots, slot], search)) slots.push({ start: slot.start, end: slot.end });
+    if (!risksDeadline(records, [...slots, slot], search))
+      slots.push({ start: slot.start, end: slot.end });
     if (slots.length === SLOT_COUNT) break;
   }
   return slots.sort((first, second) => first.start - second.start);

@@ -42,12 +42,10 @@ export function findMatchingOffer(
   context: MessageContext,
 ): OfferMatch | undefined {
   if (message === '') return undefined;
-  const [offer, otherOffer] = listAwaitingOffers(records, context.now).filter(
-    (each) => {
- const reading = parseReply(message, each, context);
- return reading.times.length > 0 && countOfferedTimes(each, reading) === reading.times.length;
-},
-  );
+  const [offer, otherOffer] = listAwaitingOffers(records, context.now).filter((each) => {
+    const reading = parseReply(message, each, context);
+    return reading.times.length > 0 && countOfferedTimes(each, reading) === reading.times.length;
+  });
   return (
     offer && {
       offer,

@@ -138,7 +138,20 @@ export function AnswerScreen({ navigation, route }: ScreenProps<'Answer'>): Reac
       {!isEmpty && <TimeList answer={answer} name={details.label} />}
       {rows.length > 0 && (
         <View style={styles.section}>
-          <SectionHeader title={TEXT.reply} right={answer.slot && <Button variant="text" size="small" label={TEXT.suggestOthers} onPress={() => answer.selectStart(null)} style={styles.headerAction} />} />
+          <SectionHeader
+            title={TEXT.reply}
+            right={
+              answer.slot && (
+                <Button
+                  variant="text"
+                  size="small"
+                  label={TEXT.suggestOthers}
+                  onPress={() => answer.selectStart(null)}
+                  style={styles.headerAction}
+                />
+              )
+            }
+          />
           {!answer.slot && answer.nearestSlots.length === 0 && (
             <Banner tone="warning" text={TEXT.noAlternative} />
           )}

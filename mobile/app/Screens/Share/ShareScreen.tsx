@@ -30,7 +30,12 @@ export function ShareScreen(): ReactElement {
       isTab
       scroll={false}
       title={isNarrow ? TEXT.shortTitle : TEXT.title}
-      left={<><HistoryButton /><AnswerButton /></>}
+      left={
+        <>
+          <HistoryButton />
+          <AnswerButton />
+        </>
+      }
       right={<LinksButton />}
       footer={
         <FooterFrame>

@@ -30,8 +30,16 @@ export function TimeList({ answer, name }: TimeListProps): ReactElement {
   }
 
   const addButton = (
-    <Button variant="text" size="small" icon="plus" label={TEXT.addTime} style={styles.headerAction}
-      onPress={() => setDraft({ key: createId(), start: getNextWorkStart(answer.search.now, user) })} />
+    <Button
+      variant="text"
+      size="small"
+      icon="plus"
+      label={TEXT.addTime}
+      style={styles.headerAction}
+      onPress={() =>
+        setDraft({ key: createId(), start: getNextWorkStart(answer.search.now, user) })
+      }
+    />
   );
 
   return (

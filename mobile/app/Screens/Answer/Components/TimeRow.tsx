@@ -31,7 +31,8 @@ export function TimeRow({ answer, row, name, onEdit }: TimeRowProps): ReactEleme
   const freeSlot = selectedSlot ?? row.slots[0];
   const interval = freeSlot ?? row.interval;
   const caveat = freeSlot ? findSlotCaveat(records, freeSlot, answer.search) : null;
-  const title = freeSlot || row.isWindow ? formatRowTitle(interval, user) : formatStart(interval.start, user);
+  const title =
+    freeSlot || row.isWindow ? formatRowTitle(interval, user) : formatStart(interval.start, user);
   const caption = formatRowCaption(
     row,
     { slot: freeSlot ?? (row.isWindow ? undefined : interval), caveat },
@@ -76,9 +77,7 @@ export function TimeRow({ answer, row, name, onEdit }: TimeRowProps): ReactEleme
             <AppText
               variant="caption"
               color={
-                caveat && caveat !== 'dayOff' && caveat !== 'outsideHours'
-                  ? 'warning'
-                  : 'textMuted'
+                caveat && caveat !== 'dayOff' && caveat !== 'outsideHours' ? 'warning' : 'textMuted'
               }
             >
               {caption}

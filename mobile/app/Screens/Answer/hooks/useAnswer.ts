@@ -91,9 +91,10 @@ export function useAnswer(initialOfferId: string | undefined): Answer {
     ...getAnswerOption(records, time, search),
   }));
   const isDeclined = selectedStart === null;
-  const slot = isDeclined ? undefined :
-    rows.flatMap(({ slots }) => slots).find(({ start }) => start === selectedStart) ??
-    findBestSlot(records, rows, search);
+  const slot = isDeclined
+    ? undefined
+    : (rows.flatMap(({ slots }) => slots).find(({ start }) => start === selectedStart) ??
+      findBestSlot(records, rows, search));
 
   return {
     text,
@@ -102,7 +103,12 @@ export function useAnswer(initialOfferId: string | undefined): Answer {
     matchingOffer: offer ? undefined : match?.offer,
     rows,
     slot,
-    nearestSlots: slot ? [] : listNearestSlots(records, rows, { ...search, refusedIntervals: [...search.refusedIntervals, ...rows.map(({ interval }) => interval)] }),
+    nearestSlots: slot
+      ? []
+      : listNearestSlots(records, rows, {
+          ...search,
+          refusedIntervals: [...search.refusedIntervals, ...rows.map(({ interval }) => interval)],
+        }),
     setText(nextText) {
       setText(nextText);
       // Choices survive typing, but not a different message.

@@ -1,8 +1,9 @@
 import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
 import { FreeBusyBar } from '@Components/FreeBusyBar';
-import { Icon } from '@Components/Icon';
+import { Icon, type IconName } from '@Components/Icon';
 import { Touchable } from '@Components/Touchable';
+import { ANSWER_TEXT } from '@Constants/Text/answer';
 import { HOME_TEXT } from '@Constants/Text/home';
 import { WEEK_TEXT } from '@Constants/Text/week';
 import { COMPACT_FONT_SCALE, FONTS, SIZES, SPACING } from '@Constants/Theme';
@@ -16,6 +17,7 @@ import {
   listUsableGaps,
   type TimeFormatOptions,
 } from '@daylark/core';
+import { useOfferNavigation } from '@Features/Offers/useOfferNavigation';
 import { useIsNarrowScreen } from '@Hooks/useIsNarrowScreen';
 import { useUser } from '@Hooks/useUser';
 import { clampValue } from '@Utils/clampValue';
@@ -68,8 +70,22 @@ function getNextDayHeadline({ freeMin, name, isAway }: NextDay): Headline {
   return { label: TEXT.dayOver, value };
 }
 
+type CardLinkProps = { icon: IconName; label: string; onPress: () => void };
+
+function CardLink({ icon, label, onPress }: CardLinkProps): ReactElement {
+  return (
+    <Touchable onPress={() => onPress()} style={styles.shareButton}>
+      <Icon name={icon} size={17} color="primaryText" />
+      <AppText variant="label" color="primaryText" style={styles.shareLabel}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
 export function FreeTimeCard({ today, nextDay, onShare }: FreeTimeCardProps): ReactElement {
   const user = useUser();
+  const { answerMessage } = useOfferNavigation();
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = useIsNarrowScreen();
   const ringScale = clampValue(fontScale, 1, COMPACT_FONT_SCALE);
@@ -106,12 +122,12 @@ export function FreeTimeCard({ today, nextDay, onShare }: FreeTimeCardProps): Re
             </AppText>
           ))}
         </View>
-        <Touchable onPress={() => onShare()} style={styles.shareButton}>
-          <Icon name="send-outline" size={17} color="primaryText" />
-          <AppText variant="label" color="primaryText" style={styles.shareLabel}>
-            {TEXT.sendOpenTimes}
-          </AppText>
-        </Touchable>
+        <CardLink icon="send-outline" label={TEXT.sendOpenTimes} onPress={onShare} />
+        <CardLink
+          icon="message-reply-text-outline"
+          label={ANSWER_TEXT.title}
+          onPress={answerMessage}
+        />
       </View>
     </Card>
   );
@@ -126,7 +142,7 @@ const styles = StyleSheet.create({
     gap: 14,
     paddingVertical: 14,
   },
-  details: { flexGrow: 1, flexShrink: 1, paddingTop: SPACING.xs },
+  details: { flexGrow: 1, flexShrink: 1, paddingTop: SPACING.xs, marginBottom: -SPACING.sm },
   value: { marginTop: SPACING.xxs, marginBottom: 10 },
   compactValue: { fontSize: 14, letterSpacing: 0 },
   axis: { flexDirection: 'row', justifyContent: 'space-between', marginTop: SPACING.xs },
@@ -135,7 +151,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    marginBottom: -SPACING.sm,
   },
   shareLabel: { flexShrink: 1, fontFamily: FONTS.semiBold },
 });

@@ -1,9 +1,9 @@
 import { Button } from '@Components/Button';
 import { IconButton } from '@Components/IconButton';
 import { ANSWER_TEXT } from '@Constants/Text/answer';
-import { useOfferNavigation } from '@Features/Offers/useOfferNavigation';
 import { BOOKING_LINKS_TEXT } from '@Constants/Text/bookingLinks';
 import { OFFERS_TEXT } from '@Constants/Text/offers';
+import { useOfferNavigation } from '@Features/Offers/useOfferNavigation';
 import { useHasLargeText } from '@Features/Sharing/hooks/useHasLargeText';
 import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';
@@ -22,7 +22,13 @@ export function HistoryButton(): ReactElement {
 
 export function AnswerButton(): ReactElement {
   const { answerMessage } = useOfferNavigation();
-  return <IconButton icon="message-reply-text-outline" label={ANSWER_TEXT.title} onPress={answerMessage} />;
+  return (
+    <IconButton
+      icon="message-reply-text-outline"
+      label={ANSWER_TEXT.title}
+      onPress={answerMessage}
+    />
+  );
 }
 
 export function LinksButton(): ReactElement {
