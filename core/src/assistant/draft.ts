@@ -18,6 +18,8 @@ export type EventPayload = DraftEventTimes &
   Pick<CalendarEvent, 'title' | 'calendarId' | 'location'> & {
     calendarName: string;
     conflicts: DraftConflict[];
+    /** The RFC 5545 rule of a new repeating event. `conflicts` are the first occurrence's. */
+    recurrence?: string;
   };
 
 /** `start`, `end` and `allDay` are the times after the move. */
@@ -27,6 +29,7 @@ export type DeletionPayload = Omit<EventPayload, 'conflicts'> & { eventId: strin
 
 export type TaskPayload = Pick<Task, 'title' | 'due' | 'estimateMin' | 'boardId'> & {
   boardName: string;
+  recurrence?: string;
 };
 
 export type WeekPlanBlock = {

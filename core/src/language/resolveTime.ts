@@ -18,13 +18,14 @@ export const DAY_PART_RANGES: Record<DayPart, TimeRange> = {
 const HALF_DAY_MIN = DAY_MIN / 2;
 
 /** An hour without a.m. or p.m. is read within the twelve hours that start at this hour. */
-const FIRST_HOURS: Record<DayPart | 'default', number> = {
+const FIRST_HOURS: Record<DayPart | 'default' | 'spectator', number> = {
   morning: 0,
   midday: 8,
   afternoon: 12,
   evening: 12,
   night: 16,
   default: 7,
+  spectator: 9,
 };
 
 const TITLE_DAY_PARTS: [DayPart, RegExp][] = [
@@ -33,6 +34,8 @@ const TITLE_DAY_PARTS: [DayPart, RegExp][] = [
   ['afternoon', /\bafternoon\b/i],
   ['evening', /\b(?:evening|night|dinner|supper|drinks|party|pub|movie|cinema|concert|gig|bed)\b/i],
 ];
+/** These start at any hour from mid-morning on, so their 7 and 8 are in the evening. */
+const SPECTATOR_TITLE_PATTERN = /\b(?:game|match|show|rehearsal|recital|theat(?:re|er)|quiz)\b/i;
 const DAYTIME_TITLE_PATTERN =
   /\b(?:meeting|stand-?up|stand up|sync|interview|appointment|dentist|doctor|school|lecture|coffee|work)\b/i;
 
@@ -45,13 +48,13 @@ export function listReadings({ minuteOfDay, isExact }: ClockTime): number[] {
 }
 
 /** Minutes from the start of the named day, so "1 at night" exceeds one day. */
-function selectReading(time: ClockTime, dayPart: DayPart | undefined): number {
+function selectReading(time: ClockTime, dayPart: keyof typeof FIRST_HOURS): number {
   const { minuteOfDay, isExact } = time;
   if (isExact) {
     const isAfterMidnight = dayPart === 'night' && minuteOfDay < 5 * 60;
     return isAfterMidnight ? minuteOfDay + DAY_MIN : minuteOfDay;
   }
-  const firstMinute = FIRST_HOURS[dayPart ?? 'default'] * 60;
+  const firstMinute = FIRST_HOURS[dayPart] * 60;
   return listReadings(time).find((minute) => minute >= firstMinute) ?? minuteOfDay + DAY_MIN;
 }
 
@@ -82,7 +85,9 @@ export function resolveStart(
           .reverse()
           .find((minute) => minute < endTime.minuteOfDay) ?? time.minuteOfDay + HALF_DAY_MIN)
       : undefined;
-  const minute = minuteBeforeEnd ?? selectReading(time, dayPart);
+  const usualHours =
+    !prefersDaytime && SPECTATOR_TITLE_PATTERN.test(title) ? 'spectator' : 'default';
+  const minute = minuteBeforeEnd ?? selectReading(time, dayPart ?? usualHours);
   const start = toTime(date, minute, timeZone);
   if (start + MINUTE_MS > now || date !== today) return start;
   if (when.isWeekday) {

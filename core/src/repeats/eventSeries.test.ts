@@ -168,7 +168,7 @@ describe('expansion', () => {
     ['FREQ=DAILY;FREQ=WEEKLY', 'FREQ appears twice'],
     ['FREQ=DAILY;COUNT=2;UNTIL=20270301', 'COUNT and UNTIL'],
     ['FREQ=DAILY;UNTIL=20270231', 'UNTIL is not a real date'],
-    ['FREQ=DAILY;UNTIL=20260101', 'has no date'],
+    ['FREQ=DAILY;UNTIL=20260101', 'has no date between'],
     ['FREQ=YEARLY;BYMONTH=2;BYMONTHDAY=30', 'BYMONTHDAY'],
     ['FREQ=DAILY;INTERVAL=7;BYDAY=TU', 'BYDAY=TU'],
     ['', 'An empty part'],

@@ -60,6 +60,19 @@ export function moveRule(rule: string, fromDate: LocalDate, toDate: LocalDate): 
   return formatRuleParts({ ...parts, WKST, COUNT, UNTIL });
 }
 
+/** Moves a rule that took its day from `previousStart`. Several chosen weekdays stay. */
+export function followStart(
+  rule: string,
+  previousStart: string,
+  start: string,
+  timeZone: string,
+): string {
+  const fromDate = toLocalStart(previousStart, timeZone).firstDate;
+  const { weekdays } = parseRepeat(rule, fromDate);
+  if (weekdays.some((weekday) => weekday !== getWeekday(fromDate))) return rule;
+  return moveRule(rule, fromDate, toLocalStart(start, timeZone).firstDate);
+}
+
 function formatWeekdays(weekdays: readonly Weekday[]): string {
   const names = weekdays.map(formatWeekday);
   const [firstDay = 'mon'] = weekdays;

@@ -69,7 +69,7 @@ export function applyRuleToSegments(
     return [...sliceSegmentsBefore(earlierSegments, firstDate), lastSegment];
   }, []);
   if (result.length > 0) return result;
-  const message = `recurrence: the rule ${rule} has no date on or after ${startDate}.`;
+  const message = 'recurrence: The repeat has no date between its start and its end.';
   throw new DomainError('invalid_input', message, 'recurrence');
 }
 

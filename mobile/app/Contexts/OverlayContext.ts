@@ -6,7 +6,9 @@ type OverlayStack = { overlayIds: string[]; setOverlayIds: Dispatch<SetStateActi
 export type ConfirmOptions = {
   title: string;
   text: string;
-  confirmLabel: string;
+  /** A list gives one button each; `onSelect` then receives the index of the pressed one. */
+  confirmLabel: string | readonly string[];
+  onSelect?: (index: number) => void;
   cancelLabel?: string;
   destructive?: boolean;
 };

@@ -58,6 +58,13 @@ const LISTING_PATTERN = regex`\b(?:${CALENDAR_NOUN}|events|meetings|appointments
 /** Words that only modify an event's noun: "Google interview", "task force meeting". */
 const NOUN_PHRASE_PATTERN = regex`^(?!(?:new|need|have|got|calendar|event|${REMINDER_NOUN})\b)(?:(?!${FUNCTION_WORD}\b)[\w-]+ ){1,3}${EVENT_NOUN}(?: (?:on|at|from|this|next))* ${MASK}`;
 
+/** A verb that is also a noun, before an occasion with no determiner and no new time: "show rehearsal at 2". */
+const COMPOUND_NOUN_PATTERN = regex`^(?:show|display|push|shift|bump) (?:(?!${FUNCTION_WORD}\b)[\w-]+ ){0,2}${OCCASION_NOUN}(?:(?: (?:on|at|this|next))* ${MASK}+)+$`;
+
+export function canBeCompoundNoun(maskedText: string): boolean {
+  return COMPOUND_NOUN_PATTERN.test(maskedText);
+}
+
 /** Whether the text names an event and holds no command, whatever its first word can also mean. */
 export function isNounPhrase(maskedText: string): boolean {
   return NOUN_PHRASE_PATTERN.test(maskedText) && !findEarliestCue(maskedText);
@@ -90,6 +97,7 @@ export function classifyRequest(maskedText: string, when: TimeSpec): RequestClas
     when.bound === 'before' && !EVENT_WORD_PATTERN.test(maskedText) && /\bby\b/i.test(maskedText);
   if (cue === 'deleteEvent' && isChore) return 'createTask';
   if (cue === 'createTask' && CALENDAR_WORD_PATTERN.test(maskedText)) return 'createEvent';
+  if (cue === 'query' && when.time && canBeCompoundNoun(maskedText)) return 'createEvent';
   if (cue && cue !== 'create') return cue;
   if (!cue && !when.time && LISTING_PATTERN.test(maskedText)) return 'query';
   if (describesTask(maskedText, when)) return 'createTask';

@@ -9,7 +9,7 @@ import {
 } from '@daylark/core';
 
 import { classifyQuery } from './classifyQuery.ts';
-import { classifyRequest, isNounPhrase } from './classifyRequest.ts';
+import { canBeCompoundNoun, classifyRequest, isNounPhrase } from './classifyRequest.ts';
 import { dropLeadingRemark } from './dropLeadingRemark.ts';
 import {
   extractCalendarName,
@@ -87,7 +87,7 @@ export function interpretRequest(input: string, userTime: UserTime): Interpretat
     case 'createTask': {
       const keepsVerb = actionType === 'createTask' && TASK_VERB_PATTERN.test(text);
       const title = toTitle(
-        actionType === 'createEvent' && isNounPhrase(maskedText)
+        actionType === 'createEvent' && (isNounPhrase(maskedText) || canBeCompoundNoun(maskedText))
           ? removeTimePhrases(titleText)
           : extractTitle(titleText, { keepsVerb }),
       );
@@ -116,6 +116,8 @@ export function interpretRequest(input: string, userTime: UserTime): Interpretat
         recurrence,
         topic,
       };
+      if (when.time && canBeCompoundNoun(maskedText))
+        return { ...move, fallbackTitle: toTitle(removeTimePhrases(titleText)) };
       const object = physicalAction?.[2];
       if (!object || (move.when.date ?? move.when.time ?? move.shiftMin)) return move;
       const title = restoreQuotation(readEventDescription(object).title, input);

@@ -14,8 +14,8 @@ import type { EditorForm } from './useEditorForm';
 type EditorFrameProps<Values> = {
   form: EditorForm<Values>;
   text: { newTitle: string; editTitle: string; titlePlaceholder: string; delete: string };
-  /** Undefined for a new record. */
-  deletion: Deletion | undefined;
+  /** Undefined for a new record. A function asks and deletes by itself. */
+  deletion: Deletion | (() => Promise<void>) | undefined;
   /** A button beside Save. `onPress` runs only when the form is valid. */
   action?: { label: string; icon: IconName; onPress: () => void };
   children: ReactNode;
@@ -53,7 +53,11 @@ export function EditorFrame<Values extends { title: string }>({
             icon="trash-can-outline"
             color="error"
             label={text.delete}
-            onPress={() => void confirmDeletion(deletion, form.closeScreen)}
+            onPress={() =>
+              void (typeof deletion === 'function'
+                ? deletion()
+                : confirmDeletion(deletion, form.closeScreen))
+            }
           />
         )
       }

@@ -20,11 +20,17 @@ export function ConfirmSheet({ options, onResolve }: ConfirmSheetProps): ReactEl
       footer={
         options && (
           <>
-            <Button
-              label={options.confirmLabel}
-              variant={options.destructive ? 'danger' : 'primary'}
-              onPress={() => onResolve(true)}
-            />
+            {[options.confirmLabel].flat().map((label, index) => (
+              <Button
+                key={label}
+                label={label}
+                variant={options.destructive ? 'danger' : 'primary'}
+                onPress={() => {
+                  options.onSelect?.(index);
+                  onResolve(true);
+                }}
+              />
+            ))}
             <Button
               label={options.cancelLabel ?? CONTROLS_TEXT.cancel}
               variant="secondary"

@@ -6,6 +6,7 @@ import { BOOKING_TEXT } from '@Constants/Text/bookingLinks';
 import { SIZES, SPACING } from '@Constants/Theme';
 import { type AssistantAction, truncateText } from '@daylark/core';
 import { useEventBooking } from '@Features/Booking/useEventBooking';
+import { useRepeatText } from '@Features/Repeats/useRepeatText';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useTheme } from '@Hooks/useTheme';
 import { useToday } from '@Hooks/useToday';
@@ -25,8 +26,11 @@ function formatCaption({ actionType, payload }: EventAction): string {
   const calendar = DRAFT_TEXT.calendar(payload.calendarName);
   if (actionType === 'deleteEvent') return calendar;
   const conflictCount = payload.conflicts.length;
+  // Only the first occurrence of a repeat was checked.
   const conflicts =
-    conflictCount > 0 ? DRAFT_TEXT.conflictCount(conflictCount) : DRAFT_TEXT.noConflicts;
+    conflictCount > 0
+      ? DRAFT_TEXT.conflictCount(conflictCount)
+      : !payload.recurrence && DRAFT_TEXT.noConflicts;
   return [calendar, conflicts, payload.location].filter(Boolean).join(' · ');
 }
 
@@ -45,6 +49,7 @@ export function EventDraftCard({ action }: { action: EventAction }): ReactElemen
       ? BOOKING_TEXT.formatDeletionEffect
       : BOOKING_TEXT.formatMoveEffect;
   const timeText = formatDraftTime(payload, today, user);
+  const repeatText = useRepeatText(payload.recurrence, payload.start);
 
   return (
     <>
@@ -53,7 +58,9 @@ export function EventDraftCard({ action }: { action: EventAction }): ReactElemen
         icon={icon}
         color={color}
         title={payload.title}
-        subtitle={actionType === 'moveEvent' ? undefined : timeText}
+        subtitle={
+          actionType === 'moveEvent' ? undefined : [timeText, repeatText].filter(Boolean).join('\n')
+        }
         caption={formatCaption(action)}
       >
         {actionType === 'moveEvent' && (

@@ -8,14 +8,20 @@ type CalendarFieldProps = {
   value: string;
   /** True for a provider's event, which cannot move to another calendar. */
   isFixed: boolean;
+  /** Replaces the provider's reason why the calendar is fixed. */
+  fixedHint?: string;
   error?: string;
   onChange: (calendarId: string) => void;
 };
 
-export function CalendarField({ isFixed, ...fieldProps }: CalendarFieldProps): ReactElement {
+export function CalendarField({
+  isFixed,
+  fixedHint = TEXT.fixedCalendar,
+  ...fieldProps
+}: CalendarFieldProps): ReactElement {
   const calendars = useRecordTable('calendar');
   const isHidden = calendars.get(fieldProps.value)?.visible === false;
-  const hints = [isFixed && TEXT.fixedCalendar, isHidden && TEXT.hiddenCalendar].filter(Boolean);
+  const hints = [isFixed && fixedHint, isHidden && TEXT.hiddenCalendar].filter(Boolean);
   const options = filterRecords(
     calendars,
     ({ id, writable }) => id === fieldProps.value || (writable && !isFixed),

@@ -8,16 +8,19 @@ import { SCHEDULE_TEXT as TEXT } from '@Constants/Text/schedule';
 import { SPACING } from '@Constants/Theme';
 import {
   type Calendar,
+  findSeriesMember,
   formatDuration,
   formatLongDate,
   getBlockSubject,
   getDurationMin,
+  getMemberRule,
   listEventCopies,
   type ScheduleItem,
   toLocalDate,
 } from '@daylark/core';
 import { GuestRow } from '@Features/Booking/GuestRow';
 import { useEventBooking } from '@Features/Booking/useEventBooking';
+import { useRepeatText } from '@Features/Repeats/useRepeatText';
 import { SyncMarker } from '@Features/Sync/SyncMarker';
 import { formatSessionProgress } from '@Features/Tasks/formatSessionProgress';
 import { useRecords } from '@Hooks/useRecords';
@@ -50,6 +53,8 @@ export function EventDetails({ item, calendar, onOpenSubject }: EventDetailsProp
   const area = block && getBlockSubject(records, block).area;
   const readOnlyText = getReadOnlyText(event, records.calendar);
   const copies = event ? listEventCopies(records, event) : [];
+  const member = findSeriesMember(records, event);
+  const repeatText = useRepeatText(member && getMemberRule(member), member?.date);
   const availability = item.busy ? TEXT.busy : TEXT.free;
   const summary = [
     block ? formatBlockStatus(block) : availability,
@@ -88,8 +93,8 @@ export function EventDetails({ item, calendar, onOpenSubject }: EventDetailsProp
         {event?.isRecurring && (
           <ListRow
             icon="repeat"
-            title={TEXT.recurring.title}
-            subtitle={readOnlyText ? undefined : TEXT.recurring.hint}
+            title={repeatText ?? TEXT.recurring.title}
+            subtitle={readOnlyText || member ? undefined : TEXT.recurring.hint}
           />
         )}
         {event?.hasAttendees && (

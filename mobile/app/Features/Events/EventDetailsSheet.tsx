@@ -1,5 +1,4 @@
 import { Button } from '@Components/Button';
-import { useConfirmDeletion } from '@Components/Editor/useConfirmDeletion';
 import { Sheet } from '@Components/Sheet';
 import { SCHEDULE_TEXT as TEXT } from '@Constants/Text/schedule';
 import { SPACING } from '@Constants/Theme';
@@ -12,8 +11,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EventDetails } from './EventDetails';
-import { getItemDeletion } from './getItemDeletion';
 import { getReadOnlyText } from './getReadOnlyText';
+import { useDeleteItem } from './useDeleteItem';
 import { useScheduleItem } from './useScheduleItem';
 import { useCompleteBlock, useSetBlockStatus } from './useSetBlockStatus';
 
@@ -28,7 +27,7 @@ export function EventDetailsSheet({ eventId, onClose }: EventDetailsSheetProps):
   const calendars = useRecordTable('calendar');
   const completeBlock = useCompleteBlock();
   const setBlockStatus = useSetBlockStatus();
-  const confirmDeletion = useConfirmDeletion();
+  const deleteItem = useDeleteItem();
   const item = useScheduleItem(eventId);
   const { block, event } = item ?? {};
   const booking = useEventBooking(event?.id);
@@ -59,7 +58,7 @@ export function EventDetailsSheet({ eventId, onClose }: EventDetailsSheetProps):
           variant="danger"
           icon="trash-can-outline"
           label={TEXT.delete}
-          onPress={() => void confirmDeletion(getItemDeletion(item, booking), onClose)}
+          onPress={() => void deleteItem(item, booking, onClose)}
           style={styles.halfButton}
         />
       )}

@@ -5,9 +5,11 @@ import type { Booking, RecordSet, ScheduleItem } from '@daylark/core';
 
 import { getChangeEffects } from './getChangeEffects';
 
+export type DeletedItem = Pick<ScheduleItem, 'id' | 'title' | 'block' | 'event'>;
+
 /** Dismissing a block also deletes its event. */
 export function getItemDeletion(
-  { id, title, block, event }: Pick<ScheduleItem, 'id' | 'title' | 'block' | 'event'>,
+  { id, title, block, event }: DeletedItem,
   booking: Booking | undefined,
 ): Deletion {
   function formatText(records: RecordSet): string {

@@ -5,6 +5,7 @@ import { ChipRow } from '@Components/ChipRow';
 import { FieldFrame } from '@Components/Fields/FieldFrame';
 import { HighlightedInput } from '@Components/Fields/HighlightedInput';
 import { QUICK_ADD_TEXT } from '@Constants/Text/quickAdd';
+import { REPEAT_TEXT } from '@Constants/Text/repeats';
 import { SPACING } from '@Constants/Theme';
 import { addDays, type LocalDate } from '@daylark/core';
 import { type ReactElement, type ReactNode, useRef } from 'react';
@@ -85,6 +86,11 @@ export function QuickTaskForm({ today, quickAdd, onSubmit }: QuickTaskFormProps)
             )}
           </ChipRow>
         </OptionGroup>
+        {task?.reading.recurrence ? (
+          <OptionGroup label={REPEAT_TEXT.label}>
+            <ReadingChip task={task} field="recurrence" />
+          </OptionGroup>
+        ) : null}
         <OptionGroup label={QUICK_ADD_TEXT.estimate}>
           {task?.reading.estimateMin ? (
             <ReadingChip task={task} field="estimateMin" />

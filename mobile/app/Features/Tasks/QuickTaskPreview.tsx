@@ -28,6 +28,7 @@ export function QuickTaskPreview({ tasks }: { tasks: QuickTask[] }): ReactElemen
           <View style={styles.chips}>
             <ChipRow>
               <ReadingChip task={task} field="due" />
+              <ReadingChip task={task} field="recurrence" />
               <ReadingChip task={task} field="estimateMin" />
             </ChipRow>
           </View>

@@ -9,12 +9,19 @@ import {
   getDueDate,
   isDateOnly,
 } from '@daylark/core';
+import { useRepeatText } from '@Features/Repeats/useRepeatText';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { QuickTask, ReadField } from './useQuickAdd';
+
+const ICONS = {
+  due: 'calendar-blank',
+  estimateMin: 'timer-outline',
+  recurrence: 'repeat',
+} as const;
 
 /** What the typed words gave for `field`. A tap returns them to the title. */
 export function ReadingChip({
@@ -26,23 +33,25 @@ export function ReadingChip({
 }): ReactElement | null {
   const user = useUser();
   const today = useToday();
-  const { due, estimateMin, namedTimeZone } = task.reading;
+  const { due, estimateMin, recurrence, namedTimeZone } = task.reading;
+  const repeatText = useRepeatText(recurrence, due ?? today);
   const dueTime = field === 'due' && due && !isDateOnly(due) ? Date.parse(due) : null;
   const dueParts = [
     due && formatRelativeDate(getDueDate(due, user.timeZone), today, user),
     dueTime && formatTime(dueTime, user),
   ];
-  const label =
-    field === 'due'
-      ? dueParts.filter(Boolean).join(', ')
-      : estimateMin && formatDuration(estimateMin);
+  const label = {
+    due: dueParts.filter(Boolean).join(', '),
+    estimateMin: estimateMin && formatDuration(estimateMin),
+    recurrence: repeatText,
+  }[field];
   if (!label) return null;
 
   return (
     <>
       <Chip
         removable
-        icon={field === 'due' ? 'calendar-blank' : 'timer-outline'}
+        icon={ICONS[field]}
         label={label}
         aria-label={QUICK_ADD_TEXT.remove(label)}
         onPress={() => task.removeField(field)}

@@ -6,10 +6,13 @@ import { SPACING } from '@Constants/Theme';
 import {
   type Block,
   formatDuration,
+  formatRepeat,
   formatTime,
+  getDueDate,
   getItemArea,
   getTaskProgress,
   isTaskOverdue,
+  parseRepeat,
   type Task,
   toInterval,
   toLocalDate,
@@ -91,7 +94,13 @@ export const TaskRow = memo(function TaskRow({
   const isScheduled = task.status === 'scheduled';
   const slotText =
     !isDone && block?.status === 'approved' ? formatSlot(toInterval(block), today, user) : null;
+  const repeat =
+    !isDone &&
+    task.recurrence &&
+    task.due &&
+    parseRepeat(task.recurrence, getDueDate(task.due, user.timeZone));
   const details = [
+    repeat && formatRepeat(repeat),
     parentName === undefined ? area?.name : parentName,
     isScheduled && !slotText && !hasProgress ? TASKS_TEXT.scheduled : estimateText,
   ]

@@ -16,9 +16,9 @@ import { createId } from '@Utils/createId';
 import { useState } from 'react';
 import { ValidationError } from 'yup';
 
-export type QuickTaskFields = Pick<Task, 'title' | 'due' | 'estimateMin'>;
-export type QuickTaskChoices = Omit<QuickTaskFields, 'title'>;
-export type ReadField = keyof QuickTaskChoices;
+export type QuickTaskFields = Pick<Task, 'title' | 'due' | 'estimateMin' | 'recurrence'>;
+export type QuickTaskChoices = Omit<QuickTaskFields, 'title' | 'recurrence'>;
+export type ReadField = Exclude<keyof QuickTaskFields, 'title'>;
 
 export type QuickTask = {
   /** What the line says. */
@@ -54,9 +54,7 @@ type Draft = {
 
 const MAX_LINE_COUNT = 50;
 const EMPTY_DRAFT: Draft = { text: '', removalKeys: [], choices: {} };
-const READ_FIELDS: ReadField[] = ['due', 'estimateMin'];
-/** Tasks do not repeat, so the words of a repeat stay in the title. */
-const UNSTORED_FIELDS = ['recurrence'] as const;
+const READ_FIELDS: ReadField[] = ['due', 'estimateMin', 'recurrence'];
 
 /** A removal applies to the words that were read, so other words are read again. */
 function getRemovalKey(
@@ -77,13 +75,11 @@ function readLine(
   removalKeys: string[],
   userTime: UserTime,
 ): TaskReading {
-  const reading = readTaskInput(line, userTime, UNSTORED_FIELDS);
+  const reading = readTaskInput(line, userTime);
   const removedFields = READ_FIELDS.filter((field) =>
     removalKeys.includes(getRemovalKey(line, lineIndex, reading, field)),
   );
-  return removedFields.length > 0
-    ? readTaskInput(line, userTime, [...UNSTORED_FIELDS, ...removedFields])
-    : reading;
+  return removedFields.length > 0 ? readTaskInput(line, userTime, removedFields) : reading;
 }
 
 /** The spans of every line as offsets into `text`. */
@@ -135,6 +131,7 @@ export function useQuickAdd(defaultDue: Task['due']): QuickAdd {
         title: reading.title,
         due: reading.due ?? choices.due,
         estimateMin: reading.estimateMin ?? choices.estimateMin,
+        recurrence: reading.recurrence,
       },
       removeField: (field) =>
         setDraft({
@@ -147,7 +144,8 @@ export function useQuickAdd(defaultDue: Task['due']): QuickAdd {
   function saveTasks(boardId?: string): string[] | null {
     const fieldsList = tasks.map(({ fields }) => fields);
     const error =
-      limitError ?? findError(tasks.length > 0 ? fieldsList : [{ ...choices, title: '' }]);
+      limitError ??
+      findError(tasks.length > 0 ? fieldsList : [{ ...choices, title: '', recurrence: null }]);
     if (error) {
       setDraft({ ...draft, error });
       return null;

@@ -44,10 +44,9 @@ export const TEXT = {
   notOrganizer: (title: string): string =>
     `Someone else organises “${title}”, so only they can change it.`,
   alreadyThere: (title: string): string => `“${title}” is already at that time.`,
-  repeatingEvent: (phrase: string): string =>
-    `You said “${phrase}”, but I can’t repeat events. Only this one will be saved.`,
-  repeatingTask: (phrase: string): string =>
-    `You said “${phrase}”, but I can’t repeat tasks. Only this one will be saved.`,
+  unreadRepeat: (phrase: string): string =>
+    `You said “${phrase}”, but I couldn’t make a repeat of that. Only this one will be saved.`,
+  seriesCalendar: (name: string): string => `Repeating events go on your ${name} calendar.`,
   severalTimes:
     'I heard more than one time, and I add one thing at a time. Only this will be saved.',
   oneOccurrence: 'Only this occurrence changes, not the ones on other days.',

@@ -14,10 +14,15 @@ import type { Assistant } from './useAssistant';
 /** Outlasts the notice's exit animation, so that a visible Undo always works. */
 const DELETION_DELAY_MS = LONG_DURATION_MS + 1000;
 
-/** Undefined when a copy would lose something: a provider's fields, its guests or a linked record. */
+/** Undefined when a copy would lose something: a provider's fields, its guests, series or links. */
 function createRestoreEdit(records: RecordSet, eventId: string): Edit | undefined {
   const event = records.event.get(eventId);
-  if (!event || event.externalId || records.calendar.get(event.calendarId)?.accountId)
+  if (
+    !event ||
+    event.seriesId ||
+    event.externalId ||
+    records.calendar.get(event.calendarId)?.accountId
+  )
     return undefined;
   const isLinked = (record: { eventId: string | null }): boolean => record.eventId === eventId;
   const linkedRecords = [

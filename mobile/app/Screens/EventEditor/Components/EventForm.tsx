@@ -3,17 +3,24 @@ import { EditorFrame } from '@Components/Editor/EditorFrame';
 import { TextField } from '@Components/Fields/TextField';
 import { SwitchRow } from '@Components/SwitchRow';
 import { EVENT_EDITOR_TEXT as TEXT } from '@Constants/Text/editors';
+import { REPEAT_TEXT } from '@Constants/Text/repeats';
 import { SCHEDULE_TEXT } from '@Constants/Text/schedule';
-import { type CalendarEvent, canChangeCalendar } from '@daylark/core';
+import {
+  type CalendarEvent,
+  canChangeCalendar,
+  findSeriesMember,
+  getBuiltInCalendar,
+} from '@daylark/core';
 import { useEventBooking } from '@Features/Booking/useEventBooking';
 import { CalendarField } from '@Features/Calendars/CalendarField';
-import { getItemDeletion } from '@Features/Events/getItemDeletion';
+import { useDeleteItem } from '@Features/Events/useDeleteItem';
 import { useScheduleItem } from '@Features/Events/useScheduleItem';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import type { ReactElement } from 'react';
 
 import { useEventForm } from '../hooks/useEventForm';
 import { ConflictBanner } from './ConflictBanner';
+import { EventRepeatField } from './EventRepeatField';
 import { EventTimeFields } from './EventTimeFields';
 import { OfferedTimeBanner } from './OfferedTimeBanner';
 import { TaskRiskBanner } from './TaskRiskBanner';
@@ -26,7 +33,13 @@ export function EventForm({ event, initialFields }: EventFormProps): ReactElemen
   const block = useScheduleItem(event?.id)?.block ?? null;
   const booking = useEventBooking(event?.id);
   const isCalendarFixed = event !== undefined && !canChangeCalendar(event);
-  const calendar = useRecordTable('calendar').get(values.calendarId);
+  const deleteItem = useDeleteItem();
+  const member = findSeriesMember({ eventSeries: useRecordTable('eventSeries') }, event);
+  const canRepeat = member !== undefined || (!isCalendarFixed && !block && !booking);
+  const calendars = useRecordTable('calendar');
+  const seriesCalendar =
+    (values.recurrence ?? member) && getBuiltInCalendar({ calendar: calendars });
+  const calendar = seriesCalendar || calendars.get(values.calendarId);
   const takenText = values.allDay ? TEXT.busyAllDay : TEXT.busyOn;
   const busyText =
     calendar?.affectsAvailability === false && !booking
@@ -37,12 +50,13 @@ export function EventForm({ event, initialFields }: EventFormProps): ReactElemen
     <EditorFrame
       form={form}
       text={TEXT}
-      deletion={event && getItemDeletion({ ...event, block, event }, booking)}
+      deletion={event && (() => deleteItem({ ...event, block, event }, booking, form.closeScreen))}
     >
-      {event?.isRecurring && (
+      {event?.isRecurring && !event.seriesId && (
         <Banner tone="info" icon="repeat" text={SCHEDULE_TEXT.recurring.editing} />
       )}
       <EventTimeFields form={form} canBeAllDay={!block} />
+      {canRepeat && <EventRepeatField form={form} member={member} />}
       {values.busy && <ConflictBanner eventId={form.id} times={values} />}
       {values.busy && <OfferedTimeBanner times={values} />}
       {values.busy && <TaskRiskBanner eventId={form.id} values={values} />}
@@ -53,7 +67,15 @@ export function EventForm({ event, initialFields }: EventFormProps): ReactElemen
         {...getFieldProps('location')}
         value={values.location ?? ''}
       />
-      <CalendarField isFixed={isCalendarFixed} {...getFieldProps('calendarId')} />
+      <CalendarField
+        isFixed={isCalendarFixed}
+        {...getFieldProps('calendarId')}
+        {...(seriesCalendar && {
+          isFixed: true,
+          value: seriesCalendar.id,
+          fixedHint: REPEAT_TEXT.builtInCalendar(seriesCalendar.name),
+        })}
+      />
       {/* An approved block is always busy. */}
       {!block && (
         <SwitchRow

@@ -1,3 +1,4 @@
+import { WeekdayPicker } from '@Components/Fields/WeekdayPicker';
 import { ListRow } from '@Components/ListRow';
 import { NOTIFICATIONS_TEXT } from '@Constants/Text/notifications';
 import { SETTINGS_TEXT } from '@Constants/Text/settings';
@@ -12,7 +13,6 @@ import { View } from 'react-native';
 import { useUpdateUser } from '../hooks/useUpdateUser';
 import { styles } from '../styles';
 import { SettingsSection } from './SettingsSection';
-import { WeekdayPicker } from './WeekdayPicker';
 
 export function NotificationsSection(): ReactElement {
   const user = useUser();

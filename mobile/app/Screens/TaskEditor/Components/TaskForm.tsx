@@ -5,10 +5,14 @@ import { DurationField } from '@Components/Fields/DurationField';
 import { TextField } from '@Components/Fields/TextField';
 import { SwitchRow } from '@Components/SwitchRow';
 import { TASK_EDITOR_TEXT as TEXT } from '@Constants/Text/editors';
+import { REPEAT_TEXT } from '@Constants/Text/repeats';
 import {
+  findRuleDate,
+  followStart,
   getDefaultBoard,
   getDueDate,
   getFollowingStartDate,
+  getRulePattern,
   INPUT_LIMITS,
   isTaskSplittable,
   type Task,
@@ -16,6 +20,7 @@ import {
 import { BoardField } from '@Features/Life/BoardField';
 import type { RemedyAction } from '@Features/Planning/remedyActions';
 import { ScheduleTaskSheet } from '@Features/Planning/ScheduleTaskSheet';
+import { RepeatField } from '@Features/Repeats/RepeatField';
 import { useRecords } from '@Hooks/useRecords';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
@@ -35,7 +40,7 @@ export function TaskForm({ task, initialFields }: TaskFormProps): ReactElement {
   const form = useTaskForm(task, initialFields);
   const { values, getFieldProps } = form;
   const plannedTask = usePlannedTask(task, form);
-  const { due, startDate } = values;
+  const { due, startDate, recurrence } = values;
   const { timeZone } = useUser();
   const records = useRecords();
   const today = useToday();
@@ -47,7 +52,22 @@ export function TaskForm({ task, initialFields }: TaskFormProps): ReactElement {
 
   function changeDue(nextDue: Task['due']): void {
     const fields = { due, startDate, sourceImportId: task?.sourceImportId ?? null };
-    form.setFields({ due: nextDue, startDate: getFollowingStartDate(fields, nextDue, timeZone) });
+    form.setFields({
+      due: nextDue,
+      startDate: getFollowingStartDate(fields, nextDue, timeZone),
+      recurrence: nextDue && getFollowingRule(nextDue),
+    });
+  }
+
+  /** Postponing a stored task leaves its weekdays as they are. */
+  function getFollowingRule(nextDue: string): Task['recurrence'] {
+    if (!recurrence || !due || recurrence === task?.recurrence) return recurrence;
+    return followStart(recurrence, due, nextDue, timeZone);
+  }
+
+  function changeRecurrence(rule: Task['recurrence']): void {
+    const firstDue = due ?? (rule && findRuleDate(getRulePattern(rule), today));
+    form.setFields({ recurrence: rule, due: firstDue });
   }
 
   /** A new task that is still on the default board joins its goal's board. */
@@ -70,7 +90,12 @@ export function TaskForm({ task, initialFields }: TaskFormProps): ReactElement {
         task && {
           edit: { type: 'deleteTask', id: task.id, fields: {} },
           title: TEXT.deleteTitle,
-          text: TEXT.deleteText(task.title),
+          text: [
+            TEXT.deleteText(task.title),
+            task.recurrence && task.status !== 'done' && REPEAT_TEXT.taskDeletion,
+          ]
+            .filter(Boolean)
+            .join(' '),
           deletedText: TEXT.deleted,
         }
       }
@@ -102,6 +127,14 @@ export function TaskForm({ task, initialFields }: TaskFormProps): ReactElement {
         {...getFieldProps('estimateMin')}
       />
       <DueFields {...getFieldProps('due')} onChange={changeDue} />
+      {task?.status !== 'done' && (
+        <RepeatField
+          {...getFieldProps('recurrence')}
+          start={due ?? today}
+          hint={recurrence ? REPEAT_TEXT.taskHint : undefined}
+          onChange={changeRecurrence}
+        />
+      )}
       <TaskOutlook task={plannedTask} onRemedy={applyRemedy} />
       {isTaskSplittable({ ...values, isSingleSession: false }) && (
         <SwitchRow

@@ -16,6 +16,7 @@ type TaskValues = Pick<
   | 'title'
   | 'notes'
   | 'due'
+  | 'recurrence'
   | 'startDate'
   | 'estimateMin'
   | 'boardId'
@@ -38,6 +39,7 @@ export function useTaskForm(
       title: source.title ?? '',
       notes: source.notes ?? null,
       due: source.due ?? null,
+      recurrence: source.recurrence ?? null,
       startDate: source.startDate ?? null,
       estimateMin: source.estimateMin ?? (task ? null : DEFAULT_TASK_ESTIMATE_MIN),
       isSingleSession: source.isSingleSession ?? false,

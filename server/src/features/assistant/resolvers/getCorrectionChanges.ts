@@ -16,6 +16,7 @@ import { listKeywords } from '../../../language/text/matchTitle.ts';
 import { mergeTimeSpecs, namesTime } from './getReplyChanges.ts';
 import type { Resolution } from './resolution.ts';
 import { inferDestinationDayPart } from './resolveEventChange.ts';
+import { pickRepeat } from './resolveRepeat.ts';
 
 /** The time on the card, with the parts that `reply` names replaced. */
 function correctTime(
@@ -48,6 +49,15 @@ function correctTime(
     dayPart: inferDestinationDayPart(wallTime, when),
     ...Object.fromEntries(Object.entries<unknown>(when).filter(([, value]) => value !== undefined)),
   };
+}
+
+/** A new day, as in "make it Thursday", replaces the only weekday of a weekly repeat. */
+function correctRepeat(known: TimeSpec, { when }: Reply): TimeSpec {
+  const spec = { ...pickRepeat(known), ...pickRepeat(when) };
+  const isDayReplaced = when.date && !when.repeat && spec.repeat?.weekdays.length === 1;
+  return spec.repeat && isDayReplaced
+    ? { ...spec, repeat: { ...spec.repeat, weekdays: [] } }
+    : spec;
 }
 
 /** "With Alex" replaces the title from its own "with", or else extends it. */
@@ -86,13 +96,13 @@ export function getCorrectionChanges(
   }
 
   const title = eventId ? interpretation.title : correctTitle(payload.title ?? '', reply);
-  const isRetimed = hasTime || (reply.shiftMin ?? reply.when.durationMin);
+  const isRetimed = hasTime || (reply.shiftMin ?? reply.when.durationMin ?? reply.when.repeat);
   if (!isRetimed && (eventId || title === payload.title)) return undefined;
   const known = mergeTimeSpecs(eventId ? {} : (interpretation.target ?? {}), interpretation.when);
   return {
     actionType,
     title,
-    when: correctTime(known, resolution, reply, timeZone),
+    when: { ...correctTime(known, resolution, reply, timeZone), ...correctRepeat(known, reply) },
     shiftMin: undefined,
     weekdayAnchor: undefined,
     fallbackTitle: undefined,

@@ -5,6 +5,7 @@ import {
   DAY_PART_RANGES,
   type DraftEventTimes,
   filterRecords,
+  getBuiltInCalendar,
   getDefaultCalendar,
   getUser,
   inferDayPart,
@@ -23,6 +24,7 @@ import { TEXT } from '../text.ts';
 import { checkEventTimes } from './checkEventTimes.ts';
 import { formatPeriod } from './formatTimes.ts';
 import type { Question, Resolution, ResolutionContext } from './resolution.ts';
+import { pickRepeat, resolveRepeat } from './resolveRepeat.ts';
 import { createDayQuestion, listSlotChoices } from './timeQuestion.ts';
 
 const ALL_DAY_TITLE_PATTERN =
@@ -81,6 +83,19 @@ function resolveTimes(
   return { ...toInstantRange({ start, end: resolveEnd(start, when, timeZone) }), allDay: false };
 }
 
+/** The times of the first occurrence, which is on the first date that the repeat matches. */
+function resolveSeries(
+  interpretation: Interpretation,
+  context: ResolutionContext,
+): { times: DraftEventTimes | undefined; recurrence?: string } {
+  const { when } = interpretation;
+  const times = resolveTimes(interpretation, context);
+  const repeat = resolveRepeat(when, times?.start, getUser(context.records).timeZone);
+  if (!repeat?.movedDate) return { times, recurrence: repeat?.recurrence };
+  const movedInterpretation = { ...interpretation, when: { ...when, date: repeat.movedDate } };
+  return { times: resolveTimes(movedInterpretation, context), recurrence: repeat.recurrence };
+}
+
 function findQuestion(
   interpretation: Interpretation,
   context: ResolutionContext,
@@ -92,7 +107,10 @@ function findQuestion(
   if (!when.time && !allDay) {
     const choices = listSlotChoices(context, when, title);
     if (!when.date) return { text: TEXT.askWhen, subject: 'when', choices };
-    choices.push({ label: TEXT.allDay, changes: { when: { date: when.date, allDay: true } } });
+    choices.push({
+      label: TEXT.allDay,
+      changes: { when: { date: when.date, allDay: true, ...pickRepeat(when) } },
+    });
     return { text: TEXT.askTime(formatPeriod(context, when.date)), subject: 'when', choices };
   }
   return title ? undefined : createTitleQuestion(TEXT.askEventTitle, TEXT.eventTitles);
@@ -111,16 +129,19 @@ function fillDayPart(when: TimeSpec): TimeSpec {
 
 export function resolveNewEvent(request: Interpretation, context: ResolutionContext): Resolution {
   const interpretation = { ...request, when: fillDayPart(request.when) };
-  const { title, recurrence, calendarName } = interpretation;
+  const { title, when, recurrence: repeatPhrase, calendarName } = interpretation;
   const namedCalendar = calendarName ? findNamedCalendar(context.records, calendarName) : undefined;
-  const calendar = namedCalendar ?? getDefaultCalendar(context.records);
-  const times = resolveTimes(interpretation, context);
+  const chosenCalendar = namedCalendar ?? getDefaultCalendar(context.records);
+  const { times, recurrence } = resolveSeries(interpretation, context);
+  const calendar = recurrence ? getBuiltInCalendar(context.records) : chosenCalendar;
   const question = findQuestion(interpretation, context);
   const { conflicts = [], notices = [] } =
     times && !question ? checkEventTimes(context, times) : {};
   if (/\b(?:their|his|her) time\b/i.test(title)) notices.push(TEXT.unknownTimeZone);
-  if (recurrence) notices.push(TEXT.repeatingEvent(recurrence));
+  if (repeatPhrase && (times ? !recurrence : !when.repeat))
+    notices.push(TEXT.unreadRepeat(repeatPhrase));
   else if (interpretation.isBulk) notices.push(TEXT.severalTimes);
+  if (calendar !== chosenCalendar) notices.push(TEXT.seriesCalendar(calendar.name));
   if (calendarName && !namedCalendar)
     notices.push(TEXT.calendarNotFound(calendarName, calendar.name));
   return {
@@ -128,6 +149,7 @@ export function resolveNewEvent(request: Interpretation, context: ResolutionCont
     payload: {
       ...(title && { title }),
       ...times,
+      ...(recurrence && { recurrence }),
       location: null,
       calendarId: calendar.id,
       calendarName: calendar.name,

@@ -7,36 +7,41 @@ import {
   resolveDayPartDate,
   resolveStart,
   toInstant,
+  toLocalDate,
 } from '@daylark/core';
 
 import type { Interpretation } from '../../../language/interpretation.ts';
 import { TEXT } from '../text.ts';
 import type { Resolution, ResolutionContext } from './resolution.ts';
 import { createTitleQuestion } from './resolveNewEvent.ts';
+import { resolveRepeat } from './resolveRepeat.ts';
 
 export function resolveNewTask(
-  { title, when, recurrence, isBulk }: Interpretation,
+  { title, when, recurrence: repeatPhrase, isBulk }: Interpretation,
   { records, now }: ResolutionContext,
 ): Resolution {
   const { timeZone } = getUser(records);
   const board = getDefaultBoard(records);
   const date = when.lastDate ?? when.date;
-  const due = when.time
+  const statedDue = when.time
     ? toInstant(resolveStart(when.time, { ...when, date }, { now, timeZone, title }))
     : (date ?? (when.dayPart ? resolveDayPartDate(when.dayPart, { now, timeZone }) : null));
+  const due = statedDue ?? (when.repeat ? toLocalDate(now, timeZone) : null);
+  const recurrence = resolveRepeat(when, due, timeZone)?.recurrence;
   const { durationMin = null } = when;
   const isEstimateTooLong = durationMin !== null && durationMin > INPUT_LIMITS.estimateMin.max;
 
   const notices: string[] = [];
   if (due && getDueTime(due, timeZone) + MINUTE_MS <= now) notices.push(TEXT.pastTime);
   if (isEstimateTooLong) notices.push(TEXT.estimateTooLong);
-  if (recurrence) notices.push(TEXT.repeatingTask(recurrence));
+  if (repeatPhrase && !recurrence) notices.push(TEXT.unreadRepeat(repeatPhrase));
   else if (isBulk) notices.push(TEXT.severalTimes);
   return {
     actionType: 'createTask',
     payload: {
       ...(title && { title }),
       due,
+      ...(recurrence && { recurrence }),
       estimateMin: isEstimateTooLong ? null : durationMin,
       boardId: board.id,
       boardName: board.name,

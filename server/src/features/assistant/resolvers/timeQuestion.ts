@@ -24,6 +24,7 @@ import {
 import { TEXT } from '../text.ts';
 import { formatPeriod, getToday, toLabel } from './formatTimes.ts';
 import type { Choice, Question, ResolutionContext } from './resolution.ts';
+import { pickRepeat } from './resolveRepeat.ts';
 
 const SLOT_CHOICE_COUNT = 4;
 const UNDATED_SEARCH_DAY_COUNT = 3;
@@ -92,7 +93,7 @@ export function listSlotChoices(
       const dayLabel = when.date ? '' : `${toLabel(formatPeriod(context, date))}, `;
       return {
         label: dayLabel + formatTime(start, user),
-        changes: { when: { date, time, durationMin: when.durationMin } },
+        changes: { when: { date, time, durationMin: when.durationMin, ...pickRepeat(when) } },
       };
     });
 }

@@ -34,6 +34,73 @@ describe('an hour without a.m. or p.m.', () => {
   ]);
 });
 
+describe('a word that can be read two ways', () => {
+  expectDrafts('createEvent', [
+    ['Football game Friday at 7', 'Football game | 05-14 19:00 to 20:00'],
+    ['tennis match Saturday at 10', 'Tennis match | 05-15 10:00 to 11:00'],
+    ['Show rehearsal Friday at 2', 'Show rehearsal | 05-14 14:00 to 15:00'],
+    ['Push notification review Friday at 2', 'Push notification review | 05-14 14:00 to 15:00'],
+  ]);
+
+  it.each([
+    ['push design review Friday at 2', 'moveEvent'],
+    ['show my rehearsal Friday at 2', 'query'],
+  ])('keeps "%s" a %s', (text, actionType) => {
+    expect(resolveText(text).actionType).toBe(actionType);
+  });
+});
+
+describe('a repeat', () => {
+  it.each([
+    [
+      'Chemistry every Mon and Wed 10 to 11:30 until 28 May',
+      'Chemistry | 05-12 10:00 to 11:30',
+      'FREQ=WEEKLY;BYDAY=MO,WE;UNTIL=20270528',
+    ],
+    ['piano on Tuesdays at 5', 'Piano | 05-11 17:00 to 18:00', 'FREQ=WEEKLY;BYDAY=TU'],
+    [
+      'yoga every other Thursday at 6',
+      'Yoga | 05-13 18:00 to 19:00',
+      'FREQ=WEEKLY;INTERVAL=2;BYDAY=TH',
+    ],
+    [
+      'school run at 8:15am on weekdays',
+      'School run | 05-12 08:15 to 09:15',
+      'FREQ=WEEKLY;BYDAY=MO,TU,WE,TH,FR',
+    ],
+    [
+      'lab every Thursday at 2 starting 1 June',
+      'Lab | 06-03 14:00 to 15:00',
+      'FREQ=WEEKLY;BYDAY=TH',
+    ],
+    [
+      'sync every Monday at 7am Tokyo time',
+      'Sync | 05-16 23:00 to 05-17 00:00',
+      'FREQ=WEEKLY;BYDAY=SU',
+    ],
+    ['remind me to stretch every day', 'Stretch | 05-11', 'FREQ=DAILY'],
+    [
+      'remind me to pay rent every month on the 31st',
+      'Pay rent | 05-31',
+      'FREQ=MONTHLY;BYMONTHDAY=-1',
+    ],
+  ])('reads "%s"', (text, expected, recurrence) => {
+    const resolution = resolveText(text);
+    expect([describeResolution(resolution), resolution.payload.recurrence]).toEqual([
+      expected,
+      recurrence,
+    ]);
+    expect(resolution.notices.join()).not.toContain('Only this');
+  });
+
+  it('keeps the repeat in the choices of a question about the time', () => {
+    const { question } = resolveText('seminar every Thursday');
+    expect(question.choices.map(({ changes }) => changes.when.repeat?.weekdays)).toEqual(
+      question.choices.map(() => ['thu']),
+    );
+  });
+});
+
 describe('a time that has passed', () => {
   expectDrafts('createEvent', [
     ['call with Ana at 8am', 'Call with Ana | 05-12 08:00 to 09:00'],
@@ -210,16 +277,8 @@ describe('tasks', () => {
 describe('the card', () => {
   it.each([
     [
-      'piano on Tuesdays at 5',
-      'You said “every Tuesday”, but I can’t repeat events. Only this one will be saved.',
-    ],
-    [
       'weekly review on Friday at 4',
-      'You said “weekly”, but I can’t repeat events. Only this one will be saved.',
-    ],
-    [
-      'remind me to stretch every day',
-      'You said “every day”, but I can’t repeat tasks. Only this one will be saved.',
+      'You said “weekly”, but I couldn’t make a repeat of that. Only this one will be saved.',
     ],
     [
       'gym Thursday and Friday at 6',
@@ -237,8 +296,6 @@ describe('the card', () => {
   });
 
   it.each([
-    'yoga every other Thursday at 6',
-    'yoga at 6 on weekdays',
     'yoga at 6 twice a week',
     'yoga at 6 and repeat it',
     'board meeting every first Monday at 10',

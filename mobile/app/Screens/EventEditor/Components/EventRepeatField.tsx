@@ -1,0 +1,38 @@
+import type { EditorForm } from '@Components/Editor/useEditorForm';
+import { REPEAT_TEXT as TEXT } from '@Constants/Text/repeats';
+import {
+  findRuleDate,
+  formatDate,
+  getRulePattern,
+  type SeriesMember,
+  toLocalStart,
+} from '@daylark/core';
+import { RepeatField } from '@Features/Repeats/RepeatField';
+import { useTimeZoneCity } from '@Hooks/useTimeZoneCity';
+import { useUser } from '@Hooks/useUser';
+import type { ReactElement } from 'react';
+
+import type { EventValues } from '../hooks/useEventForm';
+
+type EventRepeatFieldProps = { form: EditorForm<EventValues>; member: SeriesMember | undefined };
+
+export function EventRepeatField({ form, member }: EventRepeatFieldProps): ReactElement {
+  const user = useUser();
+  const { recurrence, start, allDay } = form.values;
+  const timeZone = member?.series.timeZone ?? user.timeZone;
+  const [city] = useTimeZoneCity(timeZone);
+  const startDate = toLocalStart(start, timeZone).firstDate;
+  const firstDate = recurrence && !member && findRuleDate(getRulePattern(recurrence), startDate);
+  const hints = [
+    firstDate && firstDate !== startDate && TEXT.firstDate(formatDate(firstDate, user)),
+    !allDay && timeZone !== user.timeZone && TEXT.keptZone(city),
+  ];
+  return (
+    <RepeatField
+      {...form.getFieldProps('recurrence')}
+      start={start}
+      timeZone={timeZone}
+      hint={hints.filter(Boolean).join(' ') || undefined}
+    />
+  );
+}
