@@ -12,6 +12,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { getUserId } from '../../http/authentication.ts';
 import { getIdParam } from '../../http/params.ts';
 import { createRateLimiter } from '../../http/rateLimiter.ts';
+import { bindAppLink } from '../auth/bindAppLink.ts';
 import { getAccount } from '../calendars/accounts.ts';
 import { countUndeliveredEvents } from '../calendars/writeQueue.ts';
 import { CALLBACK_PATH, receiveCallback, startAuthorization } from './authorizations.ts';
@@ -50,7 +51,9 @@ export function createCallbackRouter(dependencies: Dependencies): Router {
       error: getQueryText(request, 'error'),
     });
     const query = new URLSearchParams(result).toString();
-    response.redirect(303, `${dependencies.config.appUrl}calendar-connected?${query}`);
+    const { config } = dependencies;
+    const path = `calendar-connected?${query}`;
+    response.redirect(303, bindAppLink(config, request, path) ?? config.appUrl + path);
   });
 }
 

@@ -107,7 +107,7 @@ describe.each(OAUTH_PROVIDERS)('%s', (provider) => {
     async ({ isLeaseExpired }) => {
       const edited = await account.importEvent();
       const deleted = await account.importEvent({ title: 'Cancelled call' });
-      const resumeRun = await startPausedRun('listEvents');
+      const resumeRun = await startPausedRun('listChanges');
       if (isLeaseExpired) await expireLease();
 
       await account.commitEdit('updateEvent', edited.id, { title: 'Retro' });
@@ -130,7 +130,7 @@ describe.each(OAUTH_PROVIDERS)('%s', (provider) => {
   );
 
   test('a refresh requested during a poll gets a poll of its own', async () => {
-    const resumeRun = await startPausedRun('listEvents');
+    const resumeRun = await startPausedRun('listChanges');
     account.fake.addEvent({ title: 'Review', start: '2027-05-12', end: '2027-05-13' });
 
     const isFinished = await refreshStaleAccounts(dependencies, account.userId, {
@@ -146,7 +146,7 @@ describe.each(OAUTH_PROVIDERS)('%s', (provider) => {
 
   test('a poll that ends after a disconnection stores nothing', async () => {
     await account.importEvent();
-    const resumeRun = await startPausedRun('listEvents');
+    const resumeRun = await startPausedRun('listChanges');
 
     await account.client.delete(`/v1/calendar-accounts/${account.accountId}`).expect(204);
     await resumeRun();

@@ -115,3 +115,12 @@ test.each([
     expect(account.fake.listEvents()).toMatchObject([times, times]);
   },
 );
+
+test('on Android a calendar’s consent returns only to the app’s package', async () => {
+  const { headers } = await server.client
+    .get('/v1/public/calendar-callback?state=unknown')
+    .set('User-Agent', 'Mozilla/5.0 (Linux; Android 10; K)')
+    .expect(303);
+
+  expect(headers.location).toMatch(/^intent:\/\/calendar-connected\?.*;package=app\.daylark;end$/);
+});
