@@ -149,3 +149,10 @@ test('deletion asks first, warns a subscriber and erases the phone’s copy', as
   expect((await account.sendRequest('GET', '/v1/changes')).status).toBe(401);
   expect(await listStorageKeys()).not.toContain(account.userId);
 });
+
+test('the chosen theme survives a restart', async ({ page, openApp }) => {
+  await openApp({ path: '/settings' });
+  await getRadio(page, 'Light').click();
+  await reloadApp(page);
+  await expect(getRadio(page, 'Light')).toBeChecked();
+});
