@@ -39,7 +39,8 @@ const FLOWS: Record<string, { options: OpenAppOptions; steps: Step[] }> = {
     options: { sample: true },
     steps: [
       { route: 'Home', text: 'ready to review' },
-      { actions: ['Quick add'], text: 'What needs doing?' },
+      { route: 'Tasks', actions: ['See all tasks'], text: 'All tasks' },
+      { actions: ['Back', 'Quick add'], text: 'What needs doing?' },
       { route: 'TaskEditor', actions: ['New task'], text: 'Estimate' },
       { route: 'PlanReview', actions: ['Back', /^Today’s plan/], text: 'Approve all' },
       { actions: ['Approve all'], text: 'Your day is planned' },

@@ -43,14 +43,14 @@ test.describe('goal editor', () => {
 
     await expect(page.getByRole('switch')).toHaveCount(2);
     await expect(page.getByRole('switch', { name: 'Today, 17:00–18:00' })).toBeChecked();
-    await expect(page.getByRole('switch', { name: 'Tomorrow, 17:00–18:00' })).toBeChecked();
+    await expect(page.getByRole('switch', { name: 'Thu 13 May, 17:00–18:00' })).toBeChecked();
     expect(await account.listRecords('goal')).toEqual([]);
 
     await clickButton(page, 'Add 2 sessions');
     await expect(page.getByRole('button', { name: 'Run This week is covered' })).toBeVisible();
     await expect
       .poll(() => listBlockStarts(account))
-      .toEqual(['2027-05-11T16:00:00.000Z', '2027-05-12T16:00:00.000Z']);
+      .toEqual(['2027-05-11T16:00:00.000Z', '2027-05-13T16:00:00.000Z']);
   });
 
   test('a full week offers next week and shorter sessions that fit', async ({ page, openApp }) => {
@@ -262,7 +262,10 @@ test.describe('event editor', () => {
     await page.getByRole('switch', { name: 'All day' }).uncheck();
     const request = page.waitForRequest((request) => request.method() === 'PATCH');
     await clickButton(page, 'Save');
-    expect((await request).postDataJSON()).toEqual({ title: 'Design critique' });
+    expect((await request).postDataJSON()).toEqual({
+      title: 'Design critique',
+      base: expect.objectContaining({ title: 'Design review' }),
+    });
     await expect(page.getByRole('button', { name: 'Design critique, 10:00–11:00' })).toBeVisible();
   });
 });

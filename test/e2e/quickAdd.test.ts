@@ -46,7 +46,7 @@ test('pasted lines become several tasks after a preview', async ({ page, openApp
         .sort(),
     )
     .toEqual([
-      ['Buy milk', null, null],
+      ['Buy milk', null, 30],
       ['Essay', '2027-05-14', 120],
     ]);
 });

@@ -57,7 +57,7 @@ test('a holiday is asked about once, and the answer given offline takes its days
   await getButton(page, 'I’m away').last().click();
   await page.getByRole('tab', { name: 'Home' }).click();
 
-  await expect(page.getByText('Monday is full')).toBeVisible();
+  await expect(page.getByText('Away Monday')).toBeVisible();
   await expect(page.getByText('Are you away?')).toHaveCount(0);
   await setOffline(page, false);
   await expect
