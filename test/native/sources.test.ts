@@ -79,7 +79,7 @@ describe('the timeline payload', () => {
 
 it('reads a shortcut from the intent that expo-quick-actions builds', () => {
   const librarySource = readSource(
-    'node_modules/expo-quick-actions/android/src/main/java/expo/modules/quickactions/ExpoQuickActionsModule.kt',
+    'node_modules/expo-quick-actions/android/src/main/java/expo/modules.quickactions/ExpoQuickActionsModule.kt',
   );
   const constants = listCaptures(
     readSource(`${KOTLIN_DIRECTORY}/ShortcutsModule.kt`),
