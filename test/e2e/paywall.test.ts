@@ -67,6 +67,9 @@ test('cancelled, failed and pending purchases unlock nothing until approval', as
   await expect(page.getByRole('alert')).toContainText('The store couldn’t finish that.');
   await answerStoreSheet(page, 'Leave pending');
   await expect(page.getByRole('status')).toContainText('waiting for approval');
+  await reloadApp(page);
+  await expect(page.getByRole('status')).toContainText('waiting for approval');
+  await expect(getButtonContaining(page, 'free trial')).toBeHidden();
   expect(await account.listRecords('user')).toMatchObject([{ tier: 'free' }]);
 
   await pressPanelControl(page, 'button', 'Approve pending purchase');

@@ -48,6 +48,7 @@ export const SCHEDULE_TEXT = {
     noEvent: 'This block isn’t on a calendar any more. Delete it and plan it again to move it.',
   },
   write: {
+    subject: 'Change',
     pending: (calendar: string): string => `Saved in Daylark, and on its way to “${calendar}”.`,
     overridden: {
       update: (title: string, version: string): string =>

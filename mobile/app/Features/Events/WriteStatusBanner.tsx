@@ -1,6 +1,8 @@
 import { Banner } from '@Components/Banner';
 import { SCHEDULE_TEXT } from '@Constants/Text/schedule';
 import type { CalendarEvent, EditFields } from '@daylark/core';
+import { useWriteProgress } from '@Features/Sync/useWriteProgress';
+import { formatWriteProgress } from '@Features/Sync/writeProgress';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
 import type { ReactElement } from 'react';
 
@@ -17,6 +19,7 @@ export function WriteStatusBanner({
   calendarName,
 }: WriteStatusBannerProps): ReactElement | null {
   const submitEdit = useSubmitEdit();
+  const progress = useWriteProgress([event.id]);
 
   function resolveWrite(action: EditFields<'resolveEventWrite'>['action']): void {
     submitEdit({ type: 'resolveEventWrite', id: event.id, fields: { action } });
@@ -34,5 +37,8 @@ export function WriteStatusBanner({
   }
   if (isOverridden(event)) return <OverriddenEditBanner event={event} />;
   if (event.writeStatus !== 'pending') return null;
+  if (progress && progress.stage !== 'sending') {
+    return <Banner tone="warning" icon="cloud-off-outline" text={formatWriteProgress(TEXT.subject, progress)} />;
+  }
   return <Banner tone="info" icon="cloud-upload-outline" text={TEXT.pending(calendarName)} />;
 }

@@ -1,4 +1,6 @@
+import { DAY_MS } from '@daylark/core';
 import { useClient } from '@Hooks/useClient';
+import { useNow } from '@Hooks/useNow';
 import { usePreference } from '@Hooks/usePreference';
 import { useServices } from '@Hooks/useServices';
 import { useUser } from '@Hooks/useUser';
@@ -22,8 +24,11 @@ export type Checkout = {
   restorePurchase: () => void;
 };
 
+/** A store reports no refused approval, so a purchase is offered again after this long. */
+const APPROVAL_TIMEOUT_MS = DAY_MS;
+
 export function useCheckout(): Checkout {
-  const { billing } = useServices();
+  const { billing, clock } = useServices();
   const client = useClient();
   const user = useUser();
   const [runningAction, setRunningAction] = useState<CheckoutAction | null>(null);
@@ -34,6 +39,10 @@ export function useCheckout(): Checkout {
   );
   // While a paid purchase is unverified, no paywall may offer to sell it again.
   const isUnverified = receiptState?.isUnverified && runningAction !== 'purchase';
+  const [pendingSince, setPendingSince] = usePreference<number | null>('purchasePendingSince', null);
+  const now = useNow();
+  const isPending = pendingSince !== null && now - pendingSince < APPROVAL_TIMEOUT_MS;
+  const storeOutcome = isPending ? 'pending' : outcome;
 
   function runAction(action: CheckoutAction, getOutcome: () => Promise<CheckoutOutcome>): void {
     setRunningAction(action);
@@ -45,10 +54,11 @@ export function useCheckout(): Checkout {
 
   return {
     runningAction,
-    outcome: isUnverified ? 'unverified' : outcome,
+    outcome: isUnverified ? 'unverified' : storeOutcome,
     purchaseOffer: ({ productId }) =>
       runAction('purchase', async () => {
         const result = await billing.purchase(productId, user.id);
+        if (result.status === 'pending') setPendingSince(clock.now());
         return result.status === 'purchased'
           ? verifyPurchase(client, result.purchase)
           : result.status;
