@@ -1,3 +1,4 @@
+import { isBookingSuspended } from '@daylark/core';
 import { expect, test } from 'vitest';
 
 import { setUpBookingTests } from '../../../server/src/features/booking/test/bookingFixture.ts';
@@ -47,10 +48,12 @@ test('the owner is told once after 24 hours, once after 72, and again after a la
 test('a link takes no booking from 72 hours after the last sync until the next', async () => {
   const { phone, link } = await createPhoneOwner();
   server.clock.setTime('2027-05-14T08:59:00Z');
+  expect(isBookingSuspended(phone.getRecords(), server.clock.now())).toBe(false);
   const guest = { guestEmail: 'sam@example.com' };
   await link.bookSlot('2027-05-17T10:00:00.000Z', guest).expect(201);
 
   server.clock.setTime('2027-05-14T09:00:00Z');
+  expect(isBookingSuspended(phone.getRecords(), server.clock.now())).toBe(true);
   expect((await link.bookSlot(NEXT_WEEK)).body.error.code).toBe('link_inactive');
   expect((await server.client.get(`${link.path}/slots`)).body.error.code).toBe('link_inactive');
   expect((await server.client.get(`/book/${link.slug}`)).text).toContain('Not accepting bookings');

@@ -13,6 +13,8 @@ export const BOOKING_LINKS_TEXT = {
   shortTitle: 'Links',
   create: 'New link',
   offline: 'You’re offline. Your links still work, but changes and new bookings have to wait.',
+  suspended: 'Your links take no bookings until your calendars sync.',
+  reviewCalendars: 'Review',
   proEnded: 'Pro has ended, so your links aren’t accepting bookings.',
   renew: 'Renew',
   empty: {

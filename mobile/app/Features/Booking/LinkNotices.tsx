@@ -6,13 +6,16 @@ import { useIsOnline } from '@Hooks/useIsOnline';
 import { useOpenPaywall } from '@Hooks/useOpenPaywall';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useUser } from '@Hooks/useUser';
+import { useNavigation } from '@react-navigation/native';
 import { selectIsPro } from '@Store/selectors';
+import type { RootNavigation } from '@Types/navigation';
 import { type ReactElement, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { OwnerNameSheet } from './OwnerNameSheet';
+import { useIsBookingSuspended } from './useIsBookingSuspended';
 
-/** The offline, failed-edit, missing-name and expired-Pro banners. `style` applies to each. */
+/** The banners that concern every link. `style` applies to each. */
 export function LinkNotices({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
   const isOnline = useIsOnline();
   const isPro = useAppSelector(selectIsPro);
@@ -20,6 +23,8 @@ export function LinkNotices({ style }: { style?: StyleProp<ViewStyle> }): ReactE
   const openPaywall = useOpenPaywall();
   const { name } = useUser();
   const [isAskingName, setIsAskingName] = useState(false);
+  const navigation = useNavigation<RootNavigation>();
+  const isSuspended = useIsBookingSuspended();
 
   return (
     <>
@@ -39,6 +44,9 @@ export function LinkNotices({ style }: { style?: StyleProp<ViewStyle> }): ReactE
         />
       )}
       <OwnerNameSheet visible={isAskingName && !name} onClose={() => setIsAskingName(false)} />
+      {hasLinks && isPro && isSuspended && (
+        <Banner tone="warning" icon="calendar-alert" text={TEXT.suspended} actionLabel={TEXT.reviewCalendars} onAction={() => navigation.navigate('CalendarAccounts')} style={style} />
+      )}
       {hasLinks && !isPro && (
         <Banner
           tone="warning"

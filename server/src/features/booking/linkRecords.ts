@@ -16,7 +16,7 @@ import { refreshStaleAccounts } from '../calendarSync/index.ts';
 import { loadUnavailableTime } from '../edits/loadUnavailableTime.ts';
 import { RecordLoader } from '../edits/recordLoader.ts';
 import { users } from '../users/tables.ts';
-import { isBookingSuspended } from './staleCalendars.ts';
+import { hasSuspendedLinks } from './staleCalendars.ts';
 import { bookingLinks } from './tables.ts';
 
 const SLUG_PATTERN = /^[\w-]{8,32}$/;
@@ -74,9 +74,9 @@ export async function isLinkOpen(
   { link, owner, loader }: PublicLink,
 ): Promise<boolean> {
   if (!isLinkAccepting(loader.records, link)) return false;
-  if (!(await isBookingSuspended(loader.tx))) return true;
+  if (!(await hasSuspendedLinks(loader.tx))) return true;
   await refreshProviders(dependencies, owner.id);
-  return !(await isBookingSuspended(loader.tx));
+  return !(await hasSuspendedLinks(loader.tx));
 }
 
 /** The link's URL, provided that the link still exists and accepts bookings. */

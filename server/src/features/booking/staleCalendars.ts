@@ -1,11 +1,10 @@
-import { DomainError, HOUR_MS, toInstant } from '@daylark/core';
+import { DomainError, HOUR_MS, SUSPENSION_AGE_MS, toInstant } from '@daylark/core';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import { calendarAccounts, calendars } from '../calendars/tables.ts';
 import type { RecordLoader } from '../edits/recordLoader.ts';
 
 export const WARNING_AGE_MS = 24 * HOUR_MS;
-export const SUSPENSION_AGE_MS = 72 * HOUR_MS;
 
 /** Matches the accounts that have a busy calendar and have not synced after `cutoffTime`, or ever. */
 export function matchStaleAccounts(cutoffTime: number): SQL {
@@ -15,8 +14,8 @@ export function matchStaleAccounts(cutoffTime: number): SQL {
   ))`;
 }
 
-/** Whether the user's busy time is too old for any of their links to take a booking. */
-export async function isBookingSuspended({ db, user, now }: RecordLoader['tx']): Promise<boolean> {
+/** Core's `isBookingSuspended`, as one query. */
+export async function hasSuspendedLinks({ db, user, now }: RecordLoader['tx']): Promise<boolean> {
   const isStale = matchStaleAccounts(now - SUSPENSION_AGE_MS);
   return (
     (await db.$count(calendarAccounts, and(eq(calendarAccounts.userId, user.id), isStale))) > 0
@@ -25,7 +24,7 @@ export async function isBookingSuspended({ db, user, now }: RecordLoader['tx']):
 
 /** The error is a paused link's, since the state of the calendars is the owner's business. */
 export async function assertBookingNotSuspended(tx: RecordLoader['tx']): Promise<void> {
-  if (await isBookingSuspended(tx)) {
+  if (await hasSuspendedLinks(tx)) {
     throw new DomainError('link_inactive', 'slug: the link is not accepting bookings.');
   }
 }

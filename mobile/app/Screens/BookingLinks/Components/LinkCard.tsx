@@ -9,6 +9,7 @@ import {
   WEEKDAYS,
   type WeeklyHours,
 } from '@daylark/core';
+import { useIsBookingSuspended } from '@Features/Booking/useIsBookingSuspended';
 import { SyncMarker } from '@Features/Sync/SyncMarker';
 import { useAppSelector } from '@Hooks/useAppSelector';
 import { selectIsPro } from '@Store/selectors';
@@ -35,7 +36,8 @@ export function LinkCard({ link }: { link: BookingLink }): ReactElement {
   const { copyLink, shareLink, openEditor, setActive } = useLinkActions(link);
   const isActive = useAppSelector(selectIsPro) && link.active;
   const isPublished = link.slug !== '';
-  const statusText = isActive ? TEXT.active : TEXT.inactive;
+  const isSuspended = useIsBookingSuspended();
+  const statusText = isActive && !isSuspended ? TEXT.active : TEXT.inactive;
 
   return (
     <View role="group" aria-label={link.title} style={styles.row}>

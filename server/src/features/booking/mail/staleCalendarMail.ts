@@ -3,6 +3,7 @@ import {
   formatDate,
   formatTime,
   isWithinLimit,
+  SUSPENSION_AGE_MS,
   toLocalDate,
   type User,
 } from '@daylark/core';
@@ -19,7 +20,7 @@ import { slotOffers } from '../../offers/tables.ts';
 import { users } from '../../users/tables.ts';
 import { toSingleLine } from '../bookingText.ts';
 import { refreshProviders } from '../linkRecords.ts';
-import { matchStaleAccounts, SUSPENSION_AGE_MS, WARNING_AGE_MS } from '../staleCalendars.ts';
+import { matchStaleAccounts, WARNING_AGE_MS } from '../staleCalendars.ts';
 import { bookingLinks, staleCalendarNotices as notices } from '../tables.ts';
 
 export const STALE_CALENDAR_JOB = 'sendStaleCalendarMail';
