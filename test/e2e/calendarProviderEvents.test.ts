@@ -133,12 +133,17 @@ test('details say when the provider’s edit replaced the user’s', async ({ pa
   await expect.poll(getEvent).toMatchObject({ writeStatus: 'synced' });
 });
 
-test('details say that a write waits for an account whose grant is revoked', async ({ page, openReview }) => {
+test('details say that a write waits for an account whose grant is revoked', async ({
+  page,
+  openReview,
+}) => {
   const { google } = await openReview();
   await google.revokeGrant();
   await renameReview(page);
   await getButton(page, /^Critique/).click();
   await syncApp(page);
-  await expect(page.getByRole('dialog')).toContainText('Saved in Daylark. Waiting for Google.', { ignoreCase: true });
+  await expect(page.getByRole('dialog')).toContainText('Saved in Daylark. Waiting for Google.', {
+    ignoreCase: true,
+  });
   await expect(page.getByRole('dialog')).not.toContainText('on its way');
 });

@@ -158,13 +158,21 @@ test.describe('in the phone frame', () => {
   });
 });
 
-test('a busy calendar that cannot be read says so, and so do the links that it closes', async ({ page, openApp }) => {
+test('a busy calendar that cannot be read says so, and so do the links that it closes', async ({
+  page,
+  openApp,
+}) => {
   const account = await openApp({ tier: 'pro', path: '/calendars' });
   await createLink(account);
-  await updatePhone(page, { platform: 'android', events: [{ ...DENTIST, hasMalformedRule: true }] });
+  await updatePhone(page, {
+    platform: 'android',
+    events: [{ ...DENTIST, hasMalformedRule: true }],
+  });
   await connectPhone(page);
   await expect(page.getByText('Couldn’t sync this calendar.')).toBeVisible();
 
   await openPath(page, '/booking-links');
-  await expect(page.getByText('Your links take no bookings until your calendars sync.')).toBeVisible();
+  await expect(
+    page.getByText('Your links take no bookings until your calendars sync.'),
+  ).toBeVisible();
 });

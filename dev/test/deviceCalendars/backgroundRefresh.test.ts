@@ -15,12 +15,12 @@ const { server, createOwner, createLink } = await setUpBookingTests();
 const TIMES = { start: '2027-05-11T14:00:00.000Z', end: '2027-05-11T15:00:00.000Z' };
 
 /** Uses the app, ends its process, and returns a new process in which no screen mounts. */
-async function startHeadlessProcess(useApp = (_phone) => {}) {
+async function startHeadlessProcess(interact = (_phone) => {}) {
   const owner = await createOwner({ timeZone: 'UTC', onboarded: true });
   const store = createCalendarStore();
   const phone = await connectPhone(server, store, { user: owner });
   phone.setConnected(false);
-  useApp(phone);
+  interact(phone);
   phone.getClient().stop();
   phone.setConnected(true);
 

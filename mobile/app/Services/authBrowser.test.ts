@@ -7,7 +7,7 @@ jest.mock('expo-constants', () => ({
   __esModule: true,
   default: { executionEnvironment: 'bare', expoConfig: { scheme: 'daylark' } },
 }));
-const authBrowser = require('./authBrowser').createAuthBrowser();
+const authBrowser = jest.requireActual('./authBrowser').createAuthBrowser();
 
 test.each([
   [{ type: 'success', url: 'daylark://calendar-connected?code=a-b_c' }, { code: 'a-b_c' }],
@@ -16,6 +16,8 @@ test.each([
 ])('the browser’s result %j gives %j', async (browserResult, expectedResult) => {
   openAuthSessionAsync.mockResolvedValue(browserResult);
 
-  expect(await authBrowser.openAuthorization('https://example.com/consent')).toEqual(expectedResult);
+  expect(await authBrowser.openAuthorization('https://example.com/consent')).toEqual(
+    expectedResult,
+  );
   expect(openAuthSessionAsync.mock.lastCall[1]).toBe('daylark://calendar-connected');
 });

@@ -10,8 +10,8 @@ const taskManager = createEmittingModule({
 });
 const scheduler = { getStatusAsync: async () => 2, registerTaskAsync: jest.fn() };
 installNativeModules({ ExpoGo: null, ExpoTaskManager: taskManager, ExpoBackgroundTask: scheduler });
-const { BackgroundTaskResult } = require('expo-background-task');
-const { registerBackgroundTask } = require('./backgroundTask');
+const { BackgroundTaskResult } = jest.requireActual('expo-background-task');
+const { registerBackgroundTask } = jest.requireActual('./backgroundTask');
 
 async function executeTask(runTask) {
   jest.clearAllMocks();
@@ -19,13 +19,19 @@ async function executeTask(runTask) {
   registerBackgroundTask(runTask);
   await waitFor(() => expect(scheduler.registerTaskAsync).toHaveBeenCalled());
   const [taskName] = scheduler.registerTaskAsync.mock.lastCall;
-  taskManager.emit(taskManager.EVENT_NAME, { data: {}, error: null, executionInfo: { eventId: '1', taskName } });
+  taskManager.emit(taskManager.EVENT_NAME, {
+    data: {},
+    error: null,
+    executionInfo: { eventId: '1', taskName },
+  });
   await waitFor(() => expect(taskManager.notifyTaskFinishedAsync).toHaveBeenCalled());
   return taskManager.notifyTaskFinishedAsync.mock.lastCall[1].result;
 }
 
 test('the registered task reads the network’s state, runs, and reports success', async () => {
-  const runTask = jest.fn(async () => expect(NativeModules.RNCNetInfo.getCurrentState).toHaveBeenCalled());
+  const runTask = jest.fn(async () =>
+    expect(NativeModules.RNCNetInfo.getCurrentState).toHaveBeenCalled(),
+  );
 
   expect(await executeTask(runTask)).toBe(BackgroundTaskResult.Success);
   expect(runTask).toHaveBeenCalledTimes(1);
@@ -35,5 +41,7 @@ test('the registered task reads the network’s state, runs, and reports success
 test('a run that rejects is reported to the system as failed', async () => {
   jest.spyOn(console, 'warn').mockImplementation();
 
-  expect(await executeTask(() => Promise.reject(new Error('Locked.')))).toBe(BackgroundTaskResult.Failed);
+  expect(await executeTask(() => Promise.reject(new Error('Locked.')))).toBe(
+    BackgroundTaskResult.Failed,
+  );
 });

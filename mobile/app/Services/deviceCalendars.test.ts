@@ -20,7 +20,7 @@ const nativeModule = {
   getEventById: jest.fn(),
 };
 installNativeModules({ ExpoGo: null, CalendarNext: nativeModule });
-const deviceCalendars = require('./deviceCalendars').createDeviceCalendars();
+const deviceCalendars = jest.requireActual('./deviceCalendars').createDeviceCalendars();
 
 const RANGE = { start: Date.parse('2027-05-01'), end: Date.parse('2027-06-01') };
 
@@ -58,7 +58,9 @@ test.each([
   ['Devanagari', '२०२७-०५-१२T०९:३०:००.०००Z'],
   ['Myanmar', '၂၀၂၇-၀၅-၁၂T၀၉:၃၀:၀၀.၀၀၀Z'],
 ])('an Android event with %s digits is read and can be deleted', async (_script, startDate) => {
-  const [event] = await listEvents('android', [{ ...ANDROID_EVENT, startDate, endDate: startDate }]);
+  const [event] = await listEvents('android', [
+    { ...ANDROID_EVENT, startDate, endDate: startDate },
+  ]);
   await deviceCalendars.deleteEvent(event);
 
   const instant = '2027-05-12T09:30:00.000Z';
@@ -84,7 +86,11 @@ test('each iOS instance has its own reply and original start', async () => {
   eventMethods.getAttendees.mockResolvedValueOnce([{ isCurrentUser: true, status: 'declined' }]);
 
   expect(await listEvents('ios', [IOS_EVENT, IOS_EVENT])).toMatchObject([
-    { isRecurring: true, originalStartDate: '2027-05-11T19:00:00.000Z', attendees: [{ status: 'declined' }] },
+    {
+      isRecurring: true,
+      originalStartDate: '2027-05-11T19:00:00.000Z',
+      attendees: [{ status: 'declined' }],
+    },
     { attendees: [] },
   ]);
 });
@@ -96,15 +102,23 @@ test('an update addresses the listed instance, and clears a location by name', a
   await deviceCalendars.updateEvent(event, { location: null, availability: 'free' });
 
   expect(eventMethods.update.mock.contexts).toMatchObject([{ startDate: nextInstance.startDate }]);
-  expect(eventMethods.update).toHaveBeenCalledWith({ location: null, availability: 'free' }, ['location']);
+  expect(eventMethods.update).toHaveBeenCalledWith({ location: null, availability: 'free' }, [
+    'location',
+  ]);
 });
 
 test('a private event is created with no alarm', async () => {
   calendarMethods.createEvent.mockResolvedValue({ id: '82' });
   const fields = { title: 'Essay', startDate: ANDROID_EVENT.startDate, availability: 'busy' };
 
-  expect(await deviceCalendars.createEvent('4', { ...fields, location: null, isPrivate: true })).toBe('82');
-  expect(calendarMethods.createEvent).toHaveBeenCalledWith({ ...fields, accessLevel: 'private', alarms: [] });
+  expect(
+    await deviceCalendars.createEvent('4', { ...fields, location: null, isPrivate: true }),
+  ).toBe('82');
+  expect(calendarMethods.createEvent).toHaveBeenCalledWith({
+    ...fields,
+    accessLevel: 'private',
+    alarms: [],
+  });
 });
 
 test('an unknown id is null on both platforms, and a refused lookup rejects', async () => {

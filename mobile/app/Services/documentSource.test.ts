@@ -13,15 +13,21 @@ installNativeModules({
 jest.mock('react-native-document-scanner-plugin', () => ({
   scanDocument: async () => ({ status: 'cancel' }),
 }));
-const documentSource = require('./documentSource').createDocumentSource();
+const documentSource = jest.requireActual('./documentSource').createDocumentSource();
 
-test.each(['pdf', 'library', 'camera', 'scanner'])('cancelling %s picks no file', async (source) => {
-  expect(await documentSource.pickFiles(source)).toEqual([]);
-});
+test.each(['pdf', 'library', 'camera', 'scanner'])(
+  'cancelling %s picks no file',
+  async (source) => {
+    expect(await documentSource.pickFiles(source)).toEqual([]);
+  },
+);
 
 test('a refused camera is reported and not opened', async () => {
   imagePicker.launchCameraAsync.mockClear();
-  imagePicker.requestCameraPermissionsAsync.mockResolvedValueOnce({ status: 'denied', granted: false });
+  imagePicker.requestCameraPermissionsAsync.mockResolvedValueOnce({
+    status: 'denied',
+    granted: false,
+  });
 
   expect(await documentSource.pickFiles('camera')).toBeNull();
   expect(imagePicker.launchCameraAsync).not.toHaveBeenCalled();

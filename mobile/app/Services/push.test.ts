@@ -17,7 +17,7 @@ installNativeModules({
     scheduleNotificationAsync: async (id, _content, trigger) => scheduledTriggers.set(id, trigger),
   },
 });
-const push = require('./push').createPush();
+const push = jest.requireActual('./push').createPush();
 
 const FUTURE_TIME = Date.parse('9000-01-01T00:00:00Z');
 

@@ -9,12 +9,12 @@ installNativeModules({
   ExpoQuickActions: library,
   DaylarkShortcuts: { takePendingShortcut: async () => pendingIds.pop() ?? null },
 });
-const quickActions = require('./quickActions').createQuickActions();
+const quickActions = jest.requireActual('./quickActions').createQuickActions();
 
-async function listOpenedPaths(useApp = () => {}) {
+async function listOpenedPaths(interact = () => {}) {
   const paths = [];
   const unsubscribe = quickActions.receive((path) => paths.push(path));
-  useApp();
+  interact();
   await waitFor(() => expect(pendingIds).toEqual([]));
   unsubscribe();
   return paths;

@@ -20,7 +20,7 @@ const audio = {
   requestRecordingPermissionsAsync: async () => ({ status: 'denied', granted: false }),
 };
 installNativeModules({ ExpoAudio: audio, ExpoHaptics: { impactAsync: async () => undefined } });
-const recorder = require('./recorder').createRecorder();
+const recorder = jest.requireActual('./recorder').createRecorder();
 
 test('a recording delivers samples at the rate that the hardware chose, until it stops', async () => {
   const onChunk = jest.fn();
@@ -30,7 +30,9 @@ test('a recording delivers samples at the rate that the hardware chose, until it
   recording.stop();
   streams.at(-1).emit('audioStreamBuffer', buffer);
 
-  expect(onChunk.mock.calls).toEqual([[{ samples: Float32Array.of(0.5, -0.25), sampleRate: 48_000 }]]);
+  expect(onChunk.mock.calls).toEqual([
+    [{ samples: Float32Array.of(0.5, -0.25), sampleRate: 48_000 }],
+  ]);
 });
 
 test('a stream that fails to start is released', async () => {

@@ -9,7 +9,7 @@ installNativeModules({
     deleteValueWithKeyAsync: async (key) => keychain.delete(key),
   },
 });
-const { secureTokenStore } = require('./tokenStore');
+const { secureTokenStore } = jest.requireActual('./tokenStore');
 
 const SESSION = { token: 'token', userId: 'user', expiresAt: '9000-01-01T00:00:00.000Z' };
 

@@ -45,7 +45,14 @@ export function LinkNotices({ style }: { style?: StyleProp<ViewStyle> }): ReactE
       )}
       <OwnerNameSheet visible={isAskingName && !name} onClose={() => setIsAskingName(false)} />
       {hasLinks && isPro && isSuspended && (
-        <Banner tone="warning" icon="calendar-alert" text={TEXT.suspended} actionLabel={TEXT.reviewCalendars} onAction={() => navigation.navigate('CalendarAccounts')} style={style} />
+        <Banner
+          tone="warning"
+          icon="calendar-alert"
+          text={TEXT.suspended}
+          actionLabel={TEXT.reviewCalendars}
+          onAction={() => navigation.navigate('CalendarAccounts')}
+          style={style}
+        />
       )}
       {hasLinks && !isPro && (
         <Banner

@@ -38,7 +38,13 @@ export function WriteStatusBanner({
   if (isOverridden(event)) return <OverriddenEditBanner event={event} />;
   if (event.writeStatus !== 'pending') return null;
   if (progress && progress.stage !== 'sending') {
-    return <Banner tone="warning" icon="cloud-off-outline" text={formatWriteProgress(TEXT.subject, progress)} />;
+    return (
+      <Banner
+        tone="warning"
+        icon="cloud-off-outline"
+        text={formatWriteProgress(TEXT.subject, progress)}
+      />
+    );
   }
   return <Banner tone="info" icon="cloud-upload-outline" text={TEXT.pending(calendarName)} />;
 }

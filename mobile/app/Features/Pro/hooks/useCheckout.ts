@@ -39,7 +39,10 @@ export function useCheckout(): Checkout {
   );
   // While a paid purchase is unverified, no paywall may offer to sell it again.
   const isUnverified = receiptState?.isUnverified && runningAction !== 'purchase';
-  const [pendingSince, setPendingSince] = usePreference<number | null>('purchasePendingSince', null);
+  const [pendingSince, setPendingSince] = usePreference<number | null>(
+    'purchasePendingSince',
+    null,
+  );
   const now = useNow();
   const isPending = pendingSince !== null && now - pendingSince < APPROVAL_TIMEOUT_MS;
   const storeOutcome = isPending ? 'pending' : outcome;
