@@ -6,7 +6,14 @@ import {
   getTodayTimes,
   listEventTitles,
 } from './support/calendarAccounts.ts';
-import { expect, getButtonContaining, openPath, setOffline, test } from './support/index.ts';
+import {
+  expect,
+  getButtonContaining,
+  openPath,
+  setOffline,
+  syncApp,
+  test,
+} from './support/index.ts';
 import { purchasePro } from './support/purchases.ts';
 
 const DENTIST = { title: 'Dentist', ...getTodayTimes('10:00', '11:00') };
@@ -69,7 +76,7 @@ for (const name of ['Google', 'Outlook'] as const) {
 
     await openPath(page, '/plan');
     await getButtonContaining(page, 'Approve all').click();
-    await expect(page.getByText(/^3 blocks added to/)).toBeVisible();
+    await expect(page.getByText(/^3 blocks (added to|saved, and on the way)/)).toBeVisible();
 
     const expectedTitles = ['Budget', 'Dentist', 'Essay', 'Slides'];
     expect(await account.listRecords('dailyPlan')).toMatchObject([{ status: 'approved' }]);
@@ -78,6 +85,8 @@ for (const name of ['Google', 'Outlook'] as const) {
       .toEqual(expectedTitles);
     await account.fetchJson('POST', '/v1/calendar-syncs', {});
     expect(await listEventTitles(account)).toEqual(expectedTitles);
+    await syncApp(page);
+    await expect(page.getByText(/^3 blocks added to/)).toBeVisible();
     await getButtonContaining(page, 'View calendar').click();
     await expect(getButtonContaining(page, /, Planned/)).toHaveCount(3);
   });

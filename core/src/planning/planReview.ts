@@ -34,7 +34,7 @@ export type BlockReason =
       isOverdue: boolean;
       /** Whether the block ends after the due time. */
       isLate: boolean;
-      /** Its `sessionCount` assumes that the unbooked minutes take sessions of this length. */
+      /** Its `sessionCount` assumes that the unbooked minutes take sessions like the task's longest. */
       position: SessionPosition | null;
     }
   /** `remainingMin` is what this week's target lacks after this block. */
@@ -113,7 +113,10 @@ export function getBlockReason(records: RecordSet, block: PlannedBlock, now: num
   const session = sessions.find(({ start }) => Date.parse(start) === block.start);
   const position = session ? getSessionPosition(records, session) : null;
   const unbookedMin = getTaskProgress(records, task, now).remainingMin;
-  const sessionMin = Math.max(getDurationMin(block), MIN_ASSUMED_SESSION_MIN);
+  const sessionMin = Math.max(
+    MIN_ASSUMED_SESSION_MIN,
+    ...sessions.map((other) => getDurationMin(toInterval(other))),
+  );
   const sessionCount = sessions.length + Math.ceil(unbookedMin / sessionMin);
   const dueTime = task.due ? getDueTime(task.due, user.timeZone) : Infinity;
   return {

@@ -260,6 +260,17 @@ describe('getBlockReason', () => {
     ).toMatchObject({ position: { sessionNumber: 2, sessionCount: 4, minutesAfter: 180 } });
   });
 
+  it('gives sessions of different lengths the same count', () => {
+    const blocks = [pinBlock(A, '09:00-11:00'), pinBlock(A, '14:00-15:00')];
+    const records = simulateApproval(
+      buildRecords({ task: [buildTask({ id: A, estimateMin: 420 })] }),
+      blocks,
+    );
+    expect(
+      blocks.map((block) => getBlockReason(records, block, now).position.sessionCount),
+    ).toEqual([4, 4]);
+  });
+
   it("gives what a goal's weekly target lacks after the session", () => {
     expect(getReason({ goal: [buildGoal({ id: A })] }, { goalId: A })).toEqual({
       type: 'goal',
