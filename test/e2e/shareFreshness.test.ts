@@ -193,6 +193,20 @@ test('a sync that never responds is stated, and the message can still go', async
   expect(await completeShare(page)).toBe(BUSY_WEEK_MESSAGE);
 });
 
+test('removing a slot during the check cancels the send', async ({ page, openApp }) => {
+  await openApp(SHARE_OPTIONS);
+  await page.route('**/v1/changes*', async (route) => {
+    await new Promise((resolve) => setTimeout(resolve, 600));
+    await route.continue();
+  });
+  await getButton(page, 'Send 3 slots').click();
+  await getButton(page, 'Remove Wed 12 May, 10:00–10:30').click();
+  await expect(page.getByText('Checking your calendars…')).toBeHidden();
+
+  await getButton(page, 'Send 2 slots').click();
+  expect(await completeShare(page)).not.toContain('Wed 12 May');
+});
+
 test('a calendar that needs reconnecting is named above Send', async ({ page, openApp }) => {
   const { userId } = await openApp(SHARE_OPTIONS);
   await expect(getButton(page, 'Send 3 slots')).toBeVisible();

@@ -10,7 +10,7 @@ import type { RootNavigation } from '@Types/navigation';
 import type { ShareResult } from '@Types/services';
 import { createId } from '@Utils/createId';
 import { showNotice } from '@Utils/showNotice';
-import { useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 
 import { createOfferEdit, findRefillableOfferId, type OutgoingOffer } from '../offerChanges';
 import { saveOfferStyle } from '../offerStyles';
@@ -60,6 +60,12 @@ export function useSendMessage(options: SendMessageOptions): MessageSender {
   const [, setLastSend] = useLastSend();
   const [pendingMethod, setPendingMethod] = useState<SendMethod | null>(null);
 
+  const text = draft.formatMessage(null);
+  const latestTextRef = useRef(text);
+  useLayoutEffect(() => {
+    latestTextRef.current = text;
+  });
+
   function getRecords(): RecordSet {
     return client.store.getState().replica.records;
   }
@@ -69,10 +75,10 @@ export function useSendMessage(options: SendMessageOptions): MessageSender {
     return { id, selection, settings: draft.settings };
   }
 
-  async function deliverText(method: SendMethod, text: string): Promise<ShareResult | 'failed'> {
+  async function deliverText(method: SendMethod, message: string): Promise<ShareResult | 'failed'> {
     try {
-      if (method === 'share') return await share.shareText(text);
-      await clipboard.copyText(text);
+      if (method === 'share') return await share.shareText(message);
+      await clipboard.copyText(message);
       return 'shared';
     } catch {
       showNotice({ text: SLOT_MESSAGE_TEXT.failures[method], tone: 'error' });
@@ -94,11 +100,10 @@ export function useSendMessage(options: SendMessageOptions): MessageSender {
   }
 
   async function sendWithoutLink(method: SendMethod): Promise<void> {
-    const message = draft.formatMessage(null);
-    if ((await deliverText(method, message)) !== 'shared') return;
+    if ((await deliverText(method, text)) !== 'shared') return;
     onDelivered();
     const offer = createOutgoingOffer();
-    const sent = { message, sentTime: clock.now() };
+    const sent = { message: text, sentTime: clock.now() };
     const { edit, undoEdit } = createOfferEdit(getRecords(), offer, sent);
     if (submitEdit(edit)) showSuccessScreen(offer.id, method, [undoEdit]);
   }
@@ -142,6 +147,8 @@ export function useSendMessage(options: SendMessageOptions): MessageSender {
     const isVerified = await check.verifyTimes({
       confirmLabel,
       validate() {
+        // An edit during the check cancels the send, which would deliver the earlier text.
+        if (latestTextRef.current !== text) return false;
         const isValid = validateSelection();
         if (!isValid) onInvalid();
         return isValid;
