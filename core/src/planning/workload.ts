@@ -33,6 +33,9 @@ export type WorkloadOptions = {
   excludedIds?: ReadonlySet<string>;
 };
 
+/** Bounds the forecast's cost; 50 daily tasks reach it. */
+const MAX_COMING_TASK_COUNT = 3000;
+
 const NO_BLOCKS: readonly Block[] = [];
 
 const openTaskCache = new WeakMap<RecordTable<'task'>, Task[]>();
@@ -59,18 +62,22 @@ function listComingTasks(
   const { timeZone } = user;
   const maxDate = addDays(date, FORECAST_DAY_COUNT - 1);
   const minTime = getWorkDayInterval(addDays(date, 1), user).start;
-  return tasks
-    .filter(({ recurrence, estimateMin }) => recurrence && estimateMin)
-    .flatMap((task) =>
-      listComingOccurrences(task, { now, timeZone, maxDate }).map(({ id, due, startDate }) => ({
+  const comingTasks: ForecastTask[] = [];
+  for (const task of tasks) {
+    const { recurrence, estimateMin } = task;
+    if (!recurrence || !estimateMin) continue;
+    for (const { id, due, startDate } of listComingOccurrences(task, { now, timeZone, maxDate })) {
+      comingTasks.push({
         id,
-        remainingMin: task.estimateMin ?? 0,
+        remainingMin: estimateMin,
         earliestTime: Math.max(minTime, getWorkDayInterval(startDate, user).start),
         dueTime: getDueTime(due, timeZone),
         isSplittable: isTaskSplittable(task),
-      })),
-    )
-    .filter(({ dueTime }) => dueTime > minTime);
+      });
+    }
+    if (comingTasks.length >= MAX_COMING_TASK_COUNT) break;
+  }
+  return comingTasks.filter(({ dueTime }) => dueTime > minTime);
 }
 
 /** Reads the open tasks and the coming days from `records`, and forecasts them. */

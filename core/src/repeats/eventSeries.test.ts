@@ -262,6 +262,12 @@ describe('changes', () => {
     expect(listEvents()).toHaveLength(count);
   });
 
+  test('deleting the only remaining event of an ended series deletes the series', () => {
+    const { deleteEvent, listDates, getRecords } = createTimetable();
+    listDates().forEach((date) => deleteEvent(date));
+    expect(getRecords().eventSeries.size).toBe(0);
+  });
+
   const tuesday = { start: '2027-01-12T08:00:00Z', end: '2027-01-12T09:00:00Z' };
   test.each(
     ['single', 'following', 'all'].flatMap((scope) => [

@@ -1,9 +1,9 @@
 import * as rruleModule from 'rrule';
 
 import { INPUT_LIMITS } from '../schemas/limits.ts';
-import { addDays, fromEpochDay, toEpochDay } from '../time/dates.ts';
+import { addDays, countDaysBetween, fromEpochDay, toEpochDay } from '../time/dates.ts';
 import type { LocalDate } from '../time/types.ts';
-import { DAY_MS } from '../time/units.ts';
+import { DAY_MS, WEEK_DAY_COUNT } from '../time/units.ts';
 import { resolveLocalTime, toLocalDate } from '../time/zones.ts';
 import { formatRuleParts, getUntilDate, parseRuleParts } from './ruleSyntax.ts';
 
@@ -53,8 +53,14 @@ export function listRuleDatesAfter(
   afterDate: LocalDate,
   maxDate?: LocalDate,
 ): LocalDate[] {
-  if (maxDate) return listRuleDates(pattern, firstDate, maxDate).filter((date) => date > afterDate);
-  const date = findRuleDate(pattern, firstDate, addDays(afterDate, 1));
+  // Skipping whole periods keeps the cost independent of how long ago `firstDate` was.
+  const { FREQ, INTERVAL = 1 } = parseRuleParts(pattern);
+  const periodDays = WEEK_DAY_COUNT * Number(INTERVAL);
+  const periodCount = Math.floor(countDaysBetween(firstDate, afterDate) / periodDays);
+  const isPeriodFixed = FREQ === 'DAILY' || FREQ === 'WEEKLY';
+  const startDate = isPeriodFixed ? addDays(firstDate, periodCount * periodDays) : firstDate;
+  if (maxDate) return listRuleDates(pattern, startDate, maxDate).filter((date) => date > afterDate);
+  const date = findRuleDate(pattern, startDate, addDays(afterDate, 1));
   return date ? [date] : [];
 }
 
@@ -77,6 +83,11 @@ export function getRuleLastDate(
   const localDate = toLocalDate(until, timeZone);
   const isStartInTime = resolveLocalTime(toEpochDay(localDate), startMin, timeZone) <= until;
   return isStartInTime ? localDate : addDays(localDate, -1);
+}
+
+/** Replaces COUNT, which would start again from a later `start`, with UNTIL. */
+export function resolveRuleCount(rule: string, start: RuleStart): string {
+  return parseRuleParts(rule).COUNT ? setRuleLastDate(rule, getRuleLastDate(rule, start)) : rule;
 }
 
 export function setRuleLastDate(rule: string, lastDate: LocalDate | null): string {

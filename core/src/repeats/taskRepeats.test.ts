@@ -33,6 +33,15 @@ test.each([
   ]);
 });
 
+test.each([
+  ['FREQ=DAILY;INTERVAL=3', '2027-05-14'],
+  ['FREQ=WEEKLY;INTERVAL=2;BYDAY=MO,FR', '2027-05-17'],
+])('%s keeps its phase when finished months late', (recurrence, due) => {
+  const { finishTask, listOpenTasks } = createAccount({ due: '2027-01-02', recurrence });
+  finishTask('2027-05-11');
+  expect(listOpenTasks()).toMatchObject([{ due }]);
+});
+
 test('a second phone’s finish creates nothing more, and Undo removes the next one', () => {
   const { id, submitEdit, finishTask, listOpenTasks } = createAccount(WEEKLY);
   finishTask('2027-05-11');

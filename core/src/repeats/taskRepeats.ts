@@ -5,16 +5,10 @@ import type { LocalDate } from '../time/types.ts';
 import { resolveLocalTime, toLocalDate } from '../time/zones.ts';
 import { deriveId } from './eventSeries.ts';
 import { toLocalStart } from './repeat.ts';
-import {
-  getRuleLastDate,
-  getRulePattern,
-  listRuleDatesAfter,
-  setRuleLastDate,
-} from './ruleDates.ts';
-import { parseRuleParts } from './ruleSyntax.ts';
+import { getRuleLastDate, getRulePattern, listRuleDatesAfter } from './ruleDates.ts';
 
 /** The fields in which an occurrence differs from the one before it. */
-export type TaskOccurrence = { id: string; due: string; startDate: LocalDate; recurrence: string };
+export type TaskOccurrence = { id: string; due: string; startDate: LocalDate };
 
 type OccurrenceOptions = {
   now: number;
@@ -39,8 +33,6 @@ export function listComingOccurrences(
   const start = toLocalStart(due, timeZone);
   const today = toLocalDate(now, timeZone);
   const lastDate = getRuleLastDate(rule, start);
-  // COUNT would start again from each new due date.
-  const recurrence = parseRuleParts(rule).COUNT ? setRuleLastDate(rule, lastDate) : rule;
   const afterDate = today > start.firstDate ? today : start.firstDate;
   let previous = { id: task.id, due };
   return listRuleDatesAfter(getRulePattern(rule), start.firstDate, afterDate, maxDate)
@@ -53,6 +45,6 @@ export function listComingOccurrences(
           ? date
           : toInstant(resolveLocalTime(toEpochDay(date), start.startMin, timeZone)),
       };
-      return { ...previous, startDate, recurrence };
+      return { ...previous, startDate };
     });
 }

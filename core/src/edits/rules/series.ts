@@ -145,6 +145,10 @@ export function startSeries(context: EditContext, event: CalendarEvent, rule: st
 export function excludeOccurrence(context: EditContext, event: CalendarEvent): void {
   const series = context.findRecord('eventSeries', event.seriesId);
   if (!series || !event.seriesDate) return;
+  const isLastEvent =
+    series.materializedUntil === null &&
+    context.listByField('event', 'seriesId', [series.id]).length === 1;
+  if (isLastEvent) return context.deleteRecord('eventSeries', series.id);
   const excludedDates = [...series.excludedDates, event.seriesDate];
   context.updateRecord('eventSeries', series.id, { excludedDates });
 }

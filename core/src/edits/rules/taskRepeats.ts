@@ -4,6 +4,8 @@ import {
   getNextTaskId,
   getRulePattern,
   listComingOccurrences,
+  resolveRuleCount,
+  toLocalStart,
 } from '../../repeats/index.ts';
 import type { Task } from '../../schemas/index.ts';
 import { toLocalDate } from '../../time/index.ts';
@@ -19,7 +21,11 @@ function anchorRepeat(context: EditContext, task: Task, previous: Task | undefin
   const { timeZone } = getUser(context.initialRecords);
   const today = toLocalDate(context.now, timeZone);
   const due = task.due ?? findRuleDate(getRulePattern(recurrence), today) ?? today;
-  return context.updateRecord('task', id, { due, recurrenceTimeZone: timeZone });
+  return context.updateRecord('task', id, {
+    due,
+    recurrence: resolveRuleCount(recurrence, toLocalStart(due, timeZone)),
+    recurrenceTimeZone: timeZone,
+  });
 }
 
 function insertNextTask(context: EditContext, task: Task): void {

@@ -3,6 +3,8 @@ import {
   type CalendarEvent,
   countDaysBetween,
   DAY_MS,
+  findRuleDate,
+  getRulePattern,
   HOUR_MS,
   type Instant,
   isDateOnly,
@@ -11,6 +13,7 @@ import {
   toEpoch,
   toInstant,
   toLocalDate,
+  toLocalStart,
   toWallTime,
 } from '@daylark/core';
 
@@ -38,6 +41,16 @@ export function moveStart(times: EventTimes, start: EventTimes['start']): EventT
     start,
     end: durationMs > 0 ? toInstant(Date.parse(start) + durationMs) : times.end,
   };
+}
+
+/** The times of the first occurrence of a new series, whose `rule` may not match `times.start`. */
+export function getFirstTimes(times: EventTimes, rule: string, timeZone: string): EventTimes {
+  const startDate = toLocalStart(times.start, timeZone).firstDate;
+  const date = findRuleDate(getRulePattern(rule), startDate);
+  if (!date || date === startDate) return times;
+  if (times.allDay) return moveStart(times, date);
+  const wallTime = toWallTime(Date.parse(times.start), timeZone);
+  return moveStart(times, toInstant(toEpoch(date, wallTime, timeZone)));
 }
 
 /**

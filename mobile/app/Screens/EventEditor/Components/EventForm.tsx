@@ -16,8 +16,10 @@ import { CalendarField } from '@Features/Calendars/CalendarField';
 import { useDeleteItem } from '@Features/Events/useDeleteItem';
 import { useScheduleItem } from '@Features/Events/useScheduleItem';
 import { useRecordTable } from '@Hooks/useRecordTable';
+import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';
 
+import { getFirstTimes } from '../eventTimes';
 import { useEventForm } from '../hooks/useEventForm';
 import { ConflictBanner } from './ConflictBanner';
 import { EventRepeatField } from './EventRepeatField';
@@ -40,6 +42,11 @@ export function EventForm({ event, initialFields }: EventFormProps): ReactElemen
   const seriesCalendar =
     (values.recurrence ?? member) && getBuiltInCalendar({ calendar: calendars });
   const calendar = seriesCalendar || calendars.get(values.calendarId);
+  const { timeZone } = useUser();
+  const firstValues =
+    values.recurrence && !member
+      ? { ...values, ...getFirstTimes(values, values.recurrence, timeZone) }
+      : values;
   const takenText = values.allDay ? TEXT.busyAllDay : TEXT.busyOn;
   const busyText =
     calendar?.affectsAvailability === false && !booking
@@ -56,10 +63,10 @@ export function EventForm({ event, initialFields }: EventFormProps): ReactElemen
         <Banner tone="info" icon="repeat" text={SCHEDULE_TEXT.recurring.editing} />
       )}
       <EventTimeFields form={form} canBeAllDay={!block} />
-      {canRepeat && <EventRepeatField form={form} member={member} />}
-      {values.busy && <ConflictBanner eventId={form.id} times={values} />}
-      {values.busy && <OfferedTimeBanner times={values} />}
-      {values.busy && <TaskRiskBanner eventId={form.id} values={values} />}
+      {canRepeat && <EventRepeatField form={form} member={member} firstStart={firstValues.start} />}
+      {values.busy && <ConflictBanner eventId={form.id} times={firstValues} />}
+      {values.busy && <OfferedTimeBanner times={firstValues} />}
+      {values.busy && <TaskRiskBanner eventId={form.id} values={firstValues} />}
       <TextField
         label={TEXT.location}
         placeholder={TEXT.locationPlaceholder}

@@ -1,12 +1,6 @@
 import type { EditorForm } from '@Components/Editor/useEditorForm';
 import { REPEAT_TEXT as TEXT } from '@Constants/Text/repeats';
-import {
-  findRuleDate,
-  formatDate,
-  getRulePattern,
-  type SeriesMember,
-  toLocalStart,
-} from '@daylark/core';
+import { formatDate, type SeriesMember, toLocalStart } from '@daylark/core';
 import { RepeatField } from '@Features/Repeats/RepeatField';
 import { useTimeZoneCity } from '@Hooks/useTimeZoneCity';
 import { useUser } from '@Hooks/useUser';
@@ -14,17 +8,24 @@ import type { ReactElement } from 'react';
 
 import type { EventValues } from '../hooks/useEventForm';
 
-type EventRepeatFieldProps = { form: EditorForm<EventValues>; member: SeriesMember | undefined };
+type EventRepeatFieldProps = {
+  form: EditorForm<EventValues>;
+  member: SeriesMember | undefined;
+  firstStart: string;
+};
 
-export function EventRepeatField({ form, member }: EventRepeatFieldProps): ReactElement {
+export function EventRepeatField({
+  form,
+  member,
+  firstStart,
+}: EventRepeatFieldProps): ReactElement {
   const user = useUser();
   const { recurrence, start, allDay } = form.values;
   const timeZone = member?.series.timeZone ?? user.timeZone;
   const [city] = useTimeZoneCity(timeZone);
-  const startDate = toLocalStart(start, timeZone).firstDate;
-  const firstDate = recurrence && !member && findRuleDate(getRulePattern(recurrence), startDate);
   const hints = [
-    firstDate && firstDate !== startDate && TEXT.firstDate(formatDate(firstDate, user)),
+    firstStart !== start &&
+      TEXT.firstDate(formatDate(toLocalStart(firstStart, timeZone).firstDate, user)),
     !allDay && timeZone !== user.timeZone && TEXT.keptZone(city),
   ];
   return (
