@@ -70,10 +70,11 @@ export function deriveRangeIndex(
 
   const index = new Map(previousIndex);
   for (const dateKey of new Set([...removedValues, ...addedValues].map(getDateKey))) {
-    index.delete(dateKey);
-    for (const value of previousIndex.get(dateKey)?.values ?? []) {
-      if (!removedValues.has(value)) insertValue(index, value);
-    }
+    const bucket = previousIndex.get(dateKey);
+    const values = bucket?.values.filter((value) => !removedValues.has(value)) ?? [];
+    // The previous bounds still cover the remaining values.
+    if (bucket && values.length > 0) index.set(dateKey, { ...bucket, values });
+    else index.delete(dateKey);
   }
   addedValues.forEach((value) => insertValue(index, value));
   indexCache.set(table, index);

@@ -35,7 +35,11 @@ const MIN_DELAY_MS = MINUTE_MS;
 
 function isSameRecord(left: object | null | undefined, right: object | null): boolean {
   if (!left || !right) return !left && !right;
-  return JSON.stringify(left) === JSON.stringify({ ...left, ...right });
+  const leftFields = left as Record<string, unknown>;
+  return Object.entries(right).every(
+    ([name, value]) =>
+      value === leftFields[name] || JSON.stringify(value) === JSON.stringify(leftFields[name]),
+  );
 }
 
 /** Collects one edit's writes over a RecordSet. Reads see earlier writes; no table is copied. */

@@ -20,7 +20,7 @@ export function EventRepeatField({
   firstStart,
 }: EventRepeatFieldProps): ReactElement {
   const user = useUser();
-  const { recurrence, start, allDay } = form.values;
+  const { start, allDay } = form.values;
   const timeZone = member?.series.timeZone ?? user.timeZone;
   const [city] = useTimeZoneCity(timeZone);
   const hints = [
