@@ -175,3 +175,19 @@ test('Send again without the link says that the earlier one still books', async 
   await expect(page.getByText('The link you sent is off, so it takes no bookings.')).toBeVisible();
   await expect.poll(() => listBookableStarts(api, slug)).toEqual([]);
 });
+
+test('after Pro ends, the offer says that its link takes no bookings', async ({
+  page,
+  openApp,
+  api,
+}) => {
+  const account = await openApp(SHARE_OPTIONS);
+  await shareWithLink(page);
+  await getButton(page, 'Done').click();
+  await getOfferCard(page, '3 times offered').click();
+  await api.createAccount({ email: account.email, tier: 'free' });
+
+  await expect(
+    page.getByText('Pro has ended, so the link you sent takes no bookings.'),
+  ).toBeVisible();
+});
