@@ -13,7 +13,6 @@ import type { SlotOffer } from '../schemas/index.ts';
 import {
   DEFAULT_SLOT_QUERY,
   isPreselectable,
-  listHoldRisks,
   listSlotDays,
   overlapsNight,
   type ShareSlot,
@@ -35,6 +34,7 @@ import {
   toLocalDate,
   toWallTime,
 } from '../time/index.ts';
+import { risksDeadline, selectSafeSlots } from './deadlineTime.ts';
 
 export type AnswerSearch = {
   now: number;
@@ -62,18 +62,7 @@ const MAX_WINDOW_SLOT_COUNT = 4;
 /** A window up to this long names hours. A longer one names a day, and means its usual hours. */
 const MAX_HOURS_WINDOW_MIN = 6 * 60;
 
-/** Whether a task that can be finished in time no longer could, once `slots` are taken. */
-export function risksDeadline(
-  records: RecordSet,
-  slots: readonly Interval[],
-  { now, offer }: Pick<AnswerSearch, 'now' | 'offer'>,
-): boolean {
-  return (
-    listHoldRisks(records, slots, { query: DEFAULT_SLOT_QUERY, now, offerId: offer?.id }).length > 0
-  );
-}
-
-export function findSlotCaveat(
+function findCalendarCaveat(
   records: RecordSet,
   slot: Interval,
   { now, offer }: Pick<AnswerSearch, 'now' | 'offer'>,
@@ -84,10 +73,15 @@ export function findSlotCaveat(
   if (!isInHours && overlapsNight({ ...slot, end: slot.start }, user.timeZone)) return 'night';
   if (listHolds(records, { range: slot, now }).some((hold) => hold.offer.id !== offer?.id))
     return 'held';
-  if (risksDeadline(records, [slot], { now, offer })) return 'deadline';
   if (listAwayQuestions(records, slot).length > 0) return 'away';
   if (!workDay.isWorkDay) return 'dayOff';
   return isInHours ? null : 'outsideHours';
+}
+
+export function findSlotCaveat(records: RecordSet, slot: Interval, search: AnswerSearch): SlotCaveat | null {
+  const caveat = findCalendarCaveat(records, slot, search);
+  if (caveat === 'night' || caveat === 'held') return caveat;
+  return risksDeadline(records, [slot], search) ? 'deadline' : caveat;
 }
 
 /** The slots that Share would list on the dates of `range`, less those that the sender ruled out. */
@@ -198,10 +192,11 @@ export function findBestSlot(
   options: readonly AnswerOption[],
   search: AnswerSearch,
 ): Interval | undefined {
-  const candidates = options.flatMap(({ slots }) =>
-    slots.map((slot) => ({ slot, caveat: findSlotCaveat(records, slot, search) })),
+  const candidates = options
+    .flatMap(({ slots }) => slots)
+    .map((slot) => ({ slot, caveat: findCalendarCaveat(records, slot, search) }));
+  const rankedSlots = [null, 'outsideHours', 'dayOff', 'away'].flatMap((caveat) =>
+    candidates.filter((candidate) => candidate.caveat === caveat).map(({ slot }) => slot),
   );
-  return [null, 'outsideHours', 'dayOff', 'away']
-    .map((caveat) => candidates.find((candidate) => candidate.caveat === caveat)?.slot)
-    .find(Boolean);
+  return selectSafeSlots(records, rankedSlots, search, (slots) => slots.slice(0, 1))[0];
 }

@@ -14,9 +14,9 @@ import {
   type AnswerOption,
   type AnswerSearch,
   listShareSlots,
-  risksDeadline,
   SOCIAL_HOURS,
 } from './answerOptions.ts';
+import { selectSafeSlots } from './deadlineTime.ts';
 
 const SLOT_COUNT = 3;
 const DAYS_BEFORE_MS = 2 * DAY_MS;
@@ -31,6 +31,16 @@ function getDistanceMs(slot: Interval, { start, end }: Interval): number {
   const dayCount = Math.round(offsetMs / DAY_MS);
   const timeOfDayMs = end - start >= DAY_MS ? 0 : Math.abs(offsetMs - dayCount * DAY_MS);
   return Math.abs(dayCount) * DAY_DISTANCE_MS + timeOfDayMs;
+}
+
+function selectFirstOfEachDate(slots: Interval[], timeZone: string): Interval[] {
+  const slotsByDate = new Map<string, Interval>();
+  for (const slot of slots) {
+    const date = toLocalDate(slot.start, timeZone);
+    if (!slotsByDate.has(date)) slotsByDate.set(date, slot);
+    if (slotsByDate.size === SLOT_COUNT) break;
+  }
+  return [...slotsByDate.values()].sort((first, second) => first.start - second.start);
 }
 
 /** The free slots nearest to what was proposed, on different days and in time order. */
@@ -60,17 +70,7 @@ export function listNearestSlots(
   const rankedSlots = listShareSlots(records, range, search, isSocial ? SOCIAL_HOURS : {})
     .filter(isPreselectable)
     .map((slot) => ({ slot, rank: getRank(slot) }))
-    .sort((first, second) => first.rank - second.rank);
-
-  const slots: Interval[] = [];
-  const triedDates = new Set<string>();
-  for (const { slot } of rankedSlots) {
-    const date = toLocalDate(slot.start, user.timeZone);
-    if (triedDates.has(date)) continue;
-    triedDates.add(date);
-    if (!risksDeadline(records, [...slots, slot], search))
-      slots.push({ start: slot.start, end: slot.end });
-    if (slots.length === SLOT_COUNT) break;
-  }
-  return slots.sort((first, second) => first.start - second.start);
+    .sort((first, second) => first.rank - second.rank)
+    .map(({ slot }) => ({ start: slot.start, end: slot.end }));
+  return selectSafeSlots(records, rankedSlots, search, (slots) => selectFirstOfEachDate(slots, user.timeZone));
 }

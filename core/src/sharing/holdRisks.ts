@@ -29,6 +29,11 @@ function overlapsAny(slot: Interval, intervals: readonly Interval[]): boolean {
   return intervals.some((interval) => intervalsOverlap(interval, slot));
 }
 
+/** Whether the forecast uses `slot` for a task. If not, taking `slot` puts no task at risk. */
+export function overlapsForecastSession(records: RecordSet, slot: Interval, now: number): boolean {
+  return overlapsAny(padInterval(slot, BUFFER_MS), getCachedWorkload(records, now).forecast.sessions);
+}
+
 function addHold(records: RecordSet, slots: readonly Interval[], search: SlotSearch): RecordSet {
   const { query, now, offerId } = search;
   const offer: SlotOffer = {

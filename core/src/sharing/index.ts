@@ -1,4 +1,4 @@
-export { listHoldRisks, preselectSafeSlots } from './holdRisks.ts';
+export { listHoldRisks, overlapsForecastSession, preselectSafeSlots } from './holdRisks.ts';
 export * from './preselection.ts';
 export * from './queryChanges.ts';
 export * from './resending.ts';

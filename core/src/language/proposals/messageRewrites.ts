@@ -25,6 +25,11 @@ const LAYOUT_REWRITES: Rewrite[] = [
   [/["“”*_]/g, ' '],
   [/^half (?=\d\d?\b(?! ?h))/gi, 'half past '],
   [/(?<=\d)--(?=\d)/g, '-'],
+  // An unread day would make its time today's, so near misses count.
+  [/\bt\w?(?:ues|eus|use|us)e?day\b(?<!thusday|trusday)/gi, 'Tuesday'],
+  [/\bwe[dn]\w{1,5}day\b/gi, 'Wednesday'],
+  [/\bt(?:h|uh?)?[ur]{1,3}[sa]{0,2}day\b/gi, 'Thursday'],
+  [/\btom{1,2}[aeo]?r{1,2}[aeo]w\b/gi, 'tomorrow'],
   [/~(?=\d)/g, 'around '],
   [/(?<![\d:.])\b(1[0-2]|[1-9])[ -]?ish\b/gi, '$1:00'],
   // The period of "p.m." can also end its sentence.

@@ -28,6 +28,7 @@ describe('parseProposedTimes', () => {
     ['wed 2-4 or fri b4 11', 'Wed 12 14:00–Wed 12 16:00, Fri 14 00:00–Fri 14 11:00'],
     ['a week on Thursday at 10?', 'Thu 20 10:00'],
     ['the week after next?', 'Mon 24 00:00–Sat 29 00:00'],
+    ['wensday or thrusday at 10?', 'Wed 12 10:00, Thu 13 10:00'],
     ['sat arvo?', 'Sat 15 12:00–Sat 15 17:00'],
   ])('reads the shorthand %j', (text, expected) => {
     expect(readTimes(text)).toBe(expected);
@@ -55,6 +56,7 @@ describe('parseProposedTimes', () => {
     ['Friday at 2?\n\nOn Mon, 10 May 2027 at 16:02, Alex wrote:\n> Thursday at 3?', 'Fri 14 14:00'],
     ['Thursday at 3 would be better than Wednesday', 'Thu 13 15:00'],
     ['I can’t meet until 3 tomorrow', 'Wed 12 15:00–Thu 13 00:00'],
+    ['Could we move it from 2 to 3pm?', 'Tue 11 15:00'],
     ['I sent the 3 files this morning.', ''],
     ['Thanks, see you soon!', ''],
   ])('leaves out the times that %j refuses or only mentions', (text, expected) => {

@@ -15,6 +15,7 @@ import { globalRegex, regex } from '../regex.ts';
 import { DAY_PART_RANGES } from '../resolveTime.ts';
 import { filterMentions, isFollowedBy, isPrecededBy, type Utterance } from '../utterance.ts';
 import { RANGE_CONNECTOR } from '../vocabulary.ts';
+import { MOVE_VERB } from './clauses.ts';
 
 export type DayTerm = Span & Pick<DateMention, 'date' | 'lastDate' | 'form'> & { kind: 'day' };
 export type ClockTerm = Span & {
@@ -51,6 +52,8 @@ const PART_PATTERN = globalRegex`
   (?<!\b(?:good|last|yesterday|every|each) )\b(?:this )?(${PARTS.map(([words]) => words).join('|')})\b(?<!^morning)`;
 
 const RANGE_GAP = regex`^${RANGE_CONNECTOR}(?:the |about |around )?$`;
+/** "Move it from 2 to 3" is not a range. */
+const MOVE_PREFIX = regex`\b${MOVE_VERB}\b(?:(?! to )[^.?!]){0,40} $`;
 const APPOSITION_GAP = /^[ ,(]*(?:the |which is )?$/i;
 const AFTER_PREFIX =
   /\b(?:after|past|from|(?:not|no) (?:before|until|earlier than)) (?:about |around )?$/i;
@@ -63,6 +66,7 @@ const VAGUE_DATE = /^(?:(?:the )?rest of )?(?:the|my|this) day$|^(?:the|my) week
 
 function isRangeGap(text: string, first: Span, second: Span): boolean {
   const gap = text.slice(first.end, second.start);
+  if (gap === ' to ' && MOVE_PREFIX.test(text.slice(0, first.start))) return false;
   return RANGE_GAP.test(gap) || (gap === ' and ' && /between $/i.test(text.slice(0, first.start)));
 }
 

@@ -23,7 +23,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';
 import { createId } from '@Utils/createId';
 import { showNotice } from '@Utils/showNotice';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { Answer } from './useAnswer';
 
@@ -91,6 +91,12 @@ export function useReply(answer: Answer, details: MeetingDetails, check: Calenda
   const style = settings.style === 'casual' ? 'casual' : 'theirTime';
   const text = formatReply(answer, { ...user, recipientTimeZone, now, style });
 
+  // A reply that changes while the check runs is not the one that the user confirmed.
+  const latestTextRef = useRef(text);
+  useEffect(() => {
+    latestTextRef.current = text;
+  }, [text]);
+
   async function shareText(message: string): Promise<boolean> {
     const result = await share.shareText(message).catch(() => null);
     if (result === null) showNotice({ text: OFFERS_TEXT.success.shareFailed, tone: 'error' });
@@ -103,7 +109,7 @@ export function useReply(answer: Answer, details: MeetingDetails, check: Calenda
       (each) => getSlotStatus(records, each, clock.now()).status === 'free',
     );
     if (!areFree) showNotice({ text: TEXT.justTaken, tone: 'warning' });
-    return areFree;
+    return areFree && latestTextRef.current === text;
   }
 
   async function shareBookedReply(reply: BookedReply): Promise<void> {

@@ -1,6 +1,6 @@
 import { Button } from '@Components/Button';
 import { OFFERS_TEXT } from '@Constants/Text/offers';
-import { formatSlotLine, type Interval, type SlotOffer } from '@daylark/core';
+import { findWholeDates, formatSlotLine, type Interval, type SlotOffer } from '@daylark/core';
 import { useNow } from '@Hooks/useNow';
 import { useServices } from '@Hooks/useServices';
 import { useUser } from '@Hooks/useUser';
@@ -11,12 +11,12 @@ const TEXT = OFFERS_TEXT.success;
 
 type ConfirmationButtonProps = { offer: SlotOffer; slot: Interval };
 
-/** Shares the agreed time with the recipient. Renders nothing once `slot` has started. */
+/** Shares the agreed time with the recipient. Renders nothing for a started or all-day `slot`. */
 export function ConfirmationButton({ offer, slot }: ConfirmationButtonProps): ReactElement | null {
   const { share } = useServices();
   const user = useUser();
   const now = useNow();
-  if (slot.start < now) return null;
+  if (slot.start < now || findWholeDates(slot, user.timeZone)) return null;
 
   function shareConfirmation(): void {
     const { recipientTimeZone } = offer;
