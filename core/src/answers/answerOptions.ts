@@ -78,7 +78,11 @@ function findCalendarCaveat(
   return isInHours ? null : 'outsideHours';
 }
 
-export function findSlotCaveat(records: RecordSet, slot: Interval, search: AnswerSearch): SlotCaveat | null {
+export function findSlotCaveat(
+  records: RecordSet,
+  slot: Interval,
+  search: AnswerSearch,
+): SlotCaveat | null {
   const caveat = findCalendarCaveat(records, slot, search);
   if (caveat === 'night' || caveat === 'held') return caveat;
   return risksDeadline(records, [slot], search) ? 'deadline' : caveat;

@@ -8,7 +8,11 @@ type RiskSearch = { now: number; offer?: { id: string } };
 const riskCache = new WeakMap<RecordSet, Map<string, boolean>>();
 
 /** Whether a task that can be finished in time no longer could, once `slots` are taken. */
-export function risksDeadline(records: RecordSet, slots: readonly Interval[], { now, offer }: RiskSearch): boolean {
+export function risksDeadline(
+  records: RecordSet,
+  slots: readonly Interval[],
+  { now, offer }: RiskSearch,
+): boolean {
   const results = riskCache.get(records) ?? new Map<string, boolean>();
   const key = JSON.stringify([now, offer?.id, slots]);
   const search = { query: DEFAULT_SLOT_QUERY, now, offerId: offer?.id };
@@ -26,5 +30,7 @@ export function selectSafeSlots(
 ): Interval[] {
   const slots = selectSlots(candidates);
   if (slots.length === 0 || !risksDeadline(records, slots, search)) return slots;
-  return selectSlots(candidates.filter((slot) => !overlapsForecastSession(records, slot, search.now)));
+  return selectSlots(
+    candidates.filter((slot) => !overlapsForecastSession(records, slot, search.now)),
+  );
 }

@@ -72,5 +72,7 @@ export function listNearestSlots(
     .map((slot) => ({ slot, rank: getRank(slot) }))
     .sort((first, second) => first.rank - second.rank)
     .map(({ slot }) => ({ start: slot.start, end: slot.end }));
-  return selectSafeSlots(records, rankedSlots, search, (slots) => selectFirstOfEachDate(slots, user.timeZone));
+  return selectSafeSlots(records, rankedSlots, search, (slots) =>
+    selectFirstOfEachDate(slots, user.timeZone),
+  );
 }

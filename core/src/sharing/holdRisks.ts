@@ -31,7 +31,10 @@ function overlapsAny(slot: Interval, intervals: readonly Interval[]): boolean {
 
 /** Whether the forecast uses `slot` for a task. If not, taking `slot` puts no task at risk. */
 export function overlapsForecastSession(records: RecordSet, slot: Interval, now: number): boolean {
-  return overlapsAny(padInterval(slot, BUFFER_MS), getCachedWorkload(records, now).forecast.sessions);
+  return overlapsAny(
+    padInterval(slot, BUFFER_MS),
+    getCachedWorkload(records, now).forecast.sessions,
+  );
 }
 
 function addHold(records: RecordSet, slots: readonly Interval[], search: SlotSearch): RecordSet {

@@ -6,7 +6,8 @@ export type Stance = 'proposal' | 'refusal' | 'remark' | 'unmarked';
 
 export type Clause = Span & { text: string; sentenceIndex: number; stance: Stance };
 
-export const MOVE_VERB = 'mov(?:ed?|ing)|reschedul(?:e|ing)|push|chang(?:e|ing)|switch|postpone|bump';
+export const MOVE_VERB =
+  'mov(?:ed?|ing)|reschedul(?:e|ing)|push|chang(?:e|ing)|switch|postpone|bump';
 const OPENER = `(?:how|what) a?bout|how's|hbu|let'?s|(?:can|could|shall|should) (?:we|you|u)|are you|r u|would you`;
 const SUBJECT = `i|i'm|im|we|he|she|they`;
 

@@ -35,8 +35,8 @@ export function resolveWeekdays(
     const period = [...days.filter(({ start }) => start > term.start), ...earlierDays].find(
       (other) => {
         if (other.form !== 'period') return false;
- const isWeekend = /weekend$/i.test(text.slice(other.start, other.end));
- if (isWeekend && !['sat', 'sun'].includes(getWeekday(term.date))) return false;
+        const isWeekend = /weekend$/i.test(text.slice(other.start, other.end));
+        if (isWeekend && !['sat', 'sun'].includes(getWeekday(term.date))) return false;
         const { stance, sentenceIndex } = findClause(other);
         const gap = text.slice(Math.min(term.end, other.end), Math.max(term.start, other.start));
         if (other.start > term.start) {

@@ -32,6 +32,9 @@ import {
 } from './linkRecords.ts';
 import { assertBookingNotSuspended } from './staleCalendars.ts';
 
+/** An event can land while the guest fills in the form. Simultaneous guests share one refresh. */
+const MAX_BOOKING_COPY_AGE_MS = 2000;
+
 /** Converts an internationalized domain to the ASCII form that mail uses, as Chromium's forms do. */
 function encodeGuestDomain(body: unknown): unknown {
   const { guestEmail }: { guestEmail?: unknown } = Object(body) as object;
@@ -42,11 +45,15 @@ function encodeGuestDomain(body: unknown): unknown {
   return { ...(body as object), guestEmail: address };
 }
 
-async function getRefreshedLink(dependencies: Dependencies, slug: string): Promise<PublicLink> {
+async function getRefreshedLink(
+  dependencies: Dependencies,
+  slug: string,
+  maxAgeMs?: number,
+): Promise<PublicLink> {
   const publicLink = await findLinkBySlug(dependencies, slug);
   if (!publicLink) throw new DomainError('not_found', 'slug: no bookingLink has this slug.');
   if (isLinkAccepting(publicLink.loader.records, publicLink.link)) {
-    await refreshProviders(dependencies, publicLink.owner.id);
+    await refreshProviders(dependencies, publicLink.owner.id, maxAgeMs);
   }
   return publicLink;
 }
@@ -73,7 +80,11 @@ export function createGuestApiRouter(dependencies: Dependencies): Router {
     const { guestName, guestEmail } = bookingRequest;
     await limitRequestsByNetwork(getNetworkKey(request));
     await limitRequestsByMailbox(getMailboxKey(guestEmail));
-    const { link, owner } = await getRefreshedLink(dependencies, request.params.slug);
+    const { link, owner } = await getRefreshedLink(
+      dependencies,
+      request.params.slug,
+      MAX_BOOKING_COPY_AGE_MS,
+    );
     const { refundRequest } = await limitBookings(`${link.id} ${getNetworkKey(request)}`);
     const slot = await runUserTransaction(dependencies, owner.id, async (tx) => {
       const bookedSlot = await bookSlot(

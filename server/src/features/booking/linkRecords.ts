@@ -21,7 +21,7 @@ import { bookingLinks } from './tables.ts';
 
 const SLUG_PATTERN = /^[\w-]{8,32}$/;
 
-const PROVIDER_REFRESH = { maxAgeMs: MINUTE_MS, timeoutMs: 2500 };
+const REFRESH_TIMEOUT_MS = 2500;
 
 /** `loader` reads without the owner's lock, and already holds what `isLinkAccepting` needs. */
 export type PublicLink = { link: BookingLink; owner: User; loader: RecordLoader };
@@ -64,8 +64,12 @@ export async function loadSlotRecords(loader: RecordLoader, link: BookingLink): 
 }
 
 /** If a provider fails or exceeds the timeout, its cached events apply. */
-export async function refreshProviders(dependencies: Dependencies, userId: string): Promise<void> {
-  await refreshStaleAccounts(dependencies, userId, PROVIDER_REFRESH);
+export async function refreshProviders(
+  dependencies: Dependencies,
+  userId: string,
+  maxAgeMs = MINUTE_MS,
+): Promise<void> {
+  await refreshStaleAccounts(dependencies, userId, { maxAgeMs, timeoutMs: REFRESH_TIMEOUT_MS });
 }
 
 /** Whether a guest can book. It waits for the providers only if the answer would be no. */

@@ -1,10 +1,11 @@
 import {
-  type Booking,
   type BookingParty,
   type BookingStatus,
+  findWholeDates,
   formatDate,
   formatTime,
   type TimeFormatOptions,
+  toInterval,
   toLocalDate,
 } from '@daylark/core';
 
@@ -43,10 +44,16 @@ export function getMessageId(
   return `<${bookingId}.${sequence}.${recipient}@${new URL(publicUrl).hostname}>`;
 }
 
-function formatSubject(prefix: string, booking: Booking, format: TimeFormatOptions): string {
+function formatSubject(
+  prefix: string,
+  { booking, owner }: GuestBooking,
+  format: TimeFormatOptions,
+): string {
   const start = Date.parse(booking.start);
-  const date = formatDate(toLocalDate(start, format.timeZone));
-  return toSingleLine(`${prefix}: ${booking.title} · ${date}, ${formatTime(start, format)}`);
+  const wholeDate = findWholeDates(toInterval(booking), owner.timeZone)?.firstDate;
+  const date = formatDate(wholeDate ?? toLocalDate(start, format.timeZone));
+  const time = wholeDate ? 'all day' : formatTime(start, format);
+  return toSingleLine(`${prefix}: ${booking.title} · ${date}, ${time}`);
 }
 
 function createConfirmedNotice(
@@ -89,7 +96,11 @@ export function createGuestMail(
   return {
     to: booking.guestEmail,
     replyTo: address && { name: ownerName, address },
-    subject: formatSubject(GUEST_SUBJECT_PREFIXES[change], booking, getGuestTimeFormat(booking)),
+    subject: formatSubject(
+      GUEST_SUBJECT_PREFIXES[change],
+      guestBooking,
+      getGuestTimeFormat(booking),
+    ),
     ...renderMail({ ...notice, footnote }, config),
     icalEvent: {
       method,
@@ -117,7 +128,11 @@ export function createOwnerMail(config: Config, guestBooking: GuestBooking): Mai
   return {
     to: owner.email,
     replyTo: { name: guestName, address: booking.guestEmail },
-    subject: formatSubject(`${guestName} ${isConfirmed ? 'booked' : 'cancelled'}`, booking, owner),
+    subject: formatSubject(
+      `${guestName} ${isConfirmed ? 'booked' : 'cancelled'}`,
+      guestBooking,
+      owner,
+    ),
     ...renderMail(notice, config),
   };
 }

@@ -155,8 +155,9 @@ test('disconnecting the account keeps the booking and moves the link to the buil
 test('a booked event that becomes all day is all day for the guest, in any zone', async () => {
   const owner = await createOwner({ timeZone: 'Europe/London' });
   const link = await createLink(owner);
-  const { confirmationPath } = (await link.bookSlot(START, { timeZone: 'Asia/Tokyo' }).expect(201))
-    .body;
+  const { confirmationPath, guestEmail } = (
+    await link.bookSlot(START, { timeZone: 'Asia/Tokyo' }).expect(201)
+  ).body;
   const { events } = await listBookingRecords(owner);
   await owner.client
     .patch(`/v1/events/${events[0].id}`)
@@ -169,4 +170,5 @@ test('a booked event that becomes all day is all day for the guest, in any zone'
   expect((await server.client.get(`${confirmationPath}/invite.ics`)).text).toContain(
     'DTSTART;VALUE=DATE:20270512\r\nDTEND;VALUE=DATE:20270513',
   );
+  expect((await listSubjects(guestEmail)).at(-1)).toContain('Wed 12 May, all day');
 });
