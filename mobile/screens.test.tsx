@@ -43,6 +43,7 @@ const SCREEN_CASES: { name: string; path: string; text: string; account?: Accoun
   { name: 'GoalEditor', path: `goal?goalId=${GOAL_ID}`, text: 'Edit goal' },
   { name: 'Offers', path: 'offers', text: 'Sam' },
   { name: 'Offer', path: `offer?offerId=${OFFER_ID}`, text: 'Sam' },
+  { name: 'Answer', path: 'answer', text: 'They sent you times?' },
   { name: 'OfferSent', path: `offer-sent?offerId=${OFFER_ID}&method=copy`, text: 'Copied!' },
   { name: 'CalendarAccounts', path: 'calendars', text: 'ada@work.example' },
   { name: 'Area', path: `area?areaId=${AREA_ID}`, text: 'Inbox' },
