@@ -99,7 +99,7 @@ export function approveBlock(context: EditContext, block: Block): void {
   syncTaskStatus(context, block.taskId);
 }
 
-function deleteBlockEvent(context: EditContext, block: Block): void {
+export function deleteBlockEvent(context: EditContext, block: Block): void {
   const event = findWritableEvent(context, block);
   for (const copy of event ? listWritableCopies(context, event) : []) {
     // A copy made in Daylark can belong to another block, or to a booking.

@@ -2,8 +2,15 @@ import type { Block } from '../../schemas/index.ts';
 import { DAY_MS, type Instant, MINUTE_MS, toInstant } from '../../time/index.ts';
 import type { EditContext } from '../editContext.ts';
 import { areSlotsFree } from './availability.ts';
-import { approveBlock, dismissBlock, findWritableEvent, overlapsProposedBlock } from './blocks.ts';
-import { patchEvent } from './events.ts';
+import {
+  approveBlock,
+  deleteBlockEvent,
+  dismissBlock,
+  findSubject,
+  findWritableEvent,
+  overlapsProposedBlock,
+} from './blocks.ts';
+import { insertEvent, patchEvent } from './events.ts';
 
 function getCurrentMinute({ now }: EditContext): Instant {
   return toInstant(now - (now % MINUTE_MS));
@@ -16,7 +23,10 @@ function listUnendedBlocks(context: EditContext, blocks: Block[]): Block[] {
     .sort((left, right) => (left.start + left.id < right.start + right.id ? -1 : 1));
 }
 
-/** A running block's event ends now. The block keeps its own end, which `reopenBlock` restores. */
+/**
+ * A running block's event ends now, and one that has not started is deleted. The block keeps its own
+ * times, which `reopenBlock` restores.
+ */
 export function completeBlock(context: EditContext, block: Block): void {
   const event = findWritableEvent(context, block);
   const currentMinute = getCurrentMinute(context);
@@ -25,6 +35,9 @@ export function completeBlock(context: EditContext, block: Block): void {
     const end =
       event.start < currentMinute ? currentMinute : toInstant(Date.parse(event.start) + MINUTE_MS);
     if (end < event.end) patchEvent(context, event, { end });
+  } else if (event) {
+    deleteBlockEvent(context, block);
+    context.updateRecord('block', block.id, { eventId: null });
   }
   context.updateRecord('block', block.id, { status: 'completed' });
 }
@@ -39,8 +52,19 @@ export function completeEndedSession(context: EditContext, blocks: Block[]): voi
   if (context.now - Date.parse(latestBlock.end) < DAY_MS) completeBlock(context, latestBlock);
 }
 
+/** Writes the event of a block that was completed early again, or dismisses it if its time is taken. */
+function rebookBlock(context: EditContext, block: Block): void {
+  const { id, start, end } = block;
+  const subject = findSubject(context, block);
+  if (!subject || !areSlotsFree(context, [block])) return dismissBlock(context, block);
+  insertEvent(context, id, { title: subject.title, start, end });
+  context.updateRecord('block', id, { status: 'approved', eventId: id });
+}
+
 /** Reverses `completeBlock`. The block is missed if it has ended or its remainder was taken. */
 export function reopenBlock(context: EditContext, block: Block): void {
+  if (block.status === 'completed' && block.eventId === null && block.start > context.nowInstant)
+    return rebookBlock(context, block);
   const event = findWritableEvent(context, block);
   const wasShortened = event !== undefined && event.end < block.end;
   const start = event && event.end > context.nowInstant ? event.end : context.nowInstant;

@@ -63,7 +63,9 @@ export function buildTimeline(
   const user = getUser(records);
   const day = getWorkDay(date, user);
   const dayRange = getPlanRange(day);
-  const items = listScheduleItems(records, dayRange).filter(({ busy, block }) => busy || block);
+  const items = listScheduleItems(records, dayRange).filter(
+    ({ busy, block }) => busy || (block && (block.eventId || Date.parse(block.end) <= now)),
+  );
   const bookedItems = items.filter(({ block, start }) => block && start >= dayRange.start);
   const { period, freeIntervals } = freeTime;
   const remainingHours =
