@@ -33,6 +33,8 @@ type TaskRiskCardProps = {
   risk: TaskRisk;
   /** For the task's own editor: the records with its unsaved values, and how it applies a remedy. */
   editor?: { records: RecordSet; onRemedy: (action: RemedyAction) => void };
+  /** Replaces the button that opens the editor. */
+  secondaryAction?: { label: string; onPress: () => void };
 };
 
 function formatSummary(risk: TaskRisk, due: Due, today: LocalDate, user: User): string {
@@ -44,7 +46,11 @@ function formatSummary(risk: TaskRisk, due: Due, today: LocalDate, user: User): 
 }
 
 /** A task that cannot be finished in time, with its "Make room" sheet. */
-export function TaskRiskCard({ risk, editor }: TaskRiskCardProps): ReactElement | null {
+export function TaskRiskCard({
+  risk,
+  editor,
+  secondaryAction,
+}: TaskRiskCardProps): ReactElement | null {
   const navigation = useNavigation<RootNavigation>();
   const storedRecords = useRecords();
   const user = useUser();
@@ -81,6 +87,7 @@ export function TaskRiskCard({ risk, editor }: TaskRiskCardProps): ReactElement 
               variant="secondary"
               label={task.hasHardDeadline ? TEXT.openTask : TEXT.changeDue}
               onPress={() => navigation.navigate('TaskEditor', { taskId: task.id })}
+              {...secondaryAction}
             />
           )}
         </View>

@@ -7,9 +7,7 @@ import {
   type LocalDate,
   type PlanProgress,
   selectIncludedBlocks,
-  sumMinutes,
   toInstantRange,
-  toInterval,
 } from '@daylark/core';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useUser } from '@Hooks/useUser';
@@ -21,7 +19,6 @@ export type StoredPlan = {
   plan: DailyPlan | undefined;
   /** The pending draft: as the user shaped it on this phone, or else as the server stored it. */
   proposedBlocks: Pick<Block, 'start' | 'end'>[];
-  proposedMin: number;
   /** The blocks that an approval wrote and that now lie on the date, in time order. */
   acceptedBlocks: Block[];
   progress: PlanProgress;
@@ -47,7 +44,6 @@ export function useStoredPlan(date: LocalDate): StoredPlan {
     return {
       plan,
       proposedBlocks,
-      proposedMin: sumMinutes(proposedBlocks.map(toInterval)),
       acceptedBlocks,
       progress: getPlanProgress([...acceptedBlocks, ...dismissedBlocks], taskTable),
     };

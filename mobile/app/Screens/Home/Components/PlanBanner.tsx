@@ -4,13 +4,15 @@ import { Icon } from '@Components/Icon';
 import { Lark } from '@Components/Lark';
 import { HOME_TEXT } from '@Constants/Text/home';
 import { SPACING } from '@Constants/Theme';
-import { formatDuration, type LocalDate } from '@daylark/core';
+import { formatDuration, type Interval, type LocalDate, sumMinutes } from '@daylark/core';
 import type { StoredPlan } from '@Features/Planning/useStoredPlan';
 import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';
 import { createThemedStyles } from '@Utils/createThemedStyles';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+
+import { usePendingBlocks } from '../hooks/usePendingBlocks';
 
 const TEXT = HOME_TEXT.plan;
 
@@ -20,19 +22,20 @@ type PlanBannerProps = {
   storedPlan: StoredPlan;
 };
 
-export function formatPlanSummary(storedPlan: StoredPlan): string {
-  const { proposedBlocks, proposedMin, acceptedBlocks, progress } = storedPlan;
-  if (proposedBlocks.length > 0) {
-    return TEXT.draftSummary(proposedBlocks.length, formatDuration(proposedMin));
-  }
-  if (acceptedBlocks.length === 0) return TEXT.invitation;
-  return TEXT.approvedSummary(progress);
+function formatSummary(
+  blocks: readonly Interval[],
+  { acceptedBlocks, progress }: StoredPlan,
+): string {
+  if (blocks.length > 0)
+    return TEXT.draftSummary(blocks.length, formatDuration(sumMinutes(blocks)));
+  return acceptedBlocks.length > 0 ? TEXT.approvedSummary(progress) : TEXT.invitation;
 }
 
 export function PlanBanner({ text, date, storedPlan }: PlanBannerProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation<RootNavigation>();
-  const isPending = storedPlan.proposedBlocks.length > 0;
+  const pendingBlocks = usePendingBlocks(date, storedPlan);
+  const isPending = pendingBlocks.length > 0;
   const isApproved = !isPending && storedPlan.acceptedBlocks.length > 0;
   const titleColor = isApproved ? 'text' : 'onPrimary';
   const detailColor = isApproved ? 'textMuted' : 'onPrimary';
@@ -51,7 +54,7 @@ export function PlanBanner({ text, date, storedPlan }: PlanBannerProps): ReactEl
           {isPending || isApproved ? text.draft : text.start}
         </AppText>
         <AppText variant="caption" color={detailColor}>
-          {formatPlanSummary(storedPlan)}
+          {formatSummary(pendingBlocks, storedPlan)}
         </AppText>
       </View>
       <Icon name="chevron-right" size={24} color={detailColor} />

@@ -22,7 +22,6 @@ import { View } from 'react-native';
 import { useFreeTime } from '../hooks/useFreeTime';
 import { styles } from '../styles';
 import { GapRow, ItemRow } from './DayRow';
-import { formatPlanSummary } from './PlanBanner';
 
 const TEXT = HOME_TEXT.agenda;
 
@@ -80,7 +79,7 @@ export function RestOfToday({ omittedId, onOpen }: RestOfTodayProps): ReactEleme
       {isApproved && storedPlan.proposedBlocks.length === 0 && (
         <ListRow
           title={HOME_TEXT.plan.today.draft}
-          subtitle={formatPlanSummary(storedPlan)}
+          subtitle={HOME_TEXT.plan.approvedSummary(storedPlan.progress)}
           onPress={() => navigation.navigate('PlanReview', { date })}
         />
       )}

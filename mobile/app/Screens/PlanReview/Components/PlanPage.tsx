@@ -107,7 +107,7 @@ export function PlanPage({ title, scope, onSelectDate }: PlanPageProps): ReactEl
           )}
         />
       ))}
-      {review.risks && review.risks.length > 0 && <PlanRisks risks={review.risks} />}
+      <PlanRisks review={review} />
       <UnplannedSection review={review} />
       <AddItemSheet
         visible={openSheet === 'add'}

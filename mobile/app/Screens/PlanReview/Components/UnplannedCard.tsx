@@ -6,6 +6,8 @@ import { PLAN_TEXT } from '@Constants/Text/plan';
 import { TASKS_TEXT } from '@Constants/Text/tasks';
 import { SPACING } from '@Constants/Theme';
 import { formatDuration, isTaskSplittable, MIN_SESSION_MIN } from '@daylark/core';
+import { TaskRiskCard } from '@Features/Planning/TaskRiskCard';
+import { useTaskRisks } from '@Features/Planning/useTaskRisks';
 import { EstimateChips } from '@Features/Tasks/EstimateChips';
 import { formatDue } from '@Features/Tasks/formatDue';
 import { useNow } from '@Hooks/useNow';
@@ -32,6 +34,7 @@ export function UnplannedCard({ entry, review, onSchedule }: UnplannedCardProps)
   const submitEdit = useSubmitEdit();
   const { cause } = entry;
   const { id, title } = entry.record;
+  const risk = useTaskRisks()?.find(({ taskId }) => taskId === id);
   const task = entry.type === 'task' ? entry.record : null;
 
   function formatCause(): string {
@@ -52,6 +55,10 @@ export function UnplannedCard({ entry, review, onSchedule }: UnplannedCardProps)
     if (task) navigation.navigate('TaskEditor', { taskId: id });
     else navigation.navigate('GoalEditor', { goalId: id });
   }
+
+  const canAdd = cause !== 'noFreeTime' && cause !== 'expired';
+  const addAction = { label: TEXT.addToPlan, onPress: (): void => review.addSubject(entry) };
+  if (risk) return <TaskRiskCard risk={risk} secondaryAction={canAdd ? addAction : undefined} />;
 
   const dueText = task?.due ? `${TASKS_TEXT.due(formatDue(task.due, today, user))}. ` : '';
   return (
@@ -77,9 +84,7 @@ export function UnplannedCard({ entry, review, onSchedule }: UnplannedCardProps)
               onPress={onSchedule}
             />
           )}
-          {cause !== 'noFreeTime' && cause !== 'expired' && (
-            <Chip icon="plus" label={TEXT.addToPlan} onPress={() => review.addSubject(entry)} />
-          )}
+          {canAdd && <Chip icon="plus" {...addAction} />}
           <Chip label={task ? TEXT.editTask : TEXT.editGoal} onPress={openEditor} />
         </ChipRow>
       )}
