@@ -1,6 +1,7 @@
 import type { PlanDraft, PlannedBlock, UnplannedItem } from '../planning/dailyPlan.ts';
 import { createDueByPredicate } from '../planning/dueDates.ts';
-import { draftPlanForDate, getPlanItemId, simulateApproval } from '../planning/planForDate.ts';
+import { draftPlanForDate } from '../planning/planForDate.ts';
+import { getPlanItemId, simulateApproval } from '../planning/planItems.ts';
 import { listTaskRisks, type TaskRisk } from '../planning/taskRisks.ts';
 import { getUser, type RecordSet } from '../records/recordSet.ts';
 import type { LocalDate } from '../time/types.ts';

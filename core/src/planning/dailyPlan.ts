@@ -1,9 +1,15 @@
+import { BUFFER_MIN, SLOT_STEP_MS } from '../availability/openSlots.ts';
 import { getWorkPeriod } from '../time/hours.ts';
 import { getDurationMin, subtractIntervals } from '../time/intervals.ts';
 import type { DayWindow, Interval, LocalDate, TimeRange } from '../time/types.ts';
+import { MINUTE_MS } from '../time/units.ts';
 import { type Due, groupByDueTime } from './dueDates.ts';
 import { findDayIntervals, sumMinutes } from './planDay.ts';
 import { type PlanItem, SessionLayout, type SessionTask } from './sessionLayout.ts';
+import { MAX_SESSION_MIN } from './taskProgress.ts';
+
+/** A buffer, and the distance from its end to the next quarter hour. */
+const MAX_MERGED_GAP_MS = BUFFER_MIN * MINUTE_MS + SLOT_STEP_MS;
 
 export type PlanTask = {
   id: string;
@@ -115,6 +121,26 @@ function layOutDeadlines(
   return layout;
 }
 
+/** Joins a task's sessions that only a buffer separates, up to `MAX_SESSION_MIN`. */
+function mergeSessions(
+  blocks: readonly PlannedBlock[],
+  openIntervals: readonly Interval[],
+): PlannedBlock[] {
+  const mergedBlocks: PlannedBlock[] = [];
+  for (const block of blocks) {
+    const previous = mergedBlocks[mergedBlocks.length - 1];
+    const isMergeable =
+      previous?.taskId !== undefined &&
+      previous.taskId === block.taskId &&
+      block.start - previous.end < MAX_MERGED_GAP_MS &&
+      sumMinutes([previous, block]) <= MAX_SESSION_MIN &&
+      openIntervals.some(({ start, end }) => start <= previous.start && block.end <= end);
+    if (isMergeable) previous.end += block.end - block.start;
+    else mergedBlocks.push({ ...block });
+  }
+  return mergedBlocks;
+}
+
 /**
  * Plans required work by due time, then one session for each goal, furthest behind first, then work
  * ahead. `blocks` are in time order, and `unplannedItems` lists every other item in priority order.
@@ -180,5 +206,5 @@ export function draftDailyPlan(options: DailyPlanOptions): PlanDraft {
   layout.sortItems(({ taskId }) =>
     taskId ? tasks.findIndex(({ id }) => id === taskId) : tasks.length,
   );
-  return { blocks: layout.listBlocks(), unplannedItems };
+  return { blocks: mergeSessions(layout.listBlocks(), work), unplannedItems };
 }

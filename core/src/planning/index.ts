@@ -11,6 +11,7 @@ export * from './planChoices.ts';
 export { findDayIntervals, getDayContext, getPlanRange, sumMinutes } from './planDay.ts';
 export * from './planDraftTime.ts';
 export * from './planForDate.ts';
+export { createNamedItemPredicate, getPlanItemId, simulateApproval } from './planItems.ts';
 export * from './planProgress.ts';
 export * from './planReview.ts';
 export * from './remedies.ts';

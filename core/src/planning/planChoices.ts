@@ -5,7 +5,8 @@ import type { Interval, LocalDate } from '../time/types.ts';
 import type { PlanItem, PlannedBlock } from './dailyPlan.ts';
 import { getDueTime } from './dueDates.ts';
 import { findDayIntervals, listWorkloadDays, type WorkloadDay } from './planDay.ts';
-import { getPlanItemId, type PlanDateOptions, simulateApproval } from './planForDate.ts';
+import type { PlanDateOptions } from './planForDate.ts';
+import { getPlanItemId, simulateApproval } from './planItems.ts';
 import {
   getTaskProgress,
   isTaskSplittable,

@@ -94,20 +94,30 @@ function getFragmentCost(durationMs: number): number {
   return durationMin >= MAX_SESSION_MIN ? 0 : Math.max(0, Math.min(durationMin, MIN_SESSION_MIN));
 }
 
-/** The clear time for lunch that breaks up `openIntervals` least. */
-function findLunch(context: DayContext, openIntervals: readonly Interval[]): Interval | null {
+/** The clear times for lunch, nearest to 12:30 first. */
+export function listLunches(context: DayContext): Interval[] {
   const { date, timeZone, breakHours, busyIntervals } = context;
-  if (breakHours) return null;
+  if (breakHours) return [];
   const window = resolveTimeRange(toEpochDay(date), LUNCH_WINDOW, timeZone);
-  if (!containsInterval(getWorkPeriodOnDate(context), window)) return null;
-  let best: { lunch: Interval | null; cost: number } = { lunch: null, cost: Infinity };
+  if (!containsInterval(getWorkPeriodOnDate(context), window)) return [];
+  const windowBusy = busyIntervals.filter((busy) => intervalsOverlap(busy, window));
+  const lunches: Interval[] = [];
   for (const offset of LUNCH_OFFSETS) {
     const start = window.start + offset * SLOT_STEP_MS;
     const lunch = { start, end: start + LUNCH_MS };
-    if (busyIntervals.some((busy) => intervalsOverlap(busy, lunch))) continue;
+    if (!windowBusy.some((busy) => intervalsOverlap(busy, lunch))) lunches.push(lunch);
+  }
+  return lunches;
+}
+
+/** The clear time for lunch that breaks up `openIntervals` least. */
+function findLunch(context: DayContext, openIntervals: readonly Interval[]): Interval | null {
+  let best: { lunch: Interval | null; cost: number } = { lunch: null, cost: Infinity };
+  for (const lunch of listLunches(context)) {
     const gap = openIntervals.find((open) => intervalsOverlap(open, lunch)) ?? lunch;
     const cost =
-      getFragmentCost(start - roundUpToSlotStep(gap.start)) + getFragmentCost(gap.end - lunch.end);
+      getFragmentCost(lunch.start - roundUpToSlotStep(gap.start)) +
+      getFragmentCost(gap.end - lunch.end);
     if (cost < best.cost) best = { lunch, cost };
     if (cost === 0) break;
   }

@@ -58,6 +58,15 @@ describe('draftPlanForDate', () => {
     expect(draftLines({ ...twoGaps, task })).toEqual(['09:00-11:00 b', '13:00-13:30 a']);
   });
 
+  it('joins the required part of a task and its work ahead into one session', () => {
+    const task = [buildTask({ id: 'a', estimateMin: 180, due: '2027-05-12' })];
+    const event = [
+      buildEvent(buildInstantRange('11:10-17:00', '2027-05-12')),
+      buildEvent(buildInstantRange('11:25-17:00')),
+    ];
+    expect(draftLines({ task, event })).toEqual(['09:00-10:30 a']);
+  });
+
   it('omits a task that fits only by making an earlier one late', () => {
     const task = [
       buildTask({ id: 'a', estimateMin: 30, due: '2027-05-11T11:00:00.000Z' }),

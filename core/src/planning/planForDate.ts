@@ -1,77 +1,43 @@
 import { getUnavailableIntervals } from '../availability/busyIntervals.ts';
-import { computeFreeTime } from '../availability/freeTime.ts';
-import { SLOT_STEP_MIN } from '../availability/openSlots.ts';
-import {
-  applyChanges,
-  filterRecords,
-  getUser,
-  type RecordSet,
-  selectByField,
-  toUpsert,
-} from '../records/recordSet.ts';
+import { getUser, type RecordSet, selectByField } from '../records/recordSet.ts';
 import type { Task } from '../schemas/entities/life.ts';
 import type { Block } from '../schemas/entities/plan.ts';
-import { addDays, getWeekStart } from '../time/dates.ts';
-import { getDurationMin, intervalsOverlap, toInstantRange } from '../time/intervals.ts';
+import { intervalsOverlap } from '../time/intervals.ts';
 import type { LocalDate } from '../time/types.ts';
 import { MINUTE_MS, WEEK_DAY_COUNT } from '../time/units.ts';
 import { getWorkDay, getWorkDayInterval } from '../time/workWeek.ts';
-import { listBookedBlocks, sumBlockMinutes } from './bookedBlocks.ts';
 import {
   draftDailyPlan,
   type PlanDraft,
-  type PlanGoal,
-  type PlanItem,
   type PlannedBlock,
   type PlanTask,
   type UnplannedCause,
   type UnplannedItem,
 } from './dailyPlan.ts';
-import { compareByCreation, createDueByPredicate, getDueDate } from './dueDates.ts';
+import {
+  createPlanTaskMapper,
+  type DemandOptions,
+  getLoadMin,
+  listPlanGoals,
+} from './dayDemand.ts';
+import { getDueDate } from './dueDates.ts';
 import { roundUpToStep } from './gapFilling.ts';
-import { getGoalProgress } from './goalProgress.ts';
-import { countWeekDaysLeft, isSessionDue } from './goalSessions.ts';
-import { sumMinutes, type WorkloadDay } from './planDay.ts';
+import { listLunches, sumMinutes, type WorkloadDay } from './planDay.ts';
+import { getPlanItemId, scoreBlocks, simulateApproval } from './planItems.ts';
 import { APPROVAL_GRACE_MIN } from './planReview.ts';
-import { MAX_SESSION_MIN } from './taskProgress.ts';
-import { getWorkload, type Workload, type WorkloadTask } from './workload.ts';
-import { createShareGetter, MAX_SHARE_MIN } from './workShare.ts';
-
-const LOAD_FRACTION = 2 / 3;
-const MAX_LOAD_MIN = 6 * 60;
+import { getWorkload, type WorkloadTask } from './workload.ts';
 
 /** `scheduled`: the user did not ask for this date's draft. `allTasks`: plan a day off in full. */
 export type DraftMode = 'scheduled' | 'allTasks';
 
-export type PlanDateOptions = {
+export type PlanDateOptions = DemandOptions & {
   now: number;
-  date: LocalDate;
   mode?: DraftMode;
-  /** `lighter` halves the work ahead, and `fuller` lets it fill the day. */
-  load?: 'lighter' | 'fuller';
   /** Blocks that the user shaped. Each stays while it is free, and its subject gets no other. */
   pinnedBlocks?: readonly PlannedBlock[];
   /** The ids of tasks and goals to leave out, besides those dismissed in the stored plan. */
   excludedIds?: readonly string[];
-  /** For a replan: blocks that `records` no longer holds. They replace the goals and work ahead. */
-  carriedBlocks?: readonly PlannedBlock[];
 };
-
-export function getPlanItemId({ taskId, goalId }: PlanItem | Block): string {
-  return taskId ?? goalId ?? '';
-}
-
-/** `records` as the planner would see them if `blocks` were approved. */
-export function simulateApproval(records: RecordSet, blocks: readonly PlannedBlock[]): RecordSet {
-  const userId = getUser(records).id;
-  const changes = blocks.map((block) => {
-    const { taskId = null, goalId = null } = block;
-    const fields = { userId, taskId, goalId, eventId: null, planId: null };
-    const id = `planned-${block.start}`;
-    return toUpsert('block', { id, ...fields, ...toInstantRange(block), status: 'approved' });
-  });
-  return applyChanges(records, changes);
-}
 
 function listPlanBlocks(records: RecordSet, date: LocalDate): Block[] {
   const planIds = selectByField(records.dailyPlan, 'date', [date]).map(({ id }) => id);
@@ -116,73 +82,6 @@ function selectPossibleBlocks(
       )
     );
   });
-}
-
-function sumCarriedMinutes({ carriedBlocks = [] }: PlanDateOptions, id: string): number {
-  return sumMinutes(carriedBlocks.filter((block) => getPlanItemId(block) === id));
-}
-
-function listPlanGoals(
-  records: RecordSet,
-  options: PlanDateOptions,
-  days: WorkloadDay[],
-): PlanGoal[] {
-  const { date, carriedBlocks } = options;
-  const weekDays = days.slice(0, countWeekDaysLeft(date));
-  return filterRecords(records.goal, ({ status }) => status === 'active')
-    .sort(compareByCreation)
-    .map((goal) => ({ ...goal, ...getGoalProgress(records, goal, getWeekStart(date)) }))
-    .flatMap((goal) => {
-      if (!carriedBlocks)
-        return goal.remainingMin > 0 && isSessionDue(records, goal, weekDays) ? goal : [];
-      const sessionMin = sumCarriedMinutes(options, goal.id);
-      return sessionMin > 0 ? { ...goal, sessionMin, remainingMin: sessionMin } : [];
-    });
-}
-
-/** The minutes of tasks that the day can still take before work ahead stops. */
-function getLoadMin(records: RecordSet, day: WorkloadDay): number {
-  if (getUser(records).dailyTaskCapMin !== null) return day.taskCapMin;
-  const { freeMin } = computeFreeTime(day);
-  const loadMin = Math.min((freeMin + day.bookedMin) * LOAD_FRACTION, MAX_LOAD_MIN);
-  return loadMin - (loadMin % SLOT_STEP_MIN) - day.bookedMin;
-}
-
-/** Returns a function that says how much of a task the workload's first day should hold. */
-function createPlanTaskMapper(
-  records: RecordSet,
-  options: PlanDateOptions,
-  { days, forecast }: Workload,
-): (entry: WorkloadTask) => PlanTask {
-  const today = getWorkDayInterval(options.date, getUser(records));
-  const todayBlocks = new Set(listBookedBlocks(records, today));
-  const getShareMin = createShareGetter(days);
-  const longestGapMin = Math.max(
-    0,
-    ...days.flatMap((day) => (day.isWorkDay ? day.relaxedIntervals.map(getDurationMin) : [])),
-  );
-  return (entry) => {
-    const { id, task, remainingMin, dueTime, isSplittable, blocks } = entry;
-    const isUrgent = dueTime <= today.end || forecast.availableMins.has(id);
-    const bookedMin =
-      blocks.length > 0 ? sumBlockMinutes(blocks.filter((block) => todayBlocks.has(block))) : 0;
-    let shareMin = 0;
-    if (options.carriedBlocks) shareMin = sumCarriedMinutes(options, id);
-    else if (options.load === 'fuller') shareMin = isSplittable ? MAX_SHARE_MIN : remainingMin;
-    else if (!isUrgent)
-      shareMin =
-        getShareMin({ remainingMin: remainingMin + bookedMin, dueTime, isSplittable }) - bookedMin;
-    return {
-      id,
-      estimateMin: remainingMin,
-      due: task.due,
-      hasHardDeadline: task.hasHardDeadline,
-      isSplittable,
-      requiredMin: isUrgent ? remainingMin : (forecast.firstDayMins.get(id) ?? 0),
-      shareMin: Math.max(0, Math.min(shareMin, remainingMin)),
-      prefersWhole: remainingMin <= Math.min(MAX_SESSION_MIN, longestGapMin, shareMin),
-    };
-  };
 }
 
 /**
@@ -249,11 +148,21 @@ export function draftPlanForDate(
   });
 
   const deadlineSessions = forecast.sessions.filter(({ dayIndex }) => dayIndex === 0);
-  const draftWithLoad = (loadMin: number): PlanDraft =>
-    draftDailyPlan({ ...day, tasks, goals, deadlineSessions, loadMin });
+  const draftWithLoad = (loadMin: number, lunch = day.lunch): PlanDraft =>
+    draftDailyPlan({ ...day, lunch, tasks, goals, deadlineSessions, loadMin });
   let draft = draftWithLoad(
     carriedBlocks || load === 'fuller' ? Infinity : getLoadMin(records, day),
   );
+  // Lunch takes another time in its window if more of `carriedBlocks` then fits.
+  for (const lunch of carriedBlocks?.length
+    ? listLunches(day).filter(({ start }) => start >= now)
+    : []) {
+    if (sumMinutes(draft.blocks) >= sumMinutes(carriedBlocks ?? [])) break;
+    const otherDraft = draftWithLoad(Infinity, lunch);
+    const scoreGain =
+      scoreBlocks(records, otherDraft.blocks, date) - scoreBlocks(records, draft.blocks, date);
+    if (scoreGain > 0) draft = otherDraft;
+  }
   if (load === 'lighter')
     draft = draftWithLoad(
       roundUpToStep(sumMinutes(draft.blocks.filter(({ taskId }) => taskId)) / 2),
@@ -262,27 +171,5 @@ export function draftPlanForDate(
     blocks: [...pinnedBlocks, ...draft.blocks].sort((first, second) => first.start - second.start),
     unplannedItems: [...draft.unplannedItems, ...omittedItems],
     riskIds: new Set(forecast.availableMins.keys()),
-  };
-}
-
-/**
- * Returns a test for the unplanned items that the user sees by name: goals, and the tasks that are
- * at risk, due within a week of `date`, dismissed, or have a missed session that was not made up.
- */
-export function createNamedItemPredicate(
-  records: RecordSet,
-  { date, riskIds }: { date: LocalDate; riskIds: ReadonlySet<string> },
-): (item: UnplannedItem) => boolean {
-  const isDueSoon = createDueByPredicate(addDays(date, WEEK_DAY_COUNT), getUser(records));
-  const missedIds = new Set(selectByField(records.block, 'status', ['missed']).map(getPlanItemId));
-  return ({ taskId, cause }) => {
-    const task = taskId === undefined ? undefined : records.task.get(taskId);
-    return (
-      !task ||
-      cause === 'dismissed' ||
-      isDueSoon(task) ||
-      riskIds.has(task.id) ||
-      missedIds.has(task.id)
-    );
   };
 }

@@ -34,7 +34,6 @@ export type BlockReason =
       isOverdue: boolean;
       /** Whether the block ends after the due time. */
       isLate: boolean;
-      /** Its `sessionCount` assumes that the unbooked minutes take sessions like the task's longest. */
       position: SessionPosition | null;
     }
   /** `remainingMin` is what this week's target lacks after this block. */
@@ -47,8 +46,6 @@ export type PlanDayBlocks = {
   acceptedBlocks: Block[];
   dismissedBlocks: Block[];
 };
-
-const MIN_ASSUMED_SESSION_MIN = 60;
 
 export function toPlannedBlock(
   block: Pick<Block, 'taskId' | 'goalId' | 'start' | 'end'>,
@@ -107,24 +104,17 @@ export function getBlockReason(records: RecordSet, block: PlannedBlock, now: num
     };
   }
 
-  const sessions = selectByField(records.block, 'taskId', [task.id]).filter(
-    ({ status }) => status === 'approved' || status === 'completed',
+  const session = selectByField(records.block, 'taskId', [task.id]).find(
+    ({ start, status }) =>
+      (status === 'approved' || status === 'completed') && Date.parse(start) === block.start,
   );
-  const session = sessions.find(({ start }) => Date.parse(start) === block.start);
-  const position = session ? getSessionPosition(records, session) : null;
-  const unbookedMin = getTaskProgress(records, task, now).remainingMin;
-  const sessionMin = Math.max(
-    MIN_ASSUMED_SESSION_MIN,
-    ...sessions.map((other) => getDurationMin(toInterval(other))),
-  );
-  const sessionCount = sessions.length + Math.ceil(unbookedMin / sessionMin);
   const dueTime = task.due ? getDueTime(task.due, user.timeZone) : Infinity;
   return {
     type: 'task',
     due: task.due,
     isOverdue: dueTime <= now,
     isLate: block.end > dueTime,
-    position: position && { ...position, sessionCount },
+    position: session ? getSessionPosition(records, session) : null,
   };
 }
 

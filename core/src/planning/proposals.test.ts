@@ -10,7 +10,12 @@ import {
   buildTime,
 } from '../../test/builders.ts';
 import { formatDatedHours } from '../../test/formatIntervals.ts';
-import { proposeBlockSlots, proposeGoalSessions, proposeTaskSlots } from './index.ts';
+import {
+  proposeBlockSlots,
+  proposeGoalSessions,
+  proposeTaskSessions,
+  proposeTaskSlots,
+} from './index.ts';
 
 const SUNDAY_AFTERNOON = buildTime('16:15', '2027-05-16');
 
@@ -129,5 +134,29 @@ describe('proposeBlockSlots', () => {
       'Wed 12 May 17:00-18:00',
       'Wed 12 May 20:00-21:00',
     ]);
+  });
+});
+
+describe.each([
+  [false, []],
+  [true, ['Sat', 'Sun']],
+])('with includesDaysOff %s', (includesDaysOff, expectedDays) => {
+  const task = buildTask({ estimateMin: 600, due: '2027-05-19' });
+  const records = buildRecords({
+    user: { workDays: ['mon', 'tue', 'wed', 'thu', 'fri'] },
+    task: [task],
+  });
+  const options = { now: buildTime('07:00'), includesDaysOff };
+  const listDaysOff = (slots) =>
+    [...new Set(slots.map((slot) => formatDatedHours(slot).slice(0, 3)))].filter((day) =>
+      day.startsWith('S'),
+    );
+
+  it.each([
+    ['Schedule it', () => proposeTaskSlots(records, { ...options, task: buildTask() })],
+    ['Schedule it for a long task', () => proposeTaskSessions(records, { ...options, task })],
+    ['Move it', () => proposeBlockSlots(records, { ...options, block: buildBlock() })],
+  ])(`%s proposes the days off [${expectedDays}]`, (_name, proposeSlots) => {
+    expect(listDaysOff(proposeSlots())).toEqual(expectedDays);
   });
 });

@@ -16,7 +16,7 @@ import { type Due, getDueDate } from './dueDates.ts';
 import { FORECAST_DAY_COUNT } from './forecast.ts';
 import { roundUpToStep } from './gapFilling.ts';
 import { sumMinutes } from './planDay.ts';
-import { simulateApproval } from './planForDate.ts';
+import { simulateApproval } from './planItems.ts';
 import { MIN_SESSION_MIN } from './taskProgress.ts';
 import { listTaskRisks, type TaskRisk } from './taskRisks.ts';
 import { layOutTask, releaseTaskBlocks } from './taskSessions.ts';

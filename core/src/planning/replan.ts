@@ -10,7 +10,7 @@ import type { Block } from '../schemas/entities/plan.ts';
 import { toInterval } from '../time/intervals.ts';
 import type { LocalDate } from '../time/types.ts';
 import type { PlannedBlock } from './dailyPlan.ts';
-import { getPlanItemId } from './planForDate.ts';
+import { getPlanItemId } from './planItems.ts';
 import { listDayBlocks } from './planReview.ts';
 
 function isMovable(records: RecordSet, block: Block, now: number): boolean {

@@ -7,11 +7,13 @@ import { getWorkDate, getWorkDayInterval } from '../time/workWeek.ts';
 import { sumBlockMinutes } from './bookedBlocks.ts';
 import { MIN_SESSION_MIN } from './taskProgress.ts';
 
+const MIN_ASSUMED_SESSION_MIN = 60;
+
 export type SessionPosition = {
   /** Starts at 1. */
   sessionNumber: number;
-  /** Null while part of the task has no session. */
-  sessionCount: number | null;
+  /** Assumes that the unbooked minutes take sessions as long as the task's longest. */
+  sessionCount: number;
   /** The part of the estimate that this session and the earlier ones leave. */
   minutesAfter: number;
 };
@@ -42,11 +44,14 @@ export function getSessionPosition(
     ({ start, status }) =>
       start < block.start || (status === 'completed' && block.status !== status),
   );
-  const isCovered = sumBlockMinutes([block, ...otherBlocks]) >= task.estimateMin;
-  if (isCovered && otherBlocks.length === 0) return null;
+  const sessionMins = [block, ...otherBlocks].map((session) => sumBlockMinutes([session]));
+  const unbookedMin = Math.max(0, task.estimateMin - sumBlockMinutes([block, ...otherBlocks]));
+  const sessionCount =
+    sessionMins.length + Math.ceil(unbookedMin / Math.max(MIN_ASSUMED_SESSION_MIN, ...sessionMins));
+  if (sessionCount === 1) return null;
   return {
     sessionNumber: earlierBlocks.length + 1,
-    sessionCount: isCovered ? otherBlocks.length + 1 : null,
+    sessionCount,
     minutesAfter: Math.max(0, task.estimateMin - sumBlockMinutes([block, ...earlierBlocks])),
   };
 }

@@ -14,6 +14,7 @@ import {
   TEST_DATE,
   TEST_TIME_ZONE,
 } from '../../test/builders.ts';
+import { getBusyIntervals } from '../availability/index.ts';
 import { applyEdit, createPlanApproval } from '../edits/index.ts';
 import { applyChanges, toUpsert } from '../records/index.ts';
 import { toWallTime } from '../time/index.ts';
@@ -21,6 +22,8 @@ import {
   draftForReview,
   findItemSlot,
   getBlockReason,
+  getFinalizedRecords,
+  getTaskProgress,
   listPlanDayBlocks,
   releaseDraftBlocks,
   setDraftBlock,
@@ -139,7 +142,50 @@ describe('shaping a draft', () => {
   });
 });
 
+describe('a session that is marked done before it starts', () => {
+  const bookedRecords = bookBlocks([buildTask({ id: A, estimateMin: 360 })], '10:00-12:00');
+  const [{ id }] = bookedRecords.block.values();
+  const setStatus = (records, status) =>
+    applyEdits(records, [{ type: 'updateBlock', id, fields: { status } }], now);
+  const listBusy = (records) => getBusyIntervals(records, buildInterval('09:00-17:00'));
+  const completedRecords = setStatus(bookedRecords, 'completed');
+
+  it('records its minutes and frees its time', () => {
+    expect(getTaskProgress(completedRecords, completedRecords.task.get(A), now).doneMin).toBe(120);
+    expect(listBusy(completedRecords)).toEqual([]);
+  });
+
+  it('is booked again by Undo', () => {
+    const records = setStatus(completedRecords, 'approved');
+    expect(records.block.get(id)).toMatchObject({ status: 'approved', eventId: id });
+    expect(listBusy(records)).toMatchObject([buildInterval('10:00-12:00')]);
+  });
+
+  it('is dismissed by Undo once its time is taken', () => {
+    const records = setStatus(addEvent(completedRecords, '11:00-11:30'), 'approved');
+    expect(records.block.get(id).status).toBe('dismissed');
+  });
+});
+
 describe('Replan', () => {
+  const listReplanned = (records, time) =>
+    formatBlocks(draftForReview(records, { date, now: buildTime(time), isReplan: true }).blocks);
+
+  it('gives a missed task that is due this week the time of an undated one', () => {
+    const task = [buildTask({ id: A, due: '2027-05-14' }), buildTask({ id: B })];
+    const records = bookBlocks(task, '09:00-10:00', '16:00-17:00');
+    expect(listReplanned(getFinalizedRecords(records, buildTime('15:50')), '15:50')).toEqual([
+      'A 16:00-17:00',
+    ]);
+  });
+
+  it('moves lunch within its window rather than drop a block', () => {
+    const task = [buildTask({ id: A, estimateMin: 45 }), buildTask({ id: B, estimateMin: 120 })];
+    const booked = bookBlocks(task, '09:00-09:45', '10:00-12:00');
+    const records = addEvent(addEvent(booked, '09:00-11:30'), '15:30-17:00');
+    expect(listReplanned(records, '09:00')).toEqual(['A 11:45-12:30', 'B 13:15-15:15']);
+  });
+
   it('moves two short blocks so that a 2-hour block fits, and Undo moves them back', () => {
     const booked = bookBlocks(buildTasks(120, 30, 30), '09:00-11:00', '13:00-13:30', '15:00-15:30');
     const records = addEvent(booked, '08:30-12:45');
@@ -217,7 +263,7 @@ it("takes a block that is moved to tomorrow out of today's plan", () => {
 it('keeps the draft of a day off to what is due without a stored plan, until the user asks for more', () => {
   const saturday = '2027-05-15';
   const records = buildRecords({
-    user: { workDays: [1, 2, 3, 4, 5] },
+    user: { workDays: ['mon', 'tue', 'wed', 'thu', 'fri'] },
     task: [buildTask({ id: A, due: saturday }), buildTask({ id: B })],
   });
   const listDrafted = (choices) =>

@@ -11,18 +11,11 @@ import { intervalsOverlap, toInterval } from '../time/intervals.ts';
 import type { LocalDate } from '../time/types.ts';
 import { MINUTE_MS } from '../time/units.ts';
 import { getWorkDate, getWorkDay } from '../time/workWeek.ts';
-import type { PlannedBlock, UnplannedItem } from './dailyPlan.ts';
-import { getDueTime } from './dueDates.ts';
+import type { UnplannedItem } from './dailyPlan.ts';
 import type { DraftBlock, PlanChoices } from './planChoices.ts';
-import { sumMinutes } from './planDay.ts';
 import { getPlanDraftTime } from './planDraftTime.ts';
-import {
-  type DraftMode,
-  draftPlanForDate,
-  getPlanItemId,
-  type PlanDateOptions,
-  simulateApproval,
-} from './planForDate.ts';
+import { type DraftMode, draftPlanForDate, type PlanDateOptions } from './planForDate.ts';
+import { getPlanItemId, scoreBlocks, simulateApproval } from './planItems.ts';
 import {
   APPROVAL_GRACE_MIN,
   isBlockMismatched,
@@ -125,16 +118,7 @@ function draftAround(
   };
 }
 
-/** A minute that ends by its task's due time counts twice. */
-function scoreDraft(records: RecordSet, { blocks }: Draft): number {
-  const isOnTime = ({ taskId, end }: PlannedBlock): boolean => {
-    const due = records.task.get(taskId ?? '')?.due;
-    return !due || end <= getDueTime(due, getUser(records).timeZone);
-  };
-  return sumMinutes(blocks) + sumMinutes(blocks.filter(isOnTime));
-}
-
-/** Moves only the blocks that lost their time, unless moving the unpinned ones too fits more. */
+/** Moves only the blocks that lost their time, unless moving the unpinned ones too scores higher. */
 function draftWithChoices(
   records: RecordSet,
   options: ReviewOptions & { mode: DraftMode | undefined },
@@ -156,7 +140,8 @@ function draftWithChoices(
   let draft = draftKeeping(possibleBlocks);
   if (isComplete && possibleBlocks.length < includedBlocks.length) {
     const rearranged = draftKeeping(possibleBlocks.filter(({ isPinned }) => isPinned));
-    if (scoreDraft(records, rearranged) > scoreDraft(records, draft)) draft = rearranged;
+    const getScore = ({ blocks }: Draft): number => scoreBlocks(records, blocks, options.date);
+    if (getScore(rearranged) > getScore(draft)) draft = rearranged;
   }
   return { ...draft, blocks: [...draft.blocks, ...excludedBlocks] };
 }

@@ -1,13 +1,16 @@
 import {
   applyChanges,
+  getUser,
   type RecordSet,
   selectByField,
   toDeletion,
   toUpsert,
 } from '../records/recordSet.ts';
 import type { Task } from '../schemas/entities/life.ts';
+import { listDates } from '../time/dates.ts';
 import { toInstant } from '../time/intervals.ts';
 import type { Interval } from '../time/types.ts';
+import { getWorkDate } from '../time/workWeek.ts';
 import { draftDailyPlan } from './dailyPlan.ts';
 import { FORECAST_DAY_COUNT } from './forecast.ts';
 import { sumMinutes, type WorkloadDay } from './planDay.ts';
@@ -46,12 +49,16 @@ export function layOutTask(
  */
 export function proposeTaskSessions(
   storedRecords: RecordSet,
-  { task, now }: { task: Task; now: number },
+  { task, now, includesDaysOff }: { task: Task; now: number; includesDaysOff?: boolean },
 ): TaskSlot[] {
   const records = applyChanges(releaseTaskBlocks(storedRecords, task.id, now), [
     toUpsert('task', task),
   ]);
-  const { days, tasks, forecast } = getWorkload(records, { now, dayCount: FORECAST_DAY_COUNT });
+  const dayCount = FORECAST_DAY_COUNT;
+  const extraWorkDates = includesDaysOff
+    ? listDates(getWorkDate(now, getUser(records)), dayCount)
+    : [];
+  const { days, tasks, forecast } = getWorkload(records, { now, dayCount, extraWorkDates });
   const entry = tasks.find(({ id }) => id === task.id);
   if (!entry) return [];
   const getShareMin = createShareGetter(days);

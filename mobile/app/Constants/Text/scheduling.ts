@@ -50,6 +50,7 @@ export const SCHEDULING_TEXT = {
   },
   ok: 'OK',
   earliestSlot: 'Your earliest free time',
+  includeDaysOff: 'Include days off',
   otherTimes: 'Pick a time',
   assumedEstimate: (duration: string): string => `No estimate yet, so this takes ${duration}`,
   afterDue: 'This time is after the task is due.',

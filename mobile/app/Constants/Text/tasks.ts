@@ -12,7 +12,7 @@ export const TASKS_TEXT = {
   progress: (doneMin: number, estimateMin: number): string =>
     `${formatDuration(doneMin)} of ${formatDuration(estimateMin)} done`,
   session: ({ sessionNumber, sessionCount }: SessionPosition): string =>
-    sessionCount ? `Session ${sessionNumber} of ${sessionCount}` : `Session ${sessionNumber}`,
+    `Session ${sessionNumber} of ${sessionCount}`,
   leftAfter: (minutes: number): string => `${formatDuration(minutes)} left after this`,
   sessionDone: (minutes: number): string =>
     `Session done · ${preventLineBreaks(`${formatDuration(minutes)} left`)}`,

@@ -28,6 +28,7 @@ import { showNotice } from '@Utils/showNotice';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { createScheduleEdit } from './createScheduleEdit';
+import { DaysOffChip } from './DaysOffChip';
 import { formatSlot } from './formatSlot';
 import { TaskSessionsSheet } from './TaskSessionsSheet';
 import { TaskSlotPicker } from './TaskSlotPicker';
@@ -53,6 +54,7 @@ export function ScheduleTaskSheet({
   const submitEdit = useSubmitEdit();
   const areaStyle = useAreaStyle(task);
   const [selectedStart, setSelectedStart] = useSheetDraft<number | null>(visible, null);
+  const [includesDaysOff, setIncludesDaysOff] = useSheetDraft(visible, false);
   const progress = task && getTaskProgress(records, { ...task, status: 'todo' }, now);
   const doneMin = progress?.doneMin ?? 0;
   const estimateMin = task?.estimateMin ?? 0;
@@ -63,20 +65,29 @@ export function ScheduleTaskSheet({
     const wholeSlots =
       isSplittable && unfinishedMin > MAX_SESSION_MIN
         ? []
-        : proposeTaskSlots(records, { task: { ...task, estimateMin: unfinishedMin }, now });
+        : proposeTaskSlots(records, {
+            task: { ...task, estimateMin: unfinishedMin },
+            now,
+            includesDaysOff,
+          });
     if (!isSplittable || wholeSlots[0]?.isAfterDue === false)
       return { slots: wholeSlots, sessions: [] };
-    const parts = proposeTaskSessions(records, { task: { ...task, status: 'todo' }, now });
+    const parts = proposeTaskSessions(records, {
+      task: { ...task, status: 'todo' },
+      now,
+      includesDaysOff,
+    });
     // A late task stays whole unless splitting it meets the due time.
     const isSplit = wholeSlots.length === 0 || parts.every(({ isAfterDue }) => !isAfterDue);
     return {
       slots: wholeSlots,
       sessions: isSplit ? parts.slice(0, INPUT_LIMITS.blocksPerRequest) : [],
     };
-  }, [visible, records, task, unfinishedMin, now]);
+  }, [visible, records, task, unfinishedMin, now, includesDaysOff]);
   const slot = slots.find(({ start }) => start === selectedStart) ?? slots[0];
   const duration = formatDuration(unfinishedMin);
   const sheetProps = { visible: visible && task !== null, onClose, title: TEXT.scheduleIt };
+  const daysOffChip = <DaysOffChip value={includesDaysOff} onChange={setIncludesDaysOff} />;
 
   function confirmSlots(intervals: Interval[], text: string): void {
     if (!task || !(onSubmit ?? submitEdit)(createScheduleEdit({ taskId: task.id }, intervals)))
@@ -97,7 +108,9 @@ export function ScheduleTaskSheet({
         visible={visible}
         onClose={onClose}
         onConfirm={confirmSlots}
-      />
+      >
+        {daysOffChip}
+      </TaskSessionsSheet>
     );
   }
 
@@ -113,6 +126,7 @@ export function ScheduleTaskSheet({
           title={TEXT.noFreeTime}
           text={TEXT.noTaskSlot(duration, TASK_SEARCH_DAY_COUNT)}
         />
+        {daysOffChip}
       </Sheet>
     );
   }
@@ -138,6 +152,7 @@ export function ScheduleTaskSheet({
         timeFormat={user}
         onSelect={({ start }) => setSelectedStart(start)}
       />
+      {daysOffChip}
     </Sheet>
   );
 }

@@ -8,7 +8,7 @@ import { useAreaStyle } from '@Features/Life/hooks/useAreaStyle';
 import { useSheetDraft } from '@Hooks/useSheetDraft';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { SessionList } from './SessionList';
 
@@ -20,13 +20,15 @@ type TaskSessionsSheetProps = {
   visible: boolean;
   onClose: () => void;
   onConfirm: (sessions: TaskSlot[], noticeText: string) => void;
+  /** Shown above the sessions. */
+  children: ReactNode;
 };
 
 const NO_STARTS: number[] = [];
 
 /** "Schedule it" for a task that takes several sessions. */
 export function TaskSessionsSheet(props: TaskSessionsSheetProps): ReactElement {
-  const { task, sessions, unfinishedMin, visible, onClose, onConfirm } = props;
+  const { task, sessions, unfinishedMin, visible, onClose, onConfirm, children } = props;
   const user = useUser();
   const today = useToday();
   const areaStyle = useAreaStyle(task);
@@ -65,6 +67,7 @@ export function TaskSessionsSheet(props: TaskSessionsSheetProps): ReactElement {
       <AppText variant="bodyStrong" numberOfLines={3}>
         {TEXT.remaining(task.title, formatDuration(unfinishedMin))}
       </AppText>
+      {children}
       {selectedSessions.some(({ isAfterDue }) => isAfterDue) && (
         <Banner tone="warning" text={TEXT.sessionsAfterDue} />
       )}

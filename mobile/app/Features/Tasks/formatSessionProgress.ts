@@ -1,7 +1,7 @@
 import { TASKS_TEXT } from '@Constants/Text/tasks';
 import { type Block, getSessionPosition, type RecordSet } from '@daylark/core';
 
-/** `Session 2 · 3h left after this`; null unless the block's task takes several sessions. */
+/** `Session 2 of 4 · 3h left after this`; null unless the block's task takes several sessions. */
 export function formatSessionProgress(records: RecordSet, block: Block): string | null {
   const position = getSessionPosition(records, block);
   if (!position) return null;

@@ -47,6 +47,6 @@ test('a group of due tasks lists three titles and opens Home', () => {
 test('a session’s reminder says what is left of its task', () => {
   const task = buildTask({ estimateMin: 240 });
   expect(listMessages({ task: [task], block: [buildBlock({ taskId: task.id })] })).toMatchObject([
-    { body: 'Starts in 5 min · 10:00–11:00 · Session 1 · 3h left after this' },
+    { body: 'Starts in 5 min · 10:00–11:00 · Session 1 of 4 · 3h left after this' },
   ]);
 });

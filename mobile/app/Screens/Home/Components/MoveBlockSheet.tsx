@@ -12,6 +12,7 @@ import {
   type TaskSlot,
 } from '@daylark/core';
 import { useMoveItem } from '@Features/Events/useMoveItem';
+import { DaysOffChip } from '@Features/Planning/DaysOffChip';
 import { formatSlot } from '@Features/Planning/formatSlot';
 import { getBlockAppearance } from '@Features/Planning/getBlockAppearance';
 import { TaskSlotPicker } from '@Features/Planning/TaskSlotPicker';
@@ -52,13 +53,21 @@ export function MoveBlockSheet({ item, onClose }: MoveBlockSheetProps): ReactEle
   const block = item?.block ?? null;
   const sheetProps = { visible: block !== null, onClose, title: TEXT.moveTitle };
   const [selectedStart, setSelectedStart] = useSheetDraft<number | null>(sheetProps.visible, null);
+  const [includesDaysOff, setIncludesDaysOff] = useSheetDraft(sheetProps.visible, false);
   const slots = useMemo(
-    () => (block ? proposeBlockSlots(records, { block, now }) : []),
-    [records, block, now],
+    () => (block ? proposeBlockSlots(records, { block, now, includesDaysOff }) : []),
+    [records, block, now, includesDaysOff],
   );
   const slot =
     slots.find(({ start }) => start === selectedStart) ??
     (item && findNearestSlot(slots, item.start));
+  // A goal's windows already apply to every day.
+  const hasWindows = Boolean(
+    !block?.taskId && records.goal.get(block?.goalId ?? '')?.windows.length,
+  );
+  const daysOffChip = !hasWindows && (
+    <DaysOffChip value={includesDaysOff} onChange={setIncludesDaysOff} />
+  );
 
   if (!item || !block || !slot) {
     const openEditor = (): void => navigation.navigate('EventEditor', { eventId: item?.id });
@@ -72,6 +81,7 @@ export function MoveBlockSheet({ item, onClose }: MoveBlockSheetProps): ReactEle
             text={TEXT.noSlot(formatDuration(getDurationMin(item)))}
           />
         )}
+        {daysOffChip}
       </Sheet>
     );
   }
@@ -96,6 +106,7 @@ export function MoveBlockSheet({ item, onClose }: MoveBlockSheetProps): ReactEle
         timeFormat={user}
         onSelect={({ start }) => setSelectedStart(start)}
       />
+      {daysOffChip}
     </Sheet>
   );
 }
