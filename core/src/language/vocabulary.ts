@@ -32,7 +32,7 @@ export const DAY_NAME = `today|tonight|tomorrow|yesterday|${WEEKDAY}`;
 export const DAY_PART = 'morning|afternoon|evening|night';
 /** Words that follow a day of the month, unlike the noun in "the 3rd floor". */
 export const DAY_FOLLOWER =
-  'at|by|due|every|from|to|until|or|for|with|and|in|about|that|i|we|it|is|as|on|no|so|my|there|this|next|remind|add|set|put|schedule|works?|would|will|looks|sounds|suits|then|instead|please|if|but|after|before|around|same|ok|okay';
+  'at|by|due|every|from|to|until|or|for|with|and|in|about|that|i|we|it|is|as|on|no|so|my|there|this|next|remind|add|set|put|schedule|works?|would|will|looks|sounds|suits|then|instead|please|if|but|after|before|between|around|same|ok|okay';
 /** A noun that the word before it describes, other than the kind of record: "weekly report". */
 export const DESCRIBED_NOUN = `(?!(?:at|on|in|to|for|from|by|due|until|starting|and|with|about|event|alarm|this|next|${DAY_NAME}|reminders?|alerts?|notifications?|tasks?|to-?dos?)\\b)[a-z]+`;
 export const RANGE_CONNECTOR = ' ?- ?| (?:to|until|through) ';

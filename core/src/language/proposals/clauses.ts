@@ -10,10 +10,12 @@ export const MOVE_VERB =
   'mov(?:ed?|ing)|reschedul(?:e|ing)|push|chang(?:e|ing)|switch|postpone|bump';
 const OPENER = `(?:how|what) a?bout|how's|hbu|let'?s|(?:can|could|shall|should) (?:we|you|u)|are you|r u|would you`;
 const SUBJECT = `i|i'm|im|we|he|she|they`;
+/** The start of a parenthesis that is a clause of its own. */
+const ASIDE = String.raw`(?:since|because|but|not|(?:al)?though|except|it|${SUBJECT})\b`;
 
 const BOUNDARY_PATTERN = globalRegex`
   (?<sentenceEnd>[.?!;]+)|,|(?<!${MASK}) - | - (?!${MASK})|--
-  |(?=\((?:since|because|but|not|${SUBJECT})\b)
+  |(?=\(${ASIDE})|(?<=\(${ASIDE}[^()]*)\)|(?<=${MASK})(?= (?:${SUBJECT})\b(?! (?:think|guess|hope|believe)))
   |(?= (?:but|so|since|because|b/c|however|although|though|unless|otherwise|if|when|while|whereas|except
   |other than|apart from|besides|instead of|(?<=(?:better|easier) )than|rather than|${OPENER}|(?:and|as|or|then|before|after|that) ${SUBJECT}
   |and (?:will|am|can|could|would|have|back|free|available|out|busy)|(?<=${MASK} )not)\b)
@@ -24,19 +26,21 @@ const IDIOM_PATTERN = globalRegex`
   \b(?:why (?:not|don'?t)|(?:if|or) not(?! ${MASK})|if (?:that|this|it|those|these) (?:doesn'?t|does not|don'?t|won'?t) work|not (?:sure|a problem|too|bad)|no (?:problem|worries)|can'?t wait
   |don'?t (?:know|mind|you)|(?:have|got) (?:nothing|no)|nothing (?:booked|scheduled))\b`;
 const REFUSAL_PATTERN = regex`
-  n't\b|\b(?:not|cannot|cant|wont|dont|doesnt|isnt|unable|unavailable|no good|no longer|impossible|busy|booked|full|packed
+  n't\b|\b(?:not|cannot|cant|wont|dont|doesnt|isnt|unable|unavailable|no (?:good|longer|way)|impossible|busy|booked|full|packed
   |slammed|swamped|bad|tough|tight|conflicts?|tied up|cancel\w*|except|other than|apart from|besides|instead of|rather than|(?<=^ )than
   |(?:am|'m|im|is|are|'re|be) (?:(?!hanging|going|working|eating|coming)\w+ )?(?:out|off|away|gone|travell?ing|on (?:vacation|holiday|leave)|in (?:an? )?(?:meetings?|class|training|court))
   |out of (?:the )?(?:office|town)|(?:anything|any ?time|any day) but
-  |(?:${SUBJECT}|'ve) (?:\w+ )?(?:have|has|got) (?:an?|another|\w+ing) (?!(?:\w+ )?(?:slot|opening|window|gap|hour|time)))\b`;
-/** The time that is being moved, or one that gives a reason. */
-const BACKGROUND_PATTERN = regex`\b${MOVE_VERB}\b[^]*${MASK}|^ ?\(?(?:since|because|b/c)\b`;
+  |(?:(?:${SUBJECT}|'ve) (?:\w+ )?(?:have|got)|has) (?:an?|another|\w+ing)(?= )(?! (?:\w+ |${MASK}+ )?(?:slot|opening|window|gap|hour|time)))\b`;
+/** The time that is being moved, one that gives a reason, or one at which a favour is offered or asked. */
+const BACKGROUND_PATTERN = regex`\b${MOVE_VERB}\b[^]*${MASK}|^ ?\(?(?:since|because|b/c)\b|\b(?:anything|what) (?:else )?(?:i|we) can do|\bmake sure\b`;
 const REMARK_PATTERN = regex`
-  \b(?:was(?! (?:thinking|hoping|wondering))|were|got|had|sent|received|left|called|spoke|spent|looked|talked|met|missed|last|ago|due|deadline|says
+  \b(?:was(?! (?:thinking|hoping|wondering))|were|got|had|sent|received|left|called|spoke|spent|looked|talked|met|missed|last(?![ -]minute)|ago|due|deadline|says
   |(?:am|'m|be) (?:back|in (?!(?:the office|town|all|on|at|by|until|from|after|before|most|and|for)\b)[a-z]+)|how (?:is|was) (?:the|your) (?!schedule|calendar|day|week|early|late)[a-z]+
-  |who|where|why|${SUBJECT} (?:just |already )?(?!need|wanted|wondered|hoped)[a-z]+ed|(?:is|are) scheduled|(?:will|'ll) (?:\w+ )?(?:confirm|send|know|check|forward|e-?mail|let you|get back)|let me know by)\b`;
+  |who|where|why|${SUBJECT} (?:just |already )?(?!need|wanted|wondered|hoped)[a-z]+ed|(?:is|are) scheduled|(?:will|'ll) (?:\w+ )?(?:confirm|send|know|check|forward|e-?mail|let you|get back)|let me know by
+  |(?:am|'m|are|'re|will be|'ll be) (?!(?:think|hop|wonder|look|plann|meet|hav|gett|try|do)ing|going to (?:meet|be|have))[a-z]+ing)\b`;
 const STRONG_PROPOSAL_PATTERN = regex`
-  \b(?:${OPENER}|availab\w+|avail|have (?:some |the )?(?:time|an? (?:slot|opening|gap|window))|alternat\w+|options?|free|open|works?|suits?|prefer\w*|propos\w+|suggest\w*|convenient
+  \b(?:${OPENER}|availab\w+|avail|(?:have|you had) (?:(?:some|the|any|an?|half|few|\d+) ){0,3}(?:time|slot|opening|gap|window|hour|minutes)
+  |(?<=${MASK}\)? )(?:is|are|looks?|sounds?) (?:good|fine|ok|okay|great|better|best)|alternat\w+|options?|slots?|free|open(?:ings?)?|(?<!\b(?:at|from|of|for|leav\w+) )works?|suits?|prefer\w*|propos\w+|suggest\w*|convenient
   |(?:can|could|able to) (?:\w+ )?(?:do|meet|make|talk|come|chat|speak))\b|^ (?:to|until|for) ${MASK}`;
 const PROPOSAL_PATTERN = regex`
   \?|\b(?:good|fine|ok|okay|great|perfect|better|best|ideal|maybe|perhaps|possibl[ey]|try|wanna|want to|like to|up for|does
@@ -47,6 +51,8 @@ const LIST_WORD_PATTERN = globalRegex`
   |anytime|sometime|all|most|day|early|late|later|earlier|your|my|please|preferably|especially|ideally)\b`;
 
 const LIST_END_PATTERN = regex`^ (?:or|and) (?:on |at )?${MASK}`;
+/** A clause with a subject or a finite verb is a statement of its own. */
+const STATEMENT_PATTERN = /\b(?:i|we|he|she|they|it|my|is|are|has|have|will|starts?|ends?)\b/i;
 const CONTRAST_PATTERN = /^ (?:but|not|except|other than|apart from|just not)\b/i;
 
 function readStance(clauseText: string): Stance | undefined {
@@ -79,18 +85,23 @@ export function listClauses(maskedText: string): Clause[] {
     const isSource = (other: (typeof clauses)[number]): boolean =>
       other.sentenceIndex === clause.sentenceIndex &&
       other.stance !== undefined &&
+      !other.text.startsWith('(') &&
       (other.stance !== 'unmarked' || other.text.includes(MASK));
     const earlier = results.filter(isSource).at(-1);
     const next = clause.text.endsWith(',') ? clauses.slice(index + 1).find(isSource) : undefined;
     const later = next && CONTRAST_PATTERN.test(next.text) ? undefined : next;
     const source = earlier?.text.includes(MASK) ? earlier : (later ?? earlier);
-    const startsList =
-      clause.stance === 'unmarked' &&
-      later?.stance === 'proposal' &&
-      LIST_END_PATTERN.test(later.text);
+    const startsList = later?.stance === 'proposal' && LIST_END_PATTERN.test(later.text);
     const isContrast = /^ but\b/i.test(clause.text) && earlier?.stance === 'refusal';
-    if (startsList || (isContrast && clause.stance === 'unmarked'))
+    const isStatement = STATEMENT_PATTERN.test(clause.text);
+    const continuesProposal =
+      earlier?.stance === 'proposal' && earlier.text.endsWith(',') && !isStatement;
+    // "Not Thursday, she will be at a conference until Friday" explains the refusal.
+    const isReason = earlier?.stance === 'refusal' && isStatement && !/^ so\b/i.test(clause.text);
+    if (clause.stance === 'unmarked' && (startsList || isContrast || continuesProposal))
       results.push({ ...clause, stance: 'proposal' });
+    else if (clause.stance === 'unmarked' && isReason)
+      results.push({ ...clause, stance: 'remark' });
     else results.push({ ...clause, stance: clause.stance ?? source?.stance ?? 'proposal' });
   });
   return results;

@@ -8,8 +8,8 @@ const ORDINAL_DAY = String.raw`\d\d?(?:st|nd|rd|th)`;
 const LIST_SEPARATOR = ',? (?:or|and|&) (?:the )?|, (?:the )?';
 const CLOCK_SUFFIX = String.raw`[:./]\d| ?[ap]m\b| o'clock| ?(?:-|to) ?\d`;
 const CLOCK = String.raw`\d:\d\d|\d ?[ap]m|noon`;
-const HOUR_LEAD = `do|say|try|is|does|would|will|maybe|like|about|around|after|before|until|past|or|but|ok|okay|free|available|prefer|${DAY_NAME}`;
-const HOUR_FOLLOWER = `works?|sounds?|suits?|looks?|it is|is|would|be|ok|okay|good|fine|then|onwards?|or|if|on|instead|please|my time|your time|[ecmp][sd]?t|${DAY_NAME}`;
+const HOUR_LEAD = `do|make|say|try|is|does|would|will|maybe|like|about|around|after|before|until|past|or|but|ok|okay|free|available|prefer|${DAY_NAME}`;
+const HOUR_FOLLOWER = `works?|sounds?|suits?|looks?|it is|is|would|be|ok|okay|good|fine|then|onwards?|or|if|on|instead|please|[a-z]+ time|${ZONE_ABBREVIATION}|${DAY_NAME}`;
 
 /** These run on the text as it was pasted, while it still has its line breaks. */
 const LAYOUT_REWRITES: Rewrite[] = [
@@ -20,7 +20,8 @@ const LAYOUT_REWRITES: Rewrite[] = [
     ' ',
   ],
   [/\[[^\]\n]*\d:\d\d[^\]\n]*\]|\b\d\d\/\d\d\/(?:\d\d){1,2} \d\d:\d\d(?::\d\d)?(?: [AP]M)?/g, ' '],
-  [/^[ \t]*(?:\d[.)]|[•*–-])(?= \S)/gm, ';'],
+  [/(?:^[ \t]*(?:\d[.)]|[•*–-])|(?<=[.?!:] )\d\))(?= \S)/gm, ';'],
+  [/(?<=\d) ?: (?=[0-5]\d ?(?:[ap]\.?m|noon))/gi, ':'],
   [/(?<=[^\s,.?!:;])[ \t\r]*\n(?=\s*[A-Z\d])/g, '; '],
   [/["“”*_]/g, ' '],
   [/^half (?=\d\d?\b(?! ?h))/gi, 'half past '],
@@ -38,15 +39,24 @@ const LAYOUT_REWRITES: Rewrite[] = [
     (period, next) => (/^[A-Z][a-z' ]/.test(next) ? '. .' : period),
   ],
   [
-    globalRegex`(?<=\b${WRITTEN_WEEKDAY})\.(?=,| (?:or|and|at|on|the|morning|afternoon|evening|night|[ap]\.?m)\b)`,
-    '',
+    globalRegex`(?<=\b(${WRITTEN_WEEKDAY}))\.(?=(,| (?:or|and|at|on|the|next|morning|afternoon|evening|night|[ap]\.?m)\b)|( .))`,
+    // A sender who capitalizes an abbreviation would also capitalize a new sentence.
+    (period, name, continuation, next) =>
+      continuation || /^[A-Z]\w{2,4} [a-z(]/.test(name + next) ? '' : period,
   ],
 ];
 
 /** In a message about meeting, numbers and abbreviations need less context than in a title. */
 const SHORTHAND_REWRITES: Rewrite[] = [
   [/\b(?:btw|bet\.?)(?= \d[\d:]* ?(?:[ap]m)?(?: and |-| - ))/gi, 'between'],
+  [/(?<=\b(?:between|from) )the hours of /gi, ''],
+  [/\b12(?::00)? ?noon\b/gi, 'noon'],
+  [
+    /(?<=day|tomorrow|\d(?:st|nd|rd|th)) \(([ap])m\)/gi,
+    (_, letter) => (letter.toLowerCase() === 'a' ? ' in the morning' : ' in the afternoon'),
+  ],
   [/\ball week\b/gi, 'this week'],
+  [/(?<=day) \((?:the )?(\d\d?(?:st|nd|rd|th))\)/gi, ' the $1'],
   [globalRegex`\b(${MONTH})\.(?=\d)`, '$1 '],
   [globalRegex`\b(${WEEKDAY}) week\b(?! of)`, '1 week on $1'],
   [

@@ -43,6 +43,15 @@ describe('parseProposedTimes', () => {
     ['May 20 or 21 at noon?', 'Thu 20 12:00, Fri 21 12:00'],
     ['Thursday or Friday next week at 9?', 'Thu 20 09:00, Fri 21 09:00'],
     ['The 20th works, at 10 a.m. Eastern', 'Thu 20 15:00'],
+    ['Wed or Thu at 12 or 1?', 'Wed 12 12:00, Wed 12 13:00, Thu 13 12:00, Thu 13 13:00'],
+    ['Today or tomorrow morning?', 'Tue 11 00:00–Wed 12 00:00, Wed 12 08:00–Wed 12 12:00'],
+    ['Friday works. Kick-off around 6pm at the club.', 'Fri 14 18:00'],
+    ['I can do Wed at 9, Thu at 4 over the phone', 'Wed 12 09:00, Thu 13 16:00'],
+    ['The week of the 17th suits me. Wed at 2?', 'Wed 19 14:00'],
+    ['Does Thursday (20th) work?', 'Thu 20 00:00–Fri 21 00:00'],
+    ['Thur. late afternoon?', 'Thu 13 12:00–Thu 13 17:00'],
+    ['Friday (AM) is best', 'Fri 14 08:00–Fri 14 12:00'],
+    ['I’m in meetings until 3 tomorrow, but free after that', 'Wed 12 15:00–Thu 13 00:00'],
     ['Fancy lunch? How about Friday?', 'Fri 14 12:00–Fri 14 13:30'],
     ['I can do:\n- Wed 2pm\n- Thu 11am', 'Wed 12 14:00, Thu 13 11:00'],
   ])('shares a day or an hour along %j', (text, expected) => {
@@ -57,6 +66,10 @@ describe('parseProposedTimes', () => {
     ['Thursday at 3 would be better than Wednesday', 'Thu 13 15:00'],
     ['I can’t meet until 3 tomorrow', 'Wed 12 15:00–Thu 13 00:00'],
     ['Could we move it from 2 to 3pm?', 'Tue 11 15:00'],
+    ['Next week, except Wednesday?', 'Mon 17 00:00–Wed 19 00:00, Thu 20 00:00–Sat 22 00:00'],
+    ['Friday at 2 works (though I can’t stay long)', 'Fri 14 14:00'],
+    ['Not Thursday, she will be at a trade fair from Wednesday', ''],
+    ['Let’s talk tonight. Maya has a 6pm rehearsal.', 'Tue 11 17:00–Tue 11 21:00'],
     ['I sent the 3 files this morning.', ''],
     ['Thanks, see you soon!', ''],
   ])('leaves out the times that %j refuses or only mentions', (text, expected) => {
@@ -86,6 +99,15 @@ describe('parseProposedTimes', () => {
     ['Thursday 9am PT / 12pm ET', 'Thu 13 17:00'],
   ])('reads %j from a sender in New York', (text, expected) => {
     expect(readTimes(text, { senderTimeZone: 'America/New_York' })).toBe(expected);
+  });
+
+  it.each([
+    ['Does 9 Eastern work on Thursday?', 'Thu 13 14:00'],
+    ['Thursday 11pm (8am Friday Sydney)?', 'Thu 13 23:00'],
+    ['Thursday at 9am ET, which is 2pm for you?', 'Thu 13 14:00'],
+    ['Tomorrow (Thursday) at 3?', 'Thu 13 15:00'],
+  ])('reads %j as one time', (text, expected) => {
+    expect(readTimes(text)).toBe(expected);
   });
 
   it('moves a time that has passed today to its next occurrence', () => {

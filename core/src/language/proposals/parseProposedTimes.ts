@@ -1,4 +1,9 @@
-import { containsInterval, intervalsOverlap } from '../../time/intervals.ts';
+import {
+  containsInterval,
+  intervalsOverlap,
+  mergeIntervals,
+  subtractIntervals,
+} from '../../time/intervals.ts';
 import type { Interval } from '../../time/types.ts';
 import { HOUR_MS } from '../../time/units.ts';
 import { toLocalDate } from '../../time/zones.ts';
@@ -44,6 +49,8 @@ export type MessageContext = UserTime & {
 
 /** Later characters are not read. */
 export const MAX_MESSAGE_LENGTH = 2000;
+/** The length of the day on which the clocks go forward. */
+const MIN_DAY_MS = 23 * HOUR_MS;
 const MEAL_MIN = 60;
 const MAX_MEETING_MIN = 8 * 60;
 
@@ -75,6 +82,20 @@ function removeRedundantTimes(times: ProposedTime[]): ProposedTime[] {
           : containsInterval(toInterval(time), toInterval(other)),
       ),
   );
+}
+
+/** "Next week, except Wednesday" is the days before Wednesday and the days after it. */
+function removeRefusedDays(time: ProposedTime, refusedIntervals: Interval[]): ProposedTime[] {
+  const window = toInterval(time);
+  const refusedDays = refusedIntervals.filter(
+    (refused) => refused.end - refused.start >= MIN_DAY_MS && !containsInterval(refused, window),
+  );
+  if (time.end === null || refusedDays.length === 0) return [time];
+  return subtractIntervals([window], mergeIntervals(refusedDays)).map((rest) => ({
+    ...time,
+    ...rest,
+    mealIntervals: time.mealIntervals?.filter((meal) => intervalsOverlap(meal, rest)),
+  }));
 }
 
 function readDurationMin({ text, mentions }: SourceUtterance): number | null {
@@ -155,12 +176,15 @@ export function parseProposedTimes(message: string, context: MessageContext): Me
   const proposals = listTimes('proposal');
   // A clause without a cue, such as "Coffee on Thursday at Joe's", counts only if no other does.
   const unmarked = listTimes('unmarked').filter(() => proposals.length === 0);
+  const refusedIntervals = listTimes('refusal').map(({ start, end }) => ({
+    start,
+    end: end ?? start + HOUR_MS,
+  }));
   return {
-    times: removeRedundantTimes([...proposals, ...unmarked]),
-    refusedIntervals: listTimes('refusal').map(({ start, end }) => ({
-      start,
-      end: end ?? start + HOUR_MS,
-    })),
+    times: removeRedundantTimes([...proposals, ...unmarked]).flatMap((time) =>
+      removeRefusedDays(time, refusedIntervals),
+    ),
+    refusedIntervals,
     timeZone: statedZone ?? null,
     durationMin:
       readDurationMin(utterance) ??

@@ -126,8 +126,11 @@ function invertRefusedBound(phrase: Phrase): Phrase {
   const { clock, clause } = phrase;
   const isInverted =
     clock?.bound === 'before' && clause.stance === 'refusal' && /n'?t\b|not\b/i.test(clause.text);
+  const stance = /\b(?:meet|do|make|talk|free|available)\b/i.test(clause.text)
+    ? 'proposal'
+    : 'unmarked';
   return isInverted
-    ? { ...phrase, clock: { ...clock, bound: 'after' }, clause: { ...clause, stance: 'proposal' } }
+    ? { ...phrase, clock: { ...clock, bound: 'after' }, clause: { ...clause, stance } }
     : phrase;
 }
 
@@ -191,6 +194,8 @@ export function shareHours(text: string, phrases: Phrase[]): Phrase[] {
         startsWithDay(tail) &&
         !isBareDay(tail) &&
         phrase.day?.form !== 'period' &&
+        // "Today or tomorrow morning" would otherwise say "this morning".
+        (tail.clock !== undefined || !/^today/i.test(text.slice(phrase.day?.start))) &&
         tail,
       head.day && !startsWithDay(head) && head,
     ].find(Boolean);
@@ -276,22 +281,32 @@ export function completePhrases(text: string, phrases: Phrase[]): Phrase[] {
     if (sources.length === 0) return [phrase];
     return sources.map((source) => {
       const isRefused = source.clause.stance === 'refusal';
-      if (
-        clock &&
-        !source.clock &&
-        !isAlternative &&
-        !isRefused &&
-        phrase.clause.stance === 'proposal'
-      )
-        narrowedPhrases.add(source);
+      const addsHour = clock && !source.clock && !isAlternative && !isRefused;
+      // An hour without a cue of its own belongs to the proposed day before it.
+      const clause =
+        addsHour && phrase.clause.stance === 'unmarked' && source.clause.stance === 'proposal'
+          ? source.clause
+          : phrase.clause;
+      if (addsHour && clause.stance === 'proposal') narrowedPhrases.add(source);
       const keepsPart =
         source.part?.isToday || source.part?.dayPart === 'evening' || !isAlternative;
       return {
         ...phrase,
+        clause,
         day: source.day,
         part: part ?? (keepsPart && !isRefused ? source.part : undefined),
       };
     });
   });
-  return results.filter((_, index) => !narrowedPhrases.has(phrases[index] as Phrase)).flat();
+  const completed: Phrase[] = [];
+  results.forEach((copies, index) => {
+    if (narrowedPhrases.has(phrases[index] as Phrase)) return;
+    // "Wed or Thu at 12 or 1" lists both of Wednesday's hours first.
+    for (const copy of copies) {
+      const dayIndex =
+        copies.length > 1 ? completed.map(({ day }) => day).lastIndexOf(copy.day) : -1;
+      completed.splice(dayIndex < 0 ? completed.length : dayIndex + 1, 0, copy);
+    }
+  });
+  return completed;
 }

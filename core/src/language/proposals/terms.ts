@@ -1,4 +1,5 @@
 import { addDays, getWeekday } from '../../time/dates.ts';
+import { intervalsOverlap } from '../../time/intervals.ts';
 import type { LocalDate, TimeRange } from '../../time/types.ts';
 import { DAY_MIN } from '../../time/units.ts';
 import { advanceToWeekday } from '../calendarDates.ts';
@@ -60,6 +61,9 @@ const AFTER_PREFIX =
 const BEFORE_PREFIX = /\b(?:before|until|up to|prior to|no later than) (?:about |around )?$/i;
 const AFTER_SUFFIX =
   /^(?: (?:or|and) (?:later|after)\b(?! (?:on |in |\d))| onwards?\b| on(?=$|[.,?!])|\+)/i;
+/** "Busy until 3, and free after that." */
+const AFTER_REFERENCE_PATTERN =
+  /(?<=\b(?:free|available|open|any ?time) )after(?:wards?| that| then|(?=$|[.,!?]))\b/gi;
 const BEFORE_SUFFIX = /^ or (?:earlier|before)\b(?! \d)/i;
 /** These have a date only relative to something else, or name no day on which to meet. */
 const VAGUE_DATE = /^(?:(?:the )?rest of )?(?:the|my|this) day$|^(?:the|my) week$|month|year/i;
@@ -72,6 +76,10 @@ function isRangeGap(text: string, first: Span, second: Span): boolean {
 
 function toDayTerm(text: string, mention: DateMention, today: LocalDate): DayTerm {
   const { start, end, form } = mention;
+  if (form === 'day' && isPrecededBy(text, mention, 'week of')) {
+    const lastDate = advanceToWeekday(mention.date, 'fri');
+    return { kind: 'day', start, end, form: 'period', date: mention.date, lastDate };
+  }
   const date = mention.date < today && form !== 'day' ? today : mention.date;
   // A week means its work days, unless only its weekend is left.
   const isWeek = form === 'period' && /week\b/i.test(text.slice(start, end));
@@ -89,9 +97,11 @@ function joinDays(text: string, first: DayTerm, second: DayTerm): DayTerm | unde
       second.form === 'weekday' ? alignWeekday(second.date, first.date) : second.date;
     return lastDate > first.date ? { ...first, ...span, lastDate } : undefined;
   }
-  const isSameDay =
-    APPOSITION_GAP.test(text.slice(first.end, second.start)) &&
-    getWeekday(first.date) === getWeekday(second.date);
+  const gap = text.slice(first.end, second.start);
+  // "Tomorrow (Friday)" is Friday, on whichever day the message is pasted.
+  if (gap === ' (' && text[second.end] === ')' && /^to/i.test(text.slice(first.start)))
+    return { ...second, ...span };
+  const isSameDay = APPOSITION_GAP.test(gap) && getWeekday(first.date) === getWeekday(second.date);
   return isSameDay ? { ...(second.form === 'weekday' ? first : second), ...span } : undefined;
 }
 
@@ -167,12 +177,17 @@ function removeConversions(text: string, terms: ClockTerm[]): ClockTerm[] {
       previous.timeZone !== term.timeZone
     ) {
       removedTerms.add(term);
+    } else if (/^[ ,(]*(?:which is|that's|i\.?e\.?,?) $/i.test(gap)) {
+      removedTerms.add(hasZone(term) && !hasZone(previous) ? previous : term);
+    } else if (/^ (?:\w+ ){1,2}time[ ,/=-]+$/i.test(gap) && hasZone(term)) {
+      removedTerms.add(previous);
     } else if (/^[^.?!(]{0,24}\($/.test(gap)) {
       const end = `${text})`.indexOf(')', term.start);
       const converted = terms.filter(({ start }) => start >= term.start && start < end);
       const originals = terms.slice(Math.max(0, index - converted.length), index);
       if (hasZone(previous)) converted.forEach((each) => removedTerms.add(each));
       else if (converted.some(hasZone)) originals.forEach((each) => removedTerms.add(each));
+      else if (/^[ -]*\($/.test(gap)) converted.forEach((each) => removedTerms.add(each));
     }
   });
   return terms.filter((term) => !removedTerms.has(term));
@@ -202,7 +217,16 @@ function listClockTerms({ text, mentions }: Utterance): ClockTerm[] {
       Object.assign(previous, ending, { endTime: time });
     } else terms.push({ kind: 'clock', start, time, ...ending });
   }
-  return removeConversions(text, terms).map((term) => addBound(text, term));
+  const writtenTerms = removeConversions(text, terms).map((term) => addBound(text, term));
+  const referenceTerms = [...text.matchAll(AFTER_REFERENCE_PATTERN)].flatMap(
+    (match): ClockTerm[] => {
+      const source = writtenTerms.filter(({ end }) => end <= match.index).at(-1);
+      if (!source) return [];
+      const { endTime, time, ...rest } = source;
+      return [{ ...rest, ...getMatchSpan(match), time: endTime ?? time, bound: 'after' }];
+    },
+  );
+  return [...writtenTerms, ...referenceTerms];
 }
 
 function listPartTerms(text: string): PartTerm[] {
@@ -210,6 +234,9 @@ function listPartTerms(text: string): PartTerm[] {
     const part = PARTS.find(([words]) => regex`^${words}$`.test(match[1] ?? ''));
     if (!part) return [];
     const [, dayPart, hours, isActivity = false] = part;
+    // In "lunch or a call", the meal does not limit the hours.
+    const suffix = text.slice(match.index + match[0].length);
+    if (isActivity && /^ or (?:an? )?(?:meet|call|chat|coffee)/i.test(suffix)) return [];
     const isToday = !isActivity && /^(?:this|tonight)/i.test(match[0]);
     return [{ kind: 'part', ...getMatchSpan(match), dayPart, hours, isActivity, isToday }];
   });
@@ -217,7 +244,19 @@ function listPartTerms(text: string): PartTerm[] {
 
 /** The days, clock times and parts of the day in a message, in order, with ranges joined. */
 export function listTerms(utterance: Utterance, today: LocalDate): Term[] {
-  const terms = [...listDayTerms(utterance, today), ...listClockTerms(utterance)];
+  const clockTerms = listClockTerms(utterance);
+  const removedTimes = filterMentions(utterance.mentions, 'time').filter(
+    (time) => !clockTerms.some((term) => intervalsOverlap(term, time)),
+  );
+  // The day of a conversion is removed with its time: "5pm (9am Tuesday in Tokyo)".
+  const dayTerms = listDayTerms(utterance, today).filter(
+    (day) =>
+      !removedTimes.some(
+        ({ start }) =>
+          start < day.start && /^\([^()]*$/.test(utterance.text.slice(start - 1, day.start)),
+      ),
+  );
+  const terms = [...dayTerms, ...clockTerms];
   return [...terms, ...listPartTerms(maskSpans(utterance.text, terms))].sort(
     (first, second) => first.start - second.start,
   );
