@@ -38,6 +38,21 @@ Sep 14    Field trip`;
   expect(listOtherItems(text)).toEqual(['2027-09-07 Rocks', '2027-09-14 Field trip']);
 });
 
+it('lists every line of a day', () => {
+  const text = 'September 7\n\n• Rocks and soils\n\n• Bring a signed consent form';
+  expect(listOtherItems(text)).toEqual(['2027-09-07 Rocks and soils', '2027-09-07 Bring a signed consent form']);
+});
+
+it('names a bare deadline after the opening of its paragraph', () => {
+  const text = 'Join the class forum. Ask me if you need help. Deadline is September 8th.';
+  expect(listOtherItems(text)).toEqual(['2027-09-08 Join the class forum']);
+});
+
+it('takes no kind of deadline for the name of its work', () => {
+  const text = 'Essay 1 is about rivers. The firm deadline is September 29.';
+  expect(listSyllabusItems(text)).toEqual(['2027-09-29 Essay 1']);
+});
+
 it('takes any work under "Important dates", and leaves the term’s calendar to the other dates', () => {
   const text = 'Important dates\n\nSeptember 1: Classes begin\n\nSeptember 29: Sketchbook check';
   expect(listSyllabusItems(text)).toEqual(['2027-09-29 Sketchbook check']);

@@ -39,6 +39,11 @@ const NON_NAME = regex`
   ^(?:(?:it|this|these|they|that|those|each|one|what|work|items?|dates?|week|none|n/a|tba|tbd|today
   |important|note|assignments|deliverables|submissions?)$|(?:no|nothing|not|all|any|if|late|total)\b)|\b(?:participation|attendance)$`;
 
+/** These say what kind of deadline it is, and not whose: "the hard deadline". */
+const DEADLINE_MODIFIERS = new Set(
+  'hard soft firm strict absolute official suggested recommended extended new'.split(' '),
+);
+
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
@@ -97,7 +102,7 @@ export function buildTitle(text: string, end: 'first' | 'last' = 'first'): strin
   if (!/[a-z]{2}|[a-z]\d/i.test(name)) return null;
   const subject = end === 'last' ? name.replace(INTRODUCTORY_PHRASE, '') : name;
   const title = cleanName(dropLeadingTopic(subject));
-  if (NON_NAME.test(title)) return null;
+  if (NON_NAME.test(title) || DEADLINE_MODIFIERS.has(title.toLowerCase())) return null;
   const label = title.split(/: | - /)[0] ?? title;
   const shortName = (restatesLabel(title, label) ? [label] : [title, label]).find(
     (candidate) => countWords(candidate) <= MAX_WORD_COUNT && !SENTENCE_WORD.test(candidate),
