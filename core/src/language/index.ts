@@ -16,4 +16,5 @@ export * from './timeSpec.ts';
 export * from './timeSpellings.ts';
 export * from './utterance.ts';
 export * from './vocabulary.ts';
+export * from './warmTaskReader.ts';
 export * from './zoneNames.ts';

@@ -25,6 +25,7 @@ type HighlightedInputProps = Pick<TextInputProps, 'autoFocus' | 'placeholder'> &
   hasError: boolean;
   /** Buttons after the text. */
   right?: ReactNode;
+  onFocus: () => void;
   onChange: (value: string) => void;
   onSubmit: () => void;
 };
@@ -39,6 +40,7 @@ export function HighlightedInput({
   highlights,
   hasError,
   right,
+  onFocus,
   onChange,
   onSubmit,
   ...inputProps
@@ -92,7 +94,7 @@ export function HighlightedInput({
               event.preventDefault();
               onSubmit();
             }}
-            onFocus={() => setIsFocused(true)}
+            onFocus={() => { setIsFocused(true); onFocus(); }}
             onBlur={() => setIsFocused(false)}
             style={[styles.text, StyleSheet.absoluteFill, styles.input, { color: colors.text }]}
           />

@@ -16,6 +16,8 @@ import { createId } from '@Utils/createId';
 import { useState } from 'react';
 import { ValidationError } from 'yup';
 
+import { scheduleReaderWarmUp } from './scheduleReaderWarmUp';
+
 export type QuickTaskFields = Pick<Task, 'title' | 'due' | 'estimateMin' | 'recurrence'>;
 export type QuickTaskChoices = Omit<QuickTaskFields, 'title' | 'recurrence'>;
 export type ReadField = Exclude<keyof QuickTaskFields, 'title'>;
@@ -40,6 +42,8 @@ export type QuickAdd = {
   error: string | undefined;
   setText: (text: string) => void;
   updateChoices: (choices: Partial<QuickTaskChoices>) => void;
+  /** Call when the field gets focus. */
+  warmReader: () => void;
   reset: () => void;
   /** Returns the ids of the new tasks, or null when nothing was saved. */
   saveTasks: (boardId?: string) => string[] | null;
@@ -174,6 +178,7 @@ export function useQuickAdd(defaultDue: Task['due']): QuickAdd {
         removalKeys: nextText ? removalKeys : [],
       }),
     updateChoices: (changes) => setDraft({ ...draft, choices: { ...draft.choices, ...changes } }),
+    warmReader: () => scheduleReaderWarmUp(userTime),
     reset: () => setDraft(EMPTY_DRAFT),
     saveTasks,
   };
