@@ -77,7 +77,8 @@ test('a task shows its due date and estimate, and a repeated Confirm saves it on
 
   await dropNextResponse(page, `${DRAFTS_PATH}/${draft.id}/confirm`);
   await getButton(page, 'Confirm').click();
-  await expect(getSheet(page).getByRole('alert')).toContainText('Can’t reach Daylark');
+  await expect(getSheet(page).getByRole('alert')).toContainText('This may have been saved');
+  await expect(getSheet(page)).not.toContainText('not saved yet');
   await getButton(page, 'Confirm').click();
   await getButton(page, 'View').click();
 

@@ -40,7 +40,10 @@ Sep 14    Field trip`;
 
 it('lists every line of a day', () => {
   const text = 'September 7\n\n• Rocks and soils\n\n• Bring a signed consent form';
-  expect(listOtherItems(text)).toEqual(['2027-09-07 Rocks and soils', '2027-09-07 Bring a signed consent form']);
+  expect(listOtherItems(text)).toEqual([
+    '2027-09-07 Rocks and soils',
+    '2027-09-07 Bring a signed consent form',
+  ]);
 });
 
 it('names a bare deadline after the opening of its paragraph', () => {

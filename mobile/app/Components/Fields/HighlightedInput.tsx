@@ -94,7 +94,10 @@ export function HighlightedInput({
               event.preventDefault();
               onSubmit();
             }}
-            onFocus={() => { setIsFocused(true); onFocus(); }}
+            onFocus={() => {
+              setIsFocused(true);
+              onFocus();
+            }}
             onBlur={() => setIsFocused(false)}
             style={[styles.text, StyleSheet.absoluteFill, styles.input, { color: colors.text }]}
           />

@@ -33,6 +33,12 @@ export const ASSISTANT_TEXT = {
   deleting: (title: string) => `Deleting “${title}”…`,
   kept: 'Event kept',
   notDeleted: (title: string, reason: string) => `Couldn’t delete “${title}”. ${reason}`,
+  deletionUnknown: (title: string) =>
+    `Can’t reach Daylark. “${title}” may have been deleted, so check your calendar.`,
+  saveUnknown:
+    'Can’t reach Daylark. This may have been saved. Confirm again: it won’t be saved twice.',
+  closedSaveUnknown:
+    'Can’t reach Daylark. Your change may have been saved, so check before you ask again.',
   remainingRequests: (count: number) => `${formatCount(count, 'free request')} left today`,
   examples: {
     createEvent: { label: 'Add an event', text: 'Lunch with Sam at 1' },
@@ -51,6 +57,7 @@ export const DRAFT_TEXT = {
     planWeek: { name: 'Plan your time', saved: 'Your plan is saved' },
   },
   heading: (actionName: string) => `${actionName} · not saved yet`,
+  unknownHeading: (actionName: string) => `${actionName} · may be saved`,
   calendar: (name: string) => (/@|calendar$/i.test(name) ? name : `${name} calendar`),
   board: (name: string) => `${name} board`,
   noConflicts: 'no conflicts',
@@ -82,7 +89,7 @@ export const ASSISTANT_PROBLEM_TEXT = {
   },
   unavailable: {
     title: 'Assistant unavailable',
-    text: 'Lark can’t answer right now, and nothing was saved. Try again, or add it yourself.',
+    text: 'Lark can’t answer right now, so this request changed nothing. Try again, or add it yourself.',
   },
   openSettings: 'Open settings',
   tryAgain: 'Try again',

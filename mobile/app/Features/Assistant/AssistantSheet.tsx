@@ -46,6 +46,7 @@ export function AssistantSheet({ assistant }: { assistant: Assistant }): ReactEl
       return (
         <DraftView
           draft={draft}
+          isSaveUnknown={conversation.isSaveUnknown}
           onSend={(input) => void sendInput(input)}
           onOpenItem={actions.openItem}
           onClose={closeSheet}

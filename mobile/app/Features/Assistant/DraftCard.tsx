@@ -15,14 +15,16 @@ function renderCard(action: Exclude<AssistantAction, { actionType: 'query' }>): 
   return <EventDraftCard action={action} />;
 }
 
+type DraftCardProps = { action: AssistantAction; isSaveUnknown: boolean };
+
 /** Shows what Confirm will save. A query saves nothing, so it has no card. */
-export function DraftCard({ action }: { action: AssistantAction }): ReactElement | null {
+export function DraftCard({ action, isSaveUnknown }: DraftCardProps): ReactElement | null {
   if (action.actionType === 'query') return null;
   const { name } = DRAFT_TEXT.actions[action.actionType];
   return (
     <View role="group" aria-label={name} style={styles.container}>
       <AppText variant="label" color="textMuted">
-        {DRAFT_TEXT.heading(name)}
+        {isSaveUnknown ? DRAFT_TEXT.unknownHeading(name) : DRAFT_TEXT.heading(name)}
       </AppText>
       {renderCard(action)}
     </View>

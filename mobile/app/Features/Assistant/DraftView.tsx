@@ -14,13 +14,20 @@ import { Transcript } from './Transcript';
 
 type DraftViewProps = {
   draft: AssistantDraft;
+  isSaveUnknown: boolean;
   onSend: (input: AssistantInput) => void;
   onOpenItem: (item: AnswerItem) => void;
   onClose: () => void;
 };
 
 /** The request, followed by Lark's draft, question, answer or refusal. */
-export function DraftView({ draft, onSend, onOpenItem, onClose }: DraftViewProps): ReactElement {
+export function DraftView({
+  draft,
+  isSaveUnknown,
+  onSend,
+  onOpenItem,
+  onClose,
+}: DraftViewProps): ReactElement {
   const { answer, items = [] } = draft.actionType === 'query' ? draft.payload : {};
   const responseText = draft.message ?? draft.question ?? answer;
   const transcript = [draft.transcript, ...draft.replies.slice(-1)].join(' … ');
@@ -58,7 +65,7 @@ export function DraftView({ draft, onSend, onOpenItem, onClose }: DraftViewProps
         />
       )}
       {hasLongCard && notices}
-      {isCompleteDraft(draft) && <DraftCard action={draft} />}
+      {isCompleteDraft(draft) && <DraftCard action={draft} isSaveUnknown={isSaveUnknown} />}
       {!hasLongCard && notices}
     </>
   );

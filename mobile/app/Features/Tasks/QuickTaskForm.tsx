@@ -53,7 +53,7 @@ export function QuickTaskForm({ today, quickAdd, onSubmit }: QuickTaskFormProps)
     <View style={styles.form}>
       <FieldFrame label={QUICK_ADD_TEXT.titleLabel} error={error}>
         <HighlightedInput
- onFocus={quickAdd.warmReader}
+          onFocus={quickAdd.warmReader}
           autoFocus
           label={QUICK_ADD_TEXT.titleLabel}
           placeholder={QUICK_ADD_TEXT.titlePlaceholder}

@@ -42,7 +42,8 @@ function getLineTitle(clause: string): string {
 
 /** The subject of a sentence with none: the last work named before it, or the paragraph's opening. */
 function findAntecedent(earlierSentences: string[]): string {
-  const sentence = earlierSentences.findLast((text) => NAMES_WORK.test(text)) ?? earlierSentences[0];
+  const sentence =
+    earlierSentences.findLast((text) => NAMES_WORK.test(text)) ?? earlierSentences[0];
   return getLineTitle(sentence?.slice(0, MAX_CLAUSE_LENGTH) ?? '');
 }
 
@@ -99,7 +100,9 @@ export function listOtherItems(
 ): ExtractedItem[] {
   const otherItems: ExtractedItem[] = [];
   const itemsByDate = groupBy(items, ({ date }) => date);
-  const lines = passages.flatMap(listDatedLines).sort((first, second) => Number(second.isDistinct) - Number(first.isDistinct));
+  const lines = passages
+    .flatMap(listDatedLines)
+    .sort((first, second) => Number(second.isDistinct) - Number(first.isDistinct));
   for (const { reference, line } of lines) {
     if (otherItems.length >= MAX_ITEM_COUNT) break;
     const resolved = resolveDate(reference);

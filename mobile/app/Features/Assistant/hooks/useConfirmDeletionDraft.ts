@@ -3,6 +3,7 @@ import { type DeletionPayload, type Edit, filterRecords, type RecordSet } from '
 import { useApiClient } from '@Hooks/useApiClient';
 import { useClient } from '@Hooks/useClient';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
+import { getApiError } from '@Store/apiError';
 import { createId } from '@Utils/createId';
 import { getErrorText } from '@Utils/getErrorText';
 import { LONG_DURATION_MS, showNotice } from '@Utils/showNotice';
@@ -65,8 +66,11 @@ export function useConfirmDeletionDraft({
           showNotice({ text: DRAFT_TEXT.actions.deleteEvent.saved });
         },
         (error: unknown) => {
-          if (isConfirmed)
-            showNotice({ text: TEXT.notDeleted(title, getErrorText(error)), tone: 'error' });
+          if (!isConfirmed) return;
+          const text = getApiError(error)
+            ? TEXT.notDeleted(title, getErrorText(error))
+            : TEXT.deletionUnknown(title);
+          showNotice({ text, tone: 'error' });
         },
       );
     }

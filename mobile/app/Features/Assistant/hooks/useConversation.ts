@@ -1,3 +1,4 @@
+import { ASSISTANT_TEXT } from '@Constants/Text/assistant';
 import type { AssistantDraft, ErrorCode, Handover } from '@daylark/core';
 import { useApiClient } from '@Hooks/useApiClient';
 import { useClient } from '@Hooks/useClient';
@@ -36,6 +37,8 @@ type ConversationState = {
 export type Conversation = ConversationState & {
   /** The text field's value. It is kept until the server accepts it, also while the sheet is closed. */
   typedText: string;
+  /** A Confirm of this draft got no answer, so the server may have saved it. */
+  isSaveUnknown: boolean;
   setTypedText: (text: string) => void;
   /** The server decides whether `input` answers, corrects or replaces a pending draft. */
   sendInput: (input: AssistantInput) => Promise<void>;
@@ -54,6 +57,7 @@ export function useConversation(onHandover: (handover: Handover) => void): Conve
   const openPaywall = useOpenPaywall();
   const [state, setState] = useState<ConversationState>({});
   const [typedText, setTypedText] = useState('');
+  const [unansweredDraftId, setUnansweredDraftId] = useState<string>();
   const controllerRef = useRef<AbortController>(null);
   // A ref, because the callback that closes the sheet after Confirm is from an earlier render.
   const detachedDraftIdRef = useRef<string>(null);
@@ -74,6 +78,7 @@ export function useConversation(onHandover: (handover: Handover) => void): Conve
 
   function showDraft(nextDraft: AssistantDraft): void {
     const handover = nextDraft.actionType === 'query' ? nextDraft.payload.handover : undefined;
+    setUnansweredDraftId(undefined);
     setState(handover || nextDraft.status === 'cancelled' ? {} : { draft: nextDraft });
     if (handover) onHandover(handover);
   }
@@ -121,9 +126,14 @@ export function useConversation(onHandover: (handover: Handover) => void): Conve
       onSaved(!signal.aborted);
     } catch (error) {
       detachedDraftIdRef.current = null;
-      const errorText = getErrorText(error);
+      const apiError = getApiError(error);
+      setUnansweredDraftId(apiError ? undefined : pendingDraft.id);
+      const unknownText = signal.aborted
+        ? ASSISTANT_TEXT.closedSaveUnknown
+        : ASSISTANT_TEXT.saveUnknown;
+      const errorText = apiError ? getErrorText(error) : unknownText;
       const refreshedDraft =
-        getApiError(error)?.code === 'plan_stale' &&
+        apiError?.code === 'plan_stale' &&
         (await fetchDraft(api, pendingDraft.id).catch(() => undefined));
       if (signal.aborted) showNotice({ text: errorText, tone: 'error' });
       else setState(refreshedDraft ? { draft: refreshedDraft } : { draft, errorText });
@@ -133,6 +143,7 @@ export function useConversation(onHandover: (handover: Handover) => void): Conve
   return {
     ...state,
     typedText,
+    isSaveUnknown: draft !== undefined && draft.id === unansweredDraftId,
     setTypedText,
     sendInput,
     confirmDraft,

@@ -58,7 +58,7 @@ export function QuickAddBar({ boardId, onAdded }: QuickAddBarProps): ReactElemen
         label={TEXT.quickAddLabel}
         placeholder={TEXT.quickAddPlaceholder}
         value={text}
- onFocus={quickAdd.warmReader}
+        onFocus={quickAdd.warmReader}
         highlights={quickAdd.highlights}
         hasError={error !== undefined}
         onChange={quickAdd.setText}
