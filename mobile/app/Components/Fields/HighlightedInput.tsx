@@ -25,7 +25,7 @@ type HighlightedInputProps = Pick<TextInputProps, 'autoFocus' | 'placeholder'> &
   hasError: boolean;
   /** Buttons after the text. */
   right?: ReactNode;
-  onFocus: () => void;
+  onFocus?: () => void;
   onChange: (value: string) => void;
   onSubmit: () => void;
 };
@@ -96,7 +96,7 @@ export function HighlightedInput({
             }}
             onFocus={() => {
               setIsFocused(true);
-              onFocus();
+              onFocus?.();
             }}
             onBlur={() => setIsFocused(false)}
             style={[styles.text, StyleSheet.absoluteFill, styles.input, { color: colors.text }]}
