@@ -1,32 +1,33 @@
-import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { REPOSITORY_DIRECTORY, runExpo } from '../dev/scripts/expoCli.ts';
 import { assertProductionSources } from './assertProductionSources.ts';
+import { readExport } from './readExport.ts';
 
 const PLATFORMS = ['ios', 'android'] as const;
 const OUTPUT_DIRECTORY = join(REPOSITORY_DIRECTORY, 'mobile/dist');
+// The Hermes compiler has no build for Linux on Arm.
+const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
 
-type ExportMetadata = { fileMetadata: Record<(typeof PLATFORMS)[number], { bundle: string }> };
-
-async function readOutputJson<Content>(path: string): Promise<Content> {
-  return JSON.parse(await readFile(join(OUTPUT_DIRECTORY, path), 'utf8')) as Content;
+function formatMegabytes(byteCount: number): string {
+  return `${(byteCount / 1e6).toFixed(2)} MB`;
 }
 
 await runExpo('mobile', [
   'export',
   ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
   '--source-maps',
-  // The Hermes compiler has no build for Linux on Arm.
-  '--no-bytecode',
+  ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
   '--output-dir',
   OUTPUT_DIRECTORY,
 ]);
 
-const { fileMetadata } = await readOutputJson<ExportMetadata>('metadata.json');
 for (const platform of PLATFORMS) {
-  const sourceMapPath = `${fileMetadata[platform].bundle}.map`;
-  const { sources } = await readOutputJson<{ sources: string[] }>(sourceMapPath);
+  const { sources, bundleBytes, assetBytes } = await readExport(OUTPUT_DIRECTORY, platform);
   assertProductionSources(sources);
-  console.log(`${platform}: ${sources.length} modules, none from dev/`);
+  console.log(
+    `${platform}: ${formatMegabytes(bundleBytes + assetBytes)}`,
+    `(${formatMegabytes(bundleBytes)} of ${HAS_HERMES_COMPILER ? 'bytecode' : 'JavaScript'},`,
+    `${formatMegabytes(assetBytes)} of assets); ${sources.length} modules, none from dev/`,
+  );
 }

@@ -1,5 +1,4 @@
 import { rawTimeZones } from '@vvo/tzdb';
-import moment from 'moment-timezone';
 
 import { normalizeSearchText } from '../life/search.ts';
 import { getWeekday } from '../time/dates.ts';
@@ -9,7 +8,7 @@ import {
   formatWeekday,
   type TimeFormatOptions,
 } from '../time/format.ts';
-import { isTimeZone, toLocalDate } from '../time/zones.ts';
+import { isTimeZone, listLatestAbbreviations, toLocalDate } from '../time/zones.ts';
 
 /** The most common meaning of each name. A standard or daylight name means the region's clock. */
 const ZONE_ABBREVIATIONS: Record<string, string> = {
@@ -129,8 +128,7 @@ function indexPlaces(): Map<string, string> {
 function usesAbbreviation(timeZone: string, abbreviation: string): boolean {
   // moment-timezone has only numeric abbreviations for some zones, such as Asia/Dhaka.
   const listed = rawTimeZones.find(({ group }) => group.includes(timeZone))?.abbreviation;
-  const recent = moment.tz.zone(timeZone)?.abbrs.slice(-2) ?? [];
-  return [listed, ...recent].includes(abbreviation.toUpperCase());
+  return [listed, ...listLatestAbbreviations(timeZone)].includes(abbreviation.toUpperCase());
 }
 
 /** The IANA zone of an abbreviation, a region, a place or an offset: "ET", "Tokyo time", "GMT+2". */

@@ -1,9 +1,13 @@
-import moment from 'moment-timezone';
+import moment from 'moment-timezone/moment-timezone.js';
 
 import { fromEpochDay, toEpochDay } from './dates.ts';
 import type { Interval, LocalDate, WallTime } from './types.ts';
 import { DAY_MS, MINUTE_MS } from './units.ts';
 import { fromMinuteOfDay, toMinuteOfDay } from './wallTimes.ts';
+import { ZONE_DATA } from './zoneData.ts';
+
+// The package's main entry loads 700 kB of rules, most of them for years that are not valid input.
+moment.tz.load(ZONE_DATA);
 
 /**
  * `offsetsMs[index]` is the offset east of UTC that applies before the instant `untils[index]`,
@@ -36,6 +40,11 @@ function getZoneRules(timeZone: string): ZoneRules {
 export function isTimeZone(name: string): boolean {
   timeZoneNames ??= new Set(moment.tz.names());
   return timeZoneNames.has(name);
+}
+
+/** The abbreviations of the zone's last two periods: standard and summer time, if it has both. */
+export function listLatestAbbreviations(timeZone: string): string[] {
+  return moment.tz.zone(timeZone)?.abbrs.slice(-2) ?? [];
 }
 
 /** Binary search for the first of the ascending `untils` after `time`; the last is `Infinity`. */

@@ -27,6 +27,7 @@ export const FONTS = {
   regular: 'FamiljenGrotesk_400Regular',
   medium: 'FamiljenGrotesk_500Medium',
   semiBold: 'FamiljenGrotesk_600SemiBold',
+  icons: 'DaylarkIcons',
 } as const;
 
 export const TYPOGRAPHY = {

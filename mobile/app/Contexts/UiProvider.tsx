@@ -1,5 +1,4 @@
 import { FONTS } from '@Constants/Theme';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { FamiljenGrotesk_400Regular } from '@expo-google-fonts/familjen-grotesk/400Regular';
 import { FamiljenGrotesk_500Medium } from '@expo-google-fonts/familjen-grotesk/500Medium';
 import { FamiljenGrotesk_600SemiBold } from '@expo-google-fonts/familjen-grotesk/600SemiBold';
@@ -12,6 +11,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import iconFont from '../../assets/icons.ttf';
 import { OverlayProvider } from './OverlayProvider';
 import { ThemeProvider, type ThemeProviderProps } from './ThemeProvider';
 
@@ -19,7 +19,7 @@ const FONT_SOURCES = {
   [FONTS.regular]: FamiljenGrotesk_400Regular,
   [FONTS.medium]: FamiljenGrotesk_500Medium,
   [FONTS.semiBold]: FamiljenGrotesk_600SemiBold,
-  ...MaterialCommunityIcons.font,
+  [FONTS.icons]: iconFont,
 };
 
 function ThemedRoot({ children }: { children: ReactNode }): ReactElement | null {

@@ -1,18 +1,22 @@
 import { FONTS } from '@Constants/Theme';
 import { useMemo } from 'react';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { useTheme } from './useTheme';
 
+/**
+ * Both themes extend `DefaultTheme`: Paper's Babel plugin has no mapping for `MD3DarkTheme` or
+ * `MD3LightTheme`, so importing either bundles every component.
+ */
 export function usePaperTheme(): MD3Theme {
   const { colors, isDark } = useTheme();
   return useMemo(() => {
-    const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
     return {
-      ...baseTheme,
+      ...DefaultTheme,
+      dark: isDark,
       fonts: configureFonts({ config: { fontFamily: FONTS.medium } }),
       colors: {
-        ...baseTheme.colors,
+        ...DefaultTheme.colors,
         primary: colors.primary,
         onPrimary: colors.onPrimary,
         background: colors.background,

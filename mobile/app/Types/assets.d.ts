@@ -1,0 +1,5 @@
+declare module '*.ttf' {
+  /** Metro's id for the asset. */
+  const assetId: number;
+  export default assetId;
+}
