@@ -34,6 +34,7 @@ const SCREEN_CASES: { name: string; path: string; text: string; account?: Accoun
   { name: 'SignIn', path: 'sign-in?code=abc', text: 'Not signed in yet', account: 'signedOut' },
   { name: 'Onboarding', path: '', text: 'Hi, I’m Lark', account: 'new' },
   { name: 'Home', path: '', text: 'Send the budget' },
+  { name: 'Tasks', path: 'tasks', text: 'Renew passport' },
   { name: 'Calendar', path: 'calendar?date=2027-05-11', text: 'Design review' },
   { name: 'Share', path: 'share', text: 'Send 3 slots' },
   { name: 'Life', path: 'life', text: 'Learn Spanish' },

@@ -3,6 +3,7 @@ import { act, render } from '@testing-library/react-native';
 
 import { USER_ID } from '../../core/test/builders';
 import { App } from '../App';
+import { AppleButton } from '../app/Services/AppleButton';
 import { createRecordCache } from '../app/Store/recordCache';
 import type { Services } from '../app/Types/services';
 import { createMemoryServices } from './memoryServices';
@@ -52,7 +53,7 @@ export function renderApp(records?: RecordSet) {
     quickActions: createTestQuickActions(),
     apiUrl: 'http://api.invalid',
     clock: { now: () => NOW, subscribe: () => jest.fn() },
-    identity: { providers: ['apple', 'google'], requestCredential: async () => null },
+    identity: { AppleButton, providers: ['apple', 'google'], requestCredential: async () => null },
     push: {
       getPermission: async () => 'undetermined',
       register: async () => 'granted',

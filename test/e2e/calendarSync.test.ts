@@ -49,7 +49,7 @@ test('opening Share syncs, and offers Reconnect when the grant is revoked', asyn
 
   await page.getByRole('tab', { name: 'Share' }).click();
   const warning = page.getByText(
-    'Google Calendar needs reconnecting, so new events may be missing',
+    `Google Calendar (${google.email}) needs reconnecting · last checked 2 min ago`,
   );
   await expect(warning).toBeVisible();
   await getButtonContaining(page, /^Reconnect$/).click();
