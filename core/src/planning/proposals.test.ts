@@ -160,3 +160,16 @@ describe.each([
     expect(listDaysOff(proposeSlots())).toEqual(expectedDays);
   });
 });
+
+it('leaves another deadline its work days when one task may use days off', () => {
+  const task = buildTask({ estimateMin: 240, due: '2027-05-18' });
+  const records = buildRecords({
+    user: { workDays: ['mon', 'tue', 'wed', 'thu', 'fri'], dailyTaskCapMin: 240 },
+    task: [task, buildTask({ estimateMin: 480, due: '2027-05-17' })],
+  });
+  const options = { task, now: buildTime('07:00', '2027-05-14'), includesDaysOff: true };
+  const days = proposeTaskSessions(records, options).map((slot) =>
+    formatDatedHours(slot).slice(0, 3),
+  );
+  expect(new Set(days)).toEqual(new Set(['Sat', 'Sun', 'Tue']));
+});

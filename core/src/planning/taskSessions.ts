@@ -1,16 +1,13 @@
 import {
   applyChanges,
-  getUser,
   type RecordSet,
   selectByField,
   toDeletion,
   toUpsert,
 } from '../records/recordSet.ts';
 import type { Task } from '../schemas/entities/life.ts';
-import { listDates } from '../time/dates.ts';
 import { toInstant } from '../time/intervals.ts';
 import type { Interval } from '../time/types.ts';
-import { getWorkDate } from '../time/workWeek.ts';
 import { draftDailyPlan } from './dailyPlan.ts';
 import { FORECAST_DAY_COUNT } from './forecast.ts';
 import { sumMinutes, type WorkloadDay } from './planDay.ts';
@@ -54,11 +51,12 @@ export function proposeTaskSessions(
   const records = applyChanges(releaseTaskBlocks(storedRecords, task.id, now), [
     toUpsert('task', task),
   ]);
-  const dayCount = FORECAST_DAY_COUNT;
-  const extraWorkDates = includesDaysOff
-    ? listDates(getWorkDate(now, getUser(records)), dayCount)
-    : [];
-  const { days, tasks, forecast } = getWorkload(records, { now, dayCount, extraWorkDates });
+  const workload = getWorkload(records, { now, dayCount: FORECAST_DAY_COUNT });
+  const { tasks, forecast } = workload;
+  // Only this task may use the days off, so the forecast of the others does not count on them.
+  const days = includesDaysOff
+    ? workload.days.map((day) => ({ ...day, isWorkDay: true }))
+    : workload.days;
   const entry = tasks.find(({ id }) => id === task.id);
   if (!entry) return [];
   const getShareMin = createShareGetter(days);

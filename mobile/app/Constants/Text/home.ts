@@ -32,8 +32,8 @@ export const HOME_TEXT = {
     }),
     draftSummary: (blockCount: number, duration: string): string =>
       `${formatCount(blockCount, 'block')} · ${duration} · ready ${preventLineBreaks('to review')}`,
-    approvedSummary: ({ doneCount, itemCount, missedCount }: PlanProgress): string => {
-      const progress = `${doneCount} of ${formatCount(itemCount, 'block')} done`;
+    approvedSummary: ({ doneCount, blockCount, missedCount }: PlanProgress): string => {
+      const progress = `${doneCount} of ${formatCount(blockCount, 'block')} done`;
       return missedCount > 0 ? `${progress} · ${missedCount} missed` : `Approved · ${progress}`;
     },
     invitation: 'Fit tasks and goals around meetings',
