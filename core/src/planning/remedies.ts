@@ -10,19 +10,24 @@ import {
 import type { Task } from '../schemas/entities/life.ts';
 import { addDays, isDateOnly } from '../time/dates.ts';
 import { toInstant } from '../time/intervals.ts';
-import type { Interval } from '../time/types.ts';
+import type { Interval, LocalDate } from '../time/types.ts';
+import { getWorkDate } from '../time/workWeek.ts';
 import { toEpoch, toWallTime } from '../time/zones.ts';
 import { type Due, getDueDate } from './dueDates.ts';
 import { FORECAST_DAY_COUNT } from './forecast.ts';
 import { roundUpToStep } from './gapFilling.ts';
 import { sumMinutes } from './planDay.ts';
 import { simulateApproval } from './planItems.ts';
+import { listReplanBlocks } from './replan.ts';
+import { draftForReview } from './reviewDraft.ts';
 import { MIN_SESSION_MIN } from './taskProgress.ts';
 import { listTaskRisks, type TaskRisk } from './taskRisks.ts';
 import { layOutTask, releaseTaskBlocks } from './taskSessions.ts';
 import { getWorkload } from './workload.ts';
 
 export type Remedy =
+  /** Replan `date`, whose other blocks hold time that the task needs. */
+  | { type: 'replan'; date: LocalDate }
   /** Book these sessions, on days off, beside the task's other blocks. */
   | { type: 'useDayOff'; sessions: Interval[] }
   | { type: 'releaseHolds'; offerIds: string[] }
@@ -42,6 +47,13 @@ type RemedyContext = {
   /** Whether the task is on time in `changedRecords`, with no other task newly at risk. */
   isSolved: (changedRecords: RecordSet) => boolean;
 };
+
+function findReplanRemedy({ records, now, isSolved }: RemedyContext): Remedy | null {
+  const date = getWorkDate(now, getUser(records));
+  if (listReplanBlocks(records, { date, now }).length === 0) return null;
+  const draft = draftForReview(records, { date, now, isReplan: true });
+  return isSolved(simulateApproval(draft.records, draft.blocks)) ? { type: 'replan', date } : null;
+}
 
 function findDayOffRemedy({ records, now, task, risk, isSolved }: RemedyContext): Remedy | null {
   const { days, tasks } = getWorkload(records, { now });
@@ -124,6 +136,7 @@ export function listRemedies(
   const user = getUser(records);
   const estimateMin = (task.estimateMin ?? 0) - risk.remainingMin + risk.availableMin;
   return [
+    findReplanRemedy(context),
     risk.isBookedLate &&
       isSolved(releaseTaskBlocks(records, taskId, now)) && { type: 'unschedule' as const },
     task.isSingleSession && verifyTask({ type: 'allowSplitting' }, { isSingleSession: false }),

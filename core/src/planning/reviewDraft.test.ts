@@ -25,6 +25,7 @@ import {
   getFinalizedRecords,
   getTaskProgress,
   listPlanDayBlocks,
+  listRemedies,
   releaseDraftBlocks,
   setDraftBlock,
   simulateApproval,
@@ -177,6 +178,17 @@ describe('Replan', () => {
     expect(listReplanned(getFinalizedRecords(records, buildTime('15:50')), '15:50')).toEqual([
       'A 16:00-17:00',
     ]);
+  });
+
+  it('is the first remedy for a task whose time other blocks hold', () => {
+    const booked = bookBlocks(
+      [buildTask({ id: A, due: date }), buildTask({ id: B })],
+      '09:00-10:00',
+      '16:00-17:00',
+    );
+    const time = buildTime('15:50');
+    const [remedy] = listRemedies(getFinalizedRecords(booked, time), { taskId: A, now: time });
+    expect(remedy).toEqual({ type: 'replan', date });
   });
 
   it('moves lunch within its window rather than drop a block', () => {

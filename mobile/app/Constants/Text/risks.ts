@@ -28,6 +28,8 @@ export const RISK_TEXT = {
   noRemedy: 'No single change is enough. Move or drop something else, or trim this task.',
   applied: 'Back on track',
   remedies: {
+    replan: 'Replan today',
+    replanHint: 'Other blocks make way. You see what moves first.',
     dayOff: (duration: string): string => `Use ${duration} of a day off`,
     releaseHolds: (count: number): string => `Release ${formatCount(count, 'hold')}`,
     releaseHoldsHint: 'The times that you offered can be planned again.',

@@ -96,6 +96,7 @@ export function TaskRiskCard({
         records={records}
         task={task}
         summary={summary}
+        canReplan={!editor}
         visible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
         onSelect={editor?.onRemedy ?? ((action): void => submitWithUndo(action, TEXT.applied))}

@@ -57,6 +57,8 @@ export function toRemedyAction(
   const formatSessions = (sessions: readonly Interval[]): string =>
     sessions.map((session) => formatSlot(session, today, user)).join('\n');
   switch (remedy.type) {
+    case 'replan':
+      return null;
     case 'useDayOff': {
       const { sessions } = remedy;
       const edit = createScheduleEdit({ taskId: task.id, keepsExisting: true }, sessions);
