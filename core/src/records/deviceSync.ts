@@ -6,6 +6,9 @@ import type {
 } from '../schemas/entities/calendar.ts';
 import type { Interval } from '../time/types.ts';
 
+/** Replaces the title of a private event on iOS, where calendars have no privacy setting. */
+export const MASKED_EVENT_TITLE = 'Busy (Daylark)';
+
 export type DeviceCalendar = {
   externalId: string;
   name: string;

@@ -1,5 +1,5 @@
 export * from './checksum.ts';
-export type * from './deviceSync.ts';
+export * from './deviceSync.ts';
 export * from './eventFields.ts';
 export * from './partialTable.ts';
 export * from './recordSet.ts';

@@ -172,7 +172,7 @@ test('a write that the phone refuses stays visible, and a retry delivers it', as
 });
 
 test('a write waits while permission is withdrawn', async () => {
-  const store = createCalendarStore();
+  const store = createCalendarStore('android');
   const phone = await connectPhone(server, store);
   store.permission.setValue('denied');
   const id = await scheduleBlock(phone);
@@ -194,16 +194,23 @@ test('deleting a block’s event on the phone dismisses the block', async () => 
   expect(phone.listEvents()).toEqual([]);
 });
 
-test('moving a block’s event past the sync window moves the block', async () => {
-  const store = createCalendarStore('android');
-  const phone = await connectPhone(server, store);
-  const id = await scheduleBlock(phone);
-  const times = { start: '2029-01-10T10:00:00.000Z', end: '2029-01-10T11:00:00.000Z' };
-  updateStoredEvents(store, times);
-  await phone.syncPhone();
+test.each([
+  ['android', '2029'],
+  ['ios', '2029'],
+  ['ios', '2026'],
+])(
+  'on %s, moving a block’s event to %s, outside the sync window, moves the block',
+  async (platform, year) => {
+    const store = createCalendarStore(platform);
+    const phone = await connectPhone(server, store);
+    const id = await scheduleBlock(phone);
+    const times = { start: `${year}-01-10T10:00:00.000Z`, end: `${year}-01-10T11:00:00.000Z` };
+    updateStoredEvents(store, times);
+    await phone.syncPhone();
 
-  expect(phone.getRecords().block.get(id)).toMatchObject({ status: 'approved', ...times });
-});
+    expect(phone.getRecords().block.get(id)).toMatchObject({ status: 'approved', ...times });
+  },
+);
 
 test('a block’s event that moves to another calendar and day stays one event', async () => {
   const store = createCalendarStore();
@@ -217,11 +224,11 @@ test('a block’s event that moves to another calendar and day stays one event',
   expect(phone.getRecords().block.get(id)).toMatchObject({ status: 'approved', ...times });
 });
 
-test('a block is written to the phone as private', async () => {
-  const store = createCalendarStore();
+test('a block is written to Android as private, with its title', async () => {
+  const store = createCalendarStore('android');
   await scheduleBlock(await connectPhone(server, store));
 
-  expect(store.loadEvents()).toMatchObject([{ isPrivate: true }]);
+  expect(store.loadEvents()).toMatchObject([{ title: 'Essay', isPrivate: true }]);
 });
 
 test('an edit merges by field with a change in the phone’s calendar', async () => {
@@ -282,4 +289,80 @@ test('a write to a calendar that Android hides waits, and holds up no other cale
   store.updateCalendar('1', { isHidden: false });
   await phone.syncPhone();
   expect(store.loadEvents()).toMatchObject([{ title: 'Tea' }, { title: 'Lunch' }]);
+});
+
+test('an edit reaches an iOS event that was moved a year away', async () => {
+  const store = createCalendarStore();
+  const phone = await connectPhone(server, store);
+  const id = createLunch(phone);
+  await phone.syncPhone();
+  const times = { start: '2028-09-10T10:00:00.000Z', end: '2028-09-10T11:00:00.000Z' };
+  updateStoredEvents(store, times);
+  phone.submitEdit('updateEvent', { title: 'Brunch' }, id);
+  await phone.syncPhone();
+
+  expect(store.loadEvents()).toMatchObject([{ title: 'Brunch', ...times }]);
+  expect(phone.listEvents()).toMatchObject([{ id, title: 'Brunch', writeStatus: 'synced' }]);
+});
+
+describe('a block on an iOS calendar', () => {
+  const maskedTitle = 'Busy (Daylark)';
+  const times = { start: '2027-05-14T10:00:00.000Z', end: '2027-05-14T11:00:00.000Z' };
+
+  async function setUpBlock() {
+    const store = createCalendarStore();
+    const phone = await connectPhone(server, store);
+    return { store, phone, id: await scheduleBlock(phone) };
+  }
+
+  function replaceIds(store) {
+    store.updateCalendar('1', { id: 'newCalendar' });
+    updateStoredEvents(store, { id: 'newEvent', calendarId: 'newCalendar' });
+  }
+
+  test('has its title only in Daylark, through a move, a rename and a deletion', async () => {
+    const { store, phone, id } = await setUpBlock();
+    expect(store.loadEvents()).toMatchObject([{ title: maskedTitle }]);
+    updateStoredEvents(store, times);
+    await phone.syncPhone();
+    expect(phone.listEvents()).toMatchObject([{ id, title: 'Essay', ...times }]);
+
+    phone.submitEdit('updateEvent', { title: 'Therapy notes' }, id);
+    await phone.syncPhone();
+    expect(store.loadEvents()).toMatchObject([{ title: maskedTitle }]);
+    expect(phone.listEvents()).toMatchObject([{ title: 'Therapy notes', writeStatus: 'synced' }]);
+
+    phone.submitEdit('deleteEvent', {}, id);
+    await phone.syncPhone();
+    expect(store.loadEvents()).toEqual([]);
+    expect(phone.listEvents()).toEqual([]);
+  });
+
+  test('stays one event when its calendar and event get new ids', async () => {
+    const { store, phone, id } = await setUpBlock();
+    replaceIds(store);
+    await phone.syncPhone();
+
+    expect(phone.listEvents()).toMatchObject([{ id, title: 'Essay', externalId: 'newEvent' }]);
+    expect(phone.getRecords().block.get(id).status).toBe('approved');
+  });
+
+  test('receives a waiting edit when its calendar and event get new ids', async () => {
+    const { store, phone, id } = await setUpBlock();
+    replaceIds(store);
+    phone.submitEdit('updateEvent', times, id);
+    await phone.syncPhone();
+    await phone.syncPhone();
+
+    expect(store.loadEvents()).toMatchObject([{ title: maskedTitle, ...times }]);
+    expect(phone.listEvents()).toMatchObject([{ id, title: 'Essay', writeStatus: 'synced' }]);
+  });
+
+  test('has the same title in another calendar’s copy, so that both show as one', async () => {
+    const { store, phone } = await setUpBlock();
+    store.addEvent({ title: maskedTitle, ...TIMES }, '3');
+    await phone.syncPhone();
+
+    expect(phone.listEvents().map(({ title }) => title)).toEqual(['Essay', 'Essay']);
+  });
 });

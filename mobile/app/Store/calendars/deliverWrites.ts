@@ -1,4 +1,4 @@
-import { DAY_MS, type DeviceWrite, getEventInterval } from '@daylark/core';
+import { DAY_MS, type DeviceWrite, getEventInterval, MASKED_EVENT_TITLE } from '@daylark/core';
 
 import type { NativeEvent } from '../../Types/services';
 import {
@@ -14,7 +14,7 @@ import {
   toNativeChanges,
   toNativeDetails,
 } from './deviceEvents';
-import { findListedEvent, listWritableEvents } from './searchEvents';
+import { createEventSearch, findListedEvent } from './searchEvents';
 import { getChecksumKey, loadMarkers } from './uploadState';
 
 /** How far from its last known time an event is searched for when no lookup by id finds it. */
@@ -45,7 +45,7 @@ async function findTargetEvent(
     : loadMarkers(cacheStorage, write.calendarId)[externalId];
   return (
     findListedEvent(events, externalId, marker) ??
-    findListedEvent(await listWritableEvents(context, range), externalId, marker)
+    createEventSearch(context, range)(externalId, marker)
   );
 }
 
@@ -56,7 +56,12 @@ async function applyWrite(
   target: NativeEvent | null,
 ): Promise<string> {
   const { id, operation, baseEvent, changedFields, calendarExternalId } = write;
-  const privacy = write.isPrivate && { isPrivate: true };
+  const isMasked =
+    (write.isPrivate && environment.platform === 'ios') || target?.title === MASKED_EVENT_TITLE;
+  const privacy = {
+    ...(write.isPrivate && { isPrivate: true }),
+    ...(isMasked && { title: MASKED_EVENT_TITLE }),
+  };
   if (!target) {
     const details = {
       ...toNativeDetails(baseEvent, environment),

@@ -1,11 +1,16 @@
-import type { Interval } from '@daylark/core';
+import { DAY_MS, type Interval } from '@daylark/core';
 
 import type { NativeEvent } from '../../Types/services';
 import type { DeviceContext } from './deviceContext';
 import { getExternalId, parseWriteMarker } from './deviceEvents';
 
+/** The longest range that iOS lists in one query. */
+const MAX_RANGE_MS = 4 * 365 * DAY_MS;
+
+type EventSearch = (externalId: string, marker: string | undefined) => Promise<NativeEvent | null>;
+
 /** Every event in `range` that Daylark's own could have become. It skips an unreadable calendar. */
-export async function listWritableEvents(
+async function listWritableEvents(
   { deviceCalendars, nativeCalendars }: DeviceContext,
   range: Interval,
 ): Promise<NativeEvent[]> {
@@ -31,4 +36,25 @@ export function findListedEvent(
     events.find((event) => parseWriteMarker(event) === marker) ??
     null
   );
+}
+
+/**
+ * Searches `range` of every writable calendar. On iOS, where `findEvent` may miss, it goes on to the
+ * years after and before `range`. Each range is listed at most once.
+ */
+export function createEventSearch(context: DeviceContext, range: Interval): EventSearch {
+  const outerRanges = [
+    { start: range.end, end: range.end + MAX_RANGE_MS },
+    { start: range.start - MAX_RANGE_MS, end: range.start },
+  ];
+  const ranges = context.environment.platform === 'ios' ? [range, ...outerRanges] : [range];
+  const listings: NativeEvent[][] = [];
+  return async (externalId, marker) => {
+    for (const [index, searchRange] of ranges.entries()) {
+      const events = (listings[index] ??= await listWritableEvents(context, searchRange));
+      const event = findListedEvent(events, externalId, marker);
+      if (event) return event;
+    }
+    return null;
+  };
 }

@@ -1,9 +1,8 @@
 import { type Calendar, computeChecksum, type DeviceEvent, type Interval } from '@daylark/core';
 
-import type { NativeEvent } from '../../Types/services';
 import { type DeviceContext, getNativeCalendar } from './deviceContext';
 import { getExternalId, toDeviceEvent } from './deviceEvents';
-import { findListedEvent, listWritableEvents } from './searchEvents';
+import { createEventSearch } from './searchEvents';
 import { getChecksumKey, loadMarkers, saveMarkers, type WriteMarkers } from './uploadState';
 
 /** In UTF-16 code units of at most 3 bytes each, which keeps a page below the 1 MB body limit. */
@@ -36,15 +35,11 @@ async function reportMissingEvents(
   window: Interval,
 ): Promise<void> {
   const markers = loadMarkers(context.cacheStorage, calendar.id);
-  let listedEvents: NativeEvent[] | undefined;
+  const searchEvent = createEventSearch(context, window);
   for (const externalId of externalIds) {
     const event =
       (await context.deviceCalendars.findEvent(externalId)) ??
-      findListedEvent(
-        (listedEvents ??= await listWritableEvents(context, window)),
-        externalId,
-        markers[externalId],
-      );
+      (await searchEvent(externalId, markers[externalId]));
     const currentCalendar = event
       ? context.calendars.find((candidate) => candidate.externalId === event.calendarId)
       : calendar;

@@ -96,12 +96,17 @@ function isUnconfirmedCreate(
   );
 }
 
-function findKeptEvent(
+/** Removes the result from `keptEvents`, so that only one listed event matches it. */
+function takeKeptEvent(
   { keptEvents }: StoredState,
-  fields: SyncedFields,
+  listed: ExternalEvent,
 ): CalendarEvent | undefined {
-  const event = keptEvents.get(fields.externalId);
-  return event && isSameEvent(event, fields) ? event : undefined;
+  const event = [
+    keptEvents.get(listed.externalId),
+    ...(listed.idempotencyKey ? keptEvents.values() : []),
+  ].find((candidate) => candidate && isSameEvent(candidate, listed));
+  if (event) keptEvents.delete(event.externalId);
+  return event;
 }
 
 /** Returns the fields that Daylark decides, or undefined when no row needs writing. */
@@ -127,7 +132,7 @@ function resolveLocalFields(
   if (stored) return hasSyncedFields(stored, fields) ? undefined : stored;
   if (isUnconfirmedCreate(state, event, fields)) return undefined;
   return (
-    findKeptEvent(state, fields) ?? {
+    takeKeptEvent(state, { ...event, ...fields }) ?? {
       id: randomUUID(),
       source: 'provider',
       writeStatus: 'synced',

@@ -43,9 +43,15 @@ export async function suspendWrites(tx: UserTransaction, calendarIds: string[]):
   }
 }
 
-/** A phone's ids are small integers that another phone reuses, so the id alone is no proof. */
+/**
+ * A phone's ids are small integers that another phone reuses, so an equal id is no proof. A full
+ * sync replaces them, so under another id an event must be one that Daylark created, unchanged.
+ */
 export function isSameEvent(stored: CalendarEvent, listed: ExternalEvent): boolean {
-  return stored.title === listed.title || stored.start === listed.start;
+  const hasSameTitle = stored.title === listed.title;
+  const hasSameStart = stored.start === listed.start;
+  if (stored.externalId === listed.externalId) return hasSameTitle || hasSameStart;
+  return Boolean(listed.idempotencyKey) && hasSameTitle && hasSameStart;
 }
 
 async function resumeWrite(
@@ -88,10 +94,11 @@ export async function resumeWrites(
     .where(and(eq(calendars.userId, tx.user.id), isNull(calendars.accountId)));
   const resumedIds = new Set<string>();
   for (const write of await selectWrites(tx, inArray(eventWrites.calendarId, builtInCalendarIds))) {
+    const baseEvent = { ...write.baseEvent, externalId: write.externalId };
     const listed = listedEvents.find(
       (event) =>
         event.idempotencyKey === write.id ||
-        (event.externalId === write.externalId && isSameEvent(write.baseEvent, event)),
+        (write.externalId !== null && isSameEvent(baseEvent, event)),
     );
     // An invitee's copy has the organizer's id.
     if (!listed || listed.readOnlyReason || resumedIds.has(listed.externalId)) continue;

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { type DeviceEvent, type DeviceWrite } from '@daylark/core';
+import { type DeviceEvent, type DeviceWrite, MASKED_EVENT_TITLE } from '@daylark/core';
 
 import type { UserTransaction } from '../../db/runUserTransaction.ts';
 import { listPendingWrites } from '../calendars/writeQueue.ts';
@@ -43,5 +43,7 @@ export async function checkWrite(
   write: DeviceWrite,
   event: DeviceEvent | null,
 ): Promise<boolean> {
-  return isDeepStrictEqual(await mergeWrite(tx, write.id, event), write.changedFields);
+  const current =
+    event?.title === MASKED_EVENT_TITLE ? { ...event, title: write.baseEvent.title } : event;
+  return isDeepStrictEqual(await mergeWrite(tx, write.id, current), write.changedFields);
 }

@@ -29,7 +29,8 @@ function findMirroredSources(
 
 /**
  * A full sync on iOS replaces a calendar's id. Its settings pass to the one new calendar of the same
- * name and colour. Its events do not, since they would count as deleted if that is another calendar after all.
+ * name and colour. Its events pass only when an upload lists them, since they would count as deleted
+ * if that is another calendar after all.
  */
 async function transferSettings(
   tx: UserTransaction,

@@ -11,6 +11,7 @@ import {
 import { saveProviderChanges } from '../calendars/saveProviderChanges.ts';
 import { pruneEvents } from '../calendars/syncWindow.ts';
 import { calendars, events } from '../calendars/tables.ts';
+import { restoreTitles } from './restoreTitles.ts';
 import { deviceUploadPages as pages } from './tables.ts';
 
 type UploadPage = {
@@ -76,7 +77,11 @@ export async function saveUploadPage(
   const listedEvents = stagedPages.flatMap(
     ({ eventsJson }) => JSON.parse(eventsJson) as DeviceEvent[],
   );
-  const result = await reconcileEvents(tx, { calendarId, window, events: listedEvents });
+  const result = await reconcileEvents(tx, {
+    calendarId,
+    window,
+    events: await restoreTitles(tx, calendarId, listedEvents),
+  });
   await pruneEvents(tx, [calendarId]);
   return result;
 }
@@ -121,5 +126,6 @@ export async function saveLookupResult(
   for (const { externalId } of result.events) {
     await followMovedEvent(tx, accountId, externalId, result);
   }
-  await reconcileEvents(tx, { ...result, window: EMPTY_WINDOW });
+  const foundEvents = await restoreTitles(tx, result.calendarId, result.events);
+  await reconcileEvents(tx, { ...result, events: foundEvents, window: EMPTY_WINDOW });
 }
