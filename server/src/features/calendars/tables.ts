@@ -115,6 +115,8 @@ export const eventWrites = pgTable(
     attemptCount: integer().notNull().default(0),
     /** A failed write waits for the user to retry or discard it. */
     isFailed: boolean().notNull().default(false),
+    /** On the database's clock. Null unless the write waits for its calendar to be reconnected. */
+    suspendedAt: instant(),
   },
   (table) => [index().on(table.calendarId), index().on(table.userId, table.eventId)],
 );

@@ -37,6 +37,7 @@ export const importJobs = pgTable(
     /** See `findCourseKey`. */
     courseKey: text(),
     isDateOrderAmbiguous: boolean().notNull().default(false),
+    isTruncated: boolean().notNull().default(false),
     errorCode: text().$type<ErrorCode>(),
     result: json().$type<ImportSummary['result']>(),
     /** Identifies the run that may write progress and results. */
