@@ -9,6 +9,7 @@ import {
 } from '@daylark/core';
 import { and, eq, isNotNull } from 'drizzle-orm';
 
+import { DATABASE_NOW } from '../../db/columnTypes.ts';
 import { selectRecords } from '../../db/records.ts';
 import type { RecordTransition, UserTransaction } from '../../db/runUserTransaction.ts';
 import { blocks } from '../planning/tables.ts';
@@ -117,9 +118,10 @@ export async function queueEventWrites(
       const externalId = isCreate ? null : (previous?.externalId ?? null);
       const isPrivate = isCreate && (await isBlockEvent(tx, eventId));
       // Without an account the event is a kept one, and its write starts suspended.
+      const suspendedAt = accountId ? null : DATABASE_NOW;
       await tx.db
         .insert(eventWrites)
-        .values({ ...write, userId, calendarId, externalId, eventId, isPrivate });
+        .values({ ...write, userId, calendarId, externalId, eventId, isPrivate, suspendedAt });
       if (accountId) accountIds.add(accountId);
     }
   }

@@ -11,6 +11,7 @@ import {
 } from '@daylark/core';
 import { and, eq, inArray, isNull } from 'drizzle-orm';
 
+import { DATABASE_NOW } from '../../db/columnTypes.ts';
 import { loadRecords, selectRecords } from '../../db/records.ts';
 import type { UserTransaction } from '../../db/runUserTransaction.ts';
 import type { ExternalEvent } from './externalEvents.ts';
@@ -38,6 +39,7 @@ export async function suspendWrites(tx: UserTransaction, calendarIds: string[]):
         changedFields: combineChanges(chain),
         isPrivate: chain.some(({ isPrivate }) => isPrivate),
         isFailed: false,
+        suspendedAt: DATABASE_NOW,
       })
       .where(matchWrites(chain.slice(0, 1)));
   }
@@ -73,6 +75,7 @@ async function resumeWrite(
       operation: isDeleted ? 'delete' : 'update',
       baseEvent: { ...baseEvent, ...link },
       changedFields,
+      suspendedAt: null,
     })
     .where(matchWrites([write]));
   if (isDeleted) return;

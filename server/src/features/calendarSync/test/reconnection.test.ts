@@ -1,5 +1,7 @@
+import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 
+import { eventWrites } from '../../calendars/tables.ts';
 import { OAUTH_PROVIDERS } from '../tables.ts';
 import {
   type ConnectedAccount,
@@ -63,6 +65,27 @@ describe.each(OAUTH_PROVIDERS)('%s', (provider) => {
 
     expect(await account.listEvents()).toMatchObject([{ id: blockId, writeStatus: 'synced' }]);
     expect(account.fake.listEvents()).toMatchObject([NEW_TIMES]);
+  });
+
+  test('writes that wait for a reconnection are deleted after 30 days', async () => {
+    const { database } = server.dependencies;
+    const countWritesAfter = async (dayCount: number) => {
+      const suspendedAt = sql`suspended_at - make_interval(days => ${dayCount})`;
+      await database.update(eventWrites).set({ suspendedAt });
+      await server.runPeriodicJobs();
+      return database.$count(eventWrites);
+    };
+    const { blockId } = await account.scheduleBlock();
+    const review = await account.importEvent();
+    account.fake.addFault({ type: 'unauthorized' });
+    await account.commitEdit('updateEvent', review.id, { title: 'Retro' });
+    expect(await countWritesAfter(31)).toBe(1);
+    await disconnectAccount();
+    await account.commitEdit('updateEvent', blockId, NEW_TIMES);
+
+    expect(await countWritesAfter(29)).toBe(2);
+    expect(await countWritesAfter(2)).toBe(0);
+    expect(await account.listEvents()).toMatchObject([{ id: blockId, ...NEW_TIMES }]);
   });
 
   test('a create whose response was lost is not doubled', async () => {
