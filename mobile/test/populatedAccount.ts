@@ -108,6 +108,7 @@ export const IMPORT_JOB: ImportJob = {
   result: null,
   createdAt: '2027-05-11T07:00:00.000Z',
   isDateOrderAmbiguous: true,
+  isTruncated: true,
   otherItems: [],
   items: [
     {

@@ -142,7 +142,7 @@ test('an exam’s time goes on the calendar once, and its plan reads as studying
   await clickButton(page, 'Add 4 tasks');
   await clickButton(page, 'Add 4 tasks and 1 event');
   await expect(
-    page.getByText('Saved in School · Biology. Your calendar has 1 new event.'),
+    page.getByText('Saved in School · Biology. 1 event added to your Daylark calendar.'),
   ).toBeVisible();
   expect(await account.listRecords('event')).toMatchObject([
     {

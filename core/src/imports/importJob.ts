@@ -66,4 +66,6 @@ export type ImportJob = ImportSummary & {
   /** The dated lines that gave no item. As a `sourceIndex`, they count on from `items`. */
   otherItems: ImportItem[];
   isDateOrderAmbiguous: boolean;
+  /** The document exceeded a limit of the extractor, so part of it was not read. */
+  isTruncated: boolean;
 };

@@ -8,7 +8,9 @@ import { findCandidates } from './items/findCandidates.ts';
 import { listOtherItems } from './items/listOtherItems.ts';
 import { type DatedCandidate, selectCandidates } from './items/selectCandidates.ts';
 import { analyzeLayout, type Block } from './layout/analyzeLayout.ts';
-import { readNoteItems } from './notes/readNoteItems.ts';
+import { MAX_WORD_COUNT } from './layout/normalizePage.ts';
+import { listNoteLines } from './notes/listNoteLines.ts';
+import { MAX_NOTE_COUNT, readNoteItems } from './notes/readNoteItems.ts';
 import { createOutlineReader } from './passages/createOutlineReader.ts';
 import { readTablePassages } from './passages/readTablePassages.ts';
 
@@ -19,6 +21,8 @@ export type Extraction = {
   otherItems: ExtractedItem[];
   courseKey: string | null;
   isDateOrderAmbiguous: boolean;
+  /** A limit was reached, so part of the document was not read. */
+  isTruncated: boolean;
 };
 
 /** Bounds the pairwise comparison of candidates. */
@@ -72,8 +76,12 @@ export function extractItems(
         : [readParagraph(block, block.page)],
     ]),
   );
+  let isTruncated = pages.some(({ words }) => words.length > MAX_WORD_COUNT);
   for (const [block, passages] of passagesByBlock) {
-    if (candidates.length >= MAX_CANDIDATE_COUNT) break;
+    if (candidates.length >= MAX_CANDIDATE_COUNT) {
+      isTruncated = true;
+      break;
+    }
     for (const candidate of passages.flatMap(findCandidates)) {
       const resolved = resolveDate(candidate.reference);
       if (!resolved || resolved.isHistorical) continue;
@@ -86,6 +94,7 @@ export function extractItems(
   const items = selectCandidates(candidates).map((candidate) => toItem(candidate, isNotes));
   if (isNotes) {
     items.push(...readNoteItems(blocks, deadlineDates, { today: options.today, resolveDate }));
+    isTruncated ||= blocks.flatMap(listNoteLines).length > MAX_NOTE_COUNT;
   }
   const otherItems = listOtherItems([...passagesByBlock.values()].flat(), items, resolveDate);
   const hasCoursework = items.some(({ type }) => type !== 'other');
@@ -94,5 +103,6 @@ export function extractItems(
     otherItems: otherItems.sort(compareDates),
     courseKey: isNotes && !hasCoursework ? null : findCourseKey(documentText),
     isDateOrderAmbiguous: [...items, ...otherItems].some(({ swappedDate }) => swappedDate !== null),
+    isTruncated,
   };
 }

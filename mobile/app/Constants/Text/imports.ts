@@ -93,6 +93,8 @@ export const IMPORT_TEXT = {
     checkAll: 'Check all',
     uncheckAll: 'Uncheck all',
     ambiguousDates: 'This document doesn’t say whether the day or the month comes first.',
+    truncated:
+      'This is more than Lark can read at once, so the rest wasn’t read. Import what’s missing in smaller parts.',
     swapDates: 'Swap day and month',
     addNothing: 'Discard without adding',
     discardConfirmation: {
@@ -152,10 +154,11 @@ export const IMPORT_TEXT = {
       return `${formatCount(taskCount, 'task')} added${movedCount > 0 ? `, ${movedCount} moved` : ''}`;
     },
     onlyMoved: 'Daily plans now work towards the new dates.',
-    formatText: (boardLabel: string, eventCount: number): string =>
+    formatEventCount: (eventCount: number): string => formatCount(eventCount, 'event'),
+    formatText: (boardLabel: string, eventText: string): string =>
       [
         boardLabel && `Saved in ${boardLabel}.`,
-        eventCount > 0 && `Your calendar has ${formatCount(eventCount, 'new event')}.`,
+        eventText,
         'Lark will find the time as each deadline gets close.',
       ]
         .filter(Boolean)

@@ -5,7 +5,7 @@ import { normalizeWord } from './normalizeText.ts';
 export type Page = { words: TextBox[]; rules: Rules; isOcr: boolean };
 
 // These limits bound the work for one page, and are far above what legible print reaches.
-const MAX_WORD_COUNT = 3000;
+export const MAX_WORD_COUNT = 3000;
 const MAX_WORD_LENGTH = 60;
 const MAX_RULE_COUNT = 500;
 

@@ -22,7 +22,7 @@ type NoteContext = { today: LocalDate; resolveDate: DateResolver };
 type Note = Omit<ExtractedItem, 'type' | 'sourceLine' | 'page'>;
 
 const MAX_NOTE_LENGTH = 200;
-const MAX_NOTE_COUNT = 150;
+export const MAX_NOTE_COUNT = 150;
 const MAX_PLAIN_LINE_WORD_COUNT = 12;
 const MIN_PLAIN_LINE_COUNT = 2;
 

@@ -30,9 +30,10 @@ export async function getStoredImport(
   userId: string,
   id: string,
 ): Promise<StoredImport> {
-  const { items, otherItems, courseKey, isDateOrderAmbiguous } = getTableColumns(importJobs);
+  const { items, otherItems, courseKey, isDateOrderAmbiguous, isTruncated } =
+    getTableColumns(importJobs);
   const [row] = await db
-    .select({ ...SUMMARY_COLUMNS, items, otherItems, courseKey, isDateOrderAmbiguous })
+    .select({ ...SUMMARY_COLUMNS, items, otherItems, courseKey, isDateOrderAmbiguous, isTruncated })
     .from(importJobs)
     .where(matchImport(userId, id));
   if (!row) throw new DomainError('not_found', `id: no import has id ${id}.`, 'id');

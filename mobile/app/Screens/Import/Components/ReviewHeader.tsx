@@ -1,4 +1,5 @@
 import { AppText } from '@Components/AppText';
+import { Banner } from '@Components/Banner';
 import { Card } from '@Components/Card';
 import { Lark } from '@Components/Lark';
 import { SwitchRow } from '@Components/SwitchRow';
@@ -51,6 +52,7 @@ export function ReviewHeader({ job, review }: { job: ImportJob; review: Review }
           </AppText>
         </View>
       </Card>
+      {job.isTruncated && <Banner tone="warning" text={TEXT.truncated} />}
       {job.isDateOrderAmbiguous && (
         <Card color="warning" style={styles.dateOrder}>
           <AppText variant="label" color="warning">

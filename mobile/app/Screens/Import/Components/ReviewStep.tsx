@@ -82,7 +82,10 @@ export function ReviewStep({ job, actions }: ReviewStepProps): ReactElement {
       }
     >
       {isEmpty ? (
-        <EmptyState title={TEXT.emptyTitle} text={TEXT.emptyTexts[job.kind]} />
+        <EmptyState
+          title={TEXT.emptyTitle}
+          text={job.isTruncated ? TEXT.truncated : TEXT.emptyTexts[job.kind]}
+        />
       ) : (
         <ReviewList job={job} review={review} onEditItem={setOpenSheet} onAddItem={openNewItem} />
       )}

@@ -6,6 +6,8 @@ import { IMPORT_TEXT } from '@Constants/Text/imports';
 import { SPACING } from '@Constants/Theme';
 import { filterRecords, type ImportJob, sortByDue } from '@daylark/core';
 import { getBoardLabel, useBoardOptions } from '@Features/Life/hooks/useBoardOptions';
+import { useWriteProgress } from '@Features/Sync/useWriteProgress';
+import { formatWriteProgress } from '@Features/Sync/writeProgress';
 import { TaskRow } from '@Features/Tasks/TaskRow';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useUser } from '@Hooks/useUser';
@@ -30,6 +32,11 @@ export function SuccessStep({
   const boardLabel = getBoardLabel(useBoardOptions(), boardId);
   const tasks = filterRecords(useRecordTable('task'), (task) => task.sourceImportId === importId);
   const previewTasks = sortByDue(tasks, useUser().timeZone).slice(0, PREVIEW_TASK_COUNT);
+  const progress = useWriteProgress(tasks.map(({ eventId }) => eventId));
+  const eventText =
+    progress && eventCount > 0
+      ? formatWriteProgress(TEXT.formatEventCount(eventCount), progress)
+      : '';
   const noAdditionText = movedCount > 0 ? TEXT.onlyMoved : TEXT.nothingNew;
 
   return (
@@ -55,7 +62,7 @@ export function SuccessStep({
     >
       <SuccessView
         title={TEXT.formatTitle(taskCount, movedCount)}
-        text={taskCount > 0 ? TEXT.formatText(boardLabel, eventCount) : noAdditionText}
+        text={taskCount > 0 ? TEXT.formatText(boardLabel, eventText) : noAdditionText}
       >
         {previewTasks.map((task) => (
           <TaskRow key={task.id} task={task} />
