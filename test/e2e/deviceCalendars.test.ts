@@ -1,3 +1,4 @@
+import { getSheet, typeRequest } from './support/assistant.ts';
 import { createLink } from './support/bookingLinks.ts';
 import { selectView } from './support/calendar.ts';
 import {
@@ -176,3 +177,22 @@ test('a busy calendar that cannot be read says so, and so do the links that it c
     page.getByText('Your links take no bookings until your calendars sync.'),
   ).toBeVisible();
 });
+
+for (const request of ['Move the dentist to 3pm', 'Delete the dentist']) {
+  test(`Lark’s draft for “${request}” names the read-only copy that stays`, async ({
+    page,
+    openApp,
+  }) => {
+    const account = await openApp({
+      path: '/calendars',
+      seed: (account) => account.createEvent(DENTIST),
+    });
+    await updatePhone(page, { events: [{ ...DENTIST, calendarId: '2' }] });
+    await connectPhone(page);
+    await expect.poll(() => listEventTitles(account)).toEqual(['Dentist', 'Dentist']);
+    await openPath(page, '/');
+    await typeRequest(page, request);
+
+    await expect(getSheet(page).getByText('The copy in “Birthdays” stays as it is')).toBeVisible();
+  });
+}

@@ -100,3 +100,22 @@ test('finishing a task from Quick add adds the next, and Undo removes it', async
   await clickButton(page, 'Undo');
   await expect.poll(listDues).toEqual(['2027-05-14T16:00:00.000Z']);
 });
+
+test('Lark and the editor name a new repeat’s clash on a later date', async ({ page, openApp }) => {
+  const warning = 'Overlaps “Dentist” on Mon 17 May, and clashes on 1 later date';
+  await openApp({
+    async seed(account) {
+      for (const date of ['2027-05-17', '2027-05-26']) {
+        const times = { start: `${date}T11:00:00+01:00`, end: `${date}T12:00:00+01:00` };
+        await account.createEvent({ title: 'Dentist', ...times });
+      }
+    },
+  });
+  await typeRequest(page, 'Chemistry every Mon and Wed 10 to 11:30 until 28 May');
+  await expect(getSheet(page).getByText(warning)).toBeVisible();
+
+  await clickButton(page, 'Edit');
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Chemistry');
+  await expect(getSheet(page)).toBeHidden();
+  await expect(page.getByText(warning)).toBeVisible();
+});

@@ -65,20 +65,26 @@ export function toSegmentTimes(
   return { allDay, startMin: localStart.startMin, durationMin };
 }
 
-/** The fields that the member has unless it was changed alone. */
-export function getMemberFields(member: SeriesMember): EventFields {
-  const { series, date } = member;
-  const { title, location, busy, allDay, startMin, durationMin } = getSegment(member);
-  if (allDay) {
-    const end = addDays(date, Math.ceil(durationMin / DAY_MIN));
-    return { title, start: date, end, allDay, location, busy };
-  }
+export function getOccurrenceTimes(
+  { allDay, startMin, durationMin }: SegmentTimes,
+  date: LocalDate,
+  timeZone: string,
+): Pick<EventFields, 'start' | 'end' | 'allDay'> {
+  if (allDay) return { start: date, end: addDays(date, Math.ceil(durationMin / DAY_MIN)), allDay };
   const epochDay = toEpochDay(date);
-  const start = resolveLocalTime(epochDay, startMin, series.timeZone);
-  const wallClockEnd = resolveLocalTime(epochDay, startMin + durationMin, series.timeZone);
+  const start = resolveLocalTime(epochDay, startMin, timeZone);
+  const wallClockEnd = resolveLocalTime(epochDay, startMin + durationMin, timeZone);
   // A start that DST skips moves forward, possibly past the end.
   const end = wallClockEnd > start ? wallClockEnd : start + durationMin * MINUTE_MS;
-  return { title, start: toInstant(start), end: toInstant(end), allDay, location, busy };
+  return { start: toInstant(start), end: toInstant(end), allDay };
+}
+
+/** The fields that the member has unless it was changed alone. */
+export function getMemberFields(member: SeriesMember): EventFields {
+  const segment = getSegment(member);
+  const { title, location, busy } = segment;
+  const times = getOccurrenceTimes(segment, member.date, member.series.timeZone);
+  return { title, ...times, location, busy };
 }
 
 /** The dates of `segments` up to `maxDate`, in order, including excluded ones. */

@@ -56,6 +56,8 @@ export const DRAFT_TEXT = {
     createTask: { name: 'Create task', saved: 'Task added' },
     planWeek: { name: 'Plan your time', saved: 'Your plan is saved' },
   },
+  writeSubjects: { createEvent: 'Event', moveEvent: 'New time', planWeek: 'Plan' },
+  deletionBlocked: (source: string) => `Event deleted in Daylark. Waiting for ${source}.`,
   heading: (actionName: string) => `${actionName} · not saved yet`,
   unknownHeading: (actionName: string) => `${actionName} · may be saved`,
   calendar: (name: string) => (/@|calendar$/i.test(name) ? name : `${name} calendar`),

@@ -1,4 +1,4 @@
-import type { SeriesScope } from '@daylark/core';
+import { formatCount, type SeriesScope, truncateText } from '@daylark/core';
 
 export const REPEAT_TEXT = {
   label: 'Repeat',
@@ -18,6 +18,8 @@ export const REPEAT_TEXT = {
   done: 'Done',
   until: (date: string): string => `Until ${date}`,
   firstDate: (date: string): string => `The first one is on ${date}.`,
+  conflict: (title: string, date: string, otherCount: number): string =>
+    `Overlaps “${truncateText(title, 40)}” on ${date}${otherCount > 0 ? `, and clashes on ${formatCount(otherCount, 'later date')}` : ''}`,
   keptZone: (city: string): string => `It keeps to ${city} time.`,
   builtInCalendar: (name: string): string => `Repeating events stay on your ${name} calendar.`,
   taskHint: 'Finishing it adds the next one.',

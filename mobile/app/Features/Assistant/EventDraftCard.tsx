@@ -6,8 +6,10 @@ import { BOOKING_TEXT } from '@Constants/Text/bookingLinks';
 import { SIZES, SPACING } from '@Constants/Theme';
 import { type AssistantAction, truncateText } from '@daylark/core';
 import { useEventBooking } from '@Features/Booking/useEventBooking';
+import { getChangeEffects } from '@Features/Events/getChangeEffects';
+import { SeriesConflictBanner } from '@Features/Repeats/SeriesConflictBanner';
 import { useRepeatText } from '@Features/Repeats/useRepeatText';
-import { useRecordTable } from '@Hooks/useRecordTable';
+import { useRecords } from '@Hooks/useRecords';
 import { useTheme } from '@Hooks/useTheme';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
@@ -26,7 +28,7 @@ function formatCaption({ actionType, payload }: EventAction): string {
   const calendar = DRAFT_TEXT.calendar(payload.calendarName);
   if (actionType === 'deleteEvent') return calendar;
   const conflictCount = payload.conflicts.length;
-  // Only the first occurrence of a repeat was checked.
+  // `conflicts` covers only the first occurrence of a repeat.
   const conflicts =
     conflictCount > 0
       ? DRAFT_TEXT.conflictCount(conflictCount)
@@ -39,7 +41,10 @@ export function EventDraftCard({ action }: { action: EventAction }): ReactElemen
   const user = useUser();
   const today = useToday();
   const { getAccent } = useTheme();
-  const calendar = useRecordTable('calendar').get(payload.calendarId);
+  const records = useRecords();
+  const calendar = records.calendar.get(payload.calendarId);
+  const event = actionType === 'createEvent' ? undefined : records.event.get(payload.eventId);
+  const unchangedText = event && getChangeEffects(records, event).unchangedText;
   const { icon, color: actionColor } = ACTION_STYLES[actionType];
   const color = actionType !== 'deleteEvent' && calendar ? calendar.color : actionColor;
   const conflicts = actionType === 'deleteEvent' ? [] : payload.conflicts;
@@ -91,6 +96,7 @@ export function EventDraftCard({ action }: { action: EventAction }): ReactElemen
           text={formatGuestEffect(booking.guestName)}
         />
       )}
+      {unchangedText ? <Banner tone="warning" text={unchangedText} /> : null}
       {conflicts.slice(0, MAX_LISTED_CONFLICT_COUNT).map((conflict) => (
         <Banner
           key={conflict.id}
@@ -101,6 +107,9 @@ export function EventDraftCard({ action }: { action: EventAction }): ReactElemen
           )}
         />
       ))}
+      {actionType === 'createEvent' && payload.recurrence && (
+        <SeriesConflictBanner firstTimes={payload} rule={payload.recurrence} />
+      )}
     </>
   );
 }

@@ -28,6 +28,10 @@ type WriteOptions = {
   now: number;
 };
 
+export function isAccountBlocked(account: CalendarAccount, now: number): boolean {
+  return account.status !== 'active' || isAccountStale(account, now);
+}
+
 /** The progress of the least advanced of the events' writes; null if none of them exists. */
 export function getWriteProgress(
   records: WriteRecords,
@@ -38,7 +42,7 @@ export function getWriteProgress(
     const calendar = event && records.calendar.get(event.calendarId);
     if (!event || !calendar) return [];
     const account = records.calendarAccount.get(calendar.accountId ?? '');
-    const isBlocked = account && (account.status !== 'active' || isAccountStale(account, now));
+    const isBlocked = account && isAccountBlocked(account, now);
     let stage: WriteStage = 'refused';
     if (pendingIds.has(event.id)) stage = 'queued';
     else if (event.writeStatus === 'synced') stage = 'delivered';

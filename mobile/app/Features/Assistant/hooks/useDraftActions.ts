@@ -1,4 +1,4 @@
-import { ASSISTANT_TEXT, DRAFT_TEXT } from '@Constants/Text/assistant';
+import { ASSISTANT_TEXT } from '@Constants/Text/assistant';
 import {
   type AnswerItem,
   type AssistantDraft,
@@ -8,12 +8,15 @@ import {
   truncateText,
 } from '@daylark/core';
 import { usePlanChoices } from '@Features/Planning/usePlanChoices';
+import { useClient } from '@Hooks/useClient';
+import { useNow } from '@Hooks/useNow';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useUser } from '@Hooks/useUser';
 import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';
 import { showNotice } from '@Utils/showNotice';
 
+import { getSavedNotice } from '../getSavedNotice';
 import type { Assistant } from './useAssistant';
 import { useConfirmDeletionDraft } from './useConfirmDeletionDraft';
 
@@ -30,6 +33,8 @@ export type DraftActions = {
 export function useDraftActions(assistant: Assistant): DraftActions {
   const { conversation, closeSheet } = assistant;
   const confirmDeletion = useConfirmDeletionDraft(assistant);
+  const client = useClient();
+  const now = useNow();
   const navigation = useNavigation<RootNavigation>();
   const { timeZone } = useUser();
   const { storeBlocks } = usePlanChoices();
@@ -51,13 +56,12 @@ export function useDraftActions(assistant: Assistant): DraftActions {
   }
 
   function confirmDraft(draft: AssistantDraft): void {
-    const { actionType } = draft;
-    if (actionType === 'query' || !isCompleteDraft(draft)) return;
+    if (!isCompleteDraft(draft) || draft.actionType === 'query') return;
     if (draft.actionType === 'deleteEvent') return confirmDeletion(draft.id, draft.payload);
     void conversation.confirmDraft((isStillShown) => {
       if (isStillShown) closeSheet();
       showNotice({
-        text: DRAFT_TEXT.actions[actionType].saved,
+        ...getSavedNotice(draft, client.store.getState().replica, now),
         actionLabel: ASSISTANT_TEXT.view,
         onAction: () => showSavedChange(draft),
       });

@@ -15,6 +15,7 @@ import { useEventBooking } from '@Features/Booking/useEventBooking';
 import { CalendarField } from '@Features/Calendars/CalendarField';
 import { useDeleteItem } from '@Features/Events/useDeleteItem';
 import { useScheduleItem } from '@Features/Events/useScheduleItem';
+import { SeriesConflictBanner } from '@Features/Repeats/SeriesConflictBanner';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';
@@ -65,6 +66,9 @@ export function EventForm({ event, initialFields }: EventFormProps): ReactElemen
       <EventTimeFields form={form} canBeAllDay={!block} />
       {canRepeat && <EventRepeatField form={form} member={member} firstStart={firstValues.start} />}
       {values.busy && <ConflictBanner eventId={form.id} times={firstValues} />}
+      {values.busy && values.recurrence && !member && (
+        <SeriesConflictBanner eventId={form.id} firstTimes={firstValues} rule={values.recurrence} />
+      )}
       {values.busy && <OfferedTimeBanner times={firstValues} />}
       {values.busy && <TaskRiskBanner eventId={form.id} values={firstValues} />}
       <TextField
