@@ -29,6 +29,18 @@ export function getEventInterval(
   };
 }
 
+const intervalCache = new WeakMap<CalendarEvent, Interval>();
+
+/** Parses a timed event once, since every edit lists the same events again. */
+function getStoredInterval(event: CalendarEvent, timeZone: string): Interval {
+  let interval = intervalCache.get(event);
+  if (!interval) {
+    interval = getEventInterval(event, timeZone);
+    if (!event.allDay) intervalCache.set(event, interval);
+  }
+  return interval;
+}
+
 /** Unlike `intervalsOverlap`, includes an empty interval at the start of `range`. */
 function isInRange({ start, end }: Interval, range: Interval): boolean {
   return start < range.end && (end > range.start || start === range.start);
@@ -62,7 +74,7 @@ export function listOccurrences(records: RecordSet, range: Interval): Occurrence
 
   for (const event of selectNearRange(records.event, range)) {
     if (isDeletedAtProvider(event)) continue;
-    const { start, end } = getEventInterval(event, timeZone);
+    const { start, end } = getStoredInterval(event, timeZone);
     const block = blocksByEventId.get(event.id) ?? null;
     const isAway = event.allDay && awayAnswers[event.id] === true;
     const busy = block?.status === 'approved' || isAway || isEventBusy(records, event, range);

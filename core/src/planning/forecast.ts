@@ -3,7 +3,7 @@ import type { Interval } from '../time/types.ts';
 import { MINUTE_MS } from '../time/units.ts';
 import { isShortTask } from './dayLayout.ts';
 import { type Gap, type Piece, roundUpToStep, type WorkItem } from './gapFilling.ts';
-import { admitItems, packLatest, type Supply } from './packing.ts';
+import { admitItems, type Packing, packLatest, type Supply } from './packing.ts';
 
 export const FORECAST_DAY_COUNT = 60;
 
@@ -74,6 +74,22 @@ function sumFirstDayMinutes(pieces: readonly Piece[]): Map<string, number> {
   return minutes;
 }
 
+function computeFirstDayMins(target: Packing, pieces: readonly Piece[]): Map<string, number> {
+  const firstDayMins = sumFirstDayMinutes(target.pieces);
+  for (const { item, remainingMin } of target.leftovers) {
+    firstDayMins.set(item.id, (firstDayMins.get(item.id) ?? 0) + remainingMin);
+  }
+  sumFirstDayMinutes(pieces).forEach((minutes, id) => {
+    firstDayMins.set(id, Math.max(minutes, firstDayMins.get(id) ?? 0));
+  });
+  return firstDayMins;
+}
+
+function exceedsSupply(items: readonly WorkItem[], { gaps }: Supply): boolean {
+  const workMin = items.reduce((sum, { durationMin }) => sum + durationMin, 0);
+  return workMin > gaps.reduce((sum, { start, end }) => sum + end - start, 0);
+}
+
 /**
  * Fits `tasks`, which are in due order and due within `days`, around the known calendar. It is
  * deterministic, and its searches have node limits.
@@ -83,28 +99,21 @@ export function forecastWork(
   tasks: readonly ForecastTask[],
 ): Forecast {
   const items = tasks.map(toWorkItem);
-  const relaxed = packLatest(items, toSupply(days, true), { isRelaxed: true });
+  const relaxedSupply = toSupply(days, true);
+  const packRelaxed = (packedItems: readonly WorkItem[]): Packing =>
+    packLatest(packedItems, relaxedSupply, { isRelaxed: true });
+  const relaxed = exceedsSupply(items, relaxedSupply) ? null : packRelaxed(items);
   const { pieces, availableMins } =
-    relaxed.leftovers.length === 0
+    relaxed?.leftovers.length === 0
       ? { pieces: relaxed.pieces, availableMins: new Map<WorkItem, number>() }
       : admitItems(items, toSupply(days, false));
 
+  let firstDayMins: Map<string, number> | undefined;
   // A task that is late either way must not push the work of the others into the first day.
-  const target =
-    availableMins.size === 0
+  const packTarget = (): Packing =>
+    relaxed && availableMins.size === 0
       ? relaxed
-      : packLatest(
-          items.filter((item) => !availableMins.has(item)),
-          toSupply(days, true),
-          { isRelaxed: true },
-        );
-  const firstDayMins = sumFirstDayMinutes(target.pieces);
-  for (const { item, remainingMin } of target.leftovers) {
-    firstDayMins.set(item.id, (firstDayMins.get(item.id) ?? 0) + remainingMin);
-  }
-  sumFirstDayMinutes(pieces).forEach((minutes, id) => {
-    firstDayMins.set(id, Math.max(minutes, firstDayMins.get(id) ?? 0));
-  });
+      : packRelaxed(items.filter((item) => !availableMins.has(item)));
 
   return {
     sessions: pieces.map(({ item, gap, start, durationMin }) => ({
@@ -113,7 +122,10 @@ export function forecastWork(
       start: start * MINUTE_MS,
       end: (start + durationMin) * MINUTE_MS,
     })),
-    firstDayMins,
+    // Only a draft reads this, and it can take another packing.
+    get firstDayMins() {
+      return (firstDayMins ??= computeFirstDayMins(packTarget(), pieces));
+    },
     availableMins: new Map([...availableMins].map(([{ id }, minutes]) => [id, minutes])),
   };
 }

@@ -39,6 +39,7 @@ const MAX_COMING_TASK_COUNT = 3000;
 const NO_BLOCKS: readonly Block[] = [];
 
 const openTaskCache = new WeakMap<RecordTable<'task'>, Task[]>();
+const workloadCache = new WeakMap<RecordSet, { now: number; workload: Workload }>();
 
 /** Oldest first. */
 export function listUnfinishedTasks(table: RecordTable<'task'>): readonly Task[] {
@@ -80,8 +81,7 @@ function listComingTasks(
   return comingTasks.filter(({ dueTime }) => dueTime > minTime);
 }
 
-/** Reads the open tasks and the coming days from `records`, and forecasts them. */
-export function getWorkload(records: RecordSet, options: WorkloadOptions): Workload {
+function computeWorkload(records: RecordSet, options: WorkloadOptions): Workload {
   const user = getUser(records);
   const { now, date = getWorkDate(now, user), excludedIds } = options;
   const firstDay = getWorkDayInterval(date, user);
@@ -112,4 +112,17 @@ export function getWorkload(records: RecordSet, options: WorkloadOptions): Workl
   const dayCount = Math.max(countDaysBetween(date, lastDate) + 1, options.dayCount ?? 1);
   const days = listWorkloadDays(records, { ...options, date, dayCount });
   return { days, tasks, forecast: forecastWork(days, forecastTasks) };
+}
+
+/**
+ * Reads the open tasks and the coming days from `records`, and forecasts them. Callers that pass
+ * only `now` share one result.
+ */
+export function getWorkload(records: RecordSet, options: WorkloadOptions): Workload {
+  const { now, date, dayCount, extraWorkDates, excludedIds } = options;
+  if (date ?? dayCount ?? extraWorkDates ?? excludedIds) return computeWorkload(records, options);
+  let entry = workloadCache.get(records);
+  if (entry?.now !== now) entry = { now, workload: computeWorkload(records, options) };
+  workloadCache.set(records, entry);
+  return entry.workload;
 }

@@ -11,16 +11,6 @@ import type { SlotDay, SlotSearch } from './types.ts';
 
 const BUFFER_MS = BUFFER_MIN * MINUTE_MS;
 
-/** Each filter change preselects again, and none of them changes the workload. */
-const workloadCache = new WeakMap<RecordSet, { now: number; workload: Workload }>();
-
-function getCachedWorkload(records: RecordSet, now: number): Workload {
-  let entry = workloadCache.get(records);
-  if (entry?.now !== now) entry = { now, workload: getWorkload(records, { now }) };
-  workloadCache.set(records, entry);
-  return entry.workload;
-}
-
 function listSessionIntervals({ forecast }: Workload): Interval[] {
   return forecast.sessions.map((session) => padInterval(session, BUFFER_MS));
 }
@@ -31,10 +21,7 @@ function overlapsAny(slot: Interval, intervals: readonly Interval[]): boolean {
 
 /** Whether the forecast uses `slot` for a task. If not, taking `slot` puts no task at risk. */
 export function overlapsForecastSession(records: RecordSet, slot: Interval, now: number): boolean {
-  return overlapsAny(
-    padInterval(slot, BUFFER_MS),
-    getCachedWorkload(records, now).forecast.sessions,
-  );
+  return overlapsAny(padInterval(slot, BUFFER_MS), getWorkload(records, { now }).forecast.sessions);
 }
 
 function addHold(records: RecordSet, slots: readonly Interval[], search: SlotSearch): RecordSet {
@@ -61,7 +48,7 @@ export function listHoldRisks(
   slots: readonly Interval[],
   search: SlotSearch,
 ): TaskRisk[] {
-  const workload = getCachedWorkload(records, search.now);
+  const workload = getWorkload(records, { now: search.now });
   const sessions = listSessionIntervals(workload);
   // The forecast's schedule stays valid unless a slot touches it.
   if (!slots.some((slot) => overlapsAny(slot, sessions))) return [];
@@ -99,7 +86,7 @@ export function preselectSafeSlots(
   days: readonly SlotDay[],
   { keptSlots = [], ...search }: SlotSearch & { keptSlots?: readonly Interval[] },
 ): Interval[] {
-  const workload = getCachedWorkload(records, search.now);
+  const workload = getWorkload(records, { now: search.now });
   const sessions = listSessionIntervals(workload);
   const shortfall = listShortfallIntervals(workload);
   const count = (search.query.preselectionCount ?? PRESELECTED_SLOT_COUNT) - keptSlots.length;

@@ -3,16 +3,6 @@ import { useNow } from '@Hooks/useNow';
 import { useRecords } from '@Hooks/useRecords';
 import { useDeferredValue } from 'react';
 
-const riskCache = new WeakMap<RecordSet, { now: number; risks: TaskRisk[] }>();
-
-function getCachedRisks(records: RecordSet, now: number): TaskRisk[] {
-  const cached = riskCache.get(records);
-  if (cached?.now === now) return cached.risks;
-  const risks = listTaskRisks(records, { now });
-  riskCache.set(records, { now, risks });
-  return risks;
-}
-
 /**
  * The tasks that cannot be finished in time; null in the first render. All callers share one
  * forecast, which runs in a deferred render, so a tap is painted before it.
@@ -20,5 +10,5 @@ function getCachedRisks(records: RecordSet, now: number): TaskRisk[] {
 export function useTaskRisks(): TaskRisk[] | null {
   const records = useDeferredValue<RecordSet | null>(useRecords(), null);
   const now = useDeferredValue(useNow());
-  return records && getCachedRisks(records, now);
+  return records && listTaskRisks(records, { now });
 }

@@ -83,12 +83,18 @@ function willDraftBlocks(records: RecordSet, date: LocalDate, now: number): bool
   const isNear = ({ due }: Task): boolean =>
     isWorkDay ? due === null || due < endDue : due !== null && due >= firstDue && due < endDue;
 
+  // A day off takes only the tasks that are due on it.
+  const isSampled = (task: Task): boolean =>
+    isWorkDay ? isNear(task) : task.due?.startsWith(date) === true;
+
   const sampledTasks: Task[] = [];
   for (const task of listUnfinishedTasks(records.task)) {
     if (sampledTasks.length === TASK_SAMPLE_SIZE) break;
-    if (task.status === 'todo' && task.estimateMin !== null && isNear(task))
+    if (task.status === 'todo' && task.estimateMin !== null && isSampled(task))
       sampledTasks.push(task);
   }
+  // One task needs no search, which a sample that overfills the day does.
+  if (sampledTasks.length > 1 && hasBlocks(records, sampledTasks.slice(0, 1))) return true;
   if (hasBlocks(records, sampledTasks)) return true;
 
   // The server finalizes ended blocks first, so the subject of a block that has ended is planned.
