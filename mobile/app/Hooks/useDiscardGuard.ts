@@ -1,7 +1,7 @@
 import { EDITOR_TEXT } from '@Constants/Text/editors';
 import { useConfirm } from '@Hooks/useConfirm';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useRef } from 'react';
 
 export const DISCARD_CONFIRMATION = {
   title: EDITOR_TEXT.discardTitle,
@@ -18,17 +18,18 @@ export const DISCARD_CONFIRMATION = {
 export function useDiscardGuard(isDirty: boolean): () => void {
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const [isClosing, setIsClosing] = useState(false);
+  const isClosingRef = useRef(false);
 
-  usePreventRemove(isDirty && !isClosing, ({ data }) => {
+  usePreventRemove(isDirty, ({ data }) => {
+    if (isClosingRef.current) return navigation.dispatch(data.action);
     void confirm(DISCARD_CONFIRMATION).then((isConfirmed) => {
       if (isConfirmed) navigation.dispatch(data.action);
     });
   });
 
-  useEffect(() => {
-    if (isClosing) navigation.goBack();
-  }, [isClosing, navigation]);
-
-  return useCallback(() => setIsClosing(true), []);
+  return useCallback(() => {
+    if (isClosingRef.current) return;
+    isClosingRef.current = true;
+    navigation.goBack();
+  }, [navigation]);
 }

@@ -1,3 +1,4 @@
+import { BelowFold } from '@Components/BelowFold';
 import { LegalLinks } from '@Components/LegalLinks';
 import { Screen } from '@Components/Screen';
 import { SETTINGS_TEXT } from '@Constants/Text/settings';
@@ -23,11 +24,13 @@ export function SettingsScreen(): ReactElement {
       <DaySection />
       <PlanSection />
       <NotificationsSection />
-      <RemindersSection />
-      <AppearanceSection />
-      <ExportSection />
-      <AccountSection />
-      <LegalLinks />
+      <BelowFold>
+        <RemindersSection />
+        <AppearanceSection />
+        <ExportSection />
+        <AccountSection />
+        <LegalLinks />
+      </BelowFold>
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import {
   getUser,
   type Interval,
   listNearestSlots,
+  type MessageReading,
   parseReply,
   type SlotOffer,
   type Span,
@@ -15,7 +16,7 @@ import {
 } from '@daylark/core';
 import { useNow } from '@Hooks/useNow';
 import { useRecords } from '@Hooks/useRecords';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 /** `key` identifies a time across corrections. */
 export type AnswerRow = AnswerOption & { key: string };
@@ -38,6 +39,13 @@ export type Answer = {
   selectStart: (start: number | null) => void;
   /** Replaces the time with `key`, or adds one under a new key. A null `start` removes it. */
   correctTime: (key: string, start: number | null) => void;
+};
+
+const EMPTY_READING: MessageReading = {
+  times: [],
+  refusedIntervals: [],
+  timeZone: null,
+  durationMin: null,
 };
 
 function listHighlights(times: { span: Span }[]): Span[] {
@@ -66,7 +74,9 @@ export function useAnswer(initialOfferId: string | undefined): Answer {
     : chosenOffer?.status === 'accepted'
       ? undefined
       : chosenOffer;
-  const reading = parseReply(text, offer, context);
+  // The first reading compiles the patterns, so it runs between the first paint and the first text.
+  const hasPainted = useDeferredValue(true, false);
+  const reading = hasPainted ? parseReply(text, offer, context) : EMPTY_READING;
   const search: AnswerSearch = {
     now,
     offer,

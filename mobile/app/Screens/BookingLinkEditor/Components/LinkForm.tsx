@@ -1,3 +1,4 @@
+import { BelowFold } from '@Components/BelowFold';
 import { EditorFrame } from '@Components/Editor/EditorFrame';
 import { FieldRow } from '@Components/Editor/FieldRow';
 import type { Deletion } from '@Components/Editor/useConfirmDeletion';
@@ -41,41 +42,43 @@ export function LinkForm({ link }: { link: BookingLink | undefined }): ReactElem
       />
       <LinkHoursField {...getFieldProps('hours')} />
       <SlotPreview linkId={link?.id} values={values} />
-      <FieldRow>
-        <SelectField
-          label={TEXT.window}
-          options={listLinkOptions('windowDays', values.windowDays)}
-          {...getFieldProps('windowDays')}
+      <BelowFold>
+        <FieldRow>
+          <SelectField
+            label={TEXT.window}
+            options={listLinkOptions('windowDays', values.windowDays)}
+            {...getFieldProps('windowDays')}
+          />
+          <SelectField
+            label={TEXT.notice}
+            options={listLinkOptions('minNoticeMin', values.minNoticeMin)}
+            {...getFieldProps('minNoticeMin')}
+          />
+        </FieldRow>
+        <FieldRow minFieldWidth={160}>
+          <SelectField
+            label={TEXT.buffer}
+            options={listLinkOptions('bufferMin', values.bufferMin)}
+            {...getFieldProps('bufferMin')}
+          />
+          <SelectField<number | null>
+            label={TEXT.dailyMaximum}
+            options={[
+              ...listLinkOptions('maxBookingsPerDay', values.maxBookingsPerDay),
+              NO_LIMIT_OPTION,
+            ]}
+            {...getFieldProps('maxBookingsPerDay')}
+          />
+        </FieldRow>
+        <CalendarField isFixed={false} {...getFieldProps('calendarId')} />
+        <SwitchRow
+          icon="link-variant"
+          title={TEXT.active}
+          subtitle={values.active ? TEXT.activeOn : TEXT.activeOff}
+          value={values.active}
+          onChange={(active) => form.setFields({ active })}
         />
-        <SelectField
-          label={TEXT.notice}
-          options={listLinkOptions('minNoticeMin', values.minNoticeMin)}
-          {...getFieldProps('minNoticeMin')}
-        />
-      </FieldRow>
-      <FieldRow minFieldWidth={160}>
-        <SelectField
-          label={TEXT.buffer}
-          options={listLinkOptions('bufferMin', values.bufferMin)}
-          {...getFieldProps('bufferMin')}
-        />
-        <SelectField<number | null>
-          label={TEXT.dailyMaximum}
-          options={[
-            ...listLinkOptions('maxBookingsPerDay', values.maxBookingsPerDay),
-            NO_LIMIT_OPTION,
-          ]}
-          {...getFieldProps('maxBookingsPerDay')}
-        />
-      </FieldRow>
-      <CalendarField isFixed={false} {...getFieldProps('calendarId')} />
-      <SwitchRow
-        icon="link-variant"
-        title={TEXT.active}
-        subtitle={values.active ? TEXT.activeOn : TEXT.activeOff}
-        value={values.active}
-        onChange={(active) => form.setFields({ active })}
-      />
+      </BelowFold>
     </EditorFrame>
   );
 }

@@ -108,7 +108,8 @@ export function PlanPage({ title, scope, onSelectDate }: PlanPageProps): ReactEl
         />
       ))}
       <PlanRisks review={review} />
-      <UnplannedSection review={review} />
+      {/* Below a timeline it waits for the risks, which would move it down. */}
+      {(review.risks !== null || !hasTimeline) && <UnplannedSection review={review} />}
       <AddItemSheet
         visible={openSheet === 'add'}
         review={review}
