@@ -19,8 +19,8 @@ export function getBusyIntervals(
   range: Interval,
   { ignoredEventId }: Pick<UnavailableTimeOptions, 'ignoredEventId'> = {},
 ): Interval[] {
-  const occurrences = listOccurrences(records, range);
-  return mergeIntervals(occurrences.filter(({ id, busy }) => busy && id !== ignoredEventId));
+  const occurrences = listOccurrences(records, range, { isBusyOnly: true });
+  return mergeIntervals(occurrences.filter(({ id }) => id !== ignoredEventId));
 }
 
 /**

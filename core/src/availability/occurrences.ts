@@ -56,7 +56,11 @@ function isEventBusy(records: RecordSet, event: CalendarEvent, range: Interval):
 }
 
 /** The events and accepted blocks in `range`, unsorted. A block takes its event's times. */
-export function listOccurrences(records: RecordSet, range: Interval): Occurrence[] {
+export function listOccurrences(
+  records: RecordSet,
+  range: Interval,
+  { isBusyOnly = false } = {},
+): Occurrence[] {
   const { timeZone, awayAnswers } = getUser(records);
   const occurrences: Occurrence[] = [];
   const blocksByEventId = new Map<string, Block>();
@@ -68,16 +72,18 @@ export function listOccurrences(records: RecordSet, range: Interval): Occurrence
     } else {
       const { start, end } = toInterval(block);
       const busy = block.status === 'approved';
+      if (isBusyOnly && !busy) continue;
       occurrences.push({ start, end, id: block.id, busy, event: null, block });
     }
   }
 
   for (const event of selectNearRange(records.event, range)) {
     if (isDeletedAtProvider(event)) continue;
-    const { start, end } = getStoredInterval(event, timeZone);
     const block = blocksByEventId.get(event.id) ?? null;
     const isAway = event.allDay && awayAnswers[event.id] === true;
     const busy = block?.status === 'approved' || isAway || isEventBusy(records, event, range);
+    if (isBusyOnly && !busy) continue;
+    const { start, end } = getStoredInterval(event, timeZone);
     occurrences.push({ start, end, id: event.id, busy, event, block });
   }
 

@@ -26,6 +26,8 @@ export type WorkDay = {
   isWorkDay: boolean;
 };
 
+const dayIntervalCache = new WeakMap<WorkSettings, Map<LocalDate, Interval>>();
+
 export function getUsualHours(week: WorkWeek): TimeRange {
   return { start: week.workStart, end: week.workEnd };
 }
@@ -65,12 +67,17 @@ export function getWeeklyWorkHours(
  * midnight belong to the date on which they start.
  */
 export function getWorkDayInterval(date: LocalDate, user: WorkSettings): Interval {
+  const intervals = dayIntervalCache.get(user) ?? new Map<LocalDate, Interval>();
+  const cachedInterval = intervals.get(date);
+  if (cachedInterval) return cachedInterval;
   const getEnd = (day: LocalDate): number =>
     Math.max(
       getDayInterval(day, user.timeZone).end,
       getWorkPeriodOnDate(getWorkDay(day, user)).end,
     );
-  return { start: getEnd(addDays(date, -1)), end: getEnd(date) };
+  const interval = { start: getEnd(addDays(date, -1)), end: getEnd(date) };
+  dayIntervalCache.set(user, intervals.set(date, interval));
+  return interval;
 }
 
 /** The date of the user's current working period. */
