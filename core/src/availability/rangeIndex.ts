@@ -91,7 +91,10 @@ export function selectNearRange<Value extends Bounds>(
   const lowerBound = toInstant(range.start - DAY_MS);
   const upperBound = toInstant(Math.min(range.end + DAY_MS, MAX_SORTABLE_TIME));
   const isNearRange = ({ start, end }: Bounds): boolean => start < upperBound && end > lowerBound;
-  return [...getIndex(getTableForRead(table, { kind: 'range', range })).values()]
-    .filter(isNearRange)
-    .flatMap((bucket) => bucket.values.filter(isNearRange));
+  const values: Value[] = [];
+  getIndex(getTableForRead(table, { kind: 'range', range })).forEach((bucket) => {
+    if (!isNearRange(bucket)) return;
+    for (const value of bucket.values) if (isNearRange(value)) values.push(value);
+  });
+  return values;
 }

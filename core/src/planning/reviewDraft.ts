@@ -146,11 +146,7 @@ function draftWithChoices(
   return { ...draft, blocks: [...draft.blocks, ...excludedBlocks] };
 }
 
-/**
- * The draft that Plan Review shows: `draftPlanForDate` with the user's choices. It reads no stored
- * proposal, so it is the same online and offline.
- */
-export function draftForReview(storedRecords: RecordSet, options: ReviewOptions): ReviewDraft {
+function computeReviewDraft(storedRecords: RecordSet, options: ReviewOptions): ReviewDraft {
   const { date, now, choices, isReplan = false } = options;
   const { plan, acceptedBlocks, dismissedBlocks } = listPlanDayBlocks(storedRecords, date);
   const replanBlocks = isReplan ? listReplanBlocks(storedRecords, { date, now }) : [];
@@ -194,6 +190,22 @@ export function draftForReview(storedRecords: RecordSet, options: ReviewOptions)
     isApproved,
     mode,
   };
+}
+
+/** Home counts the draft that Plan Review then opens with. */
+const draftCache = new WeakMap<RecordSet, { inputs: unknown[]; draft: ReviewDraft }>();
+
+/**
+ * The draft that Plan Review shows: `draftPlanForDate` with the user's choices. It reads no stored
+ * proposal, so it is the same online and offline.
+ */
+export function draftForReview(records: RecordSet, options: ReviewOptions): ReviewDraft {
+  const inputs = [options.date, options.now, options.choices, options.isReplan ?? false];
+  const cached = draftCache.get(records);
+  if (cached?.inputs.every((input, index) => input === inputs[index])) return cached.draft;
+  const draft = computeReviewDraft(records, options);
+  draftCache.set(records, { inputs, draft });
+  return draft;
 }
 
 /** The tasks that cannot be on time if the draft is approved and its excluded tasks wait. */

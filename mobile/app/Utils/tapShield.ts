@@ -6,6 +6,7 @@ type Press = { source: object; point: TapPoint };
 const DOUBLE_TAP_TIMEOUT_MS = 350;
 
 let recentPress: Press | null = null;
+let pressCount = 0;
 let shieldPoint: TapPoint | null = null;
 let expiryTimer: ReturnType<typeof setTimeout> | undefined;
 const listeners = new Set<() => void>();
@@ -26,7 +27,13 @@ function restartExpiryTimer(): void {
 /** `source` identifies the pressed control. `point` is in page coordinates. */
 export function recordPress(source: object, point: TapPoint): void {
   recentPress = { source, point };
+  pressCount += 1;
   restartExpiryTimer();
+}
+
+/** The number of presses since launch. */
+export function getPressCount(): number {
+  return pressCount;
 }
 
 /**

@@ -7,7 +7,7 @@ import {
   getTaskProgress,
   getUser,
   type Goal,
-  isTaskOverdue,
+  groupByDueTime,
   listUnfinishedTasks,
   type LocalDate,
   type RecordSet,
@@ -77,8 +77,10 @@ export function buildPlanView(
     includedBlocks,
     timeline,
     freeTime,
-    overdueCount: datedTasks.filter((task) => isTaskOverdue(task, { now, timeZone: user.timeZone }))
-      .length,
+    overdueCount: groupByDueTime(datedTasks, user.timeZone).reduce(
+      (count, { dueTime, tasks }) => (dueTime <= now ? count + tasks.length : count),
+      0,
+    ),
     hasKnownDeadlines:
       datedTasks.length > 0 && datedTasks.every(({ estimateMin }) => estimateMin !== null),
     namedEntries: items.filter(isNamed).flatMap((item) => toEntries(records, item)),

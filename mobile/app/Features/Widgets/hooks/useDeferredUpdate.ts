@@ -2,10 +2,11 @@ import type { RecordSet } from '@daylark/core';
 import { useAppSelector } from '@Hooks/useAppSelector';
 import { useRecords } from '@Hooks/useRecords';
 import { selectAppPhase } from '@Store/selectors';
+import { getPressCount } from '@Utils/tapShield';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-/** Keeps the work out of the frame that paints an edit, and merges a burst of edits. */
+/** The work waits for this long without an edit or a press, so that it delays neither. */
 const DEBOUNCE_MS = 1_500;
 
 /**
@@ -27,9 +28,16 @@ export function useDeferredUpdate(update: (records: RecordSet | null) => Promise
     if (phase === 'signedOut') runUpdate();
     if (phase !== 'ready') return;
     let timer: ReturnType<typeof setTimeout> | undefined;
+    function runAfterPause(): void {
+      const pressCount = getPressCount();
+      timer = setTimeout(
+        () => (getPressCount() === pressCount ? runUpdate() : runAfterPause()),
+        DEBOUNCE_MS,
+      );
+    }
     // In the background the app may be suspended before a timer fires.
     if (AppState.currentState === 'background') runUpdate();
-    else timer = setTimeout(runUpdate, DEBOUNCE_MS);
+    else runAfterPause();
     const subscription = AppState.addEventListener('change', runUpdate);
     return () => {
       clearTimeout(timer);
