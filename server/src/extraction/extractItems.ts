@@ -5,7 +5,7 @@ import { createDateResolver } from './dates/createDateResolver.ts';
 import { findCourseKey } from './findCourseKey.ts';
 import { classifyItem } from './items/classifyItem.ts';
 import { findCandidates } from './items/findCandidates.ts';
-import { listOtherItems } from './items/listOtherItems.ts';
+import { listOtherItems, MAX_OTHER_ITEM_COUNT } from './items/listOtherItems.ts';
 import { type DatedCandidate, selectCandidates } from './items/selectCandidates.ts';
 import { analyzeLayout, type Block } from './layout/analyzeLayout.ts';
 import { MAX_WORD_COUNT } from './layout/normalizePage.ts';
@@ -103,6 +103,6 @@ export function extractItems(
     otherItems: otherItems.sort(compareDates),
     courseKey: isNotes && !hasCoursework ? null : findCourseKey(documentText),
     isDateOrderAmbiguous: [...items, ...otherItems].some(({ swappedDate }) => swappedDate !== null),
-    isTruncated,
+    isTruncated: isTruncated || otherItems.length >= MAX_OTHER_ITEM_COUNT,
   };
 }

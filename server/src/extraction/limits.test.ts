@@ -43,3 +43,8 @@ test.each([
   );
   expect(extractText(pages).isTruncated).toBe(isTruncated);
 });
+
+test('more than 500 other dates have isTruncated true', () => {
+  const pages = buildSyllabus(14, (index) => `Room ${index + 1} opens on ${formatDate(index)}.`);
+  expect(extractText(pages)).toMatchObject({ items: [], isTruncated: true });
+});

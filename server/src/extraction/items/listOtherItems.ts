@@ -19,7 +19,7 @@ type DatedLine = {
   isDistinct: boolean;
 };
 
-const MAX_ITEM_COUNT = 500;
+export const MAX_OTHER_ITEM_COUNT = 500;
 const MAX_PASSAGE_LENGTH = 4000;
 const MAX_CLAUSE_LENGTH = 600;
 const MAX_TITLE_WORD_COUNT = 8;
@@ -104,7 +104,7 @@ export function listOtherItems(
     .flatMap(listDatedLines)
     .sort((first, second) => Number(second.isDistinct) - Number(first.isDistinct));
   for (const { reference, line } of lines) {
-    if (otherItems.length >= MAX_ITEM_COUNT) break;
+    if (otherItems.length >= MAX_OTHER_ITEM_COUNT) break;
     const resolved = resolveDate(reference);
     if (!resolved || resolved.isHistorical) continue;
     const { date, swappedDate } = resolved;

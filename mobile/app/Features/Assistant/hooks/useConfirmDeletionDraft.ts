@@ -2,6 +2,7 @@ import { ASSISTANT_TEXT as TEXT, DRAFT_TEXT } from '@Constants/Text/assistant';
 import { type DeletionPayload, type Edit, filterRecords, type RecordSet } from '@daylark/core';
 import { useApiClient } from '@Hooks/useApiClient';
 import { useClient } from '@Hooks/useClient';
+import { useNow } from '@Hooks/useNow';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
 import { getApiError } from '@Store/apiError';
 import { createId } from '@Utils/createId';
@@ -10,6 +11,7 @@ import { LONG_DURATION_MS, showNotice } from '@Utils/showNotice';
 import { AppState } from 'react-native';
 
 import { resolveDraft } from '../assistantApi';
+import { getSavedNotice } from '../getSavedNotice';
 import type { Assistant } from './useAssistant';
 
 /** Outlasts the notice's exit animation, so that a visible Undo always works. */
@@ -42,9 +44,11 @@ export function useConfirmDeletionDraft({
 }: Assistant): (draftId: string, payload: DeletionPayload) => void {
   const api = useApiClient();
   const client = useClient();
+  const now = useNow();
   const submitEdit = useSubmitEdit();
 
-  function scheduleDeletion(draftId: string, title: string): void {
+  function scheduleDeletion(draftId: string, payload: DeletionPayload): void {
+    const { title } = payload;
     const timer = setTimeout(() => resolveDeletion('confirm'), DELETION_DELAY_MS);
     // Timers stop in the background.
     const subscription = AppState.addEventListener('change', (state) => {
@@ -63,7 +67,8 @@ export function useConfirmDeletionDraft({
         async () => {
           if (!isConfirmed) return;
           await client.requestSync();
-          showNotice({ text: DRAFT_TEXT.actions.deleteEvent.saved });
+          const { replica } = client.store.getState();
+showNotice(getSavedNotice({ actionType: 'deleteEvent', payload }, replica, now));
         },
         (error: unknown) => {
           if (!isConfirmed) return;
@@ -82,12 +87,12 @@ export function useConfirmDeletionDraft({
     });
   }
 
-  return (draftId, { eventId, title }) => {
-    const restoreEdit = createRestoreEdit(client.store.getState().replica.records, eventId);
+  return (draftId, payload) => {
+    const restoreEdit = createRestoreEdit(client.store.getState().replica.records, payload.eventId);
     if (!restoreEdit) {
       conversation.detachDraft();
       closeSheet();
-      return scheduleDeletion(draftId, title);
+      return scheduleDeletion(draftId, payload);
     }
     void conversation.confirmDraft((isStillShown) => {
       if (isStillShown) closeSheet();
