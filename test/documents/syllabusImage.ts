@@ -2,8 +2,8 @@ import { createRequire } from 'node:module';
 
 import { type Canvas, createCanvas, GlobalFonts } from '@napi-rs/canvas';
 
-export const SYLLABUS_HEADING = ['BIO 210: Field Ecology', 'Spring 2027 course schedule'];
-export const SYLLABUS_ROWS = [
+const SYLLABUS_HEADING = ['BIO 210: Field Ecology', 'Spring 2027 course schedule'];
+const SYLLABUS_ROWS = [
   ['Date', 'Topic', 'Due'],
   ['May 14, 2027', 'Wetland habitats', 'Lab report'],
   ['May 21, 2027', 'Bird migration', 'Quiz 2'],

@@ -7,7 +7,6 @@ export * from './editContext.ts';
 export * from './planApproval.ts';
 export * from './registry.ts';
 export { type ShownBlock, toShownBlock } from './rules/approval.ts';
-export { assertSlotsFree } from './rules/availability.ts';
 export { syncBlockWithEvent } from './rules/blocks.ts';
 export * from './rules/bookings.ts';
 export { getSettledStatus, updateOverriddenEdit } from './rules/eventConflicts.ts';

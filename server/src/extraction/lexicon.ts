@@ -14,7 +14,7 @@ export const DELIVERABLE_NOUN = regex`
   .source;
 
 /** Nouns that name a class activity or a topic as often as graded work. */
-export const ACTIVITY_NOUN = regex`
+const ACTIVITY_NOUN = regex`
   labs?|exercises?|worksheets?|responses?|journals?|outlines?|abstracts?|posters?|surveys?|plans?
   |critiques?|summar(?:y|ies)|analysis|posts?|tasks?|activity|slides|thesis|evaluations?|demos?
   |(?:peer|literature|book) reviews?|case stud(?:y|ies)|pitch|briefs?|discussion boards?|revisions?

@@ -1,5 +1,4 @@
 export { DEFAULT_NOW, type OpenAppOptions, openPath, reloadApp } from './app.ts';
-export { DEFAULT_TIME_ZONE } from './browserOptions.ts';
 export * from './buttons.ts';
 export { test } from './fixtures.ts';
 export { setMicrophoneInput } from './microphone.ts';

@@ -3,13 +3,13 @@ import { SCHEDULE_TEXT } from '@Constants/Text/schedule';
 import { SPACING } from '@Constants/Theme';
 import { DAY_MIN, getDurationMin, type ScheduleItem, type TimeFormatOptions } from '@daylark/core';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { EventTile } from './EventTile';
 import { type GridDay, layoutAllDayBars } from './timeGridLayout';
 import { GUTTER_WIDTH } from './timeGridMetrics';
 
-type AllDayRowProps = {
+type AllDayBarsProps = {
   days: readonly GridDay[];
   items: readonly ScheduleItem[];
   /** The width of all `days`, in points. */
@@ -44,7 +44,7 @@ export function AllDayBars({
   width,
   timeFormat,
   onPressItem,
-}: AllDayRowProps): ReactElement | null {
+}: AllDayBarsProps): ReactElement | null {
   const bars = layoutAllDayBars(items, days);
   if (bars.length === 0) return null;
   const rowCount = Math.max(...bars.map((bar) => bar.rowIndex)) + 1;
@@ -75,24 +75,12 @@ export function AllDayBars({
   );
 }
 
-/** The bars beside their label, for a grid that does not page. */
-export function AllDayRow(props: AllDayRowProps): ReactElement | null {
-  if (layoutAllDayBars(props.items, props.days).length === 0) return null;
-  return (
-    <View style={styles.row}>
-      <AllDayLabel />
-      <AllDayBars {...props} />
-    </View>
-  );
-}
-
 /** Rounds because a DST day is not 24 hours long. */
 function isSingleDate(item: ScheduleItem): boolean {
   return item.allDay && Math.round(getDurationMin(item) / DAY_MIN) === 1;
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingRight: SPACING.screen },
   label: {
     width: GUTTER_WIDTH,
     paddingRight: SPACING.sm,

@@ -68,7 +68,7 @@ export function useConfirmDeletionDraft({
           if (!isConfirmed) return;
           await client.requestSync();
           const { replica } = client.store.getState();
-showNotice(getSavedNotice({ actionType: 'deleteEvent', payload }, replica, now));
+          showNotice(getSavedNotice({ actionType: 'deleteEvent', payload }, replica, now));
         },
         (error: unknown) => {
           if (!isConfirmed) return;

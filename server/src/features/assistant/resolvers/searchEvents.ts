@@ -29,7 +29,7 @@ import type { ResolutionContext } from './resolution.ts';
 export const TITLE_SEARCH_DAY_COUNT = 366;
 export const UPCOMING_DAY_COUNT = 7;
 /** The longest period whose events are all read; a search by title reaches further. */
-export const MAX_PERIOD_DAY_COUNT = 31;
+const MAX_PERIOD_DAY_COUNT = 31;
 
 /** The hours in which an event of that part of the day can start. */
 const DAY_PART_HOURS: Record<DayPart, [number, number]> = {
