@@ -17,4 +17,5 @@ export * from './timeSpellings.ts';
 export * from './utterance.ts';
 export * from './vocabulary.ts';
 export * from './warmTaskReader.ts';
+export * from './words.ts';
 export * from './zoneNames.ts';

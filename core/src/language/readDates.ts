@@ -3,7 +3,6 @@ import type { LocalDate } from '../time/types.ts';
 import { toLocalDate } from '../time/zones.ts';
 import { advanceToWeekday } from './calendarDates.ts';
 import type { DateMention } from './mention.ts';
-import { regex } from './regex.ts';
 import { parseWeekday } from './scanWrittenDates.ts';
 import type { TimeSpec } from './timeSpec.ts';
 import {
@@ -17,9 +16,8 @@ import {
   type TimeReading,
   type Utterance,
 } from './utterance.ts';
-import { DESCRIBED_NOUN, WEEKDAY } from './vocabulary.ts';
-
-const WEEKDAY_PATTERN = regex`\b${WEEKDAY}\b`;
+import { DESCRIBED_NOUN, WEEKDAY_WORDS } from './vocabulary.ts';
+import { splitWords } from './words.ts';
 
 /** The first date from `firstDate` that has the weekday of `date`. */
 export function alignWeekday(date: LocalDate, firstDate: LocalDate): LocalDate {
@@ -93,7 +91,7 @@ function findConflictingDate(
   date: LocalDate,
 ): LocalDate | undefined {
   const words = mentions.map(({ start, end }) => text.slice(start, end)).join(' ');
-  const name = WEEKDAY_PATTERN.exec(words)?.[0];
+  const name = splitWords(words).find((word) => WEEKDAY_WORDS.includes(word));
   const weekday = name && parseWeekday(name);
   if (!weekday || weekday === getWeekday(date)) return undefined;
   return advanceToWeekday(addDays(date, -3), weekday);

@@ -25,7 +25,15 @@ import {
   parseWeekday,
   type WrittenDate,
 } from './scanWrittenDates.ts';
-import { DAY_FOLLOWER, MONTH, parseNumber, WEEKDAY } from './vocabulary.ts';
+import {
+  DAY_FOLLOWER,
+  MONTH,
+  parseNumber,
+  startsWithNoun,
+  WEEKDAY,
+  WEEKDAY_WORDS,
+} from './vocabulary.ts';
+import { endsWithSequence, makeOptional, splitWords } from './words.ts';
 
 type Reading = Omit<DateMention, 'kind' | keyof Span>;
 /** `groups` are in lower case, and empty when unmatched. A match without a reading is a name. */
@@ -49,8 +57,7 @@ const DETERMINER = 'this|next|last|past|current|coming';
 const UNIT = 'weekend|week|month|year';
 const WEEKDAY_PREFIX = regex`\b(?:(?:this|next) )?${WEEKDAY},? (?:the )?$|\bthe $`;
 const WEEK_OF_PREFIX = /\b(?:the )?week (?:of|beginning|commencing|starting) $/i;
-const DATE_CUE_PREFIX = regex`\b(?:on|by|due|until|before|deadline|${WEEKDAY})[:,]? $`;
-const NOUN_SUFFIX = regex`^(?:["'-]| (?!${DAY_FOLLOWER}\b)[a-z])`;
+const DATE_CUES = ['on', 'by', 'due', 'until', 'before', 'deadline', ...WEEKDAY_WORDS];
 
 function toDay(date: LocalDate | undefined): Reading | undefined {
   return date ? { date, form: 'day' } : undefined;
@@ -196,10 +203,14 @@ function readWrittenDate(
   { today, dateOrder }: { today: LocalDate; dateOrder: DateOrder },
 ): DateMention | InvalidDateMention | undefined {
   const prefix = text.slice(0, written.start);
-  const isWeak = written.isOrderUnknown && written.year === null && !DATE_CUE_PREFIX.test(prefix);
+  const isWeak =
+    written.isOrderUnknown &&
+    written.year === null &&
+    !endsWithSequence(splitWords(prefix), DATE_CUES, makeOptional(':', ','));
   const isFraction = written.month < written.day && written.day <= MAX_FRACTION_DENOMINATOR;
-  if (isWeak && isFraction && prefix !== '' && NOUN_SUFFIX.test(text.slice(written.end)))
-    return undefined;
+  const suffix = text.slice(written.end);
+  const isMeasure = ['"', "'", '-'].includes(suffix.charAt(0)) || startsWithNoun(suffix);
+  if (isWeak && isFraction && prefix !== '' && isMeasure) return undefined;
 
   const weekOf = WEEK_OF_PREFIX.exec(prefix);
   const span = {

@@ -1,6 +1,6 @@
-import { getMatchSpan, MASK, type ZoneMention } from './mention.ts';
-import { globalRegex, regex } from './regex.ts';
-import { DAY_FOLLOWER, DAY_NAME } from './vocabulary.ts';
+import { getMatchSpan, type ZoneMention } from './mention.ts';
+import { globalRegex } from './regex.ts';
+import { DAY_NAME, DAY_WORDS, startsWithNoun } from './vocabulary.ts';
 import { findTimeZoneByName, ZONE_ABBREVIATION } from './zoneNames.ts';
 
 const WORD = '[a-z\\u00c0-\\u024f]+';
@@ -10,14 +10,14 @@ const ZONE_PATTERN = globalRegex`
   (?:in )?((?:gmt|utc) ?[+-] ?\d\d?(?::?\d\d)?|(?!(?:[ap]m|noon|${DAY_NAME}|morning|afternoon|evening)\b)(?:${WORD} ){1,3}time|${ZONE_ABBREVIATION})(?![\w'])\)?`;
 /** These also describe things: "CT scan", "Central Park". */
 const AMBIGUOUS_NAME = /^(?:[cmp]t|gst|eastern|central|mountain|pacific|atlantic)$/i;
-const NOUN_SUFFIX = regex`^ (?!(?:${DAY_FOLLOWER}|${DAY_NAME}|or|every|by|due|works?|would|if|call|meeting)\b|${MASK})[a-z]`;
+const ZONE_FOLLOWERS = [...DAY_WORDS, 'call', 'meeting'];
 
 /** Candidates only: `findMentions` keeps them if the text also has a time. */
 export function recognizeZones(text: string, userTimeZone?: string): ZoneMention[] {
   return [...text.matchAll(ZONE_PATTERN)].flatMap((match): ZoneMention[] => {
     const [, name = ''] = match;
     const { start, end } = getMatchSpan(match);
-    if (AMBIGUOUS_NAME.test(name) && NOUN_SUFFIX.test(text.slice(end))) return [];
+    if (AMBIGUOUS_NAME.test(name) && startsWithNoun(text.slice(end), ZONE_FOLLOWERS)) return [];
     const timeZone = findTimeZoneByName(name, userTimeZone);
     if (!timeZone) return [];
     const isOpened = text[start - 1] === '(';

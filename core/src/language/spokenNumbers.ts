@@ -1,16 +1,25 @@
 import { applyRewrites, globalRegex, type Rewrite } from './regex.ts';
 import {
   CARDINAL,
-  DAY_FOLLOWER,
   DAY_NAME,
   HOUR,
   MONTH,
+  MONTH_WORDS,
   ORDINAL,
   parseNumber,
+  startsWithNoun,
   TWO_DIGIT_WORD,
   UNIT,
   WEEKDAY,
+  WEEKDAY_WORDS,
 } from './vocabulary.ts';
+import {
+  endsWithSequence,
+  listPhrases,
+  makeOptional,
+  splitWords,
+  startsWithSequence,
+} from './words.ts';
 
 const AMOUNT = String.raw`${CARDINAL}|\d+`;
 const TIME_UNIT = '(?:minute|min|hour|day|week|month)s?';
@@ -65,8 +74,10 @@ const DURATION_REWRITES: Rewrite[] = [
     (_, hours) => `${parseNumber(hours) * 60 + 30} minutes`,
   ],
   [/\b(?:a )?half(?:[ -]an?)?[ -]hour\b/gi, '30 minutes'],
-  [globalRegex`\b(?:a )?couple (?:of )?(?=${TIME_UNIT}\b)`, '2 '],
-  [globalRegex`\b(?:a )?few (?=${TIME_UNIT}\b)`, '3 '],
+  [
+    globalRegex`\b(?:a )?(?:(few)|couple(?: of)?) (?=${TIME_UNIT}\b)`,
+    (_, few) => (few ? '3 ' : '2 '),
+  ],
   [globalRegex`\b(?:the )?(week|weekend|${WEEKDAY}) after next\b`, '1 week from next $1'],
   [/\ba fortnight\b/gi, '2 weeks'],
   [/\b(?:an?|(?<=\bin )the next) hour\b/gi, '1 hour'],
@@ -81,16 +92,31 @@ const DURATION_REWRITES: Rewrite[] = [
   ],
 ];
 
+const MONTH_PHRASES = [
+  ...MONTH_WORDS,
+  ...listPhrases('this month, next month, the month, every month, each month'),
+];
+const DAY_CUES = [...WEEKDAY_WORDS, 'on', 'by', 'for'];
+const DAY_CUES_WITH_ARTICLE = [...DAY_CUES, ...listPhrases('to, from, until, before, due')];
+
+/** An ordinal is a day beside a month, or after a cue when it describes no noun. */
+function isOrdinalDay(prefix: string, suffix: string): boolean {
+  const words = splitWords(prefix);
+  const hasCue =
+    endsWithSequence(words, DAY_CUES) ||
+    endsWithSequence(words, DAY_CUES_WITH_ARTICLE, makeOptional(','), ['the']);
+  return (
+    endsWithSequence(words, MONTH_WORDS, makeOptional('the')) ||
+    startsWithSequence(splitWords(suffix), makeOptional('of'), MONTH_PHRASES) ||
+    (hasCue && !startsWithNoun(suffix) && !/^(?:-| \d)/.test(suffix))
+  );
+}
+
 const DATE_REWRITES: Rewrite[] = [
-  [globalRegex`(?<=\b${MONTH} (?:the )?)${ORDINAL}\b`, formatOrdinal],
   [
-    globalRegex`\b${ORDINAL}(?= (?:of )?(?:${MONTH}|(?:this|next|the|every|each) month)\b)`,
-    formatOrdinal,
-  ],
-  [
-    globalRegex`(?<=\b(?:(?:on|by|for|to|from|until|before|due|${WEEKDAY}),? the|on|by|for|${WEEKDAY}) )${ORDINAL}
-      (?=$|[,.?!]| ${DAY_FOLLOWER}\b)`,
-    formatOrdinal,
+    globalRegex`\b${ORDINAL}\b(?<=(.{0,40}))(?=(.{0,20}))`,
+    (ordinal, prefix, suffix) =>
+      isOrdinalDay(prefix.slice(0, -ordinal.length), suffix) ? formatOrdinal(ordinal) : ordinal,
   ],
   [
     globalRegex`\b(?:two thousand (?:and )?|(?<=(?:\d(?:st|nd|rd|th)|\d\w* (?:of )?${MONTH}),? )twenty )(${TWO_DIGIT_WORD})\b`,
@@ -116,7 +142,7 @@ const CLOCK_REWRITES: Rewrite[] = [
     (match, hour, minutes) =>
       parseNumber(minutes) < 60 ? formatClock(hour, parseNumber(minutes)) : match,
   ],
-  [globalRegex`(?<![:\d/-]|\b${MONTH} )\b(1[0-2]|0?\d)[ .]?([0-5]\d)(?= ?[ap]m\b)`, '$1:$2'],
+  [globalRegex`(?<![:\d/-]|\b${MONTH} )\b(1[0-2]|0?\d)[ .;]?([0-5]\d)(?= ?[ap]m\b)`, '$1:$2'],
   [
     /(?<=\bat )(2[0-3]|[01]?\d)[ h]?([0-5]\d)\b(?![:/-]| \w+ (?:st|street|road|avenue)\b)/gi,
     '$1:$2',

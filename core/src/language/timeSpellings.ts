@@ -79,7 +79,8 @@ export const TIME_SPELLING_REWRITES: Rewrite[] = [
   [globalRegex`\b(?:(?:this|the) )?(?:up)?coming (${WEEKDAY})`, 'this $1'],
   [/\b(?:the|this) (?:(?:up)?coming week|week ahead)\b/gi, 'the next 7 days'],
   [globalRegex`\b(?:(?:on|every|all) )?(${WEEKDAY})s\b`, 'every $1'],
-  [globalRegex`\b${END_OF_DAY} (?:on )?((?:this |next )?${DAY_NAME})`, '$1'],
-  [globalRegex`(${DAY_NAME}) (?:by )?${END_OF_DAY}\b`, '$1'],
-  [globalRegex`\b${END_OF_DAY}\b`, 'today'],
+  [
+    globalRegex`(?:(${DAY_NAME}) (?:by )?)?\b${END_OF_DAY}\b(?: (?:on )?((?:this |next )?${DAY_NAME}))?`,
+    (_, leadingDay = 'today', trailingDay = leadingDay) => trailingDay,
+  ],
 ];

@@ -1,7 +1,8 @@
 import { MASK, maskSpans, type Mention } from './mention.ts';
 import { regex } from './regex.ts';
 import type { TimeSpec, UserTime } from './timeSpec.ts';
-import { RANGE_CONNECTOR } from './vocabulary.ts';
+import { RANGE_CONNECTORS } from './vocabulary.ts';
+import { splitWords } from './words.ts';
 
 export type Utterance = UserTime & { text: string; mentions: Mention[] };
 
@@ -10,9 +11,7 @@ export type TimeReading = { spec: TimeSpec; usedMentions: Mention[] };
 
 export const EMPTY_READING: TimeReading = { spec: {}, usedMentions: [] };
 
-const FILLER = String.raw`(?:[ ,]|${MASK}|\b(?:at|on|of|in|the)\b)*`;
-const ADJACENT_GAP_PATTERN = regex`^${FILLER}$`;
-const RANGE_GAP_PATTERN = regex`^${FILLER}${RANGE_CONNECTOR}${FILLER}$`;
+const FILLER_WORDS = [MASK, ',', 'at', 'on', 'of', 'in', 'the'];
 
 export function filterMentions<Kind extends Mention['kind']>(
   mentions: Mention[],
@@ -32,18 +31,22 @@ export function isFollowedBy(text: string, mention: Mention, words: string): boo
   return regex`^ ?${words}\b`.test(text.slice(mention.end));
 }
 
+/** The words between two mentions, without other times and the words that only introduce one. */
 function getGap({ text, mentions }: Utterance, first: Mention, second: Mention): string {
-  return maskSpans(text, mentions).slice(
+  const gap = maskSpans(text, mentions).slice(
     Math.min(first.end, second.end),
     Math.max(first.start, second.start),
   );
+  return splitWords(gap)
+    .filter((word) => !FILLER_WORDS.includes(word))
+    .join(' ');
 }
 
 export function formsRange(utterance: Utterance, first: Mention, second: Mention): boolean {
   const gap = getGap(utterance, first, second);
   return (
-    RANGE_GAP_PATTERN.test(gap) ||
-    (/^ and (?:the )?$/i.test(gap) && isPrecededBy(utterance.text, first, 'between'))
+    RANGE_CONNECTORS.includes(gap) ||
+    (gap === 'and' && isPrecededBy(utterance.text, first, 'between'))
   );
 }
 
@@ -53,5 +56,5 @@ export function readBound(text: string, mention: Mention): TimeSpec {
 }
 
 export function areAdjacent(utterance: Utterance, first: Mention, second: Mention): boolean {
-  return ADJACENT_GAP_PATTERN.test(getGap(utterance, first, second));
+  return getGap(utterance, first, second) === '';
 }

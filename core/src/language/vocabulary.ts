@@ -1,4 +1,5 @@
 import { MONTH_NAMES, WEEKDAY_NAMES } from '../time/format.ts';
+import { listPhrases, splitWords } from './words.ts';
 
 const UNIT_WORDS = 'one two three four five six seven eight nine'.split(' ');
 const TEEN_WORDS =
@@ -17,6 +18,21 @@ const NUMBER_VALUES = new Map<string, number>([
   ['an', 1],
 ]);
 
+export const WEEKDAY_WORDS = Object.values(WEEKDAY_NAMES).map((name) => name.toLowerCase());
+export const DAY_WORDS = ['today', 'tonight', 'tomorrow', 'yesterday', ...WEEKDAY_WORDS];
+export const MONTH_WORDS = [
+  ...MONTH_NAMES,
+  'sept',
+  ...MONTH_NAMES.map((name) => name.slice(0, 3)),
+].map((name) => name.toLowerCase());
+export const RANGE_CONNECTORS = ['-', 'to', 'until', 'through'];
+/** Words that follow a day of the month, unlike the noun in "the 3rd floor". */
+const DAY_FOLLOWERS =
+  listPhrases(`at, by, due, every, from, to, until, or, for, with, and, in, about,
+  that, i, we, it, is, as, on, no, so, my, there, this, next, remind, add, set, put, schedule, work,
+  works, would, will, looks, sounds, suits, then, instead, please, if, but, after, before, between, around,
+  same, ok, okay`);
+
 // The constants below are regular expression fragments.
 export const UNIT = UNIT_WORDS.join('|');
 export const TWO_DIGIT_WORD = `(?:${TENS_WORDS.join('|')})(?:[ -](?:${UNIT})\\b)?|${TEEN_WORDS.join('|')}`;
@@ -24,18 +40,20 @@ export const CARDINAL = `${TWO_DIGIT_WORD}|${UNIT}`;
 export const ORDINAL = `(?:(?:twenty|thirty)[ -]?)?(?:${UNIT_ORDINALS.join('|')})|${TEEN_ORDINALS.join('|')}|twentieth|thirtieth`;
 export const HOUR = `${UNIT}|ten|eleven|twelve|2[0-3]|[01]?\\d`;
 export const WEEKDAY = Object.values(WEEKDAY_NAMES).join('|');
-export const MONTH = [...MONTH_NAMES, 'sept', ...MONTH_NAMES.map((name) => name.slice(0, 3))].join(
-  '|',
-);
+export const MONTH = MONTH_WORDS.join('|');
 export const WRITTEN_WEEKDAY = `${WEEKDAY}|mon|tues?|weds?|thu(?:rs?)?|fri|sat|sun`;
-export const DAY_NAME = `today|tonight|tomorrow|yesterday|${WEEKDAY}`;
+export const DAY_NAME = DAY_WORDS.join('|');
 export const DAY_PART = 'morning|afternoon|evening|night';
-/** Words that follow a day of the month, unlike the noun in "the 3rd floor". */
-export const DAY_FOLLOWER =
-  'at|by|due|every|from|to|until|or|for|with|and|in|about|that|i|we|it|is|as|on|no|so|my|there|this|next|remind|add|set|put|schedule|works?|would|will|looks|sounds|suits|then|instead|please|if|but|after|before|between|around|same|ok|okay';
+export const DAY_FOLLOWER = DAY_FOLLOWERS.join('|');
 /** A noun that the word before it describes, other than the kind of record: "weekly report". */
 export const DESCRIBED_NOUN = `(?!(?:at|on|in|to|for|from|by|due|until|starting|and|with|about|event|alarm|this|next|${DAY_NAME}|reminders?|alerts?|notifications?|tasks?|to-?dos?)\\b)[a-z]+`;
 export const RANGE_CONNECTOR = ' ?- ?| (?:to|until|through) ';
+
+/** Whether `suffix` opens with a noun that the words before it describe: "3/4 inch", "CT scan". */
+export function startsWithNoun(suffix: string, otherWords: readonly string[] = []): boolean {
+  const [word = ''] = splitWords(suffix)[0]?.split("'") ?? [];
+  return /^ [a-z]/i.test(suffix) && !DAY_FOLLOWERS.includes(word) && !otherWords.includes(word);
+}
 
 /** Reads digits, or a cardinal or ordinal below 100 in words. Other words, such as "oh", are 0. */
 export function parseNumber(text: string): number {

@@ -1,5 +1,14 @@
-import { MASK, regex } from '@daylark/core';
+import {
+  makeOptional,
+  MASK,
+  regex,
+  splitWords,
+  startsWithSequence,
+  type Words,
+} from '@daylark/core';
 
+import { findMove, isIndirectMove } from './cues/findMove.ts';
+import { findQuestion } from './cues/findQuestion.ts';
 import {
   CALENDAR_NOUN,
   CREATE_VERB,
@@ -10,11 +19,9 @@ import {
   NEW_TIME_LEAD_IN,
   OCCASION_NOUN,
   PLANNER_NOUN,
-  QUESTION_WORD,
-  REMINDER_NOUN,
+  REMIND_VERBS,
   REPORTED_WISH,
   WEAK_DELETE_VERB,
-  WEAK_MOVE_VERB,
 } from './lexicon.ts';
 
 type Cue = 'query' | 'deleteEvent' | 'moveEvent' | 'createTask' | 'create';
@@ -22,64 +29,20 @@ type Cue = 'query' | 'deleteEvent' | 'moveEvent' | 'createTask' | 'create';
 /** Where an imperative can begin: at the start, after a leading time, or after another clause. */
 const CLAUSE_START = String.raw`^|(?<=[,.;] |${MASK} |\b(?:so|and|then|you) )`;
 const DELETED = 'cancell?ed|called off|deleted|removed|cleared|erased|wiped|taken off';
-const MOVED = 'moved|rescheduled|postponed|pushed|delayed|bumped';
-const REMIND_VERB = 'remind|alert|notify|ping|nudge|warn';
+const OWN_WISH = String.raw`(?: and| so|[,.]) i(?:'d| would)? (?:like|want|need) to `;
 
 /** The cue that starts earliest decides, so "remind me to cancel the gym" is a task. */
-const CUES: [Cue, RegExp][] = [
-  // "Cancel the dentist and move it to Friday" deletes nothing
-  ['moveEvent', regex`^${DELETE_VERB}\b.*\b${MOVE_VERB} (?:it|that|for|to)\b`],
+const CUES: [Cue, RegExp | ((words: Words) => number)][] = [
   // "Find the dentist and cancel it"
   [
     'deleteEvent',
     regex`^(?:find|look|search|open|get|go)\b.*\b(?:(?:and|then) ${DELETE_VERB}|(?:off|out of) (?:my|the) ${CALENDAR_NOUN})\b|^(?:get rid|free my)\b|^make (?:my )?${MASK}+ free$`,
   ],
-  // "Can we do the call at 4?"
-  ['moveEvent', regex`^(?:can|could) we (?:do|have) ${EVENT_REFERENCE} (?:(?:at|on) )?${MASK}`],
-  // An indirect question
-  [
-    'query',
-    regex`\b(?:${REMIND_VERB} me|let me know|tell me|know|see|check|find out|confirm) (?:of |about )?(?:what|which|where|who|how|if|whether|when(?! it))\b`,
-  ],
-  // A question word
-  [
-    'query',
-    regex`${CLAUSE_START}(?<! and )(?:(?:at|on|for|with) )?(?:${QUESTION_WORD}|whom)\b(?! about (?:an? )?${OCCASION_NOUN})`,
-  ],
-  // An inverted auxiliary
-  [
-    'query',
-    regex`${CLAUSE_START}(?:(?:do|did|have|will|should|can|could) (?:i|we)(?!(?<=(?:can|could) \w+) (?:get|have) an? (?:${REMINDER_NOUN}|${ENTRY_NOUN}))|am i|(?:is|are|was|were|will) there|do you (?:know|have|see))\b`,
-  ],
-  // A yes-or-no question
-  [
-    'query',
-    regex`^(?:is|are|was|were|does|did|has|any|anything|will \w+ (?:be|attend|come)|will (?:my|the|it)|have you)\b`,
-  ],
-  // A verb that asks for information
-  [
-    'query',
-    regex`^(?:show(?! at\b|.*\bas (?:busy|away|out)\b)|list|display|describe|explain|summari[sz]e|recap|verify|know|hear|find out|let me (?:see|hear)|i wonder|(?:tell|give|brief|update|inform) me(?! to\b| when it| an? (?:${MASK}+ )?${REMINDER_NOUN}|.*${MASK} (?:before|in advance))|(?:walk|run|talk|take) me through|look (?:up|for)|search(?! committee)|find (?:my|our|an event)|pull up|bring up|(?:fill|catch) me (?:in|up)|(?:get|bring) me up to|got any(?:thing)?|check for|(?:check|read(?: out| me)?) ${MASK}+$|remind me (?:of|about) my next ${ENTRY_NOUN}$)\b`,
-  ],
-  // A verb that asks for information only about the planner
-  [
-    'query',
-    regex`^(?:check(?![ -]?(?:in|up) with)|read|view|find(?! (?:a |some )?time)|search|look|go (?:over|through)|tell(?! me)|provide|confirm|(?:open|see|get|give|review)(?= (?:me|my|the|all|up|next|${CALENDAR_NOUN}|${MASK})))\b(?! (?:me )?an? (?:${MASK}+ )?(?:${REMINDER_NOUN}|${ENTRY_NOUN})).*\b(?:${PLANNER_NOUN}|availability|details)\b`,
-  ],
-  // A search for free time
-  [
-    'query',
-    regex`^find (?:me )?(?:(?:a|an|some) )?(?:(?:free|open) )?(?:time|slots?|gaps?|${MASK})`,
-  ],
-  // "Remind me of my meetings"
-  [
-    'query',
-    regex`^(?:remind me|let me know) (?:(?:of|about) )?(?:(?:all|any) (?:of )?)?(?:my |the )?(?:${MASK}+(?:'s)? |upcoming |pending )?(?:${CALENDAR_NOUN}|events|meetings|appointments|plans|tasks|reminders)\b`,
-  ],
+  ['query', findQuestion],
   // A verb that always deletes, as a command or with the planner as its object
   [
     'deleteEvent',
-    regex`(?:${CLAUSE_START}|(?<=${REPORTED_WISH} ))${DELETE_VERB}\b|(?<!\b(?:about|might|may|could|whether to|not|${ENTRY_NOUN} to|${OCCASION_NOUN} to) )\b${DELETE_VERB}\b(?:(?: it| that| this)?$|.*\b${PLANNER_NOUN}\b)`,
+    regex`(?:${CLAUSE_START}|(?<=${REPORTED_WISH} |${OWN_WISH}))${DELETE_VERB}\b|(?<!\b(?:about|might|may|could|whether to|not|${ENTRY_NOUN} to|${OCCASION_NOUN} to) )\b${DELETE_VERB}\b(?:(?: it| that| this)?$|.*\b${PLANNER_NOUN}\b)`,
   ],
   // A verb that deletes given its object
   [
@@ -106,23 +69,7 @@ const CUES: [Cue, RegExp][] = [
     'moveEvent',
     regex`${CLAUSE_START}${MOVE_VERB}\b(?! (?:house|day|at|from)\b|(?<=shift) (?:on )?${MASK}+(?: |$))|\b(?:reschedule|postpone)\b|\bmove ${EVENT_REFERENCE}.* to (?:the )?${MASK}`,
   ],
-  // A verb that moves given a direction, a new time, or an event and no other new value
-  [
-    'moveEvent',
-    regex`${CLAUSE_START}(?:${WEAK_MOVE_VERB}\b.*(?:\b(?:forward|earlier|later$|the (?:time|date) of)\b|\bback (?:by |to )?${MASK})
-    |(?:make|start)\b.*${MASK} (?:earlier|later)$
-    |(?:change|switch|swap|slide|update(?= my| our|.* to )|adjust|modify)\b(?:.* to (?:\w+ ){0,2}${MASK}| (?!.*\b(?:name|title|location|notes|agenda|slides)\b)${EVENT_REFERENCE}(?:$| (?:on|at|from|for|to|and)\b| ${MASK})))`,
-  ],
-  // A time that replaces another: "lunch at 1 instead of 2", "it was postponed"
-  [
-    'moveEvent',
-    regex`^(?!add|create|schedule|book|set|${REMIND_VERB}).*${MASK},? (?:instead of|rather than|not) (?:at |on )?${MASK}+$|(?:'s|\b(?:is|was|be|been|got|has)) ${MOVED}\b`,
-  ],
-  // "Jo wants to move the call", "Jo moved the call to 4"
-  [
-    'moveEvent',
-    regex`${REPORTED_WISH} ${MOVE_VERB} (?:the|our|my|${MASK})|\b(?:${MOVED}|changed|changing)\b.* (?:to|until|by) (?:the )?${MASK}`,
-  ],
+  ['moveEvent', findMove],
   // "The call is now at 4", "the call is running 10 minutes late"
   [
     'moveEvent',
@@ -131,20 +78,34 @@ const CUES: [Cue, RegExp][] = [
   // A request for a reminder
   [
     'createTask',
-    regex`\b(?:${REMIND_VERB} (?:me|us)|remind|reminded|notified|remember|don't (?:let me )?forget|(?:tell|inform) me|let me know|note to self|make sure)\b`,
+    regex`\b(?:${REMIND_VERBS.join('|')} (?:me|us)|remind|reminded|notified|remember|don't (?:let me )?forget|(?:tell|inform) me|let me know|note to self|make sure)\b`,
   ],
   // A new event or task; the rest of the request tells which
-  [
-    'create',
-    regex`${CLAUSE_START}(?:${CREATE_VERB}|new)\b(?! for ${MASK}+$)|^(?:i|we)(?: have|'ve)(?: got)? (?:an?|plans)\b`,
-  ],
+  ['create', regex`${CLAUSE_START}(?:${CREATE_VERB}|new)\b(?! for ${MASK}+$)`],
 ];
+
+function findWordIndex(text: string, pattern: RegExp): number {
+  const offset = text.search(pattern);
+  return offset < 0 ? offset : splitWords(text.slice(0, offset)).length;
+}
 
 export function findEarliestCue(maskedText: string): Cue | undefined {
   // The underscore removes the word boundary, so that the "move" of "move-in" is no verb.
   const text = maskedText.replace(/^([a-z]+)-(?=[a-z]+ (?!an? ))/i, '$1_');
-  const matches = CUES.map(([cue, pattern]) => ({ cue, index: text.search(pattern) }));
-  return matches
+  const words = splitWords(text);
+  if (isIndirectMove(words)) return 'moveEvent';
+  const earliestCue = CUES.map(([cue, finder]) => ({
+    cue,
+    index: finder instanceof RegExp ? findWordIndex(text, finder) : finder(words),
+  }))
     .filter(({ index }) => index >= 0)
     .sort((first, second) => first.index - second.index)[0]?.cue;
+  // "I have a lunch tomorrow" announces an event, unless a question about it follows.
+  const isAnnouncement = startsWithSequence(
+    words,
+    ['i have', 'we have', "i've", "we've"],
+    makeOptional('got'),
+    ['a', 'an', 'plans'],
+  );
+  return isAnnouncement && earliestCue !== 'query' ? 'create' : earliestCue;
 }

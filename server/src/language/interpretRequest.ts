@@ -1,9 +1,11 @@
 import {
   filterMentions,
+  hasSequence,
   MASK,
   maskSpans,
   readTimeSpec,
   regex,
+  splitWords,
   toLocalDate,
   type UserTime,
 } from '@daylark/core';
@@ -22,9 +24,10 @@ import {
   CALENDAR_NOUN,
   ENTRY_NOUN,
   OCCASION_NOUN,
-  REMINDER_NOUN,
+  REMINDER_NOUNS,
   REPORTED_WISH,
   TASK_NOUN,
+  TASK_NOUNS,
 } from './lexicon.ts';
 import { parseUtterance, restoreQuotation } from './parseUtterance.ts';
 import { readCompletion } from './readCompletion.ts';
@@ -37,11 +40,6 @@ import { readMove } from './readMove.ts';
 const TASK_VERB_PATTERN =
   /^(?:book|plan|organi[sz]e|arrange|reserve|make(?= the\b))\b(?! an? (?:task|reminder))/i;
 
-/** Ends where a second time follows: "gym Monday and Wednesday", "lunch at 1 and dinner at 7". */
-const FURTHER_TIME_PATTERN = regex`${MASK}(?!${MASK}).*\b(?:and|or|then)\b`;
-
-const TASK_REFERENCE_PATTERN = regex`\b(?:${TASK_NOUN}|due|list|${REMINDER_NOUN} (?:for|about|to))\b`;
-
 /**
  * A verb of physical work whose object is no calendar entry: "Tom needs to move the sofa", "remove
  * Sam from lunch". The groups are the reported wish, and the object of a move.
@@ -49,6 +47,22 @@ const TASK_REFERENCE_PATTERN = regex`\b(?:${TASK_NOUN}|due|list|${REMINDER_NOUN}
 const PHYSICAL_ACTION_PATTERN = regex`
   (?:^|(${REPORTED_WISH} ))(?:(?:move|shift|rearrange) (?!.* to (?:be|not|sometime)\b|(?:\S+ ){0,3}(?:${ENTRY_NOUN}|${OCCASION_NOUN})\b|(?:\w+ )?${MASK}(?<!(?<!my|the|our) ${MASK})|${MASK})(.+)
   |(?:remove|delete|erase|drop|take|scratch|strike) (?:(?!${ENTRY_NOUN}\b|${OCCASION_NOUN}\b|${MASK})\S+ )+(?:from|off|out of) (?!.*\b(?:${CALENDAR_NOUN}|${TASK_NOUN}|list|events|reminders|appointments)\b|(?:the |my )?${MASK}))`;
+
+/** Whether a second time can follow `maskedText`: "gym Monday and", "lunch at 1 and dinner at". */
+function leadsToFurtherTime(maskedText: string): boolean {
+  const words = splitWords(maskedText);
+  return (
+    words.includes(MASK) && hasSequence(words.slice(words.indexOf(MASK)), ['and', 'or', 'then'])
+  );
+}
+
+function refersToTask(maskedText: string): boolean {
+  const words = splitWords(maskedText);
+  return (
+    hasSequence(words, [...TASK_NOUNS, 'due', 'list']) ||
+    hasSequence(words, REMINDER_NOUNS, ['for', 'about', 'to'])
+  );
+}
 
 export function interpretRequest(input: string, userTime: UserTime): Interpretation {
   const utterance = dropLeadingRemark(parseUtterance(input, userTime));
@@ -73,7 +87,7 @@ export function interpretRequest(input: string, userTime: UserTime): Interpretat
     };
   }
 
-  const topic = TASK_REFERENCE_PATTERN.test(maskedText) ? 'tasks' : undefined;
+  const topic = refersToTask(maskedText) ? 'tasks' : undefined;
   const actionType = classifyRequest(maskedText, when);
   const toTitle = (words: string): string => formatTitle(restoreQuotation(words, input));
   const titleText = maskSpans(text, usedMentions);
@@ -93,8 +107,7 @@ export function interpretRequest(input: string, userTime: UserTime): Interpretat
       );
       const namesFurtherTimes = mentions.some(
         (mention) =>
-          !usedMentions.includes(mention) &&
-          FURTHER_TIME_PATTERN.test(maskedText.slice(0, mention.start)),
+          !usedMentions.includes(mention) && leadsToFurtherTime(maskedText.slice(0, mention.start)),
       );
       const calendarName = extractCalendarName(maskedText);
       const canBeCompletion = mentions.length === 0 && /^(?:complete|finish) /i.test(text);

@@ -1,4 +1,4 @@
-import { MASK, regex, type TimeSpec } from '@daylark/core';
+import { hasSequence, MASK, regex, splitWords, type TimeSpec } from '@daylark/core';
 
 import { removeTimePhrases } from './extractTitle.ts';
 import { findEarliestCue } from './findEarliestCue.ts';
@@ -29,11 +29,15 @@ const REPORT_PATTERNS = [
 const BARE_REPORT_PATTERN = regex`^(?!.*\b(?:gets?|getting|have|having|need|want|be|not)\b)(.+?),? ${DONE}$`;
 
 /** With a time this announces an event: "I ordered a taxi for Friday at 6". */
-const ARRANGEMENT_PATTERN = regex`\bfor ${MASK}|\b(?:and|so) (?:i'm|we're)\b`;
+const ARRANGEMENT_PHRASES = [`for ${MASK}`, "and i'm", "and we're", "so i'm", "so we're"];
 
 function listReportPatterns(maskedText: string, { time, bound }: TimeSpec): RegExp[] {
   // "I sent the invoice, remind me to chase it" is a request for the reminder.
-  if (findEarliestCue(maskedText) || (time && ARRANGEMENT_PATTERN.test(maskedText))) return [];
+  if (
+    findEarliestCue(maskedText) ||
+    (time && hasSequence(splitWords(maskedText), ARRANGEMENT_PHRASES))
+  )
+    return [];
   return (time ?? bound) ? REPORT_PATTERNS : [...REPORT_PATTERNS, BARE_REPORT_PATTERN];
 }
 

@@ -1,5 +1,13 @@
 import { MASK, type Span } from '../mention.ts';
 import { globalRegex, regex } from '../regex.ts';
+import {
+  consistsOf,
+  listPhrases,
+  makeOptional,
+  MASKED_TIME,
+  splitWords,
+  startsWithSequence,
+} from '../words.ts';
 
 /** What a clause does with its times. An `unmarked` clause has words, but no cue among them. */
 export type Stance = 'proposal' | 'refusal' | 'remark' | 'unmarked';
@@ -46,11 +54,11 @@ const PROPOSAL_PATTERN = regex`
   \?|\b(?:good|fine|ok|okay|great|perfect|better|best|ideal|maybe|perhaps|possibl[ey]|try|wanna|want to|like to|up for|does
   |how (?:is|would)|get together|meet|shoot for|see you|${MASK} (?:too|as well)|(?:am|'m|im|be|are) (?:around|in|here)(?! [a-z]))\b`;
 /** A clause of only these words is an item of a list, and takes the stance of the rest of it. */
-const LIST_WORD_PATTERN = globalRegex`
-  ${MASK}|[^a-z]|\b(?:or|and|at|on|in|the|of|from|to|between|after|before|until|around|about|either|then|say|also|any|some|time
-  |anytime|sometime|all|most|day|early|late|later|earlier|your|my|please|preferably|especially|ideally)\b`;
+const LIST_WORDS =
+  listPhrases(`or, and, at, on, in, the, of, from, to, between, after, before, until,
+  around, about, either, then, say, also, any, some, time, anytime, sometime, all, most, day, early,
+  late, later, earlier, your, my, please, preferably, especially, ideally`);
 
-const LIST_END_PATTERN = regex`^ (?:or|and) (?:on |at )?${MASK}`;
 /** A clause with a subject or a finite verb is a statement of its own. */
 const STATEMENT_PATTERN = /\b(?:i|we|he|she|they|it|my|is|are|has|have|will|starts?|ends?)\b/i;
 const CONTRAST_PATTERN = /^ (?:but|not|except|other than|apart from|just not)\b/i;
@@ -62,7 +70,7 @@ function readStance(clauseText: string): Stance | undefined {
   if (STRONG_PROPOSAL_PATTERN.test(text)) return 'proposal';
   if (REMARK_PATTERN.test(text)) return 'remark';
   if (PROPOSAL_PATTERN.test(text)) return 'proposal';
-  return text.replace(LIST_WORD_PATTERN, '') === '' ? undefined : 'unmarked';
+  return consistsOf(text.toLowerCase().match(/[a-z]+/g) ?? [], LIST_WORDS) ? undefined : 'unmarked';
 }
 
 /** Splits `maskedText`, in which `MASK` covers every time, and reads each clause's stance. */
@@ -91,7 +99,14 @@ export function listClauses(maskedText: string): Clause[] {
     const next = clause.text.endsWith(',') ? clauses.slice(index + 1).find(isSource) : undefined;
     const later = next && CONTRAST_PATTERN.test(next.text) ? undefined : next;
     const source = earlier?.text.includes(MASK) ? earlier : (later ?? earlier);
-    const startsList = later?.stance === 'proposal' && LIST_END_PATTERN.test(later.text);
+    const startsList =
+      later?.stance === 'proposal' &&
+      startsWithSequence(
+        splitWords(later.text),
+        ['or', 'and'],
+        makeOptional('on', 'at'),
+        MASKED_TIME,
+      );
     const isContrast = /^ but\b/i.test(clause.text) && earlier?.stance === 'refusal';
     const isStatement = STATEMENT_PATTERN.test(clause.text);
     const continuesProposal =

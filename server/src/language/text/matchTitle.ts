@@ -1,6 +1,4 @@
-import { regex } from '@daylark/core';
-
-import { ENTRY_NOUN } from '../lexicon.ts';
+import { ENTRY_NOUNS } from '../lexicon.ts';
 import { isWithinEditDistance } from './editDistance.ts';
 import { isStopWord } from './stopWords.ts';
 
@@ -11,7 +9,7 @@ export const MATCH_RANKS = { none: 0, partial: 1, approximate: 2, exact: 3 } as 
 export type TitleMatches<Item> = { items: Item[]; isPartial: boolean };
 
 const MAX_KEYWORD_COUNT = 8;
-const GENERIC_WORD_PATTERN = regex`^(?:${ENTRY_NOUN}|meet|seeing|session)$`;
+const GENERIC_WORDS = new Set([...ENTRY_NOUNS, 'meet', 'seeing', 'session']);
 
 function splitWords(text: string): string[] {
   const plainText = text
@@ -27,7 +25,7 @@ function splitWords(text: string): string[] {
 /** The words of `description` that tell one event from another. */
 export function listKeywords(description: string): string[] {
   return splitWords(description)
-    .filter((word) => !isStopWord(word) && !GENERIC_WORD_PATTERN.test(word))
+    .filter((word) => !isStopWord(word) && !GENERIC_WORDS.has(word))
     .slice(0, MAX_KEYWORD_COUNT);
 }
 

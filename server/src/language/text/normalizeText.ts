@@ -45,10 +45,10 @@ const OPENING_PATTERN = regex`
   |(?!${SENTENCE_WORD}\b)[a-z]+,?(?= ${REQUEST_START}\b)
   |(?:open(?: up)?|(?:bring|pull) up|go (?:in)?to) (?:\w+ ){0,2}calendar,?(?: and| then)*(?= ${COMMAND_VERB}\b)
   |(?:can|could|would|will) (?:you|u)(?: possibly| mind| be able to)?\b
-  |(?:do you think you could|do you mind|is it possible for you to|are you able to|i was wondering if you could|go ahead and|do me a favou?r and|be sure to)\b
+  |(?:do you think you could|do you mind|is it possible for you to|are you able to|i (?:was wondering|wondered) if you could|go ahead and|do me a favou?r and|be sure to)\b
   |i(?:'d| would)? (?:like|love|want|need) (?:for )?you to\b
   |(?:(?:i|we)(?:'d| would|'ll| will|'ve)? (?:like|love|want(?:ed)?|need|have|got) to|i'm (?:looking|trying) to|is there (?:a|any) way to|(?:can|could|shall|may) (?:i|we)|is it possible to
-  |let'?s|let us|help me(?: to)?|need to|try to)(?= (?:${COMMAND_VERB}|know|hear|find out|search|(?:see|view|review|look at) (?:my|what|if|all)|check)\b))`;
+  |let'?s|let us|(?:i need )?help(?: me)?(?: to)?|see if (?:i|we|you) can|need to|try to)(?= (?:${COMMAND_VERB}|know|hear|find out|search|modify|adjust|locate|look up|(?:see|view|review|look at) (?:my|what|if|all)|check)\b))`;
 
 const CLOSING_PATTERN = regex`
   (?:[,.;:!?-]|\b(?:thanks(?: a lot)?|thank you(?: (?:very|so) much)?|cheers|for me|if you (?:can|could|don't mind)

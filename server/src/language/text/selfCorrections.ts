@@ -2,21 +2,35 @@ import {
   findMentions,
   getMatchSpan,
   globalRegex,
+  hasSequence,
+  listPhrases,
   type LocalDate,
   MASK,
   maskSpans,
   type Mention,
   regex,
   type Span,
+  splitWords,
 } from '@daylark/core';
 
 const MAX_CORRECTION_COUNT = 3;
 
-const RESTART = 'scratch that|forget that|never ?mind';
-const MARKER = `no|wait|sorry|actually|oops|I meant?|(?:or )?rather|(?:let's )?make (?:that|it)|${RESTART}`;
+const RESTARTS = listPhrases('scratch that, forget that, never mind, nevermind');
+const MARKER = `no|wait|sorry|actually|oops|I meant?|(?:or )?rather|(?:let's )?make (?:that|it)|${RESTARTS.join('|')}`;
 const MARKER_PATTERN = globalRegex`(?:[,.;-]* ${MARKER}\b)+[,.;-]* `;
 /** Markers that are never part of a title, unlike "no" in "no phones" or "sorry" in "say sorry". */
-const UNAMBIGUOUS_MARKER_PATTERN = regex`I mean|no,? wait|wait,? no|or rather|, (?:no|sorry),|${RESTART}`;
+const UNAMBIGUOUS_MARKERS = [
+  'i mean',
+  'i meant',
+  'no wait',
+  'no, wait',
+  'wait no',
+  'wait, no',
+  'or rather',
+  ', no,',
+  ', sorry,',
+  ...RESTARTS,
+];
 const CONNECTIVE_PATTERN = /^(?:[ ,]|\b(?:at|on|to|for|by|from|in|until|the)\b)*$/i;
 const PHRASE_END_PATTERN = regex`(?: (?:at|on|for|by|from|in|to))*(?: ${MASK}|$)`;
 
@@ -55,10 +69,10 @@ function correctTimes(text: string, marker: Span, mentions: Mention[]): string |
 
 /** "With Sam, I mean with Alex": the correction replaces from its first word, or one word. */
 function correctWords(text: string, marker: Span, mentions: Mention[]): string | undefined {
-  const markerText = text.slice(marker.start, marker.end);
-  if (!UNAMBIGUOUS_MARKER_PATTERN.test(markerText)) return undefined;
+  const markerWords = splitWords(text.slice(marker.start, marker.end));
+  if (!hasSequence(markerWords, UNAMBIGUOUS_MARKERS)) return undefined;
   const correction = text.slice(marker.end);
-  if (regex`${RESTART}`.test(markerText)) return correction;
+  if (hasSequence(markerWords, RESTARTS)) return correction;
 
   const original = maskSpans(text, mentions).slice(0, marker.start).toLowerCase();
   const [firstWord = ''] = correction.toLowerCase().split(' ');

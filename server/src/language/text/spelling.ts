@@ -43,6 +43,7 @@ const VARIANT_SPELLINGS = {
   delete: 'delet|delte|deleat|dleete',
   "what's": 'whats|wats',
   "when's": 'whens',
+  "how's": 'hows',
   "don't": 'dont|do not',
   "can't": 'cant|cannot|can not',
   please: 'pls|plz',
