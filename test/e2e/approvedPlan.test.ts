@@ -105,7 +105,7 @@ test('offline, a block that ends is missed and its undated task stays on Home', 
   await expect(getButtonContaining(page, 'Schedule it')).toBeVisible();
 
   await openPath(page, '/life');
-  await openBoard(page, 'Personal', 'Inbox');
+  await openBoard(page, 'Personal');
   await expect(page.getByText('To do · 1')).toBeVisible();
 });
 

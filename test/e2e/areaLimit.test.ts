@@ -45,7 +45,7 @@ test('a fourth area queued offline is kept with its tasks, explained, and saved 
   await setOffline(page, true);
   await selectMenuAction(page, 'Add to Life', 'Add area');
   await submitAreaForm(page, 'Music');
-  await openBoard(page, 'Music', 'General');
+  await openBoard(page, 'Music');
   await addBoardTask(page, 'Tune the piano');
   // Another phone creates the free tier's third area first.
   await createArea(account, 'School');

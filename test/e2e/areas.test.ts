@@ -14,6 +14,7 @@ import {
   getGroup,
   hideNotice,
   listNames,
+  openArea,
   openBoard,
   selectMenuAction,
 } from './support/life.ts';
@@ -42,7 +43,7 @@ test('suggested areas stay until they are hidden, and take tasks at once', async
   await clickButton(page, 'Hide suggestions');
   await expect(getButtonContaining(page, 'Add Work')).toBeHidden();
 
-  await openBoard(page, 'Health', 'General');
+  await openBoard(page, 'Health');
   await addBoardTask(page, 'Book a check-up');
   await expect
     .poll(() => account.listRecords('task'))
@@ -52,7 +53,7 @@ test('suggested areas stay until they are hidden, and take tasks at once', async
 
 test('an area is renamed, recoloured and given an icon', async ({ page, openApp }) => {
   const account = await openApp({ path: '/life' });
-  await getCard(page, 'Personal').click();
+  await openArea(page, 'Personal');
   await selectMenuAction(page, 'Area options', 'Edit area');
   await getNameField(page).fill('  Family ');
   await page.getByRole('radio', { name: 'Amber' }).click();
@@ -98,7 +99,7 @@ test('areas and boards are created and reordered offline, across a restart', asy
 
   await reloadApp(page);
   await expect(getCard(page, '(Music|Personal)')).toContainText([/Music.*Pending/, /Personal/]);
-  await getCard(page, 'Music').click();
+  await openArea(page, 'Music');
   await clickButton(page, 'Add board');
   await getNameField(page).fill('Piano');
   await clickButton(page, 'Create board');
@@ -146,12 +147,12 @@ test('deleting an area with everything removes its tasks and goals', async ({ pa
 
 test('the only board cannot be deleted, directly or with its area', async ({ page, openApp }) => {
   await openApp({ path: '/life', seed: (account) => createArea(account, 'Work') });
-  await openBoard(page, 'Personal', 'Inbox');
+  await openBoard(page, 'Personal');
   await selectMenuAction(page, 'Board options', 'Delete board');
   await expect(page.getByRole('status')).toContainText('This is your only board.');
   await hideNotice(page);
 
-  await clickButton(page, 'Back');
+  await selectMenuAction(page, 'Board options', 'Open area');
   await selectMenuAction(page, 'Area options', 'Delete area');
   await expect(page.getByRole('radio')).toHaveAccessibleName('Move to Work');
 });

@@ -29,7 +29,7 @@ async function moveItem(page, title, destination) {
 
 async function openInbox(page, openApp, seed?) {
   const account = await openApp({ path: '/life', seed });
-  await openBoard(page, 'Personal', 'Inbox');
+  await openBoard(page, 'Personal');
   return account;
 }
 

@@ -103,6 +103,7 @@ test.describe('task editor', () => {
     await pickDuration(page, 'Estimate', 45);
     await pickDate(page, 'Due date', '2027-05-14');
     await pickTime(page, 'Due time', '18:30');
+    await page.getByRole('button', { name: 'More options' }).click();
     await pickDate(page, 'Start date', '2027-05-13');
     await pickOption(page, 'Goal', 'Pass statistics');
     await page.getByRole('textbox', { name: 'Notes' }).fill('Chapter 4');
@@ -188,7 +189,7 @@ test.describe('task editor', () => {
       path: '/life',
       seed: (account) => account.createTask({ title: 'Budget' }),
     });
-    await openBoard(page, 'Personal', 'Inbox');
+    await openBoard(page, 'Personal');
     await clickButton(page, /^Budget/);
     await clickButton(page, 'Schedule it');
     await clickButton(page, 'Add to calendar');

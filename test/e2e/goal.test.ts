@@ -124,6 +124,7 @@ test('a new task that is given a goal joins the goal’s board', async ({ page, 
   });
 
   await page.getByRole('textbox', { name: 'Title' }).fill('Buy index cards');
+  await page.getByRole('button', { name: 'More options' }).click();
   await pickOption(page, 'Goal', 'Flashcards');
   await clickButton(page, 'Save');
 

@@ -64,7 +64,7 @@ test('typed and chosen values carry into the full editor', async ({ page, openAp
 
 test('a board reads the line too', async ({ page, openApp }) => {
   const account = await openApp({ path: '/life' });
-  await openBoard(page, 'Personal', 'Inbox');
+  await openBoard(page, 'Personal');
   await page.getByRole('textbox', { name: 'New task' }).fill('Budget 45m tomorrow');
   await page.keyboard.press('Enter');
   await expect

@@ -27,7 +27,7 @@ test('a second tap does not finish the task that slid under the finger', async (
   openApp,
 }) => {
   await openApp({ path: '/life', seed: seedTasks });
-  await openBoard(page, 'Personal', 'Inbox');
+  await openBoard(page, 'Personal');
   await tapTwice(page, page.getByRole('checkbox').first());
   await expect(page.getByText('Done · 1')).toBeVisible();
 
@@ -40,7 +40,7 @@ test('a second tap on Save does not reach the screen behind the editor', async (
   openApp,
 }) => {
   await openApp({ path: '/life', seed: seedTasks });
-  await openBoard(page, 'Personal', 'Inbox');
+  await openBoard(page, 'Personal');
   const boardUrl = page.url();
   await page.getByRole('button', { name: /^Essay/ }).click();
   await page.getByRole('textbox', { name: 'Title' }).fill('Long essay');

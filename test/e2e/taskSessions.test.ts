@@ -33,6 +33,7 @@ test('the editor flags unsaved values that cannot be on time, and a remedy fills
   openApp,
 }) => {
   const account = await openTask({ page, openApp }, { estimateMin: 540, due: '2027-05-13' });
+  await page.getByRole('button', { name: 'More options' }).click();
   const singleSessionSwitch = page.getByRole('switch', { name: 'In one sitting' });
   await singleSessionSwitch.click();
   const card = page.getByRole('group', { name: 'This task won’t fit' });

@@ -1,4 +1,4 @@
-import { SPACING, type ThemeColor } from '@Constants/Theme';
+import { RADIUS, SPACING, type ThemeColor } from '@Constants/Theme';
 import { useTheme } from '@Hooks/useTheme';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -18,6 +18,8 @@ type ItemCardProps = {
   subtitle?: string;
   caption?: string;
   dashed?: boolean;
+  /** A list row with a coloured edge in place of the card and the icon tile. */
+  plain?: boolean;
   /** Rendered beside the pressable area, so it may be a control of its own. */
   right?: ReactNode;
   onPress?: () => void;
@@ -33,20 +35,27 @@ export function ItemCard({
   subtitle,
   caption,
   dashed,
+  plain,
   right,
   onPress,
   children,
 }: ItemCardProps): ReactElement {
-  const { getAccent } = useTheme();
+  const { colors, getAccent } = useTheme();
+  const contentStyle = [styles.content, plain && styles.plainContent];
   const content = (
     <>
-      {thumbnail ?? <IconTile icon={icon} color={color} />}
+      {thumbnail ??
+        (plain ? (
+          <View style={[styles.edge, { backgroundColor: getAccent(color) }]} />
+        ) : (
+          <IconTile icon={icon} color={color} />
+        ))}
       <View style={styles.text}>
         <AppText variant="bodyStrong" numberOfLines={2}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="label" color={getAccent(color)}>
+          <AppText variant={plain ? 'caption' : 'label'} color={getAccent(color)}>
             {subtitle}
           </AppText>
         ) : null}
@@ -59,19 +68,28 @@ export function ItemCard({
     </>
   );
 
-  return (
-    <Card color={color} dashed={dashed} style={styles.card}>
+  const body = (
+    <>
       <View style={styles.row}>
         {onPress ? (
-          <Touchable onPress={() => onPress()} style={styles.content}>
+          <Touchable onPress={() => onPress()} style={contentStyle}>
             {content}
           </Touchable>
         ) : (
-          <View style={styles.content}>{content}</View>
+          <View style={contentStyle}>{content}</View>
         )}
-        {right ? <View style={styles.right}>{right}</View> : null}
+        {right ? <View style={[styles.right, plain && styles.plainRight]}>{right}</View> : null}
       </View>
-      {children ? <View style={styles.details}>{children}</View> : null}
+      {children ? (
+        <View style={[styles.details, plain && styles.plainDetails]}>{children}</View>
+      ) : null}
+    </>
+  );
+
+  if (plain) return <View style={[styles.plain, { borderBottomColor: colors.track }]}>{body}</View>;
+  return (
+    <Card color={color} dashed={dashed} style={styles.card}>
+      {body}
     </Card>
   );
 }
@@ -87,6 +105,11 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     padding: SPACING.md,
   },
+  plain: { borderBottomWidth: StyleSheet.hairlineWidth },
+  plainContent: { minHeight: 58, gap: 10, paddingLeft: 0, paddingVertical: SPACING.sm },
+  plainRight: { paddingRight: 0 },
+  plainDetails: { paddingLeft: 14, paddingRight: 0 },
+  edge: { width: 4, alignSelf: 'stretch', borderRadius: RADIUS.pill },
   text: { flex: 1, gap: 1 },
   right: { maxWidth: '45%', paddingRight: SPACING.md },
 });

@@ -13,7 +13,7 @@ import { ScreenHeader } from './ScreenHeader';
 import { ThemedRefreshControl } from './ThemedRefreshControl';
 
 type ScreenProps = {
-  title: string;
+  title: string | ReactElement;
   isTab?: boolean;
   /** Defaults to the Back button on a stack screen; `null` leaves the side empty. */
   left?: ReactNode;

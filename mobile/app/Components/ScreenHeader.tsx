@@ -4,21 +4,25 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 
-type ScreenHeaderProps = { title: string; left?: ReactNode; right?: ReactNode };
+type ScreenHeaderProps = { title: string | ReactElement; left?: ReactNode; right?: ReactNode };
 
 export function ScreenHeader({ title, left, right }: ScreenHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
       <View style={styles.side}>{left}</View>
-      <AppText
-        role="heading"
-        variant="title"
-        numberOfLines={1}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        style={styles.title}
-      >
-        {title}
-      </AppText>
+      {typeof title === 'string' ? (
+        <AppText
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+      ) : (
+        title
+      )}
       <View style={[styles.side, styles.rightSide]}>{right}</View>
     </View>
   );

@@ -16,7 +16,7 @@ export const RADIUS = { sm: 8, md: 12, card: 15, sheet: 24, pill: 999 } as const
 export const SIZES = { touchTarget: 44, button: 50, chip: 36, iconTile: 48, field: 52 } as const;
 
 /** `height` excludes the bottom safe area; `overhang` is how far the Lark button rises above it. */
-export const TAB_BAR = { height: 64, overhang: 30, buttonSize: 64 } as const;
+export const TAB_BAR = { height: 64, overhang: 14, buttonSize: 56 } as const;
 
 export const ANIMATION_DURATION_MS = 200;
 
@@ -93,5 +93,5 @@ export const LIGHT_COLORS: ThemeColors = {
   track: '#D6D7D6',
 };
 
-export const THEME_MODES = ['dark', 'light', 'system'] as const;
+export const THEME_MODES = ['system', 'light', 'dark'] as const;
 export type ThemeMode = (typeof THEME_MODES)[number];

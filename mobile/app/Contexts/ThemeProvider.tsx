@@ -20,7 +20,7 @@ export const ThemeContext = createContext<Theme | null>(null);
 export function ThemeProvider({ storage, children }: ThemeProviderProps): ReactElement {
   const [mode, setMode] = useState<ThemeMode>(() => {
     const storedMode = storage.getString(THEME_MODE_STORAGE_KEY);
-    return THEME_MODES.find((candidate) => candidate === storedMode) ?? 'dark';
+    return THEME_MODES.find((candidate) => candidate === storedMode) ?? 'system';
   });
   const systemScheme = useColorScheme();
   const isDark = (mode === 'system' ? systemScheme : mode) !== 'light';

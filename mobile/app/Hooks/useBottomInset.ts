@@ -5,6 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 export function useBottomInset(isTab = false): number {
   const { bottom } = useSafeAreaInsets();
   return isTab
-    ? bottom + TAB_BAR.height + TAB_BAR.overhang + SPACING.md
+    ? bottom + TAB_BAR.height + TAB_BAR.overhang + SPACING.lg
     : Math.max(bottom + SPACING.sm, SPACING.lg);
 }

@@ -18,10 +18,16 @@ export async function selectMenuAction(page: Page, menuLabel: string, actionLabe
   await getCard(page, actionLabel).click();
 }
 
-/** Starts on the Life tab. */
-export async function openBoard(page: Page, areaName: string, boardName: string) {
+/** Starts on the Life tab. Omit `boardName` for an area with one board, which opens directly. */
+export async function openBoard(page: Page, areaName: string, boardName?: string) {
   await getCard(page, areaName).click();
-  await getCard(page, boardName).click();
+  if (boardName) await getCard(page, boardName).click();
+}
+
+/** Starts on the Life tab, for an area with one board. */
+export async function openArea(page: Page, areaName: string) {
+  await openBoard(page, areaName);
+  await selectMenuAction(page, 'Board options', 'Open area');
 }
 
 export async function addBoardTask(page: Page, title: string) {

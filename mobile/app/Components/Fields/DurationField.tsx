@@ -51,11 +51,13 @@ export function DurationField({
             selected={customText !== null}
             onPress={() => setIsOpen(true)}
           />
-          {clearable && value !== null && (
-            <ClearButton fieldLabel={label} onPress={() => onChange(null)} />
-          )}
         </ChipRow>
       </View>
+      {clearable && value !== null && (
+        <View style={styles.clearButton}>
+          <ClearButton fieldLabel={label} onPress={() => onChange(null)} />
+        </View>
+      )}
       <DurationSheet
         visible={isOpen}
         onClose={() => setIsOpen(false)}
@@ -70,5 +72,7 @@ export function DurationField({
 }
 
 const styles = StyleSheet.create({
+  // On the label's line, where the chips cannot push it onto a row of its own.
+  clearButton: { position: 'absolute', top: -14, right: 0 },
   chips: { marginVertical: -SPACING.xs },
 });

@@ -24,6 +24,8 @@ export const BOARD_TEXT = {
   newTitle: 'New board',
   editTitle: 'Edit board',
   editHint: 'Rename it, or move it to another area',
+  openArea: 'Open area',
+  openAreaHint: 'Add a board, or edit the area',
   namePlaceholder: 'A project, a subject, a list',
   create: 'Create board',
   options: 'Board options',

@@ -27,6 +27,13 @@ export const CALENDAR_TEXT = {
     week: 'Nothing in this week',
   },
   emptyText: 'Press and hold a time, or tap +, to add an event or a block.',
+  hidden: {
+    title: 'Events are hidden',
+    text: 'To see them, tap the calendars button at the top left and show their calendar.',
+  },
+  due: 'Due',
+  dueTask: (title: string): string => `Due: ${title}`,
+  dueCount: (count: number): string => `${count} due`,
   agenda: {
     emptyDay: 'Nothing planned',
     until: 'Until',

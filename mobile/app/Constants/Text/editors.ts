@@ -54,6 +54,7 @@ export const TASK_EDITOR_TEXT = {
     ]
       .filter(Boolean)
       .join(' · '),
+  moreOptions: 'More options',
   singleSession: 'In one sitting',
   singleSessionOn: 'It waits for a gap that holds all of it.',
   singleSessionOff: 'It can be split into sessions.',

@@ -36,7 +36,7 @@ export const HOME_TEXT = {
       const progress = `${doneCount} of ${formatCount(blockCount, 'block')} done`;
       return missedCount > 0 ? `${progress} · ${missedCount} missed` : `Approved · ${progress}`;
     },
-    invitation: 'Fit tasks and goals around meetings',
+    invitation: 'Fit tasks and goals around your events',
   },
   agenda: {
     now: 'Now',

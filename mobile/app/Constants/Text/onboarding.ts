@@ -13,11 +13,11 @@ export const ONBOARDING_TEXT = {
   },
   planTime: {
     title: 'Wake up to a plan',
-    text: 'I draft each day around your meetings. Nothing is saved until you approve.',
+    text: 'I draft each day around your events. Nothing is saved until you approve.',
   },
   calendars: {
     title: 'Bring your calendars',
-    text: 'Once I can see your meetings, I’ll never offer a time that’s taken.',
+    text: 'Once I can see your events, I’ll never offer a time that’s taken.',
   },
   tasks: {
     title: 'What’s on your list?',

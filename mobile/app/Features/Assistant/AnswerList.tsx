@@ -1,11 +1,10 @@
-import { Card } from '@Components/Card';
 import type { IconName } from '@Components/Icon';
 import { ListRow } from '@Components/ListRow';
-import { type ColorToken, SPACING } from '@Constants/Theme';
+import type { ColorToken } from '@Constants/Theme';
 import type { AnswerItem } from '@daylark/core';
 import { useTheme } from '@Hooks/useTheme';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
 import { DoneCheckbox } from './DoneCheckbox';
 
@@ -28,7 +27,7 @@ type AnswerListProps = {
 export function AnswerList({ items, onSelect, onDone }: AnswerListProps): ReactElement {
   const { getAccent } = useTheme();
   return (
-    <Card style={styles.card}>
+    <View>
       {items.map((item) => (
         <ListRow
           key={`${item.kind}:${item.id}`}
@@ -44,8 +43,6 @@ export function AnswerList({ items, onSelect, onDone }: AnswerListProps): ReactE
           onPress={item.kind === 'freeTime' ? undefined : () => onSelect(item)}
         />
       ))}
-    </Card>
+    </View>
   );
 }
-
-const styles = StyleSheet.create({ card: { paddingVertical: SPACING.xs } });

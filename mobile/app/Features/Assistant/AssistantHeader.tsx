@@ -27,23 +27,25 @@ function getHint({ phase, problem, voice, listeningMode, conversation }: Assista
 
 export function AssistantHeader({ assistant, onTypeInstead }: AssistantHeaderProps): ReactElement {
   const { colors } = useTheme();
-  const { phase, voice } = assistant;
+  const { phase, problem, voice, conversation } = assistant;
+  // The button stays mounted in both layouts, so a hold that began on the small one continues.
+  const isCompact = phase !== 'listening' && Boolean(problem ?? conversation.draft);
   const hint = onTypeInstead ? ASSISTANT_TEXT.hints.againOr : getHint(assistant);
 
   return (
-    <View>
+    <View style={isCompact && styles.compactHeader}>
       <View style={styles.buttonRow}>
         {phase === 'listening' && <LevelBars levels={voice.levels} />}
-        <SpeakButton assistant={assistant} />
+        <SpeakButton assistant={assistant} isCompact={isCompact} />
       </View>
       {hint ? (
-        <View style={styles.hintRow}>
+        <View style={[styles.hintRow, isCompact && styles.compactHintRow]}>
           {phase === 'working' && <ActivityIndicator aria-hidden color={colors.primaryText} />}
           <AppText
             variant="label"
             color="textMuted"
             maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-            style={styles.hint}
+            style={!isCompact && styles.hint}
           >
             {hint}
           </AppText>
@@ -61,7 +63,7 @@ export function AssistantHeader({ assistant, onTypeInstead }: AssistantHeaderPro
           )}
         </View>
       ) : null}
-      <View style={styles.close}>
+      <View style={[styles.close, isCompact && styles.compactClose]}>
         <IconButton icon="close" label={CONTROLS_TEXT.close} onPress={assistant.closeSheet} />
       </View>
     </View>
@@ -80,8 +82,16 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     marginBottom: -SPACING.sm,
   },
+  compactHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingRight: SIZES.touchTarget,
+  },
+  compactHintRow: { flex: 1, justifyContent: 'flex-start', columnGap: SPACING.xs, marginBottom: 0 },
+  compactClose: { top: SPACING.xxs },
   hint: { textAlign: 'center' },
-  link: { minHeight: SIZES.touchTarget, justifyContent: 'center', marginLeft: -SPACING.xs },
+  link: { minHeight: SIZES.touchTarget, justifyContent: 'center', marginVertical: -SPACING.md },
   linkText: { fontFamily: FONTS.semiBold },
   close: { position: 'absolute', top: -SPACING.xs, right: -SPACING.sm },
 });

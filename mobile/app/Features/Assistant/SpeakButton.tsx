@@ -11,11 +11,14 @@ import type { Assistant } from './hooks/useAssistant';
 
 export const HALO_SIZE = 124;
 const BUTTON_SIZE = 102;
+const COMPACT_BUTTON_SIZE = 48;
 
 /** Lasts as long as one audio chunk. */
 export const LEVEL_TIMING = { duration: 100 };
 
-export function SpeakButton({ assistant }: { assistant: Assistant }): ReactElement {
+type SpeakButtonProps = { assistant: Assistant; isCompact: boolean };
+
+export function SpeakButton({ assistant, isCompact }: SpeakButtonProps): ReactElement {
   const styles = useStyles();
   const { phase, problem } = assistant;
   const { levels } = assistant.voice;
@@ -27,7 +30,7 @@ export function SpeakButton({ assistant }: { assistant: Assistant }): ReactEleme
   });
 
   return (
-    <View style={styles.halo}>
+    <View style={!isCompact && styles.halo}>
       {isListening && <Animated.View style={[styles.halo, styles.pulse, pulseStyle]} />}
       <Pressable
         role="button"
@@ -35,11 +38,15 @@ export function SpeakButton({ assistant }: { assistant: Assistant }): ReactEleme
         disabled={phase === 'working' || problem === 'offline'}
         {...assistant.holdProps}
         onPress={assistant.toggleListening}
-        style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+        style={({ pressed }) => [
+          styles.button,
+          isCompact && styles.compactButton,
+          pressed && styles.pressed,
+        ]}
       >
         {/* A browser ends a touch whose target is removed, as a change of pose would do. */}
         <View style={styles.mascot}>
-          <Lark pose={isListening ? 'listening' : restingPose} size={80} />
+          <Lark pose={isListening ? 'listening' : restingPose} size={isCompact ? 38 : 80} />
         </View>
       </Pressable>
     </View>
@@ -64,6 +71,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.primary,
   },
+  compactButton: { width: COMPACT_BUTTON_SIZE, height: COMPACT_BUTTON_SIZE },
   pressed: { transform: [{ scale: 0.96 }] },
   mascot: { marginBottom: 4, pointerEvents: 'none' },
 }));

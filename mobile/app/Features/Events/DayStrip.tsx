@@ -26,7 +26,7 @@ type DayStripProps = {
 
 const MAX_DOT_COUNT = 3;
 const DOT_SIZE = 4;
-const CIRCLE_SIZE = 34;
+const CIRCLE_SIZE = 30;
 
 /** Equal-width dates: a week picker, or the column headings of a TimeGrid. */
 export function DayStrip({
@@ -90,7 +90,7 @@ export function DayStrip({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   strip: { flexDirection: 'row' },
-  day: { flex: 1, alignItems: 'center', gap: SPACING.xs },
+  day: { flex: 1, alignItems: 'center', gap: SPACING.xxs },
   circle: {
     width: CIRCLE_SIZE,
     height: CIRCLE_SIZE,

@@ -55,6 +55,10 @@ export const EventTile = memo(function EventTile({
       style={[
         styles.tile,
         isNarrow && styles.narrowTile,
+        !item.block && [
+          isNarrow ? styles.narrowEdge : styles.edge,
+          { borderLeftColor: theme.getAccent(item.color) },
+        ],
         isDimmed && styles.dimmed,
         { ...toTileStyle(frame), backgroundColor: getItemFill(item, theme) },
       ]}

@@ -9,6 +9,7 @@ import { Text, View } from 'react-native';
 
 import { formatItemTime } from './formatScheduleItem';
 import { getStatusIcon } from './itemAppearance';
+import { estimateLongestWordWidth } from './textWidths';
 
 type TileTextProps = { item: ScheduleItem; tileHeight: number };
 
@@ -16,7 +17,6 @@ const LINE_HEIGHT = 17;
 const COMPACT_LINE_HEIGHT = 16;
 const NARROW_LINE_HEIGHT = 13;
 const MAX_SINGLE_LINE_HEIGHT = 36;
-const ALPHABETIC_WORD_PATTERN = /[!-\u052F’]+/g;
 
 function countLines(tileHeight: number, lineHeight: number): number {
   return Math.max(1, Math.floor((tileHeight - 6) / lineHeight));
@@ -25,20 +25,6 @@ function countLines(tileHeight: number, lineHeight: number): number {
 /** Centres the line of a short tile, and insets the first line of a tall one. */
 function getTopMargin(tileHeight: number, lineHeight: number): number {
   return tileHeight > MAX_SINGLE_LINE_HEIGHT ? SPACING.xs : (tileHeight - lineHeight) / 2 - 1;
-}
-
-/** In points, for the font of a narrow tile. */
-function estimateCharacterWidth(character: string): number {
-  if ('fijlrt'.includes(character)) return 3.5;
-  return 'mwMW'.includes(character) ? 9.5 : 6.5;
-}
-
-/** Counts only alphabetic scripts, because the others may wrap after any character. */
-function estimateLongestWordWidth(title: string): number {
-  const widths = (title.match(ALPHABETIC_WORD_PATTERN) ?? []).map((word) =>
-    [...word].reduce((width, character) => width + estimateCharacterWidth(character), 0),
-  );
-  return Math.max(0, ...widths);
 }
 
 function StatusIcon({ item, size }: { item: ScheduleItem; size: number }): ReactElement | null {
@@ -126,7 +112,12 @@ const useStyles = createThemedStyles(({ colors }) => {
     title: { ...font, flex: 1, fontSize: 14, lineHeight: LINE_HEIGHT },
     // Wraps the sync marker to the next line when it would take over half of the row.
     wrappingTitle: { minWidth: '50%' },
-    compactTitle: { ...font, fontSize: 13, lineHeight: COMPACT_LINE_HEIGHT },
+    compactTitle: {
+      ...font,
+      fontFamily: FONTS.medium,
+      fontSize: 13,
+      lineHeight: COMPACT_LINE_HEIGHT,
+    },
     narrowTitle: {
       ...font,
       marginTop: SPACING.xxs,
@@ -135,6 +126,11 @@ const useStyles = createThemedStyles(({ colors }) => {
       lineHeight: NARROW_LINE_HEIGHT,
       letterSpacing: -0.2,
     },
-    details: { ...font, fontFamily: FONTS.regular, fontSize: 13, lineHeight: LINE_HEIGHT },
+    details: {
+      color: colors.textMuted,
+      fontFamily: FONTS.regular,
+      fontSize: 13,
+      lineHeight: LINE_HEIGHT,
+    },
   };
 });

@@ -1,5 +1,6 @@
 import type { IconName } from '@Components/Icon';
 import type { BlockStatus, ScheduleItem } from '@daylark/core';
+import { blendColors } from '@Utils/color';
 import type { Palette } from '@Utils/createPalette';
 
 const STATUS_ICONS: Partial<Record<BlockStatus, IconName>> = {
@@ -7,9 +8,12 @@ const STATUS_ICONS: Partial<Record<BlockStatus, IconName>> = {
   missed: 'clock-alert-outline',
 };
 
-/** A busy event has the strongest fill, and a block, which also has an outline, the faintest. */
-export function getItemFill(item: ScheduleItem, { getTint }: Palette): string {
-  return item.block ? getTint(item.color) : getTint(item.color, item.busy ? 0.26 : 0.15);
+export const DUE_ICON: IconName = 'flag-checkered';
+
+/** A block is tinted. An event is neutral, and fainter when it leaves its time free. */
+export function getItemFill(item: ScheduleItem, { colors, getTint }: Palette): string {
+  if (item.block) return getTint(item.color);
+  return item.busy ? colors.surface : blendColors(colors.background, colors.surface, 0.5);
 }
 
 export function getStatusIcon({ block, event }: ScheduleItem): IconName | undefined {

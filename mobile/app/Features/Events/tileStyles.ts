@@ -8,6 +8,7 @@ import { type GridFrame, toPercent } from './timeGridMetrics';
 export type TileFrame = GridFrame & { left: number; width: number };
 
 const NARROW_RADIUS = 6;
+const EDGE_RADIUS = 3;
 
 export function toTileStyle({ top, height, left, width }: TileFrame): ViewStyle {
   return { top, height, left: toPercent(left), width: toPercent(width) };
@@ -31,6 +32,17 @@ export const useTileStyles = createThemedStyles(({ colors }) => ({
     opacity: 1,
   },
   narrowTile: { paddingHorizontal: 3, borderRadius: NARROW_RADIUS + 1 },
+  edge: {
+    borderLeftWidth: 3,
+    borderTopLeftRadius: EDGE_RADIUS,
+    borderBottomLeftRadius: EDGE_RADIUS,
+  },
+  narrowEdge: {
+    paddingLeft: 2,
+    borderLeftWidth: 2,
+    borderTopLeftRadius: EDGE_RADIUS,
+    borderBottomLeftRadius: EDGE_RADIUS,
+  },
   dimmed: { opacity: 0.35 },
   blockOutline: {
     position: 'absolute',

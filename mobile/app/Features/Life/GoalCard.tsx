@@ -1,11 +1,12 @@
 import { Button } from '@Components/Button';
+import { Icon } from '@Components/Icon';
 import { ItemCard } from '@Components/ItemCard';
 import { GOAL_TEXT as TEXT } from '@Constants/Text/goals';
 import { SCHEDULING_TEXT } from '@Constants/Text/scheduling';
-import { SPACING } from '@Constants/Theme';
 import { formatDuration, type Goal, type GoalSummary } from '@daylark/core';
 import { SyncMarker } from '@Features/Sync/SyncMarker';
 import { MoveButton } from '@Features/Tasks/MoveButton';
+import { useTheme } from '@Hooks/useTheme';
 import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';
 import { memo, type ReactElement } from 'react';
@@ -32,10 +33,18 @@ export const GoalCard = memo(function GoalCard({
   const navigation = useNavigation<RootNavigation>();
   const { color, icon } = useAreaStyle(goal);
   const needsTime = state === 'needsTime';
+  const isProminent = needsTime && onFindTime !== undefined;
+  const { getAccent } = useTheme();
   const icons = { active: icon, paused: 'pause', done: 'flag-checkered' } as const;
 
   return (
     <ItemCard
+      plain={!isProminent}
+      thumbnail={
+        isProminent ? undefined : (
+          <Icon name={icons[goal.status]} size={24} color={getAccent(color)} />
+        )
+      }
       color={goal.status === 'active' ? color : 'textMuted'}
       icon={icons[goal.status]}
       title={goal.title}
@@ -62,6 +71,5 @@ export const GoalCard = memo(function GoalCard({
 
 const styles = StyleSheet.create({
   actions: { alignItems: 'center' },
-  // Cancels ItemCard's padding, which aligns the button with those of task rows.
-  moveActions: { flexDirection: 'row', marginRight: -SPACING.md },
+  moveActions: { flexDirection: 'row' },
 });

@@ -1,7 +1,7 @@
 import { SPACING } from '@Constants/Theme';
 import { type BoardItem, getItemRecord } from '@daylark/core';
 import type { ReactElement, Ref } from 'react';
-import { FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
+import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
 
 type ItemListProps<Item> = FlatListProps<Item> & {
   ref?: Ref<FlatList<Item>>;
@@ -9,14 +9,10 @@ type ItemListProps<Item> = FlatListProps<Item> & {
 };
 
 /** The whole rows that fit on a phone 844 points tall. */
-const VISIBLE_ROW_COUNT = 8;
+const VISIBLE_ROW_COUNT = 10;
 
 function getItemKey(item: BoardItem): string {
   return getItemRecord(item).id;
-}
-
-function ItemSeparator(): ReactElement {
-  return <View style={styles.separator} />;
 }
 
 /** A virtualized list of tasks and goals for a Screen with `scroll={false}`. */
@@ -27,7 +23,6 @@ export function ItemList<Item extends BoardItem>({
   return (
     <FlatList
       keyExtractor={getItemKey}
-      ItemSeparatorComponent={ItemSeparator}
       initialNumToRender={VISIBLE_ROW_COUNT}
       windowSize={5}
       keyboardDismissMode="on-drag"
@@ -41,5 +36,4 @@ export function ItemList<Item extends BoardItem>({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SPACING.screen },
-  separator: { height: SPACING.sm },
 });

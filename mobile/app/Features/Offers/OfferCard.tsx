@@ -1,11 +1,9 @@
-import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
 import { Icon } from '@Components/Icon';
 import { ItemCard } from '@Components/ItemCard';
-import { Touchable } from '@Components/Touchable';
 import { BOOKING_TEXT } from '@Constants/Text/bookingLinks';
 import { OFFERS_TEXT as TEXT } from '@Constants/Text/offers';
-import { RADIUS, SPACING } from '@Constants/Theme';
+import { SPACING } from '@Constants/Theme';
 import { getEventInterval, type SlotOffer } from '@daylark/core';
 import { useEventBooking } from '@Features/Booking/useEventBooking';
 import { formatSlot } from '@Features/Planning/formatSlot';
@@ -13,7 +11,6 @@ import { SyncMarker } from '@Features/Sync/SyncMarker';
 import { useNow } from '@Hooks/useNow';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useSyncState } from '@Hooks/useSyncState';
-import { useTheme } from '@Hooks/useTheme';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';
@@ -27,7 +24,6 @@ import { useOfferOptions } from './useOfferOptions';
 
 /** A card while the offer awaits an answer, and a plain row afterwards. */
 export function OfferCard({ offer }: { offer: SlotOffer }): ReactElement {
-  const { colors } = useTheme();
   const user = useUser();
   const now = useNow();
   const today = useToday();
@@ -53,22 +49,15 @@ export function OfferCard({ offer }: { offer: SlotOffer }): ReactElement {
 
   if (phase !== 'awaiting') {
     return (
-      <Touchable onPress={() => openOffer(offer.id)} style={styles.row}>
-        <View style={[styles.edge, { backgroundColor: colors[appearance.color] }]} />
-        <View style={styles.rowText}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
-            {title}
-          </AppText>
-          <AppText variant="label" color={appearance.color}>
-            {formatSubtitle()}
-          </AppText>
-          <AppText variant="caption" color="textMuted">
-            {caption}
-          </AppText>
-          <SyncMarker recordId={offer.id} />
-        </View>
-        <Icon name="chevron-right" color="textMuted" />
-      </Touchable>
+      <ItemCard
+        plain
+        {...appearance}
+        title={title}
+        subtitle={formatSubtitle()}
+        caption={caption}
+        right={<SyncMarker recordId={offer.id} />}
+        onPress={() => openOffer(offer.id)}
+      />
     );
   }
 
@@ -96,8 +85,5 @@ export function OfferCard({ offer }: { offer: SlotOffer }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { padding: 0 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.xs },
-  edge: { alignSelf: 'stretch', width: 4, borderRadius: RADIUS.pill },
-  rowText: { flex: 1, alignItems: 'flex-start' },
   syncMarker: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
 });

@@ -7,7 +7,7 @@ type MoveButtonProps = { title: string; onPress: () => void };
 export function MoveButton({ title, onPress }: MoveButtonProps): ReactElement {
   return (
     <IconButton
-      icon="swap-horizontal"
+      icon="dots-horizontal"
       variant="plain"
       color="textMuted"
       label={TASKS_TEXT.move(title)}

@@ -16,9 +16,9 @@ export function LarkButton(props: Omit<PressableProps, 'style' | 'children'>): R
       {...props}
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >
-      <Lark size={50} />
+      <Lark size={44} />
       <View style={styles.badge}>
-        <Icon name="microphone" size={14} color="primary" />
+        <Icon name="microphone" size={12} color="primary" />
       </View>
     </Pressable>
   );
@@ -33,15 +33,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingBottom: 2,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.primary,
-    boxShadow: `0 0 16px 2px ${addAlpha(colors.primary, 0.65)}`,
+    boxShadow: `0 2px 10px 0 ${addAlpha(colors.primary, 0.65)}`,
   },
   pressed: { transform: [{ scale: 0.93 }] },
   badge: {
     position: 'absolute',
     right: -3,
-    top: -3,
-    width: 24,
-    height: 24,
+    bottom: -3,
+    width: 21,
+    height: 21,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 2,

@@ -7,10 +7,10 @@ import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 type TabBarBackgroundProps = { width: number; height: number };
 
 const CORNER_RADIUS = 20;
-const NOTCH_WIDTH = 112;
+const NOTCH_WIDTH = 96;
 
 /** A relative path: a shoulder, an arc concentric with the Lark button, and a second shoulder. */
-const NOTCH_PATH = 'c10 0 14.6 4 17.4 12.4a40 40 0 0 0 77.2 0c2.8-8.4 7.4-12.4 17.4-12.4';
+const NOTCH_PATH = 'c9 0 14 6 14 14a34 34 0 0 0 68 0c0-8 5-14 14-14';
 
 export function TabBarBackground({ width, height }: TabBarBackgroundProps): ReactElement {
   const { colors } = useTheme();

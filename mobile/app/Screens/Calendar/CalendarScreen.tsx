@@ -1,11 +1,14 @@
+import { Button } from '@Components/Button';
 import { IconButton } from '@Components/IconButton';
 import { Screen } from '@Components/Screen';
 import { SegmentedControl } from '@Components/SegmentedControl';
 import { CALENDAR_TEXT as TEXT } from '@Constants/Text/calendar';
-import { formatMonth } from '@daylark/core';
+import { SPACING, TAB_BAR } from '@Constants/Theme';
 import { CalendarBanners } from '@Features/Calendars/CalendarBanners';
 import { EventDetailsSheet } from '@Features/Events/EventDetailsSheet';
 import { SyncBanner } from '@Features/Sync/SyncBanner';
+import { useBottomInset } from '@Hooks/useBottomInset';
+import { useToday } from '@Hooks/useToday';
 import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';
 import { type ReactElement, useState } from 'react';
@@ -17,7 +20,7 @@ import { GridView } from './Components/GridView';
 import { MonthView } from './Components/MonthView';
 import { NewItemSheet } from './Components/NewItemSheet';
 import { OverflowSheet } from './Components/OverflowSheet';
-import { PeriodBar } from './Components/PeriodBar';
+import { PeriodTitle } from './Components/PeriodTitle';
 import { useCalendarState } from './hooks/useCalendarState';
 import { useStyles } from './styles';
 
@@ -28,6 +31,8 @@ export function CalendarScreen(): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const { view, setView, date, actions, openItemId, newItemSlot, overflow, closeSheets } =
     useCalendarState();
+  const today = useToday();
+  const bottomInset = useBottomInset(true);
   const [size, setSize] = useState({ width: useWindowDimensions().width, height: 0 });
 
   function stepPeriod(step: number): void {
@@ -51,7 +56,9 @@ export function CalendarScreen(): ReactElement {
     <Screen
       isTab
       scroll={false}
-      title={formatMonth(date)}
+      title={
+        <PeriodTitle view={view} date={date} onSelect={actions.selectDate} onStep={stepPeriod} />
+      }
       left={
         <IconButton
           icon="calendar-multiple"
@@ -73,10 +80,19 @@ export function CalendarScreen(): ReactElement {
         <SyncBanner />
         <CalendarBanners />
       </View>
-      <PeriodBar view={view} date={date} onSelect={actions.selectDate} onStep={stepPeriod} />
       <View onLayout={handleLayout} style={styles.fill}>
         {renderView()}
       </View>
+      {date !== today && (
+        <View style={[styles.todayButton, { bottom: bottomInset - TAB_BAR.overhang - SPACING.sm }]}>
+          <Button
+            size="small"
+            label={TEXT.today}
+            aria-label={TEXT.goToToday}
+            onPress={() => actions.selectDate(today)}
+          />
+        </View>
+      )}
       <NewItemSheet slot={newItemSlot} onClose={closeSheets} />
       <OverflowSheet overflow={overflow} actions={actions} onClose={closeSheets} />
       <EventDetailsSheet eventId={openItemId} onClose={closeSheets} />

@@ -1,15 +1,15 @@
-import {
-  addDays,
-  type Hold,
-  type LocalDate,
-  type RecordSet,
-  type ScheduleItem,
-} from '@daylark/core';
+import { addDays, type LocalDate, type RecordSet } from '@daylark/core';
 
-import { type DaySchedule, getDaySchedule, getEntryKey, listDayEntries } from './daySchedule';
+import {
+  type DayEntry,
+  type DaySchedule,
+  getDaySchedule,
+  getEntryKey,
+  listDayEntries,
+} from './daySchedule';
 
 /** A row without an entry is its day's heading. */
-export type AgendaRow = { key: string; day: DaySchedule; entry: ScheduleItem | Hold | null };
+export type AgendaRow = { key: string; day: DaySchedule; entry: DayEntry | null };
 
 const MAX_DAY_COUNT = 366;
 
@@ -22,7 +22,8 @@ export function listAgendaRows(
   for (let index = 0; index < MAX_DAY_COUNT && rows.length < minRowCount; index += 1) {
     const day = getDaySchedule(records, addDays(firstDate, index), now);
     const entries = listDayEntries(day);
-    if (entries.length > 0 || index === 0) rows.push({ key: day.date, day, entry: null });
+    if (entries.length > 0 || day.hasHiddenItems || index === 0)
+      rows.push({ key: day.date, day, entry: null });
     rows.push(
       ...entries.map((entry) => ({ key: `${day.date}-${getEntryKey(entry)}`, day, entry })),
     );

@@ -7,21 +7,21 @@ import { createThemedStyles } from '@Utils/createThemedStyles';
 export const useStyles = createThemedStyles(({ colors, getTint }) => ({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
-  controls: { gap: SPACING.sm, paddingHorizontal: SPACING.screen },
-  periodBar: {
+  controls: { gap: SPACING.sm, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.sm },
+  // Takes the header's whole width, so that the arrows stay in place when the month changes.
+  periodTitle: {
+    flexBasis: '100%',
+    flexShrink: 1,
     flexDirection: 'row',
-    alignItems: 'center',
-    paddingVertical: 6,
-    paddingLeft: SPACING.screen,
-    paddingRight: SPACING.sm,
+    marginHorizontal: -SPACING.sm,
   },
-  period: { flex: 1, minHeight: SIZES.touchTarget, justifyContent: 'center' },
-  periodTitle: { flexDirection: 'row', alignItems: 'center' },
-  periodName: { flexShrink: 1 },
+  period: { flex: 1, minHeight: SIZES.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  todayButton: { position: 'absolute', right: SPACING.screen },
   // Leaves each of the seven dates a 44-point target on a 320-point screen.
-  weekStrip: { paddingHorizontal: 6, paddingBottom: SPACING.sm },
+  weekStrip: { paddingHorizontal: 6, paddingBottom: SPACING.xs },
   gridHeader: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.border },
-  gridCorner: { width: GUTTER_WIDTH, justifyContent: 'flex-end', bottom: SPACING.xs },
+  gridCorner: { width: GUTTER_WIDTH, justifyContent: 'flex-end' },
+  allDayLabel: { marginBottom: SPACING.xs },
   columnHeading: { flex: 1, alignItems: 'center', paddingBottom: SPACING.xs },
   columnFreeTime: { minHeight: 18, fontSize: 12.5 },
   grid: { height: toPoints(DAY_MIN) },
@@ -43,6 +43,7 @@ export const useStyles = createThemedStyles(({ colors, getTint }) => ({
   },
   emptyState: {
     position: 'absolute',
+    marginBottom: SPACING.xxl,
     // The hour labels begin inside the screen margin, and the card must cover them whole.
     left: SPACING.sm,
     right: SPACING.sm,

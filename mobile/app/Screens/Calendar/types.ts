@@ -1,7 +1,7 @@
 import type { Hold, Interval, LocalDate, ScheduleItem } from '@daylark/core';
-import type { ColumnEntry } from '@Features/Events/layoutColumn';
 
 import type { GridViewName } from './calendarViews';
+import type { DayEntry } from './daySchedule';
 
 /** Where to add an item. `durationMin` is set only when the user dragged out a length. */
 export type NewItemSlot = { start: number; durationMin?: number };
@@ -15,7 +15,8 @@ export type CalendarActions = {
   /** Shows `date` in the day view. */
   openDay: (date: LocalDate) => void;
   openItem: (item: ScheduleItem) => void;
-  openOverflow: (date: LocalDate, entries: readonly ColumnEntry[]) => void;
+  openOverflow: (date: LocalDate, entries: readonly DayEntry[]) => void;
+  openTask: (taskId: string) => void;
   openHold: (hold: Hold) => void;
   createItem: (slot: NewItemSlot) => void;
   createItemOnDate: (date: LocalDate) => void;

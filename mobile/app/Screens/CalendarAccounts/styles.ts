@@ -1,8 +1,14 @@
 import { FONTS, SPACING } from '@Constants/Theme';
 import { createThemedStyles } from '@Utils/createThemedStyles';
+import { StyleSheet } from 'react-native';
 
 export const useStyles = createThemedStyles(({ colors }) => ({
-  card: { gap: SPACING.sm },
+  account: {
+    gap: SPACING.xs,
+    paddingVertical: SPACING.sm,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.track,
+  },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginBottom: SPACING.xs },
   flexibleText: { flex: 1 },
@@ -14,9 +20,6 @@ export const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: 6,
     marginBottom: -SPACING.sm,
-    paddingTop: SPACING.xs,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
   },
   footerAction: { marginRight: -SPACING.sm },
 }));

@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
   header: {
     gap: SPACING.md,
     paddingTop: SPACING.xs,
-    paddingBottom: SPACING.md,
+    paddingBottom: SPACING.xs,
     paddingHorizontal: SPACING.screen,
   },
   page: { height: '100%' },

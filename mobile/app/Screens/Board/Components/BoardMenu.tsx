@@ -49,6 +49,12 @@ export function BoardMenu({ board }: { board: Board }): ReactElement {
             onPress: () => setIsEditing(true),
           },
           {
+            label: TEXT.openArea,
+            subtitle: TEXT.openAreaHint,
+            icon: 'view-grid-outline',
+            onPress: () => navigation.popTo('Area', { areaId: board.areaId }),
+          },
+          {
             label: SEARCH_TEXT.label,
             icon: 'magnify',
             onPress: () => navigation.navigate('Search'),

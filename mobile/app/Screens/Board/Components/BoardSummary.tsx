@@ -1,5 +1,4 @@
 import { AppText } from '@Components/AppText';
-import { Card } from '@Components/Card';
 import { IconTile } from '@Components/IconTile';
 import { ProgressBar } from '@Components/ProgressBar';
 import { AREA_ICON_NAMES } from '@Constants/areaIcons';
@@ -12,7 +11,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 type BoardSummaryProps = { areaId: string; doneCount: number; openCount: number };
 
-/** In points. On a shorter screen the card would leave no room for rows above the keyboard. */
+/** In points. On a shorter screen the summary would leave no room for rows above the keyboard. */
 const MIN_WINDOW_HEIGHT = 700;
 
 export function BoardSummary({
@@ -27,11 +26,11 @@ export function BoardSummary({
   if (!area || height < MIN_WINDOW_HEIGHT * fontScale) return null;
 
   return (
-    <Card color={area.color} style={styles.card}>
+    <View style={styles.summary}>
       <IconTile round size={36} icon={AREA_ICON_NAMES[area.icon]} color={area.color} />
       <View style={styles.content}>
         <View style={styles.row}>
-          <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
+          <AppText variant="label" numberOfLines={1} style={styles.name}>
             {area.name}
           </AppText>
           {totalCount > 0 && (
@@ -42,12 +41,12 @@ export function BoardSummary({
         </View>
         <ProgressBar value={doneCount / Math.max(1, totalCount)} color={area.color} />
       </View>
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 10 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   content: { flex: 1, gap: 6, paddingBottom: SPACING.xxs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   name: { flex: 1 },

@@ -31,8 +31,9 @@ export function BookingCard({ booking, onOpenEvent }: BookingCardProps): ReactEl
   const source = links.get(linkId)?.offerId ? TEXT.offerLink : booking.title;
 
   return (
-    <View role="group" aria-label={guestName} style={styles.row}>
+    <View role="group" aria-label={guestName}>
       <ItemCard
+        plain
         color={isUpcoming ? 'success' : 'textMuted'}
         icon={isCancelled ? 'account-cancel-outline' : 'account-check-outline'}
         title={guestName}

@@ -42,6 +42,7 @@ export function LinkCard({ link }: { link: BookingLink }): ReactElement {
   return (
     <View role="group" aria-label={link.title} style={styles.row}>
       <ItemCard
+        plain
         color={isActive ? 'primaryText' : 'textMuted'}
         icon={isActive ? 'link-variant' : 'link-variant-off'}
         title={link.title}

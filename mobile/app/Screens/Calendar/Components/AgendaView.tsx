@@ -34,7 +34,7 @@ function AgendaPage({ firstDate, pager, actions }: AgendaPageProps): ReactElemen
     () => listAgendaRows(records, { firstDate, minRowCount, now }),
     [records, firstDate, minRowCount, now],
   );
-  const hasEntries = rows.some((row) => row.entry);
+  const hasEntries = rows.some((row) => row.entry ?? row.day.hasHiddenItems);
 
   return (
     <SwipeArea pager={pager}>

@@ -25,6 +25,7 @@ import { useDaySchedules } from '../hooks/useDaySchedules';
 import { useStyles } from '../styles';
 import type { GridPageProps } from '../types';
 import { DateBadge } from './DateBadge';
+import { DueLabel, DueRow } from './DueRow';
 
 type ColumnHeadingProps = {
   day: DaySchedule;
@@ -100,11 +101,12 @@ const HeaderPage = memo(function HeaderPage({
         timeFormat={user}
         onPressItem={actions.openItem}
       />
+      <DueRow days={days} actions={actions} />
     </>
   );
 });
 
-/** The column headings and the all-day row, which page with the columns but do not scroll. */
+/** The column headings and the all-day and due rows, which page with the columns but do not scroll. */
 export function GridHeader({ pager, view, date, actions }: GridHeaderProps): ReactElement {
   const styles = useStyles();
   const days = useDaySchedules(listPeriodDates(view, date));
@@ -112,7 +114,12 @@ export function GridHeader({ pager, view, date, actions }: GridHeaderProps): Rea
     <SwipeArea pager={pager}>
       <View style={styles.gridHeader}>
         <View style={styles.gridCorner}>
-          {days.some((day) => day.items.some(spansWholeDay)) && <AllDayLabel />}
+          {days.some((day) => day.items.some(spansWholeDay)) && (
+            <View style={styles.allDayLabel}>
+              <AllDayLabel />
+            </View>
+          )}
+          {days.some((day) => day.dueItems.length > 0) && <DueLabel />}
         </View>
         <PagerTrack
           pager={pager}

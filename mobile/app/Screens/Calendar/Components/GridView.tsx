@@ -13,6 +13,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { type GridViewName, listPeriodDates, stepDate } from '../calendarViews';
+import { listDayEntries } from '../daySchedule';
 import { useDaySchedules } from '../hooks/useDaySchedules';
 import { useGridDrag } from '../hooks/useGridDrag';
 import { useGridScroll } from '../hooks/useGridScroll';
@@ -27,8 +28,8 @@ import { WeekStrip } from './WeekStrip';
 type GridViewProps = CalendarViewProps & { view: GridViewName };
 
 /** Lower bounds, in points, of the screen's controls above the view and of the dates in it. */
-const MIN_CONTROLS_HEIGHT = 180;
-const MIN_HEADINGS_HEIGHT = 70;
+const MIN_CONTROLS_HEIGHT = 112;
+const MIN_HEADINGS_HEIGHT = 60;
 
 /** The day, 3-day and week views: columns that page beside one fixed hour axis. */
 export function GridView({
@@ -58,7 +59,10 @@ export function GridView({
     onStep: stepByGesture,
     onCreate: actions.createItem,
   });
-  const isEmpty = days.every((day) => day.items.length + day.holds.length === 0);
+  const isEmpty = days.every((day) => listDayEntries(day).length === 0);
+  const emptyText = days.some((day) => day.hasHiddenItems)
+    ? TEXT.hidden
+    : { title: TEXT.emptyTitles[view], text: TEXT.emptyText };
 
   /** Keeps the same hours under the finger. */
   function stepByGesture(step: number): void {
@@ -107,12 +111,7 @@ export function GridView({
       </ScrollView>
       {isEmpty && !drag && (
         <View style={[styles.emptyState, { bottom: bottomInset }]}>
-          <EmptyState
-            compact
-            pose="sleeping"
-            title={TEXT.emptyTitles[view]}
-            text={TEXT.emptyText}
-          />
+          <EmptyState compact pose="sleeping" {...emptyText} />
         </View>
       )}
     </>

@@ -1,18 +1,20 @@
+import { Icon } from '@Components/Icon';
 import { Touchable } from '@Components/Touchable';
 import { CALENDAR_TEXT as TEXT } from '@Constants/Text/calendar';
-import { OFFERS_TEXT } from '@Constants/Text/offers';
 import { SCHEDULE_TEXT } from '@Constants/Text/schedule';
 import { FONTS, SPACING } from '@Constants/Theme';
 import { formatLongDate, type LocalDate } from '@daylark/core';
-import { getItemFill } from '@Features/Events/itemAppearance';
+import { DUE_ICON, getItemFill } from '@Features/Events/itemAppearance';
+import { estimateLongestWordWidth } from '@Features/Events/textWidths';
 import { useTheme } from '@Hooks/useTheme';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
 import { createThemedStyles } from '@Utils/createThemedStyles';
 import type { ReactElement } from 'react';
-import { Text, View } from 'react-native';
+import { type StyleProp, Text, View, type ViewStyle } from 'react-native';
 
 import { getMonthStart } from '../calendarViews';
+import type { DayEntry } from '../daySchedule';
 import { useDaySchedules } from '../hooks/useDaySchedules';
 import { layoutMonthWeek, type MonthBar } from '../monthLayout';
 import type { CalendarActions } from '../types';
@@ -47,39 +49,82 @@ export function MonthWeek({ dates, month, width, height, actions }: MonthWeekPro
   const days = useDaySchedules(dates);
   const dayWidth = width / days.length;
   const rowCount = Math.floor((height - DATE_HEIGHT) / ROW_HEIGHT);
-  const { bars, hiddenCounts } = layoutMonthWeek(days, rowCount);
+  const { bars, hiddenCounts } = layoutMonthWeek(days, rowCount, dayWidth);
 
-  function renderBar({ item, startIndex, endIndex, rowIndex }: MonthBar): ReactElement {
+  function getFill(entry: DayEntry): StyleProp<Omit<ViewStyle, 'userSelect'>> {
+    if ('offer' in entry) return styles.hold;
+    if ('dueTask' in entry) return styles.due;
+    return [
+      entry.block ? styles.block : styles.event,
+      { backgroundColor: getItemFill(entry, theme), borderColor: theme.getAccent(entry.color) },
+    ];
+  }
+
+  function renderBar({
+    item,
+    title,
+    startIndex,
+    endIndex,
+    rowIndex,
+    lineCount,
+  }: MonthBar): ReactElement {
     const frame = {
       top: rowIndex * ROW_HEIGHT,
       left: startIndex * dayWidth + 1,
       width: (endIndex - startIndex) * dayWidth - 2,
+      height: lineCount * ROW_HEIGHT - 1,
     };
-    const isHold = 'offer' in item;
-    const fill = isHold
-      ? styles.hold
-      : [
-          { backgroundColor: getItemFill(item, theme) },
-          item.block && [styles.block, { borderColor: theme.getAccent(item.color) }],
-        ];
+    const isOutlined = 'offer' in item || ('block' in item && Boolean(item.block));
+    const textStyle = [
+      styles.title,
+      isOutlined && styles.outlinedTitle,
+      'offer' in item && styles.holdTitle,
+    ];
+    const icon = 'dueTask' in item && (
+      <Icon name={DUE_ICON} size={11} color={theme.getAccent(item.color)} />
+    );
+    // Keyed by position, so that a change of month updates the bars and mounts few.
+    const key = `${startIndex}-${rowIndex}`;
+    if (lineCount === 1 && !icon) {
+      return (
+        <Text
+          key={key}
+          maxFontSizeMultiplier={1}
+          style={[styles.bar, textStyle, getFill(item), frame]}
+        >
+          {toBarText(title)}
+        </Text>
+      );
+    }
     return (
-      <Text
-        // Keyed by position, so that a change of month updates the bars and mounts few.
-        key={`${startIndex}-${rowIndex}`}
-        maxFontSizeMultiplier={1}
-        style={[styles.bar, fill, frame]}
-      >
-        {toBarText(isHold ? OFFERS_TEXT.heldFor(item.offer.label) : item.title)}
-      </Text>
+      <View key={key} style={[styles.bar, styles.barRow, getFill(item), frame]}>
+        {icon && <View style={styles.icon}>{icon}</View>}
+        <Text
+          maxFontSizeMultiplier={1}
+          style={[
+            textStyle,
+            styles.wrappingTitle,
+            lineCount > 1 && { minWidth: estimateLongestWordWidth(title) },
+          ]}
+        >
+          {lineCount > 1 ? title : toBarText(title)}
+        </Text>
+      </View>
     );
   }
 
   return (
     <View style={[styles.week, { height }]}>
-      {days.map(({ date, items }, index) => (
+      {days.map(({ date, items, dueItems }, index) => (
         <Touchable
           key={index}
-          aria-label={`${formatLongDate(date, user)}, ${TEXT.eventCount(items.length)}`}
+          aria-label={[
+            formatLongDate(date, user),
+            TEXT.eventCount(items.length),
+            dueItems.length > 0 && TEXT.dueCount(dueItems.length),
+          ]
+            .filter(Boolean)
+            .join(', ')}
           onPress={() => actions.openDay(date)}
           onLongPress={() => actions.createItemOnDate(date)}
           style={styles.day}
@@ -109,7 +154,7 @@ export function MonthWeek({ dates, month, width, height, actions }: MonthWeekPro
 
 const useStyles = createThemedStyles(({ colors, getTint }) => {
   const font = { fontFamily: FONTS.medium, fontSize: 11, lineHeight: BAR_HEIGHT };
-  const outline = { paddingLeft: 2, borderWidth: 1, lineHeight: BAR_HEIGHT - 2 };
+  const outline = { paddingLeft: 1, borderWidth: 1 };
   return {
     week: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.border },
     day: { flex: 1, alignItems: 'center', paddingTop: SPACING.xxs },
@@ -122,22 +167,16 @@ const useStyles = createThemedStyles(({ colors, getTint }) => {
       bottom: 0,
       pointerEvents: 'none',
     },
-    bar: {
-      ...font,
-      position: 'absolute',
-      height: BAR_HEIGHT,
-      overflow: 'hidden',
-      paddingLeft: 3,
-      borderRadius: 4,
-      color: colors.text,
-      letterSpacing: -0.2,
-    },
+    bar: { position: 'absolute', overflow: 'hidden', paddingLeft: 2, borderRadius: 3 },
+    barRow: { flexDirection: 'row' },
+    icon: { height: BAR_HEIGHT, justifyContent: 'center' },
+    title: { ...font, color: colors.text, letterSpacing: -0.2 },
+    outlinedTitle: { lineHeight: BAR_HEIGHT - 2 },
+    wrappingTitle: { flex: 1 },
+    holdTitle: { color: colors.primaryText },
+    event: { borderLeftWidth: 2 },
+    due: { paddingLeft: 0 },
     block: { ...outline, borderStyle: 'dashed' },
-    hold: {
-      ...outline,
-      borderStyle: 'dotted',
-      borderColor: getTint('primaryText', 0.6),
-      color: colors.primaryText,
-    },
+    hold: { ...outline, borderStyle: 'dotted', borderColor: getTint('primaryText', 0.6) },
   };
 });

@@ -17,8 +17,13 @@ type WeekPageProps = { date: LocalDate; onSelect: (date: LocalDate) => void };
 
 const HOLD_DOT_COLOR = 'textMuted';
 
-function listDotColors({ items, holds }: DaySchedule): string[] {
-  return [...new Set([...items.map((item) => item.color), ...holds.map(() => HOLD_DOT_COLOR)])];
+function listDotColors({ items, dueItems, holds }: DaySchedule): string[] {
+  return [
+    ...new Set([
+      ...[...items, ...dueItems].map((item) => item.color),
+      ...holds.map(() => HOLD_DOT_COLOR),
+    ]),
+  ];
 }
 
 function WeekPage({ date, onSelect }: WeekPageProps): ReactElement {

@@ -7,7 +7,6 @@ import {
   MINUTE_MS,
   type ScheduleItem,
 } from '@daylark/core';
-import type { ColumnEntry } from '@Features/Events/layoutColumn';
 import { useNow } from '@Hooks/useNow';
 import { usePreference } from '@Hooks/usePreference';
 import { useToday } from '@Hooks/useToday';
@@ -17,7 +16,7 @@ import type { RootNavigation } from '@Types/navigation';
 import { useMemo, useState } from 'react';
 
 import type { CalendarView } from '../calendarViews';
-import { getEntryKey } from '../daySchedule';
+import { type DayEntry, getEntryKey } from '../daySchedule';
 import type { CalendarActions, NewItemSlot, Overflow } from '../types';
 import { useSelectedDate } from './useSelectedDate';
 
@@ -56,9 +55,13 @@ export function useCalendarState(): CalendarState {
         setOverflow(null);
         setOpenItemId(item.id);
       }),
-      openOverflow: guardPress((overflowDate: LocalDate, entries: readonly ColumnEntry[]) =>
+      openOverflow: guardPress((overflowDate: LocalDate, entries: readonly DayEntry[]) =>
         setOverflow({ date: overflowDate, entryKeys: new Set(entries.map(getEntryKey)) }),
       ),
+      openTask: guardPress((taskId: string) => {
+        setOverflow(null);
+        navigation.navigate('TaskEditor', { taskId });
+      }),
       openHold: guardPress(({ offer }: Hold) =>
         navigation.navigate('Offer', { offerId: offer.id }),
       ),

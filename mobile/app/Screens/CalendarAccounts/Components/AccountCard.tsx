@@ -1,7 +1,6 @@
 import { AppText } from '@Components/AppText';
 import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
-import { Card } from '@Components/Card';
 import { IconTile } from '@Components/IconTile';
 import { CALENDAR_ACCOUNTS_TEXT as TEXT, PROVIDER_NAMES } from '@Constants/Text/calendarAccounts';
 import { SIZES } from '@Constants/Theme';
@@ -30,7 +29,7 @@ export function AccountCard({ account, isSyncing, onSync }: AccountCardProps): R
   const title = isRemoteDevice ? TEXT.otherPhone : PROVIDER_NAMES[provider];
 
   return (
-    <Card label={`${title}, ${name}`} style={styles.card}>
+    <View role="group" aria-label={`${title}, ${name}`} style={styles.account}>
       <AccountHeader
         icon={<IconTile {...PROVIDER_STYLES[provider]} size={SIZES.touchTarget} />}
         title={title}
@@ -66,6 +65,6 @@ export function AccountCard({ account, isSyncing, onSync }: AccountCardProps): R
           style={styles.footerAction}
         />
       </View>
-    </Card>
+    </View>
   );
 }

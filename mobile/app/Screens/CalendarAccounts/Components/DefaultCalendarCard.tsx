@@ -47,7 +47,6 @@ export function DefaultCalendarCard({ accounts }: { accounts: CalendarAccount[] 
   return (
     <>
       <Card
-        color={defaultCalendar.color}
         label={`${TEXT.label}, ${defaultCalendar.name}`}
         onPress={() => setIsSheetVisible(true)}
         style={styles.row}

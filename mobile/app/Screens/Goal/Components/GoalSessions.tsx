@@ -1,4 +1,3 @@
-import { Card } from '@Components/Card';
 import { Checkbox } from '@Components/Checkbox';
 import { Icon } from '@Components/Icon';
 import { ListRow } from '@Components/ListRow';
@@ -30,7 +29,7 @@ function SessionRow({ session, color, onOpen }: SessionRowProps): ReactElement {
   const openState = interval.end > now ? 'scheduled' : 'unmarked';
 
   return (
-    <Card style={styles.card}>
+    <View style={styles.row}>
       {isDone || interval.start <= now ? (
         <Checkbox
           checked={isDone}
@@ -50,7 +49,7 @@ function SessionRow({ session, color, onOpen }: SessionRowProps): ReactElement {
           onPress={onOpen}
         />
       </View>
-    </Card>
+    </View>
   );
 }
 
@@ -76,8 +75,8 @@ export function GoalSessions({ sessions, color }: GoalSessionsProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  section: { gap: SPACING.sm },
-  card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.xxs },
+  section: { gap: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', marginLeft: -10 },
   icon: { width: SIZES.touchTarget, alignItems: 'center' },
-  content: { flex: 1, paddingLeft: SPACING.xxs, paddingRight: 6 },
+  content: { flex: 1 },
 });

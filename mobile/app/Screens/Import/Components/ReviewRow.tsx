@@ -2,13 +2,11 @@ import { Checkbox } from '@Components/Checkbox';
 import { ItemCard } from '@Components/ItemCard';
 import { IMPORT_TEXT, IMPORT_TYPE_TEXT } from '@Constants/Text/imports';
 import { TASKS_TEXT } from '@Constants/Text/tasks';
-import { RADIUS, SPACING } from '@Constants/Theme';
 import { formatRelativeDate, formatWallTime, isEventItem, type ReviewItem } from '@daylark/core';
-import { useTheme } from '@Hooks/useTheme';
 import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Review } from '../hooks/useReview';
 import { ITEM_APPEARANCE } from '../itemAppearance';
@@ -25,7 +23,6 @@ type ReviewRowProps = ReviewItem & {
 
 export const ReviewRow = memo(function ReviewRow(props: ReviewRowProps): ReactElement {
   const { index, title, date, time, type, eventMin, source, isSelected, showsPage } = props;
-  const { colors } = useTheme();
   const today = useToday();
   const user = useUser();
   const { clockFormat } = user;
@@ -42,54 +39,41 @@ export const ReviewRow = memo(function ReviewRow(props: ReviewRowProps): ReactEl
     (eventMin !== null || isEventItem(type, source));
 
   return (
-    <View style={[styles.row, !isSelected && styles.unselectedRow]}>
-      <ItemCard
-        dashed={isSelected}
-        color={color}
-        icon={ITEM_APPEARANCE[type].icon}
-        title={title}
-        subtitle={`${due} · ${IMPORT_TYPE_TEXT[type].name}`}
-        caption={
-          source
-            ? TEXT.formatSource(source.sourceLine, showsPage ? source.page : null)
-            : TEXT.addedByUser
-        }
-        right={
-          <Checkbox
-            checked={isSelected}
-            color={color}
-            label={title}
-            onChange={(checked) => props.onOverride([index], { isSelected: checked })}
-          />
-        }
-        onPress={() => props.onEdit(index)}
-      >
-        {existingTaskId || offersEvent ? (
-          <>
-            {existingTaskId ? <ExistingTaskNote taskId={existingTaskId} isMoved={isMoved} /> : null}
-            {offersEvent && (
-              <View
-                role="group"
-                aria-label={title}
-                style={[styles.event, { backgroundColor: colors.background }]}
-              >
-                <EventSwitch
-                  item={props}
-                  source={source}
-                  onChange={(value) => props.onOverride([index], { eventMin: value })}
-                />
-              </View>
-            )}
-          </>
-        ) : null}
-      </ItemCard>
-    </View>
+    <ItemCard
+      plain
+      color={color}
+      icon={ITEM_APPEARANCE[type].icon}
+      title={title}
+      subtitle={`${due} · ${IMPORT_TYPE_TEXT[type].name}`}
+      caption={
+        source
+          ? TEXT.formatSource(source.sourceLine, showsPage ? source.page : null)
+          : TEXT.addedByUser
+      }
+      right={
+        <Checkbox
+          checked={isSelected}
+          color={color}
+          label={title}
+          onChange={(checked) => props.onOverride([index], { isSelected: checked })}
+        />
+      }
+      onPress={() => props.onEdit(index)}
+    >
+      {existingTaskId || offersEvent ? (
+        <>
+          {existingTaskId ? <ExistingTaskNote taskId={existingTaskId} isMoved={isMoved} /> : null}
+          {offersEvent && (
+            <View role="group" aria-label={title}>
+              <EventSwitch
+                item={props}
+                source={source}
+                onChange={(value) => props.onOverride([index], { eventMin: value })}
+              />
+            </View>
+          )}
+        </>
+      ) : null}
+    </ItemCard>
   );
-});
-
-const styles = StyleSheet.create({
-  row: { marginBottom: SPACING.sm },
-  // Takes the place of the dashed border, so that unchecking does not move the rows below.
-  unselectedRow: { padding: 1 },
-  event: { paddingHorizontal: SPACING.md, borderRadius: RADIUS.md },
 });

@@ -18,14 +18,15 @@ type AreaGridProps = { areas: Area[]; goalSummaries: GoalSummary[]; onAddArea: (
 
 const AreaTile = memo(function AreaTile({ area, goalSummaries }: AreaTileProps): ReactElement {
   const navigation = useNavigation<RootNavigation>();
-  return (
-    <AreaCard
-      layout="tile"
-      area={area}
-      contents={useAreaContents(area.id, goalSummaries)}
-      onPress={() => navigation.navigate('Area', { areaId: area.id })}
-    />
-  );
+  const contents = useAreaContents(area.id, goalSummaries);
+
+  function openArea(): void {
+    const [firstBoard, secondBoard] = contents.boards;
+    if (firstBoard && !secondBoard) navigation.navigate('Board', { boardId: firstBoard.id });
+    else navigation.navigate('Area', { areaId: area.id });
+  }
+
+  return <AreaCard layout="tile" area={area} contents={contents} onPress={openArea} />;
 });
 
 /** A "New area" tile completes an odd last row. */

@@ -44,7 +44,7 @@ export function GoalSections({ summaries, onAddGoal }: GoalSectionsProps): React
         )}
       </View>
       {otherGoals.length > 0 && (
-        <View role="group" aria-label={TEXT.otherGoals} style={styles.section}>
+        <View role="group" aria-label={TEXT.otherGoals}>
           <SectionHeader title={TEXT.otherGoals} />
           {otherGoals.map(renderGoal)}
         </View>

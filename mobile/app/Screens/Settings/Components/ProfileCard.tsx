@@ -1,7 +1,7 @@
 import { AppText } from '@Components/AppText';
-import { Card } from '@Components/Card';
 import { Icon } from '@Components/Icon';
 import { IconTile } from '@Components/IconTile';
+import { Touchable } from '@Components/Touchable';
 import { SETTINGS_TEXT } from '@Constants/Text/settings';
 import { useUser } from '@Hooks/useUser';
 import { type ReactElement, useState } from 'react';
@@ -15,7 +15,7 @@ export function ProfileCard(): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
   return (
     <>
-      <Card onPress={() => setIsEditing(true)} style={styles.summaryCard}>
+      <Touchable onPress={() => setIsEditing(true)} style={styles.summaryCard}>
         <IconTile round icon="account-outline" color="primaryText" />
         <View style={styles.summaryText}>
           <AppText variant="bodyStrong" numberOfLines={2}>
@@ -26,7 +26,7 @@ export function ProfileCard(): ReactElement {
           </AppText>
         </View>
         <Icon name="pencil-outline" color="textMuted" />
-      </Card>
+      </Touchable>
       <ProfileSheet visible={isEditing} onClose={() => setIsEditing(false)} />
     </>
   );

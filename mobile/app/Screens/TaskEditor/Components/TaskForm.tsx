@@ -1,4 +1,5 @@
 import { Banner } from '@Components/Banner';
+import { Button } from '@Components/Button';
 import { EditorFrame } from '@Components/Editor/EditorFrame';
 import { DateField } from '@Components/Fields/DateField';
 import { DurationField } from '@Components/Fields/DurationField';
@@ -45,6 +46,13 @@ export function TaskForm({ task, initialFields }: TaskFormProps): ReactElement {
   const records = useRecords();
   const today = useToday();
   const [isScheduling, setIsScheduling] = useState(false);
+  // The rare fields start folded unless one of them is set.
+  const [isExpanded, setIsExpanded] = useState(
+    values.isSingleSession ||
+      values.hasHardDeadline ||
+      startDate !== null ||
+      values.goalId !== null,
+  );
   const isDone = values.status === 'done';
   const openStatus = task?.status === 'scheduled' ? 'scheduled' : 'todo';
   const startsAfterDue =
@@ -136,35 +144,7 @@ export function TaskForm({ task, initialFields }: TaskFormProps): ReactElement {
         />
       )}
       <TaskOutlook task={plannedTask} onRemedy={applyRemedy} />
-      {isTaskSplittable({ ...values, isSingleSession: false }) && (
-        <SwitchRow
-          icon="timer-sand"
-          title={TEXT.singleSession}
-          subtitle={values.isSingleSession ? TEXT.singleSessionOn : TEXT.singleSessionOff}
-          value={values.isSingleSession}
-          onChange={(isSingleSession) => form.setFields({ isSingleSession })}
-        />
-      )}
-      {due !== null && (
-        <SwitchRow
-          icon="flag-checkered"
-          title={TEXT.hardDeadline}
-          subtitle={TEXT.hardDeadlineHint}
-          value={values.hasHardDeadline}
-          onChange={(hasHardDeadline) => form.setFields({ hasHardDeadline })}
-        />
-      )}
-      <DateField
-        clearable
-        label={TEXT.startDate}
-        placeholder={TEXT.noStartDate}
-        hint={startDate ? TEXT.startDateHint : undefined}
-        today={today}
-        {...getFieldProps('startDate')}
-      />
-      {startsAfterDue && <Banner tone="warning" text={TEXT.startsAfterDue} />}
       <BoardField {...getFieldProps('boardId')} />
-      <GoalField {...getFieldProps('goalId')} onChange={changeGoal} />
       <TextField
         multiline
         label={TEXT.notes}
@@ -172,6 +152,46 @@ export function TaskForm({ task, initialFields }: TaskFormProps): ReactElement {
         {...getFieldProps('notes')}
         value={values.notes ?? ''}
       />
+      {isExpanded ? (
+        <>
+          {isTaskSplittable({ ...values, isSingleSession: false }) && (
+            <SwitchRow
+              icon="timer-sand"
+              title={TEXT.singleSession}
+              subtitle={values.isSingleSession ? TEXT.singleSessionOn : TEXT.singleSessionOff}
+              value={values.isSingleSession}
+              onChange={(isSingleSession) => form.setFields({ isSingleSession })}
+            />
+          )}
+          {due !== null && (
+            <SwitchRow
+              icon="flag-checkered"
+              title={TEXT.hardDeadline}
+              subtitle={TEXT.hardDeadlineHint}
+              value={values.hasHardDeadline}
+              onChange={(hasHardDeadline) => form.setFields({ hasHardDeadline })}
+            />
+          )}
+          <DateField
+            clearable
+            label={TEXT.startDate}
+            placeholder={TEXT.noStartDate}
+            hint={startDate ? TEXT.startDateHint : undefined}
+            today={today}
+            {...getFieldProps('startDate')}
+          />
+          {startsAfterDue && <Banner tone="warning" text={TEXT.startsAfterDue} />}
+          <GoalField {...getFieldProps('goalId')} onChange={changeGoal} />
+        </>
+      ) : (
+        <Button
+          variant="text"
+          size="small"
+          icon="chevron-down"
+          label={TEXT.moreOptions}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
       <ScheduleTaskSheet
         task={{ ...plannedTask, title: values.title }}
         visible={isScheduling}
