@@ -73,7 +73,7 @@ const FLOWS: Record<string, { options: OpenAppOptions; steps: Step[] }> = {
       { route: 'Share', text: 'Send 3 slots' },
       { route: 'BookingLinks', actions: ['Booking links'], text: 'Your links' },
       { route: 'BookingLinkEditor', actions: ['New link'], text: 'Next bookable times' },
-      { route: 'Offers', actions: ['Back', 'Back', 'Sent times'], text: 'Earlier' },
+      { route: 'Offers', actions: ['Back', 'Back', 'Sent offers'], text: 'Earlier' },
       { route: 'Offer', actions: [/^Priya/], text: 'Which time did they pick?' },
       { actions: ['Back', 'Back'], text: 'Friends' },
       {

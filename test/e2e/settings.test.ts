@@ -150,6 +150,17 @@ test('deletion asks first, warns a subscriber and erases the phone’s copy', as
   expect(await listStorageKeys()).not.toContain(account.userId);
 });
 
+test('the theme follows the device until one is chosen', async ({ page, openApp }) => {
+  await openApp({ path: '/settings' });
+  await page.evaluate(() => localStorage.removeItem('themeMode'));
+  await page.emulateMedia({ colorScheme: 'light' });
+  await reloadApp(page);
+  const title = page.getByRole('heading', { name: 'Settings' });
+  await expect(title).toHaveCSS('color', 'rgb(38, 40, 42)');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect(title).toHaveCSS('color', 'rgb(255, 255, 255)');
+});
+
 test('the chosen theme survives a restart', async ({ page, openApp }) => {
   await openApp({ path: '/settings' });
   await getRadio(page, 'Light').click();

@@ -263,7 +263,7 @@ test('Send again keeps the offer’s free times, then restores the unsent slots'
       }),
   });
   await pickOnly(page, 'Wed 12 May, 11:00–');
-  await getButton(page, 'Sent times').click();
+  await getButton(page, 'Sent offers').click();
   await getButton(page, /Sam/).click();
   await getButton(page, 'Send again').click();
 

@@ -118,6 +118,24 @@ Fri 14 May, 09:00–09:30 (GMT+1) · 18:00–18:30 your time (GMT+10)`;
   );
 });
 
+test('a later send shows a notice with Undo in place of the success screen', async ({
+  page,
+  openApp,
+}) => {
+  const account = await openApp(SHARE_OPTIONS);
+  await getButton(page, 'Send 3 slots').click();
+  await completeShare(page);
+  await getButton(page, 'Send times to someone else').click();
+  await getButton(page, 'Send 3 slots').click();
+  await completeShare(page);
+
+  await expect(page.getByRole('status').filter({ hasText: 'On its way!' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'On its way!' })).toBeHidden();
+  await expect.poll(() => account.listRecords('slotOffer')).toHaveLength(2);
+  await getButton(page, 'Undo').click();
+  await expect.poll(() => account.listRecords('slotOffer')).toHaveLength(1);
+});
+
 test('Copy fills the clipboard, and holding can be off or switched afterwards', async ({
   page,
   openApp,

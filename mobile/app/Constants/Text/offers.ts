@@ -23,7 +23,7 @@ export const OFFERS_TEXT = {
     closed: 'Closed',
   },
   history: {
-    title: 'Sent times',
+    title: 'Sent offers',
     earlier: 'Earlier',
     emptyTitle: 'Nothing sent yet',
     emptyText: 'Times you send wait here, safe from your plans, until the answer comes.',
@@ -31,7 +31,7 @@ export const OFFERS_TEXT = {
   },
   home: {
     seeAll: 'See all',
-    seeAllLabel: 'See all sent times',
+    seeAllLabel: 'See all sent offers',
     warning: (label: string | null, isPartial: boolean): string =>
       `A time you offered${label ? ` ${label}` : ''} is ${isPartial ? 'partly taken' : 'taken'}`,
     warningDetail: (conflict: string, freeCount: number): string =>

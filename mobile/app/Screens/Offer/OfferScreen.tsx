@@ -18,5 +18,5 @@ export function OfferScreen({ route }: ScreenProps<'Offer'>): ReactElement {
 
   if (!offer) return <MissingRecordScreen title={OFFERS_TEXT.offer.title} />;
   if (createdItem) return <AcceptSuccess offer={offer} item={createdItem} />;
-  return <OfferDetails key={offer.id} offer={offer} onAccepted={setCreatedEventId} />;
+  return <OfferDetails key={offer.id} offer={offer} onFirstAcceptance={setCreatedEventId} />;
 }

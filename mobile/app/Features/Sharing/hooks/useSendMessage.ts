@@ -2,6 +2,7 @@ import { SLOT_MESSAGE_TEXT } from '@Constants/Text/slotMessage';
 import { type Edit, listHoldRisks, type RecordSet } from '@daylark/core';
 import { useClient } from '@Hooks/useClient';
 import { useConfirm } from '@Hooks/useConfirm';
+import { useFirstSuccess } from '@Hooks/useFirstSuccess';
 import { useServices } from '@Hooks/useServices';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
 import { useNavigation } from '@react-navigation/native';
@@ -19,6 +20,7 @@ import type { CalendarCheck } from './useCalendarCheck';
 import { useLastSend } from './useLastSend';
 import type { MessageDraft } from './useMessageDraft';
 import { usePublishOffer } from './usePublishOffer';
+import { useUndoSend } from './useUndoSend';
 
 type SendMessageOptions = {
   selection: SlotSelection;
@@ -29,7 +31,7 @@ type SendMessageOptions = {
   pinSelection: () => void;
   onInvalid: () => void;
   onDelivered: () => void;
-  /** Called when the user leaves the success screen without undoing the send. */
+  /** Called after a send, or when the user leaves its success screen without undoing it. */
   onSent: () => void;
 };
 
@@ -58,6 +60,8 @@ export function useSendMessage(options: SendMessageOptions): MessageSender {
   const submitEdit = useSubmitEdit();
   const publishOffer = usePublishOffer();
   const [, setLastSend] = useLastSend();
+  const recordSuccess = useFirstSuccess('Send');
+  const { showSentNotice } = useUndoSend();
   const [pendingMethod, setPendingMethod] = useState<SendMethod | null>(null);
 
   const text = draft.formatMessage(null);
@@ -86,10 +90,14 @@ export function useSendMessage(options: SendMessageOptions): MessageSender {
     }
   }
 
-  /** Defers `onSent` until the tabs regain focus, so that Undo returns to the same selection. */
-  function showSuccessScreen(offerId: string, method: SendMethod, undoEdits: Edit[]): void {
+  /** The success screen defers `onSent` until the tabs regain focus, so that Undo returns to the same selection. */
+  function confirmSend(offerId: string, method: SendMethod, undoEdits: Edit[]): void {
     setLastSend({ offerId, undoEdits });
     saveOfferStyle(client, { offerId, style: draft.settings.style });
+    if (!recordSuccess()) {
+      showSentNotice({ offerId, undoEdits }, method);
+      return onSent();
+    }
     const getOfferMessage = (): string | undefined => getRecords().slotOffer.get(offerId)?.message;
     const sentMessage = getOfferMessage();
     const unsubscribe = navigation.getParent()?.addListener('focus', () => {
@@ -105,7 +113,7 @@ export function useSendMessage(options: SendMessageOptions): MessageSender {
     const offer = createOutgoingOffer();
     const sent = { message: text, sentTime: clock.now() };
     const { edit, undoEdit } = createOfferEdit(getRecords(), offer, sent);
-    if (submitEdit(edit)) showSuccessScreen(offer.id, method, [undoEdit]);
+    if (submitEdit(edit)) confirmSend(offer.id, method, [undoEdit]);
   }
 
   async function sendWithLink(method: SendMethod): Promise<void> {
@@ -121,7 +129,7 @@ export function useSendMessage(options: SendMessageOptions): MessageSender {
     }
     if (navigation.isFocused() && (await deliverText(method, published.message)) === 'shared') {
       onDelivered();
-      showSuccessScreen(offer.id, method, published.undoEdits);
+      confirmSend(offer.id, method, published.undoEdits);
     } else {
       submitEdit(published.undoEdits);
     }

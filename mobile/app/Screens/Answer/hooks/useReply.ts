@@ -14,8 +14,10 @@ import type { MeetingDetails } from '@Features/Offers/useMeetingDetails';
 import type { CalendarCheck } from '@Features/Sharing/hooks/useCalendarCheck';
 import { useLastSend } from '@Features/Sharing/hooks/useLastSend';
 import { useMessageDraft } from '@Features/Sharing/hooks/useMessageDraft';
+import { useUndoSend } from '@Features/Sharing/hooks/useUndoSend';
 import { createOfferEdit } from '@Features/Sharing/offerChanges';
 import { useClient } from '@Hooks/useClient';
+import { useFirstSuccess } from '@Hooks/useFirstSuccess';
 import { useServices } from '@Hooks/useServices';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
 import { useUser } from '@Hooks/useUser';
@@ -72,6 +74,9 @@ export function useReply(answer: Answer, details: MeetingDetails, check: Calenda
   const user = useUser();
   const submitEdit = useSubmitEdit();
   const [, setLastSend] = useLastSend();
+  const recordSend = useFirstSuccess('Send');
+  const recordBooking = useFirstSuccess('Booking');
+  const { showSentNotice } = useUndoSend();
   const [pendingAction, setPendingAction] = useState<ReplyAction | null>(null);
   const [booked, setBooked] = useState<BookedReply | null>(null);
   const { slot, nearestSlots } = answer;
@@ -117,6 +122,12 @@ export function useReply(answer: Answer, details: MeetingDetails, check: Calenda
     setBooked((current) => current && { ...current, isShared });
   }
 
+  function undoBooking({ undoEdits }: BookedReply): void {
+    if (!submitEdit(undoEdits)) return;
+    setBooked(null);
+    showNotice({ text: TEXT.undone, tone: 'info' });
+  }
+
   async function bookAndReply(acceptedSlot: Interval): Promise<void> {
     const eventId = createId();
     if (!submitEdit(details.createEdits(eventId, acceptedSlot))) return;
@@ -124,8 +135,18 @@ export function useReply(answer: Answer, details: MeetingDetails, check: Calenda
     if (offer)
       undoEdits.push({ type: 'updateSlotOffer', id: offer.id, fields: { status: 'open' } });
     const reply = { eventId, text, isShared: true, undoEdits };
-    setBooked(reply);
-    await shareBookedReply(reply);
+    if (recordBooking()) {
+      setBooked(reply);
+      return shareBookedReply(reply);
+    }
+    // The result screen is also where an unsent reply is sent.
+    if (!(await shareText(text))) return setBooked({ ...reply, isShared: false });
+    showNotice({
+      text: OFFERS_TEXT.success.title,
+      actionLabel: OFFERS_TEXT.offer.undo,
+      onAction: () => undoBooking(reply),
+    });
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   async function sendCounterOffer(): Promise<void> {
@@ -138,7 +159,9 @@ export function useReply(answer: Answer, details: MeetingDetails, check: Calenda
     );
     if (!submitEdit(edit)) return;
     setLastSend({ offerId, undoEdits: [undoEdit] });
-    navigation.replace('OfferSent', { offerId, method: 'share' });
+    if (recordSend()) return navigation.replace('OfferSent', { offerId, method: 'share' });
+    showSentNotice({ offerId, undoEdits: [undoEdit] }, 'share');
+    navigation.goBack();
   }
 
   return {
@@ -163,9 +186,7 @@ export function useReply(answer: Answer, details: MeetingDetails, check: Calenda
       if (booked) await shareBookedReply(booked);
     },
     undoBooking() {
-      if (!booked || !submitEdit(booked.undoEdits)) return;
-      setBooked(null);
-      showNotice({ text: TEXT.undone, tone: 'info' });
+      if (booked) undoBooking(booked);
     },
   };
 }

@@ -51,7 +51,14 @@ export function MonthWeek({ dates, month, width, height, actions }: MonthWeekPro
   const rowCount = Math.floor((height - DATE_HEIGHT) / ROW_HEIGHT);
   const { bars, hiddenCounts } = layoutMonthWeek(days, rowCount, dayWidth);
 
-  function getFill(entry: DayEntry): StyleProp<Omit<ViewStyle, 'userSelect'>> {
+  function getFill(
+    entry: DayEntry,
+  ): StyleProp<
+    Pick<
+      ViewStyle,
+      'backgroundColor' | 'borderColor' | 'borderWidth' | 'borderLeftWidth' | 'paddingLeft'
+    >
+  > {
     if ('offer' in entry) return styles.hold;
     if ('dueTask' in entry) return styles.due;
     return [

@@ -16,7 +16,7 @@ export function AcceptSuccess({ offer, item }: AcceptSuccessProps): ReactElement
       item={item}
       note={offer.slots.length > 1 ? OFFERS_TEXT.success.released : null}
       replyButton={<ConfirmationButton offer={offer} slot={item} />}
-      onUndo={undoAcceptance}
+      onUndo={() => undoAcceptance(offer.eventId ?? item.id)}
     />
   );
 }

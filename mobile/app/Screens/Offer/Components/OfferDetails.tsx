@@ -19,8 +19,10 @@ import { useOfferNavigation } from '@Features/Offers/useOfferNavigation';
 import { useOfferOptions } from '@Features/Offers/useOfferOptions';
 import { MessageBubble } from '@Features/Sharing/MessageBubble';
 import { SyncBanner } from '@Features/Sync/SyncBanner';
+import { useFirstSuccess } from '@Hooks/useFirstSuccess';
 import { useNow } from '@Hooks/useNow';
 import { useSync } from '@Hooks/useSync';
+import { showNotice } from '@Utils/showNotice';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -36,14 +38,22 @@ import { SuggestedTimeSheet } from './SuggestedTimeSheet';
 
 const TEXT = OFFERS_TEXT.offer;
 
-type OfferDetailsProps = { offer: SlotOffer; onAccepted: (eventId: string) => void };
+type OfferDetailsProps = { offer: SlotOffer; onFirstAcceptance: (eventId: string) => void };
 
-export function OfferDetails({ offer, onAccepted }: OfferDetailsProps): ReactElement {
+export function OfferDetails({ offer, onFirstAcceptance }: OfferDetailsProps): ReactElement {
   const { syncRecords, isSyncing } = useSync();
   const { resendOffer, answerMessage } = useOfferNavigation();
-  const { closeOffer, reopenOffer, deleteOffer } = useOfferActions(offer);
+  const { closeOffer, reopenOffer, deleteOffer, undoAcceptance } = useOfferActions(offer);
   const options = useOfferOptions(offer);
-  const acceptance = useAcceptance(offer, options, onAccepted);
+  const recordSuccess = useFirstSuccess('Booking');
+  const acceptance = useAcceptance(offer, options, (eventId) => {
+    if (recordSuccess()) return onFirstAcceptance(eventId);
+    showNotice({
+      text: OFFERS_TEXT.success.title,
+      actionLabel: TEXT.undo,
+      onAction: () => undoAcceptance(eventId),
+    });
+  });
   const bookedItem = useScheduleItem(offer.eventId);
   const phase = getOfferPhase(offer, useNow());
   const isAwaiting = phase === 'awaiting';

@@ -11,7 +11,7 @@ type OfferActions = {
   setLabel: (label: string) => boolean;
   closeOffer: () => void;
   reopenOffer: () => void;
-  undoAcceptance: () => void;
+  undoAcceptance: (eventId: string) => void;
   deleteOffer: () => void;
 };
 
@@ -35,10 +35,9 @@ export function useOfferActions({ id, eventId }: SlotOffer): OfferActions {
       });
     },
     reopenOffer: () => updateOffer({ status: 'open' }),
-    undoAcceptance() {
-      if (!eventId) return;
+    undoAcceptance(acceptedEventId) {
       submitEdit([
-        { type: 'deleteEvent', id: eventId, fields: {} },
+        { type: 'deleteEvent', id: acceptedEventId, fields: {} },
         { type: 'updateSlotOffer', id, fields: { status: 'open' } },
       ]);
     },

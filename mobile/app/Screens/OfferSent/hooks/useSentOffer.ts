@@ -1,14 +1,10 @@
-import { SLOT_MESSAGE_TEXT } from '@Constants/Text/slotMessage';
-import type { Edit, SlotOffer } from '@daylark/core';
-import { waitWithTimeout } from '@Features/Sharing/checkCalendars';
+import type { SlotOffer } from '@daylark/core';
 import { useLastSend } from '@Features/Sharing/hooks/useLastSend';
-import { findOfferLink } from '@Features/Sharing/offerChanges';
+import { useUndoSend } from '@Features/Sharing/hooks/useUndoSend';
 import { useClient } from '@Hooks/useClient';
 import { useRecordTable } from '@Hooks/useRecordTable';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
 import { useNavigation } from '@react-navigation/native';
-import { selectIsSyncInterrupted } from '@Store/selectors';
-import { showNotice } from '@Utils/showNotice';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 type SentOffer = {
@@ -22,21 +18,13 @@ type SentOffer = {
   isUndoing: boolean;
 };
 
-const TEXT = SLOT_MESSAGE_TEXT.sent;
-const PULL_TIMEOUT_MS = 3_000;
-
-function getUndoneText(undoEdits: readonly Edit[]): string {
-  const types = undoEdits.map(({ type }) => type);
-  if (!types.includes('deleteSlotOffer')) return TEXT.restored;
-  return types.includes('deleteBookingLink') ? TEXT.deletedWithLink : TEXT.deleted;
-}
-
 export function useSentOffer(offerId: string): SentOffer {
   const navigation = useNavigation();
-  const { store, requestSync } = useClient();
+  const { store } = useClient();
   const submitEdit = useSubmitEdit();
   const offer = useRecordTable('slotOffer').get(offerId);
-  const [lastSend, setLastSend] = useLastSend();
+  const [lastSend] = useLastSend();
+  const { undoSend } = useUndoSend();
   // Keeps the content in place during the exit transition after Undo.
   const [undoneOffer, setUndoneOffer] = useState<SlotOffer>();
   const [isUndoing, setIsUndoing] = useState(false);
@@ -53,24 +41,14 @@ export function useSentOffer(offerId: string): SentOffer {
   const handleBeforeRemove = useEffectEvent(saveLabel);
   useEffect(() => navigation.addListener('beforeRemove', () => handleBeforeRemove()), [navigation]);
 
-  /** Resolves to false if a guest's booking may be unknown to this device. */
-  async function pullBookings(): Promise<boolean> {
-    if (!findOfferLink(store.getState().replica.records.bookingLink, offerId)) return true;
+  async function undoLastSend(): Promise<void> {
+    if (!lastSend || isUndoing) return;
     setIsUndoing(true);
-    const isFinished = await waitWithTimeout(requestSync(), PULL_TIMEOUT_MS);
-    setIsUndoing(false);
-    return isFinished && !selectIsSyncInterrupted(store.getState());
-  }
-
-  async function undoSend(): Promise<void> {
-    const isCurrent = await pullBookings();
-    // The screen now shows the booking.
-    if (store.getState().replica.records.slotOffer.get(offerId)?.status === 'accepted') return;
-    if (!lastSend || !submitEdit(lastSend.undoEdits)) return;
     setUndoneOffer(offer);
-    setLastSend(null);
-    showNotice({ text: isCurrent ? getUndoneText(lastSend.undoEdits) : TEXT.unconfirmed });
-    if (navigation.isFocused()) navigation.goBack();
+    // After a guest's booking nothing is undone, and the screen shows the booking.
+    if (!(await undoSend(lastSend))) setUndoneOffer(undefined);
+    else if (navigation.isFocused()) navigation.goBack();
+    setIsUndoing(false);
   }
 
   const canUndo = lastSend?.offerId === offerId && offer?.status !== 'accepted';
@@ -81,6 +59,6 @@ export function useSentOffer(offerId: string): SentOffer {
     setLabel,
     saveLabel,
     isUndoing,
-    undoSend: undoneOffer || canUndo ? undoSend : null,
+    undoSend: undoneOffer || canUndo ? undoLastSend : null,
   };
 }
