@@ -62,7 +62,7 @@ const FLOWS: Record<string, { options: OpenAppOptions; steps: Step[] }> = {
       { actions: ['Close', /^Start time/], text: 'Minute' },
       {
         route: 'CalendarAccounts',
-        actions: ['Close', 'Back', 'Calendar accounts'],
+        actions: ['Close', 'Back', 'Calendars'],
         text: 'Built in',
       },
     ],

@@ -242,9 +242,9 @@ for (const [form, start, end] of [
   });
 }
 
-test('the header opens Calendar accounts', async ({ page, openApp }) => {
+test('the header opens Calendars', async ({ page, openApp }) => {
   await openApp({ path: '/calendar' });
-  await getButton(page, 'Calendar accounts').click();
+  await getButton(page, 'Calendars').click();
   await expect(page).toHaveURL(/\/calendars/);
 });
 

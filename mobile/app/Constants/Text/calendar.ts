@@ -1,7 +1,7 @@
 import { formatCount, formatDuration } from '@daylark/core';
 
 export const CALENDAR_TEXT = {
-  accounts: 'Calendar accounts',
+  accounts: 'Calendars',
   pickDate: 'Pick a date',
   add: 'Add an event or a block',
   today: 'Today',
@@ -29,7 +29,7 @@ export const CALENDAR_TEXT = {
   emptyText: 'Press and hold a time, or tap +, to add an event or a block.',
   hidden: {
     title: 'Events are hidden',
-    text: 'To see them, tap the calendars button at the top left and show their calendar.',
+    text: 'To see them, open Calendars at the top left and show their calendar.',
   },
   due: 'Due',
   dueTask: (title: string): string => `Due: ${title}`,

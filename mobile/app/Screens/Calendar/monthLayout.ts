@@ -1,8 +1,9 @@
+import { CALENDAR_TEXT } from '@Constants/Text/calendar';
 import { OFFERS_TEXT } from '@Constants/Text/offers';
 import { estimateTextWidth } from '@Features/Events/textWidths';
 import { type AllDayBar, layoutAllDayBars } from '@Features/Events/timeGridLayout';
 
-import { type DayEntry, type DaySchedule, listDistinctItems } from './daySchedule';
+import { type DayEntry, type DaySchedule, type DueItem, listDistinctItems } from './daySchedule';
 
 type Bar = AllDayBar<DayEntry>;
 
@@ -16,6 +17,13 @@ function countBarsByDay(bars: readonly Bar[], days: readonly DaySchedule[]): num
   return days.map(
     (_, index) => bars.filter((bar) => index >= bar.startIndex && index < bar.endIndex).length,
   );
+}
+
+/** Several due tasks share one bar, which leaves the day's other rows to its events. */
+function mergeDueItems({ dueItems }: DaySchedule): DueItem[] {
+  const [firstItem] = dueItems;
+  if (!firstItem || dueItems.length === 1) return dueItems;
+  return [{ ...firstItem, title: CALENDAR_TEXT.dueCount(dueItems.length) }];
 }
 
 function countTitleLines(title: string, width: number): number {
@@ -56,7 +64,9 @@ export function layoutMonthWeek(
 ): MonthWeekLayout {
   // A day's holds sort after its items, so that a hold never hides an event.
   const entries = [
-    ...days.flatMap((day) => day.dueItems.map((item) => ({ value: item, sortKey: day.start + 1 }))),
+    ...days.flatMap((day) =>
+      mergeDueItems(day).map((item) => ({ value: item, sortKey: day.start + 1 })),
+    ),
     ...listDistinctItems(days).map((item) => ({ value: item, sortKey: item.start })),
     ...days.flatMap((day) =>
       day.holds
