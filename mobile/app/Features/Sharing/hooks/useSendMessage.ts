@@ -13,7 +13,12 @@ import { createId } from '@Utils/createId';
 import { showNotice } from '@Utils/showNotice';
 import { useLayoutEffect, useRef, useState } from 'react';
 
-import { createOfferEdit, findRefillableOfferId, type OutgoingOffer } from '../offerChanges';
+import {
+  createOfferEdit,
+  findOfferLink,
+  findRefillableOfferId,
+  type OutgoingOffer,
+} from '../offerChanges';
 import { saveOfferStyle } from '../offerStyles';
 import type { SendMethod, SlotSelection } from '../types';
 import type { CalendarCheck } from './useCalendarCheck';
@@ -91,10 +96,16 @@ export function useSendMessage(options: SendMessageOptions): MessageSender {
   }
 
   /** The success screen defers `onSent` until the tabs regain focus, so that Undo returns to the same selection. */
-  function confirmSend(offerId: string, method: SendMethod, undoEdits: Edit[]): void {
+  function confirmSend(
+    offerId: string,
+    method: SendMethod,
+    undoEdits: Edit[],
+    hasEarlierLink = false,
+  ): void {
     setLastSend({ offerId, undoEdits });
     saveOfferStyle(client, { offerId, style: draft.settings.style });
-    if (!recordSuccess()) {
+    // The screen also warns that an earlier message's link still takes bookings.
+    if (!recordSuccess() && !hasEarlierLink) {
       showSentNotice({ offerId, undoEdits }, method);
       return onSent();
     }
@@ -113,7 +124,8 @@ export function useSendMessage(options: SendMessageOptions): MessageSender {
     const offer = createOutgoingOffer();
     const sent = { message: text, sentTime: clock.now() };
     const { edit, undoEdit } = createOfferEdit(getRecords(), offer, sent);
-    if (submitEdit(edit)) confirmSend(offer.id, method, [undoEdit]);
+    const hasEarlierLink = Boolean(findOfferLink(getRecords().bookingLink, offer.id));
+    if (submitEdit(edit)) confirmSend(offer.id, method, [undoEdit], hasEarlierLink);
   }
 
   async function sendWithLink(method: SendMethod): Promise<void> {

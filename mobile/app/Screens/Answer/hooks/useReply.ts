@@ -15,7 +15,7 @@ import type { CalendarCheck } from '@Features/Sharing/hooks/useCalendarCheck';
 import { useLastSend } from '@Features/Sharing/hooks/useLastSend';
 import { useMessageDraft } from '@Features/Sharing/hooks/useMessageDraft';
 import { useUndoSend } from '@Features/Sharing/hooks/useUndoSend';
-import { createOfferEdit } from '@Features/Sharing/offerChanges';
+import { createOfferEdit, findOfferLink } from '@Features/Sharing/offerChanges';
 import { useClient } from '@Hooks/useClient';
 import { useFirstSuccess } from '@Hooks/useFirstSuccess';
 import { useServices } from '@Hooks/useServices';
@@ -159,7 +159,10 @@ export function useReply(answer: Answer, details: MeetingDetails, check: Calenda
     );
     if (!submitEdit(edit)) return;
     setLastSend({ offerId, undoEdits: [undoEdit] });
-    if (recordSend()) return navigation.replace('OfferSent', { offerId, method: 'share' });
+    // The screen also warns that an earlier message's link still takes bookings.
+    const hasEarlierLink = findOfferLink(store.getState().replica.records.bookingLink, offerId);
+    if (recordSend() || hasEarlierLink)
+      return navigation.replace('OfferSent', { offerId, method: 'share' });
     showSentNotice({ offerId, undoEdits: [undoEdit] }, 'share');
     navigation.goBack();
   }
