@@ -126,6 +126,7 @@ test('a later send shows a notice with Undo in place of the success screen', asy
   await getButton(page, 'Send 3 slots').click();
   await completeShare(page);
   await getButton(page, 'Send times to someone else').click();
+  await getButton(page, /^Try next week/).click();
   await getButton(page, 'Send 3 slots').click();
   await completeShare(page);
 
