@@ -1,6 +1,7 @@
 // What the libraries' Swift and Kotlin return, checked against the types that the libraries publish.
 import type { ExpoCalendar, ExpoCalendarEvent } from 'expo-calendar';
 import type { DocumentPickerResult } from 'expo-document-picker';
+import type { ImagePickerResult } from 'expo-image-picker';
 import type { NotificationResponse } from 'expo-notifications';
 
 /** An enum crosses the bridge as its string, and an absent value as null. */
@@ -73,3 +74,16 @@ export const NOTIFICATION_RESPONSE = {
 } satisfies Bridged<NotificationResponse>;
 
 export const CANCELLED_PICK = { canceled: true, assets: null } satisfies DocumentPickerResult;
+
+export const PDF_PICK = {
+  canceled: false,
+  assets: [{ uri: 'file:///cache/picked.pdf', name: 'Syllabus.pdf', lastModified: 0 }],
+} satisfies DocumentPickerResult;
+
+export const PHOTO_PICK = {
+  canceled: false,
+  assets: [
+    { uri: 'file:///cache/portrait.heic', width: 3024, height: 4032 },
+    { uri: 'file:///cache/small.png', width: 800, height: 600 },
+  ],
+} satisfies ImagePickerResult;
