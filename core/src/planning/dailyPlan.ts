@@ -178,6 +178,7 @@ export function draftDailyPlan(options: DailyPlanOptions): PlanDraft {
       );
     });
 
+  const longestGapMin = Math.max(0, ...work.map(getDurationMin));
   const unplannedItems: UnplannedItem[] = [];
   for (const task of tasks) {
     const { id: taskId, estimateMin, requiredMin = estimateMin, shareMin = 0 } = task;
@@ -194,11 +195,13 @@ export function draftDailyPlan(options: DailyPlanOptions): PlanDraft {
       );
     }
     if (layout.getPlannedMin(task) > 0) continue;
+    const hasGap = task.isSplittable || estimateMin <= longestGapMin;
     let cause: UnplannedCause = 'noFreeTime';
     if (estimateMin === 0) cause = 'noEstimate';
     else if (Math.min(estimateMin, Math.max(requiredMin, shareMin)) > taskCapMin - layout.taskMin)
       cause = 'taskCap';
-    else if (requiredMin === 0 && (shareMin === 0 || shareMin > roomMin)) cause = 'canWait';
+    else if (hasGap && requiredMin === 0 && (shareMin === 0 || shareMin > roomMin))
+      cause = 'canWait';
     unplannedItems.push({ taskId, cause });
   }
   for (const { id } of unplannedGoals) unplannedItems.push({ goalId: id, cause: 'noFreeTime' });

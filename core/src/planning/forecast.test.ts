@@ -117,6 +117,14 @@ describe('the daily draft', () => {
     expect(draftLines({ task: [buildEssay()] }, { pinnedBlocks })).toEqual(['15:00-16:00 essay']);
   });
 
+  it('reports no free time for an undated task that no gap of the day can hold', () => {
+    const task = [chores[0], buildEssay({ due: null, estimateMin: 420, isSingleSession: true })];
+    const records = buildRecords({ task, event: seminars });
+    expect(draftPlanForDate(records, { now, date: MONDAY }).unplannedItems).toEqual([
+      { taskId: 'essay', cause: 'noFreeTime' },
+    ]);
+  });
+
   it('offers a lighter and a fuller day', () => {
     const counts = ['lighter', undefined, 'fuller'].map(
       (load) => draftLines({ task: chores, user: { workEnd: '21:00' } }, { load }).length,
