@@ -109,3 +109,8 @@ it.each([
 ])('the course of "%s" is %j', (text, expected) => {
   expect(findCourseKey(text)).toBe(expected);
 });
+
+it('gives the date of a lettered entry to the lines under it', () => {
+  const text = '(a) First meeting - September 28\n\n      i. Midterm exam';
+  expect(listSyllabusItems(text)).toEqual(['2027-09-28 Midterm exam']);
+});

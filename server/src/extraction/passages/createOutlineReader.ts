@@ -47,7 +47,7 @@ function findHeadingDate({ text, marker }: Paragraph): WrittenDate | null {
   if (SESSION_HEADING.test(text)) return date;
   const isSetApart =
     /(?:[(\t[]|- )$/.test(text.slice(0, date.start)) && text.length - date.end <= 2;
-  return isSetApart && (marker === '' || /\d/.test(marker)) ? date : null;
+  return isSetApart && (marker === '' || /\w/.test(marker)) ? date : null;
 }
 
 /** The weekday that divides a week's entries: "Thursday", "Thu: Recursion". */
