@@ -19,7 +19,7 @@ export const MOVE_VERB =
 const OPENER = `(?:how|what) a?bout|how's|hbu|let'?s|(?:can|could|shall|should) (?:we|you|u)|are you|r u|would you`;
 const SUBJECT = `i|i'm|im|we|he|she|they`;
 /** The start of a parenthesis that is a clause of its own. */
-const ASIDE = String.raw`(?:since|because|but|not|(?:al)?though|except|it|${SUBJECT})\b`;
+const ASIDE = String.raw`(?:since|because|but|not|(?:al)?though|except|it|the [a-z]+ [a-z]+|${SUBJECT})\b`;
 
 const BOUNDARY_PATTERN = globalRegex`
   (?<sentenceEnd>[.?!;]+)|,|(?<!${MASK}) - | - (?!${MASK})|--
@@ -34,7 +34,7 @@ const IDIOM_PATTERN = globalRegex`
   \b(?:why (?:not|don'?t)|(?:if|or) not(?! ${MASK})|if (?:that|this|it|those|these) (?:doesn'?t|does not|don'?t|won'?t) work|not (?:sure|a problem|too|bad)|no (?:problem|worries)|can'?t wait
   |don'?t (?:know|mind|you)|(?:have|got) (?:nothing|no)|nothing (?:booked|scheduled))\b`;
 const REFUSAL_PATTERN = regex`
-  n't\b|\b(?:not|cannot|cant|wont|dont|doesnt|isnt|unable|unavailable|no (?:good|longer|way)|impossible|busy|booked|full|packed
+  n't\b|\b(?:not|cannot|cant|wont|dont|doesnt|isnt|unable|unavailable|no (?:good|longer|way)|impossible|closed|busy|booked|full|packed
   |slammed|swamped|bad|tough|tight|conflicts?|tied up|cancel\w*|except|other than|apart from|besides|instead of|rather than|(?<=^ )than
   |(?:am|'m|im|is|are|'re|be) (?:(?!hanging|going|working|eating|coming)\w+ )?(?:out|off|away|gone|travell?ing|on (?:vacation|holiday|leave)|in (?:an? )?(?:meetings?|class|training|court))
   |out of (?:the )?(?:office|town)|(?:anything|any ?time|any day) but
@@ -44,7 +44,7 @@ const BACKGROUND_PATTERN = regex`\b${MOVE_VERB}\b[^]*${MASK}|^ ?\(?(?:since|beca
 const REMARK_PATTERN = regex`
   \b(?:was(?! (?:thinking|hoping|wondering))|were|got|had|sent|received|left|called|spoke|spent|looked|talked|met|missed|last(?![ -]minute)|ago|due|deadline|says
   |(?:am|'m|be) (?:back|in (?!(?:the office|town|all|on|at|by|until|from|after|before|most|and|for)\b)[a-z]+)|how (?:is|was) (?:the|your) (?!schedule|calendar|day|week|early|late)[a-z]+
-  |who|where|why|${SUBJECT} (?:just |already )?(?!need|wanted|wondered|hoped)[a-z]+ed|(?:is|are) scheduled|(?:will|'ll) (?:\w+ )?(?:confirm|send|know|check|forward|e-?mail|let you|get back)|let me know by
+  |there(?:'s| is) an?|who|where|why|${SUBJECT} (?:just |already )?(?!need|wanted|wondered|hoped)[a-z]+ed|(?:is|are) scheduled|(?:will|'ll) (?:\w+ )?(?:confirm|send|know|check|forward|e-?mail|let you|get back)|let me know by
   |(?:am|'m|are|'re|will be|'ll be) (?!(?:think|hop|wonder|look|plann|meet|hav|gett|try|do)ing|going to (?:meet|be|have))[a-z]+ing)\b`;
 const STRONG_PROPOSAL_PATTERN = regex`
   \b(?:${OPENER}|availab\w+|avail|(?:have|you had) (?:(?:some|the|any|an?|half|few|\d+) ){0,3}(?:time|slot|opening|gap|window|hour|minutes)

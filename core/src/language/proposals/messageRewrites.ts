@@ -50,6 +50,7 @@ const LAYOUT_REWRITES: Rewrite[] = [
 const SHORTHAND_REWRITES: Rewrite[] = [
   [/\b(?:btw|bet\.?)(?= \d[\d:]* ?(?:[ap]m)?(?: and |-| - ))/gi, 'between'],
   [/(?<=\b(?:between|from) )the hours of /gi, ''],
+  [/(?<=\d|[ap]m|noon) or so\b/gi, ''],
   [/\b12(?::00)? ?noon\b/gi, 'noon'],
   [
     /(?<=day|tomorrow|\d(?:st|nd|rd|th)) \(([ap])m\)/gi,

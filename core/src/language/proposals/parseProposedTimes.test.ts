@@ -70,6 +70,8 @@ describe('parseProposedTimes', () => {
     ['Friday at 2 works (though I can’t stay long)', 'Fri 14 14:00'],
     ['Not Thursday, she will be at a trade fair from Wednesday', ''],
     ['Let’s talk tonight. Maya has a 6pm rehearsal.', 'Tue 11 17:00–Tue 11 21:00'],
+    ['Can we meet Wednesday to prepare for the pitch on Friday?', 'Wed 12 00:00–Thu 13 00:00'],
+    ['Dentist at noon. Can we do Thursday?', 'Thu 13 00:00–Fri 14 00:00'],
     ['I sent the 3 files this morning.', ''],
     ['Thanks, see you soon!', ''],
   ])('leaves out the times that %j refuses or only mentions', (text, expected) => {

@@ -56,6 +56,9 @@ const RANGE_GAP = regex`^${RANGE_CONNECTOR}(?:the |about |around )?$`;
 /** "Move it from 2 to 3" is not a range. */
 const MOVE_PREFIX = regex`\b${MOVE_VERB}\b(?:(?! to )[^.?!]){0,40} $`;
 const APPOSITION_GAP = /^[ ,(]*(?:the |which is )?$/i;
+/** The day after this belongs to the subject of the meeting: "Monday to prepare for Friday". */
+const PURPOSE_GAP =
+  /^(?!.*\b(?:or|and|maybe)\b)[^.?!;,]* to (?:\w+ )?(?:discuss|talk about|go over|review|prepar)[^.?!;,]*$/i;
 const AFTER_PREFIX =
   /\b(?:after|past|from|(?:not|no) (?:before|until|earlier than)) (?:about |around )?$/i;
 const BEFORE_PREFIX = /\b(?:before|until|up to|prior to|no later than) (?:about |around )?$/i;
@@ -118,6 +121,7 @@ function listDayTerms({ text, mentions }: Utterance, today: LocalDate): DayTerm[
     if (isIgnored) continue;
     const term = toDayTerm(text, mention, today);
     const previous = terms.at(-1);
+    if (previous && PURPOSE_GAP.test(text.slice(previous.end, term.start))) continue;
     const joined = previous && joinDays(text, previous, term);
     if (joined) terms.pop();
     terms.push(joined ?? term);
