@@ -61,6 +61,9 @@ const LIST_WORDS =
 
 /** A clause with a subject or a finite verb is a statement of its own. */
 const STATEMENT_PATTERN = /\b(?:i|we|he|she|they|it|my|is|are|has|have|will|starts?|ends?)\b/i;
+/** "I'll be in Leeds on Friday, so let's meet" proposes the time of the visit. */
+const PRESENCE_PATTERN = /\b(?:am|'m|be) (?:back|in|[a-z]+ing)\b/i;
+const INVITATION_PATTERN = /\b(?:meet|get together)\b/i;
 const CONTRAST_PATTERN = /^ (?:but|not|except|other than|apart from|just not)\b/i;
 
 function readStance(clauseText: string): Stance | undefined {
@@ -108,6 +111,12 @@ export function listClauses(maskedText: string): Clause[] {
         MASKED_TIME,
       );
     const isContrast = /^ but\b/i.test(clause.text) && earlier?.stance === 'refusal';
+    const hasInvitation = clauses.some(
+      (other) =>
+        other.sentenceIndex === clause.sentenceIndex &&
+        other.stance === 'proposal' &&
+        INVITATION_PATTERN.test(other.text),
+    );
     const isStatement = STATEMENT_PATTERN.test(clause.text);
     const continuesProposal =
       earlier?.stance === 'proposal' && earlier.text.endsWith(',') && !isStatement;
@@ -117,6 +126,8 @@ export function listClauses(maskedText: string): Clause[] {
       results.push({ ...clause, stance: 'proposal' });
     else if (clause.stance === 'unmarked' && isReason)
       results.push({ ...clause, stance: 'remark' });
+    else if (clause.stance === 'remark' && PRESENCE_PATTERN.test(clause.text) && hasInvitation)
+      results.push({ ...clause, stance: 'unmarked' });
     else results.push({ ...clause, stance: clause.stance ?? source?.stance ?? 'proposal' });
   });
   return results;

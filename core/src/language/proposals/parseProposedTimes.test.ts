@@ -52,6 +52,7 @@ describe('parseProposedTimes', () => {
     ['Thur. late afternoon?', 'Thu 13 12:00–Thu 13 17:00'],
     ['Friday (AM) is best', 'Fri 14 08:00–Fri 14 12:00'],
     ['I’m in meetings until 3 tomorrow, but free after that', 'Wed 12 15:00–Thu 13 00:00'],
+    ['I’ll be in Leeds on Friday, so let’s meet', 'Fri 14 00:00–Sat 15 00:00'],
     ['Fancy lunch? How about Friday?', 'Fri 14 12:00–Fri 14 13:30'],
     ['I can do:\n- Wed 2pm\n- Thu 11am', 'Wed 12 14:00, Thu 13 11:00'],
   ])('shares a day or an hour along %j', (text, expected) => {
