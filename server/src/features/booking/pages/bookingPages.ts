@@ -1,3 +1,5 @@
+import { addDays, findWholeDates, toInterval } from '@daylark/core';
+
 import { html } from '../../../html/html.ts';
 import type { NoticeAction } from '../../../html/notice.ts';
 import { renderLinkButton, renderNoticePage } from '../../../html/renderPage.ts';
@@ -12,7 +14,11 @@ import { getGuestPath, type GuestBooking } from '../guestBooking.ts';
 
 /** Web calendars cannot open a downloaded file, so they get their prefilled event forms. */
 function listWebCalendarActions(guestBooking: GuestBooking): NoticeAction[] {
-  const { start, end } = guestBooking.booking;
+  const { booking, owner } = guestBooking;
+  const wholeDates = findWholeDates(toInterval(booking), owner.timeZone);
+  const { start, end } = wholeDates
+    ? { start: wholeDates.firstDate, end: addDays(wholeDates.lastDate, 1) }
+    : booking;
   const title = getGuestEventTitle(guestBooking);
   const dates = `${start}/${end}`.replace(/[-:]|\.\d+/g, '');
   const subject = encodeURIComponent(title);
@@ -23,7 +29,7 @@ function listWebCalendarActions(guestBooking: GuestBooking): NoticeAction[] {
     },
     {
       label: 'Outlook',
-      url: `https://outlook.live.com/calendar/0/deeplink/compose?rru=addevent&subject=${subject}&startdt=${start}&enddt=${end}`,
+      url: `https://outlook.live.com/calendar/0/deeplink/compose?rru=addevent&subject=${subject}&startdt=${start}&enddt=${end}${wholeDates ? '&allday=true' : ''}`,
     },
   ];
 }

@@ -164,9 +164,10 @@ test('a booked event that becomes all day is all day for the guest, in any zone'
     .send({ allDay: true, start: '2027-05-12', end: '2027-05-13' })
     .expect(200);
 
-  expect((await server.client.get(confirmationPath)).text).toMatch(
-    /Wednesday 12 May 2027[^]*All day/,
-  );
+  const { text } = await server.client.get(confirmationPath);
+  expect(text).toMatch(/Wednesday 12 May 2027[^]*All day/);
+  expect(text).toContain('dates=20270512/20270513"');
+  expect(text).toContain('startdt=2027-05-12&amp;enddt=2027-05-13&amp;allday=true');
   expect((await server.client.get(`${confirmationPath}/invite.ics`)).text).toContain(
     'DTSTART;VALUE=DATE:20270512\r\nDTEND;VALUE=DATE:20270513',
   );
