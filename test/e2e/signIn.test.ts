@@ -106,6 +106,12 @@ test('a mistyped address or a lost connection keeps what was typed', async ({ pa
   await expect(page.getByRole('textbox', { name: 'E-mail' })).toHaveValue('ada@example.com');
 });
 
+test('an address with an internationalized domain gets its code', async ({ page, openApp }) => {
+  await openApp({ signedIn: false });
+  await requestLink(page, 'ada@müller.example');
+  await expect(page.getByRole('textbox', { name: 'Code' })).toBeVisible();
+});
+
 test('someone who reads mail elsewhere types the code, and gets a new one after five tries', async ({
   page,
   openApp,

@@ -11,6 +11,7 @@ import { Router } from 'express';
 import { IDENTITY_PROVIDER_NAMES } from '../../adapters/identity.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getSession } from '../../http/authentication.ts';
+import { encodeEmailDomain } from '../../http/encodeEmailDomain.ts';
 import { createRateLimiter } from '../../http/rateLimiter.ts';
 import { getMailboxKey, getNetworkKey } from '../../http/rateLimitKeys.ts';
 import { createAppAssociationRouter } from './appAssociation.ts';
@@ -32,11 +33,14 @@ const REFRESHES_PER_USER = { name: 'refresh-user', maxRequests: 60, windowMin: 1
 const credentialSchema = createTextSchema(MAX_CREDENTIAL_LENGTH).required('This can’t be empty.');
 /** A random secret of one installation. No link carries it, so no other app can intercept it. */
 const verifierSchema = credentialSchema.min(MIN_VERIFIER_LENGTH);
-const magicLinkSchema = createObjectSchema({ email: emailSchema, verifier: verifierSchema });
+const asciiEmailSchema = emailSchema.transform((value: unknown) =>
+  typeof value === 'string' ? encodeEmailDomain(value) : value,
+);
+const magicLinkSchema = createObjectSchema({ email: asciiEmailSchema, verifier: verifierSchema });
 const nonceSchema = createObjectSchema({ verifier: verifierSchema });
 const codeSchema = createObjectSchema({ code: credentialSchema, verifier: verifierSchema });
 const typedCodeSchema = createObjectSchema({
-  email: emailSchema,
+  email: asciiEmailSchema,
   shortCode: shortCodeSchema,
   verifier: verifierSchema,
 });

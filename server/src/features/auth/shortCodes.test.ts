@@ -36,6 +36,13 @@ test('the mailed code signs in once, and uses up its link', async () => {
   await createSession(link).expect(401, /invalid_code/);
 });
 
+test('an address with an internationalized domain signs in to the account of its ASCII form', async () => {
+  const { userId } = await server.createUser({ email: 'info@xn--mller-kva.example' });
+  const { typed } = await requestMail('Info@Müller.example');
+
+  expect((await createSession(typed).expect(201)).body.userId).toBe(userId);
+});
+
 test('another installation can neither use a code nor spend its attempts', async () => {
   const { typed } = await requestMail();
   for (let count = 0; count < 6; count += 1) {

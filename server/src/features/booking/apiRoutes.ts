@@ -1,5 +1,3 @@
-import { domainToASCII } from 'node:url';
-
 import {
   assertLinkAccepting,
   bookingRequestSchema,
@@ -13,6 +11,7 @@ import { Router } from 'express';
 
 import { runUserTransaction } from '../../db/runUserTransaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { encodeEmailDomain } from '../../http/encodeEmailDomain.ts';
 import { createRateLimiter } from '../../http/rateLimiter.ts';
 import { getMailboxKey, getNetworkKey } from '../../http/rateLimitKeys.ts';
 import { bookSlot } from './bookSlot.ts';
@@ -35,14 +34,10 @@ import { assertBookingNotSuspended } from './staleCalendars.ts';
 /** An event can land while the guest fills in the form. Simultaneous guests share one refresh. */
 const MAX_BOOKING_COPY_AGE_MS = 2000;
 
-/** Converts an internationalized domain to the ASCII form that mail uses, as Chromium's forms do. */
 function encodeGuestDomain(body: unknown): unknown {
   const { guestEmail }: { guestEmail?: unknown } = Object(body) as object;
   if (typeof guestEmail !== 'string') return body;
-  const address = guestEmail
-    .trim()
-    .replace(/(?<=@)[\p{L}\p{M}\d.-]+$/u, (domain) => domainToASCII(domain));
-  return { ...(body as object), guestEmail: address };
+  return { ...(body as object), guestEmail: encodeEmailDomain(guestEmail) };
 }
 
 async function getRefreshedLink(

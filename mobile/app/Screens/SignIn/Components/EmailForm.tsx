@@ -12,13 +12,18 @@ type EmailFormProps = {
   onSubmit: (email: string) => Promise<void>;
 };
 
-const FORM_SCHEMA = object({ email: emailSchema });
+/** The server encodes an internationalized domain, so validation treats its letters as ASCII. */
+const FORM_SCHEMA = object({
+  email: emailSchema.transform((value: string) =>
+    value.replace(/(?<=@.*)[\u00c0-\uffff]/g, 'a'),
+  ),
+});
 
 export function EmailForm({ initialEmail, isSending, onSubmit }: EmailFormProps): ReactElement {
   const form = useFormik({
     initialValues: { email: initialEmail },
     validationSchema: FORM_SCHEMA,
-    onSubmit: (values) => onSubmit(FORM_SCHEMA.cast(values).email),
+    onSubmit: (values) => onSubmit(emailSchema.cast(values.email)),
   });
   const submitForm = (): void => void form.submitForm();
 
