@@ -2,11 +2,13 @@ import type { Page } from '@playwright/test';
 
 import { bookSlot, getSlug, listBookableStarts } from './support/bookingLinks.ts';
 import { BUSY_WEEK_MESSAGE, seedBusyWeek } from './support/busyWeek.ts';
+import { connectPhone, getTodayTimes, updatePhone } from './support/calendarAccounts.ts';
 import {
   completeShare,
   dismissShare,
   expect,
   getButton,
+  openPath,
   setOffline,
   test,
 } from './support/index.ts';
@@ -190,4 +192,24 @@ test('after Pro ends, the offer says that its link takes no bookings', async ({
   await expect(
     page.getByText('Pro has ended, so the link you sent takes no bookings.'),
   ).toBeVisible();
+});
+
+test('Share says that its link takes no bookings while a busy calendar cannot be read', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ ...SHARE_OPTIONS, path: '/calendars' });
+  await updatePhone(page, {
+    platform: 'android',
+    events: [{ title: 'Dentist', ...getTodayTimes('10:00', '11:00'), hasMalformedRule: true }],
+  });
+  await connectPhone(page);
+  await expect(page.getByText('Couldn’t sync this calendar.')).toBeVisible();
+
+  await openPath(page, '/share');
+  await toggleLink(page);
+  // Once under the switch, and once above Send.
+  await expect(page.getByText('The link takes no bookings until your calendars sync')).toHaveCount(
+    2,
+  );
 });

@@ -284,7 +284,10 @@ export function completePhrases(text: string, phrases: Phrase[]): Phrase[] {
       const addsHour = clock && !source.clock && !isAlternative && !isRefused;
       // An hour without a cue of its own belongs to the proposed day before it.
       const clause =
-        addsHour && source.clause.start < phrase.clause.start && phrase.clause.stance === 'unmarked' && source.clause.stance === 'proposal'
+        addsHour &&
+        source.clause.start < phrase.clause.start &&
+        phrase.clause.stance === 'unmarked' &&
+        source.clause.stance === 'proposal'
           ? source.clause
           : phrase.clause;
       if (addsHour && clause.stance === 'proposal') narrowedPhrases.add(source);

@@ -60,6 +60,7 @@ export const SLOT_MESSAGE_TEXT = {
     included: 'With a link to pick one',
     earlier: 'The link you sent before will show these times',
     omitted: 'The link is left out while you’re offline',
+    suspended: 'The link takes no bookings until your calendars sync',
     states: {
       earlier: 'The link in your earlier message now books these times.',
       turnOff: 'Turn it off',

@@ -1,6 +1,7 @@
 import { SwitchRow } from '@Components/SwitchRow';
 import { SLOT_MESSAGE_TEXT } from '@Constants/Text/slotMessage';
 import { OwnerNameSheet } from '@Features/Booking/OwnerNameSheet';
+import { useIsBookingSuspended } from '@Features/Booking/useIsBookingSuspended';
 import { useProGate } from '@Features/Pro/hooks/useProGate';
 import { useIsOnline } from '@Hooks/useIsOnline';
 import { useUser } from '@Hooks/useUser';
@@ -14,7 +15,8 @@ export function LinkOptionRow({ draft }: { draft: MessageDraft }): ReactElement 
   const { tier, name } = useUser();
   const [isAskingName, setIsAskingName] = useState(false);
   const requirePro = useProGate();
-  const hint = useIsOnline() ? TEXT.hint : TEXT.offlineHint;
+  const onlineHint = useIsBookingSuspended() ? TEXT.suspended : TEXT.hint;
+  const hint = useIsOnline() ? onlineHint : TEXT.offlineHint;
 
   function setAddsLink(addsLink: boolean): void {
     const saveSetting = (): void => draft.updateSettings({ addsLink });

@@ -14,9 +14,7 @@ type EmailFormProps = {
 
 /** The server encodes an internationalized domain, so validation treats its letters as ASCII. */
 const FORM_SCHEMA = object({
-  email: emailSchema.transform((value: string) =>
-    value.replace(/(?<=@.*)[\u00c0-\uffff]/g, 'a'),
-  ),
+  email: emailSchema.transform((value: string) => value.replace(/(?<=@.*)[\u00c0-\uffff]/g, 'a')),
 });
 
 export function EmailForm({ initialEmail, isSending, onSubmit }: EmailFormProps): ReactElement {
