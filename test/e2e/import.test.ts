@@ -207,3 +207,14 @@ test('an imported task’s start date follows its due date', async ({ page, open
     .poll(() => account.listRecords('task'))
     .toMatchObject([{ due: '2027-05-19', startDate: '2027-05-12' }]);
 });
+
+test('the review of overlong notes says that the rest was not read', async ({ page, openApp }) => {
+  await openApp({ tier: 'pro', path: '/import' });
+  const pages = ['Buy', 'Clean', 'Sell', 'Paint', 'Pack', 'Fix', 'Label', 'Move'].map((verb) =>
+    Array.from({ length: 20 }, (_, index) => `- ${verb} box ${index + 1}`),
+  );
+  await chooseFile(page, createTextPdf(pages));
+  await waitForReview(page);
+
+  await expect(page.getByText('so the rest wasn’t read')).toBeVisible();
+});

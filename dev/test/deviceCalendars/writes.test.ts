@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { afterAll, describe, expect, test, vi } from 'vitest';
 
+import { eventWrites } from '../../../server/src/features/calendars/tables.ts';
 import { createTestServer } from '../../../server/test/createTestServer.ts';
 import { createNetworkError } from '../sync/testDevice';
 import { connectPhone, createCalendarStore, PLATFORMS } from './testPhone';
@@ -336,6 +337,21 @@ describe('a block on an iOS calendar', () => {
     await phone.syncPhone();
     expect(store.loadEvents()).toEqual([]);
     expect(phone.listEvents()).toEqual([]);
+  });
+
+  test('that has its real title there is masked by the upgrade’s privacy write', async () => {
+    const { store, phone, id } = await setUpBlock();
+    updateStoredEvents(store, { title: 'Essay' });
+    const [baseEvent] = phone.listEvents();
+    const { calendarId, externalId } = baseEvent;
+    const write = { calendarId, externalId, baseEvent, operation: 'update', isPrivate: true };
+    await server.dependencies.database
+      .insert(eventWrites)
+      .values({ ...write, userId: phone.user.userId, eventId: id });
+    await phone.syncPhone();
+
+    expect(store.loadEvents()).toMatchObject([{ title: maskedTitle }]);
+    expect(phone.listEvents()).toMatchObject([{ id, title: 'Essay', writeStatus: 'synced' }]);
   });
 
   test('stays one event when its calendar and event get new ids', async () => {
