@@ -191,6 +191,12 @@ describe('Replan', () => {
     expect(remedy).toEqual({ type: 'replan', date });
   });
 
+  it('gives a new task that is due today the time of one that can wait', () => {
+    const booked = bookBlocks([buildTask({ id: B, due: '2027-05-14' })], '16:00-17:00');
+    const records = applyChanges(booked, [toUpsert('task', buildTask({ id: A, due: date }))]);
+    expect(listReplanned(records, '15:50')).toEqual(['A 16:00-17:00']);
+  });
+
   it('moves lunch within its window rather than drop a block', () => {
     const task = [buildTask({ id: A, estimateMin: 45 }), buildTask({ id: B, estimateMin: 120 })];
     const booked = bookBlocks(task, '09:00-09:45', '10:00-12:00');

@@ -118,7 +118,10 @@ function draftAround(
   };
 }
 
-/** Moves only the blocks that lost their time, unless moving the unpinned ones too scores higher. */
+/**
+ * Moves only the blocks that lost their time, unless moving the unpinned ones too scores higher or,
+ * in a replan, leaves fewer tasks at risk.
+ */
 function draftWithChoices(
   records: RecordSet,
   options: ReviewOptions & { mode: DraftMode | undefined },
@@ -138,10 +141,13 @@ function draftWithChoices(
 
   const possibleBlocks = selectPossibleBlocks(records, includedBlocks, options);
   let draft = draftKeeping(possibleBlocks);
-  if (isComplete && possibleBlocks.length < includedBlocks.length) {
+  const hasMovedBlock = possibleBlocks.length < includedBlocks.length;
+  if (isComplete && (hasMovedBlock || (options.isReplan && draft.riskIds.size > 0))) {
     const rearranged = draftKeeping(possibleBlocks.filter(({ isPinned }) => isPinned));
     const getScore = ({ blocks }: Draft): number => scoreBlocks(records, blocks, options.date);
-    if (getScore(rearranged) > getScore(draft)) draft = rearranged;
+    const hasFewerRisks = options.isReplan && rearranged.riskIds.size < draft.riskIds.size;
+    if (hasFewerRisks || (hasMovedBlock && getScore(rearranged) > getScore(draft)))
+      draft = rearranged;
   }
   return { ...draft, blocks: [...draft.blocks, ...excludedBlocks] };
 }
