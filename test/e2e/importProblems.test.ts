@@ -106,6 +106,8 @@ test('a photo’s thumbnail shows while it uploads and while it is read', async 
   await upload.continue();
   await expect(page.getByRole('progressbar', { name: /^Reading/ })).toBeVisible();
   await expect.poll(getThumbnailWidth).toBeGreaterThan(0);
+  // A poll in flight would otherwise read its response after the page has closed.
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
 test('cancelling during the upload or the reading leaves nothing behind', async ({
