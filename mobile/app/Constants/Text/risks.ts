@@ -34,7 +34,7 @@ export const RISK_TEXT = {
     releaseHolds: (count: number): string => `Release ${formatCount(count, 'hold')}`,
     releaseHoldsHint: 'The times that you offered can be planned again.',
     liftCap: 'Lift your daily limit',
-    liftCapHint: 'Turns off “Plan at most” in Settings.',
+    liftCapHint: 'Turns off “Task limit” in Settings.',
     reschedule: 'Book it earlier',
     allowSplitting: 'Split it into sessions',
     allowSplittingHint: 'Turns off “In one sitting”.',
