@@ -8,9 +8,8 @@ import { resolveLocalTime, toLocalDate } from '../time/zones.ts';
 import { formatRuleParts, getUntilDate, parseRuleParts } from './ruleSyntax.ts';
 
 /** Node loads the package's CommonJS build, whose exports are only under `default`. */
-const { RRule } = (
-  'RRule' in rruleModule ? rruleModule : Reflect.get(rruleModule, 'default')
-) as typeof rruleModule;
+const { RRule } =
+  'RRule' in rruleModule ? rruleModule : (rruleModule as { default: typeof rruleModule }).default;
 
 const MAX_DATE = `${INPUT_LIMITS.year.max}-12-31`;
 

@@ -29,10 +29,10 @@ export const SETTINGS_TEXT = {
   planTime: 'Draft my plan at',
   planSection: 'Daily plan',
   taskCap: 'Task limit',
-  noTaskCap: 'No limit',
+  noTaskCap: 'Automatic',
   taskCapValue: (duration: string) => `${duration} a day`,
   taskCapHint:
-    'With a limit, Lark plans only that many hours of tasks and leaves the rest for another day.',
+    'Automatic fills about two thirds of your free time, and more when a deadline needs it. A limit is never exceeded.',
   notificationsSection: 'Notifications',
   permission: 'On this phone',
   permissionValues: { granted: 'On', denied: 'Off' },

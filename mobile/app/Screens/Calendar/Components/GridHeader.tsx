@@ -11,7 +11,6 @@ import {
   getWeekday,
   type LocalDate,
 } from '@daylark/core';
-import { AllDayBars, AllDayLabel } from '@Features/Events/AllDayRow';
 import { spansWholeDay } from '@Features/Events/timeGridLayout';
 import { useFittingFontScale } from '@Hooks/useFittingFontScale';
 import { useToday } from '@Hooks/useToday';
@@ -24,6 +23,7 @@ import { type DaySchedule, listDistinctItems } from '../daySchedule';
 import { useDaySchedules } from '../hooks/useDaySchedules';
 import { useStyles } from '../styles';
 import type { GridPageProps } from '../types';
+import { AllDayBars, AllDayLabel } from './AllDayBars';
 import { DateBadge } from './DateBadge';
 import { DueLabel, DueRow } from './DueRow';
 

@@ -2,12 +2,11 @@ import { AppText } from '@Components/AppText';
 import { SCHEDULE_TEXT } from '@Constants/Text/schedule';
 import { SPACING } from '@Constants/Theme';
 import { DAY_MIN, getDurationMin, type ScheduleItem, type TimeFormatOptions } from '@daylark/core';
+import { EventTile } from '@Features/Events/EventTile';
+import { type GridDay, layoutAllDayBars } from '@Features/Events/timeGridLayout';
+import { GUTTER_WIDTH } from '@Features/Events/timeGridMetrics';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-
-import { EventTile } from './EventTile';
-import { type GridDay, layoutAllDayBars } from './timeGridLayout';
-import { GUTTER_WIDTH } from './timeGridMetrics';
 
 type AllDayBarsProps = {
   days: readonly GridDay[];
