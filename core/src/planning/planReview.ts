@@ -159,7 +159,7 @@ export function isBlockMismatched(
  * The proposed blocks that overlap busy time, a hold or another proposed block, began more than
  * `APPROVAL_GRACE_MIN` ago, or are obsolete or mismatched.
  */
-export function listStaleBlocks(records: RecordSet, { planId, now }: PlanCheckOptions): Block[] {
+function listStaleBlocks(records: RecordSet, { planId, now }: PlanCheckOptions): Block[] {
   const proposals = selectByField(records.block, 'planId', [planId])
     .filter(({ status }) => status === 'proposed')
     .map((block) => ({ ...toInterval(block), block }));
