@@ -117,5 +117,5 @@ test('Lark and the editor name a new repeat’s clash on a later date', async ({
   await clickButton(page, 'Edit');
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Chemistry');
   await expect(getSheet(page)).toBeHidden();
-  await expect(page.getByText(warning)).toBeVisible();
+  await expect(page.getByRole('status').getByText(warning)).toBeVisible();
 });
