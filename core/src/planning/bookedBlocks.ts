@@ -1,7 +1,7 @@
 import { selectNearRange } from '../availability/rangeIndex.ts';
 import type { RecordSet } from '../records/recordSet.ts';
 import type { Block } from '../schemas/entities/plan.ts';
-import { getDurationMin, toInstantRange, toInterval } from '../time/intervals.ts';
+import { sumMinutes, toInstantRange, toInterval } from '../time/intervals.ts';
 import type { Interval } from '../time/types.ts';
 
 /** The approved and completed blocks that start in `range`. Missed minutes count for nothing. */
@@ -16,5 +16,5 @@ export function listBookedBlocks(records: Pick<RecordSet, 'block'>, range: Inter
 }
 
 export function sumBlockMinutes(blocks: readonly Block[]): number {
-  return blocks.reduce((sum, block) => sum + getDurationMin(toInterval(block)), 0);
+  return sumMinutes(blocks.map((block) => toInterval(block)));
 }

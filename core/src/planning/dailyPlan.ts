@@ -1,10 +1,10 @@
 import { BUFFER_MIN, SLOT_STEP_MS } from '../availability/openSlots.ts';
 import { getWorkPeriod } from '../time/hours.ts';
-import { getDurationMin, subtractIntervals } from '../time/intervals.ts';
+import { getDurationMin, subtractIntervals, sumMinutes } from '../time/intervals.ts';
 import type { DayWindow, Interval, LocalDate, TimeRange } from '../time/types.ts';
 import { MINUTE_MS } from '../time/units.ts';
 import { type Due, groupByDueTime } from './dueDates.ts';
-import { findDayIntervals, sumMinutes } from './planDay.ts';
+import { findDayIntervals } from './planDay.ts';
 import { type PlanItem, SessionLayout, type SessionTask } from './sessionLayout.ts';
 import { MAX_SESSION_MIN } from './taskProgress.ts';
 

@@ -1,4 +1,3 @@
-import { SLOT_STEP_MIN } from '../availability/openSlots.ts';
 import type { Interval } from '../time/types.ts';
 import { MINUTE_MS } from '../time/units.ts';
 import { isShortTask } from './dayLayout.ts';
@@ -6,6 +5,8 @@ import { type Gap, type Piece, roundUpToStep, type WorkItem } from './gapFilling
 import { admitItems, type Packing, packLatest, type Supply } from './packing.ts';
 
 export const FORECAST_DAY_COUNT = 60;
+
+const MIN_GAP_MIN = 5;
 
 export type ForecastDay = {
   /** When the day ends. A day off serves only the tasks that are due by then. */
@@ -48,7 +49,7 @@ function toSupply(days: readonly ForecastDay[], isRelaxed: boolean): Supply {
     for (const interval of isRelaxed ? day.relaxedIntervals : day.openIntervals) {
       const start = roundUpToStep(interval.start / MINUTE_MS);
       const end = Math.floor(interval.end / MINUTE_MS);
-      if (end - start >= SLOT_STEP_MIN / 3) gaps.push({ start, end, dayIndex, latestDue });
+      if (end - start >= MIN_GAP_MIN) gaps.push({ start, end, dayIndex, latestDue });
     }
   });
   return { gaps, capMins: days.map(({ taskCapMin }) => Math.max(0, taskCapMin)) };

@@ -8,7 +8,7 @@ export * from './goalProgress.ts';
 export * from './goalSessions.ts';
 export * from './misplacedBlocks.ts';
 export * from './planChoices.ts';
-export { findDayIntervals, getDayContext, getPlanRange, sumMinutes } from './planDay.ts';
+export { findDayIntervals, getDayContext, getPlanRange } from './planDay.ts';
 export * from './planDraftTime.ts';
 export * from './planForDate.ts';
 export { createNamedItemPredicate, getPlanItemId, simulateApproval } from './planItems.ts';

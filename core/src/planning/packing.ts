@@ -1,4 +1,5 @@
 import { BUFFER_MIN } from '../availability/openSlots.ts';
+import { DAY_MIN } from '../time/units.ts';
 import {
   advanceCursor,
   type Candidate,
@@ -28,7 +29,7 @@ type PackOptions = { isRelaxed?: boolean; nodeLimit?: number; weights?: Map<Work
 
 /** An item that cannot be split, or that may start only shortly before `gap`, has few other gaps. */
 function getScarcity({ earliestStart, isSplittable, durationMin }: WorkItem, gap: Gap): number {
-  const urgency = 1 + 1_440 / (gap.end - earliestStart + 1_440);
+  const urgency = 1 + DAY_MIN / (gap.end - earliestStart + DAY_MIN);
   return isSplittable ? urgency : urgency * (1.05 + durationMin / 600);
 }
 
@@ -191,10 +192,10 @@ export function admitItems(items: readonly WorkItem[], supply: Supply): Admissio
 
   // An item that does not fit even alone would only use up the search.
   const emptyPacking = new EarliestPacking(supply, []);
-  const sumMinutes = (pieces: Piece[]): number =>
+  const sumPieceMinutes = (pieces: Piece[]): number =>
     pieces.reduce((sum, { durationMin }) => sum + durationMin, 0);
   const isPossible = (item: WorkItem): boolean =>
-    sumMinutes(emptyPacking.findPieces(item)) === item.durationMin;
+    sumPieceMinutes(emptyPacking.findPieces(item)) === item.durationMin;
   const excessCount = items.filter((item, index) => {
     if (!isWithinBound(item, index)) return true;
     spanMin += getMinimumSpan(item);
@@ -211,7 +212,7 @@ export function admitItems(items: readonly WorkItem[], supply: Supply): Admissio
   spanMin = 0;
   items.forEach((item, index) => {
     const pieces = packing.findPieces(item);
-    const availableMin = sumMinutes(pieces);
+    const availableMin = sumPieceMinutes(pieces);
     if (availableMin === item.durationMin) {
       packing.addPieces(pieces);
     } else {

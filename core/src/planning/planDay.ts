@@ -16,7 +16,6 @@ import {
 import {
   containsInterval,
   getBoundingInterval,
-  getDurationMin,
   intervalsOverlap,
   padInterval,
   subtractIntervals,
@@ -173,8 +172,4 @@ export function listWorkloadDays(
       taskCapMin: (user.dailyTaskCapMin ?? Infinity) - bookedMin,
     };
   });
-}
-
-export function sumMinutes(intervals: readonly Interval[]): number {
-  return intervals.reduce((sum, interval) => sum + getDurationMin(interval), 0);
 }

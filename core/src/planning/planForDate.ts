@@ -2,7 +2,7 @@ import { getUnavailableIntervals } from '../availability/busyIntervals.ts';
 import { getUser, type RecordSet, selectByField } from '../records/recordSet.ts';
 import type { Task } from '../schemas/entities/life.ts';
 import type { Block } from '../schemas/entities/plan.ts';
-import { intervalsOverlap } from '../time/intervals.ts';
+import { intervalsOverlap, sumMinutes } from '../time/intervals.ts';
 import type { LocalDate } from '../time/types.ts';
 import { MINUTE_MS, WEEK_DAY_COUNT } from '../time/units.ts';
 import { getWorkDay, getWorkDayInterval } from '../time/workWeek.ts';
@@ -22,7 +22,7 @@ import {
 } from './dayDemand.ts';
 import { getDueDate } from './dueDates.ts';
 import { roundUpToStep } from './gapFilling.ts';
-import { listLunches, sumMinutes, type WorkloadDay } from './planDay.ts';
+import { listLunches, type WorkloadDay } from './planDay.ts';
 import { getPlanItemId, scoreBlocks, simulateApproval } from './planItems.ts';
 import { APPROVAL_GRACE_MIN } from './planReview.ts';
 import { getWorkload, type WorkloadTask } from './workload.ts';

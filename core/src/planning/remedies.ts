@@ -9,14 +9,13 @@ import {
 } from '../records/recordSet.ts';
 import type { Task } from '../schemas/entities/life.ts';
 import { addDays, isDateOnly } from '../time/dates.ts';
-import { toInstant } from '../time/intervals.ts';
+import { sumMinutes, toInstant } from '../time/intervals.ts';
 import type { Interval, LocalDate } from '../time/types.ts';
 import { getWorkDate } from '../time/workWeek.ts';
 import { toEpoch, toWallTime } from '../time/zones.ts';
 import { type Due, getDueDate } from './dueDates.ts';
 import { FORECAST_DAY_COUNT } from './forecast.ts';
 import { roundUpToStep } from './gapFilling.ts';
-import { sumMinutes } from './planDay.ts';
 import { simulateApproval } from './planItems.ts';
 import { listReplanBlocks } from './replan.ts';
 import { draftForReview } from './reviewDraft.ts';

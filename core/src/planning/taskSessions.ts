@@ -6,11 +6,11 @@ import {
   toUpsert,
 } from '../records/recordSet.ts';
 import type { Task } from '../schemas/entities/life.ts';
-import { toInstant } from '../time/intervals.ts';
+import { sumMinutes, toInstant } from '../time/intervals.ts';
 import type { Interval } from '../time/types.ts';
 import { draftDailyPlan } from './dailyPlan.ts';
 import { FORECAST_DAY_COUNT } from './forecast.ts';
-import { sumMinutes, type WorkloadDay } from './planDay.ts';
+import type { WorkloadDay } from './planDay.ts';
 import type { TaskSlot } from './taskSlots.ts';
 import { getWorkload, type WorkloadTask } from './workload.ts';
 import { createShareGetter } from './workShare.ts';

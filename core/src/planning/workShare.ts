@@ -1,5 +1,6 @@
+import { sumMinutes } from '../time/intervals.ts';
 import { roundUpToStep } from './gapFilling.ts';
-import { sumMinutes, type WorkloadDay } from './planDay.ts';
+import type { WorkloadDay } from './planDay.ts';
 import { MAX_SESSION_MIN, MIN_SESSION_MIN } from './taskProgress.ts';
 import type { WorkloadTask } from './workload.ts';
 

@@ -17,6 +17,10 @@ export function getDurationMin({ start, end }: Interval): number {
   return Math.round((end - start) / MINUTE_MS);
 }
 
+export function sumMinutes(intervals: readonly Interval[]): number {
+  return intervals.reduce((sum, interval) => sum + getDurationMin(interval), 0);
+}
+
 export function getBoundingInterval(intervals: readonly Interval[]): Interval {
   return {
     start: Math.min(...intervals.map(({ start }) => start)),
