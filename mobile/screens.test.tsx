@@ -36,7 +36,7 @@ const SCREEN_CASES: { name: string; path: string; text: string; account?: Accoun
   { name: 'Home', path: '', text: 'Send the budget' },
   { name: 'Tasks', path: 'tasks', text: 'Renew passport' },
   { name: 'Calendar', path: 'calendar?date=2027-05-11', text: 'Design review' },
-  { name: 'Share', path: 'share', text: 'Send 3 slots' },
+  { name: 'Share', path: 'share', text: 'Send these 3' },
   { name: 'Life', path: 'life', text: 'Learn Spanish' },
   { name: 'PlanReview', path: 'plan', text: 'Send the budget' },
   { name: 'EventEditor', path: `event?eventId=${EVENT_ID}`, text: 'Edit event' },

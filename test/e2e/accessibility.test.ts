@@ -70,7 +70,7 @@ const FLOWS: Record<string, { options: OpenAppOptions; steps: Step[] }> = {
   sharing: {
     options: { sample: true, path: '/share' },
     steps: [
-      { route: 'Share', text: 'Send 3 slots' },
+      { route: 'Share', text: 'Send these 3' },
       { route: 'BookingLinks', actions: ['Booking links'], text: 'Your links' },
       { route: 'BookingLinkEditor', actions: ['New link'], text: 'Next bookable times' },
       { route: 'Offers', actions: ['Back', 'Back', 'Sent offers'], text: 'Earlier' },

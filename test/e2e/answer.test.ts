@@ -66,7 +66,7 @@ test('offline, the event takes the name and place, and an unsent reply stays at 
   await getMessageField(page).fill('thurs 2ish?');
   await getButtonContaining(page, 'Who?').click();
   await page.getByRole('textbox', { name: 'With' }).fill('Dana');
-  await page.getByRole('textbox', { name: 'Place or link' }).fill('Studio');
+  await page.getByRole('textbox', { name: 'Location' }).fill('Studio');
   await clickButton(page, 'Done');
   await clickButton(page, 'Book and reply');
   await dismissShare(page);

@@ -72,7 +72,7 @@ test('a request to send times opens Share filled in', async ({ page, openApp }) 
   await typeRequest(page, 'Send Dana two times next week');
 
   await expect(page.getByRole('checkbox', { name: 'Times for Dana' })).toBeChecked();
-  await page.getByRole('button', { name: /^Send 2/ }).click();
+  await page.getByRole('button', { name: /^Send these 2/ }).click();
   await completeShare(page);
 
   await expect

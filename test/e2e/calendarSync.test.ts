@@ -92,7 +92,7 @@ test('Home shows a write that the provider refused, and retries it', async ({
 
   await expect(page.getByText('Couldn’t save “Check-up” to')).toBeVisible();
   await getButtonContaining(page, /^Review$/).click();
-  await getButtonContaining(page, 'Try again').click();
+  await getButtonContaining(page, 'Retry').click();
   await expect.poll(google.listEvents).toMatchObject([{ title: 'Check-up' }]);
 });
 

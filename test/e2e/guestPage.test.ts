@@ -181,7 +181,7 @@ test('a guest is asked again when the link was shortened while the form was open
   await owner.submitEdit('updateBookingLink', { durationMin: 15 }, link.id);
   await getConfirmButton(page).click();
 
-  await expect(page.getByText('The length of this meeting has changed.')).toBeVisible();
+  await expect(page.getByText('The length of this booking has changed.')).toBeVisible();
   await expect(page.getByText('10:00–10:15')).toBeVisible();
   await expect(page.getByText('30 min')).toBeHidden();
   expect(await owner.listRecords('booking')).toEqual([]);

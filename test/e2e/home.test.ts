@@ -212,7 +212,7 @@ test('the ring’s card says when the free minutes hold no 30-minute slot', asyn
   await openApp({
     seed: (account) => account.createEvent({ title: 'Workshop', ...toRange('09:20', '16:45') }),
   });
-  await expect(page.getByText('No 30-minute slot left')).toBeVisible();
+  await expect(page.getByText('No free half hour left')).toBeVisible();
 });
 
 for (const [answers, expectedTask, expectedBlockStatus] of [

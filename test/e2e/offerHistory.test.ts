@@ -5,7 +5,7 @@ test('the empty state leads to Share', async ({ page, openApp }) => {
   await openApp({ path: '/offers' });
   await expect(getHeading(page, 'Nothing sent yet')).toBeVisible();
   await clickButton(page, 'Send open times');
-  await expect(getButtonContaining(page, 'Send 3 slots')).toBeVisible();
+  await expect(getButtonContaining(page, 'Send these 3')).toBeVisible();
 });
 
 test('awaiting offers precede newer ones whose times have passed', async ({ page, openApp }) => {

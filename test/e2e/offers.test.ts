@@ -247,7 +247,7 @@ test.describe('Home', () => {
       },
     });
     await clickButton(page, 'Send again');
-    await clickButton(page, 'Send 3 slots');
+    await clickButton(page, 'Send these 3');
     const message = await completeShare(page);
     expect(message).toBe(
       [

@@ -74,7 +74,7 @@ test('the duration is remembered, while hours, weekends and zone reset', async (
   await selectDuration(page, '45 min');
   await toggleHours(page, 'Evening', 'Include days off');
   await selectRecipientCity(page, 'Boston');
-  await getButton(page, 'Send 3 slots').click();
+  await getButton(page, 'Send these 3').click();
   await completeShare(page);
   await getButton(page, 'Send times to someone else').click();
 
@@ -108,7 +108,7 @@ test('a recipient zone adds their time and keeps the preselection out of their n
 
   await getButton(page, 'Their zone, Tokyo').click();
   await getButton(page, 'Remove').click();
-  await expect(getButton(page, 'Send 3 slots')).toBeVisible();
+  await expect(getButton(page, 'Send these 3')).toBeVisible();
   await expect(getSlot(page, 'their time')).toHaveCount(0);
 });
 
@@ -135,7 +135,7 @@ for (const change of ['Try next week', 'Make it 15 min', 'Try evening', 'Include
     await expect(getButton(page, 'Send')).toBeDisabled();
     await card.getByRole('button', { name: change }).click();
     await expect(card).toBeHidden();
-    await expect(getButton(page, /^Send \d slots?$/)).toBeEnabled();
+    await expect(getButton(page, /^Send (this time|these \d)$/)).toBeEnabled();
   });
 }
 
@@ -146,13 +146,13 @@ test('times for a friend take three taps from Home, and read as a chat message',
   await openApp({ seed: (account) => account.updateUser({ clockFormat: '12h' }) });
   await getButton(page, 'Send open times').click();
   await selectRadio(page, 'Friends');
-  await getButton(page, 'Send 3 slots').click();
+  await getButton(page, 'Send these 3').click();
   expect(await completeShare(page)).toBe('Wed 6pm, Thu 8pm or Sat 10am?');
 
   await getButton(page, 'Done').click();
   await getButton(page, 'Send open times').click();
   await expect(page.getByRole('radio', { name: 'Work' })).toBeChecked();
-  await getButton(page, 'Send 3 slots').click();
+  await getButton(page, 'Send these 3').click();
   expect(await completeShare(page)).toContain('Would any of these work for you?');
 });
 
@@ -173,7 +173,7 @@ test('a recent person brings back their zone, length and style', async ({ page, 
 
   await page.getByRole('checkbox', { name: 'Times for Dana' }).click();
   await expect(getButton(page, 'Length, 45 min')).toBeVisible();
-  await getButton(page, 'Send 3 slots').click();
+  await getButton(page, 'Send these 3').click();
   expect(await completeShare(page)).toMatch(/\n\w+, May \d+, [\d:]+–[\d:]+ AM ET\n/);
   await expect
     .poll(() => account.listRecords('slotOffer'))

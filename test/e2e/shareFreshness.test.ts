@@ -48,7 +48,7 @@ test('Send finds a slot taken since the last sync and offers the nearest', async
   const account = await openApp(SHARE_OPTIONS);
   await syncApp(page);
   await account.createEvent(CONFLICTING_EVENT);
-  await getButton(page, 'Send 3 slots').click();
+  await getButton(page, 'Send these 3').click();
 
   await expect(getProblemCard(page)).toContainText('Taken by “Dentist”');
   await expect(getProblemCard(page)).toContainText('Wed 12 May, 10:30–11:00');
@@ -141,7 +141,7 @@ test('a slot that has passed can be left out but not kept', async ({ page, openA
   await api.setClock('2027-05-12T10:20:00+01:00');
   await expect(page.getByText('1 time isn’t free. Swap it in Preview')).toBeVisible();
 
-  await getButton(page, 'Send 2 slots').click();
+  await getButton(page, 'Send these 2').click();
   await expect(getProblemCard(page)).toContainText('This time has passed');
   await expect(getButton(page, 'Keep anyway')).toBeHidden();
   await getProblemCard(page).getByRole('button', { name: 'Leave it out' }).click();
@@ -157,14 +157,14 @@ test('offline, it states the cache’s age after a restart and syncs later', asy
   api,
 }) => {
   const account = await openApp(SHARE_OPTIONS);
-  await expect(getButton(page, 'Send 3 slots')).toBeVisible();
+  await expect(getButton(page, 'Send these 3')).toBeVisible();
   await page.waitForLoadState('networkidle');
   await setOffline(page, true);
   await api.setClock('2027-05-11T11:05:00+01:00');
   await reloadApp(page);
 
   await expect(page.getByText('Offline · calendar last checked 2 hours ago')).toBeVisible();
-  await getButton(page, 'Send 3 slots').click();
+  await getButton(page, 'Send these 3').click();
   expect(await completeShare(page)).toBe(BUSY_WEEK_MESSAGE);
   await page.getByRole('textbox', { name: 'Who did it go to?' }).fill('Priya');
   await getButton(page, 'Done').click();
@@ -182,11 +182,11 @@ test('a sync that never responds is stated, and the message can still go', async
   api,
 }) => {
   await openApp(SHARE_OPTIONS);
-  await expect(getButton(page, 'Send 3 slots')).toBeVisible();
+  await expect(getButton(page, 'Send these 3')).toBeVisible();
   await page.waitForLoadState('networkidle');
   await page.route('**/v1/changes*', () => undefined);
   await api.setClock('2027-05-11T09:20:00+01:00');
-  await getButton(page, 'Send 3 slots').click();
+  await getButton(page, 'Send these 3').click();
   await expect(page.getByText('Checking your calendars…')).toBeVisible();
   await expect(page.getByText('No answer · calendar last checked 20 min ago.')).toBeVisible();
   await getButton(page, 'Send anyway').click();
@@ -199,17 +199,17 @@ test('removing a slot during the check cancels the send', async ({ page, openApp
     await new Promise((resolve) => setTimeout(resolve, 600));
     await route.continue();
   });
-  await getButton(page, 'Send 3 slots').click();
+  await getButton(page, 'Send these 3').click();
   await getButton(page, 'Remove Wed 12 May, 10:00–10:30').click();
   await expect(page.getByText('Checking your calendars…')).toBeHidden();
 
-  await getButton(page, 'Send 2 slots').click();
+  await getButton(page, 'Send these 2').click();
   expect(await completeShare(page)).not.toContain('Wed 12 May');
 });
 
 test('a calendar that needs reconnecting is named above Send', async ({ page, openApp }) => {
   const { userId } = await openApp(SHARE_OPTIONS);
-  await expect(getButton(page, 'Send 3 slots')).toBeVisible();
+  await expect(getButton(page, 'Send these 3')).toBeVisible();
   const accountChange = toUpsert('calendarAccount', {
     id: randomUUID(),
     userId,

@@ -83,7 +83,7 @@ test('Undo deletes the link, and the next message has a new one', async ({
   await openApp(SHARE_OPTIONS);
   const undoneSlug = getSlug(await shareWithLink(page));
   await getButton(page, 'Undo').click();
-  await getButton(page, 'Send 3 slots').click();
+  await getButton(page, 'Send these 3').click();
   const slug = getSlug(await completeShare(page));
 
   expect(await listBookableStarts(api, undoneSlug)).toEqual([]);
@@ -103,7 +103,7 @@ test('Send again gives the same link fresh times, and Undo restores them', async
   await getButton(page, 'Send again').click();
   await expect(page.getByText('Sending again to Sam')).toBeVisible();
   await selectDays(page, 'Next week');
-  await getButton(page, 'Send 3 slots').click();
+  await getButton(page, 'Send these 3').click();
 
   expect(getSlug(await completeShare(page))).toBe(slug);
   expect(await listBookableStarts(api, slug)).toEqual(
@@ -170,7 +170,7 @@ test('Send again without the link says that the earlier one still books', async 
   await toggleLink(page);
   await getButton(page, 'Close').click();
   await expect(page.getByText('The link you sent before will show these times')).toBeVisible();
-  await getButton(page, 'Send 3 slots').click();
+  await getButton(page, 'Send these 3').click();
   await completeShare(page);
 
   await getButton(page, 'Turn it off').click();

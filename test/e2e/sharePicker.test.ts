@@ -93,7 +93,7 @@ test('a tap on a free stretch offers all of it, and the answer books one slot', 
   await expectSelectedSlots(page, ['Wed 12 May, 15:00–15:30']);
   await stretch.click();
   await selectDuration(page, '1h');
-  await getButton(page, 'Send 1 slot').click();
+  await getButton(page, 'Send this time').click();
   expect(await completeShare(page)).toBe(
     'Would 1h in this window work for you?\n\nWed 12 May, 14:00–17:00 (GMT+1)',
   );
@@ -122,7 +122,7 @@ test('time that a deadline needs is not preselected, and sending it asks first',
   });
   await expect(page.getByText('Your deadlines need the free time on these days')).toBeVisible();
   await page.getByRole('switch', { name: /^Any time/ }).click();
-  await getButton(page, 'Send 1 slot').click();
+  await getButton(page, 'Send this time').click();
   await expect(page.getByText('“Grant report” won’t fit: 7h 30m left')).toBeVisible();
   await getButton(page, 'Send anyway').click();
   expect(await completeShare(page)).toContain('Wed 12 May, 09:00–17:00');
@@ -152,7 +152,7 @@ test('an abandoned Send again resumes from the tab, but Home starts a new offer'
 
   await page.getByRole('tab', { name: 'Home' }).click();
   await getButton(page, 'Send open times').click();
-  await getButton(page, 'Send 3 slots').click();
+  await getButton(page, 'Send these 3').click();
   await completeShare(page);
   await expect
     .poll(async () => (await account.listRecords('slotOffer')).map(({ label }) => label).sort())
@@ -174,7 +174,7 @@ test('manual slots survive every filter, and Start over can be undone', async ({
   await expectSelectedSlots(page, ['Wed 12 May, 11:00–12:00']);
 
   await getButton(page, 'Start over').click();
-  await expect(getButton(page, 'Send 3 slots')).toBeVisible();
+  await expect(getButton(page, 'Send these 3')).toBeVisible();
   await getButton(page, 'Undo').click();
   await expectSelectedSlots(page, ['Wed 12 May, 11:00–12:00']);
 });
@@ -195,7 +195,7 @@ test('an unedited preselection is renewed on return from another tab', async ({
   openApp,
 }) => {
   const account = await openApp({ path: WEDNESDAY_PATH });
-  await expect(getButton(page, 'Send 3 slots')).toBeVisible();
+  await expect(getButton(page, 'Send these 3')).toBeVisible();
   await account.createEvent({ title: 'Workshop', ...buildWednesdaySlot('09:00', '16:15') });
   await syncApp(page);
   await expect(getSlot(page, 'Taken').first()).toBeVisible();
@@ -246,7 +246,7 @@ test('the 31st selected slot is refused with the limit', async ({ page, openApp 
   for (const cell of await page.getByRole('checkbox').all()) await cell.click();
   await expect(page.getByText('A message holds up to 30 times. Remove one first.')).toBeVisible();
   await expect(getSlot(page, 'Wed 12 May, 16:30–')).not.toBeChecked();
-  await expect(getButton(page, 'Send 30 slots')).toBeEnabled();
+  await expect(getButton(page, 'Send these 30')).toBeEnabled();
 });
 
 test('Send again keeps the offer’s free times, then restores the unsent slots', async ({
@@ -272,7 +272,7 @@ test('Send again keeps the offer’s free times, then restores the unsent slots'
   await expect(getButton(page, 'Hours, Evening')).toBeVisible();
   await expect(getSlot(page, 'Offered to')).toHaveCount(0);
   expect(await listSelectedSlots(page)).toContain('Wed 12 May, 17:00–18:00');
-  await getButton(page, 'Send 3 slots').click();
+  await getButton(page, 'Send these 3').click();
   const message = await completeShare(page);
   await expect
     .poll(() => account.listRecords('slotOffer'))
@@ -291,7 +291,7 @@ test('a selected slot more than 60 days from another is refused, so the message 
   await pickDate(page, 'Day', '2027-07-20');
   await getButton(page, 'Add this time').click();
   await expect(page.getByText('within 60 days of each other')).toBeVisible();
-  await getButton(page, 'Send 3 slots').click();
+  await getButton(page, 'Send these 3').click();
   const message = await completeShare(page);
 
   await expect.poll(() => account.listRecords('slotOffer')).toMatchObject([{ message }]);
@@ -310,7 +310,7 @@ test('"Pick for me" refills cleared slots while the Undo notice shows', async ({
   await page.getByText('Cleared 4 times').waitFor();
   await page.getByRole('button', { name: 'Pick for me' }).click({ force: true });
 
-  await expect(page.getByRole('button', { name: 'Send 3 slots' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Send these 3' })).toBeVisible();
 });
 
 test('at 320 points, the selected slot limit’s notice is above the selected slots and Send is beside Preview', async ({
@@ -319,7 +319,7 @@ test('at 320 points, the selected slot limit’s notice is above the selected sl
 }) => {
   await page.setViewportSize({ width: 320, height: 680 });
   await openApp({ path: WEDNESDAY_PATH });
-  await expect(getButton(page, 'Send 3 slots')).toBeVisible();
+  await expect(getButton(page, 'Send these 3')).toBeVisible();
 
   for (let selectedCount = 3; selectedCount <= INPUT_LIMITS.slotsPerMessage; selectedCount += 1) {
     await page.getByRole('checkbox', { checked: false }).first().click();
@@ -333,7 +333,7 @@ test('at 320 points, the selected slot limit’s notice is above the selected sl
   await expect
     .poll(async () => (await getBounds(notice)).bottom)
     .toBeLessThanOrEqual(clearBounds.top);
-  expect((await getBounds(getButton(page, 'Send 30 slots'))).left).toBeGreaterThan(
+  expect((await getBounds(getButton(page, 'Send these 30'))).left).toBeGreaterThan(
     previewBounds.right,
   );
 });

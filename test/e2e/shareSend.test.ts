@@ -24,7 +24,7 @@ test('two taps from Home share a message, whose times are then held', async ({ p
   const account = await openApp({ seed: seedBusyWeek });
   await getButton(page, 'Send open times').click();
   await expect(page.getByText('Sending holds these until Thu 13 May, 09:00')).toBeVisible();
-  await getButton(page, 'Send 3 slots').click();
+  await getButton(page, 'Send these 3').click();
   expect(await completeShare(page)).toBe(BUSY_WEEK_MESSAGE);
 
   await expect(getSwitch(page, 'Hold these times')).toContainText('Held until Thu 13 May, 09:00');
@@ -77,7 +77,7 @@ Cheers, Zoë`;
   expect(await completeShare(page)).toBe(expectedText);
 
   await getButton(page, 'Undo').click();
-  await expect(getButton(page, 'Send 4 slots')).toBeVisible();
+  await expect(getButton(page, 'Send these 4')).toBeVisible();
   await openPath(page, '/share');
   await getButton(page, 'Preview').click();
   await expectPreview(page, expectedText.replace(' Wed 10:30,', ''));
@@ -112,7 +112,7 @@ Fri 14 May, 09:00–09:30 (GMT+1) · 18:00–18:30 your time (GMT+10)`;
 
   await getButton(page, 'Send times to someone else').click();
   await getButton(page, 'Remove Wed 12 May, 10:30–11:00').click();
-  await getButton(page, 'Send 1 slot').click();
+  await getButton(page, 'Send this time').click();
   expect(await completeShare(page)).toBe(
     'Would this work for you?\n\nWed 12 May, 10:00–10:30 (GMT+1)',
   );
@@ -123,11 +123,11 @@ test('a later send shows a notice with Undo in place of the success screen', asy
   openApp,
 }) => {
   const account = await openApp(SHARE_OPTIONS);
-  await getButton(page, 'Send 3 slots').click();
+  await getButton(page, 'Send these 3').click();
   await completeShare(page);
   await getButton(page, 'Send times to someone else').click();
   await getButton(page, /^Try next week/).click();
-  await getButton(page, 'Send 3 slots').click();
+  await getButton(page, 'Send these 3').click();
   await completeShare(page);
 
   await expect(page.getByRole('status').filter({ hasText: 'On its way!' })).toBeVisible();
@@ -164,11 +164,11 @@ test('a share sheet dismissed on iOS records nothing and keeps the selected slot
   openApp,
 }) => {
   const account = await openApp(SHARE_OPTIONS);
-  await getButton(page, 'Send 3 slots').click();
+  await getButton(page, 'Send these 3').click();
   await dismissShare(page);
 
   // The second send syncs first, so an offer from the first would be on the server by now.
-  await getButton(page, 'Send 3 slots').click();
+  await getButton(page, 'Send these 3').click();
   expect(await dismissShare(page)).toBe(BUSY_WEEK_MESSAGE);
   expect(await account.listRecords('slotOffer')).toEqual([]);
 });
@@ -180,7 +180,7 @@ test('Undo after a dismissal on Android deletes the offer and keeps the selected
   const account = await openApp(SHARE_OPTIONS);
   await setSharePlatform(page, 'android');
   await getButton(page, 'Remove Wed 12 May, 10:00–10:30').click();
-  await getButton(page, 'Send 2 slots').click();
+  await getButton(page, 'Send these 2').click();
   const sharedText = await dismissShare(page);
   await expect.poll(() => account.listRecords('slotOffer')).toHaveLength(1);
 
@@ -202,7 +202,7 @@ test('sending again updates the offer, and Undo restores it', async ({ page, ope
   });
   await openPath(page, `/offer?offerId=${offer.id}`);
   await getButton(page, 'Send again').click();
-  await getButton(page, 'Send 3 slots').click();
+  await getButton(page, 'Send these 3').click();
   await completeShare(page);
   await expect(page.getByRole('textbox', { name: 'Who did it go to?' })).toHaveValue('Sam');
   await expect
@@ -219,7 +219,7 @@ test('a deep link to the success screen without an offer leads to Share', async 
 }) => {
   await openApp({ path: '/offer-sent' });
   await getButton(page, 'Pick new times').click();
-  await expect(getButton(page, 'Send 3 slots')).toBeVisible();
+  await expect(getButton(page, 'Send these 3')).toBeVisible();
 });
 
 test('a message follows the account’s clock and date order', async ({ page, openApp }) => {
@@ -227,6 +227,6 @@ test('a message follows the account’s clock and date order', async ({ page, op
     path: '/share',
     seed: (account) => account.updateUser({ clockFormat: '12h', dateOrder: 'monthFirst' }),
   });
-  await getButton(page, 'Send 3 slots').click();
+  await getButton(page, 'Send these 3').click();
   expect(await completeShare(page)).toContain('Wed, May 12, 9:00–9:30 AM (GMT+1)');
 });

@@ -20,7 +20,7 @@ const FIELD_ERRORS: Record<string, string> = {
 };
 
 const LENGTH_CHANGED_TEXT =
-  'The length of this meeting has changed. Check the new time above, and confirm if it still suits you.';
+  'The length of this booking has changed. Check the new time above, and confirm if it still suits you.';
 
 function setFieldValidity(input: HTMLInputElement, isValid: boolean): void {
   input.setAttribute('aria-invalid', String(!isValid));

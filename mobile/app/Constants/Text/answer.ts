@@ -30,7 +30,7 @@ export const ANSWER_TEXT = {
     person: 'Who?',
     details: 'Name, calendar and place',
   },
-  details: 'This meeting',
+  details: 'Event details',
   times: 'In your time',
   anyTime: 'any time',
   after: (time: string): string => `after ${time}`,

@@ -119,7 +119,7 @@ export const CALENDAR_ACCOUNTS_TEXT = {
     formatRemaining: (count: number) => (count > 0 ? ` (${count} more)` : ''),
     review: 'Review',
     sheetTitle: 'This change didn’t arrive',
-    retry: 'Try again',
+    retry: 'Retry',
     discard: 'Discard my change',
   },
 };

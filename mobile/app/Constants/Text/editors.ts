@@ -49,7 +49,7 @@ export const TASK_EDITOR_TEXT = {
   progress: ({ doneMin, scheduledMin, remainingMin }: TaskProgress): string =>
     [
       doneMin > 0 && `${formatDuration(doneMin)} done`,
-      scheduledMin > 0 && `${formatDuration(scheduledMin)} booked`,
+      scheduledMin > 0 && `${formatDuration(scheduledMin)} scheduled`,
       remainingMin > 0 && `${formatDuration(remainingMin)} to plan`,
     ]
       .filter(Boolean)

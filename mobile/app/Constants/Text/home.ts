@@ -16,7 +16,7 @@ export const HOME_TEXT = {
     restOfToday: 'The rest of today',
     fullyBooked: 'Fully booked',
     away: 'You’re away',
-    noSlot: 'No 30-minute slot left',
+    noSlot: 'No free half hour left',
     awayNextDay: (day: string): string => `Away ${day}`,
     dayOver: 'That’s it for today',
     freeNextDay: (duration: string, day: string): string => `${duration} free ${day}`,

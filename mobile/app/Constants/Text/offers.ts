@@ -88,8 +88,8 @@ export const OFFERS_TEXT = {
     startMissing: 'Choose a start',
     eventTitle: 'Event title',
     person: 'With',
-    location: 'Place or link',
-    locationPlaceholder: 'Optional',
+    location: 'Location',
+    locationPlaceholder: 'A place or a link',
     taken: (conflict: string): string => `This time now clashes with ${conflict}.`,
     past: 'This time has passed.',
     alsoOffered: (name: string): string =>

@@ -6,7 +6,7 @@ export const QUICK_ADD_TEXT = {
   today: 'Today',
   tomorrow: 'Tomorrow',
   noDate: 'No date',
-  estimate: 'Takes',
+  estimate: 'Estimate',
   remove: (label: string): string => `Remove ${label}`,
   listChoices: 'For tasks without their own',
   taskCount: (count: number): string => `${count} tasks`,

@@ -10,7 +10,7 @@ function formatTasks(title: string, otherCount: number): string {
 export const RISK_TEXT = {
   title: (title: string): string => `${truncateText(title, MAX_TITLE_LENGTH)} won’t fit`,
   lateTitle: (title: string): string =>
-    `${truncateText(title, MAX_TITLE_LENGTH)} is booked too late`,
+    `${truncateText(title, MAX_TITLE_LENGTH)} is scheduled too late`,
   unnamedTask: 'This task',
   shortfall: (remainingMin: number, availableMin: number, limit: string): string =>
     availableMin > 0
@@ -33,9 +33,9 @@ export const RISK_TEXT = {
     dayOff: (duration: string): string => `Use ${duration} of a day off`,
     releaseHolds: (count: number): string => `Release ${formatCount(count, 'hold')}`,
     releaseHoldsHint: 'The times that you offered can be planned again.',
-    liftCap: 'Lift your daily limit',
+    liftCap: 'Lift your task limit',
     liftCapHint: 'Turns off “Task limit” in Settings.',
-    reschedule: 'Book it earlier',
+    reschedule: 'Schedule it earlier',
     allowSplitting: 'Split it into sessions',
     allowSplittingHint: 'Turns off “In one sitting”.',
     clearStartDate: 'Start right away',

@@ -18,7 +18,7 @@ export const SCHEDULING_TEXT = {
   restoreSession: (duration: string): string => `Back to ${duration}`,
   nextWeekFits: 'This week is full, but next week has room.',
   bookedNextWeek: {
-    title: 'Booked next week',
+    title: 'Scheduled next week',
     text: 'This week is full, so the rest already has its time next week.',
   },
   nothingFits: 'Try other times of day, shorter sessions or a later deadline.',

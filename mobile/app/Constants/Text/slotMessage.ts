@@ -29,7 +29,7 @@ export const SLOT_MESSAGE_TEXT = {
   preview: 'Preview',
   copy: 'Copy',
   send: 'Send',
-  formatSendLabel: (count: number) => (count === 0 ? 'Send' : `Send ${formatCount(count, 'slot')}`),
+  formatSendLabel: (count: number) => ['Send', 'Send this time'][count] ?? `Send these ${count}`,
   noSelection: 'Pick at least one time to send',
   /** `duration` is given for a message with a range, whose lines do not state the length. */
   formatGreeting: (lineCount: number, duration: string | null) =>
