@@ -1,6 +1,13 @@
 import { typeRequest } from './support/assistant.ts';
 import { listEventTitles } from './support/calendarAccounts.ts';
-import { clickButton, expect, getButtonContaining, openPath, reloadApp, test } from './support/index.ts';
+import {
+  clickButton,
+  expect,
+  getButtonContaining,
+  openPath,
+  reloadApp,
+  test,
+} from './support/index.ts';
 import { getSuccessHeading, getTimeline, seedDraft } from './support/plan.ts';
 
 test('acceptance 4: Approve all approves the plan and puts its 3 blocks on the default calendar', async ({

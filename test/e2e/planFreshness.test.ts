@@ -1,6 +1,13 @@
 import { listEventTitles } from './support/calendarAccounts.ts';
 import { expect, getButtonContaining, setOffline, test } from './support/index.ts';
-import { createTodayEvent, getSuccessHeading, getTimeline, seedDraft, TODAY, toInstant } from './support/plan.ts';
+import {
+  createTodayEvent,
+  getSuccessHeading,
+  getTimeline,
+  seedDraft,
+  TODAY,
+  toInstant,
+} from './support/plan.ts';
 
 test('offline, a draft follows the clock and is approved in one tap', async ({
   page,

@@ -1,7 +1,14 @@
 import { listEventTitles } from './support/calendarAccounts.ts';
 import { expect, getButtonContaining, openPath, syncApp, test } from './support/index.ts';
 import { createBlock } from './support/life.ts';
-import { createTodayEvent, getSuccessHeading, getTimeline, seedDraft, TODAY, toInstant } from './support/plan.ts';
+import {
+  createTodayEvent,
+  getSuccessHeading,
+  getTimeline,
+  seedDraft,
+  TODAY,
+  toInstant,
+} from './support/plan.ts';
 
 test('a deadline that cannot be met offers Make room, and one that a switch endangers is named', async ({
   page,

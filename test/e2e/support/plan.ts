@@ -6,7 +6,8 @@ export const TODAY = '2027-05-11';
 
 export const toInstant = (time: string) => `${TODAY}T${time}:00+01:00`;
 export const getTimeline = (page: Page) => page.getByRole('listitem');
-export const getSuccessHeading = (page: Page) => page.getByRole('heading', { name: 'Your day is planned' });
+export const getSuccessHeading = (page: Page) =>
+  page.getByRole('heading', { name: 'Your day is planned' });
 
 export function createTodayEvent(account: TestAccount, title: string, start: string, end: string) {
   return account.createEvent({ title, start: toInstant(start), end: toInstant(end) });

@@ -147,6 +147,8 @@ export const IMPORT_TEXT = {
   success: {
     openBoard: 'Open board',
     done: 'Done',
+    undo: 'Undo',
+    undone: 'Import undone',
     nothingNew: 'Another import added these items in the meantime, so nothing was added twice.',
     formatTitle: (taskCount: number, movedCount: number): string => {
       if (taskCount + movedCount === 0) return 'Already added';
