@@ -1,4 +1,5 @@
 import { typeRequest } from './support/assistant.ts';
+import { getCenter, getHourLineY } from './support/calendar.ts';
 import { listEventTitles } from './support/calendarAccounts.ts';
 import {
   clickButton,
@@ -8,7 +9,14 @@ import {
   reloadApp,
   test,
 } from './support/index.ts';
-import { getSuccessHeading, getTimeline, seedDraft } from './support/plan.ts';
+import { createBlock } from './support/life.ts';
+import {
+  createTodayEvent,
+  getSuccessHeading,
+  getTimeline,
+  seedDraft,
+  toInstant,
+} from './support/plan.ts';
 
 test('acceptance 4: Approve all approves the plan and puts its 3 blocks on the default calendar', async ({
   page,
@@ -177,4 +185,25 @@ test('Edit on a week plan keeps the whole week', async ({ page, openApp }) => {
   await clickButton(page, 'Approve week');
   await expect(page.getByText('2 blocks added to your Daylark calendar.')).toBeVisible();
   expect(await listEventTitles(account)).toEqual(['Run', 'Run']);
+});
+
+test('a gap that outlasts the working hours is labelled within its free part', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({
+    path: '/plan',
+    async seed(account) {
+      await createTodayEvent(account, 'Workshop', '09:00', '15:30');
+      const { id: taskId } = await account.createTask({ title: 'Reading', estimateMin: 30 });
+      await createBlock(
+        account,
+        { taskId },
+        { start: toInstant('18:30'), end: toInstant('19:00') },
+      );
+    },
+  });
+  const labelCenter = await getCenter(page.getByText('1h 30m free', { exact: true }));
+  const expectedY = ((await getHourLineY(page, '16:00')) + (await getHourLineY(page, '17:00'))) / 2;
+  expect(labelCenter.y).toBeCloseTo(expectedY, -1);
 });

@@ -32,6 +32,8 @@ export type TimelineSegment = Interval & {
   /** The full hours from `start`, and before `end`. */
   hours: number[];
   freeMin: number;
+  /** The middle of the longest free stretch that no hour line crosses; null if none is free. */
+  labelTime: number | null;
 };
 
 type TimelineOptions = {
@@ -53,6 +55,14 @@ function listFullHours({ start, end }: Interval, timeZone: string): number[] {
     if (toWallTime(time, timeZone).endsWith(':00')) hours.push(time);
   }
   return hours;
+}
+
+function findLabelTime(freeParts: Interval[], hours: number[]): number | null {
+  const hourLines = hours.map((time) => ({ start: time, end: time + 1 }));
+  const [longestPart] = subtractIntervals(freeParts, hourLines).sort(
+    (first, second) => second.end - second.start - (first.end - first.start),
+  );
+  return longestPart ? (longestPart.start + longestPart.end) / 2 : null;
 }
 
 /** The rest of the working hours, extended to the day's blocks. Empty if the day has no block. */
@@ -124,9 +134,10 @@ export function buildTimeline(
   const gaps = subtractIntervals([range], rows).map((gap) => ({ ...gap, entries: [] }));
   return [...rows, ...gaps]
     .sort((first, second) => first.start - second.start)
-    .map((row) => ({
-      ...row,
-      hours: listFullHours(row, user.timeZone),
-      freeMin: Math.floor(sumMinutes([row]) - sumMinutes(subtractIntervals([row], freeIntervals))),
-    }));
+    .map((row) => {
+      const hours = listFullHours(row, user.timeZone);
+      const freeParts = subtractIntervals([row], subtractIntervals([row], freeIntervals));
+      const freeMin = Math.floor(sumMinutes(freeParts));
+      return { ...row, hours, freeMin, labelTime: findLabelTime(freeParts, hours) };
+    });
 }

@@ -26,6 +26,10 @@ const POINTS_PER_MINUTE = 1.2;
 const MIN_LABELED_GAP_MIN = 30;
 const HOUR_LABEL_WIDTHS = { '24h': 46, '12h': 68 };
 
+function getTopOffset(time: number, { start, end }: Interval): `${number}%` {
+  return `${((time - start) / (end - start)) * 100}%`;
+}
+
 export function PlanTimeline({ review }: { review: PlanReview }): ReactElement {
   const styles = useStyles();
   const user = useUser();
@@ -36,13 +40,9 @@ export function PlanTimeline({ review }: { review: PlanReview }): ReactElement {
   const isOpenBlock = (block: DraftBlock): boolean =>
     block.start === openBlock?.start && getPlanItemId(block) === getPlanItemId(openBlock);
 
-  function renderHour(time: number, { start, end }: Interval, hasLine: boolean): ReactElement {
+  function renderHour(time: number, segment: Interval, hasLine: boolean): ReactElement {
     return (
-      <View
-        key={time}
-        aria-hidden
-        style={[styles.hour, { top: `${((time - start) / (end - start)) * 100}%` }]}
-      >
+      <View key={time} aria-hidden style={[styles.hour, { top: getTopOffset(time, segment) }]}>
         <AppText
           variant="caption"
           color="textMuted"
@@ -74,7 +74,7 @@ export function PlanTimeline({ review }: { review: PlanReview }): ReactElement {
   }
 
   function renderSegment(segment: TimelineSegment): ReactElement {
-    const { start, hours, entries, freeMin } = segment;
+    const { start, hours, entries, freeMin, labelTime } = segment;
     const isGap = entries.length === 0;
     return (
       <View
@@ -86,8 +86,13 @@ export function PlanTimeline({ review }: { review: PlanReview }): ReactElement {
       >
         {hours.map((time) => renderHour(time, segment, isGap))}
         {entries.map(renderEntry)}
-        {isGap && freeMin >= MIN_LABELED_GAP_MIN && (
-          <AppText variant="caption" color="success" style={styles.gapLabel}>
+        {isGap && labelTime !== null && freeMin >= MIN_LABELED_GAP_MIN && (
+          <AppText
+            variant="caption"
+            color="success"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={[styles.gapLabel, { top: getTopOffset(labelTime, segment), left: labelWidth }]}
+          >
             {PLAN_TEXT.timeline.free(formatDuration(freeMin))}
           </AppText>
         )}
@@ -123,9 +128,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
   },
   hourLine: { flex: 1, height: 1, backgroundColor: colors.border },
-  gapLabel: {
-    alignSelf: 'flex-start',
-    paddingHorizontal: SPACING.md,
-    backgroundColor: colors.background,
-  },
+  gapLabel: { position: 'absolute', marginLeft: SPACING.md, transform: [{ translateY: '-50%' }] },
 }));
