@@ -113,7 +113,5 @@ export const OFFERS_TEXT = {
     sendConfirmation: 'Send a confirmation',
     confirmation: (line: string): string => `Great, see you then:\n${line}`,
     shareFailed: 'Couldn’t open the share sheet. Try again.',
-    viewCalendar: 'View calendar',
-    done: 'Done',
   },
 } as const;

@@ -138,7 +138,5 @@ export const PLAN_TEXT = {
   success: {
     title: 'Your day is planned',
     subject: (blockCount: number): string => formatCount(blockCount, 'block'),
-    viewCalendar: 'View calendar',
-    done: 'Done',
   },
 } as const;

@@ -11,6 +11,7 @@ export const SCHEDULE_TEXT = {
   calendar: 'Calendar',
   eventTitle: 'Event',
   blockTitle: 'Block',
+  viewCalendar: 'View calendar',
   openTask: 'Open task',
   openGoal: 'Open goal',
   edit: 'Edit',

@@ -1,10 +1,9 @@
 import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
-import { Screen } from '@Components/Screen';
-import { SuccessView } from '@Components/SuccessView';
 import { OFFERS_TEXT } from '@Constants/Text/offers';
 import { SPACING } from '@Constants/Theme';
 import { type ScheduleItem, toLocalDate } from '@daylark/core';
+import { SavedScreen } from '@Features/Events/SavedScreen';
 import { useWriteProgress } from '@Features/Sync/useWriteProgress';
 import { formatWriteProgress } from '@Features/Sync/writeProgress';
 import { useUser } from '@Hooks/useUser';
@@ -46,50 +45,39 @@ export function BookedScreen({
   const savedText = progress && formatWriteProgress(TEXT.subject, progress);
 
   return (
-    <Screen
-      title={title}
-      footer={
-        <View style={styles.actions}>
-          <Button
-            variant="secondary"
-            label={TEXT.viewCalendar}
-            onPress={() => navigation.popTo('Tabs', { screen: 'Calendar', params: { date } })}
-            style={styles.action}
-          />
-          <Button label={TEXT.done} onPress={() => navigation.goBack()} style={styles.action} />
-        </View>
-      }
+    <SavedScreen
+      screenTitle={title}
+      date={date}
+      onDone={navigation.goBack}
+      title={TEXT.title}
+      text={[savedText, note].filter(Boolean).join(' ')}
     >
-      <SuccessView title={TEXT.title} text={[savedText, note].filter(Boolean).join(' ')}>
-        <BookedEventCard item={item} />
-        {overlappingOffers.map(({ id, label }) => (
-          <Banner
-            key={id}
-            tone="warning"
-            icon="account-multiple-outline"
-            text={TEXT.alsoOffered(truncateName(label ?? OFFERS_TEXT.someoneElse))}
-            actionLabel={OFFERS_TEXT.sendAgain}
-            onAction={() => resendOffer(id)}
-          />
-        ))}
-        <View style={styles.links}>
-          {replyButton}
-          <Button
-            variant="text"
-            size="small"
-            icon="undo"
-            label={OFFERS_TEXT.offer.undo}
-            onPress={onUndo}
-          />
-        </View>
-      </SuccessView>
-    </Screen>
+      <BookedEventCard item={item} />
+      {overlappingOffers.map(({ id, label }) => (
+        <Banner
+          key={id}
+          tone="warning"
+          icon="account-multiple-outline"
+          text={TEXT.alsoOffered(truncateName(label ?? OFFERS_TEXT.someoneElse))}
+          actionLabel={OFFERS_TEXT.sendAgain}
+          onAction={() => resendOffer(id)}
+        />
+      ))}
+      <View style={styles.links}>
+        {replyButton}
+        <Button
+          variant="text"
+          size="small"
+          icon="undo"
+          label={OFFERS_TEXT.offer.undo}
+          onPress={onUndo}
+        />
+      </View>
+    </SavedScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: SPACING.sm },
-  action: { flexGrow: 1, flexShrink: 1 },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,6 +1,5 @@
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
-import { ItemCard } from '@Components/ItemCard';
 import { Sheet } from '@Components/Sheet';
 import { SCHEDULING_TEXT as TEXT } from '@Constants/Text/scheduling';
 import {
@@ -138,19 +137,13 @@ export function ScheduleTaskSheet({
 
   return (
     <Sheet {...sheetProps} footer={<Button label={TEXT.confirmSlot} onPress={confirmSlot} />}>
-      <ItemCard
-        dashed
+      <TaskSlotPicker
         {...areaStyle}
         title={task.title}
-        subtitle={slotText}
         caption={task.estimateMin === null ? TEXT.assumedEstimate(duration) : caption}
-      />
-      <TaskSlotPicker
         slots={slots}
         selectedSlot={slot}
-        today={today}
-        timeFormat={user}
-        onSelect={({ start }) => setSelectedStart(start)}
+        onSelect={setSelectedStart}
       />
       {daysOffChip}
     </Sheet>

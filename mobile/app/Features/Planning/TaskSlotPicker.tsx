@@ -3,26 +3,33 @@ import { Banner } from '@Components/Banner';
 import { Chip } from '@Components/Chip';
 import { ChipRow } from '@Components/ChipRow';
 import { Icon } from '@Components/Icon';
+import { ItemCard } from '@Components/ItemCard';
 import { SCHEDULING_TEXT as TEXT } from '@Constants/Text/scheduling';
 import { SPACING } from '@Constants/Theme';
-import { formatTime, type LocalDate, type TaskSlot, type TimeFormatOptions } from '@daylark/core';
-import type { ReactElement } from 'react';
+import { formatTime, type TaskSlot } from '@daylark/core';
+import { useToday } from '@Hooks/useToday';
+import { useUser } from '@Hooks/useUser';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatSlot, formatSlotDate } from './formatSlot';
 
 const AFTER_DUE_ICON = 'alert-outline';
 
-type TaskSlotPickerProps = {
+type TaskSlotPickerProps = Pick<
+  ComponentProps<typeof ItemCard>,
+  'title' | 'icon' | 'color' | 'caption'
+> & {
   slots: readonly TaskSlot[];
   selectedSlot: TaskSlot;
-  today: LocalDate;
-  timeFormat: TimeFormatOptions;
-  onSelect: (slot: TaskSlot) => void;
+  onSelect: (start: number) => void;
 };
 
+/** The unsaved block at `selectedSlot`, above its alternatives. */
 export function TaskSlotPicker(props: TaskSlotPickerProps): ReactElement {
-  const { slots, selectedSlot, today, timeFormat, onSelect } = props;
+  const { slots, selectedSlot, onSelect, ...cardProps } = props;
+  const today = useToday();
+  const timeFormat = useUser();
   const getDateText = (slot: TaskSlot): string => formatSlotDate(slot, today, timeFormat);
 
   function renderChip(slot: TaskSlot): ReactElement {
@@ -34,7 +41,7 @@ export function TaskSlotPicker(props: TaskSlotPickerProps): ReactElement {
         aria-label={slot.isAfterDue ? TEXT.afterDueLabel(slotText) : slotText}
         icon={slot.isAfterDue ? AFTER_DUE_ICON : undefined}
         selected={slot === selectedSlot}
-        onPress={() => onSelect(slot)}
+        onPress={() => onSelect(slot.start)}
       />
     );
   }
@@ -69,6 +76,7 @@ export function TaskSlotPicker(props: TaskSlotPickerProps): ReactElement {
 
   return (
     <>
+      <ItemCard dashed {...cardProps} subtitle={formatSlot(selectedSlot, today, timeFormat)} />
       {selectedSlot.isAfterDue && <Banner tone="warning" text={TEXT.afterDue} />}
       {alternatives}
     </>

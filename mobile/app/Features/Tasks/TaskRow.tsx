@@ -25,13 +25,13 @@ import { useToday } from '@Hooks/useToday';
 import { useUser } from '@Hooks/useUser';
 import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';
-import { createThemedStyles } from '@Utils/createThemedStyles';
 import { preventLineBreaks } from '@Utils/preventLineBreaks';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatDayPhrase, formatShortDue } from './formatDue';
 import { MoveButton } from './MoveButton';
+import { useRowStyles } from './useRowStyles';
 import { useSetTaskDone } from './useSetTaskDone';
 
 const SEPARATOR = ' · ';
@@ -63,7 +63,7 @@ export const TaskRow = memo(function TaskRow({
   outlook,
   onMove,
 }: TaskRowProps): ReactElement {
-  const styles = useStyles();
+  const rowStyles = useRowStyles();
   const navigation = useNavigation<RootNavigation>();
   const user = useUser();
   const now = useNow();
@@ -108,7 +108,7 @@ export const TaskRow = memo(function TaskRow({
     .join(SEPARATOR);
 
   return (
-    <View style={styles.row}>
+    <View style={rowStyles.row}>
       <View style={styles.checkbox}>
         <Checkbox
           checked={isDone}
@@ -120,14 +120,14 @@ export const TaskRow = memo(function TaskRow({
       <Touchable
         onPress={() => navigation.navigate('TaskEditor', { taskId: task.id })}
         onLongPress={onMove && (() => onMove(task))}
-        style={styles.content}
+        style={[rowStyles.content, styles.content]}
       >
         <View style={styles.text}>
           <AppText
             variant="bodyStrong"
             color={isDone ? 'textMuted' : 'text'}
             numberOfLines={2}
-            style={isDone && styles.doneTitle}
+            style={isDone && rowStyles.doneTitle}
           >
             {task.title}
           </AppText>
@@ -163,24 +163,10 @@ export const TaskRow = memo(function TaskRow({
   );
 });
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: colors.track,
-  },
-  content: {
-    flex: 1,
-    minHeight: 58,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingVertical: SPACING.sm,
-  },
+const styles = StyleSheet.create({
+  content: { minHeight: 58, gap: SPACING.sm },
   // Aligns the circle, which is inset in its target, with the screen margin.
   checkbox: { marginLeft: -10 },
   text: { flex: 1 },
   outlook: { maxWidth: '30%', textAlign: 'right' },
-  doneTitle: { textDecorationLine: 'line-through' },
-}));
+});

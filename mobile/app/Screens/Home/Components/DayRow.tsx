@@ -4,7 +4,7 @@ import { Touchable } from '@Components/Touchable';
 import { HOME_TEXT } from '@Constants/Text/home';
 import { TASKS_TEXT } from '@Constants/Text/tasks';
 import { AWAY_TEXT } from '@Constants/Text/week';
-import { RADIUS, SPACING } from '@Constants/Theme';
+import { RADIUS } from '@Constants/Theme';
 import {
   formatDuration,
   formatTime,
@@ -15,11 +15,11 @@ import {
 } from '@daylark/core';
 import { useCompleteBlock, useSetBlockStatus } from '@Features/Events/useSetBlockStatus';
 import { SyncMarker } from '@Features/Sync/SyncMarker';
+import { useRowStyles } from '@Features/Tasks/useRowStyles';
 import { useNow } from '@Hooks/useNow';
 import { useRecords } from '@Hooks/useRecords';
 import { useTheme } from '@Hooks/useTheme';
 import { useUser } from '@Hooks/useUser';
-import { createThemedStyles } from '@Utils/createThemedStyles';
 import { preventLineBreaks } from '@Utils/preventLineBreaks';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -46,9 +46,9 @@ function StartTime({ start, allDay }: { start: number; allDay?: boolean }): Reac
 }
 
 export function GapRow({ gap }: { gap: Interval }): ReactElement {
-  const styles = useStyles();
+  const rowStyles = useRowStyles();
   return (
-    <View role="listitem" style={[styles.row, styles.gap]}>
+    <View role="listitem" style={[rowStyles.row, styles.gap]}>
       <StartTime start={gap.start} />
       <View style={styles.edge} />
       <AppText variant="caption" color="success">
@@ -61,7 +61,7 @@ export function GapRow({ gap }: { gap: Interval }): ReactElement {
 type ItemRowProps = { item: ScheduleItem; onOpen: (eventId: string) => void };
 
 export function ItemRow({ item, onOpen }: ItemRowProps): ReactElement {
-  const styles = useStyles();
+  const rowStyles = useRowStyles();
   const { getAccent } = useTheme();
   const records = useRecords();
   const completeBlock = useCompleteBlock();
@@ -75,8 +75,8 @@ export function ItemRow({ item, onOpen }: ItemRowProps): ReactElement {
   ].flatMap((text) => (text ? [preventLineBreaks(text)] : []));
 
   return (
-    <View role="listitem" style={styles.row}>
-      <Touchable onPress={() => onOpen(id)} style={styles.content}>
+    <View role="listitem" style={rowStyles.row}>
+      <Touchable onPress={() => onOpen(id)} style={[rowStyles.content, styles.content]}>
         <StartTime start={item.start} allDay={allDay} />
         <View style={[styles.edge, { backgroundColor: getAccent(color) }]} />
         <View style={styles.text}>
@@ -84,7 +84,7 @@ export function ItemRow({ item, onOpen }: ItemRowProps): ReactElement {
             variant="bodyStrong"
             color={isDone ? 'textMuted' : 'text'}
             numberOfLines={2}
-            style={[styles.title, isDone && styles.doneTitle]}
+            style={[styles.title, isDone && rowStyles.doneTitle]}
           >
             {title}
           </AppText>
@@ -108,25 +108,12 @@ export function ItemRow({ item, onOpen }: ItemRowProps): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: colors.track,
-  },
+const styles = StyleSheet.create({
   gap: { minHeight: 34 },
-  content: {
-    flex: 1,
-    minHeight: 48,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingVertical: SPACING.sm,
-  },
+  content: { minHeight: 48 },
   edge: { width: 4, alignSelf: 'stretch', marginRight: 10, borderRadius: RADIUS.pill },
   text: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   title: { flexShrink: 1 },
-  doneTitle: { textDecorationLine: 'line-through' },
   // Aligns the circle, which is inset in its target, with the screen margin.
   checkbox: { marginRight: -10 },
-}));
+});

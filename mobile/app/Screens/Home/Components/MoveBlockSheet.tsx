@@ -1,6 +1,5 @@
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
-import { ItemCard } from '@Components/ItemCard';
 import { Sheet } from '@Components/Sheet';
 import { PLAN_TEXT } from '@Constants/Text/plan';
 import { SCHEDULING_TEXT } from '@Constants/Text/scheduling';
@@ -93,18 +92,12 @@ export function MoveBlockSheet({ item, onClose }: MoveBlockSheetProps): ReactEle
 
   return (
     <Sheet {...sheetProps} footer={<Button label={TEXT.confirmMove} onPress={confirmMove} />}>
-      <ItemCard
-        dashed
-        {...getBlockAppearance(records, block)}
-        subtitle={formatSlot(slot, today, user)}
-        caption={TEXT.previousTime(formatSlot(item, today, user))}
-      />
       <TaskSlotPicker
+        {...getBlockAppearance(records, block)}
+        caption={TEXT.previousTime(formatSlot(item, today, user))}
         slots={slots}
         selectedSlot={slot}
-        today={today}
-        timeFormat={user}
-        onSelect={({ start }) => setSelectedStart(start)}
+        onSelect={setSelectedStart}
       />
       {daysOffChip}
     </Sheet>

@@ -3,9 +3,9 @@ import { Button } from '@Components/Button';
 import { Screen } from '@Components/Screen';
 import { SuccessView } from '@Components/SuccessView';
 import { IMPORT_TEXT } from '@Constants/Text/imports';
-import { SPACING } from '@Constants/Theme';
 import { filterRecords, type ImportJob, sortByDue } from '@daylark/core';
 import { getBoardLabel, useBoardOptions } from '@Features/Life/hooks/useBoardOptions';
+import { actionStyles } from '@Features/Sharing/actionStyles';
 import { useWriteProgress } from '@Features/Sync/useWriteProgress';
 import { formatWriteProgress } from '@Features/Sync/writeProgress';
 import { TaskRow } from '@Features/Tasks/TaskRow';
@@ -43,19 +43,19 @@ export function SuccessStep({
     <Screen
       title={IMPORT_TEXT.title}
       footer={
-        <View style={styles.actions}>
+        <View style={actionStyles.row}>
           {boardLabel !== '' && (taskCount > 0 || movedCount === 0) && (
             <Button
               variant="secondary"
               label={TEXT.openBoard}
               onPress={() => navigation.replace('Board', { boardId })}
-              style={styles.action}
+              style={actionStyles.secondary}
             />
           )}
           <Button
             label={TEXT.done}
             onPress={() => navigation.popTo('Tabs', { screen: 'Life' })}
-            style={styles.action}
+            style={actionStyles.primary}
           />
         </View>
       }
@@ -78,7 +78,5 @@ export function SuccessStep({
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  action: { flexGrow: 1, minWidth: '45%' },
   more: { textAlign: 'center' },
 });

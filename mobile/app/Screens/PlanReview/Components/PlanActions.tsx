@@ -1,5 +1,6 @@
 import { Button } from '@Components/Button';
 import { OptionSheet } from '@Components/OptionSheet';
+import { CONTROLS_TEXT } from '@Constants/Text/controls';
 import { PLAN_TEXT } from '@Constants/Text/plan';
 import { formatDuration } from '@daylark/core';
 import { useNavigation } from '@react-navigation/native';
@@ -38,7 +39,7 @@ export function PlanActions({ review, approval }: PlanActionsProps): ReactElemen
     if (review.isReplan && !review.hasChanges && !isApproving) {
       return (
         <Button
-          label={PLAN_TEXT.success.done}
+          label={CONTROLS_TEXT.done}
           onPress={() => navigation.goBack()}
           style={styles.primaryAction}
         />

@@ -1,9 +1,7 @@
-import { Button } from '@Components/Button';
 import { Card } from '@Components/Card';
-import { Screen } from '@Components/Screen';
-import { SuccessView } from '@Components/SuccessView';
 import { PLAN_TEXT } from '@Constants/Text/plan';
 import { type Block, formatTimeRange, type LocalDate, toInterval } from '@daylark/core';
+import { SavedScreen } from '@Features/Events/SavedScreen';
 import { getBlockAppearance } from '@Features/Planning/getBlockAppearance';
 import { useWriteProgress } from '@Features/Sync/useWriteProgress';
 import { formatWriteProgress } from '@Features/Sync/writeProgress';
@@ -13,7 +11,6 @@ import { useUser } from '@Hooks/useUser';
 import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { styles } from '../styles';
 import { TimelineRow } from './TimelineRow';
@@ -32,40 +29,27 @@ export function PlanSuccess({ title, date, blocks }: PlanSuccessProps): ReactEle
   const text = progress ? formatWriteProgress(TEXT.subject(eventIds.length), progress) : '';
 
   return (
-    <Screen
-      title={title}
-      footer={
-        <View style={styles.actions}>
-          <Button
-            variant="secondary"
-            label={TEXT.viewCalendar}
-            onPress={() => navigation.popTo('Tabs', { screen: 'Calendar', params: { date } })}
-            style={styles.secondaryAction}
-          />
-          <Button
-            label={TEXT.done}
-            onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
-            style={styles.primaryAction}
-          />
-        </View>
-      }
+    <SavedScreen
+      screenTitle={title}
+      date={date}
+      onDone={() => navigation.popTo('Tabs', { screen: 'Home' })}
+      title={TEXT.title}
+      text={text}
     >
-      <SuccessView title={TEXT.title} text={text}>
-        <Card style={styles.approvedBlocks}>
-          {blocks.map((block) => {
-            const { color, ...appearance } = getBlockAppearance(records, block);
-            const time = formatTimeRange(toInterval(block), user);
-            return (
-              <TimelineRow
-                key={block.id}
-                {...appearance}
-                time={time}
-                accentColor={getAccent(color)}
-              />
-            );
-          })}
-        </Card>
-      </SuccessView>
-    </Screen>
+      <Card style={styles.approvedBlocks}>
+        {blocks.map((block) => {
+          const { color, ...appearance } = getBlockAppearance(records, block);
+          const time = formatTimeRange(toInterval(block), user);
+          return (
+            <TimelineRow
+              key={block.id}
+              {...appearance}
+              time={time}
+              accentColor={getAccent(color)}
+            />
+          );
+        })}
+      </Card>
+    </SavedScreen>
   );
 }

@@ -61,8 +61,12 @@ export function usePlannedTask(
   { id, values }: EditorForm<TaskValues>,
 ): Task {
   const now = useNow();
-  const { due, startDate, estimateMin, isSingleSession, hasHardDeadline } = values;
-  const { boardId, goalId, status } = values;
+  const serializedValues = JSON.stringify({
+    ...values,
+    title: undefined,
+    notes: undefined,
+    recurrence: undefined,
+  });
   return useMemo(
     () => ({
       title: '',
@@ -74,30 +78,9 @@ export function usePlannedTask(
       createdAt: toInstant(now),
       completedAt: null,
       ...task,
-      ...{
-        id,
-        due,
-        startDate,
-        estimateMin,
-        isSingleSession,
-        hasHardDeadline,
-        boardId,
-        goalId,
-        status,
-      },
-    }),
-    [
-      task,
-      now,
+      ...(JSON.parse(serializedValues) as Omit<TaskValues, 'title' | 'notes' | 'recurrence'>),
       id,
-      due,
-      startDate,
-      estimateMin,
-      isSingleSession,
-      hasHardDeadline,
-      boardId,
-      goalId,
-      status,
-    ],
+    }),
+    [task, now, id, serializedValues],
   );
 }
