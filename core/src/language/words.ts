@@ -1,17 +1,25 @@
-import { MASK } from './mention.ts';
+import { getMatchSpan, MASK, type Span } from './mention.ts';
 
 /** Lower-case tokens. A masked time is one `MASK`, and "'s" and each punctuation mark stand alone. */
 export type Words = readonly string[];
 /** A table of alternatives, each of one or more words. The empty phrase makes the table optional. */
 export type Phrases = readonly string[];
 
-const TOKEN_PATTERN = /\ue000+|'s\b|[\w\u00c0-\u024f]+(?:(?:-|'(?!s\b))[\w\u00c0-\u024f]+)*|\S/g;
+const TOKEN_PATTERN = /\ue000+|'s\b|[\w\u00c0-\u024f]+(?:(?:-|'(?!s\b))[\w\u00c0-\u024f]+)*|\S/gi;
 
 export const MASKED_TIME: Phrases = [MASK];
 
 export function splitWords(text: string): string[] {
   const tokens = text.toLowerCase().match(TOKEN_PATTERN) ?? [];
   return tokens.map((token) => (token.startsWith(MASK) ? MASK : token));
+}
+
+/** The tokens of `text` as `splitWords` gives them, with their offsets. */
+export function listTokens(text: string): (Span & { word: string })[] {
+  return [...text.matchAll(TOKEN_PATTERN)].map((match) => ({
+    ...getMatchSpan(match),
+    word: match[0].startsWith(MASK) ? MASK : match[0].toLowerCase(),
+  }));
 }
 
 /** Reads a table whose phrases are separated by commas. */
