@@ -56,7 +56,7 @@ test('every setting changes offline, survives a restart and then syncs', async (
   await reloadApp(page);
 
   await expect(getButtonContaining(page, 'Sam Okafor')).toBeVisible();
-  await expect(page.getByText(/Weekdays at 6:00\sam/i)).toBeVisible();
+  await expect(page.getByText(/Mon–Fri at 6:00\sam/i)).toBeVisible();
   await expect(getRadio(page, 'Light')).toBeChecked();
   await setOffline(page, false);
   await expect

@@ -106,11 +106,11 @@ function createOption(
   timeZone: string,
   city = getTimeZoneCity(timeZone),
 ): TimeZoneOption {
-  return {
-    timeZone,
-    city,
-    region: [zone.countryName, zone.alternativeName].filter(Boolean).join(' · '),
-  };
+  const { countryName, alternativeName } = zone;
+  const names = alternativeName.startsWith(countryName)
+    ? [alternativeName]
+    : [countryName, alternativeName];
+  return { timeZone, city, region: names.join(' · ') };
 }
 
 /**

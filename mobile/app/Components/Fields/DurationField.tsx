@@ -6,7 +6,7 @@ import { formatDuration } from '@daylark/core';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ClearButton } from './ClearButton';
+import { Button } from '../Button';
 import { type DurationLimits, DurationSheet } from './DurationSheet';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import type { ClearableProps } from './types';
@@ -54,9 +54,14 @@ export function DurationField({
         </ChipRow>
       </View>
       {clearable && value !== null && (
-        <View style={styles.clearButton}>
-          <ClearButton fieldLabel={label} onPress={() => onChange(null)} />
-        </View>
+        <Button
+          variant="text"
+          size="small"
+          label={FIELDS_TEXT.clear}
+          aria-label={FIELDS_TEXT.formatClearLabel(label)}
+          onPress={() => onChange(null)}
+          style={styles.clearButton}
+        />
       )}
       <DurationSheet
         visible={isOpen}
@@ -73,6 +78,6 @@ export function DurationField({
 
 const styles = StyleSheet.create({
   // On the label's line, where the chips cannot push it onto a row of its own.
-  clearButton: { position: 'absolute', top: -14, right: 0 },
+  clearButton: { position: 'absolute', top: -14, right: -SPACING.sm },
   chips: { marginVertical: -SPACING.xs },
 });

@@ -28,7 +28,7 @@ export const ANSWER_TEXT = {
     zone: 'Their time zone',
     noZone: 'Your zone',
     person: 'Who?',
-    details: 'Name, calendar and place',
+    details: 'Name, calendar and location',
   },
   details: 'Event details',
   times: 'In your time',

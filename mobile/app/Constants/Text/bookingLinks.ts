@@ -39,7 +39,6 @@ export const BOOKING_LINKS_TEXT = {
     share: 'Share',
     shareFailed: 'Couldn’t open the share sheet. Try Copy link.',
     edit: 'Edit',
-    everyDay: 'Every day',
     noDays: 'No hours',
   },
 } as const;

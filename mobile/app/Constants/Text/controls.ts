@@ -12,6 +12,7 @@ export const CONTROLS_TEXT = {
 
 export const FIELDS_TEXT = {
   noValue: 'Not set',
+  clear: 'Clear',
   formatClearLabel: (label: string) => `Clear ${label.toLowerCase()}`,
   date: {
     title: 'Pick a day',

@@ -61,7 +61,7 @@ export const SCHEDULE_TEXT = {
         `“${title}” was deleted in its calendar, so your edit wasn’t saved${version && `: ${version}`}.`,
     },
     reapply: { update: 'Use my version', delete: 'Delete anyway', create: 'Add it back' },
-    noLocation: 'no place',
+    noLocation: 'no location',
     failed: {
       create: (calendar: string): string =>
         `Couldn’t add this to “${calendar}”. Discard keeps it in Daylark only.`,

@@ -1,12 +1,6 @@
-import { formatCount, formatWeekday, type Weekday, WEEKDAYS } from '@daylark/core';
+import { formatCount, type Weekday } from '@daylark/core';
 
-function formatWeekdays(weekdays: readonly Weekday[]): string {
-  if (weekdays.length === WEEKDAYS.length) return 'Every day';
-  const sortedDays = WEEKDAYS.filter((weekday) => weekdays.includes(weekday));
-  if (sortedDays.join() === 'mon,tue,wed,thu,fri') return 'Weekdays';
-  if (sortedDays.join() === 'mon,tue,wed,thu,sun') return 'Sun to Thu';
-  return sortedDays.map(formatWeekday).join(', ');
-}
+import { formatWeekdays } from './week';
 
 export const SETTINGS_TEXT = {
   title: 'Settings',

@@ -24,7 +24,7 @@ export const SHARE_TEXT = {
     weekends: 'Include days off',
     weekendOnlyRange: 'These are all days off, so they show anyway',
     withWeekends: (hours: string) => `${hours} + days off`,
-    showSlots: (slotCount: number) => `Show ${formatCount(slotCount, 'time')}`,
+    showSlots: (slotCount: number) => `Show ${formatCount(slotCount, 'open time')}`,
     noZone: 'Their zone',
     zone: 'Their time zone',
   },

@@ -16,7 +16,7 @@ export const SIGN_IN_TEXT = {
   accountDeleted: 'Your account has been deleted.',
   linkSentTitle: 'Check your inbox',
   linkSentText: (email: string) =>
-    `We sent a link to ${email}. Open it on this phone, or type the code from that e-mail.`,
+    `We sent a link to ${email}. Open it on this phone, or type the code that came with it.`,
   codeLabel: 'Code',
   codePlaceholder: '8 digits',
   codeHint: 'It works for 15 minutes.',

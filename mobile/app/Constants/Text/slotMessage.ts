@@ -113,8 +113,6 @@ export const SLOT_MESSAGE_TEXT = {
   },
   problems: {
     formatKept: (count: number) => `Includes ${formatCount(count, 'taken time')} that you kept`,
-    formatSummary: (count: number) =>
-      `${formatCount(count, 'time')} ${count === 1 ? 'isn’t' : 'aren’t'} free`,
     formatHint: (count: number) =>
       count === 1
         ? '1 time isn’t free. Swap it in Preview'

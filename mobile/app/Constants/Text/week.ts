@@ -1,3 +1,15 @@
+import { formatWeekday, type Weekday, WEEKDAYS } from '@daylark/core';
+
+/** `Every day`, a run such as `Mon–Fri` or `Sun–Thu`, or a list such as `Tue, Thu`. */
+export function formatWeekdays(weekdays: readonly Weekday[]): string {
+  if (weekdays.length === WEEKDAYS.length) return 'Every day';
+  const run = WEEKDAYS.map((_, index) =>
+    [...WEEKDAYS, ...WEEKDAYS].slice(index, index + weekdays.length),
+  ).find((days) => days.every((day) => weekdays.includes(day)));
+  const names = (run ?? WEEKDAYS.filter((day) => weekdays.includes(day))).map(formatWeekday);
+  return run && names.length > 2 ? `${names[0]}–${names.at(-1)}` : names.join(', ');
+}
+
 export const HOURS_TEXT = {
   formatTitle: (weekday: string) => `${weekday} hours`,
   start: 'From',

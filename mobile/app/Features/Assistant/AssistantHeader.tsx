@@ -93,5 +93,5 @@ const styles = StyleSheet.create({
   hint: { textAlign: 'center' },
   link: { minHeight: SIZES.touchTarget, justifyContent: 'center', marginVertical: -SPACING.md },
   linkText: { fontFamily: FONTS.semiBold },
-  close: { position: 'absolute', top: -SPACING.xs, right: -SPACING.sm },
+  close: { position: 'absolute', top: -SPACING.xs, right: 0 },
 });

@@ -44,11 +44,7 @@ export function DraftView({
   return (
     <>
       {transcript ? <Transcript text={transcript} /> : null}
-      {responseText ? (
-        <AppText variant="bodyStrong" color="primaryText" style={styles.response}>
-          {responseText}
-        </AppText>
-      ) : null}
+      {responseText ? <AppText style={styles.response}>{responseText}</AppText> : null}
       {draft.question && draft.choices.length > 0 ? (
         <ChoiceList
           choices={draft.choices}
@@ -72,5 +68,5 @@ export function DraftView({
 }
 
 const styles = StyleSheet.create({
-  response: { marginHorizontal: SPACING.lg, marginBottom: SPACING.xs, textAlign: 'center' },
+  response: { marginBottom: SPACING.xs, textAlign: 'center' },
 });

@@ -1,5 +1,4 @@
 import { Card } from '@Components/Card';
-import { Icon } from '@Components/Icon';
 import { ItemCard } from '@Components/ItemCard';
 import { BOOKING_TEXT } from '@Constants/Text/bookingLinks';
 import { OFFERS_TEXT as TEXT } from '@Constants/Text/offers';
@@ -63,13 +62,7 @@ export function OfferCard({ offer }: { offer: SlotOffer }): ReactElement {
 
   return (
     <Card color={appearance.color} onPress={() => openOffer(offer.id)} style={styles.card}>
-      <ItemCard
-        {...appearance}
-        title={title}
-        subtitle={formatSubtitle()}
-        caption={caption}
-        right={<Icon name="chevron-right" color="textMuted" />}
-      />
+      <ItemCard {...appearance} title={title} subtitle={formatSubtitle()} caption={caption} />
       <OptionPills
         durationMin={offer.durationMin}
         options={options.filter(({ status }) => status !== 'past')}

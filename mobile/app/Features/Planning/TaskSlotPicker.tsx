@@ -63,7 +63,7 @@ export function TaskSlotPicker(props: TaskSlotPickerProps): ReactElement {
       </View>
       {[...new Set(slots.map(getDateText))].map((dateText) => (
         <View key={dateText} style={styles.row}>
-          <AppText variant="bodyStrong" style={styles.label}>
+          <AppText variant="label" style={styles.label}>
             {dateText}
           </AppText>
           <ChipRow>

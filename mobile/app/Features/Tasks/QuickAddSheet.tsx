@@ -1,6 +1,5 @@
 import { AppText } from '@Components/AppText';
-import { Card } from '@Components/Card';
-import { IconTile } from '@Components/IconTile';
+import { Button } from '@Components/Button';
 import { Sheet } from '@Components/Sheet';
 import { QUICK_ADD_TEXT } from '@Constants/Text/quickAdd';
 import { SPACING } from '@Constants/Theme';
@@ -17,19 +16,9 @@ import { QuickTaskForm } from './QuickTaskForm';
 import { useQuickAdd } from './useQuickAdd';
 
 const EDITORS = [
-  {
-    route: 'EventEditor',
-    label: QUICK_ADD_TEXT.newEvent,
-    icon: 'calendar-blank',
-    color: 'accentBlue',
-  },
-  {
-    route: 'TaskEditor',
-    label: QUICK_ADD_TEXT.newTask,
-    icon: 'check-circle-outline',
-    color: 'accentViolet',
-  },
-  { route: 'GoalEditor', label: QUICK_ADD_TEXT.newGoal, icon: 'flag-outline', color: 'success' },
+  { route: 'EventEditor', label: QUICK_ADD_TEXT.newEvent },
+  { route: 'TaskEditor', label: QUICK_ADD_TEXT.newTask },
+  { route: 'GoalEditor', label: QUICK_ADD_TEXT.newGoal },
 ] as const;
 
 type QuickAddSheetProps = { visible: boolean; onClose: () => void };
@@ -72,22 +61,18 @@ export function QuickAddSheet({ visible, onClose }: QuickAddSheetProps): ReactEl
       <QuickTaskForm today={today} quickAdd={quickAdd} onSubmit={addTasks} />
       {!quickAdd.isList && (
         <>
-          <AppText variant="label" color="textMuted" style={styles.editorsLabel}>
+          <AppText variant="caption" color="textMuted" style={styles.editorsLabel}>
             {QUICK_ADD_TEXT.editorsLabel}
           </AppText>
           <View style={styles.editors}>
-            {EDITORS.map(({ route, label, icon, color }) => (
-              <Card
+            {EDITORS.map(({ route, label }) => (
+              <Button
                 key={route}
-                color={color}
+                variant="text"
+                size="small"
+                label={label}
                 onPress={() => openEditor(route)}
-                style={styles.editor}
-              >
-                <IconTile icon={icon} color={color} size={40} />
-                <AppText variant="label" style={styles.editorLabel}>
-                  {label}
-                </AppText>
-              </Card>
+              />
             ))}
           </View>
         </>
@@ -97,8 +82,6 @@ export function QuickAddSheet({ visible, onClose }: QuickAddSheetProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  editorsLabel: { marginTop: SPACING.sm },
-  editors: { flexDirection: 'row', gap: SPACING.sm },
-  editor: { flex: 1, alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.xs },
-  editorLabel: { textAlign: 'center' },
+  editorsLabel: { marginTop: SPACING.xs, marginBottom: -SPACING.md, textAlign: 'center' },
+  editors: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
 });

@@ -114,6 +114,6 @@ const styles = StyleSheet.create({
   form: { gap: SPACING.md },
   groups: { gap: SPACING.xs },
   group: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  groupLabel: { minWidth: 42 },
+  groupLabel: { minWidth: 60 },
   options: { maxWidth: '100%' },
 });

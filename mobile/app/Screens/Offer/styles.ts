@@ -13,7 +13,7 @@ export const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   // Takes the spare width while the button fits beside it; a wrapped button fills its own line.
-  optionText: { flexGrow: 1000, flexShrink: 1, flexBasis: 160 },
+  optionText: { flexGrow: 1000, flexShrink: 1, flexBasis: 116 },
   unavailableTime: { textDecorationLine: 'line-through' },
   notes: { alignItems: 'flex-start', gap: SPACING.xs, marginTop: SPACING.xs },
 });

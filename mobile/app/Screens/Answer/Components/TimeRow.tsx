@@ -16,6 +16,9 @@ import { View } from 'react-native';
 import { formatRowCaption, formatRowTitle, formatStart } from '../formatRow';
 import type { Answer, AnswerRow } from '../hooks/useAnswer';
 
+/** An en dash and a word joiner, so that a time range wraps as one unit. */
+const UNBREAKABLE_DASH = '–\u2060';
+
 type TimeRowProps = {
   answer: Answer;
   row: AnswerRow;
@@ -73,7 +76,7 @@ export function TimeRow({ answer, row, name, onEdit }: TimeRowProps): ReactEleme
             <Icon name="close-circle-outline" color="error" />
           )}
           <View style={styles.text}>
-            <AppText variant="bodyStrong">{title}</AppText>
+            <AppText variant="bodyStrong">{title.replace('–', UNBREAKABLE_DASH)}</AppText>
             <AppText
               variant="caption"
               color={

@@ -2,13 +2,8 @@ import { Button } from '@Components/Button';
 import { ItemCard } from '@Components/ItemCard';
 import { Toggle } from '@Components/Toggle';
 import { BOOKING_LINKS_TEXT } from '@Constants/Text/bookingLinks';
-import {
-  type BookingLink,
-  formatDuration,
-  formatWeekday,
-  WEEKDAYS,
-  type WeeklyHours,
-} from '@daylark/core';
+import { formatWeekdays } from '@Constants/Text/week';
+import { type BookingLink, formatDuration, WEEKDAYS, type WeeklyHours } from '@daylark/core';
 import { useIsBookingSuspended } from '@Features/Booking/useIsBookingSuspended';
 import { SyncMarker } from '@Features/Sync/SyncMarker';
 import { useAppSelector } from '@Hooks/useAppSelector';
@@ -22,14 +17,9 @@ import { CancelAllButton } from './CancelAllButton';
 
 const TEXT = BOOKING_LINKS_TEXT.link;
 
-/** The weekdays that have ranges in `hours`: `Mon–Fri`, `Tue, Thu` or `Every day`. */
-function formatWeekdays(hours: WeeklyHours): string {
+function formatDays(hours: WeeklyHours): string {
   const weekdays = WEEKDAYS.filter((weekday) => hours[weekday]?.length);
-  if (weekdays.length === 0) return TEXT.noDays;
-  if (weekdays.length === WEEKDAYS.length) return TEXT.everyDay;
-  const names = weekdays.map(formatWeekday);
-  const isConsecutive = WEEKDAYS.join().includes(weekdays.join());
-  return isConsecutive && names.length > 2 ? `${names[0]}–${names.at(-1)}` : names.join(', ');
+  return weekdays.length > 0 ? formatWeekdays(weekdays) : TEXT.noDays;
 }
 
 export function LinkCard({ link }: { link: BookingLink }): ReactElement {
@@ -46,7 +36,7 @@ export function LinkCard({ link }: { link: BookingLink }): ReactElement {
         color={isActive ? 'primaryText' : 'textMuted'}
         icon={isActive ? 'link-variant' : 'link-variant-off'}
         title={link.title}
-        subtitle={`${formatDuration(link.durationMin)} · ${formatWeekdays(link.hours)}`}
+        subtitle={`${formatDuration(link.durationMin)} · ${formatDays(link.hours)}`}
         caption={isPublished ? statusText : TEXT.unpublished}
         right={
           <Toggle

@@ -13,6 +13,7 @@ import {
 import { useAreaStyle } from '@Features/Life/hooks/useAreaStyle';
 import { useUser } from '@Hooks/useUser';
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
 import { type BlockOption, useBlockOptions } from '../hooks/useBlockOptions';
 import type { NewItemSlot } from '../types';
@@ -40,7 +41,7 @@ function BlockOptionCard({
 
   return (
     <ItemCard
-      dashed
+      plain
       {...areaStyle}
       title={option.record.title}
       subtitle={`${formatTimeRange(interval, user)} · ${TEXT[option.kind]}`}
@@ -76,15 +77,18 @@ export function BlockOptionList({ slot, onSelect }: BlockOptionListProps): React
           enterKeyHint="search"
         />
       )}
-      {options.map((option) => (
-        <BlockOptionCard
-          key={option.record.id}
-          option={option}
-          slot={slot}
-          freeInterval={freeInterval}
-          onSelect={onSelect}
-        />
-      ))}
+      <View>
+        {' '}
+        {options.map((option) => (
+          <BlockOptionCard
+            key={option.record.id}
+            option={option}
+            slot={slot}
+            freeInterval={freeInterval}
+            onSelect={onSelect}
+          />
+        ))}
+      </View>
       {options.length === 0 && <AppText color="textMuted">{TEXT.noMatches}</AppText>}
     </>
   );

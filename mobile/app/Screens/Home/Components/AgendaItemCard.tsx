@@ -3,7 +3,7 @@ import { Icon } from '@Components/Icon';
 import { ItemCard } from '@Components/ItemCard';
 import { AREA_ICON_NAMES } from '@Constants/areaIcons';
 import { SPACING } from '@Constants/Theme';
-import { getBlockSubject, type ScheduleItem } from '@daylark/core';
+import { getBlockSubject, type ScheduleItem, truncateText } from '@daylark/core';
 import { formatItemTime } from '@Features/Events/formatScheduleItem';
 import { SyncMarker } from '@Features/Sync/SyncMarker';
 import { formatSessionProgress } from '@Features/Tasks/formatSessionProgress';
@@ -12,6 +12,8 @@ import { useRecords } from '@Hooks/useRecords';
 import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+const MAX_LOCATION_LENGTH = 24;
 
 type AgendaItemCardProps = {
   item: ScheduleItem;
@@ -30,13 +32,11 @@ export function AgendaItemCard({
   const user = useUser();
   // On a narrow screen, a countdown beside the title would leave the title a word per line.
   const isNarrow = useIsNarrowScreen();
-  const caption = [
-    isNarrow && countdown,
-    item.block && formatSessionProgress(records, item.block),
-    item.event?.location,
-  ]
+  const caption = [isNarrow && countdown, item.block && formatSessionProgress(records, item.block)]
     .filter(Boolean)
     .join(' · ');
+  const location = item.event?.location;
+  const locationText = location ? ` · ${truncateText(location, MAX_LOCATION_LENGTH)}` : '';
   const area = item.block && getBlockSubject(records, item.block).area;
 
   return (
@@ -44,7 +44,7 @@ export function AgendaItemCard({
       color={item.color}
       icon={area ? AREA_ICON_NAMES[area.icon] : 'calendar-blank'}
       title={item.title}
-      subtitle={formatItemTime(item, user)}
+      subtitle={formatItemTime(item, user) + locationText}
       caption={caption}
       dashed={dashed}
       onPress={() => onOpen(item.id)}

@@ -29,7 +29,7 @@ import { FreeTimeRing } from './FreeTimeRing';
 
 const TEXT = HOME_TEXT.freeTime;
 const MAX_RING_SIZE = 134;
-const RING_WIDTH_RATIO = 0.34;
+const RING_WIDTH_RATIO = 0.32;
 
 /** At the default text size. Details that get less than this wrap below the ring. */
 const MIN_DETAILS_WIDTH = 132;
@@ -139,7 +139,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 14,
+    gap: SPACING.md,
     paddingVertical: 14,
   },
   details: { flexGrow: 1, flexShrink: 1, paddingTop: SPACING.xs, marginBottom: -SPACING.sm },

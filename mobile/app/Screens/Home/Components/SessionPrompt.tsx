@@ -18,6 +18,7 @@ import {
 import { useCompleteBlock, useSetBlockStatus } from '@Features/Events/useSetBlockStatus';
 import { useSubmitWithUndo } from '@Features/Life/hooks/useSubmitWithUndo';
 import { getBlockAppearance } from '@Features/Planning/getBlockAppearance';
+import { actionStyles } from '@Features/Sharing/actionStyles';
 import { useNow } from '@Hooks/useNow';
 import { usePreference } from '@Hooks/usePreference';
 import { useRecords } from '@Hooks/useRecords';
@@ -95,6 +96,7 @@ export function SessionPrompt(): ReactElement | null {
       >
         <Button
           size="small"
+          style={isLast && actionStyles.secondary}
           variant="secondary"
           label={task ? TEXT.notStarted : TEXT.skip}
           onPress={skipSession}
@@ -102,6 +104,7 @@ export function SessionPrompt(): ReactElement | null {
         {isLast && (
           <Button
             size="small"
+            style={isLast && actionStyles.secondary}
             variant="secondary"
             label={TEXT.needsMoreTime}
             onPress={() => setIsAddingTime(true)}
@@ -109,6 +112,7 @@ export function SessionPrompt(): ReactElement | null {
         )}
         <Button
           size="small"
+          style={isLast && actionStyles.secondary}
           icon="check"
           label={isLast ? TEXT.finished : TEXT.confirm}
           onPress={() => completeBlock(block)}

@@ -50,11 +50,11 @@ export function OptionCard({ offer, option, onPick }: OptionCardProps): ReactEle
       style={styles.optionCard}
     >
       <View style={styles.optionText}>
-        <AppText variant="label" color="textMuted">
+        <AppText variant="caption" color="textMuted">
           {formatDate(toLocalDate(option.start, user.timeZone), user)}
         </AppText>
         <AppText
-          variant="heading"
+          variant="bodyStrong"
           color={option.status === 'free' ? 'text' : 'textMuted'}
           style={option.status !== 'free' && styles.unavailableTime}
         >

@@ -1,5 +1,4 @@
 import { AppText } from '@Components/AppText';
-import { Card } from '@Components/Card';
 import { Chip } from '@Components/Chip';
 import { ChipRow } from '@Components/ChipRow';
 import { PLAN_TEXT } from '@Constants/Text/plan';
@@ -10,6 +9,7 @@ import { TaskRiskCard } from '@Features/Planning/TaskRiskCard';
 import { useTaskRisks } from '@Features/Planning/useTaskRisks';
 import { EstimateChips } from '@Features/Tasks/EstimateChips';
 import { formatDue } from '@Features/Tasks/formatDue';
+import { useRowStyles } from '@Features/Tasks/useRowStyles';
 import { useNow } from '@Hooks/useNow';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
 import { useToday } from '@Hooks/useToday';
@@ -17,7 +17,7 @@ import { useUser } from '@Hooks/useUser';
 import { useNavigation } from '@react-navigation/native';
 import type { RootNavigation } from '@Types/navigation';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getUnplannedMin, type UnplannedEntry } from '../buildPlanView';
 import type { PlanReview } from '../hooks/usePlanReview';
@@ -28,6 +28,7 @@ type UnplannedCardProps = { entry: UnplannedEntry; review: PlanReview; onSchedul
 
 export function UnplannedCard({ entry, review, onSchedule }: UnplannedCardProps): ReactElement {
   const navigation = useNavigation<RootNavigation>();
+  const rowStyles = useRowStyles();
   const user = useUser();
   const now = useNow();
   const today = useToday();
@@ -62,7 +63,7 @@ export function UnplannedCard({ entry, review, onSchedule }: UnplannedCardProps)
 
   const dueText = task?.due ? `${TASKS_TEXT.due(formatDue(task.due, today, user))}. ` : '';
   return (
-    <Card label={title} style={styles.card}>
+    <View role="group" aria-label={title} style={[rowStyles.row, styles.row]}>
       <AppText variant="bodyStrong" numberOfLines={2}>
         {title}
       </AppText>
@@ -88,11 +89,11 @@ export function UnplannedCard({ entry, review, onSchedule }: UnplannedCardProps)
           <Chip label={task ? TEXT.editTask : TEXT.editGoal} onPress={openEditor} />
         </ChipRow>
       )}
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: SPACING.sm },
-  cause: { marginTop: 1, marginBottom: 6 },
+  row: { flexDirection: 'column', alignItems: 'stretch', paddingBottom: SPACING.sm },
+  cause: { marginTop: 1, marginBottom: SPACING.xxs },
 });

@@ -3,8 +3,8 @@ import { Button } from '@Components/Button';
 import { Sheet } from '@Components/Sheet';
 import { CONTROLS_TEXT } from '@Constants/Text/controls';
 import { SETTINGS_TEXT } from '@Constants/Text/settings';
-import { WEEK_TEXT } from '@Constants/Text/week';
-import { formatWallTimeRange, formatWeekday, getUsualHours, type WorkWeek } from '@daylark/core';
+import { formatWeekdays, WEEK_TEXT } from '@Constants/Text/week';
+import { formatWallTimeRange, getUsualHours, type WorkWeek } from '@daylark/core';
 import { WorkWeekFields } from '@Features/Hours/WorkWeekFields';
 import { getWorkWeekError, pickWorkWeek } from '@Features/Hours/workWeekForm';
 import { useUser } from '@Hooks/useUser';
@@ -34,11 +34,7 @@ export function WorkWeekRow(): ReactElement {
       icon="briefcase-clock-outline"
       iconColor="accentBlue"
       title={SETTINGS_TEXT.workHours}
-      subtitle={
-        error
-          ? WEEK_TEXT.formatUnsaved(error)
-          : user.workDays.map((weekday) => formatWeekday(weekday)).join(' ')
-      }
+      subtitle={error ? WEEK_TEXT.formatUnsaved(error) : formatWeekdays(user.workDays)}
       value={preventLineBreaks(formatWallTimeRange(getUsualHours(user), user.clockFormat))}
       renderSheet={(sheetProps) => (
         <Sheet

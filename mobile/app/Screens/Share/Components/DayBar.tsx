@@ -25,7 +25,7 @@ type DayBarProps = { day: PickerDay; format: SlotFormat; onToggle: (range: Inter
 /** As many touch targets as the narrowest screen holds with gaps between them. */
 const MAX_TARGET_COUNT = 5;
 const BAR_HEIGHT = 24;
-const LABEL_CHARACTER_WIDTH = 6.5;
+const LABEL_CHARACTER_WIDTH = 7;
 const ICON_SIZE = 14;
 
 /** The day's hours from left to right. A tap on a free stretch offers all of it. */
@@ -51,7 +51,7 @@ export function DayBar({ day, format, onToggle }: DayBarProps): ReactElement {
     const times = formatTimeRange(isPicked ? selectedRange : stretch, format);
     const labelWidth = Math.max(SIZES.touchTarget, flex * pointsPerMin) - SPACING.sm;
     const getTextWidth = (text: string): number => text.length * LABEL_CHARACTER_WIDTH * fontScale;
-    const shortTimes = times.replace(/:00| [AP]M/g, '');
+    const shortTimes = format.clockFormat === '12h' ? times.replace(/:00| [AP]M/g, '') : times;
     const label = [times, shortTimes].find((text) => getTextWidth(text) <= labelWidth);
     const showsIcon = !label || getTextWidth(label) + ICON_SIZE <= labelWidth;
     const color = isPicked ? 'onPrimary' : 'success';
