@@ -203,7 +203,7 @@ test('a gap that outlasts the working hours is labelled within its free part', a
       );
     },
   });
-  const labelCenter = await getCenter(page.getByText('1h 30m free', { exact: true }));
+  const labelCenter = await getCenter(page.getByRole('list').getByText('1h 30m free'));
   const expectedY = ((await getHourLineY(page, '16:00')) + (await getHourLineY(page, '17:00'))) / 2;
   expect(labelCenter.y).toBeCloseTo(expectedY, -1);
 });
