@@ -43,7 +43,7 @@ test('three taps from Home book and answer a copied message, which is never uplo
   await pasteMessage(page, MESSAGE);
   await expect(page.getByRole('radio')).toHaveText([
     /Wed 12 May, 14:009 AM for them · Taken by Dentist/,
-    /Thu 13 May, 16:30–17:0011:30 AM for them · Free/,
+    /Thu 13 May, 16:30–\u206017:0011:30 AM for them · Free/,
   ]);
   await clickButton(page, 'Book and reply');
   expect(await completeShare(page)).toBe('Thursday, May 13 at 11:30 AM ET works for me.');
