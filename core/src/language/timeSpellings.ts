@@ -15,7 +15,7 @@ export const CHARACTER_REWRITES: Rewrite[] = [
 
 const AFTER_DAY_CUE = '(?<=\\b(?:on|this|next|by|due|to|every|until|before):? )';
 const NOT_AFTER_ARTICLE = '(?<!\\b(?:the|an?|some|with|for|i|we|s?he|they) )';
-const BEFORE_DAY_CUE = `(?=\\.?$|[,/?)-]|\\.? (?:\\d|[&@(-]|(?:at|from|by|and|or|to|until|this|next|the \\d+\\w*|noon|after|before|works?|morn|arvo|aft|eve|nite|[ap]m|${DAY_PART}|${MONTH}|${WEEKDAY})\\b))`;
+const BEFORE_DAY_CUE = `(?=\\.?$|[,/?)-]|\\.? (?:\\d|[&@(-]|(?:at|from|by|and|or|to|until|this|next|the \\d+\\w*|noon|after|before|works?|morn|arvo|aft|eve|nite|[ap]\\.?m|${DAY_PART}|${MONTH}|${WEEKDAY})\\b))`;
 
 /** An abbreviation that is also a word or a name is a day only beside a word that suggests one. */
 function requireDayCue(abbreviation: string): string {

@@ -30,7 +30,7 @@ export const RANGE_CONNECTORS = ['-', 'to', 'until', 'through'];
 const DAY_FOLLOWERS =
   listPhrases(`at, by, due, every, from, to, until, or, for, with, and, in, about,
   that, i, we, it, is, as, on, no, so, my, there, this, next, remind, add, set, put, schedule, work,
-  works, would, will, looks, sounds, suits, then, instead, please, if, but, after, before, between, around,
+  works, would, will, should, could, are, look, looks, sound, sounds, suits, then, instead, please, if, but, after, before, between, around,
   same, ok, okay`);
 
 // The constants below are regular expression fragments.

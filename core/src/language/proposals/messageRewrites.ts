@@ -1,14 +1,15 @@
 import { SOURCE_REWRITES } from '../readSourceText.ts';
 import { globalRegex, type Rewrite } from '../regex.ts';
 import { DAY_NAME, HOUR, MONTH, parseNumber, WEEKDAY, WRITTEN_WEEKDAY } from '../vocabulary.ts';
-import { ZONE_ABBREVIATION } from '../zoneNames.ts';
+import { findTimeZoneByName, ZONE_ABBREVIATION } from '../zoneNames.ts';
 
 const DAY = String.raw`(?:3[01]|[12]\d|0?[1-9])(?:st|nd|rd|th)?`;
 const ORDINAL_DAY = String.raw`\d\d?(?:st|nd|rd|th)`;
-const LIST_SEPARATOR = ',? (?:or|and|&) (?:the )?|, (?:the )?';
+const LIST_SEPARATOR = ',? (?:or|and|[&+]) (?:the )?|, (?:the )?';
 const CLOCK_SUFFIX = String.raw`[:./]\d| ?[ap]m\b| o'clock| ?(?:-|to) ?\d`;
 const CLOCK = String.raw`\d:\d\d|\d ?[ap]m|noon`;
-const HOUR_LEAD = `do|make|say|try|is|does|would|will|maybe|like|about|around|after|before|until|past|or|but|ok|okay|free|available|prefer|${DAY_NAME}`;
+const DAY_BEFORE_MERIDIEM = String.raw`${DAY_NAME}|${ORDINAL_DAY}|(?:${MONTH}) (?:1[3-9]|[23]\d)|this|in the|any ?time`;
+const HOUR_LEAD = `do|make|say|try|is|does|would|will|maybe|like|about|around|after|before|until|past|or|but|so|ok|okay|free|available|prefer|${DAY_NAME}`;
 const HOUR_FOLLOWER = `works?|sounds?|suits?|looks?|it is|is|would|be|ok|okay|good|fine|then|onwards?|or|if|on|instead|please|[a-z]+ time|${ZONE_ABBREVIATION}|${DAY_NAME}`;
 
 /** These run on the text as it was pasted, while it still has its line breaks. */
@@ -20,17 +21,20 @@ const LAYOUT_REWRITES: Rewrite[] = [
     ' ',
   ],
   [/\[[^\]\n]*\d:\d\d[^\]\n]*\]|\b\d\d\/\d\d\/(?:\d\d){1,2} \d\d:\d\d(?::\d\d)?(?: [AP]M)?/g, ' '],
-  [/(?:^[ \t]*(?:\d[.)]|[•*–-])|(?<=[.?!:] )\d\))(?= \S)/gm, ';'],
+  [/(?:^[ \t]*(?:\d[.)]|[•*–-])|(?<=[.?!:] )(?<!\([A-Za-z]+\. )\d\))(?= \S)/gm, ';'],
   [/(?<=\d) ?: (?=[0-5]\d ?(?:[ap]\.?m|noon))/gi, ':'],
   [/(?<=[^\s,.?!:;])[ \t\r]*\n(?=\s*[A-Z\d])/g, '; '],
   [/["“”*_]/g, ' '],
   [/^half (?=\d\d?\b(?! ?h))/gi, 'half past '],
   [/(?<=\d)--(?=\d)/g, '-'],
+  [/\bweek-end\b/gi, 'weekend'],
   // An unread day would make its time today's, so near misses count.
   [/\bt\w?(?:ues|eus|use|us)e?day\b(?<!thusday|trusday)/gi, 'Tuesday'],
   [/\bwe[dn]\w{1,5}day\b/gi, 'Wednesday'],
   [/\bt(?:h|uh?)?[ur]{1,3}[sa]{0,2}day\b/gi, 'Thursday'],
   [/\btom{1,2}[aeo]?r{1,2}[aeo]w\b/gi, 'tomorrow'],
+  [/\btom(?= (?:morn|aft|eve|night|nite|[ap]m\b))/gi, 'tomorrow'],
+  [/\b(\d\d)[.:]?([0-5]\d) ?hrs\b/gi, '$1:$2'],
   [/~(?=\d)/g, 'around '],
   [/(?<![\d:.])\b(1[0-2]|[1-9])[ -]?ish\b/gi, '$1:00'],
   // The period of "p.m." can also end its sentence.
@@ -51,24 +55,48 @@ const SHORTHAND_REWRITES: Rewrite[] = [
   [/\b(?:btw|bet\.?)(?= \d[\d:]* ?(?:[ap]m)?(?: and |-| - ))/gi, 'between'],
   [/(?<=\b(?:between|from) )the hours of /gi, ''],
   [/(?<=\d|[ap]m|noon) or so\b/gi, ''],
+  [globalRegex`(?<=\b${MONTH} \d\d?)/(?=\d\d?\b(?!/))`, ' or '],
+  [
+    globalRegex`(?<=(?:day|tomorrow) )to(?= \d[\d:]* ?[ap]m)(?<=\b(?:available|free|open)\b[^.?!]*)`,
+    'until',
+  ],
   [/\b12(?::00)? ?noon\b/gi, 'noon'],
   [
     /(?<=day|tomorrow|\d(?:st|nd|rd|th)) \(([ap])m\)/gi,
     (_, letter) => (letter.toLowerCase() === 'a' ? ' in the morning' : ' in the afternoon'),
   ],
+  [
+    /(?<=\d ?[ap]m|\d ?[AP]M|:\d\d|noon) (?:\(([A-Z][a-z]+(?: [A-Z][a-z]+)?)\)|([A-Z][a-z]+(?: York)?)\b(?=$|[,.?)/]| [(/]))/g,
+    (match, enclosedName, name = enclosedName) =>
+      findTimeZoneByName(name) ? ` ${name} time` : match,
+  ],
+  [/\b(?:one|1|some) day\b(?= (?:this|next) week)/gi, 'any day'],
   [/\ball week\b/gi, 'this week'],
-  [/(?<=day) \((?:the )?(\d\d?(?:st|nd|rd|th))\)/gi, ' the $1'],
-  [globalRegex`\b(${MONTH})\.(?=\d)`, '$1 '],
+  // The week belongs to "any day", and not to the exception.
+  [
+    /\b(any ?(?:day|time)) (?:but|except(?: for)?) (\w+day) ((?:this|next) week)/gi,
+    '$1 $3 except $2',
+  ],
+  [
+    globalRegex`(?<=day)(?: \((?:the )?(${ORDINAL_DAY})\)|,? (${ORDINAL_DAY})\b(?! (?:of )?${MONTH}\b))`,
+    ' the $1$2',
+  ],
+  [
+    /\b(sat|sun)(?= (?:morn|aft|even|night|nite))/gi,
+    (name) => (/sat/i.test(name) ? 'Saturday' : 'Sunday'),
+  ],
+  [globalRegex`\b(${MONTH})\.(?= ?\d)|\b(${WEEKDAY})\.(?=morn|aft|eve|night| \d\d?/\d)`, '$1$2 '],
+  [/ {2}/g, ' '],
   [globalRegex`\b(${WEEKDAY}) week\b(?! of)`, '1 week on $1'],
   [
     globalRegex`(?<=${DAY_NAME} )([7-9]|1\d|2[0-2])h([0-5]\d)?\b`,
     (_, hour, minutes = '00') => `${hour}:${minutes}`,
   ],
-  [globalRegex`(?<=\b(?:${DAY_NAME}|this|in the|any ?time) )a\.?m\b\.?`, 'morning'],
-  [globalRegex`(?<=\b(?:${DAY_NAME}|this|in the|any ?time) )p\.?m\b\.?`, 'afternoon'],
+  [globalRegex`(?<=\b(?:${DAY_BEFORE_MERIDIEM}) )a\.?m\b\.?`, 'morning'],
+  [globalRegex`(?<=\b(?:${DAY_BEFORE_MERIDIEM}) )p\.?m\b\.?`, 'afternoon'],
   [globalRegex`(?<=\b(?:the|${MONTH}) )(2?[23])d\b`, '$1th'],
   [
-    globalRegex`(?<=\b(${MONTH})\.? ${DAY}(?:${LIST_SEPARATOR}${DAY}){0,6}${LIST_SEPARATOR})(${DAY})\b(?!${CLOCK_SUFFIX}| (?:of )?${MONTH}\b)(?<!\d ${MONTH} [^]{0,9})`,
+    globalRegex`(?<=\b(${MONTH})\.? ${DAY}(?:${LIST_SEPARATOR}${DAY}){0,12}${LIST_SEPARATOR})(${DAY})\b(?!${CLOCK_SUFFIX}| (?:of )?${MONTH}\b)(?<!\d ${MONTH} [^]{0,9})`,
     '$1 $2',
   ],
   [
@@ -76,11 +104,11 @@ const SHORTHAND_REWRITES: Rewrite[] = [
     '$1 $2',
   ],
   [
-    globalRegex`(?<=(?:${ORDINAL_DAY},?(?: or| and)?|\babout) )(${ORDINAL_DAY})\b(?! (?:of )?${MONTH}\b)`,
+    globalRegex`(?<=^|(?:${ORDINAL_DAY},?(?: or| and| [&+])?|\b(?:about|does|is|do|(?:morning|afternoon|evening) of)|[.?!](?<!\b${MONTH}\.)) )(${ORDINAL_DAY})\b(?! (?:of )?${MONTH}\b)`,
     'the $1',
   ],
   [
-    globalRegex`(?<=\b${HOUR_LEAD} |\bbetween |\bfrom |\d(?: to | and | ?- ?))(1[0-8]|0?[1-9])(00|15|30|45)\b(?![:/,]\d| [a-z]+s\b(?<!works|sounds|is))`,
+    globalRegex`(?<=^|[?!] |\b${HOUR_LEAD} |\bbetween |\bfrom |\d(?: to | and | ?- ?))(1[0-8]|0?[1-9])\.?(00|15|30|45)(?=$|[?!;)-]|[,.](?!\d)| (?:${HOUR_FOLLOWER}|to|until|and|at|in|for|with|this|next)\b)`,
     '$1:$2',
   ],
   [

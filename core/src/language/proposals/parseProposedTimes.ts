@@ -14,14 +14,10 @@ import type { UserTime } from '../timeSpec.ts';
 import { filterMentions, isFollowedBy, isPrecededBy } from '../utterance.ts';
 import { parseNumber } from '../vocabulary.ts';
 import { type Clause, listClauses } from './clauses.ts';
+import { expandLists } from './lists.ts';
 import { MESSAGE_REWRITES } from './messageRewrites.ts';
-import {
-  completePhrases,
-  groupPhrases,
-  type Phrase,
-  resolveWeekdays,
-  shareHours,
-} from './phrases.ts';
+import { resolveDaysOfMonth, resolveWeekdays } from './partialDates.ts';
+import { groupPhrases, type Phrase } from './phrases.ts';
 import { resolvePhrase, type TimeWindow } from './resolvePhrase.ts';
 import { listTerms } from './terms.ts';
 
@@ -85,17 +81,20 @@ function removeRedundantTimes(times: ProposedTime[]): ProposedTime[] {
 }
 
 /** "Next week, except Wednesday" is the days before Wednesday and the days after it. */
-function removeRefusedDays(time: ProposedTime, refusedIntervals: Interval[]): ProposedTime[] {
-  const window = toInterval(time);
+function removeRefusedDays(times: ProposedTime[], refusedIntervals: Interval[]): ProposedTime[] {
   const refusedDays = refusedIntervals.filter(
-    (refused) => refused.end - refused.start >= MIN_DAY_MS && !containsInterval(refused, window),
+    (refused) =>
+      refused.end - refused.start >= MIN_DAY_MS &&
+      !times.every((time) => containsInterval(refused, toInterval(time))),
   );
-  if (time.end === null || refusedDays.length === 0) return [time];
-  return subtractIntervals([window], mergeIntervals(refusedDays)).map((rest) => ({
-    ...time,
-    ...rest,
-    mealIntervals: time.mealIntervals?.filter((meal) => intervalsOverlap(meal, rest)),
-  }));
+  return times.flatMap((time) =>
+    subtractIntervals([toInterval(time)], mergeIntervals(refusedDays)).map((rest) => ({
+      ...time,
+      start: rest.start,
+      end: time.end && rest.end,
+      mealIntervals: time.mealIntervals?.filter((meal) => intervalsOverlap(meal, rest)),
+    })),
+  );
 }
 
 function readDurationMin({ text, mentions }: SourceUtterance): number | null {
@@ -121,7 +120,8 @@ export function parseProposedTimes(message: string, context: MessageContext): Me
   const { text, toSourceSpan } = utterance;
   const statedZone = filterMentions(utterance.mentions, 'zone')[0]?.timeZone;
   const timeZone = statedZone ?? defaultZone;
-  const allTerms = listTerms(utterance, toLocalDate(now, defaultZone));
+  const today = toLocalDate(now, defaultZone);
+  const allTerms = resolveDaysOfMonth(text, listTerms(utterance, today), today);
   const choiceSpans = choices.map(getMatchSpan);
   const terms = allTerms.filter(
     (term) => !choiceSpans.some((span) => intervalsOverlap(span, term)),
@@ -129,12 +129,9 @@ export function parseProposedTimes(message: string, context: MessageContext): Me
   const clauses = listClauses(maskSpans(text, [...terms, ...choiceSpans]));
   const findClause = ({ start }: Span): Clause => clauses.find(({ end }) => end > start) as Clause;
   const knownDates = offeredLines.map(({ start }) => toLocalDate(start, timeZone));
-  const phrases = completePhrases(
+  const phrases = expandLists(
     text,
-    shareHours(
-      text,
-      groupPhrases(text, resolveWeekdays(text, terms, { findClause, knownDates }), findClause),
-    ),
+    groupPhrases(text, resolveWeekdays(text, terms, { findClause, knownDates }), findClause),
   );
   const isReaderTime = phrases.some(({ clock }) => clock?.isReaderTime) && !statedZone;
   const topic = phrases.some(({ part }) => part && !part.isActivity) ? '' : text;
@@ -144,14 +141,14 @@ export function parseProposedTimes(message: string, context: MessageContext): Me
       isReaderTime || phrase.clock?.isReaderTime
         ? context.timeZone
         : (phrase.clock?.timeZone ?? timeZone);
-    const options = { now, timeZone: zone, topic };
+    const options = { now, timeZone: zone, userTimeZone: context.timeZone, topic };
     const ownTerms = phrase.terms.filter(
       (term, index, all) =>
         !(term.kind === 'part' && term.isActivity && index === 0 && all.length > 1),
     );
     const span = toSourceSpan({ start: ownTerms[0]?.start ?? 0, end: ownTerms.at(-1)?.end ?? 0 });
     // In a reply to an offer, "10 works" means the day on which 10 was offered.
-    const offeredWindows = (phrase.day || phrase.part?.isToday ? [] : knownDates)
+    const offeredWindows = (phrase.day ? [] : knownDates)
       .flatMap((date) =>
         resolvePhrase({ ...phrase, day: { kind: 'day', form: 'day', date, ...span } }, options),
       )
@@ -171,23 +168,22 @@ export function parseProposedTimes(message: string, context: MessageContext): Me
     })),
     ...phrases.map((phrase) => ({ stance: phrase.clause.stance, times: resolveTimes(phrase) })),
   ];
-  const listTimes = (stance: Clause['stance']): ProposedTime[] =>
-    statements.flatMap((statement) => (statement.stance === stance ? statement.times : []));
+  const listTimes = (stance: Clause['stance']): ProposedTime[][] =>
+    statements.filter((statement) => statement.stance === stance).map(({ times }) => times);
+  const refusedIntervals = listTimes('refusal')
+    .flat()
+    .map(({ start, end }) => ({ start, end: end ?? start + HOUR_MS }));
   const proposals = listTimes('proposal');
-  // A clause without a cue, such as "Coffee on Thursday at Joe's", counts only if no other does.
-  const unmarked = listTimes('unmarked').filter(() => proposals.length === 0);
-  const refusedIntervals = listTimes('refusal').map(({ start, end }) => ({
-    start,
-    end: end ?? start + HOUR_MS,
-  }));
   return {
-    times: removeRedundantTimes([...proposals, ...unmarked]).flatMap((time) =>
-      removeRefusedDays(time, refusedIntervals),
+    times: removeRedundantTimes(
+      (proposals.length > 0 ? proposals : listTimes('tentative')).flatMap((times) =>
+        removeRefusedDays(times, refusedIntervals),
+      ),
     ),
     refusedIntervals,
     timeZone: statedZone ?? null,
     durationMin:
       readDurationMin(utterance) ??
-      (phrases.some(({ part }) => part?.isActivity) ? MEAL_MIN : null),
+      (terms.some((term) => term.kind === 'part' && term.isActivity) ? MEAL_MIN : null),
   };
 }

@@ -1,7 +1,7 @@
 import { addDays, countDaysBetween, listDates, toEpochDay } from '../../time/dates.ts';
 import { resolveTimeRange } from '../../time/hours.ts';
 import type { Interval, LocalDate } from '../../time/types.ts';
-import { WEEK_DAY_COUNT } from '../../time/units.ts';
+import { HOUR_MS, WEEK_DAY_COUNT } from '../../time/units.ts';
 import { getDayInterval, toLocalDate } from '../../time/zones.ts';
 import { resolveEnd, resolveStart } from '../resolveTime.ts';
 import type { UserTime } from '../timeSpec.ts';
@@ -16,9 +16,16 @@ export type TimeWindow = {
 };
 
 /** `topic` is the message, whose words can imply the evening: "dinner at 7". */
-type PhraseContext = UserTime & { topic: string };
+type PhraseContext = UserTime & { topic: string; userTimeZone: string };
 
 const MAX_EXPANDED_DAY_COUNT = 14;
+const MAX_NIGHT_SHIFT_MS = 3 * HOUR_MS;
+
+/** The sender's day, or the user's if the two differ only in hours of the night. */
+function getSharedDay(date: LocalDate, { timeZone, userTimeZone }: PhraseContext): Interval {
+  const [day, userDay] = [getDayInterval(date, timeZone), getDayInterval(date, userTimeZone)];
+  return Math.abs(day.start - userDay.start) <= MAX_NIGHT_SHIFT_MS ? userDay : day;
+}
 
 function resolveOnDate(
   { clock, part }: Phrase,
@@ -29,13 +36,15 @@ function resolveOnDate(
   const bounds: Interval =
     part && !(part.isActivity && clock)
       ? resolveTimeRange(toEpochDay(date), part.hours, timeZone)
-      : getDayInterval(date, timeZone);
+      : getSharedDay(date, context);
   if (!clock) return bounds;
   const spec = { date, endTime: clock.endTime, dayPart: part?.dayPart };
   // With `now` at 0, no reading is skipped for having passed; `resolvePhrase` decides that.
   const start = resolveStart(clock.time, spec, { timeZone, now: 0, title: context.topic });
   if (clock.endTime) return { start, end: resolveEnd(start, spec, timeZone) };
-  const day = getDayInterval(date, timeZone);
+  const sharedDay = getSharedDay(date, context);
+  const isInside = sharedDay.start < start && start < sharedDay.end;
+  const day = isInside ? sharedDay : getDayInterval(date, timeZone);
   if (clock.bound === 'after') {
     return { start, end: part?.dayPart === 'morning' && bounds.end > start ? bounds.end : day.end };
   }
@@ -54,13 +63,13 @@ export function resolvePhrase(phrase: Phrase, context: PhraseContext): TimeWindo
     const dates = listDates(date, dayCount);
     if (clock || (part && !part.isActivity))
       return dates.map((each) => resolveOnDate(phrase, each, context));
-    const { start } = getDayInterval(date, timeZone);
+    const { start } = getSharedDay(date, context);
     const mealIntervals =
       part && dates.map((each) => resolveTimeRange(toEpochDay(each), part.hours, timeZone));
-    return [{ start, end: getDayInterval(day.lastDate, timeZone).end, mealIntervals }];
+    return [{ start, end: getSharedDay(day.lastDate, context).end, mealIntervals }];
   }
   const window = resolveOnDate(phrase, date, context);
-  const isFixed = day ? day.form !== 'weekday' : part?.isToday;
+  const isFixed = day && day.form !== 'weekday';
   if (isFixed || (window.end ?? window.start + 1) > now) return [window];
   return [resolveOnDate(phrase, addDays(date, day ? WEEK_DAY_COUNT : 1), context)];
 }

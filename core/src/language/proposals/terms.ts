@@ -16,9 +16,10 @@ import { globalRegex, regex } from '../regex.ts';
 import { DAY_PART_RANGES } from '../resolveTime.ts';
 import { filterMentions, isFollowedBy, isPrecededBy, type Utterance } from '../utterance.ts';
 import { RANGE_CONNECTOR } from '../vocabulary.ts';
-import { MOVE_VERB } from './clauses.ts';
+import { MOVE_VERB } from './cues.ts';
 
-export type DayTerm = Span & Pick<DateMention, 'date' | 'lastDate' | 'form'> & { kind: 'day' };
+export type DayTerm = Span &
+  Pick<DateMention, 'date' | 'lastDate' | 'form' | 'isDayOfMonth'> & { kind: 'day' };
 export type ClockTerm = Span & {
   kind: 'clock';
   time: ClockTime;
@@ -34,7 +35,6 @@ export type PartTerm = Span & {
   dayPart: DayPart;
   hours: TimeRange;
   isActivity: boolean;
-  isToday: boolean;
 };
 export type Term = DayTerm | ClockTerm | PartTerm;
 
@@ -55,10 +55,7 @@ const PART_PATTERN = globalRegex`
 const RANGE_GAP = regex`^${RANGE_CONNECTOR}(?:the |about |around )?$`;
 /** "Move it from 2 to 3" is not a range. */
 const MOVE_PREFIX = regex`\b${MOVE_VERB}\b(?:(?! to )[^.?!]){0,40} $`;
-const APPOSITION_GAP = /^[ ,(]*(?:the |which is )?$/i;
-/** The day after this belongs to the subject of the meeting: "Monday to prepare for Friday". */
-const PURPOSE_GAP =
-  /^(?!.*\b(?:or|and|maybe)\b)[^.?!;,]* to (?:\w+ )?(?:discuss|talk about|go over|review|prepar)[^.?!;,]*$/i;
+const APPOSITION_GAP = /^[ ,(:-]*(?:the |which is )?$/i;
 const AFTER_PREFIX =
   /\b(?:after|past|from|(?:not|no) (?:before|until|earlier than)) (?:about |around )?$/i;
 const BEFORE_PREFIX = /\b(?:before|until|up to|prior to|no later than) (?:about |around )?$/i;
@@ -66,7 +63,7 @@ const AFTER_SUFFIX =
   /^(?: (?:or|and) (?:later|after)\b(?! (?:on |in |\d))| onwards?\b| on(?=$|[.,?!])|\+)/i;
 /** "Busy until 3, and free after that." */
 const AFTER_REFERENCE_PATTERN =
-  /(?<=\b(?:free|available|open|any ?time) )after(?:wards?| that| then|(?=$|[.,!?]))\b/gi;
+  /(?<=\b(?:free|available|open|any ?time) )after(?:wards?| that| then|(?=$|[.,!?]))\b|\bafter (?:that|then)(?= (?:is|works|would)\b)/gi;
 const BEFORE_SUFFIX = /^ or (?:earlier|before)\b(?! \d)/i;
 /** These have a date only relative to something else, or name no day on which to meet. */
 const VAGUE_DATE = /^(?:(?:the )?rest of )?(?:the|my|this) day$|^(?:the|my) week$|month|year/i;
@@ -74,12 +71,18 @@ const VAGUE_DATE = /^(?:(?:the )?rest of )?(?:the|my|this) day$|^(?:the|my) week
 function isRangeGap(text: string, first: Span, second: Span): boolean {
   const gap = text.slice(first.end, second.start);
   if (gap === ' to ' && MOVE_PREFIX.test(text.slice(0, first.start))) return false;
-  return RANGE_GAP.test(gap) || (gap === ' and ' && /between $/i.test(text.slice(0, first.start)));
+  const prefix = text.slice(0, first.start);
+  return (
+    RANGE_GAP.test(gap) ||
+    (/^ (?:and|&) (?:about |around )?$/i.test(gap) &&
+      /between (?:about |around |say )?$/i.test(prefix)) ||
+    (/^,? (?:and |but )?before $/i.test(gap) && /after $/i.test(prefix))
+  );
 }
 
 function toDayTerm(text: string, mention: DateMention, today: LocalDate): DayTerm {
   const { start, end, form } = mention;
-  if (form === 'day' && isPrecededBy(text, mention, 'week of')) {
+  if (form === 'day' && isPrecededBy(text, mention, 'weeks? of')) {
     const lastDate = advanceToWeekday(mention.date, 'fri');
     return { kind: 'day', start, end, form: 'period', date: mention.date, lastDate };
   }
@@ -88,24 +91,26 @@ function toDayTerm(text: string, mention: DateMention, today: LocalDate): DayTer
   const isWeek = form === 'period' && /week\b/i.test(text.slice(start, end));
   const friday = advanceToWeekday(mention.date, 'fri');
   const lastDate = isWeek && friday >= date ? friday : mention.lastDate;
-  return { kind: 'day', start, end, form, date, lastDate };
+  return { kind: 'day', start, end, form, date, lastDate, isDayOfMonth: mention.isDayOfMonth };
 }
 
 /** Joins "Mon-Wed" into a range, and "Wednesday (February 7)" into its more exact date. */
 function joinDays(text: string, first: DayTerm, second: DayTerm): DayTerm | undefined {
   const span = { start: first.start, end: second.end };
   if (first.lastDate || second.lastDate) return undefined;
+  const gap = text.slice(first.end, second.start);
+  if (APPOSITION_GAP.test(gap) && getWeekday(first.date) === getWeekday(second.date))
+    return { ...(second.form === 'weekday' ? first : second), ...span };
   if (isRangeGap(text, first, second)) {
     const lastDate =
       second.form === 'weekday' ? alignWeekday(second.date, first.date) : second.date;
     return lastDate > first.date ? { ...first, ...span, lastDate } : undefined;
   }
-  const gap = text.slice(first.end, second.start);
   // "Tomorrow (Friday)" is Friday, on whichever day the message is pasted.
-  if (gap === ' (' && text[second.end] === ')' && /^to/i.test(text.slice(first.start)))
-    return { ...second, ...span };
-  const isSameDay = APPOSITION_GAP.test(gap) && getWeekday(first.date) === getWeekday(second.date);
-  return isSameDay ? { ...(second.form === 'weekday' ? first : second), ...span } : undefined;
+  const isNamed = /^ ?\($/.test(gap)
+    ? text[second.end] === ')'
+    : gap === ', ' && /day\W.*\d/i.test(text.slice(second.start, second.end));
+  return isNamed && /^to/i.test(text.slice(first.start)) ? { ...second, ...span } : undefined;
 }
 
 function listDayTerms({ text, mentions }: Utterance, today: LocalDate): DayTerm[] {
@@ -116,12 +121,12 @@ function listDayTerms({ text, mentions }: Utterance, today: LocalDate): DayTerm[
       mention.isRelative ||
       (mention.lastDate ?? mention.date) < today ||
       VAGUE_DATE.test(text.slice(mention.start, mention.end)) ||
-      isFollowedBy(text, mention, "'s(?! (?:at|good|fine|ok|great|better|best|out|bad|no))") ||
-      isPrecededBy(text, mention, 'by|since');
+      (isFollowedBy(text, mention, "'s(?! (?:at|good|fine|ok|great|better|best|out|bad|no))") &&
+        !MOVE_PREFIX.test(text.slice(0, mention.start))) ||
+      isPrecededBy(text, mention, '(?<!(?:stop|come|drop|swing) )by|since|happy');
     if (isIgnored) continue;
     const term = toDayTerm(text, mention, today);
     const previous = terms.at(-1);
-    if (previous && PURPOSE_GAP.test(text.slice(previous.end, term.start))) continue;
     const joined = previous && joinDays(text, previous, term);
     if (joined) terms.pop();
     terms.push(joined ?? term);
@@ -158,7 +163,8 @@ function addBound(text: string, term: ClockTerm): ClockTerm {
   ] as const) {
     const start = prefixPattern.exec(prefix)?.index ?? term.start;
     const end = term.end + (suffixPattern.exec(suffix)?.[0].length ?? 0);
-    if (start < term.start || end > term.end) return { ...term, start, end, bound };
+    const isMove = /^up to/i.test(prefix.slice(start)) && MOVE_PREFIX.test(prefix.slice(0, start));
+    if (!isMove && (start < term.start || end > term.end)) return { ...term, start, end, bound };
   }
   return term;
 }
@@ -189,9 +195,15 @@ function removeConversions(text: string, terms: ClockTerm[]): ClockTerm[] {
       const end = `${text})`.indexOf(')', term.start);
       const converted = terms.filter(({ start }) => start >= term.start && start < end);
       const originals = terms.slice(Math.max(0, index - converted.length), index);
-      if (hasZone(previous)) converted.forEach((each) => removedTerms.add(each));
-      else if (converted.some(hasZone)) originals.forEach((each) => removedTerms.add(each));
-      else if (/^[ -]*\($/.test(gap)) converted.forEach((each) => removedTerms.add(each));
+      if (previous.timeZone) converted.forEach((each) => removedTerms.add(each));
+      else if (
+        converted.some(
+          ({ timeZone, isReaderTime }) => timeZone ?? (isReaderTime && !previous.isReaderTime),
+        )
+      )
+        originals.forEach((each) => removedTerms.add(each));
+      else if (previous.isReaderTime || /^[ -]*\($/.test(gap))
+        converted.forEach((each) => removedTerms.add(each));
     }
   });
   return terms.filter((term) => !removedTerms.has(term));
@@ -203,6 +215,8 @@ function listClockTerms({ text, mentions }: Utterance): ClockTerm[] {
   for (const { start, end, time } of filterMentions(mentions, 'time')) {
     // "To prepare for the 10:00" names another meeting.
     if (/\b(?:for|of|before|after) (?:the|our|your) $/i.test(text.slice(0, start))) continue;
+    // "3-3055" is a phone number.
+    if (/^-\d{4}/.test(text.slice(end))) continue;
     const zone = zones.find((other) => other.start >= end && other.start <= end + 2);
     const readerSuffix = /^ \(?(?:your|ur) time\)?/i.exec(text.slice(end))?.[0] ?? '';
     const ending = {
@@ -233,16 +247,21 @@ function listClockTerms({ text, mentions }: Utterance): ClockTerm[] {
   return [...writtenTerms, ...referenceTerms];
 }
 
-function listPartTerms(text: string): PartTerm[] {
-  return [...text.matchAll(PART_PATTERN)].flatMap((match): PartTerm[] => {
+/** "This afternoon" and "tonight" also give a day. */
+function listPartTerms(text: string, today: LocalDate): Term[] {
+  return [...text.matchAll(PART_PATTERN)].flatMap((match): Term[] => {
     const part = PARTS.find(([words]) => regex`^${words}$`.test(match[1] ?? ''));
     if (!part) return [];
     const [, dayPart, hours, isActivity = false] = part;
     // In "lunch or a call", the meal does not limit the hours.
     const suffix = text.slice(match.index + match[0].length);
     if (isActivity && /^ or (?:an? )?(?:meet|call|chat|coffee)/i.test(suffix)) return [];
-    const isToday = !isActivity && /^(?:this|tonight)/i.test(match[0]);
-    return [{ kind: 'part', ...getMatchSpan(match), dayPart, hours, isActivity, isToday }];
+    const { start, end } = getMatchSpan(match);
+    const dayEnd = start + (isActivity ? 0 : (/^(?:this|to)/i.exec(match[0])?.[0].length ?? 0));
+    const term: Term = { kind: 'part', start: dayEnd, end, dayPart, hours, isActivity };
+    return dayEnd > start
+      ? [{ kind: 'day', start, end: dayEnd, form: 'day', date: today }, term]
+      : [term];
   });
 }
 
@@ -261,7 +280,7 @@ export function listTerms(utterance: Utterance, today: LocalDate): Term[] {
       ),
   );
   const terms = [...dayTerms, ...clockTerms];
-  return [...terms, ...listPartTerms(maskSpans(utterance.text, terms))].sort(
+  return [...terms, ...listPartTerms(maskSpans(utterance.text, terms), today)].sort(
     (first, second) => first.start - second.start,
   );
 }
