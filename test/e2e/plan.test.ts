@@ -1,5 +1,5 @@
 import { typeRequest } from './support/assistant.ts';
-import { getCenter, getHourLineY } from './support/calendar.ts';
+import { getCenter } from './support/calendar.ts';
 import { listEventTitles } from './support/calendarAccounts.ts';
 import {
   clickButton,
@@ -203,7 +203,8 @@ test('a gap that outlasts the working hours is labelled within its free part', a
       );
     },
   });
-  const labelCenter = await getCenter(page.getByRole('list').getByText('1h 30m free'));
-  const expectedY = ((await getHourLineY(page, '16:00')) + (await getHourLineY(page, '17:00'))) / 2;
-  expect(labelCenter.y).toBeCloseTo(expectedY, -1);
+  const getTextY = async (text: string) =>
+    (await getCenter(page.getByRole('list').getByText(text, { exact: true }))).y;
+  const expectedY = ((await getTextY('16:00')) + (await getTextY('17:00'))) / 2;
+  expect(await getTextY('1h 30m free')).toBeCloseTo(expectedY, -1);
 });
