@@ -25,7 +25,7 @@ const EVENT_WORDS =
   listPhrases(`when, where, what time, what day, what date, what year, which day, which time,
   how long, coming up, upcoming`);
 const EVENT_OPENERS = listPhrases(
-  'do i, do we, did i, did we, have i, have we, is, are, was, has, will, who, find, search, locate',
+  'do i, do we, did i, did we, have i, have we, is, are, was, has, will, who, find, search, locate, look, tell me who',
 );
 const AGENDA_WORDS = [
   MASK,
@@ -85,5 +85,7 @@ export function classifyQuery(maskedText: string): QueryTopic {
   if (asksForFreeTime(words)) return 'availability';
   if (asksForTasks(words)) return 'tasks';
   if (asksAboutEvent(words)) return 'event';
-  return hasSequence(words, AGENDA_WORDS) ? 'agenda' : 'unsupported';
+  if (hasSequence(words, AGENDA_WORDS)) return 'agenda';
+  // An event can have any name: "show my coworker syncs".
+  return words.includes('my') ? 'event' : 'unsupported';
 }

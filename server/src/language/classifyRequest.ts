@@ -8,7 +8,6 @@ import {
   MASK,
   MASKED_TIME,
   type Phrases,
-  regex,
   splitWords,
   startsWithSequence,
   stripSequence,
@@ -17,27 +16,25 @@ import {
 } from '@daylark/core';
 
 import { startsWithEvent, startsWithKnownEvent } from './cues/clauses.ts';
+import { isUnsupported } from './cues/isUnsupported.ts';
 import { findEarliestCue } from './findEarliestCue.ts';
 import {
+  ATTENDING_VERBS,
   CALENDAR_NOUNS,
-  CHORE_VERB,
+  CHANGE_VERBS,
+  CHORE_VERBS,
   COMMITMENT_NOUNS,
-  CREATE_VERB,
-  DELETE_VERB,
-  ENTRY_NOUN,
+  CREATE_VERBS,
   ENTRY_NOUNS,
   EVENT_NOUNS,
-  FUNCTION_WORD,
   FUNCTION_WORDS,
-  MOVE_VERB,
-  OCCASION_NOUN,
+  INDEFINITE_DETERMINERS,
   OCCASION_NOUNS,
-  PLANNER_NOUN,
-  QUESTION_WORD,
+  PUNCTUATION,
   QUESTION_WORDS,
   REMINDER_NOUNS,
   TASK_NOUNS,
-  WEAK_CHORE_VERB,
+  WEAK_CHORE_VERBS,
 } from './lexicon.ts';
 
 export type RequestClass = AssistantActionType | 'help' | 'unsupported';
@@ -46,36 +43,32 @@ const HELP_REQUESTS = listPhrases(
   'help, help me, who are you, how does this work, how do you work',
 );
 
-const OTHER_DOMAIN_PATTERN = regex`
-  ^(?:(?:turn|switch) (?:on|off|up|down|the)\b(?!.*\b${PLANNER_NOUN}\b)|(?:set|start) (?:an? |the )?(?:${MASK}+ )?timer\b
-  |(?:navigate|translate|define|calculate|convert|sing|google|rename|extend|shorten|mute)\b(?!-|(?<=google) (?!${FUNCTION_WORD}\b)\w+ (?:\w+ )?${MASK})
-  |(?:don't|never) (?:${DELETE_VERB}|${MOVE_VERB}|${CREATE_VERB})\b|what day is it$
-  |(?:what|which|how many)\b.*\b(?:have i (?:done|finished|completed)|did i (?:finish|complete|get done))\b
-  |mark\b.*\b(?:not (?:done|complete|finished)|undone|incomplete)$|make\b.*\b(?:longer|shorter)$
-  |(?:${QUESTION_WORD}|is|will|tell|show|give|read|check|any)\b(?!.*\b${PLANNER_NOUN}\b)
-  .*\b(?:weather|forecast|temperature|rain(?:ing)?|snow(?:ing)?|news|jokes?|traffic|stocks?|score|won|recipe)\b
-  |what(?:'s the| is the)? time(?: is it)?(?: now| in \w+)?$|how (?:are you|do (?:i|you)|to)\b)`;
-
-const PLAN_PATTERN = regex`
-  ^(?:(?:re-?)?plan(?:ning)?|organi[sz]e|schedule(?! for)|arrange|structure|sort|map|lay|fill|block|work|figure|draft|set up
-  |(?:make|create|build|draft|generate|give|i need|i want)(?: me)? (?:a|my|the) (?:${MASK}+ |week )?plan
-  |find time (?=for my (?:tasks|goals)))
-  (?: ?(?:\b(?:out|in|up|for|of|all|my|the|our|and|rest|remainder|whole|entire|work|week|day|ahead|tasks|goals|me)\b|${MASK}))*$`;
-
-const CHORE_PATTERN = regex`^(?:${MASK}+,? )?(?:add )?(?:${CHORE_VERB}\b(?! with\b|'s)|${WEAK_CHORE_VERB}\b(?!(?: (?!the|my|for)\w+)? (?:${ENTRY_NOUN}|${OCCASION_NOUN})\b)|follow up\b|book (?:the |a |my )?(?:flight|ticket|hotel)s?\b)`;
-const MEETING_PATTERN = regex`^(?:${CREATE_VERB} )?(?:an? (?:\w+ )?)?(?:meeting|appointment)(?! (?:notes|minutes|agenda))`;
+const PLAN_VERBS =
+  listPhrases(`plan, planning, replan, re-plan, organize, organise, schedule, arrange,
+  structure, sort, map, lay, fill, block, work, figure, draft, set up, find time`);
+const PLAN_OBJECTS = listPhrases('week, day, tasks, goals');
+const PLAN_FILLERS = [
+  MASK,
+  ...PLAN_OBJECTS,
+  ...listPhrases(
+    'out, in, up, for, of, all, my, the, our, and, rest, remainder, whole, entire, work, ahead, me',
+  ),
+];
 
 const TASK_WORDS = [...TASK_NOUNS, ...REMINDER_NOUNS, 'alarm', 'due', 'a note'];
-const EVENT_WORDS = [...EVENT_NOUNS, 'meet'];
+const EVENT_WORDS = [...EVENT_NOUNS, 'meet', 'a room'];
 const OBLIGATIONS = listPhrases('need to, have to, got to, ought to, i must, i should');
-const ATTENDING_VERBS = listPhrases('meet, attend, go, spend, be at');
+const INFORMATION_NOUNS = listPhrases(
+  'list, details, info, information, summary, rundown, overview',
+);
 const LISTING_WORDS = [
+  ...INFORMATION_NOUNS,
   ...CALENDAR_NOUNS,
   ...QUESTION_WORDS,
   ...ENTRY_NOUNS.map((noun) => `next ${noun}`),
-  ...listPhrases(`events, meetings, appointments, reminders, plans, tasks, list, upcoming, availability,
-    free time, things to do, details, info, information, pending, time of, location of, do i, did i,
-    have i, am i, is there, are there`),
+  ...listPhrases(`events, meetings, appointments, reminders, plans, tasks, upcoming, availability,
+    free time, things to do, more about, pending, time of, location of, do i, did i,
+    have i, am i, is there, are there, anything`),
 ];
 const TIME_WORDS = [MASK, ...listPhrases('on, at, from, this, next')];
 const NON_MODIFIERS = [...REMINDER_NOUNS, ...listPhrases('new, need, have, got, calendar, event')];
@@ -84,7 +77,7 @@ const MAX_MODIFIER_COUNT = 3;
 /** The words after each of `nouns` that only modifiers precede, from `minIndex` on. */
 function listNounTails(words: Words, nouns: Phrases, minIndex: number): Words[] {
   const modifierCount = [...words, MASK].findIndex(
-    (word) => FUNCTION_WORDS.includes(word) || !/^\w/.test(word),
+    (word) => FUNCTION_WORDS.includes(word) || word === MASK || PUNCTUATION.includes(word),
   );
   return words
     .slice(0, Math.min(modifierCount, MAX_MODIFIER_COUNT + 1))
@@ -134,7 +127,8 @@ function isRetiming([verb, ...object]: Words): boolean {
 function namesCalendar(words: Words): boolean {
   return (
     (hasSequence(words, ['calendar', 'diary']) && !hasSequence(words, ['a calendar', 'a diary'])) ||
-    hasSequence(words, ['an', 'new', 'calendar'], ['event', 'entry'])
+    hasSequence(words, ['an', 'new', 'calendar'], ['event', 'entry']) ||
+    hasSequence(words, ['event'], ['called', 'named', 'titled'])
   );
 }
 
@@ -159,32 +153,100 @@ function arrangesOccasion(words: Words): boolean {
   if (entry)
     return (
       !FUNCTION_WORDS.includes(entry[0] ?? '') &&
-      startsWithEvent(entry, command[1] === 'me' ? EVENT_NOUNS : ENTRY_NOUNS)
+      startsWithEvent(entry, [...(command[1] === 'me' ? EVENT_NOUNS : ENTRY_NOUNS), 'room'])
     );
   return startsWithSequence(command, ['start on'], makeOptional('the'), MASKED_TIME);
 }
 
 function statesObligation(words: Words): boolean {
   const isAttending =
-    hasSequence(words, OBLIGATIONS, ATTENDING_VERBS) &&
-    !hasSequence(words, ['go over', 'go through']);
+    hasSequence(words, OBLIGATIONS, [
+      ...ATTENDING_VERBS,
+      ...listPhrases('schedule, set up, add, create'),
+    ]) && !hasSequence(words, ['go over', 'go through']);
   return hasSequence(words, OBLIGATIONS) && !isAttending;
 }
 
+/** "I need a lunch on my calendar", "update my calendar with the trip" */
+function asksForNewEntry(words: Words): boolean {
+  const wishes = listPhrases('need, want, like, get, send me, set');
+  return (
+    (hasSequence(words, wishes, [...INDEFINITE_DETERMINERS, 'something', 'plans']) &&
+      !hasSequence(words, INFORMATION_NOUNS)) ||
+    (startsWithSequence(words, CHANGE_VERBS) && hasSequence(words, ['with', 'to']))
+  );
+}
+
 function asksForListing(words: Words): boolean {
+  if (asksForNewEntry(words)) return false;
   return (
     hasSequence(words, LISTING_WORDS) ||
-    startsWithSequence(words, ['everything', 'anything']) ||
+    startsWithSequence(words, ['everything']) ||
     (isSequenceAt(words, 0, ['free', 'busy']) && words.slice(1, 3).includes(MASK))
   );
 }
 
-function describesTask(maskedText: string, words: Words, when: TimeSpec): boolean {
-  if (namesCalendar(words)) return false;
-  if (namesTask(words) || (when.bound === 'before' && !MEETING_PATTERN.test(maskedText)))
-    return true;
+function asksForPlan(words: Words, when: TimeSpec): boolean {
+  if (when.time || when.durationMin || when.dayPart || when.allDay) return false;
+  const planRest = stripSequence(
+    words,
+    listPhrases('make, create, build, draft, generate, give, i need, i want'),
+    makeOptional('me'),
+    ['a', 'my', 'the'],
+    makeOptional(MASK, 'week'),
+    ['plan'],
+  );
+  const rest = planRest ?? stripSequence(words, PLAN_VERBS);
+  if (!rest || !consistsOf(rest, PLAN_FILLERS) || startsWithSequence(words, ['schedule for']))
+    return false;
+  if (words[0] === 'find') return hasSequence(rest, ['tasks', 'goals']);
+  return (
+    Boolean(when.isPeriod) ||
+    hasSequence(words, [
+      ...PLAN_OBJECTS,
+      ...listPhrases('plan, planning, replan, re-plan, organize, organise'),
+    ])
+  );
+}
+
+function startsWithChore(words: Words): boolean {
+  const command =
+    stripSequence(words, makeOptional(MASK, `${MASK},`), makeOptional('add')) ?? words;
+  const object = stripSequence(command, CHORE_VERBS);
+  if (object) return command[0] === 'follow' || !startsWithSequence(object, ['with', "'s"]);
+  const weakObject = stripSequence(command, WEAK_CHORE_VERBS);
+  if (weakObject) return listNounTails(weakObject.slice(0, 2), EVENT_NOUNS, 0).length === 0;
+  return startsWithSequence(
+    command,
+    ['book'],
+    makeOptional('the', 'a', 'my'),
+    listPhrases('flight, flights, ticket, tickets, hotel, hotels'),
+  );
+}
+
+/** "Book a team meeting before Friday" is an event in spite of its deadline. */
+function asksForMeeting(words: Words): boolean {
+  const object = stripSequence(
+    words,
+    [...CREATE_VERBS, 'i need', 'i want'],
+    makeOptional('me'),
+    makeOptional('a', 'an'),
+  );
+  // Any other occasion can be work to prepare: "presentation by Friday".
+  const isOccasion = object && !words.includes('by') && !startsWithChore(words);
+  return startsWithEvent(
+    object ?? stripSequence(words, ['a', 'an']) ?? words,
+    isOccasion ? EVENT_NOUNS : ['meeting', 'appointment'],
+  );
+}
+
+function describesTask(words: Words, when: TimeSpec): boolean {
+  // A task has no end time, so a range is an event: "time for chores from 1 to 4".
+  if (namesCalendar(words) || (when.endTime && !hasSequence(words, ['task', ...REMINDER_NOUNS])))
+    return false;
+  if (namesTask(words) || (when.bound === 'before' && !asksForMeeting(words))) return true;
   if (when.time || when.allDay || arrangesOccasion(words)) return false;
-  return statesObligation(words) || CHORE_PATTERN.test(maskedText);
+  return statesObligation(words) || startsWithChore(words);
 }
 
 /** `maskedText` is the normalized request with its expressions of time masked. */
@@ -192,10 +254,8 @@ export function classifyRequest(maskedText: string, when: TimeSpec): RequestClas
   const words = splitWords(maskedText);
   if (asksForHelp(words)) return 'help';
   if (when.time && !when.bound && isNounPhrase(maskedText)) return 'createEvent';
-  if (OTHER_DOMAIN_PATTERN.test(maskedText)) return 'unsupported';
-  const namesOnlyDays = !when.time && !when.durationMin && !when.dayPart && !when.allDay;
-  const isPlanObject = when.isPeriod || /plan|week|day|tasks|goals|^organi/i.test(maskedText);
-  if (namesOnlyDays && isPlanObject && PLAN_PATTERN.test(maskedText)) return 'planWeek';
+  if (isUnsupported(words)) return 'unsupported';
+  if (asksForPlan(words, when)) return 'planWeek';
 
   if ((when.time ?? when.durationMin) && isRetiming(words)) return 'moveEvent';
   const cue = findEarliestCue(maskedText);
@@ -206,11 +266,24 @@ export function classifyRequest(maskedText: string, when: TimeSpec): RequestClas
   if (cue === 'createTask' && namesCalendar(words)) return 'createEvent';
   if (cue === 'query' && when.time && canBeCompoundNoun(maskedText)) return 'createEvent';
   if (cue && cue !== 'create') return cue;
-  if (!cue && !when.time && asksForListing(words)) return 'query';
-  if (describesTask(maskedText, words, when)) return 'createTask';
+  if (
+    !cue &&
+    (!when.time ||
+      startsWithSequence(
+        words,
+        makeOptional('my', 'all'),
+        ['events', 'meetings', 'appointments'],
+        ['happening', 'between', 'after', 'before'],
+      )) &&
+    asksForListing(words)
+  )
+    return 'query';
+  if (describesTask(words, when)) return 'createTask';
   const isEvent =
     cue ||
+    (asksForNewEntry(words) && hasSequence(words, CALENDAR_NOUNS)) ||
     hasSequence(words, [MASK, ...EVENT_WORDS]) ||
+    startsWithSequence(words, ["i'll be", 'i will be']) ||
     hasSequence(words, ["i'm", 'i am', 'need to'], ['going', ...ATTENDING_VERBS]);
   return isEvent ? 'createEvent' : 'unsupported';
 }

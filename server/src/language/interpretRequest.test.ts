@@ -79,8 +79,34 @@ describe('interpretRequest', () => {
     ['gym 3x a week', { topic: 'goal', title: 'Gym', count: 3 }],
     ['remind me to water the plants twice a week', { actionType: 'createTask' }],
     ['don’t cancel the dentist', { topic: 'unsupported' }],
+    ['Perfect, thanks. Now add choir on Friday', { actionType: 'createEvent', title: 'Choir' }],
+    ['That went well! Delete the recital', { actionType: 'deleteEvent', title: 'recital' }],
+    ['Great Gatsby screening on Friday', { title: 'Great Gatsby screening' }],
+    ['Mark’s party on Friday', { title: "Mark's party" }],
+    ['add 東京 trip with İpek on Friday', { title: '東京 trip with İpek' }],
+    ['cancle the gym. I feel ill', { actionType: 'deleteEvent', title: 'gym' }],
+    ['moev my lesson to Friday', { actionType: 'moveEvent', title: 'lesson' }],
+    ['remote workshop on Friday', { actionType: 'createEvent', title: 'Remote workshop' }],
+    [
+      'make choir be from 6pm to 8pm',
+      { target: {}, when: { time: { minuteOfDay: 1080 }, endTime: { minuteOfDay: 1200 } } },
+    ],
+    ['change the lesson to 45 minutes', { when: { durationMin: 45 } }],
+    [
+      'add a walk after my 2pm lecture at 4pm',
+      { title: 'Walk after my 2pm lecture', when: { time: { minuteOfDay: 960 } } },
+    ],
+    ['book a lunch before 2pm', { actionType: 'createEvent' }],
+    ['errands tomorrow from 2 to 4', { actionType: 'createEvent' }],
+    ['I need a haircut on my calendar for Friday', { actionType: 'createEvent', title: 'Haircut' }],
   ])('reads "%s"', (text, expected) => {
     expect(interpretRequest(text, USER_TIME)).toMatchObject(expected);
+  });
+
+  it('takes no destination from the reason for a move', () => {
+    expect(interpretRequest('move the lesson to 5pm, I’m busy tomorrow', USER_TIME).when).toEqual({
+      time: { minuteOfDay: 1020, isExact: true },
+    });
   });
 });
 

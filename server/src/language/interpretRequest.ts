@@ -1,18 +1,24 @@
 import {
+  endsWithSequence,
   filterMentions,
   hasSequence,
+  listPhrases,
   MASK,
   maskSpans,
+  type Mention,
   readTimeSpec,
-  regex,
   splitWords,
+  startsWithSequence,
+  stripSequence,
   toLocalDate,
   type UserTime,
+  type Words,
 } from '@daylark/core';
 
 import { classifyQuery } from './classifyQuery.ts';
 import { canBeCompoundNoun, classifyRequest, isNounPhrase } from './classifyRequest.ts';
-import { dropLeadingRemark } from './dropLeadingRemark.ts';
+import { startsWithEvent } from './cues/clauses.ts';
+import { dropRemarks } from './dropRemarks.ts';
 import {
   extractCalendarName,
   extractTitle,
@@ -20,33 +26,36 @@ import {
   removeTimePhrases,
 } from './extractTitle.ts';
 import type { Interpretation } from './interpretation.ts';
-import {
-  CALENDAR_NOUN,
-  ENTRY_NOUN,
-  OCCASION_NOUN,
-  REMINDER_NOUNS,
-  REPORTED_WISH,
-  TASK_NOUN,
-  TASK_NOUNS,
-} from './lexicon.ts';
+import { DEFINITE_DETERMINERS, REMINDER_NOUNS, TASK_NOUNS } from './lexicon.ts';
 import { parseUtterance, restoreQuotation } from './parseUtterance.ts';
 import { readCompletion } from './readCompletion.ts';
 import { readEventDescription } from './readEventDescription.ts';
 import { readExclusion } from './readExclusion.ts';
 import { readHandover } from './readHandover.ts';
 import { readMove } from './readMove.ts';
+import { readPhysicalAction } from './readPhysicalAction.ts';
 
 /** In a task these verbs are the work itself: "book flights by Friday". */
-const TASK_VERB_PATTERN =
-  /^(?:book|plan|organi[sz]e|arrange|reserve|make(?= the\b))\b(?! an? (?:task|reminder))/i;
+function startsWithWorkVerb(words: Words): boolean {
+  const object = stripSequence(
+    words,
+    listPhrases('book, plan, organize, organise, arrange, reserve, make the'),
+  );
+  return object !== undefined && !startsWithSequence(object, ['a task', 'a reminder']);
+}
 
-/**
- * A verb of physical work whose object is no calendar entry: "Tom needs to move the sofa", "remove
- * Sam from lunch". The groups are the reported wish, and the object of a move.
- */
-const PHYSICAL_ACTION_PATTERN = regex`
-  (?:^|(${REPORTED_WISH} ))(?:(?:move|shift|rearrange) (?!.* to (?:be|not|sometime)\b|(?:\S+ ){0,3}(?:${ENTRY_NOUN}|${OCCASION_NOUN})\b|(?:\w+ )?${MASK}(?<!(?<!my|the|our) ${MASK})|${MASK})(.+)
-  |(?:remove|delete|erase|drop|take|scratch|strike) (?:(?!${ENTRY_NOUN}\b|${OCCASION_NOUN}\b|${MASK})\S+ )+(?:from|off|out of) (?!.*\b(?:${CALENDAR_NOUN}|${TASK_NOUN}|list|events|reminders|appointments)\b|(?:the |my )?${MASK}))`;
+/** In "a walk after my 3pm meeting" the time belongs to the other event. */
+function describesOtherEvent(text: string, { kind, start, end }: Mention): boolean {
+  return (
+    kind === 'time' &&
+    endsWithSequence(
+      splitWords(text.slice(0, start)),
+      listPhrases('after, before, between, and'),
+      DEFINITE_DETERMINERS,
+    ) &&
+    startsWithEvent(splitWords(text.slice(end)))
+  );
+}
 
 /** Whether a second time can follow `maskedText`: "gym Monday and", "lunch at 1 and dinner at". */
 function leadsToFurtherTime(maskedText: string): boolean {
@@ -65,13 +74,14 @@ function refersToTask(maskedText: string): boolean {
 }
 
 export function interpretRequest(input: string, userTime: UserTime): Interpretation {
-  const utterance = dropLeadingRemark(parseUtterance(input, userTime));
+  const utterance = dropRemarks(parseUtterance(input, userTime));
   const handover = readHandover(utterance);
   if (handover) return { ...handover, title: restoreQuotation(handover.title, input) };
 
   const { text, mentions } = utterance;
   const maskedText = maskSpans(text, mentions);
-  const { spec: when, usedMentions } = readTimeSpec(utterance);
+  const ownMentions = mentions.filter((mention) => !describesOtherEvent(maskedText, mention));
+  const { spec: when, usedMentions } = readTimeSpec({ ...utterance, mentions: ownMentions });
   const recurrence = filterMentions(mentions, 'recurrence').at(-1)?.phrase;
   const finishedWork = readCompletion(maskedText, when);
   const description = readEventDescription(finishedWork ?? maskedText);
@@ -91,26 +101,27 @@ export function interpretRequest(input: string, userTime: UserTime): Interpretat
   const actionType = classifyRequest(maskedText, when);
   const toTitle = (words: string): string => formatTitle(restoreQuotation(words, input));
   const titleText = maskSpans(text, usedMentions);
-  const physicalAction = PHYSICAL_ACTION_PATTERN.exec(maskedText);
+  const physicalAction = readPhysicalAction(maskedText);
   const fallback = physicalAction && {
     fallbackTitle: toTitle(extractTitle(titleText, { keepsVerb: true })),
-    isReported: physicalAction[1] !== undefined,
+    isReported: physicalAction.isReported,
   };
   switch (actionType) {
     case 'createEvent':
     case 'createTask': {
-      const keepsVerb = actionType === 'createTask' && TASK_VERB_PATTERN.test(text);
+      const keepsVerb = actionType === 'createTask' && startsWithWorkVerb(splitWords(text));
       const title = toTitle(
         actionType === 'createEvent' && (isNounPhrase(maskedText) || canBeCompoundNoun(maskedText))
           ? removeTimePhrases(titleText)
           : extractTitle(titleText, { keepsVerb }),
       );
-      const namesFurtherTimes = mentions.some(
+      const namesFurtherTimes = ownMentions.some(
         (mention) =>
           !usedMentions.includes(mention) && leadsToFurtherTime(maskedText.slice(0, mention.start)),
       );
       const calendarName = extractCalendarName(maskedText);
-      const canBeCompletion = mentions.length === 0 && /^(?:complete|finish) /i.test(text);
+      const canBeCompletion =
+        mentions.length === 0 && startsWithSequence(splitWords(text), ['complete', 'finish']);
       return {
         actionType,
         title,
@@ -131,7 +142,7 @@ export function interpretRequest(input: string, userTime: UserTime): Interpretat
       };
       if (when.time && canBeCompoundNoun(maskedText))
         return { ...move, fallbackTitle: toTitle(removeTimePhrases(titleText)) };
-      const object = physicalAction?.[2];
+      const object = physicalAction?.movedObject;
       if (!object || (move.when.date ?? move.when.time ?? move.shiftMin)) return move;
       const title = restoreQuotation(readEventDescription(object).title, input);
       return { ...move, ...fallback, title };
@@ -139,7 +150,7 @@ export function interpretRequest(input: string, userTime: UserTime): Interpretat
     case 'deleteEvent': {
       const { exclusion, remainder } = readExclusion(utterance);
       const deletion: Interpretation = { actionType, ...description, when: {}, recurrence, topic };
-      if (!exclusion) return { ...deletion, ...fallback, target: when };
+      if (!exclusion) return { ...deletion, ...fallback, target: readTimeSpec(utterance).spec };
       const { title } = readEventDescription(maskSpans(remainder.text, remainder.mentions));
       return {
         ...deletion,

@@ -1,39 +1,56 @@
-import { globalRegex } from '@daylark/core';
+import { hasSequence, listPhrases, splitWords, startsWithSequence } from '@daylark/core';
 
 import { removeTimePhrases } from './extractTitle.ts';
 import type { Interpretation } from './interpretation.ts';
 import {
-  CALENDAR_NOUN,
-  DELETE_VERB,
-  MOVE_VERB,
-  REPORTED_WISH,
-  TASK_NOUN,
-  WEAK_DELETE_VERB,
-  WEAK_MOVE_VERB,
+  CALENDAR_NOUNS,
+  DELETE_VERBS,
+  MOVE_VERBS,
+  REPORTED_WISHES,
+  TASK_NOUNS,
+  WEAK_DELETE_VERBS,
+  WEAK_MOVE_VERBS,
 } from './lexicon.ts';
+import { removeSequences, stripPrefix } from './text/phrases.ts';
 import { isStopWord } from './text/stopWords.ts';
 
-const COMMAND_PATTERN = globalRegex`^(?:${WEAK_DELETE_VERB}|${MOVE_VERB}|${WEAK_MOVE_VERB}|take|check|read|open|view|list|show|search|look up)\b|\b(?:${DELETE_VERB}|${MOVE_VERB}|skipping|ditching|(?:running|starting) (?:late|early)|due date|(?<= )${TASK_NOUN})\b|${REPORTED_WISH}\b`;
-const CONTAINER_PATTERN = globalRegex`\b(?:(?:from|on|in|off) (?:my|the) \w+ )?${CALENDAR_NOUN}\b`;
-const BULK_PATTERN =
-  /\b(?:all(?![ -]hands)|everything|events|meetings|appointments|plans)\b|^(?:clear|wipe|empty|free up)\b/i;
+const OPENING_VERBS = [
+  ...WEAK_DELETE_VERBS,
+  ...WEAK_MOVE_VERBS,
+  ...listPhrases('take, check, read, open, view, list, show, search, look up, locate'),
+];
+const COMMAND_PHRASES = [
+  ...DELETE_VERBS,
+  ...MOVE_VERBS,
+  ...REPORTED_WISHES,
+  ...CALENDAR_NOUNS,
+  ...TASK_NOUNS,
+  ...listPhrases(`skipping, ditching, running late, running early, starting late, starting early, due date,
+    right now`),
+];
+const PLURAL_WORDS = listPhrases('all, everything, events, meetings, appointments, plans');
+const POSITIONS = ['next', 'first', 'last'] as const;
 
 /** The part of a request that describes an existing event, and how it selects among several. */
 export function readEventDescription(
   maskedText: string,
 ): Pick<Interpretation, 'title' | 'position' | 'isBulk'> {
   const text = removeTimePhrases(maskedText);
-  const words = text
-    .replace(COMMAND_PATTERN, '')
-    .replace(CONTAINER_PATTERN, '')
-    .split(/[\s,.;!?"]+/);
-  const isKeyword = (word: string): boolean => word !== '' && !isStopWord(word);
-  const position = /\b(?:next|first|last(?!$))\b/i.exec(text)?.[0].toLowerCase();
+  const words = splitWords(removeSequences(text, ['all hands']));
+  const parts = removeSequences(stripPrefix(text, OPENING_VERBS), COMMAND_PHRASES).split(
+    /[\s,.;!?"]+/,
+  );
+  const isKeyword = (part: string): boolean => part !== '' && !isStopWord(part);
   return {
-    title: words
-      .slice(Math.max(0, words.findIndex(isKeyword)), words.findLastIndex(isKeyword) + 1)
+    title: parts
+      .slice(Math.max(0, parts.findIndex(isKeyword)), parts.findLastIndex(isKeyword) + 1)
       .join(' '),
-    position: position as Interpretation['position'],
-    isBulk: BULK_PATTERN.test(text),
+    // A final "last" is the verb of "how long does it last".
+    position: POSITIONS.find((position) =>
+      (position === 'last' ? words.slice(0, -1) : words).includes(position),
+    ),
+    isBulk:
+      hasSequence(words, PLURAL_WORDS) ||
+      startsWithSequence(words, listPhrases('clear, wipe, empty, free up')),
   };
 }

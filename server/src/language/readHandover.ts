@@ -1,35 +1,91 @@
-import { maskSpans, parseNumber, readTimeSpec, type Utterance } from '@daylark/core';
+import {
+  endsWithSequence,
+  listPhrases,
+  makeOptional,
+  MASK,
+  maskSpans,
+  parseNumber,
+  readTimeSpec,
+  splitWords,
+  startsWithSequence,
+  stripSequence,
+  type Utterance,
+  type Words,
+} from '@daylark/core';
 
 import { extractTitle, formatTitle } from './extractTitle.ts';
 import { findEarliestCue } from './findEarliestCue.ts';
 import type { Interpretation } from './interpretation.ts';
 import { omitWords } from './parseUtterance.ts';
 import { readEventDescription } from './readEventDescription.ts';
+import { findSplit, joinText, listSplits, matchPrefix } from './text/phrases.ts';
 
-/** The subject is the user or the day. "The review is running late" moves that event. */
-const REPLAN_PATTERN =
-  /^(?:(?:i|we|my day|today|everything)(?:'m|'re|'ve|'s|'ll| am| are| is| have| will)? )?(?:(?:going to )?be )?(?:(?:running|falling|fallen|fell|got) )?(?:\S+ (?:minutes?|mins?|hours?) |a (?:bit|little) |so |really |way )?(?:late|behind|overslept)(?: (?:schedule|today|again|this \w+|by .*)|(?<!^late) for .*|[,.] .*)?$|^(?:re-?plan|redo|fix)(?: the rest of)?(?: (?:my|the) (?:day|plan|morning|afternoon)| today(?:'s plan)?)$|^re-?plan$/i;
-
-/** A verb of sending whose object is open time. The groups are the words around that object. */
-const SHARE_PATTERN =
-  /^(?:send|share|offer|propose|suggest|give|text|e-?mail|message)\b(?! me\b)(.*?)(?: (?:free|open|available))?(?: (?:time ?)?slots?| times| options| availability|(?<=free) time| when i(?:'m| am) (?:free|available))\b(.*)/i;
-const QUANTITY_PATTERN =
-  /(?:^| )(?:(\d+|one|two|three|four|five|six|seven|eight|nine|ten)|some|a few|a couple of)\b/i;
+const SHARE_VERBS = listPhrases(
+  'send, share, offer, propose, suggest, give, text, email, e-mail, message',
+);
+const OPEN_TIME_NOUNS =
+  listPhrases(`slot, slots, time slot, time slots, timeslot, timeslots, times, options,
+  availability, free time, when i'm free, when i am free, when i'm available, when i am available`);
+const COUNT_WORDS = listPhrases('one, two, three, four, five, six, seven, eight, nine, ten');
+const VAGUE_QUANTITIES = listPhrases('some, a few, a couple of');
 
 /** The first group counts sessions. Without one, a length before the match is the weekly total. */
 const FREQUENCY_PATTERN =
   /(?:\b(?:(once|twice)|(\w+?) ?(?:times|x|days|sessions))|(?<=hours?|hrs?|\dh|minutes|mins?)) ?(?:(?:a|per|each|every) |\/)week\b/i;
 
+/** The subject is the user or the day. "The review is running late" moves that event. */
+function reportsDelay(words: Words): boolean {
+  const rest = stripSequence(
+    words,
+    makeOptional(
+      ...listPhrases("i, we, i'm, we're, i've, we've, i'll, we'll, my day, everything"),
+      MASK,
+    ),
+    makeOptional(...listPhrases("'s, am, are, is, have, will")),
+    makeOptional('be', 'going to be'),
+    makeOptional(...listPhrases('running, falling, fallen, fell, got')),
+    makeOptional(MASK, ...listPhrases('a bit, a little, so, really, way')),
+    ['late', 'behind', 'overslept'],
+  );
+  if (!rest) return false;
+  // "Late for" without a subject can be a title.
+  return (
+    stripSequence(rest, makeOptional('schedule', 'again', MASK))?.length === 0 ||
+    startsWithSequence(rest, ['by', ',', '.', ...(words[0] === 'late' ? [] : ['for'])])
+  );
+}
+
+function asksToReplan(text: string): boolean {
+  const object = matchPrefix(
+    text,
+    listPhrases('replan, re-plan, redo, fix'),
+    makeOptional('the rest of'),
+  );
+  if (object === '') return endsWithSequence(splitWords(text), ['replan', 're-plan']);
+  const days = ['my', 'the'].flatMap((determiner) =>
+    listPhrases('day, plan, morning, afternoon').map((noun) => `${determiner} ${noun}`),
+  );
+  return matchPrefix(object ?? '', [...days, 'today', "today's plan"]) === '';
+}
+
+/** A verb of sending whose object is open time. */
 function readShare(utterance: Utterance): Interpretation | undefined {
-  const [match, before = '', after = ''] =
-    SHARE_PATTERN.exec(maskSpans(utterance.text, utterance.mentions)) ?? [];
+  const object = matchPrefix(maskSpans(utterance.text, utterance.mentions), SHARE_VERBS) ?? '';
+  const times = findSplit(object, makeOptional('free', 'open', 'available'), OPEN_TIME_NOUNS);
+  if (!times || splitWords(object)[0] === 'me') return undefined;
+  const count = splitWords(times.before).find(
+    (word) => COUNT_WORDS.includes(word) || Number(word) > 0,
+  );
+  const quantity = findSplit(times.before, count ? [count] : VAGUE_QUANTITIES);
   // In "send Jo the train times" the words after the recipient make it another kind of time.
-  const kind = before.trim().split(' ').slice(1).join(' ');
-  const hasOtherObject = !QUANTITY_PATTERN.test(before) && readEventDescription(kind).title !== '';
-  if (!match || hasOtherObject) return undefined;
-  const count = QUANTITY_PATTERN.exec(before)?.[1];
-  const recipient = before.replace(QUANTITY_PATTERN, '');
-  const [title = ''] = [recipient, after.split(/ (?:to|with) (?!meet|talk)/i)[1] ?? '']
+  const kind = times.before.split(' ').slice(1).join(' ');
+  if (!quantity && readEventDescription(kind).title !== '') return undefined;
+  const recipient = quantity ? joinText(quantity.before, quantity.after) : times.before;
+  const addressee =
+    listSplits(times.after, ['to', 'with']).find(
+      ({ after }) => matchPrefix(after, ['meet', 'talk']) === undefined,
+    )?.after ?? '';
+  const [title = ''] = [recipient, findSplit(addressee, ['to', 'with'])?.before ?? addressee]
     .map((words) => readEventDescription(words).title)
     .filter(Boolean);
   return {
@@ -62,9 +118,12 @@ function readGoal(utterance: Utterance): Interpretation | undefined {
 
 /** Reads a request that another screen serves: Replan, Share or the goal editor. */
 export function readHandover(utterance: Utterance): Interpretation | undefined {
-  const { text } = utterance;
+  const maskedText = maskSpans(utterance.text, utterance.mentions);
   // "I'm late, move the review to 4" names its own remedy.
-  if (REPLAN_PATTERN.test(text) && !findEarliestCue(maskSpans(text, utterance.mentions)))
+  if (
+    (reportsDelay(splitWords(maskedText)) || asksToReplan(utterance.text)) &&
+    !findEarliestCue(maskedText)
+  )
     return { actionType: 'query', topic: 'replan', title: '', when: {} };
   return readGoal(utterance) ?? readShare(utterance);
 }

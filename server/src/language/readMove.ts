@@ -1,50 +1,102 @@
 import {
   DAY_MIN,
+  endsWithSequence,
   filterMentions,
-  isPrecededBy,
+  hasSequence,
+  listPhrases,
+  makeOptional,
   type Mention,
+  type Phrases,
   readTimeSpec,
+  splitWords,
+  startsWithSequence,
   type TimeSpec,
   type Utterance,
   WEEK_DAY_COUNT,
 } from '@daylark/core';
 
 import type { Interpretation } from './interpretation.ts';
-import { NEW_TIME_LEAD_IN } from './lexicon.ts';
+import { DEFINITE_DETERMINERS, HAPPEN_VERBS, NEW_TIME_LEAD_INS } from './lexicon.ts';
 import { parseUtterance } from './parseUtterance.ts';
+import { removeSequences } from './text/phrases.ts';
 
 type Move = Pick<Interpretation, 'target' | 'when' | 'shiftMin' | 'weekdayAnchor'>;
 
 const ANCHORED_DAY_PATTERN =
   /\b(?:to|until|for) (?:the )?(?:(next|following|previous) )?(week|(?:mon|tues|wednes|thurs|fri|satur|sun)?day)\b(?: (?:of |in )?((?:before|after)(?= at\b|$)|(?:that|(?:that |the )?same) week))?/i;
 
-const EARLIER_PATTERN =
-  /\b(?:earlier|sooner|early$)\b|^(?!push).*(?:\bforward\b|(?<!stand|catch|check|follow|meet) up\b)|^(?:bring|pull)\b/i;
+const PREPOSITIONS = makeOptional(...listPhrases('at, on, in, from, for, during'));
+const DESTINATION_LEAD_INS = [
+  ...listPhrases('to, until, into, to same time, to the same time, to sometime, to some time'),
+  ...HAPPEN_VERBS.flatMap((verb) => [`to ${verb}`, `${verb} from`]),
+  ...NEW_TIME_LEAD_INS,
+];
+const DIRECTIONS = listPhrases(
+  'earlier, early, sooner, later, late, back, forward, ahead, before, after, from',
+);
+const SHIFT_FOLLOWERS = [
+  ',',
+  ...listPhrases('earlier, early, sooner, later, late, back, forward, ahead, today, tomorrow, on'),
+];
+const UP_COMPOUNDS = listPhrases('stand up, catch up, check up, follow up, meet up');
 
-const REPLACED_TIME_LEAD_IN = '(?:instead of|rather than|not)(?: at| on)?';
-const DESTINATION_LEAD_IN = `(?:to|until|into)(?: (?:start at|be(?: at| on| in)?|(?:the )?same time(?: on)?|sometime))?|${NEW_TIME_LEAD_IN}`;
-/** No preposition marks the new time or length in "make my 3pm 90 minutes". */
-const UNMARKED_DESTINATION_PATTERN = /^(?:make|\w+ we (?:do|have))\b(?!.*\b(?:earlier|later)$)/i;
+function isIntroducedBy(text: string, { start }: Mention, ...tables: Phrases[]): boolean {
+  return endsWithSequence(
+    splitWords(text.slice(0, start)),
+    ...tables,
+    makeOptional('the', 'about', 'around'),
+  );
+}
 
 /** "Back" is later and "forward" is earlier, except in "push forward". */
+function isEarlierShift(text: string): boolean {
+  const words = splitWords(removeSequences(text, UP_COMPOUNDS));
+  return (
+    hasSequence(words, ['earlier', 'sooner']) ||
+    words.at(-1) === 'early' ||
+    startsWithSequence(words, ['bring', 'pull']) ||
+    (words[0] !== 'push' && hasSequence(words, ['forward', 'up']))
+  );
+}
+
 export function readShiftMin({ text, mentions }: Utterance): number | undefined {
   // In "my 30 minute call" the duration describes the event.
-  const shift = filterMentions(mentions, 'duration').findLast(({ end }) =>
-    /^(?:$|,| (?:earlier|early|sooner|later?|back|forward|ahead|today|tomorrow|on)\b)/i.test(
-      text.slice(end),
-    ),
+  const shift = filterMentions(mentions, 'duration').findLast(
+    ({ end }) =>
+      end === text.length || startsWithSequence(splitWords(text.slice(end)), SHIFT_FOLLOWERS),
   );
-  return shift && (EARLIER_PATTERN.test(text) ? -shift.durationMin : shift.durationMin);
+  return shift && (isEarlierShift(text) ? -shift.durationMin : shift.durationMin);
+}
+
+/** "To 2 hours" gives a new length, and "to 2 hours later" a shift. */
+function findNewLength({ text, mentions }: Utterance): Mention | undefined {
+  return filterMentions(mentions, 'duration').find(
+    (mention) =>
+      mention.durationMin < DAY_MIN &&
+      isIntroducedBy(text, mention, ['to', 'be', 'last']) &&
+      !startsWithSequence(splitWords(text.slice(mention.end)), DIRECTIONS),
+  );
 }
 
 /** The first mention of the new time. */
-function findDestination({ text, mentions }: Utterance): Mention | undefined {
+function findDestination(utterance: Utterance): Mention | undefined {
+  const { text, mentions } = utterance;
   const points = mentions.filter(({ kind }) => kind !== 'duration');
   const destination =
-    points.find((mention) => isPrecededBy(text, mention, DESTINATION_LEAD_IN)) ??
-    points.findLast((mention) => isPrecededBy(text, mention, 'for'));
-  if (destination || !UNMARKED_DESTINATION_PATTERN.test(text)) return destination;
-  return mentions.find((mention) => !isPrecededBy(text, mention, '(?:make|do|have) \\w+'));
+    points.find((mention) => isIntroducedBy(text, mention, DESTINATION_LEAD_INS, PREPOSITIONS)) ??
+    findNewLength(utterance) ??
+    points.findLast((mention) => isIntroducedBy(text, mention, HAPPEN_VERBS, PREPOSITIONS)) ??
+    points.findLast((mention) => isIntroducedBy(text, mention, ['for']));
+  // No preposition marks the new time or length in "make my 3pm 90 minutes".
+  const words = splitWords(text);
+  const isUnmarked =
+    (words[0] === 'make' || startsWithSequence(words.slice(1), ['we do', 'we have'])) &&
+    !endsWithSequence(words, ['earlier', 'later']) &&
+    !hasSequence(words, HAPPEN_VERBS, ['at', 'in']);
+  if (destination || !isUnmarked) return destination;
+  return mentions.find(
+    (mention) => !isIntroducedBy(text, mention, ['make', 'do', 'have'], DEFINITE_DETERMINERS),
+  );
 }
 
 /** Reads "to the day before" and "to Friday that week", which count from the event and not from today. */
@@ -90,7 +142,9 @@ export function readMove(utterance: Utterance): Move {
   if (anchoredMove) return anchoredMove;
   const { text, mentions } = utterance;
   const points = mentions.filter(({ kind }) => kind !== 'duration');
-  const replaced = points.find((mention) => isPrecededBy(text, mention, REPLACED_TIME_LEAD_IN));
+  const replaced = points.find((mention) =>
+    isIntroducedBy(text, mention, ['instead of', 'rather than', 'not'], makeOptional('at', 'on')),
+  );
   if (replaced) return readReplacement(utterance, replaced);
   const destination = findDestination(utterance);
   const splitIndex = destination?.start ?? text.length;

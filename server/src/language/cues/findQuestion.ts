@@ -1,6 +1,5 @@
 import {
   hasSequence,
-  isSequenceAt,
   listPhrases,
   makeOptional,
   MASK,
@@ -12,6 +11,7 @@ import {
 } from '@daylark/core';
 
 import {
+  ARTICLES,
   CALENDAR_NOUNS,
   ENTRY_NOUNS,
   OCCASION_NOUNS,
@@ -20,13 +20,20 @@ import {
   REMIND_VERBS,
   REMINDER_NOUNS,
 } from '../lexicon.ts';
-import { findClause, startsWithEvent } from './clauses.ts';
+import {
+  findClause,
+  findWord,
+  selectEarliest,
+  startsWithEvent,
+  startsWithKnownEvent,
+} from './clauses.ts';
+import { asksForTimeSlot } from './findCreation.ts';
 
-const ARTICLES = ['a', 'an'];
 const REMINDER_FRAMES = [...REMIND_VERBS.map((verb) => `${verb} me`), 'let me know'];
 const INDIRECT_VERBS = [
-  ...REMINDER_FRAMES,
-  ...listPhrases('tell me, know, see, check, find out, confirm'),
+  ...listPhrases(
+    "remind me, let me know, tell me, know, see, check, find out, confirm, can't remember, don't remember, forgot, wonder, wondering",
+  ),
 ];
 const PERSONAL_AUXILIARIES = listPhrases("do, did, have, will, should, can, could, aren't, didn't");
 const YES_NO_OPENERS = listPhrases(
@@ -38,8 +45,8 @@ const ASKING_VERBS = [
   ...INFORMING_VERBS,
   ...listPhrases(`show, list, display, describe, explain, summarize, summarise, recap, verify, know, hear,
     find out, let me see, let me hear, i wonder, walk me through, run me through, talk me through,
-    take me through, look up, look for, search, locate, find my, find our, find an event, find me an event, pull up,
-    bring up, fill me in, catch me up, get me up to, bring me up to, got any, got anything, check for`),
+    take me through, look up, look for, search, locate, find my, find me my, find our,  find me the, find an event, find me an event, pull up,
+    bring up, fill me in, catch me up, get me up to, bring me up to, got any, got anything, check for, give a list`),
 ];
 /** These ask only when the planner is their object: compare "check the oven". */
 const INSPECTING_VERBS = listPhrases(
@@ -53,8 +60,9 @@ const PLURAL_ENTRIES = [
 
 /** Openings that look like a request for information and ask for something new. */
 const FALSE_OPENINGS: Phrases[][] = [
+  [["will's", 'will and']],
   [listPhrases('show at, show me as, search committee, check in with, check up with')],
-  [INFORMING_VERBS, ['to', 'when it']],
+  [INFORMING_VERBS, makeOptional(MASK, 'later'), ['to', 'when it']],
   [
     [...INFORMING_VERBS, ...FETCHING_VERBS],
     makeOptional('me'),
@@ -80,6 +88,7 @@ function isDirectQuestion(clause: Words, previousWord?: string): boolean {
     );
     return previousWord !== 'and' && !isProposal;
   }
+  if (startsWithSequence(clause, ['can', 'could'], ['i', 'we'], ['meet'])) return false;
   if (startsWithSequence(clause, PERSONAL_AUXILIARIES, ['i', 'we']))
     return !asksForNewEntry(stripSequence(clause, ['can', 'could'], ['i', 'we'], ['get', 'have']));
   return (
@@ -96,7 +105,7 @@ function isIndirectQuestion(words: Words): boolean {
   return (
     rest !== undefined &&
     startsWithSequence(rest, [...QUESTION_WORDS, 'if', 'whether']) &&
-    !startsWithSequence(rest, ['when it'])
+    !startsWithSequence(rest, ['when it', 'when to'])
   );
 }
 
@@ -142,10 +151,10 @@ function opensWithQuery(words: Words): boolean {
   const setsAlert =
     startsWithSequence(words, INFORMING_VERBS) &&
     hasSequence(words, MASKED_TIME, ['before', 'in advance']);
-  if (setsStatus || setsAlert) return false;
+  if (setsStatus || setsAlert || asksForTimeSlot(words)) return false;
   return (
     startsWithSequence(words, [...YES_NO_OPENERS, ...ASKING_VERBS]) ||
-    (words[0] === 'will' && isSequenceAt(words, 2, ['be', 'attend', 'come'])) ||
+    (words[0] === 'will' && hasSequence(words.slice(2), ['be', 'attend', 'come'])) ||
     startsWithSequence(
       words,
       ['find', 'find me'],
@@ -153,6 +162,7 @@ function opensWithQuery(words: Words): boolean {
       makeOptional('free', 'open'),
       [MASK, ...listPhrases('time, slot, slots, gap, gaps')],
     ) ||
+    (words[0] === 'find' && startsWithKnownEvent(words.slice(1))) ||
     isPlannerInspection(words) ||
     isListingReminder(words)
   );
@@ -161,8 +171,5 @@ function opensWithQuery(words: Words): boolean {
 /** The index of the first word that asks for information, or -1. */
 export function findQuestion(words: Words): number {
   if (opensWithQuery(words)) return 0;
-  const directIndex = findClause(words, isDirectQuestion);
-  return words.findIndex(
-    (_, index) => index === directIndex || isIndirectQuestion(words.slice(index)),
-  );
+  return selectEarliest(findClause(words, isDirectQuestion), findWord(words, isIndirectQuestion));
 }

@@ -2,16 +2,28 @@ import {
   applyRewrites,
   CHARACTER_REWRITES,
   convertSpokenNumbers,
-  DAY_NAME,
+  DAY_WORDS,
+  listPhrases,
+  listTokens,
   type LocalDate,
-  regex,
+  makeOptional,
   type Rewrite,
-  stripRepeatedly,
+  startsWithSequence,
+  stripSequence,
+  type Words,
 } from '@daylark/core';
 
-import { COMMAND_VERB, DELETE_VERB, OCCASION_NOUN } from '../lexicon.ts';
+import { countLeadInWords } from '../cues/leadIns.ts';
+import {
+  COMMAND_VERBS,
+  DELETE_VERBS,
+  OCCASION_NOUNS,
+  PUNCTUATION,
+  QUESTION_WORDS,
+} from '../lexicon.ts';
+import { removeSequences, shortenRepeatedly, stripSuffix } from './phrases.ts';
 import { applySelfCorrections } from './selfCorrections.ts';
-import { correctSpelling } from './spelling.ts';
+import { correctFirstWord, correctSpelling } from './spelling.ts';
 
 const PUNCTUATION_REWRITES: Rewrite[] = [
   ...CHARACTER_REWRITES,
@@ -25,44 +37,82 @@ const FILLER_REWRITES: Rewrite[] = [
   [/,? ?(?<![\p{L}'-])(?:[Uu][mh]+|[Ee]rm?|[Aa]h+|[Hh]m+|[Mm]m+)(?![\p{L}'-])[,.]?/gu, ''],
   [/, (?:like|you know|let me see|let's see|let's say),|(?<!\bdo) you know\b,?/gi, ''],
   [/(?<=\b(?:at|for|around|about|in)) (?:like|maybe|say|roughly|approximately)\b/gi, ''],
-  [/,? ?\b(?:please|kindly)\b,?/gi, ''],
   [/\b(a|an|the|to|at|on|my|with|for|i|add|move|cancel)(?: \1\b)+/gi, '$1'],
 ];
 
 /** A lone word before one of these addresses the assistant, by whatever name it was heard as. */
-const REQUEST_START = [
-  '(?:can|could|would|will) you|(?:remind|tell|show|give) me|i (?:want|need|would like)',
-  "what(?:'s| is| are| do| time)|when(?:'s| is)|how many|do i have|am i|(?:is|are) there",
-  `add|create|(?![a-z]+ing )(?:${DELETE_VERB})|(?:${COMMAND_VERB}) (?:an?|my|all|everything)`,
-].join('|');
-const SENTENCE_WORD = `what|when|where|which|how|who|check|see|show|list|know|me|i|we|never|noon|daily|weekly|monthly|everyday|${DAY_NAME}|${OCCASION_NOUN}|${COMMAND_VERB}`;
+const REQUEST_STARTS = [
+  ...listPhrases(`can you, could you, would you, will you, remind me, tell me, show me, give me, i want,
+    i need, i would like, what's, what is, what are, what do, what time, when's, when is, how many,
+    do i have, am i, is there, are there, add, create`),
+  ...DELETE_VERBS.filter((verb) => !verb.endsWith('ing')),
+];
+/** These belong to the request, so they are no name of the assistant. */
+const SENTENCE_WORDS = [
+  ...QUESTION_WORDS,
+  ...DAY_WORDS,
+  ...OCCASION_NOUNS,
+  ...COMMAND_VERBS,
+  ...listPhrases(`check, see, show, list, know, me, i, we, never, not, noon, daily, weekly, monthly,
+    everyday, might, may, should, or`),
+];
 
-const OPENING_PATTERN = regex`
-  ^(?:[,.;:!?-]+
-  |(?:hey|hi|hello|ok|okay)(?: there| google)?\b(?!-)
-  |(?:so|oh|and|also|yeah|yes|alright|actually|just|quickly|maybe|sorry|excuse me|(?:day)?lark|siri|alexa)\b(?![-'])
-  |(?:well|right|now|no|listen|good (?:morning|afternoon|evening))(?:,|(?= (?:can|could|what|i|${COMMAND_VERB})\b))
-  |(?!${SENTENCE_WORD}\b)[a-z]+,?(?= ${REQUEST_START}\b)
-  |(?:open(?: up)?|(?:bring|pull) up|go (?:in)?to) (?:\w+ ){0,2}calendar,?(?: and| then)*(?= ${COMMAND_VERB}\b)
-  |(?:can|could|would|will) (?:you|u)(?: possibly| mind| be able to)?\b
-  |(?:do you think you could|do you mind|is it possible for you to|are you able to|i (?:was wondering|wondered) if you could|go ahead and|do me a favou?r and|be sure to)\b
-  |i(?:'d| would)? (?:like|love|want|need) (?:for )?you to\b
-  |(?:(?:i|we)(?:'d| would|'ll| will|'ve)? (?:like|love|want(?:ed)?|need|have|got) to|i'm (?:looking|trying) to|is there (?:a|any) way to|(?:can|could|shall|may) (?:i|we)|is it possible to
-  |let'?s|let us|(?:i need )?help(?: me)?(?: to)?|see if (?:i|we|you) can|need to|try to)(?= (?:${COMMAND_VERB}|know|hear|find out|search|modify|adjust|locate|look up|(?:see|view|review|look at) (?:my|what|if|all)|check)\b))`;
+const CLOSINGS = [
+  ...PUNCTUATION,
+  ...listPhrases(`thanks, thanks a lot, thank you, thank you very much, thank you so much, cheers, for me,
+    if you can, if you could, if you don't mind, if possible, will you, would you, could you, ok, okay,
+    instead, or so, i think, i guess, daylark, lark, as well, also`),
+];
 
-const CLOSING_PATTERN = regex`
-  (?:[,.;:!?-]|\b(?:thanks(?: a lot)?|thank you(?: (?:very|so) much)?|cheers|for me|if you (?:can|could|don't mind)
-  |if possible|(?:will|would|could) you|ok|okay|instead|or so|i think|i guess|(?:day)?lark))$`;
+function startsWithWakeWord(words: Words): boolean {
+  const rest = stripSequence(words.slice(1), makeOptional(',')) ?? [];
+  return (
+    /^[a-z]+$/.test(words[0] ?? '') &&
+    !startsWithSequence(words, SENTENCE_WORDS) &&
+    (startsWithSequence(rest, REQUEST_STARTS) ||
+      startsWithSequence(rest, COMMAND_VERBS, listPhrases('a, an, my, all, everything')))
+  );
+}
+
+/** The number of words in "open my calendar and", when a command follows. */
+function countNavigationWords(words: Words): number {
+  const calendarIndex = words.slice(0, 5).indexOf('calendar');
+  const opensCalendar =
+    calendarIndex > 0 &&
+    startsWithSequence(words, listPhrases('open, bring up, pull up, go to, go into'));
+  const command = stripSequence(
+    words.slice(calendarIndex + 1),
+    makeOptional(','),
+    makeOptional('and'),
+    makeOptional('then'),
+  );
+  return opensCalendar && command && startsWithSequence(command, COMMAND_VERBS)
+    ? words.length - command.length
+    : 0;
+}
+
+function stripOpening(text: string): string {
+  const tokens = listTokens(text);
+  const words = tokens.map(({ word }) => word);
+  const count =
+    countLeadInWords(words) || countNavigationWords(words) || Number(startsWithWakeWord(words));
+  return text.slice(tokens[count]?.start ?? text.length);
+}
 
 function stripPoliteness(text: string): string {
-  return stripRepeatedly(stripRepeatedly(text, CLOSING_PATTERN), OPENING_PATTERN);
+  const openText = shortenRepeatedly(text.trim(), (rest) => stripSuffix(rest, CLOSINGS));
+  return shortenRepeatedly(openText, stripOpening);
 }
 
 /** Reduces speech or typing to the plain request. Letter case is kept for the title. */
 export function normalizeText(text: string, today: LocalDate): string {
   const spelledText = correctSpelling(applyRewrites(text, PUNCTUATION_REWRITES).trim());
-  const plainText = convertSpokenNumbers(
-    stripPoliteness(applyRewrites(spelledText, FILLER_REWRITES)),
+  // The comma of "I'm ill, please cancel the gym" divides two clauses, so it stays.
+  const fluentText = removeSequences(
+    applyRewrites(spelledText, FILLER_REWRITES),
+    ['please', 'kindly'],
+    makeOptional(','),
   );
+  const plainText = convertSpokenNumbers(correctFirstWord(stripPoliteness(fluentText)));
   return stripPoliteness(applySelfCorrections(plainText, today));
 }

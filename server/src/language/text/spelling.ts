@@ -2,6 +2,7 @@ import {
   applyRewrites,
   DAY_NAME,
   globalRegex,
+  listPhrases,
   type Rewrite,
   TIME_SPELLING_REWRITES,
   WEEKDAY,
@@ -15,8 +16,10 @@ const KEYWORD_TOLERANCES = Object.entries({
   wednesday: 2,
   appointment: 2,
   tonight: 1,
+  monday: 1,
   tuesday: 1,
   thursday: 1,
+  friday: 1,
   saturday: 1,
   january: 1,
   february: 1,
@@ -49,9 +52,18 @@ const VARIANT_SPELLINGS = {
   please: 'pls|plz',
   lunch: 'lunhc|lnuch',
   event: 'evnt|evetn',
+  'set up': 'set-up(?= an?\\b)',
+  '1:1': '(?<=\\b(?:a|my|our) )1-1(?![:.]\\d)',
   'want to': 'wanna',
   'have to': 'gotta',
 };
+
+const OPENING_KEYWORDS = listPhrases(
+  'add, create, cancel, delete, remove, move, change, update, what, when',
+);
+/** A short keyword is corrected only before one of these. */
+const OPENING_FOLLOWERS = listPhrases('a, an, my, the, is, are, do, time, day');
+const REAL_WORDS = listPhrases('chang, crate, moe, wen');
 
 const HOUR_HOMOPHONES: Record<string, string> = { won: '1', to: '2', too: '2', for: '4', ate: '8' };
 
@@ -62,7 +74,6 @@ const REWRITES: Rewrite[] = [
   ]),
   [/\bw\/ ?/gi, 'with '],
   [/\b(my|this|next|the) weak(?=$|[.,?!])/gi, '$1 week'],
-  [/^ad\b(?= an?\b)/i, 'add'],
   [globalRegex`(?<=\b(?:cancel|delete|remove|move|push|reschedule) )(${WEEKDAY})s\b`, "$1's"],
   ...TIME_SPELLING_REWRITES,
   [
@@ -86,4 +97,21 @@ function correctKeyword(word: string): string {
 /** Gives one spelling to the keywords that people abbreviate or mistype, or a recognizer mishears. */
 export function correctSpelling(text: string): string {
   return applyRewrites(text.replace(/\p{L}{6,}/gu, correctKeyword), REWRITES);
+}
+
+/** Whether `word` is `keyword` with one letter missing or two swapped. A changed letter too often makes a real word: "remote". */
+function isMistyped(word: string, keyword: string): boolean {
+  const hasSameLetters = [...word].sort().join('') === [...keyword].sort().join('');
+  return (word.length < keyword.length || hasSameLetters) && isWithinEditDistance(word, keyword, 1);
+}
+
+/** Corrects the verb or question word that opens a request: "mve my lunch", "wht is next". */
+export function correctFirstWord(text: string): string {
+  const [firstWord = '', nextWord = ''] = text.toLowerCase().split(' ');
+  const keyword = OPENING_KEYWORDS.find(
+    (candidate) =>
+      isMistyped(firstWord, candidate) &&
+      (candidate.length > 5 || OPENING_FOLLOWERS.includes(nextWord)),
+  );
+  return keyword && !REAL_WORDS.includes(firstWord) ? keyword + text.slice(firstWord.length) : text;
 }

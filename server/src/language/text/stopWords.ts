@@ -11,9 +11,8 @@ const STOP_WORDS = new Set(
   time times long start starts begin begins end ends finish day days week month thing things stuff
   details detail info information cancelled canceled called deleted removed moved rescheduled
   postponed pushed delayed due task tasks todo list having marked saved current
-  inform forgot wiped erased taken same done finished before after following previous instead rather`.split(
-    /\s+/,
-  ),
+  inform forgot wiped erased taken same done finished before after following previous instead rather
+  whole entire why thats really also just but okay think anymore happen`.split(/\s+/),
 );
 
 export function isStopWord(word: string): boolean {
