@@ -1,6 +1,7 @@
 export * from './awayQuestions.ts';
 export * from './blockSubject.ts';
 export * from './busyIntervals.ts';
+export * from './busyListing.ts';
 export * from './freeTime.ts';
 export * from './hiddenBusyTime.ts';
 export { getEventInterval } from './occurrences.ts';

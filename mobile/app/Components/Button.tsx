@@ -20,6 +20,7 @@ type ButtonProps = {
   loading?: boolean;
   disabled?: boolean;
   onPress: () => void;
+  onPressIn?: () => void;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -39,6 +40,7 @@ export function Button({
   loading = false,
   disabled = false,
   onPress,
+  onPressIn,
   style,
 }: ButtonProps): ReactElement {
   const { colors, getTint } = useTheme();
@@ -58,6 +60,7 @@ export function Button({
       aria-busy={loading}
       disabled={disabled || loading}
       onPress={() => onPress()}
+      onPressIn={onPressIn}
       style={[styles.target, loading && styles.loading, style]}
     >
       <View

@@ -171,6 +171,10 @@ export const PRIVATE_REQUESTS: Record<string, RouteRequest> = {
   'POST /v1/calendar-authorizations': { body: { provider: 'google', accountId: '$googleAccount' } },
   'POST /v1/calendar-accounts': { body: { code: '$connectionCode' } },
   'GET /v1/calendar-accounts/:id/undelivered-events': { params: { id: '$deviceAccount' } },
+  'GET /v1/calendar-accounts/:id/busy-events': {
+    params: { id: '$googleAccount' },
+    query: { start: '2027-05-12T00:00:00Z', end: '2027-05-13T00:00:00Z' },
+  },
   'DELETE /v1/calendar-accounts/:id': { params: { id: '$deviceAccount' } },
   'POST /v1/calendar-syncs': {},
   'POST /v1/device-accounts': {

@@ -34,7 +34,10 @@ function ReplaceButton({ problems, replaceSelection }: SlotProblems): ReactEleme
   return <Button icon="swap-horizontal" label={label} onPress={replaceSelection} />;
 }
 
-function SendButtons({ pendingMethod, sendMessage }: MessageSender): ReactElement {
+function SendButtons({
+  sender: { pendingMethod, sendMessage },
+  check,
+}: Pick<MessageSheetProps, 'sender' | 'check'>): ReactElement {
   return (
     <View style={actionStyles.row}>
       <Button
@@ -42,6 +45,7 @@ function SendButtons({ pendingMethod, sendMessage }: MessageSender): ReactElemen
         icon="content-copy"
         label={TEXT.copy}
         loading={pendingMethod === 'copy'}
+        onPressIn={check.prepareCheck}
         onPress={() => void sendMessage('copy')}
         style={actionStyles.secondary}
       />
@@ -49,6 +53,7 @@ function SendButtons({ pendingMethod, sendMessage }: MessageSender): ReactElemen
         icon="send"
         label={TEXT.send}
         loading={pendingMethod === 'share'}
+        onPressIn={check.prepareCheck}
         onPress={() => void sendMessage('share')}
         style={actionStyles.primary}
       />
@@ -83,7 +88,11 @@ export function MessageSheet({
               text={TEXT.problems.formatKept(keptCount)}
             />
           )}
-          {hasProblems ? <ReplaceButton {...slotProblems} /> : <SendButtons {...sender} />}
+          {hasProblems ? (
+            <ReplaceButton {...slotProblems} />
+          ) : (
+            <SendButtons sender={sender} check={check} />
+          )}
         </>
       }
     >

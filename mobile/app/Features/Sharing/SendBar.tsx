@@ -21,6 +21,8 @@ import { StatusLine } from './StatusLine';
 import type { SlotSelection } from './types';
 
 type SendBarProps = SlotSelection & {
+  /** The times in which the picker looks for slots. */
+  searchedTimes: readonly Interval[];
   /** The city that the user chose the zone by. Defaults to the city in the zone's name. */
   recipientCity?: string | null;
   /** Called when the user chooses a style, which then replaces `style`. */
@@ -33,6 +35,7 @@ type SendBarProps = SlotSelection & {
 
 /** The footer of the Share screen, with the message sheet and the send flow. */
 export function SendBar({
+  searchedTimes,
   recipientCity,
   onStyleChange,
   onSelectionChange,
@@ -43,7 +46,7 @@ export function SendBar({
   const { selectedSlots, query } = selection;
   const { recipientTimeZone } = query;
   const now = useNow();
-  const check = useCalendarCheck();
+  const check = useCalendarCheck([...selectedSlots, ...searchedTimes]);
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   const [isZoneSheetOpen, setIsZoneSheetOpen] = useState(false);
   const draft = useMessageDraft(selection);
@@ -92,6 +95,7 @@ export function SendBar({
           label={TEXT.formatSendLabel(selectedSlots.length)}
           disabled={isEmpty}
           loading={sender.pendingMethod === 'share'}
+          onPressIn={check.prepareCheck}
           onPress={() => void sender.sendMessage('share')}
           style={actionStyles.primary}
         />

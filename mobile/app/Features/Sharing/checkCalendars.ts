@@ -1,16 +1,14 @@
-import { type CalendarAccount, filterRecords, MINUTE_MS, type RecordSet } from '@daylark/core';
+import { type CalendarAccount, filterRecords, type Interval, type RecordSet } from '@daylark/core';
 import type { CalendarSync } from '@Store/calendars/calendarSync';
 import type { Client } from '@Store/client';
 import { selectIsSyncInterrupted } from '@Store/selectors';
 
 const CHECK_TIMEOUT_MS = 3_000;
-/** The end of the timeout, kept for pulling the accounts that answered while another one hangs. */
-const FINAL_PULL_MS = 600;
-/** `lastSyncAt` is on the server's clock. */
-const MAX_CLOCK_SKEW_MS = MINUTE_MS;
 
 export type CheckResult = {
   startTime: number;
+  /** Null if no time was concerned, so that no account was asked. */
+  range: Interval | null;
   hasServerAnswered: boolean;
   /** As they were when the check ended. Empty if the server did not answer. */
   unansweredAccounts: CalendarAccount[];
@@ -37,28 +35,24 @@ export function listBusyTimeAccounts(
   });
 }
 
-/** Refreshes Google, Outlook and the device, and pulls the changes. Never rejects. */
+/** Pulls the changes, and asks Google, Outlook and the device about `range`. Never rejects. */
 export async function checkCalendars(
   { store, requestSync }: Client,
-  { syncCalendars }: CalendarSync,
-  startTime: number,
+  { verifyAccount }: CalendarSync,
+  { startTime, range }: Pick<CheckResult, 'startTime' | 'range'>,
 ): Promise<CheckResult> {
-  const previousAccounts = store.getState().replica.records.calendarAccount;
+  const listAccounts = (): CalendarAccount[] =>
+    listBusyTimeAccounts(store.getState().replica.records);
   const pull = requestSync();
-  const refresh = Promise.all([pull, syncCalendars()]);
-  const isFinished = await waitWithTimeout(refresh, CHECK_TIMEOUT_MS - FINAL_PULL_MS);
-  if (!isFinished) await waitWithTimeout(requestSync(), FINAL_PULL_MS);
+  const answeredIds = new Set<string>();
+  const verifications = listAccounts().map(async (account) => {
+    if (!range || (await verifyAccount(account, range, pull))) answeredIds.add(account.id);
+  });
+  const isFinished = await waitWithTimeout(Promise.all([pull, ...verifications]), CHECK_TIMEOUT_MS);
   const hasPulled = isFinished || (await waitWithTimeout(pull, 0));
   const hasServerAnswered = hasPulled && !selectIsSyncInterrupted(store.getState());
-
-  function hasAnswered({ id, lastSyncAt }: CalendarAccount): boolean {
-    const syncTime = Date.parse(lastSyncAt ?? '');
-    return lastSyncAt === previousAccounts.get(id)?.lastSyncAt
-      ? isFinished && syncTime >= startTime
-      : syncTime >= startTime - MAX_CLOCK_SKEW_MS;
-  }
-
-  const accounts = hasServerAnswered ? listBusyTimeAccounts(store.getState().replica.records) : [];
-  const unansweredAccounts = accounts.filter((account) => !hasAnswered(account));
-  return { startTime, hasServerAnswered, unansweredAccounts };
+  const unansweredAccounts = listAccounts().filter(
+    ({ id }) => hasServerAnswered && !answeredIds.has(id),
+  );
+  return { startTime, range, hasServerAnswered, unansweredAccounts };
 }

@@ -31,7 +31,10 @@ export function AnswerScreen({ navigation, route }: ScreenProps<'Answer'>): Reac
   const { clipboard } = useServices();
   const answer = useAnswer(route.params?.offerId);
   const details = useMeetingDetails(answer.search.offer);
-  const check = useCalendarCheck();
+  const check = useCalendarCheck([
+    ...answer.rows.map(({ interval }) => interval),
+    ...answer.nearestSlots,
+  ]);
   const reply = useReply(answer, details, check);
   // The event disappears if the server rejects it, which brings the times back.
   const bookedItem = useScheduleItem(reply.booked?.eventId ?? null);

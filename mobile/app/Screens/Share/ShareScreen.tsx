@@ -41,6 +41,7 @@ export function ShareScreen(): ReactElement {
         <FooterFrame>
           <SendBar
             selectedSlots={selection.selectedSlots}
+            searchedTimes={picker.days.map(({ range }) => range)}
             query={search.query}
             offerId={refilledOffer?.id}
             style={picker.style}

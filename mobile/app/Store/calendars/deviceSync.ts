@@ -3,6 +3,8 @@ import type {
   CalendarAccount,
   CalendarAccountStatus,
   DeviceCalendarListing,
+  DeviceEvent,
+  Interval,
 } from '@daylark/core';
 
 import type { Services } from '../../Types/services';
@@ -17,9 +19,9 @@ import {
   runForCalendar,
   type SendDeviceRequest,
 } from './deviceContext';
-import { toDeviceCalendar } from './deviceEvents';
+import { type DeviceEnvironment, toDeviceCalendar, toDeviceEvent } from './deviceEvents';
 import { uploadCalendar } from './uploadCalendar';
-import { clearUploadState } from './uploadState';
+import { clearUploadState, getChecksumKey } from './uploadState';
 
 export type DeviceSyncOptions = Pick<
   Services,
@@ -29,6 +31,9 @@ export type DeviceSyncOptions = Pick<
   createId: () => string;
 };
 
+/** `calendarId` is undefined on a calendar that the server does not know yet. */
+export type ListedDeviceEvent = DeviceEvent & { calendarId: string | undefined };
+
 export type DeviceSync = {
   isLocalAccount: (account: CalendarAccount) => boolean;
   /** Requires the user's consent, since uploads follow. `accountId` takes that account over. */
@@ -36,6 +41,10 @@ export type DeviceSync = {
   /** Does nothing unless this installation owns an account. Calls must not overlap. */
   syncAccount: () => Promise<void>;
   hasPendingWrites: () => Promise<boolean>;
+  /** Reads only `range`, on the calendars that count as busy or are new, and sends nothing. */
+  listBusyEvents: (accountId: string, range: Interval) => Promise<ListedDeviceEvent[]>;
+  /** Stores `events` without listing their calendars. It must not overlap `syncAccount`. */
+  uploadEvents: (events: readonly ListedDeviceEvent[]) => Promise<void>;
 };
 
 /** The events of a calendar that is switched off stay on the phone. */
@@ -48,6 +57,10 @@ export function createDeviceSync(options: DeviceSyncOptions): DeviceSync {
 
   function isLocalAccount({ installationId }: CalendarAccount): boolean {
     return installationId === storage.getString(INSTALLATION_ID_KEY);
+  }
+
+  function getEnvironment(): DeviceEnvironment {
+    return { platform: deviceCalendars.getPlatform(), timeZone: device.getTimeZone() };
   }
 
   function createAccountClient(): SendDeviceRequest | null {
@@ -67,7 +80,6 @@ export function createDeviceSync(options: DeviceSyncOptions): DeviceSync {
     const { calendars, window } = await sendRequest<DeviceCalendarListing>('put', 'calendars', {
       calendars: nativeCalendars.map(toDeviceCalendar),
     });
-    const environment = { platform: deviceCalendars.getPlatform(), timeZone: device.getTimeZone() };
     const problems: CalendarProblems = {};
     for (const { id, externalId } of calendars) {
       if (nativeCalendars.some((native) => native.id === externalId && native.isHidden))
@@ -79,7 +91,7 @@ export function createDeviceSync(options: DeviceSyncOptions): DeviceSync {
       deviceCalendars,
       nativeCalendars,
       calendars,
-      environment,
+      environment: getEnvironment(),
       cacheStorage,
       createId,
     };
@@ -113,6 +125,32 @@ export function createDeviceSync(options: DeviceSyncOptions): DeviceSync {
         status = (await deviceCalendars.hasPermission()) ? 'error' : 'needsReauth';
       }
       await sendRequest('put', 'status', { status });
+      await client.requestSync();
+    },
+    async listBusyEvents(accountId, range) {
+      const calendars = [...client.store.getState().replica.records.calendar.values()];
+      const listings = (await deviceCalendars.listCalendars()).map(async (native) => {
+        const calendar = calendars.find(
+          (stored) => stored.accountId === accountId && stored.externalId === native.id,
+        );
+        if (calendar?.affectsAvailability === false) return [];
+        if (calendar && native.isHidden) throw new Error(`Calendar ${calendar.id} is hidden.`);
+        return (await deviceCalendars.listEvents(native.id, range)).map((event) => ({
+          ...toDeviceEvent(event, native, getEnvironment()),
+          calendarId: calendar?.id,
+        }));
+      });
+      return (await Promise.all(listings)).flat().filter(({ busy }) => busy);
+    },
+    async uploadEvents(events) {
+      for (const id of new Set(events.flatMap(({ calendarId }) => calendarId ?? []))) {
+        cacheStorage.remove(getChecksumKey(id));
+        await createAccountClient()?.('post', 'lookups', {
+          calendarId: id,
+          events: events.flatMap(({ calendarId, ...event }) => (calendarId === id ? event : [])),
+          deletedExternalIds: [],
+        });
+      }
       await client.requestSync();
     },
     async hasPendingWrites() {

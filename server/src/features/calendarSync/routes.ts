@@ -2,8 +2,12 @@ import {
   createEnumSchema,
   createObjectSchema,
   createTextSchema,
+  DAY_MS,
+  DomainError,
   idSchema,
+  instantSchema,
   parseInput,
+  toInterval,
 } from '@daylark/core';
 import { type Request, Router } from 'express';
 
@@ -18,16 +22,19 @@ import { countUndeliveredEvents } from '../calendars/writeQueue.ts';
 import { CALLBACK_PATH, receiveCallback, startAuthorization } from './authorizations.ts';
 import { connectAccount } from './connectAccount.ts';
 import { disconnectAccount } from './grants.ts';
+import { listBusyEvents } from './listBusyEvents.ts';
 import { recordUse } from './pollTimes.ts';
 import { refreshStaleAccounts, waitForPolls } from './syncSchedule.ts';
 import { OAUTH_PROVIDERS } from './tables.ts';
 
 const AUTHORIZATION_LIMIT = { name: 'calendarAuthorizations', maxRequests: 20, windowMin: 15 };
 const SYNC_LIMIT = { name: 'calendarSyncs', maxRequests: 30, windowMin: 5 };
+const LISTING_LIMIT = { name: 'busyListings', maxRequests: 300, windowMin: 5 };
 
 /** How long a request waits for its polls, which continue afterwards. */
 const POLL_TIMEOUT_MS = 6000;
 const MAX_CODE_LENGTH = 100;
+const MAX_LISTING_DAYS = 400;
 
 const authorizationSchema = createObjectSchema({
   provider: createEnumSchema(OAUTH_PROVIDERS).required('Choose a provider.'),
@@ -37,6 +44,13 @@ const authorizationSchema = createObjectSchema({
 const connectionSchema = createObjectSchema({
   code: createTextSchema(MAX_CODE_LENGTH).required('This can’t be empty.'),
 });
+
+const rangeSchema = createObjectSchema({
+  start: instantSchema.required(),
+  end: instantSchema.required(),
+});
+
+const syncSchema = createObjectSchema({ accountId: idSchema });
 
 function getQueryText({ query }: Request, name: string): string | undefined {
   const value = query[name];
@@ -61,6 +75,7 @@ export function createCalendarSyncRouter(dependencies: Dependencies): Router {
   const router = Router();
   const limitAuthorizations = createRateLimiter(dependencies, AUTHORIZATION_LIMIT);
   const limitSyncs = createRateLimiter(dependencies, SYNC_LIMIT);
+  const limitListings = createRateLimiter(dependencies, LISTING_LIMIT);
 
   router.get('/v1/calendar-providers', (_request, response) => {
     response.json({
@@ -94,6 +109,18 @@ export function createCalendarSyncRouter(dependencies: Dependencies): Router {
     response.json({ count });
   });
 
+  router.get('/v1/calendar-accounts/:id/busy-events', async (request, response) => {
+    const userId = getUserId(request);
+    const accountId = getIdParam(request);
+    const range = toInterval(parseInput(rangeSchema, request.query));
+    if (range.end <= range.start || range.end - range.start > MAX_LISTING_DAYS * DAY_MS) {
+      const message = `end: expected an instant within ${MAX_LISTING_DAYS} days after start.`;
+      throw new DomainError('invalid_input', message, 'end');
+    }
+    await limitListings(userId);
+    response.json({ events: await listBusyEvents(dependencies, { userId, accountId, range }) });
+  });
+
   router.delete('/v1/calendar-accounts/:id', async (request, response) => {
     await disconnectAccount(dependencies, getUserId(request), getIdParam(request));
     response.status(204).end();
@@ -101,9 +128,10 @@ export function createCalendarSyncRouter(dependencies: Dependencies): Router {
 
   router.post('/v1/calendar-syncs', async (request, response) => {
     const userId = getUserId(request);
+    const { accountId } = parseInput(syncSchema, request.body ?? {});
     await limitSyncs(userId);
     await recordUse(dependencies.database, userId, dependencies.clock.now());
-    const options = { maxAgeMs: 0, timeoutMs: POLL_TIMEOUT_MS };
+    const options = { accountId, maxAgeMs: 0, timeoutMs: POLL_TIMEOUT_MS };
     response.json({ isFinished: await refreshStaleAccounts(dependencies, userId, options) });
   });
 

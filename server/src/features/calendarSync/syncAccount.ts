@@ -1,49 +1,19 @@
 import { toInstant } from '@daylark/core';
 import { and, eq, isNotNull } from 'drizzle-orm';
 
-import {
-  type CalendarClient,
-  ProviderError,
-  type ProviderTokens,
-} from '../../adapters/calendarProviders.ts';
+import { ProviderError } from '../../adapters/calendarProviders.ts';
 import type { UserTransaction } from '../../db/runUserTransaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getSyncWindow } from '../calendars/syncWindow.ts';
 import { listPendingWrites } from '../calendars/writeQueue.ts';
-import { type AccountLease, LeaseLostError, releaseLease, runWithLease } from './accountLease.ts';
+import { LeaseLostError, releaseLease, runWithLease } from './accountLease.ts';
+import { createClient } from './createClient.ts';
 import { deliverWrites } from './deliverWrites.ts';
-import { decryptJson, encryptJson } from './encryption.ts';
 import { pollAccount } from './pollAccount.ts';
 import { getNextPollTime, matchPollDue } from './pollTimes.ts';
 import { recordFailure } from './recordFailure.ts';
 import { enqueueSyncs, type SyncPayload } from './syncSchedule.ts';
 import { providerConnections } from './tables.ts';
-
-async function createClient(
-  { calendarProviders, config }: Dependencies,
-  lease: AccountLease,
-): Promise<CalendarClient> {
-  const { accountId, provider } = lease.connection;
-  const adapter = calendarProviders[provider];
-  if (!adapter) throw new ProviderError('accountError', `Provider ${provider} is not configured.`);
-  const tokens = await decryptJson<ProviderTokens>(config, lease.connection.encryptedTokens).catch(
-    () => {
-      throw new ProviderError('needsReauth', 'TOKEN_ENCRYPTION_KEY does not decrypt the tokens.');
-    },
-  );
-  return adapter.createClient({
-    tokens,
-    async saveTokens(newTokens) {
-      const encryptedTokens = await encryptJson(config, newTokens);
-      await lease.runTransaction(({ db }) =>
-        db
-          .update(providerConnections)
-          .set({ encryptedTokens })
-          .where(eq(providerConnections.accountId, accountId)),
-      );
-    },
-  });
-}
 
 /**
  * Returns whether a poll is due. It stays due until it succeeds, but with a non-null `nextPollAt`,
@@ -86,7 +56,14 @@ export function syncAccount(dependencies: Dependencies, payload: SyncPayload): P
   const { accountId } = payload;
   return runWithLease(dependencies, payload, async (lease) => {
     try {
-      const client = await createClient(dependencies, lease);
+      const client = await createClient(dependencies, lease.connection, (encryptedTokens) =>
+        lease.runTransaction(({ db }) =>
+          db
+            .update(providerConnections)
+            .set({ encryptedTokens })
+            .where(eq(providerConnections.accountId, accountId)),
+        ),
+      );
       const writeError = await deliverWrites(lease, client);
       if (writeError?.retryAfterMs) throw writeError;
       const isPollDue = await lease.runTransaction((tx) => claimPoll(tx, accountId));

@@ -104,13 +104,13 @@ export async function waitForPolls(
 }
 
 /**
- * Polls the user's accounts that last synced at least `maxAgeMs` ago, and waits as `waitForPolls`
- * does. Call it outside `runUserTransaction`, whose lock the polls need.
+ * Polls the user's accounts, or only `accountId`, if last synced at least `maxAgeMs` ago, and waits
+ * as `waitForPolls` does. Call it outside `runUserTransaction`, whose lock the polls need.
  */
 export async function refreshStaleAccounts(
   dependencies: Dependencies,
   userId: string,
-  { maxAgeMs, timeoutMs }: { maxAgeMs: number; timeoutMs: number },
+  { accountId, maxAgeMs, timeoutMs }: { accountId?: string; maxAgeMs: number; timeoutMs: number },
 ): Promise<boolean> {
   const { clock, database } = dependencies;
   const now = clock.now();
@@ -123,7 +123,11 @@ export async function refreshStaleAccounts(
   const accountIds = await selectReadyAccountIds(
     database,
     now,
-    and(eq(providerConnections.userId, userId), isStale),
+    and(
+      eq(providerConnections.userId, userId),
+      accountId ? eq(accountIdColumn, accountId) : undefined,
+      isStale,
+    ),
   );
   if (accountIds.length === 0) return true;
   await requestPolls(database, accountIds);

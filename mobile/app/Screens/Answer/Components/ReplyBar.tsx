@@ -31,6 +31,7 @@ export function ReplyBar({
             variant="secondary"
             label={TEXT.replyOnly}
             loading={pendingAction === 'replyOnly'}
+            onPressIn={check.prepareCheck}
             onPress={() => void sendReply('replyOnly')}
             style={styles.action}
           />
@@ -40,6 +41,7 @@ export function ReplyBar({
             icon={isNarrow ? undefined : 'send-outline'}
             label={slot ? TEXT.bookAndReply : TEXT.sendCounterOffer}
             loading={pendingAction === mainAction}
+            onPressIn={check.prepareCheck}
             onPress={() => void sendReply(mainAction)}
             style={styles.mainAction}
           />

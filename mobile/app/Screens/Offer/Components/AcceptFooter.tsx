@@ -22,6 +22,7 @@ export function AcceptFooter({ acceptance }: { acceptance: Acceptance }): ReactE
           label={slot ? TEXT.confirm : TEXT.startMissing}
           disabled={!slot}
           loading={isSubmitting}
+          onPressIn={check.prepareCheck}
           onPress={() => void submitForm()}
         />
       ) : (
@@ -33,6 +34,7 @@ export function AcceptFooter({ acceptance }: { acceptance: Acceptance }): ReactE
               size="small"
               label={TEXT.bookAnyway}
               loading={isSubmitting}
+              onPressIn={check.prepareCheck}
               onPress={() => void submitForm()}
             />
           )}

@@ -51,7 +51,6 @@ export function useAcceptance(
   const { store } = useClient();
   const { clock } = useServices();
   const submitEdit = useSubmitEdit();
-  const check = useCalendarCheck();
   const details = useMeetingDetails(offer);
   const { failedEdits, discardEdit } = useFailedEdits();
   // A number is the start of the option being accepted; null closes the form.
@@ -62,6 +61,7 @@ export function useAcceptance(
   const changeCountRef = useRef(0);
   const option = options.find(({ start }) => start === formTarget);
   const slot = chosenSlot && { ...chosenSlot, ...getSlotStatus(records, chosenSlot, now) };
+  const check = useCalendarCheck(chosenSlot ? [chosenSlot] : options);
   const isRange = (line: Interval): boolean => listLineSlots(offer, line).length > 1;
 
   function showForm(target: typeof formTarget, nextSlot: Interval | null): void {
