@@ -54,12 +54,13 @@ function toScheduleItem(records: RecordSet, occurrence: Occurrence): ScheduleIte
   };
 }
 
-/** Among mirrored copies a block ranks highest, then a provider's copy, then a writable one. */
+/** Among copies a block ranks highest, then one that takes time, a provider's, and a writable one. */
 function getCopyRank(records: RecordSet, item: ScheduleItem): number {
   const calendar = getCalendar(records, item);
   const account = getAccount(records, calendar);
   const isProviderCopy = account !== undefined && account.provider !== 'device';
-  return (item.block ? 4 : 0) + (isProviderCopy ? 2 : 0) + (calendar?.writable ? 1 : 0);
+  const ownerRank = (item.block ? 8 : 0) + (calendar?.affectsAvailability ? 4 : 0);
+  return ownerRank + (isProviderCopy ? 2 : 0) + (calendar?.writable ? 1 : 0);
 }
 
 /** Equal events on one calendar are distinct events, so that the user can see and delete each. */
@@ -141,4 +142,15 @@ export function listEventCopies(records: RecordSet, event: CalendarEvent): Calen
   });
   copies.sort((first, second) => (first.id < second.id ? -1 : 1));
   return [...new Map(copies.map((copy) => [copy.calendarId, copy])).values()];
+}
+
+/**
+ * Whether a change to `event` is also meant for `copy`. An equal title and time are a coincidence if
+ * the locations differ, or if a calendar does not count as busy, as another person's does not.
+ */
+export function isLinkedCopy(records: RecordSet, event: CalendarEvent, copy: CalendarEvent): boolean {
+  if (event.location && copy.location && event.location !== copy.location) return false;
+  return [event, copy].every(
+    ({ calendarId }) => records.calendar.get(calendarId)?.affectsAvailability,
+  );
 }

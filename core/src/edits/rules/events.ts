@@ -1,6 +1,6 @@
 import type { InferType } from 'yup';
 
-import { listEventCopies } from '../../availability/index.ts';
+import { isLinkedCopy, listEventCopies } from '../../availability/index.ts';
 import {
   type CalendarEvent,
   DomainError,
@@ -94,10 +94,10 @@ export function patchEvent(
   });
 }
 
-/** `event` and those of its copies on other calendars that can be changed. */
+/** `event` and those of its linked copies on other calendars that can be changed. */
 export function listWritableCopies(context: EditContext, event: CalendarEvent): CalendarEvent[] {
   const copies = listEventCopies(context.initialRecords, event).filter(
-    (copy) => !getEventRestriction(copy, context.findRecord('calendar', copy.calendarId)),
+    (copy) => isLinkedCopy(context.initialRecords, event, copy) && !getEventRestriction(copy, context.findRecord('calendar', copy.calendarId)),
   );
   return [event, ...copies];
 }

@@ -81,6 +81,8 @@ export const SCHEDULE_TEXT = {
     confirmChange: 'Change it',
     formatUnchanged: (calendar: string): string =>
       `The copy in “${calendar}” stays as it is, since Daylark can’t change it.`,
+    formatUnlinked: (calendar: string): string =>
+      `The one in “${calendar}” stays as it is, since it may be a different event.`,
   },
   deleteEventTitle: 'Delete this event?',
   deleteEventText: (title: string): string => `“${title}” will be removed from your calendar.`,

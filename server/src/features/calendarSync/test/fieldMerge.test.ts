@@ -134,6 +134,24 @@ describe.each(OAUTH_PROVIDERS)('%s', (provider) => {
     expect(await account.listEvents()).toEqual([]);
   });
 
+  test.each([
+    ['at another location', { location: 'Leeds' }, true],
+    ['on a calendar that does not count as busy', {}, false],
+  ])('a move and a deletion spare an equal event %s', async (_, fields, affectsAvailability) => {
+    const times = toUtcRange('10:00-11:00');
+    const { id: otherId } = await account.importEvent(fields);
+    await account.commitEdit('updateCalendar', account.calendarId, { affectsAvailability });
+    const calendarId = await account.findCalendarId(null);
+    const ownFields = { calendarId, title: 'Review', location: 'York', ...times };
+    const movedId = await account.createEvent(ownFields);
+    await account.commitEdit('updateEvent', movedId, USER_TIMES);
+    await account.commitEdit('deleteEvent', movedId);
+    await account.commitEdit('deleteEvent', await account.createEvent(ownFields));
+
+    expect(await account.listEvents()).toMatchObject([{ id: otherId, ...times }]);
+    expect(account.fake.listEvents()).toMatchObject([times]);
+  });
+
   test('a block is written as private with no reminder, and an event is not', async () => {
     await account.scheduleBlock();
     await account.createEvent();
