@@ -16,3 +16,4 @@ export { closeOfferOfEvent } from './rules/offers.ts';
 export { computeSeriesChecksum, getSeriesHorizon, saveSeries } from './rules/series.ts';
 export { insertTask, syncTasksWithEvent } from './rules/tasks.ts';
 export * from './toHttpRequest.ts';
+export * from './revisionConflicts.ts';

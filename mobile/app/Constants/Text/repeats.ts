@@ -20,6 +20,7 @@ export const REPEAT_TEXT = {
   firstDate: (date: string): string => `The first one is on ${date}.`,
   conflict: (title: string, date: string, otherCount: number): string =>
     `Overlaps “${truncateText(title, 40)}” on ${date}${otherCount > 0 ? `, and clashes on ${formatCount(otherCount, 'later date')}` : ''}`,
+  formatRevisionConflict: (conflict: string): string => `${conflict}, if all events change`,
   keptZone: (city: string): string => `It keeps to ${city} time.`,
   builtInCalendar: (name: string): string => `Repeating events stay on your ${name} calendar.`,
   taskHint: 'Finishing it adds the next one.',

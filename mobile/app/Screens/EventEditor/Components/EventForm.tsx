@@ -66,7 +66,7 @@ export function EventForm({ event, initialFields }: EventFormProps): ReactElemen
       <EventTimeFields form={form} canBeAllDay={!block} />
       {canRepeat && <EventRepeatField form={form} member={member} firstStart={firstValues.start} />}
       {values.busy && <ConflictBanner eventId={form.id} times={firstValues} />}
-      {values.busy && values.recurrence && !member && (
+      {values.busy && values.recurrence && (
         <SeriesConflictBanner eventId={form.id} firstTimes={firstValues} rule={values.recurrence} />
       )}
       {values.busy && <OfferedTimeBanner times={firstValues} />}
