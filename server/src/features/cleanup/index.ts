@@ -7,6 +7,7 @@ import type { Dependencies, Feature } from '../../dependencies.ts';
 import { idempotencyKeys, rateLimits } from '../../http/tables.ts';
 import { unlockAbandonedJobs } from '../../jobs/unlockAbandonedJobs.ts';
 import { magicLinks, nonces, sessionTokens } from '../auth/tables.ts';
+import { getSyncWindow } from '../calendars/syncWindow.ts';
 import { eventWrites } from '../calendars/tables.ts';
 import { checkpoints, tombstones } from '../changes/tables.ts';
 
@@ -16,7 +17,6 @@ const DELETE_BATCH_SIZE = 10_000;
 const FAILED_JOB_RETENTION_DAYS = 7;
 const IDEMPOTENCY_RETENTION_DAYS = 90;
 const CHECKPOINT_RETENTION_DAYS = 30;
-const SUSPENDED_WRITE_RETENTION_DAYS = 30;
 
 /** A tombstone must outlive every checkpoint that precedes it, or a valid cursor would miss it. */
 const TOMBSTONE_RETENTION_DAYS = CHECKPOINT_RETENTION_DAYS + 1;
@@ -43,10 +43,13 @@ async function deleteExpiredRows({ clock, database }: Dependencies): Promise<voi
     [idempotencyKeys.createdAt, IDEMPOTENCY_RETENTION_DAYS],
     [checkpoints.supersededAt, CHECKPOINT_RETENTION_DAYS],
     [tombstones.createdAt, TOMBSTONE_RETENTION_DAYS],
-    [eventWrites.suspendedAt, SUSPENDED_WRITE_RETENTION_DAYS],
   ] as const) {
     await deleteInBatches(database, column.table, matchOlderThan(column, dayCount));
   }
+  // No listing resumes a suspended write once its event has left the sync window.
+  const isUnreachable = sql`${eventWrites.suspendedAt} is not null
+    and ${eventWrites.baseEvent} ->> 'end' < ${toInstant(getSyncWindow(clock.now()).start)} collate "C"`;
+  await deleteInBatches(database, eventWrites, isUnreachable);
   await database.execute(sql`
     select count(*) from graphile_worker.complete_jobs(array(
       select id from graphile_worker.jobs
