@@ -135,6 +135,7 @@ export const buildGoal = createBuilder<'goal'>({
   boardId: BOARD_ID,
   title: 'Run',
   weeklyTargetMin: 120,
+  previousTargets: {},
   sessionMin: 60,
   windows: [],
   deadline: null,

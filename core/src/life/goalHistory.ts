@@ -11,15 +11,18 @@ export type GoalWeek = GoalProgress & { weekStart: LocalDate };
 
 const SESSION_STATUSES: readonly BlockStatus[] = ['approved', 'completed', 'missed'];
 
-/** The progress of `weekCount` weeks, oldest first, ending with the week of `today`. */
+/** The progress of `weekCount` weeks against their own targets, ending with the week of `today`. */
 export function listGoalWeeks(
   records: Pick<RecordSet, 'user' | 'block'>,
   goal: Goal,
   { today, weekCount }: { today: LocalDate; weekCount: number },
 ): GoalWeek[] {
+  const targetChanges = Object.entries(goal.previousTargets).sort();
   return Array.from({ length: weekCount }, (_, index) => {
     const weekStart = addDays(getWeekStart(today), (index + 1 - weekCount) * WEEK_DAY_COUNT);
-    return { ...getGoalProgress(records, goal, weekStart), weekStart };
+    const [, weeklyTargetMin = goal.weeklyTargetMin] =
+      targetChanges.find(([changeWeekStart]) => changeWeekStart > weekStart) ?? [];
+    return { ...getGoalProgress(records, { ...goal, weeklyTargetMin }, weekStart), weekStart };
   });
 }
 

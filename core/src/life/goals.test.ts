@@ -9,6 +9,8 @@ import {
 } from '../../test/builders.ts';
 import type { BlockStatus, Goal } from '../schemas/index.ts';
 import { getItemColumn } from './boardColumns.ts';
+import { applyEdit } from '../edits/index.ts';
+import { applyChanges } from '../records/index.ts';
 import { listCurrentSessions, listGoalWeeks } from './goalHistory.ts';
 import { listGoalSummaries, sumWeeklyProgress } from './goalSummaries.ts';
 
@@ -95,4 +97,23 @@ test('current sessions include missed and later ones, but no proposed or dismiss
     '2027-05-13 approved',
     '2027-05-17 approved',
   ]);
+});
+
+test('a past week keeps the target that it ended with', () => {
+  const goal = buildGoal({ weeklyTargetMin: 120 });
+  const records = [
+    ['2027-05-04T09:00:00Z', 600],
+    ['2027-05-09T09:00:00Z', 180],
+    ['2027-05-17T09:00:00Z', 60],
+  ].reduce(
+    (current, [time, weeklyTargetMin]) => {
+      const edit = { type: 'updateGoal', id: goal.id, fields: { weeklyTargetMin } };
+      return applyChanges(current, applyEdit(current, edit, Date.parse(time)));
+    },
+    buildRecords({ goal: [goal] }),
+  );
+
+  const options = { today: '2027-05-18', weekCount: 4 };
+  const weeks = listGoalWeeks(records, records.goal.get(goal.id), options);
+  expect(weeks.map(({ remainingMin }) => remainingMin)).toEqual([120, 180, 180, 60]);
 });

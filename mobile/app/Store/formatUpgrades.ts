@@ -59,6 +59,7 @@ const VERSION_2_STEPS: UpgradeStep[] = [
   addField('event', 'seriesDate', () => null),
   addField('task', 'recurrence', () => null),
   addField('task', 'recurrenceTimeZone', () => null),
+  addField('goal', 'previousTargets', () => ({})),
 ];
 
 /** The list at index n upgrades version n + 1. The steps of a released version never change. */

@@ -1,3 +1,5 @@
+import { getUser } from '../../records/index.ts';
+import { getWeekStart, toLocalDate } from '../../time/index.ts';
 import { emptySchema, type Goal, goalSchema, type GoalStatus } from '../../schemas/index.ts';
 import { getDefaultBoard, GOAL_DEFAULTS } from '../defaults.ts';
 import { defineEdit } from '../defineEdit.ts';
@@ -6,6 +8,9 @@ import { listSubjectBlocks, renameFutureEvents } from '../rules/blocks.ts';
 import { deleteGoals } from '../rules/cascades.ts';
 import { releaseBlocks, restoreBlocks } from '../rules/completion.ts';
 import { assertParentsExist } from '../rules/tasks.ts';
+
+/** Exceeds the number of weeks that a goal's chart shows. */
+const MAX_PREVIOUS_TARGET_COUNT = 12;
 
 /** Finishing frees future sessions. Pausing withdraws proposals and keeps approved sessions. */
 function setGoalStatus(context: EditContext, goal: Goal, status: GoalStatus): void {
@@ -19,6 +24,15 @@ function setGoalStatus(context: EditContext, goal: Goal, status: GoalStatus): vo
   }
 }
 
+/** Only a week's first change is recorded, since the later ones replace a target of that week. */
+function recordPreviousTarget(context: EditContext, previous: Goal): void {
+  const { timeZone } = getUser(context.initialRecords);
+  const weekStart = getWeekStart(toLocalDate(context.now, timeZone));
+  const targets = { [weekStart]: previous.weeklyTargetMin, ...previous.previousTargets };
+  const recentTargets = Object.entries(targets).sort().slice(-MAX_PREVIOUS_TARGET_COUNT);
+  context.updateRecord('goal', previous.id, { previousTargets: Object.fromEntries(recentTargets) });
+}
+
 const createGoal = defineEdit({
   entity: 'goal',
   method: 'POST',
@@ -30,6 +44,7 @@ const createGoal = defineEdit({
       id,
       boardId: getDefaultBoard(context.initialRecords).id,
       ...GOAL_DEFAULTS,
+      previousTargets: {},
       windows: [],
       deadline: null,
       status: 'active',
@@ -45,10 +60,11 @@ const updateGoal = defineEdit({
   path: '/v1/goals/:id',
   schema: goalSchema.partial(),
   applyRule(context, id, { status, ...fields }) {
-    const previousTitle = context.getRecord('goal', id).title;
+    const previous = context.getRecord('goal', id);
     assertParentsExist(context, fields);
     const goal = context.updateRecord('goal', id, fields);
-    if (goal.title !== previousTitle) {
+    if (goal.weeklyTargetMin !== previous.weeklyTargetMin) recordPreviousTarget(context, previous);
+    if (goal.title !== previous.title) {
       renameFutureEvents(context, listSubjectBlocks(context, 'goalId', id), goal.title);
     }
     if (status) setGoalStatus(context, goal, status);

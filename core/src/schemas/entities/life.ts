@@ -48,6 +48,8 @@ export type Goal = {
   boardId: string;
   title: string;
   weeklyTargetMin: number;
+  /** By the Monday of each recent week in which the target changed: the target before that week. */
+  previousTargets: Record<LocalDate, number>;
   sessionMin: number;
   /** An empty list means the user's working hours. */
   windows: DayWindow[];

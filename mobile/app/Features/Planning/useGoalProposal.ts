@@ -5,7 +5,7 @@ import { useSheetDraft } from '@Hooks/useSheetDraft';
 import { useMemo } from 'react';
 
 /** The fields of a goal that an unsaved form also has. */
-export type GoalDraft = Omit<Goal, 'createdAt'>;
+export type GoalDraft = Omit<Goal, 'createdAt' | 'previousTargets'>;
 
 type GoalProposalState = {
   /** Null while `goal` is null. */

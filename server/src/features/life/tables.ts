@@ -1,5 +1,5 @@
-import { AREA_ICONS, DAY_WINDOWS, GOAL_STATUSES, TASK_STATUSES } from '@daylark/core';
-import { boolean, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { AREA_ICONS, DAY_WINDOWS, type Goal, GOAL_STATUSES, TASK_STATUSES } from '@daylark/core';
+import { boolean, date, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant, instantOrDate } from '../../db/columnTypes.ts';
 import { createSyncColumns, createSyncIndex } from '../../db/userColumns.ts';
@@ -40,6 +40,7 @@ export const goals = pgTable(
       .references(() => boards.id),
     title: text().notNull(),
     weeklyTargetMin: integer().notNull(),
+    previousTargets: jsonb().$type<Goal['previousTargets']>().notNull().default({}),
     sessionMin: integer().notNull(),
     windows: text({ enum: DAY_WINDOWS }).array().notNull(),
     deadline: date(),

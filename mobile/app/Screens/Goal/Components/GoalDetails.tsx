@@ -35,7 +35,7 @@ export function GoalDetails({ goal }: { goal: Goal }): ReactElement {
       <SyncBanner />
       <MisplacedBlocksBanner />
       <GoalOverview summary={summary} />
-      {hasHistory && <WeeklyChart weeks={weeks} targetMin={goal.weeklyTargetMin} color={color} />}
+      {hasHistory && <WeeklyChart weeks={weeks} color={color} />}
       <GoalSessions sessions={sessions} color={color} />
       <SectionHeader
         title={TEXT.tasks}

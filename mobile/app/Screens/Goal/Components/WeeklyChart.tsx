@@ -9,15 +9,15 @@ import { useUser } from '@Hooks/useUser';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-type WeeklyChartProps = { weeks: GoalWeek[]; targetMin: number; color: string };
+type WeeklyChartProps = { weeks: GoalWeek[]; color: string };
 
 const PLOT_HEIGHT = 72;
 
-/** Each bar's track is the weekly target, and grows when the week exceeds it. */
-export function WeeklyChart({ weeks, targetMin, color }: WeeklyChartProps): ReactElement {
+/** Each bar's track is its week's target, and grows when the week exceeds it. */
+export function WeeklyChart({ weeks, color }: WeeklyChartProps): ReactElement {
   const user = useUser();
   const fills = useProgressColors(color);
-  const scaleMin = Math.max(targetMin, ...weeks.map((week) => week.doneMin + week.scheduledMin));
+  const scaleMin = Math.max(...weeks.map((week) => week.doneMin + week.scheduledMin + week.remainingMin));
   const totalDoneMin = weeks.reduce((sum, { doneMin }) => sum + doneMin, 0);
   const toHeight = (durationMin: number): number => (durationMin / scaleMin) * PLOT_HEIGHT;
 

@@ -3,7 +3,7 @@ import { GOAL_EDITOR_TEXT } from '@Constants/Text/editors';
 import { getDefaultBoard, type Goal, GOAL_DEFAULTS, goalSchema } from '@daylark/core';
 import { useRecords } from '@Hooks/useRecords';
 
-type GoalValues = Omit<Goal, 'id' | 'createdAt'>;
+type GoalValues = Omit<Goal, 'id' | 'createdAt' | 'previousTargets'>;
 
 export function useGoalForm(
   goal: Goal | undefined,

@@ -1,0 +1,1 @@
+ALTER TABLE "goals" ADD COLUMN "previous_targets" jsonb DEFAULT '{}'::jsonb NOT NULL;
