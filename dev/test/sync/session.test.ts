@@ -62,6 +62,23 @@ test('signing out revokes the session and erases what the device stored', async 
   expect(await device.services.tokenStore.loadSession()).toBeNull();
 });
 
+test('reminder settings outlast signing out, but not the account', async () => {
+  const email = 'quiet@example.com';
+  const device = await startTestDevice(server, await server.createUser({ email }));
+  const client = device.getClient();
+  const settings = { reminderSettings: { blocks: false }, isLiveActivityEnabled: false };
+  for (const entry of Object.entries({ ...settings, greeting: 'Hi' })) client.setPreference(...entry);
+  await client.signOut();
+
+  await client.signIn(toSession(await server.createUser()));
+  expect(device.getState().preferences).toEqual({});
+  await client.signOut();
+  await client.signIn(toSession(await server.createUser({ email })));
+  expect(device.getState().preferences).toEqual(settings);
+  await client.deleteAccount();
+  expect(device.services.storage.getAllKeys()).toEqual([]);
+});
+
 test('deleting the account on one device erases the records cached on another', async () => {
   const email = 'two.phones@example.com';
   const phone = await startTestDevice(server, await server.createUser({ email }));

@@ -15,7 +15,7 @@ import {
   sessionReceived,
 } from './store';
 import { startSyncEngine, type SyncEngine } from './syncEngine';
-import { createUserStorage, type UserStorage } from './userStorage';
+import { createUserStorage, RETAINED_PREFERENCE_KEYS, type UserStorage } from './userStorage';
 
 /** A session with less than this left is refreshed. It must be below the session's lifetime. */
 const REFRESH_THRESHOLD_MS = 60 * DAY_MS;
@@ -40,7 +40,7 @@ export type Client = SyncEngine & {
   stop: () => void;
   setForeground: (isForeground: boolean) => void;
   signIn: (session: Session) => Promise<void>;
-  /** Erases the user's cache, queue and preferences, and revokes the session once online. */
+  /** Erases the user's cache, queue and personal preferences, and revokes the session once online. */
   signOut: () => Promise<void>;
   /** Erases the account on the server and then on this device. If it rejects, the device keeps it. */
   deleteAccount: () => Promise<void>;
@@ -123,6 +123,11 @@ export function createClient(options: ClientOptions): Client {
     deactivateUser();
     userStorage.editQueue.clear();
     userStorage.preferences.clear();
+    const retainedEntries = Object.entries(store.getState().preferences).filter(([key]) =>
+      Object.values(RETAINED_PREFERENCE_KEYS).includes(key),
+    );
+    if (cause === 'signedOut' && retainedEntries.length > 0)
+      userStorage.preferences.save(Object.fromEntries(retainedEntries));
     clearRecordCache(cacheStorage);
     store.dispatch(sessionEnded(cause));
   }

@@ -22,6 +22,12 @@ export type UserStorage = {
   preferences: StoredValue<Preferences>;
 };
 
+/** The preferences that outlast sign-out. They hold no personal data. */
+export const RETAINED_PREFERENCE_KEYS = {
+  reminders: 'reminderSettings',
+  liveActivity: 'isLiveActivityEnabled',
+};
+
 export function createUserStorage(storage: KeyValueStorage, userId: string): UserStorage {
   function createStoredValue<Value>(
     name: string,

@@ -1,8 +1,9 @@
+import { RETAINED_PREFERENCE_KEYS } from '@Store/userStorage';
 import { DEFAULT_REMINDER_SETTINGS } from '@daylark/core';
 
 export const REMINDER_PREFERENCE = {
-  key: 'reminderSettings',
+  key: RETAINED_PREFERENCE_KEYS.reminders,
   defaultValue: DEFAULT_REMINDER_SETTINGS,
 };
 
-export const LIVE_ACTIVITY_PREFERENCE = { key: 'isLiveActivityEnabled', defaultValue: true };
+export const LIVE_ACTIVITY_PREFERENCE = { key: RETAINED_PREFERENCE_KEYS.liveActivity, defaultValue: true };
