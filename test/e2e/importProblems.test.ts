@@ -3,7 +3,7 @@ import type { Page, Route } from '@playwright/test';
 import { SYLLABUS_PHOTO_PATH } from '../documents/index.ts';
 import { createTextPdf, SYLLABUS_PDF } from '../documents/syllabusPdf.ts';
 import { addTasks, chooseFile, waitForReview } from './support/imports.ts';
-import { clickButton, dropNextResponse, expect, setOffline, test } from './support/index.ts';
+import { clickButton, dropNextResponse, expect, reloadApp, setOffline, test } from './support/index.ts';
 import { getPaywall, purchasePro } from './support/purchases.ts';
 
 /** Starts an upload, and returns its request before the server receives it. */
@@ -86,6 +86,24 @@ test('an upload continues after leaving the screen, and waits in Life', async ({
   await clickButton(page, 'Discard import');
   await clickButton(page, 'Discard');
   await expect.poll(() => account.fetchJson('GET', '/v1/imports')).toEqual({ imports: [] });
+});
+
+test('an upload that closing the app interrupted restarts, once', async ({ page, openApp }) => {
+  const account = await openApp({ tier: 'pro', path: '/life' });
+  await clickButton(page, 'Import');
+  await startSuspendedUpload(page);
+  await clickButton(page, 'Back');
+  await page.route('**/v1/imports', (route) => route.continue());
+
+  await reloadApp(page);
+  await page.getByRole('button', { name: /Ready to review/ }).click({ timeout: 60_000 });
+  await clickButton(page, 'Discard import');
+  await clickButton(page, 'Discard');
+  await expect.poll(() => account.fetchJson('GET', '/v1/imports')).toEqual({ imports: [] });
+
+  await reloadApp(page);
+  await page.waitForLoadState('networkidle');
+  expect(await account.fetchJson('GET', '/v1/imports')).toEqual({ imports: [] });
 });
 
 test('a photo’s thumbnail shows while it uploads and while it is read', async ({

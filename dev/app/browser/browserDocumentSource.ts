@@ -3,6 +3,9 @@ import type { DocumentFile, DocumentSource, DocumentSourceName } from '@Types/se
 
 type InputAttributes = { accept: string; multiple?: boolean; capture?: string };
 
+/** Stands in for the phone's cache directory. */
+const CACHE_NAME = 'documents';
+
 /** A browser has no scanner, so scanning is a choice of several pictures. */
 const INPUT_ATTRIBUTES: Record<DocumentSourceName, InputAttributes> = {
   pdf: { accept: 'application/pdf' },
@@ -40,12 +43,19 @@ async function compressFile(file: File): Promise<Blob> {
 
 export function createBrowserDocumentSource(): DocumentSource {
   return {
+    async getContent({ uri }) {
+      const response = await caches.match(uri);
+      if (!response) throw new Error(`The cache has no document at ${uri}.`);
+      return response.blob();
+    },
     async pickFiles(sourceName) {
       const documentFiles: DocumentFile[] = [];
       for (const file of await openFileInput(INPUT_ATTRIBUTES[sourceName])) {
         const content = sourceName === 'pdf' ? file : await compressFile(file);
         const imageUri = sourceName === 'pdf' ? undefined : URL.createObjectURL(content);
-        documentFiles.push({ name: file.name, byteCount: content.size, content, imageUri });
+        const uri = `/documents/${crypto.randomUUID()}`;
+        await (await caches.open(CACHE_NAME)).put(uri, new Response(content));
+        documentFiles.push({ name: file.name, byteCount: content.size, uri, type: content.type, imageUri });
       }
       return documentFiles;
     },

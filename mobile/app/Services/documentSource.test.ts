@@ -60,7 +60,8 @@ test('a picked PDF keeps its name and gives its size', async () => {
     {
       name: 'Syllabus.pdf',
       byteCount: 8,
-      content: { uri, name: 'Syllabus.pdf', type: 'application/pdf' },
+      uri,
+type: 'application/pdf',
     },
   ]);
 });
@@ -70,7 +71,7 @@ test('picked photos become JPEG pages in order, and only a large one shrinks', a
 
   const files = await documentSource.pickFiles('library');
 
-  expect(files.map(({ content }) => content)).toEqual([
+  expect(await Promise.all(files.map(documentSource.getContent))).toEqual([
     { uri: 'file:///cache/height-2400.jpeg', name: 'page-1.jpg', type: 'image/jpeg' },
     { uri: 'file:///cache/original.jpeg', name: 'page-2.jpg', type: 'image/jpeg' },
   ]);

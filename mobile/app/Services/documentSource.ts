@@ -15,7 +15,7 @@ import { compressPhoto } from './compressPhoto';
 const PDF_TYPE = 'application/pdf';
 
 function toDocumentFile(uri: string, name: string, type: string): DocumentFile {
-  return { name, byteCount: new File(uri).size, content: { uri, name, type } };
+  return { name, byteCount: new File(uri).size, uri, type };
 }
 
 /** One at a time, since a decoded photo takes tens of megabytes. */
@@ -55,6 +55,7 @@ async function scanPages(): Promise<DocumentFile[]> {
 
 export function createDocumentSource(): DocumentSource {
   return {
+    getContent: ({ uri, name, type }) => Promise.resolve({ uri, name, type }),
     async pickFiles(sourceName) {
       if (sourceName === 'pdf') return pickPdf();
       if (sourceName === 'library') return pickLibraryPhotos();

@@ -6,7 +6,7 @@ import {
   INPUT_LIMITS,
 } from '@daylark/core';
 import { getApiError } from '@Store/apiError';
-import type { DocumentFile } from '@Types/services';
+import type { DocumentFile, DocumentSource } from '@Types/services';
 import type { AxiosInstance } from 'axios';
 
 const IMPORTS_PATH = '/v1/imports';
@@ -25,6 +25,7 @@ function getImportPath(id: string): string {
 
 export async function uploadDocument(
   api: AxiosInstance,
+  { getContent }: DocumentSource,
   { id, fileName, files }: ImportDocument,
   { signal, onProgress }: { signal: AbortSignal; onProgress: (sentFraction: number) => void },
 ): Promise<void> {
@@ -34,7 +35,7 @@ export async function uploadDocument(
   const form = new FormData();
   form.append('id', id);
   form.append('fileName', fileName);
-  for (const { content } of files) form.append('file', content as Blob);
+  for (const file of files) form.append('file', (await getContent(file)) as Blob);
   await api.postForm(IMPORTS_PATH, form, {
     signal,
     timeout: UPLOAD_TIMEOUT_MS,

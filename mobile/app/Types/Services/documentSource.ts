@@ -1,10 +1,12 @@
 export type DocumentSourceName = 'pdf' | 'scanner' | 'camera' | 'library';
 
+/** Plain data that stays valid across a restart. */
 export type DocumentFile = {
   name: string;
   byteCount: number;
-  /** What `FormData` accepts as a file. React Native streams it from `uri`. */
-  content: Blob | { uri: string; name: string; type: string };
+  uri: string;
+  /** The MIME type. */
+  type: string;
   /** The local URI of a photo. A PDF has none. */
   imageUri?: string;
 };
@@ -15,4 +17,6 @@ export type DocumentSource = {
    * user cancels, and null means that camera access is denied.
    */
   pickFiles: (sourceName: DocumentSourceName) => Promise<DocumentFile[] | null>;
+  /** Resolves to what `FormData` accepts as a file. React Native streams it from `uri`. */
+  getContent: (file: DocumentFile) => Promise<Blob | Pick<DocumentFile, 'uri' | 'name' | 'type'>>;
 };
