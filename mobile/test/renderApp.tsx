@@ -70,7 +70,7 @@ export function renderApp(records?: RecordSet) {
       getDateOrder: () => 'dayFirst',
       openSettings: jest.fn(),
     },
-    share: { shareText: jest.fn(async () => 'shared' as const) },
+    share: { shareText: jest.fn(async () => 'shared' as const), reportsOutcome: () => true },
     clipboard: { copyText: jest.fn(async () => undefined), readText: jest.fn(async () => '') },
   };
   render(<App services={services} />);

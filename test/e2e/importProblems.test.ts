@@ -3,7 +3,14 @@ import type { Page, Route } from '@playwright/test';
 import { SYLLABUS_PHOTO_PATH } from '../documents/index.ts';
 import { createTextPdf, SYLLABUS_PDF } from '../documents/syllabusPdf.ts';
 import { addTasks, chooseFile, waitForReview } from './support/imports.ts';
-import { clickButton, dropNextResponse, expect, reloadApp, setOffline, test } from './support/index.ts';
+import {
+  clickButton,
+  dropNextResponse,
+  expect,
+  reloadApp,
+  setOffline,
+  test,
+} from './support/index.ts';
 import { getPaywall, purchasePro } from './support/purchases.ts';
 
 /** Starts an upload, and returns its request before the server receives it. */

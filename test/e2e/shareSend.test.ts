@@ -183,6 +183,7 @@ test('Undo after a dismissal on Android deletes the offer and keeps the selected
   await getButton(page, 'Send these 2').click();
   const sharedText = await dismissShare(page);
   await expect.poll(() => account.listRecords('slotOffer')).toHaveLength(1);
+  await expect(page.getByRole('heading', { name: 'Offer saved!' })).toBeVisible();
 
   await getButton(page, 'Undo').click();
   await expect(page.getByText('Undone. Nothing is held.')).toBeVisible();

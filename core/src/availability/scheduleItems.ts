@@ -148,7 +148,11 @@ export function listEventCopies(records: RecordSet, event: CalendarEvent): Calen
  * Whether a change to `event` is also meant for `copy`. An equal title and time are a coincidence if
  * the locations differ, or if a calendar does not count as busy, as another person's does not.
  */
-export function isLinkedCopy(records: RecordSet, event: CalendarEvent, copy: CalendarEvent): boolean {
+export function isLinkedCopy(
+  records: RecordSet,
+  event: CalendarEvent,
+  copy: CalendarEvent,
+): boolean {
   if (event.location && copy.location && event.location !== copy.location) return false;
   return [event, copy].every(
     ({ calendarId }) => records.calendar.get(calendarId)?.affectsAvailability,

@@ -7,10 +7,10 @@ import {
   buildRecords,
   TEST_DATE,
 } from '../../test/builders.ts';
-import type { BlockStatus, Goal } from '../schemas/index.ts';
-import { getItemColumn } from './boardColumns.ts';
 import { applyEdit } from '../edits/index.ts';
 import { applyChanges } from '../records/index.ts';
+import type { BlockStatus, Goal } from '../schemas/index.ts';
+import { getItemColumn } from './boardColumns.ts';
 import { listCurrentSessions, listGoalWeeks } from './goalHistory.ts';
 import { listGoalSummaries, sumWeeklyProgress } from './goalSummaries.ts';
 

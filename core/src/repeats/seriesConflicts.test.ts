@@ -52,9 +52,7 @@ test.each([
   };
   const edit = { type: 'createEvent', id: createTestId(), fields };
   const stored = applyChanges(records, applyEdit(records, edit, NOW));
-  const event = [...stored.event.values()].find(
-    ({ seriesDate }) => seriesDate === '2027-03-01',
-  );
+  const event = [...stored.event.values()].find(({ seriesDate }) => seriesDate === '2027-03-01');
 
   const conflicts = findRevisionConflicts(stored, event, changes, NOW);
   expect(conflicts.map(({ date, item }) => `${date} ${item.title}`)).toEqual(expectedLines);

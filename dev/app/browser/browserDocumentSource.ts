@@ -55,7 +55,13 @@ export function createBrowserDocumentSource(): DocumentSource {
         const imageUri = sourceName === 'pdf' ? undefined : URL.createObjectURL(content);
         const uri = `/documents/${crypto.randomUUID()}`;
         await (await caches.open(CACHE_NAME)).put(uri, new Response(content));
-        documentFiles.push({ name: file.name, byteCount: content.size, uri, type: content.type, imageUri });
+        documentFiles.push({
+          name: file.name,
+          byteCount: content.size,
+          uri,
+          type: content.type,
+          imageUri,
+        });
       }
       return documentFiles;
     },

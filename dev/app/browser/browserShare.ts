@@ -20,6 +20,7 @@ export const sharePlatform = createStoredObservable<SharePlatform>(
 export const shareRequest = createObservable<ShareRequest | null>(null);
 
 export const browserShare: Share = {
+  reportsOutcome: () => sharePlatform.getValue() === 'ios',
   shareText: (text) =>
     new Promise((resolve) => {
       shareRequest.setValue({

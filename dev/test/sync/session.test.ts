@@ -67,7 +67,8 @@ test('reminder settings outlast signing out, but not the account', async () => {
   const device = await startTestDevice(server, await server.createUser({ email }));
   const client = device.getClient();
   const settings = { reminderSettings: { blocks: false }, isLiveActivityEnabled: false };
-  for (const entry of Object.entries({ ...settings, greeting: 'Hi' })) client.setPreference(...entry);
+  for (const entry of Object.entries({ ...settings, greeting: 'Hi' }))
+    client.setPreference(...entry);
   await client.signOut();
 
   await client.signIn(toSession(await server.createUser()));

@@ -61,7 +61,7 @@ test('a picked PDF keeps its name and gives its size', async () => {
       name: 'Syllabus.pdf',
       byteCount: 8,
       uri,
-type: 'application/pdf',
+      type: 'application/pdf',
     },
   ]);
 });

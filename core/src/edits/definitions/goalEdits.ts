@@ -1,6 +1,6 @@
 import { getUser } from '../../records/index.ts';
-import { getWeekStart, toLocalDate } from '../../time/index.ts';
 import { emptySchema, type Goal, goalSchema, type GoalStatus } from '../../schemas/index.ts';
+import { getWeekStart, toLocalDate } from '../../time/index.ts';
 import { getDefaultBoard, GOAL_DEFAULTS } from '../defaults.ts';
 import { defineEdit } from '../defineEdit.ts';
 import type { EditContext } from '../editContext.ts';

@@ -97,7 +97,9 @@ export function patchEvent(
 /** `event` and those of its linked copies on other calendars that can be changed. */
 export function listWritableCopies(context: EditContext, event: CalendarEvent): CalendarEvent[] {
   const copies = listEventCopies(context.initialRecords, event).filter(
-    (copy) => isLinkedCopy(context.initialRecords, event, copy) && !getEventRestriction(copy, context.findRecord('calendar', copy.calendarId)),
+    (copy) =>
+      isLinkedCopy(context.initialRecords, event, copy) &&
+      !getEventRestriction(copy, context.findRecord('calendar', copy.calendarId)),
   );
   return [event, ...copies];
 }

@@ -65,7 +65,7 @@ export const ANSWER_TEXT = {
   bookAndReply: 'Book and reply',
   sendCounterOffer: 'Send these instead',
   justTaken: 'That time isn’t free any more, so nothing was sent. Check the new reply.',
-  replied: 'Reply shared. Nothing was added to your calendar.',
+  replied: 'Nothing was added to your calendar.',
   unsent: 'Your reply hasn’t been sent yet.',
   sendReply: 'Send the reply',
   sendReplyAgain: 'Send reply again',

@@ -135,6 +135,7 @@ export const SLOT_MESSAGE_TEXT = {
       copy: 'Paste your message into any chat or e-mail.',
     },
     linkText: 'When they pick one, it lands on your calendar.',
+    unreportedTitle: 'Offer saved!',
     offlineTitles: { share: 'Shared!', copy: 'Copied!' },
     offlineText: 'You’re offline, so check that your message goes out.',
     formatHoldState: (isHeld: boolean, count: number) => {

@@ -42,7 +42,11 @@ export function SeriesConflictBanner({
     if (!series) return [];
     const member = findSeriesMember(records, event);
     if (!event || !member) {
-      const options = { rule: series.rule, maxDate: getSeriesHorizon(now), ignoredEventId: eventId };
+      const options = {
+        rule: series.rule,
+        maxDate: getSeriesHorizon(now),
+        ignoredEventId: eventId,
+      };
       return findSeriesConflicts(records, series.times, options);
     }
     const changes = {
@@ -52,6 +56,15 @@ export function SeriesConflictBanner({
     return hasChanges(changes) ? findRevisionConflicts(records, event, changes, now) : [];
   }, [records, series, now, event, eventId]);
   if (!conflict) return null;
-  const text = REPEAT_TEXT.conflict(conflict.item.title, formatDate(conflict.date, user), others.length);
-  return <Banner tone="warning" text={event?.seriesId ? REPEAT_TEXT.formatRevisionConflict(text) : text} />;
+  const text = REPEAT_TEXT.conflict(
+    conflict.item.title,
+    formatDate(conflict.date, user),
+    others.length,
+  );
+  return (
+    <Banner
+      tone="warning"
+      text={event?.seriesId ? REPEAT_TEXT.formatRevisionConflict(text) : text}
+    />
+  );
 }

@@ -11,6 +11,7 @@ import { OfferCard } from '@Features/Offers/OfferCard';
 import { OfferLinkBanner } from '@Features/Offers/OfferLinkBanner';
 import { useHasLiveLink } from '@Features/Offers/useHasLiveLink';
 import { actionStyles } from '@Features/Sharing/actionStyles';
+import { useSentTitle } from '@Features/Sharing/hooks/useSentTitle';
 import { SyncMarker } from '@Features/Sync/SyncMarker';
 import { useIsOnline } from '@Hooks/useIsOnline';
 import { useNow } from '@Hooks/useNow';
@@ -30,6 +31,7 @@ export function OfferSentScreen({ navigation, route }: ScreenProps<'OfferSent'>)
   const { offer, label, setLabel, saveLabel, undoSend, isUndoing } = useSentOffer(offerId);
   const now = useNow();
   const isOnline = useIsOnline();
+  const getSentTitle = useSentTitle();
   const hasLiveLink = useHasLiveLink(offer);
   const booking = useEventBooking(offer?.eventId ?? null);
   usePollBookings(hasLiveLink);
@@ -52,7 +54,7 @@ export function OfferSentScreen({ navigation, route }: ScreenProps<'OfferSent'>)
   const onlineText = hasLiveLink && method === 'share' ? TEXT.linkText : TEXT.texts[method];
   const nextStep = isOnline ? onlineText : TEXT.offlineText;
   const isBooked = offer.status === 'accepted';
-  const sentTitle = isOnline ? TEXT.titles[method] : TEXT.offlineTitles[method];
+  const sentTitle = getSentTitle(method);
 
   return (
     <Screen

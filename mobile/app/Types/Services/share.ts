@@ -6,4 +6,6 @@ export type Share = {
    * `shared` as soon as it opens, whatever the user does next.
    */
   shareText: (text: string) => Promise<ShareResult>;
+  /** Whether `shared` means that the user chose a target, which only iOS reports. */
+  reportsOutcome: () => boolean;
 };

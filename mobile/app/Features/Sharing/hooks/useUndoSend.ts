@@ -10,6 +10,7 @@ import { waitWithTimeout } from '../checkCalendars';
 import { findOfferLink } from '../offerChanges';
 import type { SendMethod } from '../types';
 import { type LastSend, useLastSend } from './useLastSend';
+import { useSentTitle } from './useSentTitle';
 
 type UndoSend = {
   /** Resolves to false if a guest has booked in the meantime, or the edits are refused. */
@@ -31,6 +32,7 @@ export function useUndoSend(): UndoSend {
   const { store, requestSync } = useClient();
   const submitEdit = useSubmitEdit();
   const isOnline = useIsOnline();
+  const getSentTitle = useSentTitle();
   const [, setLastSend] = useLastSend();
 
   /** Resolves to false if a guest's booking may be unknown to this device. */
@@ -59,7 +61,7 @@ export function useUndoSend(): UndoSend {
 
   function showSentNotice(send: LastSend, method: SendMethod): void {
     showNotice({
-      text: isOnline ? TEXT.titles[method] : `${TEXT.offlineTitles[method]} ${TEXT.offlineText}`,
+      text: isOnline ? getSentTitle(method) : `${getSentTitle(method)} ${TEXT.offlineText}`,
       actionLabel: TEXT.undo,
       onAction: () => void undoFromNotice(send),
     });

@@ -17,7 +17,9 @@ const PLOT_HEIGHT = 72;
 export function WeeklyChart({ weeks, color }: WeeklyChartProps): ReactElement {
   const user = useUser();
   const fills = useProgressColors(color);
-  const scaleMin = Math.max(...weeks.map((week) => week.doneMin + week.scheduledMin + week.remainingMin));
+  const scaleMin = Math.max(
+    ...weeks.map((week) => week.doneMin + week.scheduledMin + week.remainingMin),
+  );
   const totalDoneMin = weeks.reduce((sum, { doneMin }) => sum + doneMin, 0);
   const toHeight = (durationMin: number): number => (durationMin / scaleMin) * PLOT_HEIGHT;
 
