@@ -10,7 +10,8 @@ import { getAudience } from '../shareDraft';
 type RecipientChipsProps = { query: SlotQuery; actions: DraftActions };
 
 const AUDIENCE_ICONS = { work: 'briefcase-outline', friends: 'glass-cocktail' } as const;
-const MAX_PEOPLE_COUNT = 3;
+/** With Work and Friends, these fill one row of a phone. */
+const MAX_PEOPLE_COUNT = 2;
 const MAX_NAME_LENGTH = 18;
 
 export function AudienceChips({ query, actions }: RecipientChipsProps): ReactElement[] {
