@@ -37,6 +37,8 @@ const getProblemCard = (page: Page) => page.getByRole('group', { name: 'Wed 12 M
 
 async function openCheckedShare(page: Page) {
   await openPath(page, '/share');
+  // The sync at launch would otherwise find the event before Send does.
+  await page.waitForLoadState('networkidle');
   await getButton(page, 'Preview').click();
   await expect(page.getByText('Free in all your calendars, checked just now')).toBeVisible();
 }
