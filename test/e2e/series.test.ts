@@ -5,6 +5,7 @@ import {
   getButton,
   openPath,
   pickDate,
+  pickTime,
   setOffline,
   test,
 } from './support/index.ts';
@@ -118,4 +119,22 @@ test('Lark and the editor name a new repeat’s clash on a later date', async ({
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Chemistry');
   await expect(getSheet(page)).toBeHidden();
   await expect(page.getByRole('status').getByText(warning)).toBeVisible();
+});
+
+test('editing a repeat’s time names a clash on another date', async ({ page, openApp }) => {
+  await openApp({
+    path: '/calendar',
+    async seed(account) {
+      await seedSeries(account);
+      const times = { start: '2027-05-12T14:00:00+01:00', end: '2027-05-12T15:00:00+01:00' };
+      await account.createEvent({ title: 'Dentist', ...times });
+    },
+  });
+  await clickButton(page, /^Chemistry, /);
+  await clickButton(page, 'Edit');
+  await pickTime(page, 'Start time', '14:00');
+
+  await expect(
+    page.getByText('Overlaps “Dentist” on Wed 12 May, if all events change'),
+  ).toBeVisible();
 });

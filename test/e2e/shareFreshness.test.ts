@@ -92,6 +92,29 @@ test('Send finds an event that landed on the phone after Share opened', async ({
   await expect(getProblemCard(page)).toContainText('Taken by “Dentist”');
 });
 
+test('the check starts at touch-down, and the release asks no calendar again', async ({
+  page,
+  openApp,
+  api,
+}) => {
+  await openApp({ ...SHARE_OPTIONS, path: '/calendars' });
+  await connectProvider(page, await createProviderAccount(api, 'Google'));
+  await openCheckedShare(page);
+  const paths: string[] = [];
+  page.on('request', (request) => {
+    const { pathname } = new URL(request.url());
+    if (pathname.startsWith('/v1/calendar')) paths.push(pathname);
+  });
+  await getButton(page, 'Send').hover();
+  const listing = page.waitForRequest('**/busy-events?*');
+  await page.mouse.down();
+  await listing;
+  await page.mouse.up();
+
+  expect(await completeShare(page)).toBe(BUSY_WEEK_MESSAGE);
+  expect(paths).toEqual([expect.stringMatching(/busy-events$/)]);
+});
+
 test('a calendar that hangs is named with its age, and the others still count', async ({
   page,
   openApp,
