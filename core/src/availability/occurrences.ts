@@ -46,8 +46,7 @@ function isInRange({ start, end }: Interval, range: Interval): boolean {
   return start < range.end && (end > range.start || start === range.start);
 }
 
-function isEventBusy(records: RecordSet, event: CalendarEvent, range: Interval): boolean {
-  if (!event.busy) return false;
+function affectsAvailability(records: RecordSet, event: CalendarEvent, range: Interval): boolean {
   if (records.calendar.get(event.calendarId)?.affectsAvailability ?? true) return true;
   // A guest expects the owner to come, whichever calendar holds the event.
   return selectNearRange(records.booking, range).some(
@@ -78,11 +77,13 @@ export function listOccurrences(
   }
 
   for (const event of selectNearRange(records.event, range)) {
-    if (isDeletedAtProvider(event)) continue;
     const block = blocksByEventId.get(event.id) ?? null;
     const isAway = event.allDay && awayAnswers[event.id] === true;
-    const busy = block?.status === 'approved' || isAway || isEventBusy(records, event, range);
-    if (isBusyOnly && !busy) continue;
+    const busy =
+      block?.status === 'approved' ||
+      isAway ||
+      (event.busy && affectsAvailability(records, event, range));
+    if ((isBusyOnly && !busy) || isDeletedAtProvider(event)) continue;
     const { start, end } = getStoredInterval(event, timeZone);
     occurrences.push({ start, end, id: event.id, busy, event, block });
   }

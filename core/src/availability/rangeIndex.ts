@@ -94,7 +94,9 @@ export function selectNearRange<Value extends Bounds>(
   const values: Value[] = [];
   getIndex(getTableForRead(table, { kind: 'range', range })).forEach((bucket) => {
     if (!isNearRange(bucket)) return;
-    for (const value of bucket.values) if (isNearRange(value)) values.push(value);
+    // Only the buckets at the ends of the range hold records that lie outside it.
+    const isInside = bucket.start > lowerBound && bucket.end < upperBound;
+    for (const value of bucket.values) if (isInside || isNearRange(value)) values.push(value);
   });
   return values;
 }

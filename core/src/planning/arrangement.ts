@@ -15,13 +15,19 @@ export type SearchResult = {
   nodeCount: number;
 };
 
+/** From the earliest start to the latest end of any item. */
+type StepRange = { firstStep: number; endStep: number };
+
+type GroupMember = { itemIndex: number; latestStart: number };
+
 /** Interchangeable items. Placing them by ascending `latestStart` loses no arrangement. */
 type ItemGroup = {
   span: number;
   shortSpan: number | null;
-  members: { itemIndex: number; latestStart: number }[];
+  members: GroupMember[];
   placedCount: number;
-  /** The first allowed start at or after each step, indexed from the search's first step. */
+  starts: readonly number[];
+  /** The first allowed start at or after each step of the search's range; its end if there is none. */
   nextStarts: number[];
   /** The weight of `placedCount` in the mixed-radix number that identifies a search state. */
   stateWeight: number;
@@ -36,16 +42,16 @@ function areInterchangeable(first: ArrangementItem, second: ArrangementItem): bo
   );
 }
 
-function listNextStarts(starts: readonly number[], firstStep: number): number[] {
+function listNextStarts(starts: readonly number[], { firstStep, endStep }: StepRange): number[] {
   const nextStarts: number[] = [];
-  for (const start of starts) {
+  for (const start of [...starts, endStep]) {
     while (firstStep + nextStarts.length <= start) nextStarts.push(start);
   }
   return nextStarts;
 }
 
-function groupItems(items: readonly ArrangementItem[], firstStep: number): ItemGroup[] {
-  const membersByFirstItem = new Map<ArrangementItem, ItemGroup['members']>();
+function groupItems(items: readonly ArrangementItem[], range: StepRange): ItemGroup[] {
+  const membersByFirstItem = new Map<ArrangementItem, GroupMember[]>();
   items.forEach((item, itemIndex) => {
     const firstItem = items.find((other) => areInterchangeable(other, item)) ?? item;
     const members = membersByFirstItem.get(firstItem) ?? [];
@@ -57,18 +63,17 @@ function groupItems(items: readonly ArrangementItem[], firstStep: number): ItemG
   let stateWeight = 1;
   membersByFirstItem.forEach((members, { starts, span, shortSpan }) => {
     members.sort((a, b) => a.latestStart - b.latestStart || a.itemIndex - b.itemIndex);
-    const nextStarts = listNextStarts(starts, firstStep);
-    groups.push({ span, shortSpan, members, placedCount: 0, nextStarts, stateWeight });
+    const nextStarts = listNextStarts(starts, range);
+    groups.push({ span, shortSpan, members, placedCount: 0, starts, nextStarts, stateWeight });
     stateWeight *= members.length + 1;
   });
   return groups;
 }
 
 /** For each step from `firstStep`, the number of steps at or after it that an item can occupy. */
-function listCapacities(items: readonly ArrangementItem[], firstStep: number): number[] {
-  const endStep = Math.max(...items.map(({ starts, span }) => Math.max(...starts) + span));
-  const capacities = new Array<number>(endStep - firstStep).fill(0);
-  for (const { starts, span } of items) {
+function listCapacities(groups: readonly ItemGroup[], { firstStep, endStep }: StepRange): number[] {
+  const capacities = new Array<number>(endStep - firstStep + 1).fill(0);
+  for (const { starts, span } of groups) {
     for (const start of starts) {
       for (let step = start; step < start + span; step += 1) capacities[step - firstStep] = 1;
     }
@@ -87,26 +92,28 @@ export function findArrangement(
   items: readonly ArrangementItem[],
   nodeLimit: number,
 ): SearchResult {
-  const firstStep = Math.min(...items.map((item) => Math.min(...item.starts)));
-  const groups = groupItems(items, firstStep);
-  const capacities = listCapacities(items, firstStep);
+  const firstStep = Math.min(...items.map((item) => item.starts[0] as number));
+  const endStep = Math.max(...items.map((item) => (item.starts.at(-1) as number) + item.span));
+  const groups = groupItems(items, { firstStep, endStep });
+  const capacities = listCapacities(groups, { firstStep, endStep });
   // A set of remaining items that does not fit from one step fits from no later step either.
   const failedStepsByState = new Map<number, number>();
   const starts = new Array<number>(items.length).fill(0);
   let nodeCount = 0;
 
-  function getNextStart(group: ItemGroup, step: number, shortStep: number): number | undefined {
-    return group.nextStarts[(group.shortSpan === null ? step : shortStep) - firstStep];
+  function getNextStart(group: ItemGroup, step: number, shortStep: number): number {
+    return group.nextStarts[(group.shortSpan === null ? step : shortStep) - firstStep] as number;
   }
 
   /** The earliest end among the remaining items, or null if one of them can no longer start. */
   function findEarliestEnd(step: number, shortStep: number): number | null {
-    let earliestEnd = Infinity;
+    let earliestEnd = endStep;
     for (const group of groups) {
-      const member = group.members[group.placedCount];
-      if (!member) continue;
+      // An index past the end of an array would take the engine's slow path.
+      if (group.placedCount === group.members.length) continue;
+      const { latestStart } = group.members[group.placedCount] as GroupMember;
       const start = getNextStart(group, step, shortStep);
-      if (start === undefined || start > member.latestStart) return null;
+      if (start === endStep || start > latestStart) return null;
       earliestEnd = Math.min(earliestEnd, start + group.span);
     }
     return earliestEnd;
@@ -129,10 +136,11 @@ export function findArrangement(
     if (earliestEnd === null) return false;
 
     for (const group of groups) {
-      const member = group.members[group.placedCount];
+      if (group.placedCount === group.members.length) continue;
       const start = getNextStart(group, step, shortStep);
       // If another item fits wholly before this start, placing that one first is never worse.
-      if (!member || start === undefined || start >= earliestEnd) continue;
+      if (start >= earliestEnd) continue;
+      const member = group.members[group.placedCount] as GroupMember;
       const { span, stateWeight } = group;
       const leastSpan = group.shortSpan ?? span;
       starts[member.itemIndex] = start;

@@ -88,6 +88,22 @@ export type DailyPlanOptions = {
 
 type DayTask = PlanTask & SessionTask;
 
+/** Lists each field, because a spread of thousands of tasks takes longer than planning them. */
+function toDayTask(task: PlanTask, dueTime: number): DayTask {
+  const { id, hasHardDeadline, isSplittable, prefersWhole, requiredMin, shareMin } = task;
+  const estimateMin = task.estimateMin ?? 0;
+  return {
+    id,
+    estimateMin,
+    dueTime,
+    hasHardDeadline,
+    isSplittable,
+    prefersWhole,
+    requiredMin,
+    shareMin,
+  };
+}
+
 /** Lays out the work of `deadlineSessions` in the most comfortable way that holds all of it. */
 function layOutDeadlines(
   { deadlineSessions = [], taskCapMin = Infinity }: DailyPlanOptions,
@@ -153,8 +169,7 @@ export function draftDailyPlan(options: DailyPlanOptions): PlanDraft {
   const work = findDayIntervals(context);
   const relaxed = subtractLunch(work);
   const tasks = groupByDueTime(options.tasks, options.timeZone).flatMap(
-    ({ dueTime, tasks: dueTasks }) =>
-      dueTasks.map((task): DayTask => ({ ...task, estimateMin: task.estimateMin ?? 0, dueTime })),
+    ({ dueTime, tasks: dueTasks }) => dueTasks.map((task) => toDayTask(task, dueTime)),
   );
 
   const layout = layOutDeadlines(options, tasks, { work, relaxed });

@@ -12,6 +12,7 @@ import {
   roundUpToStep,
   type WorkItem,
 } from './gapFilling.ts';
+import { MIN_SESSION_MIN } from './taskProgress.ts';
 
 const GAP_CANDIDATE_LIMIT = 10;
 const GAP_NODE_LIMIT = 80;
@@ -123,55 +124,57 @@ function listCapacities(items: readonly WorkItem[], { gaps }: Supply): number[] 
   });
 }
 
+type OpenGap = Cursor & { gap: Gap };
+
 /** A packing that grows by one item at a time, in the earliest time that is still free. */
 class EarliestPacking {
   readonly pieces: Piece[] = [];
-  private readonly cursors = new Map<Gap, Cursor>();
   private readonly capMins: number[];
-  private openGaps: readonly Gap[];
+  /** The gaps that are not yet full, in time order. */
+  private readonly openGaps: OpenGap[];
 
   constructor(supply: Supply, pieces: readonly Piece[]) {
     this.capMins = [...supply.capMins];
-    this.openGaps = supply.gaps;
+    this.openGaps = supply.gaps.map((gap) => ({ gap, start: gap.start, shortStart: gap.start }));
     this.addPieces(pieces);
   }
 
   /** The pieces of `item` that fit by its due time, which may be less than all of it. */
   findPieces(item: WorkItem): Piece[] {
+    const { due, isShort, isSplittable } = item;
     const pieces: Piece[] = [];
     const candidate = { item, remainingMin: item.durationMin };
+    // A split leaves at least `MIN_SESSION_MIN` on both sides.
+    const leastMin = isSplittable ? Math.min(item.durationMin, MIN_SESSION_MIN) : item.durationMin;
     let dayIndex = -1;
     let capMin = 0;
-    for (const gap of this.openGaps) {
-      if (gap.start >= item.due || candidate.remainingMin === 0) break;
-      if (!canUseGap(item, gap)) continue;
+    for (const openGap of this.openGaps) {
+      const { gap } = openGap;
+      if (gap.start >= due) break;
+      const start = isShort ? openGap.shortStart : openGap.start;
+      if (gap.end - start < leastMin || !canUseGap(item, gap)) continue;
       if (gap.dayIndex !== dayIndex) capMin = this.capMins[(dayIndex = gap.dayIndex)] as number;
-      const cursor = this.cursors.get(gap);
-      const start = (item.isShort ? cursor?.shortStart : cursor?.start) ?? gap.start;
       const durationMin = getPieceMin(candidate, gap, start, capMin, false);
       if (durationMin === 0) continue;
       pieces.push({ item, gap, start, durationMin });
       candidate.remainingMin -= durationMin;
       capMin -= durationMin;
+      if (candidate.remainingMin === 0) break;
     }
     return pieces;
   }
 
   /** The pieces of one gap are in time order. */
   addPieces(pieces: readonly Piece[]): void {
-    let isGapFilled = false;
     for (const piece of pieces) {
       const { gap } = piece;
-      const cursor = advanceCursor(piece, false);
       this.pieces.push(piece);
-      this.cursors.set(gap, cursor);
       this.capMins[gap.dayIndex] = (this.capMins[gap.dayIndex] as number) - piece.durationMin;
-      isGapFilled ||= cursor.shortStart >= gap.end;
+      const index = this.openGaps.findIndex((openGap) => openGap.gap === gap);
+      const { start, shortStart } = advanceCursor(piece, false);
+      if (shortStart < gap.end) this.openGaps[index] = { gap, start, shortStart };
+      else this.openGaps.splice(index, 1);
     }
-    if (!isGapFilled) return;
-    this.openGaps = this.openGaps.filter(
-      (gap) => (this.cursors.get(gap)?.shortStart ?? 0) < gap.end,
-    );
   }
 }
 

@@ -1,17 +1,12 @@
 import { getUnavailableIntervals } from '../availability/busyIntervals.ts';
-import {
-  BUFFER_MIN,
-  findOpenIntervals,
-  roundUpToSlotStep,
-  SLOT_STEP_MS,
-} from '../availability/openSlots.ts';
+import { BUFFER_MIN, roundUpToSlotStep, SLOT_STEP_MS } from '../availability/openSlots.ts';
 import { getUser, type RecordSet } from '../records/recordSet.ts';
-import { getWeekday, listDates, toEpochDay } from '../time/dates.ts';
+import { listDates, toEpochDay } from '../time/dates.ts';
 import {
   getWindowRanges,
   getWorkPeriodOnDate,
   resolveTimeRange,
-  toWeeklyHours,
+  subtractBreaks,
 } from '../time/hours.ts';
 import {
   containsInterval,
@@ -67,12 +62,17 @@ export function findDayIntervals(
   context: DayContext,
   windows: readonly DayWindow[] = [],
 ): Interval[] {
-  const { date, timeZone, workHours, breakHours, now, busyIntervals } = context;
+  const { date, timeZone, workHours, now, busyIntervals } = context;
   const hours = windows.length > 0 ? getWindowRanges(windows) : [workHours];
-  // Naming one weekday excludes the previous date's hours that cross midnight.
-  const weeklyHours = toWeeklyHours(hours, [getWeekday(date)]);
-  const range = getPlanRange(context);
-  return findOpenIntervals({ now, timeZone, range, weeklyHours, breakHours, busyIntervals });
+  const intervals = hours
+    .map((range) => resolveTimeRange(toEpochDay(date), range, timeZone))
+    .map(({ start, end }) => ({ start: Math.max(start, now), end }))
+    .filter(({ start, end }) => start < end);
+  return subtractIntervals(
+    subtractBreaks(intervals, context),
+    busyIntervals,
+    BUFFER_MIN * MINUTE_MS,
+  );
 }
 
 /** Reads the user's hours and unavailable time for `date`. */

@@ -22,6 +22,7 @@ export function listTaskRisks(records: RecordSet, options: WorkloadOptions): Tas
   for (const { id: taskId, remainingMin, dueTime, blocks } of tasks) {
     if (dueTime <= options.now) continue;
     const availableMin = forecast.availableMins.get(taskId);
+    if (availableMin === undefined && blocks.length === 0) continue;
     const lateMin = sumBlockMinutes(
       blocks.filter(({ status, end }) => status === 'approved' && Date.parse(end) > dueTime),
     );

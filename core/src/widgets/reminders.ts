@@ -1,4 +1,5 @@
-import { compareByCreation, type Due } from '../planning/dueDates.ts';
+import type { Due } from '../planning/dueDates.ts';
+import { listUnfinishedTasks } from '../planning/workload.ts';
 import { filterRecords, getUser, type RecordSet } from '../records/recordSet.ts';
 import type { Task } from '../schemas/entities/life.ts';
 import type { Block } from '../schemas/entities/plan.ts';
@@ -59,8 +60,8 @@ function getDueReminderTime(due: Due, user: User, settings: ReminderSettings): n
 function listDueReminders(records: RecordSet, settings: ReminderSettings): DueReminder[] {
   const user = getUser(records);
   const tasksByDue = new Map<Due, DueReminder['tasks']>();
-  for (const task of records.task.values()) {
-    if (task.status === 'done' || task.due === null) continue;
+  for (const task of listUnfinishedTasks(records.task)) {
+    if (task.due === null) continue;
     const tasks = tasksByDue.get(task.due);
     if (tasks) tasks.push(task);
     else tasksByDue.set(task.due, [task]);
@@ -68,7 +69,7 @@ function listDueReminders(records: RecordSet, settings: ReminderSettings): DueRe
   return [...tasksByDue].flatMap(([due, tasks]): DueReminder[] => {
     const deliverAt = getDueReminderTime(due, user, settings);
     if (deliverAt === null) return [];
-    return [{ kind: 'due', deliverAt, due, tasks: tasks.sort(compareByCreation) }];
+    return [{ kind: 'due', deliverAt, due, tasks }];
   });
 }
 

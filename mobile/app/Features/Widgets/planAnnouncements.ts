@@ -1,6 +1,7 @@
 import {
   addDays,
   draftPlanForDate,
+  EMPTY_RECORD_SET,
   filterRecords,
   getFinalizedRecords,
   getPlanDraftTime,
@@ -94,7 +95,8 @@ function willDraftBlocks(records: RecordSet, date: LocalDate, now: number): bool
       sampledTasks.push(task);
   }
   // One task needs no search, which a sample that overfills the day does.
-  if (sampledTasks.length > 1 && hasBlocks(records, sampledTasks.slice(0, 1))) return true;
+  const withoutGoals = { ...records, goal: EMPTY_RECORD_SET.goal };
+  if (sampledTasks.length > 1 && hasBlocks(withoutGoals, sampledTasks.slice(0, 1))) return true;
   if (hasBlocks(records, sampledTasks)) return true;
 
   // The server finalizes ended blocks first, so the subject of a block that has ended is planned.
