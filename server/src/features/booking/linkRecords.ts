@@ -57,7 +57,7 @@ export async function findLinkBySlug(
 export async function loadSlotRecords(loader: RecordLoader, link: BookingLink): Promise<void> {
   const range = getBookingRange(loader.records, link, loader.tx.now);
   await Promise.all([
-    loadUnavailableTime(loader, range, link.bufferMin),
+    loadUnavailableTime(loader, range, { bufferMin: link.bufferMin }),
     // The daily maximum counts the bookings of whole dates, which can last 25 hours.
     loader.loadRange('booking', padInterval(range, 2 * DAY_MS)),
   ]);

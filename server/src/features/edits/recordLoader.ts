@@ -11,7 +11,7 @@ import {
   type TableRead,
   toUpsert,
 } from '@daylark/core';
-import { type SQL, sql } from 'drizzle-orm';
+import { and, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import { getEntityTable } from '../../db/entityTables.ts';
@@ -103,9 +103,14 @@ export class RecordLoader {
     return this.queryRecords(entity, condition);
   }
 
-  async loadRange(entity: 'event' | 'block' | 'booking', range: Interval): Promise<void> {
+  /** `condition` must match every record in `range` that the caller's rule depends on. */
+  async loadRange(
+    entity: 'event' | 'block' | 'booking',
+    range: Interval,
+    condition?: SQL,
+  ): Promise<void> {
     getCoverage(this.coverages, entity).isPreselected = true;
-    await this.loadRead(entity, { kind: 'range', range });
+    await this.loadRead(entity, { kind: 'range', range }, condition);
   }
 
   /** Without any id it runs no query. */
@@ -132,8 +137,9 @@ export class RecordLoader {
   private async loadRead<Entity extends EntityName>(
     entity: Entity,
     read: TableRead,
+    condition?: SQL,
   ): Promise<EntityMap[Entity][]> {
-    const rows = await this.queryRecords(entity, toCondition(entity, read));
+    const rows = await this.queryRecords(entity, and(toCondition(entity, read), condition));
     getCoverage(this.coverages, entity).addRead(read);
     return rows;
   }

@@ -1,3 +1,4 @@
+import { sumBlockMinutes } from '@daylark/core';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { createTestServer } from '../../../test/createTestServer.ts';
@@ -126,5 +127,40 @@ describe('approval', () => {
     const { id } = await (await createBusyAccount()).draftPlan();
     const { body } = await (await createPlanAccount(server)).approvePlan(id).expect(404);
     expect(body.error.code).toBe('not_found');
+  });
+});
+
+describe('the records that a draft loads', () => {
+  it('plans required work around a meeting on a distant due date', async () => {
+    const account = await createPlanAccount(server);
+    await account.createRecord('/v1/events', {
+      title: 'Fieldwork',
+      start: '2027-05-12T00:00:00Z',
+      end: '2027-06-01T00:00:00Z',
+    });
+    await account.createRecord('/v1/events', {
+      title: 'Conference',
+      start: '2027-06-01T00:00:00Z',
+      end: '2027-06-05T00:00:00Z',
+    });
+    await account.createTask('Thesis', 240, '2027-06-04');
+    await account.draftPlan();
+    const { block } = await account.getRecords();
+    expect(sumBlockMinutes([...block.values()])).toBe(240);
+  });
+
+  it('leaves a day empty when the user is away for a free all-day event', async () => {
+    const account = await createPlanAccount(server);
+    const eventId = await account.createRecord('/v1/events', {
+      title: 'Trip',
+      start: '2027-05-11',
+      end: '2027-05-12',
+      allDay: true,
+      busy: false,
+    });
+    await account.client.post(`/v1/events/${eventId}/away`).send({ isAway: true }).expect(200);
+    await account.createTask('Budget', 45, '2027-05-11');
+    await account.draftPlan();
+    expect(await account.describeBlocks()).toEqual([]);
   });
 });
