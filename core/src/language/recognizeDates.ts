@@ -165,7 +165,7 @@ const DATE_RULES: DateRule[] = [
     },
   ],
   [
-    globalRegex`\b(?:${WEEKDAY},? (?:the )?|the |(?<=\b(?:on|by|due|until) ))(\d\d?)(?:st|nd|rd|th)\b(?! (?!${DAY_FOLLOWER}\b|of ${MASK})[a-z])`,
+    globalRegex`\b(?:${WEEKDAY},? (?:the )?|the |(?<=\b(?:on|by|due|until) ))(\d\d?)(?:st|nd|rd|th)(?: of the month)?\b(?! (?!${DAY_FOLLOWER}\b|(?:start|beginn)ing\b|of ${MASK})[a-z])`,
     (today, day) => {
       const date = [0, 1, 2]
         .map((offset) => addMonths(today, offset).slice(0, 8) + day.padStart(2, '0'))

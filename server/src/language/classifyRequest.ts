@@ -213,7 +213,13 @@ function startsWithChore(words: Words): boolean {
   const command =
     stripSequence(words, makeOptional(MASK, `${MASK},`), makeOptional('add')) ?? words;
   const object = stripSequence(command, CHORE_VERBS);
-  if (object) return command[0] === 'follow' || !startsWithSequence(object, ['with', "'s"]);
+  if (object)
+    return (
+      command[0] === 'follow' ||
+      !(
+        startsWithSequence(object, ['with', "'s"]) || startsWithSequence(command, ['check out the'])
+      )
+    );
   const weakObject = stripSequence(command, WEAK_CHORE_VERBS);
   if (weakObject) return listNounTails(weakObject.slice(0, 2), EVENT_NOUNS, 0).length === 0;
   return startsWithSequence(
@@ -283,7 +289,10 @@ export function classifyRequest(maskedText: string, when: TimeSpec): RequestClas
     cue ||
     (asksForNewEntry(words) && hasSequence(words, CALENDAR_NOUNS)) ||
     hasSequence(words, [MASK, ...EVENT_WORDS]) ||
-    startsWithSequence(words, ["i'll be", 'i will be']) ||
+    startsWithSequence(
+      words,
+      listPhrases("i'll be, i will be, i'm having, i am having, i want to go"),
+    ) ||
     hasSequence(words, ["i'm", 'i am', 'need to'], ['going', ...ATTENDING_VERBS]);
   return isEvent ? 'createEvent' : 'unsupported';
 }

@@ -31,7 +31,7 @@ type Clause = {
 
 const MAX_BOUNDARY_COUNT = 3;
 const SENTENCE_ENDS = [...'.!?;'];
-const CLAUSE_LINKS = [',', 'so', 'now', 'and'];
+const CLAUSE_LINKS = [',', 'so', 'now', 'and', 'because', 'since'];
 const ABBREVIATIONS = listPhrases('dr, mr, mrs, ms, prof, st');
 const REQUEST_OPENERS = [
   ...COMMAND_VERBS,

@@ -26,7 +26,7 @@ const CUE_FINDERS: [Cue, (words: Words) => number][] = [
   ['create', findCreation],
 ];
 
-const SEARCH_VERBS = listPhrases('find, look, search, locate, open, get, go');
+const SEARCH_VERBS = listPhrases('find, look, search, locate, open, get, go, check my, check the');
 
 /** The cue of a clause that deletes or moves what an earlier clause introduced. */
 function findLaterChange(words: Words): Cue | undefined {

@@ -28,7 +28,7 @@ export const WEAK_DELETE_VERBS = listPhrases(`
   clear, clear out, clear off, clear up, wipe, wipe out, clean, clean out, clean up, empty, drop, skip,
   ditch, kill, scratch, strike, trash, forget, forget about, free up, reset, dismiss, axe, nix, bin,
   take off, take out, take away, cross off, cross out, turn off, stop, undo, purge, disable, abort,
-  unmark, decline, scrub, throw out, throw away, do away with`);
+  disregard, unmark, decline, scrub, throw out, throw away, do away with`);
 
 export const MOVE_VERBS = listPhrases(`
   move, moving, reschedule, rescheduling, rearrange, rebook, push, postpone, delay, shift, bump,

@@ -6,6 +6,7 @@ import {
   CALENDAR_NOUNS,
   DELETE_VERBS,
   MOVE_VERBS,
+  NEW_TIME_LEAD_INS,
   REPORTED_WISHES,
   TASK_NOUNS,
   WEAK_DELETE_VERBS,
@@ -23,10 +24,11 @@ const COMMAND_PHRASES = [
   ...DELETE_VERBS,
   ...MOVE_VERBS,
   ...REPORTED_WISHES,
+  ...NEW_TIME_LEAD_INS,
   ...CALENDAR_NOUNS,
   ...TASK_NOUNS,
   ...listPhrases(`skipping, ditching, running late, running early, starting late, starting early, due date,
-    right now`),
+    right now, a little, a bit, is actually`),
 ];
 const PLURAL_WORDS = listPhrases('all, everything, events, meetings, appointments, plans');
 const POSITIONS = ['next', 'first', 'last'] as const;

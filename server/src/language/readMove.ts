@@ -1,9 +1,12 @@
 import {
+  addDays,
+  countDaysBetween,
   DAY_MIN,
   endsWithSequence,
   filterMentions,
   hasSequence,
   listPhrases,
+  type LocalDate,
   makeOptional,
   type Mention,
   type Phrases,
@@ -11,6 +14,7 @@ import {
   splitWords,
   startsWithSequence,
   type TimeSpec,
+  toLocalDate,
   type Utterance,
   WEEK_DAY_COUNT,
 } from '@daylark/core';
@@ -81,7 +85,18 @@ function findNewLength({ text, mentions }: Utterance): Mention | undefined {
 /** The first mention of the new time. */
 function findDestination(utterance: Utterance): Mention | undefined {
   const { text, mentions } = utterance;
-  const points = mentions.filter(({ kind }) => kind !== 'duration');
+  // "Scheduled to start at 5" gives the present time.
+  const points = mentions.filter(
+    (mention) =>
+      mention.kind !== 'duration' &&
+      !isIntroducedBy(
+        text,
+        mention,
+        listPhrases('scheduled to, supposed to, due to, meant to'),
+        HAPPEN_VERBS,
+        PREPOSITIONS,
+      ),
+  );
   const destination =
     points.find((mention) => isIntroducedBy(text, mention, DESTINATION_LEAD_INS, PREPOSITIONS)) ??
     findNewLength(utterance) ??
@@ -136,15 +151,37 @@ function readReplacement(utterance: Utterance, replaced: Mention): Move {
   return { target: readMentions((mention) => !isNew(mention)), when: readMentions(isNew) };
 }
 
+/** In "to Friday from Thursday" the present day comes last. */
+function findReplacedMention({ text, mentions }: Utterance): Mention | undefined {
+  const [firstDate, secondDate] = filterMentions(mentions, 'date');
+  const isInverted =
+    firstDate &&
+    secondDate &&
+    isIntroducedBy(text, firstDate, ['to']) &&
+    isIntroducedBy(text, secondDate, ['from']);
+  if (isInverted) return secondDate;
+  return mentions.find(
+    (mention) =>
+      mention.kind !== 'duration' &&
+      isIntroducedBy(text, mention, ['instead of', 'rather than', 'not'], makeOptional('at', 'on')),
+  );
+}
+
+/** Once the event's day is named, a bare weekday is the one nearest to it: "Friday's call to Monday". */
+function alignWeekday(move: Move, today: LocalDate): Move {
+  const { target, when } = move;
+  if (!target?.date || target.lastDate || !when.date || !when.isWeekday || when.lastDate)
+    return move;
+  const weekCount = Math.round(countDaysBetween(when.date, target.date) / WEEK_DAY_COUNT);
+  const date = addDays(when.date, weekCount * WEEK_DAY_COUNT);
+  return date > today ? { ...move, when: { ...when, date } } : move;
+}
+
 /** Divides the times in a move between the event as it is and its destination. */
-export function readMove(utterance: Utterance): Move {
-  const anchoredMove = readAnchoredMove(utterance);
-  if (anchoredMove) return anchoredMove;
+function divideTimes(utterance: Utterance, today: LocalDate): Move {
   const { text, mentions } = utterance;
   const points = mentions.filter(({ kind }) => kind !== 'duration');
-  const replaced = points.find((mention) =>
-    isIntroducedBy(text, mention, ['instead of', 'rather than', 'not'], makeOptional('at', 'on')),
-  );
+  const replaced = findReplacedMention(utterance);
   if (replaced) return readReplacement(utterance, replaced);
   const destination = findDestination(utterance);
   const splitIndex = destination?.start ?? text.length;
@@ -157,5 +194,19 @@ export function readMove(utterance: Utterance): Move {
     ...utterance,
     mentions: mentions.filter(({ start }) => start >= splitIndex),
   }).spec;
-  return { target, when };
+  // "To 1pm the next day" counts from the event.
+  const relativeDay = filterMentions(mentions, 'date').find(
+    ({ start, isRelative, form }) => start >= splitIndex && isRelative && form === 'day',
+  );
+  if (!relativeDay) return { target, when };
+  return {
+    target,
+    when: { ...when, date: undefined },
+    shiftMin: countDaysBetween(today, relativeDay.date) * DAY_MIN,
+  };
+}
+
+export function readMove(utterance: Utterance): Move {
+  const today = toLocalDate(utterance.now, utterance.timeZone);
+  return readAnchoredMove(utterance) ?? alignWeekday(divideTimes(utterance, today), today);
 }

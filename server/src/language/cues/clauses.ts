@@ -79,7 +79,11 @@ export function getObject(clause: Words, verbs: Phrases): Words | undefined {
 export function isSubordinate(earlier: Words): boolean {
   const isChore = startsWithSequence(earlier, [...CHORE_VERBS, ...WEAK_CHORE_VERBS]);
   return (
-    endsWithSequence(earlier, HEDGES, makeOptional('to', 'want to', 'need to', 'have to')) ||
+    endsWithSequence(
+      earlier,
+      HEDGES,
+      makeOptional('to', 'want to', 'want you to', 'need you to', 'need to', 'have to'),
+    ) ||
     (isChore && (earlier.at(-1) === 'to' || earlier.slice(2).includes('that')))
   );
 }

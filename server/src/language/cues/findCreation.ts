@@ -24,7 +24,7 @@ const REMINDER_CUES = [
     inform me, let me know, note to self, make sure`),
 ];
 const ADDING_VERBS = listPhrases(
-  'added, put, placed, posted, entered, marked, saved, add, note, write, repeat',
+  'added, put, placed, posted, entered, marked, saved, add, adding, setting, place, note, write, repeat',
 );
 
 /** "Find an hour for the essay" asks for an event, and "find an hour" only for free time. */
@@ -61,7 +61,12 @@ function isEmbeddedCreation(rest: Words, earlier: Words): boolean {
     (startsWithSequence(rest, verbs, [...INDEFINITE_DETERMINERS, ...PRONOUNS]) &&
       !isSubordinate(earlier)) ||
     (startsWithSequence(rest, ADDING_VERBS) &&
-      hasSequence(rest, listPhrases('to, on, in, into, onto'), ['my', 'the'], CALENDAR_NOUNS))
+      hasSequence(
+        rest,
+        listPhrases('to, on, in, into, onto'),
+        makeOptional('my', 'the'),
+        CALENDAR_NOUNS,
+      ))
   );
 }
 

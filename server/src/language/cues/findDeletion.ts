@@ -93,7 +93,7 @@ function isEmbeddedDeletion(rest: Words, earlier: Words): boolean {
   )
     return false;
   return (
-    endsWithSequence(earlier, REPORTED_WISHES) ||
+    endsWithSequence(earlier, [...REPORTED_WISHES, 'you to']) ||
     consistsOf(object, PRONOUNS) ||
     hasSequence(object, PLANNER_NOUNS)
   );
@@ -140,6 +140,7 @@ function isWithdrawal(rest: Words): boolean {
 /** "No stand-up tomorrow", "I'm skipping the review" */
 function opensWithAbsence(words: Words): boolean {
   return (
+    startsWithSequence(words, ['deleted', 'removed'], makeOptional('the', 'my'), ENTRY_NOUNS) ||
     (words[0] === 'no' &&
       [1, 2].some((index) => isSequenceAt(words, index, [...OCCASION_NOUNS, 'lab']))) ||
     startsWithSequence(

@@ -40,7 +40,7 @@ const WISHES = listPhrases("i want, i need, i'd like, i would like, we need, we 
 const TIME_PREPOSITIONS = makeOptional(
   ...listPhrases('at, on, in, in the, from, around, at around'),
 );
-const DESTINATIONS = [MASK, 'am', 'pm'];
+const DESTINATIONS = [MASK, 'am', 'pm', 'weekend'];
 const MAX_DESTINATION_GAP = 2;
 
 /** "To Friday", "to start at 4" */
@@ -106,7 +106,7 @@ function isCausedMove(clause: Words): boolean {
 /** "Change the call", "change it to 4", but not "change the oil" or "update the presentation". */
 function isTimeChange(clause: Words): boolean {
   const object = getObject(clause, CHANGE_VERBS);
-  if (!object) return false;
+  if (!object || startsWithSequence(object, ['my status'])) return false;
   if (
     hasDestination(object) ||
     hasSequence(object, ['time', 'date'], TIME_PREPOSITIONS, MASKED_TIME)
@@ -137,7 +137,13 @@ function isEmbeddedMove(rest: Words, earlier: Words): boolean {
   return (
     startsWithSequence(rest, ['reschedule', 'postpone']) ||
     (startsWithKnownEvent(object) && hasDestination(object)) ||
-    (endsWithSequence(earlier, [...REPORTED_WISHES, 'would like to', 'want to', 'need to']) &&
+    (endsWithSequence(earlier, [
+      ...REPORTED_WISHES,
+      'would like to',
+      'want to',
+      'need to',
+      'you to',
+    ]) &&
       startsWithSequence(object, ['the', 'our', 'my', MASK]))
   );
 }

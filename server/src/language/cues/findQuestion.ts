@@ -14,19 +14,14 @@ import {
   ARTICLES,
   CALENDAR_NOUNS,
   ENTRY_NOUNS,
+  INDEFINITE_DETERMINERS,
   OCCASION_NOUNS,
   PLANNER_NOUNS,
   QUESTION_WORDS,
   REMIND_VERBS,
   REMINDER_NOUNS,
 } from '../lexicon.ts';
-import {
-  findClause,
-  findWord,
-  selectEarliest,
-  startsWithEvent,
-  startsWithKnownEvent,
-} from './clauses.ts';
+import { findClause, findWord, selectEarliest, startsWithEvent } from './clauses.ts';
 import { asksForTimeSlot } from './findCreation.ts';
 
 const REMINDER_FRAMES = [...REMIND_VERBS.map((verb) => `${verb} me`), 'let me know'];
@@ -37,7 +32,7 @@ const INDIRECT_VERBS = [
 ];
 const PERSONAL_AUXILIARIES = listPhrases("do, did, have, will, should, can, could, aren't, didn't");
 const YES_NO_OPENERS = listPhrases(
-  'is, are, was, were, does, did, has, any, anything, will my, will the, will it, have you',
+  'is, are, was, were, does, did, has, any, anything, will my, will the, will it, have you, i have any',
 );
 const INFORMING_VERBS = listPhrases('tell me, give me, brief me, update me, inform me');
 /** These ask for information whatever their object is. */
@@ -52,7 +47,7 @@ const ASKING_VERBS = [
 const INSPECTING_VERBS = listPhrases(
   'check, read, view, find, look, go over, go through, tell, provide, confirm',
 );
-const FETCHING_VERBS = listPhrases('open, see, get, give, review');
+const FETCHING_VERBS = listPhrases('open, see, i need to see, i want to see, get, give, review');
 const PLURAL_ENTRIES = [
   ...CALENDAR_NOUNS,
   ...listPhrases('events, meetings, appointments, plans, tasks, reminders'),
@@ -162,7 +157,9 @@ function opensWithQuery(words: Words): boolean {
       makeOptional('free', 'open'),
       [MASK, ...listPhrases('time, slot, slots, gap, gaps')],
     ) ||
-    (words[0] === 'find' && startsWithKnownEvent(words.slice(1))) ||
+    (words[0] === 'find' &&
+      startsWithEvent(words.slice(1)) &&
+      !startsWithSequence(words.slice(1), INDEFINITE_DETERMINERS)) ||
     isPlannerInspection(words) ||
     isListingReminder(words)
   );

@@ -12,7 +12,9 @@ const STOP_WORDS = new Set(
   details detail info information cancelled canceled called deleted removed moved rescheduled
   postponed pushed delayed due task tasks todo list having marked saved current
   inform forgot wiped erased taken same done finished before after following previous instead rather
-  whole entire why thats really also just but okay think anymore happen`.split(/\s+/),
+  whole entire why thats really also just but okay think anymore happen occur changed lets`.split(
+    /\s+/,
+  ),
 );
 
 export function isStopWord(word: string): boolean {
