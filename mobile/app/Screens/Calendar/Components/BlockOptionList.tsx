@@ -78,7 +78,6 @@ export function BlockOptionList({ slot, onSelect }: BlockOptionListProps): React
         />
       )}
       <View>
-        {' '}
         {options.map((option) => (
           <BlockOptionCard
             key={option.record.id}
