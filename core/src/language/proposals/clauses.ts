@@ -1,6 +1,6 @@
 import { MASK, type Span } from '../mention.ts';
 import { globalRegex, regex } from '../regex.ts';
-import { type Cue, MOVE_VERB, OPENER, readCue, SUBJECT } from './cues.ts';
+import { type Cue, MOVE_TARGET, MOVE_VERB, OPENER, readCue, SUBJECT } from './cues.ts';
 
 /** What a clause does with its times. `tentative` ones count only if the message proposes none. */
 export type Stance = 'proposal' | 'refusal' | 'remark' | 'tentative';
@@ -17,15 +17,20 @@ const BOUNDARY_PATTERN = globalRegex`
   (?<sentenceEnd>[.?!;]+)|,|(?<!${MASK}) - | - (?!${MASK})|--
   |(?=\(${ASIDE})|\)(?<=\(${ASIDE}[^()]*\))
   |(?= )(?:(?<=${MASK})(?= (?:${SUBJECT}\b(?! (?:think|guess|hope|believe))|(?:not|save|free|maybe) ${MASK}|not\b))
-  |(?= ${TOPIC}(?![^.?!;,]* or ${MASK}))(?<=${MASK}[^.?!;,]{0,40})
-  |(?= (?:but(?<!\b(?:anything|any ?(?:time|day)|every day) but)|so|since|because|b/c|however|although|though|unless|otherwise|if|when|while|whereas|except|excluding|with the exception
+  |(?= ${TOPIC}(?![^.?!;,]* or ${MASK}))(?<=${MASK}[^.?!;,]{0,40})(?<!\b(?:want|like|love|need|able))
+  |(?= (?:but(?<!\b(?:anything|any ?(?:time|day)|every day) but)|so|since|because|b/c|however|although|though|unless|otherwise|if(?<!(?:know|sure) if(?= i\b))|when|while|whereas|except|excluding|with the exception
   |other than|apart from|besides|instead of|(?<=(?:better|easier)(?: for \w+)? )than|rather than|${OPENER}|(?:can|could|are|r|would) (?:you|u)|or else|(?:and|as|or|then|before|after|that) ${SUBJECT}
-  |and (?:will|am|can|could|would|have|back|free|available|out|busy|want|need|hope))\b)
-  |(?= ${MASK})(?<=${MASK}[^.?!;,]{0,16} (?:bad|good|out|work|busy)(?: for (?:me|us))?)(?! ${MASK}+(?:$|[.?!,]| (?:or|and|at)\b))
-  |(?= (?:to|until|for) ${MASK})(?<=\b${MOVE_VERB}\b[^.?!;,]{0,50}))`;
+  |(?<!try )and (?:will|am|can|could|would|have|back|free|available|out|busy|want|need|hope))\b)
+  |(?= ${MASK})(?<=${MASK}[^.?!;,]{0,16} (?:bad|no good|out|work|busy)(?: for (?:me|us))?)(?! ${MASK}+(?:$|[.?!,]| (?:or|and|at)\b))
+  |(?= ${MOVE_TARGET})(?<=\b${MOVE_VERB}\b[^.?!;,]{0,60}))`;
 const DEPENDENT_PATTERN = regex`^ ?\(?(?:${TOPIC}|that ${SUBJECT}\b)`;
 const SUBJECT_PATTERN = regex`^ ${SUBJECT}\b`;
-const MAX_FRAGMENT_WORD_COUNT = 10;
+const ADDITION_PATTERN = /\b(?:also|otherwise|if not|failing that|as well)\b/i;
+const MEAL_PATTERN = /\b(?:breakfast|lunch|dinner|drinks)\b/i;
+const QUALIFIED_ITEM_PATTERN = regex`^ (?:and (?:maybe|possibly|probably) ${MASK}|or else)`;
+const MAX_ADDITION_LENGTH = 50;
+/** Words of four or more letters. */
+const MAX_FRAGMENT_WORD_COUNT = 5;
 const CONTRAST_PATTERN = /^ (?:but|not|except|other than|apart from|just not|save)\b/i;
 const LIST_END_PATTERN = regex`^ (?:or|and) (?:on |at )?${MASK}`;
 
@@ -74,20 +79,37 @@ function inheritCue(clause: CuedClause, before: CuedClause[], after: CuedClause[
   }
   if (hasTime(earlier) && clause.cue !== 'refusal' && DEPENDENT_PATTERN.test(clause.text))
     return earlier?.cue === 'proposal' ? 'tentative' : 'remark';
+  // "On Monday, Tuesday, and possibly Friday" is one list.
+  if (
+    earlier &&
+    hasTime(earlier) &&
+    earlier.text.endsWith(',') &&
+    QUALIFIED_ITEM_PATTERN.test(clause.text)
+  )
+    return earlier.cue;
   const isContrast = /^ but\b/i.test(clause.text) && earlier?.cue === 'refusal';
   const continuesList =
     (later?.cue === 'proposal' && LIST_END_PATTERN.test(later.text)) ||
     (earlier?.cue === 'proposal' &&
       (/^ or\b/i.test(clause.text) || (clause.cue === 'fragment' && earlier.text.endsWith(','))));
-  if (['fragment', 'statement', 'tentative'].includes(clause.cue) && (isContrast || continuesList))
+  const lead = before.at(-1);
+  const isAddition =
+    (clause.cue !== 'statement' &&
+      clause.text.length < MAX_ADDITION_LENGTH &&
+      ADDITION_PATTERN.test(clause.text)) ||
+    /\b(?:otherwise|if not|failing that),$/i.test(lead?.text ?? '');
+  if (
+    ['fragment', 'statement', 'tentative'].includes(clause.cue) &&
+    (isContrast || continuesList || isAddition)
+  )
     return 'proposal';
   // A long clause without a known verb is a statement nonetheless.
-  const isLong = clause.text.split(' ').length > MAX_FRAGMENT_WORD_COUNT;
+  const isLong = (clause.text.match(/[a-z]{4,}/gi) ?? []).length > MAX_FRAGMENT_WORD_COUNT;
   return clause.cue === 'fragment' && isLong ? 'statement' : clause.cue;
 }
 
-/** Splits `maskedText`, in which `MASK` covers every time, and decides each clause's stance. */
-export function listClauses(maskedText: string): Clause[] {
+/** Splits `text`, whose times `MASK` covers in `maskedText`, and decides each clause's stance. */
+export function listClauses(text: string, maskedText: string): Clause[] {
   const clauses = splitClauses(maskedText);
   clauses.forEach((clause, index) => {
     if (hasTime(clause))
@@ -104,5 +126,9 @@ export function listClauses(maskedText: string): Clause[] {
     fragment: 'tentative',
     item: 'proposal',
   };
-  return clauses.map(({ cue, ...clause }) => ({ ...clause, stance: stances[cue] }));
+  return clauses.map(({ cue, ...clause }) => {
+    const isMealPlan =
+      cue === 'statement' && MEAL_PATTERN.test(text.slice(clause.start, clause.end));
+    return { ...clause, stance: isMealPlan ? 'tentative' : stances[cue] };
+  });
 }

@@ -1,4 +1,6 @@
 import { DAY_MIN } from '../../time/units.ts';
+import { regex } from '../regex.ts';
+import { MOVE_VERB } from './cues.ts';
 import type { Phrase } from './phrases.ts';
 import type { ClockTerm, PartTerm } from './terms.ts';
 
@@ -12,8 +14,11 @@ type Axis = 'days' | 'hours';
 type Product = Record<Axis, Phrase[]> & { head: Phrase; openAxis: Axis };
 
 const LIST_GAP =
-  /^\)?(?:,|\/|,? (?:or|and|and\/or|[&+]),?)?(?: (?:maybe|possibly|perhaps|even|else|say|on|in|the|at|from|between|around|about|early|late))* ?$/i;
+  /^\)?(?:,|\/|,? (?:or|and|and\/or|[&+]),?)?(?: (?:maybe|possibly|perhaps|even|else|say|on|in|the|at|from|between|around|about|early|late|following))* ?$/i;
 const WHOLE_DAY_CUE = /\b(?:all day|any ?time|most of|whenever|(?:in|during) the day)\b/i;
+/** Bounds the work on a product of two long lists. */
+const MAX_PHRASE_COUNT = 100;
+const MOVE_PATTERN = regex`\b${MOVE_VERB}\b`;
 const HALF_DAY_MIN = DAY_MIN / 2;
 const MAX_LIST_STEP_MIN = 3 * 60;
 const EARLIEST_MORNING_MIN = 5 * 60;
@@ -33,8 +38,10 @@ function isWholeDay(text: string, { gap, terms }: Phrase): boolean {
 
 /** Whether the hours of `phrase` also apply to the `days` that are listed before it. */
 function canShareHours(text: string, days: Phrase[], phrase: Phrase, next?: Phrase): boolean {
+  // In "May 3, or May 4, at 2", the commas only enclose the dates.
   const isSeparateItem =
     phrase.gap.includes(',') &&
+    text[phrase.day?.end ?? 0] !== ',' &&
     (/or|and/i.test(phrase.gap) ? days.length === 1 : isListed(next) && next.day !== undefined);
   const isToday = ({ day }: Phrase): boolean =>
     /^(?:tod|ton|this [mae])/i.test(text.slice(day?.start));
@@ -106,15 +113,16 @@ function findDaySource(products: Product[], product: Product): Product | undefin
   const later = sources.filter(
     (other) =>
       !isEarlier(other) &&
-      other.head.clause.stance !== 'refusal' &&
-      !other.hours.some(({ clock }) => clock),
+      (other.head.clause.stance === 'refusal'
+        ? other.head.clock && /^ (?:instead|rather|not)/i.test(other.head.clause.text)
+        : !other.hours.some(({ clock }) => clock)),
   );
   const isSameSentence = ({ head }: Product): boolean =>
-    head.clause.sentenceIndex === clause.sentenceIndex;
+    head.clause.sentenceIndex === clause.sentenceIndex && !head.clause.text.startsWith('(');
   const isProposed = ({ head }: Product): boolean => head.clause.stance === 'proposal';
   return (
     earlier.find(isSameSentence) ??
-    earlier.find(isProposed) ??
+    earlier.find((other) => isProposed(other) || !isProposed(product)) ??
     later.find(isSameSentence) ??
     later.find(isProposed) ??
     earlier[0] ??
@@ -137,8 +145,8 @@ function shareMeridiem(hours: Phrase[], index: number): ClockTerm | undefined {
 }
 
 /** The part of the day that also holds for `clock`: "tomorrow evening? Say 7". */
-function findSharedPart(phrases: Phrase[], clock?: ClockTerm): PartTerm | undefined {
-  const { part, clause } = phrases.find((phrase) => phrase.part) ?? {};
+function findSharedPart(phrase?: Phrase, clock?: ClockTerm): PartTerm | undefined {
+  const { part, clause } = phrase ?? {};
   const isMorningHour = clock && !clock.bound && clock.time.minuteOfDay >= EARLIEST_MORNING_MIN;
   const isShared = part?.dayPart === 'morning' ? isMorningHour : part?.dayPart === 'evening';
   return isShared && clause?.stance !== 'refusal' && clause?.stance !== 'remark' ? part : undefined;
@@ -146,13 +154,14 @@ function findSharedPart(phrases: Phrase[], clock?: ClockTerm): PartTerm | undefi
 
 /** Gives each phrase the days, the hours or the meal that the message states elsewhere. */
 export function expandLists(text: string, phrases: Phrase[]): Phrase[] {
-  const meals = phrases.flatMap(({ part, day, clause }) =>
-    part?.isActivity &&
-    (clause.stance === 'refusal'
-      ? day && /for $/i.test(text.slice(0, part.start))
-      : clause.stance === 'proposal' || !day)
-      ? [part]
-      : [],
+  const meals = phrases.filter(
+    ({ part, day, clause }) =>
+      part?.isActivity &&
+      (clause.stance === 'refusal'
+        ? day && /for $/i.test(text.slice(0, part.start))
+        : clause.stance === 'proposal' ||
+          MOVE_PATTERN.test(clause.text) ||
+          !(day ?? /\bat $/i.test(text.slice(0, part.start)))),
   );
   const products = listProducts(text, phrases);
   const narrowedProducts = new Set<Product>();
@@ -160,7 +169,14 @@ export function expandLists(text: string, phrases: Phrase[]): Phrase[] {
     const { days, hours, head } = product;
     if (hours.length === 0) {
       return days.map((phrase) => {
-        const meal = meals.filter(({ start }) => start < phrase.clause.end).at(-1);
+        const meal = meals
+          .filter(
+            ({ part, day }) =>
+              part &&
+              part.start <
+                (day && part.start < day.start ? (phrase.day?.start ?? 0) : phrase.clause.end),
+          )
+          .at(-1)?.part;
         return phrase.part || phrase.clause.stance === 'refusal' || isWholeDay(text, phrase)
           ? phrase
           : { ...phrase, part: meal };
@@ -188,17 +204,20 @@ export function expandLists(text: string, phrases: Phrase[]): Phrase[] {
       if (clause.stance === 'proposal') narrowedProducts.add(source);
     }
     const dayPhrases = source?.days ?? days;
+    const clocks = hours.map((_, index) => shareMeridiem(hours, index));
+    const partPhrase = [...hours, ...(source?.hours ?? []), ...dayPhrases].find(({ part }) => part);
     return (dayPhrases.length > 0 ? dayPhrases : [undefined]).flatMap((dayPhrase) =>
       hours.map((phrase, index) => ({
         ...(dayPhrase && !source && !hours.includes(dayPhrase) && phrase.day ? dayPhrase : phrase),
         clause,
         day: dayPhrase?.day,
-        clock: shareMeridiem(hours, index),
-        part:
-          phrase.part ??
-          findSharedPart([...hours, ...(source?.hours ?? []), ...dayPhrases], phrase.clock),
+        clock: clocks[index],
+        part: phrase.part ?? findSharedPart(partPhrase, phrase.clock),
       })),
     );
   });
-  return results.filter((_, index) => !narrowedProducts.has(products[index] as Product)).flat();
+  return results
+    .filter((_, index) => !narrowedProducts.has(products[index] as Product))
+    .flat()
+    .slice(0, MAX_PHRASE_COUNT);
 }

@@ -66,11 +66,18 @@ const SHORTHAND_REWRITES: Rewrite[] = [
     (_, letter) => (letter.toLowerCase() === 'a' ? ' in the morning' : ' in the afternoon'),
   ],
   [
-    /(?<=\d ?[ap]m|\d ?[AP]M|:\d\d|noon) (?:\(([A-Z][a-z]+(?: [A-Z][a-z]+)?)\)|([A-Z][a-z]+(?: York)?)\b(?=$|[,.?)/]| [(/]))/g,
+    /(?<=\d ?[ap]m|\d ?[AP]M|:\d\d|noon) (?:\(([A-Z][a-z]+(?: [A-Z][a-z]+)?)\)|([A-Z][a-z]+(?: York)?)\b(?=$|[,.?)/]| (?:[(/]|on|or|today|tomorrow)))/g,
     (match, enclosedName, name = enclosedName) =>
       findTimeZoneByName(name) ? ` ${name} time` : match,
   ],
   [/\b(?:one|1|some) day\b(?= (?:this|next) week)/gi, 'any day'],
+  [
+    globalRegex`\b(this (week|${WEEKDAY}) or next)(?=$|[,.?!]| (?:to|so|for|if|at|and|would|works?)\b)`,
+    '$1 $2',
+  ],
+  // This is not the holiday.
+  [/(?<=\b(?:is|no|not|be|looks?|sounds?) good)(?= friday)/gi, ','],
+  [globalRegex`\bevery (?=${WEEKDAY})`, ''],
   [/\ball week\b/gi, 'this week'],
   // The week belongs to "any day", and not to the exception.
   [

@@ -29,6 +29,10 @@ describe('parseProposedTimes', () => {
     ['a week on Thursday at 10?', 'Thu 20 10:00'],
     ['the week after next?', 'Mon 24 00:00–Sat 29 00:00'],
     ['wensday or thrusday at 10?', 'Wed 12 10:00, Thu 13 10:00'],
+    ['tues is bad for me wed works', 'Wed 12 00:00–Thu 13 00:00'],
+    ['thurs no good fri ok', 'Fri 14 00:00–Sat 15 00:00'],
+    ['i finish at 5 so 530 works', 'Tue 11 17:30'],
+    ['can u do 4.30 tmrw', 'Wed 12 16:30'],
     ['sat arvo?', 'Sat 15 12:00–Sat 15 17:00'],
   ])('reads the shorthand %j', (text, expected) => {
     expect(readTimes(text)).toBe(expected);
@@ -53,6 +57,28 @@ describe('parseProposedTimes', () => {
     ['Friday (AM) is best', 'Fri 14 08:00–Fri 14 12:00'],
     ['I’m in meetings until 3 tomorrow, but free after that', 'Wed 12 15:00–Thu 13 00:00'],
     ['I’ll be in Leeds on Friday, so let’s meet', 'Fri 14 00:00–Sat 15 00:00'],
+    [
+      'Wed, Thu a.m. or Fri?',
+      'Wed 12 00:00–Thu 13 00:00, Thu 13 08:00–Thu 13 12:00, Fri 14 00:00–Sat 15 00:00',
+    ],
+    ['2 or 3 on Wed or Thu?', 'Wed 12 14:00, Wed 12 15:00, Thu 13 14:00, Thu 13 15:00'],
+    ['Wed at 9, 2 or 3 on Fri?', 'Wed 12 09:00, Fri 14 14:00, Fri 14 15:00'],
+    ['Fri 7 or 8pm?', 'Fri 14 19:00, Fri 14 20:00'],
+    ['Wed after 10 and before 2?', 'Wed 12 10:00–Wed 12 14:00'],
+    ['June 8 or the 10th at 9?', 'Tue 8 09:00, Thu 10 09:00'],
+    ['Friday or the following Wednesday at 9?', 'Fri 14 09:00, Wed 19 09:00'],
+    ['Coffee Wed or lunch Thu?', 'Wed 12 00:00–Thu 13 00:00, Thu 13 12:00–Thu 13 13:30'],
+    ['Could we move tomorrow’s call to 5?', 'Wed 12 17:00'],
+    ['Can we do 3 instead of 2 tomorrow?', 'Wed 12 15:00'],
+    ['Wed at 2? Otherwise Fri at 9.', 'Wed 12 14:00, Fri 14 09:00'],
+    ['May 18, May 25 or June 1 at 9?', 'Tue 18 09:00, Tue 25 09:00, Tue 1 09:00'],
+    ['Wednesday, May 19, or Thursday, May 20, at 2?', 'Wed 19 14:00, Thu 20 14:00'],
+    ['Tuesday, May 25 at 9 is best. Thursday at 9 also works.', 'Tue 25 09:00, Thu 27 09:00'],
+    ['Thursdays at 4 work for us', 'Thu 13 16:00'],
+    [
+      'Could we move lunch from Wednesday to either Thu or Fri?',
+      'Thu 13 12:00–Thu 13 13:30, Fri 14 12:00–Fri 14 13:30',
+    ],
     ['Fancy lunch? How about Friday?', 'Fri 14 12:00–Fri 14 13:30'],
     ['I can do:\n- Wed 2pm\n- Thu 11am', 'Wed 12 14:00, Thu 13 11:00'],
   ])('shares a day or an hour along %j', (text, expected) => {
@@ -73,6 +99,18 @@ describe('parseProposedTimes', () => {
     ['Let’s talk tonight. Maya has a 6pm rehearsal.', 'Tue 11 17:00–Tue 11 21:00'],
     ['Can we meet Wednesday to prepare for the pitch on Friday?', 'Wed 12 00:00–Thu 13 00:00'],
     ['Dentist at noon. Can we do Thursday?', 'Thu 13 00:00–Fri 14 00:00'],
+    ['Any day next week save Monday', 'Tue 18 00:00–Sat 22 00:00'],
+    ['Any day but Friday next week works', 'Mon 17 00:00–Fri 21 00:00'],
+    [
+      'Any morning this week except Wed or Fri works',
+      'Tue 11 08:00–Tue 11 12:00, Thu 13 08:00–Thu 13 12:00',
+    ],
+    ['I can’t do:\n- Wed\n- Thu\nHow about Fri at 9?', 'Fri 14 09:00'],
+    ['Neither Wed nor Thu works. Fri at 9 does.', 'Fri 14 09:00'],
+    ['If you aren’t busy Friday at 4, let’s meet', 'Fri 14 16:00'],
+    ['I fly to Oslo on Wednesday. Is Friday at 2 OK?', 'Fri 14 14:00'],
+    ['My train leaves on Friday at 6.', ''],
+    ['Could you send me the slides tomorrow?', ''],
     ['I sent the 3 files this morning.', ''],
     ['Thanks, see you soon!', ''],
   ])('leaves out the times that %j refuses or only mentions', (text, expected) => {
@@ -108,9 +146,16 @@ describe('parseProposedTimes', () => {
     ['Does 9 Eastern work on Thursday?', 'Thu 13 14:00'],
     ['Thursday 11pm (8am Friday Sydney)?', 'Thu 13 23:00'],
     ['Thursday at 9am ET, which is 2pm for you?', 'Thu 13 14:00'],
+    ['Thursday 9am (Chicago), which is 4pm (Paris)?', 'Thu 13 15:00'],
     ['Tomorrow (Thursday) at 3?', 'Thu 13 15:00'],
   ])('reads %j as one time', (text, expected) => {
     expect(readTimes(text)).toBe(expected);
+  });
+
+  it('keeps the user’s midnight for a sender in a nearby zone', () => {
+    expect(readTimes('I’m free all day Wednesday, and Thursday to 3pm CET')).toBe(
+      'Wed 12 00:00–Thu 13 00:00, Thu 13 00:00–Thu 13 14:00',
+    );
   });
 
   it('moves a time that has passed today to its next occurrence', () => {

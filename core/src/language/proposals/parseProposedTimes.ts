@@ -126,7 +126,7 @@ export function parseProposedTimes(message: string, context: MessageContext): Me
   const terms = allTerms.filter(
     (term) => !choiceSpans.some((span) => intervalsOverlap(span, term)),
   );
-  const clauses = listClauses(maskSpans(text, [...terms, ...choiceSpans]));
+  const clauses = listClauses(text, maskSpans(text, [...terms, ...choiceSpans]));
   const findClause = ({ start }: Span): Clause => clauses.find(({ end }) => end > start) as Clause;
   const knownDates = offeredLines.map(({ start }) => toLocalDate(start, timeZone));
   const phrases = expandLists(

@@ -85,6 +85,11 @@ export function resolveWeekdays(
       findClause(listHead).sentenceIndex === clause.sentenceIndex &&
       findClause(listHead).stance === clause.stance &&
       !/this $/i.test(text.slice(0, term.start));
+    const precedingDay = /following $/i.test(text.slice(0, term.start)) && earlierDays[0];
+    if (precedingDay) {
+      const date = alignWeekday(term.date, addDays(precedingDay.date, 1));
+      return { ...term, form: 'day' as const, date };
+    }
     const firstDate = period?.date ?? (isNextList ? getWeekStart(listHead.date) : undefined);
     // In "Thursday or Friday, June 1 or 2", the dates follow their weekdays.
     const laterDays = days.filter(
@@ -96,9 +101,14 @@ export function resolveWeekdays(
     const fullDates = [...earlierDays, ...laterDays]
       .filter((other) => other.form === 'day' && findClause(other).stance !== 'refusal')
       .map(({ date }) => date);
+    // After "Tuesday, June 8", "Thursday" is in the same week.
+    const anchor = earlierDays.find(({ start, end }) => /day\b.*\d/i.test(text.slice(start, end)));
+    const anchoredDate = anchor && alignWeekday(term.date, getWeekStart(anchor.date));
     const date = firstDate
       ? alignWeekday(term.date, firstDate)
-      : [...fullDates, ...knownDates].find((other) => getWeekday(other) === getWeekday(term.date));
+      : ([...fullDates, ...knownDates].find(
+          (other) => getWeekday(other) === getWeekday(term.date),
+        ) ?? (anchoredDate && anchoredDate > term.date ? anchoredDate : undefined));
     if (!date) return term;
     if (period && findClause(period).stance === clause.stance) qualifiers.add(period);
     const lastDate = term.lastDate && alignWeekday(term.lastDate, date);

@@ -21,10 +21,11 @@ function canExtend(phrase: Phrase, term: Term, clause: Clause, gap: string): boo
       ([phrase.clause.stance, 'tentative'].includes(clause.stance) &&
         (gap.length < 12 || (!phrase.day && !phrase.clock))));
   const isTaken = phrase[term.kind] && !(term.kind === 'part' && phrase.part?.isActivity);
-  // A conjunction far from `term` joins other words: "Friday with Ann and Bo at 3".
-  const isAlternative = /(?:\b(?:or|and|but)\b|[&/+])(?: ?[a-z']+){0,2} ?$/i.test(gap)
-    ? !(gap.length > 12 && /\b(?:at|on) $/i.test(gap) && !/\b(?:or|and|but) (?:at|on) $/i.test(gap))
-    : /\b(?:or|but)\b/i.test(gap) && gap.length < 24;
+  // A conjunction before other words joins those: "Friday with Ann and Bo at 3".
+  const joinsOtherWords =
+    /\b(?:and|or) (?!any|some|else|may|pos|per|ear|lat)(?:\w+ ){1,4}(?:at|on) $/i.test(gap);
+  const isMealTopic = phrase.part?.isActivity && phrase.terms.length === 1 && gap.length > 12;
+  const isAlternative = ALTERNATIVE_GAP.test(gap) && !joinsOtherWords && !isMealTopic;
   return isSameStatement && !isTaken && !isAlternative;
 }
 

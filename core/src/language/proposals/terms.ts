@@ -97,9 +97,17 @@ function toDayTerm(text: string, mention: DateMention, today: LocalDate): DayTer
 /** Joins "Mon-Wed" into a range, and "Wednesday (February 7)" into its more exact date. */
 function joinDays(text: string, first: DayTerm, second: DayTerm): DayTerm | undefined {
   const span = { start: first.start, end: second.end };
-  if (first.lastDate || second.lastDate) return undefined;
   const gap = text.slice(first.end, second.start);
-  if (APPOSITION_GAP.test(gap) && getWeekday(first.date) === getWeekday(second.date))
+  if (gap === ' of ' && /weekend$/i.test(text.slice(first.start, first.end))) {
+    const lastDate = second.lastDate ?? advanceToWeekday(second.date, 'sun');
+    return { ...second, ...span, form: 'period', lastDate };
+  }
+  if (first.lastDate || second.lastDate) return undefined;
+  const areBothDates = [first, second].every(({ start, end }) => /\d/.test(text.slice(start, end)));
+  const isSameDay = areBothDates
+    ? first.date === second.date
+    : getWeekday(first.date) === getWeekday(second.date);
+  if (APPOSITION_GAP.test(gap) && isSameDay)
     return { ...(second.form === 'weekday' ? first : second), ...span };
   if (isRangeGap(text, first, second)) {
     const lastDate =
