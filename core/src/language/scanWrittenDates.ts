@@ -47,7 +47,7 @@ const WEEKDAY_SUFFIX = regex`^,? ?\((${WRITTEN_WEEKDAY}|${WEEKDAY_CODE})\.?\)|^,
 const DATE_CUE_PREFIX = /\b(?:due|by|on|deadline|date):? $/i;
 const NUMBERED_NOUN_PREFIX =
   /(?:\b(?:ch|chap|chapter|sec|section|pp?|page|problem|exercise|vol|no|score|version)s?\.?|§) ?$/i;
-const FRACTION_SUFFIX = /^ (?:of|hours?|pages?|credit|points?|letter|grade|inch)\b/i;
+const FRACTION_SUFFIX = /^ (?:of|hours?|days|weeks|pages?|credit|points?|letter|grade|inch)\b/i;
 const RANGE_GAP = /^\.?\s?(?:-|to|through|thru|until)\s?$/i;
 
 export function parseWeekday(text: string): Weekday | null {
@@ -79,7 +79,7 @@ function readFields(groups: Partial<Record<string, string>>): DateFields {
 
 /** "3/4" can be a fraction, and "3-4" or "3.4" is usually a range or a section number. */
 function isNumberPairDate(pair: string, prefix: string, suffix: string): boolean {
-  if (NUMBERED_NOUN_PREFIX.test(prefix) || FRACTION_SUFFIX.test(suffix)) return false;
+  if (FRACTION_SUFFIX.test(suffix)) return false;
   if (DATE_CUE_PREFIX.test(prefix) || (WEEKDAY_PREFIX.exec(prefix)?.[1]?.length ?? 0) > 2) {
     return true;
   }
@@ -98,6 +98,7 @@ function readMatch(text: string, match: RegExpExecArray): WrittenDate | null {
   const end = match.index + match[0].length;
   const prefix = text.slice(Math.max(0, match.index - CONTEXT_LENGTH), match.index);
   const suffix = text.slice(end, end + CONTEXT_LENGTH);
+  if (isOrderUnknown && NUMBERED_NOUN_PREFIX.test(prefix)) return null;
   if (isOrderUnknown && year === null && !isNumberPairDate(match[0], prefix, suffix)) return null;
   const isModalVerb = groups.trailingMonth === 'may' && /^ (?:be|not|also|have)\b/.test(suffix);
   if (isModalVerb) return null;

@@ -46,6 +46,18 @@ describe('deadlines and exams', () => {
     ],
     ['Week 2 (Sep 13)\nTuesday\nSonnets\nThursday\nEssay 1 due', ['2027-09-16 Essay 1']],
     ['Sep 13-17: HW 2 due (Th)', ['2027-09-16 HW 2']],
+    ['Week 2 (Sep 13 & Sep 15): Exam 1 (Monday)', ['2027-09-13 Exam 1']],
+    ['Oct 5: Exam 2: Chapters 10-11-12', ['2027-10-05 Exam 2']],
+    ['Oct 5: Midterm exam: the room may change', ['2027-10-05 Midterm exam']],
+    ['Oct 5: Lab 3 Due: Lab 2', ['2027-10-05 Lab 2']],
+    ['Oct 5: Rocks. Deadline to choose a field site', ['2027-10-05 Choose a field site']],
+    ['Oct 5: Submit a map with the sites that you saw on your walk', ['2027-10-05 Map']],
+    ['Site visit (10%)\nDate: Oct 5', ['2027-10-05 Site visit']],
+    ['Oral history, Oct 5, 15% of the grade', ['2027-10-05 Oral history']],
+    [
+      'There are two tests. The first will be Oct 5; the second will be Nov 9.',
+      ['2027-10-05 First test', '2027-11-09 Second test'],
+    ],
   ])('reads %j', (text, expected) => {
     expect(listSyllabusItems(text)).toEqual(expected);
   });

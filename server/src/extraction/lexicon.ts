@@ -60,5 +60,5 @@ export const DUE_CUE = regex`
 export const SUBMIT_VERB = 'submit|(?:turn|hand)[ -]in|upload';
 
 export const RELEASE_CUE = regex`
-  \b(?:(?:handed |goes |given )?out(?! of)|assigned|released?|posted|distributed|given|available
+  \b(?:(?:handed |goes |given )?out(?! of)|assigned|released|(?<!(?:alpha|beta|final|press|software) )release|posted|distributed|given|available
   |opens?|issued|announced|returned|introduced|starts|begins)\b`.source;

@@ -49,7 +49,57 @@ Midterm       30%       Oct 5`;
   });
 });
 
+describe('cells that rely on their table', () => {
+  it('reads a column of numbered dates as the series in its header', () => {
+    const text = `
+Week    Topic     Quiz          Log
+1       Rocks     1 (Sep 8)     1 (Sep 10)
+2       Soils     2 (Sep 15)    2 (Sep 17)`;
+    expect(listSyllabusItems(text)).toEqual([
+      '2027-09-08 Quiz 1',
+      '2027-09-10 Log 1',
+      '2027-09-15 Quiz 2',
+      '2027-09-17 Log 2',
+    ]);
+  });
+
+  it('names a bare deadline after the cell to its left', () => {
+    const text = `
+Date      Topic       Task due
+Sep 7     Essay 1     Due by noon on Sep 9
+Sep 14    Soils`;
+    expect(listSyllabusItems(text)).toEqual(['2027-09-09 12:00 Essay 1']);
+  });
+});
+
 describe('rows', () => {
+  it('starts a row at each weight', () => {
+    const text = `
+Component    Date        Weight
+Quizzes      any day     20%
+Exam 1       Oct 5       40%
+Exam 2       Nov 9       40%`;
+    expect(listSyllabusItems(text)).toEqual(['2027-10-05 Exam 1', '2027-11-09 Exam 2']);
+  });
+
+  it('reads a date that has a label in its cell', () => {
+    const text = `
+Week          Topic      Due
+Week 1        Rocks      Essay 1
+Date: 9/14
+Week 2        Soils      Essay 2
+Date: 9/21`;
+    expect(listSyllabusItems(text)).toEqual(['2027-09-14 Essay 1', '2027-09-21 Essay 2']);
+  });
+
+  it('does not move a daily date to a misprinted weekday', () => {
+    const text = `
+Week       Day        Topic
+Sep 13     Monday     Rocks
+Sep 15     Tuesday    Quiz 1`;
+    expect(listSyllabusItems(text)).toEqual(['2027-09-15 Quiz 1']);
+  });
+
   it('starts a row at each weekday with a numeric date', () => {
     const text = `
 Date         Topic

@@ -17,7 +17,7 @@ const MAX_SOURCE_LENGTH = 240;
 const NOISE_REWRITES: Rewrite[] = [
   [/\([^()]*\)|\[[^[\]]*\]|https?:\S+/g, ' '],
   [globalRegex`(?:\b(?:on|by|at|before) )?(?:${DATE}|${TIME}(?: [ECMP][SD]?T\b)?)`, ' '],
-  [/(?:\bworth )?\b\d+(?:\.\d+)? ?(?:%|points\b|pts\b|marks\b)/gi, ' '],
+  [/(?:\bworth )?\b\d+(?:\.\d+)? ?(?:%|points\b|pts\b|marks\b)(?: of (?:\w+ ){0,2}grade)?/gi, ' '],
   [/[*"()[\]]/g, ' '],
   [/\s+/g, ' '],
   [/ (?=[,:])|(?<=#) /g, ''],
@@ -33,16 +33,17 @@ const TRAILING_FILLER = regex`
 const WORK_PHRASES = globalRegex`${WORK_PHRASE}`;
 const UPPERCASE_WORD = /[A-Z']{4,}|\b(?:MID|LAB|SET|ONE|TWO|SIX|THE|AND|FOR|DAY|OF|IN|ON|TO)\b/g;
 const NUMBER_LIST = /^([a-z -]*[a-z]) ?(#?\d\d?(?:(?:,? (?:and|&) |, ?|[&+])#?\d\d?)+)$/i;
+/** A code whose description follows: "A2: Parser, tests and demo". */
+const NUMBERED_LABEL = /^(?![LWCD]\d)[A-Z]{1,3}\d\d?(?::| -) /;
 const INTRODUCTORY_PHRASE = /^.*(?:,|\b(?:because|since|remember that)) (?=(?:the|your|an?) )/;
-const SENTENCE_WORD = /\b(?:will|is|are|you|we|must|should|be|students|which|that)\b/;
+export const SENTENCE_WORD = /\b(?:will|is|are|you|we|must|should|be|students|which|that)\b/;
 const NON_NAME = regex`
   ^(?:(?:it|this|these|they|that|those|each|one|what|work|items?|dates?|week|none|n/a|tba|tbd|today
   |important|note|assignments|deliverables|submissions?)$|(?:no|nothing|not|all|any|if|late|total)\b)|\b(?:participation|attendance)$`;
 
 /** These say what kind of deadline it is, and not whose: "the hard deadline". */
-const DEADLINE_MODIFIERS = new Set(
-  'hard soft firm strict absolute official suggested recommended extended new'.split(' '),
-);
+const DEADLINE_MODIFIER = regex`
+  ^(?:(?:first|second|last|\d\w\w) )?(?:hard|soft|firm|strict|absolute|official|suggested|recommended|extended|new)$`;
 
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
@@ -85,6 +86,7 @@ function restatesLabel(title: string, label: string): boolean {
 
 /** Drops a lecture topic that precedes the name: "Recursion, HW 3". */
 function dropLeadingTopic(name: string): string {
+  if (NUMBERED_LABEL.test(name)) return name;
   const [match] = name.matchAll(WORK_PHRASES);
   if (!match) return /^\w+ \d+:/.test(name) ? name : (name.split(/, | - /).at(-1) ?? name);
   const prefix = name.slice(0, match.index);
@@ -102,7 +104,7 @@ export function buildTitle(text: string, end: 'first' | 'last' = 'first'): strin
   if (!/[a-z]{2}|[a-z]\d/i.test(name)) return null;
   const subject = end === 'last' ? name.replace(INTRODUCTORY_PHRASE, '') : name;
   const title = cleanName(dropLeadingTopic(subject));
-  if (NON_NAME.test(title) || DEADLINE_MODIFIERS.has(title.toLowerCase())) return null;
+  if (NON_NAME.test(title) || DEADLINE_MODIFIER.test(title)) return null;
   const label = title.split(/: | - /)[0] ?? title;
   const shortName = (restatesLabel(title, label) ? [label] : [title, label]).find(
     (candidate) => countWords(candidate) <= MAX_WORD_COUNT && !SENTENCE_WORD.test(candidate),

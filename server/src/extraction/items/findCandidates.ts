@@ -4,7 +4,13 @@ import type { DateReference } from '../dates/createDateResolver.ts';
 import { DUE_CUE, RELEASE_CUE, SUBMIT_VERB, WORK_NOUN, WORK_NUMBER } from '../lexicon.ts';
 import type { Passage } from '../passages/passage.ts';
 import { applyRevision, separateMovedDates } from './applyRevision.ts';
-import { buildTitle, countWords, expandNumberList, toSingular } from './buildTitle.ts';
+import {
+  buildTitle,
+  countWords,
+  expandNumberList,
+  SENTENCE_WORD,
+  toSingular,
+} from './buildTitle.ts';
 import { formatSourceLine } from './formatSourceLine.ts';
 import { isEventClause } from './isEventClause.ts';
 import { parseClause, type Statement, type StatementKind } from './parseClause.ts';
@@ -28,6 +34,8 @@ export type Candidate = ItemTime & {
   hasOwnDate: boolean;
   /** Whether the document says that the work has moved to this date. */
   isRevised: boolean;
+  /** Whether a sentence states it, where the work often goes by a looser name than in a list. */
+  isProse: boolean;
   isEvent: boolean;
   sourceLine: string;
   page: number;
@@ -39,12 +47,14 @@ const MAX_ENTRY_WORD_COUNT = 24;
 
 const RELEVANT_TEXT = regex`
   \b(?:${WORK_NOUN}(?![a-z])|${SUBMIT_VERB}|(?:by|before|prior|later|final)\b)
-  |^(?:date|when|it|they)\b|${DUE_CUE}`;
+  |^(?:date|when|it|they)\b|\d%|${DUE_CUE}`;
 const HAS_DATE = regex`${DATE}`;
 const DATE_LIST = regex`${DATE}(?:(?:,|,? and|,? &) (?:on )?${DATE})*`;
 const WEEKDAY = regex`\b${WRITTEN_WEEKDAY}\b(?!')|(?<=due \(?| \()(?:[MTWRF]|Tu|Th)(?=\)?$)`;
 const GENERAL_RULE =
-  /\b(?:every|each|weekly on|typically|usually|generally|unless|announced|if|may|after|late|(?:hours?|days?|weeks?) (?:later|before))\b| \d+%$|due dates\b/;
+  /\b(?:every|each|weekly on|typically|usually|generally|unless|announced|if|may|after|late|(?:hours?|days?|weeks?) (?:later|before)|(?:before|when) (?:it is|they are))\b| \d+%$|due dates\b/;
+const NAMED_ENTRY = regex`^\W*(?:(?:midterm|final) exam|midterm|${WORK_NOUN}${WORK_NUMBER})(?=: (?!\d+%)|, | - | \((?!\d+%))`;
+const DESCRIPTION = /^[^:(,]* (?:is|are) (?!(?:in|on|at|during|held|scheduled|this)\b)/;
 const HAS_PREDICATE = regex`${DUE_CUE}|${RELEASE_CUE}|${DATE}`;
 const LEADING_CUE = regex`^\W*(?:${DUE_CUE}|${SUBMIT_VERB})`;
 /** Among lecture topics, "Projects" is a class activity, but "Project proposal" is handed in. */
@@ -56,7 +66,7 @@ const PREDICATE = regex`${RELEASE_CUE}|${DUE_CUE}`;
 /** A plural heading, such as "Exams", names no single piece of work. */
 function readHeadingTitle(heading: string): string | null {
   const [sentence = ''] = splitSentences(tokenizeDates(heading.slice(0, MAX_SENTENCE_LENGTH)).text);
-  const title = buildTitle(sentence.split(PREDICATE)[0] ?? '');
+  const title = buildTitle(sentence.split(PREDICATE)[0]?.replace(/^\d+ /, '') ?? '');
   return title && (countWords(title) > 1 || toSingular(title) === title) ? title : null;
 }
 
@@ -94,15 +104,22 @@ function listOwnDates(
   });
 }
 
-/** A schedule entry takes the date of its row or heading; a general rule or long prose does not. */
+/** Whether `clause` is about the day that it is listed under, unlike a general rule or long prose. */
+function isScheduleEntry({ kind }: Statement, clause: string): boolean {
+  if (/\btoday\b/i.test(clause)) return true;
+  // The details after an exam's name can say anything: "Midterm: room may change".
+  const text = kind === 'event' ? (NAMED_ENTRY.exec(clause)?.[0] ?? clause) : clause;
+  if (kind === 'event' && DESCRIPTION.test(text)) return false;
+  return !GENERAL_RULE.test(text) && countWords(text) <= MAX_ENTRY_WORD_COUNT;
+}
+
 function listInheritedDates(
   statement: Statement,
   clause: string,
   passage: Passage,
 ): DateReference[] {
   const { contextDate, role } = passage;
-  if (!contextDate || GENERAL_RULE.test(clause) || countWords(clause) > MAX_ENTRY_WORD_COUNT)
-    return [];
+  if (!contextDate || !isScheduleEntry(statement, clause)) return [];
   if (statement.kind === 'label' && role !== 'work' && !SPECIFIC_NAME.test(statement.title ?? ''))
     return [];
   const weekdayText = WEEKDAY.exec(statement.dateText)?.[0];
@@ -147,7 +164,7 @@ export function findCandidates(passage: Passage): Candidate[] {
   for (const sentence of splitSentences(tokenized.text)) {
     const text = sentence.slice(0, MAX_SENTENCE_LENGTH);
     const revisedText = applyRevision(text);
-    const clauses = splitClauses(completeOrdinals(revisedText ?? text));
+    const clauses = splitClauses(completeOrdinals(revisedText ?? text, tokenized.text));
     const sourceLine = formatSourceLine(restoreTokens(sentence, tokenized), passage.sourcePrefix);
     for (const [index, statement] of parseClauses(clauses, passage).entries()) {
       const title: string | null = statement?.title ?? antecedent;
@@ -163,6 +180,7 @@ export function findCandidates(passage: Passage): Candidate[] {
         kind: statement.kind,
         hasOwnDate,
         isRevised: revisedText !== null,
+        isProse: SENTENCE_WORD.test(clause),
         sourceLine,
         page: passage.page,
       };

@@ -26,10 +26,13 @@ const NEGATING_SUFFIX = regex`
   ^[ :-]{1,3}(?:review|prep\w*|practice|study|solutions?|results?|grades?|feedback|recap|debrief|discussion|q ?& ?a
   |week|period|corrections?|questions|info\w*|overview|out|released|posted|returned|assigned|distributed|handed
   |available|begins?|skills|tips|guidelines|workshop|break|recess|revision|schedule|work)\b`;
-const LABEL_START = regex`(?:^|[,:(/&+*]|\band|-|${DATE})[^a-z]*$`;
+const RELEASE_SUFFIX =
+  /^(?: [a-z]+){0,3} (?:distributed|posted|released|returned|handed out|available)\b/i;
+const LABEL_START = regex`(?:^(?:the )?|[,:(/&+*]|\band|-|${DATE})[^a-z]*$`;
 const SCHEDULED_AFTER = regex`
   ^(?:[^a-z]|\([^()a-z]*[a-z][^()]*\)|\b(?:date|time|is|are|will|be|on|in|at|class|held|and|for|the|tentative(?:ly)?|scheduled)\b){0,40}?${DATE}
   |^ (?:will|is|as) .{0,20}\b(?:held|place|scheduled)\b.{0,40}${DATE}
+  |^ (?:date|time)\b[a-z ]{0,30} (?:is|will be) ${DATE}
   |^.{0,70}?\b(?:on|held|scheduled for|place|given|dates?(?: are| is)?:?) ${DATE}`;
 const SCHEDULED_BEFORE = regex`${DATE}.{0,30}\b(?:be|have|take|is|hold|give) (?:an?|the|our|your) $`;
 const PRESENTING = regex`\bpresent (?:your|their) (${WORK_PHRASE_START})`;
@@ -51,6 +54,7 @@ function readPhrase(text: string, { 0: phrase, index }: RegExpExecArray): EventM
   if (!EVENT_HEAD.test(phrase) || NEGATING_PREFIX.test(prefix) || NEGATING_SUFFIX.test(suffix)) {
     return null;
   }
+  if (RELEASE_SUFFIX.test(suffix)) return null;
   const title = normalizeCase(
     phrase + (MORE_NUMBERS.exec(/\d$/.test(phrase) ? suffix : '')?.[0] ?? ''),
   );

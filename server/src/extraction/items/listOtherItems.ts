@@ -10,7 +10,7 @@ import { formatSourceLine } from './formatSourceLine.ts';
 import { isEventClause } from './isEventClause.ts';
 import { splitClauses, splitSentences } from './splitClauses.ts';
 import { findItemTime, listTokens, restoreTokens, tokenizeDates } from './tokenizeDates.ts';
-import { isSameWork, parseWorkName } from './workNames.ts';
+import { isCoveredBy, parseWorkName } from './workNames.ts';
 
 type DatedLine = {
   line: Omit<ExtractedItem, 'date' | 'swappedDate' | 'type'>;
@@ -74,6 +74,13 @@ function listDatedLines({
           getLineTitle(tokenizeDates(heading.slice(0, MAX_CLAUSE_LENGTH)).text) ||
           sourceLine;
       }
+      if (!title && DUE_WORD.test(clause))
+        title = capitalizeText(
+          cleanName(clause.split(DUE_WORD).at(-1) ?? '')
+            .split(' ')
+            .slice(0, MAX_TITLE_WORD_COUNT)
+            .join(' '),
+        );
       if (!title) return [];
       previousTitle = title;
       const timing = findItemTime(clause, tokenized);
@@ -112,7 +119,7 @@ export function listOtherItems(
     const sameDayItems = itemsByDate.get(date) ?? [];
     const isListed = sameDayItems.some(
       ({ title, sourceLine }) =>
-        isSameWork(parseWorkName(title), name) ||
+        isCoveredBy(name, parseWorkName(title)) ||
         (sourceLine === line.sourceLine && !MENTIONS_WORK.test(line.title)),
     );
     if (isListed) continue;

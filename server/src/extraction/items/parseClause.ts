@@ -10,7 +10,7 @@ import {
   WORK_PHRASE_START,
 } from '../lexicon.ts';
 import type { Passage } from '../passages/passage.ts';
-import { buildTitle, cleanName, countWords } from './buildTitle.ts';
+import { buildTitle, cleanName, countWords, SENTENCE_WORD } from './buildTitle.ts';
 import { findEvent } from './findEvent.ts';
 import { DATE, TIME } from './tokenizeDates.ts';
 
@@ -44,10 +44,17 @@ const TASK_VERB = regex`
   (?<=^\W*|\b(?:please|must|should|(?:need|have|required|expected) to) )
   (?:complete|finish|e-?mail|send|post|choose|select|sign up|form|prepare|write|bring|read|fill|take)\b`;
 const TEXT_BEFORE_ASIDE = /^.*[([](?=[A-Z][^()[\]]*$)/;
-const OBJECT_START = /^(?:: (?!on|by|at|in|before)[a-z]| for )/i;
+const OBJECT = regex`
+  ^ (?:for|to(?= (?:complete|finish|choose|select|${SUBMIT_VERB}) )) (.*)|^[^:]{0,30}: (.*)
+  |^.{0,30}(?:${DATE}|${TIME}) ?- (.*)|^[^a-z]*(?!on|by|at|in|before)(.*)`;
+const OBJECT_START = /^(?:: (?!on|by|at|in|before)\d?[a-z]| for | to )/i;
+/** "No homework" and "all late work" do not refer to work that was named earlier. */
+const QUANTIFIED_SUBJECT = /^\W*(?:no|nothing|all|any|late)\b/i;
 /** Dates work that was named earlier: "Date: May 3", "It will be held on May 3". */
 const SCHEDULING = regex`
   ^(?:(?:date|when)(?:(?: and | & |/)time)?:|(?:it|they) (?:will be|is|are|will take place)(?: held| given| scheduled)?(?: in class)?(?: on| for)?) ${DATE}`;
+/** A name with a date and a share of the grade is work, whatever it is called. */
+const WEIGHTED_DATE = regex`^[^%]{3,70}(?:${DATE}\W{1,3}\d\d?%|\d%\W{1,3}${DATE})`;
 const SERIES_MEMBER = regex`^${NUMBERED_NAME}`;
 const WORK = regex`${WORK_PHRASE_START}`;
 const DELIVERABLE_LABEL = regex`^(?:[\w-]+ ){0,3}?${DELIVERABLE_NOUN}(?![a-z])`;
@@ -55,6 +62,8 @@ const CLASSWORK = regex`
   ^(?:no|start|begin|work(?:ing)?|continue|discuss|review|intro\w*|assign|go over|how|what|read|writing an?)\b
   |\b(?:work(?:shop|day|ing)?s?|time|help|overview|discussions?|intro\w*|q ?& ?a|solutions?|feedback
   |sessions?|meetings?|consultations?|day|week|updated?|revised on)$`;
+const PREPARATION = regex`(?:^\W*|\s)(?:start|begin|study for|prepare for|work on) (?:the )?${WORK_PHRASE_START}`;
+const PREPOSITION = /\b(?:of|for|on|about|with|from)\b/i;
 const CHAPTERS = /^(?:(?:ch(?:ap(?:ter)?)?|sec(?:tion)?)s?\.? ?\d[\d\s.,&-]{0,12}){1,3}$/i;
 const CONTINUED = /\b(?:continued|cont'?d?|con't)\b/i;
 const ADMINISTRATION =
@@ -63,8 +72,11 @@ const ADMINISTRATION =
 const ARRANGEMENT = regex`
   \b(?:accommodations?|regrades?|deadline to request|requests? (?:for|an?)|(?:notify|inform) (?:me|us|the)
   |(?:${EVENT_NOUN}|make-?up|extension) (?:requests?|conflicts?|appeals?|petitions?))\b`;
+const HYPOTHETICAL = /\b(?:suppose|for example|for instance)\b/i;
 const CANCELLATION = regex`
   ${WORK_PHRASE_START}[^a-z]*(?:(?:on|due|is|was|has been)[^a-z]+){0,3}cancell?ed\b`;
+/** The college's exam period, which does not date this course's exam. */
+const EXAM_PERIOD = /\bfinal exam(?:ination)?s\W*$/i;
 /** What a list of key dates holds besides work. */
 const TERM_CALENDAR = regex`
   \b(?:class(?:es)?|lectures?|instruction|semester|term|quarter|course|days?|weeks?|period|recess|vacation
@@ -79,7 +91,12 @@ function addChapters(subject: string, objectText = ''): string {
   return !/[\d ]/.test(subject) && CHAPTERS.test(objectText) ? `${subject} ${objectText}` : subject;
 }
 
-function parseDeadline(text: string, cue: RegExpExecArray): Statement {
+/** In "Lab 3 Due: Lab 2", the first is the day's topic. */
+function isNextInSeries(subject: string, object: string | null): boolean {
+  return subject.replace(/\d+/, '#') === object?.replace(/\d+/, '#');
+}
+
+function parseDeadline(text: string, cue: RegExpExecArray): Statement | null {
   const before = text.slice(0, cue.index);
   const after = text.slice(cue.index + cue[0].length);
   const release = RELEASE.exec(before);
@@ -89,15 +106,16 @@ function parseDeadline(text: string, cue: RegExpExecArray): Statement {
     'last',
   );
   // The name follows the cue in "Due: HW 1" and "The deadline for the essay is May 3".
-  const objectText = /^ for (.*)|^[^:]{0,30}: (.*)|^[^a-z]*(?!on|by|at|in|before)(.*)/i
-    .exec(after)
-    ?.slice(1)
-    .find(Boolean);
+  const objectText = OBJECT.exec(after)?.slice(1).find(Boolean);
   const isObjectWork =
     objectText !== undefined && (OBJECT_START.test(after) || WORK.test(objectText));
   const object = isObjectWork ? buildTitle(objectText.split(/ (?:is|are) /)[0] ?? '') : null;
-  const isSubjectGeneric = !subject || (after.startsWith(':') && !/[\d ]/.test(subject));
+  const isSubjectGeneric =
+    !subject ||
+    (/^deadline/i.test(cue[0]) && after.startsWith(' to ')) ||
+    (after.startsWith(':') && (!/[\d ]/.test(subject) || isNextInSeries(subject, object)));
   if (isSubjectGeneric && object) return { kind: 'deadline', title: object, dateText };
+  if (!subject && QUANTIFIED_SUBJECT.test(before)) return null;
   return { kind: 'deadline', title: subject && addChapters(subject, objectText), dateText };
 }
 
@@ -107,11 +125,10 @@ function parseRequest(text: string): Statement | null {
   if (submit) {
     const object = text.slice(submit.index + submit[0].length);
     const [name = ''] = object.split(/ (?:by|on|to|via|through|before|at|no later)\b/i);
-    return {
-      kind: 'deadline',
-      title: buildTitle(name),
-      dateText: HAS_DATE.test(object) ? object : text,
-    };
+    const title = buildTitle(name) ?? buildTitle(name.split(/ (?:with|for|that|about) /)[0] ?? '');
+    // A long object is not the work that was named earlier.
+    if (!title && countWords(object) > MAX_LABEL_WORD_COUNT) return null;
+    return { kind: 'deadline', title, dateText: HAS_DATE.test(object) ? object : text };
   }
   const request = text.slice(0, byDate?.index ?? 0);
   const verb = TASK_VERB.exec(request);
@@ -124,16 +141,29 @@ function parseRequest(text: string): Statement | null {
   };
 }
 
+/** Whether the first work in `name` only completes another noun or a verb: "Help with Lab 2". */
+function isWorkObject(name: string): boolean {
+  return PREPOSITION.test(name.slice(0, WORK.exec(name)?.index ?? 0));
+}
+
 function parseLabel(text: string, { role, isKeyDate }: ClauseContext): Statement | null {
   const name = cleanName(text);
   const release = RELEASE.exec(text);
   const title = buildTitle(release?.index ? text.slice(0, release.index) : text);
   if (!title) return null;
-  const isListed = !release && role !== 'other' && !READING.test(name) && !CONTINUED.test(text);
+  const [head = ''] = name.split(/: | - |, /);
+  const isListed =
+    !release &&
+    role !== 'other' &&
+    !READING.test(name) &&
+    !CONTINUED.test(text) &&
+    !PREPARATION.test(text) &&
+    (HAS_DATE.test(text)
+      ? !/ will (?!be)/.test(text.split(HAS_DATE)[0] ?? '')
+      : !SENTENCE_WORD.test(/\d/.test(head) ? head : name));
   if (isListed && role === 'due' && (WORK.test(name) || /^\d*[A-Z]/.test(text))) {
     return { kind: 'deadline', title, dateText: text };
   }
-  const [head = ''] = name.split(/: | - |, /);
   const [textBeforeDate = ''] = text.split(HAS_DATE);
   const isGraded = /^\D{3,24}\d\d?$/.test(head) || /\d ?%/.test(text);
   const isLabel =
@@ -141,9 +171,11 @@ function parseLabel(text: string, { role, isKeyDate }: ClauseContext): Statement
     countWords(textBeforeDate) <= MAX_LABEL_WORD_COUNT &&
     (role === 'work'
       ? WORK.test(head) || SERIES_MEMBER.test(head) || (isKeyDate && !TERM_CALENDAR.test(text))
-      : DELIVERABLE_LABEL.test(head) || (HAS_DATE.test(text) && WORK.test(head) && isGraded)) &&
+      : DELIVERABLE_LABEL.test(head) ||
+        (HAS_DATE.test(text) && WORK.test(head) && isGraded) ||
+        WEIGHTED_DATE.test(text)) &&
     !CLASSWORK.test(head) &&
-    !/ will (?!be)/.test(head);
+    (HAS_DATE.test(text) || !isWorkObject(head));
   if (isLabel) return { kind: 'label', title, dateText: text };
   return release || WORK.test(title) || role === 'work'
     ? { kind: 'mention', title, dateText: text }
@@ -154,6 +186,8 @@ function parseLabel(text: string, { role, isKeyDate }: ClauseContext): Statement
 export function parseClause(text: string, context: ClauseContext): Statement | null {
   if (
     ARRANGEMENT.test(text) ||
+    HYPOTHETICAL.test(text) ||
+    EXAM_PERIOD.test(text) ||
     CANCELLATION.test(text) ||
     (ADMINISTRATION.test(text) && !WORK.test(text))
   )

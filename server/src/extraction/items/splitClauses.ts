@@ -10,6 +10,7 @@ import {
   WORK_NUMBER,
   WORK_PHRASE_START,
 } from '../lexicon.ts';
+import { toSingular } from './buildTitle.ts';
 import { DATE, TIME } from './tokenizeDates.ts';
 
 /** `isCoordinated` means that a comma or "and" joins the clause to the previous one. */
@@ -29,7 +30,7 @@ const STARTS_WITH_LABEL = regex`^(?:${NUMBERED_WORK}|(?!presentation)(?:${WORK_M
 const STARTS_WITH_STATEMENT = regex`
   ^(?!(?:which|that|is|are|will|both|all|and|but|at|on|in|by)\b|${PREDICATE})
   [a-z][^,()]{1,50}? \(?(?:${PREDICATE}|by ${DATE})`;
-const STARTS_WITH_CUE = regex`^(?:due:|${SUBMIT_VERB}) [a-z]`;
+const STARTS_WITH_CUE = regex`^(?:due:|${SUBMIT_VERB}) \w`;
 const HAS_PREDICATE = regex`\w.*(?:${PREDICATE}|${DATE})`;
 const ENDS_WITH_PREDICATE = regex`\w\W{1,8}(?:${PREDICATE}|${DATE}|${TIME})\)?$`;
 const STARTS_WITH_PREDICATE = regex`^\W*(?:${PREDICATE}|on|by)[^a-z]*$`;
@@ -37,8 +38,8 @@ const ENDS_WITH_LABEL = regex`\b(?:${NUMBERED_WORK}|quiz|exam|midterm)$`;
 const ENDS_WITH_NOUN = regex`\b${WORK_NOUN}$`;
 const ENDS_OPEN = /(?:\b(?:the|an?|of|on|for|to|review|start|discuss)|:)$/i;
 const ENDS_WITH_MODIFIER = regex`\b(?:${WORK_MODIFIER}|lab|project|paper|homework|midterm)$`;
-const FIRST_WORK = regex`\bfirst\s(${WORK_NOUN})\b`;
-const BARE_ORDINAL = /\b(the\s(?:second|third|fourth))(?:\sone)?(?=\s(?:will|is|on|due)\b)/gi;
+const FIRST_WORK = regex`\b(?:first|two|three|four|both)\s(?:[\w-]+,?\s){0,2}?(${WORK_NOUN})\b`;
+const BARE_ORDINAL = /\b(the\s(?:first|second|third|fourth))(?:\sone)?(?=\s(?:will|is|on|due)\b)/gi;
 const CONTINUES_CLAUSE = regex`^(?:[^a-z]|${PREDICATE})`;
 
 /** Splits at full stops, semicolons and inline bullets. */
@@ -47,9 +48,9 @@ export function splitSentences(text: string): string[] {
 }
 
 /** Repeats the omitted noun in "the first exam is on May 3 and the second on June 7". */
-export function completeOrdinals(sentence: string): string {
-  const name = FIRST_WORK.exec(sentence)?.[1];
-  return name ? sentence.replace(BARE_ORDINAL, `$1 ${name}`) : sentence;
+export function completeOrdinals(sentence: string, paragraph: string): string {
+  const name = (FIRST_WORK.exec(sentence) ?? FIRST_WORK.exec(paragraph))?.[1];
+  return name ? sentence.replace(BARE_ORDINAL, `$1 ${toSingular(name)}`) : sentence;
 }
 
 /** Whether the work that starts `right` belongs to the phrase that ends `left`. */

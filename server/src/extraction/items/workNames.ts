@@ -19,6 +19,9 @@ const STAGE_WORDS = new Set(
 /** A presentation of a project, or a quiz on a lab, is not that project or lab. */
 const KIND_WORDS = ['presentation', 'quiz'];
 
+/** A course has one exam or presentation a day, whatever it is called. */
+const SITTING_WORDS = [['exam', 'test', 'prelim'], ['presentation']];
+
 const REWRITES: Rewrite[] = [
   [/(?<=\d)(?:st|nd|rd|th)\b/g, ''],
   [/(?<=[a-z])(?=\d)/g, ' '],
@@ -48,6 +51,10 @@ function isAbbreviationOf(code: WorkName, name: WorkName): boolean {
   return code.series.length <= 2 && name.words.some((word) => code.series.endsWith(word.charAt(0)));
 }
 
+function isOfKind({ series }: WorkName, nouns: string[]): boolean {
+  return nouns.includes(series.split(' ').at(-1) ?? '');
+}
+
 /** Whether two names that have the same date refer to the same work. */
 export function isSameWork(first: WorkName, second: WorkName): boolean {
   if (first.number && second.number && first.number !== second.number) return false;
@@ -55,7 +62,19 @@ export function isSameWork(first: WorkName, second: WorkName): boolean {
   if (KIND_WORDS.some((word) => first.words.includes(word) !== second.words.includes(word))) {
     return false;
   }
+  if (SITTING_WORDS.some((kind) => isOfKind(first, kind) && isOfKind(second, kind))) return true;
   if (first.number && second.number && first.series === second.series) return true;
   const sharedCount = new Set(first.words.filter((word) => second.words.includes(word))).size;
   return sharedCount > Math.min(first.words.length, second.words.length) / 2;
+}
+
+/** Whether `name` says nothing that `listedName` does not, so that listing it too adds nothing. */
+export function isCoveredBy(name: WorkName, listedName: WorkName): boolean {
+  if (!isSameWork(name, listedName)) return false;
+  return (
+    (name.number !== null &&
+      name.number === listedName.number &&
+      name.stage === listedName.stage) ||
+    name.words.every((word) => listedName.words.includes(word))
+  );
 }

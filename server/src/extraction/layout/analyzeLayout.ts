@@ -76,8 +76,13 @@ function completeSplitRow(block: Block, previous: Block | undefined): Block {
   const dateCell = previous.rows.at(-1)?.[dateIndex];
   const [firstRow = [], ...otherRows] = block.rows;
   const hasKey = firstRow.slice(0, dateIndex + 1).some((cell) => cell.length > 0);
-  if (!dateCell || hasKey || block.dateColumnIndexes[0] !== dateIndex) return block;
-  return { ...block, rows: [firstRow.with(dateIndex, dateCell), ...otherRows] };
+  const [ownDateIndex = dateIndex] = block.dateColumnIndexes;
+  if (!dateCell || hasKey || ownDateIndex !== dateIndex || !firstRow[dateIndex]) return block;
+  return {
+    ...block,
+    dateColumnIndexes: [dateIndex, ...block.dateColumnIndexes.slice(1)],
+    rows: [firstRow.with(dateIndex, dateCell), ...otherRows],
+  };
 }
 
 /** Turns positioned words into paragraphs and tables, in reading order. */

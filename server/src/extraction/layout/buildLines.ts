@@ -16,6 +16,9 @@ import { normalizeSegment } from './normalizeText.ts';
 const MIN_SEGMENT_GAP = 1.7;
 /** In word heights. A vertically centred cell is offset by more than this. */
 const MAX_CENTER_OFFSET = 0.45;
+// In heights of the previous word.
+const MAX_SUPERSCRIPT_HEIGHT = 0.85;
+const MIN_SUPERSCRIPT_OFFSET = 0.25;
 
 function groupByHeight(words: readonly TextBox[]): TextBox[][] {
   const medianHeight = getMedian(words.map(getHeight));
@@ -27,8 +30,21 @@ function groupByHeight(words: readonly TextBox[]): TextBox[][] {
   });
 }
 
-function buildLine(words: TextBox[], verticalRules: readonly Box[], isOcr: boolean): Line {
-  words.sort((first, second) => first.left - second.left);
+/** A small raised number directly after a word, which would read as part of a name or a date. */
+function isFootnoteMark(word: TextBox, previous: TextBox | undefined): boolean {
+  if (!previous || !/^\d\d?$/.test(word.text)) return false;
+  const height = getHeight(previous);
+  return (
+    getHeight(word) < MAX_SUPERSCRIPT_HEIGHT * height &&
+    previous.bottom - word.bottom > MIN_SUPERSCRIPT_OFFSET * height &&
+    word.left - previous.right < MIN_SUPERSCRIPT_OFFSET * height
+  );
+}
+
+function buildLine(group: TextBox[], verticalRules: readonly Box[], isOcr: boolean): Line {
+  const words = group
+    .sort((first, second) => first.left - second.left)
+    .filter((word, index) => !isFootnoteMark(word, group[index - 1]));
   const bounds = getBounds(words);
   const centerY = getCenterY(bounds);
   const charWidth = getMedian(words.map((word) => getWidth(word) / word.text.length));

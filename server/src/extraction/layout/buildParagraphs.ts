@@ -18,14 +18,14 @@ const MAX_LINE_GAP = 1.1;
 const MAX_LINE_COUNT = 40;
 const OPEN_ENDING =
   /(?:\b(?:the|an?|of|on|by|at|in|to|for|and|or|is|are|be|before|until)|[,&(@#])$/;
-const ENDS_WITH_MONTH = regex` ${MONTH}$`;
+export const ENDS_WITH_MONTH = regex`(?<!\d(?:st|nd|rd|th)? (?:of )?)\b${MONTH}\.?$`;
 
 function isWrapped(line: TextBox, previous: TextBox, rightEdge: number): boolean {
   const completesDate = /^\d/.test(line.text) && ENDS_WITH_MONTH.test(previous.text);
   if (getListMarker(line.text) !== '' && !completesDate) return false;
   const height = Math.max(getHeight(line), getHeight(previous));
   if (line.top - previous.bottom > MAX_LINE_GAP * height) return false;
-  if (OPEN_ENDING.test(previous.text.slice(-10))) return true;
+  if (completesDate || OPEN_ENDING.test(previous.text.slice(-10))) return true;
   if (findLeadingDate(line.text) && !/\bdue:?$/i.test(previous.text) && line.text[0] !== '(') {
     return false;
   }

@@ -10,7 +10,7 @@ import {
 import { type Column, findTableColumns } from './findTableColumns.ts';
 import { findTableRows } from './findTableRows.ts';
 import { type Box, containsX, getCenterX, type Line } from './geometry.ts';
-import { type Header, inheritHeaders, readHeaders } from './tableHeaders.ts';
+import { type Header, inheritHeaders, readHeaders, WEIGHT_HEADER } from './tableHeaders.ts';
 
 export type Cell = Paragraph[];
 export type Table = { headers: Header[] | null; dateColumnIndexes: number[]; rows: Cell[][] };
@@ -25,10 +25,20 @@ type TableOptions = {
 const MAX_COLUMN_COUNT = 24;
 const MIN_RULED_ROW_COUNT = 3;
 
+function findWeightLines(columns: Column[], headers: Header[] | null): number[] {
+  const fragments = columns.find(
+    ({ fragments }, index) =>
+      WEIGHT_HEADER.test(headers?.[index]?.text ?? '') ||
+      fragments.every((box) => !box || box.text.endsWith('%')),
+  )?.fragments;
+  return fragments?.flatMap((box, index) => (/^~?\d/.test(box?.text ?? '') ? [index] : [])) ?? [];
+}
+
 function findRows(
   lines: Line[],
   dateColumns: Column[],
   columns: [Column, ...Column[]],
+  weightLines: number[],
   rules: readonly Box[],
 ): number[][] {
   const [first] = columns;
@@ -39,9 +49,9 @@ function findRows(
   );
   const keyRules = rules.filter((rule) => containsX(rule, getCenterX(keyColumn ?? first)));
   if (keyColumn) {
-    // Beside a column of weeks, each weekday starts a row.
+    // Beside a column of weeks, each weekday starts a row, as each weight does in a list of work.
     const keyLines = findMaxBy(
-      [findKeyLines(keyColumn), ...columns.map(findWeekdayLines)],
+      [findKeyLines(keyColumn), ...columns.map(findWeekdayLines), weightLines],
       ({ length }) => length,
     );
     return findTableRows(lines, keyLines ?? [], keyRules);
@@ -77,6 +87,7 @@ export function buildTable(lines: readonly Line[], options: TableOptions): Table
     lines.slice(headerLineCount),
     dateColumns,
     [columns[0], ...columns.slice(1)],
+    findWeightLines(columns, headers),
     horizontalRules,
   );
   return {

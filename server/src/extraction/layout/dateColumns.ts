@@ -2,14 +2,16 @@ import { MONTH, regex, scanWrittenDates, WRITTEN_WEEKDAY } from '@daylark/core';
 
 import { countWhere } from '../collections.ts';
 import { isSessionLabel } from '../dates/findLeadingDate.ts';
+import { ENDS_WITH_MONTH } from './buildParagraphs.ts';
 import type { Column } from './findTableColumns.ts';
 
 const WEEKDAY_LABEL = String.raw`(?:${WRITTEN_WEEKDAY}|[MTWRF]|Tu|Th)\.?,? `;
 const NUMBER_PAIR = regex`^(${WEEKDAY_LABEL}?\d\d?)[-.](\d\d?)\.?$`;
 const DAY_NUMBER = regex`^(${WEEKDAY_LABEL}?)(\d\d?(?:st|nd|rd|th)?)$`;
 const MONTH_NAME = regex`\b${MONTH}\b`;
+const DATE_LABEL = /^dates?: (?=\S)/i;
 const DATE_PLACEHOLDER =
-  /^(?:TB[ACD]|To be|Ongoing|Weekly|Various|Varies|Throughout|Exam period)\b/;
+  /^(?:TB[ACD]|To be|Ongoing|Weekly|Various|Varies|Throughout|Exam period|Finals)\b|\?\?$/;
 const WEEKDAY_ONLY = regex`^(?:${WRITTEN_WEEKDAY}|[MTWRF]|Tu|Th)\.?$`;
 const MONTH_ONLY = regex`^${MONTH}\.?$`;
 
@@ -36,13 +38,18 @@ export function completeDates(column: Column, header: string, leftColumn?: Colum
   const monthColumn = leftColumn && isMonthColumn(leftColumn) ? leftColumn : column;
   const hasDateHeader = /\b(?:date|day)s?\b/i.test(header);
   let month: string | undefined;
+  let isWrapping = false;
   return rewriteFragments(column, (text, index) => {
     const monthText = monthColumn.fragments[index]?.text ?? '';
     const name = MONTH_NAME.exec(monthText)?.[0];
     // In the date column itself, a month with no day is part of a date that wraps.
-    if (name) month = monthColumn !== column || /\d/.test(monthText) ? name : undefined;
-    if (month) return text.replace(DAY_NUMBER, `$1${month} $2`);
-    return hasDateHeader ? text.replace(NUMBER_PAIR, '$1/$2') : text;
+    const value = text.replace(DATE_LABEL, '');
+    const completesDate = isWrapping;
+    isWrapping = monthColumn === column && ENDS_WITH_MONTH.test(text);
+    month = name ?? month;
+    if (completesDate) return value;
+    if (month) return value.replace(DAY_NUMBER, `$1${month} $2`);
+    return hasDateHeader ? value.replace(NUMBER_PAIR, '$1/$2') : value;
   });
 }
 
@@ -91,5 +98,9 @@ export function findWeekdayLines({ fragments }: Column): number[] {
 
 export function isDateColumn(column: Column): boolean {
   const dateCount = findDateLines(column).length;
-  return dateCount > 0 && dateCount >= 0.25 * countWhere(column.fragments, Boolean);
+  const textCount = countWhere(
+    column.fragments,
+    (box) => box !== null && !(/[a-z]/i.test(box.text) && isSessionLabel(box.text)),
+  );
+  return dateCount > 0 && dateCount >= 0.25 * textCount;
 }

@@ -47,10 +47,12 @@ export function findTableRows(
     return bandAnchors.slice(1).map((anchor, position) => {
       const previousAnchor = bandAnchors[position] ?? 0;
       const widest = findWidestSpacing(lines, previousAnchor, anchor);
-      return { anchor, widest, isWrapped: anchor - previousAnchor > 1 };
+      // Centred cells extend below their anchor as well as above it.
+      const isOffset = widest < anchor && widest - previousAnchor > (anchor - widest) / 2;
+      return { anchor, widest, isOffset, isWrapped: anchor - previousAnchor > 1 };
     });
   });
-  const offsetCount = countWhere(boundaries, ({ anchor, widest }) => anchor !== widest);
+  const offsetCount = countWhere(boundaries, ({ isOffset }) => isOffset);
   const isCentered = offsetCount > 0.35 * countWhere(boundaries, ({ isWrapped }) => isWrapped);
   for (const { anchor, widest } of boundaries) starts.add(isCentered ? widest : anchor);
   return splitRuns(indexes, (index) => starts.has(index));

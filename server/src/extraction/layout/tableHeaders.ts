@@ -6,6 +6,8 @@ import { type Extent, getHeight, getOverlap, type Line } from './geometry.ts';
 
 export type Header = Extent & { text: string };
 
+export const WEIGHT_HEADER = /weight|%|percent|points|marks|worth|value/i;
+
 const MAX_HEADER_LINE_COUNT = 4;
 const MAX_HEADER_LENGTH = 48;
 const ROW_KEY = regex`^\D{0,12}(?:\d+|^\d+ ?%|\b${MONTH}\.?)$`;

@@ -31,6 +31,8 @@ const SECTION_HEADING = regex`
 const DUE_HEADING = regex`^(?:\w+ )?(?:due|deliverables?|to submit|(?:turn|hand) in)(?: today| this week| before class)?:?$`;
 const READING_HEADING = /^(?:\w+ )?read(?:ings?)?:?$/i;
 const WORK_HEADING = regex`^[^.:]{0,50}?${WORK_PHRASE_START}(?:[^.]{0,60}$|[^.]{0,20}:|[ #\d]{0,5}[.(])`;
+/** Anything that carries a share of the grade is work: "Site visit (10%)". */
+const WEIGHTED_HEADING = /^[A-Z][^.:(]{2,70}\(\d[\d.]* ?(?:%|points|pts|marks)[^()]{0,30}\):?$/;
 const STARTS_WITH_WORK = regex`^${WORK_PHRASE_START}`;
 const NUMBERED_WORK = regex`\b${WORK_NOUN} ?#?\d`;
 const DATES_HEADING = regex`
@@ -70,6 +72,7 @@ function isChild(paragraph: Paragraph, parent: Paragraph): boolean {
 function isWorkHeading({ text, lineHeight }: Paragraph, currentHeading?: Paragraph): boolean {
   const isSmaller = (currentHeading?.lineHeight ?? 0) > LARGER_TEXT_RATIO * lineHeight;
   if (scanWrittenDates(text).length > 0 && !NUMBERED_WORK.test(text)) return false;
+  if (WEIGHTED_HEADING.test(text)) return true;
   return WORK_HEADING.test(text) && (!isSmaller || STARTS_WITH_WORK.test(text));
 }
 

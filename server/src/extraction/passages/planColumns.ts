@@ -2,6 +2,7 @@ import { regex } from '@daylark/core';
 
 import { countWhere } from '../collections.ts';
 import type { Cell, Table } from '../layout/buildTable.ts';
+import { WEIGHT_HEADER } from '../layout/tableHeaders.ts';
 import {
   DELIVERABLE_NOUN,
   DUE_CUE,
@@ -17,6 +18,8 @@ export type ColumnPlan = {
   role: PassageRole;
   dateColumnIndex: number | undefined;
   hasDueDate?: boolean;
+  /** Whether each cell dates a member of the series that the header names: "3 (Oct 5)". */
+  isSeries?: boolean;
 };
 
 const DUE_HEADER = regex`${DUE_CUE}|deliverable|submi(?:t|ssion)|(?:hand|turn)[ -]in`;
@@ -26,7 +29,8 @@ const READING_HEADER = /\b(?:read(?:ings?)?|preparation|chapters?|text(?:book)?)
 const TOPIC_HEADER = /\b(?:topics?|lectures?|notes?|activit(?:y|ies)|events?)\b/i;
 const SESSION_HEADER = /week|wk|class|lecture|session|module|unit/i;
 const COUNTER_HEADER = regex`${SESSION_HEADER.source}|#|no\.`;
-const WEIGHT_HEADER = /weight|%|percent|points|marks|worth|value/i;
+const SCHEDULE_HEADER = regex`${COUNTER_HEADER.source}|date|day|meeting|${RELEASE_HEADER.source}`;
+const NUMBERED_DATE = /^#?\d\d?(?: \(|: | - )\D{0,16}\d/;
 const WORK_NAME = regex`\b${WORK_NOUN}(?![a-z])`;
 const WORK_CELL = regex`^(?:${NUMBERED_NAME}|(?:\S+\s){0,3}${WORK_NOUN}(?![a-z])[^]{0,30}$)`;
 
@@ -34,7 +38,16 @@ export function isWorkCell(cell: Cell = []): boolean {
   return WORK_CELL.test(cell[0]?.text ?? '');
 }
 
+/** A column of dates with their own numbers, under a header that names no class meeting. */
+function isSeriesColumn(header: string, cells: (Cell | undefined)[]): boolean {
+  const texts = cells.flatMap((cell) => cell?.[0]?.text ?? []);
+  const numberedCount = countWhere(texts, (text) => NUMBERED_DATE.test(text));
+  return header !== '' && !SCHEDULE_HEADER.test(header) && numberedCount > texts.length / 2;
+}
+
 function getRole(header: string): PassageRole {
+  if (/^readings? due$/i.test(header)) return 'other';
+  if (/\btopics?\b/i.test(header)) return 'text';
   const isMixed = READING_HEADER.test(header) || TOPIC_HEADER.test(header);
   if (DUE_HEADER.test(header)) return isMixed || RELEASE_HEADER.test(header) ? 'work' : 'due';
   if (RELEASE_HEADER.test(header)) return 'other';
@@ -43,8 +56,19 @@ function getRole(header: string): PassageRole {
 }
 
 /** Decides which column dates each column, and what that date means. */
-export function planColumns({ headers, dateColumnIndexes, rows }: Table): ColumnPlan[] {
+export function planColumns({ headers, rows, ...table }: Table): ColumnPlan[] {
   const titles = (rows[0] ?? []).map((_, index) => headers?.[index]?.text ?? '');
+  const seriesIndexes = table.dateColumnIndexes.filter(
+    (index) =>
+      index > 0 &&
+      isSeriesColumn(
+        titles[index]?.replace(/\(.*/, '') ?? '',
+        rows.map((row) => row[index]),
+      ),
+  );
+  const dateColumnIndexes = table.dateColumnIndexes.filter(
+    (index) => !seriesIndexes.includes(index),
+  );
   // In a table that is keyed by the work's name, a plain "Date" is its due date.
   const isKeyedByWork =
     !dateColumnIndexes.includes(0) &&
@@ -60,8 +84,14 @@ export function planColumns({ headers, dateColumnIndexes, rows }: Table): Column
   const rowIndexes = classIndexes.length > 0 ? classIndexes : dateColumnIndexes.slice(0, 1);
   const plans = titles.map((header, index): ColumnPlan => {
     const rowDateIndex = rowIndexes.filter((other) => other < index).at(-1) ?? rowIndexes[0];
+    if (seriesIndexes.includes(index)) {
+      return { header, role: 'due', dateColumnIndex: index, isSeries: true };
+    }
     if (dateColumnIndexes.includes(index)) return { header, role: 'text', dateColumnIndex: index };
-    const isNameBeforeDate = !headers && rowDateIndex === titles.length - 1;
+    const isNameBeforeDate =
+      !headers &&
+      rowDateIndex === titles.length - 1 &&
+      countWhere(rows, (row) => isWorkCell(row[index])) >= rows.length / 3;
     const isWeightedName = index === 0 && titles.some((title) => WEIGHT_HEADER.test(title));
     return {
       header,
@@ -71,7 +101,7 @@ export function planColumns({ headers, dateColumnIndexes, rows }: Table): Column
   });
   // A column of due dates belongs to the column that names the work.
   for (const dueIndex of dueIndexes) {
-    const textPlans = plans.filter((_, index) => !dateColumnIndexes.includes(index));
+    const textPlans = plans.filter((_, index) => !table.dateColumnIndexes.includes(index));
     const workPlans = textPlans.filter(
       ({ header }) => WORK_HEADER.test(header) || WORK_NAME.test(header),
     );

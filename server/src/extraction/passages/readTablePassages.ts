@@ -1,4 +1,11 @@
-import { globalRegex, parseWeekday, regex, scanWrittenDates, WRITTEN_WEEKDAY } from '@daylark/core';
+import {
+  globalRegex,
+  parseWeekday,
+  regex,
+  scanWrittenDates,
+  WRITTEN_WEEKDAY,
+  type WrittenDate,
+} from '@daylark/core';
 
 import type { Cell, Table } from '../layout/buildTable.ts';
 import { isWeekdayLabel } from '../layout/dateColumns.ts';
@@ -10,6 +17,8 @@ import { type ColumnPlan, isWorkCell, planColumns } from './planColumns.ts';
 type TableContext = { page: number; hasWeekDates: boolean };
 
 const MAX_DATE_CELL_LENGTH = 48;
+/** In days. A holiday can delay the start of a week. */
+const MIN_WEEK_STEP = 5;
 const WEEKDAY_HEADER = regex`^${WRITTEN_WEEKDAY}\b|(?<=due |\()${WRITTEN_WEEKDAY}\b`;
 const HEADER_FILLER = globalRegex`${DUE_CUE}|\bdates?\b|\(.*|#|(?<=\w{3})s\b`;
 const WORK_NAME = regex`\b${WORK_NOUN}(?![a-z])`;
@@ -38,8 +47,22 @@ function getRowTimeText(row: Cell[], plans: ColumnPlan[], plan: ColumnPlan): str
   return `${timeCells.map(getCellText).join(' - ')}; ${WORK_NAME.test(dateText) ? '' : dateText}; ${dueHeader}`;
 }
 
+/** What a bare "Due May 3" refers to: its column's series, or else the cell to its left. */
+function findCellSubject(row: Cell[], index: number, seriesName: string): string {
+  if (SERIES_HEADER.test(seriesName)) return seriesName;
+  if (isWorkCell(row[index - 1])) return getCellText(row[index - 1]);
+  return WORK_NAME.test(seriesName) ? seriesName : '';
+}
+
 function findRowWeekday(row: Cell[]): string | undefined {
   return row.map(getCellText).find(isWeekdayLabel);
+}
+
+function hasDailyDates(dates: WrittenDate[]): boolean {
+  return dates.some(({ month, day }, index) => {
+    const next = dates[index + 1];
+    return next?.month === month && next.day > day && next.day - day < MIN_WEEK_STEP;
+  });
 }
 
 /** Repeats a week's date in the rows of its later weekdays. */
@@ -68,6 +91,10 @@ function readCell(
       : dateText;
   const rowDate = written && { written, onWeekday: weekdayText ? parseWeekday(weekdayText) : null };
   const seriesName = plan.header.replace(HEADER_FILLER, '').trim();
+  if (plan.isSeries && written) {
+    const text = `${seriesName} ${dateText}`;
+    return [{ text, contextDate: null, role: 'due', heading: '', sourcePrefix: '', page }];
+  }
   const readParagraph = createOutlineReader();
   return (row[index] ?? []).map((paragraph) => {
     const passage = readParagraph(paragraph, page);
@@ -75,7 +102,7 @@ function readCell(
       text: addSeriesName(passage.text, seriesName, plan.role),
       contextDate: passage.contextDate ?? rowDate ?? null,
       role: passage.role === 'text' ? plan.role : passage.role,
-      heading: passage.heading || (WORK_NAME.test(seriesName) ? seriesName : ''),
+      heading: passage.heading || findCellSubject(row, index, seriesName),
       sourcePrefix: passage.sourcePrefix || quotedDate,
       hasDueDate: plan.hasDueDate,
       page,
@@ -96,9 +123,10 @@ function readKeyedRow(row: Cell[], page: number): Passage[] | null {
 export function readTablePassages(table: Table, page: number): Passage[] {
   const plans = planColumns(table);
   const [dateIndex = -1] = table.dateColumnIndexes;
+  const dates = table.rows.flatMap((row) => scanWrittenDates(getCellText(row[dateIndex]))[0] ?? []);
   const hasWeekDates =
-    /\bweek|\bwk\b/i.test(plans[dateIndex]?.header ?? '') ||
-    table.rows.some((row) => scanWrittenDates(getCellText(row[dateIndex]))[0]?.isRange);
+    dates.some(({ isRange }) => isRange) ||
+    (/\bweek|\bwk\b/i.test(plans[dateIndex]?.header ?? '') && !hasDailyDates(dates));
   return (hasWeekDates ? fillWeekDates(table) : table.rows).flatMap((row) => {
     const keyedPassages = table.dateColumnIndexes.length === 0 ? readKeyedRow(row, page) : null;
     if (keyedPassages) return keyedPassages;

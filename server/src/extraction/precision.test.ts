@@ -1,0 +1,45 @@
+import { describe, expect, it } from 'vitest';
+
+import { extractText, listSyllabusItems } from './test/buildPage.ts';
+
+function listOtherDates(text: string) {
+  return extractText(`Course syllabus\n\n${text}`).otherItems.map(({ date }) => date);
+}
+
+describe('a dated line that is no deadline', () => {
+  it.each([
+    'Oct 7: Help with Essay 2',
+    'Oct 7: Start Project 2',
+    'Oct 7: Final exams',
+    'Oct 7: Midterm becomes available',
+    'Oct 7: The Midterm Exam is cumulative.',
+    'The midterm essay will be distributed in class on Oct 7.',
+    'Suppose a report is due on Oct 7.',
+    'Essay 1\n\nOct 7: No homework due',
+    'Date      Topic      Homework\nOct 7     Rocks      Study for Exam 1',
+    'Date      Topic      Due\nOct 7     Rocks      Project: You should be reading',
+    'Date      Topic      Readings due\nOct 7     Rocks      Lab manual',
+    'Date      Topics and assignments\nOct 7     Cost analysis',
+    'Limits           Oct 4\nSeries           Oct 5\nPowers           Oct 6\nThe root test    Oct 7',
+  ])('gives only another date for %j', (text) => {
+    expect(listSyllabusItems(text)).toEqual([]);
+    expect(listOtherDates(text)).toContain('2027-10-07');
+  });
+});
+
+describe('work under several names', () => {
+  it.each([
+    ['Oct 7: Exam 1\n\nThe midterm is on Oct 7.', ['2027-10-07 Exam 1']],
+    ['Oct 7: Site report due\n\nYour findings are due on Oct 7.', ['2027-10-07 Site report']],
+    ['Memo due Oct 7\n\nCase 1 due Oct 7\n\nCase 1 memo due Oct 7', ['2027-10-07 Case 1 memo']],
+    ['Oct 5: Final project - Robots\nDec 7: Final project due', ['2027-12-07 Final project']],
+    ['Dec 2: Team presentations\nDec 7: Team presentations', ['2027-12-02 Team presentations']],
+  ])('is one item in %j', (text, expected) => {
+    expect(listSyllabusItems(text)).toEqual(expected);
+  });
+
+  it('stays among the other dates when its name says more than the item', () => {
+    const text = 'Oct 7: Site report due\n\nYour findings are due on Oct 7.';
+    expect(listOtherDates(text)).toEqual(['2027-10-07']);
+  });
+});
