@@ -52,6 +52,9 @@ describe('deadlines and exams', () => {
     ['Oct 5: Lab 3 Due: Lab 2', ['2027-10-05 Lab 2']],
     ['Oct 5: Rocks. Deadline to choose a field site', ['2027-10-05 Choose a field site']],
     ['Oct 5: Submit a map with the sites that you saw on your walk', ['2027-10-05 Map']],
+    ['Oct 5: Exam 1 (Sep 7-30 lectures)', ['2027-10-05 Exam 1']],
+    ['Oct 5: Rocks\nDue by upload: Field data', ['2027-10-05 Field data']],
+    ['Field data due Tuesday\nOct 5', ['2027-10-05 Field data']],
     ['Site visit (10%)\nDate: Oct 5', ['2027-10-05 Site visit']],
     ['Oral history, Oct 5, 15% of the grade', ['2027-10-05 Oral history']],
     [

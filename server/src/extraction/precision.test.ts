@@ -9,11 +9,15 @@ function listOtherDates(text: string) {
 describe('a dated line that is no deadline', () => {
   it.each([
     'Oct 7: Help with Essay 2',
+    'Oct 7: Sample Mineral Quiz',
     'Oct 7: Start Project 2',
     'Oct 7: Final exams',
     'Oct 7: Midterm becomes available',
     'Oct 7: The Midterm Exam is cumulative.',
     'The midterm essay will be distributed in class on Oct 7.',
+    'Important dates\nOct 7: Commencement exercises',
+    'Oct 7: Essays must be typed before the deadline.',
+    'Reflections on the modern city (Oct 7-14)',
     'Suppose a report is due on Oct 7.',
     'Essay 1\n\nOct 7: No homework due',
     'Date      Topic      Homework\nOct 7     Rocks      Study for Exam 1',
@@ -27,12 +31,31 @@ describe('a dated line that is no deadline', () => {
   });
 });
 
+describe('a date that heads no schedule entry', () => {
+  it('is not given to the heading of a policy, or to work whose date is open', () => {
+    expect(listSyllabusItems('Oct 7: Sonnets\nExams\nFinal: TBA')).toEqual([]);
+  });
+
+  it('is not read from a page number', () => {
+    const pages = ['1/2   Geology\nCourse syllabus', '2/2   Geology\nFinal exam\nGrading'];
+    expect(extractText(pages)).toMatchObject({ items: [], otherItems: [] });
+  });
+
+  it('is not read from a header that touches the text', () => {
+    const pages = ['Course syllabus', 'Midterm exam', 'Grading'].map(
+      (text) => `2027-08-20\n${text}`,
+    );
+    expect(extractText(pages).items).toEqual([]);
+  });
+});
+
 describe('work under several names', () => {
   it.each([
     ['Oct 7: Exam 1\n\nThe midterm is on Oct 7.', ['2027-10-07 Exam 1']],
     ['Oct 7: Site report due\n\nYour findings are due on Oct 7.', ['2027-10-07 Site report']],
     ['Memo due Oct 7\n\nCase 1 due Oct 7\n\nCase 1 memo due Oct 7', ['2027-10-07 Case 1 memo']],
     ['Oct 5: Final project - Robots\nDec 7: Final project due', ['2027-12-07 Final project']],
+    ['Oct 5: Essay 2 due\n\nEssay 2 is due on Oct 19.', ['2027-10-19 Essay 2']],
     ['Dec 2: Team presentations\nDec 7: Team presentations', ['2027-12-02 Team presentations']],
   ])('is one item in %j', (text, expected) => {
     expect(listSyllabusItems(text)).toEqual(expected);

@@ -63,6 +63,14 @@ Week    Topic     Quiz          Log
     ]);
   });
 
+  it('gives work the date beside it, and not that of the class', () => {
+    const text = `
+Rocks     Sep 7      Homework 1    Sep 10
+Soils     Sep 14
+Rivers    Sep 21     Homework 2    Sep 24`;
+    expect(listSyllabusItems(text)).toEqual(['2027-09-10 Homework 1', '2027-09-24 Homework 2']);
+  });
+
   it('names a bare deadline after the cell to its left', () => {
     const text = `
 Date      Topic       Task due
@@ -80,6 +88,16 @@ Quizzes      any day     20%
 Exam 1       Oct 5       40%
 Exam 2       Nov 9       40%`;
     expect(listSyllabusItems(text)).toEqual(['2027-10-05 Exam 1', '2027-11-09 Exam 2']);
+  });
+
+  it('starts a row at a name whose date is in another column', () => {
+    const text = `
+Name             Date held    Date due
+Essay 1                       Sep 21
+Essay 2                       Oct 19
+Presentations    Nov 2
+Essay 3                       Nov 30`;
+    expect(listSyllabusItems(text)).not.toContain('2027-10-19 Presentations');
   });
 
   it('reads a date that has a label in its cell', () => {

@@ -52,7 +52,10 @@ const HAS_DATE = regex`${DATE}`;
 const DATE_LIST = regex`${DATE}(?:(?:,|,? and|,? &) (?:on )?${DATE})*`;
 const WEEKDAY = regex`\b${WRITTEN_WEEKDAY}\b(?!')|(?<=due \(?| \()(?:[MTWRF]|Tu|Th)(?=\)?$)`;
 const GENERAL_RULE =
-  /\b(?:every|each|weekly on|typically|usually|generally|unless|announced|if|may|after|late|(?:hours?|days?|weeks?) (?:later|before)|(?:before|when) (?:it is|they are))\b| \d+%$|due dates\b/;
+  /\b(?:every|each|weekly on|typically|usually|generally|unless|announced|if|may|after|late|(?:hours?|days?|weeks?) (?:later|before)|(?:before|when) (?:it is|they are))\b|^[^(]* \d+%$|due dates\b/;
+/** The heading of a policy. */
+const CATEGORY_NAME = /^(?:exam(?:ination)?s|midterms|quizzes|tests|projects|papers)$/i;
+const UNDATED_NAME = /(?:[:(]|\bdate)\W{0,2}TB[ACD]\W*$/i;
 const NAMED_ENTRY = regex`^\W*(?:(?:midterm|final) exam|midterm|${WORK_NOUN}${WORK_NUMBER})(?=: (?!\d+%)|, | - | \((?!\d+%))`;
 const DESCRIPTION = /^[^:(,]* (?:is|are) (?!(?:in|on|at|during|held|scheduled|this)\b)/;
 const HAS_PREDICATE = regex`${DUE_CUE}|${RELEASE_CUE}|${DATE}`;
@@ -60,7 +63,8 @@ const LEADING_CUE = regex`^\W*(?:${DUE_CUE}|${SUBMIT_VERB})`;
 /** Among lecture topics, "Projects" is a class activity, but "Project proposal" is handed in. */
 const SPECIFIC_NAME = regex`
   ${WORK_NOUN}${WORK_NUMBER}
-  |^(?:final|term|first|rough|project|progress) (?:project )?(?:paper|essay|report|draft|proposal)$`;
+  |^(?:final|term|first|rough|project|progress) (?:project )?(?:paper|essay|report|draft|proposal)$
+  |\w submission$`;
 const PREDICATE = regex`${RELEASE_CUE}|${DUE_CUE}`;
 
 /** A plural heading, such as "Exams", names no single piece of work. */
@@ -88,7 +92,7 @@ function parseClauses(clauses: Clause[], passage: Passage): (Statement | null)[]
 }
 
 function listOwnDates(
-  { dateText }: Statement,
+  { kind, dateText }: Statement,
   title: string,
   tokenized: TokenizedText,
 ): DateReference[] {
@@ -96,6 +100,8 @@ function listOwnDates(
     ({ date }) => date ?? [],
   );
   return dates.flatMap((written) => {
+    // Without a cue or a number, a name beside a span of days is a unit of the course.
+    if (kind === 'label' && written.isRange && !/\d/.test(title)) return [];
     const isSeries = /(?<!presentation)s$/i.test(title) && written.listedDays.length > 0;
     if (!isSeries) return [{ written }];
     return [written.day, ...written.listedDays].map((day) => ({
@@ -104,8 +110,17 @@ function listOwnDates(
   });
 }
 
+/** A range that starts before its row's date is the material of an exam: "Exam 1 (May 3-17)". */
+function isEarlierRange(own: DateReference | undefined, context: DateReference | null): boolean {
+  if (!own?.written.isRange || !context) return false;
+  const [start, row] = [own.written, context.written];
+  return start.month === row.month ? start.day < row.day : start.month < row.month;
+}
+
 /** Whether `clause` is about the day that it is listed under, unlike a general rule or long prose. */
-function isScheduleEntry({ kind }: Statement, clause: string): boolean {
+function isScheduleEntry({ kind, title }: Statement, clause: string): boolean {
+  if (kind !== 'deadline' && CATEGORY_NAME.test(title ?? '')) return false;
+  if (UNDATED_NAME.test(clause)) return false;
   if (/\btoday\b/i.test(clause)) return true;
   // The details after an exam's name can say anything: "Midterm: room may change".
   const text = kind === 'event' ? (NAMED_ENTRY.exec(clause)?.[0] ?? clause) : clause;
@@ -171,7 +186,9 @@ export function findCandidates(passage: Passage): Candidate[] {
       antecedent = title;
       if (!statement || !title || statement.kind === 'mention') continue;
       const ownDates = listOwnDates(statement, title, tokenized);
-      const hasOwnDate = ownDates.length > 0;
+      const isCoverage =
+        statement.kind === 'event' && isEarlierRange(ownDates[0], passage.contextDate);
+      const hasOwnDate = HAS_DATE.test(statement.dateText) && !isCoverage;
       const clause = clauses[index]?.text ?? '';
       const references = hasOwnDate ? ownDates : listInheritedDates(statement, clause, passage);
       const ownTime = findItemTime(statement.dateText, tokenized);

@@ -20,7 +20,7 @@ export const EVENT_HEAD = regex`(?:${EVENT_NOUN}|^final)${WORK_NUMBER}?(?: part 
 /** These nouns also end lecture topics: "unit tests", "data presentation". */
 const TOPIC_HEAD = regex`^(?:tests?|presentation|practicals?|final|examination)$|tests$`;
 const NEGATING_PREFIX = regex`
-  \b(?:no|not|review(?:ing)?|prep\w*|practice|sample|mock|study\w*|discuss\w*|return\w*|go(?:ing)? over|work(?:ing)? on
+  \b(?:no|not|review(?:ing)?|prep\w*|(?:practice|sample|mock)(?: [a-z]+)?|study\w*|discuss\w*|return\w*|go(?:ing)? over|work(?:ing)? on
   |before|after|make-?up|for|of|pre|post|about|until|during)(?: (?:an?|the|your|be|have))* $|^\W*review(?::| -) $`;
 const NEGATING_SUFFIX = regex`
   ^[ :-]{1,3}(?:review|prep\w*|practice|study|solutions?|results?|grades?|feedback|recap|debrief|discussion|q ?& ?a

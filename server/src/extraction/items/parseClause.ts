@@ -33,8 +33,10 @@ type ClauseContext = Pick<Passage, 'role' | 'isKeyDate'>;
 const MAX_LABEL_WORD_COUNT = 14;
 
 const HAS_DATE = regex`${DATE}`;
+/** "Before the deadline" refers to a deadline without stating it. */
 const DUE = regex`
-  ${DUE_CUE}|\bcloses\b
+  (?<!\b(?:before|after|following|past|by|to|on|of|meet|miss) (?:the|an?|any|their|its|each) |to )${DUE_CUE}
+  |${DUE_CUE}(?= (?:of|on) ${DATE})|\bcloses\b
   |\b(?:be|is|are) (?:submitted|(?:turned|handed) in|uploaded|completed)\b(?=.{0,60}${DATE})
   |\b(?:must|should|to) be (?:e-?mailed|sent|posted|received|approved|finished|chosen|formed)\b(?=.{0,40}${DATE})`;
 const RELEASE = regex`${RELEASE_CUE}`;
@@ -47,7 +49,8 @@ const TEXT_BEFORE_ASIDE = /^.*[([](?=[A-Z][^()[\]]*$)/;
 const OBJECT = regex`
   ^ (?:for|to(?= (?:complete|finish|choose|select|${SUBMIT_VERB}) )) (.*)|^[^:]{0,30}: (.*)
   |^.{0,30}(?:${DATE}|${TIME}) ?- (.*)|^[^a-z]*(?!on|by|at|in|before)(.*)`;
-const OBJECT_START = /^(?:: (?!on|by|at|in|before)\d?[a-z]| for | to )/i;
+const OBJECT_START =
+  /^(?:(?: (?:by|via|on|in) [a-z ]{1,25})?: (?!on|by|at|in|before)\d* ?[a-z]| for | to )/i;
 /** "No homework" and "all late work" do not refer to work that was named earlier. */
 const QUANTIFIED_SUBJECT = /^\W*(?:no|nothing|all|any|late)\b/i;
 /** Dates work that was named earlier: "Date: May 3", "It will be held on May 3". */
@@ -63,6 +66,7 @@ const CLASSWORK = regex`
   |\b(?:work(?:shop|day|ing)?s?|time|help|overview|discussions?|intro\w*|q ?& ?a|solutions?|feedback
   |sessions?|meetings?|consultations?|day|week|updated?|revised on)$`;
 const PREPARATION = regex`(?:^\W*|\s)(?:start|begin|study for|prepare for|work on) (?:the )?${WORK_PHRASE_START}`;
+const SENTENCE_FRAGMENT = /^[a-z]+(?: [a-z]+){3,}$/;
 const PREPOSITION = /\b(?:of|for|on|about|with|from)\b/i;
 const CHAPTERS = /^(?:(?:ch(?:ap(?:ter)?)?|sec(?:tion)?)s?\.? ?\d[\d\s.,&-]{0,12}){1,3}$/i;
 const CONTINUED = /\b(?:continued|cont'?d?|con't)\b/i;
@@ -113,7 +117,9 @@ function parseDeadline(text: string, cue: RegExpExecArray): Statement | null {
   const isSubjectGeneric =
     !subject ||
     (/^deadline/i.test(cue[0]) && after.startsWith(' to ')) ||
-    (after.startsWith(':') && (!/[\d ]/.test(subject) || isNextInSeries(subject, object)));
+    (after.startsWith(':') &&
+      ((!/[\d ]/.test(subject) && countWords(objectText ?? '') <= MAX_LABEL_WORD_COUNT) ||
+        isNextInSeries(subject, object)));
   if (isSubjectGeneric && object) return { kind: 'deadline', title: object, dateText };
   if (!subject && QUANTIFIED_SUBJECT.test(before)) return null;
   return { kind: 'deadline', title: subject && addChapters(subject, objectText), dateText };
@@ -170,11 +176,14 @@ function parseLabel(text: string, { role, isKeyDate }: ClauseContext): Statement
     isListed &&
     countWords(textBeforeDate) <= MAX_LABEL_WORD_COUNT &&
     (role === 'work'
-      ? WORK.test(head) || SERIES_MEMBER.test(head) || (isKeyDate && !TERM_CALENDAR.test(text))
+      ? DELIVERABLE_LABEL.test(head) ||
+        SERIES_MEMBER.test(head) ||
+        (isKeyDate ? !TERM_CALENDAR.test(text) : WORK.test(head))
       : DELIVERABLE_LABEL.test(head) ||
         (HAS_DATE.test(text) && WORK.test(head) && isGraded) ||
         WEIGHTED_DATE.test(text)) &&
     !CLASSWORK.test(head) &&
+    !SENTENCE_FRAGMENT.test(text) &&
     (HAS_DATE.test(text) || !isWorkObject(head));
   if (isLabel) return { kind: 'label', title, dateText: text };
   return release || WORK.test(title) || role === 'work'

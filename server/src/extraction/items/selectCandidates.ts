@@ -42,18 +42,18 @@ function isSuperseded(entry: Entry, selected: Entry): boolean {
   if (selected.isRevised) return true;
   // Work without a number can recur: a "Journal" in every row.
   if (entry.kind === 'label' && (name.number || selected.kind !== 'label')) return true;
+  // Numbered work is due once.
+  const isSameName = selectedName.words.every((word) => name.words.includes(word));
+  if (name.number && isSameName && !entry.hasOwnDate) return true;
   // A row's date can stand for its whole week.
   return !entry.hasOwnDate && Math.abs(dayCount) < WEEK_DAY_COUNT;
 }
 
 /** A sentence rewords listed work more often than it adds unnumbered work on the same day. */
 function isRewording(entry: Entry, other: Entry): boolean {
-  return (
-    entry.date === other.date &&
-    entry.isProse &&
-    !other.isProse &&
-    [entry, other].every(({ name, isEvent }) => !name.number && !isEvent)
-  );
+  if (entry.date !== other.date || !entry.isProse || other.isProse) return false;
+  if (entry.name.number || entry.isEvent || other.isEvent) return false;
+  return !other.name.number || other.sourceLine.toLowerCase().includes(entry.title.toLowerCase());
 }
 
 /** A student presents on one of the days that a round of presentations takes. */
@@ -92,7 +92,8 @@ export function selectCandidates(candidates: readonly DatedCandidate[]): DatedCa
       duplicate.isProse &&= entry.isProse;
       duplicate.time ??= entry.time;
       if (duplicate.time === entry.time) duplicate.durationMin ??= entry.durationMin;
-      const isAbbreviated = duplicate.name.series.length <= 2;
+      const isAbbreviated =
+        duplicate.name.series.length <= 2 && (entry.name.number || entry.name.words.length > 1);
       const addsNumber =
         !duplicate.name.number && entry.name.number && entry.name.series.length > 2;
       if (isAbbreviated || addsNumber)

@@ -23,14 +23,14 @@ const NUMBERED_WORK =
 const PREDICATE = `${DUE_CUE}|${RELEASE_CUE}`;
 
 const SENTENCE_END =
-  /(?<!\b(?:[A-Z]|[Cc]h|[Cc]hap|[Ss]ec|pp?|[Nn]o|vs|Dr|Prof|al|e\.g|i\.e))[.!?]\s(?=[^a-z\d])|[;•☐]/;
+  /(?<!\b(?:[A-Z]|[Cc]h|[Cc]hap|[Ss]ec|pp?|[Nn]o|vs|Dr|Jr|Prof|al|e\.g|i\.e))[.!?]\s(?=[^a-z\d])|[;•☐]/;
 const SEPARATOR = globalRegex`,? (?:and|&|\+) |, | ?/ ?| - |\s`;
 const STARTS_WITH_WORK = regex`^(?:(?:the|an?|your) )?${WORK_PHRASE_START}|^(?:the )?final(?::| \(| (?:is|will|on) | ${DATE})`;
 const STARTS_WITH_LABEL = regex`^(?:${NUMBERED_WORK}|(?!presentation)(?:${WORK_MODIFIER} ){0,2}${EVENT_NOUN}\b)`;
 const STARTS_WITH_STATEMENT = regex`
   ^(?!(?:which|that|is|are|will|both|all|and|but|at|on|in|by)\b|${PREDICATE})
   [a-z][^,()]{1,50}? \(?(?:${PREDICATE}|by ${DATE})`;
-const STARTS_WITH_CUE = regex`^(?:due:|${SUBMIT_VERB}) \w`;
+const STARTS_WITH_CUE = regex`^(?:due(?: (?:by|via|on|in) [a-z ]{1,25})?:|${SUBMIT_VERB}) \w`;
 const HAS_PREDICATE = regex`\w.*(?:${PREDICATE}|${DATE})`;
 const ENDS_WITH_PREDICATE = regex`\w\W{1,8}(?:${PREDICATE}|${DATE}|${TIME})\)?$`;
 const STARTS_WITH_PREDICATE = regex`^\W*(?:${PREDICATE}|on|by)[^a-z]*$`;

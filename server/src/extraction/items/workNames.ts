@@ -46,9 +46,12 @@ export function parseWorkName(title: string): WorkName {
   return { words, series, stage, number: tokens[numberIndex] ?? null };
 }
 
-/** "A1" abbreviates "Assignment 1", and "CP2" abbreviates "Project 2". */
+/** "A1" abbreviates "Assignment 1", "Ex 1" "Exercise 1", and "CP2" "Project 2". */
 function isAbbreviationOf(code: WorkName, name: WorkName): boolean {
-  return code.series.length <= 2 && name.words.some((word) => code.series.endsWith(word.charAt(0)));
+  return (
+    code.series.length <= 2 &&
+    name.words.some((word) => code.series.endsWith(word.charAt(0)) || word.startsWith(code.series))
+  );
 }
 
 function isOfKind({ series }: WorkName, nouns: string[]): boolean {

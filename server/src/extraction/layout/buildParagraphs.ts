@@ -1,4 +1,4 @@
-import { MONTH, regex } from '@daylark/core';
+import { MONTH, regex, scanWrittenDates, WRITTEN_WEEKDAY } from '@daylark/core';
 
 import { splitRuns } from '../collections.ts';
 import { findLeadingDate } from '../dates/findLeadingDate.ts';
@@ -18,14 +18,23 @@ const MAX_LINE_GAP = 1.1;
 const MAX_LINE_COUNT = 40;
 const OPEN_ENDING =
   /(?:\b(?:the|an?|of|on|by|at|in|to|for|and|or|is|are|be|before|until)|[,&(@#])$/;
+const ENDS_WITH_WEEKDAY = regex`\w ${WRITTEN_WEEKDAY},?$`;
 export const ENDS_WITH_MONTH = regex`(?<!\d(?:st|nd|rd|th)? (?:of )?)\b${MONTH}\.?$`;
+
+/** Whether a date wraps after its weekday: "Essay due Friday", and then "May 3". */
+function followsWeekday(line: TextBox, previous: TextBox): boolean {
+  if (!ENDS_WITH_WEEKDAY.test(previous.text)) return false;
+  const [date] = scanWrittenDates(`${previous.text} ${line.text}`);
+  return date !== undefined && date.start < previous.text.length && date.end > previous.text.length;
+}
 
 function isWrapped(line: TextBox, previous: TextBox, rightEdge: number): boolean {
   const completesDate = /^\d/.test(line.text) && ENDS_WITH_MONTH.test(previous.text);
   if (getListMarker(line.text) !== '' && !completesDate) return false;
   const height = Math.max(getHeight(line), getHeight(previous));
   if (line.top - previous.bottom > MAX_LINE_GAP * height) return false;
-  if (completesDate || OPEN_ENDING.test(previous.text.slice(-10))) return true;
+  if (completesDate || followsWeekday(line, previous) || OPEN_ENDING.test(previous.text.slice(-10)))
+    return true;
   if (findLeadingDate(line.text) && !/\bdue:?$/i.test(previous.text) && line.text[0] !== '(') {
     return false;
   }

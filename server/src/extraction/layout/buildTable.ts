@@ -49,9 +49,16 @@ function findRows(
   );
   const keyRules = rules.filter((rule) => containsX(rule, getCenterX(keyColumn ?? first)));
   if (keyColumn) {
+    // In a list of named work, a row can have its date in another column.
+    const namedLines = dateColumns.includes(first)
+      ? []
+      : dateColumns
+          .flatMap(findDateLines)
+          .filter((index) => /^[A-Z]/.test(first.fragments[index]?.text ?? ''));
+    const dateLines = [...new Set([...findKeyLines(keyColumn), ...namedLines])];
     // Beside a column of weeks, each weekday starts a row, as each weight does in a list of work.
     const keyLines = findMaxBy(
-      [findKeyLines(keyColumn), ...columns.map(findWeekdayLines), weightLines],
+      [dateLines, ...columns.map(findWeekdayLines), weightLines],
       ({ length }) => length,
     );
     return findTableRows(lines, keyLines ?? [], keyRules);

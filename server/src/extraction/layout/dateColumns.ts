@@ -11,7 +11,7 @@ const DAY_NUMBER = regex`^(${WEEKDAY_LABEL}?)(\d\d?(?:st|nd|rd|th)?)$`;
 const MONTH_NAME = regex`\b${MONTH}\b`;
 const DATE_LABEL = /^dates?: (?=\S)/i;
 const DATE_PLACEHOLDER =
-  /^(?:TB[ACD]|To be|Ongoing|Weekly|Various|Varies|Throughout|Exam period|Finals)\b|\?\?$/;
+  /^(?:TB[ACD]|To be|Ongoing|Weekly|Various|Varies|Throughout|Exam period|Finals|Weeks)\b|\?\?$/;
 const WEEKDAY_ONLY = regex`^(?:${WRITTEN_WEEKDAY}|[MTWRF]|Tu|Th)\.?$`;
 const MONTH_ONLY = regex`^${MONTH}\.?$`;
 
@@ -70,7 +70,7 @@ export function findDateLines({ fragments }: Column): number[] {
     const hasLabelAbove =
       previous !== undefined &&
       index - previous.index <= 2 &&
-      /^[a-z]{2}/i.test(previous.text) &&
+      /^(?!weeks)[a-z]{2}/i.test(previous.text) &&
       isSessionLabel(previous.text) &&
       scanWrittenDates(previous.text).length === 0;
     lineIndexes.push(hasLabelAbove ? previous.index : index);

@@ -45,6 +45,11 @@ function isSeriesColumn(header: string, cells: (Cell | undefined)[]): boolean {
   return header !== '' && !SCHEDULE_HEADER.test(header) && numberedCount > texts.length / 2;
 }
 
+/** Whether the dates at `index` stand beside names of work, and only beside them. */
+function isDateOfWork(rows: Cell[][], index: number): boolean {
+  return rows.every((row) => Boolean(row[index]?.length) === isWorkCell(row[index - 1]));
+}
+
 function getRole(header: string): PassageRole {
   if (/^readings? due$/i.test(header)) return 'other';
   if (/\btopics?\b/i.test(header)) return 'text';
@@ -77,6 +82,8 @@ export function planColumns({ headers, rows, ...table }: Table): ColumnPlan[] {
   const isWorkList = !dateColumnIndexes.includes(0) && getRole(titles[0] ?? '') === 'work';
   const getDateRole = (index: number): PassageRole => {
     const role = getRole(titles[index] ?? '');
+    if (role === 'text' && index !== dateColumnIndexes[0] && isDateOfWork(rows, index))
+      return 'due';
     return role === 'text' && isWorkList && dateColumnIndexes.length === 1 ? 'due' : role;
   };
   const dueIndexes = dateColumnIndexes.filter((index) => getDateRole(index) === 'due');
@@ -107,6 +114,9 @@ export function planColumns({ headers, rows, ...table }: Table): ColumnPlan[] {
     );
     const namePlan =
       (isKeyedByWork && dueIndexes.length === 1 ? plans[0] : undefined) ??
+      (isDateOfWork(rows, dueIndex)
+        ? textPlans.find((plan) => plan === plans[dueIndex - 1])
+        : undefined) ??
       workPlans.filter((plan) => plans.indexOf(plan) < dueIndex).at(-1) ??
       workPlans[0] ??
       textPlans.find(
