@@ -79,10 +79,9 @@ function readFields(groups: Partial<Record<string, string>>): DateFields {
 
 /** "3/4" can be a fraction, and "3-4" or "3.4" is usually a range or a section number. */
 function isNumberPairDate(pair: string, prefix: string, suffix: string): boolean {
-  if (FRACTION_SUFFIX.test(suffix)) return false;
-  if (DATE_CUE_PREFIX.test(prefix) || (WEEKDAY_PREFIX.exec(prefix)?.[1]?.length ?? 0) > 2) {
-    return true;
-  }
+  const followsWeekday = (WEEKDAY_PREFIX.exec(prefix)?.[1]?.length ?? 0) > 2;
+  if (FRACTION_SUFFIX.test(suffix)) return followsWeekday && suffix.startsWith(' of');
+  if (followsWeekday || DATE_CUE_PREFIX.test(prefix)) return true;
   const isAtLineStart = /(?:^|\n)$/.test(prefix);
   if (pair.includes('/')) return pair !== '24/7' || isAtLineStart;
   return isAtLineStart && /^\d\d.\d\d$/.test(pair);

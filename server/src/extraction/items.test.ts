@@ -55,6 +55,8 @@ describe('deadlines and exams', () => {
     ['Oct 5: Exam 1 (Sep 7-30 lectures)', ['2027-10-05 Exam 1']],
     ['Oct 5: Rocks\nDue by upload: Field data', ['2027-10-05 Field data']],
     ['Field data due Tuesday\nOct 5', ['2027-10-05 Field data']],
+    ['Essay 1 is due on Tuesday 10/5 of week 6.', ['2027-10-05 Essay 1']],
+    ['Quiz 1 is online. Opens Oct 1, closes Oct 5.', ['2027-10-05 Quiz 1']],
     ['Site visit (10%)\nDate: Oct 5', ['2027-10-05 Site visit']],
     ['Oral history, Oct 5, 15% of the grade', ['2027-10-05 Oral history']],
     [

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { extractText, listSyllabusItems } from './test/buildPage.ts';
+import { extractItems } from './extractItems.ts';
+import { buildPage, extractText, listSyllabusItems, OPTIONS } from './test/buildPage.ts';
 
 function listOtherDates(text: string) {
   return extractText(`Course syllabus\n\n${text}`).otherItems.map(({ date }) => date);
@@ -47,6 +48,39 @@ describe('a date that heads no schedule entry', () => {
     );
     expect(extractText(pages).items).toEqual([]);
   });
+});
+
+it('lists an entry that a page break parts from its date among the other dates', () => {
+  const pages = [
+    'Course syllabus\n\nDate      Topic\nOct 5     Rocks\nOct 7     Soils',
+    'Field notes due',
+  ];
+  expect(extractText(pages).otherItems).toContainEqual(
+    expect.objectContaining({ date: '2027-10-07', title: 'Field notes' }),
+  );
+});
+
+it('keeps a schedule whose dates all have the year of an earlier term', () => {
+  const rows = [
+    '9/7/26: Rocks',
+    '9/14/26: Soils',
+    '9/21/26: Rivers',
+    '9/28/26: Lakes',
+    '10/5/26: Exam 1',
+  ];
+  expect(listSyllabusItems(`Fall 2027\n\n${rows.join('\n')}`)).toEqual(['2026-10-05 Exam 1']);
+});
+
+it('drops a footnote mark from a text layer, and no raised digit from OCR', () => {
+  const listTitles = (source: 'text' | 'ocr') => {
+    const page = buildPage('Essay 2 due Oct 5', source);
+    const words = page.words.map((word) =>
+      word.text === '2' ? { ...word, left: word.left - 5, bottom: word.bottom - 3 } : word,
+    );
+    return extractItems([{ ...page, words }], OPTIONS).items.map(({ title }) => title);
+  };
+  expect(listTitles('text')).toEqual(['Essay']);
+  expect(listTitles('ocr')).toEqual(['Essay 2']);
 });
 
 describe('work under several names', () => {

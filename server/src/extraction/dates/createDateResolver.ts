@@ -10,6 +10,7 @@ import {
   type WrittenDate,
 } from '@daylark/core';
 
+import { groupBy } from '../collections.ts';
 import { inferDateOrder } from './inferDateOrder.ts';
 import { findTermDay, getNearestYear, inferCenterDay, matchesWeekday } from './inferYear.ts';
 
@@ -27,6 +28,7 @@ export type ResolvedDate = {
 export type DateResolver = (reference: DateReference) => ResolvedDate | null;
 
 const MAX_DAYS_BEFORE_CENTER = 270;
+const MIN_SCHEDULE_DATE_COUNT = 5;
 
 function resolveDate(
   { written, onWeekday }: DateReference,
@@ -56,6 +58,13 @@ export function createDateResolver(
   const reading = createReading(order.isDayFirst);
   const swappedReading = createReading(!order.isDayFirst);
 
+  // A schedule that was copied from an earlier term keeps that term's year in most of its dates.
+  const scheduleYears = new Set(
+    [...groupBy(dates, ({ year }) => year)].flatMap(([year, group]) =>
+      year && group.length >= Math.max(MIN_SCHEDULE_DATE_COUNT, dates.length / 2) ? [year] : [],
+    ),
+  );
+
   return (reference) => {
     const date = resolveDate(reference, reading);
     if (!date) return null;
@@ -64,7 +73,9 @@ export function createDateResolver(
     return {
       date,
       swappedDate: swappedDate === date ? null : swappedDate,
-      isHistorical: reading.centerDay - toEpochDay(date) > MAX_DAYS_BEFORE_CENTER,
+      isHistorical:
+        reading.centerDay - toEpochDay(date) > MAX_DAYS_BEFORE_CENTER &&
+        !scheduleYears.has(reference.written.year ?? 0),
     };
   };
 }

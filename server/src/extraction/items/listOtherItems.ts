@@ -23,6 +23,9 @@ export const MAX_OTHER_ITEM_COUNT = 500;
 const MAX_PASSAGE_LENGTH = 4000;
 const MAX_CLAUSE_LENGTH = 600;
 const MAX_TITLE_WORD_COUNT = 8;
+/** In passages. */
+const MAX_ENTRY_DISTANCE = 8;
+const MAX_ENTRY_LENGTH = 80;
 const NAMES_WORK = new RegExp(WORK_PHRASE_START, 'i');
 const DUE_WORD = /\b(?:due|deadline)\b/i;
 /** The text before "due" or "deadline" when the work is named elsewhere. */
@@ -96,6 +99,18 @@ function listDatedLines({
   });
 }
 
+/** A page break or a merged cell can part a schedule's entry from its date, the last one before it. */
+function fillMissingDates(passages: readonly Passage[]): Passage[] {
+  let latest: { contextDate: DateReference; index: number } | undefined;
+  return passages.map((passage, index) => {
+    const { contextDate, text, role } = passage;
+    if (contextDate) latest = { contextDate, index };
+    if (contextDate || !latest || index - latest.index > MAX_ENTRY_DISTANCE) return passage;
+    const isEntry = text.length <= MAX_ENTRY_LENGTH && (role === 'due' || DUE_WORD.test(text));
+    return isEntry ? { ...passage, contextDate: latest.contextDate } : passage;
+  });
+}
+
 /**
  * An item for each dated line that `items` lacks, so that no deadline is dropped unseen. Lines that
  * name work or have a date of their own come first, so the limit drops topics and readings.
@@ -107,7 +122,7 @@ export function listOtherItems(
 ): ExtractedItem[] {
   const otherItems: ExtractedItem[] = [];
   const itemsByDate = groupBy(items, ({ date }) => date);
-  const lines = passages
+  const lines = fillMissingDates(passages)
     .flatMap(listDatedLines)
     .sort((first, second) => Number(second.isDistinct) - Number(first.isDistinct));
   for (const { reference, line } of lines) {

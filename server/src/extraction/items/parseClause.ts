@@ -62,7 +62,7 @@ const SERIES_MEMBER = regex`^${NUMBERED_NAME}`;
 const WORK = regex`${WORK_PHRASE_START}`;
 const DELIVERABLE_LABEL = regex`^(?:[\w-]+ ){0,3}?${DELIVERABLE_NOUN}(?![a-z])`;
 const CLASSWORK = regex`
-  ^(?:no|start|begin|work(?:ing)?|continue|discuss|review|intro\w*|assign|go over|how|what|read|writing an?)\b
+  ^(?:no|start|begin|work(?:ing|shop)?|continue|discuss|review|intro\w*|assign|go over|how|what|read|writing an?)\b
   |\b(?:work(?:shop|day|ing)?s?|time|help|overview|discussions?|intro\w*|q ?& ?a|solutions?|feedback
   |sessions?|meetings?|consultations?|day|week|updated?|revised on)$`;
 const PREPARATION = regex`(?:^\W*|\s)(?:start|begin|study for|prepare for|work on) (?:the )?${WORK_PHRASE_START}`;
@@ -106,7 +106,9 @@ function parseDeadline(text: string, cue: RegExpExecArray): Statement | null {
   const release = RELEASE.exec(before);
   const dateText = HAS_DATE.test(after) || release ? after : text;
   const subject = buildTitle(
-    release?.index ? before.slice(0, release.index) : before.replace(TEXT_BEFORE_ASIDE, ''),
+    release && (release.index > 0 || HAS_DATE.test(before))
+      ? before.slice(0, release.index)
+      : before.replace(TEXT_BEFORE_ASIDE, ''),
     'last',
   );
   // The name follows the cue in "Due: HW 1" and "The deadline for the essay is May 3".

@@ -44,7 +44,8 @@ function isFootnoteMark(word: TextBox, previous: TextBox | undefined): boolean {
 function buildLine(group: TextBox[], verticalRules: readonly Box[], isOcr: boolean): Line {
   const words = group
     .sort((first, second) => first.left - second.left)
-    .filter((word, index) => !isFootnoteMark(word, group[index - 1]));
+    // An OCR box fits its glyphs, so any digit after a descender would look raised.
+    .filter((word, index) => isOcr || !isFootnoteMark(word, group[index - 1]));
   const bounds = getBounds(words);
   const centerY = getCenterY(bounds);
   const charWidth = getMedian(words.map((word) => getWidth(word) / word.text.length));

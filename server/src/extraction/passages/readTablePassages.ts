@@ -130,7 +130,11 @@ export function readTablePassages(table: Table, page: number): Passage[] {
   return (hasWeekDates ? fillWeekDates(table) : table.rows).flatMap((row) => {
     const keyedPassages = table.dateColumnIndexes.length === 0 ? readKeyedRow(row, page) : null;
     if (keyedPassages) return keyedPassages;
-    return plans.flatMap((plan, index) => {
+    return plans.flatMap((columnPlan, index) => {
+      // A row that is set differently from the others can have its date in another column.
+      const isUndated = !columnPlan.hasDueDate && !row[columnPlan.dateColumnIndex ?? -1]?.length;
+      const plan =
+        isUndated && dateIndex === 0 ? { ...columnPlan, dateColumnIndex: 0 } : columnPlan;
       const rowTimeText = getRowTimeText(row, plans, plan);
       return readCell(row, index, plan, { page, hasWeekDates }).map((passage) => ({
         ...passage,
