@@ -76,7 +76,8 @@ export function listOccurrences(
     }
   }
 
-  for (const event of selectNearRange(records.event, range)) {
+  // A margin of 1 ms includes an empty event at the start of `range`.
+  for (const event of selectNearRange(records.event, range, 1)) {
     const block = blocksByEventId.get(event.id) ?? null;
     const isAway = event.allDay && awayAnswers[event.id] === true;
     const busy =

@@ -4,57 +4,54 @@ import type { Interval } from '../time/types.ts';
 import { DAY_MS } from '../time/units.ts';
 
 /** `start` and `end` are dates or instants, which both sort as strings. */
-type Bounds = { start: string; end: string };
+type Bounds = { start: string; end: string; allDay?: boolean };
 
-/** The records that start on one UTC date, with bounds that cover all of them. */
-type Bucket<Value> = Bounds & { values: Value[] };
+/** The records that start on one UTC day. `end` is at or after the end of each. */
+type Bucket<Value> = { end: string; hasAllDay: boolean; values: Value[] };
 
-/** Buckets by `getDateKey`. Successive indexes of a table share their unchanged buckets. */
-type RangeIndex<Value = Bounds> = Map<number, Bucket<Value>>;
-
-const DATE_LENGTH = 'YYYY-MM-DD'.length;
+type RangeIndex<Value = Bounds> = {
+  /** By epoch day. Successive indexes of a table share their unchanged buckets. */
+  buckets: Map<number, Bucket<Value>>;
+  /** No record ends more than this many days after the day on which it starts. */
+  maxDaySpan: number;
+};
 
 /** Later instants have a signed six-digit year and do not sort as strings. */
 const MAX_SORTABLE_TIME = Date.UTC(10_000, 0, 1) - 1;
 
+const EMPTY_BUCKET: Bucket<Bounds> = { end: '', hasAllDay: false, values: [] };
+
 const indexCache = new WeakMap<object, RangeIndex>();
 
-/** A distinct small integer for each start date; hashing a substring takes twice as long. */
-function getDateKey({ start }: Bounds): number {
-  let dateKey = 0;
-  for (let offset = 0; offset < DATE_LENGTH; offset += 1) {
-    if (offset !== 4 && offset !== 7) dateKey = dateKey * 10 + start.charCodeAt(offset);
-  }
-  return dateKey;
+function getUtcDay(dateOrInstant: string): number {
+  return Math.floor(Date.parse(dateOrInstant) / DAY_MS);
 }
 
-function insertValue(index: RangeIndex, value: Bounds): void {
-  const dateKey = getDateKey(value);
-  const bucket = index.get(dateKey);
-  if (bucket) {
-    bucket.values.push(value);
-    if (value.end > bucket.end) bucket.end = value.end;
-  } else {
-    index.set(dateKey, {
-      start: value.start.slice(0, DATE_LENGTH),
-      end: value.end,
-      values: [value],
-    });
-  }
+function insertValue(index: RangeIndex, day: number, bucket: Bucket<Bounds>, value: Bounds): void {
+  bucket.values.push(value);
+  if (value.allDay) bucket.hasAllDay = true;
+  if (value.end <= bucket.end) return;
+  bucket.end = value.end;
+  index.maxDaySpan = Math.max(index.maxDaySpan, getUtcDay(value.end) - day);
 }
 
 function getIndex<Value extends Bounds>(table: ReadonlyMap<string, Value>): RangeIndex<Value> {
   if (!indexCache.has(table)) {
-    const index: RangeIndex = new Map();
-    table.forEach((value) => insertValue(index, value));
+    const index: RangeIndex = { buckets: new Map(), maxDaySpan: 0 };
+    table.forEach((value) => {
+      const day = getUtcDay(value.start);
+      let bucket = index.buckets.get(day);
+      if (!bucket) index.buckets.set(day, (bucket = { ...EMPTY_BUCKET, values: [] }));
+      insertValue(index, day, bucket, value);
+    });
     indexCache.set(table, index);
   }
   return indexCache.get(table) as RangeIndex<Value>;
 }
 
 /**
- * If `previousTable` is indexed, indexes `table` by rebuilding only the buckets of `changedIds`,
- * which must hold every id whose record differs between the two.
+ * If `previousTable` is indexed, indexes `table` by copying only the buckets of `changedIds`, which
+ * must hold every id whose record differs between the two.
  */
 export function deriveRangeIndex(
   previousTable: ReadonlyMap<string, unknown>,
@@ -63,40 +60,73 @@ export function deriveRangeIndex(
 ): void {
   const previousIndex = indexCache.get(previousTable);
   if (!previousIndex) return;
-  const getChangedValues = (source: ReadonlyMap<string, unknown>): Set<Bounds> =>
-    new Set(changedIds.flatMap((id) => (source.get(id) as Bounds | undefined) ?? []));
-  const removedValues = getChangedValues(previousTable);
-  const addedValues = getChangedValues(table);
+  const index = { ...previousIndex, buckets: new Map(previousIndex.buckets) };
 
-  const index = new Map(previousIndex);
-  for (const dateKey of new Set([...removedValues, ...addedValues].map(getDateKey))) {
-    const bucket = previousIndex.get(dateKey);
-    const values = bucket?.values.filter((value) => !removedValues.has(value)) ?? [];
-    // The previous bounds still cover the remaining values.
-    if (bucket && values.length > 0) index.set(dateKey, { ...bucket, values });
-    else index.delete(dateKey);
+  function getWritableBucket(day: number): Bucket<Bounds> {
+    const bucket = index.buckets.get(day) ?? EMPTY_BUCKET;
+    if (bucket !== (previousIndex?.buckets.get(day) ?? EMPTY_BUCKET)) return bucket;
+    const copy = { end: bucket.end, hasAllDay: bucket.hasAllDay, values: bucket.values.slice() };
+    index.buckets.set(day, copy);
+    return copy;
   }
-  addedValues.forEach((value) => insertValue(index, value));
+
+  new Set(changedIds).forEach((id) => {
+    const previous = previousTable.get(id) as Bounds | undefined;
+    const value = table.get(id) as Bounds | undefined;
+    if (previous) {
+      const { values } = getWritableBucket(getUtcDay(previous.start));
+      values.splice(values.indexOf(previous), 1);
+    }
+    if (!value) return;
+    const day = getUtcDay(value.start);
+    insertValue(index, day, getWritableBucket(day), value);
+  });
   indexCache.set(table, index);
 }
 
+/** The days whose buckets can hold a record that overlaps `firstDay` to `lastDay`, ascending. */
+function listBucketDays(index: RangeIndex, firstDay: number, lastDay: number): number[] {
+  const minDay = firstDay - index.maxDaySpan;
+  if (lastDay - minDay > index.buckets.size) {
+    return [...index.buckets.keys()]
+      .filter((day) => day <= lastDay)
+      .sort((left, right) => left - right);
+  }
+  const days: number[] = [];
+  for (let day = minDay; day <= lastDay; day += 1) days.push(day);
+  return days;
+}
+
 /**
- * Selects the records within a day of `range`; the margin covers all-day dates in every zone.
- * The caller applies the exact test. `table` must not be mutated after the first call.
+ * Selects the all-day records within a day of `range`, which covers their dates in every zone, and
+ * the others within `marginMs`. The caller applies the exact test. `table` must not be mutated
+ * after the first call.
  */
 export function selectNearRange<Value extends Bounds>(
   table: ReadonlyMap<string, Value>,
   range: Interval,
+  marginMs = DAY_MS,
 ): Value[] {
-  const lowerBound = toInstant(range.start - DAY_MS);
-  const upperBound = toInstant(Math.min(range.end + DAY_MS, MAX_SORTABLE_TIME));
-  const isNearRange = ({ start, end }: Bounds): boolean => start < upperBound && end > lowerBound;
+  const index = getIndex(getTableForRead(table, { kind: 'range', range }));
   const values: Value[] = [];
-  getIndex(getTableForRead(table, { kind: 'range', range })).forEach((bucket) => {
-    if (!isNearRange(bucket)) return;
+  if (index.buckets.size === 0) return values;
+  const end = Math.min(range.end, MAX_SORTABLE_TIME - DAY_MS);
+  const [minDate, maxDate] = [toInstant(range.start - DAY_MS), toInstant(end + DAY_MS)];
+  const [minTime, maxTime] = [toInstant(range.start - marginMs), toInstant(end + marginMs)];
+  for (const day of listBucketDays(index, getUtcDay(minDate), getUtcDay(maxDate))) {
+    const bucket = index.buckets.get(day);
+    if (!bucket || bucket.end <= minDate) continue;
+    if (!bucket.hasAllDay && (bucket.end <= minTime || day * DAY_MS > end + marginMs)) continue;
     // Only the buckets at the ends of the range hold records that lie outside it.
-    const isInside = bucket.start > lowerBound && bucket.end < upperBound;
-    for (const value of bucket.values) if (isInside || isNearRange(value)) values.push(value);
-  });
+    const isInside = day * DAY_MS > range.start - marginMs && bucket.end < maxTime;
+    for (const value of bucket.values) {
+      const isNear =
+        isInside ||
+        (value.allDay
+          ? value.start < maxDate && value.end > minDate
+          : value.start < maxTime && value.end > minTime);
+      if (isNear) values.push(value);
+    }
+  }
   return values;
 }

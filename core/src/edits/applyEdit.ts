@@ -1,4 +1,9 @@
-import type { EntityName, RecordChange, RecordSet } from '../records/index.ts';
+import {
+  type EntityName,
+  isSameValue,
+  type RecordChange,
+  type RecordSet,
+} from '../records/index.ts';
 import { createObjectSchema, DomainError, parseInput, requiredIdSchema } from '../schemas/index.ts';
 import { type EditDefinition, isCreateDefinition } from './defineEdit.ts';
 import { EditContext, type EditOptions, type OmittedBlock } from './editContext.ts';
@@ -53,9 +58,13 @@ export function applyParsedEdit(
   runAtEditTime(context, () => definition.applyRule(context, id, fields));
   syncRepeatingTasks(context);
   const eventTransitions = context
-    .listChanges()
-    .filter((change) => change.entity === 'event')
-    .map((change) => ({ ...change, previous: records.event.get(change.id) ?? null }));
+    .listByField('booking', 'eventId', context.listWrittenIds('event'))
+    .map(({ eventId }) => ({
+      id: eventId,
+      previous: records.event.get(eventId) ?? null,
+      record: context.findRecord('event', eventId) ?? null,
+    }))
+    .filter(({ previous, record }) => !isSameValue(previous, record));
   syncBookingsWithEvents(context, eventTransitions);
   const { resultId = id, omittedBlocks } = context;
   return { changes: context.listChanges(), resultId, omittedBlocks };

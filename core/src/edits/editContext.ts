@@ -2,6 +2,7 @@ import {
   applyChanges,
   type EntityMap,
   type EntityName,
+  isSameValue,
   type RecordChange,
   type RecordSet,
   selectByField,
@@ -32,15 +33,6 @@ export type OmittedBlock = {
 
 /** A shorter wait is network latency or clock skew. */
 const MIN_DELAY_MS = MINUTE_MS;
-
-function isSameRecord(left: object | null | undefined, right: object | null): boolean {
-  if (!left || !right) return !left && !right;
-  const leftFields = left as Record<string, unknown>;
-  return Object.entries(right).every(
-    ([name, value]) =>
-      value === leftFields[name] || JSON.stringify(value) === JSON.stringify(leftFields[name]),
-  );
-}
 
 /** Collects one edit's writes over a RecordSet. Reads see earlier writes; no table is copied. */
 export class EditContext {
@@ -108,6 +100,11 @@ export class EditContext {
     return this.mergeWrites(entity, [], () => true);
   }
 
+  /** The ids of `entity` that this edit has inserted, updated or deleted so far. */
+  listWrittenIds(entity: EntityName): string[] {
+    return [...this.getWriteTable(entity).keys()];
+  }
+
   assertIdUnused(entity: EntityName, id: string): void {
     if (this.findRecord(entity, id)) {
       throw new DomainError('already_exists', `id: ${entity} ${id} already exists.`, 'id');
@@ -142,8 +139,9 @@ export class EditContext {
   listChanges(): RecordChange[] {
     const changes: RecordChange[] = [];
     this.writes.forEach((writeTable, entity) => {
+      const table = this.initialRecords[entity];
       writeTable.forEach((record, id) => {
-        if (isSameRecord(this.initialRecords[entity].get(id), record)) return;
+        if (isSameValue(table.get(id) ?? null, record)) return;
         changes.push({ entity, id, record } as RecordChange);
       });
     });
@@ -161,6 +159,7 @@ export class EditContext {
     predicate: (record: EntityMap[Entity]) => boolean,
   ): EntityMap[Entity][] {
     const writeTable = this.getWriteTable(entity);
+    if (writeTable.size === 0) return initialMatches;
     const matches = initialMatches.filter(({ id }) => !writeTable.has(id));
     writeTable.forEach((record) => {
       if (record && predicate(record)) matches.push(record);

@@ -62,10 +62,9 @@ export function groupTasksByColumn(
       (first, second) =>
         compareStrings(getStart(first), getStart(second)) || compareByCreation(first, second),
     ),
-    done: groups.done.sort(
-      (first, second) =>
-        compareStrings(second.completedAt ?? '', first.completedAt ?? '') ||
-        compareByCreation(first, second),
-    ),
+    done: groups.done.sort((first, second) => {
+      if (first.completedAt === second.completedAt) return compareByCreation(first, second);
+      return (first.completedAt ?? '') < (second.completedAt ?? '') ? 1 : -1;
+    }),
   };
 }

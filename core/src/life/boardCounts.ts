@@ -1,5 +1,5 @@
 import type { RecordSet } from '../records/recordSet.ts';
-import { type BoardColumn, type BoardItem, getItemColumn, getItemRecord } from './boardColumns.ts';
+import { type BoardColumn, getItemColumn } from './boardColumns.ts';
 import type { GoalSummary } from './goalSummaries.ts';
 
 export type ColumnCounts = Record<BoardColumn, number>;
@@ -18,11 +18,12 @@ export function countColumnItems(
   boardId: string,
 ): ColumnCounts {
   const counts = { todo: 0, scheduled: 0, done: 0 };
-  const countItem = (item: BoardItem): void => {
-    if (getItemRecord(item).boardId === boardId) counts[getItemColumn(item)] += 1;
-  };
-  records.task.forEach(countItem);
-  goalSummaries.forEach(countItem);
+  records.task.forEach((task) => {
+    if (task.boardId === boardId) counts[task.status] += 1;
+  });
+  for (const summary of goalSummaries) {
+    if (summary.goal.boardId === boardId) counts[getItemColumn(summary)] += 1;
+  }
   return counts;
 }
 

@@ -44,18 +44,14 @@ function searchTable<Item extends Task | Goal>(
   terms: readonly string[],
 ): Item[] {
   const hasEveryTerm = (text: string): boolean => terms.every((term) => text.includes(term));
-  const matches: { record: Item; rank: number }[] = [];
+  const matchesByRank: Item[][] = [[], [], [], []];
   table.forEach((record) => {
     const { title, titleAndNotes } = getSearchText(record);
     if (!hasEveryTerm(titleAndNotes)) return;
     const rank = (record.status === 'done' ? 2 : 0) + (hasEveryTerm(title) ? 0 : 1);
-    matches.push({ record, rank });
+    matchesByRank[rank]?.push(record);
   });
-  return matches
-    .sort(
-      (first, second) => first.rank - second.rank || compareByCreation(second.record, first.record),
-    )
-    .map(({ record }) => record);
+  return matchesByRank.flatMap((matches) => matches.sort(compareByCreation).reverse());
 }
 
 /**

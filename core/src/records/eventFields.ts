@@ -14,7 +14,17 @@ export function pickEventFields(event: EventFields): EventFields {
 
 /** Whether `event` has every value that `fields` defines. */
 export function hasEventFields(event: EventFields, fields: EventChanges): boolean {
-  return FIELD_NAMES.every((name) => fields[name] === undefined || fields[name] === event[name]);
+  // A series runs this for each of its events, where a callback for each field is too slow.
+  const { title = event.title, start = event.start, end = event.end } = fields;
+  const { allDay = event.allDay, location = event.location, busy = event.busy } = fields;
+  return (
+    title === event.title &&
+    start === event.start &&
+    end === event.end &&
+    allDay === event.allDay &&
+    location === event.location &&
+    busy === event.busy
+  );
 }
 
 export function hasChanges(changes: EventChanges): boolean {

@@ -1,4 +1,5 @@
 import type { Interval } from '../time/types.ts';
+import { TableView } from './tableView.ts';
 
 /** The records that a read depends on. */
 export type TableRead =
@@ -10,11 +11,12 @@ export type TableRead =
  * A table of which the server has loaded a part. Each read is first passed to `checkRead`, so that
  * a record that was not loaded is never taken for one that does not exist.
  */
-export class PartialTable<Value> implements ReadonlyMap<string, Value> {
+export class PartialTable<Value> extends TableView<Value> {
   readonly loadedRecords: ReadonlyMap<string, Value>;
   readonly checkRead: (read: TableRead) => void;
 
   constructor(loadedRecords: ReadonlyMap<string, Value>, checkRead: (read: TableRead) => void) {
+    super();
     this.loadedRecords = loadedRecords;
     this.checkRead = checkRead;
   }
@@ -26,35 +28,7 @@ export class PartialTable<Value> implements ReadonlyMap<string, Value> {
     return record;
   }
 
-  has(id: string): boolean {
-    return this.get(id) !== undefined;
-  }
-
-  get size(): number {
-    return this.scanTable().size;
-  }
-
-  forEach(callback: (value: Value, id: string, table: ReadonlyMap<string, Value>) => void): void {
-    this.scanTable().forEach(callback);
-  }
-
-  keys(): MapIterator<string> {
-    return this.scanTable().keys();
-  }
-
-  values(): MapIterator<Value> {
-    return this.scanTable().values();
-  }
-
-  entries(): MapIterator<[string, Value]> {
-    return this.scanTable().entries();
-  }
-
-  [Symbol.iterator](): MapIterator<[string, Value]> {
-    return this.entries();
-  }
-
-  private scanTable(): ReadonlyMap<string, Value> {
+  protected scanTable(): ReadonlyMap<string, Value> {
     return getTableForRead(this, { kind: 'scan' });
   }
 }

@@ -7,6 +7,7 @@ import type { SlotOffer } from '../schemas/entities/offer.ts';
 import type { Block, DailyPlan } from '../schemas/entities/plan.ts';
 import type { EventSeries } from '../schemas/entities/series.ts';
 import type { User } from '../schemas/entities/user.ts';
+import { filterLayers, writeRecords } from './layeredTable.ts';
 import { getTableForRead, PartialTable } from './partialTable.ts';
 
 /** The record type of each entity in the change feed. */
@@ -71,17 +72,13 @@ function applyTableChanges(
     const { loadedRecords, checkRead } = previousTable as PartialTable<unknown>;
     return new PartialTable(applyTableChanges(loadedRecords, changes), checkRead);
   }
-  const table = new Map(previousTable);
-  for (const { id, record } of changes) {
-    if (record) table.set(id, record);
-    else table.delete(id);
-  }
+  const table = writeRecords<unknown>(previousTable, changes);
   const changedIds = changes.map(({ id }) => id);
   deriveRangeIndex(previousTable, table, changedIds);
   return table;
 }
 
-/** Copies only the tables that `changes` touch, so the others keep their identity. */
+/** Replaces only the tables that `changes` touch, so the others keep their identity. */
 export function applyChanges(records: RecordSet, changes: readonly RecordChange[]): RecordSet {
   if (changes.length === 0) return records;
   const changesByEntity: Partial<Record<EntityName, RecordChange[]>> = {};
@@ -132,9 +129,13 @@ export function selectByField<Value>(
   values: readonly string[],
 ): Value[] {
   if (values.length === 0) return [];
+  const [firstValue] = values;
   const valueSet = new Set<unknown>(values);
-  return filterRecords(getTableForRead(table, { kind: 'field', field, values }), (record) =>
-    valueSet.has(record[field]),
+  return filterLayers(
+    getTableForRead(table, { kind: 'field', field, values }),
+    values.length === 1
+      ? (record) => record[field] === firstValue
+      : (record) => valueSet.has(record[field]),
   );
 }
 

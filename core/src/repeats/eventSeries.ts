@@ -1,3 +1,4 @@
+import { hasEventFields } from '../records/eventFields.ts';
 import type { RecordSet } from '../records/recordSet.ts';
 import type { CalendarEvent, EventFields } from '../schemas/entities/calendar.ts';
 import type { EventSeries, SeriesSegment } from '../schemas/entities/series.ts';
@@ -83,8 +84,41 @@ export function getOccurrenceTimes(
 export function getMemberFields(member: SeriesMember): EventFields {
   const segment = getSegment(member);
   const { title, location, busy } = segment;
-  const times = getOccurrenceTimes(segment, member.date, member.series.timeZone);
-  return { title, ...times, location, busy };
+  const { start, end, allDay } = getOccurrenceTimes(segment, member.date, member.series.timeZone);
+  return { title, start, end, allDay, location, busy };
+}
+
+/**
+ * The fields of `member` in a revision of its series. `source` is the event that becomes the member,
+ * with its date in the previous revision; its fields that were changed alone stay.
+ */
+export function getRevisedFields(
+  member: SeriesMember,
+  source: SeriesMember & { event: EventFields },
+): EventFields {
+  const { event } = source;
+  const previous = getSegment(source);
+  const segment = getSegment(member);
+  const hasSameTimes =
+    source.date === member.date &&
+    source.series.timeZone === member.series.timeZone &&
+    previous.allDay === segment.allDay &&
+    previous.startMin === segment.startMin &&
+    previous.durationMin === segment.durationMin;
+  const keepsTimes =
+    hasSameTimes ||
+    !hasEventFields(event, getOccurrenceTimes(previous, source.date, source.series.timeZone));
+  const { start, end, allDay } = keepsTimes
+    ? event
+    : getOccurrenceTimes(segment, member.date, member.series.timeZone);
+  return {
+    title: (event.title === previous.title ? segment : event).title,
+    start,
+    end,
+    allDay,
+    location: (event.location === previous.location ? segment : event).location,
+    busy: (event.busy === previous.busy ? segment : event).busy,
+  };
 }
 
 /** The dates of `segments` up to `maxDate`, in order, including excluded ones. */

@@ -22,8 +22,11 @@ function createRule(pattern: string, firstDate: LocalDate, lastDate: LocalDate):
   return new RRule({ ...RRule.parseString(pattern), ...bounds }, true);
 }
 
-function toDate(midnight: Date): LocalDate {
-  return fromEpochDay(midnight.getTime() / DAY_MS);
+/** The number of days after which the dates of `pattern` recur, if that is constant. */
+function findPeriodDayCount(pattern: string): number | undefined {
+  const { FREQ, INTERVAL = 1, COUNT } = parseRuleParts(pattern);
+  const isPeriodic = !COUNT && (FREQ === 'DAILY' || FREQ === 'WEEKLY');
+  return isPeriodic ? WEEK_DAY_COUNT * Number(INTERVAL) : undefined;
 }
 
 /** `pattern` is a rule without UNTIL. `firstDate` is listed only if it matches. */
@@ -32,7 +35,19 @@ export function listRuleDates(
   firstDate: LocalDate,
   lastDate: LocalDate,
 ): LocalDate[] {
-  return createRule(pattern, firstDate, lastDate).all().map(toDate);
+  // The library is slow for each date, so it expands one period, which is then repeated.
+  const [firstDay, lastDay] = [toEpochDay(firstDate), toEpochDay(lastDate)];
+  const periodDayCount = findPeriodDayCount(pattern) ?? Infinity;
+  const periodLastDate = fromEpochDay(Math.min(lastDay, firstDay + periodDayCount - 1));
+  const periodDays = createRule(pattern, firstDate, periodLastDate)
+    .all()
+    .map((midnight) => midnight.getTime() / DAY_MS);
+  const dates: LocalDate[] = [];
+  for (let offset = 0; firstDay + offset <= lastDay; offset += periodDayCount) {
+    for (const day of periodDays)
+      if (day + offset <= lastDay) dates.push(fromEpochDay(day + offset));
+  }
+  return dates;
 }
 
 /** The first date on or after `minDate` of `pattern` started on `firstDate`. */
@@ -42,7 +57,7 @@ export function findRuleDate(
   minDate = firstDate,
 ): LocalDate | null {
   const midnight = createRule(pattern, firstDate, MAX_DATE).after(new Date(minDate), true);
-  return midnight && toDate(midnight);
+  return midnight && fromEpochDay(midnight.getTime() / DAY_MS);
 }
 
 /** The dates after `afterDate` up to `maxDate`; without `maxDate`, only the first of them. */
@@ -53,11 +68,11 @@ export function listRuleDatesAfter(
   maxDate?: LocalDate,
 ): LocalDate[] {
   // Skipping whole periods keeps the cost independent of how long ago `firstDate` was.
-  const { FREQ, INTERVAL = 1 } = parseRuleParts(pattern);
-  const periodDays = WEEK_DAY_COUNT * Number(INTERVAL);
-  const periodCount = Math.floor(countDaysBetween(firstDate, afterDate) / periodDays);
-  const isPeriodFixed = FREQ === 'DAILY' || FREQ === 'WEEKLY';
-  const startDate = isPeriodFixed ? addDays(firstDate, periodCount * periodDays) : firstDate;
+  const periodDayCount = findPeriodDayCount(pattern);
+  const dayCount = countDaysBetween(firstDate, afterDate);
+  const startDate = periodDayCount
+    ? addDays(firstDate, Math.floor(dayCount / periodDayCount) * periodDayCount)
+    : firstDate;
   if (maxDate) return listRuleDates(pattern, startDate, maxDate).filter((date) => date > afterDate);
   const date = findRuleDate(pattern, startDate, addDays(afterDate, 1));
   return date ? [date] : [];

@@ -9,13 +9,20 @@ import { createObjectSchema, createStringSchema } from './primitives.ts';
 const INSTANT_PATTERN =
   /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]([01]\d|2[0-3])(:?[0-5]\d)?)$/;
 
+/** Whether `text` is an instant as records hold it, which needs none of moment's slow parsing. */
+function isNormalizedInstant(text: string): boolean {
+  return new Date(text).toJSON() === text;
+}
+
 function isInstant(text: string): boolean {
-  return INSTANT_PATTERN.test(text) && moment.utc(text, moment.ISO_8601, true).isValid();
+  if (!INSTANT_PATTERN.test(text)) return false;
+  return isNormalizedInstant(text) || moment.utc(text, moment.ISO_8601, true).isValid();
 }
 
 /** Returns the UTC form of an instant, and any other text unchanged. */
 function normalizeInstant(text: string): string {
-  return isInstant(text) ? moment.utc(text, moment.ISO_8601).toISOString() : text;
+  if (!isInstant(text) || isNormalizedInstant(text)) return text;
+  return moment.utc(text, moment.ISO_8601).toISOString();
 }
 
 function createDatedSchema(isValid: (text: string) => boolean, message: string): StringSchema {

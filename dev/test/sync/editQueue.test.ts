@@ -1,11 +1,13 @@
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 
+import { createMemoryServices } from '../../../mobile/test/memoryServices';
 import { createTestServer, type TestServer } from '../../../server/test/createTestServer.ts';
 import {
   createNetworkError,
   createResponseError,
   listTaskTitles,
   startTestDevice,
+  toSession,
 } from './testDevice.ts';
 
 let server: TestServer;
@@ -30,6 +32,27 @@ test('offline edits survive a restart and are sent in order', async () => {
   await device.requestSync();
   expect(listTaskTitles(await user.getRecords())).toEqual(['Final']);
   expect(device.getSyncState(taskId)).toBe('synced');
+});
+
+test('an edit is sent after the paint in the foreground, and at once in the background', async () => {
+  const user = await server.createUser();
+  const paintCallbacks: (() => void)[] = [];
+  const device = await startTestDevice(server, user, {
+    ...createMemoryServices(toSession(user)),
+    runAfterPaint: (callback) => paintCallbacks.push(callback),
+  });
+  await device.requestSync();
+  device.submitEdit('createTask', { title: 'First' });
+  expect(listTaskTitles(await user.getRecords())).toEqual([]);
+  expect(paintCallbacks).toHaveLength(1);
+  paintCallbacks.pop()?.();
+  await expect.poll(device.getQueue, { timeout: 10_000 }).toEqual([]);
+
+  device.getClient().setForeground(false);
+  device.submitEdit('createTask', { title: 'Second' });
+  await expect.poll(device.getQueue, { timeout: 10_000 }).toEqual([]);
+  expect(paintCallbacks).toEqual([]);
+  expect(listTaskTitles(await user.getRecords())).toEqual(['First', 'Second']);
 });
 
 test('an edit whose response was lost does not overwrite a later change when resent', async () => {

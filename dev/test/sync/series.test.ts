@@ -87,3 +87,17 @@ test.each([
     expect(listEvents(second)).toMatchObject(ids.map((id) => ({ id, title })));
   },
 );
+
+test('a pull that only confirms an edit keeps the records’ identity, and another replaces a table', async () => {
+  const { first, second, ids } = await createScenario();
+  first.submitEdit('updateEvent', { scope: 'all', title: 'Bio' }, ids[0]);
+  const optimisticRecords = first.getRecords();
+  await syncDevices(first);
+  expect(first.getQueue()).toEqual([]);
+  expect(first.getRecords()).toBe(optimisticRecords);
+
+  second.submitEdit('updateEvent', { location: 'Lab' }, ids[1]);
+  await syncDevices(second, first);
+  expect(first.getRecords().event.get(ids[1])?.location).toBe('Lab');
+  expect(first.getRecords().eventSeries).toBe(optimisticRecords.eventSeries);
+});

@@ -26,10 +26,7 @@ export function useSubmitEdit(): SubmitEdit {
       try {
         client.submitEdits(edits);
         shieldRecentPress();
-        const account = findBlockedAccount(
-          previousRecords,
-          client.store.getState().replica.records,
-        );
+        const account = findBlockedAccount(previousRecords, client.store.getState().replica);
         if (account) setNoticeCaveat(SYNC_TEXT.waitingFor(formatAccountSource(account)));
         return true;
       } catch (error) {

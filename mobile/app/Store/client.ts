@@ -1,7 +1,7 @@
 import { DAY_MS } from '@daylark/core';
 import type { AxiosInstance } from 'axios';
 
-import type { Clock, Services, Session } from '../Types/services';
+import type { Services, Session } from '../Types/services';
 import { createApiClient } from './apiClient';
 import { mergeOmittedBlocks, OMITTED_BLOCKS_KEY } from './omittedBlocks';
 import { clearRecordCache, createRecordCache } from './recordCache';
@@ -14,7 +14,7 @@ import {
   sessionEnded,
   sessionReceived,
 } from './store';
-import { startSyncEngine, type SyncEngine } from './syncEngine';
+import { startSyncEngine, type SyncEngine, type SyncEngineOptions } from './syncEngine';
 import { createUserStorage, RETAINED_PREFERENCE_KEYS, type UserStorage } from './userStorage';
 
 /** A session with less than this left is refreshed. It must be below the session's lifetime. */
@@ -29,7 +29,8 @@ const DELETION_REQUEST_KEY = 'deletionRequestedAt';
 export type ClientOptions = Pick<
   Services,
   'apiUrl' | 'httpAdapter' | 'storage' | 'cacheStorage' | 'tokenStore' | 'connectivity'
-> & { clock: Pick<Clock, 'now'>; createId: () => string };
+> &
+  Pick<SyncEngineOptions, 'clock' | 'createId' | 'runAfterPaint'>;
 
 export type Client = SyncEngine & {
   store: AppStore;
@@ -86,6 +87,7 @@ export function createClient(options: ClientOptions): Client {
       cache: createRecordCache(cacheStorage, session.userId),
       storedQueue: userStorage.editQueue,
       isForeground: () => isForeground,
+      runAfterPaint: options.runAfterPaint,
       onBlocksOmitted: (blocks) =>
         setPreference(OMITTED_BLOCKS_KEY, mergeOmittedBlocks(store.getState().preferences, blocks)),
       refreshSession: () => refreshSession(controller.signal),

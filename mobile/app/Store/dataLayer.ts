@@ -15,7 +15,11 @@ export type DataLayer = {
 export function createDataLayer(
   options: ClientOptions & Omit<DeviceSyncOptions, 'client'>,
 ): DataLayer {
-  const client = createClient(options);
+  const client = createClient({
+    ...options,
+    // A frame callback precedes the paint, and a timer that it sets follows it.
+    runAfterPaint: (callback) => requestAnimationFrame(() => setTimeout(callback)),
+  });
   client.setForeground(false);
   let startup: Promise<void> | null = null;
 

@@ -1,4 +1,4 @@
-import type { Edit, RecordChange, RecordSet } from '@daylark/core';
+import type { Edit, EntityName, RecordChange, RecordSet } from '@daylark/core';
 
 import type { ApiError } from './apiError';
 
@@ -44,7 +44,7 @@ export function createQueuedEdit(input: QueuedEditInput): QueuedEdit {
     queuedAt,
     title: findTitle(edit, records, changes),
     createdIds: changes.filter(({ entity, id }) => !records[entity].has(id)).map(({ id }) => id),
-    previousParentIds: changes.flatMap((change) => listPreviousParentIds(records, change)),
+    previousParentIds: listPreviousParentIds(records, changes),
     dependencyKeys: dependencies.map((dependency) => dependency.key),
     error: null,
   };
@@ -90,11 +90,18 @@ function findTitle(
   return null;
 }
 
-function listPreviousParentIds(records: RecordSet, change: RecordChange): string[] {
-  const previousFields: Record<string, unknown> = records[change.entity].get(change.id) ?? {};
-  return Object.entries(change.record ?? {}).flatMap(([name, value]) => {
-    const previousValue = previousFields[name];
-    const isMoved = name.endsWith('Id') && previousValue !== value;
-    return isMoved && typeof previousValue === 'string' ? [previousValue] : [];
-  });
+function listPreviousParentIds(records: RecordSet, changes: readonly RecordChange[]): string[] {
+  const parentIds: string[] = [];
+  const idFieldNames: Partial<Record<EntityName, string[]>> = {};
+  for (const { entity, id, record } of changes) {
+    const previous: Record<string, unknown> | undefined = records[entity].get(id);
+    const fields: Record<string, unknown> | null = record;
+    if (!previous || !fields) continue;
+    idFieldNames[entity] ??= Object.keys(fields).filter((name) => name.endsWith('Id'));
+    for (const name of idFieldNames[entity]) {
+      const value = previous[name];
+      if (value !== fields[name] && typeof value === 'string') parentIds.push(value);
+    }
+  }
+  return parentIds;
 }

@@ -2,7 +2,9 @@ import {
   applyChanges,
   applyEdit,
   type Edit,
+  ENTITY_NAMES,
   getEditEntity,
+  isSameValue,
   type RecordChange,
   type RecordSet,
 } from '@daylark/core';
@@ -14,7 +16,6 @@ import {
   type QueuedEdit,
   toUpdateEdit,
 } from './editQueue';
-import { createRecordDraft } from './recordDraft';
 
 /** One user's data on this device. `records` and `pendingIds` derive from the other two fields. */
 export type Replica = {
@@ -26,14 +27,38 @@ export type Replica = {
 };
 
 export function createReplica(serverRecords: RecordSet, editQueue: EditQueue): Replica {
-  const draft = createRecordDraft(serverRecords);
+  let records = serverRecords;
   const pendingIds = new Set<string>();
   for (const queuedEdit of listPendingEdits(editQueue)) {
-    const changes = replayEdit(draft.getView(), queuedEdit);
-    draft.applyChanges(changes);
+    const changes = replayEdit(records, queuedEdit);
+    records = applyChanges(records, changes);
     listEditedIds(queuedEdit.edit, changes).forEach((id) => pendingIds.add(id));
   }
-  return { serverRecords, editQueue, records: draft.toRecordSet(), pendingIds };
+  return { serverRecords, editQueue, records, pendingIds };
+}
+
+/**
+ * The replica after a pull of `changes`, with `editQueue` left. A table that the server only
+ * confirmed keeps its identity, so that screens and forecasts do not compute an edit twice.
+ */
+export function advanceReplica(
+  previous: Replica,
+  changes: readonly RecordChange[],
+  editQueue: EditQueue,
+): Replica {
+  const next = createReplica(applyChanges(previous.serverRecords, changes), editQueue);
+  const ids = [
+    ...new Set([...changes.map(({ id }) => id), ...previous.pendingIds, ...next.pendingIds]),
+  ];
+  let { records } = previous;
+  for (const entity of ENTITY_NAMES) {
+    const [previousTable, table] = [records[entity], next.records[entity]];
+    const isSame =
+      table === previousTable ||
+      ids.every((id) => isSameValue(previousTable.get(id), table.get(id)));
+    if (!isSame) records = { ...records, [entity]: table };
+  }
+  return { ...next, records };
 }
 
 /** Applies one more edit without replaying the queue. Throws a `DomainError` if a rule refuses. */

@@ -13,7 +13,7 @@ import { createChangeFeed } from './changeFeed';
 import { type EditQueue, listPendingEdits, omitWithDependents, type QueuedEdit } from './editQueue';
 import { createEditSender } from './editSender';
 import type { RecordCache } from './recordCache';
-import { appendEdit, createReplica, type Replica } from './replica';
+import { advanceReplica, appendEdit, createReplica, type Replica } from './replica';
 import {
   type AppStore,
   replicaChanged,
@@ -35,7 +35,7 @@ export type SyncEngine = {
   requestSync: () => Promise<void>;
 };
 
-type SyncEngineOptions = {
+export type SyncEngineOptions = {
   api: AxiosInstance;
   store: AppStore;
   cache: RecordCache;
@@ -43,6 +43,8 @@ type SyncEngineOptions = {
   clock: Pick<Clock, 'now'>;
   createId: () => string;
   isForeground: () => boolean;
+  /** Delays an edit's request in the foreground, so that it is not part of the tap. */
+  runAfterPaint?: (callback: () => void) => void;
   onBlocksOmitted: (blocks: OmittedBlock[]) => void;
   refreshSession: () => Promise<void>;
   /** Aborted when the session ends. It cancels the requests, so no response is handled later. */
@@ -96,13 +98,12 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
     const batch = await changeFeed.fetchBatch();
     if (signal.aborted || (!batch && acceptedKeys.size === 0)) return;
     if (batch) cache.save(batch);
-    const { serverRecords, editQueue } = getReplica();
-    const baseRecords = batch?.isSnapshot ? EMPTY_RECORD_SET : serverRecords;
-    const nextQueue = editQueue.filter(({ key }) => !acceptedKeys.has(key));
+    const nextQueue = getReplica().editQueue.filter(({ key }) => !acceptedKeys.has(key));
+    const replica = batch?.isSnapshot
+      ? createReplica(applyChanges(EMPTY_RECORD_SET, batch.changes), nextQueue)
+      : advanceReplica(getReplica(), batch?.changes ?? [], nextQueue);
     // The feed has advanced, so the store takes the batch even if saving the queue then throws.
-    store.dispatch(
-      replicaChanged(createReplica(applyChanges(baseRecords, batch?.changes ?? []), nextQueue)),
-    );
+    store.dispatch(replicaChanged(replica));
     storedQueue.save(getReplica().editQueue);
     acceptedKeys.clear();
   }
@@ -141,7 +142,8 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
         });
       }
       commitReplica(replica);
-      void requestSync();
+      if (options.runAfterPaint && isForeground()) options.runAfterPaint(() => void requestSync());
+      else void requestSync();
     },
     retryEdit(key) {
       setEditError(key, null);

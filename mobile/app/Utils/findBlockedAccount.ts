@@ -1,16 +1,20 @@
 import { type CalendarAccount, filterRecords, type RecordSet } from '@daylark/core';
+import type { Replica } from '@Store/replica';
 
-/** An unreachable account that holds an event which differs between the two record sets. */
+/** An unreachable account that holds one of `pendingIds` whose event differs between the sets. */
 export function findBlockedAccount(
   before: RecordSet,
-  after: RecordSet,
+  { records: after, pendingIds }: Replica,
 ): CalendarAccount | undefined {
-  if (before.event === after.event) return undefined;
   return filterRecords(after.calendarAccount, ({ status }) => status !== 'active').find((account) =>
-    [...before.event.values(), ...after.event.values()].some(
-      ({ id, calendarId }) =>
-        before.event.get(id) !== after.event.get(id) &&
-        after.calendar.get(calendarId)?.accountId === account.id,
-    ),
+    [...pendingIds].some((id) => {
+      const events = [before.event.get(id), after.event.get(id)];
+      return (
+        events[0] !== events[1] &&
+        events.some(
+          (event) => event && after.calendar.get(event.calendarId)?.accountId === account.id,
+        )
+      );
+    }),
   );
 }

@@ -11,6 +11,7 @@ import {
   type DateMapper,
   getMemberFields,
   getOccurrenceId,
+  getRevisedFields,
   getSeriesLastDate,
   listSegmentDates,
   type SeriesMember,
@@ -28,7 +29,7 @@ import {
 import { addMonths, DAY_MIN, type LocalDate, toLocalDate } from '../../time/index.ts';
 import { getBuiltInCalendar } from '../defaults.ts';
 import type { EditContext } from '../editContext.ts';
-import { createAppEvent, patchEvent } from './events.ts';
+import { createAppEvent } from './events.ts';
 
 /** The date up to which every series has its events at `now`. */
 export function getSeriesHorizon(now: number): LocalDate {
@@ -64,10 +65,21 @@ function assertWithinLimits({ segments }: EventSeries, newEventCount: number): v
   }
 }
 
-/** The last date that needs an event. It never precedes an existing event or a segment's start. */
-export function getMaxEventDate(context: EditContext, series: EventSeries): LocalDate {
+/** A series that is not stored has no events, which spares a new one the scan. */
+export function listSeriesEvents(context: EditContext, id: string): CalendarEvent[] {
+  return context.findRecord('eventSeries', id)
+    ? context.listByField('event', 'seriesId', [id])
+    : [];
+}
+
+/** The last date that needs an event. It never precedes one of `events` or a segment's start. */
+export function getMaxEventDate(
+  context: EditContext,
+  series: EventSeries,
+  events: readonly CalendarEvent[],
+): LocalDate {
   const dates = [
-    ...context.listByField('event', 'seriesId', [series.id]).map(({ seriesDate }) => seriesDate),
+    ...events.map(({ seriesDate }) => seriesDate),
     ...series.segments.map(({ firstDate }) => firstDate),
   ];
   return dates.reduce<LocalDate>(
@@ -84,17 +96,22 @@ export function saveSeries(
   context: EditContext,
   series: EventSeries,
   mapDate: DateMapper = (date) => date,
+  events = listSeriesEvents(context, series.id),
 ): void {
   const previous = context.findRecord('eventSeries', series.id) ?? series;
-  const events = context.listByField('event', 'seriesId', [series.id]);
-  const staleEvents = new Map(events.map((event) => [event.seriesDate, event]));
-  const ownFields = new Map<LocalDate, EventChanges>();
+  const staleEvents = new Map<LocalDate, CalendarEvent>();
+  const sources = new Map<LocalDate, SeriesMember & { event: CalendarEvent }>();
   for (const event of events) {
-    const fields = findOwnFields(previous, event);
-    if (fields && event.seriesDate) ownFields.set(mapDate(event.seriesDate), fields);
+    const date = event.seriesDate ?? previous.originDate;
+    const nextDate = mapDate(date);
+    staleEvents.set(date, event);
+    // Of two events that move to one date, the one that was changed alone has priority.
+    if (!sources.has(nextDate) || findOwnFields(previous, event)) {
+      sources.set(nextDate, { series: previous, date, event });
+    }
   }
 
-  const maxDate = getMaxEventDate(context, series);
+  const maxDate = getMaxEventDate(context, series, events);
   const excludedDates = new Set(series.excludedDates);
   const dates = listSegmentDates(series.segments, maxDate).filter(
     (date) => !excludedDates.has(date),
@@ -102,19 +119,31 @@ export function saveSeries(
   assertWithinLimits(series, dates.length - events.length);
 
   const calendarId = getBuiltInCalendar(context.initialRecords).id;
+  let template: CalendarEvent | undefined;
   for (const date of dates) {
-    const fields = { ...getMemberFields({ series, date }), ...ownFields.get(date) };
+    const source = sources.get(date);
+    const member = { series, date };
+    const fields = source ? getRevisedFields(member, source) : getMemberFields(member);
     const event = staleEvents.get(date);
     staleEvents.delete(date);
-    if (event) patchEvent(context, event, fields);
-    else {
-      context.putRecord('event', {
-        ...createAppEvent(context, getOccurrenceId(series, date), calendarId, fields),
-        isRecurring: true,
-        seriesId: series.id,
-        seriesDate: date,
-      });
-    }
+    if (event && hasEventFields(event, fields)) continue;
+    template ??= createAppEvent(context, series.id, calendarId, fields);
+    // The fields are named because a second spread is slow, and this runs for a year of dates.
+    const { title, start, end, allDay, location, busy } = fields;
+    context.putRecord('event', {
+      ...(event ?? template),
+      id: event?.id ?? getOccurrenceId(series, date),
+      title,
+      start,
+      end,
+      allDay,
+      location,
+      busy,
+      isRecurring: true,
+      seriesId: series.id,
+      seriesDate: date,
+      updatedAt: context.nowInstant,
+    });
   }
   staleEvents.forEach(({ id }) => context.deleteRecord('event', id));
 
@@ -146,8 +175,7 @@ export function excludeOccurrence(context: EditContext, event: CalendarEvent): v
   const series = context.findRecord('eventSeries', event.seriesId);
   if (!series || !event.seriesDate) return;
   const isLastEvent =
-    series.materializedUntil === null &&
-    context.listByField('event', 'seriesId', [series.id]).length === 1;
+    series.materializedUntil === null && listSeriesEvents(context, series.id).length === 1;
   if (isLastEvent) return context.deleteRecord('eventSeries', series.id);
   const excludedDates = [...series.excludedDates, event.seriesDate];
   context.updateRecord('eventSeries', series.id, { excludedDates });
@@ -160,7 +188,7 @@ export function deleteOccurrences(
 ): void {
   const segments = scope === 'all' ? [] : sliceSegmentsBefore(series.segments, date);
   if (segments.length > 0) return saveSeries(context, { ...series, segments });
-  for (const { id } of context.listByField('event', 'seriesId', [series.id])) {
+  for (const { id } of listSeriesEvents(context, series.id)) {
     context.deleteRecord('event', id);
   }
   context.deleteRecord('eventSeries', series.id);

@@ -18,7 +18,13 @@ import { addDays, countDaysBetween } from '../../time/index.ts';
 import type { EditContext } from '../editContext.ts';
 import { setOverriddenEdit, updateOverriddenEdit } from './eventConflicts.ts';
 import { patchEvent } from './events.ts';
-import { deleteOccurrences, findOwnFields, getMaxEventDate, saveSeries } from './series.ts';
+import {
+  deleteOccurrences,
+  findOwnFields,
+  getMaxEventDate,
+  listSeriesEvents,
+  saveSeries,
+} from './series.ts';
 import { syncTasksWithEvent } from './tasks.ts';
 
 type SeriesChange = {
@@ -53,14 +59,15 @@ export function changeOccurrences(
 
   let id = event.id;
   if (nextRule || hasChanges(seriesChanges)) {
+    const events = listSeriesEvents(context, series.id);
     const revised = reviseSeries(member, {
       includesEarlier: scope === 'all',
       changes: seriesChanges,
       dayOffset: countDaysBetween(getDate(previousStart), getDate(start)),
       rule: nextRule,
-      maxDate: getMaxEventDate(context, series),
+      maxDate: getMaxEventDate(context, series, events),
     });
-    saveSeries(context, revised.series, revised.mapDate);
+    saveSeries(context, revised.series, revised.mapDate, events);
     id = getOccurrenceId(series, revised.mapDate(date));
   }
 
