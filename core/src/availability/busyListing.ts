@@ -1,4 +1,4 @@
-import { filterRecords, getUser, type RecordSet } from '../records/recordSet.ts';
+import { getUser, listUnsettledEvents, type RecordSet } from '../records/recordSet.ts';
 import type { CalendarEvent } from '../schemas/index.ts';
 import { type Interval, intervalsOverlap } from '../time/index.ts';
 import { getEventInterval } from './occurrences.ts';
@@ -36,9 +36,9 @@ export function compareBusyListing<Event extends ListedEvent>(
   });
   // A calendar lists an event's previous times until it has received the user's change.
   const undeliveredIds = new Set(
-    filterRecords(records.event, ({ writeStatus }) =>
-      ['pending', 'failed'].includes(writeStatus),
-    ).map(({ externalId }) => externalId),
+    listUnsettledEvents(records.event)
+      .filter(({ writeStatus }) => ['pending', 'failed'].includes(writeStatus))
+      .map(({ externalId }) => externalId),
   );
   const stored = indexEvents(storedEvents);
   const listed = indexEvents(events);

@@ -1,4 +1,5 @@
 import { getUser, type RecordSet } from '../records/recordSet.ts';
+import type { Booking } from '../schemas/entities/booking.ts';
 import { type CalendarEvent, isDeletedAtProvider } from '../schemas/entities/calendar.ts';
 import type { Block } from '../schemas/entities/plan.ts';
 import { toInterval } from '../time/intervals.ts';
@@ -46,12 +47,18 @@ function isInRange({ start, end }: Interval, range: Interval): boolean {
   return start < range.end && (end > range.start || start === range.start);
 }
 
-function affectsAvailability(records: RecordSet, event: CalendarEvent, range: Interval): boolean {
-  if (records.calendar.get(event.calendarId)?.affectsAvailability ?? true) return true;
-  // A guest expects the owner to come, whichever calendar holds the event.
-  return selectNearRange(records.booking, range).some(
-    ({ eventId, status }) => eventId === event.id && status === 'confirmed',
-  );
+/** Returns a test of whether a busy event in `range` takes the user's time. */
+function createAvailabilityPredicate(
+  records: RecordSet,
+  range: Interval,
+): (event: CalendarEvent) => boolean {
+  let bookings: Booking[] | undefined;
+  return (event) => {
+    if (records.calendar.get(event.calendarId)?.affectsAvailability ?? true) return true;
+    // A guest expects the owner to come, whichever calendar holds the event.
+    bookings ??= selectNearRange(records.booking, range);
+    return bookings.some(({ eventId, status }) => eventId === event.id && status === 'confirmed');
+  };
 }
 
 /** The events and accepted blocks in `range`, unsorted. A block takes its event's times. */
@@ -61,6 +68,7 @@ export function listOccurrences(
   { isBusyOnly = false } = {},
 ): Occurrence[] {
   const { timeZone, awayAnswers } = getUser(records);
+  const affectsAvailability = createAvailabilityPredicate(records, range);
   const occurrences: Occurrence[] = [];
   const blocksByEventId = new Map<string, Block>();
 
@@ -81,9 +89,7 @@ export function listOccurrences(
     const block = blocksByEventId.get(event.id) ?? null;
     const isAway = event.allDay && awayAnswers[event.id] === true;
     const busy =
-      block?.status === 'approved' ||
-      isAway ||
-      (event.busy && affectsAvailability(records, event, range));
+      block?.status === 'approved' || isAway || (event.busy && affectsAvailability(event));
     if ((isBusyOnly && !busy) || isDeletedAtProvider(event)) continue;
     const { start, end } = getStoredInterval(event, timeZone);
     occurrences.push({ start, end, id: event.id, busy, event, block });

@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 
 import { buildEvent, buildRecords, buildTime } from '../../test/builders.ts';
 import { applyChanges, toDeletion, toUpsert } from '../records/index.ts';
-import { DAY_MS, HOUR_MS, toInstantRange } from '../time/index.ts';
+import { DAY_MS, HOUR_MS, padInterval, toInstantRange } from '../time/index.ts';
 import { selectNearRange } from './rangeIndex.ts';
 
 const intervalArbitrary = fc.tuple(fc.nat(300), fc.nat(100)).map(([startHour, hourCount]) => {
@@ -11,21 +11,28 @@ const intervalArbitrary = fc.tuple(fc.nat(300), fc.nat(100)).map(([startHour, ho
   return { start, end: start + hourCount * HOUR_MS };
 });
 
+function toTimes(interval, allDay: boolean) {
+  const { start, end } = toInstantRange(interval);
+  return allDay ? { start: start.slice(0, 10), end: end.slice(0, 10), allDay } : { start, end };
+}
+
 const changeArbitrary = fc
-  .tuple(fc.constantFrom(...'abcdefgh'), fc.option(intervalArbitrary))
-  .map(([id, interval]) =>
+  .tuple(fc.constantFrom(...'abcdefgh'), fc.option(intervalArbitrary), fc.boolean())
+  .map(([id, interval, allDay]) =>
     interval
-      ? toUpsert('event', buildEvent({ id, ...toInstantRange(interval) }))
+      ? toUpsert('event', buildEvent({ id, ...toTimes(interval, allDay) }))
       : toDeletion('event', id),
   );
 
 function expectScanResult({ event: table }, range) {
   const sortById = (events) => events.sort((first, second) => first.id.localeCompare(second.id));
-  const expected = [...table.values()].filter(
-    ({ start, end }) =>
-      Date.parse(start) < range.end + DAY_MS && Date.parse(end) > range.start - DAY_MS,
-  );
-  expect(sortById(selectNearRange(table, range))).toEqual(sortById(expected));
+  for (const marginMs of [1, DAY_MS]) {
+    const expected = [...table.values()].filter(({ start, end, allDay }) => {
+      const bounds = toInstantRange(padInterval(range, allDay ? DAY_MS : marginMs));
+      return start < bounds.end && end > bounds.start;
+    });
+    expect(sortById(selectNearRange(table, range, marginMs))).toEqual(sortById(expected));
+  }
 }
 
 it('matches a full scan of each version of a table, also after later changes', () => {

@@ -1,5 +1,5 @@
 import { getTableForRead } from '../records/partialTable.ts';
-import { toInstant } from '../time/intervals.ts';
+import { padInterval, toInstant, toInstantRange } from '../time/intervals.ts';
 import type { Interval } from '../time/types.ts';
 import { DAY_MS } from '../time/units.ts';
 
@@ -111,21 +111,20 @@ export function selectNearRange<Value extends Bounds>(
   const values: Value[] = [];
   if (index.buckets.size === 0) return values;
   const end = Math.min(range.end, MAX_SORTABLE_TIME - DAY_MS);
-  const [minDate, maxDate] = [toInstant(range.start - DAY_MS), toInstant(end + DAY_MS)];
   const [minTime, maxTime] = [toInstant(range.start - marginMs), toInstant(end + marginMs)];
-  for (const day of listBucketDays(index, getUtcDay(minDate), getUtcDay(maxDate))) {
+  const [firstDay, lastDay] = [Math.floor(range.start / DAY_MS) - 1, Math.floor(end / DAY_MS) + 1];
+  let dateBounds: Bounds | undefined;
+  for (const day of listBucketDays(index, firstDay, lastDay)) {
     const bucket = index.buckets.get(day);
-    if (!bucket || bucket.end <= minDate) continue;
+    if (!bucket) continue;
     if (!bucket.hasAllDay && (bucket.end <= minTime || day * DAY_MS > end + marginMs)) continue;
     // Only the buckets at the ends of the range hold records that lie outside it.
     const isInside = day * DAY_MS > range.start - marginMs && bucket.end < maxTime;
     for (const value of bucket.values) {
-      const isNear =
-        isInside ||
-        (value.allDay
-          ? value.start < maxDate && value.end > minDate
-          : value.start < maxTime && value.end > minTime);
-      if (isNear) values.push(value);
+      if (value.allDay) {
+        dateBounds ??= toInstantRange(padInterval({ start: range.start, end }, DAY_MS));
+        if (value.start < dateBounds.end && value.end > dateBounds.start) values.push(value);
+      } else if (isInside || (value.start < maxTime && value.end > minTime)) values.push(value);
     }
   }
   return values;

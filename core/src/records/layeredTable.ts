@@ -5,6 +5,8 @@ type Writes<Value> = Map<string, Value | null>;
 
 /** Copying a table with fewer records than this costs too little to avoid. */
 const MAX_COPY_SIZE = 1000;
+/** Each edit copies the writes, so they are merged once they exceed this part of the base. */
+const MAX_WRITE_RATIO = 1 / 8;
 
 function mergeWrites<Value>(
   base: ReadonlyMap<string, Value>,
@@ -57,20 +59,23 @@ export function writeRecords<Value>(
     if (record || base.has(id)) writes.set(id, record);
     else writes.delete(id);
   }
-  const isLayered = base.size > MAX_COPY_SIZE && writes.size <= MAX_COPY_SIZE;
+  const isLayered = base.size > MAX_COPY_SIZE && writes.size <= base.size * MAX_WRITE_RATIO;
   return isLayered ? new LayeredTable(base, writes) : mergeWrites(base, writes);
 }
 
-/** Filters a table without merging its layers, so the order is unspecified. */
-export function filterLayers<Value>(
+/**
+ * Filters a table without merging its layers, so the order is unspecified. With a `baseMatchCache`
+ * that only this `predicate` uses, a large table is not scanned again after each edit.
+ */
+export function filterLayers<Value extends { id: string }>(
   table: ReadonlyMap<string, Value>,
   predicate: (record: Value) => boolean,
+  baseMatchCache?: WeakMap<object, Value[]>,
 ): Value[] {
   const { base, writes } = getLayers(table);
-  const matches: Value[] = [];
-  base.forEach((record, id) => {
-    if (predicate(record) && !writes.has(id)) matches.push(record);
-  });
+  const baseMatches = baseMatchCache?.get(base) ?? [...base.values()].filter(predicate);
+  baseMatchCache?.set(base, baseMatches);
+  const matches = baseMatches.filter(({ id }) => !writes.has(id));
   writes.forEach((record) => {
     if (record && predicate(record)) matches.push(record);
   });

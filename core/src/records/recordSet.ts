@@ -123,7 +123,7 @@ export function filterRecords<Value>(
 }
 
 /** Selects the records whose `field` holds one of `values`. Unlike a scan, the server loads only those. */
-export function selectByField<Value>(
+export function selectByField<Value extends { id: string }>(
   table: ReadonlyMap<string, Value>,
   field: keyof Value & string,
   values: readonly string[],
@@ -136,6 +136,17 @@ export function selectByField<Value>(
     values.length === 1
       ? (record) => record[field] === firstValue
       : (record) => valueSet.has(record[field]),
+  );
+}
+
+const unsettledEventCache = new WeakMap<object, CalendarEvent[]>();
+
+/** The events whose write is pending, has failed or was overridden, in no order. */
+export function listUnsettledEvents(table: RecordTable<'event'>): CalendarEvent[] {
+  return filterLayers(
+    table,
+    ({ writeStatus, overriddenEdit }) => writeStatus !== 'synced' || overriddenEdit !== null,
+    unsettledEventCache,
   );
 }
 

@@ -3,8 +3,8 @@ import { CALENDAR_ACCOUNTS_TEXT } from '@Constants/Text/calendarAccounts';
 import { SPACING } from '@Constants/Theme';
 import {
   type CalendarEvent,
-  filterRecords,
   listStaleAccounts,
+  listUnsettledEvents,
   type RecordSet,
 } from '@daylark/core';
 import { isOverridden } from '@Features/Events/OverriddenEditBanner';
@@ -23,10 +23,11 @@ import { WriteProblemBanner } from './WriteProblemBanner';
 const TEXT = CALENDAR_ACCOUNTS_TEXT.stale;
 
 function listWriteProblems(events: RecordSet['event']): CalendarEvent[] {
-  return filterRecords(
-    events,
-    (event) => event.writeStatus === 'failed' || isOverridden(event),
-  ).sort((left, right) => left.start.localeCompare(right.start) || left.id.localeCompare(right.id));
+  return listUnsettledEvents(events)
+    .filter((event) => event.writeStatus === 'failed' || isOverridden(event))
+    .sort(
+      (left, right) => left.start.localeCompare(right.start) || left.id.localeCompare(right.id),
+    );
 }
 
 /** Renders nothing while every calendar is healthy. Write problems show one at a time. */
