@@ -124,6 +124,11 @@ of the course and their readings.     and it covers all of the lectures.`;
     expect(items).toMatchObject([{ title: 'HW1', date: '2027-10-15' }]);
   });
 
+  it('restores the space that OCR loses after a digit', () => {
+    const { items } = extractItems([buildPage('HW 2due Oct 15', 'ocr')], OPTIONS);
+    expect(items).toMatchObject([{ title: 'HW 2', date: '2027-10-15' }]);
+  });
+
   it('finds nothing on a blank page', () => {
     expect(extractText('')).toMatchObject({ items: [], otherItems: [] });
   });

@@ -32,6 +32,8 @@ const SEGMENT_REWRITES: Rewrite[] = [
 const OCR_REWRITES: Rewrite[] = [
   [/^[e¢«»°©®+=~] (?=[A-Z\d])/, `${BULLET} `],
   [/\b0ct/g, 'Oct'],
+  // The narrow space after a digit is often lost.
+  [/(?<=\d)(?=(?:due|out|assigned)\b)/gi, ' '],
   [globalRegex`(?<=\b${MONTH}\.? )(?:[lI][\dlO]|\d[lIO])\b`, toDigits],
   [/(?<=\b(?:HW|PS|hw) ?)[\dlIO]{1,3}\b|(?<=[a-z] #?)l\b(?!')/g, toDigits],
   // A superscript ordinal suffix is read as punctuation.
