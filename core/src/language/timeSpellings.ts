@@ -24,7 +24,7 @@ function requireDayCue(abbreviation: string): string {
 
 const VARIANT_SPELLINGS = {
   today: 'to-day|2day|tday|todya',
-  tomorrow: 'to[ -]morrow|tmrw?|tmw|2moro|tomoz|tmoz|tmrow|2morr?ow?|tomm?orr?ow?',
+  tomorrow: 'to[ -]morrow|tmrw?|tm[lw]|2moro|tomoz|tmoz|tmrow|2morr?ow?|tomm?orr?ow?',
   tonight: 'to-night|tonite|2nite',
   Tuesday: 'tues?',
   Wednesday: '(?<!(?:newly|get|be)[ -])weds?',

@@ -1,29 +1,31 @@
 import { MASK, type Span } from '../mention.ts';
 import { globalRegex, regex } from '../regex.ts';
-import { type Cue, MOVE_TARGET, MOVE_VERB, OPENER, readCue, SUBJECT } from './cues.ts';
+import { DAY_NAME } from '../vocabulary.ts';
+import { type Cue, MEETING, MOVE_TARGET, MOVE_VERB, OPENER, readCue, SUBJECT } from './cues.ts';
 
 /** What a clause does with its times. `tentative` ones count only if the message proposes none. */
 export type Stance = 'proposal' | 'refusal' | 'remark' | 'tentative';
 
 export type Clause = Span & { text: string; sentenceIndex: number; stance: Stance };
-type CuedClause = Omit<Clause, 'stance'> & { cue: Cue };
+type CuedClause = Omit<Clause, 'stance'> & { cue: Cue; hasDay: boolean };
 
 /** The start of a parenthesis that is a clause of its own. */
 const ASIDE = String.raw` ?(?:since|because|but|not|(?:al)?though|except|other than|save|(?:before|after) (?:the|our|your|my)|which|when|it|the [a-z]+ [a-z]+|${SUBJECT})\b`;
 /** The start of the subject of a meeting, whose times are its own: "Monday to prepare for Friday". */
-const TOPIC = String.raw`(?:to (?:\w+ )?(?:discuss|talk about|go (?:over|through)|review|prepare|plan|finalize)|regarding|concerning|about (?:the|our|your)|(?:before|after|prior to|ahead of) (?:the|our|your|my))\b`;
+const TOPIC = String.raw`(?:to (?:\w+ )?(?:discuss|talk about|go (?:over|through)|review|prepar\w+|plan(?:ning)?|finalize)|(?:for|of) (?:the|our|your) (?:\w+ ){0,2}(?:${MEETING})(?! and)(?=[^.?!;,]*${MASK})|regarding|concerning|about (?:the|our|your)|(?:before|after|prior to|ahead of) (?:the|our|your|my))\b`;
 
 const BOUNDARY_PATTERN = globalRegex`
-  (?<sentenceEnd>[.?!;]+)|,|(?<!${MASK}) - | - (?!${MASK})|--
+  (?<sentenceEnd>[.?!;]+)|,|(?<!${MASK}) - | ?- (?!${MASK})|--
   |(?=\(${ASIDE})|\)(?<=\(${ASIDE}[^()]*\))
   |(?= )(?:(?<=${MASK})(?= (?:${SUBJECT}\b(?! (?:think|guess|hope|believe))|(?:not|save|free|maybe) ${MASK}|not\b))
   |(?= ${TOPIC}(?![^.?!;,]* or ${MASK}))(?<=${MASK}[^.?!;,]{0,40})(?<!\b(?:want|like|love|need|able))
   |(?= (?:but(?<!\b(?:anything|any ?(?:time|day)|every day) but)|so|since|because|b/c|however|although|though|unless|otherwise|if(?<!(?:know|sure) if(?= i\b))|when|while|whereas|except|excluding|with the exception
   |other than|apart from|besides|instead of|(?<=(?:better|easier)(?: for \w+)? )than|rather than|${OPENER}|(?:can|could|are|r|would) (?:you|u)|or else|(?:and|as|or|then|before|after|that) ${SUBJECT}
-  |(?<!try )and (?:will|am|can|could|would|have|back|free|available|out|busy|want|need|hope))\b)
+  |(?<!try )and (?:please|will|am|can|could|would|have|back|free|available|out|busy|want|need|hope))\b)
   |(?= ${MASK})(?<=${MASK}[^.?!;,]{0,16} (?:bad|no good|out|work|busy)(?: for (?:me|us))?)(?! ${MASK}+(?:$|[.?!,]| (?:or|and|at)\b))
   |(?= ${MOVE_TARGET})(?<=\b${MOVE_VERB}\b[^.?!;,]{0,60}))`;
 const DEPENDENT_PATTERN = regex`^ ?\(?(?:${TOPIC}|that ${SUBJECT}\b)`;
+const DAY_PATTERN = regex`\b${DAY_NAME}\b|\d(?:st|nd|rd|th|/)`;
 const SUBJECT_PATTERN = regex`^ ${SUBJECT}\b`;
 const ADDITION_PATTERN = /\b(?:also|otherwise|if not|failing that|as well)\b/i;
 const MEAL_PATTERN = /\b(?:breakfast|lunch|dinner|drinks)\b/i;
@@ -34,12 +36,13 @@ const MAX_FRAGMENT_WORD_COUNT = 5;
 const CONTRAST_PATTERN = /^ (?:but|not|except|other than|apart from|just not|save)\b/i;
 const LIST_END_PATTERN = regex`^ (?:or|and) (?:on |at )?${MASK}`;
 
-function splitClauses(maskedText: string): CuedClause[] {
+function splitClauses(sourceText: string, maskedText: string): CuedClause[] {
   const clauses: CuedClause[] = [];
   let [start, sentenceIndex] = [0, 0];
   const addClause = (end: number): void => {
     const text = maskedText.slice(start, end);
-    if (text !== '') clauses.push({ start, end, text, sentenceIndex, cue: readCue(text) });
+    const hasDay = DAY_PATTERN.test(sourceText.slice(start, end));
+    if (text !== '') clauses.push({ start, end, text, sentenceIndex, hasDay, cue: readCue(text) });
     start = end;
   };
   for (const match of maskedText.matchAll(BOUNDARY_PATTERN)) {
@@ -60,6 +63,8 @@ function inheritCue(clause: CuedClause, before: CuedClause[], after: CuedClause[
     other.sentenceIndex === clause.sentenceIndex &&
     other.cue !== 'item' &&
     !other.text.startsWith('(') &&
+    // An excepted hour does not govern the next day: "Tuesday except 2-3, and Wednesday".
+    !(clause.hasDay && !other.hasDay && hasTime(other) && CONTRAST_PATTERN.test(other.text)) &&
     !DEPENDENT_PATTERN.test(other.text) &&
     (other.cue !== 'fragment' || hasTime(other));
   const earlier = before.filter(isSource).at(-1);
@@ -110,7 +115,7 @@ function inheritCue(clause: CuedClause, before: CuedClause[], after: CuedClause[
 
 /** Splits `text`, whose times `MASK` covers in `maskedText`, and decides each clause's stance. */
 export function listClauses(text: string, maskedText: string): Clause[] {
-  const clauses = splitClauses(maskedText);
+  const clauses = splitClauses(text, maskedText);
   clauses.forEach((clause, index) => {
     if (hasTime(clause))
       clause.cue = inheritCue(clause, clauses.slice(0, index), clauses.slice(index + 1));

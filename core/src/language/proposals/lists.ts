@@ -16,6 +16,7 @@ type Product = Record<Axis, Phrase[]> & { head: Phrase; openAxis: Axis };
 const LIST_GAP =
   /^\)?(?:,|\/|,? (?:or|and|and\/or|[&+]),?)?(?: (?:maybe|possibly|perhaps|even|else|say|on|in|the|at|from|between|around|about|early|late|following))* ?$/i;
 const WHOLE_DAY_CUE = /\b(?:all day|any ?time|most of|whenever|(?:in|during) the day)\b/i;
+const VAGUE_TIME_CUE = /\b(?:some ?(?:time|day)|soon|month|one day|another)\b/i;
 /** Bounds the work on a product of two long lists. */
 const MAX_PHRASE_COUNT = 100;
 const MOVE_PATTERN = regex`\b${MOVE_VERB}\b`;
@@ -189,7 +190,9 @@ export function expandLists(text: string, phrases: Phrase[]): Phrase[] {
       days.length === 0 &&
       hours.every(({ part, clock }) => part?.isActivity && !clock) &&
       !(isAlternative && head.gap.length < 12) &&
-      (productIndex < products.length - 1 || Boolean(source?.hours.length));
+      (productIndex < products.length - 1 ||
+        (source ? source.hours.length > 0 : head.clause.stance !== 'proposal') ||
+        (!source && VAGUE_TIME_CUE.test(head.clause.text)));
     if (isTopic) return [];
     let { clause } = head;
     if (

@@ -2,6 +2,7 @@ import { SOURCE_REWRITES } from '../readSourceText.ts';
 import { globalRegex, type Rewrite } from '../regex.ts';
 import { DAY_NAME, HOUR, MONTH, parseNumber, WEEKDAY, WRITTEN_WEEKDAY } from '../vocabulary.ts';
 import { findTimeZoneByName, ZONE_ABBREVIATION } from '../zoneNames.ts';
+import { MISSPELLING_REWRITES } from './misspellings.ts';
 
 const DAY = String.raw`(?:3[01]|[12]\d|0?[1-9])(?:st|nd|rd|th)?`;
 const ORDINAL_DAY = String.raw`\d\d?(?:st|nd|rd|th)`;
@@ -9,8 +10,8 @@ const LIST_SEPARATOR = ',? (?:or|and|[&+]) (?:the )?|, (?:the )?';
 const CLOCK_SUFFIX = String.raw`[:./]\d| ?[ap]m\b| o'clock| ?(?:-|to) ?\d`;
 const CLOCK = String.raw`\d:\d\d|\d ?[ap]m|noon`;
 const DAY_BEFORE_MERIDIEM = String.raw`${DAY_NAME}|${ORDINAL_DAY}|(?:${MONTH}) (?:1[3-9]|[23]\d)|this|in the|any ?time`;
-const HOUR_LEAD = `do|make|say|try|is|does|would|will|maybe|like|about|around|after|before|until|past|or|but|so|ok|okay|free|available|prefer|${DAY_NAME}`;
-const HOUR_FOLLOWER = `works?|sounds?|suits?|looks?|it is|is|would|be|ok|okay|good|fine|then|onwards?|or|if|on|instead|please|[a-z]+ time|${ZONE_ABBREVIATION}|${DAY_NAME}`;
+const HOUR_LEAD = `do|make|meet(?: you| u)?|lunch|dinner|drinks|say|try|is|does|would|will|maybe|like|about|around|after|before|until|past|or|but|so|ok|okay|free|available|prefer|${DAY_NAME}`;
+const HOUR_FOLLOWER = `can|works?|sounds?|suits?|looks?|it is|is|would|be|ok|okay|good|fine|then|onwards?|or|if|on|instead|please|[a-z]+ time|${ZONE_ABBREVIATION}|${DAY_NAME}`;
 
 /** These run on the text as it was pasted, while it still has its line breaks. */
 const LAYOUT_REWRITES: Rewrite[] = [
@@ -28,12 +29,22 @@ const LAYOUT_REWRITES: Rewrite[] = [
   [/^half (?=\d\d?\b(?! ?h))/gi, 'half past '],
   [/(?<=\d)--(?=\d)/g, '-'],
   [/\bweek-end\b/gi, 'weekend'],
-  // An unread day would make its time today's, so near misses count.
-  [/\bt\w?(?:ues|eus|use|us)e?day\b(?<!thusday|trusday)/gi, 'Tuesday'],
-  [/\bwe[dn]\w{1,5}day\b/gi, 'Wednesday'],
-  [/\bt(?:h|uh?)?[ur]{1,3}[sa]{0,2}day\b/gi, 'Thursday'],
-  [/\btom{1,2}[aeo]?r{1,2}[aeo]w\b/gi, 'tomorrow'],
-  [/\btom(?= (?:morn|aft|eve|night|nite|[ap]m\b))/gi, 'tomorrow'],
+  ...MISSPELLING_REWRITES,
+  [/\barn?d\b/gi, 'around'],
+  [/\babt\b/gi, 'about'],
+  [/\baft(?= \d| work| lunch)/gi, 'after'],
+  [/\baft(?:r?n|noon)\b/gi, 'afternoon'],
+  [/(?<=\b(?:can|could|am|'m|do)), (?:however|though),/gi, ''],
+  // The digits of a phone number or a street address are no time.
+  [
+    /\b(?:1-)?\d{3}-\d\w\w-?\w{4,}|\b\d{3,4}(?= [NSEW]\.|(?: [A-Z]\w+){1,2} (?:St|Ave|Blvd|Rd|Road))/g,
+    '¤',
+  ],
+  [/\b[dt]is(?= (?:w|mon|tue|thu|fri|sat|sun|morn|aft|eve))/gi, 'this'],
+  [/\bnx\b/gi, 'next'],
+  [/\btdy\b/gi, 'today'],
+  [/\bwana?\b/gi, 'wanna'],
+  [/(?<=\w) +\?/g, '?'],
   [/\b(\d\d)[.:]?([0-5]\d) ?hrs\b/gi, '$1:$2'],
   [/~(?=\d)/g, 'around '],
   [/(?<![\d:.])\b(1[0-2]|[1-9])[ -]?ish\b/gi, '$1:00'],
@@ -43,7 +54,7 @@ const LAYOUT_REWRITES: Rewrite[] = [
     (period, next) => (/^[A-Z][a-z' ]/.test(next) ? '. .' : period),
   ],
   [
-    globalRegex`(?<=\b(${WRITTEN_WEEKDAY}))\.(?=(,| (?:or|and|at|on|the|next|morning|afternoon|evening|night|[ap]\.?m)\b)|( .))`,
+    globalRegex`(?<=\b(${WRITTEN_WEEKDAY}))\.(?=(,| ?- ?\w| (?:or|and|to|thr(?:u|ough)|at|on|the|next|morning|afternoon|evening|night|[ap]\.?m)\b)|( .))`,
     // A sender who capitalizes an abbreviation would also capitalize a new sentence.
     (period, name, continuation, next) =>
       continuation || /^[A-Z]\w{2,4} [a-z(]/.test(name + next) ? '' : period,
@@ -78,6 +89,17 @@ const SHORTHAND_REWRITES: Rewrite[] = [
   // This is not the holiday.
   [/(?<=\b(?:is|no|not|be|looks?|sounds?) good)(?= friday)/gi, ','],
   [globalRegex`\bevery (?=${WEEKDAY})`, ''],
+  // "Can't tonight tomorrow?" lacks the comma between its clauses.
+  [
+    globalRegex`(?<=\b(?:can'?t|cannot|not|busy) (?:\w+ )?${DAY_NAME}) (?=${DAY_NAME}[^.,]*\?)`,
+    '; ',
+  ],
+  // In "11/15 or 16", the number is a day in either date order.
+  [
+    globalRegex`(?<=\b\d\d?/\d\d?(?:${LIST_SEPARATOR}\d\d?){0,6}(?:,? (?:or|and|&) |, (?=1[3-9]|[23]\d)))(3[01]|[12]\d|[1-9])\b(?!${CLOCK_SUFFIX})(?<!/\d\d?, (?:\d|1[0-2]) \w+ \d+)`,
+    'the $1th',
+  ],
+  [/(?<=(?<![\d/-])\d\d?\/\d\d?-)(\d\d?)\b(?![/:-]| ?[ap]m)/gi, 'the $1th'],
   [/\ball week\b/gi, 'this week'],
   // The week belongs to "any day", and not to the exception.
   [
@@ -89,7 +111,7 @@ const SHORTHAND_REWRITES: Rewrite[] = [
     ' the $1$2',
   ],
   [
-    /\b(sat|sun)(?= (?:morn|aft|even|night|nite))/gi,
+    /(?<!\bthe )\b(sat|sun)(?= (?:morn|aft|even|night|nite|(?:i|u|you|can'?t?|cannot|free|ok|is|would)\b))/gi,
     (name) => (/sat/i.test(name) ? 'Saturday' : 'Sunday'),
   ],
   [globalRegex`\b(${MONTH})\.(?= ?\d)|\b(${WEEKDAY})\.(?=morn|aft|eve|night| \d\d?/\d)`, '$1$2 '],
@@ -115,11 +137,11 @@ const SHORTHAND_REWRITES: Rewrite[] = [
     'the $1',
   ],
   [
-    globalRegex`(?<=^|[?!] |\b${HOUR_LEAD} |\bbetween |\bfrom |\d(?: to | and | ?- ?))(1[0-8]|0?[1-9])\.?(00|15|30|45)(?=$|[?!;)-]|[,.](?!\d)| (?:${HOUR_FOLLOWER}|to|until|and|at|in|for|with|this|next)\b)`,
+    globalRegex`(?<=^|[?!] |[a-z]{2}(?<!\b(?:no|rm|ext|ste))\.+ |\b${HOUR_LEAD} |\bbetween |\bfrom |\d(?: to | and | ?- ?))(1[0-8]|0?[1-9])\.?(00|15|30|45)(?=$|[?!;)-]|[,.](?!\d)| (?:${HOUR_FOLLOWER}|to|until|and|at|in|for|with|this|next)\b)`,
     '$1:$2',
   ],
   [
-    globalRegex`(?<=^|[,.?!;] |\b${HOUR_LEAD} |${CLOCK}(?:, | and |/))(?<!\b${MONTH}\.? |\d,? ${WEEKDAY} )(${HOUR})(?=$|[?!;)]|[,.](?!\d)| ${HOUR_FOLLOWER}\b)(?<!one|maybe [a-z]+)`,
+    globalRegex`(?<=^|[,.?!;] |\b${HOUR_LEAD} |${CLOCK}(?:, | and |/))(?<!\b${MONTH}\.? |\d,? ${WEEKDAY} )(${HOUR})(?=$|[?!;)]|[,.](?!\d)| ${HOUR_FOLLOWER}\b|(?<=meet \d+) at\b)(?<!one|maybe [a-z]+)`,
     (_, hour) => `${parseNumber(hour)}:00`,
   ],
   [

@@ -15,7 +15,7 @@ import { alignWeekday } from '../readDates.ts';
 import { globalRegex, regex } from '../regex.ts';
 import { DAY_PART_RANGES } from '../resolveTime.ts';
 import { filterMentions, isFollowedBy, isPrecededBy, type Utterance } from '../utterance.ts';
-import { RANGE_CONNECTOR } from '../vocabulary.ts';
+import { DAY_NAME, RANGE_CONNECTOR } from '../vocabulary.ts';
 import { MOVE_VERB } from './cues.ts';
 
 export type DayTerm = Span &
@@ -49,8 +49,9 @@ const PARTS: [words: string, DayPart, TimeRange, isActivity?: boolean][] = [
   ['breakfast', 'morning', { start: '07:00', end: '10:00' }, true],
   ['dinner|supper|drinks', 'evening', DAY_PART_RANGES.evening, true],
 ];
+const DEADLINE_WORD = '(?<!(?:stop|come|drop|swing) )by|since';
 const PART_PATTERN = globalRegex`
-  (?<!\b(?:good|last|yesterday|every|each) )\b(?:this )?(${PARTS.map(([words]) => words).join('|')})\b(?<!^morning)`;
+  (?<!\b(?:good|last|yesterday|every|each|${DEADLINE_WORD}(?: ${DAY_NAME}| this)?) )\b(?:this )?(${PARTS.map(([words]) => words).join('|')})\b(?<!^morning)`;
 
 const RANGE_GAP = regex`^${RANGE_CONNECTOR}(?:the |about |around )?$`;
 /** "Move it from 2 to 3" is not a range. */
@@ -63,7 +64,7 @@ const AFTER_SUFFIX =
   /^(?: (?:or|and) (?:later|after)\b(?! (?:on |in |\d))| onwards?\b| on(?=$|[.,?!])|\+)/i;
 /** "Busy until 3, and free after that." */
 const AFTER_REFERENCE_PATTERN =
-  /(?<=\b(?:free|available|open|any ?time) )after(?:wards?| that| then|(?=$|[.,!?]))\b|\bafter (?:that|then)(?= (?:is|works|would)\b)/gi;
+  /(?<=\b(?:free|available|open|any ?time|meet) )after(?:wards?| that| then|(?=$|[.,!?]))\b|\bafter (?:that|then)(?= (?:is|works|would)\b)/gi;
 const BEFORE_SUFFIX = /^ or (?:earlier|before)\b(?! \d)/i;
 /** These have a date only relative to something else, or name no day on which to meet. */
 const VAGUE_DATE = /^(?:(?:the )?rest of )?(?:the|my|this) day$|^(?:the|my) week$|month|year/i;
@@ -131,7 +132,7 @@ function listDayTerms({ text, mentions }: Utterance, today: LocalDate): DayTerm[
       VAGUE_DATE.test(text.slice(mention.start, mention.end)) ||
       (isFollowedBy(text, mention, "'s(?! (?:at|good|fine|ok|great|better|best|out|bad|no))") &&
         !MOVE_PREFIX.test(text.slice(0, mention.start))) ||
-      isPrecededBy(text, mention, '(?<!(?:stop|come|drop|swing) )by|since|happy');
+      isPrecededBy(text, mention, `${DEADLINE_WORD}|happy`);
     if (isIgnored) continue;
     const term = toDayTerm(text, mention, today);
     const previous = terms.at(-1);
@@ -222,7 +223,8 @@ function listClockTerms({ text, mentions }: Utterance): ClockTerm[] {
   const terms: ClockTerm[] = [];
   for (const { start, end, time } of filterMentions(mentions, 'time')) {
     // "To prepare for the 10:00" names another meeting.
-    if (/\b(?:for|of|before|after) (?:the|our|your) $/i.test(text.slice(0, start))) continue;
+    const isName = /\b(?:for|of|before|after) (?:the|our|your) $/i.test(text.slice(0, start));
+    if (isName && !/^ (?:\w+ )?(?:slot|spot|opening|option)/i.test(text.slice(end))) continue;
     // "3-3055" is a phone number.
     if (/^-\d{4}/.test(text.slice(end))) continue;
     const zone = zones.find((other) => other.start >= end && other.start <= end + 2);
