@@ -30,6 +30,9 @@ const SUBJECT_PATTERN = regex`^ ${SUBJECT}\b`;
 const ADDITION_PATTERN = /\b(?:also|otherwise|if not|failing that|as well)\b/i;
 const MEAL_PATTERN = /\b(?:breakfast|lunch|dinner|drinks)\b/i;
 const QUALIFIED_ITEM_PATTERN = regex`^ (?:and (?:maybe|possibly|probably) ${MASK}|or else)`;
+/** "I have a gig on Friday. Can you come?" invites the reader to the event. */
+const JOIN_PATTERN = /\b(?:you|u|wanna|(?:want|like|care) to) (?:come|join)(?: along| us| me)?\?/i;
+const OWN_EVENT_PATTERN = /^(?!.*(?:n'?t|not)\b).*\b(?:have|got) an?\b/i;
 const MAX_ADDITION_LENGTH = 50;
 /** Words of four or more letters. */
 const MAX_FRAGMENT_WORD_COUNT = 5;
@@ -131,9 +134,11 @@ export function listClauses(text: string, maskedText: string): Clause[] {
     fragment: 'tentative',
     item: 'proposal',
   };
-  return clauses.map(({ cue, ...clause }) => {
+  const hasJoinRequest = JOIN_PATTERN.test(maskedText);
+  return clauses.map(({ cue, hasDay, ...clause }) => {
+    const isOwnEvent = cue === 'refusal' && hasJoinRequest && OWN_EVENT_PATTERN.test(clause.text);
     const isMealPlan =
       cue === 'statement' && MEAL_PATTERN.test(text.slice(clause.start, clause.end));
-    return { ...clause, stance: isMealPlan ? 'tentative' : stances[cue] };
+    return { ...clause, stance: isMealPlan || isOwnEvent ? 'tentative' : stances[cue] };
   });
 }

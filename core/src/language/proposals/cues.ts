@@ -44,15 +44,15 @@ const PROPOSAL_PATTERN = regex`
   \b(?:${OPENER}|how (?:does|do|would|is) (?:\w+ ){0,3}${MASK}|availab\w+|avail|(?<!feel )free|open(?:ings?)?(?! (?:up )?(?:your|an?|it|them)\b)|any (?:\S+ )?plans|convenient|suits?|slots?|options?|choice|pencil\w*|alternat\w+
   |(?:have|got|you had|spare|find) (?:(?:some|the|any|an?|half|few|little|\d+|${MASK}) ){0,3}(?:time|gap|window|hour|minutes?|moment)
   |(?<!\bit )works|(?<=(?:${MASK}|\b(?:would|will|'d|'ll|should|could|might|may|does|do|that|those|these|both))(?<!\b(?:i|we) \w+).*)(?<!\b(?:at|from|of|for|to|the|y?our|my|leav\w+) )work(?! (?:on|with|late|from))|it works|(?<=${MASK} )does
-  |${APPROVAL} (?:for|with|by) (?:me|us|you|u|everyone|all)|(?<=${MASK}.*)(?:is|are|be|'s|looks?|sounds?|seems?) (?:\w+ ){0,2}${APPROVAL}|(?:am|'m|im|are you|r u) (?:\w+ )?(?:${APPROVAL}|around)
-  |(?:is|are|would) (?:\w+ )?${MASK}.* ${APPROVAL}|best (?:days?|dates?|times?)|prefer\w*|proposes?|propos(?:ing|ed (?=an? ))|suggest(?:s|ing)?|(?:up|down|still on) for|(?<=^\W*(?:are |r )?)(?:you|u) (?:in|coming|game|keen|interested)(?=\?)|(?:(?:call|ring) me|give (?:me|us) a (?:call|ring)) (?:\w+ ){0,3}${MASK}|interested in (?:\w+ ){0,2}${MASK}|(?:any )?chance of (?:meeting|getting)
+  |${APPROVAL} (?:for|with|by) (?:me|us|you|u|everyone|all)|(?<=${MASK}.*)(?:is|are|be|'s|looks?|sounds?|seems?) (?:\w+ ){0,2}${APPROVAL}|(?:am|'m|im|are you|r u|you (?:are|were)) (?:\w+ )?(?:${APPROVAL}|around)
+  |(?:is|are|would) (?:\w+ )?${MASK}.* ${APPROVAL}|best (?:days?|dates?|times?)|prefer\w*|proposes?|propos(?:ing|ed (?=an? ))|suggest(?:s|ing)?|(?:up|down|still on|'?m in|am in) for|(?<=^\W*(?:are |r )?)(?:you|u) (?:in|coming|game|keen|interested)(?=\?)|(?:(?:call|ring) me|give (?:me|us) a (?:call|ring)) (?:\w+ ){0,3}${MASK}|interested in (?:\w+ ){0,2}${MASK}|(?:any )?chance of (?:meeting|getting)
   |(?:can|could|shall|(?<=\b(?:we|and i) )should|would|'d|wanna|(?:can|could|would|will) (?:you|u|i)|(?:like|love|wants?|wanted|hop\w+|need|ought|able|happy|glad|try\w*|possible|plan\w*)(?: you)? to) (?:\w+ ){0,2}${MEETING_VERB})(?![a-z])
   |^ ${MOVE_TARGET}`;
 /** The past, a deadline, a good wish, or work that is promised or requested. */
 const REMARK_PATTERN = regex`
   \b(?:was(?! (?:thinking|hoping|wondering))|were|did|got|had|sent|left|spoke|spent|met|went|took|made|told|said|saw|heard|thanks? (?:you |again )?for|have an? (?:good|great|nice|safe|lovely|wonderful|happy)|hope (?:the|your|all)|enjoy|good luck|congrat\w+|come up with|based on|as (?:per|of)|attached|last(?![ -]minute)|ago|due|deadline
   |(?:${SUBJECT}|you) (?:just |already )?(?!need|suggested|proposed|wanted|wondered|hoped)[a-z]+ed|how (?:is|was) (?:the|your) (?!schedule|calendar|day|week)[a-z]+
-  |(?:will|'ll|ill|should|can|could|you|to|please) (?:\w+ )?(?:confirm|send|sign|know(?= (?:on )?${MASK})|check|forward|e-?mail|fax|finish|complete|submit|review|draft|write|update|work on|look into|let you|get (?:back to|it|this|you|your)))\b`;
+  |(?:will|'ll|ill|should|can|could|you|to|please) (?:\w+ )?(?:confirm|send|sign|know(?= (?:more )?(?:on )?${MASK})|check|forward|e-?mail|fax|finish|complete|submit|respond|review|draft|write|update|work on|look into|let you|get (?:back to|it|this|you|your)))\b`;
 const TENTATIVE_PATTERN = regex`
   \?|\b(?:${APPROVAL}|maybe|perhaps|possibly|want to|wanna|like to|${SUBJECT} (?:can|could|might)|thinking|hoping|(?:get|have) a chance(?! to)|interested|invit\w+|${MEETING}|meet|get together|see (?:you|u)|seeing you|plan on|be there|it (?:will|would) be|pick (?:you|u) up|talk to you|(?:am|'m|im|be|are) (?:around|here|in(?= (?:the office|${MASK}))))\b`;
 /** Without a verb, these propose: "maybe Friday", "Thursday ok?" */

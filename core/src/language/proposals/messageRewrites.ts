@@ -16,7 +16,10 @@ const HOUR_FOLLOWER = `can|works?|sounds?|suits?|looks?|it is|is|would|be|ok|oka
 /** These run on the text as it was pasted, while it still has its line breaks. */
 const LAYOUT_REWRITES: Rewrite[] = [
   // A quoted earlier message, and the header, timestamp or signature of this one, propose nothing.
-  [/^(?:On .{6,120}wrote:|-+ ?Original Message)[^]*|^(?:>|(?:Sent|Date|From|To|Cc): ).*/gim, ' '],
+  [
+    /^(?:On .{6,120}wrote:|-+ ?Original Message)(?<=\n.*)[^]*|^(?:>|(?:Sent|Date|From|To|Cc): ).*/gim,
+    ' ',
+  ],
   [
     /(?<=[^]{40}\n)(?:(?:kind |best |warm )?regards|best(?: wishes)?|cheers|sincerely|(?:many )?thanks|--)[, ]*\r?\n[^]*/gi,
     ' ',
@@ -42,6 +45,7 @@ const LAYOUT_REWRITES: Rewrite[] = [
   ],
   [/\b[dt]is(?= (?:w|mon|tue|thu|fri|sat|sun|morn|aft|eve))/gi, 'this'],
   [/\bnx\b/gi, 'next'],
+  [/\b([ecmp])\.([sd])\.t\b\.?/gi, (_, region, season) => `${region}${season}t`.toUpperCase()],
   [/\btdy\b/gi, 'today'],
   [/\bwana?\b/gi, 'wanna'],
   [/(?<=\w) +\?/g, '?'],
@@ -141,7 +145,7 @@ const SHORTHAND_REWRITES: Rewrite[] = [
     '$1:$2',
   ],
   [
-    globalRegex`(?<=^|[,.?!;] |\b${HOUR_LEAD} |${CLOCK}(?:, | and |/))(?<!\b${MONTH}\.? |\d,? ${WEEKDAY} )(${HOUR})(?=$|[?!;)]|[,.](?!\d)| ${HOUR_FOLLOWER}\b|(?<=meet \d+) at\b)(?<!one|maybe [a-z]+)`,
+    globalRegex`(?<=^|[,.?!;] |\b${HOUR_LEAD} |${CLOCK}(?:, | and |/))(?<!\b${MONTH}\.? |\d,? ${WEEKDAY} )(${HOUR})(?=$|[?!;)]|[,.](?!\d)| ${HOUR_FOLLOWER}\b|(?<=meet \d+) at\b)(?<!one|maybe [a-z]+|\. 0\d)`,
     (_, hour) => `${parseNumber(hour)}:00`,
   ],
   [

@@ -34,6 +34,16 @@ describe('parseProposedTimes', () => {
     ['i finish at 5 so 530 works', 'Tue 11 17:30'],
     ['can u do 4.30 tmrw', 'Wed 12 16:30'],
     ['sat arvo?', 'Sat 15 12:00–Sat 15 17:00'],
+    ['how abt 3 tml', 'Wed 12 15:00'],
+    ['tmrrw ard 4pm?', 'Wed 12 16:00'],
+    ['u free dis sat', 'Sat 15 00:00–Sun 16 00:00'],
+    ['sat cant, sun can', 'Sun 16 00:00–Mon 17 00:00'],
+    ['cant tonight tmrw?', 'Wed 12 00:00–Thu 13 00:00'],
+    ['dinner 730 ?', 'Tue 11 19:30'],
+    ['Hmm. 415 tmr?', 'Wed 12 16:15'],
+    ['lnch on frday?', 'Fri 14 12:00–Fri 14 13:30'],
+    ['thursd mornign?', 'Thu 13 08:00–Thu 13 12:00'],
+    ['Meet Frida at the diner on Saterday?', 'Sat 15 00:00–Sun 16 00:00'],
   ])('reads the shorthand %j', (text, expected) => {
     expect(readTimes(text)).toBe(expected);
   });
@@ -81,6 +91,12 @@ describe('parseProposedTimes', () => {
     ],
     ['Fancy lunch? How about Friday?', 'Fri 14 12:00–Fri 14 13:30'],
     ['I can do:\n- Wed 2pm\n- Thu 11am', 'Wed 12 14:00, Thu 13 11:00'],
+    ['18/5 or 20 at 2pm?', 'Tue 18 14:00, Thu 20 14:00'],
+    ['18/5, 2 or 3?', 'Tue 18 14:00, Tue 18 15:00'],
+    ['Are you free Wednesday for the call at 3?', 'Wed 12 15:00'],
+    ['I’m free Wed. - Fri.', 'Wed 12 00:00–Sat 15 00:00'],
+    ['How about the week of the 19th?', 'Mon 17 00:00–Sat 22 00:00'],
+    ['Wed except 2-3, and Thursday at 9', 'Wed 12 00:00–Thu 13 00:00, Thu 13 09:00'],
   ])('shares a day or an hour along %j', (text, expected) => {
     expect(readTimes(text)).toBe(expected);
   });
@@ -113,7 +129,26 @@ describe('parseProposedTimes', () => {
     ['Could you send me the slides tomorrow?', ''],
     ['I sent the 3 files this morning.', ''],
     ['Thanks, see you soon!', ''],
+    ['Thanks for the ride on Sunday- can we talk at 4 today?', 'Tue 11 16:00'],
+    ['Is Wed at 9 free to start planning for the visit next week?', 'Wed 12 09:00'],
+    ['Have a great trip tomorrow!', ''],
+    ['The report is available today', ''],
+    ['I can give the landlord’s agent a quote by Friday afternoon', ''],
+    ['I can give him a call tomorrow. Is Friday at 2 OK?', 'Fri 14 14:00'],
+    ['Let’s do lunch sometime', ''],
+    ['Call me at 1-800-555-0142', ''],
   ])('leaves out the times that %j refuses or only mentions', (text, expected) => {
+    expect(readTimes(text)).toBe(expected);
+  });
+
+  it.each([
+    ['Put me down for the 4:15 slot on Thursday', 'Thu 13 16:15'],
+    ['We’re going bowling Friday at 6pm. You in?', 'Fri 14 18:00'],
+    ['I have a gig on Friday at 9pm. Can you come?', 'Fri 14 21:00'],
+    ['Got any lunch plans tomorrow?', 'Wed 12 12:00–Wed 12 13:30'],
+    ['I wondered whether you were around at 4', 'Tue 11 16:00'],
+    ['I suggest a call at 4 to make sure that we agree', 'Tue 11 16:00'],
+  ])('reads the indirect invitation %j', (text, expected) => {
     expect(readTimes(text)).toBe(expected);
   });
 

@@ -1,4 +1,4 @@
-import { addDays, getWeekday } from '../../time/dates.ts';
+import { addDays, getWeekday, getWeekStart } from '../../time/dates.ts';
 import { intervalsOverlap } from '../../time/intervals.ts';
 import type { LocalDate, TimeRange } from '../../time/types.ts';
 import { DAY_MIN } from '../../time/units.ts';
@@ -84,8 +84,16 @@ function isRangeGap(text: string, first: Span, second: Span): boolean {
 function toDayTerm(text: string, mention: DateMention, today: LocalDate): DayTerm {
   const { start, end, form } = mention;
   if (form === 'day' && isPrecededBy(text, mention, 'weeks? of')) {
-    const lastDate = advanceToWeekday(mention.date, 'fri');
-    return { kind: 'day', start, end, form: 'period', date: mention.date, lastDate };
+    const monday = getWeekStart(addDays(mention.date, 1));
+    const date = monday < today ? today : monday;
+    return {
+      kind: 'day',
+      start,
+      end,
+      form: 'period',
+      date,
+      lastDate: advanceToWeekday(date, 'fri'),
+    };
   }
   const date = mention.date < today && form !== 'day' ? today : mention.date;
   // A week means its work days, unless only its weekend is left.
@@ -223,7 +231,7 @@ function listClockTerms({ text, mentions }: Utterance): ClockTerm[] {
   const terms: ClockTerm[] = [];
   for (const { start, end, time } of filterMentions(mentions, 'time')) {
     // "To prepare for the 10:00" names another meeting.
-    const isName = /\b(?:for|of|before|after) (?:the|our|your) $/i.test(text.slice(0, start));
+    const isName = /\b(?:for|of|before|after) (?:the|our|your|\w+'s) $/i.test(text.slice(0, start));
     if (isName && !/^ (?:\w+ )?(?:slot|spot|opening|option)/i.test(text.slice(end))) continue;
     // "3-3055" is a phone number.
     if (/^-\d{4}/.test(text.slice(end))) continue;
