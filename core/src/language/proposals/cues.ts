@@ -18,7 +18,7 @@ export const SUBJECT = `i|i'm|im|we|he|she|they`;
 export const MEETING = `meeting|call|conference|interview|appointment|session|visit|chat|coffee|brunch|party|game`;
 const MEETING_VERB =
   regex`meet|talk|chat|speak|discuss|visit|call|ring|join|attend|come(?! up with)|make it(?! \w)|get(?:ting)? together|catch up|hook up|touch base|sit down|hang out|see (?:you|u|me|us)
-  |(?:stop|drop|swing) (?:by|in)|(?:re-?)?schedule|(?:set|arrange|have|hold|give \w+) (?:\S+ ){0,4}${MEETING}|set (?:\w+ )?up|(?:shoot|aim|try|plan) (?:for|on)|grab|play|go
+  |(?:stop|drop|swing|pass|pop) (?:by|in)|(?:review|work|walk) (?:\w+ ){0,2}with (?:you|u)|(?:re-?)?schedule|(?:set|arrange|have|hold|give \w+) (?:\S+ ){0,4}${MEETING}|set (?:\w+ )?up|(?:shoot|aim|try|plan) (?:for|on)|grab|play|go
   |(?:do|make|have|get|try|say|start|manage) (?:(?:it|this|that|something|on|at|for|a|the|either|any|some|all|day|time|anytime|sometime|early|late|later) ){0,3}${MASK}`
     .source;
 const PRODUCT =
@@ -34,7 +34,7 @@ const REFUSAL_PATTERN = regex`
   n't\b|\b(?:not|cannot|cant|wont|dont|doesnt|isnt|unable|unavailable|no (?:good|longer|way)|impossible|closed|busy|booked|full|packed
   |slammed|swamped|neither|bad|tough|difficult|hard for|tight|conflicts?|tied up|cancel\w*|except\w*|excluding|(?<=^\W*)save|other than|apart from|besides|instead of|rather than|(?<=^ )than
   |(?:am|'m|im|is|are|'re|be) (?:(?!hanging|going|working|eating|coming)\w+ )?(?:out|off|away|gone|travell?ing|on (?:vacation|holiday|leave)|in (?:an? )?(?:meetings?|class|training|court))
-  |tak(?:e|ing) .*${MASK}.* (?:off|vacation)|out of (?:the )?(?:office|town)|(?:anything|any ?(?:time|day)|every day) but
+  |tak(?:e|ing) .*${MASK}.* vacation|out of (?:the )?(?:office|town)|(?:anything|any ?(?:time|day)|every day) but
   |(?:(?<!\b(?:can|could|shall|should|if) )(?:${SUBJECT}|'ve) (?:\w+ )?(?<!could |can |should )(?:have|got)|has) (?:an?|another|\w+ing)(?= )(?! (?:\w+ |${MASK} )?(?:slot|opening|window|gap|hour|time|few)))\b`;
 /** The time that is being moved, that gives a reason, or that concerns a third party or a thing. */
 const BACKGROUND_PATTERN = regex`\b${MOVE_VERB}\b(?! (?:some|a) time)[^]*${MASK}|^\W*(?:since|because|b/c)\b|\bmake sure\b.*${MASK}
@@ -50,7 +50,7 @@ const PROPOSAL_PATTERN = regex`
   |^ ${MOVE_TARGET}`;
 /** The past, a deadline, a good wish, or work that is promised or requested. */
 const REMARK_PATTERN = regex`
-  \b(?:was(?! (?:thinking|hoping|wondering))|were|did|got|had|sent|left|spoke|spent|met|went|took|made|told|said|saw|heard|thanks? (?:you |again )?for|have an? (?:good|great|nice|safe|lovely|wonderful|happy)|hope (?:the|your|all)|enjoy|good luck|congrat\w+|come up with|based on|as (?:per|of)|attached|last(?![ -]minute)|ago|due|deadline
+  \b(?:was(?! (?:thinking|hoping|wondering))|were|did|got|had|sent|left|spoke|spent|met|went|took|made|told|said|saw|heard|thanks? (?:you |again )?for|have an? (?:good|great|nice|safe|lovely|wonderful|happy)|hope (?:the|all)|enjoy|good luck|congrat\w+|come up with|based on|as (?:per|of)|last(?![ -]minute)|ago|due|deadline
   |(?:${SUBJECT}|you) (?:just |already )?(?!need|suggested|proposed|wanted|wondered|hoped)[a-z]+ed|how (?:is|was) (?:the|your) (?!schedule|calendar|day|week)[a-z]+
   |(?:will|'ll|ill|should|can|could|you|to|please) (?:\w+ )?(?:confirm|send|sign|know(?= (?:more )?(?:on )?${MASK})|check|forward|e-?mail|fax|finish|complete|submit|respond|review|draft|write|update|work on|look into|let you|get (?:back to|it|this|you|your)))\b`;
 const TENTATIVE_PATTERN = regex`

@@ -31,23 +31,13 @@ const LAYOUT_REWRITES: Rewrite[] = [
   [/["“”*_]/g, ' '],
   [/^half (?=\d\d?\b(?! ?h))/gi, 'half past '],
   [/(?<=\d)--(?=\d)/g, '-'],
-  [/\bweek-end\b/gi, 'weekend'],
   ...MISSPELLING_REWRITES,
-  [/\barn?d\b/gi, 'around'],
-  [/\babt\b/gi, 'about'],
-  [/\baft(?= \d| work| lunch)/gi, 'after'],
-  [/\baft(?:r?n|noon)\b/gi, 'afternoon'],
-  [/(?<=\b(?:can|could|am|'m|do)), (?:however|though),/gi, ''],
   // The digits of a phone number or a street address are no time.
   [
     /\b(?:1-)?\d{3}-\d\w\w-?\w{4,}|\b\d{3,4}(?= [NSEW]\.|(?: [A-Z]\w+){1,2} (?:St|Ave|Blvd|Rd|Road))/g,
     '¤',
   ],
-  [/\b[dt]is(?= (?:w|mon|tue|thu|fri|sat|sun|morn|aft|eve))/gi, 'this'],
-  [/\bnx\b/gi, 'next'],
   [/\b([ecmp])\.([sd])\.t\b\.?/gi, (_, region, season) => `${region}${season}t`.toUpperCase()],
-  [/\btdy\b/gi, 'today'],
-  [/\bwana?\b/gi, 'wanna'],
   [/(?<=\w) +\?/g, '?'],
   [/\b(\d\d)[.:]?([0-5]\d) ?hrs\b/gi, '$1:$2'],
   [/~(?=\d)/g, 'around '],
@@ -94,10 +84,7 @@ const SHORTHAND_REWRITES: Rewrite[] = [
   [/(?<=\b(?:is|no|not|be|looks?|sounds?) good)(?= friday)/gi, ','],
   [globalRegex`\bevery (?=${WEEKDAY})`, ''],
   // "Can't tonight tomorrow?" lacks the comma between its clauses.
-  [
-    globalRegex`(?<=\b(?:can'?t|cannot|not|busy) (?:\w+ )?${DAY_NAME}) (?=${DAY_NAME}[^.,]*\?)`,
-    '; ',
-  ],
+  [globalRegex`(?<=(?:can'?t|not|busy) (?:\w+ )?${DAY_NAME}) (?=${DAY_NAME}[^.,]*\?)`, '; '],
   // In "11/15 or 16", the number is a day in either date order.
   [
     globalRegex`(?<=\b\d\d?/\d\d?(?:${LIST_SEPARATOR}\d\d?){0,6}(?:,? (?:or|and|&) |, (?=1[3-9]|[23]\d)))(3[01]|[12]\d|[1-9])\b(?!${CLOCK_SUFFIX})(?<!/\d\d?, (?:\d|1[0-2]) \w+ \d+)`,
@@ -118,7 +105,7 @@ const SHORTHAND_REWRITES: Rewrite[] = [
     /(?<!\bthe )\b(sat|sun)(?= (?:morn|aft|even|night|nite|(?:i|u|you|can'?t?|cannot|free|ok|is|would)\b))/gi,
     (name) => (/sat/i.test(name) ? 'Saturday' : 'Sunday'),
   ],
-  [globalRegex`\b(${MONTH})\.(?= ?\d)|\b(${WEEKDAY})\.(?=morn|aft|eve|night| \d\d?/\d)`, '$1$2 '],
+  [globalRegex`\b(${WEEKDAY})\.(?=morn|aft|eve|night| \d\d?/\d)`, '$1 '],
   [/ {2}/g, ' '],
   [globalRegex`\b(${WEEKDAY}) week\b(?! of)`, '1 week on $1'],
   [

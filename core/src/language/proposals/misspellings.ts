@@ -21,17 +21,28 @@ function listMisspellings(word: string): string[] {
   });
 }
 
+/** Chat spellings, and frequent misspellings that are more than one edit away. */
+const VARIANT_SPELLINGS = {
+  Wednesday: String.raw`we[dn]\w{1,5}day`,
+  Thursday: '(?!tusday)t(?:h|uh?)?[ur]{1,3}[sa]{0,2}day',
+  tomorrow: String.raw`(?!tomer)[t2]o?m{1,2}(?:l|[aeo]?r{1,2}[aeo]?w?)|tomm|tom(?= (?:morn|aft|eve|night|nite|[ap]m\b))`,
+  weekend: 'week-end',
+  today: 'tdy',
+  afternoon: 'aft(?:r?n|noon)',
+  after: String.raw`aft(?= \d| work| lunch)`,
+  about: 'abt',
+  around: 'arn?d',
+  this: '[dt]is(?= (?:w|mon|tue|thu|fri|sat|sun|morn|aft|eve))',
+  next: 'nx',
+  wanna: 'wana?',
+};
+
 /** An unread day would make its time today's, so near misses count. */
-export const MISSPELLING_REWRITES: Rewrite[] = [
-  [/\bwe[dn]\w{1,5}day\b/gi, 'Wednesday'],
-  [/\bt(?:h|uh?)?[ur]{1,3}[sa]{0,2}day\b(?<!tusday)/gi, 'Thursday'],
-  [
-    /\b(?:(?!tomer)[t2]o?m{1,2}(?:l|[aeo]?r{1,2}[aeo]?w?)\b|tomm\b|tom(?= (?:morn|aft|eve|night|nite|[ap]m\b)))/gi,
-    'tomorrow',
-  ],
+export const MISSPELLING_REWRITES = [
+  ...Object.entries(VARIANT_SPELLINGS),
+  ...[...DAY_WORDS, ...PART_WORDS].map((word) => [word, listMisspellings(word).join('|')] as const),
+].map(([word, variants]): Rewrite => [
   // The shared reader expands "Tues" and "Thurs", with their periods.
-  ...[...DAY_WORDS, ...PART_WORDS].map((word): Rewrite => [
-    globalRegex`\b(?!(?:${word}|tues|thurs?|frida|diner)\b)${listMisspellings(word).join('|')}\b`,
-    word,
-  ]),
-];
+  globalRegex`\b(?!(?:${word}|tues|thurs?|frida|diner)\b)${variants}\b`,
+  word,
+]);

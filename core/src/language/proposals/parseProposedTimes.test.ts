@@ -24,6 +24,8 @@ describe('parseProposedTimes', () => {
     ['after work?', 'Tue 11 17:00–Tue 11 21:00'],
     ['2nite at 8?', 'Tue 11 20:00'],
     ['drinks fri at 7?', 'Fri 14 19:00'],
+    ['how’s 3pm?', 'Tue 11 15:00'],
+    ['4ish', 'Tue 11 16:00'],
     ['is 3 ok?', 'Tue 11 15:00'],
     ['wed 2-4 or fri b4 11', 'Wed 12 14:00–Wed 12 16:00, Fri 14 00:00–Fri 14 11:00'],
     ['a week on Thursday at 10?', 'Thu 20 10:00'],

@@ -49,7 +49,7 @@ const PARTS: [words: string, DayPart, TimeRange, isActivity?: boolean][] = [
   ['breakfast', 'morning', { start: '07:00', end: '10:00' }, true],
   ['dinner|supper|drinks', 'evening', DAY_PART_RANGES.evening, true],
 ];
-const DEADLINE_WORD = '(?<!(?:stop|come|drop|swing) )by|since';
+const DEADLINE_WORD = '(?<!(?:stop|come|drop|swing|pass|pop) )by|since';
 const PART_PATTERN = globalRegex`
   (?<!\b(?:good|last|yesterday|every|each|${DEADLINE_WORD}(?: ${DAY_NAME}| this)?) )\b(?:this )?(${PARTS.map(([words]) => words).join('|')})\b(?<!^morning)`;
 
@@ -231,7 +231,9 @@ function listClockTerms({ text, mentions }: Utterance): ClockTerm[] {
   const terms: ClockTerm[] = [];
   for (const { start, end, time } of filterMentions(mentions, 'time')) {
     // "To prepare for the 10:00" names another meeting.
-    const isName = /\b(?:for|of|before|after) (?:the|our|your|\w+'s) $/i.test(text.slice(0, start));
+    const isName = /\b(?:for|of|before|after) (?:the|our|your|(?:\w+day|tomorrow)'s) $/i.test(
+      text.slice(0, start),
+    );
     if (isName && !/^ (?:\w+ )?(?:slot|spot|opening|option)/i.test(text.slice(end))) continue;
     // "3-3055" is a phone number.
     if (/^-\d{4}/.test(text.slice(end))) continue;
