@@ -16,6 +16,6 @@ export * from './timeSpec.ts';
 export * from './timeSpellings.ts';
 export * from './utterance.ts';
 export * from './vocabulary.ts';
-export * from './warmTaskReader.ts';
+export * from './warmReaders.ts';
 export * from './words.ts';
 export * from './zoneNames.ts';

@@ -1,3 +1,4 @@
+import { runAfterPaint } from '../Utils/runAfterPaint';
 import { type CalendarSync, createCalendarSync } from './calendars/calendarSync';
 import type { DeviceSyncOptions } from './calendars/deviceSync';
 import { type Client, type ClientOptions, createClient } from './client';
@@ -18,7 +19,7 @@ export function createDataLayer(
   const client = createClient({
     ...options,
     // A frame callback precedes the paint, and a timer that it sets follows it.
-    runAfterPaint: (callback) => requestAnimationFrame(() => setTimeout(callback)),
+    runAfterPaint,
   });
   client.setForeground(false);
   let startup: Promise<void> | null = null;

@@ -44,7 +44,7 @@ export type MessageContext = UserTime & {
 };
 
 /** Later characters are not read. */
-export const MAX_MESSAGE_LENGTH = 2000;
+export const MAX_MESSAGE_LENGTH = 5000;
 /** The length of the day on which the clocks go forward. */
 const MIN_DAY_MS = 23 * HOUR_MS;
 const MEAL_MIN = 60;

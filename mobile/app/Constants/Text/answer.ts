@@ -9,7 +9,7 @@ export const ANSWER_TEXT = {
   paste: 'Paste',
   clear: 'Clear the message',
   emptyClipboard: 'There’s no text to paste. Copy their message first.',
-  tooLong: 'That’s a long message, so only its start was read.',
+  tooLong: 'Only the first 5,000 characters were read.',
   empty: {
     title: 'They sent you times?',
     text: 'Paste their message to see which are free, with a reply ready. The text stays on this phone.',
@@ -22,7 +22,7 @@ export const ANSWER_TEXT = {
   },
   matchingOffer: (name: string | null): string =>
     `Is this an answer to the times you sent${name ? ` ${name}` : ''}?`,
-  useOffer: 'Yes, it is',
+  confirmOffer: 'Yes, it is',
   chips: {
     duration: 'Length',
     zone: 'Their time zone',
@@ -50,7 +50,7 @@ export const ANSWER_TEXT = {
   addTime: 'Add a time',
   changeTime: 'Change this time',
   changeTimeLabel: (time: string): string => `Change ${time}`,
-  useTime: 'Use this time',
+  confirmTime: 'Use this time',
   removeTime: 'Leave it out',
   reply: 'Your reply',
   suggestOthers: 'Suggest other times',

@@ -8,15 +8,15 @@ import {
   type TaskReading,
   taskSchema,
   type UserTime,
+  warmTaskReader,
 } from '@daylark/core';
 import { useNow } from '@Hooks/useNow';
 import { useSubmitEdit } from '@Hooks/useSubmitEdit';
 import { useUser } from '@Hooks/useUser';
 import { createId } from '@Utils/createId';
+import { scheduleReaderWarmUp } from '@Utils/scheduleReaderWarmUp';
 import { useState } from 'react';
 import { ValidationError } from 'yup';
-
-import { scheduleReaderWarmUp } from './scheduleReaderWarmUp';
 
 export type QuickTaskFields = Pick<Task, 'title' | 'due' | 'estimateMin' | 'recurrence'>;
 export type QuickTaskChoices = Omit<QuickTaskFields, 'title' | 'recurrence'>;
@@ -178,7 +178,7 @@ export function useQuickAdd(defaultDue: Task['due']): QuickAdd {
         removalKeys: nextText ? removalKeys : [],
       }),
     updateChoices: (changes) => setDraft({ ...draft, choices: { ...draft.choices, ...changes } }),
-    warmReader: () => scheduleReaderWarmUp(userTime),
+    warmReader: () => scheduleReaderWarmUp(warmTaskReader, userTime),
     reset: () => setDraft(EMPTY_DRAFT),
     saveTasks,
   };

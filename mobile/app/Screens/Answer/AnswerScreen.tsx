@@ -111,7 +111,7 @@ export function AnswerScreen({ navigation, route }: ScreenProps<'Answer'>): Reac
           tone="info"
           icon="send-clock-outline"
           text={TEXT.matchingOffer(matchingOffer.label && truncateName(matchingOffer.label))}
-          actionLabel={TEXT.useOffer}
+          actionLabel={TEXT.confirmOffer}
           onAction={() => answer.setOfferId(matchingOffer.id)}
         />
       )}

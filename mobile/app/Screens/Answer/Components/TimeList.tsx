@@ -66,7 +66,7 @@ export function TimeList({ answer, name }: TimeListProps): ReactElement {
               <Button variant="secondary" label={TEXT.removeTime} onPress={() => saveDraft(null)} />
             )}
             <Button
-              label={TEXT.useTime}
+              label={TEXT.confirmTime}
               onPress={() => saveDraft(draft?.start ?? null)}
               style={styles.mainAction}
             />

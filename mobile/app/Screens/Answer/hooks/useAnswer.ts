@@ -1,3 +1,4 @@
+import { ScreenReadyContext } from '@Contexts/ScreenReadyContext';
 import {
   type AnswerOption,
   type AnswerSearch,
@@ -13,10 +14,12 @@ import {
   type SlotOffer,
   type Span,
   type TimeWindow,
+  warmMessageReader,
 } from '@daylark/core';
 import { useNow } from '@Hooks/useNow';
 import { useRecords } from '@Hooks/useRecords';
-import { useDeferredValue, useState } from 'react';
+import { scheduleReaderWarmUp } from '@Utils/scheduleReaderWarmUp';
+import { useContext, useEffect, useState } from 'react';
 
 /** `key` identifies a time across corrections. */
 export type AnswerRow = AnswerOption & { key: string };
@@ -74,9 +77,11 @@ export function useAnswer(initialOfferId: string | undefined): Answer {
     : chosenOffer?.status === 'accepted'
       ? undefined
       : chosenOffer;
-  // The first reading compiles the patterns, so it runs between the first paint and the first text.
-  const hasPainted = useDeferredValue(true, false);
-  const reading = hasPainted ? parseReply(text, offer, context) : EMPTY_READING;
+  const reading = text === '' ? EMPTY_READING : parseReply(text, offer, context);
+  const isReady = useContext(ScreenReadyContext);
+  useEffect(() => {
+    if (isReady) scheduleReaderWarmUp(warmMessageReader, { now, timeZone, dateOrder });
+  }, [isReady, now, timeZone, dateOrder]);
   const search: AnswerSearch = {
     now,
     offer,

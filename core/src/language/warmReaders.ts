@@ -1,4 +1,5 @@
 import { readTaskInput } from './parseTaskInput.ts';
+import { parseProposedTimes } from './proposals/parseProposedTimes.ts';
 import type { UserTime } from './timeSpec.ts';
 
 /** Between them these lines run the patterns of dates, times, zones, lengths and repeats. */
@@ -13,4 +14,9 @@ const SAMPLE_LINES = [
 /** An engine compiles each pattern on its first use. This does so ahead of the first keystroke. */
 export function warmTaskReader(userTime: UserTime): void {
   for (const line of SAMPLE_LINES) readTaskInput(line, userTime);
+}
+
+/** Likewise, ahead of the first pasted message. */
+export function warmMessageReader(userTime: UserTime): void {
+  for (const line of SAMPLE_LINES) parseProposedTimes(`Could we meet? ${line}, or not?`, userTime);
 }
