@@ -1,5 +1,5 @@
 import { type TextVariant, type ThemeColor, TYPOGRAPHY } from '@Constants/Theme';
-import { useTheme } from '@Hooks/useTheme';
+import { useColorStyle } from '@Hooks/useColorStyle';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
@@ -11,13 +11,9 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const { getColor } = useTheme();
+  const colorStyle = useColorStyle(color);
   return (
-    <Text
-      maxFontSizeMultiplier={2}
-      {...textProps}
-      style={[styles[variant], { color: getColor(color) }, style]}
-    />
+    <Text maxFontSizeMultiplier={2} {...textProps} style={[styles[variant], colorStyle, style]} />
   );
 }
 

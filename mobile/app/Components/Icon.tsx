@@ -1,7 +1,7 @@
 import { FONTS, type ThemeColor } from '@Constants/Theme';
-import { useTheme } from '@Hooks/useTheme';
+import { useColorStyle } from '@Hooks/useColorStyle';
 import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import glyphMap from '../../assets/icons.json';
 
@@ -14,21 +14,20 @@ export type IconName = keyof typeof glyphMap;
 type IconProps = { name: IconName; size?: number; color?: ThemeColor };
 
 /** Decorative: the control or text next to an icon carries the accessible name. */
-export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactElement {
-  const { getColor } = useTheme();
+export function Icon({ name, size, color = 'text' }: IconProps): ReactElement {
+  const colorStyle = useColorStyle(color);
   return (
     <Text
       aria-hidden
       allowFontScaling={false}
       selectable={false}
-      style={{
-        fontFamily: FONTS.icons,
-        fontSize: size,
-        fontWeight: 'normal',
-        color: getColor(color),
-      }}
+      style={[styles.icon, colorStyle, size !== undefined && { fontSize: size }]}
     >
       {String.fromCodePoint(glyphMap[name])}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  icon: { fontFamily: FONTS.icons, fontSize: 22, fontWeight: 'normal' },
+});

@@ -1,18 +1,16 @@
 import { useTheme } from '@Hooks/useTheme';
 import { StyleSheet } from 'react-native';
 
-import type { Palette } from './createPalette';
+import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from './createPalette';
 
-/** Returns a hook whose style sheet is built once per palette and shared by all its callers. */
+/** Builds a style sheet for each palette at import, outside any tap, and returns a hook to it. */
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (theme: Palette) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): () => Styles {
-  const cache = new Map<boolean, Styles>();
+  const darkStyles = StyleSheet.create(buildStyles(DARK_PALETTE));
+  const lightStyles = StyleSheet.create(buildStyles(LIGHT_PALETTE));
 
   return function useStyles(): Styles {
-    const theme = useTheme();
-    const styles = cache.get(theme.isDark) ?? StyleSheet.create(buildStyles(theme));
-    cache.set(theme.isDark, styles);
-    return styles;
+    return useTheme().isDark ? darkStyles : lightStyles;
   };
 }
