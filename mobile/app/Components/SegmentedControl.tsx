@@ -16,6 +16,38 @@ type SegmentedControlProps<Value> = {
   onChange: (value: Value) => void;
 };
 
+type SegmentProps<Value> = {
+  value: Value;
+  label: string;
+  isSelected: boolean;
+  onSelect: (value: Value) => void;
+};
+
+function Segment<Value>({ value, label, isSelected, onSelect }: SegmentProps<Value>): ReactElement {
+  const styles = useStyles();
+  const maxFontScale = useFittingFontScale();
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={() => onSelect(value)}
+      style={styles.target}
+    >
+      <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+        <AppText
+          variant="label"
+          color={isSelected ? 'onPrimary' : 'text'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScale}
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
 export function SegmentedControl<Value extends string | number>({
   label,
   options,
@@ -24,34 +56,17 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const backgroundColor = useControlColor();
-  const maxFontScale = useFittingFontScale();
 
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor }]}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={styles.target}
-          >
-            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
-              <AppText
-                variant="label"
-                color={isSelected ? 'onPrimary' : 'text'}
-                numberOfLines={1}
-                maxFontSizeMultiplier={maxFontScale}
-                style={styles.label}
-              >
-                {option.label}
-              </AppText>
-            </View>
-          </Touchable>
-        );
-      })}
+      {options.map((option) => (
+        <Segment
+          key={option.value}
+          {...option}
+          isSelected={option.value === value}
+          onSelect={onChange}
+        />
+      ))}
     </View>
   );
 }

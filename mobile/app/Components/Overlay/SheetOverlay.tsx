@@ -4,7 +4,7 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useBottomInset } from '@Hooks/useBottomInset';
 import { useOverlay } from '@Hooks/useOverlay';
 import { createThemedStyles } from '@Utils/createThemedStyles';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -40,9 +40,15 @@ export function SheetOverlay(props: SheetProps): ReactElement {
     else if (swipeCount > 0) sheetRef.current?.expand();
   }, [swipeCount, visible]);
 
+  // Read through a ref, so that closing does not render BottomSheet again.
+  const onCloseRef = useRef<typeof onClose>(null);
+  useLayoutEffect(() => {
+    onCloseRef.current = visible ? onClose : null;
+  });
+
   function handleSwipeClose(): void {
-    if (!visible) return;
-    onClose();
+    if (!onCloseRef.current) return;
+    onCloseRef.current();
     setSwipeCount((count) => count + 1);
   }
 

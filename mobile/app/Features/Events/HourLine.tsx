@@ -9,9 +9,9 @@ import { GUTTER_WIDTH } from './timeGridMetrics';
 const ROW_HEIGHT = 24;
 
 /** `top` is the line's offset in points. */
-type HourLineProps = { label: string; top: number; lineOpacity?: number };
+type HourLineProps = { label: string; top: number };
 
-export function HourLine({ label, top, lineOpacity }: HourLineProps): ReactElement {
+export function HourLine({ label, top }: HourLineProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.row, { top: top - ROW_HEIGHT / 2 }]}>
@@ -23,7 +23,7 @@ export function HourLine({ label, top, lineOpacity }: HourLineProps): ReactEleme
       >
         {label}
       </AppText>
-      <View style={[styles.line, { opacity: lineOpacity }]} />
+      <View style={styles.line} />
     </View>
   );
 }

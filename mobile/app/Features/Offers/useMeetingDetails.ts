@@ -24,10 +24,12 @@ export type MeetingDetails = MeetingValues & {
 export function useMeetingDetails(offer: SlotOffer | undefined): MeetingDetails {
   const calendar = useRecordTable('calendar');
   const [values, setValues] = useState<Partial<MeetingValues>>({});
-  const { name = offer?.label ?? '', location = '' } = values;
+  const name = values.name ?? offer?.label ?? '';
+  const { location = '' } = values;
   const label = name.trim() || null;
   const defaultTitle = getDefaultOfferTitle({ label });
-  const { title = defaultTitle, calendarId = getDefaultCalendar({ calendar }).id } = values;
+  const title = values.title ?? defaultTitle;
+  const calendarId = values.calendarId ?? getDefaultCalendar({ calendar }).id;
 
   return {
     name,

@@ -50,9 +50,9 @@ export function usePlanChoices(): PlanChoicesStore {
     const getDate = ({ start }: BlockTimes): LocalDate => getWorkDate(Date.parse(start), user);
     const changes: ChoicesByKey = {};
     for (const block of blocks) {
-      (changes[getDate(block)] ??= { blocks: [], isComplete: true }).blocks.push(
-        toPlannedBlock(block),
-      );
+      const date = getDate(block);
+      const dateBlocks = [...(changes[date]?.blocks ?? []), toPlannedBlock(block)];
+      changes[date] = { blocks: dateBlocks, isComplete: true };
     }
     const dates = Object.keys(changes);
     const [date, lastDate] = [dates[0], dates[dates.length - 1]];

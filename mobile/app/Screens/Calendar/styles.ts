@@ -18,7 +18,7 @@ export const useStyles = createThemedStyles(({ colors, getTint }) => ({
   period: { flex: 1, minHeight: SIZES.touchTarget, alignItems: 'center', justifyContent: 'center' },
   todayButton: { position: 'absolute', right: SPACING.screen },
   // Leaves each of the seven dates a 44-point target on a 320-point screen.
-  weekStrip: { paddingHorizontal: 6, paddingBottom: SPACING.xs },
+  weekStrip: { flexDirection: 'row', paddingHorizontal: 6, paddingBottom: SPACING.xs },
   gridHeader: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.border },
   gridCorner: { width: GUTTER_WIDTH, justifyContent: 'flex-end' },
   allDayLabel: { marginBottom: SPACING.xs },

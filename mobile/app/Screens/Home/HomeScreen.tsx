@@ -54,7 +54,7 @@ export function HomeScreen(): ReactElement {
         keyExtractor={({ task }) => task.id}
         renderItem={({ item }) => <TaskRow {...item} parentName={null} />}
         initialNumToRender={6}
-        windowSize={5}
+        windowSize={3}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
         refreshControl={

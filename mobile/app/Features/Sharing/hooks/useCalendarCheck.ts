@@ -19,6 +19,7 @@ import { useServices } from '@Hooks/useServices';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { selectIsOnline, selectIsSyncInterrupted } from '@Store/selectors';
 import type { RootState } from '@Store/store';
+import { runAfterPaint } from '@Utils/runAfterPaint';
 import { useCallback, useMemo, useRef, useState } from 'react';
 
 import { checkCalendars, type CheckResult, listBusyTimeAccounts } from '../checkCalendars';
@@ -116,7 +117,7 @@ export function useCalendarCheck(times: readonly Interval[]): CalendarCheck {
       const lastCheck = lastCheckRef.current;
       const isRecent =
         lastCheck && Math.abs(clock.now() - lastCheck.startTime) < MIN_FOCUS_CHECK_INTERVAL_MS;
-      if (!isRecent || !coversRange(lastCheck.range, range)) void runCheck();
+      if (!isRecent || !coversRange(lastCheck.range, range)) runAfterPaint(() => void runCheck());
     }, [clock, range, runCheck]),
   );
 
@@ -132,7 +133,7 @@ export function useCalendarCheck(times: readonly Interval[]): CalendarCheck {
     isChecking: runningCount > 0,
     ageMs: result && coversRange(result.range, range) ? Math.max(0, now - result.startTime) : null,
     warnings,
-    startCheck: () => void runCheck(),
+    startCheck: () => runAfterPaint(() => void runCheck()),
     prepareCheck() {
       preparedRef.current = { touchTime: performance.now(), check: runCheck() };
     },

@@ -3,6 +3,7 @@ import { Icon } from '@Components/Icon';
 import { Touchable } from '@Components/Touchable';
 import { CALENDAR_TEXT as TEXT } from '@Constants/Text/calendar';
 import { COMPACT_FONT_SCALE, SPACING } from '@Constants/Theme';
+import { formatCount } from '@daylark/core';
 import { DUE_ICON } from '@Features/Events/itemAppearance';
 import { getTileHitSlop } from '@Features/Events/tileStyles';
 import { useTheme } from '@Hooks/useTheme';
@@ -41,7 +42,7 @@ export function DueRow({ days, actions }: DueRowProps): ReactElement | null {
     if (!firstItem) return <View key={date} style={styles.cell} />;
     const count = dueItems.length;
     const titles = dueItems.map(({ title }) => title).join(', ');
-    const text = count === 1 || days.length === 1 ? titles : TEXT.dueCount(count);
+    const text = count === 1 || days.length === 1 ? titles : formatCount(count, 'task');
     return (
       <Touchable
         key={date}

@@ -1,10 +1,7 @@
 import { PagerTrack } from '@Components/Pager/PagerTrack';
-import { guardPress } from '@Components/Pager/pressGuard';
 import { SwipeArea } from '@Components/Pager/SwipeArea';
 import { useSwipePager } from '@Components/Pager/useSwipePager';
 import type { LocalDate } from '@daylark/core';
-import { DayStrip } from '@Features/Events/DayStrip';
-import { useToday } from '@Hooks/useToday';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -12,9 +9,11 @@ import { listPeriodDates, stepDate } from '../calendarViews';
 import type { DaySchedule } from '../daySchedule';
 import { useDaySchedules } from '../hooks/useDaySchedules';
 import { useStyles } from '../styles';
+import { StripDay } from './StripDay';
 
 type WeekPageProps = { date: LocalDate; onSelect: (date: LocalDate) => void };
 
+const MAX_DOT_COUNT = 3;
 const HOLD_DOT_COLOR = 'textMuted';
 
 function listDotColors({ items, dueItems, holds }: DaySchedule): string[] {
@@ -23,23 +22,24 @@ function listDotColors({ items, dueItems, holds }: DaySchedule): string[] {
       ...[...items, ...dueItems].map((item) => item.color),
       ...holds.map(() => HOLD_DOT_COLOR),
     ]),
-  ];
+  ].slice(0, MAX_DOT_COUNT);
 }
 
 function WeekPage({ date, onSelect }: WeekPageProps): ReactElement {
   const styles = useStyles();
-  const today = useToday();
-  const dates = listPeriodDates('week', date);
-  const days = useDaySchedules(dates);
+  const days = useDaySchedules(listPeriodDates('week', date));
   return (
-    <DayStrip
-      dates={dates}
-      selectedDate={date}
-      today={today}
-      dotColors={new Map(days.map((day) => [day.date, listDotColors(day)]))}
-      onSelect={onSelect}
-      style={styles.weekStrip}
-    />
+    <View role="radiogroup" style={styles.weekStrip}>
+      {days.map((day, index) => (
+        <StripDay
+          key={index}
+          date={day.date}
+          isSelected={day.date === date}
+          dotColors={listDotColors(day)}
+          onSelect={onSelect}
+        />
+      ))}
+    </View>
   );
 }
 
@@ -56,7 +56,7 @@ export function WeekStrip({
         <PagerTrack
           pager={pager}
           renderPage={(step) => (
-            <WeekPage date={stepDate('week', date, step)} onSelect={guardPress(onSelect)} />
+            <WeekPage date={stepDate('week', date, step)} onSelect={onSelect} />
           )}
         />
       </View>

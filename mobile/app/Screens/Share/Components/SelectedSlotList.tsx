@@ -5,7 +5,7 @@ import { Touchable } from '@Components/Touchable';
 import { SHARE_TEXT } from '@Constants/Text/share';
 import { COMPACT_FONT_SCALE, FONTS, RADIUS, SIZES, SPACING } from '@Constants/Theme';
 import { createThemedStyles } from '@Utils/createThemedStyles';
-import { type ReactElement, useRef } from 'react';
+import { memo, type ReactElement, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -14,6 +14,38 @@ import type { SlotPicker } from '../hooks/useSlotPicker';
 import type { PickerSlot } from '../pickerDays';
 
 const TEXT = SHARE_TEXT.selectedSlots;
+
+type SelectedSlotProps = PickerSlot &
+  Pick<SlotPicker, 'format'> & { onRemove: (slot: PickerSlot) => void };
+
+const SelectedSlot = memo(function SelectedSlot({
+  format,
+  onRemove,
+  ...slot
+}: SelectedSlotProps): ReactElement {
+  const styles = useStyles();
+  const color = slot.problem ? 'error' : 'primaryText';
+  return (
+    <Touchable
+      aria-label={TEXT.remove(formatSlotLabel(slot, format))}
+      onPress={() => onRemove(slot)}
+      style={styles.target}
+    >
+      <View style={[styles.selectedSlot, slot.problem && styles.invalidSlot]}>
+        {slot.problem && <Icon name="alert-circle" size={14} color={color} />}
+        <AppText
+          variant="caption"
+          color={color}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.slotText}
+        >
+          {formatShortSlot(slot, format)}
+        </AppText>
+        <Icon name="close" size={13} color={color} />
+      </View>
+    </Touchable>
+  );
+});
 
 /** Every selected slot, including those that the filters or the scroll position hide. */
 export function SelectedSlotList({ picker }: { picker: SlotPicker }): ReactElement | null {
@@ -30,31 +62,6 @@ export function SelectedSlotList({ picker }: { picker: SlotPicker }): ReactEleme
     if (index === -1) return;
     const slotWidth = contentWidth / starts.length;
     scrollRef.current?.scrollTo({ x: Math.max(0, index - 1) * slotWidth, animated });
-  }
-
-  function renderSlot(slot: PickerSlot, index: number): ReactElement {
-    const color = slot.problem ? 'error' : 'primaryText';
-    return (
-      <Touchable
-        key={index}
-        aria-label={TEXT.remove(formatSlotLabel(slot, format))}
-        onPress={() => actions.toggleSlot(slot)}
-        style={styles.target}
-      >
-        <View style={[styles.selectedSlot, slot.problem && styles.invalidSlot]}>
-          {slot.problem && <Icon name="alert-circle" size={14} color={color} />}
-          <AppText
-            variant="caption"
-            color={color}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            style={styles.slotText}
-          >
-            {formatShortSlot(slot, format)}
-          </AppText>
-          <Icon name="close" size={13} color={color} />
-        </View>
-      </Touchable>
-    );
   }
 
   if (pickedSlots.length === 0) {
@@ -86,7 +93,9 @@ export function SelectedSlotList({ picker }: { picker: SlotPicker }): ReactEleme
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.selectedSlots}
       >
-        {pickedSlots.map(renderSlot)}
+        {pickedSlots.map((slot) => (
+          <SelectedSlot key={slot.start} {...slot} format={format} onRemove={actions.toggleSlot} />
+        ))}
       </ScrollView>
       <Button variant="text" size="small" label={TEXT.clear} onPress={actions.clearSelection} />
     </View>
