@@ -169,6 +169,17 @@ test('each calendar view and the slot timeline render', async () => {
   expect(listNativeViolations()).toEqual([]);
 });
 
+test('the other tabs mount when the app is idle, hidden until they are visited', async () => {
+  await launchApp('');
+  expect(screen.queryByText('3-day', { includeHiddenElements: true })).toBeNull();
+  await advanceTimers(10_000);
+  expect(screen.getByText('3-day', { includeHiddenElements: true })).toBeTruthy();
+  expect(screen.queryByText('3-day')).toBeNull();
+  await pressControl('tab', 'Calendar');
+  expect(screen.getByText('3-day')).toBeOnTheScreen();
+  expect(listNativeViolations()).toEqual([]);
+});
+
 test('Download offers to sign out when there is no cache and no connection', async () => {
   jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
   renderApp(EMPTY_RECORD_SET);

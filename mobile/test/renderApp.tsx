@@ -23,8 +23,10 @@ const NOW = Date.parse('2027-05-11T08:00:00Z');
 const DEFAULT_ADVANCE_MS = 300;
 
 /** Needs `jest.useFakeTimers()`. */
-export function advanceTimers(durationMs = DEFAULT_ADVANCE_MS) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+export async function advanceTimers(durationMs = DEFAULT_ADVANCE_MS) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  // `act` renders when it ends, and a screen that mounts then sets a timer for its content.
+  await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
 /** Renders the app offline: signed in with `records` in its cache, or signed out without them. */

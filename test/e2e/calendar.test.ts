@@ -10,6 +10,22 @@ import {
 } from './support/calendar.ts';
 import { expect, getButton, test } from './support/index.ts';
 
+test('the first visit, hours after the launch, shows the current hour', async ({
+  page,
+  openApp,
+  api,
+}) => {
+  await openApp({
+    seed: seedEvents(['Concert', '2027-05-11T21:00+01:00', '2027-05-11T22:00+01:00']),
+  });
+  const column = page.getByRole('group', { name: 'Tuesday 11 May', includeHidden: true }).first();
+  await expect(column).toBeAttached();
+  await api.setClock('2027-05-11T20:00:00+01:00');
+  await expect(page.getByLabel(/^Now.*20:00/)).toBeAttached();
+  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await expect(column.getByRole('button', { name: /^Concert/ })).toBeInViewport();
+});
+
 test('overlapping events sit side by side under the all-day row and the now line', async ({
   page,
   openApp,

@@ -37,7 +37,9 @@ for (const { view, unit, current, next } of [
     await expect(period).toHaveAccessibleName(new RegExp(next));
     await getButton(page, `Previous ${unit}`).click();
     await expect(period).toHaveAccessibleName(new RegExp(current));
-    await expect(page.getByText('Lab', { exact: true })).toBeInViewport({ ratio: 0.9 });
+    await expect(page.getByText('Lab', { exact: true }).filter({ visible: true })).toBeInViewport({
+      ratio: 0.9,
+    });
 
     await getButton(page, `Next ${unit}`).click();
     await expect(period).toHaveAccessibleName(new RegExp(next));

@@ -121,6 +121,7 @@ test('a photo’s thumbnail shows while it uploads and while it is read', async 
   const getThumbnailWidth = () =>
     page
       .getByTestId('photo-thumbnail')
+      .filter({ visible: true })
       .locator('img')
       .evaluate((image: HTMLImageElement) => image.naturalWidth);
   await freezeJobProgress(page, 0);

@@ -163,7 +163,9 @@ test.describe('They picked this', () => {
     await setOffline(page, true);
     await createConflict(account);
     await pickSlot(page, 'Tomorrow, 10:00–10:30');
-    await expect(page.getByText('Offline · calendar last checked just now')).toBeVisible();
+    await expect(
+      page.getByRole('dialog').getByText('Offline · calendar last checked just now'),
+    ).toBeVisible();
     await clickButton(page, 'Add to calendar');
     await expect(page.getByText('Event saved on this phone. Waiting to sync.')).toBeVisible();
 

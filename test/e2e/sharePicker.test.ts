@@ -204,6 +204,25 @@ test('an unedited preselection is renewed on return from another tab', async ({
   await expectSelectedSlots(page, ['Wed 12 May, 16:30–17:00']);
 });
 
+test('the first visit preselects around an event that arrived after the launch', async ({
+  page,
+  openApp,
+}) => {
+  const account = await openApp();
+  await expect(
+    page.getByRole('checkbox', { name: /^Wed 12 May/, includeHidden: true }).first(),
+  ).toBeAttached();
+  await account.createEvent({
+    title: 'Fair',
+    start: '2027-05-11T00:00:00Z',
+    end: '2027-05-13T00:00:00Z',
+  });
+  await syncApp(page);
+  await page.getByRole('tab', { name: 'Share' }).click();
+  await expect(getButton(page, 'Send these 3')).toBeVisible();
+  expect((await listSelectedSlots(page)).join()).not.toMatch(/1[12] May|Taken/);
+});
+
 test('a slot that is held for someone else says so and is not preselected', async ({
   page,
   openApp,

@@ -1,9 +1,10 @@
 import { CONTROLS_TEXT } from '@Constants/Text/controls';
 import { SPACING } from '@Constants/Theme';
+import { ScreenReadyContext } from '@Contexts/ScreenReadyContext';
 import { useBottomInset } from '@Hooks/useBottomInset';
 import { useNavigation } from '@react-navigation/native';
 import { createThemedStyles } from '@Utils/createThemedStyles';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useContext } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -28,7 +29,7 @@ type ScreenProps = {
   scrollRef?: Ref<ScrollView>;
   refreshing?: boolean;
   onRefresh?: () => void;
-  children: ReactNode;
+  children?: ReactNode;
 };
 
 function BackButton(): ReactElement {
@@ -57,6 +58,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset(isTab);
+  const isReady = useContext(ScreenReadyContext);
 
   return (
     <KeyboardSafeView
@@ -71,7 +73,7 @@ export function Screen({
         left={left === undefined && !isTab ? <BackButton /> : left}
         right={right}
       />
-      {scroll ? (
+      {!isReady ? null : scroll ? (
         <ScrollView
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
@@ -89,7 +91,7 @@ export function Screen({
       ) : (
         <View style={styles.fixedContent}>{children}</View>
       )}
-      {footer ? (
+      {isReady && footer ? (
         <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>
       ) : null}
     </KeyboardSafeView>

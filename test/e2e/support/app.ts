@@ -24,8 +24,13 @@ export type OpenAppOptions = AccountOptions & {
   path?: string;
 };
 
+/** Also waits for the hidden tabs, which mount when the app is idle, so that every run has them. */
 async function waitForScreen(page: Page): Promise<void> {
   await page.getByRole('heading').first().waitFor({ timeout: 60_000 });
+  await page.evaluate(async () => {
+    for (let idleCount = 0; idleCount < 3; idleCount += 1)
+      await new Promise((resolve) => requestIdleCallback(resolve));
+  });
 }
 
 /** Starts the app in `page`, whose context must have the app's address as `baseURL`. */

@@ -38,7 +38,7 @@ export async function getCenter(locator: Locator): Promise<Point> {
 }
 
 export async function getHourLineY(page: Page, time: string) {
-  return (await getCenter(page.getByText(time, { exact: true }))).y;
+  return (await getCenter(page.getByText(time, { exact: true }).filter({ visible: true }))).y;
 }
 
 /** Long-presses with the mouse and moves to `end`, leaving the button down. */

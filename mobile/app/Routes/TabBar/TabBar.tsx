@@ -1,7 +1,6 @@
 import { SPACING, TAB_BAR } from '@Constants/Theme';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { TabParamList } from '@Types/navigation';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
@@ -18,26 +17,20 @@ export function TabBar({ state, navigation, insets, centerButton }: TabBarProps)
   const height = TAB_BAR.height + insets.bottom;
   const leftTabCount = Math.ceil(state.routes.length / 2);
 
+  // Mounts the other tabs once the first is idle, so that a first visit only has to show one.
+  useEffect(() => {
+    const callbackId = requestIdleCallback(() => {
+      const { routes, index } = navigation.getState();
+      for (const route of routes) {
+        if (route !== routes[index]) navigation.preload(route.name, route.params);
+      }
+    });
+    return () => cancelIdleCallback(callbackId);
+  }, [navigation]);
+
   function renderTab(route: TabRoute): ReactElement {
     const isSelected = route === state.routes[state.index];
-
-    function handlePress(): void {
-      const event = navigation.emit({
-        type: 'tabPress',
-        target: route.key,
-        canPreventDefault: true,
-      });
-      if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name, route.params);
-    }
-
-    return (
-      <TabButton
-        key={route.key}
-        name={route.name as keyof TabParamList}
-        selected={isSelected}
-        onPress={handlePress}
-      />
-    );
+    return <TabButton key={route.key} tab={route} navigation={navigation} selected={isSelected} />;
   }
 
   return (

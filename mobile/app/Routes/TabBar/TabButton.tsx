@@ -4,11 +4,15 @@ import { Touchable } from '@Components/Touchable';
 import { TABS_TEXT } from '@Constants/Text/tabs';
 import { FONTS, SPACING, TAB_BAR } from '@Constants/Theme';
 import { useFittingFontScale } from '@Hooks/useFittingFontScale';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { TabParamList } from '@Types/navigation';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-type TabButtonProps = { name: keyof TabParamList; selected: boolean; onPress: () => void };
+type TabButtonProps = Pick<BottomTabBarProps, 'navigation'> & {
+  tab: BottomTabBarProps['state']['routes'][number];
+  selected: boolean;
+};
 
 const TAB_ICONS: Record<keyof TabParamList, { active: IconName; inactive: IconName }> = {
   Home: { active: 'home-variant', inactive: 'home-variant-outline' },
@@ -17,16 +21,23 @@ const TAB_ICONS: Record<keyof TabParamList, { active: IconName; inactive: IconNa
   Life: { active: 'view-grid', inactive: 'view-grid-outline' },
 };
 
-export function TabButton({ name, selected, onPress }: TabButtonProps): ReactElement {
+export function TabButton({ tab, navigation, selected }: TabButtonProps): ReactElement {
+  const name = tab.name as keyof TabParamList;
   const color = selected ? 'onTabBar' : 'onTabBarMuted';
   const label = TABS_TEXT.labels[name];
   const maxFontScale = useFittingFontScale();
+
+  function handlePress(): void {
+    const event = navigation.emit({ type: 'tabPress', target: tab.key, canPreventDefault: true });
+    if (!selected && !event.defaultPrevented) navigation.navigate(tab.name, tab.params);
+  }
+
   return (
     <Touchable
       role="tab"
       aria-label={label}
       aria-selected={selected}
-      onPress={onPress}
+      onPress={handlePress}
       style={styles.tab}
     >
       <Icon name={TAB_ICONS[name][selected ? 'active' : 'inactive']} size={25} color={color} />

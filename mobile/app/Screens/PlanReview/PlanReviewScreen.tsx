@@ -1,15 +1,18 @@
+import { Screen } from '@Components/Screen';
 import { PLAN_TEXT } from '@Constants/Text/plan';
+import { ScreenReadyContext } from '@Contexts/ScreenReadyContext';
 import { addDays, formatDate, getWorkDate, isLocalDate, type LocalDate } from '@daylark/core';
 import { usePlanChoices } from '@Features/Planning/usePlanChoices';
 import { useNow } from '@Hooks/useNow';
 import { useUser } from '@Hooks/useUser';
 import type { ScreenProps } from '@Types/navigation';
 import type { ReactElement } from 'react';
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 
 import { PlanPage } from './Components/PlanPage';
 
 export function PlanReviewScreen({ route }: ScreenProps<'PlanReview'>): ReactElement {
+  const isReady = useContext(ScreenReadyContext);
   const user = useUser();
   const today = getWorkDate(useNow(), user);
   const { choicesByKey } = usePlanChoices();
@@ -29,6 +32,9 @@ export function PlanReviewScreen({ route }: ScreenProps<'PlanReview'>): ReactEle
     if (date === today) return PLAN_TEXT.todayTitle;
     return date === addDays(today, 1) ? PLAN_TEXT.tomorrowTitle : formatDate(date, user);
   }
+
+  // Drafting waits for the header's paint.
+  if (!isReady) return <Screen title={formatTitle()} />;
 
   return (
     <PlanPage

@@ -5,8 +5,9 @@ import { GRID_TOP_PADDING, HOUR_HEIGHT, toPoints } from '@Features/Events/timeGr
 import { useBottomInset } from '@Hooks/useBottomInset';
 import { useNow } from '@Hooks/useNow';
 import { useUser } from '@Hooks/useUser';
+import { useNavigation } from '@react-navigation/native';
 import { clampValue } from '@Utils/clampValue';
-import { type Ref, useEffectEvent, useLayoutEffect, useMemo, useRef } from 'react';
+import { type Ref, useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
 
 import type { DaySchedule } from '../daySchedule';
@@ -44,6 +45,7 @@ export function useGridScroll(
   days: readonly DaySchedule[],
   estimatedHeight: number,
 ): GridScroll {
+  const navigation = useNavigation();
   const now = useNow();
   const user = useUser();
   const bottomInset = useBottomInset(true);
@@ -75,6 +77,17 @@ export function useGridScroll(
     scrolledDateRef.current = date;
   });
   useLayoutEffect(() => handleDateChange(), [date]);
+
+  // A preloaded tab is first shown later, and cannot scroll until then.
+  const scrollToFocus = useEffectEvent(() => scrollToOffset(focusOffset));
+  useEffect(() => {
+    if (navigation.isFocused()) return undefined;
+    const removeListener = navigation.addListener('focus', () => {
+      removeListener();
+      scrollToFocus();
+    });
+    return removeListener;
+  }, [navigation]);
 
   return {
     getMetrics: () => metrics,

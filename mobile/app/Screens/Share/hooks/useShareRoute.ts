@@ -36,7 +36,7 @@ export function useShareRoute(actions: DraftActions): void {
   const offer = slotOffer.get(offerId ?? '');
   const today = getWorkDate(useNow(), useUser());
   // A stack screen above the tab does not count: Undo after sending returns to the same draft.
-  const hasLeftTabRef = useRef(false);
+  const hasLeftTabRef = useRef(!navigation.isFocused());
 
   const applyParams = useEffectEvent(() => {
     hasLeftTabRef.current = false;
