@@ -43,7 +43,7 @@ const DATE_PATTERN = globalRegex`
 
 const WEEKDAY_CODE = 'Mo?|Tu?|We?|Th|R|Fr?|Sa|Su';
 const WEEKDAY_PREFIX = regex`(?<![\w/'])(${WRITTEN_WEEKDAY}|${WEEKDAY_CODE})\.?(?:,| -|:)?\s?(?:the )?$`;
-const WEEKDAY_SUFFIX = regex`^,? ?\((${WRITTEN_WEEKDAY}|${WEEKDAY_CODE})\.?\)|^,? (${WRITTEN_WEEKDAY})\b(?!\.?,? (?:\d|${MONTH}))`;
+const WEEKDAY_SUFFIX = regex`^,? ?\((${WRITTEN_WEEKDAY}|${WEEKDAY_CODE})\.?\)|^(?:,? |- ?)(${WRITTEN_WEEKDAY})\b(?!\.?,? (?:\d|${MONTH}))|^ ([MTWRF]|Tu|Th)(?=\n|$)`;
 const DATE_CUE_PREFIX = /\b(?:due|by|on|deadline|date):? $/i;
 const NUMBERED_NOUN_PREFIX =
   /(?:\b(?:ch|chap|chapter|sec|section|pp?|page|problem|exercise|vol|no|score|version)s?\.?|§) ?$/i;
@@ -122,11 +122,12 @@ export function matchWrittenDates(text: string): WrittenDate[] {
   return [...text.matchAll(DATE_PATTERN)].flatMap((match) => readMatch(text, match) ?? []);
 }
 
-function includeWeekday(text: string, date: WrittenDate): WrittenDate {
+/** A weekday before `minStart` belongs to the previous date. */
+function includeWeekday(text: string, date: WrittenDate, minStart: number): WrittenDate {
   const { start, end } = date;
-  const before = WEEKDAY_PREFIX.exec(text.slice(Math.max(0, start - CONTEXT_LENGTH), start));
+  const before = WEEKDAY_PREFIX.exec(text.slice(Math.max(minStart, start - CONTEXT_LENGTH), start));
   const after = before ? null : WEEKDAY_SUFFIX.exec(text.slice(end, end + CONTEXT_LENGTH));
-  const weekdayText = before?.[1] ?? after?.[1] ?? after?.[2];
+  const weekdayText = before?.[1] ?? after?.slice(1).find(Boolean);
   return {
     ...date,
     start: start - (before?.[0].length ?? 0),
@@ -142,8 +143,8 @@ function includeWeekday(text: string, date: WrittenDate): WrittenDate {
 export function scanWrittenDates(text: string): WrittenDate[] {
   const dates: WrittenDate[] = [];
   for (const match of matchWrittenDates(text)) {
-    const date = includeWeekday(text, match);
     const previous = dates.at(-1);
+    const date = includeWeekday(text, match, previous?.end ?? 0);
     if (previous && RANGE_GAP.test(text.slice(previous.end, date.start))) {
       previous.end = date.end;
       previous.isRange = true;

@@ -8,6 +8,7 @@ import { findCandidates } from './items/findCandidates.ts';
 import { listOtherItems, MAX_OTHER_ITEM_COUNT } from './items/listOtherItems.ts';
 import { type DatedCandidate, selectCandidates } from './items/selectCandidates.ts';
 import { analyzeLayout, type Block } from './layout/analyzeLayout.ts';
+import { isWeekdayLabel } from './layout/dateColumns.ts';
 import { MAX_WORD_COUNT } from './layout/normalizePage.ts';
 import { listNoteLines } from './notes/listNoteLines.ts';
 import { MAX_NOTE_COUNT, readNoteItems } from './notes/readNoteItems.ts';
@@ -40,8 +41,12 @@ function isNotesDocument(text: string): boolean {
 }
 
 function getBlockText(block: Block): string {
-  const paragraphs = block.kind === 'table' ? block.rows.flat(2) : [block];
-  return paragraphs.map(({ text }) => text).join('\n');
+  if (block.kind !== 'table') return block.text;
+  // A weekday in its own cell stays with its row's date, as evidence for the year.
+  const cells = block.rows.flatMap((row) =>
+    row.flat().map(({ text }, index) => (index > 0 && isWeekdayLabel(text) ? ' ' : '\n') + text),
+  );
+  return cells.join('').trimStart();
 }
 
 function toItem(

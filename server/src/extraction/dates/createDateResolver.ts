@@ -28,7 +28,16 @@ export type ResolvedDate = {
 export type DateResolver = (reference: DateReference) => ResolvedDate | null;
 
 const MAX_DAYS_BEFORE_CENTER = 270;
+const MAX_TERM_OFFSET = 1500;
 const MIN_SCHEDULE_DATE_COUNT = 5;
+
+/** A reference for each day of "May 3, 10 and 17". */
+export function expandListedDays(written: WrittenDate): DateReference[] {
+  if (written.listedDays.length === 0) return [{ written }];
+  return [written.day, ...written.listedDays].map((day) => ({
+    written: { ...written, day, isRange: false },
+  }));
+}
 
 function resolveDate(
   { written, onWeekday }: DateReference,
@@ -49,7 +58,8 @@ export function createDateResolver(
   options: DateFormatOptions & { today: LocalDate },
 ): DateResolver {
   const dates = scanWrittenDates(documentText);
-  const termDay = findTermDay(documentText);
+  // A term that is first named far from the title is often a past one: "recorded in Fall 2021".
+  const termDay = findTermDay(documentText.slice(0, MAX_TERM_OFFSET));
   const order = inferDateOrder(dates, { ...options, termDay });
   const createReading = (isDayFirst: boolean): Parameters<typeof resolveDate>[1] => {
     const ordered = dates.map((date) => applyDateOrder(date, isDayFirst));

@@ -16,16 +16,19 @@ const MAX_SOURCE_LENGTH = 240;
 
 const NOISE_REWRITES: Rewrite[] = [
   [/\([^()]*\)|\[[^[\]]*\]|https?:\S+/g, ' '],
-  [globalRegex`(?:\b(?:on|by|at|before) )?(?:${DATE}|${TIME}(?: [ECMP][SD]?T\b)?)`, ' '],
+  [
+    globalRegex`(?:\b(?:on|by|at|before) |@ ?)?(?:${DATE}|${TIME}(?: (?:[ECMP][SD]?T|UTC|GMT|AoE)\b)?)`,
+    ' ',
+  ],
   [/(?:\bworth )?\b\d+(?:\.\d+)? ?(?:%|points\b|pts\b|marks\b)(?: of (?:\w+ ){0,2}grade)?/gi, ' '],
   [/[*"()[\]]/g, ' '],
   [/\s+/g, ' '],
   [/ (?=[,:])|(?<=#) /g, ''],
 ];
 const LEADING_FILLER = regex`
-  ^(?:[^\w#À-ž]+|\d+(?:\.\d+)+ |(?:the|this|an?|your|their|our|his|her|and|or|with|also|then|but|please|${SUBMIT_VERB}|note that|no class|(?:lecture|class|session) \d+)\s
+  ^(?:[^\w#À-ž]+|\d+(?:\.\d+)+ |(?:the|this|each(?= \w)|an?|your|their|our|his|her|and|or|with|also|then|but|please|${SUBMIT_VERB}|note that|no class|(?:lecture|class|session) \d+)\s
   |(?:start|begin|complete) (?=${WORK_PHRASE_START})|(?:assignments?|homework): (?=${WORK_PHRASE_START})
-  |(?:note|reminder|important|assignments|${WRITTEN_WEEKDAY}|(?!unit|module|part)${SESSION_NOUN} ?\d+)(?::| -|,)
+  |(?:note|reminder|important|assignments|${WRITTEN_WEEKDAY}|tu|th|(?!unit|module|part)${SESSION_NOUN} ?\d+)(?::| -|,)
   |${SESSION_NOUN} ?\d+(?::| -|,)(?=.{0,30}${WORK_PHRASE_START}))`;
 const TRAILING_FILLER = regex`
   (?:[\s,:.!@&/-]|\b(?:is|are|was|were|will|be|can|must|should|shall|which|that|both|all|also|and|or|on|by|at

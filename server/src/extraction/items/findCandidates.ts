@@ -1,6 +1,7 @@
-import { parseWeekday, regex, WRITTEN_WEEKDAY } from '@daylark/core';
+import { regex } from '@daylark/core';
 
-import type { DateReference } from '../dates/createDateResolver.ts';
+import { type DateReference, expandListedDays } from '../dates/createDateResolver.ts';
+import { findRelativeDate } from '../dates/findRelativeDate.ts';
 import { DUE_CUE, RELEASE_CUE, SUBMIT_VERB, WORK_NOUN, WORK_NUMBER } from '../lexicon.ts';
 import type { Passage } from '../passages/passage.ts';
 import { applyRevision, separateMovedDates } from './applyRevision.ts';
@@ -50,9 +51,8 @@ const RELEVANT_TEXT = regex`
   |^(?:date|when|it|they)\b|\d%|${DUE_CUE}`;
 const HAS_DATE = regex`${DATE}`;
 const DATE_LIST = regex`${DATE}(?:(?:,|,? and|,? &) (?:on )?${DATE})*`;
-const WEEKDAY = regex`\b${WRITTEN_WEEKDAY}\b(?!')|(?<=due \(?| \()(?:[MTWRF]|Tu|Th)(?=\)?$)`;
 const GENERAL_RULE =
-  /\b(?:every|each|weekly on|typically|usually|generally|unless|announced|if|may|after|late|(?:hours?|days?|weeks?) (?:later|before)|(?:before|when) (?:it is|they are))\b|^[^(]* \d+%$|due dates\b/;
+  /\b(?:every|each|weekly on|typically|usually|generally|unless|announced|if|may|after|late|(?:hours?|days?|weeks?) (?:later|before)|due in \w+ weeks?|(?:before|when) (?:it is|they are))\b|^[^(]* \d+%$|due dates\b/;
 /** The heading of a policy. */
 const CATEGORY_NAME = /^(?:exam(?:ination)?s|midterms|quizzes|tests|projects|papers)$/i;
 const UNDATED_NAME = /(?:[:(]|\bdate)\W{0,2}TB[ACD]\W*$/i;
@@ -102,11 +102,9 @@ function listOwnDates(
   return dates.flatMap((written) => {
     // Without a cue or a number, a name beside a span of days is a unit of the course.
     if (kind === 'label' && written.isRange && !/\d/.test(title)) return [];
-    const isSeries = /(?<!presentation)s$/i.test(title) && written.listedDays.length > 0;
-    if (!isSeries) return [{ written }];
-    return [written.day, ...written.listedDays].map((day) => ({
-      written: { ...written, day, isRange: false },
-    }));
+    const isSeries =
+      /(?<!presentation)s$/i.test(title) || (kind === 'deadline' && dates.length > 1);
+    return isSeries ? expandListedDays(written) : [{ written }];
   });
 }
 
@@ -137,9 +135,11 @@ function listInheritedDates(
   if (!contextDate || !isScheduleEntry(statement, clause)) return [];
   if (statement.kind === 'label' && role !== 'work' && !SPECIFIC_NAME.test(statement.title ?? ''))
     return [];
-  const weekdayText = WEEKDAY.exec(statement.dateText)?.[0];
-  if (weekdayText) return [{ ...contextDate, onWeekday: parseWeekday(weekdayText) }];
-  const isListHeading = statement.title === null && /^\D*:$|s due$/i.test(clause);
+  const relativeDate = findRelativeDate(statement.dateText, contextDate);
+  if (relativeDate) return [relativeDate];
+  const isListHeading =
+    (statement.title === null && /^\D*:$|s due$/i.test(clause)) ||
+    /^assignments? due:$/i.test(clause);
   return isListHeading || /\bnext\b/i.test(clause) ? [] : [contextDate];
 }
 
@@ -170,6 +170,7 @@ function readTiming(
 /** Finds each piece of work in `passage` that has a date of its own or inherits one. */
 export function findCandidates(passage: Passage): Candidate[] {
   const listsWork = passage.role === 'due' || passage.role === 'work';
+  if (passage.isUncertain) return [];
   if (!listsWork && !RELEVANT_TEXT.test(passage.text)) return [];
   const tokenized = tokenizeDates(separateMovedDates(passage.text).slice(0, MAX_PASSAGE_LENGTH));
   if (!passage.contextDate && !HAS_DATE.test(tokenized.text)) return [];

@@ -21,7 +21,7 @@ export const EVENT_HEAD = regex`(?:${EVENT_NOUN}|^final)${WORK_NUMBER}?(?: part 
 const TOPIC_HEAD = regex`^(?:tests?|presentation|practicals?|final|examination)$|tests$`;
 const NEGATING_PREFIX = regex`
   \b(?:no|not|review(?:ing)?|prep\w*|(?:practice|sample|mock)(?: [a-z]+)?|study\w*|discuss\w*|return\w*|go(?:ing)? over|work(?:ing)? on
-  |before|after|make-?up|for|of|pre|post|about|until|during)(?: (?:an?|the|your|be|have))* $|^\W*review(?::| -) $`;
+  |before|after|make-?up|for|of|pre|post|about|until|during)(?: (?:an?|the|your|be|have))* $|^\W*(?:review|instructions|guidelines)(?::| -) $`;
 const NEGATING_SUFFIX = regex`
   ^[ :-]{1,3}(?:review|prep\w*|practice|study|solutions?|results?|grades?|feedback|recap|debrief|discussion|q ?& ?a
   |week|period|corrections?|questions|info\w*|overview|out|released|posted|returned|assigned|distributed|handed
@@ -43,7 +43,7 @@ const IS_SPECIFIC = regex`^${WORK_MODIFIER}\b|${WORK_NUMBER}$|^mid`;
 /** The capitalized words that complete a name at the start of a clause: "Syllabus Quiz". */
 function findQualifier(prefix: string): string | null {
   if (/^\W*(?:lecture|class|session) \d/i.test(prefix)) return null;
-  const qualifier = cleanName(prefix);
+  const qualifier = cleanName(prefix.split(/ [/+] /).at(-1) ?? '');
   const isName = /^[A-Z][\w -]*$/.test(qualifier) && prefix.trimEnd().endsWith(qualifier);
   return isName && countWords(qualifier) <= MAX_QUALIFIER_WORD_COUNT ? qualifier : null;
 }
@@ -71,7 +71,7 @@ function readPhrase(text: string, { 0: phrase, index }: RegExpExecArray): EventM
     startsLabel && /\d$/.test(phrase) && !/^ (?:is|was|will|has)\b/.test(suffix);
   const continuesSentence =
     !isNumberedLabel &&
-    /^ (?!in[ -]class|on\b|at\b|cover|today|during|and [A-Z])[a-z]/.test(suffix);
+    /^ (?!in[ -]class|on\b|at\b|cover|today|(?:in )?this week|during|and [A-Z])[a-z]/.test(suffix);
   if (continuesSentence || (isTopicLike && (/[a-z]/i.test(prefix) || /^ [a-z]/i.test(suffix))))
     return null;
   if (startsLabel) return { title, dateText: text };

@@ -1,8 +1,18 @@
 import type { ExtractedItem } from '@daylark/core';
 
 import { groupBy } from '../collections.ts';
-import type { DateReference, DateResolver } from '../dates/createDateResolver.ts';
+import {
+  type DateReference,
+  type DateResolver,
+  expandListedDays,
+} from '../dates/createDateResolver.ts';
+import { findRelativeDate } from '../dates/findRelativeDate.ts';
 import { WORK_PHRASE_START } from '../lexicon.ts';
+import {
+  fillMissingDates,
+  listHeadingPassages,
+  STATES_WORK,
+} from '../passages/completePassages.ts';
 import type { Passage } from '../passages/passage.ts';
 import { buildTitle, capitalizeText, cleanName, countWords } from './buildTitle.ts';
 import { classifyItem } from './classifyItem.ts';
@@ -17,15 +27,14 @@ type DatedLine = {
   reference: DateReference;
   /** False for text, such as a topic or a reading, that only stands in a dated row or section. */
   isDistinct: boolean;
+  /** Whether it is listed only if its date has no other entry. */
+  isFallback?: boolean;
 };
 
 export const MAX_OTHER_ITEM_COUNT = 500;
 const MAX_PASSAGE_LENGTH = 4000;
 const MAX_CLAUSE_LENGTH = 600;
 const MAX_TITLE_WORD_COUNT = 8;
-/** In passages. */
-const MAX_ENTRY_DISTANCE = 8;
-const MAX_ENTRY_LENGTH = 80;
 const NAMES_WORK = new RegExp(WORK_PHRASE_START, 'i');
 const DUE_WORD = /\b(?:due|deadline)\b/i;
 /** The text before "due" or "deadline" when the work is named elsewhere. */
@@ -54,21 +63,39 @@ function listDatedLines({
   text,
   contextDate,
   role,
+  isKeyDate,
   heading,
   sourcePrefix,
   page,
 }: Passage): DatedLine[] {
   const tokenized = tokenizeDates(text.slice(0, MAX_PASSAGE_LENGTH));
   const listOwnDates = (part: string): DateReference[] =>
-    listTokens(part, tokenized).flatMap(({ date }) => (date ? [{ written: date }] : []));
+    listTokens(part, tokenized).flatMap(({ date }) => {
+      if (!date) return [];
+      return MENTIONS_WORK.test(part) ? expandListedDays(date) : [{ written: date }];
+    });
   const sentences = splitSentences(tokenized.text);
   return sentences.flatMap((sentence, index) => {
     let previousTitle = '';
     if (!contextDate && listOwnDates(sentence).length === 0) return [];
-    const sourceLine = formatSourceLine(restoreTokens(sentence, tokenized), sourcePrefix);
-    return splitClauses(sentence.slice(0, MAX_CLAUSE_LENGTH)).flatMap(({ text: clause }) => {
-      const ownDates = listOwnDates(clause);
-      const references = ownDates.length > 0 || !contextDate ? ownDates : [contextDate];
+    const quoteText = (part: string): string =>
+      formatSourceLine(restoreTokens(part, tokenized), sourcePrefix);
+    const sentenceLine = quoteText(sentence);
+    return splitClauses(sentence).flatMap(({ text: fullClause }, clauseIndex) => {
+      const clause = fullClause.slice(0, MAX_CLAUSE_LENGTH);
+      const sourceLine =
+        clauseIndex > 0 && sentenceLine.endsWith('…') ? quoteText(clause) : sentenceLine;
+      const ownDates = listOwnDates(fullClause);
+      const isWork = role === 'due' || role === 'work' || MENTIONS_WORK.test(clause);
+      const baseDate =
+        isWork && !isKeyDate ? (contextDate ?? listOwnDates(sentence)[0]) : undefined;
+      const relativeDate = baseDate && findRelativeDate(clause, baseDate);
+      // In a long clause, the weekday can belong to something else.
+      const isExact = relativeDate && countWords(clause) <= MAX_TITLE_WORD_COUNT;
+      const inheritedDates = [relativeDate, isExact ? null : contextDate].flatMap(
+        (date) => date ?? [],
+      );
+      const references = ownDates.length > 0 ? ownDates : inheritedDates;
       let title = getLineTitle(clause);
       if (ownDates.length > 0) {
         title ||=
@@ -88,26 +115,13 @@ function listDatedLines({
       previousTitle = title;
       const timing = findItemTime(clause, tokenized);
       const isEvent = isEventClause({ title, time: timing.time }, clause);
-      const isDistinct =
-        ownDates.length > 0 || role === 'due' || role === 'work' || MENTIONS_WORK.test(clause);
+      const isDistinct = ownDates.length > 0 || isWork;
       return references.map((reference) => ({
         line: { ...timing, title, isEvent, sourceLine, page },
         reference,
         isDistinct,
       }));
     });
-  });
-}
-
-/** A page break or a merged cell can part a schedule's entry from its date, the last one before it. */
-function fillMissingDates(passages: readonly Passage[]): Passage[] {
-  let latest: { contextDate: DateReference; index: number } | undefined;
-  return passages.map((passage, index) => {
-    const { contextDate, text, role } = passage;
-    if (contextDate) latest = { contextDate, index };
-    if (contextDate || !latest || index - latest.index > MAX_ENTRY_DISTANCE) return passage;
-    const isEntry = text.length <= MAX_ENTRY_LENGTH && (role === 'due' || DUE_WORD.test(text));
-    return isEntry ? { ...passage, contextDate: latest.contextDate } : passage;
   });
 }
 
@@ -125,9 +139,16 @@ export function listOtherItems(
   const lines = fillMissingDates(passages)
     .flatMap(listDatedLines)
     .sort((first, second) => Number(second.isDistinct) - Number(first.isDistinct));
-  for (const { reference, line } of lines) {
+  const headingLines = listHeadingPassages(passages)
+    .flatMap((passage) => listDatedLines(passage).slice(0, 1))
+    .map((line) => ({ ...line, isFallback: true }));
+  for (const { reference, line, isFallback } of [...lines, ...headingLines]) {
     if (otherItems.length >= MAX_OTHER_ITEM_COUNT) break;
-    const resolved = resolveDate(reference);
+    let resolved = resolveDate(reference);
+    // A deadline with a long past year was copied from an earlier term.
+    if (resolved?.isHistorical && STATES_WORK.test(line.sourceLine)) {
+      resolved = resolveDate({ ...reference, written: { ...reference.written, year: null } });
+    }
     if (!resolved || resolved.isHistorical) continue;
     const { date, swappedDate } = resolved;
     const name = parseWorkName(line.title);
@@ -137,7 +158,7 @@ export function listOtherItems(
         isCoveredBy(name, parseWorkName(title)) ||
         (sourceLine === line.sourceLine && !MENTIONS_WORK.test(line.title)),
     );
-    if (isListed) continue;
+    if (isListed || (isFallback && sameDayItems.length > 0)) continue;
     const item = { ...line, date, swappedDate, type: classifyItem(line.title, 'other') };
     otherItems.push(item);
     itemsByDate.set(date, [...sameDayItems, item]);

@@ -36,7 +36,7 @@ const HAS_DATE = regex`${DATE}`;
 /** "Before the deadline" refers to a deadline without stating it. */
 const DUE = regex`
   (?<!\b(?:before|after|following|past|by|to|on|of|meet|miss) (?:the|an?|any|their|its|each) |to )${DUE_CUE}
-  |${DUE_CUE}(?= (?:of|on) ${DATE})|\bcloses\b
+  |${DUE_CUE}(?= (?:of|on) ${DATE})|\bcloses\b|(?<=^|/ ?)(?:submission|deliverable)s?(?=: (?!${DATE}))
   |\b(?:be|is|are) (?:submitted|(?:turned|handed) in|uploaded|completed)\b(?=.{0,60}${DATE})
   |\b(?:must|should|to) be (?:e-?mailed|sent|posted|received|approved|finished|chosen|formed)\b(?=.{0,40}${DATE})`;
 const RELEASE = regex`${RELEASE_CUE}`;
@@ -47,10 +47,10 @@ const TASK_VERB = regex`
   (?:complete|finish|e-?mail|send|post|choose|select|sign up|form|prepare|write|bring|read|fill|take)\b`;
 const TEXT_BEFORE_ASIDE = /^.*[([](?=[A-Z][^()[\]]*$)/;
 const OBJECT = regex`
-  ^ (?:for|to(?= (?:complete|finish|choose|select|${SUBMIT_VERB}) )) (.*)|^[^:]{0,30}: (.*)
+  ^ (?:for|to(?= (?:complete|finish|choose|select|${SUBMIT_VERB}) )) (.*)|^-[^:]{0,30}- (${WORK_PHRASE_START}.*)|^[^:]{0,30}: (.*)
   |^.{0,30}(?:${DATE}|${TIME}) ?- (.*)|^[^a-z]*(?!on|by|at|in|before)(.*)`;
 const OBJECT_START =
-  /^(?:(?: (?:by|via|on|in) [a-z ]{1,25})?: (?!on|by|at|in|before)\d* ?[a-z]| for | to )/i;
+  /^(?:(?:(?: (?:by|via|on|in) [a-z ]{1,25})?:|-) (?!on|by|at|in|before)\d* ?[a-z]| for | to )/i;
 /** "No homework" and "all late work" do not refer to work that was named earlier. */
 const QUANTIFIED_SUBJECT = /^\W*(?:no|nothing|all|any|late)\b/i;
 /** Dates work that was named earlier: "Date: May 3", "It will be held on May 3". */
@@ -84,7 +84,7 @@ const EXAM_PERIOD = /\bfinal exam(?:ination)?s\W*$/i;
 /** What a list of key dates holds besides work. */
 const TERM_CALENDAR = regex`
   \b(?:class(?:es)?|lectures?|instruction|semester|term|quarter|course|days?|weeks?|period|recess|vacation
-  |thanksgiving|easter|closed|begins?|ends?|commencement|graduation|grades|guest|review|census)\b`;
+  |thanksgiving|easter|closed|begins?|ends?|commencement|graduation|grades|guest|review|census|schedule)\b`;
 const READING = regex`
   ^(?:optional\W+)?(?:read(?:ings?)?\b(?! (?:response|reflection|${EVENT_NOUN}))
   |review (?!of|${WORK_PHRASE_START}|#?\d\d?\b)|skim\b|ch(?:ap(?:ter)?)?s?\b|pp?\.|watch\b)
@@ -169,7 +169,7 @@ function parseLabel(text: string, { role, isKeyDate }: ClauseContext): Statement
     (HAS_DATE.test(text)
       ? !/ will (?!be)/.test(text.split(HAS_DATE)[0] ?? '')
       : !SENTENCE_WORD.test(/\d/.test(head) ? head : name));
-  if (isListed && role === 'due' && (WORK.test(name) || /^\d*[A-Z]/.test(text))) {
+  if (isListed && role === 'due' && (WORK.test(name) || /^(?:: )?\d*[A-Z]/.test(text))) {
     return { kind: 'deadline', title, dateText: text };
   }
   const [textBeforeDate = ''] = text.split(HAS_DATE);

@@ -57,6 +57,7 @@ export function completeOrdinals(sentence: string, paragraph: string): string {
 function continuesName(left: string, right: string): boolean {
   const modifier = ENDS_WITH_MODIFIER.exec(left)?.[0];
   if (modifier && (/^[^a-z]/.test(modifier) || /^[a-z]/.test(right))) return true;
+  if (/^[a-z]+ quiz$/i.test(`${left} ${right}`)) return true;
   if (ENDS_WITH_LABEL.test(left) && /^[a-z]+(?:$| [a-z])/.test(right)) return true;
   return ENDS_OPEN.test(left) || (ENDS_WITH_NOUN.test(left) && /^[a-z]+$/i.test(right));
 }

@@ -4,6 +4,7 @@ import {
   MONTH_NAMES,
   parseWeekday,
   regex,
+  scanWrittenDates,
   WRITTEN_WEEKDAY,
 } from '@daylark/core';
 
@@ -24,6 +25,7 @@ const MONTH_OFFSETS = [0, -1, 1, -2, 2];
 const WEEKDAY_ONLY = regex`^${WRITTEN_WEEKDAY}\.?$`;
 const MONTH_HEADING = regex`^${MONTH}(?:,? 20\d\d)?$`;
 const CALENDAR_DAY = regex`^(?:${MONTH}\.? )?\d\d?$`;
+const DAY_ROW = regex`^(?:${WRITTEN_WEEKDAY}\.?,? )?(\d\d?)\t.*[a-z]`;
 const WEEKDAY_ROW = regex`^(${WRITTEN_WEEKDAY})\.?,?\s(\d\d?)\t(?!${MONTH}\b)`;
 
 function addMonths(month: number, count: number): number {
@@ -73,6 +75,21 @@ function findCalendarMonths(lines: readonly Line[]): SegmentMonths {
   return months;
 }
 
+/** Under the name of a month, the rows can start with only their day. */
+function findListMonths(lines: readonly Line[]): SegmentMonths {
+  let month: number | null = null;
+  let previousDay = 0;
+  return lines.flatMap((line): SegmentMonths => {
+    const text = getLineText(line);
+    if (MONTH_HEADING.test(text)) [month, previousDay] = [parseMonth(text), 0];
+    const day = Number(DAY_ROW.exec(text)?.[1]);
+    if (!month || !day || !line.segments[0]) return [];
+    if (day < previousDay || scanWrittenDates(text).length > 0) month = null;
+    previousDay = day;
+    return month ? [[line.segments[0], month]] : [];
+  });
+}
+
 /** Rows such as "Wed 23" belong to the months of the term in which all their weekdays agree. */
 function findWeekdayMonths(lines: readonly Line[], termDay: number): SegmentMonths {
   let monthCount = 0;
@@ -97,6 +114,7 @@ function findWeekdayMonths(lines: readonly Line[], termDay: number): SegmentMont
 /** Adds the month to a page's bare day numbers. `termDay` is the middle of the document's term. */
 export function addMissingMonths(lines: readonly Line[], termDay: number | null): Line[] {
   const months = new Map([
+    ...findListMonths(lines),
     ...findCalendarMonths(lines),
     ...(termDay === null ? [] : findWeekdayMonths(lines, termDay)),
   ]);

@@ -18,6 +18,8 @@ const MAX_LINE_GAP = 1.1;
 const MAX_LINE_COUNT = 40;
 const OPEN_ENDING =
   /(?:\b(?:the|an?|of|on|by|at|in|to|for|and|or|is|are|be|before|until)|[,&(@#])$/;
+/** A narrow cell can wrap between the digits of "(10/21)". */
+const WRAPPED_DAY = /(?<=\(\d\d?\/[0-3])\n(?=\d\))/g;
 const ENDS_WITH_WEEKDAY = regex`\w ${WRITTEN_WEEKDAY},?$`;
 export const ENDS_WITH_MONTH = regex`(?<!\d(?:st|nd|rd|th)? (?:of )?)\b${MONTH}\.?$`;
 
@@ -57,7 +59,8 @@ export function buildParagraphs(lines: readonly TextBox[], rightEdge: number): P
       .map((line) => line.text)
       .join('\n')
       .slice(marker.length)
-      .replace(/(?<=[a-z])(?<!\d ?[ap]m)-\n(?=[a-z])/g, '');
+      .replace(/(?<=[a-z])(?<!\d ?[ap]m)-\n(?=[a-z])/g, '')
+      .replace(WRAPPED_DAY, '');
     return { text, marker: marker.trim(), left: first.left, lineHeight: getHeight(first) };
   });
 }

@@ -6,6 +6,7 @@ import {
   findKeyLines,
   findWeekdayLines,
   isDateColumn,
+  removeRepeatedTimes,
 } from './dateColumns.ts';
 import { type Column, findTableColumns } from './findTableColumns.ts';
 import { findTableRows } from './findTableRows.ts';
@@ -49,9 +50,9 @@ function findRows(
   );
   const keyRules = rules.filter((rule) => containsX(rule, getCenterX(keyColumn ?? first)));
   if (keyColumn) {
-    // In a list of named work, a row can have its date in another column.
+    // A row that starts with a date or the name of work can have its date in another column.
     const namedLines = dateColumns.includes(first)
-      ? []
+      ? findDateLines(first)
       : dateColumns
           .flatMap(findDateLines)
           .filter((index) => /^[A-Z]/.test(first.fragments[index]?.text ?? ''));
@@ -80,6 +81,7 @@ export function buildTable(lines: readonly Line[], options: TableOptions): Table
       : inheritHeaders(fullColumns, previousHeaders);
   const columns = fullColumns
     .map((column) => ({ ...column, fragments: column.fragments.slice(headerLineCount) }))
+    .map(removeRepeatedTimes)
     .map((column, index, all) =>
       completeDates(column, headers?.[index]?.text ?? '', all[index - 1]),
     );

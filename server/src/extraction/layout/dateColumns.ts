@@ -1,10 +1,18 @@
-import { MONTH, regex, scanWrittenDates, WRITTEN_WEEKDAY } from '@daylark/core';
+import {
+  MONTH,
+  MONTH_NAMES,
+  parseMonth,
+  regex,
+  scanWrittenDates,
+  WRITTEN_WEEKDAY,
+} from '@daylark/core';
 
 import { countWhere } from '../collections.ts';
 import { isSessionLabel } from '../dates/findLeadingDate.ts';
 import { ENDS_WITH_MONTH } from './buildParagraphs.ts';
 import type { Column } from './findTableColumns.ts';
 
+const MIN_MONTH_WRAP_DAY_COUNT = 20;
 const WEEKDAY_LABEL = String.raw`(?:${WRITTEN_WEEKDAY}|[MTWRF]|Tu|Th)\.?,? `;
 const NUMBER_PAIR = regex`^(${WEEKDAY_LABEL}?\d\d?)[-.](\d\d?)\.?$`;
 const DAY_NUMBER = regex`^(${WEEKDAY_LABEL}?)(\d\d?(?:st|nd|rd|th)?)$`;
@@ -13,6 +21,7 @@ const DATE_LABEL = /^dates?: (?=\S)/i;
 const DATE_PLACEHOLDER =
   /^(?:TB[ACD]|To be|Ongoing|Weekly|Various|Varies|Throughout|Exam period|Finals|Weeks)\b|\?\?$/;
 const WEEKDAY_ONLY = regex`^(?:${WRITTEN_WEEKDAY}|[MTWRF]|Tu|Th)\.?$`;
+const TIME_ZONE = /\d ?(?:[ap]m)? (UTC|GMT|[ECMP](?=[SD]?T$))[SD]?T?$/;
 const MONTH_ONLY = regex`^${MONTH}\.?$`;
 
 function rewriteFragments(
@@ -38,6 +47,7 @@ export function completeDates(column: Column, header: string, leftColumn?: Colum
   const monthColumn = leftColumn && isMonthColumn(leftColumn) ? leftColumn : column;
   const hasDateHeader = /\b(?:date|day)s?\b/i.test(header);
   let month: string | undefined;
+  let previousDay = 0;
   let isWrapping = false;
   return rewriteFragments(column, (text, index) => {
     const monthText = monthColumn.fragments[index]?.text ?? '';
@@ -46,7 +56,11 @@ export function completeDates(column: Column, header: string, leftColumn?: Colum
     const value = text.replace(DATE_LABEL, '');
     const completesDate = isWrapping;
     isWrapping = monthColumn === column && ENDS_WITH_MONTH.test(text);
-    month = name ?? month;
+    const day = Number(/\d+/.exec(value)?.[0] ?? previousDay);
+    // A month that is not printed starts where the days start again.
+    const startsMonth = DAY_NUMBER.test(value) && previousDay - day >= MIN_MONTH_WRAP_DAY_COUNT;
+    month = name ?? (month && startsMonth ? MONTH_NAMES[parseMonth(month) % 12] : month);
+    previousDay = day;
     if (completesDate) return value;
     if (month) return value.replace(DAY_NUMBER, `$1${month} $2`);
     return hasDateHeader ? value.replace(NUMBER_PAIR, '$1/$2') : value;
@@ -84,6 +98,18 @@ export function findKeyLines(column: Column): number[] {
   return column.fragments.flatMap((fragment, index) =>
     dateLines.has(index) || DATE_PLACEHOLDER.test(fragment?.text ?? '') ? [index] : [],
   );
+}
+
+/** Keeps the first line of cells that all repeat their time for other time zones. */
+export function removeRepeatedTimes(column: Column): Column {
+  const zones = column.fragments.map((fragment) => TIME_ZONE.exec(fragment?.text ?? '')?.[1]);
+  const firstZone = zones.find(Boolean);
+  const firstCount = countWhere(zones, (zone) => zone === firstZone);
+  if (firstCount < 2 || countWhere(zones, Boolean) < 2 * firstCount) return column;
+  const fragments = column.fragments.map((fragment, index) =>
+    (zones[index] ?? firstZone) === firstZone ? fragment : null,
+  );
+  return { ...column, fragments };
 }
 
 export function isWeekdayLabel(text = ''): boolean {

@@ -15,8 +15,8 @@ const KEY_HEADER = /^(?:(?:due )?dates?|week|day)$/i;
 const HEADER_WORD = regex`
   \b(?:date|day|week|wk|topic|reading|assignment|due|deadline|lecture|class|session|homework|hw|lab
   |assigned|given|out|released?|deliverable|note|activit(?:y|ie)|assessment|weight|point|exam|unit
-  |paper|essay|test|what|when|owner|status|finish
-  |name|title|problem set|module|description|item|task|subject|content|event|milestone|quiz|quizze|project|${WRITTEN_WEEKDAY})s?\b`;
+  |paper|essay|test|what|when|owner|opens|closes|status|finish
+  |name|title|problem set|module|description|item|task|subject|content|event|milestone|quiz|quizze|project|${WRITTEN_WEEKDAY})s?\b|^(?:[MTWRF]|Tu|Th)$`;
 
 function countHeaderWords({ segments }: Line): number {
   return countWhere(
@@ -54,6 +54,12 @@ export function findHeaderRange(lines: readonly Line[]): { start: number; end: n
   const continuesHeader = (line: Line | undefined, neighbor: Line | undefined): boolean => {
     if (!line || !neighbor || hasData(line)) return false;
     const distance = Math.abs(line.top - neighbor.top) / getHeight(neighbor);
+    // The row under a row of group names: "Essay", and then "Assigned" and "Due".
+    if (
+      line.segments.length > neighbor.segments.length &&
+      countHeaderWords(line) === line.segments.length
+    )
+      return distance < 3;
     const isWrapped = line.segments.every(({ text }) => /^[a-z(]/.test(text));
     return (
       distance < (countHeaderWords(line) > 0 || isWrapped || line.top < neighbor.top ? 1.6 : 1)

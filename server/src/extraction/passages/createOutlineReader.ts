@@ -39,7 +39,7 @@ const DATES_HEADING = regex`
   ^(?:[\d.]+\s)?(?:\w+ )?(?:(?:important|key|due) dates|deadlines|milestones)\b.{0,20}$
   |\b(?:due\sdates|deadlines|milestones)\b[^.]{0,40}:$`;
 const TIME_OR_END = /^\W*(?:$|(?:at |from )?\d\d?(?::\d\d|-\d| ?[ap]m))/i;
-const WEEKDAY_LABEL = regex`^${WRITTEN_WEEKDAY}(?=\.?(?:$|:| -|\t))`;
+const WEEKDAY_LABEL = regex`^${WRITTEN_WEEKDAY}(?=\.?(?:$|:| -|\t))|^(?:[MTW]|Tu|Th)(?=: )`;
 const CUE = regex`${DUE_CUE}|${RELEASE_CUE}`;
 
 /** The date inside or at the end of a heading: "Week 3: Recursion (Sep 14)". */
@@ -86,8 +86,8 @@ function isDateOfHeading(
   return (
     isOnlyDate &&
     heading.childCount === 0 &&
-    STARTS_WITH_WORK.test(heading.value) &&
-    !/[.,]|: /.test(heading.value)
+    STARTS_WITH_WORK.test(heading.value.replace(/^\d+% /, '')) &&
+    !/[.,]|\D: /.test(heading.value)
   );
 }
 

@@ -18,6 +18,8 @@ export type Passage = {
   hasDueDate?: boolean;
   /** Whether it is listed under a heading such as "Important dates". */
   isKeyDate?: boolean;
+  /** Whether its text and date are only adjacent, so that it gives another date and no item. */
+  isUncertain?: boolean;
   role: PassageRole;
   /** The nearest text above that can name the subject of a bare "Due May 3". */
   heading: string;

@@ -22,7 +22,7 @@ export type ColumnPlan = {
   isSeries?: boolean;
 };
 
-const DUE_HEADER = regex`${DUE_CUE}|deliverable|submi(?:t|ssion)|(?:hand|turn)[ -]in`;
+const DUE_HEADER = regex`${DUE_CUE}|closes|deliverable|submi(?:t|ssion)|(?:hand|turn)[ -]in`;
 const RELEASE_HEADER = regex`${RELEASE_CUE}|^(?:set|start|late)\b`;
 const WORK_HEADER = regex`\b(?:${DELIVERABLE_NOUN}|${EVENT_NOUN}|assessments?|work|tasks?)\b`;
 const READING_HEADER = /\b(?:read(?:ings?)?|preparation|chapters?|text(?:book)?)\b/i;
@@ -50,7 +50,7 @@ function isDateOfWork(rows: Cell[][], index: number): boolean {
   return rows.every((row) => Boolean(row[index]?.length) === isWorkCell(row[index - 1]));
 }
 
-function getRole(header: string): PassageRole {
+export function getRole(header: string): PassageRole {
   if (/^readings? due$/i.test(header)) return 'other';
   if (/\btopics?\b/i.test(header)) return 'text';
   const isMixed = READING_HEADER.test(header) || TOPIC_HEADER.test(header);
@@ -94,7 +94,12 @@ export function planColumns({ headers, rows, ...table }: Table): ColumnPlan[] {
     if (seriesIndexes.includes(index)) {
       return { header, role: 'due', dateColumnIndex: index, isSeries: true };
     }
-    if (dateColumnIndexes.includes(index)) return { header, role: 'text', dateColumnIndex: index };
+    if (dateColumnIndexes.includes(index)) {
+      // Beside the dates of the classes, a cell can hold work with its own date: "Map (May 3)".
+      const role = getRole(header);
+      const keepsRole = role === 'other' || (role === 'due' && classIndexes.length > 0);
+      return { header, role: keepsRole ? role : 'text', dateColumnIndex: index };
+    }
     const isNameBeforeDate =
       !headers &&
       rowDateIndex === titles.length - 1 &&
@@ -123,7 +128,7 @@ export function planColumns({ headers, rows, ...table }: Table): ColumnPlan[] {
         (plan) =>
           (classIndexes.length === 0 || plan === plans[0]) && !COUNTER_HEADER.test(plan.header),
       );
-    if (namePlan)
+    if (namePlan && !namePlan.hasDueDate)
       Object.assign(namePlan, { role: 'due', dateColumnIndex: dueIndex, hasDueDate: true });
   }
   return plans;

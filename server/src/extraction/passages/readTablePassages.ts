@@ -7,23 +7,26 @@ import {
   type WrittenDate,
 } from '@daylark/core';
 
+import { findLeadingDate } from '../dates/findLeadingDate.ts';
 import type { Cell, Table } from '../layout/buildTable.ts';
 import { isWeekdayLabel } from '../layout/dateColumns.ts';
 import { DUE_CUE, WORK_NOUN } from '../lexicon.ts';
 import { createOutlineReader } from './createOutlineReader.ts';
 import type { Passage, PassageRole } from './passage.ts';
-import { type ColumnPlan, isWorkCell, planColumns } from './planColumns.ts';
+import { type ColumnPlan, getRole, isWorkCell, planColumns } from './planColumns.ts';
 
 type TableContext = { page: number; hasWeekDates: boolean };
 
 const MAX_DATE_CELL_LENGTH = 48;
 /** In days. A holiday can delay the start of a week. */
 const MIN_WEEK_STEP = 5;
-const WEEKDAY_HEADER = regex`^${WRITTEN_WEEKDAY}\b|(?<=due |\()${WRITTEN_WEEKDAY}\b`;
-const HEADER_FILLER = globalRegex`${DUE_CUE}|\bdates?\b|\(.*|#|(?<=\w{3})s\b`;
+const WEEKDAY_HEADER = regex`^${WRITTEN_WEEKDAY}\b|^(?:[MTWRF]|Tu|Th)$|(?<=due |\()${WRITTEN_WEEKDAY}\b`;
+const DUE_DATE_HEADER = globalRegex`${DUE_CUE}|\bdates?\b|\(.*|#`;
+const HEADER_FILLER = globalRegex`${DUE_DATE_HEADER.source}|(?<=\w{3})s\b`;
 const WORK_NAME = regex`\b${WORK_NOUN}(?![a-z])`;
 const SERIES_NUMBER = /^#?\d\d?(?:(?:, ?| & | and )\d\d?)?(?:$|:| due| \()/i;
 const SERIES_HEADER = regex`^(?!assignment|deliverable|milestone|task|activity)${WORK_NOUN}$`;
+const HAS_WORD = /[a-z]{4}|[a-z]{2} ?#?\d\b(?!:)/i;
 const TIME_HEADER = /^(?:(?:exam|start|end|finish|due) )?time$|^(?:start|end|finish)s?$/i;
 
 function getCellText(cell: Cell = []): string {
@@ -119,6 +122,57 @@ function readKeyedRow(row: Cell[], page: number): Passage[] | null {
   return [{ text, contextDate: null, role: 'work', heading: name, sourcePrefix: '', page }];
 }
 
+/** The cells that hold only a date and its time, outside the columns of release dates. */
+function listRowDateIndexes(row: Cell[], plans: ColumnPlan[]): number[] {
+  return plans.flatMap(({ header }, index) => {
+    const text = getCellText(row[index]);
+    const date = findLeadingDate(text);
+    return date && !HAS_WORD.test(text.slice(date.end)) && getRole(header) !== 'other'
+      ? [index]
+      : [];
+  });
+}
+
+/** Joins each date that dates no cell of `row` to the work on its left, and to its header. */
+function readUnassignedDates(row: Cell[], plans: ColumnPlan[], page: number): Passage[] {
+  const dateIndexes = listRowDateIndexes(row, plans);
+  const textIndexes = [...row.keys()].filter(
+    (index) =>
+      HAS_WORD.test(getCellText(row[index])) &&
+      !dateIndexes.includes(index) &&
+      plans[index]?.dateColumnIndex !== index,
+  );
+  return dateIndexes.flatMap((dateIndex): Passage[] => {
+    if (
+      plans[dateIndex]?.isSeries ||
+      textIndexes.some((index) => plans[index]?.dateColumnIndex === dateIndex)
+    )
+      return [];
+    const header = plans[dateIndex]?.header ?? '';
+    const leftCells = textIndexes.filter((index) => index < dateIndex).map((index) => row[index]);
+    const name = getCellText(leftCells.findLast(isWorkCell) ?? leftCells[0]);
+    const role = getRole(header);
+    const sourcePrefix = row[dateIndex]?.[0]?.text ?? '';
+    const [written] = scanWrittenDates(sourcePrefix);
+    if (!written || (role === 'text' && !WORK_NAME.test(`${name} ${header}`))) return [];
+    const qualifier =
+      role === 'text' && !WORK_NAME.test(header) ? '' : header.replace(DUE_DATE_HEADER, '').trim();
+    return [
+      {
+        text: `${name} ${qualifier}`.trim(),
+        contextDate: { written },
+        isUncertain: role !== 'due' || qualifier === '' || !WORK_NAME.test(name),
+        hasDueDate: true,
+        rowTimeText: sourcePrefix,
+        heading: '',
+        role,
+        sourcePrefix,
+        page,
+      },
+    ];
+  });
+}
+
 /** Gives each cell the date of its row and the role of its column. */
 export function readTablePassages(table: Table, page: number): Passage[] {
   const plans = planColumns(table);
@@ -130,16 +184,24 @@ export function readTablePassages(table: Table, page: number): Passage[] {
   return (hasWeekDates ? fillWeekDates(table) : table.rows).flatMap((row) => {
     const keyedPassages = table.dateColumnIndexes.length === 0 ? readKeyedRow(row, page) : null;
     if (keyedPassages) return keyedPassages;
-    return plans.flatMap((columnPlan, index) => {
+    const dateIndexes = listRowDateIndexes(row, plans);
+    const rowPlans = plans.map((plan) => {
       // A row that is set differently from the others can have its date in another column.
-      const isUndated = !columnPlan.hasDueDate && !row[columnPlan.dateColumnIndex ?? -1]?.length;
-      const plan =
-        isUndated && dateIndex === 0 ? { ...columnPlan, dateColumnIndex: 0 } : columnPlan;
+      const isUndated =
+        !plan.hasDueDate && !plan.isSeries && !row[plan.dateColumnIndex ?? -1]?.length;
+      const dateColumnIndex =
+        dateIndex === 0
+          ? 0
+          : dateIndexes.find((index) => getRole(plans[index]?.header ?? '') === 'text');
+      return isUndated ? { ...plan, dateColumnIndex } : plan;
+    });
+    const passages = rowPlans.flatMap((plan, index) => {
       const rowTimeText = getRowTimeText(row, plans, plan);
       return readCell(row, index, plan, { page, hasWeekDates }).map((passage) => ({
         ...passage,
         rowTimeText,
       }));
     });
+    return [...passages, ...readUnassignedDates(row, rowPlans, page)];
   });
 }
