@@ -72,6 +72,26 @@ Sep 13     Lakes      Rivers      Exam 1`,
     expected: ['2027-09-28 Memo', '2027-10-05 Memo', '2027-10-19 Memo'],
   },
   {
+    kind: 'a list under a heading with its due date',
+    text: 'Due September 10:\n- Field notes\n- Rock sketch',
+    expected: ['2027-09-10 Field notes', '2027-09-10 Rock sketch'],
+  },
+  {
+    kind: 'a list under a heading with its due weekday',
+    text: 'Week 2: September 13-17\nAssignments (due Friday):\n- Field notes',
+    expected: ['2027-09-17 Field notes'],
+  },
+  {
+    kind: 'a list of deliverables with their own dates',
+    text: 'Deliverables\n1. Topic selection (Sep 10)\n2. Interview transcript - Oct 8',
+    expected: ['2027-09-10 Topic selection', '2027-10-08 Interview transcript'],
+  },
+  {
+    kind: 'a list of dates with asides',
+    text: 'Problem sets are due on September 10 (PS1) and October 8 (PS2).',
+    expected: ['2027-09-10 Problem set', '2027-10-08 Problem set'],
+  },
+  {
     kind: 'a "Submission" label',
     text: 'September 7\nAssignment: Rock sketch\n\nSeptember 14\nSubmission: Rock sketch',
     expected: ['2027-09-14 Rock sketch'],

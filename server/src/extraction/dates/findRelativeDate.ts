@@ -4,7 +4,8 @@ import type { DateReference } from './createDateResolver.ts';
 
 const WEEKDAY = regex`
   \b${WRITTEN_WEEKDAY}\b(?!'|(?<=sun) (?!night|at|by)[a-z])|(?<=due \(?| \()(?:[MTWRF]|Tu|Th)(?=\)?$)|^(?:[MTWRF]|Tu|Th)(?=: )`;
-const ORDINAL_DAY = /\b(?:on|by|due|day,?) the (\d\d?)(?:st|nd|rd|th)\b(?! (?!at\b|in\b|by\b)\w)/i;
+const ORDINAL_DAY =
+  /(?:\b(?:on|by|due|day,?) the |\((?=\w+\)$))(\d\d?)(?:st|nd|rd|th)\b(?! (?!at\b|in\b|by\b)\w)/i;
 
 /** The day that `text` names without a month, "on Friday" or "by the 14th", from `reference` on. */
 export function findRelativeDate(text: string, reference: DateReference): DateReference | null {

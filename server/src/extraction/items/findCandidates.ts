@@ -50,7 +50,7 @@ const RELEVANT_TEXT = regex`
   \b(?:${WORK_NOUN}(?![a-z])|${SUBMIT_VERB}|(?:by|before|prior|later|final)\b)
   |^(?:date|when|it|they)\b|\d%|${DUE_CUE}`;
 const HAS_DATE = regex`${DATE}`;
-const DATE_LIST = regex`${DATE}(?:(?:,|,? and|,? &) (?:on )?${DATE})*`;
+const DATE_LIST = regex`${DATE}(?:(?: \(\w{1,6}\))?(?:,|,? and|,? &) (?:on )?${DATE})*`;
 const GENERAL_RULE =
   /\b(?:every|each|weekly on|typically|usually|generally|unless|announced|if|may|after|late|(?:hours?|days?|weeks?) (?:later|before)|due in \w+ weeks?|(?:before|when) (?:it is|they are))\b|^[^(]* \d+%$|due dates\b/;
 /** The heading of a policy. */

@@ -1,13 +1,7 @@
 import { globalRegex, regex } from '@daylark/core';
 
-import {
-  EVENT_NOUN,
-  WORK_MODIFIER,
-  WORK_NUMBER,
-  WORK_PHRASE,
-  WORK_PHRASE_START,
-} from '../lexicon.ts';
-import { capitalizeText, cleanName, countWords, normalizeCase, toSingular } from './buildTitle.ts';
+import { EVENT_NOUN, WORK_MODIFIER, WORK_NUMBER, WORK_PHRASE } from '../lexicon.ts';
+import { cleanName, countWords, normalizeCase } from './buildTitle.ts';
 import { DATE } from './tokenizeDates.ts';
 
 type EventMatch = { title: string; dateText: string };
@@ -35,9 +29,7 @@ const SCHEDULED_AFTER = regex`
   |^ (?:date|time)\b[a-z ]{0,30} (?:is|will be) ${DATE}
   |^.{0,70}?\b(?:on|held|scheduled for|place|given|dates?(?: are| is)?:?) ${DATE}`;
 const SCHEDULED_BEFORE = regex`${DATE}.{0,30}\b(?:be|have|take|is|hold|give) (?:an?|the|our|your) $`;
-const PRESENTING = regex`\bpresent (?:your|their) (${WORK_PHRASE_START})`;
 const MORE_NUMBERS = /^(?:, #?\d\d?)*,? (?:and|&) #?\d\d?\b/;
-const HAS_DATE = regex`${DATE}`;
 const IS_SPECIFIC = regex`^${WORK_MODIFIER}\b|${WORK_NUMBER}$|^mid`;
 
 /** The capitalized words that complete a name at the start of a clause: "Syllabus Quiz". */
@@ -90,7 +82,5 @@ export function findEvent(text: string): EventMatch | null {
     const event = readPhrase(text, match);
     if (event) return event;
   }
-  const subject = HAS_DATE.test(text) ? PRESENTING.exec(text)?.[1] : undefined;
-  if (!subject) return null;
-  return { title: `${capitalizeText(toSingular(subject))} presentation`, dateText: text };
+  return null;
 }

@@ -15,7 +15,7 @@ const KEY_HEADER = /^(?:(?:due )?dates?|week|day)$/i;
 const HEADER_WORD = regex`
   \b(?:date|day|week|wk|topic|reading|assignment|due|deadline|lecture|class|session|homework|hw|lab
   |assigned|given|out|released?|deliverable|note|activit(?:y|ie)|assessment|weight|point|exam|unit
-  |paper|essay|test|what|when|owner|opens|closes|status|finish
+  |paper|essay|test|what|when|owner|section|opens|closes|status|finish
   |name|title|problem set|module|description|item|task|subject|content|event|milestone|quiz|quizze|project|${WRITTEN_WEEKDAY})s?\b|^(?:[MTWRF]|Tu|Th)$`;
 
 function countHeaderWords({ segments }: Line): number {

@@ -29,6 +29,10 @@ const SECTION_HEADING = regex`
   ^(?:[\d.]+\s)?(?:\w+ ){0,2}(?:polic(?:y|ies)|grading|grades|integrity|accommodations?|requirements|schedule):?$
   |^(?:exams|examinations|quizzes)$`;
 const DUE_HEADING = regex`^(?:\w+ )?(?:due|deliverables?|to submit|(?:turn|hand) in)(?: today| this week| before class)?:?$`;
+/** Dates the list under it: "Due May 3:", "Assignments (due Friday):". */
+const DATED_DUE_HEADING =
+  /^(?:assignments?|work|deliverables|items)? ?\(?due\b[^:]{3,50}(?::\d\d[^:]{0,8})?:$/i;
+const WEEKDAY = regex`\b${WRITTEN_WEEKDAY}\b`;
 const READING_HEADING = /^(?:\w+ )?read(?:ings?)?:?$/i;
 const WORK_HEADING = regex`^[^.:]{0,50}?${WORK_PHRASE_START}(?:[^.]{0,60}$|[^.]{0,20}:|[ #\d]{0,5}[.(])`;
 /** Anything that carries a share of the grade is work: "Site visit (10%)". */
@@ -45,6 +49,7 @@ const CUE = regex`${DUE_CUE}|${RELEASE_CUE}`;
 /** The date inside or at the end of a heading: "Week 3: Recursion (Sep 14)". */
 function findHeadingDate({ text, marker }: Paragraph): WrittenDate | null {
   const [date] = text.length <= MAX_HEADING_LENGTH ? scanWrittenDates(text) : [];
+  if (date && DATED_DUE_HEADING.test(text)) return date;
   if (!date || CUE.test(text.slice(0, date.start))) return null;
   if (SESSION_HEADING.test(text)) return date;
   const isSetApart =
@@ -54,7 +59,7 @@ function findHeadingDate({ text, marker }: Paragraph): WrittenDate | null {
 
 /** The weekday that divides a week's entries: "Thursday", "Thu: Recursion". */
 function findWeekdayLabel(text: string): Weekday | null {
-  const name = WEEKDAY_LABEL.exec(text)?.[0];
+  const name = (DATED_DUE_HEADING.test(text) ? WEEKDAY : WEEKDAY_LABEL).exec(text)?.[0];
   return name ? parseWeekday(name) : null;
 }
 
@@ -142,7 +147,9 @@ export function createOutlineReader(): OutlineReader {
     else dateScope = startsSection ? null : extendScope(dateScope, paragraph);
     weekday = ownDate ? null : (findWeekdayLabel(text) ?? weekday);
     const isListEntry = marker !== '' || roleScope?.childCount === 0;
-    const continuesList = ownDate ? roleScope?.value === 'work' : isListEntry;
+    const continuesList = ownDate
+      ? roleScope?.value === 'work' || (!leadingDate && marker !== '')
+      : isListEntry;
     roleScope = continuesList ? extendScope(roleScope, paragraph) : null;
     headingScope = startsSection ? null : extendScope(headingScope, paragraph);
 
@@ -158,7 +165,8 @@ export function createOutlineReader(): OutlineReader {
           : '',
       page,
     };
-    if (DUE_HEADING.test(text)) roleScope = openScope('due', paragraph);
+    if (DUE_HEADING.test(text) || DATED_DUE_HEADING.test(text))
+      roleScope = openScope('due', paragraph);
     else if (DATES_HEADING.test(text)) roleScope = openScope('work', paragraph);
     else if (READING_HEADING.test(text)) roleScope = openScope('other', paragraph);
     else if (isWorkHeading(paragraph, headingScope?.parent))
