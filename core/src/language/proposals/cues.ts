@@ -63,9 +63,16 @@ const LIST_WORDS =
   around, about, either, then, say, also, any, some, time, anytime, sometime, all, most, day, early,
   late, later, earlier, your, my, please, preferably, especially, ideally, too, as, well`);
 
+/** In characters from the clause's first time. The lookbehinds take quadratic time without it. */
+const MAX_CUE_DISTANCE = 300;
+
 /** In `clauseText`, `MASK` covers every time. The first cue in order of precedence decides. */
 export function readCue(clauseText: string): Cue {
-  const text = clauseText.replace(/\ue000+/g, MASK).replace(IDIOM_PATTERN, 'maybe');
+  const clause = clauseText.replace(/\ue000+/g, MASK);
+  const offset = clause.indexOf(MASK);
+  const text = clause
+    .slice(Math.max(0, offset - MAX_CUE_DISTANCE), offset + MAX_CUE_DISTANCE)
+    .replace(IDIOM_PATTERN, 'maybe');
   if (REFUSAL_PATTERN.test(text)) return 'refusal';
   if (BACKGROUND_PATTERN.test(text)) return 'remark';
   if (PROPOSAL_PATTERN.test(text)) return 'proposal';
