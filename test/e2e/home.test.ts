@@ -79,6 +79,29 @@ test('Due soon lists overdue tasks, then those due within 7 days, and finishing 
   await expect(getButtonContaining(page, 'Visa')).toBeVisible();
 });
 
+test('Due soon mounts its rows as they are scrolled to, down to the last', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({
+    async seed(account) {
+      for (let day = 1; day <= 30; day += 1) {
+        await account.createTask({
+          title: `Chore ${day}`,
+          due: `2027-04-${String(day).padStart(2, '0')}`,
+        });
+      }
+    },
+  });
+  const rows = page.getByRole('checkbox', { name: /Chore/ });
+  await expect(rows.first()).toBeVisible();
+  expect(await rows.count()).toBeLessThan(28);
+  await expect(async () => {
+    await rows.last().scrollIntoViewIfNeeded();
+    await expect(rows.last()).toHaveAccessibleName(/Chore 30/, { timeout: 500 });
+  }).toPass();
+});
+
 test('quick add refuses a blank title, keeps an unsaved one, and saves one task', async ({
   page,
   openApp,

@@ -26,12 +26,16 @@ import { useDateTitle } from './hooks/useDateTitle';
 import { useDueSoon } from './hooks/useDueSoon';
 import { styles } from './styles';
 
+/** Rows are added in pages, since a list mounts every row while its header fills the window. */
+const PAGE_SIZE = 10;
+
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const bottomInset = useBottomInset(true);
   const { syncCalendars, isSyncing } = useSync();
   const title = useDateTitle();
   const { rows, risks } = useDueSoon();
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const [isQuickAddVisible, setIsQuickAddVisible] = useState(false);
   const openQuickAdd = (): void => setIsQuickAddVisible(true);
 
@@ -50,11 +54,13 @@ export function HomeScreen(): ReactElement {
       right={<IconButton icon="plus" label={HOME_TEXT.quickAdd} onPress={openQuickAdd} />}
     >
       <FlatList
-        data={rows}
+        data={rows.slice(0, rowCount)}
         keyExtractor={({ task }) => task.id}
         renderItem={({ item }) => <TaskRow {...item} parentName={null} />}
         initialNumToRender={6}
-        windowSize={3}
+        windowSize={5}
+        onEndReached={() => setRowCount(Math.min(rowCount, rows.length) + PAGE_SIZE)}
+        onEndReachedThreshold={1}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
         refreshControl={
