@@ -21,12 +21,13 @@ const NOW = Date.parse('2027-05-11T08:00:00Z');
 
 /** Longer than a sheet's exit animation. */
 const DEFAULT_ADVANCE_MS = 300;
+const FRAME_MS = 20;
 
 /** Needs `jest.useFakeTimers()`. */
 export async function advanceTimers(durationMs = DEFAULT_ADVANCE_MS) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
-  // `act` renders when it ends, and a screen that mounts then sets a timer for its content.
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  // `act` renders when it ends, and a screen that mounts then waits a frame for its content.
+  await act(() => jest.advanceTimersByTimeAsync(FRAME_MS));
 }
 
 /** Renders the app offline: signed in with `records` in its cache, or signed out without them. */

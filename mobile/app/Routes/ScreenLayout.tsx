@@ -4,6 +4,7 @@ import { useClient } from '@Hooks/useClient';
 import { useTheme } from '@Hooks/useTheme';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { createScreenStore } from '@Store/screenStore';
+import { runAfterPaint } from '@Utils/runAfterPaint';
 import {
   type PropsWithChildren,
   type ReactElement,
@@ -31,11 +32,10 @@ function ScreenLayout({ children }: PropsWithChildren): ReactElement {
   const [isReady, setIsReady] = useState(() => isFocused && !navigation.canGoBack());
 
   useEffect(() => {
-    if (isReady) return undefined;
+    if (isReady) return;
     // A preloaded tab renders in slices, which a tap can interrupt. A visible screen must not wait.
-    if (!isFocused) return startTransition(() => setIsReady(true));
-    const timer = setTimeout(() => setIsReady(true));
-    return () => clearTimeout(timer);
+    if (isFocused) runAfterPaint(() => setIsReady(true));
+    else startTransition(() => setIsReady(true));
   }, [isFocused, isReady]);
 
   // A layout effect, so that the first frame of a refocused screen is current.
