@@ -90,7 +90,9 @@ test('Home shows a write that the provider refused, and retries it', async ({
   await expect.poll(() => account.listRecords('event')).toMatchObject([{ writeStatus: 'failed' }]);
   await syncApp(page);
 
-  await expect(page.getByText('Couldn’t save “Check-up” to')).toBeVisible();
+  await expect(
+    page.getByText('Couldn’t save “Check-up” to').filter({ visible: true }),
+  ).toBeVisible();
   await getButtonContaining(page, /^Review$/).click();
   await getButtonContaining(page, 'Retry').click();
   await expect.poll(google.listEvents).toMatchObject([{ title: 'Check-up' }]);

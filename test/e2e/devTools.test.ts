@@ -23,12 +23,12 @@ test('synced records survive a restart without a connection', async ({ page, ope
   const account = await openApp();
   await account.createTask({ title: 'Water the plants', due: '2027-05-11' });
   await syncApp(page);
-  await expect(page.getByText('Water the plants')).toBeVisible();
+  await expect(page.getByText('Water the plants').filter({ visible: true })).toBeVisible();
 
   await setOffline(page, true);
   await reloadApp(page);
 
-  await expect(page.getByText('Water the plants')).toBeVisible();
+  await expect(page.getByText('Water the plants').filter({ visible: true })).toBeVisible();
 });
 
 test.describe('on a wide window', () => {

@@ -19,7 +19,7 @@ function getPendingMarker(page: Page) {
 async function expectOneSyncedTask(page: Page, account) {
   await expect.poll(() => account.listRecords('task')).toMatchObject([{ title: TITLE }]);
   await expect(getPendingMarker(page)).toBeHidden();
-  await expect(page.getByText('You’re offline.')).toBeHidden();
+  await expect(page.getByText('You’re offline.').filter({ visible: true })).toBeHidden();
   await expect(page.getByRole('alert')).toBeHidden();
   await expect(page.getByRole('checkbox', { name: TITLE })).toHaveCount(1);
   expect(await account.listRecords('task')).toHaveLength(1);
@@ -33,7 +33,9 @@ test('acceptance 8: a task created offline is pending, then syncs once', async (
   await setOffline(page, true);
   await quickAddTask(page, TITLE);
   await expect(getPendingMarker(page)).toBeVisible();
-  await expect(page.getByText('You’re offline. 1 change will sync later.')).toBeVisible();
+  await expect(
+    page.getByText('You’re offline. 1 change will sync later.').filter({ visible: true }),
+  ).toBeVisible();
   expect(await account.listRecords('task')).toEqual([]);
 
   await setOffline(page, false);

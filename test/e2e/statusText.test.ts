@@ -25,7 +25,9 @@ test('writes to a revoked calendar say that they wait for it', async ({ page, op
   await clickButton(page, 'Make it the default');
   await outlook.revokeGrant();
   await getButtonContaining(page, 'Sync now').click();
-  await expect(page.getByText('Outlook needs reconnecting')).toBeVisible();
+  await expect(
+    page.getByText('Outlook needs reconnecting').filter({ visible: true }),
+  ).toBeVisible();
   for (const title of ['Budget', 'Essay']) await account.createTask({ title, estimateMin: 45 });
   await account.draftPlan('2027-05-11');
 
@@ -54,7 +56,9 @@ test('Home and Calendar warn about a provider that has failed for two days', asy
   for (const path of ['/', '/calendar']) {
     await openPath(page, path);
     await expect(
-      page.getByText('Google last synced 2 days ago. Your free time may be out of date.'),
+      page
+        .getByText('Google last synced 2 days ago. Your free time may be out of date.')
+        .filter({ visible: true }),
     ).toBeVisible();
   }
 });
