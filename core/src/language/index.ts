@@ -8,6 +8,7 @@ export * from './readSourceText.ts';
 export * from './readTimeSpec.ts';
 export * from './recognizeRepeats.ts';
 export * from './recognizeTimes.ts';
+export * from './recognizeZones.ts';
 export * from './regex.ts';
 export * from './resolveTime.ts';
 export * from './scanWrittenDates.ts';

@@ -79,3 +79,16 @@ describe('day and month order', () => {
     });
   });
 });
+
+it.each([
+  ['Essay due Oct 5 at 5pm ET', 'America/Chicago', '2027-10-05 16:00 Essay'],
+  ['Essay due Oct 5 at 11:59 p.m. (EST)', 'Europe/London', '2027-10-06 04:59 Essay'],
+  ['Essay due Oct 5, 06:00 UTC', 'America/Los_Angeles', '2027-10-04 23:00 Essay'],
+  ['Essay due Oct 5 by 5:00 PM Pacific Time', 'America/Chicago', '2027-10-05 19:00 Essay'],
+  ['Essay due Oct 5 at 5pm CST', 'America/Chicago', '2027-10-05 17:00 Essay'],
+  ['Essay due Oct 5 at 5pm CST', 'Asia/Shanghai', '2027-10-05 17:00 Essay'],
+  ['Essay due Oct 5 at 5pm', 'Europe/London', '2027-10-05 17:00 Essay'],
+  ['Midterm exam: Oct 5, 10:00-11:30am ET', 'America/Chicago', '2027-10-05 09:00 Midterm exam'],
+])('"%s" is read in %s as %s', (line, timeZone, expectedItem) => {
+  expect(listSyllabusItems(line, { timeZone })).toEqual([expectedItem]);
+});

@@ -1,6 +1,7 @@
 import type { DateFormatOptions, ExtractedItem, LocalDate } from '@daylark/core';
 
 import type { DocumentPage } from '../adapters/documents/types.ts';
+import { convertItemZone, type PrintedItem } from './dates/convertItemZone.ts';
 import { createDateResolver } from './dates/createDateResolver.ts';
 import { findCourseKey } from './findCourseKey.ts';
 import { classifyItem } from './items/classifyItem.ts';
@@ -50,11 +51,21 @@ function getBlockText(block: Block): string {
 }
 
 function toItem(
-  { title, date, time, durationMin, isEvent, sourceLine, page, swappedDate }: DatedCandidate,
+  {
+    title,
+    date,
+    time,
+    durationMin,
+    zoneText,
+    isEvent,
+    sourceLine,
+    page,
+    swappedDate,
+  }: DatedCandidate,
   isNotes: boolean,
-): ExtractedItem {
+): PrintedItem {
   const type = classifyItem(title, isNotes ? 'other' : 'assignment');
-  return { title, date, time, durationMin, isEvent, type, sourceLine, page, swappedDate };
+  return { title, date, time, durationMin, zoneText, isEvent, type, sourceLine, page, swappedDate };
 }
 
 function compareDates({ date: first }: ExtractedItem, { date: second }: ExtractedItem): number {
@@ -103,9 +114,11 @@ export function extractItems(
   }
   const otherItems = listOtherItems([...passagesByBlock.values()].flat(), items, resolveDate);
   const hasCoursework = items.some(({ type }) => type !== 'other');
+  const toLocalItems = (printedItems: PrintedItem[]): ExtractedItem[] =>
+    printedItems.map((item) => convertItemZone(item, options.timeZone)).sort(compareDates);
   return {
-    items: items.sort(compareDates),
-    otherItems: otherItems.sort(compareDates),
+    items: toLocalItems(items),
+    otherItems: toLocalItems(otherItems),
     courseKey: isNotes && !hasCoursework ? null : findCourseKey(documentText),
     isDateOrderAmbiguous: [...items, ...otherItems].some(({ swappedDate }) => swappedDate !== null),
     isTruncated: isTruncated || otherItems.length >= MAX_OTHER_ITEM_COUNT,

@@ -1,6 +1,5 @@
-import type { ExtractedItem } from '@daylark/core';
-
 import { groupBy } from '../collections.ts';
+import type { PrintedItem } from '../dates/convertItemZone.ts';
 import {
   type DateReference,
   type DateResolver,
@@ -23,7 +22,7 @@ import { findItemTime, listTokens, restoreTokens, tokenizeDates } from './tokeni
 import { isCoveredBy, parseWorkName } from './workNames.ts';
 
 type DatedLine = {
-  line: Omit<ExtractedItem, 'date' | 'swappedDate' | 'type'>;
+  line: Omit<PrintedItem, 'date' | 'swappedDate' | 'type'>;
   reference: DateReference;
   /** False for text, such as a topic or a reading, that only stands in a dated row or section. */
   isDistinct: boolean;
@@ -131,10 +130,10 @@ function listDatedLines({
  */
 export function listOtherItems(
   passages: readonly Passage[],
-  items: readonly ExtractedItem[],
+  items: readonly PrintedItem[],
   resolveDate: DateResolver,
-): ExtractedItem[] {
-  const otherItems: ExtractedItem[] = [];
+): PrintedItem[] {
+  const otherItems: PrintedItem[] = [];
   const itemsByDate = groupBy(items, ({ date }) => date);
   const lines = fillMissingDates(passages)
     .flatMap(listDatedLines)

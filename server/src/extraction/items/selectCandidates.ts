@@ -91,7 +91,10 @@ export function selectCandidates(candidates: readonly DatedCandidate[]): DatedCa
       if (!duplicate.time && entry.time) duplicate.isEvent = entry.isEvent;
       duplicate.isProse &&= entry.isProse;
       duplicate.time ??= entry.time;
-      if (duplicate.time === entry.time) duplicate.durationMin ??= entry.durationMin;
+      if (duplicate.time === entry.time) {
+        duplicate.durationMin ??= entry.durationMin;
+        duplicate.zoneText ??= entry.zoneText;
+      }
       const isAbbreviated =
         duplicate.name.series.length <= 2 && (entry.name.number || entry.name.words.length > 1);
       const addsNumber =

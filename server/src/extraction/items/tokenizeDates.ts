@@ -5,6 +5,7 @@ import {
   maskSpans,
   RANGE_CONNECTOR,
   recognizeTimes,
+  recognizeZones,
   regex,
   scanWrittenDates,
   type Span,
@@ -16,7 +17,10 @@ import {
 
 import { splitRuns } from '../collections.ts';
 
-export type ItemTime = Pick<ExtractedItem, 'time' | 'durationMin'>;
+export type ItemTime = Pick<ExtractedItem, 'time' | 'durationMin'> & {
+  /** The time with the zone that follows it; which zone "CST" is depends on the user. */
+  zoneText?: string;
+};
 
 type Token = Span & Partial<ItemTime> & { source: string; date?: WrittenDate };
 
@@ -53,6 +57,7 @@ function getRangeDurationMin(start: WallTime, { time: end }: TimeMention): numbe
 
 function findTimes(text: string): (Span & ItemTime)[] {
   if (!CLOCK_TIME.test(text)) return [];
+  const zones = recognizeZones(text);
   return splitRuns(
     recognizeTimes(text),
     (mention, previous) => !RANGE_GAP.test(text.slice(previous.end, mention.start)),
@@ -60,7 +65,10 @@ function findTimes(text: string): (Span & ItemTime)[] {
     .map(([first, last]) => {
       const time = toWallTime(first, last);
       const durationMin = last ? getRangeDurationMin(time, last) : null;
-      return { start: first.start, end: (last ?? first).end, time, durationMin };
+      const { end } = last ?? first;
+      const zone = zones.find(({ start }) => start >= end && start <= end + ', '.length);
+      const zoneText = zone && text.slice(first.start, zone.end);
+      return { start: first.start, end, time, durationMin, zoneText };
     })
     .filter(({ start, end }) => CLOCK_TIME.test(text.slice(start, end)));
 }
@@ -93,7 +101,11 @@ export function listTokens(text: string, { tokens }: TokenizedText): Token[] {
 /** The first time in `text`. */
 export function findItemTime(text: string, tokenized: TokenizedText): ItemTime {
   const token = listTokens(text, tokenized).find(({ time }) => time);
-  return { time: token?.time ?? null, durationMin: token?.durationMin ?? null };
+  return {
+    time: token?.time ?? null,
+    durationMin: token?.durationMin ?? null,
+    zoneText: token?.zoneText,
+  };
 }
 
 export function restoreTokens(text: string, { tokens }: TokenizedText): string {

@@ -1,6 +1,5 @@
 import {
   DAY_NAME,
-  type ExtractedItem,
   findMentions,
   globalRegex,
   type LocalDate,
@@ -9,6 +8,7 @@ import {
   stripRepeatedly,
 } from '@daylark/core';
 
+import type { PrintedItem } from '../dates/convertItemZone.ts';
 import type { DateResolver } from '../dates/createDateResolver.ts';
 import { capitalizeText, countWords } from '../items/buildTitle.ts';
 import { classifyItem } from '../items/classifyItem.ts';
@@ -19,7 +19,7 @@ import type { Block } from '../layout/analyzeLayout.ts';
 import { listNoteLines, type NoteLine } from './listNoteLines.ts';
 
 type NoteContext = { today: LocalDate; resolveDate: DateResolver };
-type Note = Omit<ExtractedItem, 'type' | 'sourceLine' | 'page'>;
+type Note = Omit<PrintedItem, 'type' | 'sourceLine' | 'page'>;
 
 const MAX_NOTE_LENGTH = 200;
 export const MAX_NOTE_COUNT = 150;
@@ -54,13 +54,12 @@ function parseNote(source: string, { today, resolveDate }: NoteContext): Note {
   const relative = written ? null : findRelativeDate(tokenized.text, today);
   const titleText = (relative ?? tokenized).text.replace(DATE_PHRASE, ' ').replace(/ +/g, ' ');
   const title = capitalizeText(stripRepeatedly(titleText, EDGE_PUNCTUATION));
-  const { time, durationMin } = findItemTime(tokenized.text, tokenized);
+  const timing = findItemTime(tokenized.text, tokenized);
   return {
     title,
     date: (resolved ?? relative)?.date ?? null,
-    time,
-    durationMin,
-    isEvent: isEventClause({ title, time }, tokenized.text),
+    ...timing,
+    isEvent: isEventClause({ title, time: timing.time }, tokenized.text),
     swappedDate: resolved?.swappedDate ?? null,
   };
 }
@@ -89,7 +88,7 @@ export function readNoteItems(
   blocks: readonly Block[],
   deadlineDates: ReadonlyMap<Block, LocalDate[]>,
   context: NoteContext,
-): ExtractedItem[] {
+): PrintedItem[] {
   const lines = blocks.flatMap(listNoteLines).slice(0, MAX_NOTE_COUNT);
   const acceptsPlainLines = deadlineDates.size === 0 && isPlainList(lines);
   let heading: Note | null = null;
