@@ -6,8 +6,6 @@ import { blendColors, getContrastRatio } from './color';
 export type Palette = {
   colors: ThemeColors;
   isDark: boolean;
-  /** Returns a token's value, or a literal colour unchanged. */
-  getColor: (color: ThemeColor) => string;
   /** A variant of `color` with 4.5:1 contrast on every background and on its own default tint. */
   getAccent: (color: ThemeColor) => string;
   /** An opaque card background in `color`. `opacity` defaults to 13% (dark) or 9% (light). */
@@ -66,7 +64,7 @@ export function createPalette(isDark: boolean): Palette {
     return tint;
   }
 
-  return { colors, isDark, getColor, getAccent, getTint };
+  return { colors, isDark, getAccent, getTint };
 }
 
 export const DARK_PALETTE = createPalette(true);
